@@ -1,0 +1,83 @@
+"""JSON requests to providers, and readers for their loosely typed responses."""
+
+import functools
+import logging
+from dataclasses import dataclass, field
+from decimal import Decimal, InvalidOperation
+from typing import Any
+
+import httpx
+
+from zadza.purchases.providers.base import ProviderError, ProviderUnreachableError
+
+logger = logging.getLogger(__name__)
+
+# EcoCash's firewall allow-lists clients by this header.
+USER_AGENT = "Zadza/1.0"
+MAX_AMOUNT = Decimal(1_000_000)
+
+JsonObject = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class ProviderResponse:
+    status_code: int
+    body: JsonObject = field(repr=False)
+
+
+@functools.cache
+def get_client() -> httpx.Client:
+    return httpx.Client(headers={"User-Agent": USER_AGENT, "Accept": "application/json"})
+
+
+def send_request(method: str, url: str, **options: Any) -> ProviderResponse:
+    """Return a response below 500. Providers report declines in 4xx bodies, so those are parsed."""
+    try:
+        response = get_client().request(method, url, **options)
+    except httpx.ConnectError:
+        raise ProviderUnreachableError("Connection failed") from None
+    except httpx.HTTPError as error:
+        raise ProviderError(f"Request failed with {type(error).__name__}") from None
+    if trace_id := response.headers.get("X-Trace-Id"):
+        logger.info("Provider answered HTTP %d with X-Trace-Id %r", response.status_code, trace_id)
+    if response.is_server_error:
+        raise ProviderError(f"HTTP {response.status_code}")
+    return ProviderResponse(response.status_code, _parse_body(response))
+
+
+def _parse_body(response: httpx.Response) -> JsonObject:
+    try:
+        body = response.json(parse_float=Decimal)
+    except ValueError:
+        body = None
+    if isinstance(body, dict):
+        return body
+    if response.is_client_error:
+        return {}
+    raise ProviderError(f"HTTP {response.status_code} body is not a JSON object")
+
+
+def read_text(body: Any, *keys: str) -> str:
+    """Return the value at a path of keys as a string, or "" if it is absent or null."""
+    value = body
+    for key in keys:
+        value = value.get(key) if isinstance(value, dict) else None
+    return "" if value is None else str(value).strip()
+
+
+def parse_amount(text: str, *, units_per_dollar: int = 1) -> Decimal:
+    """Parse the amount of a completed payment, which must be a positive whole number of cents."""
+    try:
+        amount = Decimal(text) / units_per_dollar
+        is_valid = 0 < amount < MAX_AMOUNT and amount == round(amount, 2)
+    except InvalidOperation:
+        is_valid = False
+    if not is_valid:
+        raise ProviderError("Completed payment has no valid amount")
+    return round(amount, 2)
+
+
+def parse_currency(text: str) -> str:
+    if len(text) != len("USD"):
+        raise ProviderError("Completed payment has no valid currency")
+    return text.upper()
