@@ -1,0 +1,94 @@
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'zw.co.zadza';
+const BACKGROUND_COLOR = '#141B22';
+const FACE_ID_EXPLANATION = 'Zadza uses Face ID to unlock your fuel passes.';
+
+// The host that serves claim links and the association files: the host of the server's PUBLIC_URL.
+const linkHost = process.env.APP_LINK_HOST;
+
+const claimLinkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: linkHost, pathPrefix: '/claim/' }],
+};
+
+module.exports = {
+  name: 'Zadza',
+  slug: 'zadza',
+  scheme: 'zadza',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: BACKGROUND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Cached pass codes can be spent, so they stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    intentFilters: linkHost ? [claimLinkFilter] : [],
+    // Libraries and Expo's template declare these; the app does not use them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    'expo-apple-authentication',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Zadza uses the camera to scan a customer’s fuel pass.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-contacts',
+      { contactsPermission: 'Zadza reads only the contact you pick, to send them fuel.' },
+    ],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_EXPLANATION }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Zadza uses your location to show the nearest stations.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_EXPLANATION, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    'expo-web-browser',
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    [
+      '@sentry/react-native/expo',
+      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+    ],
+  ],
+};

@@ -1,0 +1,26 @@
+import { createFakeBrightness } from './brightness';
+import { createFakeBrowser } from './browser';
+import { createFakeCamera } from './camera';
+import { createFakeContacts } from './contacts';
+import { createFakeHaptics } from './haptics';
+import { createFakeLocation } from './location';
+import { createFakeNetwork } from './network';
+import { createFakeSecureStore } from './secureStore';
+import { createFakeSharing } from './sharing';
+import { createFakeSystem } from './system';
+
+/** Creates a fake of each adapter in src/device/, with the extra members that tests control. */
+export function createFakeDevice() {
+  return {
+    brightness: createFakeBrightness(),
+    browser: createFakeBrowser(),
+    camera: createFakeCamera(),
+    contacts: createFakeContacts(),
+    haptics: createFakeHaptics(),
+    location: createFakeLocation(),
+    network: createFakeNetwork(),
+    secureStore: createFakeSecureStore(),
+    sharing: createFakeSharing(),
+    system: createFakeSystem(),
+  };
+}

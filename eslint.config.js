@@ -1,0 +1,34 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const TEST_FILES = ['**/*.test.{js,jsx}', '**/__tests__/**', 'dev/testing/**', 'jest.setup.js'];
+
+module.exports = defineConfig([
+  globalIgnores(['server/', 'android/', 'ios/', '**/dist/', '**/.expo/', '**/*.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      'max-lines': ['error', 300],
+      // These rules parse every imported package, which takes minutes, and the bundler checks the same.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['index.js', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^[./]+/dev/', message: 'Production code must not import dev/.' }] },
+      ],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.config.js', 'scripts/**', 'e2e/**', ...TEST_FILES],
+    languageOptions: { globals: globals.node },
+  },
+]);

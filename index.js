@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+
+import App from './src/App';
+import { device } from './src/device';
+import { getApiUrl } from './src/device/apiUrl';
+
+const apiUrl = getApiUrl();
+
+registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

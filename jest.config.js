@@ -1,0 +1,55 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Name prefixes of the packages that ship ES modules or JSX, which Jest has to transform. */
+const UNTRANSPILED_PACKAGES = [
+  '@expo',
+  '@open-draft',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@scure',
+  '@sentry',
+  'expo',
+  'immer',
+  'nativewind',
+  'react-native',
+  'react-redux',
+  'rettime',
+  'standard-navigation',
+  'until-async',
+  'yaml',
+];
+
+function createProject(preset, testMatch) {
+  const { watchPlugins, ...projectOptions } = preset;
+  return {
+    ...projectOptions,
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // The package's exports hide this entry from React Native's resolution conditions.
+      '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+    },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    createProject(androidPreset, ['**/*.test.{js,jsx}']),
+    // iOS repeats the tests of the code that depends on the platform and of the core screens.
+    createProject(iosPreset, [
+      '**/src/{components,device,navigation}/**/*.test.{js,jsx}',
+      '**/src/screens/{Auth,Passes}/**/*.test.{js,jsx}',
+    ]),
+  ],
+};

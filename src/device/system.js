@@ -1,0 +1,12 @@
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import * as Linking from 'expo-linking';
+
+export const system = {
+  openSettings: () => Linking.openSettings(),
+  /** Rejects if no installed app handles `url`. */
+  openUrl: (url) => Linking.openURL(url),
+  /** Returns the model, such as "Pixel 8": the name that an owner gave a phone is personal data. */
+  getDeviceName: () => modelName ?? '',
+  createUuid: () => randomUUID(),
+};
