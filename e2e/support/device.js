@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+
+import { PREVIEW_URL } from './environment';
+
+const PREVIEW_FILES = `${PREVIEW_URL}/**`;
+
+/** Runs `callback(device, argument)` in the page with the fake adapters, and returns its result. */
+export async function controlDevice(page, callback, argument) {
+  const device = await page.waitForFunction(() => window.fakeDevice);
+  return device.evaluate(callback, argument);
+}
+
+/** Waits until the scanner is on screen, then shows it a QR code that contains `text`. */
+export async function scanQrCode(page, text) {
+  await page.waitForFunction(() => window.fakeDevice?.camera.getIsScanning());
+  await controlDevice(page, ({ camera }, code) => camera.scanText(code), text);
+}
+
+/** Waits until a screenshot of `page` contains a readable QR code, and returns its text. */
+export async function decodeQrCode(page) {
+  let text;
+  await expect(async () => {
+    const { data, width, height } = PNG.sync.read(await page.screenshot());
+    text = jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data;
+    expect(text, 'a readable QR code on the screen').toBeDefined();
+  }).toPass({ timeout: 20_000 });
+  return text;
+}
+
+/** Airplane mode. The preview's own files still load, so `page.reload()` is an offline cold start. */
+export async function goOffline(page) {
+  await page.route(PREVIEW_FILES, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page) {
+  await page.context().setOffline(false);
+  await page.unroute(PREVIEW_FILES);
+}

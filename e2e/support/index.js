@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export * from './device';
+export { API_URL, FAKE_SERVICES_URL, PREVIEW_URL } from './environment';
+export { test } from './fixtures';
+export * from './phones';
+export * from './screenshots';
+export * from './server';

@@ -1,0 +1,90 @@
+/** Checks the production entry's bundles and the generated native projects, without a phone SDK. */
+const assert = require('node:assert/strict');
+const { execFileSync } = require('node:child_process');
+const fs = require('node:fs');
+const os = require('node:os');
+const path = require('node:path');
+
+const { ROOT_DIRECTORY, developmentEnvironment } = require('./environment');
+
+const PLATFORMS = ['android', 'ios'];
+const PREBUILD_INPUTS = ['app.config.js', 'assets', 'package.json'];
+const EXPECTED_ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'CAMERA',
+  'INTERNET',
+  'READ_CONTACTS',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+];
+const EXPECTED_IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocationWhenInUse'];
+
+function runExpo(args, cwd) {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...developmentEnvironment, APP_LINK_HOST: 'zadza.example', CI: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+function readBundleSources(outputDirectory, platform) {
+  const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(outputDirectory, 'metadata.json')));
+  const sourceMapPath = path.join(outputDirectory, `${fileMetadata[platform].bundle}.map`);
+  return JSON.parse(fs.readFileSync(sourceMapPath)).sources;
+}
+
+function checkBundles(outputDirectory) {
+  // Hermes has no compiler for Linux on Arm, and the check reads only the source maps.
+  const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+  runExpo(['export', ...options], ROOT_DIRECTORY);
+
+  for (const platform of PLATFORMS) {
+    const sources = readBundleSources(outputDirectory, platform);
+    assert.ok(sources.includes('/src/App.jsx'), `The ${platform} bundle lacks /src/App.jsx.`);
+    const developmentSources = sources.filter((source) => /^\/(dev|e2e)\//.test(source));
+    assert.deepEqual(developmentSources, [], `The ${platform} bundle has development modules.`);
+    console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  }
+}
+
+function findSortedMatches(filePath, pattern) {
+  const text = fs.readFileSync(filePath, 'utf8');
+  return Array.from(text.matchAll(pattern), ([, name]) => name).sort();
+}
+
+/** Prebuild rewrites package.json, so it runs on a copy of its inputs. */
+function checkNativeProjects(projectDirectory) {
+  for (const name of PREBUILD_INPUTS) {
+    fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  fs.symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+  );
+  runExpo(['prebuild', '--no-install'], projectDirectory);
+
+  const androidPermissions = findSortedMatches(
+    path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+    /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g,
+  );
+  assert.deepEqual(androidPermissions, EXPECTED_ANDROID_PERMISSIONS);
+
+  const iosPermissions = findSortedMatches(
+    path.join(projectDirectory, 'ios/Zadza/Info.plist'),
+    /<key>NS(\w+)UsageDescription</g,
+  );
+  assert.deepEqual(iosPermissions, EXPECTED_IOS_PERMISSIONS);
+  console.log('prebuild: both projects declare only the expected permissions');
+}
+
+const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'zadza-phone-build-'));
+try {
+  checkNativeProjects(path.join(temporaryDirectory, 'project'));
+  checkBundles(path.join(temporaryDirectory, 'export'));
+} finally {
+  fs.rmSync(temporaryDirectory, { recursive: true });
+}
