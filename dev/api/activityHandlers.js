@@ -1,0 +1,3 @@
+export function createActivityHandlers(database) {
+  return [];
+}

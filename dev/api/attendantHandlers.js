@@ -1,0 +1,3 @@
+export function createAttendantHandlers(database) {
+  return [];
+}

@@ -1,0 +1,86 @@
+/** The in-memory server's fixed clock: Sunday 10 January 2027, 09:41 in Harare. */
+export const FIXED_TIME = Date.parse('2027-01-10T07:41:00Z');
+
+export const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
+
+const OFFLINE_TOKEN_LENGTH = 178;
+
+/** The ISO 8601 time `offsetMs` after the fixed clock. */
+export function getTimeAfter(offsetMs) {
+  return new Date(FIXED_TIME + offsetMs).toISOString();
+}
+
+export function buildUser(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    phone: '+263771000001',
+    displayName: 'Tariro Moyo',
+    authProviders: ['phone'],
+    role: 'motorist',
+    stationId: null,
+    stationName: null,
+    smsReceipts: true,
+    language: 'en',
+    createdAt: getTimeAfter(-30 * DAY_MS),
+    creditBalance: '0.00',
+    debts: [],
+    ...overrides,
+  };
+}
+
+/** The code fields of an active pass. The token has the real length but no signature. */
+export function buildPassCode({ shortCode = '7K4M9Q2XHT', remainingLitres }) {
+  return {
+    shortCode,
+    offlineToken: shortCode.padEnd(OFFLINE_TOKEN_LENGTH, 'Z'),
+    offlineCapLitres: Math.min(Number(remainingLitres), 60).toFixed(1),
+    offlineValidUntil: getTimeAfter(72 * HOUR_MS),
+  };
+}
+
+const NO_PASS_CODE = {
+  shortCode: null,
+  offlineToken: null,
+  offlineCapLitres: null,
+  offlineValidUntil: null,
+};
+
+export function buildPass({
+  status = 'active',
+  remainingLitres = '20.0',
+  shortCode,
+  ...overrides
+} = {}) {
+  return {
+    id: crypto.randomUUID(),
+    grade: 'unleaded',
+    status,
+    originalLitres: Number(remainingLitres) > 0 ? remainingLitres : '20.0',
+    remainingLitres,
+    remainingCost: (Number(remainingLitres) * 1.6).toFixed(2),
+    parentIds: [],
+    ...(status === 'active' ? buildPassCode({ shortCode, remainingLitres }) : NO_PASS_CODE),
+    refundableUntil: null,
+    expiresAt: getTimeAfter(365 * DAY_MS),
+    createdAt: getTimeAfter(0),
+    ...overrides,
+  };
+}
+
+export function buildRedemption(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    passId: crypto.randomUUID(),
+    stationId: crypto.randomUUID(),
+    stationName: 'Avondale Service Station',
+    grade: 'unleaded',
+    litres: '8.0',
+    remainingLitres: '12.0',
+    mode: 'online',
+    status: 'accepted',
+    redeemedAt: getTimeAfter(-HOUR_MS),
+    syncedAt: null,
+    ...overrides,
+  };
+}

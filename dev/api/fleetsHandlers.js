@@ -1,0 +1,3 @@
+export function createFleetsHandlers(database) {
+  return [];
+}

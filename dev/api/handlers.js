@@ -1,0 +1,22 @@
+import { createActivityHandlers } from './activityHandlers';
+import { createAttendantHandlers } from './attendantHandlers';
+import { createAuthHandlers } from './authHandlers';
+import { createFleetsHandlers } from './fleetsHandlers';
+import { createPassesHandlers } from './passesHandlers';
+import { createProfileHandlers } from './profileHandlers';
+import { createPurchasesHandlers } from './purchasesHandlers';
+import { createStationsHandlers } from './stationsHandlers';
+import { createTransfersHandlers } from './transfersHandlers';
+
+/** Each takes the database, may give its own collections defaults, and returns msw handlers. */
+export const handlerFactories = [
+  createActivityHandlers,
+  createAttendantHandlers,
+  createAuthHandlers,
+  createFleetsHandlers,
+  createPassesHandlers,
+  createProfileHandlers,
+  createPurchasesHandlers,
+  createStationsHandlers,
+  createTransfersHandlers,
+];

@@ -1,0 +1,3 @@
+export function createProfileHandlers(database) {
+  return [];
+}

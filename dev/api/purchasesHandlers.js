@@ -1,0 +1,3 @@
+export function createPurchasesHandlers(database) {
+  return [];
+}

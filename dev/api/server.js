@@ -1,0 +1,76 @@
+import { getResponse, http, HttpResponse } from 'msw';
+import { setupServer } from 'msw/node';
+
+import { buildUser, FIXED_TIME } from './fixtures';
+import { handlerFactories } from './handlers';
+import { API_URL } from './responses';
+
+async function describeRequest(request) {
+  const { pathname, searchParams } = new URL(request.url);
+  const text = await request.clone().text();
+  return {
+    method: request.method,
+    path: pathname,
+    query: Object.fromEntries(searchParams),
+    headers: Object.fromEntries(request.headers),
+    body: text ? JSON.parse(text) : undefined,
+  };
+}
+
+/**
+ * The in-memory API: the domains' handlers over `database`, a plain object for one user.
+ * `onResponse(request, response)` gets every response, and undefined for a route with no handler.
+ */
+export function createApiServer({ onResponse }) {
+  let handlers = [];
+
+  async function handleRequest({ request }) {
+    const { database, requests, isReachable } = server;
+    const description = await describeRequest(request);
+    requests.push(description);
+    if (!isReachable) {
+      return HttpResponse.error();
+    }
+    const response = await getResponse(handlers, request);
+    if (response?.type === 'error') {
+      return response;
+    }
+    await onResponse(description, response?.clone());
+    response?.headers.set('Server-Time', String(database.now));
+    return response ?? HttpResponse.error();
+  }
+
+  const interceptor = setupServer(http.all('*', handleRequest));
+
+  const server = {
+    database: null,
+    /** Every request so far, as `{method, path, query, headers, body}`. */
+    requests: [],
+    /** While false, every request fails with no response. */
+    isReachable: true,
+
+    listen: () => interceptor.listen(),
+    close: () => interceptor.close(),
+
+    reset() {
+      const database = {
+        now: FIXED_TIME,
+        token: 'session-token',
+        user: buildUser(),
+        passes: [],
+        redemptions: [],
+      };
+      Object.assign(server, { database, requests: [], isReachable: true });
+      handlers = handlerFactories.flatMap((createHandlers) => createHandlers(database));
+    },
+
+    /** Overrides a route until the next reset. `options` are msw's, such as `{once: true}`. */
+    override(method, path, resolver, options) {
+      handlers.unshift(http[method.toLowerCase()](`${API_URL}${path}`, resolver, options));
+    },
+
+    listRequests: (method, path) =>
+      server.requests.filter((request) => request.method === method && request.path === path),
+  };
+  return server;
+}

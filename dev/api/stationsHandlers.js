@@ -1,0 +1,3 @@
+export function createStationsHandlers(database) {
+  return [];
+}

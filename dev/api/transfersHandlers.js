@@ -1,0 +1,3 @@
+export function createTransfersHandlers(database) {
+  return [];
+}

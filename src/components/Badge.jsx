@@ -1,0 +1,23 @@
+import { View } from 'react-native';
+
+import { tones } from '../constants/theme';
+import { useTheme } from '../features/Theme/ThemeScope';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Badge({ label, tone = 'accent', icon, className = '' }) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View
+      className={`max-w-full flex-row items-center gap-1.5 rounded-field px-2.5 py-1 ${className}`}
+      style={{ backgroundColor: colors[background] }}
+    >
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <Text variant="captionBold" color={foreground} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+
+import { tones } from '../constants/theme';
+import { useTheme } from '../features/Theme/ThemeScope';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+const DEFAULT_ICONS = {
+  accent: 'checkmark-circle',
+  warning: 'warning-outline',
+  danger: 'alert-circle',
+  neutral: 'information-circle-outline',
+};
+
+/** A notice that the screen reader announces. `title` is a bold sentence before `message`. */
+export function Banner({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  trailing,
+}) {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  useAnnouncement([title, message].filter(Boolean).join(' '));
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className="flex-row items-center gap-3 rounded-field px-3.5 py-3"
+      style={{ backgroundColor: colors[background] }}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <Text variant="secondary" color={foreground} className="flex-1">
+        {Boolean(title) && (
+          <Text variant="secondaryBold" color={foreground}>
+            {title}{' '}
+          </Text>
+        )}
+        {message}
+      </Text>
+      {actionLabel && (
+        <TextLink
+          label={actionLabel}
+          onPress={onAction}
+          color={foreground}
+          className="-my-3 max-w-[40%]"
+        />
+      )}
+      {trailing}
+    </View>
+  );
+}

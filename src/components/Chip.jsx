@@ -1,0 +1,31 @@
+import { Pressable } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A choice by default. With `hasMenu` it is a button that opens a sheet. */
+export function Chip({
+  label,
+  isSelected = false,
+  hasMenu = false,
+  onPress,
+  className = '',
+  ...props
+}) {
+  const color = isSelected ? 'background' : 'text';
+
+  return (
+    <Pressable
+      role={hasMenu ? 'button' : 'radio'}
+      aria-checked={hasMenu ? undefined : isSelected}
+      onPress={() => onPress()}
+      className={`min-h-12 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'} ${className}`}
+      {...props}
+    >
+      <Text variant="bodyBold" color={color}>
+        {label}
+      </Text>
+      {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
+    </Pressable>
+  );
+}

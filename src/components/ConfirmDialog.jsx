@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
+import { IconCircle } from './IconCircle';
+import { ModalFrame } from './ModalFrame';
+import { Text } from './Text';
+
+/** It cannot be dismissed while a promise from `onConfirm` is pending. The caller closes it. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  icon = 'help-outline',
+  isDestructive = false,
+  confirmLabel,
+  cancelLabel,
+  requiresConnection = false,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { t } = useTranslation();
+  const [confirm, isPending] = useAsyncAction(onConfirm);
+  const cancel = () => !isPending && onCancel();
+
+  return (
+    <ModalFrame
+      label={title}
+      isVisible={isVisible}
+      onClose={cancel}
+      className="items-center justify-center px-5 pb-8"
+    >
+      <View className="w-full max-w-sm shrink rounded-sheet bg-surface">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+          <View className="items-center gap-2 pb-1">
+            <IconCircle name={icon} tone={isDestructive ? 'danger' : 'accent'} size={64} />
+            <Text role="heading" variant="heading" className="pt-1 text-center">
+              {title}
+            </Text>
+            <Text color="textSecondary" className="text-center">
+              {message}
+            </Text>
+          </View>
+          {children}
+          <ErrorBanner error={error} />
+          <Button
+            label={confirmLabel ?? t('actions.confirm')}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isPending}
+            requiresConnection={requiresConnection}
+            onPress={confirm}
+          />
+          <Button
+            label={cancelLabel ?? t('actions.cancel')}
+            variant="secondary"
+            disabled={isPending}
+            onPress={cancel}
+          />
+        </ScrollView>
+      </View>
+    </ModalFrame>
+  );
+}

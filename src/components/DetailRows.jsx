@@ -1,0 +1,29 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import { Card } from './Card';
+import { DashedRule } from './DashedRule';
+import { Text } from './Text';
+
+/** A receipt card of `rows` (`{label, value, isTotal}`; falsy rows are skipped) above `children`. */
+export function DetailRows({ rows, children }) {
+  return (
+    <Card isPadded={false} className="px-4">
+      {rows.filter(Boolean).map(({ label, value, isTotal }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <DashedRule />}
+          <View className="flex-row items-center justify-between gap-4 py-3">
+            <Text color="textSecondary" className="max-w-[55%]">
+              {label}
+            </Text>
+            <Text variant={isTotal ? 'heading' : 'bodyBold'} className="flex-1 text-right">
+              {value}
+            </Text>
+          </View>
+        </Fragment>
+      ))}
+      {children && <DashedRule />}
+      {children}
+    </Card>
+  );
+}

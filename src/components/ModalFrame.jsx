@@ -1,0 +1,45 @@
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../constants/theme';
+import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
+
+/** The backdrop of BottomSheet and ConfirmDialog. A tap on it or Android's back button calls `onClose`. */
+export function ModalFrame({ label, isVisible, onClose, className, children }) {
+  const { scheme } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <Modal
+      aria-label={label}
+      visible={isVisible}
+      onRequestClose={onClose}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      {/* A modal is a separate view hierarchy, which needs its own colour variables. */}
+      <ThemeScope scheme={scheme}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          className="absolute inset-0 bg-backdrop"
+        />
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+          <View
+            pointerEvents="box-none"
+            onAccessibilityEscape={onClose}
+            className={`flex-1 ${className}`}
+            style={{ paddingTop: insets.top + spacing.page }}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

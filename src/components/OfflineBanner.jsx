@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectLastContactAt } from '../features/Clock/clockSlice';
+import { useServerTime } from '../features/Clock/useServerTime';
+import { useIsOnline } from '../features/Connectivity/useIsOnline';
+import { formatDateTime, formatTime, toDayKey } from '../utils/dates';
+import { Banner } from './Banner';
+
+function OfflineNotice({ message }) {
+  const { t } = useTranslation();
+  const lastContactAt = useSelector(selectLastContactAt);
+  const now = useServerTime();
+
+  function describeLastContact() {
+    const format = toDayKey(lastContactAt) === toDayKey(now) ? formatTime : formatDateTime;
+    return t('offline.lastUpdated', { time: format(lastContactAt) });
+  }
+
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      title={t('offline.bannerTitle')}
+      message={message ?? (lastContactAt && describeLastContact())}
+    />
+  );
+}
+
+/** Renders only while offline. `message` replaces the time of the last update. */
+export function OfflineBanner({ message }) {
+  return useIsOnline() ? null : <OfflineNotice message={message} />;
+}

@@ -1,0 +1,64 @@
+import { useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import { OtpInput } from 'react-native-otp-entry';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { fontFamilies, fontSizes, radii } from '../constants/theme';
+import { useTheme } from '../features/Theme/ThemeScope';
+import { FieldError } from './FieldError';
+
+export const OTP_LENGTH = 6;
+
+/** The code in typed or pasted `text`, which may be spaced or be the whole SMS. */
+function extractCode(text) {
+  return new RegExp(`\\d{${OTP_LENGTH}}`).exec(text)?.[0] ?? text.replace(/\D/g, '');
+}
+
+/** Six boxes with SMS autofill. `ref.current.clear()` empties and focuses them. */
+export function OtpField({ ref, label, error, onChange, onFilled }) {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const inputRef = useRef(null);
+
+  useImperativeHandle(ref, () => ({
+    clear() {
+      inputRef.current?.setValue('');
+      inputRef.current?.focus();
+    },
+  }));
+
+  return (
+    <View className="gap-3">
+      <OtpInput
+        ref={inputRef}
+        numberOfDigits={OTP_LENGTH}
+        focusColor={colors.accent}
+        hideStick={isMotionReduced}
+        onTextChange={onChange}
+        onFilled={onFilled}
+        textProps={{ maxFontSizeMultiplier: 1.4 }}
+        textInputProps={{
+          'aria-label': label,
+          maxLength: undefined,
+          onChangeText: (text) => inputRef.current.setValue(extractCode(text)),
+        }}
+        theme={{
+          containerStyle: { gap: 8 },
+          pinCodeContainerStyle: {
+            flex: 1,
+            borderWidth: 1.5,
+            borderRadius: radii.field,
+            borderColor: error ? colors.danger : colors.border,
+            backgroundColor: colors.surface,
+          },
+          pinCodeTextStyle: {
+            color: colors.text,
+            fontFamily: fontFamilies.extrabold,
+            fontSize: fontSizes.title[0],
+          },
+        }}
+      />
+      {Boolean(error) && <FieldError message={error} />}
+    </View>
+  );
+}

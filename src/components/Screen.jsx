@@ -1,0 +1,112 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext } from 'react';
+import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shadows, spacing } from '../constants/theme';
+import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { ScreenHeader } from './ScreenHeader';
+
+const BodyInsetContext = createContext(0);
+
+function useBodyProps(onRefresh) {
+  const bottomInset = useContext(BodyInsetContext);
+
+  return {
+    refreshControl: useRefreshControl(onRefresh),
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      flexGrow: 1,
+      gap: spacing.gap,
+      paddingHorizontal: spacing.page,
+      paddingTop: spacing.card,
+      paddingBottom: spacing.card + bottomInset,
+    },
+  };
+}
+
+function ScrollBody({ onRefresh, children }) {
+  return <ScrollView {...useBodyProps(onRefresh)}>{children}</ScrollView>;
+}
+
+/** A FlatList with the page's margins and gaps, for a Screen with `isScrollable={false}`. */
+export function ScreenList({ onRefresh, ...props }) {
+  return <FlatList {...useBodyProps(onRefresh)} {...props} />;
+}
+
+function Footer({ isRaised, bottomInset, children }) {
+  return (
+    <View
+      className={`gap-2.5 px-5 pt-3 ${isRaised ? 'rounded-t-sheet bg-surface' : ''}`}
+      style={[{ paddingBottom: spacing.card + bottomInset }, isRaised && shadows.raised]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/**
+ * The frame of every screen. `frame` is 'green', 'dark' (always dark) or 'none' (content runs
+ * under the status bar). `back` is 'arrow', 'close' or 'none'. `action` is an IconButton's props.
+ * `footer` stays above the keyboard.
+ */
+export function Screen({
+  frame = 'green',
+  title,
+  overline,
+  back,
+  onBack,
+  action,
+  isScrollable = true,
+  onRefresh,
+  footer,
+  isFooterRaised = frame === 'green',
+  children,
+}) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scheme = frame === 'dark' ? 'dark' : theme.scheme;
+  const isGreen = frame === 'green';
+  const bottomInset = isInTabs ? 0 : insets.bottom;
+
+  return (
+    <ThemeScope scheme={scheme}>
+      {isFocused && <StatusBar style={isGreen || scheme === 'light' ? 'dark' : 'light'} />}
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+        {frame !== 'none' && (
+          <View
+            className={isGreen ? 'bg-primary' : 'bg-background'}
+            style={{ height: insets.top + 8 }}
+          />
+        )}
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            overline={overline}
+            isGreen={isGreen}
+            back={back ?? (isInTabs ? 'none' : 'arrow')}
+            onBack={onBack}
+            action={action}
+          />
+        )}
+        <BodyInsetContext value={footer ? 0 : bottomInset}>
+          {isScrollable ? (
+            <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+        </BodyInsetContext>
+        {footer && (
+          <Footer isRaised={isFooterRaised} bottomInset={bottomInset}>
+            {footer}
+          </Footer>
+        )}
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGoBack } from '../navigation/useGoBack';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const BACK_BUTTONS = {
+  arrow: { icon: 'arrow-back', labelKey: 'actions.back' },
+  close: { icon: 'close', labelKey: 'actions.close' },
+};
+
+export function ScreenHeader({ title, overline, isGreen, back, onBack, action }) {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const buttonVariant = isGreen ? 'onPrimary' : 'muted';
+  const backButton = BACK_BUTTONS[back];
+
+  return (
+    <View className={`px-5 pt-2 ${isGreen ? 'rounded-b-sheet bg-primary pb-4' : ''}`}>
+      <View className="min-h-12 flex-row items-center gap-3">
+        {backButton && (
+          <IconButton
+            icon={backButton.icon}
+            label={t(backButton.labelKey)}
+            variant={buttonVariant}
+            onPress={() => (onBack ?? goBack)()}
+          />
+        )}
+        <View className="flex-1">
+          {Boolean(overline) && (
+            <Text variant="secondary" color={isGreen ? 'onPrimary' : 'textSecondary'}>
+              {overline}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            variant={overline ? 'heading' : 'title'}
+            color={isGreen ? 'onPrimary' : 'text'}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+        </View>
+        {action && <IconButton variant={buttonVariant} {...action} />}
+      </View>
+    </View>
+  );
+}

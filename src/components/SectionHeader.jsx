@@ -1,0 +1,16 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+export function SectionHeader({ title, actionLabel, onAction }) {
+  return (
+    // The negative margin keeps the link's 48-point target from adding to the page's gaps.
+    <View className="-my-2 min-h-12 flex-row items-center justify-between gap-3">
+      <Text role="heading" variant="section" className="flex-1">
+        {title}
+      </Text>
+      {actionLabel && <TextLink label={actionLabel} onPress={onAction} />}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { shadows, spacing } from '../constants/theme';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+const TOAST_TYPES = {
+  success: { icon: 'checkmark', tone: 'accent' },
+  error: { icon: 'alert', tone: 'danger' },
+  info: { icon: 'information', tone: 'neutral' },
+};
+
+function renderToast({ type, isVisible, text1: title, text2: message }) {
+  const { icon, tone } = TOAST_TYPES[type];
+
+  return (
+    // The library keeps a hidden toast mounted above the top edge.
+    <View aria-hidden={!isVisible} className="w-full px-5">
+      <View
+        role="status"
+        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3"
+        style={isVisible && shadows.raised}
+      >
+        <IconCircle name={icon} tone={tone} size={36} />
+        <View className="flex-1">
+          <Text variant="bodyBold">{title}</Text>
+          {Boolean(message) && (
+            <Text variant="secondary" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const toastConfig = { success: renderToast, error: renderToast, info: renderToast };
+
+/** `type` is 'success', 'error' or 'info'. */
+export function showToast({ type = 'success', title, message }) {
+  Toast.show({ type, text1: title, text2: message });
+  AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join(' '));
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.gap} />;
+}

@@ -1,0 +1,14 @@
+// Subpath imports: the packages' root modules bundle every weight and every icon family.
+import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { fontFamilies } from './theme';
+
+export const fontAssets = {
+  [fontFamilies.medium]: PlusJakartaSans_500Medium,
+  [fontFamilies.bold]: PlusJakartaSans_700Bold,
+  [fontFamilies.extrabold]: PlusJakartaSans_800ExtraBold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,21 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '../../services/api';
+import { signedIn, signedOut, tokenRenewed } from './sessionSlice';
+import { deleteSession, saveSession } from './sessionStorage';
+
+export const sessionListeners = [
+  {
+    matcher: isAnyOf(signedIn, tokenRenewed),
+    effect: (_action, { extra, getState }) =>
+      saveSession(extra.device.secureStore, getState().session),
+  },
+  {
+    actionCreator: signedOut,
+    effect: (_action, { extra }) => deleteSession(extra.device.secureStore),
+  },
+  {
+    matcher: isAnyOf(signedIn, signedOut),
+    effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
+  },
+];

@@ -1,0 +1,8 @@
+import { useSelector } from 'react-redux';
+
+import { selectIsOnline } from './connectivitySlice';
+
+/** False when the phone has no network or the latest request got no response. */
+export function useIsOnline() {
+  return useSelector(selectIsOnline);
+}

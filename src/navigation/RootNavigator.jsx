@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+
+import { selectIsSignedIn } from '../features/Auth/sessionSlice';
+import { useWalletSubscription } from '../features/Passes/useWalletSubscription';
+import { useTheme } from '../features/Theme/ThemeScope';
+import { linking } from './linking';
+import { MotoristTabs } from './MotoristTabs';
+import { navigationRef } from './navigationRef';
+import { routes } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+function listRoutes(requiredAccess) {
+  return routes.filter(({ access = 'signedIn' }) => access === requiredAccess);
+}
+
+// The first route of each list is the one that the stack opens when the session changes.
+const signedInRoutes = [
+  { name: 'Tabs', component: MotoristTabs },
+  ...listRoutes('signedIn'),
+  ...listRoutes('any'),
+];
+const signedOutRoutes = [...listRoutes('signedOut'), ...listRoutes('any')];
+
+export function RootNavigator() {
+  const isSignedIn = useSelector(selectIsSignedIn);
+  useWalletSubscription();
+  const { colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {(isSignedIn ? signedInRoutes : signedOutRoutes).map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,12 @@
+import { routes } from './routes';
+
+const linkedRoutes = routes.filter((route) => route.path);
+
+export const linking = {
+  // The phone delivers only the https links of the hosts that app.config.js associates with the app.
+  prefixes: ['zadza://', 'https://*'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: Object.fromEntries(linkedRoutes.map(({ name, path }) => [name, path])),
+  },
+};

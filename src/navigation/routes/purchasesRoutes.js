@@ -1,0 +1,2 @@
+/** @type {import('./index').Route[]} */
+export const purchasesRoutes = [];

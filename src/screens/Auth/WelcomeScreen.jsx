@@ -1,0 +1,43 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Banner, IconButton, Logo, OfflineBanner, Screen, Text } from '../../components';
+import { selectHasSessionExpired } from '../../features/Auth/sessionSlice';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { PhoneSignInForm } from './PhoneSignInForm';
+import { WelcomeArtwork } from './WelcomeArtwork';
+
+const MIN_HEIGHT_FOR_ARTWORK = 700;
+
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation('auth');
+  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const isOpenedFromLink = useNavigationState((state) => state.routes[0].name !== 'Welcome');
+  const { height, fontScale } = useWindowDimensions();
+  // The introduction gives way so that the field and its button stay above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasArtwork = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_ARTWORK;
+
+  return (
+    <Screen frame="dark">
+      <View className="flex-row items-center justify-between">
+        <Logo hasName />
+        {isOpenedFromLink && (
+          <IconButton icon="close" label={t('actions.close')} onPress={() => navigation.goBack()} />
+        )}
+      </View>
+      {hasArtwork && <WelcomeArtwork />}
+      {!isKeyboardVisible && (
+        <Text role="heading" variant="display">
+          {t('welcome.title')}
+        </Text>
+      )}
+      <Text color="textSecondary">{t('welcome.instructions')}</Text>
+      {hasSessionExpired && <Banner tone="neutral" message={t('welcome.sessionExpired')} />}
+      <OfflineBanner message={t('welcome.offline')} />
+      <PhoneSignInForm />
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomSheet,
+  Button,
+  ErrorBanner,
+  ListRow,
+  OfflineBanner,
+  showToast,
+  Text,
+} from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { useServerTime } from '../../features/Clock/useServerTime';
+import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { isPassRefundable } from '../../features/Passes/passStatus';
+import { useReplacePassCodeMutation } from '../../services/Passes/passesApi';
+import { formatDateTime } from '../../utils/dates';
+
+function MenuOptions({ pass, onReplaceCode, onClose }) {
+  const { t } = useTranslation('passes');
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const now = useServerTime();
+
+  function openRefund() {
+    onClose();
+    navigation.navigate('Refund', { passId: pass.id });
+  }
+
+  return (
+    <>
+      <OfflineBanner message={t('menu.offline')} />
+      <ListRow
+        icon="refresh"
+        title={t('menu.replaceCode')}
+        subtitle={t('menu.replaceCodeHint')}
+        control="chevron"
+        disabled={!isOnline}
+        onPress={onReplaceCode}
+      />
+      {isPassRefundable(pass, now) && (
+        <ListRow
+          icon="cash-outline"
+          title={t('menu.refund')}
+          subtitle={t('menu.refundHint', { time: formatDateTime(pass.refundableUntil) })}
+          control="chevron"
+          disabled={!isOnline}
+          onPress={openRefund}
+        />
+      )}
+    </>
+  );
+}
+
+function ReplaceCodeConfirmation({ passId, onClose }) {
+  const { t } = useTranslation('passes');
+  const { haptics } = useDevice();
+  const [replacePassCode, { error }] = useReplacePassCodeMutation();
+
+  async function replaceCode() {
+    const { data } = await replacePassCode(passId);
+    if (data) {
+      haptics.notifySuccess();
+      onClose();
+      showToast({ title: t('replaceCode.done'), message: t('replaceCode.doneMessage') });
+    }
+  }
+
+  return (
+    <>
+      <Text color="textSecondary">{t('replaceCode.message')}</Text>
+      <ErrorBanner error={error} />
+      <Button label={t('replaceCode.confirm')} requiresConnection onPress={replaceCode} />
+      <Button label={t('replaceCode.cancel')} variant="secondary" onPress={onClose} />
+    </>
+  );
+}
+
+// The confirmation is a second step of the same sheet: iOS cannot present a modal while another closes.
+export function PassMenu({ pass, isVisible, onClose }) {
+  const { t } = useTranslation('passes');
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeMenu() {
+    onClose();
+    setIsConfirming(false);
+  }
+
+  return (
+    <BottomSheet
+      title={isConfirming ? t('replaceCode.title') : t('menu.title')}
+      isVisible={isVisible}
+      onClose={closeMenu}
+    >
+      {isConfirming ? (
+        <ReplaceCodeConfirmation passId={pass.id} onClose={closeMenu} />
+      ) : (
+        <MenuOptions pass={pass} onReplaceCode={() => setIsConfirming(true)} onClose={closeMenu} />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  OfflineBanner,
+  QueryState,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  StaleDataBanner,
+} from '../../components';
+import { useServerTime } from '../../features/Clock/useServerTime';
+import { applyExpiry, isPassClosed } from '../../features/Passes/passStatus';
+import { useGetMeQuery } from '../../services/Auth/authApi';
+import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
+import { DebtNotice } from './DebtNotice';
+import { NoPasses } from './NoPasses';
+import { PASS_CARD_HEIGHT, PassList } from './PassList';
+import { WalletActions } from './WalletActions';
+import { WalletHeader } from './WalletHeader';
+
+export function PassesScreen({ navigation }) {
+  const { t } = useTranslation('passes');
+  const now = useServerTime();
+  const userQuery = useGetMeQuery();
+  const passesQuery = useGetCurrentPassesQuery();
+  const user = userQuery.data;
+  const passes = passesQuery.data?.filter((pass) => !isPassClosed(applyExpiry(pass, now)));
+  const hasPasses = passes?.length > 0;
+
+  return (
+    <Screen isScrollable={false}>
+      <PassList
+        passes={passes}
+        onRefresh={() => Promise.all([userQuery.refetch(), passesQuery.refetch()])}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <WalletHeader user={user} passes={passes} />
+            <OfflineBanner />
+            <StaleDataBanner query={passesQuery} />
+            {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
+            {hasPasses && <WalletActions passes={passes} />}
+            {hasPasses && (
+              <SectionHeader
+                title={t('home.yourPasses')}
+                actionLabel={t('past.title')}
+                onAction={() => navigation.navigate('PastPasses')}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <View className="grow gap-3">
+            <QueryState
+              query={passesQuery}
+              skeleton={<Skeleton count={3} height={PASS_CARD_HEIGHT} />}
+            >
+              {() => <NoPasses />}
+            </QueryState>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, NextPageState, QueryState, Screen, Skeleton } from '../../components';
+import { flattenPages } from '../../services/pagination';
+import { useGetPastPassesInfiniteQuery } from '../../services/Passes/passesApi';
+import { PASS_CARD_HEIGHT, PassList } from './PassList';
+
+export function PastPassesScreen() {
+  const { t } = useTranslation('passes');
+  const query = useGetPastPassesInfiniteQuery();
+
+  return (
+    <Screen title={t('past.title')} isScrollable={false}>
+      <PassList
+        passes={flattenPages(query.data)}
+        onRefresh={query.refetch}
+        onEndReached={() => query.hasNextPage && !query.isError && query.fetchNextPage()}
+        ListFooterComponent={<NextPageState query={query} />}
+        ListEmptyComponent={
+          <View className="grow gap-3">
+            <QueryState query={query} skeleton={<Skeleton count={4} height={PASS_CARD_HEIGHT} />}>
+              {() => (
+                <EmptyState
+                  icon="archive-outline"
+                  title={t('past.emptyTitle')}
+                  message={t('past.emptyMessage')}
+                />
+              )}
+            </QueryState>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { api } from '../api';
+import { cursorPagination, fetchAllPages } from '../pagination';
+
+const CURRENT_STATUSES = 'active,pending_transfer';
+const PAST_STATUSES = 'consumed,merged,split,expired,void';
+
+export const passesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    // Every page, so that every code is available offline.
+    getCurrentPasses: build.query({
+      queryFn: (_arg, _queryApi, _extraOptions, baseQuery) =>
+        fetchAllPages(baseQuery, { url: '/passes', params: { status: CURRENT_STATUSES } }),
+      providesTags: ['Pass'],
+    }),
+    getPastPasses: build.infiniteQuery({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ pageParam }) => ({
+        url: '/passes',
+        params: { status: PAST_STATUSES, cursor: pageParam },
+      }),
+      providesTags: ['Pass'],
+    }),
+    getPass: build.query({
+      query: (passId) => ({ url: `/passes/${passId}` }),
+      providesTags: ['Pass'],
+    }),
+    getPassRedemptions: build.infiniteQuery({
+      infiniteQueryOptions: cursorPagination,
+      query: ({ queryArg: passId, pageParam }) => ({
+        url: `/passes/${passId}/redemptions`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['Redemption'],
+    }),
+    replacePassCode: build.mutation({
+      query: (passId) => ({ url: `/passes/${passId}/replace-code`, method: 'POST' }),
+      invalidatesTags: ['Pass'],
+      // The old code is already invalid, so the cache must not depend on the refetch succeeding.
+      async onQueryStarted(passId, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          const replacePass = (passes) =>
+            passes.map((pass) => (pass.id === passId ? result.data : pass));
+          dispatch(passesApi.util.updateQueryData('getCurrentPasses', undefined, replacePass));
+        }
+      },
+    }),
+  }),
+});
+
+export const {
+  useGetCurrentPassesQuery,
+  useGetPastPassesInfiniteQuery,
+  useGetPassQuery,
+  useGetPassRedemptionsInfiniteQuery,
+  useReplacePassCodeMutation,
+} = passesApi;

@@ -1,0 +1,33 @@
+// Each domain registers its state here. Increase a `version` when the stored shape changes.
+import { sessionListeners } from '../features/Auth/sessionListeners';
+import { sessionSlice } from '../features/Auth/sessionSlice';
+import { clockSlice } from '../features/Clock/clockSlice';
+import { connectivityListeners } from '../features/Connectivity/connectivityListeners';
+import { connectivitySlice } from '../features/Connectivity/connectivitySlice';
+import { passesSlice } from '../features/Passes/passesSlice';
+import { preferencesListeners } from '../features/Preferences/preferencesListeners';
+import { preferencesSlice } from '../features/Preferences/preferencesSlice';
+import { authApi } from '../services/Auth/authApi';
+import { passesApi } from '../services/Passes/passesApi';
+
+/** Slices that start from their initial state at each launch. */
+export const slices = [connectivitySlice, sessionSlice];
+
+/** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
+export const persistedSlices = [
+  { slice: clockSlice, version: 1 },
+  { slice: passesSlice, version: 1 },
+  { slice: preferencesSlice, version: 1 },
+];
+
+/**
+ * Queries whose latest result is kept in AsyncStorage for its user, and erased at sign-out.
+ * One with no permanent subscriber needs `keepUnusedDataFor: Infinity`.
+ */
+export const persistedQueries = [
+  { endpoint: authApi.endpoints.getMe, version: 1 },
+  { endpoint: passesApi.endpoints.getCurrentPasses, version: 1 },
+];
+
+/** Options for the listener middleware's `startListening`. */
+export const listeners = [...connectivityListeners, ...preferencesListeners, ...sessionListeners];

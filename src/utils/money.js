@@ -1,0 +1,34 @@
+// The app computes in integer US cents. The API sends and receives dollars as decimal strings.
+
+const amountFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+const priceFormat = new Intl.NumberFormat('en-US', {
+  style: 'currency',
+  currency: 'USD',
+  maximumFractionDigits: 4,
+});
+
+/** '32.00' -> 3200 */
+export function toCents(amount) {
+  return Math.round(Number(amount) * 100);
+}
+
+/** 3200 -> '32.00', for a request body. */
+export function toAmountString(cents) {
+  return (cents / 100).toFixed(2);
+}
+
+/** 3200 -> '$32.00' */
+export function formatMoney(cents) {
+  return amountFormat.format(cents / 100);
+}
+
+/** '1.6000' -> '$1.60', '1.5625' -> '$1.5625' */
+export function formatPrice(pricePerLitre) {
+  return priceFormat.format(Number(pricePerLitre));
+}
+
+/** The cost of `decilitres` at `pricePerLitre` (a decimal string of up to 4 places), rounded half up. */
+export function calculateCostCents(decilitres, pricePerLitre) {
+  const millicents = decilitres * Math.round(Number(pricePerLitre) * 10_000);
+  return Math.floor((millicents + 500) / 1000);
+}
