@@ -6,7 +6,8 @@ import { createFakeSecureStore } from './device/secureStore';
 const POPUP_POLL_INTERVAL_MS = 200;
 
 function followOnlineState(network) {
-  const updateState = () => network.setIsConnected(navigator.onLine);
+  const isAirplaneMode = () => sessionStorage.getItem('isAirplaneMode') === 'true';
+  const updateState = () => network.setIsConnected(navigator.onLine && !isAirplaneMode());
   window.addEventListener('online', updateState);
   window.addEventListener('offline', updateState);
   updateState();

@@ -2,10 +2,6 @@ import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { PREVIEW_URL } from './environment';
-
-const PREVIEW_FILES = `${PREVIEW_URL}/**`;
-
 /** Runs `callback(device, argument)` in the page with the fake adapters, and returns its result. */
 export async function controlDevice(page, callback, argument) {
   const device = await page.waitForFunction(() => window.fakeDevice);
@@ -27,17 +23,4 @@ export async function decodeQrCode(page) {
     expect(text, 'a readable QR code on the screen').toBeDefined();
   }).toPass({ timeout: 20_000 });
   return text;
-}
-
-/** Airplane mode. The preview's own files still load, so `page.reload()` is an offline cold start. */
-export async function goOffline(page) {
-  await page.route(PREVIEW_FILES, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
-  await page.context().setOffline(true);
-}
-
-export async function goOnline(page) {
-  await page.context().setOffline(false);
-  await page.unroute(PREVIEW_FILES);
 }
