@@ -1,0 +1,9 @@
+"""Production settings. Every secret and address comes from the environment."""
+
+from config.settings.api import *
+from config.settings.base import *
+from config.settings.environment import *
+from config.settings.jobs import *
+from config.settings.messaging import *
+from config.settings.payments import *
+from config.settings.security import *

@@ -1,0 +1,39 @@
+from celery.schedules import crontab
+
+from config.settings.base import REDIS_KEY_PREFIX, TIME_ZONE
+from config.settings.environment import REDIS_URL
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": REDIS_KEY_PREFIX,
+    "socket_connect_timeout": 0.5,
+    "socket_timeout": 5,
+    "max_retries": 0,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_IGNORE_RESULT = True
+# A request must not wait for the broker: scheduled jobs find the work that matters.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_TIMEZONE = TIME_ZONE
+
+CELERY_BEAT_SCHEDULER = "django_celery_beat.schedulers:DatabaseScheduler"
+CELERY_BEAT_SCHEDULE = {
+    "audit-ledger": {
+        "task": "zadza.audits.tasks.audit_ledger",
+        "schedule": crontab(hour=2, minute=0),
+    },
+    "delete-expired-idempotency-records": {
+        "task": "zadza.common.tasks.delete_expired_idempotency_records",
+        "schedule": crontab(hour=3, minute=0),
+    },
+    "delete-expired-sign-in-records": {
+        "task": "zadza.accounts.tasks.delete_expired_sign_in_records",
+        "schedule": crontab(hour=3, minute=15),
+    },
+    "expire-passes": {"task": "zadza.passes.tasks.expire_passes", "schedule": 300},
+    "send-expiry-reminders": {
+        "task": "zadza.passes.tasks.send_expiry_reminders",
+        "schedule": crontab(hour=9, minute=0),
+    },
+}

@@ -1,0 +1,17 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("zadza.redemptions.urls")),
+    path("", include("zadza.passes.urls")),
+    path("", include("zadza.accounts.urls")),
+    path("", include("zadza.activity.urls")),
+    path("", include("zadza.fleets.urls")),
+    path("", include("zadza.profiles.urls")),
+    path("", include("zadza.purchases.urls")),
+    path("", include("zadza.stations.urls")),
+    path("", include("zadza.transfers.urls")),
+    path("", include("zadza.back_office.urls")),
+]
+
+handler404 = "zadza.common.error_handlers.handle_not_found"
+handler500 = "zadza.common.error_handlers.handle_server_error"

@@ -1,0 +1,37 @@
+"""Development settings: the production settings with local addresses and fakes."""
+
+import os
+
+API_PORT = os.environ.get("API_PORT", "8000")
+
+for name, value in {
+    "DATABASE_URL": "postgres:///zadza",
+    "REDIS_URL": "redis://127.0.0.1:6379/0",
+    "PUBLIC_URL": f"http://localhost:{API_PORT}",
+    "SECRET_KEY": "development-only-secret-key-that-protects-nothing",
+    "OFFLINE_SIGNING_SECRET": "development-only-signing-secret",
+    "KANNEL_URL": "",
+    "KANNEL_USERNAME": "",
+    "KANNEL_PASSWORD": "",
+    "DEFAULT_FROM_EMAIL": "Zadza <hello@zadza.example>",
+    # Under ASGI each request has its own thread, so a persistent connection would leak.
+    "DATABASE_CONNECTION_MAX_AGE": "0",
+}.items():
+    os.environ.setdefault(name, value)
+
+from config.settings import *
+
+DEBUG = True
+ALLOWED_HOSTS = ["*"]
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+ROOT_URLCONF = "dev.urls"
+
+# The browser preview is served from another port.
+CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+CORS_EXPOSE_HEADERS = ["Renewed-Token", "Retry-After", "Server-Time"]
+
+ADDRESS_RATE_LIMITS = {}
+SMS_SENDER = "dev.sms.FakeSmsSender"
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"

@@ -1,0 +1,14 @@
+from django.urls import path
+
+from config import urls as production_urls
+from dev import views
+
+urlpatterns = [
+    *production_urls.urlpatterns,
+    path("dev/invites", views.InviteView.as_view()),
+    path("dev/sms", views.SmsView.as_view()),
+    path("dev/users", views.UserView.as_view()),
+]
+
+handler404 = production_urls.handler404
+handler500 = production_urls.handler500

@@ -1,0 +1,1469 @@
+openapi: 3.0.3
+info:
+  title: Zadza API
+  version: 1.0.0
+paths:
+  /attendant/link:
+    post:
+      operationId: attendant_link_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - attendant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkAttendantRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /attendant/offline-settings:
+    get:
+      operationId: attendant_offline_settings_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfflineSettings'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /attendant/redemptions:
+    get:
+      operationId: attendant_redemptions_retrieve
+      description: The redemptions that this attendant recorded today at their station.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RedemptionPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /attendant/revocations:
+    get:
+      operationId: attendant_revocations_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RevocationPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/otp/request:
+    post:
+      operationId: auth_otp_request_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CodeSent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/otp/verify:
+    post:
+      operationId: auth_otp_verify_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me:
+    get:
+      operationId: me_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    patch:
+      operationId: me_partial_update
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateProfileRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes:
+    get:
+      operationId: passes_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: status
+        schema:
+          type: string
+          minLength: 1
+        description: One or more statuses, comma-separated.
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PassPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}:
+    get:
+      operationId: passes_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}/redemptions:
+    get:
+      operationId: passes_redemptions_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RedemptionPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}/refund:
+    post:
+      operationId: passes_refund_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}/replace-code:
+    post:
+      operationId: passes_replace_code_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}/split:
+    post:
+      operationId: passes_split_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SplitRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SplitResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/merge:
+    post:
+      operationId: passes_merge_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MergeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /prices:
+    get:
+      operationId: prices_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - prices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PricePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /redemptions:
+    post:
+      operationId: redemptions_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - redemptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedeemRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /redemptions/{redemption_id}/reverse:
+    post:
+      operationId: redemptions_reverse_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: redemption_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - redemptions
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /redemptions/lookup:
+    post:
+      operationId: redemptions_lookup_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - redemptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LookupRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LookupResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /redemptions/sync:
+    post:
+      operationId: redemptions_sync_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - redemptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResults'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    CodeSent:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        resendAfterSeconds:
+          type: integer
+      required:
+      - resendAfterSeconds
+    Debt:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - grade
+      - litres
+    Error:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        details:
+          type: object
+          additionalProperties: {}
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - fields
+      - message
+    LinkAttendantRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        inviteCode:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - inviteCode
+    LookupRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passCode:
+          type: string
+          minLength: 1
+          description: The QR text or the short code.
+          maxLength: 1000
+      required:
+      - passCode
+    LookupResult:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        driverPlate:
+          type: string
+      required:
+      - driverPlate
+      - grade
+      - remainingLitres
+    MergeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - passIds
+    OfflineSettings:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        publicKeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicKey'
+        maxUnsyncedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        attendantHash:
+          type: string
+          description: The `ownerHash` of the attendant's passes.
+      required:
+      - attendantHash
+      - maxUnsyncedLitres
+      - publicKeys
+    Pass:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        status:
+          enum:
+          - active
+          - pending_transfer
+          - consumed
+          - merged
+          - split
+          - expired
+          - void
+          type: string
+          description: |-
+            * `active` - Active
+            * `pending_transfer` - Pending Transfer
+            * `consumed` - Consumed
+            * `merged` - Merged
+            * `split` - Split
+            * `expired` - Expired
+            * `void` - Void
+          x-spec-enum-id: ba381d74649cbc6b
+        originalLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        remainingCost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        parentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        shortCode:
+          type: string
+          nullable: true
+        offlineToken:
+          type: string
+          nullable: true
+        offlineCapLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        offlineValidUntil:
+          type: string
+          format: date-time
+          nullable: true
+        refundableUntil:
+          type: string
+          format: date-time
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - expiresAt
+      - grade
+      - id
+      - offlineCapLitres
+      - offlineToken
+      - offlineValidUntil
+      - originalLitres
+      - parentIds
+      - refundableUntil
+      - remainingCost
+      - remainingLitres
+      - shortCode
+      - status
+    PassPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pass'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PatchedUpdateProfileRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        smsReceipts:
+          type: boolean
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+    Price:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        effectiveFrom:
+          type: string
+          format: date-time
+        onSale:
+          type: boolean
+      required:
+      - effectiveFrom
+      - grade
+      - onSale
+      - pricePerLitre
+    PricePage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Price'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Profile:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        phone:
+          type: string
+        displayName:
+          type: string
+        authProviders:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        role:
+          enum:
+          - motorist
+          - attendant
+          type: string
+          description: |-
+            * `motorist` - Motorist
+            * `attendant` - Attendant
+          x-spec-enum-id: 82eee5d80a63ac00
+        stationId:
+          type: string
+          format: uuid
+          nullable: true
+        stationName:
+          type: string
+          nullable: true
+        smsReceipts:
+          type: boolean
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+        createdAt:
+          type: string
+          format: date-time
+        creditBalance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          readOnly: true
+        debts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Debt'
+          readOnly: true
+      required:
+      - authProviders
+      - createdAt
+      - creditBalance
+      - debts
+      - displayName
+      - id
+      - language
+      - phone
+      - role
+      - smsReceipts
+      - stationId
+      - stationName
+    PublicKey:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: integer
+        publicKey:
+          type: string
+          readOnly: true
+          description: An Ed25519 key in hexadecimal.
+      required:
+      - id
+      - publicKey
+    RedeemRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passCode:
+          type: string
+          minLength: 1
+          description: The QR text or the short code.
+          maxLength: 1000
+        id:
+          type: string
+          format: uuid
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - id
+      - litres
+      - passCode
+    Redemption:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+        status:
+          enum:
+          - accepted
+          - rejected_conflict
+          - reversed
+          type: string
+          description: |-
+            * `accepted` - Accepted
+            * `rejected_conflict` - Conflict
+            * `reversed` - Reversed
+          x-spec-enum-id: 2d04cb5277286bda
+        syncedAt:
+          type: string
+          format: date-time
+        conflictReason:
+          enum:
+          - invalid_item
+          - invalid_token
+          - outside_validity
+          - attendant_removed
+          - code_replaced
+          - own_pass
+          - over_offline_cap
+          - refused_online
+          - litres_unavailable
+          - ''
+          type: string
+          description: |-
+            * `invalid_item` - The device sent an unreadable record
+            * `invalid_token` - The code was not a valid Zadza code
+            * `outside_validity` - The code was not valid offline at that time
+            * `attendant_removed` - The attendant was not linked to the station
+            * `code_replaced` - The owner had replaced the code
+            * `own_pass` - The pass belongs to the attendant
+            * `over_offline_cap` - The fill was over the offline limit
+            * `refused_online` - The pass could not cover a fill that was started online
+            * `litres_unavailable` - The pass no longer had the litres
+          x-spec-enum-id: b7da749c1be5a44c
+          default: ''
+        resolution:
+          enum:
+          - charged
+          - written_off
+          - declined
+          - ''
+          type: string
+          description: |-
+            * `charged` - Charged to the owner
+            * `written_off` - Written off
+            * `declined` - Not paid
+          x-spec-enum-id: a56199113a046dd5
+          default: ''
+        passId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerHash:
+          type: string
+          nullable: true
+        stationId:
+          type: string
+          format: uuid
+        stationName:
+          type: string
+        attendantId:
+          type: string
+          format: uuid
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          - ''
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        mode:
+          enum:
+          - online
+          - offline
+          type: string
+          description: |-
+            * `online` - Online
+            * `offline` - Offline
+          x-spec-enum-id: 18dd9c052fc1ec43
+        redeemedAt:
+          type: string
+          format: date-time
+      required:
+      - attendantId
+      - grade
+      - id
+      - litres
+      - mode
+      - ownerHash
+      - passId
+      - redeemedAt
+      - remainingLitres
+      - stationId
+      - stationName
+      - status
+      - syncedAt
+    RedemptionPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Redemption'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    Revocation:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passId:
+          type: string
+          format: uuid
+        codeVersion:
+          type: integer
+        revokedAt:
+          type: string
+          format: date-time
+      required:
+      - codeVersion
+      - passId
+      - revokedAt
+    RevocationPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Revocation'
+        next:
+          type: string
+          nullable: true
+        resumeCursor:
+          type: string
+          description: The cursor from which to ask for changes.
+      required:
+      - next
+      - results
+      - resumeCursor
+    SendCodeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+          default: en
+      required:
+      - phone
+    SignIn:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    SplitRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        portions:
+          type: array
+          items:
+            type: string
+            format: decimal
+            pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - portions
+    SplitResult:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pass'
+      required:
+      - passes
+    SyncItemRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passCode:
+          type: string
+          minLength: 1
+          description: The QR text or the short code.
+          maxLength: 1000
+        id:
+          type: string
+          format: uuid
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        redeemedAt:
+          type: string
+          format: date-time
+        mode:
+          enum:
+          - online
+          - offline
+          type: string
+          description: |-
+            * `online` - Online
+            * `offline` - Offline
+          x-spec-enum-id: 18dd9c052fc1ec43
+        stationId:
+          type: string
+          format: uuid
+          nullable: true
+        reversedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - id
+      - litres
+      - passCode
+      - redeemedAt
+    SyncRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        redemptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncItemRequest'
+          maxItems: 200
+      required:
+      - redemptions
+    SyncResult:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+        status:
+          enum:
+          - accepted
+          - rejected_conflict
+          - reversed
+          type: string
+          description: |-
+            * `accepted` - Accepted
+            * `rejected_conflict` - Conflict
+            * `reversed` - Reversed
+          x-spec-enum-id: 2d04cb5277286bda
+        syncedAt:
+          type: string
+          format: date-time
+        conflictReason:
+          enum:
+          - invalid_item
+          - invalid_token
+          - outside_validity
+          - attendant_removed
+          - code_replaced
+          - own_pass
+          - over_offline_cap
+          - refused_online
+          - litres_unavailable
+          - ''
+          type: string
+          description: |-
+            * `invalid_item` - The device sent an unreadable record
+            * `invalid_token` - The code was not a valid Zadza code
+            * `outside_validity` - The code was not valid offline at that time
+            * `attendant_removed` - The attendant was not linked to the station
+            * `code_replaced` - The owner had replaced the code
+            * `own_pass` - The pass belongs to the attendant
+            * `over_offline_cap` - The fill was over the offline limit
+            * `refused_online` - The pass could not cover a fill that was started online
+            * `litres_unavailable` - The pass no longer had the litres
+          x-spec-enum-id: b7da749c1be5a44c
+          default: ''
+        resolution:
+          enum:
+          - charged
+          - written_off
+          - declined
+          - ''
+          type: string
+          description: |-
+            * `charged` - Charged to the owner
+            * `written_off` - Written off
+            * `declined` - Not paid
+          x-spec-enum-id: a56199113a046dd5
+          default: ''
+        passId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerHash:
+          type: string
+          nullable: true
+      required:
+      - id
+      - ownerHash
+      - passId
+      - status
+      - syncedAt
+    SyncResults:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncResult'
+      required:
+      - results
+    User:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        phone:
+          type: string
+        displayName:
+          type: string
+        authProviders:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        role:
+          enum:
+          - motorist
+          - attendant
+          type: string
+          description: |-
+            * `motorist` - Motorist
+            * `attendant` - Attendant
+          x-spec-enum-id: 82eee5d80a63ac00
+        stationId:
+          type: string
+          format: uuid
+          nullable: true
+        stationName:
+          type: string
+          nullable: true
+        smsReceipts:
+          type: boolean
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - authProviders
+      - createdAt
+      - displayName
+      - id
+      - language
+      - phone
+      - role
+      - smsReceipts
+      - stationId
+      - stationName
+    VerifyCodeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+        deviceName:
+          type: string
+          default: ''
+          maxLength: 80
+      required:
+      - code
+      - phone
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,87 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+from uuid import uuid4
+
+import pytest
+from django.db import connection
+from django.utils import timezone
+from rest_framework.test import APIClient
+
+from zadza.accounts.sessions import start_session
+from zadza.audits.comparisons import find_differences
+from zadza.passes.models import FuelPass
+from zadza.passes.offline_tokens import issue_offline_tokens
+
+
+def create_client(user=None):
+    client = APIClient()
+    client.default_format = "json"
+    if user:
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {start_session(user)}")
+    return client
+
+
+def get_error(response):
+    """Return `(status, code)` of a refusal."""
+    return response.status_code, response.json().get("code")
+
+
+def reload(instance):
+    return type(instance).objects.get(pk=instance.pk)
+
+
+def issue_token(fuel_pass):
+    """Return the QR text that the pass's owner would see now."""
+    current_pass = reload(fuel_pass)
+    return issue_offline_tokens(current_pass.owner_id, [current_pass])[fuel_pass.id].text
+
+
+def redeem(attendant, pass_code, litres, redemption_id=None):
+    body = {"id": str(redemption_id or uuid4()), "passCode": pass_code, "litres": str(litres)}
+    return create_client(attendant).post("/redemptions", body)
+
+
+def build_sync_item(pass_code, litres, **overrides):
+    return {
+        "id": str(uuid4()),
+        "passCode": pass_code,
+        "litres": str(litres),
+        "redeemedAt": timezone.now().isoformat(),
+        **overrides,
+    }
+
+
+def sync(attendant, *items):
+    """Sync `items` and return their results."""
+    response = create_client(attendant).post("/redemptions/sync", {"redemptions": items})
+    assert response.status_code == 200, response.json()
+    return response.json()["results"]
+
+
+def sum_usable_litres(owner):
+    passes = FuelPass.objects.filter(owner=owner).filter_usable()
+    return sum(fuel_pass.remaining_litres for fuel_pass in passes)
+
+
+def assert_ledger_balances():
+    assert find_differences() == []
+
+
+def run_concurrently(*functions):
+    """Start `functions` together, each on its own connection. Mark the test `transactional`."""
+    barrier = Barrier(len(functions))
+
+    def run_function(function):
+        try:
+            connection.ensure_connection()
+            barrier.wait()
+            return function()
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(run_function, functions))
+
+
+# Commits for real: needed by threads, and for SMS, mail and events, which are sent after commit.
+transactional = pytest.mark.django_db(transaction=True)

@@ -1,0 +1,226 @@
+from datetime import timedelta
+from decimal import Decimal
+from uuid import uuid4
+
+import pytest
+from django.utils import timezone
+
+from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    create_client,
+    get_error,
+    issue_token,
+    redeem,
+    reload,
+    run_concurrently,
+    transactional,
+)
+from tests.sms import list_sms
+from zadza.credits.services import get_credit_balance
+from zadza.redemptions.models import Redemption
+from zadza.stations.attendants import remove_attendant
+from zadza.stations.models import Price
+
+
+def look_up(attendant, pass_code):
+    return create_client(attendant).post("/redemptions/lookup", {"passCode": pass_code})
+
+
+def test_lookup_shows_grade_and_litres(attendant, fuel_pass):
+    body = look_up(attendant, issue_token(fuel_pass)).json()
+
+    assert (body["grade"], body["remainingLitres"]) == ("unleaded", "20.0")
+
+
+def test_short_code_is_read_as_people_type_it(attendant, fuel_pass):
+    fuel_pass.short_code = "01ABC1D0EF"
+    fuel_pass.save()
+
+    assert look_up(attendant, " oiabc-LD0 ef\n").status_code == 200
+
+
+def test_redemption_debits_the_pass(attendant, fuel_pass):
+    response = redeem(attendant, issue_token(fuel_pass), 8)
+
+    assert response.status_code == 201
+    assert reload(fuel_pass).remaining_litres == 12
+    assert_ledger_balances()
+
+
+def test_redemption_is_listed_on_its_pass(client, attendant, fuel_pass):
+    redeem(attendant, fuel_pass.short_code, "8,5")
+
+    [row] = client.get(f"/passes/{fuel_pass.id}/redemptions").json()["results"]
+
+    assert (row["litres"], row["stationName"]) == ("8.5", "Avondale Service Station")
+
+
+def test_last_litre_consumes_the_pass(attendant, fuel_pass):
+    redeem(attendant, fuel_pass.short_code, 20)
+
+    assert reload(fuel_pass).status == "consumed"
+
+
+def test_fraction_below_one_litre_returns_to_credit(user, attendant, fuel_pass):
+    redeem(attendant, fuel_pass.short_code, "19.5")
+
+    assert reload(fuel_pass).status == "consumed"
+    assert get_credit_balance(user.id) == Decimal("0.80")
+    assert_ledger_balances()
+
+
+def test_redemption_stores_the_price_in_effect(attendant, fuel_pass):
+    now = timezone.now()
+    Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=now)
+    Price.objects.create(grade="unleaded", price_per_litre="9", effective_from=now + timedelta(1))
+
+    redeem(attendant, fuel_pass.short_code, 8)
+
+    assert Redemption.objects.get().price_per_litre == Decimal("1.70")
+
+
+@pytest.mark.parametrize(
+    ("litres", "expected_error"),
+    [
+        ("20.1", (409, "insufficient_litres")),
+        ("0.9", (400, "invalid_input")),
+        ("-5", (400, "invalid_input")),
+        ("12.55", (400, "invalid_input")),
+    ],
+)
+def test_bad_litres_change_nothing(attendant, fuel_pass, litres, expected_error):
+    assert get_error(redeem(attendant, fuel_pass.short_code, litres)) == expected_error
+    assert reload(fuel_pass).remaining_litres == 20
+
+
+@pytest.mark.parametrize(
+    ("pass_code", "expected_error"),
+    [
+        ("https://example.com/menu", (400, "pass_code_invalid")),
+        ("AAAAAAAAAA", (404, "pass_code_unknown")),
+    ],
+)
+def test_unknown_code_is_named(attendant, pass_code, expected_error):
+    assert get_error(look_up(attendant, pass_code)) == expected_error
+
+
+def test_altered_token_is_refused(attendant, fuel_pass):
+    token = issue_token(fuel_pass)
+    altered_token = token[:100] + ("A" if token[100] != "A" else "B") + token[101:]
+
+    assert get_error(look_up(attendant, altered_token)) == (400, "pass_code_bad_signature")
+
+
+def test_token_works_online_after_72_hours(attendant, fuel_pass, clock):
+    token = issue_token(fuel_pass)
+    clock.shift(timedelta(days=10))
+
+    assert redeem(attendant, token, 8).status_code == 201
+
+
+def test_replaced_codes_fail(client, attendant, fuel_pass):
+    token = issue_token(fuel_pass)
+
+    client.post(f"/passes/{fuel_pass.id}/replace-code")
+
+    assert get_error(redeem(attendant, token, 8)) == (409, "pass_code_replaced")
+    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (404, "pass_code_unknown")
+
+
+def test_expired_pass_is_refused_before_the_job_runs(attendant, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at)
+
+    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (409, "pass_expired")
+
+
+def test_attendant_cannot_redeem_their_own_pass(attendant):
+    assert get_error(redeem(attendant, buy_pass(attendant).short_code, 8)) == (403, "own_pass")
+
+
+def test_motorist_cannot_redeem(fuel_pass):
+    assert get_error(redeem(UserFactory(), fuel_pass.short_code, 8)) == (403, "not_attendant")
+
+
+def test_removed_attendant_cannot_redeem(attendant, fuel_pass):
+    remove_attendant(attendant.id)
+
+    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (403, "not_attendant")
+
+
+def test_failed_lookups_are_throttled(attendant, fuel_pass, clock):
+    clock.move_to(timezone.now(), tick=False)
+    for _ in range(10):
+        look_up(attendant, "AAAAAAAAAA")
+
+    assert get_error(look_up(attendant, fuel_pass.short_code)) == (429, "too_many_lookups")
+
+
+@pytest.mark.parametrize("litres", [8, 20])
+def test_repeated_request_returns_the_first_result(attendant, fuel_pass, litres):
+    redemption_id = uuid4()
+
+    first = redeem(attendant, fuel_pass.short_code, litres, redemption_id)
+    second = redeem(attendant, fuel_pass.short_code, litres, redemption_id)
+
+    assert (second.status_code, second.json()) == (201, first.json())
+    assert reload(fuel_pass).remaining_litres == 20 - litres
+
+
+def test_id_cannot_be_reused_for_other_litres(attendant, fuel_pass):
+    redemption_id = redeem(attendant, fuel_pass.short_code, 8).json()["id"]
+
+    response = redeem(attendant, fuel_pass.short_code, 5, redemption_id)
+
+    assert get_error(response) == (409, "redemption_id_reused")
+
+
+def test_id_cannot_be_reused_for_another_pass(user, attendant, fuel_pass):
+    redemption_id = redeem(attendant, fuel_pass.short_code, 8).json()["id"]
+
+    response = redeem(attendant, buy_pass(user).short_code, 8, redemption_id)
+
+    assert get_error(response) == (409, "redemption_id_reused")
+
+
+@transactional
+def test_one_of_two_simultaneous_fills_succeeds(attendant, fuel_pass):
+    other_attendant = create_attendant()
+
+    responses = run_concurrently(
+        lambda: redeem(attendant, fuel_pass.short_code, 15),
+        lambda: redeem(other_attendant, fuel_pass.short_code, 15),
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
+    assert reload(fuel_pass).remaining_litres == 5
+
+
+@transactional
+def test_simultaneous_repeats_have_one_effect(attendant, fuel_pass):
+    redemption_id = uuid4()
+
+    responses = run_concurrently(
+        *[lambda: redeem(attendant, fuel_pass.short_code, 5, redemption_id)] * 3
+    )
+
+    assert [response.status_code for response in responses] == [201] * 3
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+@transactional
+def test_owner_gets_an_sms_receipt(user, attendant, fuel_pass):
+    redeem(attendant, fuel_pass.short_code, 8)
+
+    assert list_sms(user.phone) == [
+        "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass."
+    ]
+
+
+@transactional
+def test_owner_can_turn_sms_receipts_off(user, client, attendant, fuel_pass):
+    client.patch("/me", {"smsReceipts": False})
+
+    redeem(attendant, fuel_pass.short_code, 8)
+
+    assert list_sms(user.phone) == []

@@ -1,0 +1,59 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.utils import timezone
+
+from zadza.common.choices import Language
+from zadza.common.models import BaseModel
+
+
+class Role(models.TextChoices):
+    MOTORIST = "motorist"
+    ATTENDANT = "attendant"
+
+
+class User(BaseModel):
+    """A customer or attendant. Operators are Django's own users, and cannot hold fuel."""
+
+    # Null once the account is deleted.
+    phone = models.CharField(max_length=16, unique=True, null=True, blank=True)
+    display_name = models.CharField(max_length=60, blank=True)
+    language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
+    sms_receipts = models.BooleanField(default=True)
+    station = models.ForeignKey(
+        "stations.Station", models.PROTECT, null=True, blank=True, related_name="attendants"
+    )
+    is_suspended = models.BooleanField(default=False)
+
+    is_authenticated = True
+
+    def __str__(self) -> str:
+        return self.display_name or self.phone or "Deleted account"
+
+    @property
+    def role(self) -> Role:
+        return Role.ATTENDANT if self.station_id else Role.MOTORIST
+
+
+class Session(BaseModel):
+    """One signed-in device. Deleting the row revokes its token."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
+    device_name = models.CharField(max_length=80, blank=True)
+    renewed_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return self.device_name
+
+
+class OneTimeCode(models.Model):
+    """The newest code sent to a number, and when the number asked for codes in the last day."""
+
+    phone = models.CharField(max_length=16, primary_key=True)
+    # Empty once the code is used.
+    code_hash = models.CharField(max_length=64, blank=True)
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    sent_at = models.DateTimeField(default=timezone.now)
+    request_times = ArrayField(models.DateTimeField(), default=list)
+
+    def __str__(self) -> str:
+        return f"Code sent at {self.sent_at}"

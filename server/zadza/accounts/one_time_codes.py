@@ -1,0 +1,93 @@
+import math
+import secrets
+from datetime import datetime, timedelta
+
+from django.db import transaction
+from django.utils import timezone
+from django.utils.crypto import constant_time_compare, salted_hmac
+
+from zadza.accounts.models import OneTimeCode
+from zadza.common.errors import DomainError, RateLimitError, UnavailableError
+from zadza.notifications.errors import SmsError
+from zadza.notifications.sms import SmsTemplate
+from zadza.notifications.sms_sender import get_sms_sender
+
+CODE_LENGTH = 6
+CODE_LIFETIME_MINUTES = 5
+MAX_ATTEMPTS = 5
+RESEND_INTERVAL = timedelta(seconds=30)
+REQUEST_LIMITS = {timedelta(hours=1): 5, timedelta(days=1): 15}
+
+CODE_SMS = SmsTemplate(
+    en="{code} is your Zadza code. It lasts {minutes} minutes. Never share it.",
+    sn="{code} ndiyo kodhi yako yeZadza. Inoshanda kwemaminitsi {minutes}. Usaipa mumwe munhu.",
+    nd="{code} yikhodi yakho yeZadza. Isebenza imizuzu engu-{minutes}. Ungayiphi muntu.",
+)
+
+
+def send_one_time_code(*, phone: str, language: str) -> None:
+    """Replace the number's code and send it within the request, so that a failure is reported."""
+    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+    code_hash = _hash_code(phone, code)
+    _store_code(phone, code_hash)
+    text = CODE_SMS.render(language, code=code, minutes=CODE_LIFETIME_MINUTES)
+    try:
+        get_sms_sender().send(phone=phone, text=text, validity_minutes=CODE_LIFETIME_MINUTES)
+    except SmsError as error:
+        OneTimeCode.objects.filter(phone=phone, code_hash=code_hash).update(code_hash="")
+        raise UnavailableError(
+            "sms_unavailable", "We couldn’t send your code. Try again in a moment."
+        ) from error
+
+
+def verify_one_time_code(*, phone: str, code: str) -> None:
+    """Consume the number's code, or raise. Call it outside a transaction, so attempts persist."""
+    with transaction.atomic():
+        record = OneTimeCode.objects.select_for_update().filter(phone=phone).first()
+        oldest_valid_time = timezone.now() - timedelta(minutes=CODE_LIFETIME_MINUTES)
+        if record is None or not record.code_hash or record.sent_at <= oldest_valid_time:
+            raise DomainError("otp_expired", "That code has expired. Ask for a new one.")
+        if record.attempt_count >= MAX_ATTEMPTS:
+            raise DomainError("otp_attempts_exceeded", "Too many wrong codes. Ask for a new one.")
+        is_correct = constant_time_compare(record.code_hash, _hash_code(phone, code))
+        record.attempt_count += 1
+        if is_correct:
+            record.code_hash = ""
+        record.save()
+    if not is_correct:
+        details = {"attemptsLeft": MAX_ATTEMPTS - record.attempt_count}
+        raise DomainError("otp_incorrect", "That code isn’t right.", details=details)
+
+
+@transaction.atomic
+def _store_code(phone: str, code_hash: str) -> None:
+    record, _ = OneTimeCode.objects.select_for_update().get_or_create(phone=phone)
+    now = timezone.now()
+    _check_request_limits(record, now)
+    recent_times = [time for time in record.request_times if now - time < max(REQUEST_LIMITS)]
+    record.request_times = [*recent_times, now]
+    record.code_hash = code_hash
+    record.attempt_count = 0
+    record.sent_at = now
+    record.save()
+
+
+def _check_request_limits(record: OneTimeCode, now: datetime) -> None:
+    for window, max_count in REQUEST_LIMITS.items():
+        times = [time for time in record.request_times if now - time < window]
+        if len(times) >= max_count:
+            raise RateLimitError(
+                "otp_request_limit",
+                "You’ve asked for too many codes. Try again later.",
+                retry_after_seconds=math.ceil((times[0] + window - now).total_seconds()),
+            )
+    if record.code_hash and now - record.sent_at < RESEND_INTERVAL:
+        raise RateLimitError(
+            "otp_resend_too_soon",
+            "We’ve just sent you a code. Wait a moment before asking again.",
+            retry_after_seconds=math.ceil((record.sent_at + RESEND_INTERVAL - now).total_seconds()),
+        )
+
+
+def _hash_code(phone: str, code: str) -> str:
+    return salted_hmac("one-time-code", f"{phone}:{code}", algorithm="sha256").hexdigest()

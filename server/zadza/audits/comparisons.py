@@ -1,0 +1,127 @@
+"""Compares the ledger with the tables that it describes.
+
+Each comparison is one SQL statement, so it sees one snapshot while the service keeps running.
+"""
+
+from collections.abc import Iterator
+from typing import Any
+
+from django.db.models import Case, DecimalField, F, OuterRef, Q, QuerySet, Subquery, Sum, When
+from django.db.models.functions import Coalesce
+
+from zadza.accounts.models import User
+from zadza.common.quantities import ZERO
+from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
+from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.redemptions.models import IS_PAYABLE, Redemption
+
+MAX_DIFFERENCES_PER_COMPARISON = 20
+
+DISPENSING_KINDS = [EntryKind.REDEMPTION, EntryKind.REVERSAL]
+REFUND_KINDS = [EntryKind.REFUND, EntryKind.FRACTION_RETURN]
+RESERVATION_KINDS = [EntryKind.CREDIT_RESERVATION, EntryKind.CREDIT_RELEASE]
+DISPENSED_LITRES = F("owed_litres") + F("written_off_litres") - F("litres")
+
+
+def find_differences() -> list[str]:
+    return [
+        *_compare_balances(),
+        *_compare_sources(),
+        *_check_litre_totals(),
+        *_check_cost_totals(),
+    ]
+
+
+def _compare_balances() -> Iterator[str]:
+    passes = FuelPass.objects.all()
+    open_litres = _select_when(Q(status__in=OPEN_STATUSES), "remaining_litres")
+    yield from _compare("pass litres", passes, F("remaining_litres"), _sum("litres", "pass_id"))
+    yield from _compare("pass cost", passes, F("remaining_cost"), _sum("cost", "pass_id"))
+    yield from _compare("closed pass litres", passes, F("remaining_litres"), open_litres)
+    yield from _compare(
+        "credit", User.objects.all(), Coalesce("credit__balance", ZERO), _sum("credit", "user_id")
+    )
+    yield from _compare(
+        "debt",
+        Debt.objects.all(),
+        F("outstanding_litres"),
+        _sum("owed_litres", "reference_id", outer_field="redemption_id"),
+    )
+
+
+def _compare_sources() -> Iterator[str]:
+    purchases = Purchase.objects.all()
+    is_paid = Q(status=PurchaseStatus.PAID)
+    holds_credit = is_paid | Q(status=PurchaseStatus.PENDING)
+    is_sale = Q(kind=EntryKind.SALE)
+    for name, purchase_field, condition, ledger_value, entry_filter in [
+        ("purchase litres", "litres", is_paid, F("litres"), is_sale),
+        ("purchase amount", "amount", is_paid, F("cost"), is_sale),
+        (
+            "purchase credit",
+            "credit_amount",
+            holds_credit,
+            -F("credit"),
+            Q(kind__in=RESERVATION_KINDS),
+        ),
+    ]:
+        actual = _select_when(condition, purchase_field)
+        yield from _compare(
+            name, purchases, actual, _sum(ledger_value, "reference_id", entry_filter)
+        )
+    yield from _compare(
+        "redemption litres",
+        Redemption.objects.all(),
+        _select_when(IS_PAYABLE, "litres"),
+        _sum(DISPENSED_LITRES, "reference_id", Q(kind__in=DISPENSING_KINDS)),
+    )
+
+
+def _check_litre_totals() -> Iterator[str]:
+    for row in (
+        LedgerEntry.objects.exclude(grade="")
+        .values("grade")
+        .annotate(
+            sold=Sum("litres", filter=Q(kind=EntryKind.SALE), default=ZERO),
+            owed=Sum("owed_litres"),
+            written_off=Sum("written_off_litres"),
+            held=Sum("litres"),
+            dispensed=Sum(DISPENSED_LITRES, filter=Q(kind__in=DISPENSING_KINDS), default=ZERO),
+            expired=Sum(-F("litres"), filter=Q(kind=EntryKind.EXPIRY), default=ZERO),
+            refunded=Sum(-F("litres"), filter=Q(kind__in=REFUND_KINDS), default=ZERO),
+        )
+    ):
+        inflow = row["sold"] + row["owed"] + row["written_off"]
+        outflow = row["held"] + row["dispensed"] + row["expired"] + row["refunded"]
+        if inflow != outflow:
+            yield (
+                f"{row['grade']}: sold + owed + written off is {inflow} L, "
+                f"but held + dispensed + expired + refunded is {outflow} L"
+            )
+
+
+def _check_cost_totals() -> Iterator[str]:
+    """Moving litres between passes, or cost into credit, neither creates nor destroys money."""
+    neutral_kinds = [EntryKind.SPLIT, EntryKind.MERGE, EntryKind.TRANSFER, *REFUND_KINDS]
+    totals = LedgerEntry.objects.filter(kind__in=neutral_kinds).values_list("kind")
+    for kind, total in totals.annotate(total=Sum(F("cost") + F("credit"))):
+        if total:
+            yield f"{kind}: cost and credit sum to {total}, not 0"
+
+
+def _compare(name: str, rows: QuerySet[Any], actual: Any, expected: Any) -> Iterator[str]:
+    differing_rows = rows.annotate(actual=actual, expected=expected).exclude(actual=F("expected"))
+    values = differing_rows.values_list("pk", "actual", "expected")
+    for primary_key, actual_value, expected_value in values[:MAX_DIFFERENCES_PER_COMPARISON]:
+        yield f"{name} of {primary_key}: is {actual_value}, expected {expected_value}"
+
+
+def _sum(value: Any, key: str, condition: Q | None = None, *, outer_field: str = "pk") -> Coalesce:
+    """Sum `value` over the ledger entries whose `key` equals the outer row's `outer_field`."""
+    entries = LedgerEntry.objects.filter(condition or Q(), **{key: OuterRef(outer_field)})
+    return Coalesce(Subquery(entries.values(key).annotate(total=Sum(value)).values("total")), ZERO)
+
+
+def _select_when(condition: Q, field_name: str) -> Case:
+    return Case(When(condition, then=field_name), default=ZERO, output_field=DecimalField())

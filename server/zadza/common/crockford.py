@@ -1,0 +1,18 @@
+"""Codes that people read aloud and type, in Crockford's base32."""
+
+import secrets
+import unicodedata
+
+ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+
+_LOOKALIKES = str.maketrans("OIL", "011")
+
+
+def generate_code(length: int) -> str:
+    return "".join(secrets.choice(ALPHABET) for _ in range(length))
+
+
+def normalize_code(text: str) -> str:
+    """Ignore case, spaces and hyphens, and read `O` as `0` and `I` or `L` as `1`."""
+    characters = (char for char in unicodedata.normalize("NFKC", text) if char.isalnum())
+    return "".join(characters).upper().translate(_LOOKALIKES)

@@ -1,0 +1,25 @@
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.utils import Direction, OpenApiParameter
+
+from zadza.common.serializers import ErrorSerializer
+
+
+class ApiSchema(AutoSchema):
+    """Adds the error response to every operation, and `Idempotency-Key` where it applies."""
+
+    def get_override_parameters(self) -> list[Any]:
+        handler = getattr(self.view, self.method.lower())
+        if not getattr(handler, "is_idempotent", False):
+            return []
+        return [OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)]
+
+    def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
+        error_response = self._get_response_for_code(ErrorSerializer, "default")
+        return {**super()._get_response_bodies(direction), "default": error_response}
+
+
+def select_production_endpoints(endpoints: list[Any]) -> list[Any]:
+    """Keep the views of the `zadza` package, whichever settings generate the schema."""
+    return [endpoint for endpoint in endpoints if endpoint[3].cls.__module__.startswith("zadza.")]

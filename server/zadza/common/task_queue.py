@@ -1,0 +1,22 @@
+import logging
+from typing import Any
+
+from celery import Task
+from django.db import transaction
+from kombu.exceptions import OperationalError
+from redis import RedisError
+
+logger = logging.getLogger(__name__)
+
+
+def enqueue_after_commit(task: Task, *args: Any) -> None:
+    """Queue `task` once the transaction commits. An unreachable broker fails nothing."""
+
+    def enqueue_task() -> None:
+        try:
+            # Celery logs a task's arguments, which can hold phone numbers and codes.
+            task.apply_async(args, argsrepr="(...)")
+        except (OperationalError, RedisError):
+            logger.error("Task %s was not queued: the broker is unreachable", task.name)
+
+    transaction.on_commit(enqueue_task)

@@ -1,0 +1,27 @@
+from typing import Any
+
+from rest_framework.authentication import BaseAuthentication
+from rest_framework.permissions import AllowAny
+from rest_framework.serializers import Serializer
+from rest_framework.views import APIView
+
+
+class BaseApiView(APIView):
+    def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
+        return _validate_data(serializer_class, self.request.data)
+
+    def validate_query(self, serializer_class: type[Serializer]) -> dict[str, Any]:
+        return _validate_data(serializer_class, self.request.query_params.dict())
+
+
+class PublicApiView(BaseApiView):
+    """A route that needs no session, and ignores any token."""
+
+    authentication_classes: list[type[BaseAuthentication]] = []
+    permission_classes = [AllowAny]
+
+
+def _validate_data(serializer_class: type[Serializer], data: Any) -> dict[str, Any]:
+    serializer = serializer_class(data={} if data is None else data)
+    serializer.is_valid(raise_exception=True)
+    return serializer.validated_data

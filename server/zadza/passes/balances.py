@@ -1,0 +1,138 @@
+"""The only code that changes a pass's litres or cost. Callers hold the pass's lock."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
+from zadza.common.quantities import MIN_LITRES, calculate_cost_share
+from zadza.credits.services import change_credit
+from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.passes.codes import revoke_code
+from zadza.passes.models import FuelPass, PassStatus, RevocationReason
+
+
+def create_pass(
+    *,
+    owner_id: UUID,
+    grade: str,
+    litres: Decimal,
+    cost: Decimal,
+    expires_at: datetime,
+    kind: EntryKind,
+    reference_id: UUID,
+    parent_ids: Sequence[UUID] = (),
+    refundable_until: datetime | None = None,
+) -> FuelPass:
+    fuel_pass = FuelPass.objects.create(
+        owner_id=owner_id,
+        grade=grade,
+        original_litres=litres,
+        remaining_litres=litres,
+        remaining_cost=cost,
+        expires_at=expires_at,
+        parent_ids=list(parent_ids),
+        refundable_until=refundable_until,
+    )
+    _build_entry(fuel_pass, litres, cost, kind, reference_id).save()
+    return fuel_pass
+
+
+def debit_pass(
+    fuel_pass: FuelPass, litres: Decimal, *, kind: EntryKind, reference_id: UUID
+) -> LedgerEntry:
+    """Take `litres` and their cost, and consume the pass if less than 1 litre remains.
+
+    The caller saves the returned entry, which lets a batch insert its entries together.
+    """
+    cost = calculate_cost_share(
+        fuel_pass.remaining_cost, litres=litres, total_litres=fuel_pass.remaining_litres
+    )
+    _change_balance(fuel_pass, -litres, -cost)
+    consume_if_spent(fuel_pass)
+    return _build_entry(fuel_pass, -litres, -cost, kind, reference_id)
+
+
+def restore_litres(
+    fuel_pass: FuelPass, litres: Decimal, cost: Decimal, *, kind: EntryKind, reference_id: UUID
+) -> None:
+    """Put litres and their cost back on a pass, and make it active."""
+    fuel_pass.status = PassStatus.ACTIVE
+    fuel_pass.save(update_fields=["status"])
+    _change_balance(fuel_pass, litres, cost)
+    _build_entry(fuel_pass, litres, cost, kind, reference_id).save()
+
+
+def close_pass(
+    fuel_pass: FuelPass, status: PassStatus, *, kind: EntryKind, reference_id: UUID
+) -> tuple[Decimal, Decimal]:
+    """Empty the pass, revoke its code, and return the litres and cost that it held."""
+    litres, cost = fuel_pass.remaining_litres, fuel_pass.remaining_cost
+    if litres:
+        _change_balance(fuel_pass, -litres, -cost)
+        _build_entry(fuel_pass, -litres, -cost, kind, reference_id).save()
+    fuel_pass.status = status
+    fuel_pass.save(update_fields=["status"])
+    revoke_code(fuel_pass, RevocationReason.CLOSED)
+    return litres, cost
+
+
+def close_to_credit(
+    fuel_pass: FuelPass, status: PassStatus, *, kind: EntryKind, reason: RefundReason
+) -> None:
+    """Close the pass and give the cost of its litres to the owner's credit."""
+    litres, cost = close_pass(fuel_pass, status, kind=kind, reference_id=fuel_pass.id)
+    if not litres:
+        return
+    change_credit(user_id=fuel_pass.owner_id, amount=cost, kind=kind, reference_id=fuel_pass.id)
+    ActivityEntry.objects.create(
+        user_id=fuel_pass.owner_id,
+        type=ActivityType.REFUND,
+        ref_id=fuel_pass.id,
+        grade=fuel_pass.grade,
+        litres=litres,
+        amount=cost,
+        details={"reason": reason},
+    )
+
+
+def consume_if_spent(fuel_pass: FuelPass) -> None:
+    """Less than 1 litre cannot be redeemed, so it returns to the owner as credit."""
+    if fuel_pass.remaining_litres < MIN_LITRES:
+        close_to_credit(
+            fuel_pass,
+            PassStatus.CONSUMED,
+            kind=EntryKind.FRACTION_RETURN,
+            reason=RefundReason.FRACTION,
+        )
+
+
+def change_owner(fuel_pass: FuelPass, new_owner_id: UUID, *, reference_id: UUID) -> None:
+    litres, cost = fuel_pass.remaining_litres, fuel_pass.remaining_cost
+    _build_entry(fuel_pass, -litres, -cost, EntryKind.TRANSFER, reference_id).save()
+    fuel_pass.owner_id = new_owner_id
+    fuel_pass.reminder_days = None
+    fuel_pass.save(update_fields=["owner", "reminder_days"])
+    _build_entry(fuel_pass, litres, cost, EntryKind.TRANSFER, reference_id).save()
+
+
+def _change_balance(fuel_pass: FuelPass, litres: Decimal, cost: Decimal) -> None:
+    fuel_pass.remaining_litres += litres
+    fuel_pass.remaining_cost += cost
+    fuel_pass.refundable_until = None
+    fuel_pass.save(update_fields=["remaining_litres", "remaining_cost", "refundable_until"])
+
+
+def _build_entry(
+    fuel_pass: FuelPass, litres: Decimal, cost: Decimal, kind: EntryKind, reference_id: UUID
+) -> LedgerEntry:
+    return LedgerEntry(
+        kind=kind,
+        user_id=fuel_pass.owner_id,
+        reference_id=reference_id,
+        pass_id=fuel_pass.id,
+        grade=fuel_pass.grade,
+        litres=litres,
+        cost=cost,
+    )

@@ -1,0 +1,154 @@
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models import F, Q
+from django.utils import timezone
+
+from zadza.accounts.models import User
+from zadza.common.choices import Grade
+from zadza.common.crockford import generate_code
+from zadza.common.models import BaseModel
+from zadza.common.quantities import ZERO
+
+SHORT_CODE_LENGTH = 10
+
+
+def generate_short_code() -> str:
+    return generate_code(SHORT_CODE_LENGTH)
+
+
+class PassStatus(models.TextChoices):
+    ACTIVE = "active"
+    PENDING_TRANSFER = "pending_transfer"
+    CONSUMED = "consumed"
+    MERGED = "merged"
+    SPLIT = "split"
+    EXPIRED = "expired"
+    VOID = "void"
+
+
+OPEN_STATUSES = [PassStatus.ACTIVE, PassStatus.PENDING_TRANSFER]
+
+
+class FuelPassQuerySet(models.QuerySet["FuelPass"]):
+    def filter_usable(self) -> "FuelPassQuerySet":
+        return self.filter(status=PassStatus.ACTIVE, expires_at__gt=timezone.now())
+
+    def lock_rows(self) -> list["FuelPass"]:
+        return list(self.order_by("id").select_for_update(no_key=True))
+
+
+class FuelPass(BaseModel):
+    owner = models.ForeignKey(User, models.PROTECT, related_name="passes", db_index=False)
+    grade = models.CharField(max_length=8, choices=Grade)
+    status = models.CharField(max_length=16, choices=PassStatus, default=PassStatus.ACTIVE)
+    original_litres = models.DecimalField(max_digits=12, decimal_places=1)
+    remaining_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
+    # What was paid for the remaining litres. Refunds use it, never today's price.
+    remaining_cost = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
+    parent_ids = ArrayField(models.UUIDField(), default=list)
+    short_code = models.CharField(
+        max_length=SHORT_CODE_LENGTH, unique=True, default=generate_short_code
+    )
+    code_version = models.PositiveIntegerField(default=1)
+    # Set by a purchase, and cleared by the first use of the pass.
+    refundable_until = models.DateTimeField(null=True)
+    expires_at = models.DateTimeField()
+    # The days before expiry of the newest reminder sent.
+    reminder_days = models.PositiveSmallIntegerField(null=True)
+    driver_phone = models.CharField(max_length=16, blank=True)
+    driver_plate = models.CharField(max_length=12, blank=True)
+
+    objects = FuelPassQuerySet.as_manager()
+
+    class Meta:
+        verbose_name = "pass"
+        verbose_name_plural = "passes"
+        indexes = [
+            models.Index(fields=["owner", "status", "-created_at"], name="passes_by_owner"),
+            models.Index(
+                fields=["expires_at"], condition=Q(status="active"), name="active_passes_by_expiry"
+            ),
+        ]
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(remaining_litres__range=(0, F("original_litres")))
+                & Q(remaining_cost__gte=0),
+                name="pass_balance_is_in_range",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.original_litres} L {self.get_grade_display()}"
+
+    @property
+    def current_status(self) -> str:
+        """`status`, or `expired` for an active pass that the expiry job has not reached yet."""
+        if self.status == PassStatus.ACTIVE and self.expires_at <= timezone.now():
+            return PassStatus.EXPIRED
+        return self.status
+
+    @property
+    def is_usable(self) -> bool:
+        return self.current_status == PassStatus.ACTIVE
+
+    @property
+    def is_refundable(self) -> bool:
+        return self.refundable_until is not None and timezone.now() < self.refundable_until
+
+    @property
+    def is_assigned(self) -> bool:
+        return bool(self.driver_phone)
+
+
+class RevocationReason(models.TextChoices):
+    CLOSED = "closed"
+    DRIVER_CHANGE = "driver_change"
+    OWNER_REQUEST = "owner_request"
+    SUSPENSION = "suspension"
+    TRANSFER = "transfer"
+
+
+class CodeRevocation(models.Model):
+    """A code that was replaced or closed. It also records whose code it was."""
+
+    fuel_pass = models.ForeignKey(FuelPass, models.PROTECT, related_name="revocations")
+    code_version = models.PositiveIntegerField()
+    owner = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    reason = models.CharField(max_length=16, choices=RevocationReason)
+    revoked_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return f"Code {self.code_version} of pass {self.fuel_pass_id}"
+
+
+class Debt(BaseModel):
+    """Litres dispensed offline that the owner's pass no longer held."""
+
+    owner = models.ForeignKey(User, models.PROTECT, related_name="debts")
+    redemption_id = models.UUIDField(unique=True)
+    grade = models.CharField(max_length=8, choices=Grade)
+    litres = models.DecimalField(max_digits=12, decimal_places=1)
+    outstanding_litres = models.DecimalField(max_digits=12, decimal_places=1)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(outstanding_litres__range=(0, F("litres"))), name="debt_is_in_range"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.outstanding_litres} L {self.get_grade_display()} owed"
+
+
+class SigningKey(models.Model):
+    """An Ed25519 key. The private half is derived from `salt` and `OFFLINE_SIGNING_SECRET`."""
+
+    id = models.SmallAutoField(primary_key=True)
+    salt = models.BinaryField()
+    public_key = models.BinaryField()
+    active_from = models.DateTimeField()
+    revoked_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"Signing key {self.pk}"

@@ -1,0 +1,58 @@
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.activity.models import RefundReason
+from zadza.common.errors import ConflictError
+from zadza.ledger.models import EntryKind
+from zadza.notifications.events import EventType, publish_event
+from zadza.passes.balances import close_to_credit, create_pass
+from zadza.passes.debts import recover_debts, require_no_debt
+from zadza.passes.guards import lock_owned_pass, require_movable
+from zadza.passes.models import FuelPass, PassStatus
+
+BUYER_REFUND_PERIOD = timedelta(hours=24)
+
+
+def sell_pass(
+    *, owner_id: UUID, grade: str, litres: Decimal, cost: Decimal, purchase_id: UUID
+) -> FuelPass:
+    """Create the pass of a paid purchase. The caller holds the owner's lock."""
+    now = timezone.now()
+    fuel_pass = create_pass(
+        owner_id=owner_id,
+        grade=grade,
+        litres=litres,
+        cost=cost,
+        expires_at=_add_twelve_months(timezone.localtime(now)),
+        refundable_until=now + BUYER_REFUND_PERIOD,
+        kind=EntryKind.SALE,
+        reference_id=purchase_id,
+    )
+    recover_debts(owner_id, grade)
+    fuel_pass.refresh_from_db()
+    return fuel_pass
+
+
+@transaction.atomic
+def refund_pass(*, owner_id: UUID, pass_id: UUID, by_operator: bool = False) -> FuelPass:
+    """Void a pass and credit its cost. An operator can also refund a used or older pass."""
+    fuel_pass = lock_owned_pass(owner_id, pass_id)
+    require_movable(fuel_pass)
+    require_no_debt(owner_id)
+    if not by_operator and not fuel_pass.is_refundable:
+        raise ConflictError(
+            "pass_not_refundable", "Only an unused pass can be refunded, within 24 hours of buying."
+        )
+    reason = RefundReason.OPERATOR if by_operator else RefundReason.BUYER
+    close_to_credit(fuel_pass, PassStatus.VOID, kind=EntryKind.REFUND, reason=reason)
+    publish_event(owner_id, EventType.PASSES)
+    return fuel_pass
+
+
+def _add_twelve_months(time: datetime) -> datetime:
+    is_leap_day = (time.month, time.day) == (2, 29)
+    return time.replace(year=time.year + 1, day=28 if is_leap_day else time.day)

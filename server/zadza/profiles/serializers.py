@@ -1,0 +1,35 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from zadza.accounts.models import User
+from zadza.accounts.serializers import UserSerializer
+from zadza.common.choices import Grade, Language
+from zadza.common.serializers import ApiSerializer, LitresField, MoneyField, SingleLineField
+from zadza.credits.services import get_credit_balance
+from zadza.passes.debts import sum_debts_by_grade
+
+
+class DebtSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    litres = LitresField()
+
+
+class ProfileSerializer(UserSerializer):
+    credit_balance = serializers.SerializerMethodField()
+    debts = serializers.SerializerMethodField()
+
+    @extend_schema_field(MoneyField())
+    def get_credit_balance(self, user: User) -> str:
+        return f"{get_credit_balance(user.id):.2f}"
+
+    @extend_schema_field(DebtSerializer(many=True))
+    def get_debts(self, user: User) -> Any:
+        return DebtSerializer(sum_debts_by_grade(user.id), many=True).data
+
+
+class UpdateProfileSerializer(ApiSerializer):
+    display_name = SingleLineField(max_length=60, required=False)
+    sms_receipts = serializers.BooleanField(required=False)
+    language = serializers.ChoiceField(Language.choices, required=False)

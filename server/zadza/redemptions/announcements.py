@@ -1,0 +1,72 @@
+"""Tells owners, attendants and stations about new redemptions, outside the request."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+
+from django.template.loader import render_to_string
+
+from zadza.accounts.models import User
+from zadza.common.quantities import ZERO, format_litres
+from zadza.notifications.events import EventType, publish_event
+from zadza.notifications.mail import queue_mail
+from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
+from zadza.stations.models import Station
+
+RECEIPT_SMS = SmsTemplate(
+    en="Zadza: {litres} {grade} filled at {station}. {balance} left on this pass.",
+    sn="Zadza: {litres} ye{grade} yadirwa pa{station}. Pasi iyi yasara ne{balance}.",
+    nd="Zadza: kuthelwe {litres} ye{grade} e{station}. Kusele {balance} kule ipasi.",
+)
+DEBT_SMS = SmsTemplate(
+    en="Zadza: your pass could not cover {litres} {grade} filled at {station}. "
+    "We take it from your other {grade} passes.",
+    sn="Zadza: pasi yako haina kukwana {litres} ye{grade} yakadirwa pa{station}. "
+    "Tichaibvisa pane mamwe mapasi ako e{grade}.",
+    nd="Zadza: ipasi yakho ayenelanga {litres} ye{grade} ethelwe e{station}. "
+    "Sizayithatha kwamanye amapasi akho e{grade}.",
+)
+
+
+def send_announcements(redemption_ids: Sequence[str]) -> None:
+    redemptions = Redemption.objects.filter(id__in=redemption_ids).order_by("redeemed_at")
+    conflicts_by_station = defaultdict(list)
+    for redemption in redemptions.select_related("owner", "station"):
+        if redemption.status == RedemptionStatus.REJECTED_CONFLICT:
+            conflicts_by_station[redemption.station].append(redemption)
+            publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
+        if redemption.owner:
+            _notify_owner(redemption, redemption.owner)
+    for station, conflicts in conflicts_by_station.items():
+        _mail_conflicts(station, conflicts)
+
+
+def render_sms(template: SmsTemplate, redemption: Redemption, language: str) -> str:
+    return template.render(
+        language,
+        litres=format_litres(redemption.litres),
+        grade=redemption.get_grade_display(),
+        station=redemption.station.name,
+        balance=format_litres(redemption.remaining_litres or ZERO),
+    )
+
+
+def _notify_owner(redemption: Redemption, owner: User) -> None:
+    ids = {"redemptionId": redemption.id, "passId": redemption.fuel_pass_id}
+    if redemption.status == RedemptionStatus.ACCEPTED:
+        publish_event(owner.id, EventType.REDEMPTION, **ids)
+        if owner.sms_receipts:
+            queue_sms(phone=owner.phone, text=render_sms(RECEIPT_SMS, redemption, owner.language))
+    elif redemption.resolution == Resolution.CHARGED:
+        publish_event(owner.id, EventType.CONFLICT, **ids)
+        queue_sms(phone=owner.phone, text=render_sms(DEBT_SMS, redemption, owner.language))
+
+
+def _mail_conflicts(station: Station, conflicts: Sequence[Redemption]) -> None:
+    queue_mail(
+        to=station.contact_email,
+        subject=f"Zadza: conflicting fills at {station.name}",
+        body=render_to_string(
+            "redemptions/conflict_mail.txt", {"station": station, "conflicts": conflicts}
+        ),
+    )

@@ -1,0 +1,74 @@
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from zadza.common.choices import Grade
+from zadza.common.pagination import build_page_serializer
+from zadza.common.quantities import MIN_LITRES
+from zadza.common.serializers import ApiSerializer, LitresField, TimestampField
+from zadza.redemptions.models import ConflictReason, RedemptionMode, RedemptionStatus, Resolution
+from zadza.redemptions.sync import MAX_BATCH_SIZE
+
+
+class LookupSerializer(ApiSerializer):
+    pass_code = serializers.CharField(max_length=1000, help_text="The QR text or the short code.")
+
+
+class LookupResultSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    remaining_litres = LitresField()
+    driver_plate = serializers.CharField(allow_blank=True)
+
+
+class RedeemSerializer(LookupSerializer):
+    id = serializers.UUIDField()
+    litres = LitresField(
+        min_value=MIN_LITRES, error_messages={"min_value": "A fill must be at least 1 L."}
+    )
+
+
+class SyncItemSerializer(RedeemSerializer):
+    redeemed_at = TimestampField()
+    mode = serializers.ChoiceField(RedemptionMode.choices, required=False)
+    station_id = serializers.UUIDField(required=False, allow_null=True)
+    reversed_at = TimestampField(required=False, allow_null=True)
+
+
+@extend_schema_field(SyncItemSerializer)
+class UnvalidatedSyncItemField(serializers.DictField):
+    """The view validates each item alone, so that a bad one cannot block its batch."""
+
+
+class SyncSerializer(ApiSerializer):
+    redemptions = serializers.ListField(
+        child=UnvalidatedSyncItemField(),
+        max_length=MAX_BATCH_SIZE,
+        error_messages={"max_length": "Send at most {max_length} fills in one batch."},
+    )
+
+
+class SyncResultSerializer(ApiSerializer):
+    id = serializers.CharField()
+    status = serializers.ChoiceField(RedemptionStatus.choices)
+    synced_at = TimestampField()
+    conflict_reason = serializers.ChoiceField(ConflictReason.choices, allow_blank=True, default="")
+    resolution = serializers.ChoiceField(Resolution.choices, allow_blank=True, default="")
+    pass_id = serializers.UUIDField(source="fuel_pass_id", allow_null=True)
+    owner_hash = serializers.CharField(allow_null=True)
+
+
+class SyncResultsSerializer(ApiSerializer):
+    results = SyncResultSerializer(many=True)
+
+
+class RedemptionSerializer(SyncResultSerializer):
+    station_id = serializers.UUIDField()
+    station_name = serializers.CharField(source="station.name")
+    attendant_id = serializers.UUIDField()
+    grade = serializers.ChoiceField(Grade.choices, allow_blank=True)
+    litres = LitresField()
+    remaining_litres = LitresField(allow_null=True)
+    mode = serializers.ChoiceField(RedemptionMode.choices)
+    redeemed_at = TimestampField()
+
+
+RedemptionPageSerializer = build_page_serializer(RedemptionSerializer)

@@ -1,0 +1,67 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.accounts.locks import lock_users
+from zadza.accounts.models import User
+from zadza.common.crockford import generate_code, normalize_code
+from zadza.common.errors import ConflictError, DomainError, ForbiddenError
+from zadza.common.rate_limits import RateLimit
+from zadza.stations.models import AttendantAssignment, Invite, Station
+
+INVITE_CODE_LENGTH = 10
+INVITE_LIFETIME = timedelta(days=7)
+LINK_ATTEMPT_LIMIT = RateLimit("link_attempts", max_count=10, window_seconds=3600)
+
+
+def get_attendant_station(user: User) -> Station:
+    if user.station is None:
+        raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
+    if not user.station.active:
+        raise ForbiddenError("station_inactive", "This station isn’t accepting Zadza passes.")
+    return user.station
+
+
+def create_invite(station: Station) -> Invite:
+    return Invite.objects.create(
+        station=station,
+        code=generate_code(INVITE_CODE_LENGTH),
+        expires_at=timezone.now() + INVITE_LIFETIME,
+    )
+
+
+def link_attendant(*, user_id: UUID, invite_code: str) -> User:
+    LINK_ATTEMPT_LIMIT.consume(user_id)
+    with transaction.atomic():
+        user = lock_users(user_id)[user_id]
+        if user.station_id:
+            raise ConflictError("already_attendant", "Leave your current station first.")
+        invite = _lock_usable_invite(normalize_code(invite_code))
+        invite.used_at = timezone.now()
+        invite.save(update_fields=["used_at"])
+        user.station = invite.station
+        user.save(update_fields=["station"])
+        AttendantAssignment.objects.create(user=user, station=invite.station)
+    return user
+
+
+@transaction.atomic
+def remove_attendant(user_id: UUID) -> None:
+    """End the user's assignment. Redemptions recorded before now can still sync."""
+    User.objects.filter(id=user_id).update(station=None)
+    current_assignment = AttendantAssignment.objects.filter(user_id=user_id, ended_at=None)
+    current_assignment.update(ended_at=timezone.now())
+
+
+def _lock_usable_invite(code: str) -> Invite:
+    invites = Invite.objects.select_for_update(of=["self"]).filter(station__active=True)
+    invite = invites.filter(code=code).first()
+    if invite is None:
+        raise DomainError("invite_not_found", "We don’t recognise that invite code.")
+    if invite.used_at:
+        raise ConflictError("invite_used", "That invite code has already been used.")
+    if invite.expires_at <= timezone.now():
+        raise ConflictError("invite_expired", "That invite code has expired. Ask for a new one.")
+    return invite

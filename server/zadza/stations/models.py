@@ -1,0 +1,105 @@
+from decimal import Decimal
+
+from django.contrib.postgres.fields import ArrayField
+from django.core.validators import MaxValueValidator, MinValueValidator
+from django.db import models
+from django.db.models import Q
+from django.utils import timezone
+
+from zadza.accounts.models import User
+from zadza.common.choices import Grade
+from zadza.common.models import BaseModel
+
+
+class Station(BaseModel):
+    name = models.CharField(max_length=80)
+    town = models.CharField(max_length=60)
+    address = models.CharField(max_length=120)
+    lat = models.FloatField("latitude", validators=[MinValueValidator(-90), MaxValueValidator(90)])
+    lng = models.FloatField(
+        "longitude", validators=[MinValueValidator(-180), MaxValueValidator(180)]
+    )
+    grades = ArrayField(
+        models.CharField(max_length=8, choices=Grade), blank=True, verbose_name="grades in stock"
+    )
+    grades_updated_at = models.DateTimeField(default=timezone.now)
+    opens_at = models.TimeField(null=True, blank=True, help_text="Leave empty for 24 hours.")
+    closes_at = models.TimeField(null=True, blank=True, help_text="Leave empty for 24 hours.")
+    contact_email = models.EmailField(help_text="Receives conflicts and weekly statements.")
+    max_unsynced_litres = models.DecimalField(
+        max_digits=9,
+        decimal_places=1,
+        default=Decimal(1000),
+        validators=[MinValueValidator(0)],
+        help_text="The most that one device may dispense offline before it syncs.",
+    )
+    active = models.BooleanField(default=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(opens_at__isnull=True, closes_at__isnull=True)
+                | Q(opens_at__isnull=False, closes_at__isnull=False),
+                name="station_has_both_hours_or_neither",
+                violation_error_message="Give both the opening and closing time, or neither.",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return self.name
+
+
+class Price(BaseModel):
+    grade = models.CharField(max_length=8, choices=Grade)
+    price_per_litre = models.DecimalField(max_digits=8, decimal_places=4)
+    effective_from = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                condition=Q(price_per_litre__gt=0),
+                name="price_is_positive",
+                violation_error_message="The price must be more than zero.",
+            ),
+            models.UniqueConstraint(fields=["grade", "effective_from"], name="one_price_at_a_time"),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.get_grade_display()} at ${self.price_per_litre}"
+
+
+class SalesPause(BaseModel):
+    """While this row exists, the grade cannot be bought. Its passes still work."""
+
+    grade = models.CharField(max_length=8, choices=Grade, unique=True)
+
+    def __str__(self) -> str:
+        return f"{self.get_grade_display()} sales paused"
+
+
+class Invite(BaseModel):
+    station = models.ForeignKey(Station, models.PROTECT, related_name="invites")
+    code = models.CharField(max_length=10, unique=True)
+    expires_at = models.DateTimeField()
+    used_at = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return f"Invite to {self.station}"
+
+
+class AttendantAssignment(BaseModel):
+    """One period of work at a station. It outlasts `User.station`, to judge late syncs."""
+
+    user = models.ForeignKey(User, models.PROTECT, related_name="assignments")
+    station = models.ForeignKey(Station, models.PROTECT, related_name="assignments")
+    ended_at = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["user"], condition=Q(ended_at__isnull=True), name="one_station_at_a_time"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.user} at {self.station}"

@@ -1,0 +1,26 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from zadza.accounts.base_views import UserApiView
+from zadza.common.choices import Grade
+from zadza.common.pagination import Page, build_page_serializer
+from zadza.common.serializers import ApiSerializer, PriceField, TimestampField
+from zadza.stations.prices import list_current_prices
+
+
+class PriceSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    price_per_litre = PriceField()
+    effective_from = TimestampField()
+    on_sale = serializers.BooleanField()
+
+
+PricePageSerializer = build_page_serializer(PriceSerializer)
+
+
+class PriceListView(UserApiView):
+    @extend_schema(responses=PricePageSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(PricePageSerializer(Page(list_current_prices())).data)

@@ -1,0 +1,48 @@
+from datetime import datetime
+from decimal import Decimal
+
+from django.db.models import Exists, OuterRef
+from django.utils import timezone
+
+from zadza.common.choices import Grade
+from zadza.common.errors import ConflictError
+from zadza.stations.models import Price, SalesPause
+
+
+def list_current_prices() -> list[Price]:
+    """Return the price in effect for each grade, annotated with `on_sale`."""
+    prices = (
+        Price.objects.filter(effective_from__lte=timezone.now())
+        .annotate(on_sale=~Exists(SalesPause.objects.filter(grade=OuterRef("grade"))))
+        .order_by("grade", "-effective_from")
+        .distinct("grade")
+    )
+    return sorted(prices, key=lambda price: Grade.values.index(price.grade))
+
+
+def get_sale_price(grade: str) -> Decimal:
+    """Return the price at which `grade` can be bought now."""
+    price = find_price(grade, timezone.now())
+    if price is None or SalesPause.objects.filter(grade=grade).exists():
+        raise ConflictError("grade_not_on_sale", f"{Grade(grade).label} isn’t on sale right now.")
+    return price
+
+
+def find_price(grade: str, time: datetime) -> Decimal | None:
+    """Return the price of `grade` in effect at `time`."""
+    prices = Price.objects.filter(grade=grade, effective_from__lte=time)
+    return prices.order_by("-effective_from").values_list("price_per_litre", flat=True).first()
+
+
+class PriceHistory:
+    """Answers `find_price` for many times from one query."""
+
+    def __init__(self) -> None:
+        self._rows = list(
+            Price.objects.order_by("-effective_from").values_list(
+                "grade", "effective_from", "price_per_litre"
+            )
+        )
+
+    def find_price(self, grade: str, time: datetime) -> Decimal | None:
+        return next((row[2] for row in self._rows if row[0] == grade and row[1] <= time), None)

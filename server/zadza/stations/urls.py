@@ -1,0 +1,8 @@
+from django.urls import path
+
+from zadza.stations import attendant_views, price_views
+
+urlpatterns = [
+    path("attendant/link", attendant_views.LinkAttendantView.as_view()),
+    path("prices", price_views.PriceListView.as_view()),
+]
