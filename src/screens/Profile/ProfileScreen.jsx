@@ -1,8 +1,42 @@
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '../../components';
+import { ListCard, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
+import { useGetMeQuery } from '../../services/Auth/authApi';
+import { AccountCard } from './AccountCard';
+import { LinkRow } from './LinkRow';
+import { PreferenceSettings } from './PreferenceSettings';
+import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('tabs.Profile')} />;
+  const { t } = useTranslation('profile');
+  const userQuery = useGetMeQuery();
+  const user = userQuery.data;
+
+  return (
+    <Screen title={t('tabs.Profile')} onRefresh={userQuery.refetch}>
+      {user && <OfflineBanner message={t('home.offline')} />}
+      <QueryState query={userQuery} skeleton={<Skeleton height={96} />}>
+        {() => <AccountCard user={user} />}
+      </QueryState>
+      <ListCard>
+        <LinkRow route="PaymentMethods" icon="card-outline" title={t('home.paymentMethods')} />
+        <LinkRow
+          route="Fleet"
+          icon="people-outline"
+          title={t('home.fleet')}
+          subtitle={t('home.fleetHint')}
+        />
+        <LinkRow
+          route="Attendant"
+          icon="scan-outline"
+          title={t('home.attendant')}
+          subtitle={user?.stationName ?? t('home.attendantHint')}
+        />
+      </ListCard>
+      <PreferenceSettings user={user} />
+      <ListCard>
+        <SignOutRow />
+      </ListCard>
+    </Screen>
+  );
 }

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, Icon, IconButton, Text } from '../../components';
+import { useUpdateMeMutation } from '../../services/Auth/authApi';
+import { getInitials } from '../../utils/names';
+import { formatPhone } from '../../utils/phone';
+import { TextEntrySheet } from './TextEntrySheet';
+
+export function AccountCard({ user: { displayName, phone } }) {
+  const { t } = useTranslation('profile');
+  const [updateMe] = useUpdateMeMutation();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Card className="flex-row items-center gap-3">
+      <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-primary">
+        {displayName ? (
+          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
+            {getInitials(displayName)}
+          </Text>
+        ) : (
+          <Icon name="person-outline" size={28} color="onPrimary" />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="heading" numberOfLines={2}>
+          {displayName || t('name.missing')}
+        </Text>
+        <Text color="textSecondary">{formatPhone(phone)}</Text>
+      </View>
+      <IconButton
+        icon="pencil"
+        variant="accent"
+        label={t('name.edit')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <TextEntrySheet
+          title={t('name.title')}
+          label={t('name.label')}
+          hint={t('name.hint')}
+          requiredMessage={t('name.required')}
+          initialText={displayName}
+          autoComplete="name"
+          autoCapitalize="words"
+          onSave={(text) => updateMe({ displayName: text })}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Card>
+  );
+}
