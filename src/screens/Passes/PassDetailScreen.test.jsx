@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { buildPass, buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { apiServer, navigateTo, renderApp, setAppState } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+function openPass(pass, routeName = 'PassDetail') {
+  return renderApp({ data: { passes: [pass] }, route: [routeName, { passId: pass.id }] });
+}
+
+test('shows the codes and the offline limit of an active pass', async () => {
+  await openPass(buildPass({ remainingLitres: '80.0' }));
+
+  expect(await screen.findByRole('img', { name: 'Pass QR code' })).toBeVisible();
+  expect(screen.getByText('7K4M9 Q2XHT')).toBeVisible();
+  expect(screen.getByText('Offline ready until Wed 13 Jan, 09:41')).toBeVisible();
+  expect(screen.getByText(/Up to 60 L/)).toBeVisible();
+});
+
+test('a pass with an offline cap of zero works at connected stations only', async () => {
+  await openPass(buildPass({ offlineCapLitres: '0.0' }));
+
+  expect(await screen.findByText('Connected stations only')).toBeVisible();
+});
+
+test('lists the fills of the pass', async () => {
+  const pass = buildPass();
+  apiServer.database.redemptions = [buildRedemption({ passId: pass.id })];
+
+  await openPass(pass);
+
+  expect(await screen.findByText('Avondale Service Station')).toBeVisible();
+  expect(screen.getByText('−8 L')).toBeVisible();
+});
+
+test.each([
+  ['pending_transfer', /You've sent this pass/],
+  ['consumed', /is used up/],
+  ['merged', /was merged/],
+  ['split', /was split/],
+  ['expired', /expired on/],
+  ['void', /was refunded/],
+])('a %s pass has an explanation and no code', async (status, expectedText) => {
+  await openPass(buildPass({ status }));
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
+  expect(screen.queryByRole('img', { name: 'Pass QR code' })).toBeNull();
+});
+
+test("an unknown pass shows the server's message", async () => {
+  await renderApp({ route: ['PassDetail', { passId: crypto.randomUUID() }] });
+
+  expect(await screen.findByText("We couldn't find that.")).toBeVisible();
+});
+
+test('shows the new code even when the refetch fails', async () => {
+  const { user } = await openPass(buildPass());
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Get a new code/));
+  apiServer.override('GET', '/passes', () => HttpResponse.error());
+
+  await user.press(await findButton('Replace code'));
+
+  expect(await screen.findByText('N3WC0 DE456')).toBeVisible();
+});
+
+test.each([
+  ['before', HOUR_MS, 1],
+  ['after', -HOUR_MS, 0],
+])('Refund %s refundableUntil', async (_when, offsetMs, expectedCount) => {
+  const { user } = await openPass(buildPass({ refundableUntil: getTimeAfter(offsetMs) }));
+
+  await user.press(await findButton('Pass options'));
+
+  expect(screen.queryAllByRole('button', { name: /Refund to credit/ })).toHaveLength(expectedCount);
+});
+
+describe("the code screen's brightness", () => {
+  async function openCode() {
+    const app = await openPass(buildPass(), 'PassCode');
+    await screen.findByRole('img', { name: 'Pass QR code' });
+    return app;
+  }
+
+  test('is raised while the code is shown', async () => {
+    const { device } = await openCode();
+
+    expect(device.brightness.isMaximized).toBe(true);
+  });
+
+  test('is restored on Close', async () => {
+    const { device, user } = await openCode();
+
+    await user.press(await findButton('Close'));
+
+    expect(device.brightness.isMaximized).toBe(false);
+  });
+
+  test('is restored under another screen', async () => {
+    const { device } = await openCode();
+
+    await navigateTo('PastPasses');
+
+    expect(device.brightness.isMaximized).toBe(false);
+  });
+
+  test('is restored in the background', async () => {
+    const { device } = await openCode();
+
+    await setAppState('background');
+
+    expect(device.brightness.isMaximized).toBe(false);
+  });
+
+  test('is raised again in the foreground', async () => {
+    const { device } = await openCode();
+    await setAppState('background');
+
+    await setAppState('active');
+
+    expect(device.brightness.isMaximized).toBe(true);
+  });
+});

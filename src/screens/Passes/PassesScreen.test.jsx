@@ -1,0 +1,122 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp, setAppState } from '../../../dev/testing/renderApp';
+
+const respondWithServerError = () => respondWithError(500, 'server_error');
+const findButton = (name) => screen.findByRole('button', { name });
+
+test('shows the credit and the litres on all passes', async () => {
+  const passes = [buildPass({ remainingLitres: '12.0' }), buildPass({ remainingLitres: '45.5' })];
+
+  await renderApp({ data: { passes, user: buildUser({ creditBalance: '4.80' }) } });
+
+  expect(await screen.findByText('$4.80')).toBeVisible();
+  expect(await screen.findByText('57.5 L')).toBeVisible();
+});
+
+test("a card names the pass's grade, litres, status and expiry", async () => {
+  await renderApp({
+    data: { passes: [buildPass({ originalLitres: '20.0', remainingLitres: '12.0' })] },
+  });
+
+  expect(
+    await findButton('Unleaded pass, 12 L of 20 L, Active, Expires 10 Jan 2028'),
+  ).toBeVisible();
+});
+
+test('the eye button hides the balances', async () => {
+  const { user } = await renderApp({ data: { user: buildUser({ creditBalance: '4.80' }) } });
+  await screen.findByText('$4.80');
+
+  await user.press(screen.getByRole('button', { name: 'Hide balances' }));
+
+  expect(screen.queryByText('$4.80')).toBeNull();
+});
+
+test('renders only the first cards of a long list', async () => {
+  await renderApp({ data: { passes: Array.from({ length: 120 }, () => buildPass()) } });
+
+  await screen.findByText('2,400 L');
+
+  expect(screen.getAllByText('Unleaded').length).toBeLessThan(30);
+});
+
+describe('Fill up', () => {
+  const passes = [
+    buildPass({ shortCode: 'AAAAA11111' }),
+    buildPass({ shortCode: 'BBBBB22222', grade: 'diesel', expiresAt: getTimeAfter(DAY_MS) }),
+  ];
+
+  test('shows the code of the pass that expires first', async () => {
+    const { user } = await renderApp({ data: { passes } });
+
+    await user.press(await findButton('Fill up'));
+
+    expect(await screen.findByText('BBBBB 22222')).toBeVisible();
+  });
+
+  test('shows the pass that was chosen last time', async () => {
+    const { user } = await renderApp({ data: { passes } });
+    await user.press(await findButton('Fill up'));
+    await user.press(await findButton('Use another pass'));
+    await user.press(screen.getByRole('radio', { name: /Unleaded pass/ }));
+    await user.press(await findButton('Close'));
+
+    await user.press(await findButton('Fill up'));
+
+    expect(await screen.findByText('AAAAA 11111')).toBeVisible();
+  });
+});
+
+test('explains a debt', async () => {
+  const debts = [{ grade: 'diesel', litres: '7.5' }];
+  const { user } = await renderApp({ data: { user: buildUser({ debts }) } });
+  await screen.findByText(/You owe 7.5 L/);
+
+  await user.press(await findButton('Why?'));
+
+  expect(screen.getByText(/gave you fuel while it had no connection/)).toBeVisible();
+});
+
+test('Retry loads the passes after a server error', async () => {
+  apiServer.override('GET', '/passes', respondWithServerError, { once: true });
+  const { user } = await renderApp();
+
+  await user.press(await findButton('Retry'));
+
+  expect(await screen.findByText('No passes yet')).toBeVisible();
+});
+
+test('a failed refresh keeps the passes and says that they may be stale', async () => {
+  await renderApp({ data: { passes: [buildPass()] } });
+  await findButton(/Unleaded pass/);
+  apiServer.override('GET', '/passes', respondWithServerError);
+
+  await setAppState('active');
+
+  expect(await screen.findByText(/may be out of date/)).toBeVisible();
+  expect(await findButton(/Unleaded pass/)).toBeVisible();
+});
+
+test('a 401 opens Welcome with an explanation', async () => {
+  apiServer.override('GET', '/me', () => respondWithError(401, 'not_authenticated'));
+
+  await renderApp();
+
+  expect(await screen.findByText(/You were signed out/)).toBeVisible();
+});
+
+test('Past passes lists only closed passes', async () => {
+  const passes = [
+    buildPass(),
+    buildPass({ grade: 'blend', status: 'merged', remainingLitres: '0.0' }),
+  ];
+  const { user } = await renderApp({ data: { passes } });
+
+  await user.press(await findButton('Past passes'));
+
+  expect(await findButton(/Blend pass.*Merged/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Unleaded pass/ })).toBeNull();
+});

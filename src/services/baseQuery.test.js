@@ -1,0 +1,137 @@
+import { HttpResponse } from 'msw';
+
+import { buildUser, FIXED_TIME, HOUR_MS } from '../../dev/api/fixtures';
+import { respondWithError } from '../../dev/api/responses';
+import { apiServer } from '../../dev/testing/apiServer';
+import { startTestStore } from '../../dev/testing/startTestStore';
+import { selectToken, signedIn } from '../features/Auth/sessionSlice';
+import { loadSession } from '../features/Auth/sessionStorage';
+import { selectClockOffsetMs } from '../features/Clock/clockSlice';
+import { selectIsOnline } from '../features/Connectivity/connectivitySlice';
+import { authApi } from './Auth/authApi';
+
+const POST_PATH = '/auth/otp/request';
+
+const fetchMe = (store) => store.dispatch(authApi.endpoints.getMe.initiate());
+const sendPost = (store, phone = '+263771000001') =>
+  store.dispatch(authApi.endpoints.requestOtp.initiate({ phone }));
+const respondOnce = (resolver) => apiServer.override('POST', POST_PATH, resolver, { once: true });
+
+function countDistinctKeys() {
+  const requests = apiServer.listRequests('POST', POST_PATH);
+  return new Set(requests.map(({ headers }) => headers['idempotency-key'])).size;
+}
+
+const readRealTime = Date.now;
+
+afterEach(() => {
+  Date.now = readRealTime;
+});
+
+describe('Idempotency-Key', () => {
+  test.each([
+    ['no response', () => HttpResponse.error()],
+    ['a 500', () => respondWithError(500, 'server_error')],
+    ['a 429', () => respondWithError(429, 'throttled')],
+  ])('is reused for a retry after %s', async (_outcome, resolver) => {
+    const { store } = await startTestStore();
+    respondOnce(resolver);
+
+    await sendPost(store);
+    await sendPost(store);
+
+    expect(countDistinctKeys()).toBe(1);
+  });
+
+  test.each([
+    ['a success', () => HttpResponse.json({ resendAfterSeconds: 30 })],
+    ['a refusal', () => respondWithError(400, 'invalid_input')],
+  ])('is new after %s', async (_outcome, resolver) => {
+    const { store } = await startTestStore();
+    respondOnce(resolver);
+
+    await sendPost(store);
+    await sendPost(store);
+
+    expect(countDistinctKeys()).toBe(2);
+  });
+
+  test('is new for another body', async () => {
+    const { store } = await startTestStore();
+    respondOnce(() => HttpResponse.error());
+
+    await sendPost(store, '+263771000001');
+    await sendPost(store, '+263771000002');
+
+    expect(countDistinctKeys()).toBe(2);
+  });
+
+  test('is new more than an hour after the unanswered request', async () => {
+    const { store } = await startTestStore();
+    respondOnce(() => HttpResponse.error());
+
+    await sendPost(store);
+    Date.now = () => readRealTime() + HOUR_MS + 1;
+    await sendPost(store);
+
+    expect(countDistinctKeys()).toBe(2);
+  });
+});
+
+describe('session', () => {
+  test('a request carries the bearer token', async () => {
+    const { store } = await startTestStore();
+
+    await fetchMe(store);
+
+    expect(apiServer.requests[0].headers.authorization).toBe('Bearer session-token');
+  });
+
+  test('Renewed-Token replaces the token in secure storage', async () => {
+    const { store, device } = await startTestStore();
+    apiServer.override('GET', '/me', () =>
+      HttpResponse.json(buildUser(), { headers: { 'Renewed-Token': 'renewed-token' } }),
+    );
+
+    await fetchMe(store);
+
+    expect(await loadSession(device.secureStore)).toMatchObject({ token: 'renewed-token' });
+  });
+
+  test('a late 401 for an earlier session keeps the current one', async () => {
+    const { store } = await startTestStore();
+    apiServer.override('GET', '/me', () => {
+      store.dispatch(signedIn({ token: 'next-token', user: buildUser() }));
+      return respondWithError(401, 'not_authenticated');
+    });
+
+    await fetchMe(store);
+    await sendPost(store);
+
+    expect(selectToken(store.getState())).toBe('next-token');
+  });
+});
+
+describe('connectivity', () => {
+  test.each([
+    ['no response', () => HttpResponse.error(), false],
+    ["a proxy's 502 page", () => HttpResponse.html('<h1>Bad Gateway</h1>', { status: 502 }), false],
+    ["the API's own 503", () => respondWithError(503, 'sms_unavailable'), true],
+  ])('after %s', async (_outcome, resolver, expectedIsOnline) => {
+    const { store } = await startTestStore();
+    respondOnce(resolver);
+
+    await sendPost(store);
+
+    expect(selectIsOnline(store.getState())).toBe(expectedIsOnline);
+  });
+});
+
+test("Server-Time sets the clock's offset", async () => {
+  const { store } = await startTestStore();
+  Date.now = () => FIXED_TIME - 2 * HOUR_MS;
+
+  await fetchMe(store);
+
+  expect(selectClockOffsetMs(store.getState())).toBe(2 * HOUR_MS);
+});

@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { buildPass, buildUser } from '../../dev/api/fixtures';
+import { apiServer } from '../../dev/testing/apiServer';
+import { startTestStore } from '../../dev/testing/startTestStore';
+import { loadSession } from '../features/Auth/sessionStorage';
+import { signOut } from '../features/Auth/signOut';
+import { appearanceChanged, selectAppearance } from '../features/Preferences/preferencesSlice';
+import { passesApi } from '../services/Passes/passesApi';
+import { createVersionedStorage } from './versionedStorage';
+
+const { getCurrentPasses } = passesApi.endpoints;
+
+async function cachePasses(passCount) {
+  apiServer.database.passes = Array.from({ length: passCount }, () => buildPass());
+  const app = await startTestStore();
+  await app.store.dispatch(getCurrentPasses.initiate());
+  return app;
+}
+
+async function readPassesAfterRestart() {
+  const { store } = await startTestStore();
+  return getCurrentPasses.select()(store.getState()).data;
+}
+
+describe('persisted queries', () => {
+  test('restore every page of passes', async () => {
+    await cachePasses(250);
+
+    expect(await readPassesAfterRestart()).toEqual(apiServer.database.passes);
+  });
+
+  test('are not restored for another user', async () => {
+    await cachePasses(1);
+
+    apiServer.database.user = buildUser();
+
+    expect(await readPassesAfterRestart()).toBeUndefined();
+  });
+
+  test('do not prevent a start when an entry is corrupt', async () => {
+    await AsyncStorage.setItem('cache.getCurrentPasses', '{"version":');
+
+    expect(await readPassesAfterRestart()).toBeUndefined();
+  });
+});
+
+describe('signing out', () => {
+  test('erases the token and the cached passes while offline', async () => {
+    const { store, device } = await cachePasses(1);
+    apiServer.isReachable = false;
+
+    await store.dispatch(signOut());
+
+    expect(await loadSession(device.secureStore)).toMatchObject({ token: null });
+    expect(await readPassesAfterRestart()).toBeUndefined();
+  });
+
+  test('revokes the session on the server', async () => {
+    const { store } = await startTestStore();
+
+    await store.dispatch(signOut());
+
+    const [request] = apiServer.listRequests('POST', '/auth/sign-out');
+    expect(request.headers.authorization).toBe('Bearer session-token');
+  });
+
+  test('keeps unrelated storage', async () => {
+    const { store } = await startTestStore();
+    const storage = createVersionedStorage('unrelated', 1);
+    await storage.save(['value']);
+
+    await store.dispatch(signOut());
+
+    expect(await storage.load()).toEqual(['value']);
+  });
+});
+
+test('a preference survives a restart', async () => {
+  const { store } = await startTestStore();
+  store.dispatch(appearanceChanged('dark'));
+
+  const { store: restartedStore } = await startTestStore();
+
+  expect(selectAppearance(restartedStore.getState())).toBe('dark');
+});
+
+test('a value stored under another version is ignored', async () => {
+  await createVersionedStorage('example', 1).save('value');
+
+  expect(await createVersionedStorage('example', 2).load()).toBeUndefined();
+});
