@@ -6,8 +6,6 @@ export const OTP_CODE = '482913';
 
 export function createAuthHandlers(database) {
   return [
-    http.get(`${API_URL}/health`, () => HttpResponse.json({ status: 'ok' })),
-
     http.post(`${API_URL}/auth/otp/request`, () => HttpResponse.json({ resendAfterSeconds: 30 })),
 
     http.post(`${API_URL}/auth/otp/verify`, async ({ request }) => {

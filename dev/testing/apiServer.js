@@ -1,11 +1,15 @@
 // Importing this module runs the in-memory API server around each test of the importing file.
 import { createApiServer } from '../api/server';
+import { findSchemaViolation } from './openApi';
 
 const violations = [];
 
 async function checkResponse(request, response) {
-  if (!response) {
-    violations.push(`${request.method} ${request.path} has no handler in dev/api/`);
+  const violation = response
+    ? await findSchemaViolation(request, response)
+    : 'dev/api/ has no handler for it';
+  if (violation) {
+    violations.push(`${request.method} ${request.path}: ${violation}`);
   }
 }
 

@@ -24,9 +24,20 @@ const signedInRoutes = [
 ];
 const signedOutRoutes = [...listRoutes('signedOut'), ...listRoutes('any')];
 
-export function RootNavigator() {
+function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
   useWalletSubscription();
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {(isSignedIn ? signedInRoutes : signedOutRoutes).map(({ name, component, options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}
+
+export function RootNavigator() {
   const { colors } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -35,11 +46,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} linking={linking} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {(isSignedIn ? signedInRoutes : signedOutRoutes).map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
-        ))}
-      </Stack.Navigator>
+      <RootStack />
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../services/api';
-import { healthApi } from '../../services/healthApi';
+import { authApi } from '../../services/Auth/authApi';
 import { appForegrounded, appStopped } from '../../store/lifecycleActions';
 import { connectionLost, connectionRestored, selectIsOnline } from './connectivitySlice';
 
@@ -14,7 +14,8 @@ async function probeUntilOnline(_action, { cancelActiveListeners, condition, dis
   const isFinished = isAnyOf(connectionRestored, appStopped);
   let delayMs = INITIAL_PROBE_DELAY_MS;
   while (!(await condition(isFinished, delayMs))) {
-    dispatch(healthApi.endpoints.checkHealth.initiate(undefined, { track: false }));
+    // Any response restores the online state, including a 401 while signed out.
+    dispatch(authApi.endpoints.getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
     delayMs = Math.min(delayMs * 2, MAX_PROBE_DELAY_MS);
   }
 }

@@ -1,0 +1,156 @@
+import {
+  API_URL,
+  callApi,
+  captureScreen,
+  createAccount,
+  expect,
+  goOffline,
+  test,
+} from '../support';
+
+const OWNER = {
+  displayName: 'Tariro Moyo',
+  credit: '4.80',
+  passes: [
+    { grade: 'blend', litres: 20 },
+    { grade: 'diesel', litres: 60 },
+    { grade: 'unleaded', litres: 20 },
+  ],
+};
+const PASS_LIST_URL = `${API_URL}/passes?*`;
+
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
+
+async function captureWhenVisible(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+async function redeemPass(owner, passIndex, litres) {
+  const { token } = await createAccount({ attendant: true });
+  const pass = await callApi('GET', `/passes/${owner.passIds[passIndex]}`, owner);
+  const body = { id: crypto.randomUUID(), passCode: pass.shortCode, litres };
+  await callApi('POST', '/redemptions', { token, body });
+}
+
+/** Edits the real responses of `url`, for states that take days or a conflict to reach. */
+function editResponses(page, url, editBody) {
+  return page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: editBody(await response.json()) });
+  });
+}
+
+function editPasses(page, changes) {
+  return editResponses(page, PASS_LIST_URL, (body) => ({
+    ...body,
+    results: body.results.map((pass) => ({ ...pass, ...changes })),
+  }));
+}
+
+test('passes and their codes', async ({ openApp }) => {
+  const account = await createAccount(OWNER);
+  await redeemPass(account, 1, '14.5');
+  await redeemPass(account, 2, '8');
+  const page = await openApp({ account });
+  await captureWhenVisible(page, '77.5 L', 'passes');
+
+  await clickButton(page, 'Fill up');
+  await captureWhenVisible(page, /Offline ready/, 'code');
+  await clickButton(page, 'Use another pass');
+  await captureScreen(page, 'code-choose-pass');
+
+  await page.goto('/');
+  await clickButton(page, /Unleaded pass/);
+  await captureWhenVisible(page, '−8 L', 'detail');
+  await clickButton(page, 'Pass options');
+  await captureScreen(page, 'detail-menu');
+  await clickButton(page, /Get a new code/);
+  await captureScreen(page, 'detail-replace-code');
+  await clickButton(page, 'Replace code');
+  await captureWhenVisible(page, 'Your pass has a new code', 'detail-code-replaced');
+
+  await goOffline(page);
+  await page.goto('/');
+  await captureWhenVisible(page, "You're offline", 'passes-offline');
+  await clickButton(page, /Diesel pass/);
+  await captureWhenVisible(page, /Offline ready/, 'detail-offline');
+});
+
+test('no passes', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await captureWhenVisible(page, 'No passes yet', 'passes-empty');
+  await clickButton(page, 'Past passes');
+  await captureWhenVisible(page, 'No past passes', 'past-empty');
+
+  await goOffline(page);
+  await page.goto('/');
+  await captureWhenVisible(page, "You're offline", 'passes-empty-offline');
+  await clickButton(page, 'Past passes');
+  await captureWhenVisible(page, /Check your data/, 'past-offline');
+});
+
+test('closed passes', async ({ openApp }) => {
+  const account = await createAccount(OWNER);
+  await redeemPass(account, 2, '20');
+  await callApi('POST', `/passes/${account.passIds[1]}/split`, {
+    ...account,
+    body: { portions: ['30', '30'] },
+  });
+  const page = await openApp({ account });
+
+  await clickButton(page, 'Past passes');
+  await captureWhenVisible(page, 'Used up', 'past');
+  await clickButton(page, /Used up/);
+  await captureWhenVisible(page, '−20 L', 'detail-used-up');
+
+  await editPasses(page, { status: 'pending_transfer' });
+  await page.goto('/');
+  await clickButton(page, /Blend pass.*Waiting/);
+  await captureWhenVisible(page, 'View transfer', 'detail-pending-transfer');
+});
+
+test('limited offline use', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp(OWNER);
+  await editPasses(page, { offlineValidUntil: '2020-01-01T00:00:00Z' });
+  await page.goto('/');
+  await clickButton(page, 'Fill up');
+  await captureWhenVisible(page, 'Offline use has run out', 'code-token-expired');
+
+  await editResponses(page, `${API_URL}/me`, (user) => ({
+    ...user,
+    debts: [{ grade: 'diesel', litres: '7.5' }],
+  }));
+  await page.goto('/');
+  await captureWhenVisible(page, /You owe/, 'passes-debt');
+  await clickButton(page, 'Why?');
+  await captureScreen(page, 'passes-debt-explanation');
+});
+
+test('loading and failure', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await expect(page.getByText('No passes yet')).toBeVisible();
+  await page.evaluate(() => localStorage.removeItem('cache.getCurrentPasses'));
+
+  await page.route(PASS_LIST_URL, () => {});
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'passes-loading');
+  await captureWhenVisible(page, /taking longer/, 'passes-slow');
+
+  await page.route(PASS_LIST_URL, (route) =>
+    route.fulfill({ status: 500, json: { code: 'server_error' } }),
+  );
+  await clickButton(page, 'Retry');
+  await captureWhenVisible(page, "That didn't load", 'passes-error');
+});
+
+test('long names and large values', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({
+    displayName: 'Nokuthula-Tinotendaishe Mukwazhe-Sibanda',
+    credit: '12480.50',
+    passes: Array.from({ length: 12 }, () => ({ grade: 'unleaded', litres: 1000 })),
+  });
+
+  await captureWhenVisible(page, '12,000 L', 'passes-large-values');
+});
