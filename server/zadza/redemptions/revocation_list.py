@@ -24,7 +24,7 @@ def load_revocation_page(cursor: int) -> RevocationPage:
     now = timezone.now()
     revocations = CodeRevocation.objects.filter(id__gt=cursor, revoked_at__gt=now - TOKEN_LIFETIME)
     rows = list(revocations.order_by("id")[:PAGE_SIZE])
-    settled_ids = [row.id for row in rows if row.revoked_at < now - COMMIT_WINDOW]
-    has_more = len(rows) == PAGE_SIZE and bool(settled_ids)
-    resume_cursor = max(settled_ids, default=cursor)
-    return RevocationPage(rows, resume_cursor if has_more else None, resume_cursor)
+    last_id = rows[-1].id if rows else cursor
+    settled = CodeRevocation.objects.filter(id__lte=last_id, revoked_at__lt=now - COMMIT_WINDOW)
+    resume_cursor = settled.order_by("-id").values_list("id", flat=True).first() or 0
+    return RevocationPage(rows, last_id if len(rows) == PAGE_SIZE else None, resume_cursor)

@@ -1,0 +1,87 @@
+from datetime import UTC, datetime, timedelta
+
+from django.utils import timezone
+
+from tests.factories import UserFactory, buy_pass
+from tests.helpers import create_client, get_error, issue_token, redeem
+from zadza.passes import views
+from zadza.passes.token_format import decode_token
+
+
+def list_ids(client, **query):
+    return [row["id"] for row in client.get("/passes", query).json()["results"]]
+
+
+def test_pass_lasts_twelve_months(user, clock):
+    clock.move_to(datetime(2028, 2, 29, 10, tzinfo=UTC), tick=False)
+
+    assert buy_pass(user).expires_at == datetime(2029, 2, 28, 10, tzinfo=UTC)
+
+
+def test_status_filter_separates_current_and_past_passes(user, client, attendant, fuel_pass):
+    active_pass = buy_pass(user)
+    redeem(attendant, fuel_pass.short_code, 20)
+
+    assert list_ids(client, status="active,pending_transfer") == [str(active_pass.id)]
+    assert list_ids(client, status="consumed") == [str(fuel_pass.id)]
+
+
+def test_overdue_pass_is_listed_as_expired_without_codes(user, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at)
+
+    [row] = create_client(user).get("/passes", {"status": "expired"}).json()["results"]
+
+    assert (row["status"], row["shortCode"], row["offlineToken"]) == ("expired", None, None)
+
+
+def test_pages_hold_each_pass_once_when_times_are_equal(user, client, clock, monkeypatch):
+    monkeypatch.setattr(views, "PAGE_SIZE", 2)
+    clock.move_to(timezone.now(), tick=False)
+    expected_ids = sorted(str(buy_pass(user).id) for _ in range(3))
+
+    cursor = client.get("/passes").json()["next"]
+
+    assert sorted(list_ids(client) + list_ids(client, cursor=cursor)) == expected_ids
+
+
+def test_unreadable_cursor_is_refused(client):
+    assert get_error(client.get("/passes", {"cursor": "abc"})) == (400, "invalid_cursor")
+
+
+def test_another_users_pass_is_not_found(client):
+    other_pass = buy_pass(UserFactory())
+
+    assert get_error(client.get(f"/passes/{other_pass.id}")) == (404, "pass_not_found")
+
+
+def test_pass_cap_is_the_lesser_of_the_balance_and_60(user, client, fuel_pass):
+    buy_pass(user, litres=61)
+
+    rows = client.get("/passes").json()["results"]
+
+    assert [row["offlineCapLitres"] for row in rows] == ["60.0", "20.0"]
+
+
+def test_owner_cap_sums_the_active_litres_of_the_grade(user, fuel_pass):
+    buy_pass(user, litres=100)
+    buy_pass(user, litres=50, grade="diesel")
+
+    assert decode_token(issue_token(fuel_pass)).claims.owner_cap == 120
+
+
+def test_owner_cap_is_at_most_600(user):
+    assert decode_token(issue_token(buy_pass(user, litres=1000))).claims.owner_cap == 600
+
+
+def test_token_lasts_72_hours(fuel_pass):
+    claims = decode_token(issue_token(fuel_pass)).claims
+
+    assert claims.expires_at == (claims.issued_at + timedelta(hours=72)).replace(microsecond=0)
+
+
+def test_token_expires_with_its_pass(fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
+
+    claims = decode_token(issue_token(fuel_pass)).claims
+
+    assert claims.expires_at == fuel_pass.expires_at.replace(microsecond=0)

@@ -1,0 +1,60 @@
+from decimal import Decimal
+
+import pytest
+
+from tests.helpers import assert_ledger_balances, build_sync_item, issue_token, reload, sync
+from zadza.common.errors import ConflictError
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
+
+
+@pytest.fixture
+def conflict(client, attendant, fuel_pass):
+    """5 L dispensed against a code that its owner had replaced."""
+    token = issue_token(fuel_pass)
+    client.post(f"/passes/{fuel_pass.id}/replace-code")
+    sync(attendant, build_sync_item(token, 5))
+    return Redemption.objects.get()
+
+
+@pytest.fixture
+def unreadable_conflict(attendant):
+    sync(attendant, build_sync_item("not a token", 5))
+    return Redemption.objects.get()
+
+
+@pytest.mark.parametrize(
+    ("resolution", "expected_litres", "expected_payable"),
+    [
+        (Resolution.CHARGED, 15, True),
+        (Resolution.WRITTEN_OFF, 20, True),
+        (Resolution.DECLINED, 20, False),
+    ],
+)
+def test_resolution_decides_who_pays(
+    fuel_pass, conflict, resolution, expected_litres, expected_payable
+):
+    resolve_conflict(conflict.id, resolution)
+
+    assert reload(fuel_pass).remaining_litres == expected_litres
+    assert Redemption.objects.filter(IS_PAYABLE).exists() == expected_payable
+    assert_ledger_balances()
+
+
+def test_conflict_is_resolved_only_once(conflict):
+    resolve_conflict(conflict.id, Resolution.CHARGED)
+
+    with pytest.raises(ConflictError, match="not an open conflict"):
+        resolve_conflict(conflict.id, Resolution.CHARGED)
+
+
+def test_unreadable_code_has_no_owner_to_charge(unreadable_conflict):
+    with pytest.raises(ConflictError, match="no owner"):
+        resolve_conflict(unreadable_conflict.id, Resolution.CHARGED, grade="diesel")
+
+
+def test_unreadable_code_is_paid_at_the_chosen_grades_price(unreadable_conflict):
+    resolve_conflict(unreadable_conflict.id, Resolution.WRITTEN_OFF, grade="diesel")
+
+    assert reload(unreadable_conflict).price_per_litre == Decimal("1.52")
+    assert_ledger_balances()

@@ -1,0 +1,133 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.factories import buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    get_error,
+    issue_token,
+    redeem,
+    reload,
+    sum_usable_litres,
+    sync,
+)
+from zadza.activity.models import ActivityEntry
+from zadza.passes.debts import write_off_debt
+from zadza.passes.models import Debt
+
+
+@pytest.fixture
+def queued_fill(fuel_pass):
+    """15 L dispensed offline from the 20 L pass, and not yet synced."""
+    return build_sync_item(issue_token(fuel_pass), 15)
+
+
+@pytest.fixture
+def debt(attendant, fuel_pass, queued_fill):
+    """The owner has no fuel left and owes 15 L of Unleaded."""
+    redeem(create_attendant(), fuel_pass.short_code, 20)
+    sync(attendant, queued_fill)
+    return Debt.objects.get()
+
+
+def test_unavailable_litres_are_a_conflict_charged_to_the_owner(attendant, queued_fill, debt):
+    [result] = sync(attendant, queued_fill)
+
+    assert (result["status"], result["resolution"]) == ("rejected_conflict", "charged")
+    assert_ledger_balances()
+
+
+def test_owner_sees_the_debt(client, debt):
+    assert client.get("/me").json()["debts"] == [{"grade": "unleaded", "litres": "15.0"}]
+
+
+def test_next_purchase_pays_the_debt(user, debt):
+    assert buy_pass(user, litres=40).remaining_litres == 25
+    assert reload(debt).outstanding_litres == 0
+    assert_ledger_balances()
+
+
+def test_activity_explains_the_debt_and_its_recovery(user, debt):
+    buy_pass(user, litres=10)
+
+    entries = ActivityEntry.objects.filter(ref_id=debt.redemption_id).order_by("id")
+
+    assert [(row.type, row.litres) for row in entries] == [("debt", 15), ("debt_recovery", 10)]
+
+
+def test_other_grades_do_not_pay_the_debt(user, debt):
+    assert buy_pass(user, grade="diesel").remaining_litres == 20
+
+
+def test_debt_sets_every_offline_cap_to_zero(user, client, debt):
+    diesel_pass = buy_pass(user, grade="diesel")
+
+    assert client.get(f"/passes/{diesel_pass.id}").json()["offlineCapLitres"] == "0.0"
+
+
+def test_debt_blocks_refunds(user, client, debt):
+    response = client.post(f"/passes/{buy_pass(user, grade='diesel').id}/refund")
+
+    assert get_error(response) == (409, "debt_outstanding")
+
+
+def test_debt_is_recovered_from_the_earliest_expiry_first(
+    user, attendant, fuel_pass, queued_fill, clock
+):
+    redeem(create_attendant(), fuel_pass.short_code, 20)
+    earlier_pass = buy_pass(user, litres=10)
+    clock.shift(timedelta(days=1))
+    later_pass = buy_pass(user, litres=10)
+
+    sync(attendant, queued_fill)
+
+    assert (reload(earlier_pass).remaining_litres, reload(later_pass).remaining_litres) == (0, 5)
+
+
+def test_split_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+    client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["10", "10"]})
+
+    sync(attendant, queued_fill)
+    sync(attendant, queued_fill)
+
+    assert sum_usable_litres(user) == 5
+    assert_ledger_balances()
+
+
+def test_merge_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+    client.post("/passes/merge", {"passIds": [fuel_pass.id, buy_pass(user).id]})
+
+    sync(attendant, queued_fill)
+    sync(attendant, queued_fill)
+
+    assert sum_usable_litres(user) == 25
+    assert_ledger_balances()
+
+
+def test_refund_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+    client.post(f"/passes/{fuel_pass.id}/refund")
+
+    sync(attendant, queued_fill)
+    sync(attendant, queued_fill)
+
+    assert Debt.objects.get(owner=user).outstanding_litres == 15
+    assert_ledger_balances()
+
+
+def test_fill_after_a_debt_in_the_same_batch_loses_no_litres(user, attendant, fuel_pass):
+    token = issue_token(fuel_pass)
+    redeem(create_attendant(), fuel_pass.short_code, 10)
+
+    sync(attendant, build_sync_item(token, 15), build_sync_item(token, 5))
+
+    assert (sum_usable_litres(user), Debt.objects.get().outstanding_litres) == (0, 10)
+    assert_ledger_balances()
+
+
+def test_written_off_debt_no_longer_takes_fuel(user, debt):
+    write_off_debt(debt.id)
+
+    assert buy_pass(user).remaining_litres == 20
+    assert_ledger_balances()

@@ -1,0 +1,113 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
+from tests.factories import buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    create_client,
+    get_error,
+    issue_token,
+    redeem,
+    reload,
+    sum_usable_litres,
+    sync,
+)
+from zadza.passes.debts import has_debt
+from zadza.passes.models import FuelPass
+from zadza.redemptions.reversals import reverse_redemption
+
+
+def record_fill(attendant, fuel_pass, litres):
+    return redeem(attendant, fuel_pass.short_code, litres).json()["id"]
+
+
+def reverse(attendant, redemption_id):
+    return create_client(attendant).post(f"/redemptions/{redemption_id}/reverse")
+
+
+def test_reversal_returns_litres_and_cost_to_the_same_pass(attendant, fuel_pass):
+    response = reverse(attendant, record_fill(attendant, fuel_pass, 8))
+
+    assert response.json()["status"] == "reversed"
+    assert (reload(fuel_pass).remaining_litres, reload(fuel_pass).remaining_cost) == (20, 32)
+    assert_ledger_balances()
+
+
+def test_reopened_pass_keeps_its_code(attendant, fuel_pass):
+    token = issue_token(fuel_pass)
+    reverse(attendant, record_fill(attendant, fuel_pass, 20))
+
+    assert redeem(attendant, token, 2).status_code == 201
+
+
+def test_second_reversal_changes_nothing(attendant, fuel_pass):
+    redemption_id = record_fill(attendant, fuel_pass, 8)
+    record_fill(attendant, fuel_pass, 8)
+
+    reverse(attendant, redemption_id)
+    reverse(attendant, redemption_id)
+
+    assert reload(fuel_pass).remaining_litres == 12
+
+
+def test_litres_of_a_split_pass_return_on_a_new_pass(client, attendant, fuel_pass):
+    redemption_id = record_fill(attendant, fuel_pass, 8)
+    client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["6", "6"]})
+
+    reverse(attendant, redemption_id)
+
+    assert FuelPass.objects.get(remaining_litres=8).expires_at == fuel_pass.expires_at
+    assert_ledger_balances()
+
+
+def test_litres_of_an_expired_pass_return_usable(user, attendant, fuel_pass, clock):
+    redemption_id = record_fill(attendant, fuel_pass, 8)
+    clock.move_to(fuel_pass.expires_at)
+
+    reverse_redemption(redemption_id)
+
+    assert sum_usable_litres(user) == 8
+
+
+def test_attendant_cannot_reverse_after_15_minutes(attendant, fuel_pass, clock):
+    redemption_id = record_fill(attendant, fuel_pass, 8)
+    clock.shift(timedelta(minutes=16))
+
+    assert get_error(reverse(attendant, redemption_id)) == (409, "reversal_period_over")
+
+
+def test_attendant_cannot_reverse_a_colleagues_fill(attendant, fuel_pass):
+    redemption_id = record_fill(attendant, fuel_pass, 8)
+
+    assert reverse(create_attendant(attendant.station), redemption_id).status_code == 404
+
+
+def test_fill_reversed_while_queued_charges_nothing(attendant, fuel_pass):
+    item = build_sync_item(issue_token(fuel_pass), 8, reversedAt=timezone.now().isoformat())
+
+    [result] = sync(attendant, item)
+
+    assert (result["status"], reload(fuel_pass).remaining_litres) == ("reversed", 20)
+
+
+def test_queued_reversal_undoes_a_fill_that_was_already_recorded(attendant, fuel_pass):
+    item = build_sync_item(issue_token(fuel_pass), 8)
+    sync(attendant, item)
+
+    [result] = sync(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+
+    assert (result["status"], reload(fuel_pass).remaining_litres) == ("reversed", 20)
+
+
+def test_reversing_a_debt_cancels_it_and_returns_what_was_recovered(user, attendant, fuel_pass):
+    item = build_sync_item(issue_token(fuel_pass), 15)
+    record_fill(create_attendant(), fuel_pass, 20)
+    sync(attendant, item)
+    buy_pass(user, litres=10)
+
+    reverse(attendant, item["id"])
+
+    assert (has_debt(user.id), sum_usable_litres(user)) == (False, 10)
+    assert_ledger_balances()

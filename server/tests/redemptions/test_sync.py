@@ -1,0 +1,241 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+from django.utils import timezone
+
+from dev.fixtures import assign_station
+from tests.factories import StationFactory, UserFactory, buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    create_client,
+    get_error,
+    issue_token,
+    redeem,
+    reload,
+    run_concurrently,
+    sync,
+    transactional,
+)
+from zadza.activity.models import ActivityEntry
+from zadza.passes.expiry import expire_due_passes
+from zadza.redemptions.models import Redemption
+from zadza.stations.attendants import remove_attendant
+from zadza.stations.models import Price
+
+
+@pytest.fixture
+def token(fuel_pass):
+    return issue_token(fuel_pass)
+
+
+def get_outcomes(results):
+    return [result["conflictReason"] or result["status"] for result in results]
+
+
+def test_offline_fill_is_accepted_with_its_sync_time(attendant, fuel_pass, token):
+    [result] = sync(attendant, build_sync_item(token, 15))
+
+    assert result["status"] == "accepted"
+    assert result["syncedAt"].endswith("Z")
+    assert reload(fuel_pass).remaining_litres == 5
+    assert_ledger_balances()
+
+
+def test_two_equal_fills_in_one_minute_both_count(attendant, fuel_pass, token):
+    sync(attendant, build_sync_item(token, 5), build_sync_item(token, 5))
+
+    assert reload(fuel_pass).remaining_litres == 10
+
+
+def test_duplicate_batch_returns_the_stored_results(attendant, fuel_pass, token):
+    item = build_sync_item(token, 5)
+
+    assert sync(attendant, item) == sync(attendant, item)
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_item_repeated_in_one_batch_applies_once(attendant, fuel_pass, token):
+    item = build_sync_item(token, 5)
+
+    sync(attendant, item, item)
+
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+@transactional
+def test_concurrent_syncs_apply_a_fill_once(attendant, fuel_pass, token):
+    item = build_sync_item(token, 5)
+
+    first, second = run_concurrently(lambda: sync(attendant, item), lambda: sync(attendant, item))
+
+    assert first == second
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_online_fill_whose_response_was_lost_applies_once(attendant, fuel_pass):
+    item = build_sync_item(fuel_pass.short_code, 5, mode="online")
+    redeem(attendant, fuel_pass.short_code, 5, item["id"])
+
+    assert get_outcomes(sync(attendant, item)) == ["accepted"]
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_online_fill_whose_request_was_lost_is_applied(attendant, fuel_pass):
+    sync(attendant, build_sync_item(fuel_pass.short_code, 5, mode="online"))
+
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_online_item_that_the_online_rules_refuse_charges_nobody(attendant, fuel_pass, token):
+    results = sync(attendant, build_sync_item(token, 25, mode="online"))
+
+    assert get_outcomes(results) == ["refused_online"]
+    assert reload(fuel_pass).remaining_litres == 20
+
+
+def test_bad_items_do_not_block_the_rest(attendant, fuel_pass, token):
+    results = sync(
+        attendant,
+        {"id": "not-a-uuid"},
+        build_sync_item(token, "0.5"),
+        build_sync_item("not a token", 5),
+        build_sync_item(fuel_pass.short_code, 5),
+        build_sync_item(token, 5),
+    )
+
+    assert get_outcomes(results) == [
+        "invalid_item",
+        "invalid_item",
+        "invalid_token",
+        "invalid_token",
+        "accepted",
+    ]
+
+
+@pytest.mark.parametrize("offset", [timedelta(hours=-1), timedelta(hours=1)])
+def test_time_before_the_token_or_in_the_future_is_a_conflict(attendant, token, offset):
+    item = build_sync_item(token, 5, redeemedAt=(timezone.now() + offset).isoformat())
+
+    assert get_outcomes(sync(attendant, item)) == ["outside_validity"]
+
+
+def test_fill_after_the_token_expired_is_a_conflict(attendant, token, clock):
+    clock.shift(timedelta(hours=73))
+
+    assert get_outcomes(sync(attendant, build_sync_item(token, 5))) == ["outside_validity"]
+
+
+def test_fill_within_validity_can_sync_weeks_later(attendant, token, clock):
+    item = build_sync_item(token, 5)
+    clock.shift(timedelta(days=20))
+
+    assert get_outcomes(sync(attendant, item)) == ["accepted"]
+
+
+def test_station_is_owed_the_price_at_the_time_of_the_fill(attendant, token):
+    item = build_sync_item(token, 5)
+    Price.objects.create(grade="unleaded", price_per_litre="1.70")
+
+    sync(attendant, item)
+
+    assert Redemption.objects.get().price_per_litre == Decimal("1.60")
+
+
+def test_removed_attendant_syncs_only_earlier_fills(attendant, token):
+    earlier_item = build_sync_item(token, 5)
+    remove_attendant(attendant.id)
+
+    results = sync(attendant, earlier_item, build_sync_item(token, 5))
+
+    assert get_outcomes(results) == ["accepted", "attendant_removed"]
+
+
+def test_fill_syncs_under_the_station_that_recorded_it(attendant, token):
+    first_station = attendant.station
+    item = build_sync_item(token, 5, stationId=str(first_station.id))
+    remove_attendant(attendant.id)
+    assign_station(attendant, StationFactory(name="Belgravia Fuels"))
+
+    sync(attendant, item)
+
+    assert Redemption.objects.get(status="accepted").station == first_station
+
+
+def test_new_code_protects_the_owner_from_later_fills_only(client, attendant, fuel_pass, token):
+    earlier_item = build_sync_item(token, 5)
+    client.post(f"/passes/{fuel_pass.id}/replace-code")
+
+    results = sync(attendant, earlier_item, build_sync_item(token, 5))
+
+    assert get_outcomes(results) == ["accepted", "code_replaced"]
+    assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_attendant_cannot_exceed_a_cap_across_batches(user, attendant):
+    large_pass = buy_pass(user, litres=200)
+    token = issue_token(large_pass)
+    sync(attendant, build_sync_item(token, 40))
+
+    assert get_outcomes(sync(attendant, build_sync_item(token, 21))) == ["over_offline_cap"]
+    assert reload(large_pass).remaining_litres == 160
+
+
+def test_token_refreshed_after_sync_has_a_new_cap(user, attendant):
+    large_pass = buy_pass(user, litres=200)
+    sync(attendant, build_sync_item(issue_token(large_pass), 60))
+
+    results = sync(attendant, build_sync_item(issue_token(large_pass), 60))
+
+    assert get_outcomes(results) == ["accepted"]
+
+
+def test_own_pass_is_a_conflict(attendant):
+    item = build_sync_item(issue_token(buy_pass(attendant)), 5)
+
+    assert get_outcomes(sync(attendant, item)) == ["own_pass"]
+
+
+def test_fill_before_expiry_is_accepted_after_the_pass_expired(attendant, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
+    item = build_sync_item(issue_token(fuel_pass), 15)
+    clock.shift(timedelta(hours=2))
+    expire_due_passes()
+
+    assert get_outcomes(sync(attendant, item)) == ["accepted"]
+    assert reload(fuel_pass).status == "expired"
+    assert ActivityEntry.objects.get(type="expiry").litres == 5
+    assert_ledger_balances()
+
+
+def test_another_attendants_id_reveals_nothing(attendant, token):
+    item = build_sync_item(token, 5)
+    sync(attendant, item)
+
+    [result] = sync(create_attendant(), item)
+
+    assert (result["conflictReason"], result["passId"]) == ("invalid_item", None)
+
+
+def test_motorist_cannot_sync(prices):
+    response = create_client(UserFactory()).post("/redemptions/sync", {"redemptions": []})
+
+    assert get_error(response) == (403, "not_attendant")
+
+
+def test_batch_over_200_is_refused(attendant, token):
+    items = [build_sync_item(token, 1)] * 201
+
+    response = create_client(attendant).post("/redemptions/sync", {"redemptions": items})
+
+    assert response.json()["message"] == "Send at most 200 fills in one batch."
+
+
+@transactional
+def test_station_gets_one_mail_for_a_batch_of_conflicts(attendant, mailoutbox):
+    sync(attendant, build_sync_item("not a token", 5), build_sync_item("not a token", 7))
+
+    [mail] = mailoutbox
+    assert mail.to == ["avondale@stations.example"]
+    assert mail.body.count("not a valid Zadza code") == 2
