@@ -463,6 +463,109 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /payment-methods:
+    get:
+      operationId: payment_methods_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - payment-methods
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMethodPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: payment_methods_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - payment-methods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WalletRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMethod'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payment-methods/{saved_method_id}:
+    delete:
+      operationId: payment_methods_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: saved_method_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-methods
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payment-methods/{saved_method_id}/default:
+    post:
+      operationId: payment_methods_default_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: saved_method_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payment-methods
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedMethod'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /prices:
     get:
       operationId: prices_retrieve
@@ -478,6 +581,217 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PricePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases:
+    post:
+      operationId: purchases_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/{purchase_id}:
+    get:
+      operationId: purchases_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: purchase_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/{purchase_id}/cancel:
+    post:
+      operationId: purchases_cancel_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: purchase_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/{purchase_id}/otp:
+    post:
+      operationId: purchases_otp_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: purchase_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OtpRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/{purchase_id}/retry:
+    post:
+      operationId: purchases_retry_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: purchase_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RetryRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/methods:
+    get:
+      operationId: purchases_methods_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OfferedMethodPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/pending:
+    get:
+      operationId: purchases_pending_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PurchasePage'
           description: ''
         default:
           content:
@@ -713,6 +1027,91 @@ components:
             format: uuid
       required:
       - passIds
+    NextAction:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        type:
+          enum:
+          - wait
+          - approve_prompt
+          - pay_code
+          - enter_otp
+          - open_card_form
+          type: string
+          description: |-
+            * `wait` - wait
+            * `approve_prompt` - approve_prompt
+            * `pay_code` - pay_code
+            * `enter_otp` - enter_otp
+            * `open_card_form` - open_card_form
+          x-spec-enum-id: 63ac7d03ad930135
+        code:
+          type: string
+          nullable: true
+        qrImage:
+          type: string
+          nullable: true
+          description: A base64 image.
+        otpReference:
+          type: string
+          nullable: true
+        url:
+          type: string
+          nullable: true
+          description: The InnBucks link or the card form.
+        returnUrl:
+          type: string
+          nullable: true
+      required:
+      - code
+      - otpReference
+      - qrImage
+      - returnUrl
+      - type
+      - url
+    OfferedMethod:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          - card
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+            * `card` - Bank card
+          x-spec-enum-id: 765e89ed9ab5b84e
+        isPaused:
+          type: boolean
+        canBeSaved:
+          type: boolean
+      required:
+      - canBeSaved
+      - isPaused
+      - method
+    OfferedMethodPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OfferedMethod'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     OfflineSettings:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -733,6 +1132,75 @@ components:
       - attendantHash
       - maxUnsyncedLitres
       - publicKeys
+    OrderRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: integer
+          maximum: 1000
+          minimum: 5
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          - card
+          type: string
+          x-spec-enum-id: 765e89ed9ab5b84e
+          description: |-
+            Required unless credit pays it all.
+
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+            * `card` - Bank card
+        walletPhone:
+          type: string
+          minLength: 1
+          description: Required for a wallet.
+        savedCardId:
+          type: string
+          format: uuid
+        saveMethod:
+          type: boolean
+        useCredit:
+          type: boolean
+        expectedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The total, including credit.
+        expectedCreditAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - grade
+      - litres
+    OtpRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+      required:
+      - code
     Pass:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -996,6 +1464,180 @@ components:
       required:
       - id
       - publicKey
+    Purchase:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: integer
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        creditAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The part of amount that credit pays.
+        chargeAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The part of amount that the method pays.
+        currency:
+          type: string
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          - card
+          - null
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+            * `card` - Bank card
+          x-spec-enum-id: 765e89ed9ab5b84e
+          nullable: true
+        walletPhone:
+          type: string
+          nullable: true
+        providerRef:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - pending
+          - paid
+          - failed
+          - expired
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `paid` - Paid
+            * `failed` - Failed
+            * `expired` - Expired
+          x-spec-enum-id: 806e48a4257bc59d
+        passId:
+          type: string
+          format: uuid
+          nullable: true
+        failureCode:
+          enum:
+          - declined
+          - insufficient_funds
+          - incorrect_pin
+          - incorrect_otp
+          - limit_exceeded
+          - invalid_account
+          - timed_out
+          - cancelled
+          - provider_unavailable
+          - amount_mismatch
+          - currency_mismatch
+          - null
+          type: string
+          description: |-
+            * `declined` - declined
+            * `insufficient_funds` - insufficient_funds
+            * `incorrect_pin` - incorrect_pin
+            * `incorrect_otp` - incorrect_otp
+            * `limit_exceeded` - limit_exceeded
+            * `invalid_account` - invalid_account
+            * `timed_out` - timed_out
+            * `cancelled` - cancelled
+            * `provider_unavailable` - provider_unavailable
+            * `amount_mismatch` - amount_mismatch
+            * `currency_mismatch` - currency_mismatch
+          x-spec-enum-id: a1a3805466e5807c
+          nullable: true
+        failureReason:
+          type: string
+          nullable: true
+          readOnly: true
+        nextAction:
+          allOf:
+          - $ref: '#/components/schemas/NextAction'
+          nullable: true
+          readOnly: true
+        creditedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: A payment that bought no pass and went to credit.
+        needsReview:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amount
+      - chargeAmount
+      - createdAt
+      - creditAmount
+      - creditedAmount
+      - currency
+      - expiresAt
+      - failureCode
+      - failureReason
+      - grade
+      - id
+      - litres
+      - method
+      - needsReview
+      - nextAction
+      - paidAt
+      - passId
+      - pricePerLitre
+      - providerRef
+      - reference
+      - status
+      - walletPhone
+    PurchasePage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Purchase'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     RedeemRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1153,6 +1795,14 @@ components:
       required:
       - next
       - results
+    RetryRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        acceptUnconfirmed:
+          type: boolean
+          default: false
     Revocation:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1189,6 +1839,60 @@ components:
       - next
       - results
       - resumeCursor
+    SavedMethod:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          - card
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+            * `card` - Bank card
+          x-spec-enum-id: 765e89ed9ab5b84e
+        walletPhone:
+          type: string
+          nullable: true
+        cardBrand:
+          type: string
+          nullable: true
+        cardLastDigits:
+          type: string
+          nullable: true
+        isDefault:
+          type: boolean
+      required:
+      - cardBrand
+      - cardLastDigits
+      - id
+      - isDefault
+      - method
+      - walletPhone
+    SavedMethodPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedMethod'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SendCodeRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1462,6 +2166,28 @@ components:
       required:
       - code
       - phone
+    WalletRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          type: string
+          description: |-
+            * `ecocash` - ecocash
+            * `innbucks` - innbucks
+            * `omari` - omari
+          x-spec-enum-id: 839619dbcb9f49e4
+        walletPhone:
+          type: string
+          minLength: 1
+      required:
+      - method
+      - walletPhone
   securitySchemes:
     sessionToken:
       type: http

@@ -20,6 +20,8 @@ for name, value in {
     os.environ.setdefault(name, value)
 
 from config.settings import *
+from dev.fake_services.address import FAKE_SERVICES_URL
+from dev.fake_services.credentials import build_payment_providers
 
 DEBUG = True
 ALLOWED_HOSTS = ["*"]
@@ -35,3 +37,9 @@ CORS_EXPOSE_HEADERS = ["Renewed-Token", "Retry-After", "Server-Time"]
 ADDRESS_RATE_LIMITS = {}
 SMS_SENDER = "dev.sms.FakeSmsSender"
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+
+# The fakes have no rate limit, so a payment made by hand shows up at once.
+PAYMENT_PROVIDERS = {
+    method: {**options, "query_interval_seconds": 1}
+    for method, options in build_payment_providers(FAKE_SERVICES_URL).items()
+}

@@ -11,6 +11,8 @@ from tests import sms
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import create_client
 
+pytest_plugins = ["tests.provider_server"]
+
 hypothesis_settings.register_profile(
     "seeded",
     derandomize=True,

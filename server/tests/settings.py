@@ -2,6 +2,8 @@ from dev.settings import *
 
 ROOT_URLCONF = "config.urls"
 SMS_SENDER = "tests.sms.RecordingSmsSender"
+# The `provider_server` fixture configures them.
+PAYMENT_PROVIDERS = {}
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 CELERY_TASK_ALWAYS_EAGER = True

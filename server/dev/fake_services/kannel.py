@@ -1,12 +1,9 @@
-"""A fake Kannel gateway. It logs each message and lists them at /kannel/messages."""
+"""A fake Kannel gateway. It prints each message and lists them at /kannel/messages."""
 
-import logging
 from http import HTTPStatus
 
 from dev.fake_services import credentials
 from dev.fake_services.http import Request, Response, Route, build_json
-
-logger = logging.getLogger(__name__)
 
 
 class FakeKannel:
@@ -28,7 +25,7 @@ class FakeKannel:
 
     def deliver_message(self, phone: str, text: str) -> None:
         self.messages.append({"phone": phone, "text": text})
-        logger.info("SMS to %s: %s", phone, text)
+        print(f"SMS to {phone}: {text}", flush=True)
 
     def list_messages(self, request: Request) -> Response:
         """Return the messages for `?phone=`, or all of them, newest first."""

@@ -1,4 +1,5 @@
 import logging
+from datetime import datetime
 from typing import Any
 
 from celery import Task
@@ -9,13 +10,13 @@ from redis import RedisError
 logger = logging.getLogger(__name__)
 
 
-def enqueue_after_commit(task: Task, *args: Any) -> None:
+def enqueue_after_commit(task: Task, *args: Any, eta: datetime | None = None) -> None:
     """Queue `task` once the transaction commits. An unreachable broker fails nothing."""
 
     def enqueue_task() -> None:
         try:
             # Celery logs a task's arguments, which can hold phone numbers and codes.
-            task.apply_async(args, argsrepr="(...)")
+            task.apply_async(args, argsrepr="(...)", eta=eta)
         except (OperationalError, RedisError):
             logger.error("Task %s was not queued: the broker is unreachable", task.name)
 

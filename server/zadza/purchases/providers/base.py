@@ -1,5 +1,6 @@
 """The interface between purchases and payment providers."""
 
+import re
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
 from dataclasses import dataclass, field
@@ -9,6 +10,7 @@ from typing import ClassVar
 from uuid import UUID
 
 REFERENCE_PREFIX = "ZD-"
+REFERENCE_FORMAT = re.compile(REFERENCE_PREFIX + "[0-9]+")
 
 
 class PaymentState(StrEnum):
@@ -61,6 +63,7 @@ class Payment:
     wallet_phone: str = field(default="", repr=False)
     card_token: str = field(default="", repr=False)
     save_card: bool = False
+    is_submitted: bool = False
     session: Mapping[str, str] = field(default_factory=dict, repr=False)
 
     @property

@@ -74,10 +74,8 @@ class EcoCashProvider(PaymentProvider):
     def parse_callback(self, body: bytes, headers: Mapping[str, str]) -> str:
         try:
             correlator = read_text(json.loads(body), "clientCorrelator")
-        except ValueError:
+        except (ValueError, RecursionError):
             raise InvalidCallbackError("Callback body is not JSON") from None
-        if not correlator.isdecimal():
-            raise InvalidCallbackError("Callback has no numeric clientCorrelator")
         return REFERENCE_PREFIX + correlator
 
     def _send(self, method: str, path: str, body: JsonObject | None = None) -> ProviderResponse:

@@ -11,6 +11,8 @@ import httpx
 from zadza.purchases.providers.base import ProviderError, ProviderUnreachableError
 
 logger = logging.getLogger(__name__)
+# At INFO, httpx logs every URL, and these URLs contain wallet numbers and card tokens.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 # EcoCash's firewall allow-lists clients by this header.
 USER_AGENT = "Zadza/1.0"

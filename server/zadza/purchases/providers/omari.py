@@ -59,18 +59,23 @@ class OmariProvider(PaymentProvider):
         return PaymentResult(PaymentState.PENDING, session=session)
 
     def submit_otp(self, payment: Payment, otp: str) -> PaymentResult:
-        """Debit the wallet. The response has no amount, so a query confirms a success."""
+        """Debit the wallet. The response has no amount, so a success is only pending."""
         request = {"msisdn": payment.msisdn, "reference": str(payment.id), "otp": otp}
         body = self._send("POST", "/request", request)
-        return self.query_payment(payment) if _is_success(body) else _parse_error(body)
+        result = PaymentResult(PaymentState.PENDING) if _is_success(body) else _parse_error(body)
+        is_unregistered = result.state == PaymentState.NOT_FOUND
+        return build_failure(FailureCode.PROVIDER_UNAVAILABLE) if is_unregistered else result
 
     def query_payment(self, payment: Payment) -> PaymentResult:
+        if not payment.is_submitted:
+            return PaymentResult(PaymentState.NOT_FOUND)
         body = self._send("GET", f"/query/{payment.id}")
         if not _is_success(body):
             result = _parse_error(body)
-            # A mistyped code does not end the payment: the buyer can type it again.
-            is_otp_error = result.failure_code == FailureCode.INCORRECT_OTP
-            return PaymentResult(PaymentState.PENDING) if is_otp_error else result
+            # A refused merchant key or a mistyped code does not end the payment.
+            if result.failure_code in {FailureCode.PROVIDER_UNAVAILABLE, FailureCode.INCORRECT_OTP}:
+                return PaymentResult(PaymentState.UNKNOWN)
+            return result
         provider_ref = read_text(body, "paymentReference")
         if read_text(body, "status").lower() != "success" or not provider_ref:
             raise ProviderError("Response has an unrecognised status")

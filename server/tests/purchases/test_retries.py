@@ -1,0 +1,98 @@
+from decimal import Decimal
+
+import pytest
+from django.utils import timezone
+
+from dev.fake_services.http import Response
+from dev.fixtures import grant_credit
+from tests.helpers import get_error
+from zadza.stations.models import Price
+
+
+@pytest.fixture
+def declined_purchase(buyer):
+    purchase = buyer.order()
+    buyer.decline(purchase)
+    buyer.run_jobs_after(seconds=30)
+    buyer.advance_time(seconds=5)
+    return purchase
+
+
+@pytest.fixture
+def expired_purchase(buyer):
+    purchase = buyer.order()
+    buyer.run_jobs_after(minutes=10)
+    buyer.advance_time(seconds=5)
+    return purchase
+
+
+def test_retry_after_a_decline_starts_a_new_payment(buyer, declined_purchase):
+    body = buyer.retry(declined_purchase).json()
+
+    assert (body["status"], body["amount"]) == ("pending", "32.00")
+    assert len(buyer.services.ecocash.charges) == 2
+
+
+def test_repeated_retry_returns_the_same_purchase(buyer, declined_purchase):
+    first_id, second_id = (buyer.retry(declined_purchase).json()["id"] for _ in range(2))
+
+    assert first_id == second_id
+
+
+def test_retry_finds_that_the_earlier_attempt_was_paid(buyer, expired_purchase):
+    buyer.approve(expired_purchase)
+
+    response = buyer.retry(expired_purchase, acceptUnconfirmed=True)
+
+    assert get_error(response) == (409, "earlier_payment_received")
+    assert buyer.get_holdings() == (0, "32.00")
+
+
+def test_retry_warns_while_the_earlier_attempt_can_still_be_paid(buyer, expired_purchase):
+    assert get_error(buyer.retry(expired_purchase)) == (409, "earlier_payment_unconfirmed")
+
+
+def test_retry_proceeds_once_the_warning_is_accepted(buyer, expired_purchase):
+    assert buyer.retry(expired_purchase, acceptUnconfirmed=True).status_code == 201
+
+
+def test_unanswered_query_does_not_put_a_decline_in_doubt(buyer, declined_purchase):
+    buyer.provider_server.replace_response("/transactions/amount/", Response("", 500))
+
+    assert buyer.retry(declined_purchase).status_code == 201
+
+
+def test_retry_never_charges_a_new_price(buyer, declined_purchase):
+    Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=timezone.now())
+
+    assert get_error(buyer.retry(declined_purchase)) == (409, "price_changed")
+
+
+def test_pending_purchase_cannot_be_retried(buyer):
+    assert get_error(buyer.retry(buyer.order())) == (409, "purchase_not_retryable")
+
+
+def test_cancel_releases_the_credit(buyer):
+    grant_credit(buyer.user, Decimal(5))
+
+    response = buyer.post(f"/purchases/{buyer.order(useCredit=True).id}/cancel")
+
+    assert response.json()["failureCode"] == "cancelled"
+    assert buyer.get_holdings() == (0, "5.00")
+
+
+def test_cancel_completes_a_purchase_that_is_already_paid(buyer):
+    purchase = buyer.order()
+    buyer.approve(purchase)
+
+    assert buyer.post(f"/purchases/{purchase.id}/cancel").json()["status"] == "paid"
+
+
+def test_payment_after_cancel_goes_to_credit(buyer):
+    purchase = buyer.order()
+    buyer.post(f"/purchases/{purchase.id}/cancel")
+    buyer.approve(purchase)
+
+    buyer.run_jobs_after(minutes=1)
+
+    assert buyer.get_holdings() == (0, "32.00")

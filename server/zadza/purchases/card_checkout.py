@@ -1,0 +1,44 @@
+"""The card form. The in-app browser has no session, so a signed token names the purchase."""
+
+from django.conf import settings
+from django.core.signing import BadSignature, Signer
+from django.urls import reverse
+from django.utils import timezone
+
+from zadza.purchases.closing import expire_if_overdue
+from zadza.purchases.models import PaymentMethod, Purchase
+from zadza.purchases.provider_calls import call_provider
+from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
+from zadza.purchases.results import apply_result
+
+TOKEN_SALT = "card-checkout"
+
+
+def build_page_url(page_name: str, purchase: Purchase) -> str:
+    token = Signer(salt=TOKEN_SALT).sign(str(purchase.id))
+    return settings.PUBLIC_URL + reverse(page_name, args=[token])
+
+
+def build_app_url(purchase: Purchase) -> str:
+    return f"zadza://payments/{purchase.id}"
+
+
+def find_card_purchase(token: str) -> Purchase | None:
+    """Return the purchase that `token` names, if it has a checkout."""
+    if PaymentMethod.CARD not in list_configured_methods():
+        return None
+    try:
+        purchase_id = Signer(salt=TOKEN_SALT).unsign(token)
+    except BadSignature:
+        return None
+    purchases = Purchase.objects.filter(id=purchase_id, provider_session__has_key="checkout_id")
+    purchase = purchases.first()
+    return expire_if_overdue(purchase) if purchase else None
+
+
+def finish_checkout(purchase: Purchase) -> Purchase:
+    """Read the result on the browser's first return: the gateway gives a success only once."""
+    unreturned = Purchase.objects.filter(id=purchase.id, submitted_at=None)
+    if not unreturned.update(submitted_at=timezone.now()):
+        return purchase
+    return apply_result(purchase, call_provider(purchase, get_card_provider().read_checkout))

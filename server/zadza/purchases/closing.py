@@ -1,0 +1,61 @@
+"""Ends a pending purchase without a pass."""
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.credits.services import change_credit
+from zadza.ledger.models import EntryKind
+from zadza.notifications.events import EventType, publish_event
+from zadza.purchases.locks import lock_purchase
+from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
+from zadza.purchases.providers.base import FailureCode
+
+BATCH_SIZE = 200
+
+
+def fail_purchase(purchase: Purchase, failure_code: FailureCode) -> None:
+    """The caller holds `lock_purchase` and has checked that the purchase is pending."""
+    purchase.failure_code = failure_code
+    _close_purchase(purchase, PurchaseStatus.FAILED)
+
+
+def lock_and_expire(purchase: Purchase) -> Purchase:
+    """Lock the purchase, and expire it if its time is up, before the caller acts on it."""
+    purchase = lock_purchase(purchase)
+    if _is_overdue(purchase):
+        _close_purchase(purchase, PurchaseStatus.EXPIRED)
+    return purchase
+
+
+def expire_if_overdue(purchase: Purchase) -> Purchase:
+    if not _is_overdue(purchase):
+        return purchase
+    with transaction.atomic():
+        return lock_and_expire(purchase)
+
+
+def expire_due_purchases() -> None:
+    due_purchases = Purchase.objects.filter(
+        status=PurchaseStatus.PENDING, created_at__lte=timezone.now() - PAYMENT_WINDOW
+    ).order_by("created_at")
+    while batch := list(due_purchases[:BATCH_SIZE]):
+        for purchase in batch:
+            expire_if_overdue(purchase)
+
+
+def _is_overdue(purchase: Purchase) -> bool:
+    return purchase.is_pending and purchase.expires_at <= timezone.now()
+
+
+def _close_purchase(purchase: Purchase, status: PurchaseStatus) -> None:
+    purchase.status = status
+    if purchase.started_at is None:
+        purchase.next_check_at = None
+    purchase.save()
+    change_credit(
+        user_id=purchase.user_id,
+        amount=purchase.credit_amount,
+        kind=EntryKind.CREDIT_RELEASE,
+        reference_id=purchase.id,
+    )
+    publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)

@@ -1,0 +1,38 @@
+"""Removes payment details, here and at the card gateway."""
+
+from uuid import UUID
+
+from django.db import transaction
+
+from zadza.accounts.locks import lock_users
+from zadza.common.task_queue import enqueue_after_commit
+from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
+from zadza.purchases.saved_methods import set_default_method
+from zadza.purchases.selectors import get_saved_method, list_saved_methods
+from zadza.purchases.tasks import delete_card_token
+
+
+@transaction.atomic
+def remove_saved_method(*, user_id: UUID, saved_method_id: UUID) -> None:
+    """Remove a method. If it was the default, the oldest remaining one becomes the default."""
+    lock_users(user_id)
+    saved_method = get_saved_method(user_id, saved_method_id)
+    _delete_saved_method(saved_method)
+    if saved_method.is_default and (oldest := list_saved_methods(user_id).first()):
+        set_default_method(user_id=user_id, saved_method_id=oldest.id)
+
+
+def erase_payment_details(user_id: UUID) -> None:
+    """Erase the wallet numbers and cards of a deleted account. The caller holds the user's lock."""
+    for saved_method in list_saved_methods(user_id):
+        _delete_saved_method(saved_method)
+    purchases = Purchase.objects.filter(user_id=user_id)
+    purchases.update(wallet_phone="", save_method=False)
+    # An EcoCash query needs the wallet number.
+    purchases.filter(method=PaymentMethod.ECOCASH).update(next_check_at=None)
+
+
+def _delete_saved_method(saved_method: SavedPaymentMethod) -> None:
+    if saved_method.card_token:
+        enqueue_after_commit(delete_card_token, saved_method.card_token)
+    saved_method.delete()

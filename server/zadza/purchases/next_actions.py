@@ -1,0 +1,76 @@
+"""What the buyer must do next, or why the purchase ended without a pass."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+from zadza.purchases.card_checkout import build_app_url, build_page_url
+from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.providers.base import FailureCode
+
+FAILURE_REASONS: dict[str, str] = {
+    FailureCode.DECLINED: "The payment was declined.",
+    FailureCode.INSUFFICIENT_FUNDS: "There isn’t enough money in the account.",
+    FailureCode.INCORRECT_PIN: "The PIN was wrong.",
+    FailureCode.INCORRECT_OTP: "The code was wrong too many times.",
+    FailureCode.LIMIT_EXCEEDED: "The amount is outside the account’s limit.",
+    FailureCode.INVALID_ACCOUNT: "This account isn’t registered or can’t make payments.",
+    FailureCode.TIMED_OUT: "The payment wasn’t approved in time.",
+    FailureCode.CANCELLED: "The payment was cancelled.",
+    FailureCode.PROVIDER_UNAVAILABLE: "The payment service isn’t available right now.",
+    FailureCode.AMOUNT_MISMATCH: "The amount paid didn’t match the order.",
+    FailureCode.CURRENCY_MISMATCH: "The payment wasn’t in US dollars.",
+}
+
+
+class ActionType(StrEnum):
+    WAIT = "wait"
+    APPROVE_PROMPT = "approve_prompt"
+    PAY_CODE = "pay_code"
+    ENTER_OTP = "enter_otp"
+    OPEN_CARD_FORM = "open_card_form"
+
+
+@dataclass(frozen=True)
+class NextAction:
+    type: ActionType
+    code: str | None = None
+    qr_image: str | None = None
+    otp_reference: str | None = None
+    url: str | None = None
+    return_url: str | None = None
+
+
+def get_next_action(purchase: Purchase) -> NextAction | None:
+    if not purchase.is_pending:
+        return None
+    session = purchase.provider_session
+    if purchase.started_at is None or purchase.submitted_at:
+        return NextAction(ActionType.WAIT)
+    match purchase.method:
+        case PaymentMethod.ECOCASH:
+            return NextAction(ActionType.APPROVE_PROMPT)
+        # Without a session too: the code may have been sent although the response was lost.
+        case PaymentMethod.OMARI if purchase.provider_state:
+            return NextAction(
+                ActionType.ENTER_OTP, otp_reference=session.get("otp_reference") or None
+            )
+        case PaymentMethod.INNBUCKS if session:
+            return NextAction(
+                ActionType.PAY_CODE,
+                code=session["code"],
+                qr_image=session["qr_image"] or None,
+                url=session["deep_link"],
+            )
+        case PaymentMethod.CARD if session:
+            return NextAction(
+                ActionType.OPEN_CARD_FORM,
+                url=build_page_url("card-form", purchase),
+                return_url=build_app_url(purchase),
+            )
+    return NextAction(ActionType.WAIT)
+
+
+def get_failure_reason(purchase: Purchase) -> str | None:
+    if purchase.status == PurchaseStatus.EXPIRED:
+        return FAILURE_REASONS[FailureCode.TIMED_OUT]
+    return FAILURE_REASONS.get(purchase.failure_code)

@@ -1,0 +1,59 @@
+"""The O'Mari one-time code. It is forwarded within the request, so it is never stored or queued."""
+
+from functools import partial
+
+from django.db.models import F
+from django.utils import timezone
+
+from zadza.common.errors import ConflictError, DomainError, UnavailableError
+from zadza.purchases.closing import expire_if_overdue
+from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.provider_calls import NOT_SENT_RESULT, call_provider
+from zadza.purchases.providers.base import FailureCode, PaymentState
+from zadza.purchases.providers.registry import get_omari_provider, list_configured_methods
+from zadza.purchases.results import apply_result
+
+MAX_OTP_ATTEMPTS = 3
+
+
+def submit_otp(purchase: Purchase, otp: str) -> Purchase:
+    """Debit the wallet. A repeat after an accepted or unanswered submission sends nothing."""
+    is_omari = purchase.method == PaymentMethod.OMARI
+    if not (is_omari and purchase.started_at and purchase.method in list_configured_methods()):
+        raise ConflictError("payment_code_not_expected", "This payment doesn’t need a code.")
+    is_claimed = _claim_submission(expire_if_overdue(purchase))
+    purchase.refresh_from_db()
+    if not is_claimed:
+        return purchase
+
+    provider = get_omari_provider()
+    result = call_provider(
+        purchase, partial(provider.submit_otp, otp=otp), if_unreachable=NOT_SENT_RESULT
+    )
+    if result is NOT_SENT_RESULT:
+        _release_submission(purchase, attempt_count=purchase.otp_attempt_count - 1)
+        raise UnavailableError("provider_unavailable", "We couldn’t reach O’Mari. Try again.")
+    attempts_left = MAX_OTP_ATTEMPTS - purchase.otp_attempt_count
+    if result.failure_code == FailureCode.INCORRECT_OTP and attempts_left:
+        _release_submission(purchase, attempt_count=purchase.otp_attempt_count)
+        raise DomainError(
+            "payment_code_incorrect",
+            "That code isn’t right. Check the SMS from O’Mari.",
+            details={"attemptsLeft": attempts_left},
+        )
+    if result.state == PaymentState.PENDING:
+        result = call_provider(purchase, provider.query_payment)
+    return apply_result(purchase, result)
+
+
+def _claim_submission(purchase: Purchase) -> bool:
+    row_count = Purchase.objects.filter(
+        id=purchase.id, status=PurchaseStatus.PENDING, submitted_at=None
+    ).update(submitted_at=timezone.now(), otp_attempt_count=F("otp_attempt_count") + 1)
+    return row_count == 1
+
+
+def _release_submission(purchase: Purchase, *, attempt_count: int) -> None:
+    Purchase.objects.filter(id=purchase.id).update(
+        submitted_at=None, otp_attempt_count=attempt_count
+    )

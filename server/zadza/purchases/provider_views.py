@@ -1,0 +1,69 @@
+"""The routes that providers and the in-app browser call. They are not part of the app's API."""
+
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import render
+from django.views.decorators.cache import never_cache
+from django.views.decorators.csrf import csrf_exempt
+from django.views.decorators.http import require_GET, require_POST
+
+from zadza.common.quantities import format_money
+from zadza.purchases.callbacks import handle_callback
+from zadza.purchases.card_checkout import (
+    build_app_url,
+    build_page_url,
+    find_card_purchase,
+    finish_checkout,
+)
+from zadza.purchases.models import Purchase
+from zadza.purchases.next_actions import get_failure_reason
+from zadza.purchases.providers.base import InvalidCallbackError
+from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
+
+
+@csrf_exempt
+@require_POST
+def receive_callback(request: HttpRequest, method: str) -> HttpResponse:
+    if method not in list_configured_methods():
+        return HttpResponse(status=404)
+    try:
+        handle_callback(method=method, body=request.body, headers=request.headers)
+    except InvalidCallbackError:
+        return HttpResponse(status=400)
+    return HttpResponse()
+
+
+@never_cache
+@require_GET
+def show_card_form(request: HttpRequest, token: str) -> HttpResponse:
+    purchase = find_card_purchase(token)
+    if purchase is None or not purchase.is_pending or purchase.submitted_at:
+        return _render_result(request, purchase)
+    provider = get_card_provider()
+    context = {
+        "purchase": purchase,
+        "amount": format_money(purchase.charge_amount),
+        "brands": provider.brands,
+        "widget_url": provider.build_widget_url(purchase.provider_session["checkout_id"]),
+        "integrity": purchase.provider_session["integrity"],
+        "return_url": build_page_url("card-return", purchase),
+    }
+    return render(request, "purchases/card_form.html", context)
+
+
+@never_cache
+@require_GET
+def receive_card_return(request: HttpRequest, token: str) -> HttpResponse:
+    """The `resourcePath` parameter is untrusted, so the stored checkout id is read instead."""
+    purchase = find_card_purchase(token)
+    return _render_result(request, finish_checkout(purchase) if purchase else None)
+
+
+def _render_result(request: HttpRequest, purchase: Purchase | None) -> HttpResponse:
+    if purchase is None:
+        return render(request, "purchases/card_result.html", status=404)
+    context = {
+        "purchase": purchase,
+        "app_url": build_app_url(purchase),
+        "failure_reason": get_failure_reason(purchase),
+    }
+    return render(request, "purchases/card_result.html", context)

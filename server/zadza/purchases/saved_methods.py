@@ -1,0 +1,54 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from zadza.accounts.locks import lock_users
+from zadza.common.errors import ConflictError
+from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
+from zadza.purchases.providers.base import RegisteredCard
+from zadza.purchases.selectors import get_saved_method, list_saved_methods
+
+MAX_SAVED_METHODS = 10
+
+
+@transaction.atomic
+def add_wallet(*, user_id: UUID, method: str, wallet_phone: str) -> SavedPaymentMethod:
+    lock_users(user_id)
+    if list_saved_methods(user_id).count() >= MAX_SAVED_METHODS:
+        raise ConflictError(
+            "saved_method_limit",
+            f"You can save {MAX_SAVED_METHODS} payment methods. Remove one first.",
+        )
+    return _save_method(user_id, method=method, wallet_phone=wallet_phone)
+
+
+def save_purchase_method(purchase: Purchase, card: RegisteredCard | None) -> None:
+    """Save the wallet or new card that paid. The caller holds the buyer's lock."""
+    if purchase.method != PaymentMethod.CARD:
+        _save_method(purchase.user_id, method=purchase.method, wallet_phone=purchase.wallet_phone)
+    elif card:
+        _save_method(
+            purchase.user_id,
+            method=purchase.method,
+            card_token=card.token,
+            card_brand=card.brand[:32],
+            card_last_digits=card.last_digits,
+        )
+
+
+@transaction.atomic
+def set_default_method(*, user_id: UUID, saved_method_id: UUID) -> SavedPaymentMethod:
+    lock_users(user_id)
+    saved_method = get_saved_method(user_id, saved_method_id)
+    list_saved_methods(user_id).update(is_default=False)
+    saved_method.is_default = True
+    saved_method.save(update_fields=["is_default"])
+    return saved_method
+
+
+def _save_method(user_id: UUID, **fields: str) -> SavedPaymentMethod:
+    is_first = not list_saved_methods(user_id).exists()
+    saved_method, _ = SavedPaymentMethod.objects.get_or_create(
+        user_id=user_id, **fields, defaults={"is_default": is_first}
+    )
+    return saved_method

@@ -1,0 +1,62 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from zadza.common.errors import NotFoundError
+from zadza.purchases.models import (
+    PAYMENT_WINDOW,
+    PaymentMethod,
+    PaymentMethodPause,
+    Purchase,
+    PurchaseStatus,
+    SavedPaymentMethod,
+)
+from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
+
+
+@dataclass(frozen=True)
+class OfferedMethod:
+    method: str
+    is_paused: bool
+    can_be_saved: bool
+
+
+def list_offered_methods() -> list[OfferedMethod]:
+    paused_methods = set(PaymentMethodPause.objects.values_list("method", flat=True))
+    return [
+        OfferedMethod(
+            method=method,
+            is_paused=method in paused_methods,
+            can_be_saved=method != PaymentMethod.CARD or get_card_provider().can_save_cards,
+        )
+        for method in list_configured_methods()
+    ]
+
+
+def get_owned_purchase(user_id: UUID, purchase_id: UUID) -> Purchase:
+    purchase = Purchase.objects.filter(user_id=user_id, id=purchase_id).first()
+    if purchase is None:
+        raise NotFoundError("not_found", "We couldn’t find that purchase.")
+    return purchase
+
+
+def list_pending_purchases(user_id: UUID) -> QuerySet[Purchase]:
+    """Return the purchases that can still be paid, even if the expiry job is late."""
+    return Purchase.objects.filter(
+        user_id=user_id,
+        status=PurchaseStatus.PENDING,
+        created_at__gt=timezone.now() - PAYMENT_WINDOW,
+    )
+
+
+def list_saved_methods(user_id: UUID) -> QuerySet[SavedPaymentMethod]:
+    return SavedPaymentMethod.objects.filter(user_id=user_id).order_by("created_at")
+
+
+def get_saved_method(user_id: UUID, saved_method_id: UUID) -> SavedPaymentMethod:
+    saved_method = list_saved_methods(user_id).filter(id=saved_method_id).first()
+    if saved_method is None:
+        raise NotFoundError("saved_method_not_found", "That payment method is no longer saved.")
+    return saved_method

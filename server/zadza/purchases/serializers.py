@@ -1,0 +1,161 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from zadza.common.choices import Grade
+from zadza.common.pagination import build_page_serializer
+from zadza.common.quantities import parse_litres
+from zadza.common.serializers import (
+    ApiSerializer,
+    MoneyField,
+    PhoneField,
+    PriceField,
+    TimestampField,
+)
+from zadza.purchases.models import WALLET_METHODS, PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.next_actions import ActionType, get_failure_reason, get_next_action
+from zadza.purchases.ordering import MAX_LITRES, MIN_LITRES
+from zadza.purchases.providers.base import FailureCode
+
+WALLET_COUNTRY_CODE = "+263"
+
+
+class WholeLitresField(serializers.IntegerField):
+    def __init__(self) -> None:
+        super().__init__(
+            min_value=MIN_LITRES,
+            max_value=MAX_LITRES,
+            error_messages={
+                "min_value": f"Buy at least {MIN_LITRES} litres.",
+                "max_value": f"Buy at most {MAX_LITRES} litres at a time.",
+            },
+        )
+
+    def to_internal_value(self, data: Any) -> int:
+        try:
+            litres = parse_litres(str(data))
+        except ValueError as error:
+            raise serializers.ValidationError(str(error)) from None
+        if litres != int(litres):
+            raise serializers.ValidationError("Buy whole litres, such as 20.")
+        return int(litres)
+
+
+class WalletPhoneField(PhoneField):
+    def to_internal_value(self, data: Any) -> str:
+        phone = super().to_internal_value(data)
+        if not phone.startswith(WALLET_COUNTRY_CODE):
+            raise serializers.ValidationError("A wallet needs a Zimbabwean mobile number.")
+        return phone
+
+
+class OrderSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    litres = WholeLitresField()
+    method = serializers.ChoiceField(
+        PaymentMethod.choices, required=False, help_text="Required unless credit pays it all."
+    )
+    wallet_phone = WalletPhoneField(required=False, help_text="Required for a wallet.")
+    saved_card_id = serializers.UUIDField(required=False)
+    save_method = serializers.BooleanField(required=False)
+    use_credit = serializers.BooleanField(required=False)
+    expected_amount = MoneyField(required=False, help_text="The total, including credit.")
+    expected_credit_amount = MoneyField(required=False)
+
+
+class OtpSerializer(ApiSerializer):
+    code = serializers.CharField(max_length=20)
+
+    def validate_code(self, code: str) -> str:
+        digits = "".join(code.replace("-", " ").split())
+        if not (digits.isascii() and digits.isdigit()):
+            raise serializers.ValidationError("Enter the digits from the O’Mari SMS.")
+        return digits
+
+
+class RetrySerializer(ApiSerializer):
+    accept_unconfirmed = serializers.BooleanField(default=False)
+
+
+class NextActionSerializer(ApiSerializer):
+    type = serializers.ChoiceField([action_type.value for action_type in ActionType])
+    code = serializers.CharField(allow_null=True)
+    qr_image = serializers.CharField(allow_null=True, help_text="A base64 image.")
+    otp_reference = serializers.CharField(allow_null=True)
+    url = serializers.CharField(allow_null=True, help_text="The InnBucks link or the card form.")
+    return_url = serializers.CharField(allow_null=True)
+
+
+class EmptyAsNullField(serializers.CharField):
+    def __init__(self) -> None:
+        super().__init__(allow_null=True)
+
+    def to_representation(self, value: str) -> Any:
+        return value or None
+
+
+class EmptyAsNullChoiceField(serializers.ChoiceField):
+    def __init__(self, choices: Any) -> None:
+        super().__init__(choices, allow_null=True)
+
+    def to_representation(self, value: str) -> Any:
+        return value or None
+
+
+class PurchaseSerializer(ApiSerializer):
+    id = serializers.UUIDField()
+    reference = serializers.CharField()
+    grade = serializers.ChoiceField(Grade.choices)
+    litres = serializers.IntegerField()
+    price_per_litre = PriceField()
+    amount = MoneyField()
+    credit_amount = MoneyField(help_text="The part of amount that credit pays.")
+    charge_amount = MoneyField(help_text="The part of amount that the method pays.")
+    currency = serializers.CharField()
+    method = EmptyAsNullChoiceField(PaymentMethod.choices)
+    wallet_phone = EmptyAsNullField()
+    provider_ref = EmptyAsNullField()
+    status = serializers.ChoiceField(PurchaseStatus.choices)
+    pass_id = serializers.UUIDField(source="fuel_pass_id", allow_null=True)
+    failure_code = EmptyAsNullChoiceField([failure_code.value for failure_code in FailureCode])
+    failure_reason = serializers.SerializerMethodField()
+    next_action = serializers.SerializerMethodField()
+    credited_amount = MoneyField(help_text="A payment that bought no pass and went to credit.")
+    needs_review = serializers.BooleanField()
+    created_at = TimestampField()
+    expires_at = TimestampField()
+    paid_at = TimestampField(allow_null=True)
+
+    def get_failure_reason(self, purchase: Purchase) -> str | None:
+        return get_failure_reason(purchase)
+
+    @extend_schema_field(NextActionSerializer(allow_null=True))
+    def get_next_action(self, purchase: Purchase) -> Any:
+        next_action = get_next_action(purchase)
+        return NextActionSerializer(next_action).data if next_action else None
+
+
+class OfferedMethodSerializer(ApiSerializer):
+    method = serializers.ChoiceField(PaymentMethod.choices)
+    is_paused = serializers.BooleanField()
+    can_be_saved = serializers.BooleanField()
+
+
+class WalletSerializer(ApiSerializer):
+    method = serializers.ChoiceField([method.value for method in WALLET_METHODS])
+    wallet_phone = WalletPhoneField()
+
+
+class SavedMethodSerializer(ApiSerializer):
+    id = serializers.UUIDField()
+    method = serializers.ChoiceField(PaymentMethod.choices)
+    wallet_phone = EmptyAsNullField()
+    card_brand = EmptyAsNullField()
+    card_last_digits = EmptyAsNullField()
+    is_default = serializers.BooleanField()
+
+
+PurchasePageSerializer = build_page_serializer(PurchaseSerializer)
+OfferedMethodPageSerializer = build_page_serializer(OfferedMethodSerializer)
+SavedMethodPageSerializer = build_page_serializer(SavedMethodSerializer)
