@@ -430,6 +430,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /passes/{pass_id}/transfer:
+    get:
+      operationId: passes_transfer_retrieve
+      description: The user's newest transfer of a pass, whoever owns the pass now.
+      parameters:
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /passes/merge:
     post:
       operationId: passes_merge_create
@@ -905,6 +933,248 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SyncResults'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers:
+    post:
+      operationId: transfers_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{token}:
+    get:
+      operationId: transfers_retrieve
+      description: What a claim link offers. A session is optional, and decides `viewerRole`.
+      parameters:
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{token}/cancel:
+    post:
+      operationId: transfers_cancel_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{token}/claim:
+    post:
+      operationId: transfers_claim_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/{token}/decline:
+    post:
+      operationId: transfers_decline_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: token
+        schema:
+          type: string
+        required: true
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/incoming:
+    get:
+      operationId: transfers_incoming_retrieve
+      description: Pending transfers to the user's number.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/outcomes:
+    get:
+      operationId: transfers_outcomes_retrieve
+      description: Transfers from the user that were claimed, declined or expired
+        in the last 3 days.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /transfers/outgoing:
+    get:
+      operationId: transfers_outgoing_retrieve
+      description: Pending transfers from the user.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - transfers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferPage'
           description: ''
         default:
           content:
@@ -1915,6 +2185,26 @@ components:
           default: en
       required:
       - phone
+    SendRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        passId:
+          type: string
+          format: uuid
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        toPhone:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Without it, anyone with the link can claim.
+      required:
+      - litres
+      - passId
     SignIn:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2087,6 +2377,131 @@ components:
           items:
             $ref: '#/components/schemas/SyncResult'
       required:
+      - results
+    Transfer:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - claimed
+          - declined
+          - cancelled
+          - expired
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `claimed` - Claimed
+            * `declined` - Declined
+            * `cancelled` - Cancelled
+            * `expired` - Expired
+          x-spec-enum-id: 00d1bec26bfe640a
+        channel:
+          enum:
+          - sms
+          - link
+          type: string
+          description: |-
+            * `sms` - Sms
+            * `link` - Link
+          x-spec-enum-id: 33c1ce7b8fb1ac1f
+        viewerRole:
+          enum:
+          - sender
+          - recipient
+          - other
+          - anonymous
+          type: string
+          description: |-
+            * `sender` - Sender
+            * `recipient` - Recipient
+            * `other` - Other
+            * `anonymous` - Anonymous
+          x-spec-enum-id: 6bac327e8edf7aa1
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        passId:
+          type: string
+          format: uuid
+          nullable: true
+        passExpiresAt:
+          type: string
+          format: date-time
+        senderName:
+          type: string
+        recipientName:
+          type: string
+          nullable: true
+        toPhone:
+          type: string
+          nullable: true
+        toPhoneEnding:
+          type: string
+          nullable: true
+        claimToken:
+          type: string
+        claimUrl:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - channel
+      - claimToken
+      - claimUrl
+      - closedAt
+      - createdAt
+      - expiresAt
+      - grade
+      - id
+      - litres
+      - passExpiresAt
+      - passId
+      - recipientName
+      - senderName
+      - status
+      - toPhone
+      - toPhoneEnding
+      - viewerRole
+    TransferPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
       - results
     User:
       type: object

@@ -6,4 +6,5 @@ from config.settings.environment import *
 from config.settings.jobs import *
 from config.settings.messaging import *
 from config.settings.payments import *
+from config.settings.phone_app import *
 from config.settings.security import *

@@ -32,6 +32,7 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(hour=3, minute=15),
     },
     "expire-passes": {"task": "zadza.passes.tasks.expire_passes", "schedule": 300},
+    "expire-transfers": {"task": "zadza.transfers.tasks.expire_transfers", "schedule": 60},
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},
     "reconcile-purchases": {"task": "zadza.purchases.tasks.reconcile_purchases", "schedule": 15},
     "send-expiry-reminders": {

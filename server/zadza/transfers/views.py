@@ -1,0 +1,123 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.permissions import AllowAny
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from zadza.accounts.base_views import UserApiView
+from zadza.accounts.models import User
+from zadza.common.idempotency import idempotent
+from zadza.common.pagination import CursorQuerySerializer, Page, load_page
+from zadza.common.views import BaseApiView
+from zadza.transfers.closing import cancel_transfer, claim_transfer, decline_transfer
+from zadza.transfers.models import Transfer
+from zadza.transfers.selectors import (
+    get_newest_transfer,
+    get_transfer,
+    list_incoming_transfers,
+    list_outcomes,
+    list_outgoing_transfers,
+)
+from zadza.transfers.sending import send_fuel
+from zadza.transfers.serializers import (
+    PresentedTransfer,
+    SendSerializer,
+    TransferPageSerializer,
+    TransferSerializer,
+    serialize_transfer,
+)
+
+OUTCOME_PERIOD = timedelta(days=3)
+
+document_list = extend_schema(parameters=[CursorQuerySerializer], responses=TransferPageSerializer)
+document_action = extend_schema(request=None, responses=TransferSerializer)
+
+
+class SendView(UserApiView):
+    @extend_schema(request=SendSerializer, responses={201: TransferSerializer})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        transfer = send_fuel(sender_id=self.user.id, **self.validate_body(SendSerializer))
+        return Response(serialize_transfer(transfer, self.user), status=201)
+
+
+class TransferListView(UserApiView):
+    def respond_with_page(
+        self, transfers: QuerySet[Transfer], time_field: str = "created_at"
+    ) -> Response:
+        cursor = self.validate_query(CursorQuerySerializer)["cursor"]
+        page = load_page(transfers, cursor=cursor, time_field=time_field)
+        results = [PresentedTransfer(transfer, self.user) for transfer in page.results]
+        return Response(TransferPageSerializer(Page(results, page.next)).data)
+
+
+class IncomingListView(TransferListView):
+    """Pending transfers to the user's number."""
+
+    @document_list
+    def get(self, request: Request) -> Response:
+        return self.respond_with_page(list_incoming_transfers(self.user))
+
+
+class OutgoingListView(TransferListView):
+    """Pending transfers from the user."""
+
+    @document_list
+    def get(self, request: Request) -> Response:
+        return self.respond_with_page(list_outgoing_transfers(self.user.id))
+
+
+class OutcomeListView(TransferListView):
+    """Transfers from the user that were claimed, declined or expired in the last 3 days."""
+
+    @document_list
+    def get(self, request: Request) -> Response:
+        outcomes = list_outcomes(self.user.id, period=OUTCOME_PERIOD)
+        return self.respond_with_page(outcomes, "closed_at")
+
+
+class PassTransferView(UserApiView):
+    """The user's newest transfer of a pass, whoever owns the pass now."""
+
+    @extend_schema(responses=TransferSerializer)
+    def get(self, request: Request, pass_id: UUID) -> Response:
+        return Response(serialize_transfer(get_newest_transfer(self.user.id, pass_id), self.user))
+
+
+class TransferDetailView(BaseApiView):
+    """What a claim link offers. A session is optional, and decides `viewerRole`."""
+
+    permission_classes = [AllowAny]
+
+    @extend_schema(responses=TransferSerializer)
+    def get(self, request: Request, token: str) -> Response:
+        viewer = request.user if isinstance(request.user, User) else None
+        body = serialize_transfer(get_transfer(token), viewer)
+        return Response(body, headers={"Cache-Control": "no-store"})
+
+
+class ClaimView(UserApiView):
+    @document_action
+    @idempotent
+    def post(self, request: Request, token: str) -> Response:
+        transfer = claim_transfer(user_id=self.user.id, claim_token=token)
+        return Response(serialize_transfer(transfer, self.user))
+
+
+class DeclineView(UserApiView):
+    @document_action
+    @idempotent
+    def post(self, request: Request, token: str) -> Response:
+        transfer = decline_transfer(user_id=self.user.id, claim_token=token)
+        return Response(serialize_transfer(transfer, self.user))
+
+
+class CancelView(UserApiView):
+    @document_action
+    @idempotent
+    def post(self, request: Request, token: str) -> Response:
+        transfer = cancel_transfer(sender_id=self.user.id, claim_token=token)
+        return Response(serialize_transfer(transfer, self.user))
