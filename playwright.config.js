@@ -45,8 +45,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // No page or background service may reach another machine.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
+      args: [
+        // No page or background service may reach another machine.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+        // Hinting rounds glyph widths, so text would be spaced and wrapped unlike on a phone.
+        '--font-render-hinting=none',
+      ],
     },
   },
   projects: [

@@ -53,12 +53,16 @@ const processes = selectProcesses(process.argv.slice(2));
 prepareDatabase();
 console.log(`\nBrowser preview: http://localhost:${env.PREVIEW_PORT}\nAPI: ${apiUrl}\n`);
 
-concurrently(processes, {
+const { result } = concurrently(processes, {
   cwd: ROOT_DIRECTORY,
   killOthersOn: ['failure', 'success'],
   killTimeout: SHUTDOWN_TIMEOUT_MS,
   prefixColors: ['auto'],
   successCondition: 'first',
-}).result.catch(() => {
-  process.exitCode = 1;
 });
+
+// The shutdown timer would otherwise keep this process alive after the others have exited.
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
