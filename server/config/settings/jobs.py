@@ -19,6 +19,10 @@ CELERY_TIMEZONE = TIME_ZONE
 
 CELERY_BEAT_SCHEDULER = "django_celery_beat.schedulers:DatabaseScheduler"
 CELERY_BEAT_SCHEDULE = {
+    "announce-redemptions": {
+        "task": "zadza.redemptions.tasks.announce_redemptions",
+        "schedule": 60,
+    },
     "audit-ledger": {
         "task": "zadza.audits.tasks.audit_ledger",
         "schedule": crontab(hour=2, minute=0),

@@ -4,7 +4,7 @@ from tests.factories import buy_pass
 from tests.helpers import assert_ledger_balances, reload, run_concurrently, transactional
 from tests.sms import list_sms
 from zadza.activity.models import ActivityEntry
-from zadza.passes import expiry
+from zadza.common import batches
 from zadza.passes.tasks import expire_passes, send_expiry_reminders
 
 
@@ -27,7 +27,7 @@ def test_pass_does_not_expire_early(fuel_pass, clock):
 
 @transactional
 def test_concurrent_runs_expire_each_pass_once_in_batches(user, clock, monkeypatch):
-    monkeypatch.setattr(expiry, "BATCH_SIZE", 2)
+    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
     for _ in range(7):
         buy_pass(user)
     clock.shift(timedelta(days=367))

@@ -18,7 +18,9 @@ from tests.helpers import (
 )
 from tests.sms import list_sms
 from zadza.credits.services import get_credit_balance
+from zadza.redemptions import recording
 from zadza.redemptions.models import Redemption
+from zadza.redemptions.tasks import announce_redemptions
 from zadza.stations.attendants import remove_attendant
 from zadza.stations.models import Price
 
@@ -224,3 +226,16 @@ def test_owner_can_turn_sms_receipts_off(user, client, attendant, fuel_pass):
     redeem(attendant, fuel_pass.short_code, 8)
 
     assert list_sms(user.phone) == []
+
+
+@transactional
+def test_receipt_that_could_not_be_queued_is_sent_by_the_next_run(
+    user, attendant, fuel_pass, monkeypatch
+):
+    monkeypatch.setattr(recording, "schedule_announcements", lambda: None)
+    redeem(attendant, fuel_pass.short_code, 8)
+
+    announce_redemptions()
+    announce_redemptions()
+
+    assert len(list_sms(user.phone)) == 1

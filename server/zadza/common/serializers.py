@@ -1,6 +1,7 @@
 import unicodedata
 from datetime import UTC
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -27,6 +28,15 @@ class ApiSerializer(serializers.Serializer):
                 field.source = name
             fields[wire_name] = field
         return fields
+
+
+@cache
+def get_shared_serializer(serializer_class: type[serializers.Serializer]) -> serializers.Serializer:
+    """Return one instance for `run_validation` and `to_representation`, which keep no state.
+
+    A new instance copies every field, which costs about as much as a database query.
+    """
+    return serializer_class()
 
 
 class LitresField(serializers.DecimalField):

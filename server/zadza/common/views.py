@@ -5,6 +5,8 @@ from rest_framework.permissions import AllowAny
 from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 
+from zadza.common.serializers import get_shared_serializer
+
 
 class BaseApiView(APIView):
     def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
@@ -22,6 +24,4 @@ class PublicApiView(BaseApiView):
 
 
 def _validate_data(serializer_class: type[Serializer], data: Any) -> dict[str, Any]:
-    serializer = serializer_class(data={} if data is None else data)
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data
+    return get_shared_serializer(serializer_class).run_validation({} if data is None else data)

@@ -1,20 +1,19 @@
-from collections.abc import Callable
+from collections.abc import Sequence
 from datetime import timedelta
 from functools import partial
 
-from django.db import transaction
 from django.db.models import Q, Sum
 from django.utils import timezone
 
 from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.common.batches import process_in_batches
 from zadza.common.quantities import format_litres
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import SmsTemplate, queue_sms
 from zadza.passes.balances import close_pass, restore_litres
-from zadza.passes.models import FuelPass, FuelPassQuerySet, PassStatus
+from zadza.passes.models import FuelPass, PassStatus
 
-BATCH_SIZE = 200
 REMINDER_DAYS = [7, 30]
 
 REMINDER_SMS = SmsTemplate(
@@ -26,7 +25,12 @@ REMINDER_SMS = SmsTemplate(
 
 def expire_due_passes() -> None:
     due_passes = FuelPass.objects.filter(status=PassStatus.ACTIVE, expires_at__lte=timezone.now())
-    _process_in_batches(due_passes, expire_pass)
+    process_in_batches(due_passes.order_by("expires_at"), _expire_batch)
+
+
+def _expire_batch(passes: Sequence[FuelPass]) -> None:
+    for fuel_pass in passes:
+        expire_pass(fuel_pass)
 
 
 def expire_pass(fuel_pass: FuelPass) -> None:
@@ -66,12 +70,16 @@ def send_due_reminders() -> None:
             Q(reminder_days=None) | Q(reminder_days__gt=days),
             expires_at__lte=timezone.now() + timedelta(days=days),
         )
-        _process_in_batches(due_passes.select_related("owner"), partial(_send_reminder, days=days))
+        process_in_batches(due_passes.select_related("owner"), partial(_remind_batch, days=days))
 
 
-def _send_reminder(fuel_pass: FuelPass, *, days: int) -> None:
-    fuel_pass.reminder_days = days
-    fuel_pass.save(update_fields=["reminder_days"])
+def _remind_batch(passes: Sequence[FuelPass], *, days: int) -> None:
+    FuelPass.objects.filter(id__in=[row.id for row in passes]).update(reminder_days=days)
+    for fuel_pass in passes:
+        _send_reminder(fuel_pass)
+
+
+def _send_reminder(fuel_pass: FuelPass) -> None:
     text = REMINDER_SMS.render(
         fuel_pass.owner.language,
         grade=fuel_pass.get_grade_display(),
@@ -79,18 +87,3 @@ def _send_reminder(fuel_pass: FuelPass, *, days: int) -> None:
         date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
     )
     queue_sms(phone=fuel_pass.owner.phone, text=text)
-
-
-def _process_in_batches(passes: FuelPassQuerySet, process: Callable[[FuelPass], None]) -> None:
-    """Call `process`, which must take a pass out of `passes`, until none is left.
-
-    Locked rows are skipped, so concurrent runs share the work and never wait for a user.
-    """
-    lockable_passes = passes.select_for_update(no_key=True, skip_locked=True, of=["self"])
-    while True:
-        with transaction.atomic():
-            batch = list(lockable_passes.order_by("expires_at")[:BATCH_SIZE])
-            for fuel_pass in batch:
-                process(fuel_pass)
-        if len(batch) < BATCH_SIZE:
-            return

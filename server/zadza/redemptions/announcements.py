@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from django.template.loader import render_to_string
 
 from zadza.accounts.models import User
+from zadza.common.batches import process_in_batches
 from zadza.common.quantities import ZERO, format_litres
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.mail import queue_mail
@@ -28,10 +29,15 @@ DEBT_SMS = SmsTemplate(
 )
 
 
-def send_announcements(redemption_ids: Sequence[str]) -> None:
-    redemptions = Redemption.objects.filter(id__in=redemption_ids).order_by("redeemed_at")
+def send_announcements() -> None:
+    redemptions = Redemption.objects.filter(is_announced=False).order_by("synced_at")
+    process_in_batches(redemptions.select_related("owner", "station"), _announce_batch)
+
+
+def _announce_batch(redemptions: Sequence[Redemption]) -> None:
+    Redemption.objects.filter(id__in=[row.id for row in redemptions]).update(is_announced=True)
     conflicts_by_station = defaultdict(list)
-    for redemption in redemptions.select_related("owner", "station"):
+    for redemption in sorted(redemptions, key=lambda row: row.redeemed_at):
         if redemption.status == RedemptionStatus.REJECTED_CONFLICT:
             conflicts_by_station[redemption.station].append(redemption)
             publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)

@@ -69,6 +69,8 @@ class Redemption(models.Model):
     synced_at = models.DateTimeField()
     # When it was last recorded, resolved or reversed.
     changed_at = models.DateTimeField()
+    # False until its SMS, mail and live events are queued.
+    is_announced = models.BooleanField(default=False)
 
     class Meta:
         verbose_name = "fill"
@@ -76,6 +78,11 @@ class Redemption(models.Model):
             models.Index(fields=["attendant", "synced_at"], name="redemptions_by_attendant"),
             models.Index(fields=["station", "changed_at"], name="redemptions_by_station"),
             models.Index(fields=["synced_at"], condition=IS_OPEN_CONFLICT, name="open_conflicts"),
+            models.Index(
+                fields=["synced_at"],
+                condition=Q(is_announced=False),
+                name="unannounced_redemptions",
+            ),
         ]
         constraints = [
             models.CheckConstraint(

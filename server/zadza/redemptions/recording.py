@@ -1,12 +1,13 @@
 from dataclasses import dataclass, field
 
+from django.db import transaction
+
 from zadza.activity.models import ActivityEntry, ActivityType
-from zadza.common.task_queue import enqueue_after_commit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import debit_pass
 from zadza.passes.models import FuelPass
 from zadza.redemptions.models import Redemption, RedemptionStatus
-from zadza.redemptions.tasks import announce_redemptions
+from zadza.redemptions.tasks import schedule_announcements
 
 
 @dataclass
@@ -41,7 +42,7 @@ class RedemptionWriter:
         Redemption.objects.bulk_create(self.redemptions)
         LedgerEntry.objects.bulk_create(self.ledger_entries)
         ActivityEntry.objects.bulk_create(self.activity_entries)
-        enqueue_after_commit(announce_redemptions, [str(row.id) for row in self.redemptions])
+        transaction.on_commit(schedule_announcements)
 
 
 def build_activity_entry(

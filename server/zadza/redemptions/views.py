@@ -9,6 +9,7 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.pagination import CursorQuerySerializer, load_page
+from zadza.common.serializers import get_shared_serializer
 from zadza.passes.selectors import get_owned_pass
 from zadza.redemptions.models import ConflictReason, RedemptionStatus
 from zadza.redemptions.online import look_up_pass, redeem_online
@@ -38,15 +39,15 @@ class RedeemView(UserApiView):
     @extend_schema(request=RedeemSerializer, responses={201: RedemptionSerializer})
     def post(self, request: Request) -> Response:
         redemption = redeem_online(attendant=self.user, **self.validate_body(RedeemSerializer))
-        return Response(RedemptionSerializer(redemption).data, status=201)
+        body = get_shared_serializer(RedemptionSerializer).to_representation(redemption)
+        return Response(body, status=201)
 
 
 class SyncView(UserApiView):
     @extend_schema(request=SyncSerializer, responses=SyncResultsSerializer)
     def post(self, request: Request) -> Response:
         raw_items = self.validate_body(SyncSerializer)["redemptions"]
-        item_serializer = SyncItemSerializer()
-        items = [_validate_item(item_serializer, raw_item) for raw_item in raw_items]
+        items = [_validate_item(raw_item) for raw_item in raw_items]
         redemptions = sync_redemptions(
             attendant_id=self.user.id, items=[item for item in items if item]
         )
@@ -83,9 +84,9 @@ class ShiftRedemptionListView(UserApiView):
         return Response(RedemptionPageSerializer(page).data)
 
 
-def _validate_item(serializer: SyncItemSerializer, raw_item: dict[str, Any]) -> SyncItem | None:
+def _validate_item(raw_item: dict[str, Any]) -> SyncItem | None:
     try:
-        return SyncItem(**serializer.run_validation(raw_item))
+        return SyncItem(**get_shared_serializer(SyncItemSerializer).run_validation(raw_item))
     except ValidationError:
         return None
 

@@ -1,7 +1,8 @@
 from datetime import datetime
 from decimal import Decimal
+from functools import cache
 
-from django.db.models import Exists, OuterRef
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from zadza.common.choices import Grade
@@ -30,8 +31,14 @@ def get_sale_price(grade: str) -> Decimal:
 
 def find_price(grade: str, time: datetime) -> Decimal | None:
     """Return the price of `grade` in effect at `time`."""
-    prices = Price.objects.filter(grade=grade, effective_from__lte=time)
-    return prices.order_by("-effective_from").values_list("price_per_litre", flat=True).first()
+    return next(iter(_list_prices(grade).filter(effective_from__lte=time)[:1]), None)
+
+
+@cache
+def _list_prices(grade: str) -> QuerySet[Price, Decimal]:
+    """Cache the query, never its rows: building it is a noticeable part of a redemption."""
+    prices = Price.objects.filter(grade=grade).order_by("-effective_from")
+    return prices.values_list("price_per_litre", flat=True)
 
 
 class PriceHistory:
