@@ -74,6 +74,8 @@ export function buildRedemption(overrides) {
     passId: crypto.randomUUID(),
     stationId: crypto.randomUUID(),
     stationName: 'Avondale Service Station',
+    attendantId: crypto.randomUUID(),
+    ownerHash: '0123456789abcdef',
     grade: 'unleaded',
     litres: '8.0',
     remainingLitres: '12.0',

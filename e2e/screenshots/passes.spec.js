@@ -63,6 +63,9 @@ test('passes and their codes', async ({ openApp }) => {
   await page.goto('/');
   await clickButton(page, /Unleaded pass/);
   await captureWhenVisible(page, '−8 L', 'detail');
+
+  await page.goto('/');
+  await clickButton(page, /Blend pass/);
   await clickButton(page, 'Pass options');
   await captureScreen(page, 'detail-menu');
   await clickButton(page, /Get a new code/);

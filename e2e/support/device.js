@@ -14,13 +14,18 @@ export async function scanQrCode(page, text) {
   await controlDevice(page, ({ camera }, code) => camera.scanText(code), text);
 }
 
-/** Waits until a screenshot of `page` contains a readable QR code, and returns its text. */
-export async function decodeQrCode(page) {
-  let text;
+/** Waits until a screenshot of `page` contains a readable QR code; returns `{data, version}`. */
+export async function readQrCode(page) {
+  let qrCode;
   await expect(async () => {
     const { data, width, height } = PNG.sync.read(await page.screenshot());
-    text = jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data;
-    expect(text, 'a readable QR code on the screen').toBeDefined();
+    qrCode = jsQR(data, width, height, { inversionAttempts: 'dontInvert' });
+    expect(qrCode, 'a readable QR code on the screen').not.toBeNull();
   }).toPass({ timeout: 20_000 });
-  return text;
+  return qrCode;
+}
+
+/** Returns the text of the QR code on `page`. */
+export async function decodeQrCode(page) {
+  return (await readQrCode(page)).data;
 }

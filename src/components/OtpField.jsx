@@ -3,11 +3,12 @@ import { View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { fontFamilies, fontSizes, radii } from '../constants/theme';
+import { fontFamilies, fontSizes } from '../constants/theme';
 import { useTheme } from '../features/Theme/ThemeScope';
 import { FieldError } from './FieldError';
 
 export const OTP_LENGTH = 6;
+const BOX_RADIUS = 12;
 
 /** The code in typed or pasted `text`, which may be spaced or be the whole SMS. */
 function extractCode(text) {
@@ -47,7 +48,7 @@ export function OtpField({ ref, label, error, onChange, onFilled }) {
           pinCodeContainerStyle: {
             flex: 1,
             borderWidth: 1.5,
-            borderRadius: radii.field,
+            borderRadius: BOX_RADIUS,
             borderColor: error ? colors.danger : colors.border,
             backgroundColor: colors.surface,
           },

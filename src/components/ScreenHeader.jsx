@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useGoBack } from '../navigation/useGoBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 const BACK_BUTTONS = {
   arrow: { icon: 'arrow-back', labelKey: 'actions.back' },
   close: { icon: 'close', labelKey: 'actions.close' },
@@ -13,6 +14,7 @@ const BACK_BUTTONS = {
 export function ScreenHeader({ title, overline, isGreen, back, onBack, action }) {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
   const buttonVariant = isGreen ? 'onPrimary' : 'muted';
   const backButton = BACK_BUTTONS[back];
 
@@ -35,7 +37,7 @@ export function ScreenHeader({ title, overline, isGreen, back, onBack, action })
           )}
           <Text
             role="heading"
-            variant={overline ? 'heading' : 'title'}
+            variant={overline || isNarrow ? 'heading' : 'title'}
             color={isGreen ? 'onPrimary' : 'text'}
             numberOfLines={2}
           >

@@ -5,7 +5,7 @@ import { useTheme } from '../features/Theme/ThemeScope';
 const VARIANT_CLASSES = {
   quantity: 'font-jakarta-extrabold text-quantity tracking-tight',
   display: 'font-jakarta-extrabold text-display tracking-tight',
-  title: 'font-jakarta-extrabold text-title tracking-tight',
+  title: 'font-jakarta-extrabold text-title',
   heading: 'font-jakarta-extrabold text-heading',
   section: 'font-jakarta-bold text-section',
   body: 'font-jakarta-medium text-body',

@@ -1,4 +1,9 @@
-/** True for a pass that holds no litres any more. */
+/** @typedef {import('../../services/apiTypes').components['schemas']['Pass']} Pass */
+
+/**
+ * True for a pass that holds no litres any more.
+ * @param {Pass} pass
+ */
 export function isPassClosed(pass) {
   return pass.status !== 'active' && pass.status !== 'pending_transfer';
 }

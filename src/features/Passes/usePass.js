@@ -5,6 +5,7 @@ import { applyExpiry } from './passStatus';
 /**
  * The query result for one pass. A current pass comes from the persisted list, so it is available
  * offline; any other pass is requested by `passId`.
+ * @returns {{data: import('./passStatus').Pass | undefined}}
  */
 export function usePass(passId) {
   const now = useServerTime();

@@ -15,6 +15,8 @@ import { formatCountdown } from '../../utils/dates';
 import { getErrorText } from '../../utils/errorText';
 import { formatPhone } from '../../utils/phone';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function ResendLink({ phone, initialSeconds, onSent, onError }) {
   const { t } = useTranslation('auth');
   const requestOtp = useRequestOtp();
@@ -91,7 +93,7 @@ export function VerifyCodeScreen({ navigation, route }) {
       }
     >
       <Text color="textSecondary" className="pb-2">
-        {t('verify.instructions', { phone: formatPhone(phone) })}
+        {t('verify.instructions', { phone: formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE) })}
       </Text>
       <OtpField
         ref={fieldRef}

@@ -20,7 +20,9 @@ function ArtworkCard({ grade, decilitres, fraction, className }) {
           {t(`grades.${grade}`)}
         </Text>
       </View>
-      <Quantity decilitres={decilitres} color="onCharcoal" />
+      <View className="min-h-[52px]">
+        {decilitres && <Quantity decilitres={decilitres} color="onCharcoal" />}
+      </View>
       <FuelGauge fraction={fraction} color={accent} />
     </GradeSurface>
   );
@@ -29,12 +31,12 @@ function ArtworkCard({ grade, decilitres, fraction, className }) {
 /** Two decorative, overlapping pass cards. */
 export function WelcomeArtwork() {
   return (
-    <View aria-hidden className="pb-4 pt-12">
+    <View aria-hidden className="mt-3 pb-5 pt-10">
       <ArtworkCard
         grade="unleaded"
-        decilitres={200}
+
         fraction={1}
-        className="absolute right-1 top-1 rotate-[5deg]"
+        className="absolute right-1 top-0 rotate-[5deg]"
       />
       <ArtworkCard grade="blend" decilitres={320} fraction={0.8} className="ml-1 rotate-[-4deg]" />
     </View>

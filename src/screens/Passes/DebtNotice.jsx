@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, BottomSheet, Button, DetailRows, Text } from '../../components';
+import { Banner, BottomSheet, Button, ListRow, Text } from '../../components';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 
@@ -32,12 +32,15 @@ export function DebtNotice({ debts }) {
         footer={<Button label={t('actions.buyFuel')} requiresConnection onPress={buyFuel} />}
       >
         <Text color="textSecondary">{t('debt.cause')}</Text>
-        <DetailRows
-          rows={debts.map(({ grade, litres }) => ({
-            label: t(`grades.${grade}`),
-            value: formatLitres(toDecilitres(litres)),
-          }))}
-        />
+        {debts.map(({ grade, litres }) => (
+          <ListRow
+            key={grade}
+            icon="water-outline"
+            tone="warning"
+            title={t(`grades.${grade}`)}
+            value={formatLitres(toDecilitres(litres))}
+          />
+        ))}
         <Text color="textSecondary">{t('debt.recovery')}</Text>
       </BottomSheet>
     </>

@@ -15,6 +15,8 @@ import { formatMoney, toCents } from '../../utils/money';
 import { getFirstName, getInitials } from '../../utils/names';
 
 const BALANCE_CARD_OVERLAP = 36;
+// A longer value does not fit half of the card on a 320-wide phone.
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 function Greeting({ displayName }) {
   const { t } = useTranslation('passes');
@@ -63,12 +65,18 @@ function Balance({ label, value, isHidden }) {
         label,
         value: isHidden ? t('home.hidden') : visibleValue,
       })}
-      className="grow basis-auto"
+      className="flex-1"
     >
       <Text variant="secondary" color="textSecondary">
         {label}
       </Text>
-      <Text variant="title">{isHidden ? t('home.maskedValue') : visibleValue}</Text>
+      <Text
+        variant={visibleValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'title'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {isHidden ? t('home.maskedValue') : visibleValue}
+      </Text>
     </View>
   );
 }
@@ -90,7 +98,7 @@ export function WalletHeader({ user, passes }) {
           onPress={() => dispatch(balanceVisibilityToggled())}
         />
       </View>
-      <Card className="flex-row flex-wrap gap-x-4">
+      <Card className="flex-row gap-4">
         <Balance
           label={t('home.credit')}
           value={user && formatMoney(toCents(user.creditBalance))}
