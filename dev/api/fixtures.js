@@ -82,7 +82,7 @@ export function buildRedemption(overrides) {
     mode: 'online',
     status: 'accepted',
     redeemedAt: getTimeAfter(-HOUR_MS),
-    syncedAt: null,
+    syncedAt: getTimeAfter(-HOUR_MS),
     ...overrides,
   };
 }
