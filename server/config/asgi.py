@@ -1,3 +1,17 @@
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
-application = get_asgi_application()
+# This sets Django up, so it must precede any import of a model.
+http_application = get_asgi_application()
+
+from zadza.activity.consumers import RefusingConsumer, serve_event_socket  # noqa: E402
+
+websocket_routes = [
+    path("events", serve_event_socket),
+    re_path("", RefusingConsumer.as_asgi()),
+]
+
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter(websocket_routes)}
+)

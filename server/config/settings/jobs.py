@@ -35,6 +35,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.accounts.tasks.delete_expired_sign_in_records",
         "schedule": crontab(hour=3, minute=15),
     },
+    "delete-old-activity-statements": {
+        "task": "zadza.activity.tasks.delete_old_statements",
+        "schedule": crontab(minute=45),
+    },
     "expire-passes": {"task": "zadza.passes.tasks.expire_passes", "schedule": 300},
     "expire-transfers": {"task": "zadza.transfers.tasks.expire_transfers", "schedule": 60},
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},

@@ -13,7 +13,8 @@ CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 0.5}],
+            # socket_timeout must exceed the 5 seconds for which an idle socket blocks on Redis.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 0.5, "socket_timeout": 7}],
             "prefix": f"{REDIS_KEY_PREFIX}channels",
         },
     }

@@ -13,7 +13,7 @@ def write_and_read_cell(value):
     return list(csv.reader(StringIO(text, newline="")))[1][0]
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+263771234567", "-2+3", "@SUM(A1)", "\t=1", " ＝1"])
+@pytest.mark.parametrize("text", ["=1+1", "+263771234567", "-2+3", "@SUM(A1)", "\t=1", " \uff1d1"])
 def test_text_that_starts_like_a_formula_stays_text(text):
     assert write_and_read_cell(text) == f"'{text}"
 

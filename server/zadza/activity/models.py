@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
+from zadza.common.models import BaseModel
 
 
 class ActivityType(models.TextChoices):
@@ -53,3 +54,23 @@ class ActivityEntry(models.Model):
 
     def __str__(self) -> str:
         return f"{self.get_type_display()} at {self.at}"
+
+    @property
+    def reference(self) -> str:
+        """What a customer quotes to support: a purchase's own, or the start of `ref_id`."""
+        return self.details.get("reference") or f"ZD-{self.ref_id.hex[:8].upper()}"
+
+
+class Statement(BaseModel):
+    """A requested CSV of one month's entries. `file` is empty until the job has written it."""
+
+    user = models.ForeignKey(User, models.PROTECT, related_name="+")
+    month = models.DateField()
+    file = models.FileField(upload_to="activity-statements", blank=True)
+
+    def __str__(self) -> str:
+        return f"Statement for {self.month:%B %Y}"
+
+    @property
+    def is_ready(self) -> bool:
+        return bool(self.file)

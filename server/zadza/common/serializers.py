@@ -85,6 +85,18 @@ class SingleLineField(serializers.CharField):
         return line
 
 
+class ChoiceListField(serializers.CharField):
+    """A query parameter with one or more of `choices`, comma-separated."""
+
+    def __init__(self, choices: list[str], **kwargs: Any) -> None:
+        super().__init__(help_text=f"Comma-separated: {', '.join(choices)}.", **kwargs)
+        self.choice_field = serializers.ChoiceField(choices)
+
+    def to_internal_value(self, data: Any) -> Any:
+        values = super().to_internal_value(data).split(",")
+        return [self.choice_field.to_internal_value(value.strip()) for value in values]
+
+
 class ErrorSerializer(ApiSerializer):
     code = serializers.CharField()
     message = serializers.CharField()

@@ -9,7 +9,8 @@ from django.utils import timezone
 
 CSV_CONTENT_TYPE = "text/csv; charset=utf-8"
 
-_FORMULA_PREFIXES = ("=", "+", "-", "@", "＝", "＋", "－", "＠")
+# Some locales also read the full-width forms as operators.
+_FORMULA_PREFIXES = tuple("=+-@\uff1d\uff0b\uff0d\uff20")
 
 
 def build_csv(header: Sequence[str], rows: Iterable[Sequence[object]]) -> bytes:

@@ -8,7 +8,13 @@ from rest_framework import serializers
 
 from zadza.common.choices import Grade
 from zadza.common.pagination import CursorQuerySerializer, build_page_serializer
-from zadza.common.serializers import ApiSerializer, LitresField, MoneyField, TimestampField
+from zadza.common.serializers import (
+    ApiSerializer,
+    ChoiceListField,
+    LitresField,
+    MoneyField,
+    TimestampField,
+)
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.passes.offline_tokens import OfflineToken, issue_offline_tokens
 
@@ -58,15 +64,8 @@ class PassSerializer(ApiSerializer):
 PassPageSerializer = build_page_serializer(PassSerializer)
 
 
-class StatusListField(serializers.CharField):
-    def to_internal_value(self, data: Any) -> Any:
-        status_field = serializers.ChoiceField(PassStatus.choices)
-        statuses = super().to_internal_value(data).split(",")
-        return [status_field.to_internal_value(status.strip()) for status in statuses]
-
-
 class PassQuerySerializer(CursorQuerySerializer):
-    status = StatusListField(required=False, help_text="One or more statuses, comma-separated.")
+    status = ChoiceListField(PassStatus.values, required=False)
 
 
 class SplitSerializer(ApiSerializer):

@@ -1,8 +1,9 @@
 from django.urls import path
 
-from zadza.stations import attendant_views, price_views
+from zadza.stations import attendant_views, directory_views, price_views
 
 urlpatterns = [
     path("attendant/link", attendant_views.LinkAttendantView.as_view()),
     path("prices", price_views.PriceListView.as_view()),
+    path("stations", directory_views.StationListView.as_view()),
 ]

@@ -1,0 +1,110 @@
+from contextlib import asynccontextmanager
+from uuid import uuid4
+
+import pytest
+from asgiref.sync import sync_to_async
+from channels.layers import get_channel_layer
+from channels.testing import WebsocketCommunicator
+from django.db import transaction
+
+from config.asgi import application
+from tests.factories import UserFactory
+from tests.helpers import redeem, transactional
+from zadza.accounts.models import Session
+from zadza.accounts.sessions import start_session
+from zadza.activity.consumers import SESSION_ENDED_CLOSE_CODE, SUBPROTOCOL
+from zadza.notifications.events import EventType, publish_event
+
+pytestmark = [transactional, pytest.mark.asyncio]
+
+TIMEOUT_SECONDS = 10
+
+publish = sync_to_async(publish_event)
+
+
+@pytest.fixture(autouse=True)
+def _recreate_channel_layer(settings):
+    """Each test has its own event loop, and a layer is bound to the loop that first receives."""
+    settings.CHANNEL_LAYERS = {**settings.CHANNEL_LAYERS}
+
+
+@pytest.fixture
+def token(user):
+    return start_session(user)
+
+
+@asynccontextmanager
+async def open_socket(token):
+    socket = WebsocketCommunicator(application, "/events", subprotocols=[SUBPROTOCOL, token])
+    assert await socket.connect(TIMEOUT_SECONDS) == (True, SUBPROTOCOL)
+    yield socket
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+
+async def test_owner_receives_a_fill(token, fuel_pass, attendant):
+    async with open_socket(token) as socket:
+        response = await sync_to_async(redeem)(attendant, fuel_pass.short_code, 8)
+
+        assert await socket.receive_json_from(TIMEOUT_SECONDS) == {
+            "type": "redemption",
+            "redemptionId": response.json()["id"],
+            "passId": str(fuel_pass.id),
+        }
+
+
+async def test_user_never_receives_another_users_event(user, token):
+    other_user = await sync_to_async(UserFactory)()
+    async with open_socket(token) as socket:
+        await publish(other_user.id, EventType.PURCHASE, purchaseId=uuid4())
+        await publish(user.id, EventType.PASSES)
+
+        assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+
+
+async def test_rolled_back_change_sends_no_event(user, token):
+    @transaction.atomic
+    def publish_and_roll_back():
+        publish_event(user.id, EventType.TRANSFER)
+        transaction.set_rollback(True)
+
+    async with open_socket(token) as socket:
+        await sync_to_async(publish_and_roll_back)()
+        await publish(user.id, EventType.PASSES)
+
+        assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+
+
+async def test_revoked_session_is_closed_instead_of_receiving(user, token):
+    async with open_socket(token) as socket:
+        await Session.objects.filter(user=user).adelete()
+        await publish(user.id, EventType.PASSES)
+
+        output = await socket.receive_output(TIMEOUT_SECONDS)
+        assert output == {"type": "websocket.close", "code": SESSION_ENDED_CLOSE_CODE}
+
+
+async def test_client_message_is_ignored(user, token):
+    async with open_socket(token) as socket:
+        await socket.send_to(text_data="not JSON")
+        await publish(user.id, EventType.PASSES)
+
+        assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+
+
+@pytest.mark.parametrize(
+    ("path", "subprotocols"),
+    [("/events", []), ("/events", [SUBPROTOCOL, "invalid-token"]), ("/unknown", [])],
+)
+async def test_socket_without_a_valid_token_is_refused(path, subprotocols):
+    socket = WebsocketCommunicator(application, path, subprotocols=subprotocols)
+
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+    assert not is_connected
+
+
+async def test_redis_read_timeout_outlasts_an_idle_receive():
+    layer = get_channel_layer()
+
+    assert layer.hosts[0]["socket_timeout"] > layer.brpop_timeout

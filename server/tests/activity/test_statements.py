@@ -1,0 +1,109 @@
+import csv
+from datetime import UTC, datetime, timedelta
+from io import StringIO
+
+import pytest
+from django.core.files.storage import default_storage
+
+from tests.activity.factories import EntryFactory
+from tests.factories import UserFactory
+from tests.helpers import create_client, get_error
+from zadza.activity.models import Statement
+from zadza.activity.tasks import delete_old_statements
+
+MARCH_START = datetime(2025, 2, 28, 22, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def _store_files_in_memory(settings):
+    storage = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
+    settings.STORAGES = {**settings.STORAGES, "default": storage}
+
+
+@pytest.fixture
+def write_statement(client, django_capture_on_commit_callbacks):
+    """Requests March 2025, runs the job and returns the statement's path."""
+
+    def request_and_run_job():
+        with django_capture_on_commit_callbacks(execute=True):
+            response = client.post("/statements", {"month": "2025-03"})
+        return f"/statements/{response.json()['id']}"
+
+    return request_and_run_job
+
+
+def download_rows(client, path):
+    text = client.get(f"{path}/file").content.decode("utf-8-sig")
+    return list(csv.DictReader(StringIO(text)))
+
+
+def test_job_makes_the_statement_ready(client, write_statement):
+    assert client.get(write_statement()).json()["isReady"] is True
+
+
+def test_row_describes_a_fill(client, user, write_statement):
+    entry = EntryFactory(user=user, at=MARCH_START)
+
+    assert download_rows(client, write_statement()) == [
+        {
+            "Time (Harare)": "2025-03-01 00:00:00",
+            "Type": "Fill",
+            "Description": "Filled 8 L Unleaded at Avondale Service Station",
+            "Station or person": "Avondale Service Station",
+            "Grade": "Unleaded",
+            "Litres in": "",
+            "Litres out": "8.0",
+            "Paid (USD)": "",
+            "To Credit (USD)": "",
+            "Reference": entry.reference,
+        }
+    ]
+
+
+def test_statement_omits_other_months_and_users(client, user, write_statement):
+    EntryFactory(user=user, at=MARCH_START - timedelta(seconds=1))
+    EntryFactory(user=user, at=MARCH_START + timedelta(days=31))
+    EntryFactory(user=UserFactory(), at=MARCH_START)
+
+    assert download_rows(client, write_statement()) == []
+
+
+def test_name_that_starts_like_a_formula_stays_text(client, user, write_statement):
+    sender = UserFactory(display_name="=SUM(A1:A9)")
+    EntryFactory(user=user, type="receive", counterparty=sender, details={}, at=MARCH_START)
+
+    [row] = download_rows(client, write_statement())
+
+    assert row["Station or person"] == "'=SUM(A1:A9)"
+
+
+@pytest.mark.parametrize("suffix", ["", "/file"])
+def test_another_user_cannot_read_a_statement(write_statement, suffix):
+    response = create_client(UserFactory()).get(write_statement() + suffix)
+
+    assert get_error(response) == (404, "statement_not_found")
+
+
+def test_download_needs_a_session(write_statement):
+    assert create_client().get(f"{write_statement()}/file").status_code == 401
+
+
+def test_download_before_the_job_is_refused(client):
+    statement_id = client.post("/statements", {"month": "2025-03"}).json()["id"]
+
+    assert get_error(client.get(f"/statements/{statement_id}/file")) == (409, "statement_not_ready")
+
+
+def test_future_month_is_refused(client):
+    assert get_error(client.post("/statements", {"month": "2099-01"})) == (400, "invalid_input")
+
+
+def test_old_statement_is_deleted_with_its_file(write_statement, clock):
+    write_statement()
+    file_name = Statement.objects.get().file.name
+    clock.shift(timedelta(hours=1, seconds=1))
+
+    delete_old_statements()
+
+    assert not Statement.objects.exists()
+    assert not default_storage.exists(file_name)

@@ -1,0 +1,15 @@
+from celery import shared_task
+
+from zadza.activity import statements
+from zadza.activity.models import Statement
+
+
+@shared_task
+def write_statement(statement_id: str) -> None:
+    if statement := Statement.objects.filter(id=statement_id).first():
+        statements.write_statement_file(statement)
+
+
+@shared_task
+def delete_old_statements() -> None:
+    statements.delete_old_statements()
