@@ -3,6 +3,136 @@ info:
   title: Zadza API
   version: 1.0.0
 paths:
+  /activity:
+    get:
+      operationId: activity_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: query
+        name: grade
+        schema:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          x-spec-enum-id: c86168170025b88a
+          minLength: 1
+        description: |-
+          * `diesel` - Diesel
+          * `blend` - Blend
+          * `unleaded` - Unleaded
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+      - in: query
+        name: refId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: type
+        schema:
+          type: string
+          minLength: 1
+        description: 'Comma-separated: purchase, redeem, send, receive, return, split,
+          merge, refund, reversal, expiry, debt, debt_recovery.'
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityEntryPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /activity/{entry_id}:
+    get:
+      operationId: activity_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: entry_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityEntry'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /activity/totals:
+    get:
+      operationId: activity_totals_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: grade
+        schema:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          x-spec-enum-id: c86168170025b88a
+          minLength: 1
+        description: |-
+          * `diesel` - Diesel
+          * `blend` - Blend
+          * `unleaded` - Unleaded
+      - in: query
+        name: lastMonth
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MonthTotalsPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /attendant/link:
     post:
       operationId: attendant_link_create
@@ -247,7 +377,8 @@ paths:
         schema:
           type: string
           minLength: 1
-        description: One or more statuses, comma-separated.
+        description: 'Comma-separated: active, pending_transfer, consumed, merged,
+          split, expired, void.'
       tags:
       - passes
       security:
@@ -940,6 +1071,155 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /statements:
+    post:
+      operationId: statements_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - statements
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivityStatementRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityStatement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /statements/{statement_id}:
+    get:
+      operationId: statements_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: statement_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityStatement'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /statements/{statement_id}/file:
+    get:
+      operationId: statements_file_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: statement_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - statements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /stations:
+    get:
+      operationId: stations_retrieve
+      description: One page holds the whole network, so that the app can search it
+        offline.
+      parameters:
+      - in: query
+        name: grade
+        schema:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          x-spec-enum-id: c86168170025b88a
+          minLength: 1
+        description: |-
+          * `diesel` - Diesel
+          * `blend` - Blend
+          * `unleaded` - Unleaded
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 5000
+          minimum: 1
+          default: 5000
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 80
+      tags:
+      - stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /transfers:
     post:
       operationId: transfers_create
@@ -1184,6 +1464,159 @@ paths:
           description: ''
 components:
   schemas:
+    ActivityEntry:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+        type:
+          enum:
+          - purchase
+          - redeem
+          - send
+          - receive
+          - return
+          - split
+          - merge
+          - refund
+          - reversal
+          - expiry
+          - debt
+          - debt_recovery
+          type: string
+          description: |-
+            * `purchase` - Purchase
+            * `redeem` - Redeem
+            * `send` - Send
+            * `receive` - Receive
+            * `return` - Return
+            * `split` - Split
+            * `merge` - Merge
+            * `refund` - Refund
+            * `reversal` - Reversal
+            * `expiry` - Expiry
+            * `debt` - Debt
+            * `debt_recovery` - Debt Recovery
+          x-spec-enum-id: 3d3029fdf9edb36d
+        refId:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        summary:
+          type: string
+          readOnly: true
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          - ''
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+        counterpartyName:
+          type: string
+          nullable: true
+          readOnly: true
+        isReversed:
+          type: boolean
+        sendStatus:
+          enum:
+          - pending
+          - claimed
+          - declined
+          - cancelled
+          - expired
+          - null
+          type: string
+          description: |-
+            * `pending` - pending
+            * `claimed` - claimed
+            * `declined` - declined
+            * `cancelled` - cancelled
+            * `expired` - expired
+          x-spec-enum-id: cca8c3886ec57878
+          nullable: true
+        details:
+          type: object
+          additionalProperties: {}
+        at:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - at
+      - counterpartyName
+      - details
+      - grade
+      - id
+      - isReversed
+      - litres
+      - refId
+      - reference
+      - sendStatus
+      - summary
+      - type
+    ActivityEntryPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    ActivityStatement:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        month:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        isReady:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - isReady
+      - month
+    ActivityStatementRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        month:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+      required:
+      - month
     CodeSent:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1297,6 +1730,46 @@ components:
             format: uuid
       required:
       - passIds
+    MonthTotals:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        month:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        spent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        litresBought:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        litresUsed:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - litresBought
+      - litresUsed
+      - month
+      - spent
+    MonthTotalsPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MonthTotals'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     NextAction:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2241,6 +2714,76 @@ components:
             $ref: '#/components/schemas/Pass'
       required:
       - passes
+    Station:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        town:
+          type: string
+        address:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distanceKm:
+          type: number
+          format: double
+          nullable: true
+        grades:
+          type: array
+          items:
+            enum:
+            - diesel
+            - blend
+            - unleaded
+            type: string
+            description: |-
+              * `diesel` - Diesel
+              * `blend` - Blend
+              * `unleaded` - Unleaded
+            x-spec-enum-id: c86168170025b88a
+        gradesUpdatedAt:
+          type: string
+          format: date-time
+        hours:
+          type: string
+          readOnly: true
+          description: '`24 hours`, or `06:00-22:00` in Harare.'
+      required:
+      - address
+      - distanceKm
+      - grades
+      - gradesUpdatedAt
+      - hours
+      - id
+      - lat
+      - lng
+      - name
+      - town
+    StationPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Station'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SyncItemRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
