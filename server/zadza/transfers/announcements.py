@@ -40,8 +40,8 @@ OUTCOME_SMS = {
 
 
 def announce_transfer(transfer: Transfer) -> None:
-    # No counterparty until the claim: it would tell a sender whose account a number is.
-    _record_activity(transfer, transfer.sender, ActivityType.SEND)
+    # No counterparty until they answer: it would tell a sender whose account a number is.
+    _record_activity(transfer, transfer.sender, ActivityType.SEND, _build_send_details(transfer))
     addressee = _find_addressee(transfer)
     if transfer.to_phone:
         text = INVITATION_SMS.render(
@@ -56,13 +56,17 @@ def announce_transfer(transfer: Transfer) -> None:
 
 def announce_outcome(transfer: Transfer) -> None:
     sender, recipient = transfer.sender, transfer.recipient
+    send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
+    send_entry.update(counterparty=recipient, details=_build_send_details(transfer))
     if recipient and transfer.status == TransferStatus.CLAIMED:
-        _record_activity(transfer, recipient, ActivityType.RECEIVE, counterparty=sender)
-        send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
-        send_entry.update(counterparty=recipient)
+        _record_activity(transfer, recipient, ActivityType.RECEIVE, {}, counterparty=sender)
     else:
         _record_activity(
-            transfer, sender, ActivityType.RETURN, counterparty=recipient, reason=transfer.status
+            transfer,
+            sender,
+            ActivityType.RETURN,
+            {"reason": transfer.status},
+            counterparty=recipient,
         )
     template = OUTCOME_SMS.get(transfer.current_status)
     if template and has_outcome_sms_capacity(sender.id):
@@ -79,9 +83,9 @@ def _record_activity(
     transfer: Transfer,
     user: User,
     activity_type: ActivityType,
+    details: dict[str, str],
     *,
     counterparty: User | None = None,
-    **details: str,
 ) -> None:
     ActivityEntry.objects.create(
         user=user,
@@ -92,6 +96,10 @@ def _record_activity(
         counterparty=counterparty,
         details=details,
     )
+
+
+def _build_send_details(transfer: Transfer) -> dict[str, str]:
+    return {"status": transfer.status, "passId": str(transfer.fuel_pass_id)}
 
 
 def _build_sms_values(transfer: Transfer, person: User | None) -> dict[str, str]:
