@@ -1,0 +1,61 @@
+import { api } from '../api';
+import { fetchAllPages } from '../pagination';
+
+// A customer is waiting, and both requests have an offline alternative.
+const FORECOURT_TIMEOUT_MS = 6_000;
+
+const buildPost = (url, body, timeout) => ({ url, method: 'POST', body, timeout });
+
+export const attendantApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    linkAttendant: build.mutation({
+      query: (body) => buildPost('/attendant/link', body),
+      invalidatesTags: ['Me'],
+    }),
+    leaveStation: build.mutation({
+      query: () => buildPost('/attendant/leave'),
+      invalidatesTags: ['Me'],
+    }),
+    getStock: build.query({
+      query: () => ({ url: '/attendant/stock' }),
+      providesTags: ['Station'],
+    }),
+    updateStock: build.mutation({
+      query: (body) => ({ url: '/attendant/stock', method: 'PUT', body }),
+      invalidatesTags: ['Station'],
+    }),
+    getOfflineSettings: build.query({
+      query: () => ({ url: '/attendant/offline-settings' }),
+    }),
+    getRevocationPage: build.query({
+      query: (cursor) => ({ url: '/attendant/revocations', params: { cursor } }),
+    }),
+    getShiftRedemptions: build.query({
+      // The argument is the station's id, which only separates the cache entries.
+      queryFn: (_stationId, _queryApi, _options, baseQuery) =>
+        fetchAllPages(baseQuery, { url: '/attendant/redemptions' }),
+      providesTags: ['Redemption'],
+    }),
+    lookUpPass: build.mutation({
+      query: (body) => buildPost('/redemptions/lookup', body, FORECOURT_TIMEOUT_MS),
+    }),
+    createRedemption: build.mutation({
+      query: (body) => buildPost('/redemptions', body, FORECOURT_TIMEOUT_MS),
+    }),
+    syncRedemptions: build.mutation({
+      query: (body) => buildPost('/redemptions/sync', body),
+    }),
+    reverseRedemption: build.mutation({
+      query: (id) => buildPost(`/redemptions/${id}/reverse`),
+      invalidatesTags: ['Redemption'],
+    }),
+  }),
+});
+
+export const {
+  useLinkAttendantMutation,
+  useLeaveStationMutation,
+  useGetStockQuery,
+  useUpdateStockMutation,
+  useGetShiftRedemptionsQuery,
+} = attendantApi;
