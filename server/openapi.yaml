@@ -133,6 +133,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /attendant/leave:
+    post:
+      operationId: attendant_leave_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /attendant/link:
     post:
       operationId: attendant_link_create
@@ -233,6 +255,54 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RevocationPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /attendant/stock:
+    get:
+      operationId: attendant_stock_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stock'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    put:
+      operationId: attendant_stock_update
+      description: Mark one grade in stock or out of stock at the attendant's station.
+      tags:
+      - attendant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Stock'
           description: ''
         default:
           content:
@@ -1714,9 +1784,17 @@ components:
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
         driverPlate:
           type: string
+        passId:
+          type: string
+          format: uuid
+        ownerHash:
+          type: string
+          readOnly: true
       required:
       - driverPlate
       - grade
+      - ownerHash
+      - passId
       - remainingLitres
     MergeRequest:
       type: object
@@ -2784,6 +2862,47 @@ components:
       required:
       - next
       - results
+    Stock:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grades:
+          type: array
+          items:
+            enum:
+            - diesel
+            - blend
+            - unleaded
+            type: string
+            description: |-
+              * `diesel` - Diesel
+              * `blend` - Blend
+              * `unleaded` - Unleaded
+            x-spec-enum-id: c86168170025b88a
+      required:
+      - grades
+    StockChangeRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        inStock:
+          type: boolean
+      required:
+      - grade
+      - inStock
     SyncItemRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase

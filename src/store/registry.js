@@ -1,4 +1,8 @@
 // Each domain registers its state here. Increase a `version` when the stored shape changes.
+import { attendantListeners } from '../features/Attendant/attendantListeners';
+import { attendantSlice } from '../features/Attendant/attendantSlice';
+import { redemptionLogSlice } from '../features/Attendant/redemptionLogSlice';
+import { revocationsSlice } from '../features/Attendant/revocationsSlice';
 import { sessionListeners } from '../features/Auth/sessionListeners';
 import { sessionSlice } from '../features/Auth/sessionSlice';
 import { clockSlice } from '../features/Clock/clockSlice';
@@ -11,10 +15,12 @@ import { authApi } from '../services/Auth/authApi';
 import { passesApi } from '../services/Passes/passesApi';
 
 /** Slices that start from their initial state at each launch. */
-export const slices = [connectivitySlice, sessionSlice];
+export const slices = [redemptionLogSlice, connectivitySlice, sessionSlice];
 
 /** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
 export const persistedSlices = [
+  { slice: attendantSlice, version: 1 },
+  { slice: revocationsSlice, version: 1 },
   { slice: clockSlice, version: 1 },
   { slice: passesSlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
@@ -30,4 +36,9 @@ export const persistedQueries = [
 ];
 
 /** Options for the listener middleware's `startListening`. */
-export const listeners = [...connectivityListeners, ...preferencesListeners, ...sessionListeners];
+export const listeners = [
+  ...attendantListeners,
+  ...connectivityListeners,
+  ...preferencesListeners,
+  ...sessionListeners,
+];

@@ -5,6 +5,8 @@ from zadza.common.choices import Grade
 from zadza.common.pagination import build_page_serializer
 from zadza.common.quantities import MIN_LITRES
 from zadza.common.serializers import ApiSerializer, LitresField, TimestampField
+from zadza.passes.models import FuelPass
+from zadza.passes.token_format import hash_owner
 from zadza.redemptions.models import ConflictReason, RedemptionMode, RedemptionStatus, Resolution
 from zadza.redemptions.sync import MAX_BATCH_SIZE
 
@@ -17,6 +19,12 @@ class LookupResultSerializer(ApiSerializer):
     grade = serializers.ChoiceField(Grade.choices)
     remaining_litres = LitresField()
     driver_plate = serializers.CharField(allow_blank=True)
+    # A device counts a queued redemption against the offline caps by these two fields.
+    pass_id = serializers.UUIDField(source="id")
+    owner_hash = serializers.SerializerMethodField()
+
+    def get_owner_hash(self, fuel_pass: FuelPass) -> str:
+        return hash_owner(fuel_pass.owner_id)
 
 
 class RedeemSerializer(LookupSerializer):

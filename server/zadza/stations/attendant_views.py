@@ -5,12 +5,23 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.serializers import UserSerializer
+from zadza.common.choices import Grade
 from zadza.common.serializers import ApiSerializer
-from zadza.stations.attendants import link_attendant
+from zadza.stations.attendants import get_attendant_station, link_attendant, remove_attendant
+from zadza.stations.stock import update_stock
 
 
 class LinkAttendantSerializer(ApiSerializer):
     invite_code = serializers.CharField(max_length=40)
+
+
+class StockSerializer(ApiSerializer):
+    grades = serializers.ListField(child=serializers.ChoiceField(Grade.choices))
+
+
+class StockChangeSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    in_stock = serializers.BooleanField()
 
 
 class LinkAttendantView(UserApiView):
@@ -18,3 +29,23 @@ class LinkAttendantView(UserApiView):
     def post(self, request: Request) -> Response:
         data = self.validate_body(LinkAttendantSerializer)
         return Response(UserSerializer(link_attendant(user_id=self.user.id, **data)).data)
+
+
+class LeaveStationView(UserApiView):
+    @extend_schema(request=None, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        remove_attendant(self.user.id)
+        self.user.refresh_from_db()
+        return Response(UserSerializer(self.user).data)
+
+
+class StockView(UserApiView):
+    @extend_schema(responses=StockSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(StockSerializer(get_attendant_station(self.user)).data)
+
+    @extend_schema(request=StockChangeSerializer, responses=StockSerializer)
+    def put(self, request: Request) -> Response:
+        """Mark one grade in stock or out of stock at the attendant's station."""
+        station = update_stock(attendant=self.user, **self.validate_body(StockChangeSerializer))
+        return Response(StockSerializer(station).data)

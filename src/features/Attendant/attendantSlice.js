@@ -50,7 +50,12 @@ export const attendantSlice = createSlice({
   },
 });
 
-export const { offlineSettingsReceived, offlineAccessDenied, modeOpened, modeClosed, timeObserved } =
-  attendantSlice.actions;
+export const {
+  offlineSettingsReceived,
+  offlineAccessDenied,
+  modeOpened,
+  modeClosed,
+  timeObserved,
+} = attendantSlice.actions;
 export const { selectOfflineSettings, selectIsModeOpen, selectLatestTime } =
   attendantSlice.selectors;

@@ -54,7 +54,12 @@ export function applyResult(record, { status, syncedAt, conflictReason, resoluti
 /** Converts one of the API's redemptions. */
 export function toRecord(redemption) {
   const { id, grade, litres, redeemedAt } = redemption;
-  const record = { id, grade, decilitres: toDecilitres(litres), redeemedAt: Date.parse(redeemedAt) };
+  const record = {
+    id,
+    grade,
+    decilitres: toDecilitres(litres),
+    redeemedAt: Date.parse(redeemedAt),
+  };
   return applyResult(record, redemption);
 }
 
