@@ -22,6 +22,7 @@ for name, value in {
 from config.settings import *
 from dev.fake_services.address import FAKE_SERVICES_URL
 from dev.fake_services.credentials import build_payment_providers
+from dev.fake_services.identity_credentials import build_sign_in_providers
 
 DEBUG = True
 ALLOWED_HOSTS = ["*"]
@@ -42,4 +43,16 @@ EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 PAYMENT_PROVIDERS = {
     method: {**options, "query_interval_seconds": 1}
     for method, options in build_payment_providers(FAKE_SERVICES_URL).items()
+}
+
+SIGN_IN_PROVIDERS = build_sign_in_providers(FAKE_SERVICES_URL)
+# Browsers allow WebAuthn without TLS only on localhost. A phone needs an HTTPS PUBLIC_URL.
+if not PUBLIC_URL.startswith("https://"):
+    PASSKEY_RP_ID = "localhost"
+    PASSKEY_ORIGINS = [f"http://localhost:{os.environ.get('PREVIEW_PORT', '8082')}"]
+
+SUPPORT_CONTACTS = {
+    "phone": "+263770000000",
+    "email": "help@zadza.example",
+    "privacy_policy_url": "https://zadza.example/privacy",
 }

@@ -1,10 +1,11 @@
 from django.urls import path
 
 from config import urls as production_urls
-from dev import views
+from dev import identity_views, views
 
 urlpatterns = [
     *production_urls.urlpatterns,
+    path("dev/identity-credentials", identity_views.CredentialView.as_view()),
     path("dev/invites", views.InviteView.as_view()),
     path("dev/sms", views.SmsView.as_view()),
     path("dev/users", views.UserView.as_view()),

@@ -8,3 +8,5 @@ from config.settings.messaging import *
 from config.settings.payments import *
 from config.settings.phone_app import *
 from config.settings.security import *
+from config.settings.sign_in import *
+from config.settings.support import *

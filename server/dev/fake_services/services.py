@@ -3,6 +3,7 @@
 from dev.fake_services.card import FakeCardGateway
 from dev.fake_services.ecocash import FakeEcoCash
 from dev.fake_services.http import Request, Response, Route, build_page, dispatch_request
+from dev.fake_services.identity import FakeIdentityProvider
 from dev.fake_services.innbucks import FakeInnBucks
 from dev.fake_services.kannel import FakeKannel
 from dev.fake_services.omari import FakeOmari
@@ -15,6 +16,7 @@ class FakeServices:
         self.innbucks = FakeInnBucks()
         self.omari = FakeOmari(send_sms=self.kannel.deliver_message)
         self.card = FakeCardGateway()
+        self.identity = FakeIdentityProvider()
         self.routes = [
             Route("GET", "/", show_index),
             *self.kannel.routes,
@@ -22,6 +24,7 @@ class FakeServices:
             *self.innbucks.routes,
             *self.omari.routes,
             *self.card.routes,
+            *self.identity.routes,
         ]
 
     def handle_request(self, request: Request) -> Response:

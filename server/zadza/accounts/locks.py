@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from zadza.accounts.models import User
+from zadza.common.errors import ForbiddenError
 
 
 def lock_users(*user_ids: UUID) -> dict[UUID, User]:
@@ -11,3 +12,11 @@ def lock_users(*user_ids: UUID) -> dict[UUID, User]:
     """
     users = User.objects.filter(id__in=user_ids).order_by("id").select_for_update(no_key=True)
     return {user.id: user for user in users}
+
+
+def lock_existing_user(user_id: UUID) -> User:
+    """Lock the user of a request, whose account may have been deleted since it authenticated."""
+    user = lock_users(user_id)[user_id]
+    if user.phone is None:
+        raise ForbiddenError("account_deleted", "This account has been deleted.")
+    return user

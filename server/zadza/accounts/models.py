@@ -57,3 +57,59 @@ class OneTimeCode(models.Model):
 
     def __str__(self) -> str:
         return f"Code sent at {self.sent_at}"
+
+
+class Provider(models.TextChoices):
+    GOOGLE = "google"
+    APPLE = "apple"
+    FACEBOOK = "facebook"
+
+
+class LinkedIdentity(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="identities", db_index=False)
+    provider = models.CharField(max_length=8, choices=Provider)
+    subject = models.CharField(max_length=255)
+    # Apple only: Apple requires its revocation when the account is deleted.
+    refresh_token = models.TextField(blank=True)
+
+    class Meta:
+        verbose_name_plural = "linked identities"
+        constraints = [
+            models.UniqueConstraint(fields=["provider", "subject"], name="identity_is_unique"),
+            models.UniqueConstraint(fields=["user", "provider"], name="one_identity_per_provider"),
+        ]
+
+    def __str__(self) -> str:
+        return self.get_provider_display()
+
+
+class Passkey(BaseModel):
+    user = models.ForeignKey(User, models.CASCADE, related_name="passkeys")
+    label = models.CharField(max_length=60)
+    credential_id = models.BinaryField(unique=True)
+    public_key = models.BinaryField()
+    sign_count = models.PositiveBigIntegerField()
+    last_used_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return self.label
+
+
+class ChallengePurpose(models.TextChoices):
+    IDENTITY_TICKET = "identity_ticket"
+    NONCE = "nonce"
+    PASSKEY_REGISTRATION = "passkey_registration"
+    PASSKEY_SIGN_IN = "passkey_sign_in"
+
+
+class Challenge(models.Model):
+    """A random value that is accepted once. Using it deletes the row."""
+
+    value = models.CharField(max_length=64, primary_key=True)
+    purpose = models.CharField(max_length=20, choices=ChallengePurpose)
+    user = models.ForeignKey(User, models.CASCADE, null=True, related_name="challenges")
+    data = models.JSONField(default=dict)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return self.get_purpose_display()

@@ -26,10 +26,13 @@ class CodeSentSerializer(ApiSerializer):
     resend_after_seconds = serializers.IntegerField()
 
 
-class VerifyCodeSerializer(ApiSerializer):
+class DeviceNameSerializer(ApiSerializer):
+    device_name = SingleLineField(max_length=80, allow_blank=True, default="")
+
+
+class VerifyCodeSerializer(DeviceNameSerializer):
     phone = PhoneField()
     code = OneTimeCodeField()
-    device_name = SingleLineField(max_length=80, allow_blank=True, default="")
 
 
 class UserSerializer(ApiSerializer):
@@ -45,7 +48,8 @@ class UserSerializer(ApiSerializer):
     created_at = TimestampField()
 
     def get_auth_providers(self, user: User) -> list[str]:
-        return ["phone"]
+        providers = user.identities.order_by("provider").values_list("provider", flat=True)
+        return ["phone", *providers, *(["passkey"] if user.passkeys.exists() else [])]
 
 
 class SignInSerializer(ApiSerializer):

@@ -1,9 +1,12 @@
 from celery import shared_task
 from django.utils import timezone
+from social_core.exceptions import AuthProviderError
 
-from zadza.accounts.models import OneTimeCode, Session
+from zadza.accounts.challenges import CHALLENGE_LIFETIME
+from zadza.accounts.models import Challenge, OneTimeCode, Session
 from zadza.accounts.one_time_codes import REQUEST_LIMITS
 from zadza.accounts.sessions import SESSION_LIFETIME
+from zadza.accounts.social_providers import revoke_apple_token
 
 
 @shared_task
@@ -11,3 +14,9 @@ def delete_expired_sign_in_records() -> None:
     now = timezone.now()
     OneTimeCode.objects.filter(sent_at__lt=now - max(REQUEST_LIMITS)).delete()
     Session.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
+    Challenge.objects.filter(created_at__lt=now - CHALLENGE_LIFETIME).delete()
+
+
+@shared_task(autoretry_for=[AuthProviderError], retry_backoff=30, max_retries=10)
+def send_apple_revocation(refresh_token: str) -> None:
+    revoke_apple_token(refresh_token)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from zadza.accounts.locks import lock_users
+from zadza.accounts.locks import lock_existing_user
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import ZERO, format_money, round_money
 from zadza.common.task_queue import enqueue_after_commit
@@ -38,7 +38,7 @@ class Order:
 @transaction.atomic
 def create_purchase(*, user_id: UUID, order: Order, retry_of: Purchase | None = None) -> Purchase:
     """Reserve credit, then complete the purchase or queue its request to the provider."""
-    lock_users(user_id)
+    lock_existing_user(user_id)
     price = get_sale_price(order.grade)
     amount = round_money(price * order.litres)
     purchase = Purchase(

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from zadza.accounts.locks import lock_users
+from zadza.accounts.locks import lock_existing_user, lock_users
 from zadza.common.errors import ConflictError
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
 from zadza.purchases.providers.base import RegisteredCard
@@ -13,7 +13,7 @@ MAX_SAVED_METHODS = 10
 
 @transaction.atomic
 def add_wallet(*, user_id: UUID, method: str, wallet_phone: str) -> SavedPaymentMethod:
-    lock_users(user_id)
+    lock_existing_user(user_id)
     if list_saved_methods(user_id).count() >= MAX_SAVED_METHODS:
         raise ConflictError(
             "saved_method_limit",

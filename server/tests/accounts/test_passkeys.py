@@ -1,0 +1,139 @@
+import pytest
+
+from config.settings.sign_in import build_android_origin
+from tests.accounts.authenticator import (
+    USER_PRESENT,
+    Authenticator,
+    create_registration,
+    register_passkey,
+)
+from tests.factories import UserFactory
+from tests.helpers import create_client, get_error
+from zadza.accounts.sessions import find_session
+
+REJECTED = (400, "passkey_rejected")
+EXPIRED = (400, "challenge_expired")
+
+
+@pytest.fixture
+def authenticator(client):
+    """An authenticator whose passkey belongs to `user`."""
+    authenticator = Authenticator()
+    assert register_passkey(client, authenticator).status_code == 201
+    return authenticator
+
+
+def get_assertion(authenticator):
+    options = create_client().post("/auth/passkeys/options").json()["options"]
+    return authenticator.get_assertion(options)
+
+
+def sign_in(credential):
+    return create_client().post("/auth/passkeys/verify", {"credential": credential})
+
+
+def list_passkeys(client):
+    return client.get("/me/passkeys").json()["results"]
+
+
+def test_passkey_signs_in_to_its_account(user, authenticator):
+    body = sign_in(get_assertion(authenticator)).json()
+
+    assert find_session(body["token"]).user == user
+    assert body["user"]["authProviders"] == ["phone", "passkey"]
+
+
+def test_replayed_sign_in_challenge_is_refused(authenticator):
+    assertion = get_assertion(authenticator)
+    assert sign_in(assertion).status_code == 200
+
+    assert get_error(sign_in(assertion)) == EXPIRED
+
+
+def test_replayed_registration_challenge_is_refused(client):
+    registration = create_registration(client, Authenticator())
+    client.post("/me/passkeys", registration)
+
+    assert get_error(client.post("/me/passkeys", registration)) == EXPIRED
+
+
+def test_registration_challenge_of_another_user_is_refused(client):
+    registration = create_registration(create_client(UserFactory()), Authenticator())
+
+    assert get_error(client.post("/me/passkeys", registration)) == EXPIRED
+
+
+def test_credential_id_cannot_move_to_another_account(authenticator):
+    response = register_passkey(create_client(UserFactory()), authenticator)
+
+    assert get_error(response) == (409, "passkey_exists")
+
+
+def test_signature_from_another_key_is_refused(authenticator):
+    authenticator.private_key = Authenticator().private_key
+
+    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+
+
+def test_assertion_without_user_verification_is_refused(authenticator):
+    authenticator.flags = USER_PRESENT
+
+    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+
+
+def test_unlisted_origin_is_refused(authenticator):
+    authenticator.origin = "https://zadza.example"
+
+    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+
+
+def test_android_origin_of_a_listed_certificate_is_accepted(authenticator, settings):
+    settings.PASSKEY_ORIGINS = [build_android_origin(":".join(["FF"] * 32))]
+    authenticator.origin = f"android:apk-key-hash:{'_' * 42}8"
+
+    assert sign_in(get_assertion(authenticator)).status_code == 200
+
+
+@pytest.mark.parametrize("field", ["clientDataJSON", "authenticatorData", "signature"])
+@pytest.mark.parametrize("value", [None, 7, "é", "W10", "AAAA"])
+def test_malformed_assertion_is_refused(authenticator, field, value):
+    assertion = get_assertion(authenticator)
+    assertion["response"][field] = value
+
+    assert get_error(sign_in(assertion)) == REJECTED
+
+
+@pytest.mark.parametrize("value", [None, "é", "AAAA", "oA"])
+def test_malformed_attestation_is_refused(client, value):
+    registration = create_registration(client, Authenticator())
+    registration["credential"]["response"]["attestationObject"] = value
+
+    assert get_error(client.post("/me/passkeys", registration)) == REJECTED
+
+
+def test_removed_passkey_no_longer_signs_in(client, authenticator):
+    client.delete(f"/me/passkeys/{list_passkeys(client)[0]['id']}")
+
+    assert get_error(sign_in(get_assertion(authenticator))) == (400, "passkey_unknown")
+
+
+def test_passkey_can_be_relabelled(client, authenticator):
+    client.patch(f"/me/passkeys/{list_passkeys(client)[0]['id']}", {"label": " Work\n phone "})
+
+    assert [passkey["label"] for passkey in list_passkeys(client)] == ["Work phone"]
+
+
+@pytest.mark.parametrize("method", ["patch", "delete"])
+def test_passkey_of_another_user_is_not_found(client, authenticator, method):
+    send_request = getattr(create_client(UserFactory()), method)
+
+    response = send_request(f"/me/passkeys/{list_passkeys(client)[0]['id']}", {"label": "Mine"})
+
+    assert response.status_code == 404
+
+
+def test_eleventh_passkey_is_refused(client):
+    for _ in range(10):
+        register_passkey(client, Authenticator())
+
+    assert get_error(client.post("/me/passkeys/options")) == (409, "passkey_limit")

@@ -1,0 +1,54 @@
+"""The link between a provider's subject id and an account. Email addresses play no part."""
+
+from dataclasses import asdict
+
+from django.db import transaction
+from django.db.models import QuerySet
+
+from zadza.accounts.challenges import consume_challenge, issue_challenge
+from zadza.accounts.locks import lock_existing_user
+from zadza.accounts.models import ChallengePurpose, LinkedIdentity, User
+from zadza.accounts.social_providers import VerifiedIdentity
+from zadza.accounts.tasks import send_apple_revocation
+from zadza.common.errors import ConflictError
+from zadza.common.task_queue import enqueue_after_commit
+
+
+def find_linked_user(identity: VerifiedIdentity) -> User | None:
+    """Return the account of `identity`, and store its new refresh token if it has one."""
+    links = LinkedIdentity.objects.filter(provider=identity.provider, subject=identity.subject)
+    if identity.refresh_token:
+        links.update(refresh_token=identity.refresh_token)
+    return User.objects.filter(identities__in=links).first()
+
+
+def issue_identity_ticket(identity: VerifiedIdentity) -> str:
+    """Hold an unlinked identity while its owner verifies a phone number."""
+    return issue_challenge(ChallengePurpose.IDENTITY_TICKET, data=asdict(identity))
+
+
+def redeem_identity_ticket(ticket: str) -> VerifiedIdentity:
+    return VerifiedIdentity(**consume_challenge(ChallengePurpose.IDENTITY_TICKET, ticket))
+
+
+@transaction.atomic
+def link_identity(user: User, identity: VerifiedIdentity) -> None:
+    lock_existing_user(user.id)
+    if user.identities.filter(provider=identity.provider).exclude(subject=identity.subject):
+        raise ConflictError(
+            "provider_already_linked", "Another account from that service is linked already."
+        )
+    link, _ = LinkedIdentity.objects.get_or_create(
+        provider=identity.provider,
+        subject=identity.subject,
+        defaults={"user": user, "refresh_token": identity.refresh_token},
+    )
+    if link.user_id != user.id:
+        raise ConflictError("identity_in_use", "That account is linked to another Zadza number.")
+
+
+@transaction.atomic
+def unlink_identities(links: QuerySet[LinkedIdentity]) -> None:
+    for link in links.exclude(refresh_token=""):
+        enqueue_after_commit(send_apple_revocation, link.refresh_token)
+    links.delete()

@@ -1,0 +1,109 @@
+from typing import Any
+
+from django.conf import settings
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from zadza.accounts import identities
+from zadza.accounts.base_views import UserApiView
+from zadza.accounts.challenges import issue_challenge
+from zadza.accounts.models import ChallengePurpose, Provider
+from zadza.accounts.serializers import DeviceNameSerializer, SignInSerializer, UserSerializer
+from zadza.accounts.sessions import start_session
+from zadza.accounts.social_providers import verify_credential
+from zadza.common.serializers import ApiSerializer
+from zadza.common.views import PublicApiView
+
+MAX_TOKEN_LENGTH = 8192
+
+
+class ProvidersSerializer(ApiSerializer):
+    providers = serializers.ListField(child=serializers.ChoiceField(Provider.choices))
+
+
+class NonceSerializer(ApiSerializer):
+    nonce = serializers.CharField()
+
+
+class SocialCredentialSerializer(ApiSerializer):
+    provider = serializers.ChoiceField(Provider.choices)
+    id_token = serializers.CharField(max_length=MAX_TOKEN_LENGTH, required=False)
+    access_token = serializers.CharField(
+        max_length=MAX_TOKEN_LENGTH, required=False, help_text="Facebook on Android only."
+    )
+    authorization_code = serializers.CharField(
+        max_length=MAX_TOKEN_LENGTH, required=False, help_text="Apple only."
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        has_facebook_token = attrs["provider"] == Provider.FACEBOOK and "access_token" in attrs
+        if "id_token" not in attrs and not has_facebook_token:
+            raise serializers.ValidationError({"idToken": "This field is required."})
+        return attrs
+
+
+class SocialSignInSerializer(SocialCredentialSerializer, DeviceNameSerializer):
+    pass
+
+
+class SocialSignInResultSerializer(ApiSerializer):
+    session = SignInSerializer(allow_null=True, help_text="Null if the identity is not linked.")
+    identity_ticket = serializers.CharField(
+        allow_null=True, help_text="Links the identity after a sign-in by code."
+    )
+
+
+class IdentityTicketSerializer(ApiSerializer):
+    identity_ticket = serializers.CharField(max_length=64)
+
+
+class ProvidersView(PublicApiView):
+    @extend_schema(responses=ProvidersSerializer)
+    def get(self, request: Request) -> Response:
+        return Response({"providers": list(settings.SIGN_IN_PROVIDERS)})
+
+
+class NonceView(PublicApiView):
+    @extend_schema(request=None, responses=NonceSerializer)
+    def post(self, request: Request) -> Response:
+        return Response({"nonce": issue_challenge(ChallengePurpose.NONCE)})
+
+
+class SocialSignInView(PublicApiView):
+    @extend_schema(request=SocialSignInSerializer, responses=SocialSignInResultSerializer)
+    def post(self, request: Request) -> Response:
+        data = self.validate_body(SocialSignInSerializer)
+        device_name = data.pop("device_name")
+        identity = verify_credential(**data)
+        result: dict[str, Any]
+        if user := identities.find_linked_user(identity):
+            token = start_session(user, device_name=device_name)
+            result = {"session": {"token": token, "user": user}}
+        else:
+            result = {"identity_ticket": identities.issue_identity_ticket(identity)}
+        return Response(SocialSignInResultSerializer(result).data)
+
+
+class IdentitiesView(UserApiView):
+    @extend_schema(request=SocialCredentialSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        identity = verify_credential(**self.validate_body(SocialCredentialSerializer))
+        identities.link_identity(self.user, identity)
+        return Response(UserSerializer(self.user).data)
+
+
+class IdentityTicketView(UserApiView):
+    @extend_schema(request=IdentityTicketSerializer, responses=UserSerializer)
+    def post(self, request: Request) -> Response:
+        ticket = self.validate_body(IdentityTicketSerializer)["identity_ticket"]
+        identities.link_identity(self.user, identities.redeem_identity_ticket(ticket))
+        return Response(UserSerializer(self.user).data)
+
+
+class IdentityView(UserApiView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, provider: str) -> Response:
+        identities.unlink_identities(self.user.identities.filter(provider=provider))
+        return Response(status=204)

@@ -1,0 +1,92 @@
+from dataclasses import dataclass
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import models, transaction
+
+from zadza.accounts.locks import lock_existing_user
+from zadza.common.errors import ConflictError
+from zadza.credits.services import change_credit, lock_credit
+from zadza.ledger.models import EntryKind
+from zadza.passes.debts import list_outstanding_debts
+from zadza.passes.models import FuelPass, PassStatus
+from zadza.profiles.erasure import ERASE_FUNCTIONS
+from zadza.purchases.closing import expire_if_overdue
+from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.selectors import list_pending_purchases
+
+
+class BlockerType(models.TextChoices):
+    PASS = "pass"
+    DRIVER_PASS = "driver_pass"
+    TRANSFER = "transfer"
+    PURCHASE = "purchase"
+    DEBT = "debt"
+
+
+@dataclass(frozen=True)
+class Blocker:
+    """`id` is that of the purchase or the pass, and None for a debt."""
+
+    type: BlockerType
+    id: UUID | None
+    grade: str
+    litres: Decimal
+
+
+def list_blockers(user_id: UUID) -> list[Blocker]:
+    passes = FuelPass.objects.filter(owner_id=user_id).order_by("created_at")
+    open_passes = passes.filter_usable() | passes.filter(status=PassStatus.PENDING_TRANSFER)
+    return [
+        *(
+            Blocker(BlockerType.DEBT, None, debt.grade, debt.outstanding_litres)
+            for debt in list_outstanding_debts(user_id)
+        ),
+        *(
+            Blocker(BlockerType.PURCHASE, purchase.id, purchase.grade, Decimal(purchase.litres))
+            for purchase in list_pending_purchases(user_id)
+        ),
+        *(_build_pass_blocker(fuel_pass) for fuel_pass in open_passes),
+    ]
+
+
+def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
+    """Erase the user's personal data. `confirmed_credit` must equal the credit that is lost."""
+    expire_overdue_purchases(user_id)
+    with transaction.atomic():
+        user = lock_existing_user(user_id)
+        has_pending_purchase = user.purchases.filter(status=PurchaseStatus.PENDING).exists()
+        if has_pending_purchase or list_blockers(user_id):
+            raise ConflictError(
+                "deletion_blocked", "You still have fuel, a payment or a debt on this account."
+            )
+        _forfeit_credit(user_id, confirmed_credit)
+        for erase_data in ERASE_FUNCTIONS:
+            erase_data(user)
+
+
+def expire_overdue_purchases(user_id: UUID) -> None:
+    """Release the credit that they reserve, so that it is part of the amount to confirm."""
+    for purchase in Purchase.objects.filter(user_id=user_id, status=PurchaseStatus.PENDING):
+        expire_if_overdue(purchase)
+
+
+def _forfeit_credit(user_id: UUID, confirmed_credit: Decimal) -> None:
+    balance = lock_credit(user_id).balance
+    if balance != confirmed_credit:
+        raise ConflictError(
+            "credit_not_confirmed", "Your credit has changed. Check the amount and confirm again."
+        )
+    change_credit(
+        user_id=user_id, amount=-balance, kind=EntryKind.CREDIT_FORFEIT, reference_id=user_id
+    )
+
+
+def _build_pass_blocker(fuel_pass: FuelPass) -> Blocker:
+    if fuel_pass.status == PassStatus.PENDING_TRANSFER:
+        blocker_type = BlockerType.TRANSFER
+    elif fuel_pass.is_assigned:
+        blocker_type = BlockerType.DRIVER_PASS
+    else:
+        blocker_type = BlockerType.PASS
+    return Blocker(blocker_type, fuel_pass.id, fuel_pass.grade, fuel_pass.remaining_litres)

@@ -1,0 +1,53 @@
+"""What account deletion erases. An app that stores personal data adds a line to the list."""
+
+import json
+from collections.abc import Callable
+
+from django.db.models import JSONField, TextField, Value
+from django.db.models.functions import Cast, Replace
+
+from zadza.accounts.identities import unlink_identities
+from zadza.accounts.models import OneTimeCode, User
+from zadza.common.models import IdempotencyRecord
+from zadza.purchases.erasure import erase_payment_details
+from zadza.stations.attendants import remove_attendant
+from zadza.transfers.erasure import erase_transfer_data
+
+
+def erase_sign_in_data(user: User) -> None:
+    user.sessions.all().delete()
+    user.passkeys.all().delete()
+    user.challenges.all().delete()
+    unlink_identities(user.identities.all())
+    OneTimeCode.objects.filter(phone=user.phone).delete()
+
+
+def erase_stored_responses(user: User) -> None:
+    """Delete the user's idempotency records. Other users' records must still replay: edit them."""
+    IdempotencyRecord.objects.filter(user_id=user.id).delete()
+    _replace_in_stored_responses(f'"{user.phone}"', '""')
+    if user.display_name:
+        name_json = json.dumps(user.display_name, ensure_ascii=False)
+        _replace_in_stored_responses(f'Name": {name_json}', 'Name": ""')
+
+
+def erase_profile(user: User) -> None:
+    User.objects.filter(id=user.id).update(phone=None, display_name="")
+
+
+def _replace_in_stored_responses(old_json: str, new_json: str) -> None:
+    body_text = Cast("response_body", TextField())
+    new_text = Replace(body_text, Value(old_json), Value(new_json), output_field=TextField())
+    records = IdempotencyRecord.objects.alias(text=body_text).filter(text__contains=old_json)
+    records.update(response_body=Cast(new_text, JSONField()))
+
+
+# Each runs under the user's lock, and gets the user with `phone` and `display_name` still set.
+ERASE_FUNCTIONS: list[Callable[[User], None]] = [
+    lambda user: remove_attendant(user.id),
+    lambda user: erase_payment_details(user.id),
+    erase_transfer_data,
+    erase_stored_responses,
+    erase_sign_in_data,
+    erase_profile,
+]
