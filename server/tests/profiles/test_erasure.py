@@ -99,7 +99,7 @@ def test_ledger_audit_passes_after_deletion(client, capsys):
 
     call_command("audit_ledger")
 
-    assert capsys.readouterr().err == ""
+    assert capsys.readouterr().out == "The ledger balances.\n"
 
 
 def test_fuel_waiting_for_the_number_returns_to_its_sender(client):
