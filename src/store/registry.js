@@ -11,8 +11,10 @@ import { connectivitySlice } from '../features/Connectivity/connectivitySlice';
 import { passesSlice } from '../features/Passes/passesSlice';
 import { preferencesListeners } from '../features/Preferences/preferencesListeners';
 import { preferencesSlice } from '../features/Preferences/preferencesSlice';
+import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { authApi } from '../services/Auth/authApi';
 import { passesApi } from '../services/Passes/passesApi';
+import { purchasesApi } from '../services/Purchases/purchasesApi';
 
 /** Slices that start from their initial state at each launch. */
 export const slices = [redemptionLogSlice, connectivitySlice, sessionSlice];
@@ -24,6 +26,7 @@ export const persistedSlices = [
   { slice: clockSlice, version: 1 },
   { slice: passesSlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
+  { slice: purchasesSlice, version: 1 },
 ];
 
 /**
@@ -33,6 +36,9 @@ export const persistedSlices = [
 export const persistedQueries = [
   { endpoint: authApi.endpoints.getMe, version: 1 },
   { endpoint: passesApi.endpoints.getCurrentPasses, version: 1 },
+  { endpoint: purchasesApi.endpoints.getOfferedMethods, version: 1 },
+  { endpoint: purchasesApi.endpoints.getPrices, version: 1 },
+  { endpoint: purchasesApi.endpoints.getSavedMethods, version: 1 },
 ];
 
 /** Options for the listener middleware's `startListening`. */

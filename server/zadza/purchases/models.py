@@ -132,6 +132,11 @@ class Purchase(BaseModel):
                 condition=Q(next_check_at__isnull=False),
                 name="purchases_to_check",
             ),
+            models.Index(
+                fields=["created_at"], condition=Q(needs_review=True), name="purchases_to_review"
+            ),
+            models.Index(fields=["paid_at"], name="purchases_by_payment_time"),
+            models.Index(fields=["provider_ref"], name="purchases_by_provider_ref"),
         ]
 
     def __str__(self) -> str:

@@ -1,2 +1,9 @@
+import { PaymentMethodsScreen } from '../../screens/Purchases/PaymentMethodsScreen';
+import { PaymentScreen } from '../../screens/Purchases/PaymentScreen';
+
 /** @type {import('./index').Route[]} */
-export const purchasesRoutes = [];
+export const purchasesRoutes = [
+  // The card form returns to this path.
+  { name: 'Payment', component: PaymentScreen, path: 'payments/:purchaseId' },
+  { name: 'PaymentMethods', component: PaymentMethodsScreen },
+];

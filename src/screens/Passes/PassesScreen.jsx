@@ -13,6 +13,7 @@ import { useServerTime } from '../../features/Clock/useServerTime';
 import { applyExpiry, isPassClosed } from '../../features/Passes/passStatus';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
+import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { DebtNotice } from './DebtNotice';
 import { NoPasses } from './NoPasses';
 import { PASS_CARD_HEIGHT, PassList } from './PassList';
@@ -38,6 +39,7 @@ export function PassesScreen({ navigation }) {
             <WalletHeader user={user} passes={passes} />
             <OfflineBanner />
             <StaleDataBanner query={passesQuery} />
+            <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             {hasPasses && <WalletActions passes={passes} />}
             {hasPasses && (

@@ -1,0 +1,27 @@
+import { toCents } from '../../utils/money';
+
+const APPEARANCES = {
+  pending: { icon: 'time-outline', tone: 'warning' },
+  paid: { icon: 'checkmark-circle', tone: 'accent' },
+  failed: { icon: 'close-circle-outline', tone: 'danger' },
+  expired: { icon: 'hourglass-outline', tone: 'warning' },
+  cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
+  credited: { icon: 'wallet-outline', tone: 'accent' },
+  inReview: { icon: 'search-outline', tone: 'warning' },
+};
+
+function getOutcomeName({ status, failureCode, creditedAmount, needsReview }) {
+  if (needsReview) {
+    return 'inReview';
+  }
+  if (toCents(creditedAmount) > 0) {
+    return 'credited';
+  }
+  return failureCode === 'cancelled' ? 'cancelled' : status;
+}
+
+/** What became of a purchase, as `{name, icon, tone}`. */
+export function getOutcome(purchase) {
+  const name = getOutcomeName(purchase);
+  return { name, ...APPEARANCES[name] };
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, ConfirmDialog, ErrorBanner, Text } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { describeFuel, findOrderBlocker, toPurchaseRequest } from '../../features/Purchases/order';
+import { useCreatePurchaseMutation } from '../../services/Purchases/purchasesApi';
+import { formatMoney, formatPrice } from '../../utils/money';
+
+function SummaryRow({ label, value, variant }) {
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <Text variant="secondary" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant={variant}>{value}</Text>
+    </View>
+  );
+}
+
+function OrderSummary({ order }) {
+  const { t } = useTranslation('purchases');
+
+  return (
+    <View>
+      <SummaryRow
+        label={t('buy.summary', {
+          fuel: describeFuel(order),
+          price: formatPrice(order.pricePerLitre),
+        })}
+        value={t('buy.total', { amount: formatMoney(order.totalCents) })}
+        variant="section"
+      />
+      {order.creditCents > 0 && !order.isCoveredByCredit && (
+        <SummaryRow
+          label={t('details.credit')}
+          value={`−${formatMoney(order.creditCents)}`}
+          variant="secondaryBold"
+        />
+      )}
+    </View>
+  );
+}
+
+function getPayLabel(order, t) {
+  if (!order.litres) {
+    return t('buy.pay');
+  }
+  return order.isCoveredByCredit
+    ? t('buy.payWithCredit')
+    : t('buy.payAmount', { amount: formatMoney(order.chargeCents) });
+}
+
+export function BuyFooter({ order, onSubmit }) {
+  const { t } = useTranslation('purchases');
+  const navigation = useNavigation();
+  const { haptics } = useDevice();
+  const [createPurchase] = useCreatePurchaseMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+  const blockerKey = findOrderBlocker(order);
+  const fuel = order.litres && describeFuel(order);
+
+  async function pay() {
+    onSubmit();
+    setRefusal(null);
+    const { data: purchase, error } = await createPurchase(toPurchaseRequest(order));
+    setIsConfirming(false);
+    if (error) {
+      haptics.notifyError();
+      setRefusal({ error, fuel });
+      return;
+    }
+    navigation.navigate('Payment', { purchaseId: purchase.id });
+  }
+
+  return (
+    <>
+      <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
+      {order.litres && <OrderSummary order={order} />}
+      <Button
+        label={getPayLabel(order, t)}
+        requiresConnection
+        disabledReason={blockerKey && t(blockerKey)}
+        // A provider asks for its own approval, but credit is spent at once.
+        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : pay}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="wallet-outline"
+        title={t('buy.confirmCredit.title', { fuel })}
+        message={t('buy.confirmCredit.message', { amount: formatMoney(order.totalCents) })}
+        confirmLabel={t('buy.confirmCredit.confirm')}
+        requiresConnection
+        onConfirm={pay}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, OTP_LENGTH, OtpField, Text } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { isOutcomeUnknown } from '../../services/apiError';
+import { useSubmitPaymentCodeMutation } from '../../services/Purchases/purchasesApi';
+import { getErrorText } from '../../utils/errorText';
+import { formatMoney, toCents } from '../../utils/money';
+import { formatPhone } from '../../utils/phone';
+import { PendingPayment } from './PendingPayment';
+
+export function OtpStep({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const { haptics } = useDevice();
+  const [submitPaymentCode] = useSubmitPaymentCodeMutation();
+  const fieldRef = useRef(null);
+  const [code, setCode] = useState('');
+  const [error, setError] = useState(null);
+  const { otpReference } = purchase.nextAction;
+
+  // SMS autofill can fill the field, so only the button debits the wallet.
+  const [submitCode, isSubmitting] = useAsyncAction(async () => {
+    const result = await submitPaymentCode({ purchaseId: purchase.id, code });
+    if (result.error) {
+      haptics.notifyError();
+      if (!isOutcomeUnknown(result.error)) {
+        fieldRef.current?.clear();
+      }
+      setError(result.error);
+    }
+  });
+
+  function changeCode(text) {
+    setCode(text);
+    setError(null);
+  }
+
+  return (
+    <PendingPayment
+      purchase={purchase}
+      title={t('otp.title')}
+      message={t('otp.message', { phone: formatPhone(purchase.walletPhone) })}
+      footer={
+        <Button
+          label={t('buy.payAmount', { amount: formatMoney(toCents(purchase.chargeAmount)) })}
+          requiresConnection
+          isLoading={isSubmitting}
+          disabled={code.length < OTP_LENGTH}
+          onPress={submitCode}
+        />
+      }
+    >
+      <OtpField
+        ref={fieldRef}
+        label={t('otp.fieldLabel')}
+        error={error && getErrorText(error)}
+        onChange={changeCode}
+      />
+      {otpReference && (
+        <Text variant="secondary" color="textSecondary" className="pb-2 text-center">
+          {t('otp.reference', { reference: otpReference })}
+        </Text>
+      )}
+    </PendingPayment>
+  );
+}

@@ -1,0 +1,86 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, IconCircle, Screen, Text } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { toBuyParams } from '../../features/Purchases/order';
+import { getOutcome } from '../../features/Purchases/outcome';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { formatMoney, toCents } from '../../utils/money';
+import { PurchaseDetails } from './PurchaseDetails';
+import { RetryActions } from './RetryActions';
+
+function getMessage(purchase, outcomeName, t) {
+  if (outcomeName === 'failed') {
+    return t(`failure.reasons.${purchase.failureCode}`, { defaultValue: purchase.failureReason });
+  }
+  return t(`failure.${outcomeName}.message`);
+}
+
+/** The actions after money arrived without buying a pass, when paying again would be wrong. */
+function ReceivedActions({ purchase, isCredited }) {
+  const { t } = useTranslation('purchases');
+  const openTab = useOpenTab();
+
+  return (
+    <>
+      {isCredited && (
+        <Button
+          label={t('failure.buyWithCredit')}
+          onPress={() => openTab('Buy', { ...toBuyParams(purchase), useCredit: true })}
+        />
+      )}
+      <Button label={t('actions.done')} variant="secondary" onPress={() => openTab('Passes')} />
+    </>
+  );
+}
+
+/** Every outcome of a purchase other than a pass. */
+export function PaymentFailure({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const { haptics } = useDevice();
+  const { name, icon, tone } = getOutcome(purchase);
+  const isReceived = name === 'credited' || name === 'inReview';
+  const title = t(`failure.${name}.title`, {
+    amount: formatMoney(toCents(purchase.creditedAmount)),
+  });
+  const message = getMessage(purchase, name, t);
+  useAnnouncement(`${title}. ${message}`);
+
+  useEffect(() => {
+    if (name === 'failed' || name === 'expired') {
+      haptics.notifyError();
+    }
+  }, [haptics, name]);
+
+  return (
+    <Screen
+      title={t('payment.title')}
+      footer={
+        isReceived ? (
+          <ReceivedActions purchase={purchase} isCredited={name === 'credited'} />
+        ) : (
+          <RetryActions purchase={purchase} />
+        )
+      }
+    >
+      <View className="items-center gap-2 py-2">
+        <IconCircle name={icon} tone={tone} size={88} />
+        <Text role="heading" variant="title" className="pt-1 text-center">
+          {title}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {message}
+        </Text>
+      </View>
+      <PurchaseDetails purchase={purchase} />
+      {!isReceived && (
+        <Text variant="secondary" color="textSecondary" className="text-center">
+          {t(toCents(purchase.creditAmount) > 0 ? 'failure.noteWithCredit' : 'failure.note')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

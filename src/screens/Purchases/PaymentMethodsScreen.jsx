@@ -1,0 +1,138 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Badge,
+  Banner,
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  showToast,
+} from '../../components';
+import {
+  getSavedMethodName,
+  isWallet,
+  METHOD_ICONS,
+  parseWalletPhone,
+} from '../../features/Purchases/paymentMethods';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { useGetMeQuery } from '../../services/Auth/authApi';
+import {
+  useAddWalletMutation,
+  useGetOfferedMethodsQuery,
+  useGetSavedMethodsQuery,
+} from '../../services/Purchases/purchasesApi';
+import { formatPhone } from '../../utils/phone';
+import { SavedMethodSheet } from './SavedMethodSheet';
+import { WalletSheet } from './WalletSheet';
+
+function AddWalletSheet({ methods, onClose }) {
+  const { t } = useTranslation('purchases');
+  const { data: user } = useGetMeQuery();
+  const [addWallet, { error }] = useAddWalletMutation();
+
+  async function saveWallet(wallet) {
+    if ((await addWallet(wallet)).data) {
+      onClose();
+      showToast({ title: t('saved.added') });
+    }
+  }
+
+  return (
+    <WalletSheet
+      title={t('saved.addWallet')}
+      methods={methods}
+      initialPhone={user && parseWalletPhone(user.phone).phone}
+      submitLabel={t('saved.save')}
+      error={error}
+      onSubmit={saveWallet}
+      onClose={onClose}
+    />
+  );
+}
+
+function SavedMethodList({ savedMethods }) {
+  const { t } = useTranslation('purchases');
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedMethod = savedMethods.find(({ id }) => id === selectedId);
+
+  if (savedMethods.length === 0) {
+    return (
+      <EmptyState
+        icon="card-outline"
+        title={t('saved.empty.title')}
+        message={t('saved.empty.message')}
+      />
+    );
+  }
+  return (
+    <>
+      <ListCard>
+        {savedMethods.map((savedMethod) => (
+          <ListRow
+            key={savedMethod.id}
+            icon={METHOD_ICONS[savedMethod.method]}
+            title={getSavedMethodName(savedMethod)}
+            subtitle={savedMethod.walletPhone && formatPhone(savedMethod.walletPhone)}
+            trailing={savedMethod.isDefault && <Badge label={t('saved.default')} />}
+            control="chevron"
+            onPress={() => setSelectedId(savedMethod.id)}
+          />
+        ))}
+      </ListCard>
+      {selectedMethod && (
+        <SavedMethodSheet savedMethod={selectedMethod} onClose={() => setSelectedId(null)} />
+      )}
+    </>
+  );
+}
+
+export function PaymentMethodsScreen() {
+  const { t } = useTranslation('purchases');
+  const openTab = useOpenTab();
+  const query = useGetSavedMethodsQuery();
+  const { data: offeredMethods = [], refetch: refetchOffers } = useGetOfferedMethodsQuery();
+  const [isAdding, setIsAdding] = useState(false);
+  const walletMethods = offeredMethods.map(({ method }) => method).filter(isWallet);
+  const canSaveCard = offeredMethods.some((offer) => !isWallet(offer.method) && offer.canBeSaved);
+
+  return (
+    <Screen
+      title={t('saved.title')}
+      onRefresh={() => Promise.all([query.refetch(), refetchOffers()])}
+      footer={
+        walletMethods.length > 0 && (
+          <Button
+            label={t('saved.addWallet')}
+            icon="add"
+            requiresConnection
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(savedMethods) => (
+          <>
+            <OfflineBanner />
+            <SavedMethodList savedMethods={savedMethods} />
+            {canSaveCard && (
+              <Banner
+                tone="neutral"
+                icon="card-outline"
+                message={t('saved.cardHint')}
+                actionLabel={t('saved.buy')}
+                onAction={() => openTab('Buy', { method: 'card', saveMethod: true })}
+              />
+            )}
+          </>
+        )}
+      </QueryState>
+      {isAdding && <AddWalletSheet methods={walletMethods} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, ConfirmDialog, OfflineBanner, Screen, Text, TextLink } from '../../components';
+import { useServerTime } from '../../features/Clock/useServerTime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCancelPurchaseMutation } from '../../services/Purchases/purchasesApi';
+import { formatCountdown } from '../../utils/dates';
+import { PurchaseDetails } from './PurchaseDetails';
+
+function Countdown({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const now = Math.max(useServerTime(1000), Date.parse(purchase.createdAt));
+  const secondsLeft = Math.max(0, Math.floor((Date.parse(purchase.expiresAt) - now) / 1000));
+
+  return (
+    <Badge
+      tone="warning"
+      icon="time-outline"
+      label={t('payment.timeLeft', { time: formatCountdown(secondsLeft) })}
+    />
+  );
+}
+
+function CancelLink({ purchaseId }) {
+  const { t } = useTranslation('purchases');
+  const [cancelPurchase, { error }] = useCancelPurchaseMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <TextLink
+        label={t('cancel.link')}
+        color="danger"
+        className="self-center"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="close-outline"
+        isDestructive
+        title={t('cancel.title')}
+        message={t('cancel.message')}
+        confirmLabel={t('cancel.confirm')}
+        cancelLabel={t('cancel.keep')}
+        requiresConnection
+        error={error}
+        onConfirm={() => cancelPurchase({ purchaseId })}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+/** The frame of every pending step. `children` are the step's own content, above the order. */
+export function PendingPayment({ purchase, illustration, title, message, footer, children }) {
+  const { t } = useTranslation('purchases');
+  useAnnouncement(title);
+
+  return (
+    <Screen title={t('payment.title')} footer={footer}>
+      <OfflineBanner message={t('payment.offline')} />
+      <View className="items-center gap-2 pb-2">
+        {illustration}
+        <Text role="heading" variant="title" className="text-center">
+          {title}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {message}
+        </Text>
+        <Countdown purchase={purchase} />
+      </View>
+      {children}
+      <PurchaseDetails purchase={purchase} />
+      <View className="grow justify-end">
+        <CancelLink purchaseId={purchase.id} />
+        <Text variant="secondary" color="textSecondary" className="text-center">
+          {t('payment.canLeave')}
+        </Text>
+      </View>
+    </Screen>
+  );
+}

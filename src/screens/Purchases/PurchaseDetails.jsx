@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { DetailRows } from '../../components';
+import { describeFuel } from '../../features/Purchases/order';
+import { getMethodName } from '../../features/Purchases/paymentMethods';
+import { formatMoney, formatPrice, toCents } from '../../utils/money';
+
+export function PurchaseDetails({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const formatAmount = (amount) => formatMoney(toCents(amount));
+  const usesCredit = toCents(purchase.creditAmount) > 0;
+  const price = t('perLitre', { price: formatPrice(purchase.pricePerLitre) });
+
+  return (
+    <DetailRows
+      rows={[
+        { label: t('details.fuel'), value: describeFuel(purchase) },
+        { label: t('details.price'), value: price },
+        { label: t('details.total'), value: formatAmount(purchase.amount) },
+        usesCredit && { label: t('details.credit'), value: formatAmount(purchase.creditAmount) },
+        usesCredit && {
+          label: t('details.charge', { method: getMethodName(purchase.method) }),
+          value: formatAmount(purchase.chargeAmount),
+        },
+        purchase.status !== 'pending' && {
+          label: t('details.reference'),
+          value: purchase.reference,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { buildUser } from '../../../dev/api/fixtures';
+import { buildPrices, buildSavedMethod } from '../../../dev/api/purchasesHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const findRadio = (name) => screen.findByRole('radio', { name });
+const listOrders = () => apiServer.listRequests('POST', '/purchases');
+const renderBuy = (data) => renderApp({ data, route: ['Buy'] });
+
+async function replaceText(user, label, text) {
+  await user.paste(await screen.findByLabelText(label), text);
+}
+
+test('the total follows the grade and the litres', async () => {
+  const { user } = await renderBuy();
+
+  await user.press(await findRadio(/Diesel/));
+  await user.press(await findRadio('40 L'));
+
+  expect(screen.getByText('Total $60.80')).toBeVisible();
+});
+
+test('too few litres show the minimum and disable Pay', async () => {
+  const { user } = await renderBuy();
+
+  await replaceText(user, 'Litres', '4');
+
+  expect(screen.getByText('Buy at least 5 litres.')).toBeVisible();
+  expect(await findButton('Pay')).toBeDisabled();
+});
+
+test('Pay sends the total that was shown and a pasted wallet number', async () => {
+  const { user } = await renderBuy();
+  await user.press(await findButton(/Change wallet number/));
+  await replaceText(user, 'Mobile number', '+263 (77) 000-0001');
+  await user.press(await findButton('Use this number'));
+
+  await user.press(await findButton('Pay $32.00'));
+
+  expect(await screen.findByText('Approve on your phone')).toBeVisible();
+  expect(listOrders()[0].body).toMatchObject({
+    method: 'ecocash',
+    walletPhone: '+263770000001',
+    expectedAmount: '32.00',
+  });
+});
+
+test('a number outside Econet gets a warning but can pay by EcoCash', async () => {
+  await renderBuy({ user: buildUser({ phone: '+263712345678' }) });
+
+  expect(await screen.findByText(/isn't an Econet number/)).toBeVisible();
+  expect(await findButton('Pay $32.00')).toBeEnabled();
+});
+
+test('a changed price is shown before anything is charged', async () => {
+  const { user, database } = await renderBuy();
+  const payButton = await findButton('Pay $32.00');
+  database.prices = buildPrices({ unleaded: { pricePerLitre: '1.7000' } });
+  apiServer.override('POST', '/purchases', () =>
+    respondWithError(409, 'price_changed', { details: { amount: '34.00' } }),
+  );
+
+  await user.press(payButton);
+
+  expect(await screen.findByText(/The total is now \$34.00/)).toBeVisible();
+  expect(await findButton('Pay $34.00')).toBeEnabled();
+});
+
+test('paying again after a lost response reuses the idempotency key', async () => {
+  const { user } = await renderBuy();
+  apiServer.override('POST', '/purchases', () => HttpResponse.error(), { once: true });
+  await user.press(await findButton('Pay $32.00'));
+  await screen.findByText(/couldn't reach Zadza/);
+
+  await user.press(await screen.findByRole('button', { name: 'Pay $32.00', disabled: false }));
+
+  await screen.findByText('Approve on your phone');
+  const [first, second] = listOrders().map(({ headers }) => headers['idempotency-key']);
+  expect(second).toBe(first);
+});
+
+test('credit is spent only after a confirmation', async () => {
+  const { user } = await renderBuy({ user: buildUser({ creditBalance: '40.00' }) });
+  await user.press(await screen.findByRole('switch', { name: /Use my credit/ }));
+
+  await user.press(await findButton('Pay with credit'));
+  expect(listOrders()).toEqual([]);
+
+  await user.press(await findButton('Buy now'));
+  expect(await screen.findByText('You paid $32.00 from your credit')).toBeVisible();
+});
+
+test('the default wallet and its number are preselected', async () => {
+  const wallet = { method: 'omari', walletPhone: '+263781234567', isDefault: true };
+
+  await renderBuy({ savedMethods: [buildSavedMethod(wallet)] });
+
+  expect(await findRadio("O'Mari")).toBeChecked();
+  expect(screen.getByText('078 123 4567')).toBeVisible();
+});
+
+test('Pay is disabled offline', async () => {
+  const { device } = await renderBuy();
+  await findButton('Pay $32.00');
+
+  await setIsOnline(device, false);
+
+  expect(await findButton('Pay $32.00')).toBeDisabled();
+  expect(screen.getByText("You're offline")).toBeVisible();
+});

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSavedMethod } from '../../../dev/api/purchasesHandlers';
+import { renderApp } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const renderMethods = (savedMethods) =>
+  renderApp({ data: { savedMethods }, route: ['PaymentMethods'] });
+const buildCard = () =>
+  buildSavedMethod({ method: 'card', cardBrand: 'VISA', cardLastDigits: '1111' });
+
+async function addWallet(user, phone) {
+  await user.press(await findButton('Add a wallet'));
+  await user.press(await screen.findByRole('radio', { name: 'InnBucks' }));
+  await user.paste(screen.getByLabelText('Mobile number'), phone);
+  await user.press(await findButton('Save wallet'));
+}
+
+test('an added wallet is listed', async () => {
+  const { user } = await renderMethods([]);
+
+  await addWallet(user, '0781234567');
+
+  expect(await findButton(/InnBucks.*078 123 4567/)).toBeVisible();
+});
+
+test('a foreign number is refused', async () => {
+  const { user } = await renderMethods([]);
+
+  await addWallet(user, '+27 82 123 4567');
+
+  expect(screen.getByText('A wallet needs a Zimbabwean mobile number.')).toBeVisible();
+});
+
+test('a method can be made the default', async () => {
+  const { user } = await renderMethods([buildCard()]);
+
+  await user.press(await findButton(/Visa ending 1111/));
+  await user.press(await findButton('Make default'));
+
+  expect(await findButton(/Visa ending 1111.*Default/)).toBeVisible();
+});
+
+test('a method is removed after a confirmation', async () => {
+  const { user } = await renderMethods([buildCard()]);
+
+  await user.press(await findButton(/Visa ending 1111/));
+  await user.press(await findButton('Remove'));
+  await user.press(await findButton('Yes, remove it'));
+
+  expect(await screen.findByText('Nothing saved yet')).toBeVisible();
+});
