@@ -1,6 +1,11 @@
+import os
+
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
+
+# Under ASGI each request has its own thread, so a persistent connection would leak.
+os.environ["DATABASE_CONNECTION_MAX_AGE"] = "0"
 
 # This sets Django up, so it must precede any import of a model.
 http_application = get_asgi_application()

@@ -1,5 +1,7 @@
 from django.urls import include, path
 
+from config.health import report_health, report_readiness
+
 urlpatterns = [
     path("", include("zadza.redemptions.urls")),
     path("", include("zadza.passes.urls")),
@@ -11,6 +13,8 @@ urlpatterns = [
     path("", include("zadza.stations.urls")),
     path("", include("zadza.transfers.urls")),
     path("", include("zadza.back_office.urls")),
+    path("health", report_health),
+    path("ready", report_readiness),
 ]
 
 handler404 = "zadza.common.error_handlers.handle_not_found"

@@ -10,11 +10,16 @@ for name, value in {
     "PUBLIC_URL": f"http://localhost:{API_PORT}",
     "SECRET_KEY": "development-only-secret-key-that-protects-nothing",
     "OFFLINE_SIGNING_SECRET": "development-only-signing-secret",
+    "TRUSTED_PROXY_COUNT": "0",
+    "SMTP_HOST": "",
+    "S3_ENDPOINT_URL": "",
+    "S3_BUCKET": "",
+    "S3_ACCESS_KEY_ID": "",
+    "S3_SECRET_ACCESS_KEY": "",
     "KANNEL_URL": "",
     "KANNEL_USERNAME": "",
     "KANNEL_PASSWORD": "",
     "DEFAULT_FROM_EMAIL": "Zadza <hello@zadza.example>",
-    # Under ASGI each request has its own thread, so a persistent connection would leak.
     "DATABASE_CONNECTION_MAX_AGE": "0",
 }.items():
     os.environ.setdefault(name, value)
@@ -29,6 +34,16 @@ ALLOWED_HOSTS = ["*"]
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 ROOT_URLCONF = "dev.urls"
+LOGGING = {}
+
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
+
+MEDIA_ROOT = BASE_DIR / "var" / "media"
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
 
 # The browser preview is served from another port.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]

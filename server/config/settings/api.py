@@ -1,4 +1,5 @@
 from config.settings.environment import env
+from config.settings.security import TRUSTED_PROXY_COUNT
 
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 MAX_JSON_DEPTH = 10
@@ -19,7 +20,7 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "zadza.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "zadza.common.error_handlers.handle_api_exception",
-    "NUM_PROXIES": env.int("TRUSTED_PROXY_COUNT", 0),
+    "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "URL_FORMAT_OVERRIDE": None,
 }
 

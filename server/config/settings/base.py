@@ -1,11 +1,21 @@
-from config.settings.environment import BASE_DIR, env
+from config.settings.environment import env
 
 INSTALLED_APPS = [
+    # An earlier app's templates override a later one's.
+    "zadza.back_office",
+    "unfold.apps.BasicAppConfig",
+    "zadza.back_office.apps.BackOfficeAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.messages",
     "django.contrib.postgres",
+    "django.contrib.sessions",
     "django.contrib.staticfiles",
+    "anymail",
+    "axes",
     "django_celery_beat",
+    "django_otp",
+    "django_otp.plugins.otp_totp",
     "drf_spectacular",
     "zadza.common",
     "zadza.accounts",
@@ -22,14 +32,15 @@ INSTALLED_APPS = [
     "zadza.fleets",
     "zadza.profiles",
     "zadza.settlements",
-    "zadza.back_office",
 ]
 
 MIDDLEWARE = [
+    "config.request_logging.log_request",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "zadza.common.middleware.add_server_time",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "zadza.back_office.middleware.route_back_office",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -38,7 +49,13 @@ TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
         "APP_DIRS": True,
-        "OPTIONS": {"context_processors": ["django.template.context_processors.request"]},
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
     }
 ]
 
@@ -46,6 +63,8 @@ DATABASES = {
     "default": {
         **env.db("DATABASE_URL"),
         "CONN_MAX_AGE": env.int("DATABASE_CONNECTION_MAX_AGE", 600),
+        # Replaces a persistent connection that a restart of PostgreSQL has closed.
+        "CONN_HEALTH_CHECKS": True,
     }
 }
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
@@ -57,7 +76,3 @@ REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 TIME_ZONE = "Africa/Harare"
 USE_TZ = True
 USE_I18N = False
-
-STATIC_URL = "/static/"
-STATIC_ROOT = BASE_DIR / "var" / "static"
-MEDIA_ROOT = BASE_DIR / "var" / "media"

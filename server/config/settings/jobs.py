@@ -27,6 +27,16 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.audits.tasks.audit_ledger",
         "schedule": crontab(hour=2, minute=0),
     },
+    # It runs daily, so a Monday that fails delays the statements by a day and not a week.
+    "close-weeks": {
+        "task": "zadza.settlements.tasks.close_weeks",
+        "schedule": crontab(hour=1, minute=0),
+    },
+    "deliver-statements": {"task": "zadza.settlements.tasks.deliver_statements", "schedule": 600},
+    "delete-expired-operator-sessions": {
+        "task": "zadza.back_office.tasks.delete_expired_sessions",
+        "schedule": crontab(hour=3, minute=30),
+    },
     "delete-expired-idempotency-records": {
         "task": "zadza.common.tasks.delete_expired_idempotency_records",
         "schedule": crontab(hour=3, minute=0),

@@ -9,8 +9,11 @@ from psycopg import sql
 from redis import RedisError
 
 from dev.demo_data.accounts import create_accounts
+from dev.demo_data.operators import create_operators
 from dev.demo_data.stations import create_prices, create_stations
+from zadza.audits.services import run_audit
 from zadza.common.redis_client import get_redis_client
+from zadza.settlements.closing import close_finished_weeks
 from zadza.stations.models import Station
 
 
@@ -31,6 +34,9 @@ class Command(BaseCommand):
                 create_prices()
                 create_stations()
                 create_accounts()
+                create_operators()
+                close_finished_weeks()
+                run_audit()
 
 
 def _prepare_redis(*, reset: bool) -> None:

@@ -1,0 +1,18 @@
+"""Gunicorn reads this file when it starts in this directory."""
+
+import os
+
+wsgi_app = "config.wsgi:application"
+bind = os.environ.get("BIND_ADDRESS", "127.0.0.1:8000")
+
+# Each thread keeps one database connection.
+workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
+# Threads keep a process responsive while one request waits for a payment provider.
+worker_class = "gthread"
+threads = int(os.environ.get("WEB_THREADS", "4"))
+
+# Longer than a load balancer's usual 60 seconds, so that it is the side that closes.
+keepalive = 75
+control_socket_disable = True
+# Bad settings then stop the master at once, and its log also gets the JSON format.
+preload_app = True

@@ -1,0 +1,68 @@
+from typing import Any
+
+from django import forms
+from django.contrib.auth import authenticate
+from django.contrib.auth.forms import SetPasswordForm
+from django.db import transaction
+from django_otp.plugins.otp_totp.models import TOTPDevice
+from unfold.forms import AuthenticationForm
+from unfold.widgets import UnfoldAdminPasswordWidget, UnfoldAdminTextInputWidget
+
+
+class AuthenticatorCodeField(forms.CharField):
+    def __init__(self) -> None:
+        attributes = {"autocomplete": "one-time-code", "inputmode": "numeric"}
+        super().__init__(
+            label="Authenticator code",
+            max_length=12,
+            widget=UnfoldAdminTextInputWidget(attributes),
+        )
+
+    def to_python(self, value: Any) -> str:
+        """Authenticator apps show the code as `123 456`."""
+        return "".join((value or "").split())
+
+
+class LoginForm(AuthenticationForm):
+    otp_token = AuthenticatorCodeField()
+
+    def clean_username(self) -> str:
+        return self.cleaned_data["username"].lower()
+
+    def clean(self) -> dict[str, Any]:
+        if not self.errors:
+            self.user_cache = authenticate(self.request, **self.cleaned_data)
+            if self.user_cache is None:
+                raise forms.ValidationError(
+                    "The username, password or code is wrong. A code works only once."
+                )
+            self.confirm_login_allowed(self.user_cache)
+        return self.cleaned_data
+
+
+class SetupForm(SetPasswordForm):
+    otp_token = AuthenticatorCodeField()
+
+    def __init__(self, device: TOTPDevice, **kwargs: Any) -> None:
+        super().__init__(device.user, **kwargs)
+        self.device = device
+        for name, label, help_text in [
+            ("new_password1", "Password", "At least 12 characters."),
+            ("new_password2", "Password again", ""),
+        ]:
+            field = self.fields[name]
+            field.label, field.help_text = label, help_text
+            field.widget = UnfoldAdminPasswordWidget({"autocomplete": "new-password"})
+
+    def clean(self) -> dict[str, Any]:
+        super().clean()
+        # Verifying uses the code up, so it waits until the password is acceptable.
+        if not self.errors and not self.device.verify_token(self.cleaned_data["otp_token"]):
+            self.add_error("otp_token", "That code is wrong. Enter the one that the app shows now.")
+        return self.cleaned_data
+
+    @transaction.atomic
+    def save(self, commit: bool = True) -> Any:
+        self.device.confirmed = True
+        self.device.save(update_fields=["confirmed"])
+        return super().save(commit)

@@ -1,0 +1,48 @@
+"""An operator's groups name their roles. An administrator is a superuser, and has every role."""
+
+SUPPORT = "Support"
+FINANCE = "Finance"
+ADMINISTRATOR = "Administrator"
+
+_SHARED_PERMISSIONS = {
+    "back_office.view_customer",
+    "ledger.view_ledgerentry",
+    "passes.view_debt",
+    "passes.view_fuelpass",
+    "purchases.view_paymentmethodpause",
+    "purchases.view_purchase",
+    "redemptions.view_redemption",
+    "stations.view_price",
+    "stations.view_salespause",
+    "stations.view_station",
+}
+
+ROLE_PERMISSIONS = {
+    SUPPORT: _SHARED_PERMISSIONS
+    | {
+        "back_office.suspend_customer",
+        "passes.refund_fuelpass",
+        "redemptions.reverse_redemption",
+        "stations.add_station",
+        "stations.change_station",
+        "stations.manage_attendants",
+    },
+    FINANCE: _SHARED_PERMISSIONS
+    | {
+        "admin.view_logentry",
+        "audits.view_ledgeraudit",
+        "back_office.view_finances",
+        "passes.write_off_debt",
+        "purchases.add_paymentmethodpause",
+        "purchases.delete_paymentmethodpause",
+        "purchases.review_purchase",
+        "redemptions.resolve_redemption",
+        "settlements.settle_statement",
+        "settlements.view_statement",
+        "stations.add_price",
+        "stations.add_salespause",
+        "stations.change_price",
+        "stations.delete_price",
+        "stations.delete_salespause",
+    },
+}

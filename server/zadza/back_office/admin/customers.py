@@ -1,0 +1,145 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Q
+
+from zadza.accounts.sessions import set_suspension
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.operations import Operation
+from zadza.back_office.admin.tables import (
+    build_ledger_table,
+    build_pass_table,
+    render_purchase_status,
+)
+from zadza.back_office.models import Customer
+from zadza.back_office.presentation import (
+    EMPTY_VALUE,
+    TABLE_ROW_LIMIT,
+    Table,
+    build_list_url,
+    format_amount,
+    format_time,
+    format_volume,
+    render_link,
+    render_status,
+)
+from zadza.common.quantities import ZERO
+from zadza.credits.models import Credit
+from zadza.passes.codes import replace_all_codes
+from zadza.passes.debts import list_outstanding_debts
+from zadza.passes.models import FuelPass
+from zadza.purchases.models import Purchase
+from zadza.stations.attendants import remove_attendant
+
+
+def _render_account_status(customer: Customer) -> str:
+    if customer.phone is None:
+        return render_status("Deleted")
+    return render_status("Suspended" if customer.is_suspended else "Active")
+
+
+@admin.register(Customer)
+class CustomerAdmin(ReadOnlyAdmin):
+    list_display = [
+        build_column("Customer", str),
+        "phone",
+        build_column("Attendant at", lambda customer: render_link(customer.station)),
+        build_column("Status", _render_account_status),
+        build_column("Joined", lambda customer: format_time(customer.created_at)),
+    ]
+    list_filter = [
+        build_state_filter(
+            suspended=("Suspended", lambda: Q(is_suspended=True)),
+            attendant=("Attendant", lambda: Q(station__isnull=False)),
+        )
+    ]
+    list_prefetch_related = ["station"]
+    ordering = ["-created_at"]
+    actions_detail = ["remove_from_station", "suspend", "reinstate"]
+
+    def get_log_name(self, customer: Customer) -> str:
+        """The log outlives an account, so it holds no name or number."""
+        return f"Customer {customer.id}"
+
+    def list_facts(self, customer: Customer) -> Facts:
+        credit = Credit.objects.filter(user_id=customer.id).first()
+        return {
+            "Status": _render_account_status(customer),
+            "Name": customer.display_name or EMPTY_VALUE,
+            "Phone": customer.phone or EMPTY_VALUE,
+            "Credit": format_amount(credit.balance if credit else ZERO),
+            "Attendant at": render_link(customer.station),
+            "Language": customer.get_language_display(),
+            "Signed-in devices": customer.sessions.count(),
+            "Joined": format_time(customer.created_at),
+        }
+
+    def list_tables(self, request: Any, customer: Customer) -> list[Table]:
+        passes = customer.passes.order_by("-created_at")[:TABLE_ROW_LIMIT]
+        pass_list_url = build_list_url(FuelPass, owner=customer.id)
+        return [
+            _build_debt_table(customer),
+            build_pass_table("Passes", passes, "No passes yet.", pass_list_url),
+            _build_purchase_table(customer),
+            build_ledger_table(user=customer.id),
+        ]
+
+    @Operation(
+        title="Suspend account",
+        icon="block",
+        permission="back_office.suspend_customer",
+        explanation="The customer is signed out everywhere and can’t sign in. Every pass keeps its "
+        "litres and gets a new code, so saved and shared codes stop working.",
+        is_available=lambda customer: customer.phone and not customer.is_suspended,
+    )
+    def suspend(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
+        set_suspension(customer.id, is_suspended=True)
+        replace_all_codes(customer.id)
+        return "The account is suspended."
+
+    @Operation(
+        title="Reinstate account",
+        icon="check_circle",
+        permission="back_office.suspend_customer",
+        explanation="The customer can sign in and use their passes again.",
+        is_available=lambda customer: customer.is_suspended,
+    )
+    def reinstate(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
+        set_suspension(customer.id, is_suspended=False)
+        return "The account is active again."
+
+    @Operation(
+        title="Remove from station",
+        icon="person_remove",
+        permission="stations.manage_attendants",
+        explanation="The attendant can record no more fills. Fills that are already waiting on "
+        "their phone can still sync.",
+        is_available=lambda customer: customer.station_id is not None,
+    )
+    def remove_from_station(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
+        remove_attendant(customer.id)
+        return "The attendant is removed from the station."
+
+
+def _build_debt_table(customer: Customer) -> Table:
+    rows = [
+        [render_link(debt), format_volume(debt.litres), format_time(debt.created_at)]
+        for debt in list_outstanding_debts(customer.id)[:TABLE_ROW_LIMIT]
+    ]
+    return Table("Debts", ["Debt", "Fill", "Since"], rows)
+
+
+def _build_purchase_table(customer: Customer) -> Table:
+    rows = [
+        [
+            render_link(purchase),
+            f"{purchase.litres} L {purchase.get_grade_display()}",
+            format_amount(purchase.amount),
+            render_purchase_status(purchase),
+            format_time(purchase.created_at),
+        ]
+        for purchase in customer.purchases.order_by("-created_at")[:TABLE_ROW_LIMIT]
+    ]
+    headers = ["Reference", "Fuel", "Amount", "Status", "Ordered"]
+    list_url = build_list_url(Purchase, user=customer.id)
+    return Table("Purchases", headers, rows, "No purchases yet.", list_url)

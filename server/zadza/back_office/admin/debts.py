@@ -1,0 +1,64 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Q
+
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.operations import Operation
+from zadza.back_office.admin.tables import build_ledger_table
+from zadza.back_office.presentation import (
+    Table,
+    format_time,
+    format_volume,
+    render_link,
+    render_status,
+)
+from zadza.passes.debts import write_off_debt
+from zadza.passes.models import Debt
+from zadza.redemptions.models import Redemption
+
+
+def _render_debt_status(debt: Debt) -> str:
+    return render_status("Owed" if debt.outstanding_litres else "Settled")
+
+
+@admin.register(Debt)
+class DebtAdmin(ReadOnlyAdmin):
+    list_display = [
+        build_column("Debt", str),
+        build_column("Owner", lambda debt: render_link(debt.owner)),
+        build_column("Fill", lambda debt: format_volume(debt.litres)),
+        build_column("Status", _render_debt_status),
+        build_column("Since", lambda debt: format_time(debt.created_at)),
+    ]
+    list_filter = [
+        build_state_filter(
+            owed=("Owed", lambda: Q(outstanding_litres__gt=0)),
+            settled=("Settled", lambda: Q(outstanding_litres=0)),
+        )
+    ]
+    list_prefetch_related = ["owner"]
+    ordering = ["-created_at"]
+    actions_detail = ["write_off"]
+
+    def list_facts(self, debt: Debt) -> Facts:
+        return {
+            "Status": _render_debt_status(debt),
+            "Owner": render_link(debt.owner),
+            "Still owed": format_volume(debt.outstanding_litres),
+            "Fill": render_link(Redemption.objects.get(id=debt.redemption_id)),
+        }
+
+    def list_tables(self, request: Any, debt: Debt) -> list[Table]:
+        return [build_ledger_table(reference_id=debt.redemption_id)]
+
+    @Operation(
+        title="Write off debt",
+        icon="money_off",
+        permission="passes.write_off_debt",
+        explanation="Zadza bears the litres that are still owed. The station is paid either way.",
+        is_available=lambda debt: debt.outstanding_litres > 0,
+    )
+    def write_off(self, request: Any, debt: Debt, values: dict[str, Any]) -> str:
+        write_off_debt(debt.id)
+        return "The debt is written off."

@@ -1,0 +1,66 @@
+from typing import Any
+
+from django.contrib import admin
+
+from zadza.audits.models import LedgerAudit
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.tables import format_ledger_quantities
+from zadza.back_office.presentation import (
+    EMPTY_VALUE,
+    Table,
+    format_time,
+    render_link,
+    render_status,
+)
+from zadza.back_office.search import find_records
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.models import FuelPass
+
+
+def _build_quantity_column(heading: str) -> Any:
+    return build_column(heading, lambda entry: format_ledger_quantities(entry)[heading])
+
+
+def _render_audit_status(audit: LedgerAudit) -> str:
+    return render_status("Differs" if audit.differences else "Balanced")
+
+
+@admin.register(LedgerEntry)
+class LedgerEntryAdmin(ReadOnlyAdmin):
+    list_display = [
+        build_column("Entry", lambda entry: entry.get_kind_display().capitalize()),
+        build_column("Customer", lambda entry: render_link(entry.user)),
+        "grade",
+        *map(_build_quantity_column, ["Litres", "Cost", "Credit"]),
+        build_column("Time", lambda entry: format_time(entry.created_at)),
+    ]
+    list_filter = ["kind", "grade"]
+    list_prefetch_related = ["user"]
+    ordering = ["-id"]
+
+    def list_facts(self, entry: LedgerEntry) -> Facts:
+        return {
+            "Customer": render_link(entry.user),
+            "Pass": render_link(FuelPass.objects.filter(id__in=[entry.pass_id]).first()),
+            "Caused by": render_link(next(iter(find_records(str(entry.reference_id))), None)),
+            "Grade": entry.get_grade_display() or EMPTY_VALUE,
+            **format_ledger_quantities(entry),
+            "Time": format_time(entry.created_at),
+        }
+
+
+@admin.register(LedgerAudit)
+class LedgerAuditAdmin(ReadOnlyAdmin):
+    list_display = [
+        build_column("Time", lambda audit: format_time(audit.created_at)),
+        build_column("Result", _render_audit_status),
+        build_column("Differences", lambda audit: len(audit.differences)),
+    ]
+    ordering = ["-created_at"]
+
+    def list_facts(self, audit: LedgerAudit) -> Facts:
+        return {"Result": _render_audit_status(audit), "Time": format_time(audit.created_at)}
+
+    def list_tables(self, request: Any, audit: LedgerAudit) -> list[Table]:
+        rows = [[difference] for difference in audit.differences]
+        return [Table("Differences", ["Comparison"], rows, "Every balance matches the ledger.")]

@@ -1,0 +1,104 @@
+"""An operation is a button on a record's page that opens a form, calls a service and is logged."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import wraps
+from typing import Any
+
+from django import forms
+from django.contrib import messages
+from django.core.exceptions import PermissionDenied
+from django.db import transaction
+from django.http import Http404, HttpResponse
+from django.shortcuts import redirect, render
+from unfold.decorators import action
+from unfold.widgets import UnfoldAdminTextareaWidget
+
+from zadza.back_office.presentation import build_record_url
+from zadza.common.errors import DomainError
+
+# Takes the admin, the request, the record and the form's values, and returns a success message.
+Handler = Callable[[Any, Any, Any, dict[str, Any]], str]
+
+
+class OperationForm(forms.Form):
+    def __init__(self, *args: Any, record: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.record = record
+
+    def describe_values(self) -> str:
+        """Return each value with its label, for the operator log."""
+        return " ".join(
+            f"{field.label}: {_format_value(field.field, value).rstrip('.')}."
+            for field in self
+            if (value := self.cleaned_data[field.name]) not in ("", None)
+        )
+
+
+class ReasonForm(OperationForm):
+    reason = forms.CharField(
+        max_length=500,
+        help_text="It stays in the operator log, so leave out names and phone numbers.",
+        widget=UnfoldAdminTextareaWidget({"rows": 3}),
+    )
+
+
+@dataclass(frozen=True)
+class Operation:
+    """Decorates a `Handler` method, whose name then goes in the admin's `actions_detail`."""
+
+    title: str
+    icon: str
+    permission: str
+    explanation: str
+    form_class: type[OperationForm] = ReasonForm
+    # Decides only whether the button shows: the service validates under its lock.
+    is_available: Callable[[Any], bool] = lambda record: True
+
+    def __call__(self, handler: Handler) -> Any:
+        @action(description=self.title, icon=self.icon)
+        @wraps(handler)
+        def view(model_admin: Any, request: Any, object_id: str) -> HttpResponse:
+            return self._handle_request(handler, model_admin, request, object_id)
+
+        view.operation = self
+        return view
+
+    def is_offered(self, request: Any, record: Any) -> bool:
+        return request.user.has_perm(self.permission) and self.is_available(record)
+
+    def _handle_request(
+        self, handler: Handler, model_admin: Any, request: Any, object_id: str
+    ) -> HttpResponse:
+        if not request.user.has_perm(self.permission):
+            raise PermissionDenied
+        record = model_admin.get_object(request, object_id)
+        if record is None:
+            raise Http404
+        form = self.form_class(request.POST if request.method == "POST" else None, record=record)
+        if form.is_valid():
+            try:
+                with transaction.atomic():
+                    message = handler(model_admin, request, record, form.cleaned_data)
+                    log_message = f"{self.title}. {form.describe_values()}".strip()
+                    model_admin.log_change(request, record, log_message)
+            except DomainError as error:
+                form.add_error(None, error.message)
+            else:
+                messages.success(request, message)
+                return redirect(build_record_url(record))
+        context = {
+            **model_admin.admin_site.each_context(request),
+            "opts": model_admin.opts,
+            "original": record,
+            "title": self.title,
+            "explanation": self.explanation,
+            "facts": model_admin.list_facts(record),
+            "form": form,
+            "cancel_url": build_record_url(record),
+        }
+        return render(request, "back_office/operation.html", context)
+
+
+def _format_value(field: forms.Field, value: Any) -> str:
+    return str(dict(getattr(field, "choices", [])).get(value, value))

@@ -1,0 +1,98 @@
+from decimal import Decimal
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.db.models import Exists, OuterRef, QuerySet
+from django.http import HttpRequest
+from django.utils import timezone
+from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldBooleanWidget
+
+from zadza.back_office.admin.base import BaseAdmin, build_column
+from zadza.back_office.admin.fields import DollarsField
+from zadza.back_office.presentation import format_price, format_time, render_status
+from zadza.stations.models import Price
+from zadza.stations.prices import find_price
+
+# A larger change is more often a misplaced decimal point than a decision.
+MAX_UNCONFIRMED_CHANGE = Decimal("0.25")
+
+
+class PriceForm(forms.ModelForm):
+    price_per_litre = DollarsField(label="Price per litre (USD)", max_digits=8, decimal_places=4)
+    effective_from = forms.SplitDateTimeField(
+        required=False,
+        help_text="Harare time. Leave it empty to start now. A price can’t change once it starts.",
+        widget=UnfoldAdminSplitDateTimeWidget,
+    )
+    is_large_change = forms.BooleanField(
+        label="I mean to change the price by more than 25%",
+        required=False,
+        widget=UnfoldBooleanWidget,
+    )
+
+    class Meta:
+        model = Price
+        fields = ["grade", "price_per_litre", "effective_from"]
+
+    def clean_effective_from(self) -> Any:
+        now = timezone.now()
+        effective_from = self.cleaned_data["effective_from"] or now
+        if effective_from < now:
+            raise forms.ValidationError(
+                "A price can’t start in the past. Leave the date and time empty to start now."
+            )
+        return effective_from
+
+    def clean(self) -> dict[str, Any]:
+        super().clean()
+        values = self.cleaned_data
+        if self.errors or values["is_large_change"]:
+            return values
+        current_price = find_price(values["grade"], timezone.now())
+        new_price = values["price_per_litre"]
+        if current_price and abs(new_price / current_price - 1) > MAX_UNCONFIRMED_CHANGE:
+            message = f"The price is {format_price(current_price)} now. Check it, or confirm below."
+            self.add_error("price_per_litre", message)
+        return values
+
+
+def _is_scheduled(price: Price) -> bool:
+    return price.effective_from > timezone.now()
+
+
+def _render_price_status(price: Any) -> str:
+    if _is_scheduled(price):
+        return render_status("Scheduled")
+    return render_status("Replaced" if price.is_replaced else "In effect")
+
+
+@admin.register(Price)
+class PriceAdmin(BaseAdmin):
+    form = PriceForm
+    list_display = [
+        "grade",
+        build_column("Price per litre", lambda price: format_price(price.price_per_litre)),
+        build_column("From", lambda price: format_time(price.effective_from), "effective_from"),
+        build_column("Status", _render_price_status),
+    ]
+    list_filter = ["grade"]
+    ordering = ["-effective_from"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Price]:
+        later_prices = Price.objects.filter(
+            grade=OuterRef("grade"),
+            effective_from__gt=OuterRef("effective_from"),
+            effective_from__lte=timezone.now(),
+        )
+        return super().get_queryset(request).annotate(is_replaced=Exists(later_prices))
+
+    def get_fields(self, request: HttpRequest, obj: Price | None = None) -> list[str]:
+        is_editable = obj is None or self.has_change_permission(request, obj)
+        return [*PriceForm.Meta.fields, *(["is_large_change"] if is_editable else [])]
+
+    def has_change_permission(self, request: Any, obj: Price | None = None) -> bool:
+        return request.user.has_perm("stations.change_price") and (not obj or _is_scheduled(obj))
+
+    def has_delete_permission(self, request: Any, obj: Price | None = None) -> bool:
+        return request.user.has_perm("stations.delete_price") and (not obj or _is_scheduled(obj))

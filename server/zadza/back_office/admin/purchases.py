@@ -1,0 +1,96 @@
+from functools import partial
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import Q
+
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.fields import DollarsField
+from zadza.back_office.admin.operations import Operation, ReasonForm
+from zadza.back_office.admin.tables import build_ledger_table, render_purchase_status
+from zadza.back_office.metrics import build_stuck_purchase_filter
+from zadza.back_office.presentation import (
+    EMPTY_VALUE,
+    Table,
+    format_amount,
+    format_price,
+    format_time,
+    render_link,
+)
+from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.unmatched_payments import resolve_review
+
+
+class ReviewForm(ReasonForm):
+    credit_amount = DollarsField(
+        label="Credit in US dollars",
+        max_digits=7,
+        decimal_places=2,
+        help_text="Enter 0 if the money went back to the buyer through the provider.",
+    )
+    field_order = ["credit_amount", "reason"]
+
+
+def _format_method(purchase: Purchase) -> str:
+    return purchase.get_method_display() or "Credit"
+
+
+@admin.register(Purchase)
+class PurchaseAdmin(ReadOnlyAdmin):
+    list_display = [
+        "reference",
+        build_column("Buyer", lambda purchase: render_link(purchase.user)),
+        build_column("Fuel", lambda row: f"{row.litres} L {row.get_grade_display()}"),
+        build_column("Amount", lambda purchase: format_amount(purchase.amount)),
+        build_column("Method", _format_method),
+        build_column("Status", render_purchase_status),
+        build_column("Ordered", lambda purchase: format_time(purchase.created_at)),
+    ]
+    list_filter = [
+        build_state_filter(
+            stuck=("Stuck", build_stuck_purchase_filter),
+            **{status: (status.label, partial(Q, status=status)) for status in PurchaseStatus},
+        ),
+        "method",
+    ]
+    list_prefetch_related = ["user"]
+    ordering = ["-created_at"]
+    actions_detail = ["close_review"]
+
+    def list_facts(self, purchase: Purchase) -> Facts:
+        facts: Facts = {
+            "Status": render_purchase_status(purchase),
+            "Buyer": render_link(purchase.user),
+            "Fuel": f"{purchase.litres} L {purchase.get_grade_display()} "
+            f"at {format_price(purchase.price_per_litre)}",
+            "Amount": format_amount(purchase.amount),
+            "Method": f"{_format_method(purchase)} {purchase.wallet_phone}",
+            "Paid from credit": format_amount(purchase.credit_amount),
+            "Provider’s reference": purchase.provider_ref or EMPTY_VALUE,
+            "Provider last asked": format_time(purchase.queried_at),
+            "Pass": render_link(purchase.fuel_pass),
+            "Ordered": format_time(purchase.created_at),
+        }
+        if purchase.failure_code:
+            facts["Failure"] = purchase.failure_code.replace("_", " ").capitalize()
+        if purchase.received_amount is not None:
+            facts["Provider collected"] = f"{purchase.received_currency} {purchase.received_amount}"
+        if purchase.credited_amount:
+            facts["Added to credit"] = format_amount(purchase.credited_amount)
+        return facts
+
+    def list_tables(self, request: Any, purchase: Purchase) -> list[Table]:
+        return [build_ledger_table(reference_id=purchase.id)]
+
+    @Operation(
+        title="Close review",
+        icon="task_alt",
+        permission="purchases.review_purchase",
+        explanation="The provider collected money that bought no pass and that couldn’t be "
+        "credited automatically. Credit its value in dollars, or return it through the provider.",
+        form_class=ReviewForm,
+        is_available=lambda purchase: purchase.needs_review,
+    )
+    def close_review(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
+        resolve_review(purchase, credit_amount=values["credit_amount"])
+        return "The review is closed."

@@ -1,0 +1,166 @@
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.core.exceptions import PermissionDenied
+from django.db.models import Q
+from django.http import Http404, HttpRequest, HttpResponse
+from django.utils.http import content_disposition_header
+from unfold.decorators import action
+from unfold.widgets import UnfoldAdminTextInputWidget
+
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.operations import Operation, OperationForm
+from zadza.back_office.presentation import (
+    TABLE_ROW_LIMIT,
+    Table,
+    format_amount,
+    format_price,
+    format_time,
+    format_volume,
+    render_link,
+    render_status,
+)
+from zadza.common.choices import Grade
+from zadza.common.spreadsheets import CSV_CONTENT_TYPE
+from zadza.common.task_queue import enqueue_after_commit
+from zadza.settlements.delivery import request_redelivery
+from zadza.settlements.files import get_file_name, load_statement_csv
+from zadza.settlements.models import Statement
+from zadza.settlements.payments import mark_statement_paid
+from zadza.settlements.selectors import sum_ledger_litres, sum_lines_by_grade
+from zadza.settlements.tasks import deliver_statements
+
+
+class PaymentForm(OperationForm):
+    reference = forms.CharField(
+        label="Payment reference",
+        max_length=64,
+        help_text="The bank’s or wallet’s reference for the transfer.",
+        widget=UnfoldAdminTextInputWidget,
+    )
+
+
+def _format_week(statement: Statement) -> str:
+    return f"{statement.week_start:%-d %b} to {statement.last_day:%-d %b %Y}"
+
+
+def _format_mailing(statement: Statement) -> str:
+    return format_time(statement.mailed_at) if statement.mailed_at else "Not yet"
+
+
+def _render_payment_status(statement: Statement) -> str:
+    return render_status("Paid" if statement.paid_at else "Unpaid")
+
+
+@admin.register(Statement)
+class StatementAdmin(ReadOnlyAdmin):
+    introduction = "Each Monday at 01:00, the week’s fills become one statement for each station."
+    list_before_template = "back_office/parts/introduction.html"
+    list_display = [
+        build_column("Week", _format_week),
+        build_column("Station", lambda statement: render_link(statement.station)),
+        build_column("Litres", lambda statement: format_volume(statement.litres)),
+        build_column("Amount", lambda statement: format_amount(statement.amount)),
+        build_column("Mailed", _format_mailing),
+        build_column("Status", _render_payment_status),
+    ]
+    list_filter = [
+        build_state_filter(
+            unpaid=("Unpaid", lambda: Q(paid_at=None)),
+            paid=("Paid", lambda: ~Q(paid_at=None)),
+            unmailed=("Not mailed", lambda: Q(mailed_at=None)),
+        )
+    ]
+    list_prefetch_related = ["station"]
+    ordering = ["-week_start", "station__name"]
+    search_fields = ["station__name", "payment_reference"]
+    actions_detail = ["download", "mail_again", "mark_paid"]
+
+    def list_facts(self, statement: Statement) -> Facts:
+        ledger_litres = sum_ledger_litres(statement)
+        is_matching = ledger_litres == statement.litres
+        facts: Facts = {
+            "Status": _render_payment_status(statement),
+            "Station": render_link(statement.station),
+            "Week": _format_week(statement),
+            "Amount": format_amount(statement.amount),
+            "Litres": format_volume(statement.litres),
+            "Ledger": f"{'Matches' if is_matching else 'Differs'}: {format_volume(ledger_litres)}",
+            "Mailed": _format_mailing(statement),
+        }
+        if statement.paid_at:
+            facts["Paid"] = f"{format_time(statement.paid_at)} by {statement.paid_by}"
+            facts["Payment reference"] = statement.payment_reference
+        return facts
+
+    def list_tables(self, request: Any, statement: Statement) -> list[Table]:
+        return [_build_grade_table(statement), _build_line_table(statement)]
+
+    @action(description="Download CSV", icon="download")
+    def download(self, request: HttpRequest, object_id: str) -> HttpResponse:
+        if not self.has_view_permission(request):
+            raise PermissionDenied
+        statement = self.get_object(request, object_id)
+        if statement is None:
+            raise Http404
+        disposition = content_disposition_header(True, get_file_name(statement))
+        headers = {"Content-Type": CSV_CONTENT_TYPE, "Content-Disposition": disposition}
+        return HttpResponse(load_statement_csv(statement), headers=headers)
+
+    @Operation(
+        title="Mail again",
+        icon="mail",
+        permission="settlements.settle_statement",
+        explanation="The statement goes to the station’s current contact address.",
+        form_class=OperationForm,
+    )
+    def mail_again(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
+        request_redelivery(statement)
+        enqueue_after_commit(deliver_statements)
+        return f"The statement is on its way to {statement.station.contact_email}."
+
+    @Operation(
+        title="Mark as paid",
+        icon="paid",
+        permission="settlements.settle_statement",
+        explanation="Record a transfer that you have already made. This moves no money, and can’t "
+        "be undone.",
+        form_class=PaymentForm,
+        is_available=lambda statement: statement.paid_at is None,
+    )
+    def mark_paid(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
+        mark_statement_paid(
+            statement.id, reference=values["reference"], operator_id=request.user.pk
+        )
+        return "The statement is marked as paid."
+
+
+def _build_grade_table(statement: Statement) -> Table:
+    rows = [
+        [
+            Grade(row["grade"]).label,
+            row["fill_count"],
+            row["reversal_count"],
+            format_volume(row["total_litres"]),
+            format_amount(row["total_amount"]),
+        ]
+        for row in sum_lines_by_grade(statement)
+    ]
+    return Table("Totals", ["Grade", "Fills", "Reversals", "Litres", "Amount"], rows)
+
+
+def _build_line_table(statement: Statement) -> Table:
+    lines = statement.lines.select_related("redemption").order_by("-redemption__redeemed_at")
+    rows = [
+        [
+            render_link(line.redemption),
+            "Reversal" if line.is_reversal else "Fill",
+            format_price(line.redemption.price_per_litre),
+            format_amount(line.amount),
+            format_time(line.redemption.redeemed_at),
+        ]
+        for line in lines[:TABLE_ROW_LIMIT]
+    ]
+    title = "Lines" if len(rows) < TABLE_ROW_LIMIT else "Latest lines (the CSV has all of them)"
+    return Table(title, ["Fill", "Type", "Price", "Amount", "Dispensed"], rows)

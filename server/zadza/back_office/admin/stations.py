@@ -1,0 +1,155 @@
+from typing import Any
+
+from django import forms
+from django.contrib import admin
+from django.db.models import Count, QuerySet
+from django.http import HttpRequest
+from django.urls import reverse
+from django.utils import timezone
+from django.utils.html import format_html
+from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
+
+from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
+from zadza.back_office.admin.fields import LitresField
+from zadza.back_office.admin.operations import Operation, OperationForm
+from zadza.back_office.admin.tables import build_fill_table
+from zadza.back_office.presentation import (
+    EMPTY_VALUE,
+    Table,
+    build_list_url,
+    format_time,
+    render_link,
+    render_status,
+)
+from zadza.common.choices import Grade
+from zadza.redemptions.models import Redemption
+from zadza.stations.attendants import create_invite
+from zadza.stations.models import Invite, Station
+
+MANAGE_ATTENDANTS = "stations.manage_attendants"
+
+
+class StationForm(forms.ModelForm):
+    grades = forms.MultipleChoiceField(
+        label="Grades in stock",
+        choices=Grade.choices,
+        initial=Grade.values,
+        required=False,
+        widget=UnfoldAdminCheckboxSelectMultipleWidget,
+    )
+    max_unsynced_litres = LitresField(
+        label="Offline limit (litres)",
+        initial=Station._meta.get_field("max_unsynced_litres").default,
+        help_text="The most that one phone may dispense before it syncs. 0 forbids offline fills.",
+    )
+
+
+def _format_hours(station: Station) -> str:
+    if station.opens_at is None:
+        return "24 hours"
+    return f"{station.opens_at:%H:%M} to {station.closes_at:%H:%M}"
+
+
+def _format_grades(station: Station) -> str:
+    return ", ".join(grade.label for grade in Grade if grade in station.grades) or "None"
+
+
+def _format_invite_code(invite: Invite) -> str:
+    return f"{invite.code[:5]} {invite.code[5:]}"
+
+
+def _list_open_invites(station: Station) -> QuerySet[Invite]:
+    return station.invites.filter(used_at=None, expires_at__gt=timezone.now())
+
+
+@admin.register(Station)
+class StationAdmin(BaseAdmin):
+    form = StationForm
+    fieldsets = [
+        ("Station", {"fields": ["name", "town", "address", ("lat", "lng"), "active"]}),
+        ("Forecourt", {"fields": [("opens_at", "closes_at"), "grades"]}),
+        ("Settlement", {"fields": ["contact_email", "max_unsynced_litres"]}),
+    ]
+    list_display = [
+        "name",
+        "town",
+        build_column("Hours", _format_hours),
+        build_column("In stock", _format_grades),
+        build_column("Attendants", lambda station: station.attendant_count, "attendant_count"),
+        build_column("Status", lambda row: render_status("Active" if row.active else "Inactive")),
+    ]
+    list_filter = ["active", "town"]
+    ordering = ["name"]
+    search_fields = ["name", "town"]
+    actions_detail = ["invite_attendant", "cancel_invites"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[Station]:
+        return super().get_queryset(request).annotate(attendant_count=Count("attendants"))
+
+    def save_model(self, request: HttpRequest, station: Station, form: Any, change: bool) -> None:
+        if "grades" in form.changed_data:
+            station.grades_updated_at = timezone.now()
+        super().save_model(request, station, form, change)
+
+    def list_facts(self, station: Station) -> Facts:
+        return {"Station": station.name, "Address": f"{station.address}, {station.town}"}
+
+    def list_tables(self, request: Any, station: Station) -> list[Table]:
+        can_manage = request.user.has_perm(MANAGE_ATTENDANTS)
+        return [
+            _build_attendant_table(station, can_manage=can_manage),
+            *([_build_invite_table(station)] if can_manage else []),
+            build_fill_table(
+                station.redemptions.all(), build_list_url(Redemption, station=station.id)
+            ),
+        ]
+
+    @Operation(
+        title="Create invite code",
+        icon="person_add",
+        permission=MANAGE_ATTENDANTS,
+        explanation="The code links one attendant to this station, and lasts 7 days. They enter it "
+        "in the app under Profile, Attendant mode.",
+        form_class=OperationForm,
+        is_available=lambda station: station.active,
+    )
+    def invite_attendant(self, request: Any, station: Station, values: dict[str, Any]) -> str:
+        return f"The invite code is {_format_invite_code(create_invite(station))}."
+
+    @Operation(
+        title="Cancel invite codes",
+        icon="cancel",
+        permission=MANAGE_ATTENDANTS,
+        explanation="Every unused invite code of this station stops working.",
+        is_available=lambda station: _list_open_invites(station).exists(),
+    )
+    def cancel_invites(self, request: Any, station: Station, values: dict[str, Any]) -> str:
+        _list_open_invites(station).update(expires_at=timezone.now())
+        return "The unused invite codes are cancelled."
+
+
+def _build_attendant_table(station: Station, *, can_manage: bool) -> Table:
+    rows = []
+    for assignment in station.assignments.filter(ended_at=None).select_related("user"):
+        attendant = assignment.user
+        url = reverse("admin:back_office_customer_remove_from_station", args=[attendant.id])
+        rows.append(
+            [
+                render_link(attendant),
+                attendant.phone,
+                format_time(assignment.created_at),
+                format_html('<a class="record-link" href="{}">Remove</a>', url)
+                if can_manage
+                else EMPTY_VALUE,
+            ]
+        )
+    headers = ["Attendant", "Phone", "Since", "Action"]
+    return Table("Attendants", headers, rows, "No attendants yet. An invite code links one.")
+
+
+def _build_invite_table(station: Station) -> Table:
+    rows = [
+        [_format_invite_code(invite), format_time(invite.expires_at)]
+        for invite in _list_open_invites(station).order_by("-created_at")
+    ]
+    return Table("Unused invite codes", ["Code", "Expires"], rows)

@@ -1,0 +1,98 @@
+"""The tables that several kinds of record show."""
+
+from collections.abc import Iterable
+from typing import Any
+
+from django.db.models import QuerySet
+
+from zadza.back_office.presentation import (
+    EMPTY_VALUE,
+    TABLE_ROW_LIMIT,
+    Table,
+    build_list_url,
+    format_amount,
+    format_time,
+    format_volume,
+    render_link,
+    render_status,
+)
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.models import FuelPass, PassStatus
+from zadza.purchases.models import Purchase
+from zadza.redemptions.models import Redemption, RedemptionStatus
+
+# A ledger entry's signed quantities: heading, field and formatter.
+LEDGER_QUANTITIES: list[tuple[str, str, Any]] = [
+    ("Litres", "litres", format_volume),
+    ("Cost", "cost", format_amount),
+    ("Credit", "credit", format_amount),
+    ("Owed", "owed_litres", format_volume),
+    ("Written off", "written_off_litres", format_volume),
+]
+
+
+def render_pass_status(fuel_pass: FuelPass) -> str:
+    return render_status(PassStatus(fuel_pass.current_status).label)
+
+
+def render_fill_status(fill: Redemption) -> str:
+    if fill.status != RedemptionStatus.REJECTED_CONFLICT:
+        return render_status(fill.get_status_display())
+    return render_status(fill.get_resolution_display() or "Open conflict")
+
+
+def render_purchase_status(purchase: Purchase) -> str:
+    return render_status("Needs review" if purchase.needs_review else purchase.get_status_display())
+
+
+def format_ledger_quantities(entry: LedgerEntry) -> dict[str, str]:
+    return {
+        heading: format_value(value) if (value := getattr(entry, field)) else EMPTY_VALUE
+        for heading, field, format_value in LEDGER_QUANTITIES
+    }
+
+
+def build_pass_table(
+    title: str, passes: Iterable[FuelPass], empty_text: str = "", list_url: str = ""
+) -> Table:
+    rows = [
+        [
+            render_link(fuel_pass),
+            render_link(fuel_pass.owner),
+            format_volume(fuel_pass.remaining_litres),
+            render_pass_status(fuel_pass),
+            format_time(fuel_pass.created_at),
+        ]
+        for fuel_pass in passes
+    ]
+    return Table(title, ["Pass", "Owner", "Left", "Status", "Created"], rows, empty_text, list_url)
+
+
+def build_fill_table(fills: QuerySet[Redemption], list_url: str) -> Table:
+    rows = [
+        [
+            render_link(fill),
+            render_link(fill.station),
+            fill.get_mode_display(),
+            render_fill_status(fill),
+            format_time(fill.redeemed_at),
+        ]
+        for fill in fills.select_related("station").order_by("-changed_at")[:TABLE_ROW_LIMIT]
+    ]
+    headers = ["Fill", "Station", "Mode", "Status", "Dispensed"]
+    return Table("Fills", headers, rows, "No fills yet.", list_url)
+
+
+def build_ledger_table(**filters: Any) -> Table:
+    # Ordering by id would let PostgreSQL walk the whole primary key in search of a few rows.
+    entries = LedgerEntry.objects.filter(**filters).order_by("-created_at", "-id")
+    rows = [
+        [
+            render_link(entry, entry.get_kind_display().capitalize()),
+            *format_ledger_quantities(entry).values(),
+            format_time(entry.created_at),
+        ]
+        for entry in entries[:TABLE_ROW_LIMIT]
+    ]
+    headers = ["Entry", *(heading for heading, _, _ in LEDGER_QUANTITIES), "Time"]
+    return Table("Ledger", headers, rows, "No entries.", build_list_url(LedgerEntry, **filters))

@@ -1,0 +1,63 @@
+"""The dashboard's figures. Each is one aggregate query."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from decimal import Decimal
+
+from django.db.models import Q, Sum
+from django.db.models.functions import TruncDate
+from django.utils import timezone
+
+from zadza.common.choices import Grade
+from zadza.common.quantities import ZERO, round_money
+from zadza.passes.models import OPEN_STATUSES, FuelPass
+from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
+from zadza.stations.prices import list_current_prices
+
+SALES_DAY_COUNT = 30
+
+
+@dataclass(frozen=True)
+class Liability:
+    """The litres of one grade that customers hold. `value` is None while it has no price."""
+
+    grade: Grade
+    litres: Decimal
+    cost: Decimal
+    value: Decimal | None
+
+
+def sum_daily_sales() -> dict[date, dict[str, Decimal]]:
+    """Return the amount sold of each grade on each of the last `SALES_DAY_COUNT` days."""
+    first_day = timezone.localdate() - timedelta(days=SALES_DAY_COUNT - 1)
+    days = [first_day + timedelta(days=index) for index in range(SALES_DAY_COUNT)]
+    start_time = timezone.make_aware(datetime.combine(first_day, time.min))
+    rows = (
+        Purchase.objects.filter(status=PurchaseStatus.PAID, paid_at__gte=start_time)
+        .values_list(TruncDate("paid_at"), "grade")
+        .annotate(total=Sum("amount"))
+    )
+    totals = {(day, grade): total for day, grade, total in rows}
+    return {day: {grade: totals.get((day, grade), ZERO) for grade in Grade} for day in days}
+
+
+def list_liabilities() -> list[Liability]:
+    prices = {price.grade: price.price_per_litre for price in list_current_prices()}
+    rows = (
+        FuelPass.objects.filter(status__in=OPEN_STATUSES)
+        .values_list("grade")
+        .annotate(litres=Sum("remaining_litres"), cost=Sum("remaining_cost"))
+    )
+    totals = {grade: (litres, cost) for grade, litres, cost in rows}
+    liabilities = []
+    for grade in Grade:
+        litres, cost = totals.get(grade, (ZERO, ZERO))
+        value = round_money(litres * prices[grade]) if grade in prices else None
+        liabilities.append(Liability(grade, litres, cost, value))
+    return liabilities
+
+
+def build_stuck_purchase_filter() -> Q:
+    """Match a purchase that needs an operator, or that the expiry job should have closed."""
+    is_overdue = Q(status=PurchaseStatus.PENDING, created_at__lt=timezone.now() - PAYMENT_WINDOW)
+    return is_overdue | Q(needs_review=True)

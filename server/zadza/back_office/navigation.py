@@ -1,0 +1,60 @@
+from typing import Any
+
+from django.contrib.admin.models import LogEntry
+from django.urls import reverse
+
+from zadza.audits.models import LedgerAudit
+from zadza.back_office.models import Customer, Operator
+from zadza.back_office.presentation import build_list_url
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.models import Debt, FuelPass
+from zadza.purchases.models import PaymentMethodPause, Purchase
+from zadza.redemptions.models import Redemption
+from zadza.settlements.models import Statement
+from zadza.stations.models import Price, SalesPause, Station
+
+# Each item is a title, a Material Symbols icon and the model whose list it opens.
+SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
+    "Customers": [
+        ("Accounts", "person", Customer),
+        ("Passes", "wallet", FuelPass),
+        ("Purchases", "shopping_bag", Purchase),
+        ("Fills", "water_drop", Redemption),
+        ("Debts", "hourglass", Debt),
+    ],
+    "Network": [
+        ("Stations", "local_gas_station", Station),
+        ("Prices", "sell", Price),
+        ("Paused grades", "pause_circle", SalesPause),
+        ("Paused payments", "credit_card_off", PaymentMethodPause),
+    ],
+    "Records": [
+        ("Statements", "receipt_long", Statement),
+        ("Ledger", "menu_book", LedgerEntry),
+        ("Ledger audits", "fact_check", LedgerAudit),
+        ("Operator log", "history", LogEntry),
+        ("Operators", "badge", Operator),
+    ],
+}
+
+
+def build_navigation(request: Any) -> list[dict[str, Any]]:
+    index_url = reverse("admin:index")
+    dashboard = {
+        "title": "Dashboard",
+        "icon": "space_dashboard",
+        "link": index_url,
+        "active": request.path == index_url,
+    }
+    sections = [
+        {
+            "title": section_title,
+            "items": [
+                {"title": title, "icon": icon, "link": build_list_url(model)}
+                for title, icon, model in items
+                if request.user.has_perm(f"{model._meta.app_label}.view_{model._meta.model_name}")
+            ],
+        }
+        for section_title, items in SECTIONS.items()
+    ]
+    return [{"items": [dashboard]}, *sections]

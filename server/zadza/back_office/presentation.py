@@ -1,0 +1,80 @@
+"""The values and tables that the back office's pages are made of."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import Model
+from django.urls import reverse
+from django.utils import timezone
+from django.utils.html import format_html
+from django.utils.safestring import SafeString
+
+from zadza.accounts.models import User
+from zadza.back_office.models import Customer
+
+EMPTY_VALUE = "–"
+# A table on a record's page shows at most this many rows.
+TABLE_ROW_LIMIT = 25
+
+_STATUS_VARIANTS = {
+    "success": {"Accepted", "Active", "Balanced", "In effect", "Paid"},
+    "warning": {"Pending", "Pending Transfer", "Scheduled", "Setup pending", "Unpaid", "Owed"},
+    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Paused", "Suspended"},
+}
+
+
+@dataclass(frozen=True)
+class Table:
+    title: str
+    headers: Sequence[str]
+    rows: Sequence[Sequence[object]]
+    empty_text: str = ""
+    list_url: str = ""
+
+
+def _get_url_prefix(model: type[Model]) -> str:
+    options = (Customer if model is User else model)._meta
+    return f"admin:{options.app_label}_{options.model_name}"
+
+
+def build_list_url(model: type[Model], **filters: Any) -> str:
+    return reverse(f"{_get_url_prefix(model)}_changelist", query=filters)
+
+
+def build_record_url(record: Model) -> str:
+    return reverse(f"{_get_url_prefix(type(record))}_change", args=[record.pk])
+
+
+def render_link(record: Model | None, text: object = None) -> str:
+    if record is None:
+        return EMPTY_VALUE
+    url = build_record_url(record)
+    return format_html('<a class="record-link" href="{}">{}</a>', url, text or record)
+
+
+def render_status(label: object) -> SafeString:
+    variant = next((name for name, labels in _STATUS_VARIANTS.items() if label in labels), "")
+    text = str(label).capitalize()
+    return format_html('<span class="status status-{}">{}</span>', variant or "neutral", text)
+
+
+def format_time(moment: datetime | None) -> str:
+    return f"{timezone.localtime(moment):%-d %b %Y, %H:%M}" if moment else EMPTY_VALUE
+
+
+def format_volume(litres: Decimal | int | None) -> str:
+    return EMPTY_VALUE if litres is None else f"{litres:,.1f} L".replace("-", "−")
+
+
+def format_amount(amount: Decimal | None) -> str:
+    if amount is None:
+        return EMPTY_VALUE
+    return f"{'−' if amount < 0 else ''}${abs(amount):,.2f}"
+
+
+def format_price(price: Decimal | None) -> str:
+    """Show four decimal places only when the price uses them."""
+    return EMPTY_VALUE if price is None else f"${price:.4f}".removesuffix("00")

@@ -1,0 +1,76 @@
+"""Finds records by an exact, indexed value, typed or pasted in any usual form."""
+
+import re
+from contextlib import suppress
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Model, Q
+from django.http import HttpResponse
+from django.shortcuts import redirect, render
+
+from zadza.back_office.models import Customer
+from zadza.back_office.presentation import (
+    TABLE_ROW_LIMIT,
+    Table,
+    build_record_url,
+    render_link,
+)
+from zadza.common.crockford import normalize_code
+from zadza.common.phones import parse_phone
+from zadza.passes.models import FuelPass
+from zadza.purchases.models import Purchase
+from zadza.purchases.providers.base import REFERENCE_PREFIX
+from zadza.redemptions.models import Redemption
+
+MAX_QUERY_LENGTH = 100
+
+
+def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
+    """The query is posted, which keeps codes and numbers out of a proxy's access log."""
+    text = request.POST.get("query", "")[:MAX_QUERY_LENGTH]
+    query = "".join(char for char in text if char.isprintable() or char.isspace()).strip()
+    records = [record for record in find_records(query) if _can_view(request.user, record)]
+    if len(records) == 1:
+        return redirect(build_record_url(records[0]))
+    rows = [
+        [render_link(record), str(record._meta.verbose_name).capitalize()] for record in records
+    ]
+    table = Table("Results", ["Record", "Type"], rows)
+    context = {**context, "title": "Search", "query": query, "table": table}
+    return render(request, "back_office/search.html", context)
+
+
+def find_records(query: str) -> list[Model]:
+    if not query:
+        return []
+    with suppress(ValueError):
+        return _find_by_id(UUID(query))
+    return [
+        *_find_customers(query),
+        *FuelPass.objects.filter(short_code=normalize_code(query)),
+        *_find_purchases(query),
+    ]
+
+
+def _find_by_id(record_id: UUID) -> list[Model]:
+    models: list[Any] = [Customer, FuelPass, Purchase, Redemption]
+    records = [record for model in models for record in model.objects.filter(id=record_id)]
+    return records or _find_purchases(str(record_id))
+
+
+def _find_customers(query: str) -> list[Model]:
+    try:
+        return list(Customer.objects.filter(phone=parse_phone(query)))
+    except ValueError:
+        return []
+
+
+def _find_purchases(query: str) -> list[Model]:
+    reference = REFERENCE_PREFIX + re.sub(r"\D", "", query)
+    matches = Q(reference=reference) | Q(provider_ref__in=[query, query.upper(), query.lower()])
+    return list(Purchase.objects.filter(matches)[:TABLE_ROW_LIMIT])
+
+
+def _can_view(operator: Any, record: Model) -> bool:
+    return operator.has_perm(f"{record._meta.app_label}.view_{record._meta.model_name}")

@@ -1,0 +1,49 @@
+from collections.abc import Callable
+from functools import wraps
+from typing import Any
+
+from django.core.exceptions import PermissionDenied
+from django.http import Http404, HttpRequest
+from django.template.response import TemplateResponse
+from django.urls import URLPattern, path
+from unfold.sites import UnfoldAdminSite
+
+from zadza.back_office.access.views import set_up_operator
+from zadza.back_office.search import render_search
+
+
+class BackOfficeSite(UnfoldAdminSite):
+    index_title = "Dashboard"
+    index_template = "back_office/dashboard.html"
+    login_template = "back_office/login.html"
+
+    def has_permission(self, request: Any) -> bool:
+        return super().has_permission(request) and request.user.is_verified()
+
+    def extra_urls(self) -> list[URLPattern]:
+        return [path("setup/<int:operator_id>/<token>/", set_up_operator, name="setup")]
+
+    def search(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return render_search(request, self.each_context(request))
+
+    def admin_view(self, view: Callable[..., Any], cacheable: bool = False) -> Any:
+        """Show a refusal as a page of the back office, not as an API error."""
+
+        @wraps(view)
+        def handle_request(request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
+            try:
+                return view(request, *args, **kwargs)
+            except PermissionDenied:
+                text = "Ask an administrator if you need it."
+                return self._render_refusal(request, 403, "Your role can’t do this", text)
+            except Http404:
+                text = "Check the address, or search for the record."
+                return self._render_refusal(request, 404, "We couldn’t find that page", text)
+
+        return super().admin_view(handle_request, cacheable)
+
+    def _render_refusal(
+        self, request: HttpRequest, status: int, title: str, text: str
+    ) -> TemplateResponse:
+        context = {**self.each_context(request), "title": title, "text": text}
+        return TemplateResponse(request, "back_office/refusal.html", context, status=status)

@@ -1,0 +1,16 @@
+{% extends "admin/base_site.html" %}
+
+{% block content %}
+  <div class="columns">
+    <form class="panel" method="post">
+      <h2 class="page-title">{{ title }}</h2>
+      <p>{{ explanation }}</p>
+      <div>{% include "back_office/parts/form.html" %}</div>
+      <div class="buttons">
+        <button class="pill pill-primary" type="submit">{{ title }}</button>
+        <a class="pill" href="{{ cancel_url }}">Go back</a>
+      </div>
+    </form>
+    <div class="panel">{% include "back_office/parts/facts.html" %}</div>
+  </div>
+{% endblock %}

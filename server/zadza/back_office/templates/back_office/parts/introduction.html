@@ -1,0 +1,1 @@
+<p class="mb-4">{{ cl.model_admin.introduction }}</p>

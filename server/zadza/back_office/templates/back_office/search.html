@@ -1,0 +1,13 @@
+{% extends "admin/base_site.html" %}
+
+{% block content %}
+  {% if table.rows %}
+    {% include "back_office/parts/table.html" %}
+  {% else %}
+    <div class="panel empty-state">
+      <span class="material-symbols-outlined" aria-hidden="true">search</span>
+      <h2 class="page-title">{% if query %}Nothing matches “{{ query }}”{% else %}Search{% endif %}</h2>
+      <p>Enter a whole mobile number, a pass’s current 10-character code, or a payment reference from Zadza or the provider.</p>
+    </div>
+  {% endif %}
+{% endblock %}

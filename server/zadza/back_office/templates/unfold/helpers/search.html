@@ -1,0 +1,6 @@
+<form class="sidebar-search" method="post" action="{% url 'admin:search' %}" role="search">
+  {% csrf_token %}
+  <span class="material-symbols-outlined" aria-hidden="true">search</span>
+  <input type="search" name="query" value="{{ query }}" maxlength="100" autocomplete="off" required
+    placeholder="Phone, code or reference" aria-label="Search by phone, short code or payment reference">
+</form>

@@ -1,0 +1,41 @@
+from collections.abc import Iterator
+
+from django.core.files.base import ContentFile
+from django.utils.text import slugify
+
+from zadza.common.choices import Grade
+from zadza.common.spreadsheets import build_csv
+from zadza.settlements.models import Statement
+
+HEADER = ["Fill", "Dispensed at", "Type", "Grade", "Litres", "Price (USD)", "Amount (USD)"]
+
+
+def get_file_name(statement: Statement) -> str:
+    return f"zadza-{slugify(statement.station.name)}-{statement.week_start}.csv"
+
+
+def load_statement_csv(statement: Statement) -> bytes:
+    """Return the statement's stored file, and store it first if it has none."""
+    if statement.file:
+        with statement.file.open("rb") as file:
+            return file.read()
+    content = build_csv(HEADER, _list_rows(statement))
+    statement.file.save(f"{statement.id}.csv", ContentFile(content), save=False)
+    statement.save(update_fields=["file"])
+    return content
+
+
+def _list_rows(statement: Statement) -> Iterator[list[object]]:
+    lines = statement.lines.select_related("redemption")
+    for line in lines.order_by("redemption__redeemed_at", "id").iterator():
+        fill = line.redemption
+        yield [
+            str(fill.id),
+            fill.redeemed_at,
+            "Reversal" if line.is_reversal else "Fill",
+            Grade(fill.grade).label,
+            line.litres,
+            fill.price_per_litre,
+            line.amount,
+        ]
+    yield [None, None, "Total", None, statement.litres, None, statement.amount]

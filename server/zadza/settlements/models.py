@@ -1,0 +1,66 @@
+from datetime import date, timedelta
+
+from django.conf import settings
+from django.db import models
+from django.db.models import Q
+
+from zadza.common.models import BaseModel
+from zadza.common.quantities import ZERO
+from zadza.redemptions.models import Redemption
+from zadza.stations.models import Station
+
+
+class Statement(BaseModel):
+    """What one station is owed for one week. Its lines and totals never change."""
+
+    station = models.ForeignKey(Station, models.PROTECT, related_name="statements", db_index=False)
+    # A Monday in Africa/Harare.
+    week_start = models.DateField()
+    litres = models.DecimalField(max_digits=14, decimal_places=1, default=ZERO)
+    amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
+    file = models.FileField(upload_to="statements", max_length=200, blank=True)
+    delivery_attempted_at = models.DateTimeField(null=True)
+    mailed_at = models.DateTimeField(null=True)
+    paid_at = models.DateTimeField(null=True)
+    paid_by = models.ForeignKey(
+        settings.AUTH_USER_MODEL, models.PROTECT, null=True, related_name="+"
+    )
+    payment_reference = models.CharField(max_length=64, blank=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["station", "week_start"], name="one_statement_a_week"),
+            models.CheckConstraint(
+                condition=Q(paid_at__isnull=True) | ~Q(payment_reference=""),
+                name="paid_statement_has_reference",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.station}, week of {self.week_start:%-d %b %Y}"
+
+    @property
+    def last_day(self) -> date:
+        return self.week_start + timedelta(days=6)
+
+
+class StatementLine(models.Model):
+    """A fill, or the reversal of a fill that an earlier statement lists. A reversal is negative."""
+
+    statement = models.ForeignKey(Statement, models.PROTECT, related_name="lines")
+    redemption = models.ForeignKey(
+        Redemption, models.PROTECT, related_name="statement_lines", db_index=False
+    )
+    is_reversal = models.BooleanField()
+    litres = models.DecimalField(max_digits=12, decimal_places=1)
+    amount = models.DecimalField(max_digits=14, decimal_places=2)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["redemption", "is_reversal"], name="redemption_is_settled_once"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.litres} L for ${self.amount}"

@@ -1,0 +1,27 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.common.errors import ConflictError
+from zadza.settlements.models import Statement
+from zadza.settlements.selectors import sum_ledger_litres
+
+
+@transaction.atomic
+def mark_statement_paid(statement_id: UUID, *, reference: str, operator_id: int) -> Statement:
+    statement = Statement.objects.select_for_update(no_key=True).get(id=statement_id)
+    if statement.paid_at:
+        raise ConflictError(
+            "statement_paid",
+            f"This statement is already paid, with reference {statement.payment_reference}.",
+        )
+    if sum_ledger_litres(statement) != statement.litres:
+        raise ConflictError(
+            "statement_differs", "This statement differs from the ledger. Check the ledger audit."
+        )
+    statement.paid_at = timezone.now()
+    statement.paid_by_id = operator_id
+    statement.payment_reference = reference
+    statement.save(update_fields=["paid_at", "paid_by", "payment_reference"])
+    return statement
