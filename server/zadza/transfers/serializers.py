@@ -57,11 +57,13 @@ class PresentedTransfer:
         return self.row.to_phone[-PHONE_ENDING_LENGTH:] or None
 
     @property
-    def recipient_name(self) -> str | None:
-        recipient = self.row.recipient
-        return (
-            (recipient.display_name or recipient.phone) if self._is_sender and recipient else None
-        )
+    def recipient(self) -> User | None:
+        return self.row.recipient if self._is_sender else None
+
+    @property
+    def recipient_phone(self) -> str | None:
+        """Stands in for the name of a recipient who has none."""
+        return self.recipient.phone if self.recipient and not self.recipient.display_name else None
 
     @property
     def _is_sender(self) -> bool:
@@ -82,7 +84,10 @@ class TransferSerializer(ApiSerializer):
     pass_id = serializers.UUIDField(allow_null=True)
     pass_expires_at = TimestampField(source="row.fuel_pass.expires_at")
     sender_name = serializers.CharField(source="row.sender.display_name", allow_blank=True)
-    recipient_name = serializers.CharField(allow_null=True)
+    recipient_name = serializers.CharField(
+        source="recipient.display_name", allow_blank=True, allow_null=True
+    )
+    recipient_phone = serializers.CharField(allow_null=True)
     to_phone = serializers.CharField(allow_null=True)
     to_phone_ending = serializers.CharField(allow_null=True)
     claim_token = serializers.CharField(source="row.claim_token")

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { describeFuel } from './transferText';
+
+/** Returns `shareTransfer(transfer)`, which opens the share sheet with the claim link. */
+export function useShareTransfer() {
+  const { t } = useTranslation('transfers');
+  const { sharing } = useDevice();
+
+  return (transfer) =>
+    sharing
+      .shareText(t('transfer.shareMessage', { ...describeFuel(transfer, t), url: transfer.claimUrl }))
+      .catch(() => showToast({ type: 'error', title: t('transfer.shareFailed') }));
+}

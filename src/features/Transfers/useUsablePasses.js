@@ -1,0 +1,10 @@
+import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
+import { useServerTime } from '../Clock/useServerTime';
+import { isPassUsable } from '../Passes/passStatus';
+
+/** The query result for the passes that can be sent or merged now. */
+export function useUsablePasses() {
+  const now = useServerTime();
+  const query = useGetCurrentPassesQuery();
+  return { ...query, data: query.data?.filter((pass) => isPassUsable(pass, now)) };
+}

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Chip, LitresField, PassCard, Screen } from '../../components';
+import { MIN_DECILITRES, validateSendAmount } from '../../features/Transfers/portions';
+import { formatLitres, toDecilitres, toLitresInput, toLitresString } from '../../utils/litres';
+
+const SUGGESTED_DECILITRES = [50, 100, 200];
+
+function AmountChips({ totalDecilitres, selectedDecilitres, onSelect }) {
+  const { t } = useTranslation('transfers');
+  const parts = SUGGESTED_DECILITRES.filter((part) => part <= totalDecilitres - MIN_DECILITRES);
+
+  return (
+    <View role="radiogroup" aria-label={t('send.suggestions')} className="flex-row flex-wrap gap-2">
+      {[...parts, totalDecilitres].map((decilitres) => {
+        const litres = formatLitres(decilitres);
+        return (
+          <Chip
+            key={decilitres}
+            label={decilitres === totalDecilitres ? t('send.all', { litres }) : litres}
+            isSelected={decilitres === selectedDecilitres}
+            className="grow"
+            onPress={() => onSelect(decilitres)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+function describeRemainder(decilitres, t) {
+  return decilitres === 0 ? t('send.whole') : t('send.keep', { litres: formatLitres(decilitres) });
+}
+
+/** `onContinue` gets the litres as the API takes them. */
+export function AmountStep({ pass, text, onChangeText, onContinue }) {
+  const { t } = useTranslation('transfers');
+  const totalDecilitres = toDecilitres(pass.remainingLitres);
+  const { decilitres, errorKey } = validateSendAmount(text, totalDecilitres);
+  const isBlank = text.trim() === '';
+
+  return (
+    <Screen
+      title={t('send.title')}
+      footer={
+        <Button
+          label={t('continue')}
+          requiresConnection
+          disabled={Boolean(errorKey)}
+          disabledReason={isBlank ? t('send.amountRequired') : undefined}
+          onPress={() => onContinue(toLitresString(decilitres))}
+        />
+      }
+    >
+      <PassCard pass={pass} />
+      <LitresField
+        label={t('send.litres')}
+        placeholder="0"
+        value={text}
+        error={!isBlank && errorKey && t(errorKey, { litres: formatLitres(totalDecilitres) })}
+        hint={!errorKey && describeRemainder(totalDecilitres - decilitres, t)}
+        onChangeText={onChangeText}
+      />
+      <AmountChips
+        totalDecilitres={totalDecilitres}
+        selectedDecilitres={decilitres}
+        onSelect={(selected) => onChangeText(toLitresInput(selected))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { PassCard, QueryState, Screen, Skeleton } from '../../components';
+import { listMergeablePasses } from '../../features/Transfers/merging';
+import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
+import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
+import { PASS_CARD_HEIGHT } from '../Passes/PassList';
+import { UnavailableState } from './ActivePassGuard';
+import { MergeForm } from './MergeForm';
+import { ResultScreen } from './ResultScreen';
+
+export function MergeScreen({ navigation, route }) {
+  const passId = route.params?.passId;
+  const { t } = useTranslation('transfers');
+  const passesQuery = useUsablePasses();
+  const [mergePasses, { data: mergedPass, error }] = useMergePassesMutation();
+  const passes = listMergeablePasses(passesQuery.data ?? [], passId);
+
+  if (mergedPass) {
+    return (
+      <ResultScreen
+        title={t('merge.doneTitle')}
+        message={t('merge.doneMessage', { passCount: mergedPass.parentIds.length })}
+        card={<PassCard pass={mergedPass} />}
+        action={{
+          label: t('showCode'),
+          icon: 'qr-code-outline',
+          onPress: () => navigation.navigate('PassCode', { passId: mergedPass.id }),
+        }}
+      />
+    );
+  }
+  if (passes.length > 0) {
+    return <MergeForm passes={passes} firstPassId={passId} error={error} onConfirm={mergePasses} />;
+  }
+  return (
+    <Screen title={t('merge.title')}>
+      <QueryState query={passesQuery} skeleton={<Skeleton count={3} height={PASS_CARD_HEIGHT} />}>
+        {() => (
+          <UnavailableState
+            icon="git-merge-outline"
+            title={t('merge.emptyTitle')}
+            message={t('merge.emptyMessage')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ListCard, ListRow, PhoneField, Screen } from '../../components';
+import { describeFuel } from '../../features/Transfers/transferText';
+import { useGetMeQuery } from '../../services/Auth/authApi';
+import { parsePhoneInput, toPhoneInput } from '../../utils/phone';
+import { ContactPicker } from './ContactPicker';
+
+/** `onSelect` gets `{name, phone}`. A link has neither, and a typed number has no name. */
+export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, onSelect }) {
+  const { t } = useTranslation('transfers');
+  const { data: user } = useGetMeQuery();
+  const [errorKey, setErrorKey] = useState(null);
+
+  function selectRecipient({ name, phone }) {
+    if (!phone) {
+      setErrorKey('phone.invalid');
+    } else if (phone === user?.phone) {
+      onChangePhoneInput(toPhoneInput(phone));
+      setErrorKey('send.ownNumber');
+    } else {
+      onSelect({ name, phone });
+    }
+  }
+
+  function changePhoneInput(input) {
+    setErrorKey(null);
+    onChangePhoneInput(input);
+  }
+
+  const submitPhone = () => selectRecipient({ phone: parsePhoneInput(phoneInput) });
+
+  return (
+    <Screen
+      overline={t('fuel', describeFuel({ litres, grade: pass.grade }, t))}
+      title={t('send.recipientTitle')}
+      footer={<Button label={t('continue')} requiresConnection onPress={submitPhone} />}
+    >
+      <PhoneField
+        label={t('send.phone')}
+        hint={t('send.phoneHint')}
+        error={errorKey && t(errorKey)}
+        autoComplete="off"
+        value={phoneInput}
+        onChange={changePhoneInput}
+        onSubmitEditing={submitPhone}
+      />
+      <ContactPicker onPick={selectRecipient} />
+      <ListCard>
+        <ListRow
+          icon="logo-whatsapp"
+          title={t('send.whatsApp')}
+          subtitle={t('send.whatsAppHint')}
+          control="chevron"
+          onPress={() => onSelect({})}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeFuel } from '../../features/Transfers/transferText';
+import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
+import { useGetTransferQuery } from '../../services/Transfers/transfersApi';
+import { formatPhone } from '../../utils/phone';
+import { ResultScreen } from './ResultScreen';
+import { TransferCard } from './TransferCard';
+import { TransferDetails } from './TransferDetails';
+
+/** The success screen of a send. It follows the transfer, so a claim shows at once. */
+export function SendResult({ sentTransfer }) {
+  const { t } = useTranslation('transfers');
+  const shareTransfer = useShareTransfer();
+  const { data: transfer = sentTransfer } = useGetTransferQuery(sentTransfer.claimToken);
+  const { toPhone } = sentTransfer;
+  const isPending = transfer.status === 'pending';
+  const message = toPhone
+    ? t('send.sentMessage', { phone: formatPhone(toPhone) })
+    : t('send.linkMessage');
+
+  return (
+    <ResultScreen
+      title={toPhone || !isPending ? t('send.sentTitle', describeFuel(transfer, t)) : t('send.linkTitle')}
+      message={isPending ? message : undefined}
+      card={<TransferCard transfer={transfer} statusLabel={t(`status.${transfer.status}`)} />}
+      action={
+        isPending && {
+          label: t('transfer.shareLink'),
+          icon: 'share-outline',
+          onPress: () => shareTransfer(transfer),
+        }
+      }
+    >
+      <TransferDetails transfer={transfer} />
+    </ResultScreen>
+  );
+}

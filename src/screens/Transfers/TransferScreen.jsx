@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmDialog,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Skeleton,
+  StaleDataBanner,
+} from '../../components';
+import { describeFuel } from '../../features/Transfers/transferText';
+import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import {
+  useCancelTransferMutation,
+  useGetPassTransferQuery,
+} from '../../services/Transfers/transfersApi';
+import { PASS_CARD_HEIGHT } from '../Passes/PassList';
+import { TransferCard } from './TransferCard';
+import { TransferDetails } from './TransferDetails';
+
+function PendingActions({ transfer, cancelError, onCancel }) {
+  const { t } = useTranslation('transfers');
+  const shareTransfer = useShareTransfer();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        label={t('transfer.shareAgain')}
+        icon="share-outline"
+        onPress={() => shareTransfer(transfer)}
+      />
+      <Button
+        label={t('transfer.cancel')}
+        variant="secondary"
+        requiresConnection
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="arrow-undo-outline"
+        title={t('transfer.cancelTitle')}
+        message={t('transfer.cancelMessage', describeFuel(transfer, t))}
+        confirmLabel={t('transfer.cancelConfirm')}
+        cancelLabel={t('transfer.cancelDismiss')}
+        isDestructive
+        requiresConnection
+        error={cancelError}
+        onConfirm={onCancel}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function TransferScreen({ route }) {
+  const { t } = useTranslation('transfers');
+  const openTab = useOpenTab();
+  const query = useGetPassTransferQuery(route.params.passId);
+  const [cancelTransfer, cancellation] = useCancelTransferMutation();
+  const transfer = cancellation.data ?? query.data;
+
+  const footer =
+    transfer?.status === 'pending' ? (
+      <PendingActions
+        transfer={transfer}
+        cancelError={cancellation.error}
+        onCancel={() => cancelTransfer(transfer.claimToken)}
+      />
+    ) : (
+      <Button label={t('actions.done')} onPress={() => openTab('Passes')} />
+    );
+
+  return (
+    <Screen title={t('transfer.title')} footer={transfer && footer} onRefresh={query.refetch}>
+      <QueryState query={query} skeleton={<Skeleton count={2} height={PASS_CARD_HEIGHT} />}>
+        {() => (
+          <>
+            <OfflineBanner />
+            <StaleDataBanner query={query} />
+            <TransferCard transfer={transfer} statusLabel={t(`status.${transfer.status}`)} />
+            <TransferDetails transfer={transfer} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

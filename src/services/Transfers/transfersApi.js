@@ -1,0 +1,103 @@
+import { api, WALLET_TAGS } from '../api';
+import { fetchAllPages } from '../pagination';
+import { passesApi } from '../Passes/passesApi';
+
+const TRANSFER_TAGS = [...WALLET_TAGS, 'Transfer'];
+
+const getTransferUrl = (token) => `/transfers/${encodeURIComponent(token)}`;
+
+/**
+ * An `onQueryStarted` that applies `describeChange(arg, response)`, which returns
+ * `{removedIds, addedPasses}`, to the cached passes. The removed passes' codes are already
+ * invalid, so the cache must not depend on the refetch succeeding.
+ */
+function updateCachedPasses(describeChange) {
+  return async (arg, { dispatch, queryFulfilled }) => {
+    const result = await queryFulfilled.catch(() => null);
+    if (!result) {
+      return;
+    }
+    const { removedIds, addedPasses = [] } = describeChange(arg, result.data);
+    const staleIds = new Set([...removedIds, ...addedPasses.map((pass) => pass.id)]);
+    dispatch(
+      passesApi.util.updateQueryData('getCurrentPasses', undefined, (passes) => [
+        ...addedPasses,
+        ...passes.filter((pass) => !staleIds.has(pass.id)),
+      ]),
+    );
+  };
+}
+
+function defineTransferAction(action) {
+  return {
+    query: (token) => ({ url: `${getTransferUrl(token)}/${action}`, method: 'POST' }),
+    invalidatesTags: TRANSFER_TAGS,
+  };
+}
+
+const transfersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    splitPass: build.mutation({
+      query: ({ passId, ...body }) => ({ url: `/passes/${passId}/split`, method: 'POST', body }),
+      invalidatesTags: WALLET_TAGS,
+      onQueryStarted: updateCachedPasses(({ passId }, { passes }) => ({
+        removedIds: [passId],
+        addedPasses: passes,
+      })),
+    }),
+    mergePasses: build.mutation({
+      query: (passIds) => ({ url: '/passes/merge', method: 'POST', body: { passIds } }),
+      invalidatesTags: WALLET_TAGS,
+      onQueryStarted: updateCachedPasses((passIds, pass) => ({
+        removedIds: passIds,
+        addedPasses: [pass],
+      })),
+    }),
+    refundPass: build.mutation({
+      query: (pass) => ({ url: `/passes/${pass.id}/refund`, method: 'POST' }),
+      invalidatesTags: WALLET_TAGS,
+      onQueryStarted: updateCachedPasses((pass) => ({ removedIds: [pass.id] })),
+    }),
+    sendFuel: build.mutation({
+      query: (body) => ({ url: '/transfers', method: 'POST', body }),
+      invalidatesTags: TRANSFER_TAGS,
+      onQueryStarted: updateCachedPasses(({ passId }) => ({ removedIds: [passId] })),
+    }),
+    claimTransfer: build.mutation(defineTransferAction('claim')),
+    declineTransfer: build.mutation(defineTransferAction('decline')),
+    cancelTransfer: build.mutation(defineTransferAction('cancel')),
+    getTransfer: build.query({
+      query: (token) => ({ url: getTransferUrl(token) }),
+      providesTags: ['Transfer'],
+    }),
+    getPassTransfer: build.query({
+      query: (passId) => ({ url: `/passes/${passId}/transfer` }),
+      providesTags: ['Transfer'],
+    }),
+    getIncomingTransfers: build.query({
+      queryFn: (_arg, _queryApi, _extraOptions, baseQuery) =>
+        fetchAllPages(baseQuery, { url: '/transfers/incoming' }),
+      // With 'Pass', whatever refreshes the wallet refreshes its notices too.
+      providesTags: ['Pass', 'Transfer'],
+    }),
+    getTransferOutcomes: build.query({
+      query: () => ({ url: '/transfers/outcomes' }),
+      transformResponse: (page) => page.results,
+      providesTags: ['Pass', 'Transfer'],
+    }),
+  }),
+});
+
+export const {
+  useCancelTransferMutation,
+  useClaimTransferMutation,
+  useDeclineTransferMutation,
+  useGetIncomingTransfersQuery,
+  useGetPassTransferQuery,
+  useGetTransferOutcomesQuery,
+  useGetTransferQuery,
+  useMergePassesMutation,
+  useRefundPassMutation,
+  useSendFuelMutation,
+  useSplitPassMutation,
+} = transfersApi;
