@@ -364,6 +364,54 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /auth/passkeys/options:
+    post:
+      operationId: auth_passkeys_options_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/passkeys/verify:
+    post:
+      operationId: auth_passkeys_verify_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeySignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/sign-out:
     post:
       operationId: auth_sign_out_create
@@ -376,6 +424,75 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/social/nonce:
+    post:
+      operationId: auth_social_nonce_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Nonce'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/social/providers:
+    get:
+      operationId: auth_social_providers_retrieve
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Providers'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/social/verify:
+    post:
+      operationId: auth_social_verify_create
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SocialSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SocialSignInResult'
+          description: ''
         default:
           content:
             application/json:
@@ -424,6 +541,317 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: me_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: confirmedCredit
+        schema:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          default: '0.00'
+        description: Must equal the credit balance.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/deletion-check:
+    get:
+      operationId: me_deletion_check_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionCheck'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/identities:
+    post:
+      operationId: me_identities_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SocialCredentialRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/identities/{provider}:
+    delete:
+      operationId: me_identities_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: provider
+        schema:
+          type: string
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/identity-tickets:
+    post:
+      operationId: me_identity_tickets_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IdentityTicketRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/passkeys:
+    get:
+      operationId: me_passkeys_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: me_passkeys_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPasskeyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/passkeys/{passkey_id}:
+    patch:
+      operationId: me_passkeys_partial_update
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: passkey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPasskeyLabelRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: me_passkeys_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: passkey_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/passkeys/options:
+    post:
+      operationId: me_passkeys_options_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/sessions:
+    get:
+      operationId: me_sessions_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SessionPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/sessions/{session_id}:
+    delete:
+      operationId: me_sessions_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1290,6 +1718,27 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /support:
+    get:
+      operationId: support_retrieve
+      description: A route that needs no session, and ignores any token.
+      tags:
+      - support
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SupportContacts'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /transfers:
     post:
       operationId: transfers_create
@@ -1687,6 +2136,51 @@ components:
           pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
       required:
       - month
+    Blocker:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        type:
+          enum:
+          - pass
+          - driver_pass
+          - transfer
+          - purchase
+          - debt
+          type: string
+          description: |-
+            * `pass` - Pass
+            * `driver_pass` - Driver Pass
+            * `transfer` - Transfer
+            * `purchase` - Purchase
+            * `debt` - Debt
+          x-spec-enum-id: ff851fe1bcd89ecc
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Of the purchase or the pass.
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - grade
+      - id
+      - litres
+      - type
     CodeSent:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1719,6 +2213,22 @@ components:
       required:
       - grade
       - litres
+    DeletionCheck:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        blockers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Blocker'
+        creditBalance:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+      required:
+      - blockers
+      - creditBalance
     Error:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1739,6 +2249,17 @@ components:
       - code
       - fields
       - message
+    IdentityTicketRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        identityTicket:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - identityTicket
     LinkAttendantRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1848,6 +2369,22 @@ components:
       required:
       - next
       - results
+    NewPasskeyRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn RegistrationResponseJSON.
+      required:
+      - credential
+      - label
     NextAction:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -1892,6 +2429,15 @@ components:
       - returnUrl
       - type
       - url
+    Nonce:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        nonce:
+          type: string
+      required:
+      - nonce
     OfferedMethod:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2132,6 +2678,78 @@ components:
       required:
       - next
       - results
+    Passkey:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        label:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - label
+      - lastUsedAt
+    PasskeyOptions:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        options:
+          type: object
+          additionalProperties: {}
+          description: WebAuthn options in their JSON form.
+      required:
+      - options
+    PasskeyPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Passkey'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    PasskeySignInRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        deviceName:
+          type: string
+          default: ''
+          maxLength: 80
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn AuthenticationResponseJSON.
+      required:
+      - credential
+    PatchedPasskeyLabelRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
     PatchedUpdateProfileRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2271,6 +2889,26 @@ components:
       - smsReceipts
       - stationId
       - stationName
+    Providers:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        providers:
+          type: array
+          items:
+            enum:
+            - google
+            - apple
+            - facebook
+            type: string
+            description: |-
+              * `google` - Google
+              * `apple` - Apple
+              * `facebook` - Facebook
+            x-spec-enum-id: 90dfa90c19da84e5
+      required:
+      - providers
     PublicKey:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2756,6 +3394,47 @@ components:
       required:
       - litres
       - passId
+    Session:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deviceName:
+          type: string
+        isCurrent:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        renewedAt:
+          type: string
+          format: date-time
+          description: At most one day before the session's latest use.
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - renewedAt
+    SessionPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     SignIn:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2768,6 +3447,91 @@ components:
       required:
       - token
       - user
+    SocialCredentialRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        provider:
+          enum:
+          - google
+          - apple
+          - facebook
+          type: string
+          description: |-
+            * `google` - Google
+            * `apple` - Apple
+            * `facebook` - Facebook
+          x-spec-enum-id: 90dfa90c19da84e5
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        accessToken:
+          type: string
+          minLength: 1
+          description: Facebook on Android only.
+          maxLength: 8192
+        authorizationCode:
+          type: string
+          minLength: 1
+          description: Apple only.
+          maxLength: 8192
+      required:
+      - provider
+    SocialSignInRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        provider:
+          enum:
+          - google
+          - apple
+          - facebook
+          type: string
+          description: |-
+            * `google` - Google
+            * `apple` - Apple
+            * `facebook` - Facebook
+          x-spec-enum-id: 90dfa90c19da84e5
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        accessToken:
+          type: string
+          minLength: 1
+          description: Facebook on Android only.
+          maxLength: 8192
+        authorizationCode:
+          type: string
+          minLength: 1
+          description: Apple only.
+          maxLength: 8192
+        deviceName:
+          type: string
+          default: ''
+          maxLength: 80
+      required:
+      - provider
+    SocialSignInResult:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        session:
+          allOf:
+          - $ref: '#/components/schemas/SignIn'
+          nullable: true
+          description: Null if the identity is not linked.
+        identityTicket:
+          type: string
+          nullable: true
+          description: Links the identity after a sign-in by code.
+      required:
+      - identityTicket
+      - session
     SplitRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2903,6 +3667,21 @@ components:
       required:
       - grade
       - inStock
+    SupportContacts:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        phone:
+          type: string
+        email:
+          type: string
+        privacyPolicyUrl:
+          type: string
+      required:
+      - email
+      - phone
+      - privacyPolicyUrl
     SyncItemRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3112,6 +3891,9 @@ components:
         recipientName:
           type: string
           nullable: true
+        recipientPhone:
+          type: string
+          nullable: true
         toPhone:
           type: string
           nullable: true
@@ -3145,6 +3927,7 @@ components:
       - passExpiresAt
       - passId
       - recipientName
+      - recipientPhone
       - senderName
       - status
       - toPhone
@@ -3230,16 +4013,16 @@ components:
       description: Fields are declared and validated in snake_case, and are camelCase
         on the wire.
       properties:
+        deviceName:
+          type: string
+          default: ''
+          maxLength: 80
         phone:
           type: string
           minLength: 1
         code:
           type: string
           minLength: 1
-        deviceName:
-          type: string
-          default: ''
-          maxLength: 80
       required:
       - code
       - phone

@@ -45,7 +45,10 @@ export function createTransfersHandlers(database) {
   function closePass(passId, status) {
     const pass = findPass(passId);
     const { id, grade, originalLitres } = pass;
-    return Object.assign(pass, buildPass({ id, grade, originalLitres, status, remainingLitres: '0.0' }));
+    return Object.assign(
+      pass,
+      buildPass({ id, grade, originalLitres, status, remainingLitres: '0.0' }),
+    );
   }
 
   function closeTransfer(token, status, overrides) {

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../features/Auth/sessionSlice';
 import { useWalletSubscription } from '../features/Passes/useWalletSubscription';
 import { useTheme } from '../features/Theme/ThemeScope';
+import { useClaimResumption } from '../features/Transfers/useClaimResumption';
 import { linking } from './linking';
 import { MotoristTabs } from './MotoristTabs';
 import { navigationRef } from './navigationRef';
@@ -39,13 +40,14 @@ function RootStack() {
 
 export function RootNavigator() {
   const { colors } = useTheme();
+  const resumeClaim = useClaimResumption();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme}>
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} onReady={resumeClaim}>
       <RootStack />
     </NavigationContainer>
   );

@@ -12,6 +12,7 @@ import { passesSlice } from '../features/Passes/passesSlice';
 import { preferencesListeners } from '../features/Preferences/preferencesListeners';
 import { preferencesSlice } from '../features/Preferences/preferencesSlice';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
+import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { authApi } from '../services/Auth/authApi';
 import { passesApi } from '../services/Passes/passesApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
@@ -27,6 +28,7 @@ export const persistedSlices = [
   { slice: passesSlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
   { slice: purchasesSlice, version: 1 },
+  { slice: transfersSlice, version: 1 },
 ];
 
 /**

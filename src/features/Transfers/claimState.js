@@ -1,4 +1,9 @@
-const OFFER_STATES = { sender: 'own', other: 'wrongNumber', recipient: 'offer', anonymous: 'offer' };
+const OFFER_STATES = {
+  sender: 'own',
+  other: 'wrongNumber',
+  recipient: 'offer',
+  anonymous: 'offer',
+};
 
 /** What the claim screen shows for `transfer`: 'offer', or a key of the `claim.states` texts. */
 export function getClaimState({ status, viewerRole }) {

@@ -9,7 +9,9 @@ export const MAX_MERGE_COUNT = 100;
  */
 export function listMergeablePasses(passes, firstPassId) {
   const firstPass = passes.find((pass) => pass.id === firstPassId);
-  const orderedPasses = firstPass ? [firstPass, ...passes.filter((pass) => pass !== firstPass)] : passes;
+  const orderedPasses = firstPass
+    ? [firstPass, ...passes.filter((pass) => pass !== firstPass)]
+    : passes;
   return (firstPass ? [firstPass.grade] : GRADES)
     .map((grade) => orderedPasses.filter((pass) => pass.grade === grade))
     .filter((group) => group.length >= MIN_MERGE_COUNT)

@@ -44,7 +44,10 @@ function getSplitStatus(portions, remainder) {
  */
 export function validateSplit(texts, totalDecilitres) {
   const portions = texts.map(parsePortion);
-  const remainder = portions.reduce((rest, { decilitres = 0 }) => rest - decilitres, totalDecilitres);
+  const remainder = portions.reduce(
+    (rest, { decilitres = 0 }) => rest - decilitres,
+    totalDecilitres,
+  );
   return { portions, remainder, status: getSplitStatus(portions, remainder) };
 }
 

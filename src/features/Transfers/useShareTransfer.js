@@ -11,6 +11,8 @@ export function useShareTransfer() {
 
   return (transfer) =>
     sharing
-      .shareText(t('transfer.shareMessage', { ...describeFuel(transfer, t), url: transfer.claimUrl }))
+      .shareText(
+        t('transfer.shareMessage', { ...describeFuel(transfer, t), url: transfer.claimUrl }),
+      )
       .catch(() => showToast({ type: 'error', title: t('transfer.shareFailed') }));
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import {
   OfflineBanner,
@@ -11,9 +12,11 @@ import {
 } from '../../components';
 import { useServerTime } from '../../features/Clock/useServerTime';
 import { applyExpiry, isPassClosed } from '../../features/Passes/passStatus';
+import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
+import { TransferNotices } from '../Transfers/TransferNotices';
 import { DebtNotice } from './DebtNotice';
 import { NoPasses } from './NoPasses';
 import { PASS_CARD_HEIGHT, PassList } from './PassList';
@@ -22,6 +25,7 @@ import { WalletHeader } from './WalletHeader';
 
 export function PassesScreen({ navigation }) {
   const { t } = useTranslation('passes');
+  const dispatch = useDispatch();
   const now = useServerTime();
   const userQuery = useGetMeQuery();
   const passesQuery = useGetCurrentPassesQuery();
@@ -29,11 +33,16 @@ export function PassesScreen({ navigation }) {
   const passes = passesQuery.data?.filter((pass) => !isPassClosed(applyExpiry(pass, now)));
   const hasPasses = passes?.length > 0;
 
+  function refreshWallet() {
+    dispatch(api.util.invalidateTags(['Transfer']));
+    return Promise.all([userQuery.refetch(), passesQuery.refetch()]);
+  }
+
   return (
     <Screen isScrollable={false}>
       <PassList
         passes={passes}
-        onRefresh={() => Promise.all([userQuery.refetch(), passesQuery.refetch()])}
+        onRefresh={refreshWallet}
         ListHeaderComponent={
           <View className="gap-3">
             <WalletHeader user={user} passes={passes} />
@@ -42,6 +51,7 @@ export function PassesScreen({ navigation }) {
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             {hasPasses && <WalletActions passes={passes} />}
+            <TransferNotices />
             {hasPasses && (
               <SectionHeader
                 title={t('home.yourPasses')}

@@ -14,7 +14,11 @@ export function UnavailableState(props) {
 
   return (
     <EmptyState tone="neutral" {...props}>
-      <Button label={t('actions.viewPasses')} variant="secondary" onPress={() => openTab('Passes')} />
+      <Button
+        label={t('actions.viewPasses')}
+        variant="secondary"
+        onPress={() => openTab('Passes')}
+      />
     </EmptyState>
   );
 }

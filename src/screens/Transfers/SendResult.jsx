@@ -21,7 +21,9 @@ export function SendResult({ sentTransfer }) {
 
   return (
     <ResultScreen
-      title={toPhone || !isPending ? t('send.sentTitle', describeFuel(transfer, t)) : t('send.linkTitle')}
+      title={
+        toPhone || !isPending ? t('send.sentTitle', describeFuel(transfer, t)) : t('send.linkTitle')
+      }
       message={isPending ? message : undefined}
       card={<TransferCard transfer={transfer} statusLabel={t(`status.${transfer.status}`)} />}
       action={

@@ -25,7 +25,11 @@ export function SendScreen({ route }) {
 
   const onlyPassId = passesQuery.data?.length === 1 ? passesQuery.data[0].id : undefined;
   // `portion` holds a copy of the pass: a send whose response was lost must still be repeatable.
-  const { passId = route.params?.passId ?? onlyPassId, portion, recipient } = Object.assign({}, ...answers);
+  const {
+    passId = route.params?.passId ?? onlyPassId,
+    portion,
+    recipient,
+  } = Object.assign({}, ...answers);
   const addAnswer = (answer) => setAnswers([...answers, answer]);
 
   usePreventRemove(answers.length > 0 && !transfer, () => {
