@@ -36,7 +36,8 @@ function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`min-h-12 w-0 flex-1 py-2 text-[17px] text-text outline-none ${inputClassName}`}
+        className={`min-h-12 w-0 flex-1 py-2 text-[17px] outline-none ${inputClassName}`}
+        style={{ color: colors.text }}
         {...props}
       />
       {trailing}
