@@ -1,5 +1,6 @@
 import jsQR from 'jsqr';
 
+import { webSocket } from '../src/device/webSocket';
 import { createFakeDevice } from './device';
 import { createFakeSecureStore } from './device/secureStore';
 
@@ -55,5 +56,6 @@ export function createPreviewDevice() {
     ...device,
     browser: addPopup(device.browser),
     secureStore: createFakeSecureStore(localStorage),
+    webSocket,
   };
 }

@@ -8,6 +8,7 @@ import { createFakeNetwork } from './network';
 import { createFakeSecureStore } from './secureStore';
 import { createFakeSharing } from './sharing';
 import { createFakeSystem } from './system';
+import { createFakeWebSocket } from './webSocket';
 
 /** Creates a fake of each adapter in src/device/, with the extra members that tests control. */
 export function createFakeDevice() {
@@ -22,5 +23,6 @@ export function createFakeDevice() {
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(),
     system: createFakeSystem(),
+    webSocket: createFakeWebSocket(),
   };
 }

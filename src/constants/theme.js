@@ -30,6 +30,8 @@ export const palettes = {
     danger: '#A8231A',
     dangerSurface: '#FDE6E3',
     tabBar: '#141B22',
+    chartBar: '#C6EECB',
+    mapLand: '#E3EAE3',
   },
   dark: {
     ...fixedColors,
@@ -47,6 +49,8 @@ export const palettes = {
     danger: '#FF9C92',
     dangerSurface: '#40201D',
     tabBar: '#0C1116',
+    chartBar: '#2C5139',
+    mapLand: '#232D37',
   },
 };
 

@@ -8,6 +8,7 @@ import { network } from './network';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { system } from './system';
+import { webSocket } from './webSocket';
 
 /** The real adapters. Only the production entry imports them; screens call `useDevice`. */
 export const device = {
@@ -21,4 +22,5 @@ export const device = {
   secureStore,
   sharing,
   system,
+  webSocket,
 };

@@ -8,17 +8,20 @@ import { sessionSlice } from '../features/Auth/sessionSlice';
 import { clockSlice } from '../features/Clock/clockSlice';
 import { connectivityListeners } from '../features/Connectivity/connectivityListeners';
 import { connectivitySlice } from '../features/Connectivity/connectivitySlice';
+import { liveUpdatesListeners } from '../features/LiveUpdates/liveUpdatesListeners';
+import { liveUpdatesSlice } from '../features/LiveUpdates/liveUpdatesSlice';
 import { passesSlice } from '../features/Passes/passesSlice';
 import { preferencesListeners } from '../features/Preferences/preferencesListeners';
 import { preferencesSlice } from '../features/Preferences/preferencesSlice';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
+import { activityApi } from '../services/Activity/activityApi';
 import { authApi } from '../services/Auth/authApi';
 import { passesApi } from '../services/Passes/passesApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
 
 /** Slices that start from their initial state at each launch. */
-export const slices = [redemptionLogSlice, connectivitySlice, sessionSlice];
+export const slices = [redemptionLogSlice, connectivitySlice, sessionSlice, liveUpdatesSlice];
 
 /** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
 export const persistedSlices = [
@@ -41,6 +44,8 @@ export const persistedQueries = [
   { endpoint: purchasesApi.endpoints.getOfferedMethods, version: 1 },
   { endpoint: purchasesApi.endpoints.getPrices, version: 1 },
   { endpoint: purchasesApi.endpoints.getSavedMethods, version: 1 },
+  { endpoint: activityApi.endpoints.getActivity, version: 1 },
+  { endpoint: activityApi.endpoints.getMonthTotals, version: 1 },
 ];
 
 /** Options for the listener middleware's `startListening`. */
@@ -49,4 +54,5 @@ export const listeners = [
   ...connectivityListeners,
   ...preferencesListeners,
   ...sessionListeners,
+  ...liveUpdatesListeners,
 ];

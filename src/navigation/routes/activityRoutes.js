@@ -1,2 +1,4 @@
+import { ReceiptScreen } from '../../screens/Activity/ReceiptScreen';
+
 /** @type {import('./index').Route[]} */
-export const activityRoutes = [];
+export const activityRoutes = [{ name: 'Receipt', component: ReceiptScreen }];

@@ -1,0 +1,4 @@
+export const webSocket = {
+  /** @returns {WebSocket} */
+  create: (url, subprotocols) => new WebSocket(url, subprotocols),
+};
