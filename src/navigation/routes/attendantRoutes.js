@@ -1,2 +1,6 @@
+import { AttendantScreen } from '../../screens/Attendant/AttendantScreen';
+
 /** @type {import('./index').Route[]} */
-export const attendantRoutes = [];
+export const attendantRoutes = [
+  { name: 'Attendant', component: AttendantScreen, path: 'attendant' },
+];

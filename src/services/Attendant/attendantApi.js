@@ -23,6 +23,14 @@ export const attendantApi = api.injectEndpoints({
     updateStock: build.mutation({
       query: (body) => ({ url: '/attendant/stock', method: 'PUT', body }),
       invalidatesTags: ['Station'],
+      onQueryStarted({ grade, inStock }, { dispatch, queryFulfilled }) {
+        const optimisticUpdate = dispatch(
+          attendantApi.util.updateQueryData('getStock', undefined, ({ grades }) => ({
+            grades: inStock ? [...grades, grade] : grades.filter((other) => other !== grade),
+          })),
+        );
+        queryFulfilled.catch(optimisticUpdate.undo);
+      },
     }),
     getOfflineSettings: build.query({
       query: () => ({ url: '/attendant/offline-settings' }),

@@ -1,0 +1,16 @@
+import { useStore } from 'react-redux';
+
+import { navigationRef } from '../../navigation/navigationRef';
+import { selectIsModeOpen } from './attendantSlice';
+
+/** Returns the navigator's `onReady`, which reopens the scanner if the app was closed on it. */
+export function useReopenAttendantMode() {
+  const store = useStore();
+
+  return function reopenAttendantMode() {
+    const wasOpenedByLink = navigationRef.getRootState().routes.at(-1).name !== 'Tabs';
+    if (selectIsModeOpen(store.getState()) && !wasOpenedByLink) {
+      navigationRef.navigate('Attendant');
+    }
+  };
+}

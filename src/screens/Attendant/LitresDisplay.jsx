@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text, TextLink } from '../../components';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatLitres } from '../../utils/litres';
+import { useIsShortScreen } from './useIsShortScreen';
+
+const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
+
+/** The typed litres, above `errorText` or else what the fill leaves on the pass. */
+export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
+  const { t } = useTranslation('attendant');
+  const isShortScreen = useIsShortScreen();
+  const { mode, availableDecilitres } = pass;
+  // Offline, the device knows the pass's limit but not its balance.
+  const isBalanceShown = mode === 'online' && decilitres > 0;
+  useAnnouncement(errorText);
+
+  return (
+    <View className={`grow items-center justify-center ${isShortScreen ? '-my-3' : ''}`}>
+      {!isShortScreen && <Text color="textSecondary">{t('record.litresLabel')}</Text>}
+      <Text
+        variant="quantity"
+        color={text ? 'text' : 'textSecondary'}
+        style={!isShortScreen && LARGE_DIGITS}
+        aria-live="polite"
+      >
+        {text || '0'}
+        <Text variant="title"> {t('litres.unit')}</Text>
+      </Text>
+      <View className="min-h-12 flex-row flex-wrap items-center justify-center gap-x-3">
+        {errorText ? (
+          <Text role="alert" variant="secondaryBold" color="danger" className="shrink text-center">
+            {errorText}
+          </Text>
+        ) : (
+          <>
+            {isBalanceShown && (
+              <Text color="textSecondary">
+                {t('record.left', { litres: formatLitres(availableDecilitres - decilitres) })}
+              </Text>
+            )}
+            <TextLink
+              label={t('record.useAll', { litres: formatLitres(availableDecilitres) })}
+              onPress={onUseAll}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,124 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { Button, ConfirmDialog, Screen } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { applyKey, validateEntry } from '../../features/Attendant/litresEntry';
+import { recordRedemption } from '../../features/Attendant/recordRedemption';
+import { useStation } from '../../features/Attendant/useStation';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { getErrorText } from '../../utils/errorText';
+import { formatLitres, toLitresInput } from '../../utils/litres';
+import { Keypad } from './Keypad';
+import { LitresDisplay } from './LitresDisplay';
+import { RedemptionResult } from './RedemptionResult';
+import { VerifiedPassCard } from './VerifiedPassCard';
+
+function DiscardGuard({ navigation, hasInput, isSaving }) {
+  const { t } = useTranslation('attendant');
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasInput, ({ data }) => !isSaving && setBlockedAction(data.action));
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      icon="water-outline"
+      title={t('record.discardTitle')}
+      message={t('record.discardMessage')}
+      confirmLabel={t('record.discard')}
+      cancelLabel={t('record.keep')}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
+
+function RedemptionForm({ navigation, id, pass, onRecorded }) {
+  const { t } = useTranslation('attendant');
+  const dispatch = useDispatch();
+  const { haptics } = useDevice();
+  const { stationId } = useStation();
+  const [text, setText] = useState('');
+  const [error, setError] = useState(null);
+  const { decilitres, problem } = validateEntry(text, pass);
+
+  const [confirm, isSaving] = useAsyncAction(async () => {
+    const result = await dispatch(recordRedemption({ id, pass, decilitres, stationId }));
+    if (result.error) {
+      haptics.notifyError();
+      setError(result.error);
+    } else {
+      onRecorded(result);
+    }
+  });
+
+  function changeText(update) {
+    if (!isSaving) {
+      setText(update);
+      setError(null);
+    }
+  }
+
+  function describeError() {
+    if (problem && problem !== 'empty') {
+      return t(`record.${problem}`, { litres: formatLitres(pass.availableDecilitres) });
+    }
+    return error && getErrorText(error);
+  }
+
+  const confirmLabel = t('record.confirm', { litres: formatLitres(decilitres) });
+
+  return (
+    <Screen
+      frame="dark"
+      title={t('record.title')}
+      back="close"
+      footer={
+        <>
+          <Keypad onKeyPress={(key) => changeText((current) => applyKey(current, key))} />
+          <Button
+            label={problem === 'empty' ? t('record.confirmEmpty') : confirmLabel}
+            disabled={Boolean(problem)}
+            isLoading={isSaving}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      <VerifiedPassCard pass={pass} />
+      <LitresDisplay
+        text={text}
+        decilitres={decilitres}
+        pass={pass}
+        errorText={describeError()}
+        onUseAll={() => changeText(toLitresInput(pass.availableDecilitres))}
+      />
+      <DiscardGuard navigation={navigation} hasInput={!problem} isSaving={isSaving} />
+    </Screen>
+  );
+}
+
+export function RecordRedemptionScreen({ navigation, route }) {
+  const { system } = useDevice();
+  // One id for the whole form, so that no retry can record the fill twice.
+  const [id] = useState(() => system.createUuid());
+  const [result, setResult] = useState(null);
+
+  return result ? (
+    <RedemptionResult
+      id={id}
+      remainingDecilitres={result.remainingDecilitres}
+      onDone={navigation.goBack}
+    />
+  ) : (
+    <RedemptionForm
+      navigation={navigation}
+      id={id}
+      pass={route.params.pass}
+      onRecorded={setResult}
+    />
+  );
+}

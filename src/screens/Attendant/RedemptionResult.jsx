@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { BottomSheet, Button, Screen, SuccessHeader, TextLink } from '../../components';
+import { useDeviceTime } from '../../features/Attendant/deviceTime';
+import { selectRecords } from '../../features/Attendant/redemptionLogSlice';
+import { isQueued, isReversible } from '../../features/Attendant/redemptionRecords';
+import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
+import { ReversalPrompt } from './ReversalPrompt';
+
+export function RedemptionResult({ id, remainingDecilitres, onDone }) {
+  const { t } = useTranslation('attendant');
+  const now = useDeviceTime();
+  const record = useSelector((state) => selectRecords(state).find((row) => row.id === id));
+  const [isReversing, setIsReversing] = useState(false);
+  const cancelReversal = () => setIsReversing(false);
+
+  // The log drops a record three days after its sync, even if this screen was left open.
+  if (!record) {
+    return <Screen frame="dark" footer={<Button label={t('result.next')} onPress={onDone} />} />;
+  }
+  const messages = { queued: t('result.savedMessage'), accepted: t('result.recordedMessage') };
+
+  return (
+    <Screen
+      isFooterRaised={false}
+      footer={<Button label={t('result.next')} icon="scan" onPress={onDone} />}
+    >
+      <SuccessHeader
+        title={t(isQueued(record) ? 'result.saved' : 'result.recorded')}
+        message={messages[record.status]}
+      >
+        <RedemptionDetails record={record} remainingDecilitres={remainingDecilitres} />
+      </SuccessHeader>
+      <ConflictNotice record={record} />
+      {isReversible(record, now) && (
+        <TextLink
+          label={t('reversal.action')}
+          icon="arrow-undo-outline"
+          color="textSecondary"
+          className="self-center"
+          onPress={() => setIsReversing(true)}
+        />
+      )}
+      <BottomSheet title={t('reversal.action')} isVisible={isReversing} onClose={cancelReversal}>
+        <ReversalPrompt record={record} onReversed={onDone} onCancel={cancelReversal} />
+      </BottomSheet>
+    </Screen>
+  );
+}

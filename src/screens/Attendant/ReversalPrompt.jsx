@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { Button, ErrorBanner, showToast, Text } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { reverseRedemption } from '../../features/Attendant/reverseRedemption';
+import { formatLitres } from '../../utils/litres';
+import { describeGrade } from './redemptionText';
+
+/** The confirmation of a reversal, as the content of a BottomSheet. */
+export function ReversalPrompt({ record, onReversed, onCancel }) {
+  const { t } = useTranslation('attendant');
+  const dispatch = useDispatch();
+  const { haptics } = useDevice();
+  const [error, setError] = useState(null);
+
+  async function reverse() {
+    const result = await dispatch(reverseRedemption(record.id));
+    setError(result.error);
+    if (!result.error) {
+      haptics.notifySuccess();
+      showToast({ title: t('reversal.done') });
+      onReversed();
+    }
+  }
+
+  return (
+    <View className="gap-3">
+      <Text variant="section">
+        {t('reversal.title', {
+          litres: formatLitres(record.decilitres),
+          grade: describeGrade(t, record),
+        })}
+      </Text>
+      <Text color="textSecondary">{t('reversal.message')}</Text>
+      <ErrorBanner error={error} />
+      <Button label={t('reversal.confirm')} variant="danger" onPress={reverse} />
+      <Button label={t('actions.cancel')} variant="secondary" onPress={onCancel} />
+    </View>
+  );
+}

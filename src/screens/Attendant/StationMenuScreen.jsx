@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmDialog,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+  showToast,
+} from '../../components';
+import { useStation } from '../../features/Attendant/useStation';
+import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
+import { useLeaveStationMutation } from '../../services/Attendant/attendantApi';
+import { QueueBadge } from './QueueBanner';
+import { StockCard } from './StockCard';
+
+function LeaveStation({ onLeft }) {
+  const { t } = useTranslation('attendant');
+  const { stationName: station } = useStation();
+  const count = useUnsyncedRedemptionCount();
+  const [leaveStation, { error }] = useLeaveStationMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  async function leave() {
+    const { data } = await leaveStation();
+    if (data) {
+      setIsConfirming(false);
+      showToast({ title: t('station.left', { station }) });
+      onLeft();
+    }
+  }
+
+  return (
+    <>
+      <Button
+        label={t('station.leave')}
+        variant="danger"
+        className="mt-auto pt-2"
+        disabledReason={count > 0 ? t('station.leaveBlocked', { count }) : null}
+        requiresConnection={count === 0}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="exit-outline"
+        title={t('station.leaveTitle', { station })}
+        message={t('station.leaveMessage')}
+        confirmLabel={t('station.leaveConfirm')}
+        isDestructive
+        requiresConnection
+        error={error}
+        onConfirm={leave}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+export function StationMenuScreen({ navigation }) {
+  const { t } = useTranslation('attendant');
+  const { stationName } = useStation();
+  const queueLength = useUnsyncedRedemptionCount();
+  const closeMode = () => navigation.getParent().popTo('Tabs', { screen: 'Passes' });
+
+  return (
+    <Screen frame="dark" overline={t('mode')} title={stationName ?? ''}>
+      <ListCard>
+        <ListRow
+          icon="list-outline"
+          title={t('shift.title')}
+          trailing={<QueueBadge count={queueLength} />}
+          control="chevron"
+          onPress={() => navigation.navigate('Shift')}
+        />
+        <ListRow
+          icon="wallet-outline"
+          title={t('station.myPasses')}
+          control="chevron"
+          onPress={closeMode}
+        />
+      </ListCard>
+      <SectionHeader title={t('station.stock')} />
+      <StockCard />
+      <LeaveStation onLeft={closeMode} />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge, GradeSurface, Text } from '../../components';
+import { gradeColors } from '../../constants/theme';
+import { formatLitres } from '../../utils/litres';
+import { useIsShortScreen } from './useIsShortScreen';
+
+export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, driverPlate } }) {
+  const { t } = useTranslation('attendant');
+  const isShortScreen = useIsShortScreen();
+  const litres = formatLitres(availableDecilitres);
+
+  return (
+    <GradeSurface
+      grade={grade}
+      className={`rounded-card px-4 ${isShortScreen ? 'py-2' : 'gap-1.5 py-4'}`}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text
+          variant={isShortScreen ? 'heading' : 'display'}
+          className="uppercase"
+          style={{ color: gradeColors[grade].accent }}
+        >
+          {t(`grades.${grade}`)}
+        </Text>
+        <Badge tone="onCard" icon="shield-checkmark" label={t('record.valid')} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant={isShortScreen ? 'bodyBold' : 'title'} color="onCharcoal">
+          {t(mode === 'offline' ? 'record.availableOffline' : 'record.available', { litres })}
+        </Text>
+        {Boolean(driverPlate) && (
+          <Text variant={isShortScreen ? 'secondaryBold' : 'section'} color="onCharcoal">
+            {t('record.plate', { plate: driverPlate })}
+          </Text>
+        )}
+      </View>
+    </GradeSurface>
+  );
+}

@@ -1,0 +1,13 @@
+import { isQueued } from '../../features/Attendant/redemptionRecords';
+import { formatTime } from '../../utils/dates';
+
+export function describeGrade(t, { grade }) {
+  return t(grade ? `grades.${grade}` : 'fill.unknownGrade');
+}
+
+export function describeStatus(t, record) {
+  if (isQueued(record)) {
+    return t(record.reversedAt ? 'fill.statuses.reversalQueued' : 'fill.statuses.queued');
+  }
+  return t(`fill.statuses.${record.status}`, { time: formatTime(record.syncedAt) });
+}
