@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
+import { useReopenAttendantMode } from '../features/Attendant/useReopenAttendantMode';
 import { selectIsSignedIn } from '../features/Auth/sessionSlice';
 import { useWalletSubscription } from '../features/Passes/useWalletSubscription';
 import { useTheme } from '../features/Theme/ThemeScope';
@@ -41,13 +42,24 @@ function RootStack() {
 export function RootNavigator() {
   const { colors } = useTheme();
   const resumeClaim = useClaimResumption();
+  const reopenAttendantMode = useReopenAttendantMode();
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
+  function restoreScreens() {
+    reopenAttendantMode();
+    resumeClaim();
+  }
+
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} onReady={resumeClaim}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      onReady={restoreScreens}
+    >
       <RootStack />
     </NavigationContainer>
   );

@@ -15,6 +15,7 @@ import { applyExpiry, isPassClosed } from '../../features/Passes/passStatus';
 import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
+import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
 import { DebtNotice } from './DebtNotice';
@@ -48,6 +49,7 @@ export function PassesScreen({ navigation }) {
             <WalletHeader user={user} passes={passes} />
             <OfflineBanner />
             <StaleDataBanner query={passesQuery} />
+            <AttendantShortcut />
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             {hasPasses && <WalletActions passes={passes} />}
