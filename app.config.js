@@ -49,6 +49,12 @@ module.exports = {
       'android.permission.WRITE_SETTINGS',
     ],
   },
+  extra: {
+    hasGoogleMapsKey: {
+      android: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY),
+      ios: Boolean(process.env.GOOGLE_MAPS_IOS_API_KEY),
+    },
+  },
   plugins: [
     'expo-apple-authentication',
     [

@@ -1,3 +1,35 @@
+import { http, HttpResponse } from 'msw';
+
+import { listByName } from '../../src/features/Stations/stationList';
+import { getTimeAfter, HOUR_MS } from './fixtures';
+import { API_URL } from './responses';
+
+export function buildStation(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    name: 'Avondale Service Station',
+    town: 'Harare',
+    address: 'King George Rd',
+    lat: -17.8008,
+    lng: 31.0379,
+    distanceKm: 3.5,
+    grades: ['diesel', 'unleaded'],
+    gradesUpdatedAt: getTimeAfter(-HOUR_MS),
+    hours: '24 hours',
+    ...overrides,
+  };
+}
+
+/** `database.stations` is nearest first, with the distances that any position gets. */
 export function createStationsHandlers(database) {
-  return [];
+  database.stations = [];
+
+  return [
+    http.get(`${API_URL}/stations`, ({ request }) => {
+      const { searchParams } = new URL(request.url);
+      const stations = searchParams.has('lat') ? database.stations : listByName(database.stations);
+      const limit = searchParams.get('limit') ?? undefined;
+      return HttpResponse.json({ results: stations.slice(0, limit), next: null });
+    }),
+  ];
 }

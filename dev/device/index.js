@@ -4,6 +4,7 @@ import { createFakeCamera } from './camera';
 import { createFakeContacts } from './contacts';
 import { createFakeHaptics } from './haptics';
 import { createFakeLocation } from './location';
+import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakeSecureStore } from './secureStore';
 import { createFakeSharing } from './sharing';
@@ -19,6 +20,7 @@ export function createFakeDevice() {
     contacts: createFakeContacts(),
     haptics: createFakeHaptics(),
     location: createFakeLocation(),
+    map: createFakeMap(),
     network: createFakeNetwork(),
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(),

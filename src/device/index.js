@@ -4,6 +4,7 @@ import { camera } from './camera';
 import { contacts } from './contacts';
 import { haptics } from './haptics';
 import { location } from './location';
+import { map } from './map';
 import { network } from './network';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -18,6 +19,7 @@ export const device = {
   contacts,
   haptics,
   location,
+  map,
   network,
   secureStore,
   sharing,

@@ -18,6 +18,7 @@ import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { activityApi } from '../services/Activity/activityApi';
 import { authApi } from '../services/Auth/authApi';
 import { passesApi } from '../services/Passes/passesApi';
+import { stationsApi } from '../services/Stations/stationsApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
 
 /** Slices that start from their initial state at each launch. */
@@ -46,6 +47,7 @@ export const persistedQueries = [
   { endpoint: purchasesApi.endpoints.getSavedMethods, version: 1 },
   { endpoint: activityApi.endpoints.getActivity, version: 1 },
   { endpoint: activityApi.endpoints.getMonthTotals, version: 1 },
+  { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
 ];
 
 /** Options for the listener middleware's `startListening`. */

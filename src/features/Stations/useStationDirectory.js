@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useDevice } from '../../device/DeviceContext';
+import { api } from '../../services/api';
+import { isMeasuredNear, stationsApi } from '../../services/Stations/stationsApi';
+import { useIsOnline } from '../Connectivity/useIsOnline';
+import { selectIsInForeground } from '../LiveUpdates/liveUpdatesSlice';
+import { locateUser } from './locateUser';
+import { listByName } from './stationList';
+
+const { getStationDirectory } = stationsApi.endpoints;
+
+/**
+ * Locates the user and refreshes the directory whenever the screen comes into view or back online.
+ * `query.data` is the stations, nearest first or by name. `userLocation` is null until it is known.
+ */
+export function useStationDirectory() {
+  const { location } = useDevice();
+  const dispatch = useDispatch();
+  const isOnline = useIsOnline();
+  const isInForeground = useSelector(selectIsInForeground);
+  const [userLocation, setUserLocation] = useState(null);
+  const query = getStationDirectory.useQueryState();
+
+  const refresh = useCallback(
+    async ({ isForced = false, shouldFetch = true } = {}) => {
+      const result = await locateUser(location);
+      setUserLocation(result);
+      if (shouldFetch) {
+        // A query in flight would make this one a no-op, although the position may have changed.
+        await dispatch(api.util.getRunningQueryThunk(getStationDirectory.name));
+        const arg = { position: result.position, isForced };
+        await dispatch(getStationDirectory.initiate(arg, { forceRefetch: true, subscribe: false }));
+      }
+    },
+    [dispatch, location],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isInForeground) {
+        refresh({ shouldFetch: isOnline });
+      }
+    }, [isInForeground, isOnline, refresh]),
+  );
+
+  const directory = query.data;
+  const hasDistances =
+    directory && (!userLocation || isMeasuredNear(directory, userLocation.position));
+  const stations = useMemo(
+    () => directory && (hasDistances ? directory.stations : listByName(directory.stations)),
+    [directory, hasDistances],
+  );
+
+  return {
+    query: { ...query, data: stations, refetch: () => refresh({ isForced: true }) },
+    userLocation,
+    refresh,
+  };
+}

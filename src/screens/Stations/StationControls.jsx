@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, TextInput, View } from 'react-native';
+
+import { Chip, Icon, IconButton } from '../../components';
+import { GRADES } from '../../constants/grades';
+import { shadows } from '../../constants/theme';
+import { useTheme } from '../../features/Theme/ThemeScope';
+
+export function StationSearch({ value, onChange }) {
+  const { t } = useTranslation('stations');
+  const { colors, scheme } = useTheme();
+
+  return (
+    <View
+      className="mx-5 min-h-14 flex-row items-center gap-2.5 rounded-full bg-surface pl-4 pr-1"
+      style={shadows.raised}
+    >
+      <Icon name="search" color="textSecondary" />
+      <TextInput
+        aria-label={t('search.label')}
+        placeholder={t('search.label')}
+        placeholderTextColor={colors.textSecondary}
+        keyboardAppearance={scheme}
+        enterKeyHint="search"
+        autoCorrect={false}
+        maxLength={80}
+        value={value}
+        onChangeText={onChange}
+        className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px] text-text outline-none"
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          variant="plain"
+          label={t('search.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+export function GradeFilter({ value, onChange }) {
+  const { t } = useTranslation('stations');
+
+  return (
+    <View role="radiogroup" aria-label={t('gradeFilter.label')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow gap-2 px-5"
+      >
+        {[undefined, ...GRADES].map((grade) => (
+          <Chip
+            key={grade ?? 'all'}
+            label={t(grade ? `grades.${grade}` : 'gradeFilter.all')}
+            isSelected={grade === value}
+            onPress={() => onChange(grade)}
+            className="grow"
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
