@@ -1,0 +1,244 @@
+"""Random sequences of every operation that moves litres or money keep the ledger balanced."""
+
+from contextlib import ExitStack, suppress
+from datetime import timedelta
+from decimal import Decimal
+from uuid import uuid4
+
+import time_machine
+from django.core.cache import cache
+from django.db import transaction
+from django.db.models import Sum
+from django.utils import timezone
+from hypothesis import settings as hypothesis_settings
+from hypothesis import strategies as st
+from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
+
+from dev.fake_services.credentials import build_payment_providers
+from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.helpers import assert_ledger_balances, issue_token
+from zadza.common.errors import DomainError
+from zadza.credits.models import Credit
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.codes import request_new_code
+from zadza.passes.debts import write_off_debt
+from zadza.passes.expiry import expire_due_passes
+from zadza.passes.models import Debt, FuelPass
+from zadza.passes.sales import refund_pass
+from zadza.passes.split_merge import merge_passes, split_pass
+from zadza.purchases.closing import expire_due_purchases
+from zadza.purchases.models import Purchase
+from zadza.purchases.ordering import Order, create_purchase
+from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
+from zadza.purchases.results import apply_result
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption, Resolution
+from zadza.redemptions.online import redeem_online
+from zadza.redemptions.reversals import reverse_redemption
+from zadza.redemptions.sync import SyncItem, sync_redemptions
+from zadza.stations.models import Price
+from zadza.transfers.closing import (
+    cancel_transfer,
+    claim_transfer,
+    decline_transfer,
+    expire_due_transfers,
+)
+from zadza.transfers.models import Transfer
+from zadza.transfers.sending import send_fuel
+
+OPERATIONS = [
+    "buy",
+    "answer_purchase",
+    "answer_purchase",
+    "redeem",
+    "redeem_offline",
+    "redeem_twice",
+    "sync",
+    "split",
+    "merge",
+    "send",
+    "close_transfer",
+    "refund",
+    "replace_code",
+    "reverse",
+    "resolve_conflict",
+    "write_off_debt",
+    "advance_time",
+]
+
+
+class NoCandidateError(Exception):
+    """An operation has no row to act on."""
+
+
+def sum_column(rows, column):
+    return rows.aggregate(total=Sum(column, default=0))["total"]
+
+
+class WalletMachine(RuleBasedStateMachine):
+    def __init__(self):
+        super().__init__()
+        cache.clear()
+        self.cleanup = ExitStack()
+        self.cleanup.enter_context(transaction.atomic())
+        self.clock = self.cleanup.enter_context(time_machine.travel(timezone.now()))
+        Price.objects.create(grade="diesel", price_per_litre="1.5237")
+        self.users = [UserFactory(), UserFactory()]
+        self.attendants = [create_attendant(), create_attendant()]
+        self.offline_queue = []
+        self.dollars_received = sum(
+            buy_pass(user, litres, "diesel").remaining_cost
+            for user in self.users
+            for litres in (7, 30, 45, 90, 400)
+        )
+
+    def teardown(self):
+        transaction.set_rollback(True)
+        self.cleanup.close()
+
+    @rule(generator=st.randoms(use_true_random=True))
+    def run_operations(self, generator):
+        self.random = generator
+        for name in generator.choices(OPERATIONS, k=5):
+            with suppress(DomainError, NoCandidateError):
+                getattr(self, name)()
+
+    @invariant()
+    def check_ledger(self):
+        assert_ledger_balances()
+
+    @invariant()
+    def check_every_cent_is_accounted_for(self):
+        spending_kinds = ["redemption", "reversal", "debt_recovery", "expiry"]
+        assert self.dollars_received == (
+            sum_column(FuelPass.objects, "remaining_cost")
+            + sum_column(Credit.objects, "balance")
+            + sum_column(Purchase.objects.filter(status="pending"), "credit_amount")
+            - sum_column(LedgerEntry.objects.filter(kind__in=spending_kinds), "cost")
+        )
+
+    @invariant()
+    def check_no_debtor_holds_usable_fuel(self):
+        debtor_ids = Debt.objects.filter(outstanding_litres__gt=0).values("owner_id")
+        assert not FuelPass.objects.filter_usable().filter(owner_id__in=debtor_ids).exists()
+
+    def choose_row(self, rows, order_by="created_at"):
+        if not (candidates := list(rows.order_by(order_by))):
+            raise NoCandidateError
+        return self.random.choice(candidates)
+
+    def choose_pass(self):
+        return self.choose_row(FuelPass.objects.filter_usable())
+
+    def choose_litres(self, fuel_pass):
+        """Return the whole balance, all but a fraction, or any part of it."""
+        decilitres = int(min(fuel_pass.remaining_litres, 60) * 10)
+        choice = self.random.choice(
+            [decilitres, decilitres - 5, self.random.randint(1, decilitres)]
+        )
+        return Decimal(max(choice, 10)) / 10
+
+    def buy(self):
+        user = self.random.choice(self.users)
+        order = Order(
+            grade="diesel",
+            litres=self.random.randint(5, 50),
+            method="ecocash",
+            wallet_phone=user.phone,
+            use_credit=self.random.random() < 0.7,
+        )
+        create_purchase(user_id=user.id, order=order)
+
+    def answer_purchase(self):
+        purchase = self.choose_row(Purchase.objects.filter(received_amount=None, fuel_pass=None))
+        if self.random.random() < 0.2:
+            result = PaymentResult(PaymentState.FAILED, failure_code=FailureCode.DECLINED)
+        else:
+            amount = purchase.charge_amount + self.random.choice([0, 0, 0, 1])
+            result = PaymentResult(PaymentState.PAID, amount=amount, currency="USD")
+            self.dollars_received += amount
+        apply_result(purchase, result)
+        apply_result(purchase, result)
+
+    def redeem(self, fuel_pass=None):
+        fuel_pass = fuel_pass or self.choose_pass()
+        redeem_online(
+            attendant=self.attendants[0],
+            id=uuid4(),
+            pass_code=fuel_pass.short_code,
+            litres=self.choose_litres(fuel_pass),
+        )
+
+    def redeem_twice(self):
+        """Spend the same litres offline and online, which usually makes a debt."""
+        fuel_pass = self.choose_pass()
+        self.redeem_offline(fuel_pass)
+        self.redeem(fuel_pass)
+        self.sync()
+
+    def redeem_offline(self, fuel_pass=None):
+        fuel_pass = fuel_pass or self.choose_pass()
+        token, litres = issue_token(fuel_pass), self.choose_litres(fuel_pass)
+        self.offline_queue.append(SyncItem(uuid4(), token, litres, timezone.now()))
+
+    def sync(self):
+        """The queue is never emptied, so each sync also repeats every earlier item."""
+        sync_redemptions(attendant_id=self.attendants[1].id, items=self.offline_queue)
+
+    def split(self):
+        fuel_pass = self.choose_pass()
+        litres = self.choose_litres(fuel_pass)
+        portions = [litres, fuel_pass.remaining_litres - litres]
+        split_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, portions=portions)
+
+    def merge(self):
+        first = self.choose_pass()
+        second = self.choose_row(first.owner.passes.filter_usable())
+        merge_passes(owner_id=first.owner_id, pass_ids=[first.id, second.id])
+
+    def send(self):
+        fuel_pass = self.choose_pass()
+        litres = self.choose_litres(fuel_pass)
+        send_fuel(sender_id=fuel_pass.owner_id, pass_id=fuel_pass.id, litres=litres)
+
+    def close_transfer(self):
+        transfer = self.choose_row(Transfer.objects.filter(status="pending"))
+        [recipient] = [user for user in self.users if user.id != transfer.sender_id]
+        close = self.random.choice([claim_transfer, claim_transfer, decline_transfer, None])
+        if close:
+            close(user_id=recipient.id, claim_token=transfer.claim_token)
+        else:
+            cancel_transfer(sender_id=transfer.sender_id, claim_token=transfer.claim_token)
+
+    def refund(self):
+        fuel_pass = self.choose_pass()
+        refund_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, by_operator=True)
+
+    def replace_code(self):
+        fuel_pass = self.choose_pass()
+        request_new_code(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id)
+
+    def reverse(self):
+        reverse_redemption(self.choose_row(Redemption.objects, "redeemed_at").id)
+
+    def resolve_conflict(self):
+        conflict = self.choose_row(Redemption.objects.filter(IS_OPEN_CONFLICT), "redeemed_at")
+        resolve_conflict(conflict.id, self.random.choice(list(Resolution)))
+
+    def write_off_debt(self):
+        write_off_debt(self.choose_row(Debt.objects).id)
+
+    def advance_time(self):
+        self.clock.shift(timedelta(days=self.random.choice([0.001, 0.01, 1, 8, 120])))
+        if self.random.random() < 0.7:
+            expire_due_purchases()
+            expire_due_transfers()
+            expire_due_passes()
+
+
+def test_ledger_balances_after_any_sequence_of_operations(db, settings):
+    settings.PAYMENT_PROVIDERS = build_payment_providers("http://127.0.0.1:1")
+
+    run_state_machine_as_test(
+        WalletMachine, settings=hypothesis_settings(max_examples=8, stateful_step_count=14)
+    )
