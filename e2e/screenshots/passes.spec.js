@@ -3,7 +3,10 @@ import {
   callApi,
   captureScreen,
   createAccount,
+  captureWhenVisible,
+  editResponses,
   expect,
+  redeemPass,
   goOffline,
   test,
 } from '../support';
@@ -20,26 +23,6 @@ const OWNER = {
 const PASS_LIST_URL = `${API_URL}/passes?*`;
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-async function redeemPass(owner, passIndex, litres) {
-  const { token } = await createAccount({ attendant: true });
-  const pass = await callApi('GET', `/passes/${owner.passIds[passIndex]}`, owner);
-  const body = { id: crypto.randomUUID(), passCode: pass.shortCode, litres };
-  await callApi('POST', '/redemptions', { token, body });
-}
-
-/** Edits the real responses of `url`, for states that take days or a conflict to reach. */
-function editResponses(page, url, editBody) {
-  return page.route(url, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: editBody(await response.json()) });
-  });
-}
 
 function editPasses(page, changes) {
   return editResponses(page, PASS_LIST_URL, (body) => ({

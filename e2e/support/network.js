@@ -42,3 +42,11 @@ export async function goOnline(page) {
   await setIsApiReachable(page, true);
   await setIsConnected(page, true);
 }
+
+/** Edits the real responses of `url`, for states that take days or a conflict to reach. */
+export function editResponses(page, url, editBody) {
+  return page.route(url, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: editBody(await response.json()) });
+  });
+}

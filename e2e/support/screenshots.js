@@ -41,3 +41,8 @@ export async function captureScreen(page, name) {
     }
   }
 }
+
+export async function captureWhenVisible(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}

@@ -63,3 +63,11 @@ export async function runManagementCommand(...args) {
   );
   return stdout;
 }
+
+/** Records a fill by a new attendant. `owner` is a result of `createAccount`. */
+export async function redeemPass(owner, passIndex, litres) {
+  const { token } = await createAccount({ attendant: true });
+  const pass = await callApi('GET', `/passes/${owner.passIds[passIndex]}`, owner);
+  const body = { id: crypto.randomUUID(), passCode: pass.shortCode, litres };
+  await callApi('POST', '/redemptions', { token, body });
+}

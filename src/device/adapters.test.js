@@ -3,6 +3,8 @@ import { device } from './index';
 
 // The module extends a native class on import.
 jest.mock('expo-contacts', () => ({}));
+// The module requires its native part on import.
+jest.mock('react-native-maps', () => ({}));
 
 test.each(Object.keys(device))('the fake %s has every member of the real adapter', (name) => {
   const fakeMembers = Object.keys(createFakeDevice()[name]);
