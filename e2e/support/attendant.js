@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+
+import { scanQrCode } from './device';
+import { callApi, createAccount } from './server';
+
+/** Creates a motorist with one pass, and returns `{token, pass}`. */
+export async function createCustomer({ grade = 'unleaded', litres = 20 } = {}) {
+  const { token, passIds } = await createAccount({ passes: [{ grade, litres }] });
+  return { token, pass: await callApi('GET', `/passes/${passIds[0]}`, { token }) };
+}
+
+/** Opens a new attendant's scanner, and waits until the phone can verify passes offline. */
+export async function openScanner(openSignedInApp, options) {
+  const app = await openSignedInApp({ attendant: true, path: '/attendant', ...options });
+  await app.page.waitForFunction(() => localStorage.getItem('state.revocations') !== null);
+  return app;
+}
+
+export async function enterLitres(page, litres) {
+  for (const key of litres) {
+    const name = key === '.' ? 'Decimal point' : key;
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+}
+
+/** Scans `passCode` and confirms `litres`, which leaves the result on screen. */
+export async function recordFill(page, passCode, litres) {
+  await scanQrCode(page, passCode);
+  await enterLitres(page, litres);
+  await page.getByRole('button', { name: `Confirm ${litres} L` }).click();
+  await expect(page.getByRole('button', { name: 'Next customer' })).toBeVisible();
+}
