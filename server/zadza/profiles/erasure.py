@@ -9,6 +9,7 @@ from django.db.models.functions import Cast, Replace
 from zadza.accounts.identities import unlink_identities
 from zadza.accounts.models import OneTimeCode, User
 from zadza.common.models import IdempotencyRecord
+from zadza.fleets.erasure import erase_fleet_data
 from zadza.purchases.erasure import erase_payment_details
 from zadza.stations.attendants import remove_attendant
 from zadza.transfers.erasure import erase_transfer_data
@@ -47,6 +48,7 @@ ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     lambda user: remove_attendant(user.id),
     lambda user: erase_payment_details(user.id),
     erase_transfer_data,
+    erase_fleet_data,
     erase_stored_responses,
     erase_sign_in_data,
     erase_profile,

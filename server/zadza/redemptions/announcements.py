@@ -31,7 +31,7 @@ DEBT_SMS = SmsTemplate(
 
 def send_announcements() -> None:
     redemptions = Redemption.objects.filter(is_announced=False).order_by("synced_at")
-    process_in_batches(redemptions.select_related("owner", "station"), _announce_batch)
+    process_in_batches(redemptions.select_related("owner", "station", "fuel_pass"), _announce_batch)
 
 
 def _announce_batch(redemptions: Sequence[Redemption]) -> None:
@@ -43,6 +43,7 @@ def _announce_batch(redemptions: Sequence[Redemption]) -> None:
             publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
         if redemption.owner:
             _notify_owner(redemption, redemption.owner)
+            _notify_driver(redemption, redemption.owner.language)
     for station, conflicts in conflicts_by_station.items():
         _mail_conflicts(station, conflicts)
 
@@ -66,6 +67,13 @@ def _notify_owner(redemption: Redemption, owner: User) -> None:
     elif redemption.resolution == Resolution.CHARGED:
         publish_event(owner.id, EventType.CONFLICT, **ids)
         queue_sms(phone=owner.phone, text=render_sms(DEBT_SMS, redemption, owner.language))
+
+
+def _notify_driver(redemption: Redemption, language: str) -> None:
+    """A driver has no other way to see the balance, so the owner's `sms_receipts` is ignored."""
+    fuel_pass = redemption.fuel_pass
+    if fuel_pass and fuel_pass.is_assigned and redemption.status == RedemptionStatus.ACCEPTED:
+        queue_sms(phone=fuel_pass.driver_phone, text=render_sms(RECEIPT_SMS, redemption, language))
 
 
 def _mail_conflicts(station: Station, conflicts: Sequence[Redemption]) -> None:

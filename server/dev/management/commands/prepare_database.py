@@ -9,6 +9,7 @@ from psycopg import sql
 from redis import RedisError
 
 from dev.demo_data.accounts import create_accounts
+from dev.demo_data.fleet import create_fleet
 from dev.demo_data.operators import create_operators
 from dev.demo_data.stations import create_prices, create_stations
 from zadza.audits.services import run_audit
@@ -34,6 +35,7 @@ class Command(BaseCommand):
                 create_prices()
                 create_stations()
                 create_accounts()
+                create_fleet()
                 create_operators()
                 close_finished_weeks()
                 run_audit()

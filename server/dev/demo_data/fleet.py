@@ -1,0 +1,38 @@
+from decimal import Decimal
+from uuid import uuid4
+
+from dev.demo_data.accounts import ATTENDANT_PHONE
+from dev.fixtures import grant_pass
+from zadza.accounts.models import User
+from zadza.fleets.batches import BatchRow, send_batch
+from zadza.fleets.models import BatchKind
+from zadza.fleets.recipients import create_recipient
+from zadza.redemptions.online import redeem_online
+
+FLEET_OWNER_PHONE = "+263771000003"
+
+# Name, phone, plate, and the litres of each fill.
+DRIVERS = [
+    ("Farai Chikore", "+263771000011", "AFG 4821", ["22.5", "10"]),
+    ("Nomsa Dube", "+263771000012", "AEZ 1093", ["40"]),
+    ("Simba Mutasa", "+263771000013", "AGB 7754", ["15"]),
+    ("Tendai Gumbo", "+263771000014", "", []),
+]
+
+
+def create_fleet() -> None:
+    owner = User.objects.create(phone=FLEET_OWNER_PHONE, display_name="Rudo Marufu")
+    attendant = User.objects.get(phone=ATTENDANT_PHONE)
+    grant_pass(owner, grade="diesel", litres=400)
+    recipients = [
+        create_recipient(owner_id=owner.id, name=name, phone=phone, plate=plate)
+        for name, phone, plate, _ in DRIVERS
+    ]
+    rows = [BatchRow(recipient.id, Decimal(40)) for recipient in recipients]
+    send_batch(owner_id=owner.id, kind=BatchKind.DRIVER_PASS, grade="diesel", rows=rows)
+    for _, phone, _, fills in DRIVERS:
+        short_code = owner.passes.get(driver_phone=phone).short_code
+        for fill in fills:
+            redeem_online(
+                attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(fill)
+            )

@@ -1,0 +1,86 @@
+"""The SMS that drivers get, in the owner's language. Callers hold the owner's lock."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from math import ceil
+
+from django.utils import timezone
+
+from zadza.accounts.models import User
+from zadza.common.errors import RateLimitError
+from zadza.common.quantities import format_litres
+from zadza.fleets.models import CodeMessage
+from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.passes.models import FuelPass
+from zadza.transfers.announcements import format_sms_name
+
+WINDOW = timedelta(hours=24)
+MAX_CODES_PER_OWNER = 300
+MAX_CODES_PER_NUMBER = 10
+
+CODE_SMS = SmsTemplate(
+    en="Zadza: {litres} {grade} from {name}. Code {code}. "
+    "Works only at connected Zadza stations, until {date}. Keep it private.",
+    sn="Zadza: {litres} {grade} kubva kuna {name}. Kodhi {code}. "
+    "Inoshanda pazviteshi zvine netiweki chete, kusvika {date}.",
+    nd="Zadza: {litres} {grade} evela ku{name}. Ikhodi {code}. "
+    "Isebenza eziteshini ezilenethiwekhi kuphela, kuze kube {date}.",
+)
+REVOCATION_SMS = SmsTemplate(
+    en="Zadza: {name} took back {litres} {grade}. Code {code} no longer works.",
+    sn="Zadza: {name} atora zvakare {litres} {grade}. Kodhi {code} haichashandi.",
+    nd="Zadza: {name} usethethe njalo {litres} {grade}. Ikhodi {code} ayisasebenzi.",
+)
+
+
+class CodeSender:
+    """Sends codes within one transaction. Past a limit it raises, so no code goes unsent."""
+
+    def __init__(self, owner: User) -> None:
+        self.owner = owner
+        messages = CodeMessage.objects.filter(owner=owner)
+        messages.filter(created_at__lte=timezone.now() - WINDOW).delete()
+        self.recent_messages = list(messages.order_by("created_at"))
+
+    def send_code(self, fuel_pass: FuelPass) -> None:
+        phone = fuel_pass.driver_phone
+        _require_fewer_than(
+            MAX_CODES_PER_OWNER,
+            self.recent_messages,
+            "driver_sms_limit",
+            f"You can text drivers {MAX_CODES_PER_OWNER} codes a day. Try again tomorrow.",
+        )
+        _require_fewer_than(
+            MAX_CODES_PER_NUMBER,
+            [message for message in self.recent_messages if message.phone == phone],
+            "driver_number_sms_limit",
+            f"One number can get {MAX_CODES_PER_NUMBER} codes a day. Try again tomorrow.",
+        )
+        self.recent_messages.append(CodeMessage.objects.create(owner=self.owner, phone=phone))
+        queue_sms(phone=phone, text=_render_sms(CODE_SMS, self.owner, fuel_pass))
+
+
+def send_revocation_notice(owner: User, fuel_pass: FuelPass) -> None:
+    """It needs no limit of its own: each notice follows one code that was counted."""
+    queue_sms(phone=fuel_pass.driver_phone, text=_render_sms(REVOCATION_SMS, owner, fuel_pass))
+
+
+def _render_sms(template: SmsTemplate, owner: User, fuel_pass: FuelPass) -> str:
+    return template.render(
+        owner.language,
+        name=format_sms_name(owner),
+        litres=format_litres(fuel_pass.remaining_litres),
+        grade=fuel_pass.get_grade_display(),
+        code=f"{fuel_pass.short_code[:5]} {fuel_pass.short_code[5:]}",
+        date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
+    )
+
+
+def _require_fewer_than(
+    max_count: int, messages: Sequence[CodeMessage], error_code: str, error_message: str
+) -> None:
+    if len(messages) >= max_count:
+        delay = messages[0].created_at + WINDOW - timezone.now()
+        raise RateLimitError(
+            error_code, error_message, retry_after_seconds=ceil(delay.total_seconds())
+        )

@@ -1,0 +1,10 @@
+from zadza.accounts.models import User
+from zadza.fleets.models import CodeMessage
+
+
+def erase_fleet_data(user: User) -> None:
+    """Erase the user's recipients and batches. Call it under the user's lock."""
+    user.passes.exclude(driver_phone="").update(driver_phone="", driver_plate="")
+    user.batches.all().delete()
+    user.recipients.all().delete()
+    CodeMessage.objects.filter(owner=user).delete()

@@ -1,0 +1,86 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from zadza.accounts.base_views import UserApiView
+from zadza.common.idempotency import idempotent
+from zadza.common.pagination import CursorQuerySerializer, load_page
+from zadza.fleets.batches import send_batch
+from zadza.fleets.recipients import create_recipient, remove_recipient, update_recipient
+from zadza.fleets.selectors import get_batch, list_outcomes, list_recipients, summarize_fleet
+from zadza.fleets.serializers import (
+    BatchDetailSerializer,
+    BatchPageSerializer,
+    BatchSerializer,
+    FleetSerializer,
+    RecipientPageSerializer,
+    RecipientSerializer,
+    SendBatchSerializer,
+)
+
+RECIPIENT_PAGE_SIZE = 500
+
+
+class FleetView(UserApiView):
+    @extend_schema(responses=FleetSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(FleetSerializer(summarize_fleet(self.user.id)).data)
+
+
+class RecipientListView(UserApiView):
+    @extend_schema(
+        operation_id="recipients_list",
+        parameters=[CursorQuerySerializer],
+        responses=RecipientPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        query = self.validate_query(CursorQuerySerializer)
+        page = load_page(list_recipients(self.user.id), page_size=RECIPIENT_PAGE_SIZE, **query)
+        return Response(RecipientPageSerializer(page).data)
+
+    @extend_schema(request=RecipientSerializer, responses={201: RecipientSerializer})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        data = self.validate_body(RecipientSerializer)
+        recipient = create_recipient(owner_id=self.user.id, **data)
+        return Response(RecipientSerializer(recipient).data, status=201)
+
+
+class RecipientDetailView(UserApiView):
+    @extend_schema(request=RecipientSerializer, responses=RecipientSerializer)
+    def put(self, request: Request, recipient_id: UUID) -> Response:
+        data = self.validate_body(RecipientSerializer)
+        recipient = update_recipient(owner_id=self.user.id, recipient_id=recipient_id, **data)
+        return Response(RecipientSerializer(recipient).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, recipient_id: UUID) -> Response:
+        remove_recipient(owner_id=self.user.id, recipient_id=recipient_id)
+        return Response(status=204)
+
+
+class BatchListView(UserApiView):
+    @extend_schema(
+        operation_id="batches_list",
+        parameters=[CursorQuerySerializer],
+        responses=BatchPageSerializer,
+    )
+    def get(self, request: Request) -> Response:
+        page = load_page(self.user.batches.all(), **self.validate_query(CursorQuerySerializer))
+        return Response(BatchPageSerializer(page).data)
+
+    @extend_schema(request=SendBatchSerializer, responses={201: BatchSerializer})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        batch = send_batch(owner_id=self.user.id, **self.validate_body(SendBatchSerializer))
+        return Response(BatchSerializer(batch).data, status=201)
+
+
+class BatchDetailView(UserApiView):
+    @extend_schema(responses=BatchDetailSerializer)
+    def get(self, request: Request, batch_id: UUID) -> Response:
+        batch = get_batch(self.user.id, batch_id)
+        detail = {"batch": batch, "outcomes": list_outcomes(batch)}
+        return Response(BatchDetailSerializer(detail).data)
