@@ -499,6 +499,294 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /batches:
+    get:
+      operationId: batches_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - batches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: batches_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - batches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendBatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Batch'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /batches/{batch_id}:
+    get:
+      operationId: batches_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: batch_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - batches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /driver-passes/{pass_id}/resend-code:
+    post:
+      operationId: driver_passes_resend_code_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - driver-passes
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /driver-passes/{pass_id}/revoke:
+    post:
+      operationId: driver_passes_revoke_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - driver-passes
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /drivers:
+    get:
+      operationId: drivers_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - drivers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /drivers/{recipient_id}:
+    get:
+      operationId: drivers_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: recipient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drivers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /drivers/{recipient_id}/redemptions:
+    get:
+      operationId: drivers_redemptions_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      - in: path
+        name: recipient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - drivers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DriverRedemptionPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /drivers/statement:
+    get:
+      operationId: drivers_statement_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: month
+        schema:
+          type: string
+          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+        required: true
+      tags:
+      - drivers
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /fleet:
+    get:
+      operationId: fleet_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - fleet
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fleet'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me:
     get:
       operationId: me_retrieve
@@ -1456,6 +1744,126 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /recipients:
+    get:
+      operationId: recipients_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 200
+      tags:
+      - recipients
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipientPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: recipients_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipientRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipient'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /recipients/{recipient_id}:
+    put:
+      operationId: recipients_update
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: recipient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecipientRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipient'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    delete:
+      operationId: recipients_destroy
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: recipient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /redemptions:
     post:
       operationId: redemptions_create
@@ -2136,6 +2544,100 @@ components:
           pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
       required:
       - month
+    Batch:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - driver_pass
+          - gift
+          type: string
+          description: |-
+            * `driver_pass` - Driver Pass
+            * `gift` - Gift
+          x-spec-enum-id: 61c8902190dcd221
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        recipientCount:
+          type: integer
+        sourcePassIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - grade
+      - id
+      - kind
+      - litres
+      - recipientCount
+      - sourcePassIds
+    BatchDetail:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        batch:
+          $ref: '#/components/schemas/Batch'
+        outcomes:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipientOutcome'
+      required:
+      - batch
+      - outcomes
+    BatchPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Batch'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    BatchRowRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - litres
+      - recipientId
     Blocker:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2229,6 +2731,163 @@ components:
       required:
       - blockers
       - creditBalance
+    Driver:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        phone:
+          type: string
+        plate:
+          type: string
+          default: ''
+        isRemoved:
+          type: boolean
+          readOnly: true
+        assignedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        usedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        leftLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - assignedLitres
+      - id
+      - isRemoved
+      - leftLitres
+      - name
+      - phone
+      - usedLitres
+    DriverDetail:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        driver:
+          $ref: '#/components/schemas/Driver'
+        passes:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverPass'
+      required:
+      - driver
+      - passes
+    DriverPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Driver'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    DriverPass:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        originalLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        shortCode:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - grade
+      - id
+      - originalLitres
+      - remainingLitres
+      - shortCode
+    DriverRedemption:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+        stationName:
+          type: string
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        redeemedAt:
+          type: string
+          format: date-time
+      required:
+      - grade
+      - id
+      - litres
+      - redeemedAt
+      - stationName
+    DriverRedemptionPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverRedemption'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     Error:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2249,6 +2908,24 @@ components:
       - code
       - fields
       - message
+    Fleet:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        recipientCount:
+          type: integer
+        driverCount:
+          type: integer
+          description: Drivers who have litres left.
+        leftLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - driverCount
+      - leftLitres
+      - recipientCount
     IdentityTicketRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3097,6 +3774,110 @@ components:
       required:
       - next
       - results
+    Recipient:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        phone:
+          type: string
+        plate:
+          type: string
+          default: ''
+        isRemoved:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - isRemoved
+      - name
+      - phone
+    RecipientOutcome:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        recipient:
+          $ref: '#/components/schemas/Recipient'
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        leftLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: 0 for a gift.
+        status:
+          enum:
+          - active
+          - cancelled
+          - claimed
+          - consumed
+          - declined
+          - expired
+          - pending
+          - revoked
+          type: string
+          description: |-
+            * `active` - active
+            * `cancelled` - cancelled
+            * `claimed` - claimed
+            * `consumed` - consumed
+            * `declined` - declined
+            * `expired` - expired
+            * `pending` - pending
+            * `revoked` - revoked
+          x-spec-enum-id: 3200f8e51c74f3fd
+        passId:
+          type: string
+          format: uuid
+      required:
+      - leftLitres
+      - litres
+      - passId
+      - recipient
+      - status
+    RecipientPage:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipient'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
+    RecipientRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        phone:
+          type: string
+          minLength: 1
+        plate:
+          type: string
+          default: ''
+      required:
+      - name
+      - phone
     RedeemRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3352,6 +4133,39 @@ components:
       required:
       - next
       - results
+    SendBatchRequest:
+      type: object
+      description: Fields are declared and validated in snake_case, and are camelCase
+        on the wire.
+      properties:
+        kind:
+          enum:
+          - driver_pass
+          - gift
+          type: string
+          description: |-
+            * `driver_pass` - Driver Pass
+            * `gift` - Gift
+          x-spec-enum-id: 61c8902190dcd221
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/BatchRowRequest'
+      required:
+      - grade
+      - kind
+      - rows
     SendCodeRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
