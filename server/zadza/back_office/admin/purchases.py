@@ -2,11 +2,12 @@ from functools import partial
 from typing import Any
 
 from django.contrib import admin
+from django.db import transaction
 from django.db.models import Q
 
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
 from zadza.back_office.admin.fields import DollarsField
-from zadza.back_office.admin.operations import Operation, ReasonForm
+from zadza.back_office.admin.operations import Operation, OperationForm, ReasonForm
 from zadza.back_office.admin.tables import build_ledger_table, render_purchase_status
 from zadza.back_office.metrics import build_stuck_purchase_filter
 from zadza.back_office.presentation import (
@@ -18,6 +19,7 @@ from zadza.back_office.presentation import (
     render_link,
 )
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.reconciliation import query_now
 from zadza.purchases.unmatched_payments import resolve_review
 
 
@@ -55,7 +57,7 @@ class PurchaseAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["user"]
     ordering = ["-created_at"]
-    actions_detail = ["close_review"]
+    actions_detail = ["check_payment", "close_review"]
 
     def list_facts(self, purchase: Purchase) -> Facts:
         facts: Facts = {
@@ -81,6 +83,19 @@ class PurchaseAdmin(ReadOnlyAdmin):
 
     def list_tables(self, request: Any, purchase: Purchase) -> list[Table]:
         return [build_ledger_table(reference_id=purchase.id)]
+
+    @Operation(
+        title="Check with provider",
+        icon="sync",
+        permission="purchases.view_purchase",
+        explanation="Zadza asks the provider about this payment now. Nobody is charged twice.",
+        form_class=OperationForm,
+        is_available=lambda purchase: purchase.is_pending or purchase.next_check_at is not None,
+    )
+    def check_payment(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
+        # No network call may happen inside the operation's transaction.
+        transaction.on_commit(lambda: query_now(purchase))
+        return "This is the latest status from the provider."
 
     @Operation(
         title="Close review",

@@ -1,0 +1,181 @@
+from decimal import Decimal
+
+import pytest
+from django.contrib.admin.models import LogEntry
+
+from tests.back_office.helpers import get_form_errors, run_operation
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    get_error,
+    redeem,
+    reload,
+    sync,
+)
+from zadza.credits.services import get_credit_balance
+from zadza.passes.models import Debt
+from zadza.purchases.models import Purchase
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import Redemption, Resolution
+from zadza.settlements.models import Statement
+
+
+@pytest.fixture(autouse=True)
+def _audit_ledger(db):
+    yield
+    assert_ledger_balances()
+
+
+def test_a_refund_credits_the_cost_of_the_unused_litres(support, fuel_pass, fill):
+    run_operation(support, fuel_pass, "refund")
+
+    assert get_credit_balance(fuel_pass.owner_id) == Decimal("19.20")
+
+
+def test_an_operation_needs_a_reason(support, fuel_pass):
+    response = run_operation(support, fuel_pass, "refund", reason="  ")
+
+    assert (list(get_form_errors(response)), reload(fuel_pass).status) == (["reason"], "active")
+
+
+def test_an_operation_is_logged_with_its_operator_and_values(finance, conflict):
+    run_operation(finance, conflict, "resolve", resolution="declined")
+
+    entry = LogEntry.objects.get(user=finance.operator, object_id=conflict.id)
+    assert entry.get_change_message() == (
+        "Resolve conflict. Decision: Decline to pay the station. Reason: Case 114."
+    )
+
+
+def test_the_log_does_not_name_a_customer(support, user):
+    run_operation(support, user, "suspend")
+
+    assert LogEntry.objects.get().object_repr == f"Customer {user.id}"
+
+
+def test_a_refusal_is_a_form_error_and_is_not_logged(support, fuel_pass):
+    run_operation(support, fuel_pass, "refund")
+
+    response = run_operation(support, fuel_pass, "refund")
+
+    assert get_form_errors(response) == {"__all__": "This pass was refunded."}
+    assert LogEntry.objects.count() == 1
+
+
+def test_a_reversal_returns_the_litres(support, fuel_pass, fill):
+    run_operation(support, fill, "reverse")
+
+    assert reload(fuel_pass).remaining_litres == 20
+
+
+@pytest.mark.parametrize(
+    ("resolution", "remaining_litres"), [("charged", 0), ("written_off", 20), ("declined", 20)]
+)
+def test_only_a_charge_takes_a_conflicts_litres_from_the_owner(
+    finance, conflict, fuel_pass, resolution, remaining_litres
+):
+    run_operation(finance, conflict, "resolve", resolution=resolution)
+
+    assert reload(conflict).resolution == resolution
+    assert reload(fuel_pass).remaining_litres == remaining_litres
+
+
+def test_paying_for_an_unreadable_code_needs_a_grade(finance, attendant):
+    sync(attendant, build_sync_item("unreadable", "5"))
+
+    response = run_operation(finance, Redemption.objects.get(), "resolve", resolution="written_off")
+
+    assert "Choose the grade" in get_form_errors(response)["__all__"]
+
+
+def test_the_chosen_grade_prices_an_unreadable_code(finance, attendant):
+    sync(attendant, build_sync_item("unreadable", "5"))
+    conflict = Redemption.objects.get()
+
+    run_operation(finance, conflict, "resolve", resolution="written_off", grade="diesel")
+
+    assert reload(conflict).price_per_litre == Decimal("1.52")
+
+
+def test_a_debt_can_be_written_off(finance, conflict):
+    resolve_conflict(conflict.id, Resolution.CHARGED)
+
+    run_operation(finance, Debt.objects.get(), "write_off")
+
+    assert Debt.objects.get().outstanding_litres == 0
+
+
+def test_a_suspension_signs_the_customer_out(support, user, client):
+    run_operation(support, user, "suspend")
+
+    assert client.get("/passes").status_code == 401
+
+
+def test_a_suspension_stops_saved_codes(support, fuel_pass, attendant):
+    run_operation(support, fuel_pass.owner, "suspend")
+    run_operation(support, fuel_pass.owner, "reinstate")
+
+    assert redeem(attendant, fuel_pass.short_code, "5").status_code == 404
+
+
+def test_a_reinstated_customer_is_no_longer_suspended(support, user):
+    run_operation(support, user, "suspend")
+
+    run_operation(support, user, "reinstate")
+
+    assert not reload(user).is_suspended
+
+
+def test_a_removed_attendant_cannot_redeem(support, attendant, fuel_pass):
+    run_operation(support, attendant, "remove_from_station")
+
+    assert get_error(redeem(attendant, fuel_pass.short_code, "5")) == (403, "not_attendant")
+
+
+def test_closing_a_review_credits_the_buyer(finance, user):
+    purchase = Purchase.objects.create(
+        user=user, grade="diesel", litres=5, price_per_litre=2, amount=10, needs_review=True
+    )
+
+    run_operation(finance, purchase, "close_review", credit_amount="$9,50")
+
+    assert (get_credit_balance(user.id), reload(purchase).needs_review) == (Decimal("9.50"), False)
+
+
+def test_finance_marks_a_statement_paid_with_a_reference(finance, statement):
+    run_operation(finance, statement, "mark_paid", reference=" RTGS-20481 ")
+
+    statement = reload(statement)
+    assert (statement.payment_reference, statement.paid_by) == ("RTGS-20481", finance.operator)
+
+
+def test_a_statement_cannot_be_paid_twice(finance, statement):
+    run_operation(finance, statement, "mark_paid", reference="RTGS-1")
+
+    response = run_operation(finance, statement, "mark_paid", reference="RTGS-2")
+
+    assert "already paid, with reference RTGS-1" in get_form_errors(response)["__all__"]
+
+
+def test_a_statement_that_differs_from_the_ledger_cannot_be_paid(finance, statement):
+    Statement.objects.update(litres=80)
+
+    response = run_operation(finance, statement, "mark_paid", reference="RTGS-1")
+
+    assert "differs from the ledger" in get_form_errors(response)["__all__"]
+
+
+def test_finance_downloads_a_statement(finance, statement):
+    response = run_operation(finance, statement, "download")
+
+    assert response.text.splitlines()[-1] == ",,Total,,8.0,,12.80"
+
+
+def test_finance_mails_a_statement_again(
+    finance, statement, mailoutbox, django_capture_on_commit_callbacks
+):
+    for _ in range(2):
+        with django_capture_on_commit_callbacks(execute=True):
+            run_operation(finance, statement, "mail_again")
+
+    assert len(mailoutbox) == 2

@@ -1,0 +1,81 @@
+import pytest
+from django.contrib import admin
+
+from tests.back_office.helpers import build_operation_url, read_page, run_operation
+from zadza.audits.services import run_audit
+from zadza.back_office.presentation import build_list_url, build_record_url
+from zadza.purchases.models import PaymentMethodPause
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import Resolution
+from zadza.stations.attendants import create_invite
+from zadza.stations.models import SalesPause
+
+
+@pytest.mark.parametrize(
+    ("role", "record_name", "operation"),
+    [
+        ("finance", "fuel_pass", "refund"),
+        ("finance", "fill", "reverse"),
+        ("finance", "user", "suspend"),
+        ("finance", "attendant", "remove_from_station"),
+        ("support", "conflict", "resolve"),
+        ("support", "statement", "mark_paid"),
+        ("support", "statement", "download"),
+    ],
+)
+def test_a_role_cannot_run_the_other_roles_operation(request, role, record_name, operation):
+    client, record = request.getfixturevalue(role), request.getfixturevalue(record_name)
+
+    assert run_operation(client, record, operation).status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("role", "path"),
+    [
+        ("support", "settlements/statement/"),
+        ("support", "stations/price/add/"),
+        ("support", "stations/salespause/add/"),
+        ("support", "back_office/operator/"),
+        ("finance", "stations/station/add/"),
+        ("finance", "back_office/operator/"),
+    ],
+)
+def test_a_role_cannot_open_the_other_roles_page(request, role, path):
+    assert request.getfixturevalue(role).get(f"/admin/{path}").status_code == 403
+
+
+def test_a_page_offers_only_the_roles_operations(support, conflict):
+    page = read_page(support, build_record_url(conflict))
+
+    assert build_operation_url(conflict, "reverse") in page
+    assert build_operation_url(conflict, "resolve") not in page
+
+
+def test_finance_cannot_read_invite_codes(finance, attendant):
+    invite = create_invite(attendant.station)
+
+    assert invite.code[:5] not in read_page(finance, build_record_url(attendant.station))
+
+
+def test_no_page_shows_a_short_code(administrator, fuel_pass):
+    assert fuel_pass.short_code not in read_page(administrator, build_record_url(fuel_pass))
+
+
+@pytest.mark.parametrize("record_name", ["fuel_pass", "fill", "user", "statement"])
+@pytest.mark.parametrize("view", ["change", "delete"])
+def test_not_even_an_administrator_can_edit_a_balance(request, administrator, record_name, view):
+    record = request.getfixturevalue(record_name)
+
+    assert run_operation(administrator, record, view, post="yes").status_code == 403
+
+
+def test_every_list_and_record_page_renders(administrator, statement, conflict, user):
+    resolve_conflict(conflict.id, Resolution.CHARGED)
+    run_operation(administrator, user, "suspend")
+    SalesPause.objects.create(grade="diesel")
+    PaymentMethodPause.objects.create(method="card")
+    run_audit()
+
+    for model in admin.site._registry:
+        read_page(administrator, build_list_url(model))
+        assert "Zadza" in read_page(administrator, build_record_url(model.objects.first()))

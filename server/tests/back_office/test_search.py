@@ -1,0 +1,87 @@
+import pytest
+
+from tests.back_office.helpers import read_page
+from tests.factories import UserFactory
+from zadza.back_office.lineage import list_ancestors, list_children
+from zadza.back_office.presentation import build_record_url
+from zadza.passes.models import FuelPass
+from zadza.purchases.models import Purchase
+
+
+def search(client, query):
+    return client.post("/admin/search/", {"query": query})
+
+
+def split_pass(client, fuel_pass):
+    response = client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["5", "15"]})
+    return [FuelPass.objects.get(id=child["id"]) for child in response.json()["passes"]]
+
+
+@pytest.mark.parametrize("query", ["077 123 4567", "+263 77 123 4567", "\u202a0771234567\u202c"])
+def test_a_phone_number_finds_its_customer(support, query):
+    customer = UserFactory(phone="+263771234567")
+
+    assert search(support, query).url == build_record_url(customer)
+
+
+def test_a_short_code_finds_its_pass(support, fuel_pass):
+    FuelPass.objects.update(short_code="7K4M0Q2XH1")
+
+    assert search(support, "7k4mo-q2xhl").url == build_record_url(fuel_pass)
+
+
+@pytest.mark.parametrize("query", ["zd 123456789012", "123456789012", "mp270110.1204.a1"])
+def test_our_reference_or_the_providers_finds_a_purchase(support, fuel_pass, query):
+    Purchase.objects.update(reference="ZD-123456789012", provider_ref="MP270110.1204.A1")
+
+    assert search(support, query).url == build_record_url(fuel_pass.purchase)
+
+
+def test_several_matches_are_listed(support, fuel_pass, user):
+    Purchase.objects.update(provider_ref=user.phone)
+
+    page = search(support, user.phone).text
+
+    assert build_record_url(user) in page
+    assert build_record_url(fuel_pass.purchase) in page
+
+
+@pytest.mark.parametrize("query", ["nothing", "a\x00b", "9" * 5000])
+def test_a_query_without_a_match_says_so(support, fuel_pass, query):
+    assert "Nothing matches" in search(support, query).text
+
+
+def test_lineage_reaches_every_ancestor_through_a_merge(client, fuel_pass):
+    portions = split_pass(client, fuel_pass)
+    response = client.post("/passes/merge", {"passIds": [portion.id for portion in portions]})
+
+    merged_pass = FuelPass.objects.get(id=response.json()["id"])
+
+    assert list_ancestors(merged_pass) == [fuel_pass, *portions]
+
+
+def test_lineage_lists_the_children_of_a_split(client, fuel_pass):
+    portions = split_pass(client, fuel_pass)
+
+    assert list_children(fuel_pass) == portions
+
+
+def test_lineage_lists_the_child_of_each_merged_pass(client, fuel_pass):
+    portions = split_pass(client, fuel_pass)
+    response = client.post("/passes/merge", {"passIds": [portion.id for portion in portions]})
+
+    merged_pass = FuelPass.objects.get(id=response.json()["id"])
+
+    assert [list_children(portion) for portion in portions] == [[merged_pass], [merged_pass]]
+
+
+def test_a_pass_page_shows_its_ledger(support, fuel_pass, fill):
+    page = read_page(support, build_record_url(fuel_pass))
+
+    assert "<td>−8.0 L</td><td>−$12.80</td>" in page
+
+
+def test_a_customers_name_stays_text(support):
+    customer = UserFactory(display_name="<b>Tariro</b>")
+
+    assert "<b>Tariro" not in read_page(support, build_record_url(customer))

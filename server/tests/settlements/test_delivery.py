@@ -1,0 +1,78 @@
+from smtplib import SMTPServerDisconnected
+from unittest.mock import patch
+
+import pytest
+from anymail.message import AnymailMessage
+
+from tests.factories import create_attendant
+from tests.helpers import reload, run_concurrently, transactional
+from zadza.settlements.closing import WEEK, close_finished_weeks
+from zadza.settlements.delivery import RETRY_DELAY, deliver_due_statements
+from zadza.settlements.models import Statement
+
+
+@pytest.fixture
+def statement(record_fill, time_machine):
+    record_fill("12.5")
+    time_machine.shift(WEEK)
+    close_finished_weeks()
+    return Statement.objects.get()
+
+
+def test_the_stored_file_lists_each_fill_and_the_total(statement):
+    deliver_due_statements()
+
+    with reload(statement).file.open("rb") as file:
+        rows = file.read().decode("utf-8-sig").splitlines()
+    assert rows == [
+        "Fill,Dispensed at,Type,Grade,Litres,Price (USD),Amount (USD)",
+        f"{statement.lines.get().redemption_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
+        ",,Total,,12.5,,20.00",
+    ]
+
+
+def test_the_station_gets_the_totals_and_the_file_by_mail(statement, mailoutbox):
+    deliver_due_statements()
+
+    [message] = mailoutbox
+    assert message.to == ["avondale@stations.example"]
+    assert "Total: 12.5 L, USD 20.00" in message.body
+    assert message.attachments[0].filename == "zadza-avondale-service-station-2027-03-01.csv"
+
+
+def test_a_mailed_statement_is_not_mailed_again(statement, mailoutbox, time_machine):
+    deliver_due_statements()
+    time_machine.shift(2 * RETRY_DELAY)
+
+    deliver_due_statements()
+
+    assert len(mailoutbox) == 1
+
+
+def test_a_failed_mail_is_retried(statement, mailoutbox, time_machine):
+    with patch.object(AnymailMessage, "send", side_effect=SMTPServerDisconnected):
+        deliver_due_statements()
+    time_machine.shift(RETRY_DELAY)
+
+    deliver_due_statements()
+
+    assert len(mailoutbox) == 1
+
+
+def test_one_failure_does_not_stop_other_stations(record_fill, time_machine):
+    record_fill("10")
+    record_fill("5", by=create_attendant())
+    time_machine.shift(WEEK)
+    close_finished_weeks()
+
+    with patch.object(AnymailMessage, "send", side_effect=[SMTPServerDisconnected, 1]):
+        deliver_due_statements()
+
+    assert Statement.objects.exclude(mailed_at=None).count() == 1
+
+
+@transactional
+def test_concurrent_runs_mail_once(statement, mailoutbox):
+    run_concurrently(*[deliver_due_statements] * 4)
+
+    assert len(mailoutbox) == 1
