@@ -29,11 +29,11 @@ async function captureVariant(page, label) {
 }
 
 /**
- * Saves the current screen as screenshots/<domain>/<name>-<width>-<scheme>.png for both phones and
- * both color schemes, and leaves the page on the regular phone in light mode.
+ * Saves the current screen as screenshots/<domain>/<name>-<width>-<scheme>.png for each of
+ * `screens` in both color schemes, and leaves the page on the last one in light mode.
  */
-export async function captureScreen(page, name) {
-  for (const phone of [PHONES.small, PHONES.regular]) {
+export async function captureScreen(page, name, screens = [PHONES.small, PHONES.regular]) {
+  for (const phone of screens) {
     await emulatePhone(page, phone);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });

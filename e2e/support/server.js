@@ -7,8 +7,8 @@ import { ROOT_DIRECTORY } from '../../scripts/environment';
 import { API_URL, environment } from './environment';
 
 /** Calls the real API and returns the JSON body. Throws unless the status is 2xx. */
-export async function callApi(method, path, { token, body } = {}) {
-  const response = await fetch(`${API_URL}${path}`, {
+export async function callApi(method, path, { token, body, baseUrl = API_URL } = {}) {
+  const response = await fetch(`${baseUrl}${path}`, {
     method,
     headers: {
       'Content-Type': 'application/json',
@@ -55,11 +55,15 @@ export async function waitForSmsCode(phone) {
 }
 
 /** Runs `manage.py` with `args` on the database of the tests, and returns its standard output. */
-export async function runManagementCommand(...args) {
+export function runManagementCommand(...args) {
+  return runManagementCommandWith(environment, args);
+}
+
+export async function runManagementCommandWith(env, args) {
   const { stdout } = await promisify(execFile)(
     'poetry',
     ['-C', 'server', 'run', 'python', 'manage.py', ...args],
-    { cwd: ROOT_DIRECTORY, env: environment },
+    { cwd: ROOT_DIRECTORY, env },
   );
   return stdout;
 }

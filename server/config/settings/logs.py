@@ -1,4 +1,8 @@
+import logging
+
 from config.settings.environment import env
+
+logging.captureWarnings(True)
 
 LOGGING = {
     "version": 1,

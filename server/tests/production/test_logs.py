@@ -28,7 +28,7 @@ def test_a_failed_task_is_logged_without_its_arguments(read_log, caplog):
 
 
 def test_a_crash_is_logged_with_its_request_id_and_stack_but_not_its_path(db, read_log, caplog):
-    with patch("zadza.common.views.PublicApiView.initial", side_effect=KeyError(PHONE)):
+    with patch("rest_framework.views.APIView.initial", side_effect=KeyError(PHONE)):
         response = Client(raise_request_exception=False).get("/transfers/secretclaimtoken")
 
     [entry] = [entry for entry in read_log() if "exception" in entry]

@@ -24,9 +24,10 @@ def test_the_stored_file_lists_each_fill_and_the_total(statement):
 
     with reload(statement).file.open("rb") as file:
         rows = file.read().decode("utf-8-sig").splitlines()
+    fill_id = statement.lines.get().redemption_id
     assert rows == [
         "Fill,Dispensed at,Type,Grade,Litres,Price (USD),Amount (USD)",
-        f"{statement.lines.get().redemption_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
+        f"{fill_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
         ",,Total,,12.5,,20.00",
     ]
 

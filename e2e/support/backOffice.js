@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+
+import { API_URL } from './environment';
+import { callApi } from './server';
+
+export const DESKTOP = { viewport: { width: 1360, height: 900 }, insets: { top: 0, bottom: 0 } };
+
+/** Signs in to the back office as the demo `operator`, `support` or `finance`. */
+export async function signInOperator(page, username) {
+  const { code } = await callApi('GET', `/dev/operator-code?username=${username}`);
+  await page.goto(`${API_URL}/admin/`);
+  await page.getByLabel('Username').fill(username);
+  await page.getByLabel('Password').fill('zadza-demo-password');
+  await page.getByLabel('Authenticator code').fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Open conflicts')).toBeVisible();
+}
+
+/** Opens one of the sidebar's lists. A link's name starts with the name of its icon. */
+export function openList(page, title) {
+  return page
+    .locator('#nav-sidebar-apps')
+    .getByRole('link', { name: new RegExp(`${title}$`) })
+    .click();
+}
+
+export function openFirstRow(page) {
+  return page.locator('#result_list tbody a').first().click();
+}
+
+export async function searchBackOffice(page, query) {
+  const field = page.getByRole('searchbox', { name: /Search by phone/ }).first();
+  await field.fill(query);
+  await field.press('Enter');
+}
+
+/** Runs the operation `title` of the open record. `values` maps field labels to text. */
+export async function runOperation(page, title, values = {}) {
+  await page.getByRole('link', { name: title }).click();
+  for (const [label, value] of Object.entries(values)) await page.getByLabel(label).fill(value);
+  await page.getByRole('button', { name: title }).click();
+}
+
+/** Returns the value that a record's page shows beside `label`. */
+export function getFact(page, label) {
+  return page.locator(`dt:text-is("${label}") + dd`);
+}
