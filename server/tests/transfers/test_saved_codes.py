@@ -1,0 +1,112 @@
+"""What a code that the sender saved, or showed at an offline station, can do after a send."""
+
+import pytest
+
+from tests.factories import buy_pass
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    issue_token,
+    redeem,
+    reload,
+    sum_usable_litres,
+    sync,
+)
+from tests.transfers.helpers import create_transfer, post_action
+from zadza.passes.debts import sum_debts_by_grade
+
+
+def sum_owed_litres(user):
+    return sum(debt["litres"] for debt in sum_debts_by_grade(user.id))
+
+
+def send_and_claim(fuel_pass, recipient, litres=None):
+    post_action(recipient, create_transfer(fuel_pass, litres=litres), "claim")
+
+
+def test_pass_in_transfer_cannot_be_redeemed(attendant, fuel_pass, link_transfer):
+    response = redeem(attendant, reload(fuel_pass).short_code, 5)
+
+    assert response.json()["code"] == "pass_pending_transfer"
+
+
+def test_sender_cannot_read_the_new_code(client, fuel_pass, link_transfer):
+    body = client.get(f"/passes/{fuel_pass.id}").json()
+
+    assert (body["shortCode"], body["offlineToken"]) == (None, None)
+
+
+@pytest.mark.parametrize("code_type", ["qr", "short"])
+def test_saved_code_fails_online_after_a_claim(attendant, recipient, fuel_pass, code_type):
+    saved_code = {"qr": issue_token(fuel_pass), "short": fuel_pass.short_code}[code_type]
+    send_and_claim(fuel_pass, recipient)
+
+    assert redeem(attendant, saved_code, 5).status_code in (404, 409)
+    assert sum_usable_litres(recipient) == 20
+
+
+@pytest.mark.parametrize(("mode", "expected_debt"), [("offline", 8), ("online", 0)])
+def test_saved_code_never_debits_the_recipient_by_sync(
+    user, attendant, recipient, fuel_pass, mode, expected_debt
+):
+    saved_token = issue_token(fuel_pass)
+    send_and_claim(fuel_pass, recipient)
+
+    [result] = sync(attendant, build_sync_item(saved_token, 8, mode=mode))
+
+    assert result["status"] == "rejected_conflict"
+    assert (sum_usable_litres(recipient), sum_owed_litres(user)) == (20, expected_debt)
+    assert_ledger_balances()
+
+
+def test_recipients_code_redeems(attendant, recipient, fuel_pass):
+    send_and_claim(fuel_pass, recipient)
+
+    assert redeem(attendant, issue_token(fuel_pass), 5).status_code == 201
+
+
+def test_offline_fill_before_a_partial_send_is_charged_once(user, attendant, recipient, fuel_pass):
+    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+    send_and_claim(fuel_pass, recipient, litres=5)
+
+    sync(attendant, offline_fill)
+    sync(attendant, offline_fill)
+
+    assert (sum_usable_litres(user), sum_owed_litres(user)) == (7, 0)
+    assert sum_usable_litres(recipient) == 5
+    assert_ledger_balances()
+
+
+def test_offline_fill_before_a_whole_send_is_owed_once(user, attendant, recipient, fuel_pass):
+    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+    transfer = create_transfer(fuel_pass)
+
+    sync(attendant, offline_fill)
+    post_action(recipient, transfer, "claim")
+    sync(attendant, offline_fill)
+
+    assert (sum_owed_litres(user), sum_usable_litres(recipient)) == (8, 20)
+    assert_ledger_balances()
+
+
+def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
+    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+    transfer = create_transfer(fuel_pass)
+    sync(attendant, offline_fill)
+
+    post_action(user, transfer, "cancel")
+
+    assert (sum_usable_litres(user), sum_owed_litres(user)) == (12, 0)
+    assert_ledger_balances()
+
+
+def test_claimed_pass_repays_the_recipients_debt(attendant, recipient, link_transfer):
+    recipients_pass = buy_pass(recipient)
+    offline_fill = build_sync_item(issue_token(recipients_pass), 8)
+    create_transfer(recipients_pass)
+    sync(attendant, offline_fill)
+
+    post_action(recipient, link_transfer, "claim")
+
+    assert (sum_usable_litres(recipient), sum_owed_litres(recipient)) == (12, 0)
+    assert_ledger_balances()

@@ -1,0 +1,131 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { buildPass, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const findCheckbox = (name) => screen.findByRole('checkbox', { name });
+
+function openAction(routeName, pass, otherPasses = []) {
+  const data = { passes: [pass, ...otherPasses] };
+  return renderApp({ data, route: [routeName, { passId: pass.id }] });
+}
+
+describe('Split', () => {
+  async function splitEvenly() {
+    const app = await openAction('Split', buildPass({ remainingLitres: '12.5' }));
+    await app.user.press(await findButton('Split evenly'));
+    return app;
+  }
+
+  test('shows the remainder and disables Confirm until the sum is exact', async () => {
+    await openAction('Split', buildPass());
+
+    fireEvent.changeText(await screen.findByLabelText('Litres for pass 1'), '12,5');
+
+    expect(screen.getByText(/7.5 L still to share out/)).toBeVisible();
+    expect(await findButton('Confirm')).toBeDisabled();
+  });
+
+  test('sends even portions', async () => {
+    const { user } = await splitEvenly();
+
+    await user.press(await findButton('Confirm'));
+
+    expect(await screen.findByText('Your pass is split')).toBeVisible();
+    const request = apiServer.requests.find(({ path }) => path.endsWith('/split'));
+    expect(request.body).toEqual({ portions: ['6.3', '6.2'] });
+  });
+
+  test('replaces the cached pass even if the refetch fails', async () => {
+    const { user } = await splitEvenly();
+    apiServer.override('GET', '/passes', () => HttpResponse.error());
+
+    await user.press(await findButton('Confirm'));
+    await user.press(await findButton('Done'));
+
+    expect(await findButton(/6.3 L of 6.3 L/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /12.5 L of/ })).toBeNull();
+  });
+
+  test('keeps the portions and shows the reason when the server refuses', async () => {
+    const { user } = await splitEvenly();
+    apiServer.override('POST', '/passes/:passId/split', () =>
+      respondWithError(409, 'portions_mismatch', { message: 'Portions must add up to 4 L.' }),
+    );
+
+    await user.press(await findButton('Confirm'));
+
+    expect(await screen.findByText('Portions must add up to 4 L.')).toBeVisible();
+    expect(screen.getByLabelText('Litres for pass 1')).toHaveDisplayValue('6.3');
+  });
+
+  test('is disabled offline', async () => {
+    const { device } = await splitEvenly();
+
+    await setIsOnline(device, false);
+
+    expect(await findButton('Confirm')).toBeDisabled();
+    expect(screen.getByText("You're offline")).toBeVisible();
+  });
+});
+
+describe('Merge', () => {
+  const buildDieselPass = (overrides) => buildPass({ grade: 'diesel', ...overrides });
+
+  test('shows the total and the earliest expiry before Confirm', async () => {
+    const olderPass = buildDieselPass({
+      remainingLitres: '15.0',
+      expiresAt: getTimeAfter(9 * DAY_MS),
+    });
+    const { user } = await openAction('Merge', buildDieselPass({ remainingLitres: '10.0' }), [
+      olderPass,
+    ]);
+
+    await user.press(await findCheckbox(/15 L of 15 L/));
+
+    expect(screen.getByText('25 L Diesel')).toBeVisible();
+    expect(screen.getByText('19 Jan 2027')).toBeVisible();
+  });
+
+  test('disables the other grades once a pass is selected', async () => {
+    const passes = [
+      buildDieselPass(),
+      buildDieselPass({ remainingLitres: '7.0' }),
+      buildPass(),
+      buildPass(),
+    ];
+    const { user } = await renderApp({ data: { passes }, route: ['Merge', {}] });
+
+    await user.press(await findCheckbox(/7 L of 7 L/));
+
+    expect(screen.getAllByRole('checkbox', { name: /Unleaded/, disabled: true })).toHaveLength(2);
+  });
+
+  test('does not offer a pass that is in transfer', async () => {
+    await openAction('Merge', buildPass(), [buildPass({ status: 'pending_transfer' })]);
+
+    expect(await screen.findByText('Nothing to merge')).toBeVisible();
+  });
+});
+
+describe('Refund', () => {
+  test('reports the cost that went to credit', async () => {
+    const { user } = await openAction(
+      'Refund',
+      buildPass({ refundableUntil: getTimeAfter(HOUR_MS) }),
+    );
+
+    await user.press(await findButton('Refund $32.00'));
+
+    expect(await screen.findByText('$32.00 added to your credit')).toBeVisible();
+  });
+
+  test('explains a pass that is past its refund period', async () => {
+    await openAction('Refund', buildPass({ refundableUntil: getTimeAfter(-HOUR_MS) }));
+
+    expect(await screen.findByText("This pass can't be refunded")).toBeVisible();
+  });
+});

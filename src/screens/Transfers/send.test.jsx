@@ -1,0 +1,181 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { buildPass, buildUser, getTimeAfter } from '../../../dev/api/fixtures';
+import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
+import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+const pressButton = async (name) => fireEvent.press(await findButton(name));
+const listSendRequests = () => apiServer.listRequests('POST', '/transfers');
+
+function openSend(data) {
+  return renderApp({ data: { passes: [buildPass()], ...data }, route: ['Send', {}] });
+}
+
+async function openRecipientStep(data) {
+  const app = await openSend(data);
+  fireEvent.changeText(await screen.findByLabelText('Litres to send'), '5');
+  await pressButton('Continue');
+  return app;
+}
+
+async function submitPhone(text) {
+  fireEvent.changeText(await screen.findByLabelText('Their mobile number'), text);
+  await pressButton('Continue');
+}
+
+describe('the amount', () => {
+  test('comes from the chosen pass when there are several', async () => {
+    await openSend({
+      passes: [buildPass(), buildPass({ grade: 'diesel', remainingLitres: '7.0' })],
+    });
+
+    await pressButton(/Diesel pass/);
+
+    expect(await screen.findByRole('radio', { name: 'All 7 L' })).toBeVisible();
+  });
+
+  test('cannot leave less than 1 L', async () => {
+    await openSend();
+
+    fireEvent.changeText(await screen.findByLabelText('Litres to send'), '19.5');
+
+    expect(screen.getByText(/send the whole pass/)).toBeVisible();
+    expect(await findButton('Continue')).toBeDisabled();
+  });
+
+  test('is kept after going back', async () => {
+    await openRecipientStep();
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Litres to send')).toHaveDisplayValue('5');
+  });
+
+  test('is not asked of a user who owes fuel', async () => {
+    await openSend({ user: buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] }) });
+
+    expect(await screen.findByText('You owe fuel')).toBeVisible();
+  });
+});
+
+describe('the recipient', () => {
+  test('can be a typed number', async () => {
+    await openRecipientStep();
+    await submitPhone('077 123 4567');
+
+    await pressButton('Send 5 L');
+
+    expect(await screen.findByText('5 L sent')).toBeVisible();
+    expect(listSendRequests()[0].body).toMatchObject({ litres: '5.0', toPhone: '+263771234567' });
+  });
+
+  test('cannot be the sender', async () => {
+    await openRecipientStep();
+
+    await submitPhone('077 100 0001');
+
+    expect(screen.getByText(/your own number/)).toBeVisible();
+  });
+
+  test('is chosen from the distinct valid numbers of a contact', async () => {
+    const { device } = await openRecipientStep();
+    const numbers = ['077 123 4567', '+263771234567', '*151#', '071 234 5678'];
+    device.contacts.pickedContact.phones = numbers.map((number) => ({ label: 'mobile', number }));
+
+    await pressButton(/Choose from contacts/);
+
+    expect(await screen.findAllByText('mobile')).toHaveLength(2);
+    await pressButton(/071 234 5678/);
+    expect(await screen.findByText('Rudo Moyo')).toBeVisible();
+  });
+
+  test('is typed when contacts are denied', async () => {
+    const { device } = await openRecipientStep();
+    device.contacts.denyPermission();
+
+    await pressButton(/Choose from contacts/);
+
+    expect(await screen.findByText(/Type the number instead/)).toBeVisible();
+    expect(await findButton('Settings')).toBeVisible();
+  });
+
+  test('can be whoever gets the link from the share sheet', async () => {
+    const { device } = await openRecipientStep();
+    await pressButton(/Share via WhatsApp/);
+
+    await pressButton('Send 5 L');
+
+    expect(await screen.findByText('Your link is ready')).toBeVisible();
+    expect(device.sharing.sharedTexts).toEqual([expect.stringContaining(`/claim/${CLAIM_TOKEN}`)]);
+  });
+});
+
+describe('the confirmation', () => {
+  test('requires a display name', async () => {
+    await openRecipientStep({ user: buildUser({ displayName: '' }) });
+    await submitPhone('077 123 4567');
+
+    await pressButton('Send 5 L');
+
+    expect(await screen.findByText('Enter your name.')).toBeVisible();
+    expect(listSendRequests()).toEqual([]);
+  });
+
+  test('repeats a send with an unknown outcome under the same key', async () => {
+    await openRecipientStep();
+    await submitPhone('077 123 4567');
+    apiServer.override('POST', '/transfers', () => HttpResponse.error(), { once: true });
+    await pressButton('Send 5 L');
+    await screen.findByText(/may have gone through/);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Send 5 L', disabled: false }));
+
+    await screen.findByText('5 L sent');
+    const [firstKey, secondKey] = listSendRequests().map(
+      ({ headers }) => headers['idempotency-key'],
+    );
+    expect(secondKey).toBe(firstKey);
+  });
+});
+
+describe('a sent transfer', () => {
+  const passId = crypto.randomUUID();
+  const buildSentTransfer = (overrides) =>
+    buildTransfer({ viewerRole: 'sender', passId, ...overrides });
+  const openTransfer = () =>
+    renderApp({ data: { transfers: [buildSentTransfer()] }, route: ['Transfer', { passId }] });
+
+  test('can be shared again', async () => {
+    const { device } = await openTransfer();
+
+    await pressButton('Share again');
+
+    await waitFor(() => expect(device.sharing.sharedTexts).toHaveLength(1));
+  });
+
+  test('can be cancelled', async () => {
+    await openTransfer();
+
+    await pressButton('Cancel transfer');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText(/Your 5 L of Diesel came back to you/)).toBeVisible();
+  });
+
+  test('shows its outcome on Passes until that is dismissed', async () => {
+    const outcome = { status: 'declined', recipientName: 'Rudo', closedAt: getTimeAfter(0) };
+    const incoming = buildTransfer({ channel: 'sms', claimToken: 'INCOMING' });
+    const { device } = await renderApp({
+      data: { transfers: [buildSentTransfer(outcome), incoming] },
+    });
+    await screen.findByText('Rudo declined 5 L Diesel');
+
+    await pressButton('Dismiss');
+    await restartApp(device);
+
+    await screen.findByText('Sent to you');
+    expect(screen.queryByText(/Rudo declined/)).toBeNull();
+  });
+});
