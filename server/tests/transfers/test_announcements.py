@@ -102,10 +102,10 @@ def test_claim_names_each_person_to_the_other(user, recipient, link_transfer):
     ]
 
 
-def test_return_records_its_reason(user, link_transfer):
-    post_action(user, link_transfer, "cancel")
+def test_decline_is_recorded_as_a_return(recipient, link_transfer):
+    post_action(recipient, link_transfer, "decline")
 
-    assert list_entries(link_transfer, "type", "details__status", "details__reason") == [
-        ("send", "cancelled", None),
-        ("return", None, "cancelled"),
+    assert list_entries(link_transfer, "type", "counterparty", "details") == [
+        ("send", None, {}),
+        ("return", recipient.id, {"reason": "declined"}),
     ]

@@ -40,8 +40,8 @@ OUTCOME_SMS = {
 
 
 def announce_transfer(transfer: Transfer) -> None:
-    # No counterparty until they answer: it would tell a sender whose account a number is.
-    _record_activity(transfer, transfer.sender, ActivityType.SEND, _build_send_details(transfer))
+    # No counterparty until the claim: it would tell a sender whose account a number is.
+    _record_activity(transfer, transfer.sender, ActivityType.SEND)
     addressee = _find_addressee(transfer)
     if transfer.to_phone:
         text = INVITATION_SMS.render(
@@ -56,17 +56,13 @@ def announce_transfer(transfer: Transfer) -> None:
 
 def announce_outcome(transfer: Transfer) -> None:
     sender, recipient = transfer.sender, transfer.recipient
-    send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
-    send_entry.update(counterparty=recipient, details=_build_send_details(transfer))
     if recipient and transfer.status == TransferStatus.CLAIMED:
-        _record_activity(transfer, recipient, ActivityType.RECEIVE, {}, counterparty=sender)
+        _record_activity(transfer, recipient, ActivityType.RECEIVE, counterparty=sender)
+        send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
+        send_entry.update(counterparty=recipient)
     else:
         _record_activity(
-            transfer,
-            sender,
-            ActivityType.RETURN,
-            {"reason": transfer.status},
-            counterparty=recipient,
+            transfer, sender, ActivityType.RETURN, counterparty=recipient, reason=transfer.status
         )
     template = OUTCOME_SMS.get(transfer.current_status)
     if template and has_outcome_sms_capacity(sender.id):
@@ -83,9 +79,9 @@ def _record_activity(
     transfer: Transfer,
     user: User,
     activity_type: ActivityType,
-    details: dict[str, str],
     *,
     counterparty: User | None = None,
+    **details: str,
 ) -> None:
     ActivityEntry.objects.create(
         user=user,
@@ -98,19 +94,15 @@ def _record_activity(
     )
 
 
-def _build_send_details(transfer: Transfer) -> dict[str, str]:
-    return {"status": transfer.status, "passId": str(transfer.fuel_pass_id)}
-
-
 def _build_sms_values(transfer: Transfer, person: User | None) -> dict[str, str]:
     return {
-        "name": format_sms_name(person) if person else "",
+        "name": _format_name(person) if person else "",
         "litres": format_litres(transfer.litres),
         "grade": transfer.fuel_pass.get_grade_display(),
     }
 
 
-def format_sms_name(user: User) -> str:
+def _format_name(user: User) -> str:
     name = shorten(user.display_name, MAX_SMS_NAME_LENGTH, placeholder="")
     return name or user.phone or ""
 

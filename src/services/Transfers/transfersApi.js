@@ -77,13 +77,12 @@ const transfersApi = api.injectEndpoints({
     getIncomingTransfers: build.query({
       queryFn: (_arg, _queryApi, _extraOptions, baseQuery) =>
         fetchAllPages(baseQuery, { url: '/transfers/incoming' }),
-      // With 'Pass', whatever refreshes the wallet refreshes its notices too.
-      providesTags: ['Pass', 'Transfer'],
+      providesTags: ['Transfer'],
     }),
     getTransferOutcomes: build.query({
       query: () => ({ url: '/transfers/outcomes' }),
       transformResponse: (page) => page.results,
-      providesTags: ['Pass', 'Transfer'],
+      providesTags: ['Transfer'],
     }),
   }),
 });
