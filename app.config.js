@@ -14,6 +14,28 @@ const claimLinkFilter = {
   data: [{ scheme: 'https', host: linkHost, pathPrefix: '/claim/' }],
 };
 
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const facebookAppId = process.env.EXPO_PUBLIC_FACEBOOK_APP_ID;
+
+const socialSignInPlugins = [
+  googleIosClientId && [
+    'react-native-nitro-google-signin',
+    { iosUrlScheme: googleIosClientId.split('.').reverse().join('.') },
+  ],
+  facebookAppId && [
+    'react-native-fbsdk-next',
+    {
+      appID: facebookAppId,
+      clientToken: process.env.FACEBOOK_CLIENT_TOKEN,
+      displayName: 'Zadza',
+      isAutoInitEnabled: true,
+      autoLogAppEventsEnabled: false,
+      advertiserIDCollectionEnabled: false,
+      iosUserTrackingPermission: false,
+    },
+  ],
+].filter(Boolean);
+
 module.exports = {
   name: 'Zadza',
   slug: 'zadza',
@@ -47,6 +69,7 @@ module.exports = {
       'android.permission.WRITE_CONTACTS',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.WRITE_SETTINGS',
+      'com.google.android.gms.permission.AD_ID',
     ],
   },
   extra: {
@@ -56,6 +79,7 @@ module.exports = {
     },
   },
   plugins: [
+    ...socialSignInPlugins,
     'expo-apple-authentication',
     [
       'expo-camera',

@@ -3,4 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 const nativeWindOptions = require('./nativewind.config');
 
-module.exports = withNativeWind(getSentryExpoConfig(__dirname), nativeWindOptions);
+// Sentry's session replay for browsers has no use on a phone.
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
+
+module.exports = withNativeWind(config, nativeWindOptions);

@@ -3,10 +3,9 @@ import { registerRootComponent } from 'expo';
 import App from '../src/App';
 import { createPreviewDevice } from './previewDevice';
 
-const device = createPreviewDevice();
-
 // End-to-end tests define `previewOptions` before the page loads, and control `fakeDevice`.
 const { apiUrl = process.env.EXPO_PUBLIC_API_URL, setUpDevice } = window.previewOptions ?? {};
+const device = createPreviewDevice(apiUrl);
 setUpDevice?.(device);
 window.fakeDevice = device;
 

@@ -3,6 +3,7 @@ import jsQR from 'jsqr';
 import { webSocket } from '../src/device/webSocket';
 import { createFakeDevice } from './device';
 import { createFakeSecureStore } from './device/secureStore';
+import { createBrowserPasskeys, createLocalSocialSignIn } from './previewSignIn';
 
 const POPUP_POLL_INTERVAL_MS = 200;
 
@@ -48,14 +49,16 @@ function addPopup(browser) {
 }
 
 /** Creates the fake adapters and connects them to the browser that shows the preview. */
-export function createPreviewDevice() {
+export function createPreviewDevice(apiUrl) {
   const device = createFakeDevice();
   followOnlineState(device.network);
   scanOnPaste(device.camera);
   return {
     ...device,
     browser: addPopup(device.browser),
+    passkeys: createBrowserPasskeys(),
     secureStore: createFakeSecureStore(localStorage),
+    socialSignIn: createLocalSocialSignIn(apiUrl),
     webSocket,
   };
 }

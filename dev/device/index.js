@@ -1,29 +1,37 @@
+import { createFakeBiometrics } from './biometrics';
 import { createFakeBrightness } from './brightness';
 import { createFakeBrowser } from './browser';
 import { createFakeCamera } from './camera';
 import { createFakeContacts } from './contacts';
+import { createFakeCrashReporter } from './crashReporter';
 import { createFakeHaptics } from './haptics';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
+import { createFakePasskeys } from './passkeys';
 import { createFakeSecureStore } from './secureStore';
 import { createFakeSharing } from './sharing';
+import { createFakeSocialSignIn } from './socialSignIn';
 import { createFakeSystem } from './system';
 import { createFakeWebSocket } from './webSocket';
 
 /** Creates a fake of each adapter in src/device/, with the extra members that tests control. */
 export function createFakeDevice() {
   return {
+    biometrics: createFakeBiometrics(),
     brightness: createFakeBrightness(),
     browser: createFakeBrowser(),
     camera: createFakeCamera(),
     contacts: createFakeContacts(),
+    crashReporter: createFakeCrashReporter(),
     haptics: createFakeHaptics(),
     location: createFakeLocation(),
     map: createFakeMap(),
     network: createFakeNetwork(),
+    passkeys: createFakePasskeys(),
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(),
+    socialSignIn: createFakeSocialSignIn(),
     system: createFakeSystem(),
     webSocket: createFakeWebSocket(),
   };

@@ -1,8 +1,10 @@
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 
 import { spacing } from '../constants/theme';
+import { selectIsLocked } from '../features/Lock/lockSlice';
 import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
 
 /** The backdrop of BottomSheet and ConfirmDialog. A tap on it or Android's back button calls `onClose`. */
@@ -10,11 +12,13 @@ export function ModalFrame({ label, isVisible, onClose, className, children }) {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // A modal is drawn above every view, the lock screen included.
+  const isLocked = useSelector(selectIsLocked);
 
   return (
     <Modal
       aria-label={label}
-      visible={isVisible}
+      visible={isVisible && !isLocked}
       onRequestClose={onClose}
       animationType={isMotionReduced ? 'none' : 'fade'}
       transparent

@@ -33,6 +33,7 @@ export { SectionHeader } from './SectionHeader';
 export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StaleDataBanner } from './StaleDataBanner';
+export { StandaloneScreen } from './StandaloneScreen';
 export { SuccessHeader, SuccessMark } from './SuccessHeader';
 export { Text } from './Text';
 export { TextField } from './TextField';

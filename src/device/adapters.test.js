@@ -3,6 +3,8 @@ import { device } from './index';
 
 // The module extends a native class on import.
 jest.mock('expo-contacts', () => ({}));
+// The module starts a timer on import.
+jest.mock('@sentry/react-native', () => ({}));
 // The module requires its native part on import.
 jest.mock('react-native-maps', () => ({}));
 

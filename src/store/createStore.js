@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { loadSession } from '../features/Auth/sessionStorage';
+import { loadLock } from '../features/Lock/lockStorage';
 import { api } from '../services/api';
 import { createHttpClient } from '../services/httpClient';
 import { createIdempotencyKeys } from '../services/idempotencyKeys';
@@ -28,10 +29,11 @@ export async function createStore({ device, apiUrl }) {
     loadSession(device.secureStore),
     loadPersistedSlices(),
   ]);
+  const lock = await loadLock(device.secureStore, session);
 
   const store = configureStore({
     reducer: combineSlices(api, ...slices, ...persistedSlices.map(({ slice }) => slice)),
-    preloadedState: { ...persistedState, session },
+    preloadedState: { ...persistedState, session, lock },
     middleware: (getDefaultMiddleware) =>
       // The two development checks traverse the whole query cache on every action.
       getDefaultMiddleware({

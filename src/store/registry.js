@@ -10,9 +10,13 @@ import { connectivityListeners } from '../features/Connectivity/connectivityList
 import { connectivitySlice } from '../features/Connectivity/connectivitySlice';
 import { liveUpdatesListeners } from '../features/LiveUpdates/liveUpdatesListeners';
 import { liveUpdatesSlice } from '../features/LiveUpdates/liveUpdatesSlice';
+import { lockListeners } from '../features/Lock/lockListeners';
+import { lockSlice } from '../features/Lock/lockSlice';
 import { passesSlice } from '../features/Passes/passesSlice';
 import { preferencesListeners } from '../features/Preferences/preferencesListeners';
 import { preferencesSlice } from '../features/Preferences/preferencesSlice';
+import { pendingIdentitySlice } from '../features/Profile/pendingIdentitySlice';
+import { profileListeners } from '../features/Profile/profileListeners';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { activityApi } from '../services/Activity/activityApi';
@@ -22,7 +26,14 @@ import { stationsApi } from '../services/Stations/stationsApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
 
 /** Slices that start from their initial state at each launch. */
-export const slices = [redemptionLogSlice, connectivitySlice, sessionSlice, liveUpdatesSlice];
+export const slices = [
+  lockSlice,
+  pendingIdentitySlice,
+  redemptionLogSlice,
+  connectivitySlice,
+  sessionSlice,
+  liveUpdatesSlice,
+];
 
 /** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
 export const persistedSlices = [
@@ -57,4 +68,7 @@ export const listeners = [
   ...preferencesListeners,
   ...sessionListeners,
   ...liveUpdatesListeners,
+  ...lockListeners,
+  // After sessionListeners, which reset the API's state at sign-in.
+  ...profileListeners,
 ];

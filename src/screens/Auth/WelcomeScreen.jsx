@@ -6,6 +6,8 @@ import { useSelector } from 'react-redux';
 import { Banner, IconButton, Logo, OfflineBanner, Screen, Text } from '../../components';
 import { selectHasSessionExpired } from '../../features/Auth/sessionSlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { LanguageButton } from '../Profile/LanguageButton';
+import { OtherSignInMethods, PendingIdentityBanner } from '../Profile/OtherSignInMethods';
 import { PhoneSignInForm } from './PhoneSignInForm';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
@@ -24,9 +26,16 @@ export function WelcomeScreen({ navigation }) {
     <Screen frame="dark">
       <View className="flex-row items-center justify-between">
         <Logo hasName />
-        {isOpenedFromLink && (
-          <IconButton icon="close" label={t('actions.close')} onPress={() => navigation.goBack()} />
-        )}
+        <View className="flex-row gap-3">
+          <LanguageButton />
+          {isOpenedFromLink && (
+            <IconButton
+              icon="close"
+              label={t('actions.close')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </View>
       </View>
       {hasArtwork && <WelcomeArtwork />}
       {!isKeyboardVisible && (
@@ -37,7 +46,9 @@ export function WelcomeScreen({ navigation }) {
       <Text color="textSecondary">{t('welcome.instructions')}</Text>
       {hasSessionExpired && <Banner tone="neutral" message={t('welcome.sessionExpired')} />}
       <OfflineBanner message={t('welcome.offline')} />
+      <PendingIdentityBanner />
       <PhoneSignInForm />
+      <OtherSignInMethods />
     </Screen>
   );
 }

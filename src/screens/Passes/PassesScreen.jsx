@@ -18,6 +18,7 @@ import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
+import { LockOffer } from '../Lock/LockOffer';
 import { DebtNotice } from './DebtNotice';
 import { NoPasses } from './NoPasses';
 import { PASS_CARD_HEIGHT, PassList } from './PassList';
@@ -49,6 +50,7 @@ export function PassesScreen({ navigation }) {
             <WalletHeader user={user} passes={passes} />
             <OfflineBanner />
             <StaleDataBanner query={passesQuery} />
+            <LockOffer />
             <AttendantShortcut />
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}

@@ -5,6 +5,7 @@ import { useGetMeQuery } from '../../services/Auth/authApi';
 import { AccountCard } from './AccountCard';
 import { LinkRow } from './LinkRow';
 import { PreferenceSettings } from './PreferenceSettings';
+import { SecuritySettings } from './SecuritySettings';
 import { SignOutRow } from './SignOutRow';
 
 export function ProfileScreen() {
@@ -33,9 +34,17 @@ export function ProfileScreen() {
           subtitle={user?.stationName ?? t('home.attendantHint')}
         />
       </ListCard>
+      <SecuritySettings user={user} />
       <PreferenceSettings user={user} />
       <ListCard>
+        <LinkRow route="Help" icon="help" title={t('help.title')} />
         <SignOutRow />
+        <LinkRow
+          route="DeleteAccount"
+          icon="trash-outline"
+          tone="danger"
+          title={t('deletion.title')}
+        />
       </ListCard>
     </Screen>
   );

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { ConfirmDialog, ListRow } from '../../components';
+import { Banner, ConfirmDialog, ListRow } from '../../components';
+import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { signOut } from '../../features/Auth/signOut';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const dispatch = useDispatch();
+  const unsyncedCount = useUnsyncedRedemptionCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -26,7 +28,9 @@ export function SignOutRow() {
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => dispatch(signOut())}
         onCancel={() => setIsConfirming(false)}
-      />
+      >
+        {unsyncedCount > 0 && <Banner message={t('signOut.unsynced', { count: unsyncedCount })} />}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,0 +1,11 @@
+const UNLINKED = { platforms: { android: null, ios: null } };
+
+// A provider's native SDK is linked only into a build that has the provider's id.
+module.exports = {
+  dependencies: {
+    ...(!process.env.EXPO_PUBLIC_FACEBOOK_APP_ID && { 'react-native-fbsdk-next': UNLINKED }),
+    ...(!process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID && {
+      'react-native-nitro-google-signin': UNLINKED,
+    }),
+  },
+};

@@ -1,0 +1,19 @@
+import { isRunningInExpoGo } from 'expo';
+
+// The library reports these only in the error's text: UserCancelled(Exception), NoCredentials.
+const NO_SELECTION_PATTERN = /user ?cancel|NoCredentials/i;
+
+// The module throws on import in Expo Go, which lacks its native code.
+const loadModule = () => require('react-native-passkeys');
+
+function ignoreNoSelection(error) {
+  if (NO_SELECTION_PATTERN.test(`${error.code} ${error.message}`)) return null;
+  throw error;
+}
+
+/** Both prompts take and return WebAuthn's JSON forms, or null if the user chose no passkey. */
+export const passkeys = {
+  isSupported: () => !isRunningInExpoGo() && loadModule().isSupported(),
+  createCredential: (options) => loadModule().create(options).catch(ignoreNoSelection),
+  getCredential: (options) => loadModule().get(options).catch(ignoreNoSelection),
+};

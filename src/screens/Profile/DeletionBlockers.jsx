@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, ListCard, ListRow } from '../../components';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { LinkRow } from './LinkRow';
+
+/** The screen that resolves each type of blocker, except a debt, which a purchase repays. */
+const BLOCKER_LINKS = {
+  pass: (id) => ({ icon: 'wallet-outline', route: 'PassDetail', params: { passId: id } }),
+  driver_pass: () => ({ icon: 'people-outline', route: 'Fleet' }),
+  transfer: (id) => ({ icon: 'paper-plane-outline', route: 'Transfer', params: { passId: id } }),
+  purchase: (id) => ({ icon: 'time-outline', route: 'Payment', params: { purchaseId: id } }),
+};
+
+function BlockerRow({ blocker: { type, id, grade, litres } }) {
+  const { t } = useTranslation('profile');
+  const openTab = useOpenTab();
+  const values = { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
+  const rowProps = {
+    tone: 'warning',
+    title: t(`deletion.blockers.${type}.title`, values),
+    subtitle: t(`deletion.blockers.${type}.hint`),
+  };
+
+  return type === 'debt' ? (
+    <ListRow {...rowProps} icon="alert" control="chevron" onPress={() => openTab('Buy')} />
+  ) : (
+    <LinkRow {...rowProps} {...BLOCKER_LINKS[type](id)} />
+  );
+}
+
+export function DeletionBlockers({ blockers, unsyncedCount }) {
+  const { t } = useTranslation('profile');
+
+  return (
+    <>
+      <Banner title={t('deletion.blockedTitle')} message={t('deletion.blockedMessage')} />
+      <ListCard>
+        {unsyncedCount > 0 && (
+          <LinkRow
+            route="Attendant"
+            icon="cloud-upload-outline"
+            tone="warning"
+            title={t('deletion.unsynced', { count: unsyncedCount })}
+            subtitle={t('deletion.unsyncedHint')}
+          />
+        )}
+        {blockers.map((blocker, index) => (
+          <BlockerRow key={blocker.id ?? index} blocker={blocker} />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  IconButton,
+  ListCard,
+  ListRow,
+  QueryState,
+  Screen,
+  StaleDataBanner,
+  Text,
+} from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { addPasskey } from '../../features/Profile/signInFlows';
+import { useSignInFlow } from '../../features/Profile/useSignInFlow';
+import {
+  useGetPasskeysQuery,
+  useRemovePasskeyMutation,
+  useRenamePasskeyMutation,
+} from '../../services/Profile/signInMethodsApi';
+import { formatDate } from '../../utils/dates';
+import { RemovalDialog } from './RemovalDialog';
+import { TextEntrySheet } from './TextEntrySheet';
+
+function PasskeyRow({ passkey: { id, label, createdAt, lastUsedAt } }) {
+  const { t } = useTranslation('profile');
+  const [renamePasskey] = useRenamePasskeyMutation();
+  const [removePasskey] = useRemovePasskeyMutation();
+  const [openDialog, setOpenDialog] = useState(null);
+  const closeDialog = () => setOpenDialog(null);
+
+  return (
+    <>
+      <ListRow
+        icon="key-outline"
+        title={label}
+        subtitle={
+          lastUsedAt
+            ? t('lastUsed', { date: formatDate(lastUsedAt) })
+            : t('passkeys.addedOn', { date: formatDate(createdAt) })
+        }
+        trailing={
+          <View className="-mx-3 flex-row">
+            <IconButton
+              icon="pencil-outline"
+              variant="plain"
+              label={t('passkeys.renameLabel', { label })}
+              onPress={() => setOpenDialog('rename')}
+            />
+            <IconButton
+              icon="trash-outline"
+              variant="plain"
+              label={t('passkeys.removeLabel', { label })}
+              onPress={() => setOpenDialog('remove')}
+            />
+          </View>
+        }
+      />
+      {openDialog === 'rename' && (
+        <TextEntrySheet
+          title={t('passkeys.renameTitle')}
+          label={t('passkeys.nameLabel')}
+          requiredMessage={t('passkeys.nameRequired')}
+          initialText={label}
+          onSave={(text) => renamePasskey({ id, label: text })}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'remove' && (
+        <RemovalDialog
+          icon="trash-outline"
+          title={t('passkeys.removeTitle')}
+          message={t('passkeys.removeMessage', { label })}
+          confirmLabel={t('passkeys.remove')}
+          successMessage={t('passkeys.removed')}
+          onRemove={() => removePasskey(id)}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}
+
+function PasskeyList({ passkeys }) {
+  const { t } = useTranslation('profile');
+
+  if (passkeys.length === 0) {
+    return (
+      <EmptyState icon="key-outline" title={t('passkeys.none')} message={t('passkeys.purpose')} />
+    );
+  }
+  return (
+    <>
+      <Text color="textSecondary">{t('passkeys.purpose')}</Text>
+      <ListCard>
+        {passkeys.map((passkey) => (
+          <PasskeyRow key={passkey.id} passkey={passkey} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function PasskeysScreen() {
+  const { t } = useTranslation('profile');
+  const { passkeys: authenticator } = useDevice();
+  const passkeysQuery = useGetPasskeysQuery();
+  const { runFlow, error } = useSignInFlow('passkey_prompt_failed');
+
+  return (
+    <Screen
+      title={t('passkeys.title')}
+      onRefresh={passkeysQuery.refetch}
+      footer={
+        <Button
+          label={t('passkeys.add')}
+          icon="add"
+          requiresConnection
+          disabledReason={authenticator.isSupported() ? null : t('passkeys.unsupported')}
+          onPress={() => runFlow('passkey', addPasskey())}
+        />
+      }
+    >
+      <ErrorBanner error={error} />
+      <StaleDataBanner query={passkeysQuery} />
+      <QueryState query={passkeysQuery}>
+        {(passkeys) => <PasskeyList passkeys={passkeys} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { ConfirmDialog, showToast } from '../../components';
+
+/** Confirms a removal on the server. It closes unless `onRemove()` resolves to `{error}`. */
+export function RemovalDialog({ successMessage, onRemove, onClose, ...props }) {
+  const [error, setError] = useState(null);
+
+  async function confirmRemoval() {
+    const result = await onRemove();
+    setError(result.error);
+    if (!result.error) {
+      onClose();
+      showToast({ title: successMessage });
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      requiresConnection
+      error={error}
+      onConfirm={confirmRemoval}
+      onCancel={onClose}
+      {...props}
+    />
+  );
+}

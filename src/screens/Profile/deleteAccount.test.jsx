@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPass, buildUser } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
+import { navigationRef } from '../../navigation/navigationRef';
+
+jest.mock('../../features/Attendant/useUnsyncedRedemptionCount');
+beforeEach(() => useUnsyncedRedemptionCount.mockReturnValue(0));
+
+const findButton = (name) => screen.findByRole('button', { name });
+const openDeletion = (data) => renderApp({ data, route: ['DeleteAccount'] });
+
+async function confirmCreditAndDelete(user) {
+  await user.press(await screen.findByRole('checkbox', { name: /Give up my \$4.80 credit/ }));
+  await user.press(await findButton('Delete my account'));
+  await user.press(await findButton('Delete for good'));
+}
+
+test('a blocking pass links to its own screen', async () => {
+  const pass = buildPass();
+  const blocker = { type: 'pass', id: pass.id, grade: 'unleaded', litres: '20.0' };
+  const { user } = await openDeletion({ passes: [pass], deletionBlockers: [blocker] });
+  expect(await findButton('Delete my account')).toBeDisabled();
+
+  await user.press(await findButton(/Unleaded pass/));
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'PassDetail',
+    params: { passId: pass.id },
+  });
+});
+
+test('unsynced fills block deletion', async () => {
+  useUnsyncedRedemptionCount.mockReturnValue(2);
+
+  await openDeletion();
+
+  expect(await findButton(/2 fills waiting to sync/)).toBeVisible();
+  expect(await findButton('Delete my account')).toBeDisabled();
+});
+
+test('credit blocks deletion until it is confirmed', async () => {
+  await openDeletion({ user: buildUser({ creditBalance: '4.80' }) });
+
+  expect(await findButton('Delete my account')).toBeDisabled();
+});
+
+test('deletion sends the confirmed credit and returns to Welcome', async () => {
+  const { user } = await openDeletion({ user: buildUser({ creditBalance: '4.80' }) });
+
+  await confirmCreditAndDelete(user);
+
+  await findButton('Send code');
+  expect(apiServer.listRequests('DELETE', '/me')[0].query).toEqual({ confirmedCredit: '4.80' });
+});
+
+test('a changed balance needs a new confirmation', async () => {
+  const { user, database } = await openDeletion({ user: buildUser({ creditBalance: '4.80' }) });
+  apiServer.override('DELETE', '/me', () => {
+    database.user.creditBalance = '36.80';
+    return respondWithError(409, 'credit_not_confirmed');
+  });
+
+  await confirmCreditAndDelete(user);
+  await screen.findByText(/Your credit has changed/);
+  await user.press(await findButton('Keep my account'));
+
+  expect(await screen.findByRole('checkbox', { name: /\$36.80/ })).not.toBeChecked();
+});

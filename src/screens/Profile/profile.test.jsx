@@ -1,0 +1,84 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildUser } from '../../../dev/api/fixtures';
+import { buildPasskey } from '../../../dev/api/profileHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { createFakeDevice } from '../../../dev/device';
+import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+describe('Profile', () => {
+  async function saveName(name) {
+    const { user } = await renderApp({ route: ['Profile'] });
+    await user.press(await findButton('Edit name'));
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    await user.press(await findButton('Save'));
+  }
+
+  test('shows a saved name', async () => {
+    await saveName(' Rudo Ncube ');
+
+    expect(await screen.findByText('Rudo Ncube')).toBeVisible();
+  });
+
+  test('keeps the typed name when saving fails', async () => {
+    apiServer.override('PATCH', '/me', () => respondWithError(500, 'server_error'));
+
+    await saveName('Rudo Ncube');
+
+    await screen.findByText(/went wrong on our side/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rudo Ncube');
+  });
+
+  test('turns SMS receipts off', async () => {
+    const { user, database } = await renderApp({ route: ['Profile'] });
+
+    await user.press(await screen.findByRole('switch', { name: /SMS receipts/ }));
+
+    await waitFor(() => expect(database.user.smsReceipts).toBe(false));
+  });
+
+  test('saves a language chosen offline once the connection returns', async () => {
+    const { user, device, database } = await renderApp({ route: ['Profile'] });
+    await findButton('Edit name');
+    await setIsOnline(device, false);
+    await user.press(await findButton(/Language/));
+    await user.press(screen.getByRole('radio', { name: 'isiNdebele' }));
+
+    await setIsOnline(device, true);
+
+    await waitFor(() => expect(database.user.language).toBe('nd'));
+  });
+});
+
+test('an identity that this phone cannot use can still be unlinked', async () => {
+  const device = createFakeDevice();
+  device.socialSignIn.providers = [];
+  const data = { user: buildUser({ authProviders: ['phone', 'apple'] }) };
+  const { user, database } = await renderApp({ device, data, route: ['SignInMethods'] });
+
+  await user.press(await findButton('Unlink Apple'));
+  await user.press(screen.getAllByRole('button', { name: 'Unlink' }).at(-1));
+
+  await screen.findByText('Apple is unlinked');
+  expect(database.user.authProviders).toEqual(['phone']);
+});
+
+test('a renamed passkey shows its new label', async () => {
+  const { user } = await renderApp({ data: { passkeys: [buildPasskey()] }, route: ['Passkeys'] });
+
+  await user.press(await findButton('Rename Pixel 8'));
+  fireEvent.changeText(screen.getByLabelText('Passkey name'), 'Work phone');
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('Work phone')).toBeVisible();
+});
+
+test('Help calls the support number', async () => {
+  const { user, device } = await renderApp({ route: ['Help'] });
+
+  await user.press(await findButton(/Call us/));
+
+  expect(device.system.openedUrls).toEqual(['tel:+263770000000']);
+});
