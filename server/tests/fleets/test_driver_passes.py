@@ -1,0 +1,191 @@
+import re
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+
+from tests.factories import UserFactory, buy_pass
+from tests.fleets.helpers import list_own_balances, resend_code, revoke_pass, send_batch
+from tests.helpers import (
+    assert_ledger_balances,
+    create_client,
+    get_error,
+    issue_token,
+    redeem,
+    reload,
+    run_concurrently,
+    transactional,
+)
+from tests.sms import list_sms
+from zadza.accounts.models import Language, User
+from zadza.fleets.driver_sms import CODE_SMS, MAX_CODES_PER_NUMBER
+from zadza.fleets.models import CodeMessage, Recipient
+from zadza.passes.codes import replace_all_codes
+from zadza.passes.models import FuelPass
+from zadza.redemptions.reversals import reverse_redemption
+
+
+def read_newest_code(phone):
+    return re.search(r"Code (\w{5} \w{5})", list_sms(phone)[-1]).group(1)
+
+
+def test_pass_stays_the_owners_but_leaves_their_list(client, user, driver_pass):
+    assert driver_pass.owner == user
+    assert list_own_balances(client) == ["30.0"]
+
+
+def test_assigning_a_whole_pass_stops_its_earlier_code(client, recipient, fuel_pass, attendant):
+    token = issue_token(fuel_pass)
+
+    send_batch(client, {recipient: 20})
+
+    assert redeem(attendant, fuel_pass.short_code, 5).status_code == 409
+    assert redeem(attendant, token, 5).status_code == 409
+
+
+def test_reversal_of_the_owners_fill_never_reaches_the_driver(
+    client, recipient, fuel_pass, attendant
+):
+    redemption = redeem(attendant, fuel_pass.short_code, 8).json()
+    send_batch(client, {recipient: 12})
+
+    reverse_redemption(redemption["id"])
+
+    assert list_own_balances(client) == ["8.0"]
+
+
+def test_offline_cap_is_zero(client, driver_pass):
+    assert client.get(f"/passes/{driver_pass.id}").json()["offlineCapLitres"] == "0.0"
+
+
+def test_pass_cannot_be_split_merged_sent_or_refunded(client, user, driver_pass):
+    responses = [
+        client.post(f"/passes/{driver_pass.id}/split", {"portions": ["10", "10"]}),
+        client.post("/passes/merge", {"passIds": [driver_pass.id, buy_pass(user).id]}),
+        client.post("/transfers", {"passId": driver_pass.id, "litres": "20"}),
+        client.post(f"/passes/{driver_pass.id}/refund"),
+    ]
+
+    assert set(map(get_error, responses)) == {(409, "pass_assigned")}
+
+
+@transactional
+@pytest.mark.usefixtures("driver_pass")
+def test_sms_alone_is_enough_to_redeem(recipient, attendant):
+    response = redeem(attendant, read_newest_code(recipient.phone), 8)
+
+    assert response.json()["remainingLitres"] == "12.0"
+
+
+@transactional
+@pytest.mark.usefixtures("driver_pass")
+def test_sms_says_where_the_code_works(recipient):
+    assert "Works only at connected Zadza stations" in list_sms(recipient.phone)[0]
+
+
+@pytest.mark.parametrize("language", Language.values)
+def test_code_fits_one_sms(language):
+    values = {"litres": "999.9 L", "grade": "Unleaded", "code": "7K4M9 Q2XHT", "date": "10/01/2028"}
+
+    text = CODE_SMS.render(language, name="N" * 30, **values)
+
+    assert text.isascii()
+    assert len(text) <= 160
+
+
+@transactional
+def test_driver_gets_the_balance_even_if_the_owner_gets_no_receipts(
+    recipient, driver_pass, attendant
+):
+    User.objects.update(sms_receipts=False)
+
+    redeem(attendant, driver_pass.short_code, 8)
+
+    assert list_sms(recipient.phone)[-1] == (
+        "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass."
+    )
+
+
+def test_revocation_stops_the_code_and_the_voucher(client, driver_pass, attendant):
+    token = issue_token(driver_pass)
+
+    revoke_pass(client, driver_pass)
+
+    assert get_error(redeem(attendant, driver_pass.short_code, 5)) == (404, "pass_code_unknown")
+    assert get_error(redeem(attendant, token, 5)) == (409, "pass_code_replaced")
+
+
+def test_revocation_returns_the_remaining_litres(client, driver_pass, attendant):
+    redeem(attendant, driver_pass.short_code, 8)
+
+    revoke_pass(client, driver_pass)
+
+    assert list_own_balances(client) == ["12.0", "30.0"]
+
+
+@transactional
+def test_driver_hears_of_the_revocation_once_and_of_no_later_fill(
+    client, recipient, driver_pass, attendant
+):
+    revoke_pass(client, driver_pass)
+    revoke_pass(client, driver_pass)
+    redeem(attendant, reload(driver_pass).short_code, 5)
+
+    _, notice = list_sms(recipient.phone)
+    assert notice.endswith(f"{driver_pass.short_code[5:]} no longer works.")
+
+
+@transactional
+def test_revocation_and_a_fill_agree_on_who_used_the_litres(client, user, driver_pass, attendant):
+    run_concurrently(
+        lambda: redeem(attendant, driver_pass.short_code, 8),
+        lambda: revoke_pass(create_client(user), driver_pass),
+    )
+
+    [driver] = client.get("/drivers").json()["results"]
+    assert Decimal(driver["usedLitres"]) + reload(driver_pass).remaining_litres == 20
+    assert_ledger_balances()
+
+
+def test_another_user_cannot_revoke_or_resend(driver_pass):
+    stranger = create_client(UserFactory())
+
+    assert revoke_pass(stranger, driver_pass).status_code == 404
+    assert resend_code(stranger, driver_pass).status_code == 404
+
+
+@transactional
+def test_resend_gives_the_code_that_a_suspension_replaced(
+    client, user, recipient, driver_pass, attendant
+):
+    replace_all_codes(user.id)
+
+    resend_code(client, driver_pass)
+
+    assert redeem(attendant, read_newest_code(recipient.phone), 8).status_code == 201
+
+
+def test_revoked_code_is_not_resent(client, driver_pass):
+    revoke_pass(client, driver_pass)
+
+    assert get_error(resend_code(client, driver_pass)) == (409, "assignment_revoked")
+
+
+def test_one_number_gets_ten_codes_in_24_hours(client, driver_pass, clock):
+    for _ in range(MAX_CODES_PER_NUMBER - 1):
+        resend_code(client, driver_pass)
+    assert get_error(resend_code(client, driver_pass)) == (429, "driver_number_sms_limit")
+
+    clock.shift(timedelta(hours=24))
+
+    assert resend_code(client, driver_pass).status_code == 204
+
+
+def test_account_deletion_erases_recipients_and_driver_fields(client, user, driver_pass, attendant):
+    for fuel_pass in FuelPass.objects.filter_usable():
+        redeem(attendant, fuel_pass.short_code, fuel_pass.remaining_litres)
+
+    assert client.delete("/me").status_code == 204
+
+    assert (Recipient.objects.count(), CodeMessage.objects.count()) == (0, 0)
+    assert set(user.passes.values_list("driver_phone", "driver_plate")) == {("", "")}

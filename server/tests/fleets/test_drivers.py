@@ -1,0 +1,166 @@
+import csv
+from datetime import timedelta
+from decimal import Decimal
+from uuid import uuid4
+
+import pytest
+from django.utils import timezone
+
+from tests.factories import UserFactory
+from tests.fleets.helpers import RecipientFactory, count_queries, revoke_pass, send_batch
+from tests.helpers import create_client, redeem, reload
+from zadza.activity.months import add_months, get_current_month, get_month_start
+from zadza.fleets.models import Recipient
+from zadza.passes.debts import create_debt, recover_debts
+from zadza.passes.expiry import expire_due_passes
+from zadza.passes.models import FuelPass
+from zadza.redemptions.reversals import reverse_redemption
+
+
+@pytest.fixture
+def redemption(driver_pass, attendant):
+    """The driver's fill of 8 L."""
+    return redeem(attendant, driver_pass.short_code, 8).json()
+
+
+def get_totals(client):
+    """Return the only driver's litres assigned, used and left."""
+    [driver] = client.get("/drivers").json()["results"]
+    return tuple(Decimal(driver[f"{name}Litres"]) for name in ("assigned", "used", "left"))
+
+
+def read_statement(client, month):
+    content = client.get(f"/drivers/statement?month={month:%Y-%m}").content
+    return list(csv.DictReader(content.decode("utf-8-sig").splitlines()))
+
+
+@pytest.mark.usefixtures("redemption")
+def test_totals_add_up_passes_and_fills(client, recipient, driver_pass, attendant):
+    redeem(attendant, driver_pass.short_code, 2)
+    send_batch(client, {recipient: 20})
+
+    assert get_totals(client) == (40, 10, 30)
+
+
+@pytest.mark.usefixtures("redemption")
+def test_fill_after_revocation_is_not_the_drivers(client, driver_pass, attendant):
+    revoke_pass(client, driver_pass)
+    redeem(attendant, reload(driver_pass).short_code, 5)
+
+    assert get_totals(client) == (20, 8, 0)
+
+
+def test_reversal_returns_the_litres_to_the_driver(client, redemption):
+    reverse_redemption(redemption["id"])
+
+    assert get_totals(client) == (20, 0, 20)
+
+
+def test_reversal_after_revocation_returns_nothing_to_the_driver(client, driver_pass, redemption):
+    revoke_pass(client, driver_pass)
+    reverse_redemption(redemption["id"])
+
+    assert get_totals(client) == (20, 0, 0)
+
+
+def test_reversal_revives_no_code_of_a_removed_driver(client, recipient, driver_pass, attendant):
+    last_redemption = redeem(attendant, driver_pass.short_code, 20).json()
+    client.delete(f"/recipients/{recipient.id}")
+
+    reverse_redemption(last_redemption["id"])
+
+    assert redeem(attendant, driver_pass.short_code, 5).status_code == 404
+
+
+@pytest.mark.usefixtures("redemption")
+def test_debt_recovery_is_not_counted_as_used(client, user):
+    create_debt(owner_id=user.id, redemption_id=uuid4(), grade="unleaded", litres=Decimal(5))
+    recover_debts(user.id, "unleaded")
+
+    assert get_totals(client) == (20, 8, 7)
+
+
+@pytest.mark.parametrize("has_job_run", [False, True])
+@pytest.mark.usefixtures("redemption")
+def test_expired_litres_are_not_left(client, has_job_run):
+    FuelPass.objects.update(expires_at=timezone.now())
+    if has_job_run:
+        expire_due_passes()
+
+    assert get_totals(client) == (20, 8, 0)
+
+
+@pytest.mark.usefixtures("redemption")
+def test_removed_driver_keeps_their_totals(client, recipient):
+    client.delete(f"/recipients/{recipient.id}")
+
+    assert get_totals(client) == (20, 8, 0)
+
+
+@pytest.mark.usefixtures("redemption")
+def test_summary_counts_litres_with_drivers(client, user):
+    RecipientFactory(owner=user)
+
+    summary = client.get("/fleet").json()
+
+    assert summary == {"recipientCount": 2, "driverCount": 1, "leftLitres": "12.0"}
+
+
+def test_detail_lists_the_current_code(client, recipient, driver_pass):
+    [listed_pass] = client.get(f"/drivers/{recipient.id}").json()["passes"]
+
+    assert listed_pass["shortCode"] == driver_pass.short_code
+
+
+def test_fill_has_its_station_and_time(client, recipient, redemption):
+    [fill] = client.get(f"/drivers/{recipient.id}/redemptions").json()["results"]
+
+    assert fill["stationName"] == "Avondale Service Station"
+    assert fill["redeemedAt"] == redemption["redeemedAt"]
+
+
+@pytest.mark.usefixtures("redemption")
+def test_another_user_sees_nothing(recipient):
+    stranger = create_client(UserFactory())
+
+    assert stranger.get(f"/drivers/{recipient.id}").status_code == 404
+    assert stranger.get(f"/drivers/{recipient.id}/redemptions").status_code == 404
+    assert read_statement(stranger, get_current_month()) == []
+
+
+@pytest.mark.usefixtures("redemption")
+def test_statement_names_the_driver_and_vehicle(client):
+    [row] = read_statement(client, get_current_month())
+
+    assert (row["Driver"], row["Plate"], row["Litres"]) == ("Farai Chikore", "AFG 4821", "8.0")
+
+
+@pytest.mark.usefixtures("redemption")
+def test_statement_keeps_a_formula_as_text(client):
+    Recipient.objects.update(name="=1+1")
+
+    assert read_statement(client, get_current_month())[0]["Driver"] == "'=1+1"
+
+
+def test_statement_month_ends_at_midnight_in_harare(client, driver_pass, attendant, clock):
+    next_month = add_months(get_current_month(), 1)
+    clock.move_to(get_month_start(next_month) - timedelta(minutes=1))
+    redeem(attendant, driver_pass.short_code, 3)
+    clock.shift(timedelta(minutes=2))
+    redeem(attendant, driver_pass.short_code, 4)
+
+    assert [row["Litres"] for row in read_statement(client, next_month)] == ["4.0"]
+
+
+@pytest.mark.parametrize(
+    "path", ["/batches", "/drivers", "/drivers/{id}", "/drivers/{id}/redemptions"]
+)
+@pytest.mark.usefixtures("redemption")
+def test_query_count_is_constant(client, user, recipient, driver_pass, attendant, path):
+    expected_count = count_queries(client, path.format(id=recipient.id))
+
+    others = RecipientFactory.create_batch(5, owner=user)
+    send_batch(client, dict.fromkeys([recipient, *others], 2))
+    redeem(attendant, driver_pass.short_code, 1)
+
+    assert count_queries(client, path.format(id=recipient.id)) == expected_count
