@@ -110,6 +110,14 @@ def test_support_adds_a_station(support):
     assert (station.grades, station.max_unsynced_litres) == (["diesel"], Decimal("500.5"))
 
 
+def test_saving_a_station_keeps_a_stock_change_made_meanwhile(support):
+    station = StationFactory(grades=["blend"])
+
+    support.post(build_record_url(station), {**STATION_VALUES, "initial-grades": ["diesel"]})
+
+    assert Station.objects.values_list("name", "grades").get() == ("Gweru Fuels", ["blend"])
+
+
 def test_a_station_needs_both_hours_or_neither(support):
     response = support.post("/admin/stations/station/add/", {**STATION_VALUES, "opens_at": "06:00"})
 

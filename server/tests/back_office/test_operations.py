@@ -12,6 +12,7 @@ from tests.helpers import (
     reload,
     sync,
 )
+from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.credits.services import get_credit_balance
 from zadza.passes.models import Debt
 from zadza.purchases.models import Purchase
@@ -140,6 +141,18 @@ def test_closing_a_review_credits_the_buyer(finance, user):
     run_operation(finance, purchase, "close_review", credit_amount="$9,50")
 
     assert (get_credit_balance(user.id), reload(purchase).needs_review) == (Decimal("9.50"), False)
+
+
+def test_support_asks_the_provider_about_a_payment(support, user, provider_server, clock):
+    buyer = Buyer(user, provider_server, clock)
+    purchase = buyer.order()
+    buyer.approve(purchase)
+    buyer.advance_time(minutes=1)
+
+    with run_commit_hooks():
+        run_operation(support, purchase, "check_payment")
+
+    assert reload(purchase).status == "paid"
 
 
 def test_finance_marks_a_statement_paid_with_a_reference(finance, statement):

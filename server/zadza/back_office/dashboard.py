@@ -24,6 +24,7 @@ from zadza.settlements.models import Statement
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
 COST_COLOR, VALUE_COLOR, LABEL_COLOR = "#8794A0", "#3DB85A", "#75828D"
+LABEL_STYLE = {"color": LABEL_COLOR, "font": {"family": "'Plus Jakarta Sans', sans-serif"}}
 
 
 @dataclass(frozen=True)
@@ -123,9 +124,9 @@ def _build_chart(
     labels: Sequence[str], datasets: Sequence[dict[str, Any]], *, is_stacked: bool
 ) -> dict[str, str]:
     """Return the `data` and `options` of a Chart.js bar chart of dollars."""
-    ticks = {"color": LABEL_COLOR, "maxTicksLimit": 6, "maxRotation": 0}
+    ticks = {**LABEL_STYLE, "maxTicksLimit": 6, "maxRotation": 0}
     dollars = {"style": "currency", "currency": "USD", "minimumFractionDigits": 0}
-    legend_labels = {"color": LABEL_COLOR, "usePointStyle": True, "boxHeight": 7}
+    legend_labels = {**LABEL_STYLE, "usePointStyle": True, "boxHeight": 7}
     options = {
         "animation": False,
         "locale": "en-US",

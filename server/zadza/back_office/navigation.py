@@ -15,8 +15,8 @@ from zadza.stations.models import Price, SalesPause, Station
 
 # Each item is a title, a Material Symbols icon and the model whose list it opens.
 SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
-    "Customers": [
-        ("Accounts", "person", Customer),
+    "Wallets": [
+        ("Customers", "person", Customer),
         ("Passes", "wallet", FuelPass),
         ("Purchases", "shopping_bag", Purchase),
         ("Fills", "water_drop", Redemption),

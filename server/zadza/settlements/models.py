@@ -18,7 +18,7 @@ class Statement(BaseModel):
     week_start = models.DateField()
     litres = models.DecimalField(max_digits=14, decimal_places=1, default=ZERO)
     amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
-    file = models.FileField(upload_to="statements", max_length=200, blank=True)
+    file = models.FileField(upload_to="settlements", max_length=200, blank=True)
     delivery_attempted_at = models.DateTimeField(null=True)
     mailed_at = models.DateTimeField(null=True)
     paid_at = models.DateTimeField(null=True)

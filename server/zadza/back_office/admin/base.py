@@ -24,7 +24,6 @@ class BaseAdmin(ModelAdmin):
     # Loaded after the page's rows are chosen, which keeps a join out of a large table's sort.
     list_prefetch_related: list[str] = []
     show_facets = admin.ShowFacets.NEVER
-    show_full_result_count = False
     warn_unsaved_form = True
 
     def list_facts(self, record: Any) -> Facts:

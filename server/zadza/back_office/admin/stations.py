@@ -35,6 +35,7 @@ class StationForm(forms.ModelForm):
         choices=Grade.choices,
         initial=Grade.values,
         required=False,
+        show_hidden_initial=True,
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
     max_unsynced_litres = LitresField(
@@ -42,6 +43,13 @@ class StationForm(forms.ModelForm):
         initial=Station._meta.get_field("max_unsynced_litres").default,
         help_text="The most that one phone may dispense before it syncs. 0 forbids offline fills.",
     )
+
+    def clean_grades(self) -> list[str]:
+        """Keep a change that an attendant made while the form was open."""
+        if self.instance._state.adding or "grades" in self.changed_data:
+            self.instance.grades_updated_at = timezone.now()
+            return self.cleaned_data["grades"]
+        return self.instance.grades
 
 
 def _format_hours(station: Station) -> str:
@@ -85,11 +93,6 @@ class StationAdmin(BaseAdmin):
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Station]:
         return super().get_queryset(request).annotate(attendant_count=Count("attendants"))
-
-    def save_model(self, request: HttpRequest, station: Station, form: Any, change: bool) -> None:
-        if "grades" in form.changed_data:
-            station.grades_updated_at = timezone.now()
-        super().save_model(request, station, form, change)
 
     def list_facts(self, station: Station) -> Facts:
         return {"Station": station.name, "Address": f"{station.address}, {station.town}"}
@@ -149,7 +152,10 @@ def _build_attendant_table(station: Station, *, can_manage: bool) -> Table:
 
 def _build_invite_table(station: Station) -> Table:
     rows = [
-        [_format_invite_code(invite), format_time(invite.expires_at)]
+        [
+            format_html('<code class="invite-code">{}</code>', _format_invite_code(invite)),
+            format_time(invite.expires_at),
+        ]
         for invite in _list_open_invites(station).order_by("-created_at")
     ]
     return Table("Unused invite codes", ["Code", "Expires"], rows)

@@ -41,7 +41,7 @@ class Migration(migrations.Migration):
                     "amount",
                     models.DecimalField(decimal_places=2, default=Decimal("0"), max_digits=14),
                 ),
-                ("file", models.FileField(blank=True, max_length=200, upload_to="statements")),
+                ("file", models.FileField(blank=True, max_length=200, upload_to="settlements")),
                 ("delivery_attempted_at", models.DateTimeField(null=True)),
                 ("mailed_at", models.DateTimeField(null=True)),
                 ("paid_at", models.DateTimeField(null=True)),

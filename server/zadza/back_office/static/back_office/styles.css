@@ -26,6 +26,7 @@
   --danger: #a8231a;
   --danger-surface: #fde6e3;
   font-variant-numeric: tabular-nums;
+  word-spacing: 0.08em;
 }
 
 :root.dark {
@@ -53,8 +54,17 @@
   font-weight: 700;
 }
 
-#main a.bg-primary-600 span {
-  color: inherit;
+#main .form-rows,
+#main .data-row {
+  background: var(--surface);
+}
+
+#nav-sidebar-apps a.active {
+  background: var(--accent-surface);
+}
+
+#changelist .panel {
+  margin-top: 16px;
 }
 
 .panel {
@@ -69,7 +79,7 @@
   background: var(--surface);
 }
 
-form + .panel {
+#content-main > form + .panel {
   margin-top: 24px;
 }
 
@@ -81,7 +91,7 @@ form + .panel {
 }
 
 .indicators {
-  grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(150px, 100%), 1fr));
 }
 
 .indicator {
@@ -175,7 +185,8 @@ form + .panel {
   border-top: 1px solid var(--line);
 }
 
-.record-link {
+.record-link,
+#result_list tbody a {
   color: var(--accent);
   font-weight: 700;
 }
@@ -236,6 +247,13 @@ form + .panel {
   border-color: transparent;
   background: var(--color-primary-500);
   color: var(--color-base-900);
+}
+
+.pill-compact {
+  min-height: 40px;
+  padding: 0 16px;
+  font-size: 14px;
+  white-space: nowrap;
 }
 
 .pill:hover {
@@ -323,6 +341,12 @@ form + .panel {
   justify-items: center;
   gap: 8px;
   text-align: center;
+}
+
+.invite-code {
+  font-size: 17px;
+  font-weight: 700;
+  user-select: all;
 }
 
 .setup-link {
