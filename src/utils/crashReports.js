@@ -7,7 +7,7 @@ const PERSONAL_DATA_PATTERNS = [
   /eyJ[\w.-]+/g,
   /\S+@\S+/g,
   // A short code, an invite code or a claim token.
-  /\b(?:[0-9A-Z]{10,}|[0-9A-Z]{5}[ -][0-9A-Z]{5})\b/g,
+  /\+?\b(?:[0-9A-Z]{10,}|[0-9A-Z]{5}[ -][0-9A-Z]{5})\b/g,
   // A phone number or a one-time code.
   /\+?\d[\d ()-]{4,}\d/g,
 ];

@@ -1,8 +1,10 @@
+from datetime import date
 from uuid import uuid4
 
 import pytest
 from django.apps import apps
 from django.contrib.postgres.fields import ArrayField
+from django.core.files.base import ContentFile
 from django.core.management import call_command
 from django.db import models
 from django.db.models.functions import Cast
@@ -12,8 +14,9 @@ from tests.accounts.authenticator import Authenticator, register_passkey
 from tests.accounts.social import SUBJECT, link
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import create_client, issue_token, redeem, sum_usable_litres
-from tests.purchases.drivers import Buyer
+from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.accounts.sessions import start_session
+from zadza.activity.models import Statement
 from zadza.passes.models import FuelPass
 from zadza.transfers.closing import expire_due_transfers
 from zadza.transfers.models import Transfer
@@ -100,6 +103,18 @@ def test_ledger_audit_passes_after_deletion(client, capsys):
     call_command("audit_ledger")
 
     assert capsys.readouterr().out == "The ledger balances.\n"
+
+
+def test_statement_files_are_deleted(user, client, settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path
+    file = ContentFile(b"Sent to Farai", name="january.csv")
+    Statement.objects.create(user=user, month=date(2027, 1, 1), file=file)
+    assert list(tmp_path.rglob("*.csv"))
+
+    with run_commit_hooks():
+        client.delete("/me")
+
+    assert list(tmp_path.rglob("*.csv")) == []
 
 
 def test_fuel_waiting_for_the_number_returns_to_its_sender(client):

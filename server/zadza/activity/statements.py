@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.core.files.base import ContentFile
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from zadza.activity.models import ActivityEntry, ActivityType, Statement
@@ -60,7 +61,11 @@ def write_statement_file(statement: Statement) -> None:
 
 
 def delete_old_statements() -> None:
-    for statement in Statement.objects.filter(created_at__lt=timezone.now() - STATEMENT_LIFETIME):
+    delete_statements(Statement.objects.filter(created_at__lt=timezone.now() - STATEMENT_LIFETIME))
+
+
+def delete_statements(statements: QuerySet[Statement]) -> None:
+    for statement in statements:
         statement.file.delete(save=False)
         statement.delete()
 

@@ -13,3 +13,8 @@ def write_statement(statement_id: str) -> None:
 @shared_task
 def delete_old_statements() -> None:
     statements.delete_old_statements()
+
+
+@shared_task
+def delete_user_statements(user_id: str) -> None:
+    statements.delete_statements(Statement.objects.filter(user_id=user_id))

@@ -8,7 +8,9 @@ from django.db.models.functions import Cast, Replace
 
 from zadza.accounts.identities import unlink_identities
 from zadza.accounts.models import OneTimeCode, User
+from zadza.activity.tasks import delete_user_statements
 from zadza.common.models import IdempotencyRecord
+from zadza.common.task_queue import enqueue_after_commit
 from zadza.fleets.erasure import erase_fleet_data
 from zadza.purchases.erasure import erase_payment_details
 from zadza.stations.attendants import remove_attendant
@@ -32,6 +34,11 @@ def erase_stored_responses(user: User) -> None:
         _replace_in_stored_responses(f'Name": {name_json}', 'Name": ""')
 
 
+def erase_statement_files(user: User) -> None:
+    """The storage is a network service, so a job deletes the files once the lock is released."""
+    enqueue_after_commit(delete_user_statements, str(user.id))
+
+
 def erase_profile(user: User) -> None:
     User.objects.filter(id=user.id).update(phone=None, display_name="")
 
@@ -50,6 +57,7 @@ ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     erase_transfer_data,
     erase_fleet_data,
     erase_stored_responses,
+    erase_statement_files,
     erase_sign_in_data,
     erase_profile,
 ]
