@@ -1,0 +1,83 @@
+import { expect, FAKE_SERVICES_URL, test } from './support';
+import { clickButton, payByWallet, readOmariCode, startPayment, WALLETS } from './support/payments';
+
+const SUCCESS_TITLE = 'Your pass is ready';
+const PASS_LABEL = /Unleaded pass, 20 L of 20 L, Active/;
+
+test('acceptance 2: 20 L of Unleaded by EcoCash cost $32.00 and become a pass', async ({
+  openSignedInApp,
+}) => {
+  const { page } = await openSignedInApp();
+  await clickButton(page, 'Buy fuel');
+  await page.getByRole('radio', { name: 'Unleaded, $1.60 / L' }).click();
+  await page.getByRole('textbox', { name: 'Litres' }).fill('20');
+  await expect(page.getByText('Total $32.00')).toBeVisible();
+
+  await payByWallet(page, 'EcoCash', WALLETS.approves);
+
+  await expect(page.getByText('You paid $32.00 with EcoCash')).toBeVisible();
+  await clickButton(page, 'Done');
+  await expect(page.getByRole('button', { name: PASS_LABEL })).toBeVisible();
+});
+
+test('acceptance 3: a decline shows its reason and Retry, and creates no pass', async ({
+  openSignedInApp,
+}) => {
+  const { page } = await openSignedInApp();
+
+  await startPayment(page, 'EcoCash', WALLETS.declines);
+
+  await expect(page.getByText("There isn't enough money in the account.")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  await clickButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Passes' }).click();
+  await expect(page.getByText('No passes yet')).toBeVisible();
+});
+
+test('an InnBucks code can be paid after the app was closed', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await startPayment(page, 'InnBucks');
+  await expect(page.getByText('Pay this InnBucks code')).toBeVisible();
+
+  await page.goto('/');
+  await clickButton(page, 'View');
+  const code = await page.getByText(/^7\d\d \d{3} \d{3}$/).textContent();
+  await page.request.post(`${FAKE_SERVICES_URL}/innbucks/wallet/${code.replaceAll(' ', '')}/pay`);
+
+  await expect(page.getByRole('heading', { name: SUCCESS_TITLE })).toBeVisible();
+});
+
+test("O'Mari collects what credit does not cover", async ({ openSignedInApp }) => {
+  const { page, user } = await openSignedInApp({ credit: '4.80' });
+  await clickButton(page, 'Buy fuel');
+  await page.getByRole('switch', { name: /Use my credit/ }).click();
+  await payByWallet(page, "O'Mari");
+
+  await expect(page.getByText("Enter your O'Mari code")).toBeVisible();
+  await page.getByLabel("O'Mari code").fill(await readOmariCode(user.phone));
+  await clickButton(page, 'Pay $27.20');
+
+  await expect(page.getByText("You paid $27.20 with O'Mari")).toBeVisible();
+});
+
+test('a card that paid on the bank form is preselected for the next purchase', async ({
+  openSignedInApp,
+}) => {
+  const { page } = await openSignedInApp();
+  await clickButton(page, 'Buy fuel');
+  await page.getByRole('radio', { name: 'Bank card' }).click();
+  await page.getByRole('switch', { name: /Save this card/ }).click();
+  await clickButton(page, 'Pay $32.00');
+
+  const popupOpened = page.waitForEvent('popup');
+  await clickButton(page, 'Open card form');
+  const popup = await popupOpened;
+  await clickButton(popup, 'Pay now');
+  await expect(popup.getByText('Payment received')).toBeVisible();
+  await popup.close();
+
+  await expect(page.getByText('You paid $32.00 by card')).toBeVisible();
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await expect(page.getByRole('radio', { name: 'Visa ending 1111' })).toBeChecked();
+});
