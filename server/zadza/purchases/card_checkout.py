@@ -20,7 +20,7 @@ def build_page_url(page_name: str, purchase: Purchase) -> str:
 
 
 def build_app_url(purchase: Purchase) -> str:
-    return f"zadza://payments/{purchase.id}"
+    return f"{settings.APP_SCHEME}://payments/{purchase.id}"
 
 
 def find_card_purchase(token: str) -> Purchase | None:

@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { parsePhone } from '../../utils/phone';
+import { formatPhone, parsePhone } from '../../utils/phone';
 
 const WALLET_CALLING_CODE = '+263';
 const ECONET_NUMBER = /^\+263(77|78|79[01])/;
@@ -35,6 +35,11 @@ export function parseWalletPhone(text) {
   return phone.startsWith(WALLET_CALLING_CODE)
     ? { phone }
     : { errorKey: 'purchases:wallet.errors.foreign' };
+}
+
+/** The wallet number for a sentence, in which it must not wrap. */
+export function formatWalletPhone({ walletPhone }) {
+  return formatPhone(walletPhone).replaceAll(' ', '\u00a0');
 }
 
 /** EcoCash's prompt may not reach a line of another network. */

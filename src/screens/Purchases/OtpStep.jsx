@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, OTP_LENGTH, OtpField, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { formatWalletPhone } from '../../features/Purchases/paymentMethods';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { isOutcomeUnknown } from '../../services/apiError';
 import { useSubmitPaymentCodeMutation } from '../../services/Purchases/purchasesApi';
 import { getErrorText } from '../../utils/errorText';
 import { formatMoney, toCents } from '../../utils/money';
-import { formatPhone } from '../../utils/phone';
 import { PendingPayment } from './PendingPayment';
 
 export function OtpStep({ purchase }) {
@@ -41,7 +41,7 @@ export function OtpStep({ purchase }) {
     <PendingPayment
       purchase={purchase}
       title={t('otp.title')}
-      message={t('otp.message', { phone: formatPhone(purchase.walletPhone) })}
+      message={t('otp.message', { phone: formatWalletPhone(purchase) })}
       footer={
         <Button
           label={t('buy.payAmount', { amount: formatMoney(toCents(purchase.chargeAmount)) })}

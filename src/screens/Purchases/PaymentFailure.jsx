@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconCircle, Screen, Text } from '../../components';
+import { Banner, Button, IconCircle, Screen, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { toBuyParams } from '../../features/Purchases/order';
 import { getOutcome } from '../../features/Purchases/outcome';
@@ -75,12 +75,15 @@ export function PaymentFailure({ purchase }) {
           {message}
         </Text>
       </View>
-      <PurchaseDetails purchase={purchase} />
       {!isReceived && (
-        <Text variant="secondary" color="textSecondary" className="text-center">
-          {t(toCents(purchase.creditAmount) > 0 ? 'failure.noteWithCredit' : 'failure.note')}
-        </Text>
+        <Banner
+          tone="neutral"
+          message={t(
+            toCents(purchase.creditAmount) > 0 ? 'failure.noteWithCredit' : 'failure.note',
+          )}
+        />
       )}
+      <PurchaseDetails purchase={purchase} />
     </Screen>
   );
 }

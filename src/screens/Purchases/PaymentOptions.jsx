@@ -1,58 +1,49 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Banner, Icon, ListCard, ListRow, SectionHeader, Text } from '../../components';
+import { Banner, Icon, ListCard, ListRow, SectionHeader, TextLink } from '../../components';
 import { isWallet, mayMissPrompt, METHOD_ICONS } from '../../features/Purchases/paymentMethods';
 import { formatMoney, toCents } from '../../utils/money';
 import { formatPhone } from '../../utils/phone';
 import { WalletSheet } from './WalletSheet';
 
-function WalletNumberButton({ phone, onPress }) {
+// Shorter than a ListRow's default, so that the four methods fit above the footer.
+const ROW_STYLE = { minHeight: 48, paddingVertical: 6 };
+
+function MethodRow({ option, isSelected, walletPhone, onSelect, onEditPhone }) {
   const { t } = useTranslation('purchases');
+  const hasPhoneLink = isSelected && isWallet(option.method);
+  const phone = hasPhoneLink && walletPhone && formatPhone(walletPhone);
 
   return (
-    <Pressable
-      role="button"
-      aria-label={phone ? t('wallet.changeLabel', { phone: formatPhone(phone) }) : t('wallet.add')}
-      onPress={onPress}
-      className="mb-3 min-h-12 flex-row flex-wrap items-center justify-between gap-x-3 rounded-field bg-background px-3.5 active:opacity-60"
-    >
-      {phone && <Text>{formatPhone(phone)}</Text>}
-      <Text variant="bodyBold" color="accent">
-        {t(phone ? 'wallet.change' : 'wallet.add')}
-      </Text>
-    </Pressable>
-  );
-}
-
-function MethodList({ order, onSelect, onEditPhone }) {
-  const { t } = useTranslation('purchases');
-
-  return (
-    <ListCard role="radiogroup" aria-label={t('buy.payWith')}>
-      {order.options.map((option) => (
-        <View key={option.key}>
-          <ListRow
-            title={option.name}
-            subtitle={option.isPaused && t('buy.methodPaused')}
-            leading={
-              <Icon
-                name={METHOD_ICONS[option.method]}
-                color={option.isPaused ? 'textSecondary' : 'text'}
-              />
-            }
-            control="radio"
-            isChecked={option === order.option}
-            disabled={option.isPaused}
-            onPress={() => onSelect(option.key)}
+    <View className="justify-center">
+      <ListRow
+        title={option.name}
+        subtitle={option.isPaused ? t('buy.methodPaused') : phone}
+        leading={
+          <Icon
+            name={METHOD_ICONS[option.method]}
+            color={option.isPaused ? 'textSecondary' : 'text'}
           />
-          {option === order.option && isWallet(option.method) && (
-            <WalletNumberButton phone={order.walletPhone} onPress={onEditPhone} />
-          )}
-        </View>
-      ))}
-    </ListCard>
+        }
+        trailing={hasPhoneLink && <View className="w-20" />}
+        control="radio"
+        isChecked={isSelected}
+        disabled={option.isPaused}
+        style={ROW_STYLE}
+        onPress={onSelect}
+      />
+      {/* A screen reader cannot reach a button inside a radio, so the link lies over the row. */}
+      {hasPhoneLink && (
+        <TextLink
+          label={t(phone ? 'wallet.change' : 'wallet.add')}
+          aria-label={phone ? t('wallet.changeLabel', { phone }) : t('wallet.addLabel')}
+          onPress={onEditPhone}
+          className="absolute right-9 w-20 justify-end"
+        />
+      )}
+    </View>
   );
 }
 
@@ -91,11 +82,18 @@ export function PaymentOptions({ order, draft, creditBalance, onChange }) {
         <>
           {!option && <Banner message={t('buy.noMethods')} />}
           {order.options.length > 0 && (
-            <MethodList
-              order={order}
-              onSelect={(optionKey) => onChange({ optionKey })}
-              onEditPhone={() => setIsEditingPhone(true)}
-            />
+            <ListCard role="radiogroup" aria-label={t('buy.payWith')}>
+              {order.options.map((item) => (
+                <MethodRow
+                  key={item.key}
+                  option={item}
+                  isSelected={item === option}
+                  walletPhone={order.walletPhone}
+                  onSelect={() => onChange({ optionKey: item.key })}
+                  onEditPhone={() => setIsEditingPhone(true)}
+                />
+              ))}
+            </ListCard>
           )}
           {mayMissPrompt(option?.method, order.walletPhone) && (
             <Banner message={t('wallet.notEconet')} />

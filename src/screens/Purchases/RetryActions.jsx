@@ -14,6 +14,7 @@ export function RetryActions({ purchase }) {
   const [retryPurchase] = useRetryPurchaseMutation();
   const [error, setError] = useState(null);
   const isUnconfirmed = error?.code === 'earlier_payment_unconfirmed';
+  const hasOrderChanged = ['price_changed', 'credit_changed'].includes(error?.code);
 
   async function retry(acceptUnconfirmed) {
     const result = await retryPurchase({ purchaseId: purchase.id, acceptUnconfirmed });
@@ -28,7 +29,7 @@ export function RetryActions({ purchase }) {
       <ErrorBanner error={isUnconfirmed ? null : error} />
       <Button label={t('actions.retry')} requiresConnection onPress={() => retry(false)} />
       <Button
-        label={t('failure.changeOrder')}
+        label={t(hasOrderChanged ? 'failure.reviewOrder' : 'failure.changeOrder')}
         variant="secondary"
         onPress={() => openTab('Buy', toBuyParams(purchase))}
       />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { METHOD_ICONS } from '../../features/Purchases/paymentMethods';
-import { formatPhone } from '../../utils/phone';
+import { formatWalletPhone, METHOD_ICONS } from '../../features/Purchases/paymentMethods';
 import { PendingPayment } from './PendingPayment';
 import { ProgressRing } from './ProgressRing';
 
@@ -26,7 +25,7 @@ export function PromptStep({ purchase }) {
       purchase={purchase}
       illustration={<ProgressRing icon={METHOD_ICONS[purchase.method]} />}
       title={t('prompt.title')}
-      message={t('prompt.message', { phone: formatPhone(purchase.walletPhone) })}
+      message={t('prompt.message', { phone: formatWalletPhone(purchase) })}
     />
   );
 }
