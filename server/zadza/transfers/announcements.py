@@ -96,13 +96,13 @@ def _record_activity(
 
 def _build_sms_values(transfer: Transfer, person: User | None) -> dict[str, str]:
     return {
-        "name": _format_name(person) if person else "",
+        "name": format_sms_name(person) if person else "",
         "litres": format_litres(transfer.litres),
         "grade": transfer.fuel_pass.get_grade_display(),
     }
 
 
-def _format_name(user: User) -> str:
+def format_sms_name(user: User) -> str:
     name = shorten(user.display_name, MAX_SMS_NAME_LENGTH, placeholder="")
     return name or user.phone or ""
 
