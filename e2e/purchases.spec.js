@@ -4,7 +4,7 @@ import { clickButton, payByWallet, readOmariCode, startPayment, WALLETS } from '
 const SUCCESS_TITLE = 'Your pass is ready';
 const PASS_LABEL = /Unleaded pass, 20 L of 20 L, Active/;
 
-test('acceptance 2: 20 L of Unleaded by EcoCash cost $32.00 and become a pass', async ({
+test('acceptance 2: 20 L of Unleaded by EcoCash cost $32.00, become a pass and show in Activity', async ({
   openSignedInApp,
 }) => {
   const { page } = await openSignedInApp();
@@ -18,6 +18,8 @@ test('acceptance 2: 20 L of Unleaded by EcoCash cost $32.00 and become a pass', 
   await expect(page.getByText('You paid $32.00 with EcoCash')).toBeVisible();
   await clickButton(page, 'Done');
   await expect(page.getByRole('button', { name: PASS_LABEL })).toBeVisible();
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await expect(page.getByRole('button', { name: /Bought Unleaded/ })).toBeVisible();
 });
 
 test('acceptance 3: a decline shows its reason and Retry, and creates no pass', async ({
@@ -47,7 +49,9 @@ test('an InnBucks code can be paid after the app was closed', async ({ openSigne
   await expect(page.getByRole('heading', { name: SUCCESS_TITLE })).toBeVisible();
 });
 
-test("O'Mari collects what credit does not cover", async ({ openSignedInApp }) => {
+test("O'Mari collects what credit does not cover, and a receipt follows", async ({
+  openSignedInApp,
+}) => {
   const { page, user } = await openSignedInApp({ credit: '4.80' });
   await clickButton(page, 'Buy fuel');
   await page.getByRole('switch', { name: /Use my credit/ }).click();
@@ -58,6 +62,8 @@ test("O'Mari collects what credit does not cover", async ({ openSignedInApp }) =
   await clickButton(page, 'Pay $27.20');
 
   await expect(page.getByText("You paid $27.20 with O'Mari")).toBeVisible();
+  await clickButton(page, 'Share receipt');
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
 });
 
 test('a card that paid on the bank form is preselected for the next purchase', async ({

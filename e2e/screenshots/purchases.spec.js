@@ -1,22 +1,18 @@
-import { API_URL, callApi, captureScreen, expect, goOffline, test } from '../support';
+import {
+  API_URL,
+  callApi,
+  captureScreen,
+  captureWhenVisible,
+  editResponses,
+  expect,
+  goOffline,
+  test,
+} from '../support';
 import { clickButton, payByWallet, startPayment, WALLETS } from '../support/payments';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
 
 const openBuy = (page) => page.getByRole('tab', { name: 'Buy' }).click();
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-/** Edits the real responses of `url`, for states that take minutes or an operator to reach. */
-function editResponses(page, url, editBody) {
-  return page.route(url, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: editBody(await response.json()) });
-  });
-}
 
 function editRows(page, path, editRow) {
   return editResponses(page, `${API_URL}${path}`, (body) => ({
@@ -63,6 +59,9 @@ test('buy with a changed price and paused choices', async ({ openSignedInApp }) 
   }));
   await editRows(page, '/purchases/methods', ({ method }) => ({ isPaused: method === 'innbucks' }));
   await openBuy(page);
+  await captureWhenVisible(page, 'Total $31.25', 'buy-paused-choices');
+
+  await page.unroute(`${API_URL}/prices`);
   await clickButton(page, 'Pay $31.25');
   await captureWhenVisible(page, /price has changed/, 'buy-price-changed');
 
