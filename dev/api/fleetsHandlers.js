@@ -1,3 +1,144 @@
+import { http, HttpResponse } from 'msw';
+
+import { buildPass, getTimeAfter } from './fixtures';
+import { API_URL, respondWithPage } from './responses';
+
+export const DRIVER_STATEMENT_CSV = 'Driver,Litres\r\nFarai Chikore,8.0\r\n';
+
+const sumLitres = (rows, key) => rows.reduce((sum, row) => sum + Number(row[key]), 0).toFixed(1);
+const respondWithNoContent = () => new HttpResponse(null, { status: 204 });
+
+export function buildRecipient(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    name: 'Farai Chikore',
+    phone: '+263771234567',
+    plate: 'AFG 4821',
+    isRemoved: false,
+    ...overrides,
+  };
+}
+
+/** The body of `GET /drivers/:id`: a driver who has used 8 L of 20. */
+export function buildDriverDetail(overrides) {
+  const litres = { assignedLitres: '20.0', usedLitres: '8.0', leftLitres: '12.0' };
+  return {
+    driver: { ...buildRecipient(overrides), ...litres },
+    passes: [buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' })],
+  };
+}
+
+/** The body of `GET /batches/:id`. Each row is `{recipient, litres, status}`. */
+export function buildBatchDetail({ kind = 'driver_pass', grade = 'diesel', rows }) {
+  const openStatus = kind === 'gift' ? 'pending' : 'active';
+  return {
+    batch: {
+      id: crypto.randomUUID(),
+      kind,
+      grade,
+      litres: sumLitres(rows, 'litres'),
+      recipientCount: rows.length,
+      sourcePassIds: [],
+      createdAt: getTimeAfter(0),
+    },
+    outcomes: rows.map(({ recipient, litres, status = openStatus }) => ({
+      recipient,
+      litres,
+      leftLitres: status === 'active' ? litres : '0.0',
+      status,
+      passId: crypto.randomUUID(),
+    })),
+  };
+}
+
+function createRecipientHandlers(database) {
+  const findRecipient = (recipientId) => database.recipients.find(({ id }) => id === recipientId);
+
+  return [
+    http.get(`${API_URL}/recipients`, ({ request }) =>
+      respondWithPage(request, database.recipients),
+    ),
+
+    http.post(`${API_URL}/recipients`, async ({ request }) => {
+      const recipient = buildRecipient(await request.json());
+      database.recipients.push(recipient);
+      return HttpResponse.json(recipient, { status: 201 });
+    }),
+
+    http.put(`${API_URL}/recipients/:id`, async ({ request, params }) =>
+      HttpResponse.json(Object.assign(findRecipient(params.id), await request.json())),
+    ),
+
+    http.delete(`${API_URL}/recipients/:id`, ({ params }) => {
+      database.recipients = database.recipients.filter(({ id }) => id !== params.id);
+      return respondWithNoContent();
+    }),
+
+    http.post(`${API_URL}/batches`, async ({ request }) => {
+      const body = await request.json();
+      const rows = body.rows.map((row) => ({ ...row, recipient: findRecipient(row.recipientId) }));
+      const detail = buildBatchDetail({ ...body, rows });
+      database.batchDetails.unshift(detail);
+      return HttpResponse.json(detail.batch, { status: 201 });
+    }),
+
+    http.get(`${API_URL}/batches`, ({ request }) =>
+      respondWithPage(
+        request,
+        database.batchDetails.map(({ batch }) => batch),
+      ),
+    ),
+
+    http.get(`${API_URL}/batches/:id`, ({ params }) =>
+      HttpResponse.json(database.batchDetails.find(({ batch }) => batch.id === params.id)),
+    ),
+  ];
+}
+
+function createDriverHandlers(database) {
+  const listDrivers = () => database.driverDetails.map(({ driver }) => driver);
+
+  return [
+    http.get(`${API_URL}/fleet`, () =>
+      HttpResponse.json({
+        recipientCount: database.recipients.length,
+        driverCount: listDrivers().filter(({ leftLitres }) => Number(leftLitres) > 0).length,
+        leftLitres: sumLitres(listDrivers(), 'leftLitres'),
+      }),
+    ),
+
+    http.get(`${API_URL}/drivers`, ({ request }) => respondWithPage(request, listDrivers())),
+
+    http.get(
+      `${API_URL}/drivers/statement`,
+      () => new HttpResponse(DRIVER_STATEMENT_CSV, { headers: { 'Content-Type': 'text/csv' } }),
+    ),
+
+    http.get(`${API_URL}/drivers/:id`, ({ params }) =>
+      HttpResponse.json(database.driverDetails.find(({ driver }) => driver.id === params.id)),
+    ),
+
+    http.get(`${API_URL}/drivers/:id/redemptions`, ({ request }) =>
+      respondWithPage(request, database.redemptions),
+    ),
+
+    http.post(`${API_URL}/driver-passes/:id/resend-code`, respondWithNoContent),
+
+    http.post(`${API_URL}/driver-passes/:id/revoke`, ({ params }) => {
+      const detail = database.driverDetails.find(({ passes }) =>
+        passes.some(({ id }) => id === params.id),
+      );
+      detail.passes = detail.passes.filter(({ id }) => id !== params.id);
+      detail.driver.leftLitres = sumLitres(detail.passes, 'remainingLitres');
+      return respondWithNoContent();
+    }),
+  ];
+}
+
 export function createFleetsHandlers(database) {
-  return [];
+  database.recipients ??= [];
+  database.driverDetails ??= [];
+  database.batchDetails ??= [];
+
+  return [...createRecipientHandlers(database), ...createDriverHandlers(database)];
 }

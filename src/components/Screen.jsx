@@ -12,7 +12,7 @@ import { ScreenHeader } from './ScreenHeader';
 
 const BodyInsetContext = createContext(0);
 
-function useBodyProps(onRefresh) {
+function useBodyProps(onRefresh, gap = spacing.gap) {
   const bottomInset = useContext(BodyInsetContext);
 
   return {
@@ -20,7 +20,7 @@ function useBodyProps(onRefresh) {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {
       flexGrow: 1,
-      gap: spacing.gap,
+      gap,
       paddingHorizontal: spacing.page,
       paddingTop: spacing.card,
       paddingBottom: spacing.card + bottomInset,
@@ -33,8 +33,8 @@ function ScrollBody({ onRefresh, children }) {
 }
 
 /** A FlatList with the page's margins and gaps, for a Screen with `isScrollable={false}`. */
-export function ScreenList({ onRefresh, ...props }) {
-  return <FlatList {...useBodyProps(onRefresh)} {...props} />;
+export function ScreenList({ onRefresh, gap, ...props }) {
+  return <FlatList {...useBodyProps(onRefresh, gap)} {...props} />;
 }
 
 function Footer({ isRaised, bottomInset, children }) {

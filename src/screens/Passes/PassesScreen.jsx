@@ -16,6 +16,7 @@ import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
+import { FleetShortcut } from '../Fleets/FleetShortcut';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
 import { LockOffer } from '../Lock/LockOffer';
@@ -56,6 +57,7 @@ export function PassesScreen({ navigation }) {
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             {hasPasses && <WalletActions passes={passes} />}
             <TransferNotices />
+            <FleetShortcut />
             {hasPasses && (
               <SectionHeader
                 title={t('home.yourPasses')}

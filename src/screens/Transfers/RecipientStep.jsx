@@ -5,6 +5,7 @@ import { Button, ListCard, ListRow, PhoneField, Screen } from '../../components'
 import { describeFuel } from '../../features/Transfers/transferText';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { parsePhoneInput, toPhoneInput } from '../../utils/phone';
+import { SavedRecipients } from '../Fleets/SavedRecipients';
 import { ContactPicker } from './ContactPicker';
 
 /** `onSelect` gets `{name, phone}`. A link has neither, and a typed number has no name. */
@@ -37,6 +38,7 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
       title={t('send.recipientTitle')}
       footer={<Button label={t('continue')} requiresConnection onPress={submitPhone} />}
     >
+      <SavedRecipients onPick={selectRecipient} />
       <PhoneField
         label={t('send.phone')}
         hint={t('send.phoneHint')}

@@ -11,7 +11,7 @@ const getTransferUrl = (token) => `/transfers/${encodeURIComponent(token)}`;
  * `{removedIds, addedPasses}`, to the cached passes. The removed passes' codes are already
  * invalid, so the cache must not depend on the refetch succeeding.
  */
-function updateCachedPasses(describeChange) {
+export function updateCachedPasses(describeChange) {
   return async (arg, { dispatch, queryFulfilled }) => {
     const result = await queryFulfilled.catch(() => null);
     if (!result) {

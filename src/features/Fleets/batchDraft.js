@@ -1,0 +1,80 @@
+import { GRADES } from '../../constants/grades';
+import {
+  parseLitres,
+  sumRemainingDecilitres,
+  toDecilitres,
+  toLitresInput,
+} from '../../utils/litres';
+import { MIN_DECILITRES } from '../Transfers/portions';
+
+export const MAX_RECIPIENT_COUNT = 100;
+
+/** What the owner has chosen and typed. `litresTexts` is keyed by recipient id. */
+export const EMPTY_DRAFT = {
+  recipientIds: [],
+  kind: 'driver_pass',
+  grade: null,
+  isEqual: true,
+  equalText: '',
+  litresTexts: {},
+};
+
+/** The draft that repeats a batch, without the recipients who have since been removed. */
+export function buildRepeatDraft({ batch, outcomes }) {
+  const entries = outcomes
+    .filter(({ recipient }) => !recipient.isRemoved)
+    .map(({ recipient, litres }) => [recipient.id, toLitresInput(toDecilitres(litres))]);
+  const texts = new Set(entries.map(([, text]) => text));
+  const isEqual = texts.size === 1;
+  return {
+    recipientIds: entries.map(([recipientId]) => recipientId),
+    kind: batch.kind,
+    grade: batch.grade,
+    isEqual,
+    equalText: isEqual ? [...texts][0] : '',
+    litresTexts: isEqual ? {} : Object.fromEntries(entries),
+  };
+}
+
+/** `{grade, decilitres}` for each grade that `passes` hold, the largest first. */
+export function listGradeBalances(passes) {
+  return GRADES.map((grade) => ({
+    grade,
+    decilitres: sumRemainingDecilitres(passes.filter((pass) => pass.grade === grade)),
+  }))
+    .filter(({ decilitres }) => decilitres > 0)
+    .sort((first, second) => second.decilitres - first.decilitres);
+}
+
+/** `{decilitres}`, `{errorKey}`, or `{}` for a blank `text`. */
+export function parseAmount(text) {
+  if (text.trim() === '') {
+    return {};
+  }
+  const amount = parseLitres(text);
+  return amount.decilitres < MIN_DECILITRES ? { errorKey: 'litresStep.tooSmall' } : amount;
+}
+
+/** One `{recipient, text, decilitres, errorKey}` each. An individual amount starts as the equal one. */
+export function buildRows({ isEqual, equalText, litresTexts }, recipients) {
+  return recipients.map((recipient) => {
+    const text = isEqual ? equalText : (litresTexts[recipient.id] ?? equalText);
+    return { recipient, text, ...parseAmount(text) };
+  });
+}
+
+export function sumRowDecilitres(rows) {
+  return rows.reduce((total, { decilitres = 0 }) => total + decilitres, 0);
+}
+
+/** The translation key of the reason that `rows` cannot be sent, or undefined. */
+export function findBlockerKey(rows, availableDecilitres) {
+  const remainder = availableDecilitres - sumRowDecilitres(rows);
+  if (remainder < 0) {
+    return 'litresStep.exceedsBalance';
+  }
+  if (rows.some(({ decilitres }) => !decilitres)) {
+    return 'litresStep.incomplete';
+  }
+  return remainder > 0 && remainder < MIN_DECILITRES ? 'litresStep.remainderTooSmall' : undefined;
+}

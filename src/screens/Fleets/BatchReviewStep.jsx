@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
+import { sumRowDecilitres } from '../../features/Fleets/batchDraft';
+import { isOutcomeUnknown } from '../../services/apiError';
+import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
+import { formatLitres, toLitresString } from '../../utils/litres';
+import { TextEntrySheet } from '../Profile/TextEntrySheet';
+import { BatchCard } from './BatchCard';
+import { CardList } from './CardList';
+import { RecipientRow } from './RecipientRow';
+
+function AddNameButton() {
+  const { t } = useTranslation('fleets');
+  const [updateMe] = useUpdateMeMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <>
+      <Button
+        label={t('review.addName')}
+        requiresConnection
+        onPress={() => setIsSheetVisible(true)}
+      />
+      {isSheetVisible && (
+        <TextEntrySheet
+          title={t('profile:name.title')}
+          label={t('profile:name.label')}
+          hint={t('review.nameHint')}
+          requiredMessage={t('profile:name.required')}
+          initialText=""
+          autoComplete="name"
+          autoCapitalize="words"
+          onSave={(displayName) => updateMe({ displayName })}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function BatchError({ error, rows }) {
+  const { t } = useTranslation('fleets');
+  const name = rows[error.details?.rowIndex]?.recipient.name;
+
+  return isOutcomeUnknown(error) ? (
+    <Banner message={t('review.outcomeUnknown')} />
+  ) : (
+    <ErrorBanner error={error} title={t(name ? 'review.rowRefused' : 'review.refused', { name })} />
+  );
+}
+
+export function BatchReviewStep({ order, error, onConfirm }) {
+  const { t } = useTranslation('fleets');
+  const { data: user } = useGetMeQuery();
+  const { kind, grade, rows, keptDecilitres } = order;
+  const totalDecilitres = sumRowDecilitres(rows);
+  const litres = toLitresString(totalDecilitres);
+
+  return (
+    <Screen
+      overline={t('step', { number: 3 })}
+      title={t('review.title')}
+      isScrollable={false}
+      footer={
+        <>
+          {error && <BatchError error={error} rows={rows} />}
+          {user?.displayName === '' ? (
+            <AddNameButton />
+          ) : (
+            <Button
+              label={t('review.confirm', { litres: formatLitres(totalDecilitres) })}
+              icon="paper-plane-outline"
+              requiresConnection
+              onPress={onConfirm}
+            />
+          )}
+        </>
+      }
+    >
+      <CardList
+        data={rows}
+        keyExtractor={({ recipient }) => recipient.id}
+        header={
+          <>
+            <BatchCard batch={{ kind, grade, litres, recipientCount: rows.length }} />
+            <DetailRows
+              rows={[
+                { label: t('review.source'), value: t('review.earliestExpiry') },
+                { label: t('review.youKeep'), value: formatLitres(keptDecilitres) },
+              ]}
+            >
+              <Text variant="secondary" color="textSecondary" className="py-3">
+                {t(`kinds.${kind}.note`)}
+              </Text>
+            </DetailRows>
+          </>
+        }
+        renderRow={({ recipient, decilitres }) => (
+          <RecipientRow recipient={recipient} value={formatLitres(decilitres)} />
+        )}
+      />
+    </Screen>
+  );
+}

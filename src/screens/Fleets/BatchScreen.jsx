@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button, OfflineBanner, QueryState, Screen, StaleDataBanner, Text } from '../../components';
+import { buildRepeatDraft } from '../../features/Fleets/batchDraft';
+import { useGetBatchQuery } from '../../services/Fleets/fleetsApi';
+import { formatDateTime } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { BatchCard } from './BatchCard';
+import { CardList } from './CardList';
+import { RecipientRow } from './RecipientRow';
+
+const STATUS_COLORS = { active: 'accent', claimed: 'accent', pending: 'warning' };
+
+function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, passId } }) {
+  const { t } = useTranslation('fleets');
+  const navigation = useNavigation();
+  const isGift = kind === 'gift';
+  const canOpen = !isGift || status === 'pending';
+
+  function openOutcome() {
+    if (isGift) {
+      navigation.navigate('Transfer', { passId });
+    } else {
+      navigation.navigate('Driver', { recipientId: recipient.id });
+    }
+  }
+
+  return (
+    <RecipientRow
+      recipient={recipient}
+      subtitle={
+        <Text variant="secondaryBold" color={STATUS_COLORS[status] ?? 'textSecondary'}>
+          {t(`statuses.${status}`, { litres: formatLitres(toDecilitres(leftLitres)) })}
+        </Text>
+      }
+      value={formatLitres(toDecilitres(litres))}
+      onPress={canOpen ? openOutcome : undefined}
+    />
+  );
+}
+
+function RepeatButton({ detail }) {
+  const { t } = useTranslation('fleets');
+  const navigation = useNavigation();
+  const draft = buildRepeatDraft(detail);
+
+  return (
+    <Button
+      label={t('batch.repeat')}
+      icon="repeat"
+      requiresConnection
+      disabledReason={draft.recipientIds.length === 0 ? t('batch.allRemoved') : undefined}
+      onPress={() => navigation.navigate('BulkSend', { draft })}
+    />
+  );
+}
+
+export function BatchScreen({ route }) {
+  const { t } = useTranslation('fleets');
+  const query = useGetBatchQuery(route.params.batchId);
+  const { batch, outcomes = [] } = query.data ?? {};
+
+  return (
+    <Screen
+      title={t('batch.title')}
+      overline={batch && formatDateTime(batch.createdAt)}
+      isScrollable={false}
+      footer={batch && <RepeatButton detail={query.data} />}
+    >
+      <CardList
+        data={outcomes}
+        keyExtractor={({ recipient }) => recipient.id}
+        onRefresh={query.refetch}
+        header={
+          batch && (
+            <>
+              <OfflineBanner />
+              <StaleDataBanner query={query} />
+              <BatchCard batch={batch} />
+            </>
+          )
+        }
+        renderRow={(outcome) => <OutcomeRow kind={batch.kind} outcome={outcome} />}
+        empty={<QueryState query={query}>{() => null}</QueryState>}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { EMPTY_DRAFT, listGradeBalances } from '../../features/Fleets/batchDraft';
+import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
+import { useGetMeQuery } from '../../services/Auth/authApi';
+import { useGetRecipientsQuery, useSendBatchMutation } from '../../services/Fleets/fleetsApi';
+import { toLitresString } from '../../utils/litres';
+import { BatchResult } from './BatchResult';
+import { BatchReviewStep } from './BatchReviewStep';
+import { CannotSendScreen } from './CannotSendScreen';
+import { LitresStep } from './LitresStep';
+import { SelectionStep } from './SelectionStep';
+
+function buildBody({ kind, grade, rows }) {
+  return {
+    kind,
+    grade,
+    rows: rows.map(({ recipient, decilitres }) => ({
+      recipientId: recipient.id,
+      litres: toLitresString(decilitres),
+    })),
+  };
+}
+
+/** `route.params.draft` fills every step in. Going back keeps what was chosen and typed. */
+export function BulkSendScreen({ route }) {
+  const recipientsQuery = useGetRecipientsQuery();
+  const passesQuery = useUsablePasses();
+  const { data: user } = useGetMeQuery();
+  const [sendBatch, { data: batch, error, isLoading, reset }] = useSendBatchMutation();
+  const [draft, setDraft] = useState(route.params?.draft ?? EMPTY_DRAFT);
+  const [recipients, setRecipients] = useState(null);
+  // A copy that no refetch changes: after a lost response, the same request must be repeatable.
+  const [order, setOrder] = useState(null);
+  const balances = listGradeBalances(passesQuery.data ?? []);
+  const hasDebt = user?.debts.length > 0;
+  const updateDraft = (changes) => setDraft({ ...draft, ...changes });
+
+  usePreventRemove(Boolean(recipients) && !batch, () => {
+    if (!order) {
+      setRecipients(null);
+    } else if (!isLoading) {
+      reset();
+      setOrder(null);
+    }
+  });
+
+  function confirmSelection(selection) {
+    updateDraft({ grade: draft.grade ?? balances[0].grade });
+    setRecipients(selection);
+  }
+
+  if (batch) {
+    return <BatchResult batch={batch} />;
+  }
+  if (order) {
+    return (
+      <BatchReviewStep order={order} error={error} onConfirm={() => sendBatch(buildBody(order))} />
+    );
+  }
+  if (recipients) {
+    return (
+      <LitresStep
+        draft={draft}
+        recipients={recipients}
+        balances={balances}
+        onChange={updateDraft}
+        onContinue={setOrder}
+      />
+    );
+  }
+  if (hasDebt || balances.length === 0) {
+    return <CannotSendScreen passesQuery={passesQuery} hasDebt={hasDebt} />;
+  }
+  return (
+    <SelectionStep
+      query={recipientsQuery}
+      selectedIds={draft.recipientIds}
+      onChange={(recipientIds) => updateDraft({ recipientIds })}
+      onContinue={confirmSelection}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, ListCard, ListRow, PassCard, showToast, Spinner } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
+import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useDriverPassActions } from '../../features/Fleets/useDriverPassActions';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRevokeDriverPassMutation } from '../../services/Fleets/fleetsApi';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatShortCode } from '../../utils/shortCode';
+
+function ActionRow({ onPress, ...props }) {
+  const isOnline = useIsOnline();
+  const [handlePress, isPending] = useAsyncAction(onPress);
+
+  return (
+    <ListRow
+      disabled={!isOnline}
+      trailing={isPending && <Spinner />}
+      onPress={handlePress}
+      {...props}
+    />
+  );
+}
+
+function RevocationDialog({ pass, driver, onClose }) {
+  const { t } = useTranslation('fleets');
+  const { haptics } = useDevice();
+  const [revokeDriverPass, { error }] = useRevokeDriverPassMutation();
+  const values = { name: driver.name, litres: formatLitres(toDecilitres(pass.remainingLitres)) };
+
+  async function confirmRevocation() {
+    const result = await revokeDriverPass(pass.id);
+    if (!result.error) {
+      haptics.notifySuccess();
+      showToast({ type: 'success', title: t('revocation.done') });
+      onClose();
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      requiresConnection
+      icon="arrow-undo-outline"
+      title={t('revocation.title', values)}
+      message={t('revocation.message', values)}
+      confirmLabel={t('revocation.confirm')}
+      error={error}
+      onConfirm={confirmRevocation}
+      onCancel={onClose}
+    />
+  );
+}
+
+/** An active driver pass with its actions. */
+export function DriverPass({ pass, driver }) {
+  const { t } = useTranslation('fleets');
+  const { resendCode, shareVoucher } = useDriverPassActions({ passId: pass.id, driver });
+  const [isRevoking, setIsRevoking] = useState(false);
+
+  return (
+    <>
+      <PassCard pass={{ ...pass, status: 'active' }} statusLabel={t('driver.connectedOnly')} />
+      <ListCard>
+        <ActionRow
+          icon="chatbubble-outline"
+          title={t('driver.resendCode')}
+          subtitle={formatShortCode(pass.shortCode)}
+          onPress={resendCode}
+        />
+        <ActionRow
+          icon="print-outline"
+          title={t('driver.shareVoucher')}
+          subtitle={t('driver.voucherHint')}
+          onPress={shareVoucher}
+        />
+        <ActionRow
+          icon="arrow-undo-outline"
+          tone="danger"
+          title={t('driver.revoke')}
+          onPress={() => setIsRevoking(true)}
+        />
+      </ListCard>
+      {isRevoking && (
+        <RevocationDialog pass={pass} driver={driver} onClose={() => setIsRevoking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, OfflineBanner, Screen } from '../../components';
+import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
+import { BatchList } from './BatchList';
+import { ChoiceChips } from './ChoiceChips';
+import { DriverList } from './DriverList';
+import { RecipientList } from './RecipientList';
+
+const LISTS = { drivers: DriverList, recipients: RecipientList, batches: BatchList };
+
+export function FleetScreen({ navigation }) {
+  const { t } = useTranslation('fleets');
+  const { data: recipients } = useGetRecipientsQuery();
+  const [listName, setListName] = useState('drivers');
+  const List = LISTS[listName];
+
+  function addRecipient() {
+    setListName('recipients');
+    navigation.navigate('Recipient');
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      action={{ icon: 'person-add-outline', label: t('recipient.add'), onPress: addRecipient }}
+      footer={
+        recipients?.length === 0 ? (
+          <Button label={t('addFirst')} requiresConnection onPress={addRecipient} />
+        ) : (
+          <Button
+            label={t('sendFuel')}
+            icon="paper-plane-outline"
+            requiresConnection
+            onPress={() => navigation.navigate('BulkSend')}
+          />
+        )
+      }
+    >
+      <List
+        header={
+          <>
+            <ChoiceChips
+              label={t('lists.label')}
+              options={Object.keys(LISTS).map((value) => ({ value, label: t(`lists.${value}`) }))}
+              value={listName}
+              onChange={setListName}
+            />
+            <OfflineBanner />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

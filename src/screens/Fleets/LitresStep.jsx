@@ -1,0 +1,200 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  FieldError,
+  ListCard,
+  ListRow,
+  LitresField,
+  Screen,
+  SectionHeader,
+  Text,
+} from '../../components';
+import {
+  buildRows,
+  findBlockerKey,
+  parseAmount,
+  sumRowDecilitres,
+} from '../../features/Fleets/batchDraft';
+import { formatLitres, toLitresInput } from '../../utils/litres';
+import { KIND_ICONS } from './BatchCard';
+import { CardList } from './CardList';
+import { ChoiceChips } from './ChoiceChips';
+
+const SUGGESTED_DECILITRES = [100, 200, 400, 600];
+
+function KindPicker({ kind, onChange }) {
+  const { t } = useTranslation('fleets');
+
+  return (
+    <ListCard role="radiogroup" aria-label={t('litresStep.kind')}>
+      {Object.entries(KIND_ICONS).map(([value, icon]) => (
+        <ListRow
+          key={value}
+          icon={icon}
+          title={t(`kinds.${value}.title`)}
+          subtitle={t(`kinds.${value}.hint`)}
+          control="radio"
+          isChecked={value === kind}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function EqualAmount({ text, onChangeText }) {
+  const { t } = useTranslation('fleets');
+  const { decilitres, errorKey } = parseAmount(text);
+
+  return (
+    <>
+      <LitresField
+        label={t('litresStep.each')}
+        isLabelHidden
+        placeholder="0"
+        value={text}
+        error={errorKey && t(errorKey)}
+        onChangeText={onChangeText}
+      />
+      <ChoiceChips
+        label={t('litresStep.suggestions')}
+        options={SUGGESTED_DECILITRES.map((value) => ({ value, label: formatLitres(value) }))}
+        value={decilitres}
+        onChange={(value) => onChangeText(toLitresInput(value))}
+      />
+    </>
+  );
+}
+
+function IndividualAmount({ row: { recipient, text, errorKey }, onChangeText }) {
+  const { t } = useTranslation('fleets');
+
+  return (
+    <View className="gap-1 py-2">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="bodyBold">{recipient.name}</Text>
+          {Boolean(recipient.plate) && (
+            <Text variant="secondary" color="textSecondary">
+              {recipient.plate}
+            </Text>
+          )}
+        </View>
+        <LitresField
+          label={t('litresStep.forRecipient', { name: recipient.name })}
+          isLabelHidden
+          placeholder="0"
+          className="w-28"
+          inputClassName="text-right"
+          value={text}
+          onChangeText={onChangeText}
+        />
+      </View>
+      {errorKey && <FieldError message={t(errorKey)} />}
+    </View>
+  );
+}
+
+function StepFooter({ rows, isEqual, balance, onContinue }) {
+  const { t } = useTranslation('fleets');
+  const totalDecilitres = sumRowDecilitres(rows);
+  const blockerKey = findBlockerKey(rows, balance.decilitres);
+  const values = {
+    context: isEqual ? 'equal' : undefined,
+    name: rows.find(({ decilitres }) => !decilitres)?.recipient.name,
+    available: formatLitres(balance.decilitres),
+    excess: formatLitres(totalDecilitres - balance.decilitres),
+    total: formatLitres(totalDecilitres),
+  };
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text color="textSecondary">{t('recipientCount', { count: rows.length })}</Text>
+        <Text variant="section" color={totalDecilitres > balance.decilitres ? 'danger' : 'text'}>
+          {t('litresStep.total', values)}
+        </Text>
+      </View>
+      <Button
+        label={t('litresStep.review')}
+        requiresConnection
+        disabledReason={blockerKey && t(blockerKey, values)}
+        onPress={onContinue}
+      />
+    </>
+  );
+}
+
+/** `onContinue` gets the order: `{kind, grade, rows, keptDecilitres}`. */
+export function LitresStep({ draft, recipients, balances, onChange, onContinue }) {
+  const { t } = useTranslation('fleets');
+  const { kind, isEqual, equalText, litresTexts } = draft;
+  const balance = balances.find(({ grade }) => grade === draft.grade) ?? {
+    // A repeated batch keeps its grade, even if none is left: the wrong fuel damages an engine.
+    grade: draft.grade,
+    decilitres: 0,
+  };
+  const rows = buildRows(draft, recipients);
+  const gradeOptions = [...new Set([...balances, balance])].map(({ grade, decilitres }) => ({
+    value: grade,
+    label: t('litresStep.balance', {
+      grade: t(`grades.${grade}`),
+      litres: formatLitres(decilitres),
+    }),
+  }));
+
+  function submitOrder() {
+    const keptDecilitres = balance.decilitres - sumRowDecilitres(rows);
+    onContinue({ kind, grade: balance.grade, rows, keptDecilitres });
+  }
+
+  return (
+    <Screen
+      overline={t('step', { number: 2 })}
+      title={t('litresStep.title')}
+      isScrollable={false}
+      footer={
+        <StepFooter rows={rows} isEqual={isEqual} balance={balance} onContinue={submitOrder} />
+      }
+    >
+      <CardList
+        data={isEqual ? [] : rows}
+        keyExtractor={({ recipient }) => recipient.id}
+        removeClippedSubviews={false}
+        header={
+          <>
+            <KindPicker kind={kind} onChange={(value) => onChange({ kind: value })} />
+            <SectionHeader title={t('litresStep.from')} />
+            <ChoiceChips
+              label={t('litresStep.from')}
+              options={gradeOptions}
+              value={balance.grade}
+              onChange={(grade) => onChange({ grade })}
+            />
+            <SectionHeader
+              title={t('litresStep.each')}
+              actionLabel={t(isEqual ? 'litresStep.useIndividual' : 'litresStep.useEqual')}
+              onAction={() => onChange({ isEqual: !isEqual })}
+            />
+            {isEqual && (
+              <EqualAmount
+                text={equalText}
+                onChangeText={(text) => onChange({ equalText: text })}
+              />
+            )}
+          </>
+        }
+        renderRow={(row) => (
+          <IndividualAmount
+            row={row}
+            onChangeText={(text) =>
+              onChange({ litresTexts: { ...litresTexts, [row.recipient.id]: text } })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import { ListRow, Text } from '../../components';
+import { getInitials } from '../../utils/names';
+import { formatPhone } from '../../utils/phone';
+
+export function describeContact({ phone, plate }) {
+  return [formatPhone(phone), plate].filter(Boolean).join(' · ');
+}
+
+function Avatar({ name }) {
+  return (
+    <View
+      aria-hidden
+      className="h-11 w-11 items-center justify-center rounded-full bg-accentSurface"
+    >
+      <Text variant="bodyBold" color="accent" maxFontSizeMultiplier={1.2}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+/** A ListRow, which gets the remaining props, for one person. */
+export function RecipientRow({ recipient, ...props }) {
+  return (
+    <ListRow
+      leading={<Avatar name={recipient.name} />}
+      title={recipient.name}
+      subtitle={describeContact(recipient)}
+      {...props}
+    />
+  );
+}

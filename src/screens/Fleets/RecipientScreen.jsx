@@ -1,0 +1,132 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  ConfirmDialog,
+  ErrorBanner,
+  PhoneField,
+  Screen,
+  showToast,
+  TextField,
+} from '../../components';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PLATE_LENGTH,
+  parseRecipientForm,
+  toFormValues,
+} from '../../features/Fleets/recipientForm';
+import { useSaveRecipientMutation } from '../../services/Fleets/fleetsApi';
+import { getErrorText } from '../../utils/errorText';
+import { toPhoneInput } from '../../utils/phone';
+import { ContactPicker } from '../Transfers/ContactPicker';
+import { RemoveRecipientRow } from './RemoveRecipientRow';
+
+/** Adds a recipient, or edits `route.params.recipient`. */
+export function RecipientScreen({ navigation, route }) {
+  const { t } = useTranslation('fleets');
+  const recipient = route.params?.recipient;
+  const [saveRecipient, { error, reset }] = useSaveRecipientMutation();
+  const [initialValues] = useState(() => toFormValues(recipient));
+  const [values, setValues] = useState(initialValues);
+  const [errorKeys, setErrorKeys] = useState({});
+  const [blockedAction, setBlockedAction] = useState(null);
+  const [isFinished, setIsFinished] = useState(false);
+
+  usePreventRemove(values !== initialValues && !isFinished, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  // An effect, so that the screen closes only after the guard above is off.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  function changeValues(changes) {
+    setValues({ ...values, ...changes });
+    setErrorKeys({});
+    reset();
+  }
+
+  function pickContact({ name, phone }) {
+    changeValues({ name: (name ?? '').slice(0, MAX_NAME_LENGTH), phone: toPhoneInput(phone) });
+  }
+
+  async function submitForm() {
+    const form = parseRecipientForm(values);
+    setErrorKeys(form.errorKeys ?? {});
+    const result = form.body && (await saveRecipient({ id: recipient?.id, ...form.body }));
+    if (result?.data) {
+      showToast({ type: 'success', title: t('recipient.saved', { name: result.data.name }) });
+      setIsFinished(true);
+    }
+  }
+
+  function getFieldError(name) {
+    if (errorKeys[name]) {
+      return t(errorKeys[name]);
+    }
+    const message = error?.fields?.[name];
+    return message && getErrorText({ ...error, fields: { [name]: message } });
+  }
+
+  const hasFieldError = Object.keys(values).some(getFieldError);
+
+  return (
+    <Screen
+      title={t(recipient ? 'recipient.edit' : 'recipient.add')}
+      footer={
+        <>
+          {!hasFieldError && <ErrorBanner error={error} />}
+          <Button label={t('recipient.save')} requiresConnection onPress={submitForm} />
+        </>
+      }
+    >
+      {!recipient && <ContactPicker onPick={pickContact} />}
+      <TextField
+        label={t('recipient.name')}
+        error={getFieldError('name')}
+        value={values.name}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="off"
+        onChangeText={(name) => changeValues({ name })}
+      />
+      <PhoneField
+        hint={t('recipient.phoneHint')}
+        error={getFieldError('phone')}
+        value={values.phone}
+        autoComplete="off"
+        onChange={(phone) => changeValues({ phone })}
+      />
+      <TextField
+        label={t('recipient.plate')}
+        hint={t('recipient.plateHint')}
+        error={getFieldError('plate')}
+        value={values.plate}
+        maxLength={MAX_PLATE_LENGTH}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onChangeText={(plate) => changeValues({ plate })}
+        onSubmitEditing={submitForm}
+      />
+      {recipient && (
+        <RemoveRecipientRow recipient={recipient} onRemoved={() => setIsFinished(true)} />
+      )}
+      <ConfirmDialog
+        isVisible={Boolean(blockedAction)}
+        isDestructive
+        icon="create-outline"
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={() => navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog, ListCard, ListRow, showToast } from '../../components';
+import { useRemoveRecipientMutation } from '../../services/Fleets/fleetsApi';
+
+export function RemoveRecipientRow({ recipient: { id, name }, onRemoved }) {
+  const { t } = useTranslation('fleets');
+  const [removeRecipient, { error, reset }] = useRemoveRecipientMutation();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function closeDialog() {
+    setIsDialogVisible(false);
+    reset();
+  }
+
+  async function confirmRemoval() {
+    const result = await removeRecipient(id);
+    // After a lost response, the repeated request finds that the recipient is already gone.
+    if (!result.error || result.error.code === 'recipient_not_found') {
+      closeDialog();
+      showToast({ type: 'success', title: t('removal.done', { name }) });
+      onRemoved();
+    }
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('removal.open')}
+          onPress={() => setIsDialogVisible(true)}
+        />
+      </ListCard>
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        isDestructive
+        requiresConnection
+        icon="trash-outline"
+        title={t('removal.title', { name })}
+        message={t('removal.message')}
+        confirmLabel={t('removal.confirm')}
+        error={error}
+        onConfirm={confirmRemoval}
+        onCancel={closeDialog}
+      />
+    </>
+  );
+}

@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { buildPass, buildUser } from '../../../dev/api/fixtures';
+import { buildBatchDetail, buildRecipient } from '../../../dev/api/fleetsHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
+
+const farai = buildRecipient();
+const nomsa = buildRecipient({ name: 'Nomsa Dube', phone: '+263772222222', plate: '' });
+
+const findButton = (name) => screen.findByRole('button', { name });
+const listSentBatches = () => apiServer.listRequests('POST', '/batches');
+
+function openBulkSend(data, route = ['BulkSend']) {
+  const passes = [buildPass({ grade: 'diesel', originalLitres: '60.0', remainingLitres: '60.0' })];
+  return renderApp({ data: { recipients: [farai, nomsa], passes, ...data }, route });
+}
+
+async function openLitresStep(data) {
+  const app = await openBulkSend(data);
+  await app.user.press(await findButton('Select all'));
+  await app.user.press(await findButton('Continue with 2'));
+  await app.user.press(screen.getByRole('radio', { name: '20 L' }));
+  return app;
+}
+
+async function openReviewStep(data) {
+  const app = await openLitresStep(data);
+  await app.user.press(await findButton('Review'));
+  return app;
+}
+
+test('sends individual litres as gifts', async () => {
+  const { user } = await openLitresStep();
+  await user.press(screen.getByRole('radio', { name: /Gift/ }));
+  await user.press(await findButton('Set per person'));
+  await user.paste(screen.getByLabelText('Litres for Nomsa Dube'), '12,5');
+  await user.press(await findButton('Review'));
+
+  await user.press(await findButton('Send 32.5 L'));
+
+  expect(await screen.findByText('Fuel sent')).toBeVisible();
+  expect(listSentBatches()[0].body).toEqual({
+    kind: 'gift',
+    grade: 'diesel',
+    rows: [
+      { recipientId: farai.id, litres: '20.0' },
+      { recipientId: nomsa.id, litres: '12.5' },
+    ],
+  });
+});
+
+test('says how far the total exceeds the balance', async () => {
+  const { user } = await openLitresStep();
+
+  await user.press(screen.getByRole('radio', { name: '40 L' }));
+
+  expect(screen.getByText("That's 20 L more than you have.")).toBeVisible();
+  expect(await findButton('Review')).toBeDisabled();
+});
+
+test('names the row that the server refuses', async () => {
+  const { user } = await openReviewStep();
+  apiServer.override('POST', '/batches', () =>
+    respondWithError(429, 'driver_number_sms_limit', { details: { rowIndex: 1 } }),
+  );
+
+  await user.press(await findButton('Send 40 L'));
+
+  expect(await screen.findByText(/Nothing was sent, because of Nomsa Dube/)).toBeVisible();
+});
+
+test('repeats a batch whose response was lost under the same key', async () => {
+  const { user, database } = await openReviewStep();
+  apiServer.override('POST', '/batches', () => new HttpResponse(null, { status: 504 }), {
+    once: true,
+  });
+  database.passes = [];
+  await user.press(await findButton('Send 40 L'));
+  await screen.findByText(/nobody will get it twice/);
+
+  await user.press(await findButton('Send 40 L'));
+
+  await screen.findByText('Fuel sent');
+  const [first, second] = listSentBatches().map(({ headers }) => headers['idempotency-key']);
+  expect(first).toEqual(expect.any(String));
+  expect(second).toBe(first);
+});
+
+test('cannot be confirmed offline', async () => {
+  const { device } = await openReviewStep();
+
+  await setIsOnline(device, false);
+
+  expect(await findButton('Send 40 L')).toBeDisabled();
+});
+
+test('asks for a name before the first batch', async () => {
+  await openReviewStep({ user: buildUser({ displayName: '' }) });
+
+  expect(await findButton('Add your name to send')).toBeVisible();
+});
+
+test('an owner with no fuel is led to Buy', async () => {
+  await openBulkSend({ passes: [] });
+
+  expect(await screen.findByText('No fuel to send')).toBeVisible();
+});
+
+describe('with 500 recipients', () => {
+  const recipients = Array.from({ length: 500 }, (_, index) =>
+    buildRecipient({ name: `Driver ${index}` }),
+  );
+
+  test('renders only the rows near the screen', async () => {
+    await openBulkSend({ recipients });
+
+    expect((await screen.findAllByRole('checkbox')).length).toBeLessThan(50);
+  });
+
+  test('Select all stops at 100', async () => {
+    const { user } = await openBulkSend({ recipients });
+
+    await user.press(await findButton('Select all'));
+
+    expect(await findButton('Continue with 100')).toBeEnabled();
+  });
+});
+
+describe('a repeated batch', () => {
+  async function repeatBatch(grade) {
+    const detail = buildBatchDetail({ grade, rows: [{ recipient: nomsa, litres: '15.0' }] });
+    const route = ['Batch', { batchId: detail.batch.id }];
+    const { user } = await openBulkSend({ batchDetails: [detail] }, route);
+    await user.press(await findButton('Repeat batch'));
+    await user.press(await findButton('Continue with 1'));
+  }
+
+  test('starts with the same litres', async () => {
+    await repeatBatch('diesel');
+
+    expect(screen.getByText('Total 15 L')).toBeVisible();
+  });
+
+  test('never switches to another grade by itself', async () => {
+    await repeatBatch('blend');
+
+    expect(screen.getByRole('radio', { name: 'Blend · 0 L' })).toBeChecked();
+  });
+});

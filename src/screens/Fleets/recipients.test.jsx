@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPass } from '../../../dev/api/fixtures';
+import { buildRecipient } from '../../../dev/api/fleetsHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function openFormWithContact() {
+  const app = await renderApp({ route: ['Fleet'] });
+  await app.user.press(await findButton('Add your first recipient'));
+  await app.user.press(await findButton(/Choose from contacts/));
+  await screen.findByDisplayValue('Rudo Moyo');
+  return app;
+}
+
+test('a saved contact appears in the list', async () => {
+  const { user } = await openFormWithContact();
+
+  await user.press(await findButton('Save'));
+
+  expect(await findButton(/Rudo Moyo.*077 123 4567/)).toBeVisible();
+});
+
+test('a number that is already saved is explained beside its field', async () => {
+  const { user } = await openFormWithContact();
+  apiServer.override('POST', '/recipients', () =>
+    respondWithError(409, 'recipient_exists', {
+      fields: { phone: 'Saved.' },
+      details: { name: 'Farai' },
+    }),
+  );
+
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('That number is already saved as Farai.')).toBeVisible();
+});
+
+test('leaving an unsaved form asks first', async () => {
+  const { user } = await openFormWithContact();
+
+  await user.press(await findButton('Back'));
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
+test('a removed recipient leaves the list', async () => {
+  const { user } = await renderApp({ data: { recipients: [buildRecipient()] }, route: ['Fleet'] });
+  await user.press(await screen.findByRole('radio', { name: 'Recipients' }));
+  await user.press(await findButton(/Farai Chikore/));
+  await user.press(await findButton(/Remove recipient/));
+
+  await user.press(await findButton('Yes, remove'));
+
+  expect(await screen.findByText('No recipients yet')).toBeVisible();
+});
+
+test('Send offers the saved recipients', async () => {
+  const pass = buildPass();
+  const { user } = await renderApp({
+    data: { passes: [pass], recipients: [buildRecipient()] },
+    route: ['Send', { passId: pass.id }],
+  });
+  await user.press(await screen.findByRole('radio', { name: '5 L' }));
+  await user.press(await findButton('Continue'));
+
+  await user.press(await findButton(/Farai Chikore/));
+
+  expect(await findButton('Send 5 L')).toBeVisible();
+  expect(screen.getByText('077 123 4567')).toBeVisible();
+});
