@@ -10,7 +10,7 @@ import {
   appStopped,
 } from '../../store/lifecycleActions';
 import { connectionRestored, selectIsOnline } from '../Connectivity/connectivitySlice';
-import { offlineAccessDenied, selectOfflineSettings } from './attendantSlice';
+import { offlineAccessDenied, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { refreshOfflineData } from './offlineData';
 import { loadRecords } from './redemptionLog';
@@ -47,7 +47,9 @@ export const attendantListeners = [
   },
   { predicate: (action) => syncFinished.match(action) && action.payload.error, effect: retrySync },
   {
-    predicate: (action) => syncFinished.match(action) && action.payload.conflictCount > 0,
+    // Attendant mode shows conflicts in its own banner.
+    predicate: (action, state) =>
+      syncFinished.match(action) && action.payload.conflictCount > 0 && !selectIsModeOpen(state),
     effect: ({ payload: { conflictCount } }) =>
       showToast({
         type: 'error',

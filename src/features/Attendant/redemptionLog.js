@@ -4,14 +4,14 @@
 import { createVersionedStorage } from '../../store/versionedStorage';
 import { selectUserId } from '../Auth/sessionSlice';
 import { selectLastContactAt } from '../Clock/clockSlice';
-import { recordsChanged } from './redemptionLogSlice';
+import { recordsChanged, selectIsLogLoaded, selectRecords } from './redemptionLogSlice';
 import { isConflict, pruneRecords } from './redemptionRecords';
 
 const VERSION = 1;
 // The version is also in the key, so that one format never overwrites the queue of another.
 const storage = createVersionedStorage(`redemptionLog.v${VERSION}`, VERSION);
 
-export const STORAGE_ERROR = { code: 'device_storage_failed' };
+const STORAGE_ERROR = { code: 'device_storage_failed' };
 
 let lastOperation = Promise.resolve();
 
@@ -20,12 +20,13 @@ function runExclusively(operation) {
   return lastOperation;
 }
 
-/** A thunk that resolves to `{records}` or `{error}`. */
-export const loadRecords = () => (dispatch) =>
+/** A thunk that waits for pending changes, and resolves to `{records}` or `{error}`. */
+export const loadRecords = () => (dispatch, getState) =>
   runExclusively(async () => {
-    const records = (await storage.load()) ?? [];
-    dispatch(recordsChanged(records));
-    return { records };
+    if (!selectIsLogLoaded(getState())) {
+      dispatch(recordsChanged((await storage.load()) ?? []));
+    }
+    return { records: selectRecords(getState()) };
   });
 
 /** A thunk that stores `update(records)` and resolves to `{records}` or `{error}`. */

@@ -6,10 +6,17 @@ import { isConflict, isQueued } from './redemptionRecords';
 /** The in-memory copy of the stored log, which only redemptionLog.js writes. */
 export const redemptionLogSlice = createSlice({
   name: 'redemptionLog',
-  initialState: { records: [], sendingId: null, isSyncing: false, syncError: null },
+  initialState: {
+    records: [],
+    isLoaded: false,
+    sendingId: null,
+    isSyncing: false,
+    syncError: null,
+  },
   reducers: {
     recordsChanged(state, { payload: records }) {
       state.records = records;
+      state.isLoaded = true;
     },
     sendingStarted(state, { payload: redemptionId }) {
       state.sendingId = redemptionId;
@@ -27,6 +34,7 @@ export const redemptionLogSlice = createSlice({
   },
   selectors: {
     selectRecords: (state) => state.records,
+    selectIsLogLoaded: (state) => state.isLoaded,
     selectSendingId: (state) => state.sendingId,
     selectIsSyncing: (state) => state.isSyncing,
     selectSyncError: (state) => state.syncError,
@@ -35,8 +43,13 @@ export const redemptionLogSlice = createSlice({
 
 export const { recordsChanged, sendingStarted, sendingFinished, syncStarted, syncFinished } =
   redemptionLogSlice.actions;
-export const { selectRecords, selectSendingId, selectIsSyncing, selectSyncError } =
-  redemptionLogSlice.selectors;
+export const {
+  selectRecords,
+  selectIsLogLoaded,
+  selectSendingId,
+  selectIsSyncing,
+  selectSyncError,
+} = redemptionLogSlice.selectors;
 
 export const selectOwnRecords = createSelector([selectRecords, selectUserId], (records, userId) =>
   records.filter(({ attendantId }) => attendantId === userId),

@@ -4,7 +4,7 @@ import { TOKEN_LIFETIME_MS } from './tokenFormat';
 export const MIN_DECILITRES = 10;
 
 const REVERSAL_PERIOD_MS = 15 * 60 * 1000;
-const CONFLICT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /**
  * A redemption as the device stores it. Times are epoch milliseconds on the server's clock.

@@ -116,9 +116,11 @@ describe('durability', () => {
     expect([error.code, phone.getRecords()]).toEqual(['device_storage_failed', []]);
   });
 
-  test('a failed read refuses the look-up instead of ignoring the queue', async () => {
-    const { phone } = await startPhoneWithQueue();
-    AsyncStorage.getItem.mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  test('an unreadable log refuses the look-up instead of ignoring the queue', async () => {
+    await startLinkedPhone({ isOnline: false });
+    await AsyncStorage.setItem('redemptionLog.v1', '{"version":1,"val');
+
+    const phone = await startPhone();
 
     expect((await phone.lookUp()).error.code).toBe('device_storage_failed');
   });

@@ -3,23 +3,34 @@ import { View } from 'react-native';
 
 import { Button, IconCircle, Screen, Text } from '../../components';
 import { useLinkAttendantMutation } from '../../services/Attendant/attendantApi';
+import { authApi } from '../../services/Auth/authApi';
 import { CodeField } from './CodeField';
 import { QueueBanner } from './QueueBanner';
 import { useCodeForm } from './useCodeForm';
 
 export function LinkStationScreen() {
   const { t } = useTranslation('attendant');
-  const [linkAttendant] = useLinkAttendantMutation();
+  const [linkAttendant, { isSuccess }] = useLinkAttendantMutation();
   const { fieldProps, buttonProps } = useCodeForm({
     invalidMessage: t('link.invalid'),
     submitCode: (inviteCode) => linkAttendant({ inviteCode }),
   });
+  // The scanner replaces this screen when the refetched user has a station.
+  const { isFetching: isFetchingUser } = authApi.endpoints.getMe.useQueryState();
+  const isLoading = buttonProps.isLoading || (isSuccess && isFetchingUser);
 
   return (
     <Screen
       frame="dark"
       title={t('mode')}
-      footer={<Button label={t('link.submit')} requiresConnection {...buttonProps} />}
+      footer={
+        <Button
+          label={t('link.submit')}
+          requiresConnection
+          isLoading={isLoading}
+          onPress={buttonProps.onPress}
+        />
+      }
     >
       <QueueBanner />
       <View className="items-center gap-2 pb-3 pt-2">

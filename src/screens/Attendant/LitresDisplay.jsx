@@ -29,9 +29,14 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         {text || '0'}
         <Text variant="title"> {t('litres.unit')}</Text>
       </Text>
-      <View className="min-h-12 flex-row flex-wrap items-center justify-center gap-x-3">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-center gap-x-3">
         {errorText ? (
-          <Text role="alert" variant="secondaryBold" color="danger" className="shrink text-center">
+          <Text
+            role="alert"
+            variant={isShortScreen ? 'secondaryBold' : 'bodyBold'}
+            color="danger"
+            className="shrink text-center"
+          >
             {errorText}
           </Text>
         ) : (

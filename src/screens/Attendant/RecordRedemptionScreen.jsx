@@ -21,6 +21,11 @@ function DiscardGuard({ navigation, hasInput, isSaving }) {
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasInput, ({ data }) => !isSaving && setBlockedAction(data.action));
 
+  function discard() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}
@@ -30,7 +35,7 @@ function DiscardGuard({ navigation, hasInput, isSaving }) {
       confirmLabel={t('record.discard')}
       cancelLabel={t('record.keep')}
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={discard}
       onCancel={() => setBlockedAction(null)}
     />
   );

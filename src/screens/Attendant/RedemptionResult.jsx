@@ -7,6 +7,7 @@ import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { selectRecords } from '../../features/Attendant/redemptionLogSlice';
 import { isQueued, isReversible } from '../../features/Attendant/redemptionRecords';
 import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
+import { describeReversal } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
 
 export function RedemptionResult({ id, remainingDecilitres, onDone }) {
@@ -43,7 +44,11 @@ export function RedemptionResult({ id, remainingDecilitres, onDone }) {
           onPress={() => setIsReversing(true)}
         />
       )}
-      <BottomSheet title={t('reversal.action')} isVisible={isReversing} onClose={cancelReversal}>
+      <BottomSheet
+        title={describeReversal(t, record)}
+        isVisible={isReversing}
+        onClose={cancelReversal}
+      >
         <ReversalPrompt record={record} onReversed={onDone} onCancel={cancelReversal} />
       </BottomSheet>
     </Screen>

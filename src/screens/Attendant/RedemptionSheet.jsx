@@ -5,6 +5,7 @@ import { BottomSheet, Button } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { isReversed, isReversible } from '../../features/Attendant/redemptionRecords';
 import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
+import { describeReversal } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
 
 export function RedemptionSheet({ record, onClose }) {
@@ -14,7 +15,7 @@ export function RedemptionSheet({ record, onClose }) {
 
   return (
     <BottomSheet
-      title={t(isReversing ? 'reversal.action' : 'fill.title')}
+      title={isReversing ? describeReversal(t, record) : t('fill.title')}
       isVisible
       onClose={onClose}
     >

@@ -6,8 +6,6 @@ import { useDispatch } from 'react-redux';
 import { Button, ErrorBanner, showToast, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { reverseRedemption } from '../../features/Attendant/reverseRedemption';
-import { formatLitres } from '../../utils/litres';
-import { describeGrade } from './redemptionText';
 
 /** The confirmation of a reversal, as the content of a BottomSheet. */
 export function ReversalPrompt({ record, onReversed, onCancel }) {
@@ -28,12 +26,6 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
 
   return (
     <View className="gap-3">
-      <Text variant="section">
-        {t('reversal.title', {
-          litres: formatLitres(record.decilitres),
-          grade: describeGrade(t, record),
-        })}
-      </Text>
       <Text color="textSecondary">{t('reversal.message')}</Text>
       <ErrorBanner error={error} />
       <Button label={t('reversal.confirm')} variant="danger" onPress={reverse} />

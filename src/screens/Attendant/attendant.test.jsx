@@ -177,6 +177,17 @@ describe('recording', () => {
 
     expect(await screen.findByText('Leave without recording?')).toBeVisible();
   });
+
+  test('leaving the form returns to the scanner', async () => {
+    const { device } = await openScanner();
+    await scan(device, TOKEN);
+    await press('8');
+    await press('Close');
+
+    await press('Leave');
+
+    await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
+  });
 });
 
 describe("today's fills", () => {

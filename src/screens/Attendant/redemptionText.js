@@ -1,5 +1,6 @@
 import { isQueued } from '../../features/Attendant/redemptionRecords';
 import { formatTime } from '../../utils/dates';
+import { formatLitres } from '../../utils/litres';
 
 export function describeGrade(t, { grade }) {
   return t(grade ? `grades.${grade}` : 'fill.unknownGrade');
@@ -10,4 +11,9 @@ export function describeStatus(t, record) {
     return t(record.reversedAt ? 'fill.statuses.reversalQueued' : 'fill.statuses.queued');
   }
   return t(`fill.statuses.${record.status}`, { time: formatTime(record.syncedAt) });
+}
+
+export function describeReversal(t, record) {
+  const litres = formatLitres(record.decilitres);
+  return t('reversal.title', { litres, grade: describeGrade(t, record) });
 }
