@@ -1,0 +1,65 @@
+import socket
+from datetime import timedelta
+
+import pytest
+from celery import Celery, Task
+
+from dev.fake_services.wallets import Outcome
+from tests.helpers import redeem, reload, transactional
+from zadza.common.redis_client import get_redis_client
+from zadza.purchases.reconciliation import LOST_TASK_DELAY
+
+pytestmark = transactional
+
+
+@pytest.fixture
+def closed_redis_url():
+    """A loopback port that is reserved but not listening, so connections are refused."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}/0"
+
+
+@pytest.fixture(autouse=True)
+def _disconnect_redis(settings, monkeypatch, closed_redis_url):
+    """Points the rate limits, the channel layer and the job broker at the closed port."""
+    settings.REDIS_URL = closed_redis_url
+    layer = settings.CHANNEL_LAYERS["default"]
+    host = {**layer["CONFIG"]["hosts"][0], "address": closed_redis_url}
+    settings.CHANNEL_LAYERS = {"default": {**layer, "CONFIG": {"hosts": [host]}}}
+
+    # The test settings run jobs eagerly, which would never reach a broker.
+    celery_app = Celery(set_as_current=False)
+    celery_app.conf.update(
+        broker_url=closed_redis_url,
+        broker_transport_options=settings.CELERY_BROKER_TRANSPORT_OPTIONS,
+        task_publish_retry=settings.CELERY_TASK_PUBLISH_RETRY,
+    )
+    monkeypatch.setattr(
+        Task,
+        "apply_async",
+        lambda task, args, **options: celery_app.send_task(task.name, args, **options),
+    )
+    get_redis_client.cache_clear()
+    yield
+    get_redis_client.cache_clear()
+
+
+def test_fill_succeeds(fuel_pass, attendant, caplog):
+    response = redeem(attendant, fuel_pass.short_code, 8)
+
+    assert response.status_code == 201
+    assert reload(fuel_pass).remaining_litres == 12
+    assert "Redis is unreachable" in caplog.text
+
+
+def test_wallet_purchase_succeeds(buyer, caplog):
+    purchase = buyer.order()
+    # With no job to send the charge, the app's poll sends it.
+    buyer.time_machine.shift(LOST_TASK_DELAY + timedelta(seconds=1))
+    buyer.fetch(purchase)
+    buyer.get_charge(purchase).settle(Outcome.APPROVED)
+    buyer.time_machine.shift(timedelta(seconds=30))
+
+    assert buyer.fetch(purchase)["status"] == "paid"
+    assert "Event purchase was not published" in caplog.text
