@@ -3,7 +3,7 @@
 const KM_PER_DEGREE = 111.2;
 const MIN_SPAN_DEGREES = 0.02;
 // Keeps the outermost markers clear of the search field and the list.
-const SPAN_MARGIN_FACTOR = 2.6;
+const SPAN_MARGIN_FACTOR = 1.6;
 const ZIMBABWE = { latitude: -19, longitude: 29.9, latitudeDelta: 9, longitudeDelta: 9 };
 
 /** An approximate distance, for choosing markers and detecting movement. Users never see it. */

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,11 +38,7 @@ export function StationsScreen() {
   // A tapped marker pins its card to the top of the list; a tapped card focuses the map.
   const [{ selectedId, pinnedId, focusedId }, setSelection] = useState(NO_SELECTION);
 
-  const appliedFilters = useDeferredValue(filters);
-  const stations = useMemo(
-    () => filterStations(query.data ?? [], appliedFilters),
-    [query.data, appliedFilters],
-  );
+  const stations = useMemo(() => filterStations(query.data ?? [], filters), [query.data, filters]);
   const hideMap = useCallback(() => setHasMap(false), []);
   const selectCard = useCallback(
     (id) => setSelection((selection) => ({ ...selection, selectedId: id, focusedId: id })),
@@ -81,7 +77,7 @@ export function StationsScreen() {
             selectedId={selectedId}
             focusedStation={stations.find(({ id }) => id === focusedId)}
             userPosition={userLocation?.position}
-            isSearching={appliedFilters.search.trim() !== ''}
+            isSearching={filters.search.trim() !== ''}
             padding={{ top: searchTop + SEARCH_HEIGHT, bottom: radii.sheet }}
             onSelect={(id) => changeSelection({ selectedId: id, pinnedId: id, focusedId })}
             onFail={hideMap}

@@ -1,0 +1,119 @@
+import {
+  API_URL,
+  captureScreen,
+  captureWhenVisible,
+  controlDevice,
+  editResponses,
+  expect,
+  goOffline,
+  redeemPass,
+  test,
+} from '../support';
+
+const OWNER = {
+  passes: [
+    { grade: 'diesel', litres: 60 },
+    { grade: 'unleaded', litres: 20 },
+  ],
+};
+const EARLIER_SPENDING = ['68.00', '104.00', '86.40', '142.00', '168.80'];
+const DAY_MS = 24 * 60 * 60 * 1000;
+const STATION = { stationName: 'Msasa Truck Stop' };
+const EARLIER_ENTRIES = [
+  { type: 'send', litres: '5.0', counterpartyName: 'Farai', sendStatus: 'claimed' },
+  { type: 'send', litres: '10.0', sendStatus: 'pending' },
+  { type: 'receive', counterpartyName: 'Rutendo Nyashadzashe Chikwanha-Mutasa' },
+  { type: 'return', details: { reason: 'expired' } },
+  { type: 'merge', litres: '25.0', details: { portions: ['10.0', '15.0'] } },
+  { type: 'debt_recovery' },
+  { type: 'debt', details: STATION },
+  { type: 'reversal', details: STATION },
+  { type: 'redeem', isReversed: true, details: STATION },
+  { type: 'refund', litres: '0.5', amount: '0.76', details: { reason: 'fraction' } },
+  { type: 'refund', litres: null, amount: '32.00', details: { reason: 'late_payment' } },
+  { type: 'expiry' },
+].map((overrides, index) => ({
+  id: `earlier-${index}`,
+  refId: crypto.randomUUID(),
+  reference: 'ZD-48213907',
+  grade: 'diesel',
+  litres: '8.0',
+  details: {},
+  at: new Date(Date.now() - Math.ceil((index + 1) / 4) * DAY_MS).toISOString(),
+  ...overrides,
+}));
+
+const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
+const openTab = (page) => page.getByRole('tab', { name: 'Activity' }).click();
+
+/** Adds months of history to the real responses. */
+async function addHistory(page) {
+  await editResponses(page, `${API_URL}/activity`, ({ results }) => ({
+    results: [...results, ...EARLIER_ENTRIES],
+    next: null,
+  }));
+  await editResponses(page, `${API_URL}/activity/totals?*`, ({ results }) => ({
+    results: results.map((row, index) => ({ ...row, spent: EARLIER_SPENDING[index] ?? row.spent })),
+  }));
+}
+
+test('activity', async ({ openSignedInApp }) => {
+  const { page, ...owner } = await openSignedInApp(OWNER);
+  await redeemPass(owner, 1, '8');
+  await addHistory(page);
+  await openTab(page);
+  await captureWhenVisible(page, 'Sent to Farai', 'list');
+
+  await clickButton(page, 'All types');
+  await captureWhenVisible(page, 'Filter by type', 'type-filter');
+  await page.getByRole('radio', { name: 'Refunds' }).click();
+  await captureWhenVisible(page, 'Nothing to show', 'no-match');
+  await clickButton(page, 'Show everything');
+
+  await clickButton(page, 'Download a statement');
+  await captureWhenVisible(page, 'Monthly statement', 'statement');
+  await clickButton(page, 'Close');
+
+  await page.getByText('Pass expired').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'other-types');
+});
+
+test('receipts', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp(OWNER);
+  await addHistory(page);
+  await openTab(page);
+  await clickButton(page, 'Owed for a fill');
+  await captureWhenVisible(page, 'Share receipt', 'receipt-debt');
+
+  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Bought Unleaded');
+  await captureWhenVisible(page, 'Share receipt', 'receipt-purchase');
+
+  await clickButton(page, 'Share receipt');
+  await page.setContent(await controlDevice(page, ({ sharing }) => sharing.sharedPdfs[0].html));
+  await captureScreen(page, 'receipt-pdf');
+});
+
+test('a new fill', async ({ openSignedInApp }) => {
+  const { page, ...owner } = await openSignedInApp({ passes: [OWNER.passes[1]] });
+  await clickButton(page, 'Fill up');
+  await expect(page.getByText(/Offline ready until/)).toBeVisible();
+  await redeemPass(owner, 0, '8');
+  await captureWhenVisible(page, 'You filled 8 L', 'receipt-new-fill');
+});
+
+test('empty', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await openTab(page);
+  await captureWhenVisible(page, 'No activity yet', 'empty');
+});
+
+test('loading and offline', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await page.route(`${API_URL}/activity**`, () => {});
+  await openTab(page);
+  await captureScreen(page, 'loading');
+
+  await goOffline(page);
+  await captureWhenVisible(page, /Check your data/, 'offline');
+});
