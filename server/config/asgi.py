@@ -13,7 +13,7 @@ http_application = get_asgi_application()
 from zadza.activity.consumers import RefusingConsumer, serve_event_socket  # noqa: E402
 
 websocket_routes = [
-    path("events", serve_event_socket),
+    path("events", serve_event_socket),  # type: ignore[arg-type]
     re_path("", RefusingConsumer.as_asgi()),
 ]
 

@@ -1,6 +1,6 @@
 from math import cos, radians
 
-from django.db.models import F, Func, Q, QuerySet
+from django.db.models import Expression, F, Q, QuerySet
 from django.db.models.functions import ASin, Cos, Least, Lower, Power, Radians, Round, Sin, Sqrt
 
 from zadza.stations.models import Station
@@ -23,7 +23,7 @@ def list_stations(
     return stations.annotate(distance_km=Round(distance_km, 1)).order_by(distance_km, "id")
 
 
-def _build_distance_km(lat: float, lng: float) -> Func:
+def _build_distance_km(lat: float, lng: float) -> Expression:
     """The great-circle distance, by the haversine formula."""
     lat_term = Power(Sin(Radians(F("lat") - lat) / 2), 2)
     lng_term = Power(Sin(Radians(F("lng") - lng) / 2), 2)

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useDevice } from '../../device/DeviceContext';
@@ -12,6 +12,12 @@ import { listByName } from './stationList';
 
 const { getStationDirectory } = stationsApi.endpoints;
 
+// The hook refetches by itself, once it has the current position.
+const REQUEST_OPTIONS = {
+  forceRefetch: true,
+  subscriptionOptions: { refetchOnFocus: false, refetchOnReconnect: false },
+};
+
 /**
  * Locates the user and refreshes the directory whenever the screen comes into view or back online.
  * `query.data` is the stations, nearest first or by name. `userLocation` is null until it is known.
@@ -22,6 +28,8 @@ export function useStationDirectory() {
   const isOnline = useIsOnline();
   const isInForeground = useSelector(selectIsInForeground);
   const [userLocation, setUserLocation] = useState(null);
+  // RTK Query drops a result with no subscriber when the app returns to the foreground.
+  const subscriptionRef = useRef(null);
   const query = getStationDirectory.useQueryState();
 
   const refresh = useCallback(
@@ -32,7 +40,10 @@ export function useStationDirectory() {
         // A query in flight would make this one a no-op, although the position may have changed.
         await dispatch(api.util.getRunningQueryThunk(getStationDirectory.name));
         const arg = { position: result.position, isForced };
-        await dispatch(getStationDirectory.initiate(arg, { forceRefetch: true, subscribe: false }));
+        const previousSubscription = subscriptionRef.current;
+        subscriptionRef.current = dispatch(getStationDirectory.initiate(arg, REQUEST_OPTIONS));
+        previousSubscription?.unsubscribe();
+        await subscriptionRef.current;
       }
     },
     [dispatch, location],

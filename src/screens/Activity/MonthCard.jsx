@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Skeleton, Text, TextLink } from '../../components';
 import { formatMonth } from '../../features/Activity/months';
+import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
 import { SpendingChart } from './SpendingChart';
@@ -22,9 +23,10 @@ function Total({ label, value }) {
 
 function Totals({ query, month, onMove }) {
   const { t } = useTranslation('activity');
+  const isOnline = useIsOnline();
 
   if (!query.data) {
-    return query.isError ? (
+    return query.isError || !isOnline ? (
       <View className="flex-row items-center gap-3">
         <Text variant="secondary" color="textSecondary" className="flex-1">
           {t('totals.failed')}

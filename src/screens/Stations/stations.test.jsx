@@ -101,6 +101,16 @@ test('offline in another town, the stored distances are not shown', async () => 
   expect(screen.queryByText(/ km /)).not.toBeOnTheScreen();
 });
 
+test('the list survives a return to the foreground while offline', async () => {
+  const { device } = await openStations();
+  await setIsOnline(device, false);
+
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(listNames()).toEqual(NEAREST_FIRST);
+});
+
 test('the list works in a build with no map', async () => {
   await openStations(({ map }) => Object.assign(map, { isAvailable: false }));
 
