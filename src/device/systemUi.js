@@ -4,8 +4,7 @@ const SYSTEM_UI_METHODS = {
   browser: ['openPage'],
   camera: ['requestPermission'],
   contacts: ['requestPermission', 'pickContact'],
-  // Android asks to turn on location services during `getPosition`.
-  location: ['requestPermission', 'getPosition'],
+  location: ['requestPermission'],
   passkeys: ['createCredential', 'getCredential'],
   sharing: ['shareText', 'sharePdf', 'shareTextFile'],
   socialSignIn: ['getCredential'],
