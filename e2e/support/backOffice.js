@@ -37,7 +37,8 @@ export async function searchBackOffice(page, query) {
 /** Runs the operation `title` of the open record. `values` maps field labels to text. */
 export async function runOperation(page, title, values = {}) {
   await page.getByRole('link', { name: title }).click();
-  for (const [label, value] of Object.entries(values)) await page.getByLabel(label).fill(value);
+  for (const [label, value] of Object.entries(values))
+    await page.getByRole('textbox', { name: label }).fill(value);
   await page.getByRole('button', { name: title }).click();
 }
 
