@@ -15,7 +15,7 @@ const STYLES = `
     text-align: center; }
   h1 { margin: 0; font-size: 40px; }
   p { margin: 6px 0; font-size: 17px; }
-  svg { width: 300px; height: 300px; }
+  svg { width: 300px; max-width: 100%; }
   .code { font: 700 40px/1.3 ui-monospace, Menlo, monospace; letter-spacing: 4px; }
   .notice { margin: 20px 0 0; padding: 12px 16px; border-radius: 16px; font-weight: 700;
     color: ${colors.warning}; background: ${colors.warningSurface}; }

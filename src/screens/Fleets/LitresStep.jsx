@@ -17,6 +17,7 @@ import {
   parseAmount,
   sumRowDecilitres,
 } from '../../features/Fleets/batchDraft';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatLitres, toLitresInput } from '../../utils/litres';
 import { KIND_ICONS } from './BatchCard';
 import { CardList } from './CardList';
@@ -99,6 +100,7 @@ function IndividualAmount({ row: { recipient, text, errorKey }, onChangeText }) 
 
 function StepFooter({ rows, isEqual, balance, onContinue }) {
   const { t } = useTranslation('fleets');
+  const isKeyboardVisible = useIsKeyboardVisible();
   const totalDecilitres = sumRowDecilitres(rows);
   const blockerKey = findBlockerKey(rows, balance.decilitres);
   const values = {
@@ -109,6 +111,17 @@ function StepFooter({ rows, isEqual, balance, onContinue }) {
     total: formatLitres(totalDecilitres),
   };
 
+  // On a small phone, the full footer and the keyboard would leave no room for the field.
+  if (isKeyboardVisible) {
+    return (
+      <Button
+        label={t('litresStep.reviewTotal', values)}
+        requiresConnection
+        disabled={Boolean(blockerKey)}
+        onPress={onContinue}
+      />
+    );
+  }
   return (
     <>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

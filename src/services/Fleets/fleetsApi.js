@@ -44,7 +44,8 @@ const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).injectEnd
     }),
     sendBatch: build.mutation({
       query: (body) => ({ url: '/batches', method: 'POST', body }),
-      invalidatesTags: WALLET_TAGS,
+      // A refusal can mean that a recipient was removed on another phone.
+      invalidatesTags: [...WALLET_TAGS, 'Recipient'],
       onQueryStarted: updateCachedPasses((_body, batch) => ({ removedIds: batch.sourcePassIds })),
     }),
     getDrivers: build.query({ queryFn: defineListByName('/drivers'), providesTags: FLEET_TAGS }),
