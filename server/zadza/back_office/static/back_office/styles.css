@@ -354,3 +354,7 @@
   overflow-wrap: anywhere;
   user-select: all;
 }
+
+#main input:is([type="radio"], [type="checkbox"]):not(:checked) {
+  border-color: var(--text-secondary);
+}
