@@ -14,6 +14,7 @@
     main { max-width: 460px; margin: 0 auto; padding: 20px; }
     .brand { font-weight: 800; }
     .note { color: #56626c; font-size: 13px; text-align: center; }
+    .note a { color: #11692f; }
     /* The wpwl- classes are those of the gateway's widget. */
     .wpwl-form { padding: 16px; border-radius: 20px; background: #fff; }
     .wpwl-label { display: block; margin-bottom: 6px; font-weight: 700; }
