@@ -5,6 +5,7 @@ import pytest
 from django.apps import apps
 from django.contrib.postgres.fields import ArrayField
 from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 from django.core.management import call_command
 from django.db import models
 from django.db.models.functions import Cast
@@ -105,16 +106,15 @@ def test_ledger_audit_passes_after_deletion(client, capsys):
     assert capsys.readouterr().out == "The ledger balances.\n"
 
 
-def test_statement_files_are_deleted(user, client, settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path
+def test_statement_files_are_deleted(user, client):
     file = ContentFile(b"Sent to Farai", name="january.csv")
-    Statement.objects.create(user=user, month=date(2027, 1, 1), file=file)
-    assert list(tmp_path.rglob("*.csv"))
+    statement = Statement.objects.create(user=user, month=date(2027, 1, 1), file=file)
+    assert default_storage.exists(statement.file.name)
 
     with run_commit_hooks():
         client.delete("/me")
 
-    assert list(tmp_path.rglob("*.csv")) == []
+    assert not default_storage.exists(statement.file.name)
 
 
 def test_fuel_waiting_for_the_number_returns_to_its_sender(client):
