@@ -19,6 +19,7 @@ import {
   splitEvenly,
   validateSplit,
 } from '../../features/Transfers/portions';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatLitres, toDecilitres, toLitresInput, toLitresString } from '../../utils/litres';
 
 const STATUS_TONES = { empty: 'neutral', exact: 'accent' };
@@ -73,6 +74,9 @@ export function SplitForm({ pass, error, onConfirm }) {
   const totalDecilitres = toDecilitres(pass.remainingLitres);
   const maxPortionCount = getMaxPortionCount(totalDecilitres);
   const { portions, remainder, status } = validateSplit(texts, totalDecilitres);
+  const isExact = status === 'exact';
+  // Above the keyboard, a small phone has room for the banner or the button, not both.
+  const hasRoomForBoth = !useIsKeyboardVisible();
 
   const changePortion = (index, newText) =>
     setTexts(texts.map((text, otherIndex) => (otherIndex === index ? newText : text)));
@@ -84,13 +88,19 @@ export function SplitForm({ pass, error, onConfirm }) {
       footer={
         <>
           <ErrorBanner error={error} />
-          <SumBanner status={status} remainder={remainder} totalDecilitres={totalDecilitres} />
-          <Button
-            label={t('actions.confirm')}
-            requiresConnection
-            disabled={status !== 'exact'}
-            onPress={() => onConfirm(portions.map(({ decilitres }) => toLitresString(decilitres)))}
-          />
+          {(hasRoomForBoth || !isExact) && (
+            <SumBanner status={status} remainder={remainder} totalDecilitres={totalDecilitres} />
+          )}
+          {(hasRoomForBoth || isExact) && (
+            <Button
+              label={t('actions.confirm')}
+              requiresConnection
+              disabled={!isExact}
+              onPress={() =>
+                onConfirm(portions.map(({ decilitres }) => toLitresString(decilitres)))
+              }
+            />
+          )}
         </>
       }
     >

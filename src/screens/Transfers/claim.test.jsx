@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { OTP_CODE } from '../../../dev/api/authHandlers';
@@ -9,7 +9,7 @@ import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp
 const OFFER_TITLE = 'Farai Ncube sent you fuel';
 const LINKS = [`https://zadza.example/claim/${CLAIM_TOKEN}`, `zadza://claim/${CLAIM_TOKEN}`];
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function openClaim({ isSignedIn, ...overrides } = {}) {
   const data = { transfers: [buildTransfer(overrides)] };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser, getTimeAfter } from '../../../dev/api/fixtures';
@@ -6,7 +6,7 @@ import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
 import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
+const pressButton = async (name) => userEvent.press(await findButton(name));
 const listSendRequests = () => apiServer.listRequests('POST', '/transfers');
 
 function openSend(data) {
@@ -130,7 +130,7 @@ describe('the confirmation', () => {
     await pressButton('Send 5 L');
     await screen.findByText(/may have gone through/);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Send 5 L', disabled: false }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Send 5 L', disabled: false }));
 
     await screen.findByText('5 L sent');
     const [firstKey, secondKey] = listSendRequests().map(
