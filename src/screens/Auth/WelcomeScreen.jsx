@@ -24,9 +24,9 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <Screen frame="dark">
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Logo hasName />
-        <View className="flex-row gap-3">
+        <View className="ml-auto flex-row gap-3">
           <LanguageButton />
           {isOpenedFromLink && (
             <IconButton
