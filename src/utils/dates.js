@@ -9,25 +9,24 @@ function createPartsReader(options) {
     Object.fromEntries(format.formatToParts(new Date(time)).map((part) => [part.type, part.value]));
 }
 
-const readDateParts = createPartsReader({
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-});
-const readNumericParts = createPartsReader({ day: '2-digit', month: '2-digit', year: 'numeric' });
+const readDateParts = createPartsReader({ day: '2-digit', month: '2-digit', year: 'numeric' });
 const readTimeParts = createPartsReader({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
 /** '2027-01-10' */
 export function toDayKey(time) {
-  const { year, month, day } = readNumericParts(time);
+  const { year, month, day } = readDateParts(time);
   return `${year}-${month}-${day}`;
+}
+
+// The names come from the locale files because a phone's Intl data may lack Shona and Ndebele.
+function formatDayAndMonth(time) {
+  const { day, month } = readDateParts(time);
+  return `${Number(day)} ${i18n.t(`dates.shortMonths.${Number(month)}`)}`;
 }
 
 /** '10 Jan 2027' */
 export function formatDate(time) {
-  const { day, month, year } = readDateParts(time);
-  return `${day} ${month} ${year}`;
+  return `${formatDayAndMonth(time)} ${readDateParts(time).year}`;
 }
 
 /** '09:41' */
@@ -43,8 +42,8 @@ export function formatDateTime(time) {
 
 /** 'Wed 13 Jan' */
 export function formatWeekdayDate(time) {
-  const { weekday, day, month } = readDateParts(time);
-  return `${weekday} ${day} ${month}`;
+  const weekdayIndex = new Date(toDayKey(time)).getUTCDay();
+  return `${i18n.t(`dates.shortWeekdays.${weekdayIndex}`)} ${formatDayAndMonth(time)}`;
 }
 
 /** 'Today', 'Yesterday', 'Fri 8 Jan', or '8 Jan 2026' in another year. `now` is epoch milliseconds. */

@@ -1,11 +1,8 @@
 // A month is its key, such as '2027-01'.
+import { i18n } from '../../locales/i18n';
 import { toDayKey } from '../../utils/dates';
 
 const CHART_MONTH_COUNT = 6;
-
-const createFormat = (options) => new Intl.DateTimeFormat('en-US', { timeZone: 'UTC', ...options });
-const longFormat = createFormat({ month: 'long', year: 'numeric' });
-const shortFormat = createFormat({ month: 'short' });
 
 const toDate = (month) => new Date(`${month}-01T00:00:00Z`);
 
@@ -27,10 +24,12 @@ export function getLastChartMonth(currentMonth, monthsAgo) {
 
 /** 'January 2027' */
 export function formatMonth(month) {
-  return longFormat.format(toDate(month));
+  const [year, monthNumber] = month.split('-').map(Number);
+  return `${i18n.t(`dates.months.${monthNumber}`)} ${year}`;
 }
 
 /** 'Jan' */
 export function formatShortMonth(month) {
-  return shortFormat.format(toDate(month));
+  const [, monthNumber] = month.split('-').map(Number);
+  return i18n.t(`dates.shortMonths.${monthNumber}`);
 }

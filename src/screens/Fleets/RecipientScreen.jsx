@@ -70,6 +70,9 @@ export function RecipientScreen({ navigation, route }) {
       return t(errorKeys[name]);
     }
     const message = error?.fields?.[name];
+    if (message && name === 'plate') {
+      return t('recipient.plateInvalid');
+    }
     return message && getErrorText({ ...error, fields: { [name]: message } });
   }
 

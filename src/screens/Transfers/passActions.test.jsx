@@ -52,12 +52,12 @@ describe('Split', () => {
   test('keeps the portions and shows the reason when the server refuses', async () => {
     const { user } = await splitEvenly();
     apiServer.override('POST', '/passes/:passId/split', () =>
-      respondWithError(409, 'portions_mismatch', { message: 'Portions must add up to 4 L.' }),
+      respondWithError(409, 'portions_mismatch', { details: { remainingLitres: '4.5' } }),
     );
 
     await user.press(await findButton('Confirm'));
 
-    expect(await screen.findByText('Portions must add up to 4 L.')).toBeVisible();
+    expect(await screen.findByText('Portions must add up to 4.5 L.')).toBeVisible();
     expect(screen.getByLabelText('Litres for pass 1')).toHaveDisplayValue('6.3');
   });
 

@@ -1,0 +1,23 @@
+import activity from './activity.json';
+import attendant from './attendant.json';
+import auth from './auth.json';
+import common from './common.json';
+import fleets from './fleets.json';
+import passes from './passes.json';
+import profile from './profile.json';
+import purchases from './purchases.json';
+import stations from './stations.json';
+import transfers from './transfers.json';
+
+export const nd = {
+  activity,
+  attendant,
+  auth,
+  common,
+  fleets,
+  passes,
+  profile,
+  purchases,
+  stations,
+  transfers,
+};
