@@ -92,7 +92,7 @@ def _build_history(
         owner_id=owner.id,
         grade=grade,
         price_per_litre=price,
-        station=attendant.station,  # type: ignore[misc]
+        station=attendant.station,
         attendant_id=attendant.id,
         litres=FILL_LITRES,
         remaining_litres=fuel_pass.remaining_litres,

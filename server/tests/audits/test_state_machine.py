@@ -19,6 +19,8 @@ from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import assert_ledger_balances, issue_token
 from zadza.common.errors import DomainError
 from zadza.credits.models import Credit
+from zadza.fleets.assignments import revoke_assignment
+from zadza.fleets.batches import BatchRow, send_batch
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.codes import request_new_code
 from zadza.passes.debts import write_off_debt
@@ -58,6 +60,8 @@ OPERATIONS = [
     "merge",
     "send",
     "close_transfer",
+    "send_batch",
+    "revoke_assignment",
     "refund",
     "replace_code",
     "reverse",
@@ -209,6 +213,16 @@ class WalletMachine(RuleBasedStateMachine):
             close(user_id=recipient.id, claim_token=transfer.claim_token)
         else:
             cancel_transfer(sender_id=transfer.sender_id, claim_token=transfer.claim_token)
+
+    def send_batch(self):
+        source = self.choose_pass()
+        recipient, _ = source.owner.recipients.get_or_create(name="Farai", phone="+263778888888")
+        rows = [BatchRow(recipient.id, self.choose_litres(source))]
+        send_batch(owner_id=source.owner_id, kind="driver_pass", grade="diesel", rows=rows)
+
+    def revoke_assignment(self):
+        driver_pass = self.choose_row(FuelPass.objects.exclude(driver_phone=""))
+        revoke_assignment(owner_id=driver_pass.owner_id, pass_id=driver_pass.id)
 
     def refund(self):
         fuel_pass = self.choose_pass()

@@ -1,0 +1,37 @@
+from datetime import date
+from decimal import Decimal
+
+from tests.factories import buy_pass
+from tests.helpers import redeem
+from zadza.accounts.models import Passkey, Session
+from zadza.activity.models import Statement
+from zadza.fleets.batches import BatchRow, send_batch
+from zadza.purchases.models import SavedPaymentMethod
+from zadza.transfers.sending import send_fuel
+
+
+def create_path_parameters(owner, attendant):
+    """Return a real object of `owner` for each path parameter in openapi.yaml."""
+    fuel_pass, sent_pass = buy_pass(owner), buy_pass(owner)
+    transfer = send_fuel(
+        sender_id=owner.id, pass_id=sent_pass.id, litres=Decimal(20), to_phone="+263779999999"
+    )
+    passkey = Passkey.objects.create(user=owner, credential_id=b"1", public_key=b"1", sign_count=0)
+    recipient = owner.recipients.create(name="Farai", phone="+263778888888")
+    buy_pass(owner, grade="diesel")
+    rows = [BatchRow(recipient.id, Decimal(20))]
+    batch = send_batch(owner_id=owner.id, kind="driver_pass", grade="diesel", rows=rows)
+    return {
+        "batch_id": batch.id,
+        "recipient_id": recipient.id,
+        "entry_id": owner.activity.first().id,
+        "pass_id": fuel_pass.id,
+        "passkey_id": passkey.id,
+        "provider": "google",
+        "purchase_id": fuel_pass.purchase.id,
+        "redemption_id": redeem(attendant, fuel_pass.short_code, 1).json()["id"],
+        "saved_method_id": SavedPaymentMethod.objects.create(user=owner, method="ecocash").id,
+        "session_id": Session.objects.create(user=owner).id,
+        "statement_id": Statement.objects.create(user=owner, month=date(2027, 1, 1)).id,
+        "token": transfer.claim_token,
+    }

@@ -1,0 +1,104 @@
+"""Walks every operation of openapi.yaml as someone who must not be let in."""
+
+import re
+from uuid import uuid4
+
+import pytest
+import yaml
+from django.conf import settings
+
+from tests.api.owned_objects import create_path_parameters
+from tests.factories import UserFactory, create_attendant
+from tests.helpers import create_client, get_error
+from zadza.stations.attendants import remove_attendant
+
+PATHS = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())["paths"]
+OPERATIONS = [f"{method.upper()} {path}" for path in PATHS for method in PATHS[path]]
+
+PUBLIC_OPERATIONS = {
+    "GET /auth/social/providers",
+    "GET /support",
+    "GET /transfers/{token}",
+    "POST /auth/otp/request",
+    "POST /auth/otp/verify",
+    "POST /auth/passkeys/options",
+    "POST /auth/passkeys/verify",
+    "POST /auth/social/nonce",
+    "POST /auth/social/verify",
+}
+ATTENDANT_OPERATIONS = [
+    operation
+    for operation in OPERATIONS
+    if operation.split()[1].startswith(("/attendant/", "/redemptions"))
+    and operation not in {"POST /attendant/link", "POST /attendant/leave"}
+]
+OWNER_OPERATIONS = [
+    operation
+    for operation in OPERATIONS
+    if re.search(r"_id}|{token}", operation) and operation not in PUBLIC_OPERATIONS
+]
+
+# One body that passes the validation of every operation, so that a refusal is about permission.
+BODY = {
+    "code": "123456",
+    "grade": "diesel",
+    "id": str(uuid4()),
+    "inStock": True,
+    "label": "Phone",
+    "litres": "5",
+    "name": "Farai",
+    "passCode": "AAAAAAAAAA",
+    "phone": "+263771234567",
+    "portions": ["10", "10"],
+    "redemptions": [],
+}
+
+
+@pytest.fixture
+def path_parameters(user, attendant):
+    return create_path_parameters(user, attendant)
+
+
+def send_requests(user, operations, path_parameters):
+    """Return each operation's response to `user`."""
+    client = create_client(user)
+    responses = {}
+    for operation in operations:
+        method, path = operation.format(**path_parameters).split()
+        send = getattr(client, method.lower())
+        responses[operation] = send(path) if method == "GET" else send(path, BODY)
+    return responses
+
+
+def test_anonymous_user_reaches_only_the_public_operations(path_parameters):
+    responses = send_requests(None, OPERATIONS, path_parameters)
+
+    admitted = {name for name, response in responses.items() if response.status_code != 401}
+
+    assert admitted == PUBLIC_OPERATIONS
+
+
+def test_another_user_finds_none_of_the_owners_objects(path_parameters):
+    responses = send_requests(create_attendant(), OWNER_OPERATIONS, path_parameters)
+
+    found = {name: get_error(row) for name, row in responses.items() if row.status_code != 404}
+
+    assert found == {
+        "POST /transfers/{token}/claim": (403, "transfer_wrong_number"),
+        "POST /transfers/{token}/decline": (403, "transfer_wrong_number"),
+    }
+
+
+def test_motorist_reaches_no_attendant_operation(path_parameters):
+    responses = send_requests(UserFactory(), ATTENDANT_OPERATIONS, path_parameters)
+
+    assert {name for name, response in responses.items() if response.status_code != 403} == set()
+
+
+def test_removed_attendant_can_only_sync(attendant, path_parameters):
+    remove_attendant(attendant.id)
+
+    responses = send_requests(attendant, ATTENDANT_OPERATIONS, path_parameters)
+
+    admitted = {name for name, response in responses.items() if response.status_code != 403}
+    assert admitted == {"POST /redemptions/sync"}
