@@ -54,7 +54,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['benchmarks/**', 'screenshots/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
     { name: 'accessibility', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],

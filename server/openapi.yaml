@@ -33,7 +33,7 @@ paths:
         name: month
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       - in: query
         name: refId
         schema:
@@ -115,7 +115,7 @@ paths:
         name: lastMonth
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       tags:
       - activity
       security:
@@ -746,7 +746,7 @@ paths:
         name: month
         schema:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         required: true
       tags:
       - drivers
@@ -2526,7 +2526,7 @@ components:
           readOnly: true
         month:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         isReady:
           type: boolean
           readOnly: true
@@ -2541,7 +2541,7 @@ components:
       properties:
         month:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       required:
       - month
     Batch:
@@ -3013,7 +3013,7 @@ components:
       properties:
         month:
           type: string
-          pattern: ^20[0-9]{2}-(0[1-9]|1[0-2])$
+          pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         spent:
           type: string
           format: decimal

@@ -19,9 +19,11 @@ from zadza.common.serializers import (
 
 SEND_STATUSES = ("pending", "claimed", "declined", "cancelled", "expired")
 MONTH_PATTERN = r"^20[0-9]{2}-(0[1-9]|1[0-2])$"
+# Totals also cover the months before the one requested, so output allows any year.
+MONTH_SCHEMA = {"type": "string", "pattern": r"^[0-9]{4}-(0[1-9]|1[0-2])$"}
 
 
-@extend_schema_field({"type": "string", "pattern": MONTH_PATTERN})
+@extend_schema_field(MONTH_SCHEMA)
 class MonthField(serializers.Field):
     """`2027-01` on the wire, and the `date` of the month's first day in Python."""
 
