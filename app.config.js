@@ -51,6 +51,7 @@ module.exports = {
     usesAppleSignIn: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: APPLICATION_ID,
@@ -103,7 +104,9 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-secure-store', { faceIDPermission: FACE_ID_EXPLANATION, configureAndroidBackup: false }],
+    // Android 12 and later ignore `allowBackup` in a transfer to a new phone. This plugin's rules
+    // leave out the session and AsyncStorage, so that no second phone gets the codes or the queue.
+    ['expo-secure-store', { faceIDPermission: FACE_ID_EXPLANATION, configureAndroidBackup: true }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

@@ -21,6 +21,19 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 ];
 const EXPECTED_IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocationWhenInUse'];
 
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
+const IOS_PLIST_PATH = 'ios/Zadza/Info.plist';
+/** The backup exclusions and app links that each generated file must declare. */
+const EXPECTED_SETTINGS = {
+  [ANDROID_MANIFEST_PATH]: [
+    /android:allowBackup="false"/,
+    /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/,
+    /android:host="zadza.example" android:pathPrefix="\/claim\/"/,
+  ],
+  [IOS_PLIST_PATH]: [/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/],
+  'ios/Zadza/Zadza.entitlements': [/applinks:zadza.example/, /webcredentials:zadza.example/],
+};
+
 function runExpo(args, cwd) {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
@@ -68,17 +81,22 @@ function checkNativeProjects(projectDirectory) {
   runExpo(['prebuild', '--no-install'], projectDirectory);
 
   const androidPermissions = findSortedMatches(
-    path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+    path.join(projectDirectory, ANDROID_MANIFEST_PATH),
     /android\.permission\.(\w+)"(?![^>]*tools:node="remove")/g,
   );
   assert.deepEqual(androidPermissions, EXPECTED_ANDROID_PERMISSIONS);
 
   const iosPermissions = findSortedMatches(
-    path.join(projectDirectory, 'ios/Zadza/Info.plist'),
+    path.join(projectDirectory, IOS_PLIST_PATH),
     /<key>NS(\w+)UsageDescription</g,
   );
   assert.deepEqual(iosPermissions, EXPECTED_IOS_PERMISSIONS);
-  console.log('prebuild: both projects declare only the expected permissions');
+
+  for (const [filePath, patterns] of Object.entries(EXPECTED_SETTINGS)) {
+    const text = fs.readFileSync(path.join(projectDirectory, filePath), 'utf8');
+    patterns.forEach((pattern) => assert.ok(pattern.test(text), `${filePath} lacks ${pattern}.`));
+  }
+  console.log('prebuild: both projects have the expected permissions, backup rules and app links');
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'zadza-phone-build-'));

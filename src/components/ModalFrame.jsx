@@ -33,7 +33,12 @@ export function ModalFrame({ label, isVisible, onClose, className, children }) {
           onPress={onClose}
           className="absolute inset-0 bg-backdrop"
         />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          pointerEvents="box-none"
+          style={{ flex: 1 }}
+        >
           <View
             pointerEvents="box-none"
             onAccessibilityEscape={onClose}

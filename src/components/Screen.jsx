@@ -40,6 +40,7 @@ export function ScreenList({ onRefresh, gap, ...props }) {
 function Footer({ isRaised, bottomInset, children }) {
   return (
     <View
+      testID="screen-footer"
       className={`gap-2.5 px-5 pt-3 ${isRaised ? 'rounded-t-sheet bg-surface' : ''}`}
       style={[{ paddingBottom: spacing.card + bottomInset }, isRaised && shadows.raised]}
     >
@@ -77,9 +78,16 @@ export function Screen({
   return (
     <ThemeScope scheme={scheme}>
       {isFocused && <StatusBar style={isGreen || scheme === 'light' ? 'dark' : 'light'} />}
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
+      <KeyboardAvoidingView
+        testID="screen"
+        behavior="padding"
+        // The keyboard covers the home bar, so the footer's padding for it may go under too.
+        keyboardVerticalOffset={footer ? -bottomInset : 0}
+        className="flex-1 bg-background"
+      >
         {frame !== 'none' && (
           <View
+            testID="status-bar-spacer"
             className={isGreen ? 'bg-primary' : 'bg-background'}
             style={{ height: insets.top + 8 }}
           />

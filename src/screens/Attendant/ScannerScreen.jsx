@@ -13,6 +13,7 @@ import { useShift } from '../../features/Attendant/useShift';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { selectIsLocked } from '../../features/Lock/lockSlice';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatLitres } from '../../utils/litres';
@@ -75,6 +76,7 @@ export function ScannerScreen({ navigation }) {
   const { stationName } = useStation();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const isLocked = useSelector(selectIsLocked);
   const conflictCount = useSelector(selectUnseenConflictCount);
   const [permission, enableCamera] = useCameraPermission();
   const openShift = () => navigation.navigate('Shift');
@@ -121,7 +123,7 @@ export function ScannerScreen({ navigation }) {
         <CameraDenied canAskAgain={permission.canAskAgain} onEnable={enableCamera} />
       ) : (
         <Viewfinder
-          isActive={isFocused && permission !== null}
+          isActive={isFocused && !isLocked && permission !== null}
           isChecking={isChecking}
           onScan={(text) => navigation.isFocused() && checkCode(text)}
         />

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPass } from '../../../dev/api/fixtures';
 import { createFakeDevice } from '../../../dev/device';
+import { buildStationData } from '../../../dev/testing/attendant';
 import { renderApp, restartApp, setAppState, setIsOnline } from '../../../dev/testing/renderApp';
 import { LOCK_TIMEOUT_MS, SYSTEM_UI_TIMEOUT_MS } from '../../features/Lock/lockListeners';
 import { saveLock } from '../../features/Lock/lockStorage';
@@ -129,6 +130,15 @@ describe('on return from the background', () => {
     await leaveAppFor(LOCK_TIMEOUT_MS);
 
     expect(screen.queryByText('Your name', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("the lock stops the attendant's camera", async () => {
+    const { device } = await renderUnlocked({ data: buildStationData(), route: ['Attendant'] });
+    await screen.findByTestId('qr-scanner');
+
+    await leaveAppFor(SYSTEM_UI_TIMEOUT_MS);
+
+    expect(device.camera.getIsScanning()).toBe(false);
   });
 
   test('the app stays open once the lock is turned off', async () => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ConfirmDialog, ErrorBanner, Text } from '../../components';
+import { Banner, Button, ConfirmDialog, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { describeFuel, findOrderBlocker, toPurchaseRequest } from '../../features/Purchases/order';
 import { useCreatePurchaseMutation } from '../../services/Purchases/purchasesApi';
@@ -53,7 +53,8 @@ function getPayLabel(order, t) {
     : t('buy.payAmount', { amount: formatMoney(order.chargeCents) });
 }
 
-export function BuyFooter({ order, onSubmit }) {
+/** `isUnanswered` is true while Pay would repeat an order whose response was lost. */
+export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
@@ -71,6 +72,7 @@ export function BuyFooter({ order, onSubmit }) {
     if (error) {
       haptics.notifyError();
       setRefusal({ error, fuel });
+      onFailure(error);
       return;
     }
     navigation.navigate('Payment', { purchaseId: purchase.id });
@@ -78,7 +80,11 @@ export function BuyFooter({ order, onSubmit }) {
 
   return (
     <>
-      <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
+      {isUnanswered ? (
+        <Banner message={t('buy.outcomeUnknown')} />
+      ) : (
+        <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
+      )}
       {order.litres && <OrderSummary order={order} />}
       <Button
         label={getPayLabel(order, t)}

@@ -1,9 +1,11 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
 import { useOrderData } from '../../features/Purchases/useOrderData';
+import { isOutcomeUnknown } from '../../services/apiError';
 import { BuyFooter } from './BuyFooter';
 import { GradePicker } from './GradePicker';
 import { LitresPicker } from './LitresPicker';
@@ -30,20 +32,40 @@ function BuySkeleton() {
 export function BuyScreen({ route }) {
   const { t } = useTranslation('purchases');
   const query = useOrderData();
-  const [draft, changeDraft] = useDraft(route.params);
-  const isOnSale = query.data?.prices.some(({ onSale }) => onSale);
-  const order = isOnSale ? resolveOrder(draft, query.data) : null;
+  const [draft, updateDraft] = useDraft(route.params);
+  // The data of an order that got no response. That order may have taken credit, and a refetched
+  // balance would turn its retry into a different order, with a new idempotency key.
+  const [unansweredData, setUnansweredData] = useState(null);
+  const data = unansweredData ?? query.data;
+  const isOnSale = data?.prices.some(({ onSale }) => onSale);
+  const order = isOnSale ? resolveOrder(draft, data) : null;
+
+  useFocusEffect(useCallback(() => () => setUnansweredData(null), []));
+
+  function changeDraft(changes) {
+    setUnansweredData(null);
+    updateDraft(changes);
+  }
 
   // Once an order is sent, a refetch after its refusal must not select another grade.
-  const keepGrade = () => changeDraft({ grade: order.grade });
+  const keepGrade = () => updateDraft({ grade: order.grade });
 
   return (
     <Screen
       title={t('buy.title')}
       onRefresh={query.refetch}
-      footer={order && <BuyFooter order={order} onSubmit={keepGrade} />}
+      footer={
+        order && (
+          <BuyFooter
+            order={order}
+            isUnanswered={unansweredData !== null}
+            onSubmit={keepGrade}
+            onFailure={(error) => setUnansweredData(isOutcomeUnknown(error) ? data : null)}
+          />
+        )
+      }
     >
-      <QueryState query={query} skeleton={<BuySkeleton />}>
+      <QueryState query={{ ...query, data }} skeleton={<BuySkeleton />}>
         {({ prices, user }) => (
           <>
             <OfflineBanner message={t('buy.offline')} />

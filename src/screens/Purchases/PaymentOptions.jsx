@@ -9,7 +9,8 @@ import { formatPhone } from '../../utils/phone';
 import { WalletSheet } from './WalletSheet';
 
 // Shorter than a ListRow's default, so that the four methods fit above the footer.
-const ROW_STYLE = { minHeight: 48, paddingVertical: 6 };
+// On a phone, `paddingVertical` would lose to the longhand properties of the row's class.
+const ROW_STYLE = { minHeight: 48, paddingTop: 6, paddingBottom: 6 };
 
 function MethodRow({ option, isSelected, walletPhone, onSelect, onEditPhone }) {
   const { t } = useTranslation('purchases');

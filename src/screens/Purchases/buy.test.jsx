@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildUser } from '../../../dev/api/fixtures';
@@ -74,11 +74,29 @@ test('paying again after a lost response reuses the idempotency key', async () =
   const { user } = await renderBuy();
   apiServer.override('POST', '/purchases', () => HttpResponse.error(), { once: true });
   await user.press(await findButton('Pay $32.00'));
-  await screen.findByText(/couldn't reach Zadza/);
+  await screen.findByText(/you won't pay twice/);
 
   await user.press(await screen.findByRole('button', { name: 'Pay $32.00', disabled: false }));
 
   await screen.findByText('Approve on your phone');
+  const [first, second] = listOrders().map(({ headers }) => headers['idempotency-key']);
+  expect(second).toBe(first);
+});
+
+test('an order whose response was lost is repeated unchanged after it took the credit', async () => {
+  const { user, database } = await renderBuy({ user: buildUser({ creditBalance: '10.00' }) });
+  function takeCreditAndLoseResponse() {
+    database.user = buildUser({ creditBalance: '0.00' });
+    return HttpResponse.error();
+  }
+  apiServer.override('POST', '/purchases', takeCreditAndLoseResponse, { once: true });
+  await user.press(await screen.findByRole('switch', { name: /Use my credit/ }));
+  await user.press(await findButton('Pay $22.00'));
+  await screen.findByText('$0.00', { includeHiddenElements: true });
+
+  await user.press(await screen.findByRole('button', { name: /^Pay \$/, disabled: false }));
+
+  await waitFor(() => expect(listOrders()).toHaveLength(2));
   const [first, second] = listOrders().map(({ headers }) => headers['idempotency-key']);
   expect(second).toBe(first);
 });

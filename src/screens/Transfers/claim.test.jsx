@@ -41,6 +41,16 @@ describe.each(LINKS)('%s', (url) => {
   });
 });
 
+test('a link opens the claim although the phone is slow to report it', async () => {
+  Linking.getInitialURL.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 300, LINKS[0])),
+  );
+
+  await renderApp({ data: { transfers: [buildTransfer()] } });
+
+  expect(await screen.findByText(OFFER_TITLE)).toBeVisible();
+});
+
 test('a transfer to the number of the user is accepted from Passes', async () => {
   await renderApp({ data: { transfers: [buildTransfer({ channel: 'sms' })] } });
 

@@ -68,7 +68,9 @@ export const purchasesApi = api
       createPurchase: build.mutation({
         query: (body) => ({ url: '/purchases', method: 'POST', body }),
         invalidatesTags: (_result, error) =>
-          error ? ['Me', 'OfferedMethod', 'Price', 'Purchase', 'SavedMethod'] : WALLET_TAGS,
+          error
+            ? [...WALLET_TAGS, 'OfferedMethod', 'Price', 'Purchase', 'SavedMethod']
+            : WALLET_TAGS,
         onQueryStarted: cachePurchase,
       }),
       submitPaymentCode: build.mutation(definePurchaseAction('otp')),
