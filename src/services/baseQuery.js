@@ -23,8 +23,7 @@ function updateSession(response, requestToken, { dispatch, getState }) {
   }
 }
 
-async function sendRequest({ body, headers, ...config }, queryApi) {
-  const token = selectToken(queryApi.getState());
+async function sendRequest({ body, headers, ...config }, token, queryApi) {
   const response = await queryApi.extra.httpClient
     .request({
       ...config,
@@ -43,28 +42,32 @@ async function sendRequest({ body, headers, ...config }, queryApi) {
   return response.status < 400 ? { data: response.data } : { error: createApiError(response) };
 }
 
-async function sendIdempotentRequest(request, queryApi) {
+async function sendIdempotentRequest({ isKeyPersistent, ...request }, token, queryApi) {
   const { idempotencyKeys } = queryApi.extra;
   const userId = selectUserId(queryApi.getState());
   const fingerprint = JSON.stringify([userId, request.url, request.body]);
-  const headers = { 'Idempotency-Key': idempotencyKeys.acquireKey(fingerprint) };
+  const { key, releaseKey } = await idempotencyKeys.acquireKey(fingerprint, isKeyPersistent);
+  const headers = { 'Idempotency-Key': key };
 
-  const result = await sendRequest({ ...request, headers }, queryApi);
+  const result = await sendRequest({ ...request, headers }, token, queryApi);
 
   // A 401 or 429 precedes the key's look-up, so it says nothing about an earlier attempt.
   const isRejectedEarly = [401, 429].includes(result.error?.status);
   if (!isOutcomeUnknown(result.error) && !isRejectedEarly) {
-    idempotencyKeys.releaseKey(fingerprint);
+    await releaseKey();
   }
   return result;
 }
 
 /**
- * RTK Query's base query. Every POST carries an Idempotency-Key.
- * @param {{url: string, method?: string, body?: object, params?: object, timeout?: number}} request
+ * RTK Query's base query. Every POST carries an Idempotency-Key. `isKeyPersistent` is for a
+ * request that the server would apply again if it were repeated with a new key after a restart.
+ * @param {{url: string, method?: string, body?: object, params?: object, timeout?: number,
+ *   isKeyPersistent?: boolean}} request
  */
 export function baseQuery(request, queryApi) {
+  const token = selectToken(queryApi.getState());
   return request.method === 'POST'
-    ? sendIdempotentRequest(request, queryApi)
-    : sendRequest(request, queryApi);
+    ? sendIdempotentRequest(request, token, queryApi)
+    : sendRequest(request, token, queryApi);
 }

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildUser, FIXED_TIME, HOUR_MS } from '../../dev/api/fixtures';
@@ -9,6 +11,8 @@ import { loadSession } from '../features/Auth/sessionStorage';
 import { selectClockOffsetMs } from '../features/Clock/clockSlice';
 import { selectIsOnline } from '../features/Connectivity/connectivitySlice';
 import { authApi } from './Auth/authApi';
+import { passesApi } from './Passes/passesApi';
+import { purchasesApi } from './Purchases/purchasesApi';
 
 const POST_PATH = '/auth/otp/request';
 
@@ -17,8 +21,8 @@ const sendPost = (store, phone = '+263771000001') =>
   store.dispatch(authApi.endpoints.requestOtp.initiate({ phone }));
 const respondOnce = (resolver) => apiServer.override('POST', POST_PATH, resolver, { once: true });
 
-function countDistinctKeys() {
-  const requests = apiServer.listRequests('POST', POST_PATH);
+function countDistinctKeys(path = POST_PATH) {
+  const requests = apiServer.listRequests('POST', path);
   return new Set(requests.map(({ headers }) => headers['idempotency-key'])).size;
 }
 
@@ -78,6 +82,33 @@ describe('Idempotency-Key', () => {
   });
 });
 
+describe("an order's Idempotency-Key", () => {
+  const ORDER = { grade: 'diesel', litres: 20, method: 'ecocash', walletPhone: '+263770000001' };
+
+  async function startAppAndOrder(resolver) {
+    const { store } = await startTestStore();
+    apiServer.override('POST', '/purchases', resolver, { once: true });
+    await store.dispatch(purchasesApi.endpoints.createPurchase.initiate(ORDER));
+  }
+
+  test.each([
+    ['is reused after no response and a restart', () => HttpResponse.error(), 1],
+    ['is new after a refusal and a restart', () => respondWithError(409, 'price_changed'), 2],
+  ])('%s', async (_title, resolver, expectedKeyCount) => {
+    await startAppAndOrder(resolver);
+
+    await startAppAndOrder(resolver);
+
+    expect(countDistinctKeys('/purchases')).toBe(expectedKeyCount);
+  });
+
+  test('is stored without the wallet number', async () => {
+    await startAppAndOrder(() => HttpResponse.error());
+
+    expect(await AsyncStorage.getItem('idempotencyKeys')).not.toContain(ORDER.walletPhone);
+  });
+});
+
 describe('session', () => {
   test('a request carries the bearer token', async () => {
     const { store } = await startTestStore();
@@ -113,6 +144,22 @@ describe('session', () => {
 });
 
 describe('connectivity', () => {
+  test('a route with no response is not refetched each time another responds', async () => {
+    const { store } = await startTestStore();
+    const countRequests = () => apiServer.listRequests('GET', '/passes').length;
+    const waitUntilOffline = () =>
+      waitFor(() => expect(selectIsOnline(store.getState())).toBe(false));
+    apiServer.override('GET', '/passes', () => HttpResponse.error());
+    await store.dispatch(passesApi.endpoints.getCurrentPasses.initiate());
+    await sendPost(store);
+    await waitUntilOffline();
+
+    await sendPost(store);
+    await sendPost(store);
+
+    expect(countRequests()).toBe(2);
+  });
+
   test.each([
     ['no response', () => HttpResponse.error(), false],
     ["a proxy's 502 page", () => HttpResponse.html('<h1>Bad Gateway</h1>', { status: 502 }), false],

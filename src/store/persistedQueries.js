@@ -1,4 +1,5 @@
 import { selectIsSignedIn, selectUserId, signedOut } from '../features/Auth/sessionSlice';
+import { connectionLost } from '../features/Connectivity/connectivitySlice';
 import { api } from '../services/api';
 import { persistedQueries } from './registry';
 import { createVersionedStorage } from './versionedStorage';
@@ -36,22 +37,29 @@ function createSaveListener({ endpointName, storage }) {
   };
 }
 
-export const persistedQueryListeners = [
-  ...entries.map(createSaveListener),
-  {
-    actionCreator: signedOut,
-    effect: () => Promise.all(entries.map(({ storage }) => storage.remove())),
-  },
-];
-
-/** A thunk that puts the signed-in user's stored results into the query cache. */
+/** A thunk that puts the signed-in user's stored results into the query cache, where it has none. */
 export const restorePersistedQueries = () => async (dispatch, getState) => {
+  const isMissing = ({ endpointName }) => !selectLatestResult(getState(), endpointName);
   const records = await Promise.all(
-    entries.map(async ({ endpointName, storage }) => ({
+    entries.filter(isMissing).map(async ({ endpointName, storage }) => ({
       endpointName,
       ...(await storage.load().catch(() => undefined)),
     })),
   );
   const userId = selectUserId(getState());
-  dispatch(api.util.upsertQueryEntries(records.filter((record) => record.userId === userId)));
+  const ownRecords = records.filter((record) => record.userId === userId);
+  dispatch(api.util.upsertQueryEntries(ownRecords.filter(isMissing)));
 };
+
+export const persistedQueryListeners = [
+  ...entries.map(createSaveListener),
+  {
+    // Invalidating a tag drops each result that no screen is showing.
+    actionCreator: connectionLost,
+    effect: (_action, { dispatch }) => dispatch(restorePersistedQueries()),
+  },
+  {
+    actionCreator: signedOut,
+    effect: () => Promise.all(entries.map(({ storage }) => storage.remove())),
+  },
+];

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 
 import { buildPass, buildUser } from '../../dev/api/fixtures';
 import { apiServer } from '../../dev/testing/apiServer';
@@ -6,6 +7,7 @@ import { startTestStore } from '../../dev/testing/startTestStore';
 import { loadSession } from '../features/Auth/sessionStorage';
 import { signOut } from '../features/Auth/signOut';
 import { appearanceChanged, selectAppearance } from '../features/Preferences/preferencesSlice';
+import { api } from '../services/api';
 import { passesApi } from '../services/Passes/passesApi';
 import { createVersionedStorage } from './versionedStorage';
 
@@ -28,6 +30,16 @@ describe('persisted queries', () => {
     await cachePasses(250);
 
     expect(await readPassesAfterRestart()).toEqual(apiServer.database.passes);
+  });
+
+  test('return to the cache offline after an invalidation dropped them', async () => {
+    await cachePasses(1);
+    const { store, device } = await startTestStore();
+    store.dispatch(api.util.invalidateTags(['Pass']));
+
+    device.network.setIsConnected(false);
+
+    await waitFor(() => expect(getCurrentPasses.select()(store.getState()).data).toHaveLength(1));
   });
 
   test('are not restored for another user', async () => {

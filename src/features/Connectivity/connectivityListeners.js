@@ -3,20 +3,45 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
 import { appForegrounded, appStopped } from '../../store/lifecycleActions';
-import { connectionLost, connectionRestored, selectIsOnline } from './connectivitySlice';
+import {
+  connectionLost,
+  connectionRestored,
+  connectionStabilized,
+  selectIsOnline,
+  selectResumptionCount,
+  updatesResumed,
+} from './connectivitySlice';
 
-const INITIAL_PROBE_DELAY_MS = 2_000;
-const MAX_PROBE_DELAY_MS = 60_000;
+const INITIAL_DELAY_MS = 2_000;
+const MAX_DELAY_MS = 60_000;
+// Longer than a request's timeout, so that the refetched queries have had time to fail.
+const STABLE_CONNECTION_MS = 30_000;
 
 // The phone reports no event when a data bundle is topped up or the server comes back.
 async function probeUntilOnline(_action, { cancelActiveListeners, condition, dispatch }) {
   cancelActiveListeners();
   const isFinished = isAnyOf(connectionRestored, appStopped);
-  let delayMs = INITIAL_PROBE_DELAY_MS;
+  let delayMs = INITIAL_DELAY_MS;
   while (!(await condition(isFinished, delayMs))) {
     // Any response restores the online state, including a 401 while signed out.
     dispatch(authApi.endpoints.getMe.initiate(undefined, { forceRefetch: true, subscribe: false }));
-    delayMs = Math.min(delayMs * 2, MAX_PROBE_DELAY_MS);
+    delayMs = Math.min(delayMs * 2, MAX_DELAY_MS);
+  }
+}
+
+// One route may get no response while the others do. Each refetch then loses and restores the
+// connection, so without a growing delay it would start the next refetch at once.
+async function resumeUpdates(_action, { condition, dispatch, getState }) {
+  const isInterrupted = isAnyOf(connectionLost, appStopped);
+  const resumptionCount = selectResumptionCount(getState());
+  const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (resumptionCount - 1), MAX_DELAY_MS);
+  if (resumptionCount > 0 && (await condition(isInterrupted, delayMs))) {
+    return;
+  }
+  dispatch(updatesResumed());
+  dispatch(api.internalActions.onOnline());
+  if (!(await condition(isInterrupted, STABLE_CONNECTION_MS))) {
+    dispatch(connectionStabilized());
   }
 }
 
@@ -26,10 +51,7 @@ export const connectivityListeners = [
       connectionLost.match(action) || (appForegrounded.match(action) && !selectIsOnline(state)),
     effect: probeUntilOnline,
   },
-  {
-    actionCreator: connectionRestored,
-    effect: (_action, { dispatch }) => dispatch(api.internalActions.onOnline()),
-  },
+  { actionCreator: connectionRestored, effect: resumeUpdates },
   {
     actionCreator: appForegrounded,
     effect: (_action, { dispatch }) => dispatch(api.internalActions.onFocus()),

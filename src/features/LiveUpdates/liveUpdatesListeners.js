@@ -1,7 +1,7 @@
 import { api } from '../../services/api';
 import { openEventSocket } from '../../services/LiveUpdates/eventSocket';
 import { selectToken, selectUserId } from '../Auth/sessionSlice';
-import { selectIsOnline } from '../Connectivity/connectivitySlice';
+import { selectAreUpdatesPaused } from '../Connectivity/connectivitySlice';
 import { ALL_LIVE_TAGS, getEventTags, liveEventReceived } from './liveEvents';
 import { selectIsInForeground } from './liveUpdatesSlice';
 
@@ -15,7 +15,7 @@ const SESSION_ENDED_CLOSE_CODE = 4401;
 
 /** The user whose events the app should receive now, or null. */
 function selectSubscribedUserId(state) {
-  return selectIsInForeground(state) && selectIsOnline(state) ? selectUserId(state) : null;
+  return selectIsInForeground(state) && !selectAreUpdatesPaused(state) ? selectUserId(state) : null;
 }
 
 /** Holds one socket until it closes, reaches its maximum age or the listener is cancelled. */

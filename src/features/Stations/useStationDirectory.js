@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../device/DeviceContext';
 import { api } from '../../services/api';
 import { isMeasuredNear, stationsApi } from '../../services/Stations/stationsApi';
-import { useIsOnline } from '../Connectivity/useIsOnline';
+import { selectAreUpdatesPaused } from '../Connectivity/connectivitySlice';
 import { selectIsInForeground } from '../LiveUpdates/liveUpdatesSlice';
 import { locateUser } from './locateUser';
 import { listByName } from './stationList';
@@ -25,7 +25,7 @@ const REQUEST_OPTIONS = {
 export function useStationDirectory() {
   const { location } = useDevice();
   const dispatch = useDispatch();
-  const isOnline = useIsOnline();
+  const areUpdatesPaused = useSelector(selectAreUpdatesPaused);
   const isInForeground = useSelector(selectIsInForeground);
   const [userLocation, setUserLocation] = useState(null);
   // RTK Query drops a result with no subscriber when the app returns to the foreground.
@@ -52,9 +52,9 @@ export function useStationDirectory() {
   useFocusEffect(
     useCallback(() => {
       if (isInForeground) {
-        refresh({ shouldFetch: isOnline });
+        refresh({ shouldFetch: !areUpdatesPaused });
       }
-    }, [isInForeground, isOnline, refresh]),
+    }, [areUpdatesPaused, isInForeground, refresh]),
   );
 
   const directory = query.data;

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildStation } from '../../../dev/api/stationsHandlers';
 import { createFakeDevice } from '../../../dev/device';
@@ -109,6 +109,16 @@ test('the list survives a return to the foreground while offline', async () => {
   await setAppState('active');
 
   expect(listNames()).toEqual(NEAREST_FIRST);
+});
+
+test('clearing a search offline shows every station again', async () => {
+  const { device, user } = await openStations();
+  fireEvent.changeText(screen.getByPlaceholderText(/Search/), 'Gweru');
+  await setIsOnline(device, false);
+
+  await user.press(screen.getByRole('button', { name: 'Clear search' }));
+
+  await waitForNames(NEAREST_FIRST);
 });
 
 test('the list works in a build with no map', async () => {

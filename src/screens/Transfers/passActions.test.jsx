@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildPass, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
@@ -40,7 +41,7 @@ describe('Split', () => {
 
   test('replaces the cached pass even if the refetch fails', async () => {
     const { user } = await splitEvenly();
-    apiServer.override('GET', '/passes', () => respondWithError(500, 'server_error'));
+    apiServer.override('GET', '/passes', () => HttpResponse.error());
 
     await user.press(await findButton('Confirm'));
     await user.press(await findButton('Done'));

@@ -43,7 +43,7 @@ const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).injectEnd
       providesTags: FLEET_TAGS,
     }),
     sendBatch: build.mutation({
-      query: (body) => ({ url: '/batches', method: 'POST', body }),
+      query: (body) => ({ url: '/batches', method: 'POST', body, isKeyPersistent: true }),
       // A refusal can mean that a recipient was removed on another phone.
       invalidatesTags: [...WALLET_TAGS, 'Recipient'],
       onQueryStarted: updateCachedPasses((_body, batch) => ({ removedIds: batch.sourcePassIds })),

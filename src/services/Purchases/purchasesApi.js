@@ -66,7 +66,7 @@ export const purchasesApi = api
         onQueryStarted: refreshWalletOnOutcome,
       }),
       createPurchase: build.mutation({
-        query: (body) => ({ url: '/purchases', method: 'POST', body }),
+        query: (body) => ({ url: '/purchases', method: 'POST', body, isKeyPersistent: true }),
         invalidatesTags: (_result, error) =>
           error
             ? [...WALLET_TAGS, 'OfferedMethod', 'Price', 'Purchase', 'SavedMethod']
