@@ -208,7 +208,7 @@ paths:
   /attendant/redemptions:
     get:
       operationId: attendant_redemptions_retrieve
-      description: The redemptions that this attendant recorded today at their station.
+      description: This attendant's redemptions of today and conflicts of 7 days.
       parameters:
       - in: query
         name: cursor

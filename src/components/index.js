@@ -7,6 +7,7 @@ export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DashedRule } from './DashedRule';
 export { DetailRows } from './DetailRows';
+export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { FieldError } from './FieldError';

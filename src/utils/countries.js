@@ -2,6 +2,7 @@ import { getCountryCallingCode } from 'libphonenumber-js';
 
 // Hermes has no Intl.DisplayNames, so the names are data, in alphabetical order.
 import countryNames from '../constants/countryNames.json';
+import { foldText } from './searchText';
 
 // Zimbabwe, then the countries where most of its diaspora lives.
 const SUGGESTED_CODES = ['ZW', 'ZA', 'GB', 'BW', 'ZM', 'MZ', 'US', 'AU'];
@@ -12,10 +13,7 @@ export function getCountry(code) {
 }
 
 function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[^a-z0-9]/gi, '')
-    .toLowerCase();
+  return foldText(text).replace(/[^a-z0-9]/g, '');
 }
 
 /** The countries whose name, ISO code or calling code matches `query`; all of them for ''. */

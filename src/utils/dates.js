@@ -2,37 +2,37 @@
 import { i18n } from '../locales/i18n';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+// Harare has no daylight saving time. Intl is not used: on Hermes each call crosses into the
+// platform's formatter, which is slow in a list and on iOS can follow the 12-hour setting.
+const HARARE_OFFSET_MS = 2 * 60 * 60 * 1000;
 
-function createPartsReader(options) {
-  const format = new Intl.DateTimeFormat('en-US', { timeZone: 'Africa/Harare', ...options });
-  return (time) =>
-    Object.fromEntries(format.formatToParts(new Date(time)).map((part) => [part.type, part.value]));
+/** A date whose UTC fields are Harare's date and time. */
+const toHarareDate = (time) => new Date(new Date(time).getTime() + HARARE_OFFSET_MS);
+
+/** The epoch milliseconds of the midnight before `time`, which is also epoch milliseconds. */
+export function getStartOfDay(time) {
+  return time - ((time + HARARE_OFFSET_MS) % DAY_MS);
 }
-
-const readDateParts = createPartsReader({ day: '2-digit', month: '2-digit', year: 'numeric' });
-const readTimeParts = createPartsReader({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 
 /** '2027-01-10' */
 export function toDayKey(time) {
-  const { year, month, day } = readDateParts(time);
-  return `${year}-${month}-${day}`;
+  return toHarareDate(time).toISOString().slice(0, 10);
 }
 
 // The names come from the locale files because a phone's Intl data may lack Shona and Ndebele.
 function formatDayAndMonth(time) {
-  const { day, month } = readDateParts(time);
-  return `${Number(day)} ${i18n.t(`dates.shortMonths.${Number(month)}`)}`;
+  const date = toHarareDate(time);
+  return `${date.getUTCDate()} ${i18n.t(`dates.shortMonths.${date.getUTCMonth() + 1}`)}`;
 }
 
 /** '10 Jan 2027' */
 export function formatDate(time) {
-  return `${formatDayAndMonth(time)} ${readDateParts(time).year}`;
+  return `${formatDayAndMonth(time)} ${toHarareDate(time).getUTCFullYear()}`;
 }
 
 /** '09:41' */
 export function formatTime(time) {
-  const { hour, minute } = readTimeParts(time);
-  return `${hour}:${minute}`;
+  return toHarareDate(time).toISOString().slice(11, 16);
 }
 
 /** '10 Jan 2027, 09:41' */
@@ -42,7 +42,7 @@ export function formatDateTime(time) {
 
 /** 'Wed 13 Jan' */
 export function formatWeekdayDate(time) {
-  const weekdayIndex = new Date(toDayKey(time)).getUTCDay();
+  const weekdayIndex = toHarareDate(time).getUTCDay();
   return `${i18n.t(`dates.shortWeekdays.${weekdayIndex}`)} ${formatDayAndMonth(time)}`;
 }
 
@@ -55,7 +55,7 @@ export function formatRelativeDay(time, now) {
   if (dayKey === toDayKey(now - DAY_MS)) {
     return i18n.t('dates.yesterday');
   }
-  const isSameYear = readDateParts(time).year === readDateParts(now).year;
+  const isSameYear = toHarareDate(time).getUTCFullYear() === toHarareDate(now).getUTCFullYear();
   return isSameYear ? formatWeekdayDate(time) : formatDate(time);
 }
 
@@ -71,7 +71,7 @@ export function formatCountdown(totalSeconds) {
 
 /** 'morning', 'afternoon' or 'evening' */
 export function getDayPeriod(time) {
-  const hour = Number(readTimeParts(time).hour);
+  const hour = toHarareDate(time).getUTCHours();
   if (hour < 12) {
     return 'morning';
   }

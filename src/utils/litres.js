@@ -1,5 +1,7 @@
 // The app computes in integer decilitres. The API sends and receives litres as decimal strings.
 
+/** The least that can be filled, split off, sent or kept on a pass. */
+export const MIN_DECILITRES = 10;
 const MAX_INTEGER_DIGITS = 6;
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
 

@@ -1,8 +1,16 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
 
-from tests.helpers import assert_ledger_balances, build_sync_item, issue_token, reload, sync
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    create_client,
+    issue_token,
+    reload,
+    sync,
+)
 from zadza.common.errors import ConflictError
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
@@ -39,6 +47,19 @@ def test_resolution_decides_who_pays(
     assert reload(fuel_pass).remaining_litres == expected_litres
     assert Redemption.objects.filter(IS_PAYABLE).exists() == expected_payable
     assert_ledger_balances()
+
+
+@pytest.mark.parametrize(("age_days", "expected_resolutions"), [(2, ["written_off"]), (8, [])])
+def test_shift_lists_the_resolution_of_a_recent_conflict(
+    attendant, conflict, age_days, expected_resolutions
+):
+    resolve_conflict(conflict.id, Resolution.WRITTEN_OFF)
+    time = conflict.synced_at - timedelta(days=age_days)
+    Redemption.objects.update(redeemed_at=time, synced_at=time)
+
+    results = create_client(attendant).get("/attendant/redemptions").json()["results"]
+
+    assert [result["resolution"] for result in results] == expected_resolutions
 
 
 def test_conflict_is_resolved_only_once(conflict):

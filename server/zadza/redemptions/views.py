@@ -14,7 +14,7 @@ from zadza.passes.selectors import get_owned_pass
 from zadza.redemptions.models import ConflictReason, RedemptionStatus
 from zadza.redemptions.online import look_up_pass, redeem_online
 from zadza.redemptions.reversals import reverse_own_redemption
-from zadza.redemptions.selectors import list_owner_redemptions, list_todays_redemptions
+from zadza.redemptions.selectors import list_owner_redemptions, list_shift_redemptions
 from zadza.redemptions.serializers import (
     LookupResultSerializer,
     LookupSerializer,
@@ -77,9 +77,9 @@ class PassRedemptionListView(UserApiView):
 class ShiftRedemptionListView(UserApiView):
     @extend_schema(parameters=[CursorQuerySerializer], responses=RedemptionPageSerializer)
     def get(self, request: Request) -> Response:
-        """The redemptions that this attendant recorded today at their station."""
+        """This attendant's redemptions of today and conflicts of 7 days."""
         query = self.validate_query(CursorQuerySerializer)
-        redemptions = list_todays_redemptions(self.user)
+        redemptions = list_shift_redemptions(self.user)
         page = load_page(redemptions, cursor=query["cursor"], time_field="synced_at", page_size=200)
         return Response(RedemptionPageSerializer(page).data)
 

@@ -1,5 +1,4 @@
-import { parseLitres } from '../../utils/litres';
-import { MIN_DECILITRES } from './redemptionRecords';
+import { MIN_DECILITRES, parseLitres } from '../../utils/litres';
 
 export const DELETE_KEY = 'delete';
 

@@ -1,13 +1,13 @@
 import { isOutcomeUnknown } from '../../services/apiError';
 import { attendantApi } from '../../services/Attendant/attendantApi';
-import { toDecilitres } from '../../utils/litres';
+import { MIN_DECILITRES, toDecilitres } from '../../utils/litres';
 import { selectIsOnline } from '../Connectivity/connectivitySlice';
 import { selectOfflineSettings, timeObserved } from './attendantSlice';
 import { parseCrockfordCode } from './crockford';
 import { readDeviceTime } from './deviceTime';
 import { checkTokenOffline } from './offlineCheck';
 import { loadRecords } from './redemptionLog';
-import { isQueued, MIN_DECILITRES, sumDispensedDecilitres } from './redemptionRecords';
+import { isQueued, sumDispensedDecilitres } from './redemptionRecords';
 import { selectRevocationIndex } from './revocationsSlice';
 import { decodeToken } from './tokenFormat';
 

@@ -1,5 +1,5 @@
+import { MIN_DECILITRES } from '../../utils/litres';
 import { calculateOfflineLimit } from './offlineLimit';
-import { MIN_DECILITRES } from './redemptionRecords';
 import { isRevoked } from './revocations';
 import { decodeToken, hasValidSignature } from './tokenFormat';
 

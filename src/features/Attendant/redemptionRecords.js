@@ -1,8 +1,6 @@
 import { toDecilitres, toLitresString } from '../../utils/litres';
 import { TOKEN_LIFETIME_MS } from './tokenFormat';
 
-export const MIN_DECILITRES = 10;
-
 const REVERSAL_PERIOD_MS = 15 * 60 * 1000;
 const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 

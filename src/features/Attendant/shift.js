@@ -7,14 +7,6 @@ import {
   toRecord,
 } from './redemptionRecords';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-// Harare has no daylight saving time.
-const HARARE_OFFSET_MS = 2 * 60 * 60 * 1000;
-
-export function getStartOfDay(time) {
-  return time - ((time + HARARE_OFFSET_MS) % DAY_MS);
-}
-
 /** The server's row wins, as an operator can change it, unless the device knows something newer. */
 function mergeRecords(deviceRecords, serverRedemptions) {
   const recordsById = new Map(serverRedemptions.map((row) => [row.id, toRecord(row)]));

@@ -1,7 +1,8 @@
 import { STATION_LINK } from '../../../dev/api/attendantHandlers';
 import { buildRedemption, DAY_MS, FIXED_TIME } from '../../../dev/api/fixtures';
 import { buildRecord } from '../../../dev/testing/attendant';
-import { getStartOfDay, summarizeShift } from './shift';
+import { getStartOfDay } from '../../utils/dates';
+import { summarizeShift } from './shift';
 
 function summarize(deviceRecords, serverRedemptions = []) {
   const { stationId } = STATION_LINK;

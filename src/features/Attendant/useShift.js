@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useGetShiftRedemptionsQuery } from '../../services/Attendant/attendantApi';
+import { getStartOfDay } from '../../utils/dates';
 import { useDeviceTime } from './deviceTime';
 import { selectOwnRecords } from './redemptionLogSlice';
-import { getStartOfDay, summarizeShift } from './shift';
+import { summarizeShift } from './shift';
 import { useStation } from './useStation';
 
 /** Returns `{shift, query}`: today's summary, and the query for the server's part of it. */

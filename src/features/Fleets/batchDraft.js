@@ -1,11 +1,11 @@
 import { GRADES } from '../../constants/grades';
 import {
+  MIN_DECILITRES,
   parseLitres,
   sumRemainingDecilitres,
   toDecilitres,
   toLitresInput,
 } from '../../utils/litres';
-import { MIN_DECILITRES } from '../Transfers/portions';
 
 export const MAX_RECIPIENT_COUNT = 100;
 

@@ -1,8 +1,7 @@
+import { foldText } from '../../utils/searchText';
+
 function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s'’.()+-]/g, '')
-    .toLowerCase();
+  return foldText(text).replace(/[\s'’.()+-]/g, '');
 }
 
 /** The recipients whose name, plate or number has every word of `search`, however it is spaced. */

@@ -1,12 +1,10 @@
+import { foldText } from '../../utils/searchText';
+
 const nameCollator = new Intl.Collator('en', { sensitivity: 'base' });
 
 /** Ignores case, accents and punctuation, so that "st marys" finds "St. Mary’s". */
 function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .replace(/[,-]/g, ' ')
-    .toLowerCase();
+  return foldText(text).replace(/['’.]/g, '').replace(/[,-]/g, ' ');
 }
 
 /** The stations that have `grade` in stock and every word of `search` in their name or town. */

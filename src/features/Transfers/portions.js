@@ -1,7 +1,5 @@
-import { parseLitres } from '../../utils/litres';
+import { MIN_DECILITRES, parseLitres } from '../../utils/litres';
 
-/** The least that a pass can hold, and so the least that can be split off, sent or kept. */
-export const MIN_DECILITRES = 10;
 export const MIN_PORTION_COUNT = 2;
 const MAX_PORTION_COUNT = 10;
 

@@ -5,7 +5,6 @@ import { fleetsRoutes } from './fleetsRoutes';
 import { passesRoutes } from './passesRoutes';
 import { profileRoutes } from './profileRoutes';
 import { purchasesRoutes } from './purchasesRoutes';
-import { stationsRoutes } from './stationsRoutes';
 import { transfersRoutes } from './transfersRoutes';
 
 /**
@@ -27,6 +26,5 @@ export const routes = [
   ...passesRoutes,
   ...profileRoutes,
   ...purchasesRoutes,
-  ...stationsRoutes,
   ...transfersRoutes,
 ];

@@ -1,9 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button, ConfirmDialog, Screen } from '../../components';
+import { Button, DiscardGuard, Screen } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { applyKey, validateEntry } from '../../features/Attendant/litresEntry';
 import { recordRedemption } from '../../features/Attendant/recordRedemption';
@@ -16,32 +15,7 @@ import { LitresDisplay } from './LitresDisplay';
 import { RedemptionResult } from './RedemptionResult';
 import { VerifiedPassCard } from './VerifiedPassCard';
 
-function DiscardGuard({ navigation, hasInput, isSaving }) {
-  const { t } = useTranslation('attendant');
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(hasInput, ({ data }) => !isSaving && setBlockedAction(data.action));
-
-  function discard() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
-
-  return (
-    <ConfirmDialog
-      isVisible={blockedAction !== null}
-      icon="water-outline"
-      title={t('record.discardTitle')}
-      message={t('record.discardMessage')}
-      confirmLabel={t('record.discard')}
-      cancelLabel={t('record.keep')}
-      isDestructive
-      onConfirm={discard}
-      onCancel={() => setBlockedAction(null)}
-    />
-  );
-}
-
-function RedemptionForm({ navigation, id, pass, onRecorded }) {
+function RedemptionForm({ id, pass, onRecorded }) {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
   const { haptics } = useDevice();
@@ -101,7 +75,15 @@ function RedemptionForm({ navigation, id, pass, onRecorded }) {
         errorText={describeError()}
         onUseAll={() => changeText(toLitresInput(pass.availableDecilitres))}
       />
-      <DiscardGuard navigation={navigation} hasInput={!problem} isSaving={isSaving} />
+      <DiscardGuard
+        hasInput={!problem}
+        isSaving={isSaving}
+        icon="water-outline"
+        title={t('record.discardTitle')}
+        message={t('record.discardMessage')}
+        confirmLabel={t('record.discard')}
+        cancelLabel={t('record.keep')}
+      />
     </Screen>
   );
 }
@@ -119,11 +101,6 @@ export function RecordRedemptionScreen({ navigation, route }) {
       onDone={navigation.goBack}
     />
   ) : (
-    <RedemptionForm
-      navigation={navigation}
-      id={id}
-      pass={route.params.pass}
-      onRecorded={setResult}
-    />
+    <RedemptionForm id={id} pass={route.params.pass} onRecorded={setResult} />
   );
 }

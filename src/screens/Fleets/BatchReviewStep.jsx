@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
 import { sumRowDecilitres } from '../../features/Fleets/batchDraft';
 import { isOutcomeUnknown } from '../../services/apiError';
-import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
+import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatLitres, toLitresString } from '../../utils/litres';
-import { TextEntrySheet } from '../Profile/TextEntrySheet';
+import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
 import { CardList } from './CardList';
 import { RecipientRow } from './RecipientRow';
 
 function AddNameButton() {
   const { t } = useTranslation('fleets');
-  const [updateMe] = useUpdateMeMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
@@ -24,17 +23,7 @@ function AddNameButton() {
         onPress={() => setIsSheetVisible(true)}
       />
       {isSheetVisible && (
-        <TextEntrySheet
-          title={t('profile:name.title')}
-          label={t('profile:name.label')}
-          hint={t('review.nameHint')}
-          requiredMessage={t('profile:name.required')}
-          initialText=""
-          autoComplete="name"
-          autoCapitalize="words"
-          onSave={(displayName) => updateMe({ displayName })}
-          onClose={() => setIsSheetVisible(false)}
-        />
+        <NameSheet hint={t('review.nameHint')} onClose={() => setIsSheetVisible(false)} />
       )}
     </>
   );

@@ -1,10 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
+  DiscardGuard,
   ErrorBanner,
   PhoneField,
   Screen,
@@ -31,14 +30,9 @@ export function RecipientScreen({ navigation, route }) {
   const [initialValues] = useState(() => toFormValues(recipient));
   const [values, setValues] = useState(initialValues);
   const [errorKeys, setErrorKeys] = useState({});
-  const [blockedAction, setBlockedAction] = useState(null);
   const [isFinished, setIsFinished] = useState(false);
 
-  usePreventRemove(values !== initialValues && !isFinished, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-
-  // An effect, so that the screen closes only after the guard above is off.
+  // An effect, so that the screen closes only after its DiscardGuard is off.
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();
@@ -119,16 +113,13 @@ export function RecipientScreen({ navigation, route }) {
       {recipient && (
         <RemoveRecipientRow recipient={recipient} onRemoved={() => setIsFinished(true)} />
       )}
-      <ConfirmDialog
-        isVisible={Boolean(blockedAction)}
-        isDestructive
+      <DiscardGuard
+        hasInput={values !== initialValues && !isFinished}
         icon="create-outline"
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
       />
     </Screen>
   );

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Icon, IconButton, Text } from '../../components';
-import { useUpdateMeMutation } from '../../services/Auth/authApi';
 import { getInitials } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
-import { TextEntrySheet } from './TextEntrySheet';
+import { NameSheet } from './NameSheet';
 
 export function AccountCard({ user: { displayName, phone } }) {
   const { t } = useTranslation('profile');
-  const [updateMe] = useUpdateMeMutation();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -37,15 +35,9 @@ export function AccountCard({ user: { displayName, phone } }) {
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <TextEntrySheet
-          title={t('name.title')}
-          label={t('name.label')}
+        <NameSheet
+          initialName={displayName}
           hint={t('name.hint')}
-          requiredMessage={t('name.required')}
-          initialText={displayName}
-          autoComplete="name"
-          autoCapitalize="words"
-          onSave={(text) => updateMe({ displayName: text })}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -2,8 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Chip, LitresField, PassCard, Screen } from '../../components';
-import { MIN_DECILITRES, validateSendAmount } from '../../features/Transfers/portions';
-import { formatLitres, toDecilitres, toLitresInput, toLitresString } from '../../utils/litres';
+import { validateSendAmount } from '../../features/Transfers/portions';
+import {
+  formatLitres,
+  MIN_DECILITRES,
+  toDecilitres,
+  toLitresInput,
+  toLitresString,
+} from '../../utils/litres';
 
 const SUGGESTED_DECILITRES = [50, 100, 200];
 

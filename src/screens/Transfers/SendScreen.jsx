@@ -14,7 +14,7 @@ import { ReviewStep } from './ReviewStep';
 import { SendResult } from './SendResult';
 
 /** Each step adds one answer, and going back removes the newest. */
-export function SendScreen({ route }) {
+export function SendScreen({ navigation, route }) {
   const { t } = useTranslation('transfers');
   const passesQuery = useUsablePasses();
   const shareTransfer = useShareTransfer();
@@ -32,8 +32,11 @@ export function SendScreen({ route }) {
   } = Object.assign({}, ...answers);
   const addAnswer = (answer) => setAnswers([...answers, answer]);
 
-  usePreventRemove(answers.length > 0 && !transfer, () => {
-    if (!isLoading) {
+  usePreventRemove(answers.length > 0 && !transfer, ({ data: { action } }) => {
+    // A button that opens a tab is not a step back.
+    if (action.type === 'POP_TO') {
+      navigation.dispatch(action);
+    } else if (!isLoading) {
       reset();
       setAnswers(answers.slice(0, -1));
     }

@@ -53,6 +53,16 @@ describe('the amount', () => {
     expect(await screen.findByLabelText('Litres to send')).toHaveDisplayValue('5');
   });
 
+  test('gives way to a link to Passes, also after a pass was chosen', async () => {
+    const user = buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] });
+    await openSend({ user, passes: [buildPass(), buildPass({ grade: 'diesel' })] });
+    await pressButton(/Diesel pass/);
+
+    await pressButton(/passes/);
+
+    expect(await findButton('Fill up')).toBeVisible();
+  });
+
   test('is not asked of a user who owes fuel', async () => {
     await openSend({ user: buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] }) });
 

@@ -1,2 +1,0 @@
-/** @type {import('./index').Route[]} */
-export const stationsRoutes = [];
