@@ -5,10 +5,13 @@ import { signedOut } from '../Auth/sessionSlice';
 
 const { createPurchase, getPendingPurchases, retryPurchase } = purchasesApi.endpoints;
 
-const initialState = { trackedIds: [] };
+const SEEN_ID_COUNT = 10;
+
+const initialState = { trackedIds: [], seenIds: [] };
 
 function trackPurchases(state, purchases) {
-  const newIds = purchases.map(({ id }) => id).filter((id) => !state.trackedIds.includes(id));
+  const knownIds = [...state.trackedIds, ...state.seenIds];
+  const newIds = purchases.map(({ id }) => id).filter((id) => !knownIds.includes(id));
   state.trackedIds.unshift(...newIds);
 }
 
@@ -19,6 +22,7 @@ export const purchasesSlice = createSlice({
   reducers: {
     outcomeSeen(state, { payload: purchaseId }) {
       state.trackedIds = state.trackedIds.filter((id) => id !== purchaseId);
+      state.seenIds = [...new Set([purchaseId, ...state.seenIds])].slice(0, SEEN_ID_COUNT);
     },
   },
   extraReducers: (builder) =>
@@ -31,8 +35,11 @@ export const purchasesSlice = createSlice({
         isAnyOf(createPurchase.matchFulfilled, retryPurchase.matchFulfilled),
         (state, { payload }) => trackPurchases(state, [payload]),
       ),
-  selectors: { selectTrackedPurchaseIds: (state) => state.trackedIds },
+  selectors: {
+    selectTrackedPurchaseIds: (state) => state.trackedIds,
+    selectSeenPurchaseIds: (state) => state.seenIds,
+  },
 });
 
 export const { outcomeSeen } = purchasesSlice.actions;
-export const { selectTrackedPurchaseIds } = purchasesSlice.selectors;
+export const { selectTrackedPurchaseIds, selectSeenPurchaseIds } = purchasesSlice.selectors;

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { Banner, Button, ConfirmDialog, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { describeFuel, findOrderBlocker, toPurchaseRequest } from '../../features/Purchases/order';
-import { useCreatePurchaseMutation } from '../../services/Purchases/purchasesApi';
+import { describeFuel, findOrderBlocker } from '../../features/Purchases/order';
+import { placeOrder } from '../../features/Purchases/placeOrder';
 import { formatMoney, formatPrice } from '../../utils/money';
 
 function SummaryRow({ label, value, variant }) {
@@ -58,7 +59,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const [createPurchase] = useCreatePurchaseMutation();
+  const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
   const [refusal, setRefusal] = useState(null);
   const blockerKey = findOrderBlocker(order);
@@ -67,7 +68,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
   async function pay() {
     onSubmit();
     setRefusal(null);
-    const { data: purchase, error } = await createPurchase(toPurchaseRequest(order));
+    const { data: purchase, error } = await dispatch(placeOrder(order));
     setIsConfirming(false);
     if (error) {
       haptics.notifyError();

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildUser } from '../../../dev/api/fixtures';
-import { buildPrices, buildSavedMethod } from '../../../dev/api/purchasesHandlers';
+import { buildPrices, buildPurchase, buildSavedMethod } from '../../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../../dev/api/responses';
-import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
+import { apiServer, navigateTo, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const findRadio = (name) => screen.findByRole('radio', { name });
@@ -99,6 +99,20 @@ test('an order whose response was lost is repeated unchanged after it took the c
   await waitFor(() => expect(listOrders()).toHaveLength(2));
   const [first, second] = listOrders().map(({ headers }) => headers['idempotency-key']);
   expect(second).toBe(first);
+});
+
+test('an order is not answered with an earlier purchase whose outcome was seen', async () => {
+  const purchase = buildPurchase({ status: 'expired', nextAction: null });
+  const route = ['Payment', { purchaseId: purchase.id }];
+  const { user } = await renderApp({ data: { purchases: [purchase] }, route });
+  await findButton('Retry');
+  const replayResponse = () => HttpResponse.json(purchase, { status: 201 });
+  apiServer.override('POST', '/purchases', replayResponse, { once: true });
+  await navigateTo('Buy');
+
+  await user.press(await findButton('Pay $32.00'));
+
+  expect(await screen.findByText('Approve on your phone')).toBeVisible();
 });
 
 test('credit is spent only after a confirmation', async () => {

@@ -102,7 +102,6 @@ export const purchasesApi = api
 export const {
   useAddWalletMutation,
   useCancelPurchaseMutation,
-  useCreatePurchaseMutation,
   useGetOfferedMethodsQuery,
   useGetPendingPurchasesQuery,
   useGetPricesQuery,
