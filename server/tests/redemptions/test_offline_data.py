@@ -105,3 +105,12 @@ def test_pages_cover_a_burst_of_new_entries(client, attendant_client, fuel_pass,
 @pytest.mark.parametrize("path", ["/attendant/offline-settings", "/attendant/revocations"])
 def test_motorist_cannot_download_offline_data(client, path):
     assert get_error(client.get(path)) == (403, "not_attendant")
+
+
+def test_processes_with_different_secrets_each_keep_their_key(fuel_pass, settings):
+    key_ids = []
+    for secret in ["old secret", "new secret"] * 2:
+        settings.OFFLINE_SIGNING_SECRET = secret
+        key_ids.append(decode_token(issue_token(fuel_pass)).claims.key_id)
+
+    assert key_ids[2:] == key_ids[:2]

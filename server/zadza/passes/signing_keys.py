@@ -27,8 +27,8 @@ def load_private_key() -> tuple[int, nacl.signing.SigningKey]:
     A new database, or a new `OFFLINE_SIGNING_SECRET`, has no such key and gets one here.
     """
     now = timezone.now()
-    key = list_trusted_keys().filter(active_from__lte=now).order_by("active_from", "id").last()
-    if key is not None:
+    # While a new secret is rolled out, the newest key can belong to the other processes' secret.
+    for key in list_trusted_keys().filter(active_from__lte=now).order_by("-active_from", "-id"):
         private_key = _derive_private_key(bytes(key.salt))
         if bytes(private_key.verify_key) == bytes(key.public_key):
             return key.id, private_key
