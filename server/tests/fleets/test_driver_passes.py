@@ -8,12 +8,14 @@ from tests.factories import UserFactory, buy_pass
 from tests.fleets.helpers import list_own_balances, resend_code, revoke_pass, send_batch
 from tests.helpers import (
     assert_ledger_balances,
+    build_sync_item,
     create_client,
     get_error,
     issue_token,
     redeem,
     reload,
     run_concurrently,
+    sync,
     transactional,
 )
 from tests.sms import list_sms
@@ -189,3 +191,12 @@ def test_account_deletion_erases_recipients_and_driver_fields(client, user, driv
 
     assert (Recipient.objects.count(), CodeMessage.objects.count()) == (0, 0)
     assert set(user.passes.values_list("driver_phone", "driver_plate")) == {("", "")}
+
+
+def test_debt_takes_the_owners_portion_before_the_drivers(user, client, attendant, recipient):
+    item = build_sync_item(issue_token(buy_pass(user, 50)), 15)
+    send_batch(client, {recipient: 20})
+
+    sync(attendant, item)
+
+    assert list_own_balances(client) == ["15.0"]

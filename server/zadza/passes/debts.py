@@ -59,7 +59,8 @@ def recover_debts(owner_id: UUID, grade: str) -> None:
     if not debts:
         return
     passes = FuelPass.objects.filter(owner_id=owner_id, grade=grade).filter_usable().lock_rows()
-    passes.sort(key=lambda fuel_pass: (fuel_pass.expires_at, fuel_pass.created_at))
+    # The portions of one split share an expiry: the owner's own go before a driver's.
+    passes.sort(key=lambda row: (row.expires_at, row.is_assigned, row.created_at))
     for debt in debts:
         for fuel_pass in passes:
             if litres := min(debt.outstanding_litres, fuel_pass.remaining_litres):
