@@ -25,6 +25,7 @@ def test_clean_audit_is_recorded(fuel_pass):
         (FuelPass, {"status": "consumed"}, "closed pass litres"),
         (Credit, {"balance": "5.01"}, "credit of"),
         (Purchase, {"status": "failed"}, "purchase litres"),
+        (Purchase, {"credited_amount": "1.00"}, "purchase late payment"),
         (Redemption, {"litres": "8.1"}, "redemption litres"),
     ],
 )

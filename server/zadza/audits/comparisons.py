@@ -70,6 +70,8 @@ def _compare_sources() -> Iterator[str]:
         yield from _compare(
             name, purchases, actual, _sum(ledger_value, "reference_id", entry_filter)
         )
+    late_credit = _sum("credit", "reference_id", Q(kind=EntryKind.LATE_PAYMENT))
+    yield from _compare("purchase late payment", purchases, F("credited_amount"), late_credit)
     yield from _compare(
         "redemption litres",
         Redemption.objects.all(),
