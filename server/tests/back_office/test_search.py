@@ -2,14 +2,20 @@ import pytest
 
 from tests.back_office.helpers import read_page
 from tests.factories import UserFactory
+from tests.helpers import redeem
 from zadza.back_office.lineage import list_ancestors, list_children
 from zadza.back_office.presentation import build_record_url
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
+from zadza.redemptions.models import Redemption
 
 
 def search(client, query):
     return client.post("/admin/search/", {"query": query})
+
+
+def get_newest_reference(client):
+    return client.get("/activity").json()["results"][0]["reference"]
 
 
 def split_pass(client, fuel_pass):
@@ -35,6 +41,20 @@ def test_our_reference_or_the_providers_finds_a_purchase(support, fuel_pass, que
     Purchase.objects.update(reference="ZD-123456789012", provider_ref="MP270110.1204.A1")
 
     assert search(support, query).url == build_record_url(fuel_pass.purchase)
+
+
+def test_receipt_reference_finds_its_redemption(support, client, attendant, fuel_pass):
+    redeem(attendant, fuel_pass.short_code, 8)
+
+    response = search(support, get_newest_reference(client).lower())
+
+    assert response.url == build_record_url(Redemption.objects.get())
+
+
+def test_receipt_reference_of_a_transfer_finds_its_pass(support, client, fuel_pass):
+    client.post("/transfers", {"passId": fuel_pass.id, "litres": "20"})
+
+    assert search(support, get_newest_reference(client)).url == build_record_url(fuel_pass)
 
 
 def test_several_matches_are_listed(support, fuel_pass, user):

@@ -24,6 +24,7 @@ from zadza.purchases.providers.base import REFERENCE_PREFIX
 from zadza.redemptions.models import Redemption
 
 MAX_QUERY_LENGTH = 100
+RECEIPT_REFERENCE_PATTERN = re.compile("ZD([0-9A-F]{8})")
 
 
 def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
@@ -50,13 +51,29 @@ def find_records(query: str) -> list[Model]:
         *_find_customers(query),
         *FuelPass.objects.filter(short_code=normalize_code(query)),
         *_find_purchases(query),
+        *_find_by_receipt_reference(query),
     ]
 
 
 def _find_by_id(record_id: UUID) -> list[Model]:
+    return _list_id_range(record_id, record_id) or _find_purchases(str(record_id))
+
+
+def _find_by_receipt_reference(query: str) -> list[Model]:
+    """A receipt's reference is the first 8 hexadecimal digits of its record's id."""
+    match = RECEIPT_REFERENCE_PATTERN.fullmatch(normalize_code(query))
+    if match is None:
+        return []
+    return _list_id_range(UUID(match[1].ljust(32, "0")), UUID(match[1].ljust(32, "F")))
+
+
+def _list_id_range(*id_range: UUID) -> list[Model]:
+    """A transfer has no page, so its id finds its pass."""
     models: list[Any] = [Customer, FuelPass, Purchase, Redemption]
-    records = [record for model in models for record in model.objects.filter(id=record_id)]
-    return records or _find_purchases(str(record_id))
+    return [
+        *(record for model in models for record in model.objects.filter(id__range=id_range)),
+        *FuelPass.objects.filter(transfers__id__range=id_range),
+    ]
 
 
 def _find_customers(query: str) -> list[Model]:
