@@ -36,3 +36,9 @@ def test_use_renews_the_token(client, clock):
     clock.shift(timedelta(days=80))
 
     assert get_profile(renewed_token).status_code == 200
+
+
+def test_session_that_started_during_deletion_is_refused(user, client):
+    client.delete("/me")
+
+    assert create_client(user).get("/me").status_code == 401

@@ -120,3 +120,17 @@ def test_late_payment_for_a_deleted_account_goes_to_an_operator(buyer):
     buyer.run_jobs_after(minutes=5)
 
     assert reload(purchase).needs_review
+
+
+@pytest.mark.parametrize(("is_declined", "expected_review"), [(False, True), (True, False)])
+def test_erasure_sends_an_unsettled_ecocash_payment_to_an_operator(
+    buyer, is_declined, expected_review
+):
+    purchase = buyer.order()
+    if is_declined:
+        buyer.decline(purchase)
+    buyer.run_jobs_after(minutes=10)
+
+    erase_payment_details(buyer.user.id)
+
+    assert reload(purchase).needs_review == expected_review

@@ -17,6 +17,6 @@ def lock_users(*user_ids: UUID) -> dict[UUID, User]:
 def lock_existing_user(user_id: UUID) -> User:
     """Lock the user of a request, whose account may have been deleted since it authenticated."""
     user = lock_users(user_id)[user_id]
-    if user.phone is None:
+    if user.is_deleted:
         raise ForbiddenError("account_deleted", "This account has been deleted.")
     return user

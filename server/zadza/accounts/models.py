@@ -30,6 +30,10 @@ class User(BaseModel):
         return self.display_name or self.phone or "Deleted account"
 
     @property
+    def is_deleted(self) -> bool:
+        return self.phone is None
+
+    @property
     def role(self) -> Role:
         return Role.ATTENDANT if self.station_id else Role.MOTORIST
 

@@ -32,7 +32,7 @@ def find_session(token: str) -> Session | None:
         session = Session.objects.select_related("user__station").get(id=session_id)
     except (TokenError, Session.DoesNotExist):
         return None
-    return None if session.user.is_suspended else session
+    return None if session.user.is_suspended or session.user.is_deleted else session
 
 
 def renew_session(session: Session) -> str | None:

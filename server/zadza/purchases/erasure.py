@@ -7,6 +7,7 @@ from django.db import transaction
 from zadza.accounts.locks import lock_users
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
+from zadza.purchases.providers.base import UNPAID_STATES
 from zadza.purchases.saved_methods import set_default_method
 from zadza.purchases.selectors import get_saved_method, list_saved_methods
 from zadza.purchases.tasks import delete_card_token
@@ -28,8 +29,12 @@ def erase_payment_details(user_id: UUID) -> None:
         _delete_saved_method(saved_method)
     purchases = Purchase.objects.filter(user_id=user_id)
     purchases.update(wallet_phone="", save_method=False)
-    # An EcoCash query needs the wallet number.
-    purchases.filter(method=PaymentMethod.ECOCASH).update(next_check_at=None)
+    # An EcoCash query needs the wallet number, so an operator checks what could still be paid.
+    unsettled_purchases = purchases.filter(
+        method=PaymentMethod.ECOCASH, next_check_at__isnull=False
+    )
+    unsettled_purchases.exclude(provider_state__in=UNPAID_STATES).update(needs_review=True)
+    unsettled_purchases.update(next_check_at=None)
 
 
 def _delete_saved_method(saved_method: SavedPaymentMethod) -> None:

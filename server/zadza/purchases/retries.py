@@ -6,10 +6,8 @@ from zadza.common.errors import ConflictError
 from zadza.purchases.closing import fail_purchase, lock_and_expire
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.ordering import Order, create_purchase
-from zadza.purchases.providers.base import FailureCode, PaymentState
+from zadza.purchases.providers.base import UNPAID_STATES, FailureCode
 from zadza.purchases.reconciliation import query_now
-
-UNPAID_STATES = {PaymentState.FAILED, PaymentState.NOT_FOUND}
 
 
 def cancel_purchase(purchase: Purchase) -> Purchase:

@@ -27,7 +27,7 @@ CREDITED_SMS = SmsTemplate(
 def record_unmatched_payment(purchase: Purchase) -> None:
     """Credit dollars to the buyer. Another currency, or a deleted buyer, needs an operator."""
     is_dollars = purchase.received_currency == purchase.currency
-    if purchase.received_amount and is_dollars and purchase.user.phone:
+    if purchase.received_amount and is_dollars and not purchase.user.is_deleted:
         _credit_buyer(purchase, purchase.received_amount)
     else:
         purchase.needs_review = True
@@ -42,7 +42,7 @@ def resolve_review(purchase: Purchase, *, credit_amount: Decimal) -> Purchase:
         raise ConflictError("review_closed", "This payment doesn’t need a review.")
     if credit_amount < 0:
         raise DomainError("invalid_input", "The credit can’t be negative.")
-    if credit_amount and not purchase.user.phone:
+    if credit_amount and purchase.user.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t receive credit.")
     if credit_amount:
         _credit_buyer(purchase, credit_amount)

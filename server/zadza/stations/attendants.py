@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from zadza.accounts.locks import lock_users
+from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
 from zadza.common.crockford import generate_code, normalize_code
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
@@ -35,7 +35,7 @@ def create_invite(station: Station) -> Invite:
 def link_attendant(*, user_id: UUID, invite_code: str) -> User:
     LINK_ATTEMPT_LIMIT.consume(user_id)
     with transaction.atomic():
-        user = lock_users(user_id)[user_id]
+        user = lock_existing_user(user_id)
         if user.station_id:
             raise ConflictError("already_attendant", "Leave your current station first.")
         invite = _lock_usable_invite(normalize_code(invite_code))

@@ -92,8 +92,8 @@ def _lock_transfer(transfer_id: UUID) -> Transfer:
 def _require_recipient(transfer: Transfer, user: User) -> None:
     if user.id == transfer.sender_id:
         raise ForbiddenError("own_transfer", "You sent this fuel. Cancel the transfer to keep it.")
-    # `phone` is None if the account was deleted while this request waited for its lock.
-    if user.phone is None or not transfer.is_addressed_to(user):
+    # The account may have been deleted while this request waited for its lock.
+    if user.is_deleted or not transfer.is_addressed_to(user):
         raise ForbiddenError("transfer_wrong_number", "This fuel was sent to a different number.")
 
 

@@ -33,7 +33,7 @@ from zadza.stations.attendants import remove_attendant
 
 
 def _render_account_status(customer: Customer) -> str:
-    if customer.phone is None:
+    if customer.is_deleted:
         return render_status("Deleted")
     return render_status("Suspended" if customer.is_suspended else "Active")
 
@@ -90,7 +90,7 @@ class CustomerAdmin(ReadOnlyAdmin):
         permission="back_office.suspend_customer",
         explanation="The customer is signed out everywhere and can’t sign in. Every pass keeps its "
         "litres and gets a new code, so saved and shared codes stop working.",
-        is_available=lambda customer: customer.phone and not customer.is_suspended,
+        is_available=lambda customer: not (customer.is_deleted or customer.is_suspended),
     )
     def suspend(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
         set_suspension(customer.id, is_suspended=True)

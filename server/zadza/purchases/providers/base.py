@@ -21,6 +21,9 @@ class PaymentState(StrEnum):
     UNKNOWN = "unknown"
 
 
+UNPAID_STATES = {PaymentState.FAILED, PaymentState.NOT_FOUND}
+
+
 class FailureCode(StrEnum):
     DECLINED = "declined"
     INSUFFICIENT_FUNDS = "insufficient_funds"
