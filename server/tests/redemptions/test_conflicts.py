@@ -10,7 +10,9 @@ from tests.helpers import (
     issue_token,
     reload,
     sync,
+    transactional,
 )
+from tests.sms import list_sms
 from zadza.common.errors import ConflictError
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
@@ -79,3 +81,11 @@ def test_unreadable_code_is_paid_at_the_chosen_grades_price(unreadable_conflict)
 
     assert reload(unreadable_conflict).price_per_litre == Decimal("1.52")
     assert_ledger_balances()
+
+
+@transactional
+def test_owner_gets_an_sms_when_an_operator_charges_them(user, conflict):
+    resolve_conflict(conflict.id, Resolution.CHARGED)
+
+    [text] = list_sms(user.phone)
+    assert "5 L Unleaded" in text

@@ -111,3 +111,37 @@ def test_reversing_a_debt_cancels_it_and_returns_what_was_recovered(user, attend
 
     assert (has_debt(user.id), sum_usable_litres(user)) == (False, 10)
     assert_ledger_balances()
+
+
+def test_queued_reversal_frees_its_litres_for_the_next_item(attendant, fuel_pass):
+    token = issue_token(fuel_pass)
+    mistyped_item = build_sync_item(token, 18)
+    sync(attendant, mistyped_item)
+    reversed_item = {**mistyped_item, "reversedAt": timezone.now().isoformat()}
+
+    results = sync(attendant, reversed_item, build_sync_item(token, 8))
+
+    assert [result["status"] for result in results] == ["reversed", "accepted"]
+    assert reload(fuel_pass).remaining_litres == 12
+
+
+def test_queued_reversal_after_15_minutes_changes_nothing(attendant, fuel_pass, clock):
+    item = build_sync_item(issue_token(fuel_pass), 8)
+    sync(attendant, item)
+    clock.shift(timedelta(minutes=16))
+
+    [result] = sync(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+
+    assert result["status"] == "accepted"
+
+
+def test_recovered_litres_return_with_their_own_expiry(user, attendant, fuel_pass, clock):
+    item = build_sync_item(issue_token(fuel_pass), 15)
+    record_fill(create_attendant(), fuel_pass, 20)
+    sync(attendant, item)
+    clock.shift(timedelta(days=300))
+    later_pass = buy_pass(user, litres=15)
+
+    reverse_redemption(item["id"])
+
+    assert FuelPass.objects.filter_usable().get().expires_at == later_pass.expires_at

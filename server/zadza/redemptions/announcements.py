@@ -27,6 +27,15 @@ DEBT_SMS = SmsTemplate(
     nd="Zadza: ipasi yakho ayenelanga {litres} ye{grade} ethelwe e{station}. "
     "Sizayithatha kwamanye amapasi akho e{grade}.",
 )
+CHARGE_SMS = SmsTemplate(
+    en="Zadza: after a review, we charged you for {litres} {grade} filled at {station}.",
+    sn="Zadza: mushure mekuongorora, takubvisira {litres} ye{grade} yakadirwa pa{station}.",
+    nd="Zadza: ngemva kokuhlola, sikudonsele {litres} ye{grade} ethelwe e{station}.",
+)
+
+
+def send_charge_sms(redemption: Redemption, owner: User) -> None:
+    queue_sms(phone=owner.phone, text=_render_sms(CHARGE_SMS, redemption, owner.language))
 
 
 def send_announcements() -> None:
@@ -48,7 +57,7 @@ def _announce_batch(redemptions: Sequence[Redemption]) -> None:
         _mail_conflicts(station, conflicts)
 
 
-def render_sms(template: SmsTemplate, redemption: Redemption, language: str) -> str:
+def _render_sms(template: SmsTemplate, redemption: Redemption, language: str) -> str:
     return template.render(
         language,
         litres=format_litres(redemption.litres),
@@ -63,17 +72,17 @@ def _notify_owner(redemption: Redemption, owner: User) -> None:
     if redemption.status == RedemptionStatus.ACCEPTED:
         publish_event(owner.id, EventType.REDEMPTION, **ids)
         if owner.sms_receipts:
-            queue_sms(phone=owner.phone, text=render_sms(RECEIPT_SMS, redemption, owner.language))
+            queue_sms(phone=owner.phone, text=_render_sms(RECEIPT_SMS, redemption, owner.language))
     elif redemption.resolution == Resolution.CHARGED:
         publish_event(owner.id, EventType.CONFLICT, **ids)
-        queue_sms(phone=owner.phone, text=render_sms(DEBT_SMS, redemption, owner.language))
+        queue_sms(phone=owner.phone, text=_render_sms(DEBT_SMS, redemption, owner.language))
 
 
 def _notify_driver(redemption: Redemption, language: str) -> None:
     """A driver has no other way to see the balance, so the owner's `sms_receipts` is ignored."""
     fuel_pass = redemption.fuel_pass
     if fuel_pass and fuel_pass.is_assigned and redemption.status == RedemptionStatus.ACCEPTED:
-        queue_sms(phone=fuel_pass.driver_phone, text=render_sms(RECEIPT_SMS, redemption, language))
+        queue_sms(phone=fuel_pass.driver_phone, text=_render_sms(RECEIPT_SMS, redemption, language))
 
 
 def _mail_conflicts(station: Station, conflicts: Sequence[Redemption]) -> None:

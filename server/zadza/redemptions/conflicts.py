@@ -8,28 +8,26 @@ from zadza.common.errors import ConflictError
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.debts import create_debt, recover_debts
+from zadza.redemptions.announcements import send_charge_sms
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
 from zadza.redemptions.recording import build_activity_entry
-from zadza.stations.prices import find_price
+from zadza.stations.prices import PriceHistory
 
 
-def charge_owner(redemption: Redemption) -> UUID:
-    """Make a conflict's litres a debt of its locked owner, and return the owner's id.
+def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
+    """Make a conflict's litres a debt of its locked owner.
 
     The caller saves the redemption and recovers the debt.
     """
-    if redemption.owner_id is None:
-        raise ConflictError("owner_unknown", "The code was unreadable, so no owner can be charged.")
     redemption.resolution = Resolution.CHARGED
     create_debt(
-        owner_id=redemption.owner_id,
+        owner_id=owner_id,
         redemption_id=redemption.id,
         grade=redemption.grade,
         litres=redemption.litres,
     )
     build_activity_entry(redemption, ActivityType.DEBT).save()
-    return redemption.owner_id
 
 
 @transaction.atomic
@@ -38,13 +36,11 @@ def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str 
     redemption = lock_redemption(redemption_id)
     if redemption.status != RedemptionStatus.REJECTED_CONFLICT or redemption.resolution:
         raise ConflictError("conflict_not_open", "This fill is not an open conflict.")
-    if resolution != Resolution.DECLINED:
-        _complete_price(redemption, grade)
+    if resolution != Resolution.DECLINED and not redemption.grade:
+        _assign_grade(redemption, grade)
 
     if resolution == Resolution.CHARGED:
-        owner_id = charge_owner(redemption)
-        recover_debts(owner_id, redemption.grade)
-        publish_event(owner_id, EventType.PASSES)
+        _charge_after_review(redemption)
     elif resolution == Resolution.WRITTEN_OFF:
         LedgerEntry.objects.create(
             kind=EntryKind.REDEMPTION,
@@ -59,13 +55,20 @@ def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str 
     return redemption
 
 
-def _complete_price(redemption: Redemption, grade: str) -> None:
-    """An unreadable code has no grade, and a wrong device clock can predate every price."""
-    if redemption.price_per_litre is not None:
-        return
-    redemption.grade = redemption.grade or grade
-    redemption.price_per_litre = find_price(redemption.grade, redemption.redeemed_at) or find_price(
-        redemption.grade, redemption.synced_at
-    )
+def _charge_after_review(redemption: Redemption) -> None:
+    owner = redemption.owner
+    if owner is None:
+        raise ConflictError("owner_unknown", "The code was unreadable, so no owner can be charged.")
+    if owner.is_deleted:
+        raise ConflictError("account_deleted", "A deleted account can’t be charged.")
+    charge_owner(redemption, owner.id)
+    recover_debts(owner.id, redemption.grade)
+    publish_event(owner.id, EventType.PASSES)
+    send_charge_sms(redemption, owner)
+
+
+def _assign_grade(redemption: Redemption, grade: str) -> None:
+    redemption.grade = grade
+    redemption.price_per_litre = PriceHistory().find_redemption_price(grade, redemption.redeemed_at)
     if redemption.price_per_litre is None:
         raise ConflictError("grade_unknown", "The code was unreadable. Choose the grade dispensed.")

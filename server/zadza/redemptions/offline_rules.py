@@ -10,6 +10,8 @@ from zadza.stations.models import AttendantAssignment
 
 # How far a device's corrected clock may differ from the server's.
 CLOCK_TOLERANCE = timedelta(minutes=5)
+# These replace a code that someone else may hold, so its later use is not the owner's.
+PROTECTIVE_REASONS = {RevocationReason.OWNER_REQUEST, RevocationReason.SUSPENSION}
 
 
 def find_offline_fault(
@@ -24,7 +26,7 @@ def find_offline_fault(
         return ConflictReason.OUTSIDE_VALIDITY
     if assignment.ended_at and redemption.redeemed_at > assignment.ended_at:
         return ConflictReason.ATTENDANT_REMOVED
-    if _was_replaced_on_request(redemption, claims, revocations):
+    if _was_replaced_for_protection(redemption, claims, revocations):
         return ConflictReason.CODE_REPLACED
     if redemption.owner_id == redemption.attendant_id:
         return ConflictReason.OWN_PASS
@@ -39,11 +41,11 @@ def _is_within_validity(redemption: Redemption, claims: TokenClaims) -> bool:
     return earliest_time <= redemption.redeemed_at <= latest_time
 
 
-def _was_replaced_on_request(
+def _was_replaced_for_protection(
     redemption: Redemption, claims: TokenClaims, revocations: Sequence[CodeRevocation]
 ) -> bool:
     return any(
-        revocation.reason == RevocationReason.OWNER_REQUEST
+        revocation.reason in PROTECTIVE_REASONS
         and revocation.owner_id == redemption.owner_id
         and revocation.code_version >= claims.code_version
         and revocation.revoked_at < redemption.redeemed_at

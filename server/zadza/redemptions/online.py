@@ -28,7 +28,7 @@ FAILED_LOOKUP_LIMIT = RateLimit(
 def look_up_pass(*, attendant: User, pass_code: str) -> FuelPass:
     get_attendant_station(attendant)
     code = parse_pass_code(pass_code)
-    fuel_pass = _find_pass(FuelPass.objects.all(), code, attendant)
+    fuel_pass = get_code_pass(FuelPass.objects.all(), code, attendant.id)
     require_redeemable(fuel_pass, code, attendant.id)
     return fuel_pass
 
@@ -71,7 +71,7 @@ def _create_redemption(
     attendant: User, redemption_id: UUID, code: PassCode, litres: Decimal
 ) -> Redemption:
     station = get_attendant_station(attendant)
-    fuel_pass = _find_pass(FuelPass.objects.select_for_update(no_key=True), code, attendant)
+    fuel_pass = get_code_pass(FuelPass.objects.select_for_update(no_key=True), code, attendant.id)
     require_redeemable(fuel_pass, code, attendant.id)
     require_litres(fuel_pass, litres)
     now = timezone.now()
@@ -95,14 +95,14 @@ def _create_redemption(
     return redemption
 
 
-def _find_pass(passes: FuelPassQuerySet, code: PassCode, attendant: User) -> FuelPass:
+def get_code_pass(passes: FuelPassQuerySet, code: PassCode, attendant_id: UUID) -> FuelPass:
     """A signed token cannot be guessed, so only short codes are throttled."""
     if code.short_code:
-        FAILED_LOOKUP_LIMIT.require_capacity(attendant.id)
+        FAILED_LOOKUP_LIMIT.require_capacity(attendant_id)
     try:
         return passes.get(code.build_pass_filter())
     except FuelPass.DoesNotExist:
-        FAILED_LOOKUP_LIMIT.consume(attendant.id)
+        FAILED_LOOKUP_LIMIT.consume(attendant_id)
         raise NotFoundError("pass_code_unknown", "No pass has that code.") from None
 
 

@@ -1,9 +1,9 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import Max, Sum
 from django.utils import timezone
 
 from zadza.accounts.models import User
@@ -13,8 +13,9 @@ from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import consume_if_spent, create_pass, restore_litres
+from zadza.passes.codes import replace_code
 from zadza.passes.debts import cancel_debt, recover_debts
-from zadza.passes.models import Debt, FuelPass, PassStatus
+from zadza.passes.models import Debt, FuelPass, PassStatus, RevocationReason
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
 from zadza.redemptions.recording import build_activity_entry
@@ -65,36 +66,49 @@ def reverse_redemption(redemption_id: UUID) -> Redemption:
             grade=redemption.grade,
             written_off_litres=-totals["written_off_litres"],
         )
-    if redemption.owner_id and (was_accepted or redemption.resolution == Resolution.CHARGED):
+    if redemption.owner and (was_accepted or redemption.resolution == Resolution.CHARGED):
         if totals["litres"]:
-            _return_litres(redemption, redemption.owner_id, -totals["litres"], -totals["cost"])
+            _return_litres(redemption, redemption.owner, -totals["litres"], -totals["cost"])
         build_activity_entry(redemption, ActivityType.REVERSAL).save()
-        publish_event(redemption.owner_id, EventType.PASSES)
+        publish_event(redemption.owner.id, EventType.PASSES)
     return redemption
 
 
-def _return_litres(redemption: Redemption, owner_id: UUID, litres: Decimal, cost: Decimal) -> None:
+def _return_litres(redemption: Redemption, owner: User, litres: Decimal, cost: Decimal) -> None:
     [fuel_pass] = FuelPass.objects.filter(id__in=[redemption.fuel_pass_id]).lock_rows()
-    now = timezone.now()
     is_same_pass = (
         not redemption.resolution
-        and fuel_pass.owner_id == owner_id
+        and not owner.is_deleted
+        and fuel_pass.owner_id == owner.id
         and fuel_pass.status in (PassStatus.ACTIVE, PassStatus.CONSUMED)
-        and fuel_pass.expires_at > now
+        and fuel_pass.expires_at > timezone.now()
     )
     if is_same_pass:
+        # A suspension replaces the codes of usable passes only.
+        if owner.is_suspended and fuel_pass.status == PassStatus.CONSUMED:
+            replace_code(fuel_pass, RevocationReason.SUSPENSION)
         restore_litres(fuel_pass, litres, cost, kind=EntryKind.REVERSAL, reference_id=redemption.id)
     else:
-        has_expired = fuel_pass.expires_at <= now
         new_pass = create_pass(
-            owner_id=owner_id,
+            owner_id=owner.id,
             grade=redemption.grade,
             litres=litres,
             cost=cost,
-            expires_at=now + EXPIRED_PASS_GRACE_PERIOD if has_expired else fuel_pass.expires_at,
+            expires_at=_calculate_expiry(redemption, owner),
             parent_ids=[fuel_pass.id],
             kind=EntryKind.REVERSAL,
             reference_id=redemption.id,
         )
-        consume_if_spent(new_pass)
-    recover_debts(owner_id, redemption.grade)
+        if new_pass.is_usable:
+            consume_if_spent(new_pass)
+    recover_debts(owner.id, redemption.grade)
+
+
+def _calculate_expiry(redemption: Redemption, owner: User) -> datetime:
+    """Return the latest expiry of the passes that were debited, which for a debt can be several."""
+    now = timezone.now()
+    if owner.is_deleted:
+        return now
+    pass_ids = LedgerEntry.objects.filter(reference_id=redemption.id).values("pass_id")
+    expires_at = FuelPass.objects.filter(id__in=pass_ids).aggregate(time=Max("expires_at"))["time"]
+    return expires_at if expires_at > now else now + EXPIRED_PASS_GRACE_PERIOD

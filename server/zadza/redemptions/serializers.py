@@ -1,3 +1,6 @@
+from datetime import UTC, datetime
+
+from django.core.validators import MaxValueValidator, MinValueValidator
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -9,6 +12,12 @@ from zadza.passes.models import FuelPass
 from zadza.passes.token_format import hash_owner
 from zadza.redemptions.models import ConflictReason, RedemptionMode, RedemptionStatus, Resolution
 from zadza.redemptions.sync import MAX_BATCH_SIZE
+
+# Near the ends of the calendar, a time overflows when it is converted to another time zone.
+TIME_RANGE_VALIDATORS = [
+    MinValueValidator(datetime(1900, 1, 1, tzinfo=UTC)),
+    MaxValueValidator(datetime(3000, 1, 1, tzinfo=UTC)),
+]
 
 
 class LookupSerializer(ApiSerializer):
@@ -35,7 +44,7 @@ class RedeemSerializer(LookupSerializer):
 
 
 class SyncItemSerializer(RedeemSerializer):
-    redeemed_at = TimestampField()
+    redeemed_at = TimestampField(validators=TIME_RANGE_VALIDATORS)
     mode = serializers.ChoiceField(RedemptionMode.choices, required=False)
     station_id = serializers.UUIDField(required=False, allow_null=True)
     reversed_at = TimestampField(required=False, allow_null=True)

@@ -1,6 +1,6 @@
 """Applies a device's queue in order. Every item gets a final result."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -18,7 +18,7 @@ from zadza.passes.token_format import TokenClaims
 from zadza.redemptions.conflicts import charge_owner
 from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.offline_rules import find_offline_fault
-from zadza.redemptions.online import require_litres, require_redeemable
+from zadza.redemptions.online import get_code_pass, require_litres, require_redeemable
 from zadza.redemptions.pass_codes import PassCode, parse_pass_code
 from zadza.redemptions.recording import RedemptionWriter
 from zadza.redemptions.reversals import ATTENDANT_REVERSAL_PERIOD, reverse_redemption
@@ -55,8 +55,32 @@ def sync_redemptions(*, attendant_id: UUID, items: Sequence[SyncItem]) -> dict[U
     )
     if not assignments:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
-    codes = [_read_code(item.pass_code) for item in items]
 
+    results = {}
+    for batch_items in _split_after_reversals(items):
+        results |= _apply_items(attendant_id, assignments, batch_items)
+        last_item = batch_items[-1]
+        if last_item.id in results and _needs_late_reversal(last_item, results[last_item.id]):
+            results[last_item.id] = reverse_redemption(last_item.id)
+    return results
+
+
+def _split_after_reversals(items: Sequence[SyncItem]) -> Iterator[list[SyncItem]]:
+    """End a batch at each reversed item, because the next item can need its litres."""
+    batch_items = []
+    for item in items:
+        batch_items.append(item)
+        if item.is_reversed:
+            yield batch_items
+            batch_items = []
+    if batch_items:
+        yield batch_items
+
+
+def _apply_items(
+    attendant_id: UUID, assignments: list[AttendantAssignment], items: Sequence[SyncItem]
+) -> dict[UUID, Redemption]:
+    codes = [_read_code(item.pass_code, attendant_id) for item in items]
     with transaction.atomic():
         batch = _SyncBatch(attendant_id, assignments, lock_sync_state(attendant_id, codes))
         results = Redemption.objects.in_bulk([item.id for item in items])
@@ -64,19 +88,18 @@ def sync_redemptions(*, attendant_id: UUID, items: Sequence[SyncItem]) -> dict[U
             if item.id not in results:
                 results[item.id] = batch.apply_item(item, code)
         batch.save()
-
-    results = {id_: row for id_, row in results.items() if row.attendant_id == attendant_id}
-    for item in items:
-        if item.id in results and _needs_late_reversal(item, results[item.id]):
-            results[item.id] = reverse_redemption(item.id)
-    return results
+    return {id_: row for id_, row in results.items() if row.attendant_id == attendant_id}
 
 
-def _read_code(text: str) -> PassCode:
+def _read_code(text: str, attendant_id: UUID) -> PassCode:
+    """Return an empty code if `text` is invalid, or a short code that is unknown or throttled."""
     try:
-        return parse_pass_code(text)
+        code = parse_pass_code(text)
+        if code.short_code:
+            get_code_pass(FuelPass.objects.all(), code, attendant_id)
     except DomainError:
         return PassCode()
+    return code
 
 
 def _needs_late_reversal(item: SyncItem, stored: Redemption) -> bool:
@@ -148,7 +171,7 @@ class _SyncBatch:
             redemption.fuel_pass = fuel_pass
             redemption.owner_id = self.state.get_code_owner_id(fuel_pass, code)
             redemption.grade = fuel_pass.grade
-            redemption.price_per_litre = self.prices.find_price(
+            redemption.price_per_litre = self.prices.find_redemption_price(
                 fuel_pass.grade, redemption.redeemed_at
             )
         return redemption
@@ -190,9 +213,13 @@ class _SyncBatch:
             self._reject(redemption, fault)
             return
         counted_redemptions.append(redemption)
-        if not self._debit_token_pass(redemption, fuel_pass):
-            self._reject(redemption, ConflictReason.LITRES_UNAVAILABLE)
-            self.new_debts.add((charge_owner(redemption), redemption.grade))
+        if self._debit_token_pass(redemption, fuel_pass):
+            return
+        self._reject(redemption, ConflictReason.LITRES_UNAVAILABLE)
+        # A deleted account can never repay a debt, so its conflict stays open for an operator.
+        if redemption.owner_id and redemption.owner_id not in self.state.deleted_user_ids:
+            charge_owner(redemption, redemption.owner_id)
+            self.new_debts.add((redemption.owner_id, redemption.grade))
 
     def _debit_token_pass(self, redemption: Redemption, fuel_pass: FuelPass) -> bool:
         """Accept the redemption if the token's owner has, or had at expiry, the litres."""

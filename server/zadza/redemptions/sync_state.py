@@ -20,6 +20,7 @@ class SyncState:
     revocations_by_pass: dict[UUID, list[CodeRevocation]]
     # This attendant's offline redemptions that count against the caps of the batch's tokens.
     counted_by_owner: dict[UUID | None, list[Redemption]]
+    deleted_user_ids: set[UUID]
 
     def find_pass(self, code: PassCode) -> FuelPass | None:
         if code.claims:
@@ -47,7 +48,7 @@ def lock_sync_state(attendant_id: UUID, codes: Sequence[PassCode]) -> SyncState:
         for owner_id in row
         if owner_id
     }
-    lock_users(attendant_id, *owner_ids)
+    users = lock_users(attendant_id, *owner_ids)
     passes = matching_passes.lock_rows()
 
     revocations_by_pass = defaultdict(list)
@@ -70,4 +71,5 @@ def lock_sync_state(attendant_id: UUID, codes: Sequence[PassCode]) -> SyncState:
         passes_by_short_code={fuel_pass.short_code: fuel_pass for fuel_pass in passes},
         revocations_by_pass=revocations_by_pass,
         counted_by_owner=counted_by_owner,
+        deleted_user_ids={user.id for user in users.values() if user.is_deleted},
     )

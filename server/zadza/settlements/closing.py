@@ -4,9 +4,12 @@ A redemption is due because it has no line yet, not because of when it changed. 
 after its week has closed is therefore still found, and goes into the next statement.
 """
 
+from collections.abc import Generator
+from contextlib import closing
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from itertools import islice
+from typing import cast
 from uuid import UUID
 
 from django.db import transaction
@@ -88,14 +91,17 @@ def _add_lines(
     statement: Statement, redemptions: QuerySet[Redemption], *, is_reversal: bool
 ) -> int:
     """Insert a line for each redemption, add it to the statement's totals, and return the count."""
-    rows = redemptions.values_list("id", "litres", "price_per_litre").iterator(BATCH_SIZE)
+    values = redemptions.values_list("id", "litres", "price_per_litre")
+    rows = cast(Generator, values.iterator(BATCH_SIZE))
     lines = (_build_line(statement, *row, is_reversal=is_reversal) for row in rows)
     line_count = 0
-    while batch := list(islice(lines, BATCH_SIZE)):
-        StatementLine.objects.bulk_create(batch)
-        statement.litres += sum(line.litres for line in batch)
-        statement.amount += sum(line.amount for line in batch)
-        line_count += len(batch)
+    # After an error, an open cursor that is garbage-collected during a query deadlocks psycopg.
+    with closing(rows):
+        while batch := list(islice(lines, BATCH_SIZE)):
+            StatementLine.objects.bulk_create(batch)
+            statement.litres += sum(line.litres for line in batch)
+            statement.amount += sum(line.amount for line in batch)
+            line_count += len(batch)
     return line_count
 
 

@@ -42,7 +42,7 @@ def _list_prices(grade: str) -> QuerySet[Price, Decimal]:
 
 
 class PriceHistory:
-    """Answers `find_price` for many times from one query."""
+    """Finds the prices of many redemptions with one query."""
 
     def __init__(self) -> None:
         self._rows = list(
@@ -51,5 +51,12 @@ class PriceHistory:
             )
         )
 
-    def find_price(self, grade: str, time: datetime) -> Decimal | None:
-        return next((row[2] for row in self._rows if row[0] == grade and row[1] <= time), None)
+    def find_redemption_price(self, grade: str, time: datetime) -> Decimal | None:
+        """Return the price in effect at `time`, or the first price if a slow clock predates it."""
+        price = None
+        for row_grade, effective_from, row_price in self._rows:
+            if row_grade == grade:
+                price = row_price
+                if effective_from <= time:
+                    break
+        return price
