@@ -51,6 +51,17 @@ test('buy with credit', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Buy now', 'buy-confirm-credit');
 });
 
+test('buy with a lost response', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ credit: '20.00' });
+  await page.route(`${API_URL}/purchases`, (route) => route.fetch().then(() => route.abort()));
+  await openBuy(page);
+  await page.getByRole('switch', { name: /Use my credit/ }).click();
+  await clickButton(page, 'Pay $12.00');
+  await expect(page.getByText(/won't pay twice/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pay $12.00' })).toBeEnabled();
+  await captureScreen(page, 'buy-lost-response');
+});
+
 test('buy with a changed price and paused choices', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   await editRows(page, '/prices', ({ grade }) => ({
