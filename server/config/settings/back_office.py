@@ -64,7 +64,10 @@ UNFOLD = {
             "href": lambda request: static("back_office/mark.svg"),
         }
     ],
-    "STYLES": [lambda request: static("back_office/styles.css")],
+    "STYLES": [
+        lambda request: static("back_office/styles.css"),
+        lambda request: static("back_office/forms.css"),
+    ],
     "BORDER_RADIUS": "12px",
     "LOGIN": {"form": "zadza.back_office.access.forms.LoginForm"},
     "DASHBOARD_CALLBACK": "zadza.back_office.dashboard.add_dashboard_context",

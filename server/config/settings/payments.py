@@ -2,9 +2,7 @@
 
 from typing import Any
 
-import environ
-
-env = environ.Env()
+from config.settings.environment import env
 
 PAYMENT_PROVIDERS: dict[str, dict[str, Any]] = {}
 

@@ -1,13 +1,13 @@
-import math
 import secrets
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
 from zadza.accounts.models import OneTimeCode
-from zadza.common.errors import DomainError, RateLimitError, UnavailableError
+from zadza.common.errors import DomainError, UnavailableError
+from zadza.common.rate_limits import require_window_capacity
 from zadza.notifications.errors import SmsError
 from zadza.notifications.sms import SmsTemplate
 from zadza.notifications.sms_sender import get_sms_sender
@@ -62,8 +62,8 @@ def verify_one_time_code(*, phone: str, code: str) -> None:
 @transaction.atomic
 def _store_code(phone: str, code_hash: str) -> None:
     record, _ = OneTimeCode.objects.select_for_update().get_or_create(phone=phone)
+    _check_request_limits(record)
     now = timezone.now()
-    _check_request_limits(record, now)
     recent_times = [time for time in record.request_times if now - time < max(REQUEST_LIMITS)]
     record.request_times = [*recent_times, now]
     record.code_hash = code_hash
@@ -72,20 +72,22 @@ def _store_code(phone: str, code_hash: str) -> None:
     record.save()
 
 
-def _check_request_limits(record: OneTimeCode, now: datetime) -> None:
+def _check_request_limits(record: OneTimeCode) -> None:
     for window, max_count in REQUEST_LIMITS.items():
-        times = [time for time in record.request_times if now - time < window]
-        if len(times) >= max_count:
-            raise RateLimitError(
-                "otp_request_limit",
-                "You’ve asked for too many codes. Try again later.",
-                retry_after_seconds=math.ceil((times[0] + window - now).total_seconds()),
-            )
-    if record.code_hash and now - record.sent_at < RESEND_INTERVAL:
-        raise RateLimitError(
-            "otp_resend_too_soon",
-            "We’ve just sent you a code. Wait a moment before asking again.",
-            retry_after_seconds=math.ceil((record.sent_at + RESEND_INTERVAL - now).total_seconds()),
+        require_window_capacity(
+            record.request_times,
+            max_count=max_count,
+            window=window,
+            code="otp_request_limit",
+            message="You’ve asked for too many codes. Try again later.",
+        )
+    if record.code_hash:
+        require_window_capacity(
+            [record.sent_at],
+            max_count=1,
+            window=RESEND_INTERVAL,
+            code="otp_resend_too_soon",
+            message="We’ve just sent you a code. Wait a moment before asking again.",
         )
 
 

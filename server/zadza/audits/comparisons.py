@@ -36,17 +36,24 @@ def find_differences() -> list[str]:
 def _compare_balances() -> Iterator[str]:
     passes = FuelPass.objects.all()
     open_litres = _select_when(Q(status__in=OPEN_STATUSES), "remaining_litres")
-    yield from _compare("pass litres", passes, F("remaining_litres"), _sum("litres", "pass_id"))
-    yield from _compare("pass cost", passes, F("remaining_cost"), _sum("cost", "pass_id"))
-    yield from _compare("closed pass litres", passes, F("remaining_litres"), open_litres)
-    yield from _compare(
-        "credit", User.objects.all(), Coalesce("credit__balance", ZERO), _sum("credit", "user_id")
+    yield from _compare_rows(
+        "pass litres", passes, F("remaining_litres"), _sum_entries("litres", "pass_id")
     )
-    yield from _compare(
+    yield from _compare_rows(
+        "pass cost", passes, F("remaining_cost"), _sum_entries("cost", "pass_id")
+    )
+    yield from _compare_rows("closed pass litres", passes, F("remaining_litres"), open_litres)
+    yield from _compare_rows(
+        "credit",
+        User.objects.all(),
+        Coalesce("credit__balance", ZERO),
+        _sum_entries("credit", "user_id"),
+    )
+    yield from _compare_rows(
         "debt",
         Debt.objects.all(),
         F("outstanding_litres"),
-        _sum("owed_litres", "reference_id", outer_field="redemption_id"),
+        _sum_entries("owed_litres", "reference_id", outer_field="redemption_id"),
     )
 
 
@@ -67,16 +74,16 @@ def _compare_sources() -> Iterator[str]:
         ),
     ]:
         actual = _select_when(condition, purchase_field)
-        yield from _compare(
-            name, purchases, actual, _sum(ledger_value, "reference_id", entry_filter)
+        yield from _compare_rows(
+            name, purchases, actual, _sum_entries(ledger_value, "reference_id", entry_filter)
         )
-    late_credit = _sum("credit", "reference_id", Q(kind=EntryKind.LATE_PAYMENT))
-    yield from _compare("purchase late payment", purchases, F("credited_amount"), late_credit)
-    yield from _compare(
+    late_credit = _sum_entries("credit", "reference_id", Q(kind=EntryKind.LATE_PAYMENT))
+    yield from _compare_rows("purchase late payment", purchases, F("credited_amount"), late_credit)
+    yield from _compare_rows(
         "redemption litres",
         Redemption.objects.all(),
         _select_when(IS_PAYABLE, "litres"),
-        _sum(DISPENSED_LITRES, "reference_id", Q(kind__in=DISPENSING_KINDS)),
+        _sum_entries(DISPENSED_LITRES, "reference_id", Q(kind__in=DISPENSING_KINDS)),
     )
 
 
@@ -112,14 +119,16 @@ def _check_cost_totals() -> Iterator[str]:
             yield f"{kind}: cost and credit sum to {total}, not 0"
 
 
-def _compare(name: str, rows: QuerySet[Any], actual: Any, expected: Any) -> Iterator[str]:
+def _compare_rows(name: str, rows: QuerySet[Any], actual: Any, expected: Any) -> Iterator[str]:
     differing_rows = rows.annotate(actual=actual, expected=expected).exclude(actual=F("expected"))
     values = differing_rows.values_list("pk", "actual", "expected")
     for primary_key, actual_value, expected_value in values[:MAX_DIFFERENCES_PER_COMPARISON]:
         yield f"{name} of {primary_key}: is {actual_value}, expected {expected_value}"
 
 
-def _sum(value: Any, key: str, condition: Q | None = None, *, outer_field: str = "pk") -> Coalesce:
+def _sum_entries(
+    value: Any, key: str, condition: Q | None = None, *, outer_field: str = "pk"
+) -> Coalesce:
     """Sum `value` over the ledger entries whose `key` equals the outer row's `outer_field`."""
     entries = LedgerEntry.objects.filter(condition or Q(), **{key: OuterRef(outer_field)})
     return Coalesce(Subquery(entries.values(key).annotate(total=Sum(value)).values("total")), ZERO)

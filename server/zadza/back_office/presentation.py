@@ -14,6 +14,7 @@ from django.utils.safestring import SafeString
 
 from zadza.accounts.models import User
 from zadza.back_office.models import Customer
+from zadza.common.quantities import format_money
 
 EMPTY_VALUE = "–"
 # A table on a record's page shows at most this many rows.
@@ -72,7 +73,7 @@ def format_volume(litres: Decimal | int | None) -> str:
 def format_amount(amount: Decimal | None) -> str:
     if amount is None:
         return EMPTY_VALUE
-    return f"{'−' if amount < 0 else ''}${abs(amount):,.2f}"
+    return f"{'−' if amount < 0 else ''}{format_money(abs(amount))}"
 
 
 def format_price(price: Decimal | None) -> str:

@@ -16,3 +16,8 @@ def normalize_code(text: str) -> str:
     """Ignore case, spaces and hyphens, and read `O` as `0` and `I` or `L` as `1`."""
     characters = (char for char in unicodedata.normalize("NFKC", text) if char.isalnum())
     return "".join(characters).upper().translate(_LOOKALIKES)
+
+
+def format_code(code: str) -> str:
+    """Format a 10-character code for reading aloud: `7K4M0 Q2XH1`."""
+    return f"{code[:5]} {code[5:]}"

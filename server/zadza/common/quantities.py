@@ -6,7 +6,6 @@ from decimal import ROUND_HALF_UP, Decimal
 
 ZERO = Decimal(0)
 CENT = Decimal("0.01")
-DECILITRE = Decimal("0.1")
 MIN_LITRES = Decimal(1)
 
 _LITRES_PATTERN = re.compile(r"([0-9]{1,7})(?:[.,]([0-9]*))?\s*(?:l|litres?|liters?)?", re.I)

@@ -1,15 +1,20 @@
 """Fixed-window counters in Redis.
 
 While Redis is unreachable they allow everything, so that purchases and fills still succeed.
-A limit that guards a secret, such as a one-time code's attempts, belongs in PostgreSQL.
+A limit that guards a secret, or that costs an SMS, keeps its events in
+PostgreSQL and checks them with `require_window_capacity`.
 """
 
 import logging
 import time
+from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import datetime, timedelta
+from math import ceil
 from typing import TYPE_CHECKING
 
 from django.conf import settings
+from django.utils import timezone
 from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
@@ -57,6 +62,17 @@ class RateLimit:
     def _build_error(self) -> RateLimitError:
         remaining_seconds = self.window_seconds - int(time.time()) % self.window_seconds
         return RateLimitError(self.code, self.message, retry_after_seconds=remaining_seconds)
+
+
+def require_window_capacity(
+    event_times: Iterable[datetime], *, max_count: int, window: timedelta, code: str, message: str
+) -> None:
+    """Raise RateLimitError if the last `window` already holds `max_count` of `event_times`."""
+    now = timezone.now()
+    recent_times = [event_time for event_time in event_times if now - event_time < window]
+    if len(recent_times) >= max_count:
+        delay = min(recent_times) + window - now
+        raise RateLimitError(code, message, retry_after_seconds=ceil(delay.total_seconds()))
 
 
 def consume_address_limit(name: str, request: Request) -> None:

@@ -1,14 +1,13 @@
 """The SMS that drivers get, in the owner's language. Callers hold the owner's lock."""
 
-from collections.abc import Sequence
 from datetime import timedelta
-from math import ceil
 
 from django.utils import timezone
 
 from zadza.accounts.models import User
-from zadza.common.errors import RateLimitError
+from zadza.common.crockford import format_code
 from zadza.common.quantities import format_litres
+from zadza.common.rate_limits import require_window_capacity
 from zadza.fleets.models import CodeMessage
 from zadza.notifications.sms import SmsTemplate, queue_sms
 from zadza.passes.models import FuelPass
@@ -40,21 +39,23 @@ class CodeSender:
         self.owner = owner
         messages = CodeMessage.objects.filter(owner=owner)
         messages.filter(created_at__lte=timezone.now() - WINDOW).delete()
-        self.recent_messages = list(messages.order_by("created_at"))
+        self.recent_messages = list(messages)
 
     def send_code(self, fuel_pass: FuelPass) -> None:
         phone = fuel_pass.driver_phone
-        _require_fewer_than(
-            MAX_CODES_PER_OWNER,
-            self.recent_messages,
-            "driver_sms_limit",
-            f"You can text drivers {MAX_CODES_PER_OWNER} codes a day. Try again tomorrow.",
+        require_window_capacity(
+            (message.created_at for message in self.recent_messages),
+            max_count=MAX_CODES_PER_OWNER,
+            window=WINDOW,
+            code="driver_sms_limit",
+            message=f"You can text drivers {MAX_CODES_PER_OWNER} codes a day. Try again tomorrow.",
         )
-        _require_fewer_than(
-            MAX_CODES_PER_NUMBER,
-            [message for message in self.recent_messages if message.phone == phone],
-            "driver_number_sms_limit",
-            f"One number can get {MAX_CODES_PER_NUMBER} codes a day. Try again tomorrow.",
+        require_window_capacity(
+            (message.created_at for message in self.recent_messages if message.phone == phone),
+            max_count=MAX_CODES_PER_NUMBER,
+            window=WINDOW,
+            code="driver_number_sms_limit",
+            message=f"One number can get {MAX_CODES_PER_NUMBER} codes a day. Try again tomorrow.",
         )
         self.recent_messages.append(CodeMessage.objects.create(owner=self.owner, phone=phone))
         queue_sms(phone=phone, text=_render_sms(CODE_SMS, self.owner, fuel_pass))
@@ -71,16 +72,6 @@ def _render_sms(template: SmsTemplate, owner: User, fuel_pass: FuelPass) -> str:
         name=format_sms_name(owner),
         litres=format_litres(fuel_pass.remaining_litres),
         grade=fuel_pass.get_grade_display(),
-        code=f"{fuel_pass.short_code[:5]} {fuel_pass.short_code[5:]}",
+        code=format_code(fuel_pass.short_code),
         date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
     )
-
-
-def _require_fewer_than(
-    max_count: int, messages: Sequence[CodeMessage], error_code: str, error_message: str
-) -> None:
-    if len(messages) >= max_count:
-        delay = messages[0].created_at + WINDOW - timezone.now()
-        raise RateLimitError(
-            error_code, error_message, retry_after_seconds=ceil(delay.total_seconds())
-        )

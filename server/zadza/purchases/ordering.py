@@ -16,8 +16,8 @@ from zadza.purchases.selectors import get_saved_method, list_offered_methods
 from zadza.purchases.tasks import check_purchase
 from zadza.stations.prices import get_sale_price
 
-MIN_LITRES = 5
-MAX_LITRES = 1000
+MIN_ORDER_LITRES = 5
+MAX_ORDER_LITRES = 1000
 
 
 @dataclass(frozen=True, kw_only=True)

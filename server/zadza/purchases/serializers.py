@@ -15,7 +15,7 @@ from zadza.common.serializers import (
 )
 from zadza.purchases.models import WALLET_METHODS, PaymentMethod, Purchase, PurchaseStatus
 from zadza.purchases.next_actions import ActionType, get_failure_reason, get_next_action
-from zadza.purchases.ordering import MAX_LITRES, MIN_LITRES
+from zadza.purchases.ordering import MAX_ORDER_LITRES, MIN_ORDER_LITRES
 from zadza.purchases.providers.base import FailureCode
 
 WALLET_COUNTRY_CODE = "+263"
@@ -24,11 +24,11 @@ WALLET_COUNTRY_CODE = "+263"
 class WholeLitresField(serializers.IntegerField):
     def __init__(self) -> None:
         super().__init__(
-            min_value=MIN_LITRES,
-            max_value=MAX_LITRES,
+            min_value=MIN_ORDER_LITRES,
+            max_value=MAX_ORDER_LITRES,
             error_messages={
-                "min_value": f"Buy at least {MIN_LITRES} litres.",
-                "max_value": f"Buy at most {MAX_LITRES} litres at a time.",
+                "min_value": f"Buy at least {MIN_ORDER_LITRES} litres.",
+                "max_value": f"Buy at most {MAX_ORDER_LITRES} litres at a time.",
             },
         )
 

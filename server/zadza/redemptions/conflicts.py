@@ -10,7 +10,7 @@ from zadza.notifications.events import EventType, publish_event
 from zadza.passes.debts import create_debt, recover_debts
 from zadza.redemptions.announcements import send_charge_sms
 from zadza.redemptions.locks import lock_redemption
-from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
+from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.recording import build_activity_entry
 from zadza.stations.prices import PriceHistory
 
@@ -34,7 +34,7 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
 def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str = "") -> Redemption:
     """Apply an operator's decision. `grade` is needed to pay for an unreadable code."""
     redemption = lock_redemption(redemption_id)
-    if redemption.status != RedemptionStatus.REJECTED_CONFLICT or redemption.resolution:
+    if not redemption.is_open_conflict:
         raise ConflictError("conflict_not_open", "This fill is not an open conflict.")
     if resolution != Resolution.DECLINED and not redemption.grade:
         _assign_grade(redemption, grade)

@@ -94,5 +94,9 @@ class Redemption(models.Model):
         return f"{self.litres} L {self.get_grade_display()}"
 
     @property
+    def is_open_conflict(self) -> bool:
+        return self.status == RedemptionStatus.REJECTED_CONFLICT and not self.resolution
+
+    @property
     def owner_hash(self) -> str | None:
         return hash_owner(self.owner_id) if self.owner_id else None

@@ -128,13 +128,13 @@ class _SyncBatch:
             redemption.status = RedemptionStatus.REVERSED
             self.writer.redemptions.append(redemption)
         elif item.station_id not in (None, assignment.station_id):
-            self._reject(redemption, ConflictReason.ATTENDANT_REMOVED)
+            self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
         elif item.mode == RedemptionMode.ONLINE:
             self._apply_online_rules(redemption, code, fuel_pass, assignment)
         elif fuel_pass and code.claims:
             self._apply_offline_rules(redemption, code.claims, fuel_pass, assignment)
         else:
-            self._reject(redemption, ConflictReason.INVALID_TOKEN)
+            self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
         return redemption
 
     def save(self) -> None:
@@ -184,14 +184,14 @@ class _SyncBatch:
         assignment: AttendantAssignment,
     ) -> None:
         if assignment.ended_at or not assignment.station.active:
-            return self._reject(redemption, ConflictReason.ATTENDANT_REMOVED)
+            return self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
         if fuel_pass is None:
-            return self._reject(redemption, ConflictReason.INVALID_TOKEN)
+            return self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
         try:
             require_redeemable(fuel_pass, code, self.attendant_id)
             require_litres(fuel_pass, redemption.litres)
         except DomainError:
-            return self._reject(redemption, ConflictReason.REFUSED_ONLINE)
+            return self._record_conflict(redemption, ConflictReason.REFUSED_ONLINE)
         return self.writer.accept(redemption, fuel_pass)
 
     def _apply_offline_rules(
@@ -210,12 +210,12 @@ class _SyncBatch:
             counted_redemptions=counted_redemptions,
         )
         if fault:
-            self._reject(redemption, fault)
+            self._record_conflict(redemption, fault)
             return
         counted_redemptions.append(redemption)
         if self._debit_token_pass(redemption, fuel_pass):
             return
-        self._reject(redemption, ConflictReason.LITRES_UNAVAILABLE)
+        self._record_conflict(redemption, ConflictReason.LITRES_UNAVAILABLE)
         # A deleted account can never repay a debt, so its conflict stays open for an operator.
         if redemption.owner_id and redemption.owner_id not in self.state.deleted_user_ids:
             charge_owner(redemption, redemption.owner_id)
@@ -236,7 +236,7 @@ class _SyncBatch:
             expire_pass(fuel_pass)
         return has_litres
 
-    def _reject(self, redemption: Redemption, reason: ConflictReason) -> None:
+    def _record_conflict(self, redemption: Redemption, reason: ConflictReason) -> None:
         redemption.status = RedemptionStatus.REJECTED_CONFLICT
         redemption.conflict_reason = reason
         self.writer.redemptions.append(redemption)

@@ -53,10 +53,6 @@ class ResolutionForm(ReasonForm):
             del self.fields["grade"]
 
 
-def _is_open_conflict(fill: Redemption) -> bool:
-    return fill.status == RedemptionStatus.REJECTED_CONFLICT and not fill.resolution
-
-
 @admin.register(Redemption)
 class FillAdmin(ReadOnlyAdmin):
     list_display = [
@@ -113,7 +109,7 @@ class FillAdmin(ReadOnlyAdmin):
         explanation="Charging takes the litres from the owner’s passes, now or when they next get "
         "fuel. A station that is paid has the fill in its next statement.",
         form_class=ResolutionForm,
-        is_available=_is_open_conflict,
+        is_available=lambda fill: fill.is_open_conflict,
     )
     def resolve(self, request: Any, fill: Redemption, values: dict[str, Any]) -> str:
         resolve_conflict(fill.id, Resolution(values["resolution"]), grade=values.get("grade", ""))

@@ -22,6 +22,7 @@ from zadza.back_office.presentation import (
     render_status,
 )
 from zadza.common.choices import Grade
+from zadza.common.crockford import format_code
 from zadza.redemptions.models import Redemption
 from zadza.stations.attendants import create_invite
 from zadza.stations.models import Invite, Station
@@ -60,10 +61,6 @@ def _format_hours(station: Station) -> str:
 
 def _format_grades(station: Station) -> str:
     return ", ".join(grade.label for grade in Grade if grade in station.grades) or "None"
-
-
-def _format_invite_code(invite: Invite) -> str:
-    return f"{invite.code[:5]} {invite.code[5:]}"
 
 
 def _list_open_invites(station: Station) -> QuerySet[Invite]:
@@ -117,7 +114,7 @@ class StationAdmin(BaseAdmin):
         is_available=lambda station: station.active,
     )
     def invite_attendant(self, request: Any, station: Station, values: dict[str, Any]) -> str:
-        return f"The invite code is {_format_invite_code(create_invite(station))}."
+        return f"The invite code is {format_code(create_invite(station).code)}."
 
     @Operation(
         title="Cancel invite codes",
@@ -153,7 +150,7 @@ def _build_attendant_table(station: Station, *, can_manage: bool) -> Table:
 def _build_invite_table(station: Station) -> Table:
     rows = [
         [
-            format_html('<code class="invite-code">{}</code>', _format_invite_code(invite)),
+            format_html('<code class="invite-code">{}</code>', format_code(invite.code)),
             format_time(invite.expires_at),
         ]
         for invite in _list_open_invites(station).order_by("-created_at")

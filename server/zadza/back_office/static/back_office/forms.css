@@ -1,0 +1,100 @@
+/* The search field, the sign-in pages, codes and form controls. styles.css defines the colours. */
+
+.sidebar-search {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  margin: 0 12px 10px;
+  padding: 0 12px;
+  border: 1px solid var(--line);
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--text-secondary);
+}
+
+.sidebar-search:focus-within {
+  outline: 2px solid var(--accent);
+}
+
+.sidebar-search input {
+  width: 100%;
+  height: 40px;
+  outline: none;
+  color: var(--text);
+}
+
+.sidebar-search input::placeholder {
+  color: var(--text-secondary);
+}
+
+.empty-state {
+  align-items: center;
+  padding-block: 64px;
+  text-align: center;
+}
+
+.empty-state > .material-symbols-outlined {
+  padding: 16px;
+  border-radius: 999px;
+  background: var(--accent-surface);
+  color: var(--accent);
+  font-size: 32px;
+}
+
+.empty-state p,
+.empty-state form {
+  width: min(440px, 100%);
+}
+
+.signed-out {
+  display: grid;
+  grid-template-columns: min(420px, 100%);
+  place-content: center;
+  gap: 20px;
+  min-height: 100vh;
+  padding: 20px;
+  background: var(--color-base-900);
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  color: var(--color-white);
+  font-size: 28px;
+  font-weight: 700;
+}
+
+.brand img {
+  width: 40px;
+}
+
+.brand span {
+  margin-left: auto;
+  color: var(--color-base-400);
+  font-size: 15px;
+  font-weight: 500;
+}
+
+.enrolment {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  text-align: center;
+}
+
+.invite-code {
+  font-size: 17px;
+  font-weight: 700;
+  user-select: all;
+}
+
+.setup-link {
+  display: block;
+  overflow-wrap: anywhere;
+  user-select: all;
+}
+
+#main input:is([type="radio"], [type="checkbox"]):not(:checked) {
+  border-color: var(--text-secondary);
+}
