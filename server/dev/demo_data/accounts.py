@@ -31,12 +31,12 @@ def create_accounts() -> None:
     attendant = User.objects.create(phone=ATTENDANT_PHONE, display_name="Blessing Ncube")
     assign_station(attendant, get_demo_station())
     now = timezone.now()
-    for days_ago, grade, litres, fills in PURCHASES:
+    for days_ago, grade, litres, amounts in PURCHASES:
         with time_machine.travel(now - timedelta(days=days_ago)) as clock:
             short_code = grant_pass(motorist, grade=grade, litres=litres).short_code
-            for fill in fills:
+            for amount in amounts:
                 clock.shift(timedelta(hours=21))
                 redeem_online(
-                    attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(fill)
+                    attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(amount)
                 )
     refund_pass(owner_id=motorist.id, pass_id=grant_pass(motorist, grade="diesel", litres=5).id)

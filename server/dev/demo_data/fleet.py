@@ -30,9 +30,9 @@ def create_fleet() -> None:
     ]
     rows = [BatchRow(recipient.id, Decimal(40)) for recipient in recipients]
     send_batch(owner_id=owner.id, kind=BatchKind.DRIVER_PASS, grade="diesel", rows=rows)
-    for _, phone, _, fills in DRIVERS:
+    for _, phone, _, amounts in DRIVERS:
         short_code = owner.passes.get(driver_phone=phone).short_code
-        for fill in fills:
+        for amount in amounts:
             redeem_online(
-                attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(fill)
+                attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(amount)
             )

@@ -18,7 +18,7 @@ def list_ids(client, **query):
     return [int(entry["id"]) for entry in list_entries(client, **query)]
 
 
-def test_purchase_and_fill_are_listed_newest_first(client, fuel_pass, attendant):
+def test_purchase_and_redemption_are_listed_newest_first(client, fuel_pass, attendant):
     redeem(attendant, fuel_pass.short_code, 8)
 
     assert [entry["summary"] for entry in list_entries(client)] == [
@@ -27,7 +27,7 @@ def test_purchase_and_fill_are_listed_newest_first(client, fuel_pass, attendant)
     ]
 
 
-def test_fill_receipt_names_the_station_litres_and_balance(client, fuel_pass, attendant):
+def test_redemption_receipt_names_the_station_litres_and_balance(client, fuel_pass, attendant):
     redemption = redeem(attendant, fuel_pass.short_code, 8).json()
 
     [entry] = list_entries(client, refId=redemption["id"], type="redeem")
@@ -37,7 +37,7 @@ def test_fill_receipt_names_the_station_litres_and_balance(client, fuel_pass, at
     assert entry["details"]["remainingLitres"] == "12.0"
 
 
-def test_only_the_reversed_fill_is_marked(client, fuel_pass, attendant):
+def test_only_the_reversed_redemption_is_marked(client, fuel_pass, attendant):
     reverse_redemption(redeem(attendant, fuel_pass.short_code, 8).json()["id"])
 
     assert [entry["type"] for entry in list_entries(client) if entry["isReversed"]] == ["redeem"]

@@ -41,7 +41,7 @@ async def open_socket(token):
     await socket.disconnect(timeout=TIMEOUT_SECONDS)
 
 
-async def test_owner_receives_a_fill(token, fuel_pass, attendant):
+async def test_owner_receives_a_redemption(token, fuel_pass, attendant):
     async with open_socket(token) as socket:
         response = await sync_to_async(redeem)(attendant, fuel_pass.short_code, 8)
 

@@ -41,7 +41,7 @@ def test_job_makes_the_statement_ready(client, write_statement):
     assert client.get(write_statement()).json()["isReady"] is True
 
 
-def test_row_describes_a_fill(client, user, write_statement):
+def test_row_describes_a_redemption(client, user, write_statement):
     entry = EntryFactory(user=user, at=MARCH_START)
 
     assert download_rows(client, write_statement()) == [

@@ -25,7 +25,7 @@ def test_six_months_end_with_the_requested_one(client):
     assert [row["month"] for row in rows] == expected_months
 
 
-def test_current_month_sums_purchases_and_fills(client, fuel_pass, attendant):
+def test_current_month_sums_purchases_and_redemptions(client, fuel_pass, attendant):
     redeem(attendant, fuel_pass.short_code, "8.5")
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "8.5")
@@ -52,15 +52,15 @@ def test_month_starts_at_midnight_in_harare(client, user):
     assert (december[2], january[2]) == ("3.0", "5.0")
 
 
-def test_reversed_fill_is_not_counted(client, fuel_pass, attendant):
+def test_reversed_redemption_is_not_counted(client, fuel_pass, attendant):
     reverse_redemption(redeem(attendant, fuel_pass.short_code, 8).json()["id"])
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "0.0")
 
 
-def test_reversal_in_a_later_month_corrects_the_month_of_the_fill(client, user):
-    fill = EntryFactory(user=user, at=JANUARY_START - ONE_SECOND)
-    EntryFactory(user=user, type="reversal", ref_id=fill.ref_id, at=JANUARY_START)
+def test_reversal_in_a_later_month_corrects_the_month_of_the_redemption(client, user):
+    redemption = EntryFactory(user=user, at=JANUARY_START - ONE_SECOND)
+    EntryFactory(user=user, type="reversal", ref_id=redemption.ref_id, at=JANUARY_START)
 
     assert list_totals(client, lastMonth="2027-01")[-2:] == [NO_TOTALS, NO_TOTALS]
 

@@ -26,7 +26,7 @@ def administrator(db):
 
 
 @pytest.fixture
-def fill(attendant, fuel_pass):
+def redemption(attendant, fuel_pass):
     """8 L of Unleaded from `fuel_pass`."""
     return Redemption.objects.get(id=redeem(attendant, fuel_pass.short_code, "8").json()["id"])
 
@@ -39,7 +39,7 @@ def conflict(attendant, fuel_pass):
 
 
 @pytest.fixture
-def statement(fill):
+def statement(redemption):
     with time_machine.travel(timezone.now() + WEEK):
         close_finished_weeks()
     return Statement.objects.get()

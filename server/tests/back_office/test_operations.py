@@ -27,7 +27,7 @@ def _audit_ledger(db):
     assert_ledger_balances()
 
 
-def test_a_refund_credits_the_cost_of_the_unused_litres(support, fuel_pass, fill):
+def test_a_refund_credits_the_cost_of_the_unused_litres(support, fuel_pass, redemption):
     run_operation(support, fuel_pass, "refund")
 
     assert get_credit_balance(fuel_pass.owner_id) == Decimal("19.20")
@@ -63,8 +63,8 @@ def test_a_refusal_is_a_form_error_and_is_not_logged(support, fuel_pass):
     assert LogEntry.objects.count() == 1
 
 
-def test_a_reversal_returns_the_litres(support, fuel_pass, fill):
-    run_operation(support, fill, "reverse")
+def test_a_reversal_returns_the_litres(support, fuel_pass, redemption):
+    run_operation(support, redemption, "reverse")
 
     assert reload(fuel_pass).remaining_litres == 20
 

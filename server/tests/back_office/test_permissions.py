@@ -15,7 +15,7 @@ from zadza.stations.models import SalesPause
     ("role", "record_name", "operation"),
     [
         ("finance", "fuel_pass", "refund"),
-        ("finance", "fill", "reverse"),
+        ("finance", "redemption", "reverse"),
         ("finance", "user", "suspend"),
         ("finance", "attendant", "remove_from_station"),
         ("support", "conflict", "resolve"),
@@ -61,7 +61,7 @@ def test_no_page_shows_a_short_code(administrator, fuel_pass):
     assert fuel_pass.short_code not in read_page(administrator, build_record_url(fuel_pass))
 
 
-@pytest.mark.parametrize("record_name", ["fuel_pass", "fill", "user", "statement"])
+@pytest.mark.parametrize("record_name", ["fuel_pass", "redemption", "user", "statement"])
 @pytest.mark.parametrize("view", ["change", "delete"])
 def test_not_even_an_administrator_can_edit_a_balance(request, administrator, record_name, view):
     record = request.getfixturevalue(record_name)

@@ -95,7 +95,7 @@ def test_lineage_lists_the_child_of_each_merged_pass(client, fuel_pass):
     assert [list_children(portion) for portion in portions] == [[merged_pass], [merged_pass]]
 
 
-def test_a_pass_page_shows_its_ledger(support, fuel_pass, fill):
+def test_a_pass_page_shows_its_ledger(support, fuel_pass, redemption):
     page = read_page(support, build_record_url(fuel_pass))
 
     assert "<td>−8.0 L</td><td>−$12.80</td>" in page

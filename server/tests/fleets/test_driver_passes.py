@@ -45,7 +45,7 @@ def test_assigning_a_whole_pass_stops_its_earlier_code(client, recipient, fuel_p
     assert redeem(attendant, token, 5).status_code == 409
 
 
-def test_reversal_of_the_owners_fill_never_reaches_the_driver(
+def test_reversal_of_the_owners_redemption_never_reaches_the_driver(
     client, recipient, fuel_pass, attendant
 ):
     redemption = redeem(attendant, fuel_pass.short_code, 8).json()
@@ -126,7 +126,7 @@ def test_revocation_returns_the_remaining_litres(client, driver_pass, attendant)
 
 
 @transactional
-def test_driver_hears_of_the_revocation_once_and_of_no_later_fill(
+def test_driver_hears_of_the_revocation_once_and_of_no_later_redemption(
     client, recipient, driver_pass, attendant
 ):
     revoke_pass(client, driver_pass)
@@ -138,7 +138,9 @@ def test_driver_hears_of_the_revocation_once_and_of_no_later_fill(
 
 
 @transactional
-def test_revocation_and_a_fill_agree_on_who_used_the_litres(client, user, driver_pass, attendant):
+def test_revocation_and_a_redemption_agree_on_who_used_the_litres(
+    client, user, driver_pass, attendant
+):
     run_concurrently(
         lambda: redeem(attendant, driver_pass.short_code, 8),
         lambda: revoke_pass(create_client(user), driver_pass),

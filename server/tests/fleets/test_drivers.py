@@ -35,7 +35,7 @@ def read_statement(client, month):
 
 
 @pytest.mark.usefixtures("redemption")
-def test_totals_add_up_passes_and_fills(client, recipient, driver_pass, attendant):
+def test_totals_add_up_passes_and_redemptions(client, recipient, driver_pass, attendant):
     redeem(attendant, driver_pass.short_code, 2)
     send_batch(client, {recipient: 20})
 
@@ -43,7 +43,7 @@ def test_totals_add_up_passes_and_fills(client, recipient, driver_pass, attendan
 
 
 @pytest.mark.usefixtures("redemption")
-def test_fill_after_revocation_is_not_the_drivers(client, driver_pass, attendant):
+def test_redemption_after_revocation_is_not_the_drivers(client, driver_pass, attendant):
     revoke_pass(client, driver_pass)
     redeem(attendant, reload(driver_pass).short_code, 5)
 
@@ -74,7 +74,7 @@ def test_reversal_revives_no_code_of_a_removed_driver(client, recipient, driver_
 
 @pytest.mark.usefixtures("redemption")
 def test_debt_recovery_is_not_counted_as_used(client, user):
-    create_debt(owner_id=user.id, redemption_id=uuid4(), grade="unleaded", litres=Decimal(5))
+    create_debt(owner_id=user.id, redemption_id=uuid4(), grade="unleaded", litres=Decimal(35))
     recover_debts(user.id, "unleaded")
 
     assert get_totals(client) == (20, 8, 7)
@@ -112,11 +112,11 @@ def test_detail_lists_the_current_code(client, recipient, driver_pass):
     assert listed_pass["shortCode"] == driver_pass.short_code
 
 
-def test_fill_has_its_station_and_time(client, recipient, redemption):
-    [fill] = client.get(f"/drivers/{recipient.id}/redemptions").json()["results"]
+def test_redemption_has_its_station_and_time(client, recipient, redemption):
+    [row] = client.get(f"/drivers/{recipient.id}/redemptions").json()["results"]
 
-    assert fill["stationName"] == "Avondale Service Station"
-    assert fill["redeemedAt"] == redemption["redeemedAt"]
+    assert row["stationName"] == "Avondale Service Station"
+    assert row["redeemedAt"] == redemption["redeemedAt"]
 
 
 @pytest.mark.usefixtures("redemption")

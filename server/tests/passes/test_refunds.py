@@ -61,7 +61,7 @@ def test_operator_refunds_the_unused_litres(user, attendant, fuel_pass):
 
 
 @transactional
-def test_fill_and_refund_exclude_each_other(client, attendant, fuel_pass):
+def test_redemption_and_refund_exclude_each_other(client, attendant, fuel_pass):
     responses = run_concurrently(
         lambda: redeem(attendant, fuel_pass.short_code, 8),
         lambda: refund(client, fuel_pass.id),

@@ -102,14 +102,14 @@ def test_another_users_pass_cannot_be_merged(client, fuel_pass):
 
 
 @transactional
-def test_fill_and_split_exclude_each_other(user, client, attendant, fuel_pass):
-    fill, split_response = run_concurrently(
+def test_redemption_and_split_exclude_each_other(user, client, attendant, fuel_pass):
+    redemption, split_response = run_concurrently(
         lambda: redeem(attendant, fuel_pass.short_code, 8),
         lambda: split(client, fuel_pass, 10, 10),
     )
 
-    assert sorted([fill.status_code, split_response.status_code]) == [201, 409]
-    assert sum_usable_litres(user) == (12 if fill.status_code == 201 else 20)
+    assert sorted([redemption.status_code, split_response.status_code]) == [201, 409]
+    assert sum_usable_litres(user) == (12 if redemption.status_code == 201 else 20)
     assert_ledger_balances()
 
 

@@ -45,7 +45,7 @@ def _disconnect_redis(settings, monkeypatch, closed_redis_url):
     get_redis_client.cache_clear()
 
 
-def test_fill_succeeds(fuel_pass, attendant, caplog):
+def test_redemption_succeeds(fuel_pass, attendant, caplog):
     response = redeem(attendant, fuel_pass.short_code, 8)
 
     assert response.status_code == 201

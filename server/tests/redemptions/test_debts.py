@@ -19,21 +19,21 @@ from zadza.passes.models import Debt
 
 
 @pytest.fixture
-def queued_fill(fuel_pass):
+def queued_redemption(fuel_pass):
     """15 L dispensed offline from the 20 L pass, and not yet synced."""
     return build_sync_item(issue_token(fuel_pass), 15)
 
 
 @pytest.fixture
-def debt(attendant, fuel_pass, queued_fill):
+def debt(attendant, fuel_pass, queued_redemption):
     """The owner has no fuel left and owes 15 L of Unleaded."""
     redeem(create_attendant(), fuel_pass.short_code, 20)
-    sync(attendant, queued_fill)
+    sync(attendant, queued_redemption)
     return Debt.objects.get()
 
 
-def test_unavailable_litres_are_a_conflict_charged_to_the_owner(attendant, queued_fill, debt):
-    [result] = sync(attendant, queued_fill)
+def test_unavailable_litres_are_a_conflict_charged_to_the_owner(attendant, queued_redemption, debt):
+    [result] = sync(attendant, queued_redemption)
 
     assert (result["status"], result["resolution"]) == ("rejected_conflict", "charged")
     assert_ledger_balances()
@@ -74,49 +74,55 @@ def test_debt_blocks_refunds(user, client, debt):
 
 
 def test_debt_is_recovered_from_the_earliest_expiry_first(
-    user, attendant, fuel_pass, queued_fill, clock
+    user, attendant, fuel_pass, queued_redemption, clock
 ):
     redeem(create_attendant(), fuel_pass.short_code, 20)
     earlier_pass = buy_pass(user, litres=10)
     clock.shift(timedelta(days=1))
     later_pass = buy_pass(user, litres=10)
 
-    sync(attendant, queued_fill)
+    sync(attendant, queued_redemption)
 
     assert (reload(earlier_pass).remaining_litres, reload(later_pass).remaining_litres) == (0, 5)
 
 
-def test_split_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+def test_split_before_sync_charges_the_owner_once(
+    user, client, attendant, fuel_pass, queued_redemption
+):
     client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["10", "10"]})
 
-    sync(attendant, queued_fill)
-    sync(attendant, queued_fill)
+    sync(attendant, queued_redemption)
+    sync(attendant, queued_redemption)
 
     assert sum_usable_litres(user) == 5
     assert_ledger_balances()
 
 
-def test_merge_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+def test_merge_before_sync_charges_the_owner_once(
+    user, client, attendant, fuel_pass, queued_redemption
+):
     client.post("/passes/merge", {"passIds": [fuel_pass.id, buy_pass(user).id]})
 
-    sync(attendant, queued_fill)
-    sync(attendant, queued_fill)
+    sync(attendant, queued_redemption)
+    sync(attendant, queued_redemption)
 
     assert sum_usable_litres(user) == 25
     assert_ledger_balances()
 
 
-def test_refund_before_sync_charges_the_owner_once(user, client, attendant, fuel_pass, queued_fill):
+def test_refund_before_sync_charges_the_owner_once(
+    user, client, attendant, fuel_pass, queued_redemption
+):
     client.post(f"/passes/{fuel_pass.id}/refund")
 
-    sync(attendant, queued_fill)
-    sync(attendant, queued_fill)
+    sync(attendant, queued_redemption)
+    sync(attendant, queued_redemption)
 
     assert Debt.objects.get(owner=user).outstanding_litres == 15
     assert_ledger_balances()
 
 
-def test_fill_after_a_debt_in_the_same_batch_loses_no_litres(user, attendant, fuel_pass):
+def test_redemption_after_a_debt_in_the_same_batch_loses_no_litres(user, attendant, fuel_pass):
     token = issue_token(fuel_pass)
     redeem(create_attendant(), fuel_pass.short_code, 10)
 

@@ -186,7 +186,7 @@ def test_id_cannot_be_reused_for_another_pass(user, attendant, fuel_pass):
 
 
 @transactional
-def test_one_of_two_simultaneous_fills_succeeds(attendant, fuel_pass):
+def test_one_of_two_simultaneous_redemptions_succeeds(attendant, fuel_pass):
     other_attendant = create_attendant()
 
     responses = run_concurrently(

@@ -19,7 +19,7 @@ from zadza.passes.models import FuelPass
 from zadza.redemptions.reversals import reverse_redemption
 
 
-def record_fill(attendant, fuel_pass, litres):
+def record_redemption(attendant, fuel_pass, litres):
     return redeem(attendant, fuel_pass.short_code, litres).json()["id"]
 
 
@@ -28,7 +28,7 @@ def reverse(attendant, redemption_id):
 
 
 def test_reversal_returns_litres_and_cost_to_the_same_pass(attendant, fuel_pass):
-    response = reverse(attendant, record_fill(attendant, fuel_pass, 8))
+    response = reverse(attendant, record_redemption(attendant, fuel_pass, 8))
 
     assert response.json()["status"] == "reversed"
     assert (reload(fuel_pass).remaining_litres, reload(fuel_pass).remaining_cost) == (20, 32)
@@ -37,14 +37,14 @@ def test_reversal_returns_litres_and_cost_to_the_same_pass(attendant, fuel_pass)
 
 def test_reopened_pass_keeps_its_code(attendant, fuel_pass):
     token = issue_token(fuel_pass)
-    reverse(attendant, record_fill(attendant, fuel_pass, 20))
+    reverse(attendant, record_redemption(attendant, fuel_pass, 20))
 
     assert redeem(attendant, token, 2).status_code == 201
 
 
 def test_second_reversal_changes_nothing(attendant, fuel_pass):
-    redemption_id = record_fill(attendant, fuel_pass, 8)
-    record_fill(attendant, fuel_pass, 8)
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
+    record_redemption(attendant, fuel_pass, 8)
 
     reverse(attendant, redemption_id)
     reverse(attendant, redemption_id)
@@ -53,7 +53,7 @@ def test_second_reversal_changes_nothing(attendant, fuel_pass):
 
 
 def test_litres_of_a_split_pass_return_on_a_new_pass(client, attendant, fuel_pass):
-    redemption_id = record_fill(attendant, fuel_pass, 8)
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
     client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["6", "6"]})
 
     reverse(attendant, redemption_id)
@@ -63,7 +63,7 @@ def test_litres_of_a_split_pass_return_on_a_new_pass(client, attendant, fuel_pas
 
 
 def test_litres_of_an_expired_pass_return_usable(user, attendant, fuel_pass, clock):
-    redemption_id = record_fill(attendant, fuel_pass, 8)
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
     clock.move_to(fuel_pass.expires_at)
 
     reverse_redemption(redemption_id)
@@ -72,19 +72,19 @@ def test_litres_of_an_expired_pass_return_usable(user, attendant, fuel_pass, clo
 
 
 def test_attendant_cannot_reverse_after_15_minutes(attendant, fuel_pass, clock):
-    redemption_id = record_fill(attendant, fuel_pass, 8)
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
     clock.shift(timedelta(minutes=16))
 
     assert get_error(reverse(attendant, redemption_id)) == (409, "reversal_period_over")
 
 
-def test_attendant_cannot_reverse_a_colleagues_fill(attendant, fuel_pass):
-    redemption_id = record_fill(attendant, fuel_pass, 8)
+def test_attendant_cannot_reverse_a_colleagues_redemption(attendant, fuel_pass):
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
 
     assert reverse(create_attendant(attendant.station), redemption_id).status_code == 404
 
 
-def test_fill_reversed_while_queued_charges_nothing(attendant, fuel_pass):
+def test_redemption_reversed_while_queued_charges_nothing(attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 8, reversedAt=timezone.now().isoformat())
 
     [result] = sync(attendant, item)
@@ -92,7 +92,7 @@ def test_fill_reversed_while_queued_charges_nothing(attendant, fuel_pass):
     assert (result["status"], reload(fuel_pass).remaining_litres) == ("reversed", 20)
 
 
-def test_queued_reversal_undoes_a_fill_that_was_already_recorded(attendant, fuel_pass):
+def test_queued_reversal_undoes_a_redemption_that_was_already_recorded(attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 8)
     sync(attendant, item)
 
@@ -103,7 +103,7 @@ def test_queued_reversal_undoes_a_fill_that_was_already_recorded(attendant, fuel
 
 def test_reversing_a_debt_cancels_it_and_returns_what_was_recovered(user, attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 15)
-    record_fill(create_attendant(), fuel_pass, 20)
+    record_redemption(create_attendant(), fuel_pass, 20)
     sync(attendant, item)
     buy_pass(user, litres=10)
 
@@ -137,7 +137,7 @@ def test_queued_reversal_after_15_minutes_changes_nothing(attendant, fuel_pass, 
 
 def test_recovered_litres_return_with_their_own_expiry(user, attendant, fuel_pass, clock):
     item = build_sync_item(issue_token(fuel_pass), 15)
-    record_fill(create_attendant(), fuel_pass, 20)
+    record_redemption(create_attendant(), fuel_pass, 20)
     sync(attendant, item)
     clock.shift(timedelta(days=300))
     later_pass = buy_pass(user, litres=15)

@@ -34,7 +34,7 @@ def get_outcomes(results):
     return [result["conflictReason"] or result["status"] for result in results]
 
 
-def test_offline_fill_is_accepted_with_its_sync_time(attendant, fuel_pass, token):
+def test_offline_redemption_is_accepted_with_its_sync_time(attendant, fuel_pass, token):
     [result] = sync(attendant, build_sync_item(token, 15))
 
     assert result["status"] == "accepted"
@@ -43,7 +43,7 @@ def test_offline_fill_is_accepted_with_its_sync_time(attendant, fuel_pass, token
     assert_ledger_balances()
 
 
-def test_two_equal_fills_in_one_minute_both_count(attendant, fuel_pass, token):
+def test_two_equal_redemptions_in_one_minute_both_count(attendant, fuel_pass, token):
     sync(attendant, build_sync_item(token, 5), build_sync_item(token, 5))
 
     assert reload(fuel_pass).remaining_litres == 10
@@ -65,7 +65,7 @@ def test_item_repeated_in_one_batch_applies_once(attendant, fuel_pass, token):
 
 
 @transactional
-def test_concurrent_syncs_apply_a_fill_once(attendant, fuel_pass, token):
+def test_concurrent_syncs_apply_a_redemption_once(attendant, fuel_pass, token):
     item = build_sync_item(token, 5)
 
     first, second = run_concurrently(lambda: sync(attendant, item), lambda: sync(attendant, item))
@@ -74,7 +74,7 @@ def test_concurrent_syncs_apply_a_fill_once(attendant, fuel_pass, token):
     assert reload(fuel_pass).remaining_litres == 15
 
 
-def test_online_fill_whose_response_was_lost_applies_once(attendant, fuel_pass):
+def test_online_redemption_whose_response_was_lost_applies_once(attendant, fuel_pass):
     item = build_sync_item(fuel_pass.short_code, 5, mode="online")
     redeem(attendant, fuel_pass.short_code, 5, item["id"])
 
@@ -82,7 +82,7 @@ def test_online_fill_whose_response_was_lost_applies_once(attendant, fuel_pass):
     assert reload(fuel_pass).remaining_litres == 15
 
 
-def test_online_fill_whose_request_was_lost_is_applied(attendant, fuel_pass):
+def test_online_redemption_whose_request_was_lost_is_applied(attendant, fuel_pass):
     sync(attendant, build_sync_item(fuel_pass.short_code, 5, mode="online"))
 
     assert reload(fuel_pass).remaining_litres == 15
@@ -121,20 +121,20 @@ def test_time_before_the_token_or_in_the_future_is_a_conflict(attendant, token, 
     assert get_outcomes(sync(attendant, item)) == ["outside_validity"]
 
 
-def test_fill_after_the_token_expired_is_a_conflict(attendant, token, clock):
+def test_redemption_after_the_token_expired_is_a_conflict(attendant, token, clock):
     clock.shift(timedelta(hours=73))
 
     assert get_outcomes(sync(attendant, build_sync_item(token, 5))) == ["outside_validity"]
 
 
-def test_fill_within_validity_can_sync_weeks_later(attendant, token, clock):
+def test_redemption_within_validity_can_sync_weeks_later(attendant, token, clock):
     item = build_sync_item(token, 5)
     clock.shift(timedelta(days=20))
 
     assert get_outcomes(sync(attendant, item)) == ["accepted"]
 
 
-def test_station_is_owed_the_price_at_the_time_of_the_fill(attendant, token):
+def test_station_is_owed_the_price_at_the_time_of_the_redemption(attendant, token):
     item = build_sync_item(token, 5)
     Price.objects.create(grade="unleaded", price_per_litre="1.70")
 
@@ -143,7 +143,7 @@ def test_station_is_owed_the_price_at_the_time_of_the_fill(attendant, token):
     assert Redemption.objects.get().price_per_litre == Decimal("1.60")
 
 
-def test_removed_attendant_syncs_only_earlier_fills(attendant, token):
+def test_removed_attendant_syncs_only_earlier_redemptions(attendant, token):
     earlier_item = build_sync_item(token, 5)
     remove_attendant(attendant.id)
 
@@ -152,7 +152,7 @@ def test_removed_attendant_syncs_only_earlier_fills(attendant, token):
     assert get_outcomes(results) == ["accepted", "attendant_removed"]
 
 
-def test_fill_syncs_under_the_station_that_recorded_it(attendant, token):
+def test_redemption_syncs_under_the_station_that_recorded_it(attendant, token):
     first_station = attendant.station
     item = build_sync_item(token, 5, stationId=str(first_station.id))
     remove_attendant(attendant.id)
@@ -163,7 +163,9 @@ def test_fill_syncs_under_the_station_that_recorded_it(attendant, token):
     assert Redemption.objects.get(status="accepted").station == first_station
 
 
-def test_new_code_protects_the_owner_from_later_fills_only(client, attendant, fuel_pass, token):
+def test_new_code_protects_the_owner_from_later_redemptions_only(
+    client, attendant, fuel_pass, token
+):
     earlier_item = build_sync_item(token, 5)
     client.post(f"/passes/{fuel_pass.id}/replace-code")
 
@@ -197,7 +199,7 @@ def test_own_pass_is_a_conflict(attendant):
     assert get_outcomes(sync(attendant, item)) == ["own_pass"]
 
 
-def test_fill_before_expiry_is_accepted_after_the_pass_expired(attendant, fuel_pass, clock):
+def test_redemption_before_expiry_is_accepted_after_the_pass_expired(attendant, fuel_pass, clock):
     clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
     item = build_sync_item(issue_token(fuel_pass), 15)
     clock.shift(timedelta(hours=2))

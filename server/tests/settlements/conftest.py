@@ -11,7 +11,7 @@ WEDNESDAY = datetime(2027, 3, 3, 12, tzinfo=ZoneInfo("Africa/Harare"))
 
 
 @pytest.fixture
-def record_fill(time_machine, user, attendant):
+def record_redemption(time_machine, user, attendant):
     """Start on `WEDNESDAY`, and return a function that dispenses Unleaded at 1.60."""
     time_machine.move_to(WEDNESDAY.timestamp())
     short_code = buy_pass(user, litres=1000).short_code

@@ -12,22 +12,22 @@ from zadza.settlements.models import Statement
 
 
 @pytest.fixture
-def statement(record_fill, time_machine):
-    record_fill("12.5")
+def statement(record_redemption, time_machine):
+    record_redemption("12.5")
     time_machine.shift(WEEK)
     close_finished_weeks()
     return Statement.objects.get()
 
 
-def test_the_stored_file_lists_each_fill_and_the_total(statement):
+def test_the_stored_file_lists_each_redemption_and_the_total(statement):
     deliver_due_statements()
 
     with reload(statement).file.open("rb") as file:
         rows = file.read().decode("utf-8-sig").splitlines()
-    fill_id = statement.lines.get().redemption_id
+    redemption_id = statement.lines.get().redemption_id
     assert rows == [
         "Fill,Dispensed at,Type,Grade,Litres,Price (USD),Amount (USD)",
-        f"{fill_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
+        f"{redemption_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
         ",,Total,,12.5,,20.00",
     ]
 
@@ -60,9 +60,9 @@ def test_a_failed_mail_is_retried(statement, mailoutbox, time_machine):
     assert len(mailoutbox) == 1
 
 
-def test_one_failure_does_not_stop_other_stations(record_fill, time_machine):
-    record_fill("10")
-    record_fill("5", by=create_attendant())
+def test_one_failure_does_not_stop_other_stations(record_redemption, time_machine):
+    record_redemption("10")
+    record_redemption("5", by=create_attendant())
     time_machine.shift(WEEK)
     close_finished_weeks()
 

@@ -109,11 +109,11 @@ def test_two_users_can_claim_from_each_other_at_once(user, recipient, link_trans
     assert list_status_codes(responses) == [200, 200]
 
 
-@pytest.mark.parametrize("rival", ["send", "fill"])
+@pytest.mark.parametrize("rival", ["send", "redeem"])
 def test_litres_are_spent_once(user, attendant, fuel_pass, rival):
     rivals = {
         "send": partial(post_transfer, create_client(user), fuel_pass, "15"),
-        "fill": partial(redeem, attendant, fuel_pass.short_code, 15),
+        "redeem": partial(redeem, attendant, fuel_pass.short_code, 15),
     }
 
     responses = run_concurrently(

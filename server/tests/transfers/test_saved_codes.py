@@ -65,34 +65,36 @@ def test_recipients_code_redeems(attendant, recipient, fuel_pass):
     assert redeem(attendant, issue_token(fuel_pass), 5).status_code == 201
 
 
-def test_offline_fill_before_a_partial_send_is_charged_once(user, attendant, recipient, fuel_pass):
-    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+def test_offline_redemption_before_a_partial_send_is_charged_once(
+    user, attendant, recipient, fuel_pass
+):
+    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     send_and_claim(fuel_pass, recipient, litres=5)
 
-    sync(attendant, offline_fill)
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
+    sync(attendant, offline_redemption)
 
     assert (sum_usable_litres(user), sum_owed_litres(user)) == (7, 0)
     assert sum_usable_litres(recipient) == 5
     assert_ledger_balances()
 
 
-def test_offline_fill_before_a_whole_send_is_owed_once(user, attendant, recipient, fuel_pass):
-    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, recipient, fuel_pass):
+    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
 
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
     post_action(recipient, transfer, "claim")
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
 
     assert (sum_owed_litres(user), sum_usable_litres(recipient)) == (8, 20)
     assert_ledger_balances()
 
 
 def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
-    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
 
     post_action(user, transfer, "cancel")
 
@@ -102,9 +104,9 @@ def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
 
 def test_claimed_pass_repays_the_recipients_debt(attendant, recipient, link_transfer):
     recipients_pass = buy_pass(recipient)
-    offline_fill = build_sync_item(issue_token(recipients_pass), 8)
+    offline_redemption = build_sync_item(issue_token(recipients_pass), 8)
     create_transfer(recipients_pass)
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
 
     post_action(recipient, link_transfer, "claim")
 

@@ -91,9 +91,9 @@ def test_driver_pass_cannot_be_sent(client, fuel_pass):
 
 
 def test_owner_with_a_debt_cannot_send(client, user, attendant, fuel_pass):
-    offline_fill = build_sync_item(issue_token(fuel_pass), 8)
+    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     create_transfer(fuel_pass)
-    sync(attendant, offline_fill)
+    sync(attendant, offline_redemption)
 
     response = post_transfer(client, buy_pass(user, grade="diesel"), "5")
 

@@ -11,7 +11,7 @@ from zadza.activity.months import add_months, get_month_start
 from zadza.common.errors import NotFoundError
 
 # A fill is a `DEBT` entry when its pass could not cover it.
-FILL_TYPES = (ActivityType.REDEEM, ActivityType.DEBT)
+REDEMPTION_TYPES = (ActivityType.REDEEM, ActivityType.DEBT)
 
 
 def list_entries(
@@ -35,7 +35,7 @@ def list_entries(
         entries = entries.filter(ref_id=ref_id)
     reversals = ActivityEntry.objects.filter(ref_id=OuterRef("ref_id"), type=ActivityType.REVERSAL)
     return entries.select_related("counterparty").annotate(
-        is_reversed=Q(type__in=FILL_TYPES) & Exists(reversals),
+        is_reversed=Q(type__in=REDEMPTION_TYPES) & Exists(reversals),
         send_status=_build_send_status(),
     )
 

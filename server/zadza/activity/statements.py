@@ -6,7 +6,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from zadza.activity.models import ActivityEntry, ActivityType, Statement
-from zadza.activity.selectors import FILL_TYPES, list_entries
+from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
 from zadza.activity.summaries import build_summary, get_counterparty_name
 from zadza.common.errors import ConflictError, NotFoundError
 from zadza.common.spreadsheets import build_csv
@@ -34,7 +34,7 @@ _INCOMING_TYPES = (
     ActivityType.REVERSAL,
 )
 # A debt's litres leave once, with the fill, and not again when they are recovered.
-_OUTGOING_TYPES = (*FILL_TYPES, ActivityType.SEND, ActivityType.REFUND, ActivityType.EXPIRY)
+_OUTGOING_TYPES = (*REDEMPTION_TYPES, ActivityType.SEND, ActivityType.REFUND, ActivityType.EXPIRY)
 
 
 def get_owned_statement(user_id: UUID, statement_id: UUID) -> Statement:

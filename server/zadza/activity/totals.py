@@ -11,7 +11,7 @@ from django.db.models.functions import Cast, Coalesce, TruncMonth
 
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.activity.months import add_months, get_month_start
-from zadza.activity.selectors import FILL_TYPES, list_entries
+from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
 from zadza.common.quantities import ZERO
 
 MONTH_COUNT = 6
@@ -21,7 +21,7 @@ REFUND_LOOKBACK = timedelta(days=2)
 _IS_PURCHASE = Q(type=ActivityType.PURCHASE)
 # A late payment never counted as spending, so crediting it must not reduce the total.
 _IS_REFUND = Q(type=ActivityType.REFUND) & ~Q(details__reason=RefundReason.LATE_PAYMENT)
-_IS_STANDING_FILL = Q(type__in=FILL_TYPES, is_reversed=False)
+_IS_STANDING_REDEMPTION = Q(type__in=REDEMPTION_TYPES, is_reversed=False)
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,7 @@ def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> lis
         .annotate(
             spent=_sum_where("amount", _IS_PURCHASE) - _sum_where("amount", _IS_REFUND),
             bought=_sum_where("litres", _IS_PURCHASE) - _sum_where("litres", _IS_REFUND),
-            used=_sum_where("litres", _IS_STANDING_FILL),
+            used=_sum_where("litres", _IS_STANDING_REDEMPTION),
         )
     )
     # A refund of fuel that was received, or bought long before, can exceed a month's purchases.

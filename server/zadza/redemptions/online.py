@@ -112,5 +112,5 @@ def _is_same_request(stored: Redemption, attendant: User, pass_code: str, litres
     other_passes = FuelPass.objects.filter(code.build_pass_filter())
     if stored.fuel_pass_id:
         other_passes = other_passes.exclude(id=stored.fuel_pass_id)
-    is_same_fill = stored.attendant_id == attendant.id and stored.litres == litres
-    return is_same_fill and not other_passes.exists()
+    is_same_redemption = stored.attendant_id == attendant.id and stored.litres == litres
+    return is_same_redemption and not other_passes.exists()

@@ -56,13 +56,13 @@ def _close_station_weeks(station_id: UUID, current_week: date) -> None:
 
 def _list_due_redemptions(station: Station, *, is_reversal: bool) -> QuerySet[Redemption]:
     lines = StatementLine.objects.filter(redemption=OuterRef("pk"))
-    has_fill_line = Exists(lines.filter(is_reversal=False))
+    has_redemption_line = Exists(lines.filter(is_reversal=False))
     if is_reversal:
         has_reversal_line = Exists(lines.filter(is_reversal=True))
         return station.redemptions.filter(
-            has_fill_line, ~has_reversal_line, status=RedemptionStatus.REVERSED
+            has_redemption_line, ~has_reversal_line, status=RedemptionStatus.REVERSED
         )
-    return station.redemptions.filter(IS_PAYABLE, ~has_fill_line)
+    return station.redemptions.filter(IS_PAYABLE, ~has_redemption_line)
 
 
 def _find_earliest_change(station: Station) -> datetime | None:

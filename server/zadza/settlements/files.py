@@ -28,14 +28,14 @@ def load_statement_csv(statement: Statement) -> bytes:
 def _list_rows(statement: Statement) -> Iterator[list[object]]:
     lines = statement.lines.select_related("redemption")
     for line in lines.order_by("redemption__redeemed_at", "id").iterator():
-        fill = line.redemption
+        redemption = line.redemption
         yield [
-            str(fill.id),
-            fill.redeemed_at,
+            str(redemption.id),
+            redemption.redeemed_at,
             "Reversal" if line.is_reversal else "Fill",
-            Grade(fill.grade).label,
+            Grade(redemption.grade).label,
             line.litres,
-            fill.price_per_litre,
+            redemption.price_per_litre,
             line.amount,
         ]
     yield [None, None, "Total", None, statement.litres, None, statement.amount]

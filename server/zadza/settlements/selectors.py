@@ -13,7 +13,7 @@ def sum_lines_by_grade(statement: Statement) -> QuerySet[Any]:
     return (
         statement.lines.values(grade=F("redemption__grade"))
         .annotate(
-            fill_count=Count("id", filter=Q(is_reversal=False)),
+            redemption_count=Count("id", filter=Q(is_reversal=False)),
             reversal_count=Count("id", filter=Q(is_reversal=True)),
             total_litres=Sum("litres"),
             total_amount=Sum("amount"),

@@ -1,7 +1,6 @@
 from zadza.back_office.admin import (
     customers,
     debts,
-    fills,
     ledger,
     operator_log,
     operators,
@@ -9,6 +8,7 @@ from zadza.back_office.admin import (
     pauses,
     prices,
     purchases,
+    redemptions,
     statements,
     stations,
 )
@@ -16,7 +16,6 @@ from zadza.back_office.admin import (
 __all__ = [
     "customers",
     "debts",
-    "fills",
     "ledger",
     "operator_log",
     "operators",
@@ -24,6 +23,7 @@ __all__ = [
     "pauses",
     "prices",
     "purchases",
+    "redemptions",
     "statements",
     "stations",
 ]

@@ -5,9 +5,9 @@ from django.contrib import admin
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.tables import (
-    build_fill_table,
     build_ledger_table,
     build_pass_table,
+    build_redemption_table,
     render_pass_status,
 )
 from zadza.back_office.lineage import list_ancestors, list_children
@@ -54,11 +54,11 @@ class PassAdmin(ReadOnlyAdmin):
         }
 
     def list_tables(self, request: Any, fuel_pass: FuelPass) -> list[Table]:
-        fill_list_url = build_list_url(Redemption, fuel_pass=fuel_pass.id)
+        redemption_list_url = build_list_url(Redemption, fuel_pass=fuel_pass.id)
         return [
             build_pass_table("Came from", list_ancestors(fuel_pass)),
             build_pass_table("Became", list_children(fuel_pass)),
-            build_fill_table(fuel_pass.redemptions.all(), fill_list_url),
+            build_redemption_table(fuel_pass.redemptions.all(), redemption_list_url),
             build_ledger_table(pass_id=fuel_pass.id),
         ]
 

@@ -140,7 +140,7 @@ def _build_grade_table(statement: Statement) -> Table:
     rows = [
         [
             Grade(row["grade"]).label,
-            row["fill_count"],
+            row["redemption_count"],
             row["reversal_count"],
             format_volume(row["total_litres"]),
             format_amount(row["total_amount"]),

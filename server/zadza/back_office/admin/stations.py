@@ -12,7 +12,7 @@ from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
 from zadza.back_office.admin.fields import LitresField
 from zadza.back_office.admin.operations import Operation, OperationForm
-from zadza.back_office.admin.tables import build_fill_table
+from zadza.back_office.admin.tables import build_redemption_table
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
     Table,
@@ -99,7 +99,7 @@ class StationAdmin(BaseAdmin):
         return [
             _build_attendant_table(station, can_manage=can_manage),
             *([_build_invite_table(station)] if can_manage else []),
-            build_fill_table(
+            build_redemption_table(
                 station.redemptions.all(), build_list_url(Redemption, station=station.id)
             ),
         ]

@@ -35,10 +35,10 @@ def render_pass_status(fuel_pass: FuelPass) -> str:
     return render_status(PassStatus(fuel_pass.current_status).label)
 
 
-def render_fill_status(fill: Redemption) -> str:
-    if fill.status != RedemptionStatus.REJECTED_CONFLICT:
-        return render_status(fill.get_status_display())
-    return render_status(fill.get_resolution_display() or "Open conflict")
+def render_redemption_status(redemption: Redemption) -> str:
+    if redemption.status != RedemptionStatus.REJECTED_CONFLICT:
+        return render_status(redemption.get_status_display())
+    return render_status(redemption.get_resolution_display() or "Open conflict")
 
 
 def render_purchase_status(purchase: Purchase) -> str:
@@ -68,16 +68,17 @@ def build_pass_table(
     return Table(title, ["Pass", "Owner", "Left", "Status", "Created"], rows, empty_text, list_url)
 
 
-def build_fill_table(fills: QuerySet[Redemption], list_url: str) -> Table:
+def build_redemption_table(redemptions: QuerySet[Redemption], list_url: str) -> Table:
+    newest_first = redemptions.select_related("station").order_by("-changed_at")
     rows = [
         [
-            render_link(fill),
-            render_link(fill.station),
-            fill.get_mode_display(),
-            render_fill_status(fill),
-            format_time(fill.redeemed_at),
+            render_link(redemption),
+            render_link(redemption.station),
+            redemption.get_mode_display(),
+            render_redemption_status(redemption),
+            format_time(redemption.redeemed_at),
         ]
-        for fill in fills.select_related("station").order_by("-changed_at")[:TABLE_ROW_LIMIT]
+        for redemption in newest_first[:TABLE_ROW_LIMIT]
     ]
     headers = ["Fill", "Station", "Mode", "Status", "Dispensed"]
     return Table("Fills", headers, rows, "No fills yet.", list_url)

@@ -7,7 +7,7 @@ from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
-from zadza.back_office.admin.tables import build_ledger_table, render_fill_status
+from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
 from zadza.back_office.presentation import (
     Table,
     format_amount,
@@ -54,14 +54,14 @@ class ResolutionForm(ReasonForm):
 
 
 @admin.register(Redemption)
-class FillAdmin(ReadOnlyAdmin):
+class RedemptionAdmin(ReadOnlyAdmin):
     list_display = [
         build_column("Fill", str),
-        build_column("Station", lambda fill: render_link(fill.station)),
-        build_column("Owner", lambda fill: render_link(fill.owner)),
+        build_column("Station", lambda redemption: render_link(redemption.station)),
+        build_column("Owner", lambda redemption: render_link(redemption.owner)),
         "mode",
-        build_column("Status", render_fill_status),
-        build_column("Dispensed", lambda fill: format_time(fill.redeemed_at)),
+        build_column("Status", render_redemption_status),
+        build_column("Dispensed", lambda redemption: format_time(redemption.redeemed_at)),
     ]
     list_filter = [
         build_state_filter(
@@ -76,30 +76,32 @@ class FillAdmin(ReadOnlyAdmin):
     ordering = ["-synced_at"]
     actions_detail = ["resolve", "reverse"]
 
-    def list_facts(self, fill: Redemption) -> Facts:
+    def list_facts(self, redemption: Redemption) -> Facts:
         facts: Facts = {
-            "Status": render_fill_status(fill),
-            "Station": render_link(fill.station),
-            "Attendant": render_link(fill.attendant),
-            "Owner": render_link(fill.owner),
-            "Pass": render_link(fill.fuel_pass),
-            "Price per litre": format_price(fill.price_per_litre),
-            f"Dispensed {fill.mode}": format_time(fill.redeemed_at),
-            "Recorded": format_time(fill.synced_at),
+            "Status": render_redemption_status(redemption),
+            "Station": render_link(redemption.station),
+            "Attendant": render_link(redemption.attendant),
+            "Owner": render_link(redemption.owner),
+            "Pass": render_link(redemption.fuel_pass),
+            "Price per litre": format_price(redemption.price_per_litre),
+            f"Dispensed {redemption.mode}": format_time(redemption.redeemed_at),
+            "Recorded": format_time(redemption.synced_at),
         }
-        if fill.conflict_reason:
-            facts["Conflict"] = fill.get_conflict_reason_display()
+        if redemption.conflict_reason:
+            facts["Conflict"] = redemption.get_conflict_reason_display()
         return facts
 
-    def list_tables(self, request: Any, fill: Redemption) -> list[Table]:
+    def list_tables(self, request: Any, redemption: Redemption) -> list[Table]:
         rows = [
             [render_link(line.statement), format_volume(line.litres), format_amount(line.amount)]
-            for line in fill.statement_lines.select_related("statement__station").order_by("id")
+            for line in redemption.statement_lines.select_related("statement__station").order_by(
+                "id"
+            )
             if request.user.has_perm("settlements.view_statement")
         ]
         return [
             Table("Statements", ["Statement", "Litres", "Amount"], rows),
-            build_ledger_table(reference_id=fill.id),
+            build_ledger_table(reference_id=redemption.id),
         ]
 
     @Operation(
@@ -109,10 +111,12 @@ class FillAdmin(ReadOnlyAdmin):
         explanation="Charging takes the litres from the owner’s passes, now or when they next get "
         "fuel. A station that is paid has the fill in its next statement.",
         form_class=ResolutionForm,
-        is_available=lambda fill: fill.is_open_conflict,
+        is_available=lambda redemption: redemption.is_open_conflict,
     )
-    def resolve(self, request: Any, fill: Redemption, values: dict[str, Any]) -> str:
-        resolve_conflict(fill.id, Resolution(values["resolution"]), grade=values.get("grade", ""))
+    def resolve(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        resolve_conflict(
+            redemption.id, Resolution(values["resolution"]), grade=values.get("grade", "")
+        )
         return "The conflict is resolved."
 
     @Operation(
@@ -121,8 +125,8 @@ class FillAdmin(ReadOnlyAdmin):
         permission="redemptions.reverse_redemption",
         explanation="The owner gets back any litres that they were charged, and the station isn’t "
         "paid. If a statement already lists the fill, the next one deducts it.",
-        is_available=lambda fill: fill.status != RedemptionStatus.REVERSED,
+        is_available=lambda redemption: redemption.status != RedemptionStatus.REVERSED,
     )
-    def reverse(self, request: Any, fill: Redemption, values: dict[str, Any]) -> str:
-        reverse_redemption(fill.id)
+    def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        reverse_redemption(redemption.id)
         return "The fill is reversed."
