@@ -56,7 +56,7 @@ def sync_redemptions(*, attendant_id: UUID, items: Sequence[SyncItem]) -> dict[U
     if not assignments:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
 
-    results = {}
+    results: dict[UUID, Redemption] = {}
     for batch_items in _split_after_reversals(items):
         results |= _apply_items(attendant_id, assignments, batch_items)
         last_item = batch_items[-1]
