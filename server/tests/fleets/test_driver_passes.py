@@ -202,3 +202,9 @@ def test_debt_takes_the_owners_portion_before_the_drivers(user, client, attendan
     sync(attendant, item)
 
     assert list_own_balances(client) == ["15.0"]
+
+
+def test_voucher_used_offline_charges_nobody(attendant, driver_pass):
+    [result] = sync(attendant, build_sync_item(issue_token(driver_pass), 5))
+
+    assert (result["conflictReason"], result["resolution"]) == ("over_offline_cap", "")

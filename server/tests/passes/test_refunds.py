@@ -1,6 +1,7 @@
 from datetime import timedelta
 from decimal import Decimal
 
+from tests.factories import buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     get_error,
@@ -69,3 +70,13 @@ def test_redemption_and_refund_exclude_each_other(client, attendant, fuel_pass):
 
     assert [response.status_code for response in responses] in ([201, 409], [409, 200])
     assert_ledger_balances()
+
+
+def test_buyer_cannot_refund_a_merged_pass(user, client, fuel_pass):
+    merged_pass = client.post(
+        "/passes/merge", {"passIds": [fuel_pass.id, buy_pass(user).id]}
+    ).json()
+
+    response = client.post(f"/passes/{merged_pass['id']}/refund")
+
+    assert get_error(response) == (409, "pass_not_refundable")

@@ -239,3 +239,10 @@ def test_receipt_that_could_not_be_queued_is_sent_by_the_next_run(
     announce_redemptions()
 
     assert len(list_sms(user.phone)) == 1
+
+
+def test_inactive_station_cannot_redeem(attendant, fuel_pass):
+    attendant.station.active = False
+    attendant.station.save()
+
+    assert get_error(redeem(attendant, fuel_pass.short_code, 5)) == (403, "station_inactive")

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from tests.factories import buy_pass, create_attendant
+from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -59,6 +59,18 @@ def test_litres_of_a_split_pass_return_on_a_new_pass(client, attendant, fuel_pas
     reverse(attendant, redemption_id)
 
     assert FuelPass.objects.get(remaining_litres=8).expires_at == fuel_pass.expires_at
+    assert_ledger_balances()
+
+
+def test_litres_of_a_claimed_pass_return_to_the_sender(user, client, attendant, fuel_pass):
+    redemption_id = record_redemption(attendant, fuel_pass, 8)
+    transfer = client.post("/transfers", {"passId": fuel_pass.id, "litres": "12"}).json()
+    recipient = UserFactory()
+    create_client(recipient).post(f"/transfers/{transfer['claimToken']}/claim")
+
+    reverse(attendant, redemption_id)
+
+    assert (sum_usable_litres(user), sum_usable_litres(recipient)) == (8, 12)
     assert_ledger_balances()
 
 

@@ -184,6 +184,16 @@ def test_attendant_cannot_exceed_a_cap_across_batches(user, attendant):
     assert reload(large_pass).remaining_litres == 160
 
 
+def test_tokens_of_split_portions_share_the_owner_cap(client, attendant, fuel_pass, token):
+    first_item = build_sync_item(token, 20)
+    response = client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["10", "10"]})
+    second_item = build_sync_item(response.json()["passes"][0]["offlineToken"], 10)
+
+    results = sync(attendant, first_item, second_item)
+
+    assert get_outcomes(results) == ["litres_unavailable", "over_offline_cap"]
+
+
 def test_token_refreshed_after_sync_has_a_new_cap(user, attendant):
     large_pass = buy_pass(user, litres=200)
     sync(attendant, build_sync_item(issue_token(large_pass), 60))
