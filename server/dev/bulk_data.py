@@ -30,10 +30,11 @@ HISTORY_DAYS = 300
 
 COPIED_MODELS = [User, FuelPass, Purchase, Redemption, LedgerEntry, ActivityEntry]
 SHARED_COLUMNS = {"attendant_id", "station_id"}
+# No generated reference or short code contains `U`, so a copy cannot equal an original.
 UNIQUE_TEXT_EXPRESSIONS = {
     "phone": f"'+' || (phone::bigint + copy_index * {OWNER_COUNT})",
-    "reference": "left(reference, 11) || lpad(copy_index::text, 4, '0')",
-    "short_code": "left(short_code, 6) || lpad(copy_index::text, 4, '0')",
+    "reference": "left(reference, 12) || 'U' || lpad(copy_index::text, 3, '0')",
+    "short_code": "left(short_code, 6) || 'U' || lpad(copy_index::text, 3, '0')",
 }
 
 

@@ -11,7 +11,7 @@ class Command(BaseCommand):
     help = "Fills an empty database with passes and fills for the benchmarks."
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("pass_count", type=int, help="A multiple of 1,000.")
+        parser.add_argument("pass_count", type=int, help="A multiple of 1,000, up to 1,000,000.")
 
     def handle(self, *args: Any, **options: Any) -> None:
         if Station.objects.exists():
