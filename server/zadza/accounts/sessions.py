@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from django.db import transaction
@@ -11,6 +12,14 @@ from zadza.common.errors import ForbiddenError
 
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
+
+# Every request runs this query, and each selected column adds to its cost.
+_SESSIONS_WITH_USER = Session.objects.select_related("user__station").only(
+    "renewed_at",
+    *(f"user__{field.name}" for field in User._meta.fields),
+    "user__station__name",
+    "user__station__active",
+)
 
 
 class SessionToken(Token):
@@ -28,8 +37,9 @@ def start_session(user: User, *, device_name: str = "") -> str:
 def find_session(token: str) -> Session | None:
     """Return the session of a valid token, with its user and the user's station."""
     try:
-        session_id = SessionToken(token)["sid"]  # type: ignore[arg-type]
-        session = Session.objects.select_related("user__station").get(id=session_id)
+        verified_token = _verify_signature(token)
+        verified_token.check_exp(current_time=timezone.now())
+        session = _SESSIONS_WITH_USER.get(id=verified_token["sid"])
     except (TokenError, Session.DoesNotExist):
         return None
     return None if session.user.is_suspended or session.user.is_deleted else session
@@ -49,6 +59,12 @@ def set_suspension(user_id: UUID, *, is_suspended: bool) -> None:
     User.objects.filter(id=user_id).update(is_suspended=is_suspended)
     if is_suspended:
         Session.objects.filter(user_id=user_id).delete()
+
+
+@lru_cache(maxsize=4096)
+def _verify_signature(token: str) -> SessionToken:
+    """A device sends the same token all day. Expiry and revocation are checked on every request."""
+    return SessionToken(token)  # type: ignore[arg-type]
 
 
 def _issue_token(session: Session) -> str:

@@ -24,6 +24,11 @@ FAILED_LOOKUP_LIMIT = RateLimit(
     message="Too many unknown codes. Scan the QR code, or wait a few minutes.",
 )
 
+# Each selected column adds to the cost of a redemption, so this selects only those that it reads.
+_PASSES_TO_DEBIT = FuelPass.objects.select_for_update(no_key=True).only(
+    "owner", "grade", "status", "remaining_litres", "remaining_cost", "code_version", "expires_at"
+)
+
 
 def look_up_pass(*, attendant: User, pass_code: str) -> FuelPass:
     get_attendant_station(attendant)
@@ -71,7 +76,7 @@ def _create_redemption(
     attendant: User, redemption_id: UUID, code: PassCode, litres: Decimal
 ) -> Redemption:
     station = get_attendant_station(attendant)
-    fuel_pass = get_code_pass(FuelPass.objects.select_for_update(no_key=True), code, attendant.id)
+    fuel_pass = get_code_pass(_PASSES_TO_DEBIT, code, attendant.id)
     require_redeemable(fuel_pass, code, attendant.id)
     require_litres(fuel_pass, litres)
     now = timezone.now()
