@@ -56,3 +56,14 @@ def test_pass_first_seen_near_expiry_gets_one_reminder(user, fuel_pass, clock):
     send_expiry_reminders()
 
     assert len(list_sms(user.phone)) == 1
+
+
+@transactional
+def test_passes_that_expire_together_share_one_reminder(user, client, fuel_pass, clock):
+    client.post(f"/passes/{fuel_pass.id}/split", {"portions": [5, 5, 10]})
+    clock.move_to(fuel_pass.expires_at - timedelta(days=30))
+
+    send_expiry_reminders()
+
+    [text] = list_sms(user.phone)
+    assert text.startswith("Zadza: 20 L of your Unleaded expires on")

@@ -1,10 +1,13 @@
+from collections import defaultdict
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import date, timedelta
+from decimal import Decimal
 from functools import partial
 
 from django.db.models import Q, Sum
 from django.utils import timezone
 
+from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.batches import process_in_batches
 from zadza.common.quantities import format_litres
@@ -17,9 +20,9 @@ from zadza.passes.models import FuelPass, PassStatus
 REMINDER_DAYS = [7, 30]
 
 REMINDER_SMS = SmsTemplate(
-    en="Zadza: your {grade} pass with {litres} left expires on {date}. Use it before then.",
-    sn="Zadza: pasi yako ye{grade} ine {litres} inopera musi wa{date}. Ishandise isati yapera.",
-    nd="Zadza: ipasi yakho ye{grade} ele-{litres} iphela mhlaka {date}. Isebenzise ingakapheli.",
+    en="Zadza: {litres} of your {grade} expires on {date}. Use it before then.",
+    sn="Zadza: {litres} ye{grade} yako inopera musi wa{date}. Ishandise isati yapera.",
+    nd="Zadza: {litres} ye{grade} yakho iphela mhlaka {date}. Isebenzise ingakapheli.",
 )
 
 
@@ -70,20 +73,22 @@ def send_due_reminders() -> None:
             Q(reminder_days=None) | Q(reminder_days__gt=days),
             expires_at__lte=timezone.now() + timedelta(days=days),
         )
-        process_in_batches(due_passes.select_related("owner"), partial(_remind_batch, days=days))
+        due_passes = due_passes.select_related("owner").order_by("owner_id", "expires_at")
+        process_in_batches(due_passes, partial(_remind_batch, days=days))
 
 
 def _remind_batch(passes: Sequence[FuelPass], *, days: int) -> None:
+    """The portions of a split or bulk send expire together, and share one message."""
     FuelPass.objects.filter(id__in=[row.id for row in passes]).update(reminder_days=days)
-    for fuel_pass in passes:
-        _send_reminder(fuel_pass)
-
-
-def _send_reminder(fuel_pass: FuelPass) -> None:
-    text = REMINDER_SMS.render(
-        fuel_pass.owner.language,
-        grade=fuel_pass.get_grade_display(),
-        litres=format_litres(fuel_pass.remaining_litres),
-        date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
-    )
-    queue_sms(phone=fuel_pass.owner.phone, text=text)
+    litres_by_reminder: dict[tuple[User, str, date], Decimal] = defaultdict(Decimal)
+    for row in passes:
+        reminder = (row.owner, row.get_grade_display(), timezone.localdate(row.expires_at))
+        litres_by_reminder[reminder] += row.remaining_litres
+    for (owner, grade, expiry_date), litres in litres_by_reminder.items():
+        text = REMINDER_SMS.render(
+            owner.language,
+            grade=grade,
+            litres=format_litres(litres),
+            date=f"{expiry_date:%d/%m/%Y}",
+        )
+        queue_sms(phone=owner.phone, text=text)
