@@ -1,4 +1,5 @@
 import {
+  A4_PAGE,
   API_URL,
   captureScreen,
   captureWhenVisible,
@@ -91,7 +92,7 @@ test('receipts', async ({ openSignedInApp }) => {
 
   await clickButton(page, 'Share receipt');
   await page.setContent(await controlDevice(page, ({ sharing }) => sharing.sharedPdfs[0].html));
-  await captureScreen(page, 'receipt-pdf');
+  await captureScreen(page, 'receipt-pdf', [A4_PAGE]);
 });
 
 test('a new fill', async ({ openSignedInApp }) => {

@@ -1,9 +1,8 @@
 import {
   API_URL,
   callApi,
-  captureScreen,
+  captureWhenVisible,
   createAccount,
-  expect,
   goOffline,
   goOnline,
   scanQrCode,
@@ -13,34 +12,29 @@ import { createCustomer, enterLitres, openScanner, recordFill } from '../support
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('linking', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ path: '/attendant' });
-  await captureWithText(page, 'Join your station', 'link');
+  await captureWhenVisible(page, 'Join your station', 'link');
   await page.getByLabel('Invite code').fill('7K4M9 Q2XHT');
   await press(page, 'Join station');
-  await captureWithText(page, /don’t recognise/, 'link-error');
+  await captureWhenVisible(page, /don’t recognise/, 'link-error');
 });
 
 test('an online fill', async ({ openSignedInApp }) => {
   const { pass } = await createCustomer();
   const { page } = await openScanner(openSignedInApp);
-  await captureWithText(page, 'Point at the customer’s code', 'scanner');
+  await captureWhenVisible(page, 'Point at the customer’s code', 'scanner');
   await press(page, /Today/);
-  await captureWithText(page, 'No fills yet today', 'shift-empty');
+  await captureWhenVisible(page, 'No fills yet today', 'shift-empty');
   await press(page, 'Back');
 
   await scanQrCode(page, 'https://example.com/menu');
-  await captureWithText(page, /isn’t a Zadza code/, 'refusal');
+  await captureWhenVisible(page, /isn’t a Zadza code/, 'refusal');
   await press(page, 'Scan again');
   await press(page, 'Type the code');
   await page.getByLabel('Pass code').fill('7K4M9 Q2XHT');
   await press(page, 'Check pass');
-  await captureWithText(page, /No pass has that code/, 'short-code-error');
+  await captureWhenVisible(page, /No pass has that code/, 'short-code-error');
 
   await page.route(`${API_URL}/redemptions/lookup`, async (route) => {
     const response = await route.fetch();
@@ -50,14 +44,14 @@ test('an online fill', async ({ openSignedInApp }) => {
   await page.getByLabel('Pass code').fill(pass.shortCode);
   await press(page, 'Check pass');
   await enterLitres(page, '8');
-  await captureWithText(page, '12 L will be left', 'record');
+  await captureWhenVisible(page, '12 L will be left', 'record');
   await press(page, 'Close');
-  await captureWithText(page, 'Leave without recording?', 'record-discard');
+  await captureWhenVisible(page, 'Leave without recording?', 'record-discard');
   await press(page, 'Keep editing');
   await press(page, 'Confirm 8 L');
-  await captureWithText(page, 'Fill recorded', 'result');
+  await captureWhenVisible(page, 'Fill recorded', 'result');
   await press(page, 'Reverse this fill');
-  await captureWithText(page, /Reverse 8 L/, 'reversal');
+  await captureWhenVisible(page, /Reverse 8 L/, 'reversal');
 });
 
 test('offline fills and a conflict', async ({ openSignedInApp }) => {
@@ -66,23 +60,23 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   const { page } = await openScanner(openSignedInApp);
   await goOffline(page);
   await recordFill(page, dieselPass.offlineToken, '42.5');
-  await captureWithText(page, 'Fill saved', 'result-queued');
+  await captureWhenVisible(page, 'Fill saved', 'result-queued');
   await press(page, 'Next customer');
   await recordFill(page, pass.offlineToken, '15');
   await press(page, 'Next customer');
-  await captureWithText(page, '2 waiting', 'scanner-offline');
+  await captureWhenVisible(page, '2 waiting', 'scanner-offline');
 
   await scanQrCode(page, pass.offlineToken);
   await enterLitres(page, '10');
-  await captureWithText(page, /over the offline limit/, 'record-over-limit');
+  await captureWhenVisible(page, /over the offline limit/, 'record-over-limit');
   await press(page, 'Close');
   await scanQrCode(page, pass.shortCode);
-  await captureWithText(page, 'Connection needed', 'refusal-connection');
+  await captureWhenVisible(page, 'Connection needed', 'refusal-connection');
   await press(page, 'Scan again');
   await press(page, 'Station menu');
-  await captureWithText(page, /Sync your 2 waiting fills/, 'menu-offline');
+  await captureWhenVisible(page, /Sync your 2 waiting fills/, 'menu-offline');
   await press(page, /Today’s fills/);
-  await captureWithText(page, '2 fills are waiting to sync.', 'shift-queued');
+  await captureWhenVisible(page, '2 fills are waiting to sync.', 'shift-queued');
   await press(page, 'Back');
   await press(page, 'Back');
 
@@ -90,27 +84,55 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   const body = { id: crypto.randomUUID(), passCode: pass.shortCode, litres: '10' };
   await callApi('POST', '/redemptions', { token, body });
   await goOnline(page);
-  await captureWithText(page, 'Review', 'scanner-conflict');
+  await captureWhenVisible(page, 'Review', 'scanner-conflict');
   await press(page, 'Review');
-  await captureWithText(page, 'Conflicts', 'shift');
+  await captureWhenVisible(page, 'Conflicts', 'shift');
   await press(page, /Unleaded.*Conflict/);
-  await captureWithText(page, /no longer had these litres/, 'conflict');
+  await captureWhenVisible(page, /no longer had these litres/, 'conflict');
 });
 
 test('a denied camera and the station menu', async ({ openSignedInApp }) => {
   const { page } = await openScanner(openSignedInApp, {
     setUpDevice: ({ camera }) => camera.denyPermission(),
   });
-  await captureWithText(page, 'The camera is off', 'camera-denied');
+  await captureWhenVisible(page, 'The camera is off', 'camera-denied');
   await goOffline(page);
-  await captureWithText(page, 'Turn on the camera', 'camera-denied-offline');
+  await captureWhenVisible(page, 'Turn on the camera', 'camera-denied-offline');
   await goOnline(page);
 
   await press(page, 'Station menu');
-  await captureWithText(page, 'Diesel', 'menu');
+  await captureWhenVisible(page, 'Diesel', 'menu');
   await press(page, 'Leave this station');
-  await captureWithText(page, /need a new invite code/, 'leave');
+  await captureWhenVisible(page, /need a new invite code/, 'leave');
   await press(page, 'Cancel');
   await press(page, 'Switch to my passes');
-  await captureWithText(page, 'No passes yet', 'shortcut');
+  await captureWhenVisible(page, 'No passes yet', 'shortcut');
+});
+
+test('loading', async ({ openSignedInApp }) => {
+  const { page } = await openScanner(openSignedInApp);
+  await page.route(`${API_URL}/attendant/stock`, () => {});
+  await press(page, 'Station menu');
+  await captureWhenVisible(page, 'Fuel in stock', 'menu-loading');
+
+  await page.evaluate(() => localStorage.removeItem('cache.getMe'));
+  await page.route(`${API_URL}/me`, () => {});
+  await page.reload();
+  await captureWhenVisible(page, 'Attendant mode', 'loading');
+});
+
+test('a 1,000 L pass and full storage', async ({ openSignedInApp }) => {
+  const { pass } = await createCustomer({ litres: 1000 });
+  const { page } = await openScanner(openSignedInApp);
+  await scanQrCode(page, pass.offlineToken);
+  await enterLitres(page, '999.5');
+  await captureWhenVisible(page, 'Confirm 999.5 L', 'record-large-values');
+
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage is full.', 'QuotaExceededError');
+    };
+  });
+  await press(page, 'Confirm 999.5 L');
+  await captureWhenVisible(page, /use its storage/, 'record-storage-error');
 });

@@ -1,4 +1,5 @@
 import {
+  A4_PAGE,
   API_URL,
   callApi,
   captureScreen,
@@ -82,7 +83,7 @@ test('drivers and batches', async ({ openApp }) => {
   await captureWhenVisible(page, "You're offline", 'driver-offline');
 
   await page.setContent(await controlDevice(page, ({ sharing }) => sharing.sharedPdfs[0].html));
-  await captureScreen(page, 'voucher');
+  await captureScreen(page, 'voucher', [A4_PAGE]);
 });
 
 test('bulk send', async ({ openApp }) => {

@@ -135,8 +135,14 @@ test('long names and large values', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({
     displayName: 'Nokuthula-Tinotendaishe Mukwazhe-Sibanda',
     credit: '12480.50',
-    passes: Array.from({ length: 12 }, () => ({ grade: 'unleaded', litres: 1000 })),
+    passes: Array.from({ length: 100 }, () => ({ grade: 'unleaded', litres: 1000 })),
   });
 
-  await captureWhenVisible(page, '12,000 L', 'passes-large-values');
+  await captureWhenVisible(page, '100,000 L', 'passes-large-values');
+  await clickButton(page, 'Fill up');
+  await captureWhenVisible(page, /Offline ready/, 'code-large-values');
+
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await captureWhenVisible(page, /Mukwazhe-Sibanda/, 'profile-long-name');
 });

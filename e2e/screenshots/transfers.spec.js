@@ -1,10 +1,10 @@
 import {
   API_URL,
-  captureScreen,
+  captureWhenVisible,
   controlDevice,
   createAccount,
   createPhoneNumber,
-  expect,
+  editResponses,
   goOffline,
   runManagementCommand,
   test,
@@ -25,11 +25,6 @@ const OWNER = {
 const clickButton = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 const getClaimPath = (transfer) => `/claim/${transfer.claimToken}`;
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('split', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp(OWNER);
@@ -158,4 +153,42 @@ test('link page', async ({ openApp }) => {
   await closeTransfer(transfer, 'claim', await createAccount());
   await page.reload();
   await captureWhenVisible(page, /has been claimed/, 'link-page-claimed');
+});
+
+test('loading and error', async ({ openApp }) => {
+  const { transfer } = await createTransfer();
+  const page = await openApp({ account: await createAccount() });
+  const pendingRoutes = [];
+  await page.route(`${API_URL}/transfers/${transfer.claimToken}`, (route) =>
+    pendingRoutes.push(route),
+  );
+  await page.goto(getClaimPath(transfer));
+  await captureWhenVisible(page, 'Claim fuel', 'claim-loading');
+
+  await pendingRoutes.at(-1).fulfill({ status: 500, json: { code: 'server_error' } });
+  await captureWhenVisible(page, "That didn't load", 'claim-error');
+});
+
+test('debt', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ passes: [{ grade: 'blend', litres: 20 }] });
+  await editResponses(page, `${API_URL}/me`, (user) => ({
+    ...user,
+    debts: [{ grade: 'diesel', litres: '7.5' }],
+  }));
+  await page.reload();
+  await clickButton(page, 'Send');
+  await captureWhenVisible(page, 'You owe fuel', 'send-debt');
+});
+
+test('long names and large values', async ({ openApp }) => {
+  const { transfer } = await createTransfer({
+    displayName: 'Nokuthula-Tinotendaishe Mukwazhe-Sibanda',
+  });
+  const account = await createAccount({ passes: [{ grade: 'unleaded', litres: 1000 }] });
+  const page = await openApp({ account, path: getClaimPath(transfer) });
+  await captureWhenVisible(page, /sent you fuel/, 'claim-long-name');
+
+  await page.goto('/');
+  await clickButton(page, 'Send');
+  await captureWhenVisible(page, 'Litres to send', 'send-large-values');
 });

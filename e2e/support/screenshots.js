@@ -1,45 +1,41 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/environment';
+import { checkAccessibility } from './accessibility';
 import { PHONES, emulatePhone } from './phones';
+import { runWithFontScale, waitForStableLayout } from './rendering';
 
 const COLOR_SCHEMES = ['dark', 'light'];
-// The safe-area library learns of new insets from a 50 ms CSS transition, and then renders again.
-const LAYOUT_DELAY_MS = 250;
+const LARGE_FONT_SCALE = 2;
 
-async function checkAccessibility(page, label) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-    .analyze();
-  const descriptions = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html}`),
-  );
-  expect.soft(descriptions, `accessibility violations in ${label}`).toEqual([]);
-}
+/** The screen on which to capture the HTML of a PDF. */
+export const A4_PAGE = { viewport: { width: 595, height: 842 }, insets: {} };
 
-async function captureVariant(page, label) {
-  const { file, project } = test.info();
-  const domain = path.basename(file, '.spec.js');
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+async function saveScreenshot(page, label) {
+  const domain = path.basename(test.info().file, '.spec.js');
+  await waitForStableLayout(page);
   await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', domain, `${label}.png`) });
-  if (project.name === 'accessibility') await checkAccessibility(page, label);
 }
 
 /**
  * Saves the current screen as screenshots/<domain>/<name>-<width>-<scheme>.png for each of
- * `screens` in both color schemes, and leaves the page on the last one in light mode.
+ * `screens` in both color schemes, and as <name>-large-text.png for the last one, on which it
+ * leaves the page in light mode. The accessibility project also runs axe on the last one.
  */
 export async function captureScreen(page, name, screens = [PHONES.small, PHONES.regular]) {
+  const isAccessibilityProject = test.info().project.name === 'accessibility';
   for (const phone of screens) {
     await emulatePhone(page, phone);
     for (const colorScheme of COLOR_SCHEMES) {
+      const label = `${name}-${phone.viewport.width}-${colorScheme}`;
       await page.emulateMedia({ colorScheme });
-      await captureVariant(page, `${name}-${phone.viewport.width}-${colorScheme}`);
+      await saveScreenshot(page, label);
+      if (isAccessibilityProject && phone === screens.at(-1)) await checkAccessibility(page, label);
     }
   }
+  await runWithFontScale(page, LARGE_FONT_SCALE, () => saveScreenshot(page, `${name}-large-text`));
 }
 
 export async function captureWhenVisible(page, text, name) {

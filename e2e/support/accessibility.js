@@ -1,0 +1,18 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+/** Fails the test at its end if axe finds a WCAG 2.1 A or AA violation on the current screen. */
+export async function checkAccessibility(page, label) {
+  // Legacy mode skips the extra page that only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_TAGS)
+    .analyze();
+  const descriptions = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+  );
+  expect.soft(descriptions, `accessibility violations in ${label}`).toEqual([]);
+}
