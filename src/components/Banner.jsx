@@ -35,23 +35,25 @@ export function Banner({
       style={{ backgroundColor: colors[background] }}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <Text variant="secondary" color={foreground} className="flex-1">
-        {Boolean(title) && (
-          <Text variant="secondaryBold" color={foreground}>
-            {title}{' '}
-          </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <Text variant="secondary" color={foreground} className="shrink grow basis-3/5">
+          {Boolean(title) && (
+            <Text variant="secondaryBold" color={foreground}>
+              {title}{' '}
+            </Text>
+          )}
+          {message}
+        </Text>
+        {actionLabel && (
+          <TextLink
+            label={actionLabel}
+            onPress={onAction}
+            color={foreground}
+            className="-my-3 max-w-full"
+          />
         )}
-        {message}
-      </Text>
-      {actionLabel && (
-        <TextLink
-          label={actionLabel}
-          onPress={onAction}
-          color={foreground}
-          className="-my-3 max-w-[40%]"
-        />
-      )}
-      {trailing}
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -39,7 +39,7 @@ function CardFace({ pass, texts, isSelected }) {
 
   return (
     <GradeSurface grade={pass.grade} isClosed={isClosed} className="gap-1 rounded-card px-4 py-3.5">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Icon name="water" size={18} style={{ color: accent }} />
         <Text variant="section" className="grow" style={{ color: accent }}>
           {texts.grade}

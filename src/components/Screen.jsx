@@ -2,7 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows, spacing } from '../constants/theme';
@@ -11,6 +12,7 @@ import { useRefreshControl } from '../hooks/useRefreshControl';
 import { ScreenHeader } from './ScreenHeader';
 
 const BodyInsetContext = createContext(0);
+const ROW_TRANSITION = LinearTransition.duration(200);
 
 function useBodyProps(onRefresh, gap = spacing.gap) {
   const bottomInset = useContext(BodyInsetContext);
@@ -32,9 +34,18 @@ function ScrollBody({ onRefresh, children }) {
   return <ScrollView {...useBodyProps(onRefresh)}>{children}</ScrollView>;
 }
 
-/** A FlatList with the page's margins and gaps, for a Screen with `isScrollable={false}`. */
+/**
+ * A FlatList with the page's margins and gaps, for a Screen with `isScrollable={false}`.
+ * Rows slide to their new position when the data changes, unless motion is reduced.
+ */
 export function ScreenList({ onRefresh, gap, ...props }) {
-  return <FlatList {...useBodyProps(onRefresh, gap)} {...props} />;
+  return (
+    <Animated.FlatList
+      itemLayoutAnimation={ROW_TRANSITION}
+      {...useBodyProps(onRefresh, gap)}
+      {...props}
+    />
+  );
 }
 
 function Footer({ isRaised, bottomInset, children }) {

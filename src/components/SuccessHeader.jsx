@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { useDevice } from '../device/DeviceContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { HeroHeader } from './HeroHeader';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ const CARD_OVERLAP = 56;
 /** The animated check mark, with the success haptic. */
 export function SuccessMark() {
   const { haptics } = useDevice();
+  const isShort = useIsShortScreen();
   const scale = useSharedValue(0.4);
   const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -23,8 +25,10 @@ export function SuccessMark() {
 
   return (
     <Animated.View style={markStyle}>
-      <View className="h-20 w-20 items-center justify-center rounded-full bg-charcoal">
-        <Icon name="checkmark" size={44} color="primary" />
+      <View
+        className={`items-center justify-center rounded-full bg-charcoal ${isShort ? 'h-14 w-14' : 'h-20 w-20'}`}
+      >
+        <Icon name="checkmark" size={isShort ? 32 : 44} color="primary" />
       </View>
     </Animated.View>
   );
@@ -32,13 +36,19 @@ export function SuccessMark() {
 
 /** The first child of a Screen with no `title`. `children` is one card over its lower edge. */
 export function SuccessHeader({ title, message, children }) {
+  const isShort = useIsShortScreen();
   useAnnouncement(title);
 
   return (
     <HeroHeader overlap={children ? CARD_OVERLAP : 0}>
-      <View className="items-center gap-2 pb-6 pt-8">
+      <View className={`items-center gap-2 ${isShort ? 'pb-1' : 'pb-6 pt-8'}`}>
         <SuccessMark />
-        <Text role="heading" variant="display" color="onPrimary" className="pt-1 text-center">
+        <Text
+          role="heading"
+          variant={isShort ? 'title' : 'display'}
+          color="onPrimary"
+          className="pt-1 text-center"
+        >
           {title}
         </Text>
         {Boolean(message) && (

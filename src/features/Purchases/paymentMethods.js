@@ -1,5 +1,6 @@
 import { i18n } from '../../locales/i18n';
 import { formatPhone, parsePhone } from '../../utils/phone';
+import { preventLineBreaks } from '../../utils/text';
 
 const WALLET_CALLING_CODE = '+263';
 const ECONET_NUMBER = /^\+263(77|78|79[01])/;
@@ -39,7 +40,7 @@ export function parseWalletPhone(text) {
 
 /** The wallet number for a sentence, in which it must not wrap. */
 export function formatWalletPhone({ walletPhone }) {
-  return formatPhone(walletPhone).replaceAll(' ', '\u00a0');
+  return preventLineBreaks(formatPhone(walletPhone));
 }
 
 /** EcoCash's prompt may not reach a line of another network. */

@@ -67,7 +67,7 @@ export function MonthlyCsvSheet({
             label={formatMonth(choice)}
             isSelected={choice === month}
             onPress={() => setMonth(choice)}
-            className="grow basis-2/5"
+            className="grow basis-2/5 !px-1"
           />
         ))}
       </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, IconCircle, Text } from '../../components';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export function CameraDenied({ canAskAgain, onEnable }) {
   const { t } = useTranslation('attendant');

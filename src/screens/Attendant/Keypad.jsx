@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
 import { DELETE_KEY } from '../../features/Attendant/litresEntry';
-import { useIsShortScreen } from './useIsShortScreen';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 const ROWS = [
   ['1', '2', '3'],

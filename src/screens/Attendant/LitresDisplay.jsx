@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, TextLink } from '../../components';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatLitres } from '../../utils/litres';
-import { useIsShortScreen } from './useIsShortScreen';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
 

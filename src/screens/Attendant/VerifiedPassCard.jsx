@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Badge, GradeSurface, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
-import { useIsShortScreen } from './useIsShortScreen';
 
 export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, driverPlate } }) {
   const { t } = useTranslation('attendant');

@@ -14,8 +14,7 @@ import { useVerifyOtpMutation } from '../../services/Auth/authApi';
 import { formatCountdown } from '../../utils/dates';
 import { getErrorText } from '../../utils/errorText';
 import { formatPhone } from '../../utils/phone';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { preventLineBreaks } from '../../utils/text';
 
 function ResendLink({ phone, initialSeconds, onSent, onError }) {
   const { t } = useTranslation('auth');
@@ -93,7 +92,7 @@ export function VerifyCodeScreen({ navigation, route }) {
       }
     >
       <Text color="textSecondary" className="pb-2">
-        {t('verify.instructions', { phone: formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE) })}
+        {t('verify.instructions', { phone: preventLineBreaks(formatPhone(phone)) })}
       </Text>
       <OtpField
         ref={fieldRef}

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, EmptyState, Logo, TextLink } from '../../components';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useOpenTab } from '../../navigation/useOpenTab';
-
-const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 export function NoPasses() {
   const { t } = useTranslation('passes');
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_ILLUSTRATION;
+  const isShort = useIsShortScreen();
 
   return (
     <EmptyState

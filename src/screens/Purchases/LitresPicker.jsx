@@ -67,7 +67,7 @@ export function LitresPicker({ text, errorKey, onChange }) {
       <View
         role="radiogroup"
         aria-label={t('buy.presetsLabel')}
-        className="flex-row flex-wrap gap-1"
+        className="flex-row flex-wrap gap-2"
       >
         {PRESET_LITRES.map((preset) => (
           <Chip
@@ -75,7 +75,7 @@ export function LitresPicker({ text, errorKey, onChange }) {
             label={formatLitres(preset * 10)}
             isSelected={litres === preset}
             onPress={() => setLitres(preset)}
-            className="grow !px-2"
+            className="grow !px-1.5"
           />
         ))}
       </View>

@@ -8,6 +8,7 @@ import { getOutcome } from '../../features/Purchases/outcome';
 import { selectTrackedPurchaseIds } from '../../features/Purchases/purchasesSlice';
 import { usePurchase } from '../../features/Purchases/usePurchase';
 import { useGetPendingPurchasesQuery } from '../../services/Purchases/purchasesApi';
+import { preventLineBreaks } from '../../utils/text';
 
 const POLLING_INTERVAL_MS = 5000;
 const MAX_BANNER_COUNT = 3;
@@ -29,7 +30,7 @@ function PurchaseBanner({ purchaseId }) {
       icon={icon}
       tone={tone}
       title={t(`banner.${name}`)}
-      message={describeFuel(purchase)}
+      message={preventLineBreaks(describeFuel(purchase))}
       actionLabel={t('banner.view')}
       onAction={() => navigation.navigate('Payment', { purchaseId })}
     />

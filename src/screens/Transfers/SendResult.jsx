@@ -4,6 +4,7 @@ import { describeFuel } from '../../features/Transfers/transferText';
 import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
 import { useGetTransferQuery } from '../../services/Transfers/transfersApi';
 import { formatPhone } from '../../utils/phone';
+import { preventLineBreaks } from '../../utils/text';
 import { ResultScreen } from './ResultScreen';
 import { TransferCard } from './TransferCard';
 import { TransferDetails } from './TransferDetails';
@@ -16,7 +17,7 @@ export function SendResult({ sentTransfer }) {
   const { toPhone } = sentTransfer;
   const isPending = transfer.status === 'pending';
   const message = toPhone
-    ? t('send.sentMessage', { phone: formatPhone(toPhone) })
+    ? t('send.sentMessage', { phone: preventLineBreaks(formatPhone(toPhone)) })
     : t('send.linkMessage');
 
   return (
