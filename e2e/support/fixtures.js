@@ -13,6 +13,16 @@ function createStorageState({ token, user }) {
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage: [session] }] };
 }
 
+/**
+ * Runs in the page. Chromium drops a media query's `change` event if `matches` is read before the
+ * next frame, as `useColorScheme` does on each render. This reads it from a separate object.
+ */
+function preserveMediaQueryEvents() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 export const test = baseTest.extend({
   /**
    * `openApp({account, path, setUpDevice})` starts the app on a new phone and returns its page.
@@ -32,6 +42,7 @@ export const test = baseTest.extend({
       await context.addInitScript(
         `window.previewOptions = { apiUrl: '${API_URL}', setUpDevice: ${setUpDevice} };`,
       );
+      await context.addInitScript(preserveMediaQueryEvents);
       const page = await context.newPage();
       await emulatePhone(page, PHONES.regular);
       await page.goto(path);

@@ -5,10 +5,13 @@ import { Card } from './Card';
 import { DashedRule } from './DashedRule';
 import { Text } from './Text';
 
-/** A receipt card of `rows` (`{label, value, isTotal}`; falsy rows are skipped) above `children`. */
-export function DetailRows({ rows, children }) {
+/**
+ * A receipt card of `rows` (`{label, value, isTotal}`; falsy rows are skipped) above `children`.
+ * `isOutlined` sets it apart from a sheet, which has the same colour.
+ */
+export function DetailRows({ rows, isOutlined = false, children }) {
   return (
-    <Card isPadded={false} className="px-4">
+    <Card isPadded={false} className={`px-4 ${isOutlined ? 'border border-border' : ''}`}>
       {rows.filter(Boolean).map(({ label, value, isTotal }, index) => (
         <Fragment key={label}>
           {index > 0 && <DashedRule />}

@@ -52,7 +52,7 @@ function Footer({ isRaised, bottomInset, children }) {
   return (
     <View
       testID="screen-footer"
-      className={`gap-2.5 px-5 pt-3 ${isRaised ? 'rounded-t-sheet bg-surface' : ''}`}
+      className={`gap-2.5 px-5 pt-3 ${isRaised ? '-mx-px rounded-t-sheet border border-b-0 border-divider bg-surface' : ''}`}
       style={[{ paddingBottom: spacing.card + bottomInset }, isRaised && shadows.raised]}
     >
       {children}

@@ -10,7 +10,7 @@ export function SectionHeader({ title, actionLabel, onAction }) {
       <Text role="heading" variant="section" className="shrink py-2">
         {title}
       </Text>
-      {actionLabel && <TextLink label={actionLabel} onPress={onAction} />}
+      {actionLabel && <TextLink label={actionLabel} onPress={onAction} className="justify-end" />}
     </View>
   );
 }

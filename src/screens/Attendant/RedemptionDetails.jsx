@@ -7,12 +7,13 @@ import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { describeGrade, describeStatus } from './redemptionText';
 
-export function RedemptionDetails({ record, remainingDecilitres }) {
+export function RedemptionDetails({ record, remainingDecilitres, isOutlined }) {
   const { t } = useTranslation('attendant');
   const now = useDeviceTime();
 
   return (
     <DetailRows
+      isOutlined={isOutlined}
       rows={[
         { label: describeGrade(t, record), value: formatLitres(record.decilitres), isTotal: true },
         remainingDecilitres !== undefined && {

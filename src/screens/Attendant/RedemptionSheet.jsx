@@ -28,7 +28,7 @@ export function RedemptionSheet({ record, onClose }) {
       ) : (
         <>
           <ConflictNotice record={record} />
-          <RedemptionDetails record={record} />
+          <RedemptionDetails record={record} isOutlined />
           {!isReversed(record) && (
             <Button
               label={t('reversal.action')}
