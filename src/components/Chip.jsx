@@ -19,7 +19,7 @@ export function Chip({
       role={hasMenu ? 'button' : 'radio'}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'} ${className}`}
       {...props}
     >
       <Text variant="bodyBold" color={color} className="shrink text-center">

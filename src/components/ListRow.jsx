@@ -48,21 +48,23 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconCircle name={icon} tone={disabled ? 'neutral' : tone} /> : leading}
-      <RowText
-        title={title}
-        subtitle={subtitle}
-        color={disabled ? 'textSecondary' : enabledTitleColor}
-        className="flex-1"
-      />
-      {Boolean(value) && (
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <RowText
-          title={value}
-          subtitle={valueCaption}
-          color={valueColor}
-          className="max-w-[45%] items-end"
+          title={title}
+          subtitle={subtitle}
+          color={disabled ? 'textSecondary' : enabledTitleColor}
+          className="shrink grow basis-2/5"
         />
-      )}
-      {trailing}
+        {Boolean(value) && (
+          <RowText
+            title={value}
+            subtitle={valueCaption}
+            color={valueColor}
+            className="ml-auto max-w-full items-end"
+          />
+        )}
+        {trailing}
+      </View>
       {control === 'chevron' && <Icon name="chevron-forward" size={20} color="textSecondary" />}
       {isSelectable && <SelectionMark type={control} isChecked={isChecked} />}
     </>

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, TextLink } from '../../components';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
@@ -24,6 +24,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         variant="quantity"
         color={text ? 'text' : 'textSecondary'}
         style={!isShortScreen && LARGE_DIGITS}
+        maxFontSizeMultiplier={1}
         aria-live="polite"
       >
         {text || '0'}

@@ -6,6 +6,9 @@ import { gradeColors } from '../../constants/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 
+// A taller card would push the typed litres behind the keypad.
+const MAX_FONT_SCALE = 1.2;
+
 export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, driverPlate } }) {
   const { t } = useTranslation('attendant');
   const isShortScreen = useIsShortScreen();
@@ -20,6 +23,7 @@ export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, dri
         <Text
           variant={isShortScreen ? 'heading' : 'display'}
           className="uppercase"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ color: gradeColors[grade].accent }}
         >
           {t(`grades.${grade}`)}
@@ -27,11 +31,19 @@ export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, dri
         <Badge tone="onCard" icon="shield-checkmark" label={t('record.valid')} />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant={isShortScreen ? 'bodyBold' : 'title'} color="onCharcoal">
+        <Text
+          variant={isShortScreen ? 'bodyBold' : 'title'}
+          color="onCharcoal"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t(mode === 'offline' ? 'record.availableOffline' : 'record.available', { litres })}
         </Text>
         {Boolean(driverPlate) && (
-          <Text variant={isShortScreen ? 'secondaryBold' : 'section'} color="onCharcoal">
+          <Text
+            variant={isShortScreen ? 'secondaryBold' : 'section'}
+            color="onCharcoal"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {t('record.plate', { plate: driverPlate })}
           </Text>
         )}

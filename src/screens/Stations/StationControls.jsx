@@ -57,7 +57,7 @@ export function GradeFilter({ value, onChange }) {
             label={t(grade ? `grades.${grade}` : 'gradeFilter.all')}
             isSelected={grade === value}
             onPress={() => onChange(grade)}
-            className="grow"
+            className="min-w-12 grow !px-1.5"
           />
         ))}
       </ScrollView>
