@@ -41,6 +41,8 @@
   --warning-surface: #3a2f12;
   --danger: #ff9c92;
   --danger-surface: #40201d;
+  /* Unfold shows field errors in this colour, whose default has too little contrast here. */
+  --color-red-500: var(--danger);
 }
 
 #main {
