@@ -65,7 +65,7 @@ function Balance({ label, value, isHidden }) {
         label,
         value: isHidden ? t('home.hidden') : visibleValue,
       })}
-      className="flex-1"
+      className="flex-1 justify-between"
     >
       <Text variant="secondary" color="textSecondary">
         {label}
