@@ -53,7 +53,7 @@ export function ListRow({
           title={title}
           subtitle={subtitle}
           color={disabled ? 'textSecondary' : enabledTitleColor}
-          className="shrink grow basis-2/5"
+          className="shrink grow basis-[52%]"
         />
         {Boolean(value) && (
           <RowText

@@ -45,7 +45,12 @@ function Greeting({ displayName }) {
             {greeting}
           </Text>
         )}
-        <Text role="heading" variant="heading" color="onPrimary" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="heading"
+          color="onPrimary"
+          numberOfLines={displayName ? 1 : 2}
+        >
           {displayName ? getFirstName(displayName) : greeting}
         </Text>
       </View>
