@@ -20,6 +20,8 @@ function useBodyProps(onRefresh, gap = spacing.gap) {
   return {
     refreshControl: useRefreshControl(onRefresh),
     keyboardShouldPersistTaps: 'handled',
+    // A hardware keyboard can then scroll a body that contains no control.
+    tabIndex: 0,
     contentContainerStyle: {
       flexGrow: 1,
       gap,
