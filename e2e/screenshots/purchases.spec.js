@@ -110,6 +110,8 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
     ['wait', 'Waiting for EcoCash', { nextAction: { type: 'wait' } }],
   ]) {
     await editResponses(page, PURCHASE_URL, (body) => ({ ...body, ...changes }));
+    // The app shows no banner for a purchase whose outcome the user has seen.
+    await page.evaluate(() => localStorage.removeItem('state.purchases'));
     await page.goto('/');
     await clickButton(page, 'View');
     await captureWhenVisible(page, title, `payment-${name}`);
