@@ -35,7 +35,7 @@ export function Banner({
       style={{ backgroundColor: colors[background] }}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text variant="secondary" color={foreground} className="shrink grow basis-3/5">
           {Boolean(title) && (
             <Text variant="secondaryBold" color={foreground}>
@@ -49,7 +49,7 @@ export function Banner({
             label={actionLabel}
             onPress={onAction}
             color={foreground}
-            className="-my-3 max-w-full"
+            className="-my-2 max-w-full"
           />
         )}
         {trailing}

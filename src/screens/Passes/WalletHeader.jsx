@@ -79,6 +79,7 @@ function Balance({ label, value, isHidden }) {
         variant={visibleValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.4}
       >
         {isHidden ? t('home.maskedValue') : visibleValue}
       </Text>

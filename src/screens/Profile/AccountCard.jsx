@@ -23,9 +23,7 @@ export function AccountCard({ user: { displayName, phone } }) {
         )}
       </View>
       <View className="flex-1">
-        <Text variant="heading" numberOfLines={2}>
-          {displayName || t('name.missing')}
-        </Text>
+        <Text variant="heading">{displayName || t('name.missing')}</Text>
         <Text color="textSecondary">{formatPhone(phone)}</Text>
       </View>
       <IconButton

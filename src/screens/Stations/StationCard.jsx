@@ -49,12 +49,12 @@ export const StationCard = memo(function StationCard({ station, now, isSelected,
       isPadded={false}
       className={`gap-2 border-2 px-3.5 py-3 ${isSelected ? 'border-accent' : 'border-surface'}`}
     >
-      <View className="flex-row items-start gap-3">
+      <View className="flex-row flex-wrap items-start gap-x-3">
         <Pressable
           role={onSelect && 'button'}
           accessibilityHint={onSelect && t('showOnMap')}
           onPress={onSelect && (() => onSelect(id))}
-          className="min-h-12 flex-1 justify-center active:opacity-60"
+          className="min-h-12 shrink grow basis-1/2 justify-center active:opacity-60"
         >
           <Text testID="station-name" variant="section">
             {name}
@@ -70,7 +70,6 @@ export const StationCard = memo(function StationCard({ station, now, isSelected,
           label={t('directions.action')}
           aria-label={t('directions.label', { name })}
           onPress={openDirections}
-          className="max-w-[45%]"
         />
       </View>
       <StationBadges station={station} now={now} />

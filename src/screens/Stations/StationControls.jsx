@@ -26,7 +26,8 @@ export function StationSearch({ value, onChange }) {
         maxLength={80}
         value={value}
         onChangeText={onChange}
-        className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px] text-text outline-none"
+        className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px] outline-none"
+        style={{ color: colors.text }}
       />
       {value !== '' && (
         <IconButton
