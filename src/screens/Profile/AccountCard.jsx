@@ -13,17 +13,17 @@ export function AccountCard({ user: { displayName, phone } }) {
 
   return (
     <Card className="flex-row items-center gap-3">
-      <View aria-hidden className="h-16 w-16 items-center justify-center rounded-full bg-primary">
+      <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-primary">
         {displayName ? (
-          <Text variant="title" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.2}>
             {getInitials(displayName)}
           </Text>
         ) : (
-          <Icon name="person-outline" size={28} color="onPrimary" />
+          <Icon name="person-outline" color="onPrimary" />
         )}
       </View>
       <View className="flex-1">
-        <Text variant="heading">{displayName || t('name.missing')}</Text>
+        <Text variant="section">{displayName || t('name.missing')}</Text>
         <Text color="textSecondary">{formatPhone(phone)}</Text>
       </View>
       <IconButton
