@@ -188,7 +188,7 @@ test('long names and large values', async ({ openApp }) => {
   const page = await openApp({ account, path: getClaimPath(transfer) });
   await captureWhenVisible(page, /sent you fuel/, 'claim-long-name');
 
-  await page.goto('/');
+  await clickButton(page, 'Close');
   await clickButton(page, 'Send');
   await captureWhenVisible(page, 'Litres to send', 'send-large-values');
 });

@@ -36,7 +36,7 @@ export function Banner({
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text variant="secondary" color={foreground} className="shrink grow basis-3/5">
+        <Text variant="secondary" color={foreground} className="shrink grow basis-[55%]">
           {Boolean(title) && (
             <Text variant="secondaryBold" color={foreground}>
               {title}{' '}

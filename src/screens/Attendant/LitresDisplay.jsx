@@ -7,6 +7,8 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
+// Larger text would push an error behind the keypad.
+const MAX_FONT_SCALE = 1.2;
 
 /** The typed litres, above `errorText` or else what the fill leaves on the pass. */
 export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
@@ -19,7 +21,11 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
 
   return (
     <View className={`grow items-center justify-center ${isShortScreen ? '-my-3' : ''}`}>
-      {!isShortScreen && <Text color="textSecondary">{t('record.litresLabel')}</Text>}
+      {!isShortScreen && (
+        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('record.litresLabel')}
+        </Text>
+      )}
       <Text
         variant="quantity"
         color={text ? 'text' : 'textSecondary'}
@@ -36,6 +42,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
             role="alert"
             variant={isShortScreen ? 'secondaryBold' : 'bodyBold'}
             color="danger"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="shrink text-center"
           >
             {errorText}
@@ -43,7 +50,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         ) : (
           <>
             {isBalanceShown && (
-              <Text color="textSecondary">
+              <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {t('record.left', { litres: formatLitres(availableDecilitres - decilitres) })}
               </Text>
             )}
