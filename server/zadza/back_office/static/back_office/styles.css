@@ -41,7 +41,8 @@
   --warning-surface: #3a2f12;
   --danger: #ff9c92;
   --danger-surface: #40201d;
-  /* Unfold shows field errors in this colour, whose default has too little contrast here. */
+  /* Unfold shows errors in these colours, whose defaults have too little contrast here. */
+  --color-red-400: var(--danger);
   --color-red-500: var(--danger);
 }
 
