@@ -46,7 +46,7 @@ test('acceptance 5: offline, 15 L is queued and 10 L more is refused', async ({
   await scanQrCode(page, pass.offlineToken);
   await enterLitres(page, '10');
 
-  await expect(page.getByText('That’s over the offline limit of 5 L.')).toBeVisible();
+  await expect(page.getByText("That's over the offline limit of 5 L.")).toBeVisible();
   await expect(page.getByRole('button', { name: 'Confirm 10 L' })).toBeDisabled();
 });
 

@@ -17,19 +17,19 @@ test('linking', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Join your station', 'link');
   await page.getByLabel('Invite code').fill('7K4M9 Q2XHT');
   await press(page, 'Join station');
-  await captureWhenVisible(page, /don’t recognise/, 'link-error');
+  await captureWhenVisible(page, /don't recognise/, 'link-error');
 });
 
 test('an online fill', async ({ openSignedInApp }) => {
   const { pass } = await createCustomer();
   const { page } = await openScanner(openSignedInApp);
-  await captureWhenVisible(page, 'Point at the customer’s code', 'scanner');
+  await captureWhenVisible(page, "Point at the customer's code", 'scanner');
   await press(page, /Today/);
   await captureWhenVisible(page, 'No fills yet today', 'shift-empty');
   await press(page, 'Back');
 
   await scanQrCode(page, 'https://example.com/menu');
-  await captureWhenVisible(page, /isn’t a Zadza code/, 'refusal');
+  await captureWhenVisible(page, /isn't a Zadza code/, 'refusal');
   await press(page, 'Scan again');
   await press(page, 'Type the code');
   await page.getByLabel('Pass code').fill('7K4M9 Q2XHT');
@@ -75,7 +75,7 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   await press(page, 'Scan again');
   await press(page, 'Station menu');
   await captureWhenVisible(page, /Sync your 2 waiting fills/, 'menu-offline');
-  await press(page, /Today’s fills/);
+  await press(page, /Today's fills/);
   await captureWhenVisible(page, '2 fills are waiting to sync.', 'shift-queued');
   await press(page, 'Back');
   await press(page, 'Back');

@@ -58,13 +58,13 @@ describe('linking', () => {
   test('an invite code, however it is typed, opens the scanner', async () => {
     await submitInvite('invit-ecode');
 
-    expect(await screen.findByText('Point at the customer’s code')).toBeVisible();
+    expect(await screen.findByText("Point at the customer's code")).toBeVisible();
   });
 
   test('an unknown invite code is explained', async () => {
     await submitInvite('7K4M9Q2XHT');
 
-    expect(await screen.findByText(/don’t recognise that invite code/)).toBeVisible();
+    expect(await screen.findByText(/don't recognise that invite code/)).toBeVisible();
   });
 });
 
@@ -92,7 +92,7 @@ describe('scanning', () => {
 
     await scan(device, 'https://example.com/menu');
 
-    expect(await screen.findByText(/isn’t a Zadza code/)).toBeVisible();
+    expect(await screen.findByText(/isn't a Zadza code/)).toBeVisible();
   });
 
   test('with the camera denied, a typed code opens the form', async () => {
@@ -130,7 +130,7 @@ describe('scanning', () => {
 
     await restartApp(device);
 
-    expect(await screen.findByText('Point at the customer’s code')).toBeVisible();
+    expect(await screen.findByText("Point at the customer's code")).toBeVisible();
     expect(await screen.findByText('1 waiting')).toBeVisible();
   });
 
