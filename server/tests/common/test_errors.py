@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from django.utils import timezone
 
@@ -45,7 +47,7 @@ def test_unknown_route_has_the_same_format(client):
 
 
 def test_request_rate_is_limited_for_each_user(client, settings, clock):
-    clock.move_to(timezone.now().replace(second=20), tick=False)
+    clock.move_to(timezone.now().replace(second=20) + timedelta(minutes=1), tick=False)
     settings.USER_REQUESTS_PER_MINUTE = 2
 
     responses = [client.get("/me") for _ in range(3)]
