@@ -52,8 +52,4 @@ export const connectivityListeners = [
     effect: probeUntilOnline,
   },
   { actionCreator: connectionRestored, effect: resumeUpdates },
-  {
-    actionCreator: appForegrounded,
-    effect: (_action, { dispatch }) => dispatch(api.internalActions.onFocus()),
-  },
 ];

@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer } from '../../../dev/testing/apiServer';
 import { startTestStore } from '../../../dev/testing/startTestStore';
+import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
 import { appBackgrounded, appForegrounded } from '../../store/lifecycleActions';
 import { selectIsSignedIn, signedOut } from '../Auth/sessionSlice';
@@ -38,6 +39,21 @@ test('returning to the foreground opens a new socket', async () => {
   store.dispatch(appForegrounded());
 
   await waitFor(() => expect(sockets).toMatchObject([{ isClosed: true }, { isClosed: false }]));
+});
+
+test('returning to the foreground fetches each query once', async () => {
+  const { store, sockets } = await startWithSockets();
+  await store.dispatch(authApi.endpoints.getMe.initiate());
+  const countRequests = () => apiServer.listRequests('GET', '/me').length;
+  const initialCount = countRequests();
+  store.dispatch(appBackgrounded());
+
+  store.dispatch(appForegrounded());
+  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+  sockets.at(-1).accept();
+  await Promise.all(store.dispatch(api.util.getRunningQueriesThunk()));
+
+  expect(countRequests()).toBe(initialCount + 1);
 });
 
 test('the delay before reconnecting grows with each failure', async () => {

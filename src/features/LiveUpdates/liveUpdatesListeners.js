@@ -1,5 +1,8 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { api } from '../../services/api';
 import { openEventSocket } from '../../services/LiveUpdates/eventSocket';
+import { appForegrounded } from '../../store/lifecycleActions';
 import { selectToken, selectUserId } from '../Auth/sessionSlice';
 import { selectAreUpdatesPaused } from '../Connectivity/connectivitySlice';
 import { ALL_LIVE_TAGS, getEventTags, liveEventReceived } from './liveEvents';
@@ -12,6 +15,9 @@ const STABLE_CONNECTION_MS = 30_000;
 // The server's channel layer forgets a socket after 24 hours.
 const MAX_CONNECTION_MS = 12 * 60 * 60 * 1000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
+const FOREGROUND_SOCKET_TIMEOUT_MS = 2_000;
+
+const socketOpened = createAction('liveUpdates/socketOpened');
 
 /** The user whose events the app should receive now, or null. */
 function selectSubscribedUserId(state) {
@@ -28,7 +34,10 @@ async function runConnection({ dispatch, extra, getState, pause }) {
       webSocket: extra.device.webSocket,
       apiUrl: extra.apiUrl,
       token: selectToken(getState()),
-      onOpen: () => dispatch(api.util.invalidateTags(ALL_LIVE_TAGS)),
+      onOpen: () => {
+        dispatch(api.util.invalidateTags(ALL_LIVE_TAGS));
+        dispatch(socketOpened());
+      },
       onEvent: (event) => dispatch(liveEventReceived(event)),
       onClose: resolve,
     });
@@ -59,7 +68,16 @@ async function maintainConnection(_action, listenerApi) {
   }
 }
 
+/** The new socket refetches the wallet too. Waiting for it lets both share the same requests. */
+async function refetchOnForeground(_action, { condition, dispatch, getState }) {
+  if (selectSubscribedUserId(getState())) {
+    await condition(socketOpened.match, FOREGROUND_SOCKET_TIMEOUT_MS);
+  }
+  dispatch(api.internalActions.onFocus());
+}
+
 export const liveUpdatesListeners = [
+  { actionCreator: appForegrounded, effect: refetchOnForeground },
   {
     predicate: (_action, state, previousState) =>
       selectSubscribedUserId(state) !== selectSubscribedUserId(previousState),
