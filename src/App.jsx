@@ -16,6 +16,7 @@ import { i18n } from './locales/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LockGate } from './screens/Lock/LockGate';
 import { ErrorBoundary } from './screens/Recovery/ErrorBoundary';
+import { StoreLifecycle } from './store/StoreLifecycle';
 import { useAppStore } from './store/useAppStore';
 
 SplashScreen.preventAutoHideAsync();
@@ -38,6 +39,7 @@ export default function App({ device: adapters, apiUrl }) {
   return (
     <DeviceProvider device={device}>
       <Provider store={store}>
+        <StoreLifecycle />
         <I18nextProvider i18n={i18n}>
           <SafeAreaProvider>
             <AppTheme>

@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import { useReopenAttendantMode } from '../features/Attendant/useReopenAttendantMode';
 import { selectIsSignedIn } from '../features/Auth/sessionSlice';
-import { useWalletSubscription } from '../features/Passes/useWalletSubscription';
 import { useTheme } from '../features/Theme/ThemeScope';
 import { useClaimResumption } from '../features/Transfers/useClaimResumption';
 import { linking } from './linking';
@@ -28,7 +27,6 @@ const signedOutRoutes = [...listRoutes('signedOut'), ...listRoutes('any')];
 
 function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  useWalletSubscription();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -109,3 +109,19 @@ test('with nothing cached, Passes does not claim that there are no passes', asyn
   expect(await screen.findByText(/Check your data or Wi-Fi/)).toBeVisible();
   expect(screen.queryByText('No passes yet')).toBeNull();
 });
+
+test('a cold start shows cached passes when the socket opens and no request is answered', async () => {
+  const { device } = await renderApp({ data: { passes: [buildPass()] } });
+  await screen.findByRole('button', { name: 'Fill up' });
+  apiServer.override('GET', '/passes', () => new Promise(() => {}));
+  const createSocket = device.webSocket.create;
+  device.webSocket.create = (...args) => {
+    const socket = createSocket(...args);
+    queueMicrotask(socket.accept);
+    return socket;
+  };
+
+  await restartApp(device);
+
+  expect(await screen.findByRole('button', { name: 'Fill up' })).toBeOnTheScreen();
+});
