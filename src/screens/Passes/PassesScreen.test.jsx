@@ -81,10 +81,13 @@ test('explains a debt', async () => {
 });
 
 test('Retry loads the passes after a server error', async () => {
-  apiServer.override('GET', '/passes', respondWithServerError, { once: true });
+  let isFailing = true;
+  apiServer.override('GET', '/passes', () => (isFailing ? respondWithServerError() : undefined));
   const { user } = await renderApp();
+  const retryButton = await findButton('Retry');
+  isFailing = false;
 
-  await user.press(await findButton('Retry'));
+  await user.press(retryButton);
 
   expect(await screen.findByText('No passes yet')).toBeVisible();
 });
