@@ -11,10 +11,11 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # RedisChannelLayer loses its groups when Redis restarts. On Python 3.11 its `receive` can
+        # also miss a cancellation, which leaves a closed socket's task to block shutdown.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
         "CONFIG": {
-            # socket_timeout must exceed the 5 seconds for which an idle socket blocks on Redis.
-            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 0.5, "socket_timeout": 7}],
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 0.5, "socket_timeout": 2}],
             "prefix": f"{REDIS_KEY_PREFIX}channels",
         },
     }

@@ -1,4 +1,4 @@
-from contextlib import asynccontextmanager
+import asyncio
 from uuid import uuid4
 
 import pytest
@@ -8,37 +8,14 @@ from channels.testing import WebsocketCommunicator
 from django.db import transaction
 
 from config.asgi import application
+from tests.activity.sockets import TIMEOUT_SECONDS, open_socket, publish
 from tests.factories import UserFactory
 from tests.helpers import redeem, transactional
 from zadza.accounts.models import Session
-from zadza.accounts.sessions import start_session
 from zadza.activity.consumers import SESSION_ENDED_CLOSE_CODE, SUBPROTOCOL
 from zadza.notifications.events import EventType, publish_event
 
 pytestmark = [transactional, pytest.mark.asyncio]
-
-TIMEOUT_SECONDS = 10
-
-publish = sync_to_async(publish_event)
-
-
-@pytest.fixture(autouse=True)
-def _recreate_channel_layer(settings):
-    """Each test has its own event loop, and a layer is bound to the loop that first receives."""
-    settings.CHANNEL_LAYERS = {**settings.CHANNEL_LAYERS}
-
-
-@pytest.fixture
-def token(user):
-    return start_session(user)
-
-
-@asynccontextmanager
-async def open_socket(token):
-    socket = WebsocketCommunicator(application, "/events", subprotocols=[SUBPROTOCOL, token])
-    assert await socket.connect(TIMEOUT_SECONDS) == (True, SUBPROTOCOL)
-    yield socket
-    await socket.disconnect(timeout=TIMEOUT_SECONDS)
 
 
 async def test_owner_receives_a_redemption(token, fuel_pass, attendant):
@@ -104,7 +81,16 @@ async def test_socket_without_a_valid_token_is_refused(path, subprotocols):
     assert not is_connected
 
 
-async def test_redis_read_timeout_outlasts_an_idle_receive():
+async def test_receive_stops_at_its_first_cancellation():
+    """Channels cancels it once when a socket closes, and then waits for it to end."""
     layer = get_channel_layer()
 
-    assert layer.hosts[0]["socket_timeout"] > layer.brpop_timeout
+    for iteration_count in range(50):
+        channel = await layer.new_channel()
+        receive_task = asyncio.create_task(layer.receive(channel))
+        for _ in range(iteration_count):
+            await asyncio.sleep(0)
+        receive_task.cancel()
+        await asyncio.wait([receive_task], timeout=TIMEOUT_SECONDS)
+
+        assert receive_task.cancelled(), f"Still running, cancelled after {iteration_count=}"
