@@ -14,12 +14,6 @@ from zadza.activity.tasks import delete_old_statements
 MARCH_START = datetime(2025, 2, 28, 22, tzinfo=UTC)
 
 
-@pytest.fixture(autouse=True)
-def _store_files_in_memory(settings):
-    storage = {"BACKEND": "django.core.files.storage.InMemoryStorage"}
-    settings.STORAGES = {**settings.STORAGES, "default": storage}
-
-
 @pytest.fixture
 def write_statement(client, django_capture_on_commit_callbacks):
     """Requests March 2025, runs the job and returns the statement's path."""

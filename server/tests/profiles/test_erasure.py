@@ -112,7 +112,7 @@ def test_statement_files_are_deleted(user, client):
     assert default_storage.exists(statement.file.name)
 
     with run_commit_hooks():
-        client.delete("/me")
+        assert client.delete("/me").status_code == 204
 
     assert not default_storage.exists(statement.file.name)
 
