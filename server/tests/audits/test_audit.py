@@ -3,6 +3,7 @@ from django.core.management import CommandError, call_command
 
 from dev.fixtures import grant_credit
 from tests.helpers import redeem
+from zadza.accounts.models import User
 from zadza.audits.models import LedgerAudit
 from zadza.credits.models import Credit
 from zadza.ledger.models import EntryKind, ImmutableEntryError, LedgerEntry
@@ -35,6 +36,14 @@ def test_edited_row_fails_the_audit(user, attendant, fuel_pass, model, change, e
     model.objects.update(**change)
 
     with pytest.raises(CommandError, match=expected_message):
+        call_command("audit_ledger")
+
+
+def test_credit_of_a_deleted_account_fails_the_audit(user):
+    grant_credit(user, 5)
+    User.objects.update(phone=None)
+
+    with pytest.raises(CommandError, match="deleted account credit"):
         call_command("audit_ledger")
 
 

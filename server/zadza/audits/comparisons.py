@@ -6,11 +6,23 @@ Each comparison is one SQL statement, so it sees one snapshot while the service 
 from collections.abc import Iterator
 from typing import Any
 
-from django.db.models import Case, DecimalField, F, OuterRef, Q, QuerySet, Subquery, Sum, When
+from django.db.models import (
+    Case,
+    DecimalField,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    Sum,
+    Value,
+    When,
+)
 from django.db.models.functions import Coalesce
 
 from zadza.accounts.models import User
 from zadza.common.quantities import ZERO
+from zadza.credits.models import Credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import Purchase, PurchaseStatus
@@ -48,6 +60,9 @@ def _compare_balances() -> Iterator[str]:
         User.objects.all(),
         Coalesce("credit__balance", ZERO),
         _sum_entries("credit", "user_id"),
+    )
+    yield from _compare_rows(
+        "deleted account credit", Credit.objects.filter(user__phone=None), F("balance"), Value(ZERO)
     )
     yield from _compare_rows(
         "debt",

@@ -23,3 +23,13 @@ def change_credit(*, user_id: UUID, amount: Decimal, kind: EntryKind, reference_
     credit.balance += amount
     credit.save()
     LedgerEntry.objects.create(kind=kind, user_id=user_id, reference_id=reference_id, credit=amount)
+
+
+def forfeit_credit(*, user_id: UUID, reference_id: UUID) -> None:
+    """Take the whole balance of an account that is deleted, inside the caller's transaction."""
+    change_credit(
+        user_id=user_id,
+        amount=-lock_credit(user_id).balance,
+        kind=EntryKind.CREDIT_FORFEIT,
+        reference_id=reference_id,
+    )

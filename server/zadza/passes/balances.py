@@ -7,7 +7,7 @@ from uuid import UUID
 
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.common.quantities import MIN_LITRES, calculate_cost_share
-from zadza.credits.services import change_credit
+from zadza.credits.services import change_credit, forfeit_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.codes import revoke_code
 from zadza.passes.models import FuelPass, PassStatus, RevocationReason
@@ -86,6 +86,10 @@ def close_to_credit(
     if not litres:
         return
     change_credit(user_id=fuel_pass.owner_id, amount=cost, kind=kind, reference_id=fuel_pass.id)
+    # An offline redemption can reach an expired pass after its owner has deleted the account.
+    if fuel_pass.owner.is_deleted:
+        forfeit_credit(user_id=fuel_pass.owner_id, reference_id=fuel_pass.id)
+        return
     ActivityEntry.objects.create(
         user_id=fuel_pass.owner_id,
         type=ActivityType.REFUND,

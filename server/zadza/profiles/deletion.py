@@ -6,8 +6,7 @@ from django.db import models, transaction
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.common.errors import ConflictError
-from zadza.credits.services import change_credit, lock_credit
-from zadza.ledger.models import EntryKind
+from zadza.credits.services import forfeit_credit, lock_credit
 from zadza.passes.debts import list_outstanding_debts
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.profiles.erasure import ERASE_FUNCTIONS
@@ -60,7 +59,8 @@ def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
             raise ConflictError(
                 "deletion_blocked", "You still have fuel, a payment or a debt on this account."
             )
-        _forfeit_credit(user_id, confirmed_credit)
+        _require_confirmed_credit(user_id, confirmed_credit)
+        forfeit_credit(user_id=user_id, reference_id=user_id)
         for erase_data in ERASE_FUNCTIONS:
             erase_data(user)
 
@@ -71,15 +71,11 @@ def expire_overdue_purchases(user_id: UUID) -> None:
         expire_if_overdue(purchase)
 
 
-def _forfeit_credit(user_id: UUID, confirmed_credit: Decimal) -> None:
-    balance = lock_credit(user_id).balance
-    if balance != confirmed_credit:
+def _require_confirmed_credit(user_id: UUID, confirmed_credit: Decimal) -> None:
+    if lock_credit(user_id).balance != confirmed_credit:
         raise ConflictError(
             "credit_not_confirmed", "Your credit has changed. Check the amount and confirm again."
         )
-    change_credit(
-        user_id=user_id, amount=-balance, kind=EntryKind.CREDIT_FORFEIT, reference_id=user_id
-    )
 
 
 def _build_pass_blocker(fuel_pass: FuelPass) -> Blocker:
