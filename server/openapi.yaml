@@ -3927,6 +3927,7 @@ components:
           - outside_validity
           - attendant_removed
           - code_replaced
+          - owner_suspended
           - own_pass
           - over_offline_cap
           - refused_online
@@ -3939,11 +3940,12 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `code_replaced` - The owner had replaced the code
+            * `owner_suspended` - Zadza had suspended the owner’s account
             * `own_pass` - The pass belongs to the attendant
             * `over_offline_cap` - The fill was over the offline limit
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: b7da749c1be5a44c
+          x-spec-enum-id: a18a8d7e96c0f8a3
           default: ''
         resolution:
           enum:
@@ -4578,6 +4580,7 @@ components:
           - outside_validity
           - attendant_removed
           - code_replaced
+          - owner_suspended
           - own_pass
           - over_offline_cap
           - refused_online
@@ -4590,11 +4593,12 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `code_replaced` - The owner had replaced the code
+            * `owner_suspended` - Zadza had suspended the owner’s account
             * `own_pass` - The pass belongs to the attendant
             * `over_offline_cap` - The fill was over the offline limit
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: b7da749c1be5a44c
+          x-spec-enum-id: a18a8d7e96c0f8a3
           default: ''
         resolution:
           enum:

@@ -1,8 +1,14 @@
 """Redemptions that reach an owner after the account was deleted or suspended."""
 
-import pytest
+from datetime import timedelta
+from decimal import Decimal
+from importlib import import_module
 
-from tests.factories import create_attendant
+import pytest
+from django.apps import apps
+
+from dev.fixtures import grant_credit
+from tests.factories import buy_pass, create_attendant
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -13,11 +19,15 @@ from tests.helpers import (
     sum_usable_litres,
     sync,
 )
+from zadza.accounts.models import User
 from zadza.accounts.sessions import set_suspension
 from zadza.common.errors import ConflictError
-from zadza.passes.codes import replace_all_codes
+from zadza.credits.services import get_credit_balance
+from zadza.ledger.models import EntryKind
+from zadza.passes.codes import replace_all_codes, request_new_code
 from zadza.passes.expiry import expire_due_passes
 from zadza.passes.models import Debt
+from zadza.profiles.deletion import delete_account
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption, Resolution
 from zadza.redemptions.reversals import reverse_redemption
@@ -59,6 +69,37 @@ def test_reversal_gives_a_deleted_owner_no_usable_pass(user, client, attendant, 
     assert_ledger_balances()
 
 
+@pytest.mark.parametrize("has_expiry_job_run", [False, True])
+def test_fraction_of_a_deleted_owner_is_forfeited_in_the_ledger(
+    user, attendant, fuel_pass, clock, has_expiry_job_run
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
+    item = build_sync_item(issue_token(fuel_pass), "19.5")
+    clock.shift(timedelta(hours=2))
+    if has_expiry_job_run:
+        expire_due_passes()
+    delete_account(user.id, confirmed_credit=0)
+
+    [result] = sync(attendant, item)
+
+    assert result["status"] == "accepted"
+    assert get_credit_balance(user.id) == 0
+    assert user.ledger_entries.get(kind=EntryKind.CREDIT_FORFEIT).credit == Decimal("-0.80")
+    assert_ledger_balances()
+
+
+def test_migration_forfeits_credit_that_a_deleted_account_holds(user, attendant):
+    grant_credit(user, 5)
+    grant_credit(attendant, 5)
+    User.objects.filter(id=user.id).update(phone=None)
+    migration = import_module("zadza.credits.migrations.0002_forfeit_deleted_credit")
+
+    migration.forfeit_deleted_credit(apps, None)
+
+    assert (get_credit_balance(user.id), get_credit_balance(attendant.id)) == (0, 5)
+    assert_ledger_balances()
+
+
 def test_suspension_protects_the_owner_from_later_offline_redemptions(user, attendant, fuel_pass):
     token = issue_token(fuel_pass)
     earlier_item = build_sync_item(token, 5)
@@ -66,8 +107,34 @@ def test_suspension_protects_the_owner_from_later_offline_redemptions(user, atte
 
     results = sync(attendant, earlier_item, build_sync_item(token, 5))
 
-    assert [result["conflictReason"] for result in results] == ["", "code_replaced"]
+    assert [result["conflictReason"] for result in results] == ["", "owner_suspended"]
     assert reload(fuel_pass).remaining_litres == 15
+
+
+def test_code_that_the_owner_replaced_before_a_suspension_keeps_its_reason(
+    user, attendant, fuel_pass
+):
+    token = issue_token(fuel_pass)
+    request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
+    suspend_account(user)
+
+    [result] = sync(attendant, build_sync_item(token, 5))
+
+    assert result["conflictReason"] == "code_replaced"
+
+
+def test_migration_relabels_only_the_conflicts_of_a_suspension(user, attendant, fuel_pass):
+    replaced_token, suspended_token = issue_token(fuel_pass), issue_token(buy_pass(user))
+    request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
+    suspend_account(user)
+    sync(attendant, build_sync_item(replaced_token, 5), build_sync_item(suspended_token, 6))
+    Redemption.objects.update(conflict_reason="code_replaced")
+    migration = import_module("zadza.redemptions.migrations.0003_owner_suspended_reason")
+
+    migration.relabel_suspension_conflicts(apps, None)
+
+    reasons = dict(Redemption.objects.values_list("litres", "conflict_reason"))
+    assert reasons == {5: "code_replaced", 6: "owner_suspended"}
 
 
 def test_reversal_does_not_restore_a_suspended_owners_code(user, attendant, fuel_pass):

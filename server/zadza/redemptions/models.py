@@ -25,6 +25,7 @@ class ConflictReason(models.TextChoices):
     OUTSIDE_VALIDITY = "outside_validity", "The code was not valid offline at that time"
     ATTENDANT_REMOVED = "attendant_removed", "The attendant was not linked to the station"
     CODE_REPLACED = "code_replaced", "The owner had replaced the code"
+    OWNER_SUSPENDED = "owner_suspended", "Zadza had suspended the owner’s account"
     OWN_PASS = "own_pass", "The pass belongs to the attendant"
     OVER_OFFLINE_CAP = "over_offline_cap", "The fill was over the offline limit"
     REFUSED_ONLINE = "refused_online", "The pass could not cover a fill that was started online"

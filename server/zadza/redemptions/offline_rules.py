@@ -11,7 +11,10 @@ from zadza.stations.models import AttendantAssignment
 # How far a device's corrected clock may differ from the server's.
 CLOCK_TOLERANCE = timedelta(minutes=5)
 # These replace a code that someone else may hold, so its later use is not the owner's.
-PROTECTIVE_REASONS = {RevocationReason.OWNER_REQUEST, RevocationReason.SUSPENSION}
+FAULTS_BY_REVOCATION_REASON: dict[str, ConflictReason] = {
+    RevocationReason.OWNER_REQUEST: ConflictReason.CODE_REPLACED,
+    RevocationReason.SUSPENSION: ConflictReason.OWNER_SUSPENDED,
+}
 
 
 def find_offline_fault(
@@ -26,8 +29,8 @@ def find_offline_fault(
         return ConflictReason.OUTSIDE_VALIDITY
     if assignment.ended_at and redemption.redeemed_at > assignment.ended_at:
         return ConflictReason.ATTENDANT_REMOVED
-    if _was_replaced_for_protection(redemption, claims, revocations):
-        return ConflictReason.CODE_REPLACED
+    if revocation := _find_protective_revocation(redemption, claims, revocations):
+        return FAULTS_BY_REVOCATION_REASON[revocation.reason]
     if redemption.owner_id == redemption.attendant_id:
         return ConflictReason.OWN_PASS
     if _exceeds_caps(redemption, claims, counted_redemptions):
@@ -41,16 +44,19 @@ def _is_within_validity(redemption: Redemption, claims: TokenClaims) -> bool:
     return earliest_time <= redemption.redeemed_at <= latest_time
 
 
-def _was_replaced_for_protection(
+def _find_protective_revocation(
     redemption: Redemption, claims: TokenClaims, revocations: Sequence[CodeRevocation]
-) -> bool:
-    return any(
-        revocation.reason in PROTECTIVE_REASONS
+) -> CodeRevocation | None:
+    """Return the first one that ended the code's use before the redemption."""
+    matches = (
+        revocation
+        for revocation in revocations
+        if revocation.reason in FAULTS_BY_REVOCATION_REASON
         and revocation.owner_id == redemption.owner_id
         and revocation.code_version >= claims.code_version
         and revocation.revoked_at < redemption.redeemed_at
-        for revocation in revocations
     )
+    return min(matches, key=lambda revocation: revocation.code_version, default=None)
 
 
 def _exceeds_caps(
