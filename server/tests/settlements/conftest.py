@@ -6,6 +6,7 @@ import pytest
 from tests.factories import buy_pass
 from tests.helpers import redeem
 from zadza.redemptions.models import Redemption
+from zadza.settlements.closing import WEEK, close_finished_weeks
 
 WEDNESDAY = datetime(2027, 3, 3, 12, tzinfo=ZoneInfo("Africa/Harare"))
 
@@ -20,3 +21,12 @@ def record_redemption(time_machine, user, attendant):
         return Redemption.objects.get(id=redeem(by, short_code, litres).json()["id"])
 
     return record
+
+
+@pytest.fixture
+def close_week(time_machine):
+    def close():
+        time_machine.shift(WEEK)
+        close_finished_weeks()
+
+    return close

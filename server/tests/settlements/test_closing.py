@@ -20,15 +20,6 @@ from zadza.stations.models import Price
 FIRST_WEEK = date(2027, 3, 1)
 
 
-@pytest.fixture
-def close_week(time_machine):
-    def close():
-        time_machine.shift(WEEK)
-        close_finished_weeks()
-
-    return close
-
-
 def list_weekly_litres():
     return list(Statement.objects.order_by("week_start").values_list("week_start", "litres"))
 

@@ -13,7 +13,7 @@ from typing import cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, Max, Min, OuterRef, QuerySet
+from django.db.models import Exists, F, Max, Min, OuterRef, QuerySet
 from django.utils import timezone
 
 from zadza.common.quantities import round_money
@@ -82,9 +82,22 @@ def _close_week(
             changed_at__gte=start_time, changed_at__lt=end_time
         )
         line_count += _add_lines(statement, redemptions, is_reversal=is_reversal)
-    # The lines' foreign key is checked at commit, so the statement can follow them.
+    # Foreign keys are checked at commit, so the statement can follow the rows that refer to it.
     if line_count:
+        _bring_forward_negative_totals(statement)
         statement.save()
+
+
+def _bring_forward_negative_totals(statement: Statement) -> None:
+    """Deduct from `statement` what its station still owes on earlier ones."""
+    negative_statements = statement.station.statements.filter(
+        paid_at=None, carried_to=None, amount__lt=-F("brought_forward_amount")
+    )
+    # The lock excludes an operator who records the station's repayment of the same total.
+    for earlier_statement in negative_statements.select_for_update(no_key=True):
+        statement.brought_forward_amount += earlier_statement.amount_due
+        earlier_statement.carried_to_id = statement.id
+        earlier_statement.save(update_fields=["carried_to"])
 
 
 def _add_lines(

@@ -8,9 +8,10 @@ from django.db.models import QuerySet
 from django.template.loader import render_to_string
 from django.utils import timezone
 
+from zadza.common.quantities import ZERO
 from zadza.settlements.files import get_file_name, load_statement_csv
 from zadza.settlements.models import Statement
-from zadza.settlements.selectors import sum_lines_by_grade
+from zadza.settlements.selectors import list_carried_statements, sum_lines_by_grade
 
 RETRY_DELAY = timedelta(minutes=10)
 
@@ -40,7 +41,12 @@ def _list_due_statements() -> QuerySet[Statement]:
 
 
 def _deliver_statement(statement: Statement) -> None:
-    context = {"statement": statement, "grades": sum_lines_by_grade(statement)}
+    context = {
+        "statement": statement,
+        "grades": sum_lines_by_grade(statement),
+        "carried_statements": list_carried_statements(statement),
+        "amount_owed": max(-statement.amount_due, ZERO),
+    }
     message = AnymailMessage(
         subject=" ".join(f"Zadza statement: {statement}".split()),
         body=render_to_string("settlements/statement_mail.txt", context),

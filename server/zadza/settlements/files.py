@@ -6,6 +6,7 @@ from django.utils.text import slugify
 from zadza.common.choices import Grade
 from zadza.common.spreadsheets import build_csv
 from zadza.settlements.models import Statement
+from zadza.settlements.selectors import list_carried_statements
 
 HEADER = ["Fill", "Dispensed at", "Type", "Grade", "Litres", "Price (USD)", "Amount (USD)"]
 
@@ -38,4 +39,7 @@ def _list_rows(statement: Statement) -> Iterator[list[object]]:
             redemption.price_per_litre,
             line.amount,
         ]
-    yield [None, None, "Total", None, statement.litres, None, statement.amount]
+    for carried_statement in list_carried_statements(statement):
+        label = f"Brought forward from the week of {carried_statement.week_start}"
+        yield [None, None, label, None, None, None, carried_statement.amount_due]
+    yield [None, None, "Total", None, statement.litres, None, statement.amount_due]

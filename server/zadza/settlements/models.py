@@ -1,4 +1,5 @@
 from datetime import date, timedelta
+from decimal import Decimal
 
 from django.conf import settings
 from django.db import models
@@ -17,7 +18,14 @@ class Statement(BaseModel):
     # A Monday in Africa/Harare.
     week_start = models.DateField()
     litres = models.DecimalField(max_digits=14, decimal_places=1, default=ZERO)
+    # The sum of the lines.
     amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
+    # The sum of the negative `amount_due` of each of `carried_statements`.
+    brought_forward_amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
+    # The later statement that deducts this one's negative `amount_due`.
+    carried_to = models.ForeignKey(
+        "self", models.PROTECT, null=True, related_name="carried_statements"
+    )
     file = models.FileField(upload_to="settlements", max_length=200, blank=True)
     delivery_attempted_at = models.DateTimeField(null=True)
     mailed_at = models.DateTimeField(null=True)
@@ -42,6 +50,15 @@ class Statement(BaseModel):
     @property
     def last_day(self) -> date:
         return self.week_start + timedelta(days=6)
+
+    @property
+    def amount_due(self) -> Decimal:
+        """What Zadza transfers or, if negative, what the station owes."""
+        return self.amount + self.brought_forward_amount
+
+    @property
+    def is_awaiting_payment(self) -> bool:
+        return self.paid_at is None and self.carried_to_id is None
 
 
 class StatementLine(models.Model):

@@ -10,18 +10,30 @@ from zadza.settlements.selectors import sum_ledger_litres
 
 @transaction.atomic
 def mark_statement_paid(statement_id: UUID, *, reference: str, operator_id: int) -> Statement:
+    """Record one payment for the statement and for every earlier one that it deducts."""
     statement = Statement.objects.select_for_update(no_key=True).get(id=statement_id)
     if statement.paid_at:
         raise ConflictError(
             "statement_paid",
             f"This statement is already paid, with reference {statement.payment_reference}.",
         )
+    if statement.carried_to:
+        raise ConflictError(
+            "statement_carried",
+            f"This statement was carried forward. It is paid with {statement.carried_to}.",
+        )
+    _record_payment(statement, reference, operator_id)
+    return statement
+
+
+def _record_payment(statement: Statement, reference: str, operator_id: int) -> None:
     if sum_ledger_litres(statement) != statement.litres:
         raise ConflictError(
-            "statement_differs", "This statement differs from the ledger. Check the ledger audit."
+            "statement_differs", f"{statement} differs from the ledger. Check the ledger audit."
         )
     statement.paid_at = timezone.now()
     statement.paid_by_id = operator_id
     statement.payment_reference = reference
     statement.save(update_fields=["paid_at", "paid_by", "payment_reference"])
-    return statement
+    for carried_statement in statement.carried_statements.all():
+        _record_payment(carried_statement, reference, operator_id)

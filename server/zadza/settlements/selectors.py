@@ -9,6 +9,10 @@ from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.settlements.models import Statement
 
 
+def list_carried_statements(statement: Statement) -> QuerySet[Statement]:
+    return statement.carried_statements.order_by("week_start")
+
+
 def sum_lines_by_grade(statement: Statement) -> QuerySet[Any]:
     return (
         statement.lines.values(grade=F("redemption__grade"))

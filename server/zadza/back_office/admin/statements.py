@@ -28,7 +28,11 @@ from zadza.settlements.delivery import request_redelivery
 from zadza.settlements.files import get_file_name, load_statement_csv
 from zadza.settlements.models import Statement
 from zadza.settlements.payments import mark_statement_paid
-from zadza.settlements.selectors import sum_ledger_litres, sum_lines_by_grade
+from zadza.settlements.selectors import (
+    list_carried_statements,
+    sum_ledger_litres,
+    sum_lines_by_grade,
+)
 from zadza.settlements.tasks import deliver_statements
 
 
@@ -50,6 +54,8 @@ def _format_mailing(statement: Statement) -> str:
 
 
 def _render_payment_status(statement: Statement) -> str:
+    if statement.carried_to_id:
+        return render_status("Carried forward")
     return render_status("Paid" if statement.paid_at else "Unpaid")
 
 
@@ -61,7 +67,7 @@ class StatementAdmin(ReadOnlyAdmin):
         build_column("Week", _format_week),
         build_column("Station", lambda statement: render_link(statement.station)),
         build_column("Litres", lambda statement: format_volume(statement.litres)),
-        build_column("Amount", lambda statement: format_amount(statement.amount)),
+        build_column("Amount", lambda statement: format_amount(statement.amount_due)),
         build_column("Mailed", _format_mailing),
         build_column("Status", _render_payment_status),
     ]
@@ -84,11 +90,15 @@ class StatementAdmin(ReadOnlyAdmin):
             "Status": _render_payment_status(statement),
             "Station": render_link(statement.station),
             "Week": _format_week(statement),
-            "Amount": format_amount(statement.amount),
+            "Amount": format_amount(statement.amount_due),
             "Litres": format_volume(statement.litres),
             "Ledger": f"{'Matches' if is_matching else 'Differs'}: {format_volume(ledger_litres)}",
             "Mailed": _format_mailing(statement),
         }
+        if statement.carried_to:
+            facts["Deducted in"] = render_link(
+                statement.carried_to, _format_week(statement.carried_to)
+            )
         if statement.paid_at:
             facts["Paid"] = f"{format_time(statement.paid_at)} by {statement.paid_by}"
             facts["Payment reference"] = statement.payment_reference
@@ -125,9 +135,10 @@ class StatementAdmin(ReadOnlyAdmin):
         icon="paid",
         permission="settlements.settle_statement",
         explanation="Record a transfer that you have already made. This moves no money, and can’t "
-        "be undone.",
+        "be undone. The next statement deducts a negative amount, so mark one as paid only if the "
+        "station has repaid it.",
         form_class=PaymentForm,
-        is_available=lambda statement: statement.paid_at is None,
+        is_available=lambda statement: statement.is_awaiting_payment,
     )
     def mark_paid(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
         mark_statement_paid(
@@ -147,6 +158,10 @@ def _build_grade_table(statement: Statement) -> Table:
         ]
         for row in sum_lines_by_grade(statement)
     ]
+    for carried_statement in list_carried_statements(statement):
+        label = f"Brought forward from {_format_week(carried_statement)}"
+        amount = format_amount(carried_statement.amount_due)
+        rows.append([render_link(carried_statement, label), "", "", "", amount])
     return Table("Totals", ["Grade", "Fills", "Reversals", "Litres", "Amount"], rows)
 
 
