@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import App from '../src/App';
+import { createPreviewControls } from './previewControls';
 import { createPreviewDevice } from './previewDevice';
 
 // End-to-end tests define `previewOptions` before the page loads, and control `fakeDevice`.
@@ -8,5 +9,6 @@ const { apiUrl = process.env.EXPO_PUBLIC_API_URL, setUpDevice } = window.preview
 const device = createPreviewDevice(apiUrl);
 setUpDevice?.(device);
 window.fakeDevice = device;
+window.previewControls = createPreviewControls();
 
 registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

@@ -75,7 +75,7 @@ test('acceptance 9: a new user claims 5 L that were sent via WhatsApp', async ({
   await getButton(page, 'Done').click();
 
   await expect(getPassCard(page, 'Unleaded pass')).toHaveAccessibleName(/5 L of 5 L, Active/);
-  await expect(senderPage.getByText(/claimed 5 L Unleaded/)).toBeVisible();
+  await expect(senderPage.getByText(/claimed 5\sL Unleaded/)).toBeVisible();
   await expect(getPassCard(senderPage, 'Unleaded pass')).toHaveAccessibleName(/15 L of 15 L/);
 });
 

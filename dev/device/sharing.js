@@ -10,5 +10,9 @@ export function createFakeSharing() {
     shareText: async (message) => void sharedTexts.push(message),
     sharePdf: async (pdf) => void sharedPdfs.push(pdf),
     shareTextFile: async (file) => void sharedTextFiles.push(file),
+    deleteSharedFiles() {
+      sharedPdfs.length = 0;
+      sharedTextFiles.length = 0;
+    },
   };
 }

@@ -51,7 +51,7 @@ test('an online fill', async ({ openSignedInApp }) => {
   await press(page, 'Confirm 8 L');
   await captureWhenVisible(page, 'Fill recorded', 'result');
   await press(page, 'Reverse this fill');
-  await captureWhenVisible(page, /Reverse 8 L/, 'reversal');
+  await captureWhenVisible(page, /Reverse 8\sL/, 'reversal');
 });
 
 test('offline fills and a conflict', async ({ openSignedInApp }) => {

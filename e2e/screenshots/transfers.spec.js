@@ -70,7 +70,7 @@ test('send to a contact', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, /Which pass/, 'send-pass');
   await clickButton(page, /Diesel pass, 30 L/);
   await page.getByLabel('Litres to send').fill('29.5');
-  await captureWhenVisible(page, /leaves less than 1 L/, 'send-amount-invalid');
+  await captureWhenVisible(page, /leaves less than 1\sL/, 'send-amount-invalid');
   await page.getByRole('radio', { name: '10 L' }).click();
   await captureWhenVisible(page, /You keep/, 'send-amount');
   await clickButton(page, 'Continue');

@@ -49,9 +49,12 @@ function buildFontScaleRules(fontScale) {
 
 /**
  * Runs `callback` with the text on screen scaled as by a phone's text size setting.
- * `useWindowDimensions().fontScale` stays 1, and `adjustsFontSizeToFit` has no effect.
+ * `adjustsFontSizeToFit` has no effect.
  */
 export async function runWithFontScale(page, fontScale, callback) {
+  // The server's pages have no preview controls.
+  await page.evaluate((value) => window.previewControls?.setFontScale(value), fontScale);
+  await waitForStableLayout(page);
   const rules = await page.evaluate(buildFontScaleRules, fontScale);
   await page.evaluate((css) => {
     const styleSheet = new CSSStyleSheet();
@@ -61,5 +64,6 @@ export async function runWithFontScale(page, fontScale, callback) {
   await callback();
   await page.evaluate(() => {
     document.adoptedStyleSheets = [];
+    window.previewControls?.setFontScale(1);
   });
 }

@@ -1,10 +1,13 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { shadows, spacing } from '../constants/theme';
+import { shadows } from '../constants/theme';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+// Below the header's buttons, so that a toast never covers Back.
+const TOP_OFFSET = 68;
 
 const TOAST_TYPES = {
   success: { icon: 'checkmark', tone: 'accent' },
@@ -12,14 +15,16 @@ const TOAST_TYPES = {
   info: { icon: 'information', tone: 'neutral' },
 };
 
-function renderToast({ type, isVisible, text1: title, text2: message }) {
+function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
   const { icon, tone } = TOAST_TYPES[type];
 
   return (
     // The library keeps a hidden toast mounted above the top edge.
     <View aria-hidden={!isVisible} className="w-full px-5">
-      <View
+      <Pressable
         role="status"
+        tabIndex={-1}
+        onPress={() => hide()}
         className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3"
         style={isVisible && shadows.raised}
       >
@@ -32,7 +37,7 @@ function renderToast({ type, isVisible, text1: title, text2: message }) {
             </Text>
           )}
         </View>
-      </View>
+      </Pressable>
     </View>
   );
 }
@@ -47,5 +52,5 @@ export function showToast({ type = 'success', title, message }) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.gap} />;
+  return <Toast config={toastConfig} topOffset={insets.top + TOP_OFFSET} />;
 }

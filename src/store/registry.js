@@ -21,6 +21,7 @@ import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { activityApi } from '../services/Activity/activityApi';
 import { authApi } from '../services/Auth/authApi';
+import { fleetsApi } from '../services/Fleets/fleetsApi';
 import { passesApi } from '../services/Passes/passesApi';
 import { stationsApi } from '../services/Stations/stationsApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
@@ -59,6 +60,9 @@ export const persistedQueries = [
   { endpoint: activityApi.endpoints.getActivity, version: 1 },
   { endpoint: activityApi.endpoints.getMonthTotals, version: 1 },
   { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
+  { endpoint: fleetsApi.endpoints.getFleet, version: 1 },
+  { endpoint: fleetsApi.endpoints.getRecipients, version: 1 },
+  { endpoint: fleetsApi.endpoints.getDrivers, version: 1 },
 ];
 
 /** Options for the listener middleware's `startListening`. */

@@ -25,9 +25,9 @@ export function formatLitresNumber(decilitres) {
   return numberFormat.format(decilitres / 10);
 }
 
-/** 125 -> '12.5 L' */
+/** 125 -> '12.5 L', with a no-break space. */
 export function formatLitres(decilitres) {
-  return `${formatLitresNumber(decilitres)} L`;
+  return `${formatLitresNumber(decilitres)}\u00a0L`;
 }
 
 export function sumRemainingDecilitres(passes) {

@@ -15,6 +15,10 @@ export const sessionListeners = [
     effect: (_action, { extra }) => deleteSession(extra.device.secureStore),
   },
   {
+    actionCreator: signedOut,
+    effect: (_action, { extra }) => extra.device.sharing.deleteSharedFiles(),
+  },
+  {
     matcher: isAnyOf(signedIn, signedOut),
     effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
   },

@@ -19,6 +19,14 @@ export function applyExpiry(pass, now) {
   return hasExpired ? { ...pass, status: 'expired', remainingLitres: '0.0' } : pass;
 }
 
+/** The passes that hold litres at `now`. Those in transfer come last: one batch can add 100. */
+export function listOpenPasses(passes, now) {
+  return [
+    ...passes.filter((pass) => isPassUsable(pass, now)),
+    ...passes.filter((pass) => pass.status === 'pending_transfer'),
+  ];
+}
+
 export function isPassRefundable(pass, now) {
   return pass.status === 'active' && Date.parse(pass.refundableUntil) > now;
 }

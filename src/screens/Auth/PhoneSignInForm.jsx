@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button, PhoneField } from '../../components';
 import { useRequestOtp } from '../../features/Auth/useRequestOtp';
@@ -23,6 +23,8 @@ export function PhoneSignInForm() {
       return;
     }
     setErrorText(null);
+    // The next screen's KeyboardAvoidingView ignores a keyboard that is already open.
+    Keyboard.dismiss();
     const { resendAfterSeconds, error } = await requestOtp(phone);
     if (error) {
       setErrorText(getErrorText(error));

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { buildPass } from '../../../dev/api/fixtures';
 import { buildRecipient } from '../../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../../dev/api/responses';
-import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import {
+  apiServer,
+  navigateTo,
+  renderApp,
+  restartApp,
+  setIsOnline,
+} from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -21,6 +27,18 @@ test('a saved contact appears in the list', async () => {
   await user.press(await findButton('Save'));
 
   expect(await findButton(/Rudo Moyo/)).toHaveTextContent(/077 123 4567/);
+});
+
+test('saved recipients show after a restart with no connection', async () => {
+  const recipients = [buildRecipient({ name: 'Farai Dube' })];
+  const { device } = await renderApp({ data: { recipients }, route: ['Fleet'] });
+  await findButton(/Farai Dube/);
+  await setIsOnline(device, false);
+
+  await restartApp(device);
+  await navigateTo('Fleet');
+
+  expect(await findButton(/Farai Dube/)).toBeVisible();
 });
 
 test('a number that is already saved is explained beside its field', async () => {

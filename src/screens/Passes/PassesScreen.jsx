@@ -11,7 +11,7 @@ import {
   StaleDataBanner,
 } from '../../components';
 import { useServerTime } from '../../features/Clock/useServerTime';
-import { applyExpiry, isPassClosed } from '../../features/Passes/passStatus';
+import { listOpenPasses } from '../../features/Passes/passStatus';
 import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
@@ -33,7 +33,7 @@ export function PassesScreen({ navigation }) {
   const userQuery = useGetMeQuery();
   const passesQuery = useGetCurrentPassesQuery();
   const user = userQuery.data;
-  const passes = passesQuery.data?.filter((pass) => !isPassClosed(applyExpiry(pass, now)));
+  const passes = passesQuery.data && listOpenPasses(passesQuery.data, now);
   const hasPasses = passes?.length > 0;
 
   function refreshWallet() {

@@ -26,6 +26,15 @@ test("a card names the pass's grade, litres, status and expiry", async () => {
   ).toBeVisible();
 });
 
+test('passes that wait to be claimed come after the usable ones', async () => {
+  const passes = [buildPass({ status: 'pending_transfer' }), buildPass({ grade: 'diesel' })];
+  await renderApp({ data: { passes } });
+
+  const [firstCard] = await screen.findAllByRole('button', { name: / pass, / });
+
+  expect(firstCard).toHaveAccessibleName(/^Diesel/);
+});
+
 test('the eye button hides the balances', async () => {
   const { user } = await renderApp({ data: { user: buildUser({ creditBalance: '4.80' }) } });
   await screen.findByText('$4.80');

@@ -31,6 +31,16 @@ describe('Profile', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rudo Ncube');
   });
 
+  test('deletes shared files at sign-out', async () => {
+    const { user, device } = await renderApp({ route: ['Profile'] });
+    await device.sharing.sharePdf({ html: '<p>Voucher</p>', fileName: 'voucher.pdf' });
+
+    await user.press(await findButton(/Sign out/));
+    await user.press(await findButton('Yes, sign out'));
+
+    await waitFor(() => expect(device.sharing.sharedPdfs).toEqual([]));
+  });
+
   test('turns SMS receipts off', async () => {
     const { user, database } = await renderApp({ route: ['Profile'] });
 

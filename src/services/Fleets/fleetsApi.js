@@ -15,12 +15,17 @@ function defineListByName(url) {
   };
 }
 
-const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).injectEndpoints({
+export const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).injectEndpoints({
   endpoints: (build) => ({
-    getFleet: build.query({ query: () => ({ url: '/fleet' }), providesTags: FLEET_TAGS }),
+    getFleet: build.query({
+      query: () => ({ url: '/fleet' }),
+      providesTags: FLEET_TAGS,
+      keepUnusedDataFor: Infinity,
+    }),
     getRecipients: build.query({
       queryFn: defineListByName('/recipients'),
       providesTags: ['Recipient'],
+      keepUnusedDataFor: Infinity,
     }),
     saveRecipient: build.mutation({
       query: ({ id, ...body }) =>
@@ -48,7 +53,11 @@ const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).injectEnd
       invalidatesTags: [...WALLET_TAGS, 'Recipient'],
       onQueryStarted: updateCachedPasses((_body, batch) => ({ removedIds: batch.sourcePassIds })),
     }),
-    getDrivers: build.query({ queryFn: defineListByName('/drivers'), providesTags: FLEET_TAGS }),
+    getDrivers: build.query({
+      queryFn: defineListByName('/drivers'),
+      providesTags: FLEET_TAGS,
+      keepUnusedDataFor: Infinity,
+    }),
     getDriver: build.query({
       query: (recipientId) => ({ url: `/drivers/${recipientId}` }),
       providesTags: FLEET_TAGS,

@@ -1,0 +1,22 @@
+import { Dimensions } from 'react-native';
+
+import { i18n } from '../src/locales/i18n';
+
+/** Creates the controls with which a screenshot test varies the current screen. */
+export function createPreviewControls() {
+  let fontScale = 1;
+  // A browser's `fontScale` is always 1. This listener precedes those of the app's components.
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = fontScale;
+  });
+
+  return {
+    setFontScale(value) {
+      fontScale = value;
+      window.visualViewport.dispatchEvent(new Event('resize'));
+    },
+    async setLanguage(language) {
+      await i18n.changeLanguage(language);
+    },
+  };
+}
