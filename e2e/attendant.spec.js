@@ -8,7 +8,7 @@ import {
   scanQrCode,
   test,
 } from './support';
-import { createCustomer, enterLitres, openScanner, recordFill } from './support/attendant';
+import { createCustomer, enterLitres, openScanner, submitRedemption } from './support/attendant';
 
 async function listRedemptions({ token, pass }) {
   return (await callApi('GET', `/passes/${pass.id}/redemptions`, { token })).results;
@@ -25,7 +25,7 @@ test('acceptance 4: an attendant scans a 20 L pass and records 8 L', async ({
   await attendant.getByLabel('Invite code').fill(inviteCode);
   await attendant.getByRole('button', { name: 'Join station' }).click();
 
-  await recordFill(attendant, qrText, '8');
+  await submitRedemption(attendant, qrText, '8');
 
   await expect(attendant.getByRole('heading', { name: 'Fill recorded' })).toBeVisible();
   await motorist.goto('/');
@@ -40,7 +40,7 @@ test('acceptance 5: offline, 15 L is queued and 10 L more is refused', async ({
   const { page } = await openScanner(openSignedInApp);
   await goOffline(page);
 
-  await recordFill(page, pass.offlineToken, '15');
+  await submitRedemption(page, pass.offlineToken, '15');
   await expect(page.getByText('Waiting to sync')).toBeVisible();
   await page.getByRole('button', { name: 'Next customer' }).click();
   await scanQrCode(page, pass.offlineToken);
@@ -56,7 +56,7 @@ test('acceptance 6: a queued fill survives a restart and syncs when the network 
   const customer = await createCustomer();
   const { page } = await openScanner(openSignedInApp);
   await goOffline(page);
-  await recordFill(page, customer.pass.offlineToken, '15');
+  await submitRedemption(page, customer.pass.offlineToken, '15');
   await page.goto('/');
   await page.getByRole('button', { name: /Today.*1 fill/ }).click();
   await expect(page.getByText('1 fill is waiting to sync.')).toBeVisible();
@@ -78,7 +78,7 @@ test('an online fill whose response is lost is applied once', async ({ openSigne
     await route.abort();
   });
 
-  await recordFill(page, customer.pass.offlineToken, '8');
+  await submitRedemption(page, customer.pass.offlineToken, '8');
 
   await expect(page.getByText(/^Synced \d\d:\d\d$/)).toBeVisible();
   expect(await listRedemptions(customer)).toMatchObject([{ remainingLitres: '12.0' }]);
@@ -87,12 +87,12 @@ test('an online fill whose response is lost is applied once', async ({ openSigne
 test('a mistyped online fill is reversed and corrected offline', async ({ openSignedInApp }) => {
   const customer = await createCustomer();
   const { page } = await openScanner(openSignedInApp);
-  await recordFill(page, customer.pass.offlineToken, '18');
+  await submitRedemption(page, customer.pass.offlineToken, '18');
   await goOffline(page);
 
   await page.getByRole('button', { name: 'Reverse this fill' }).click();
   await page.getByRole('button', { name: 'Reverse fill' }).click();
-  await recordFill(page, customer.pass.offlineToken, '8');
+  await submitRedemption(page, customer.pass.offlineToken, '8');
   await goOnline(page);
 
   await expect(page.getByText(/^Synced \d\d:\d\d$/)).toBeVisible();
@@ -100,4 +100,19 @@ test('a mistyped online fill is reversed and corrected offline', async ({ openSi
     { litres: '8.0', status: 'accepted', remainingLitres: '12.0' },
     { litres: '18.0', status: 'reversed' },
   ]);
+});
+
+test('a fill whose pass is refunded while the pump runs becomes a conflict', async ({
+  openSignedInApp,
+}) => {
+  const customer = await createCustomer();
+  const { page } = await openScanner(openSignedInApp);
+  await scanQrCode(page, customer.pass.offlineToken);
+  await enterLitres(page, '8');
+  await callApi('POST', `/passes/${customer.pass.id}/refund`, { token: customer.token });
+  await page.getByRole('button', { name: 'Confirm 8 L' }).click();
+
+  await page.getByRole('button', { name: 'Yes, report it' }).click();
+
+  await expect(page.getByText(/Zadza support will review it/)).toBeVisible();
 });

@@ -22,7 +22,7 @@ export async function startPhone() {
     getRecords: () => selectRecords(getState()),
     lookUp: (passCode = TOKEN) => dispatch(lookUpPass(passCode)),
 
-    async recordFill(decilitres, passCode = TOKEN) {
+    async submitRedemption(decilitres, passCode = TOKEN) {
       const { pass } = await dispatch(lookUpPass(passCode));
       const [id, { stationId }] = [crypto.randomUUID(), STATION_LINK];
       return { id, ...(await dispatch(recordRedemption({ id, pass, decilitres, stationId }))) };

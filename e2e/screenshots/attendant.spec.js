@@ -8,15 +8,15 @@ import {
   scanQrCode,
   test,
 } from '../support';
-import { createCustomer, enterLitres, openScanner, recordFill } from '../support/attendant';
+import { createCustomer, enterLitres, openScanner, submitRedemption } from '../support/attendant';
 
-const press = (page, name) => page.getByRole('button', { name }).click();
+const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('linking', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ path: '/attendant' });
   await captureWhenVisible(page, 'Join your station', 'link');
   await page.getByLabel('Invite code').fill('7K4M9 Q2XHT');
-  await press(page, 'Join station');
+  await clickButton(page, 'Join station');
   await captureWhenVisible(page, /don't recognise/, 'link-error');
 });
 
@@ -24,16 +24,16 @@ test('an online fill', async ({ openSignedInApp }) => {
   const { pass } = await createCustomer();
   const { page } = await openScanner(openSignedInApp);
   await captureWhenVisible(page, "Point at the customer's code", 'scanner');
-  await press(page, /Today/);
+  await clickButton(page, /Today/);
   await captureWhenVisible(page, 'No fills yet today', 'shift-empty');
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
 
   await scanQrCode(page, 'https://example.com/menu');
   await captureWhenVisible(page, /isn't a Zadza code/, 'refusal');
-  await press(page, 'Scan again');
-  await press(page, 'Type the code');
+  await clickButton(page, 'Scan again');
+  await clickButton(page, 'Type the code');
   await page.getByLabel('Pass code').fill('7K4M9 Q2XHT');
-  await press(page, 'Check pass');
+  await clickButton(page, 'Check pass');
   await captureWhenVisible(page, /No pass has that code/, 'short-code-error');
 
   await page.route(`${API_URL}/redemptions/lookup`, async (route) => {
@@ -42,16 +42,28 @@ test('an online fill', async ({ openSignedInApp }) => {
     await route.fulfill({ response, json });
   });
   await page.getByLabel('Pass code').fill(pass.shortCode);
-  await press(page, 'Check pass');
+  await clickButton(page, 'Check pass');
   await enterLitres(page, '8');
   await captureWhenVisible(page, '12 L will be left', 'record');
-  await press(page, 'Close');
+  await clickButton(page, 'Close');
   await captureWhenVisible(page, 'Leave without recording?', 'record-discard');
-  await press(page, 'Keep editing');
-  await press(page, 'Confirm 8 L');
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Confirm 8 L');
   await captureWhenVisible(page, 'Fill recorded', 'result');
-  await press(page, 'Reverse this fill');
+  await clickButton(page, 'Reverse this fill');
   await captureWhenVisible(page, /Reverse 8\sL/, 'reversal');
+});
+
+test('a fill that is refused after the pump has run', async ({ openSignedInApp }) => {
+  const { pass, token } = await createCustomer();
+  const { page } = await openScanner(openSignedInApp);
+  await scanQrCode(page, pass.offlineToken);
+  await enterLitres(page, '8');
+  await callApi('POST', `/passes/${pass.id}/refund`, { token });
+  await clickButton(page, 'Confirm 8 L');
+  await captureWhenVisible(page, 'Yes, report it', 'record-refused');
+  await clickButton(page, 'Yes, report it');
+  await captureWhenVisible(page, 'Fill has a conflict', 'result-conflict');
 });
 
 test('offline fills and a conflict', async ({ openSignedInApp }) => {
@@ -59,35 +71,36 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   const { pass: dieselPass } = await createCustomer({ grade: 'diesel', litres: 80 });
   const { page } = await openScanner(openSignedInApp);
   await goOffline(page);
-  await recordFill(page, dieselPass.offlineToken, '42.5');
+  await submitRedemption(page, dieselPass.offlineToken, '42.5');
   await captureWhenVisible(page, 'Fill saved', 'result-queued');
-  await press(page, 'Next customer');
-  await recordFill(page, pass.offlineToken, '15');
-  await press(page, 'Next customer');
+  await clickButton(page, 'Next customer');
+  await submitRedemption(page, pass.offlineToken, '15');
+  await clickButton(page, 'Next customer');
   await captureWhenVisible(page, '2 waiting', 'scanner-offline');
 
   await scanQrCode(page, pass.offlineToken);
   await enterLitres(page, '10');
   await captureWhenVisible(page, /over the offline limit/, 'record-over-limit');
-  await press(page, 'Close');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Leave');
   await scanQrCode(page, pass.shortCode);
   await captureWhenVisible(page, 'Connection needed', 'refusal-connection');
-  await press(page, 'Scan again');
-  await press(page, 'Station menu');
+  await clickButton(page, 'Scan again');
+  await clickButton(page, 'Station menu');
   await captureWhenVisible(page, /Sync your 2 waiting fills/, 'menu-offline');
-  await press(page, /Today's fills/);
+  await clickButton(page, /Today's fills/);
   await captureWhenVisible(page, '2 fills are waiting to sync.', 'shift-queued');
-  await press(page, 'Back');
-  await press(page, 'Back');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
 
   const { token } = await createAccount({ attendant: true });
   const body = { id: crypto.randomUUID(), passCode: pass.shortCode, litres: '10' };
   await callApi('POST', '/redemptions', { token, body });
   await goOnline(page);
   await captureWhenVisible(page, 'Review', 'scanner-conflict');
-  await press(page, 'Review');
+  await clickButton(page, 'Review');
   await captureWhenVisible(page, 'Conflicts', 'shift');
-  await press(page, /Unleaded.*Conflict/);
+  await clickButton(page, /Unleaded.*Conflict/);
   await captureWhenVisible(page, /no longer had these litres/, 'conflict');
 });
 
@@ -100,19 +113,19 @@ test('a denied camera and the station menu', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Turn on the camera', 'camera-denied-offline');
   await goOnline(page);
 
-  await press(page, 'Station menu');
+  await clickButton(page, 'Station menu');
   await captureWhenVisible(page, 'Diesel', 'menu');
-  await press(page, 'Leave this station');
+  await clickButton(page, 'Leave this station');
   await captureWhenVisible(page, /need a new invite code/, 'leave');
-  await press(page, 'Cancel');
-  await press(page, 'Switch to my passes');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Switch to my passes');
   await captureWhenVisible(page, 'No passes yet', 'shortcut');
 });
 
 test('loading', async ({ openSignedInApp }) => {
   const { page } = await openScanner(openSignedInApp);
   await page.route(`${API_URL}/attendant/stock`, () => {});
-  await press(page, 'Station menu');
+  await clickButton(page, 'Station menu');
   await captureWhenVisible(page, 'Fuel in stock', 'menu-loading');
 
   await page.evaluate(() => localStorage.removeItem('cache.getMe'));
@@ -133,6 +146,6 @@ test('a 1,000 L pass and full storage', async ({ openSignedInApp }) => {
       throw new DOMException('The storage is full.', 'QuotaExceededError');
     };
   });
-  await press(page, 'Confirm 999.5 L');
+  await clickButton(page, 'Confirm 999.5 L');
   await captureWhenVisible(page, /use its storage/, 'record-storage-error');
 });

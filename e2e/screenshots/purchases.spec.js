@@ -117,6 +117,7 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
     await captureWhenVisible(page, title, `payment-${name}`);
   }
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await expect(page.getByText('Approve on your phone')).toBeVisible();
 
   await clickButton(page, 'Cancel payment');
   await clickButton(page, 'Yes, cancel it');

@@ -158,14 +158,15 @@ test('link page', async ({ openApp }) => {
 test('loading and error', async ({ openApp }) => {
   const { transfer } = await createTransfer();
   const page = await openApp({ account: await createAccount() });
-  const pendingRoutes = [];
-  await page.route(`${API_URL}/transfers/${transfer.claimToken}`, (route) =>
-    pendingRoutes.push(route),
-  );
+  const transferUrl = `${API_URL}/transfers/${transfer.claimToken}`;
+  await page.route(transferUrl, () => {});
   await page.goto(getClaimPath(transfer));
   await captureWhenVisible(page, 'Claim fuel', 'claim-loading');
 
-  await pendingRoutes.at(-1).fulfill({ status: 500, json: { code: 'server_error' } });
+  await page.route(transferUrl, (route) =>
+    route.fulfill({ status: 500, json: { code: 'server_error' } }),
+  );
+  await page.reload();
   await captureWhenVisible(page, "That didn't load", 'claim-error');
 });
 

@@ -24,7 +24,7 @@ export async function enterLitres(page, litres) {
 }
 
 /** Scans `passCode` and confirms `litres`, which leaves the result on screen. */
-export async function recordFill(page, passCode, litres) {
+export async function submitRedemption(page, passCode, litres) {
   await scanQrCode(page, passCode);
   await enterLitres(page, litres);
   await page.getByRole('button', { name: `Confirm ${litres} L` }).click();

@@ -1,13 +1,15 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
 /**
  * While `hasInput`, asks before the user leaves the screen; while also `isSaving`, nobody leaves.
- * The remaining props are the ConfirmDialog's icon and texts.
+ * The remaining props replace the ConfirmDialog's icon and texts.
  */
 export function DiscardGuard({ hasInput, isSaving = false, ...props }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasInput, ({ data }) => !isSaving && setBlockedAction(data.action));
@@ -21,6 +23,11 @@ export function DiscardGuard({ hasInput, isSaving = false, ...props }) {
     <ConfirmDialog
       isVisible={blockedAction !== null}
       isDestructive
+      icon="create-outline"
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
       onConfirm={discardInput}
       onCancel={() => setBlockedAction(null)}
       {...props}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -7,7 +7,10 @@ import { spacing } from '../constants/theme';
 import { selectIsLocked } from '../features/Lock/lockSlice';
 import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
 
-/** The backdrop of BottomSheet and ConfirmDialog. A tap on it or Android's back button calls `onClose`. */
+/**
+ * The backdrop of BottomSheet and ConfirmDialog. Android's back button calls `onClose`, and so does
+ * a tap on the backdrop unless it dismisses the keyboard.
+ */
 export function ModalFrame({ label, isVisible, onClose, className, children }) {
   const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,7 +33,7 @@ export function ModalFrame({ label, isVisible, onClose, className, children }) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           className="absolute inset-0 bg-backdrop"
         />
         <KeyboardAvoidingView

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows, spacing } from '../constants/theme';
 import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
+import { IsHiddenContext } from '../hooks/useAnnouncement';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -83,6 +84,7 @@ export function Screen({
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isHidden = useContext(IsHiddenContext) || !isFocused;
   const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const scheme = frame === 'dark' ? 'dark' : theme.scheme;
   const isGreen = frame === 'green';
@@ -91,43 +93,45 @@ export function Screen({
   return (
     <ThemeScope scheme={scheme}>
       {isFocused && <StatusBar style={isGreen || scheme === 'light' ? 'dark' : 'light'} />}
-      <KeyboardAvoidingView
-        testID="screen"
-        behavior="padding"
-        // The keyboard covers the home bar, so the footer's padding for it may go under too.
-        keyboardVerticalOffset={footer ? -bottomInset : 0}
-        className="flex-1 bg-background"
-      >
-        {frame !== 'none' && (
-          <View
-            testID="status-bar-spacer"
-            className={isGreen ? 'bg-primary' : 'bg-background'}
-            style={{ height: insets.top + 8 }}
-          />
-        )}
-        {title !== undefined && (
-          <ScreenHeader
-            title={title}
-            overline={overline}
-            isGreen={isGreen}
-            back={back ?? (isInTabs ? 'none' : 'arrow')}
-            onBack={onBack}
-            action={action}
-          />
-        )}
-        <BodyInsetContext value={footer ? 0 : bottomInset}>
-          {isScrollable ? (
-            <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
-          ) : (
-            <View className="flex-1">{children}</View>
+      <IsHiddenContext value={isHidden}>
+        <KeyboardAvoidingView
+          testID="screen"
+          behavior="padding"
+          // The keyboard covers the home bar, so the footer's padding for it may go under too.
+          keyboardVerticalOffset={footer ? -bottomInset : 0}
+          className="flex-1 bg-background"
+        >
+          {frame !== 'none' && (
+            <View
+              testID="status-bar-spacer"
+              className={isGreen ? 'bg-primary' : 'bg-background'}
+              style={{ height: insets.top + 8 }}
+            />
           )}
-        </BodyInsetContext>
-        {footer && (
-          <Footer isRaised={isFooterRaised} bottomInset={bottomInset}>
-            {footer}
-          </Footer>
-        )}
-      </KeyboardAvoidingView>
+          {title !== undefined && (
+            <ScreenHeader
+              title={title}
+              overline={overline}
+              isGreen={isGreen}
+              back={back ?? (isInTabs ? 'none' : 'arrow')}
+              onBack={onBack}
+              action={action}
+            />
+          )}
+          <BodyInsetContext value={footer ? 0 : bottomInset}>
+            {isScrollable ? (
+              <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
+            ) : (
+              <View className="flex-1">{children}</View>
+            )}
+          </BodyInsetContext>
+          {footer && (
+            <Footer isRaised={isFooterRaised} bottomInset={bottomInset}>
+              {footer}
+            </Footer>
+          )}
+        </KeyboardAvoidingView>
+      </IsHiddenContext>
     </ThemeScope>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useGoBack } from '../navigation/useGoBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -17,6 +18,8 @@ export function ScreenHeader({ title, overline, isGreen, back, onBack, action })
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
   const buttonVariant = isGreen ? 'onPrimary' : 'muted';
   const backButton = BACK_BUTTONS[back];
+  // Without a native header, and between the steps of one route, nothing else names the screen.
+  useAnnouncement(title);
 
   return (
     <View className={`px-5 pt-2 ${isGreen ? 'rounded-b-sheet bg-primary pb-4' : ''}`}>

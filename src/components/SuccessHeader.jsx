@@ -12,7 +12,7 @@ import { Text } from './Text';
 const CARD_OVERLAP = 56;
 
 /** The animated check mark, with the success haptic. */
-export function SuccessMark() {
+function SuccessMark() {
   const { haptics } = useDevice();
   const isShort = useIsShortScreen();
   const scale = useSharedValue(0.4);

@@ -12,7 +12,7 @@ const SYSTEM_UI_METHODS = {
 };
 
 // Opening a URL, or Android's share sheet, resolves before the app goes to the background.
-const HANDOVER_MS = 3000;
+const BACKGROUND_DELAY_MS = 3000;
 
 /** Returns `device` with `systemUi.isOpen()`: true while one of the methods above shows its UI. */
 export function trackSystemUi(device) {
@@ -41,6 +41,6 @@ export function trackSystemUi(device) {
     name,
     trackAdapter(device[name], methodNames),
   ]);
-  const isOpen = () => pendingCount > 0 || Date.now() - lastCallTime < HANDOVER_MS;
+  const isOpen = () => pendingCount > 0 || Date.now() - lastCallTime < BACKGROUND_DELAY_MS;
   return { ...device, ...Object.fromEntries(trackedAdapters), systemUi: { isOpen } };
 }

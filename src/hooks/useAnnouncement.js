@@ -1,11 +1,16 @@
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` whenever it changes. iOS has no live regions. */
+/** True for components that stay mounted under another screen or under the lock. */
+export const IsHiddenContext = createContext(false);
+
+/** Has the screen reader speak `text` whenever it changes on screen. iOS has no live regions. */
 export function useAnnouncement(text) {
+  const isHidden = useContext(IsHiddenContext);
+
   useEffect(() => {
-    if (text) {
+    if (text && !isHidden) {
       AccessibilityInfo.announceForAccessibility(text);
     }
-  }, [text]);
+  }, [isHidden, text]);
 }

@@ -49,6 +49,7 @@ export const persistedSlices = [
 
 /**
  * Queries whose latest result is kept in AsyncStorage for its user, and erased at sign-out.
+ * `isStoredArg` limits that to the argument with which a screen starts.
  * One with no permanent subscriber needs `keepUnusedDataFor: Infinity`.
  */
 export const persistedQueries = [
@@ -57,8 +58,16 @@ export const persistedQueries = [
   { endpoint: purchasesApi.endpoints.getOfferedMethods, version: 1 },
   { endpoint: purchasesApi.endpoints.getPrices, version: 1 },
   { endpoint: purchasesApi.endpoints.getSavedMethods, version: 1 },
-  { endpoint: activityApi.endpoints.getActivity, version: 1 },
-  { endpoint: activityApi.endpoints.getMonthTotals, version: 1 },
+  {
+    endpoint: activityApi.endpoints.getActivity,
+    version: 1,
+    isStoredArg: ({ type, grade, month }) => !type && !grade && !month,
+  },
+  {
+    endpoint: activityApi.endpoints.getMonthTotals,
+    version: 1,
+    isStoredArg: ({ grade }) => !grade,
+  },
   { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
   { endpoint: fleetsApi.endpoints.getFleet, version: 1 },
   { endpoint: fleetsApi.endpoints.getRecipients, version: 1 },

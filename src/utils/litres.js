@@ -59,3 +59,12 @@ export function parseLitres(text) {
   }
   return { decilitres: Number(integerDigits) * 10 + Number(fractionDigits.charAt(0)) };
 }
+
+/** As `parseLitres`, but a blank `text` gives `{}` and less than the minimum is an error. */
+export function parseOptionalLitres(text) {
+  if (text.trim() === '') {
+    return {};
+  }
+  const result = parseLitres(text);
+  return result.decilitres < MIN_DECILITRES ? { errorKey: 'litres.errors.tooSmall' } : result;
+}

@@ -39,5 +39,9 @@ test('a quantity survives conversion to text and back', () => {
 });
 
 test('formatLitres omits a zero fraction and groups thousands', () => {
-  expect([120, 455, 10_000].map(formatLitres)).toEqual(['12 L', '45.5 L', '1,000 L']);
+  expect([120, 455, 10_000].map(formatLitres)).toEqual([
+    '12\u00a0L',
+    '45.5\u00a0L',
+    '1,000\u00a0L',
+  ]);
 });

@@ -1,3 +1,5 @@
+export const MAX_NAME_LENGTH = 60;
+
 function splitWords(name) {
   return name.trim().split(/\s+/);
 }

@@ -7,25 +7,25 @@ const t = i18n.getFixedT('en', 'activity');
 const portions = ['3.0', '5.0'];
 
 test.each([
-  [{ type: 'purchase' }, 'Bought Unleaded', '+8 L'],
-  [{ type: 'redeem' }, 'Avondale Service Station', '−8 L'],
-  [{ type: 'send' }, 'Sent fuel', '−8 L'],
-  [{ type: 'send', counterpartyName: 'Farai' }, 'Sent to Farai', '−8 L'],
-  [{ type: 'receive', counterpartyName: 'Farai' }, 'Received from Farai', '+8 L'],
-  [{ type: 'return', details: { reason: 'expired' } }, 'Fuel came back', '+8 L'],
-  [{ type: 'split', details: { portions } }, 'Split into 2 passes', '8 L'],
-  [{ type: 'merge', details: { portions } }, 'Merged 2 passes', '8 L'],
-  [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to Credit', '−8 L'],
+  [{ type: 'purchase' }, 'Bought Unleaded', '+8\u00a0L'],
+  [{ type: 'redeem' }, 'Avondale Service Station', '−8\u00a0L'],
+  [{ type: 'send' }, 'Sent fuel', '−8\u00a0L'],
+  [{ type: 'send', counterpartyName: 'Farai' }, 'Sent to Farai', '−8\u00a0L'],
+  [{ type: 'receive', counterpartyName: 'Farai' }, 'Received from Farai', '+8\u00a0L'],
+  [{ type: 'return', details: { reason: 'expired' } }, 'Fuel came back', '+8\u00a0L'],
+  [{ type: 'split', details: { portions } }, 'Split into 2 passes', '8\u00a0L'],
+  [{ type: 'merge', details: { portions } }, 'Merged 2 passes', '8\u00a0L'],
+  [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to Credit', '−8\u00a0L'],
   [
     { type: 'refund', litres: null, amount: '32.00', details: { reason: 'late_payment' } },
     'Payment to Credit',
     '+$32.00',
   ],
-  [{ type: 'reversal' }, 'Fill reversed', '+8 L'],
-  [{ type: 'expiry' }, 'Pass expired', '−8 L'],
-  [{ type: 'debt' }, 'Owed for a fill', '−8 L'],
-  [{ type: 'debt_recovery' }, 'Litres owed settled', '8 L'],
-  [{ type: 'newer_type', summary: 'The server’s text' }, 'The server’s text', '8 L'],
+  [{ type: 'reversal' }, 'Fill reversed', '+8\u00a0L'],
+  [{ type: 'expiry' }, 'Pass expired', '−8\u00a0L'],
+  [{ type: 'debt' }, 'Owed for a fill', '−8\u00a0L'],
+  [{ type: 'debt_recovery' }, 'Litres owed settled', '8\u00a0L'],
+  [{ type: 'newer_type', summary: 'The server’s text' }, 'The server’s text', '8\u00a0L'],
 ])('%j reads "%s"', (overrides, title, value) => {
   expect(describeEntry(buildActivityEntry(overrides), t)).toMatchObject({ title, value });
 });
@@ -38,7 +38,7 @@ test('a send shows its current status', () => {
 
 test('a debt is explained', () => {
   expect(describeReceipt(buildActivityEntry({ type: 'debt' }), t).explanation).toMatch(
-    /filled 8 L while it was offline.*other Unleaded passes/,
+    /filled 8\sL while it was offline.*other Unleaded passes/,
   );
 });
 

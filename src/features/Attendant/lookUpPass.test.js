@@ -46,14 +46,14 @@ describe('offline refusals', () => {
 
   test('refuses a pass whose cap has less than 1 L left', async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    await phone.recordFill(195);
+    await phone.submitRedemption(195);
 
     expect((await phone.lookUp()).error.code).toBe('offline_limit_reached');
   });
 
   test("asks for a connection at the station's limit", async () => {
     const phone = await startLinkedPhone({ isOnline: false, maxUnsyncedLitres: '10.0' });
-    await phone.recordFill(100);
+    await phone.submitRedemption(100);
 
     expect((await phone.lookUp()).error.code).toBe('offline_queue_full');
   });
@@ -127,7 +127,7 @@ describe('online', () => {
 
   test("subtracts queued litres from the server's balance", async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    await phone.recordFill(150);
+    await phone.submitRedemption(150);
     apiServer.override('POST', '/redemptions/sync', () => respondWithError(500, 'server_error'));
     phone.setIsOnline(true);
 
@@ -138,7 +138,7 @@ describe('online', () => {
 describe('replays', () => {
   test('an old token shown again after a sync gains nothing', async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    await phone.recordFill(150);
+    await phone.submitRedemption(150);
     phone.setIsOnline(true);
     await phone.waitForSync();
     phone.setIsOnline(false);
@@ -149,7 +149,7 @@ describe('replays', () => {
 
   test('a token refreshed before the sync gains nothing', async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    await phone.recordFill(150);
+    await phone.submitRedemption(150);
 
     const { pass } = await phone.lookUp(buildToken({ issuedAt: FIXED_TIME + HOUR_MS }));
 
@@ -158,7 +158,7 @@ describe('replays', () => {
 
   test("an online fill by short code counts against the pass's older token", async () => {
     const phone = await startLinkedPhone();
-    await phone.recordFill(150, SHORT_CODE);
+    await phone.submitRedemption(150, SHORT_CODE);
     phone.setIsOnline(false);
 
     expect((await phone.lookUp()).pass.availableDecilitres).toBe(50);
@@ -190,7 +190,7 @@ describe('device time', () => {
     const phone = await startLinkedPhone({ isOnline: false });
     const issuedAt = FIXED_TIME + 2 * HOUR_MS;
 
-    await phone.recordFill(50, buildToken({ issuedAt }));
+    await phone.submitRedemption(50, buildToken({ issuedAt }));
 
     expect(phone.getRecords()).toMatchObject([{ redeemedAt: issuedAt }]);
   });

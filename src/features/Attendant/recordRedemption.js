@@ -33,7 +33,7 @@ const saveAndSend = (record) => async (dispatch) => {
     return {};
   }
   await dispatch(updateRecords((records) => omitRecord(records, id)));
-  return { error };
+  return { refusal: error };
 };
 
 const recordOnline = (record) => async (dispatch) => {
@@ -45,10 +45,12 @@ const recordOnline = (record) => async (dispatch) => {
 
 /**
  * A thunk that stores a redemption of `pass` (a VerifiedPass) and, if that was verified online,
- * sends it. It resolves to `{error}`, or on success to `{remainingDecilitres}` if that is known.
+ * sends it. It resolves to a storage `{error}`, the server's `{refusal}`, or on success to
+ * `{remainingDecilitres}` if that is known. With `wasRefused` it only queues the redemption, which
+ * the sync then records as a conflict for an operator.
  */
 export const recordRedemption =
-  ({ id, pass, decilitres, stationId }) =>
+  ({ id, pass, decilitres, stationId, wasRefused = false }) =>
   async (dispatch, getState) => {
     const { mode, passCode, passId, ownerHash, grade, expiresAt = Infinity } = pass;
     const record = {
@@ -65,9 +67,9 @@ export const recordRedemption =
       // A token that was valid at the scan can expire while the pump runs.
       redeemedAt: Math.min(dispatch(readDeviceTime()), expiresAt),
     };
-    const { error, remainingDecilitres } = await dispatch(
-      mode === 'online' ? recordOnline(record) : saveRecord(record),
+    const { error, refusal, remainingDecilitres } = await dispatch(
+      mode === 'online' && !wasRefused ? recordOnline(record) : saveRecord(record),
     );
     dispatch(redemptionQueued());
-    return { error, remainingDecilitres };
+    return { error, refusal, remainingDecilitres };
   };

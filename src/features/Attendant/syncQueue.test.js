@@ -46,7 +46,7 @@ async function startPhoneWithQueue(length = 1) {
 describe('durability', () => {
   test('an offline fill survives an app kill', async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    const { id } = await phone.recordFill(80);
+    const { id } = await phone.submitRedemption(80);
 
     await restartOnline();
 
@@ -58,7 +58,7 @@ describe('durability', () => {
     let respond;
     const response = new Promise((resolve) => (respond = resolve));
     overrideOnce('/redemptions', () => response);
-    const recording = phone.recordFill(80);
+    const recording = phone.submitRedemption(80);
     await waitFor(() => expect(apiServer.listRequests('POST', '/redemptions')).toHaveLength(1));
 
     await restartOnline();
@@ -75,7 +75,7 @@ describe('durability', () => {
   ])('an online fill that gets %s syncs later under the same id', async (_name, resolver) => {
     const phone = await startLinkedPhone();
     overrideOnce('/redemptions', resolver);
-    const { id } = await phone.recordFill(80);
+    const { id } = await phone.submitRedemption(80);
 
     await restartOnline();
 
@@ -86,9 +86,9 @@ describe('durability', () => {
     const phone = await startLinkedPhone();
     overrideOnce('/redemptions', () => respondWithError(409, 'pass_consumed'));
 
-    const { error } = await phone.recordFill(80);
+    const { refusal } = await phone.submitRedemption(80);
 
-    expect([error.code, phone.getRecords()]).toEqual(['pass_consumed', []]);
+    expect([refusal.code, phone.getRecords()]).toEqual(['pass_consumed', []]);
   });
 
   test('the queue survives a 401 during a sync', async () => {
@@ -204,8 +204,8 @@ describe('syncing', () => {
 
   test('two 5 L fills in one minute both count', async () => {
     const phone = await startLinkedPhone({ isOnline: false });
-    await phone.recordFill(50);
-    await phone.recordFill(50);
+    await phone.submitRedemption(50);
+    await phone.submitRedemption(50);
 
     await reconnect(phone);
 

@@ -1,7 +1,7 @@
 import { GRADES } from '../../constants/grades';
 import {
   MIN_DECILITRES,
-  parseLitres,
+  parseOptionalLitres,
   sumRemainingDecilitres,
   toDecilitres,
   toLitresInput,
@@ -46,20 +46,11 @@ export function listGradeBalances(passes) {
     .sort((first, second) => second.decilitres - first.decilitres);
 }
 
-/** `{decilitres}`, `{errorKey}`, or `{}` for a blank `text`. */
-export function parseAmount(text) {
-  if (text.trim() === '') {
-    return {};
-  }
-  const amount = parseLitres(text);
-  return amount.decilitres < MIN_DECILITRES ? { errorKey: 'litresStep.tooSmall' } : amount;
-}
-
 /** One `{recipient, text, decilitres, errorKey}` each. An individual amount starts as the equal one. */
 export function buildRows({ isEqual, equalText, litresTexts }, recipients) {
   return recipients.map((recipient) => {
     const text = isEqual ? equalText : (litresTexts[recipient.id] ?? equalText);
-    return { recipient, text, ...parseAmount(text) };
+    return { recipient, text, ...parseOptionalLitres(text) };
   });
 }
 

@@ -1,6 +1,5 @@
 import { EMPTY_PHONE_INPUT, parsePhoneInput, toPhoneInput } from '../../utils/phone';
 
-export const MAX_NAME_LENGTH = 60;
 export const MAX_PLATE_LENGTH = 12;
 
 export function toFormValues(recipient) {

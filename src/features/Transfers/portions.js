@@ -1,4 +1,4 @@
-import { MIN_DECILITRES, parseLitres } from '../../utils/litres';
+import { MIN_DECILITRES, parseLitres, parseOptionalLitres } from '../../utils/litres';
 
 export const MIN_PORTION_COUNT = 2;
 const MAX_PORTION_COUNT = 10;
@@ -12,15 +12,6 @@ export function splitEvenly(totalDecilitres, portionCount) {
   const share = Math.floor(totalDecilitres / portionCount);
   const remainder = totalDecilitres % portionCount;
   return Array.from({ length: portionCount }, (_, index) => share + (index < remainder ? 1 : 0));
-}
-
-function parsePortion(text) {
-  if (text.trim() === '') {
-    return {};
-  }
-  const portion = parseLitres(text);
-  const isTooSmall = portion.decilitres < MIN_DECILITRES;
-  return isTooSmall ? { ...portion, errorKey: 'split.portionTooSmall' } : portion;
 }
 
 function getSplitStatus(portions, remainder) {
@@ -41,7 +32,7 @@ function getSplitStatus(portions, remainder) {
  * `status` is 'empty', 'under', 'over', 'incomplete' or 'exact'.
  */
 export function validateSplit(texts, totalDecilitres) {
-  const portions = texts.map(parsePortion);
+  const portions = texts.map(parseOptionalLitres);
   const remainder = portions.reduce(
     (rest, { decilitres = 0 }) => rest - decilitres,
     totalDecilitres,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { describeFuel } from './transferText';
+import { getFuelValues } from './transferText';
 
 /** Returns `shareTransfer(transfer)`, which opens the share sheet with the claim link. */
 export function useShareTransfer() {
@@ -12,7 +12,7 @@ export function useShareTransfer() {
   return (transfer) =>
     sharing
       .shareText(
-        t('transfer.shareMessage', { ...describeFuel(transfer, t), url: transfer.claimUrl }),
+        t('transfer.shareMessage', { ...getFuelValues(transfer, t), url: transfer.claimUrl }),
       )
       .catch(() => showToast({ type: 'error', title: t('transfer.shareFailed') }));
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Chip } from '../../components';
+import { BottomSheet, Chip, ChipGroup } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { TYPE_FILTERS } from '../../features/Activity/filters';
 
@@ -24,16 +24,15 @@ function FilterMenu({ title, choices, value, getLabel, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2 pt-1">
-          {[undefined, ...choices].map((choice) => (
-            <Chip
-              key={choice ?? 'all'}
-              label={getLabel(choice)}
-              isSelected={choice === value}
-              onPress={() => selectChoice(choice)}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label={title}
+          options={[undefined, ...choices].map((choice) => ({
+            value: choice,
+            label: getLabel(choice),
+          }))}
+          value={value}
+          onChange={selectChoice}
+        />
       </BottomSheet>
     </>
   );

@@ -58,16 +58,16 @@ function ReceiptBody({ entry, isSuccess }) {
   );
 }
 
-/** Opens by `{activityId}` or `{refId, type}`. `isNewFill` presents a fill as a success. */
+/** Opens by `{activityId}` or `{refId, type}`. `isNewRedemption` presents a fill as a success. */
 export function ReceiptScreen({ route }) {
-  const { isNewFill, ...entryKey } = route.params;
+  const { isNewRedemption, ...entryKey } = route.params;
   const { t } = useTranslation('activity');
   const goBack = useGoBack();
   const shareReceipt = useShareReceipt();
   const query = useGetActivityEntryQuery(entryKey);
   const listedEntry = useSelector((state) => selectListedEntry(state, entryKey));
   const entry = query.currentData ?? listedEntry;
-  const isSuccess = Boolean(isNewFill && entry && !entry.isReversed);
+  const isSuccess = Boolean(isNewRedemption && entry && !entry.isReversed);
 
   return (
     <Screen

@@ -11,7 +11,7 @@ import {
   setIsOnline,
 } from '../../../dev/testing/renderApp';
 
-const FILL = buildActivityEntry();
+const REDEMPTION = buildActivityEntry();
 const SEND = buildActivityEntry({
   type: 'send',
   grade: 'diesel',
@@ -22,7 +22,10 @@ const SEND = buildActivityEntry({
 });
 
 async function openActivity(data) {
-  const app = await renderApp({ data: { activity: [FILL, SEND], ...data }, route: ['Activity'] });
+  const app = await renderApp({
+    data: { activity: [REDEMPTION, SEND], ...data },
+    route: ['Activity'],
+  });
   await screen.findAllByText('Avondale Service Station');
   return app;
 }
@@ -32,6 +35,22 @@ test('entries are grouped by day', async () => {
 
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: '21 Dec 2026' })).toBeOnTheScreen();
+});
+
+test('the whole list shows offline after a restart with a filter on', async () => {
+  const { user, device } = await openActivity();
+  await user.press(screen.getByRole('button', { name: 'All grades' }));
+  await user.press(screen.getByRole('radio', { name: 'Diesel' }));
+  await waitFor(() =>
+    expect(apiServer.listRequests('GET', '/activity').at(-1).query.grade).toBe('diesel'),
+  );
+  await screen.findByText(/Farai/);
+  await setIsOnline(device, false);
+
+  await restartApp(device);
+  await navigateTo('Activity');
+
+  expect(await screen.findByText('Avondale Service Station')).toBeVisible();
 });
 
 test.each([
@@ -78,8 +97,8 @@ test('a receipt opens from the stored list after an offline start', async () => 
 
 test('a receipt opened by its fill is shared as a PDF', async () => {
   const { user, device } = await renderApp({
-    data: { activity: [FILL] },
-    route: ['Receipt', { refId: FILL.refId, type: 'redeem' }],
+    data: { activity: [REDEMPTION] },
+    route: ['Receipt', { refId: REDEMPTION.refId, type: 'redeem' }],
   });
 
   await user.press(await screen.findByRole('button', { name: 'Share receipt' }));
@@ -87,7 +106,7 @@ test('a receipt opened by its fill is shared as a PDF', async () => {
   expect(device.sharing.sharedPdfs).toEqual([
     {
       fileName: 'zadza-receipt-ZD-48213907.pdf',
-      html: expect.stringMatching(/Avondale Service Station.*8 L Unleaded.*12 L/s),
+      html: expect.stringMatching(/Avondale Service Station.*8\sL Unleaded.*12\sL/s),
     },
   ]);
 });

@@ -17,7 +17,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
   const { mode, availableDecilitres } = pass;
   // Offline, the device knows the pass's limit but not its balance.
   const isBalanceShown = mode === 'online' && decilitres > 0;
-  useAnnouncement(errorText);
+  useAnnouncement(errorText || (text && `${text} ${t('litres.unit')}`));
 
   return (
     <View className={`grow items-center justify-center ${isShortScreen ? '-my-3' : ''}`}>
@@ -31,7 +31,6 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         color={text ? 'text' : 'textSecondary'}
         style={!isShortScreen && LARGE_DIGITS}
         maxFontSizeMultiplier={1}
-        aria-live="polite"
       >
         {text || '0'}
         <Text variant="title"> {t('litres.unit')}</Text>

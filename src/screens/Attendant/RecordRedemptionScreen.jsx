@@ -13,6 +13,7 @@ import { formatLitres, toLitresInput } from '../../utils/litres';
 import { Keypad } from './Keypad';
 import { LitresDisplay } from './LitresDisplay';
 import { RedemptionResult } from './RedemptionResult';
+import { RefusedRedemptionDialog } from './RefusedRedemptionDialog';
 import { VerifiedPassCard } from './VerifiedPassCard';
 
 function RedemptionForm({ id, pass, onRecorded }) {
@@ -22,17 +23,26 @@ function RedemptionForm({ id, pass, onRecorded }) {
   const { stationId } = useStation();
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
+  const [refusal, setRefusal] = useState(null);
   const { decilitres, problem } = validateEntry(text, pass);
 
-  const [confirm, isSaving] = useAsyncAction(async () => {
-    const result = await dispatch(recordRedemption({ id, pass, decilitres, stationId }));
-    if (result.error) {
+  const [submitRedemption, isSaving] = useAsyncAction(async ({ wasRefused }) => {
+    const result = await dispatch(
+      recordRedemption({ id, pass, decilitres, stationId, wasRefused }),
+    );
+    if (result.error || result.refusal) {
       haptics.notifyError();
       setError(result.error);
+      setRefusal(result.refusal);
     } else {
       onRecorded(result);
     }
   });
+
+  function dismissRefusal() {
+    setError(refusal);
+    setRefusal(null);
+  }
 
   function changeText(update) {
     if (!isSaving) {
@@ -62,7 +72,7 @@ function RedemptionForm({ id, pass, onRecorded }) {
             label={problem === 'empty' ? t('record.confirmEmpty') : confirmLabel}
             disabled={Boolean(problem)}
             isLoading={isSaving}
-            onPress={confirm}
+            onPress={() => submitRedemption({ wasRefused: false })}
           />
         </>
       }
@@ -75,8 +85,16 @@ function RedemptionForm({ id, pass, onRecorded }) {
         errorText={describeError()}
         onUseAll={() => changeText(toLitresInput(pass.availableDecilitres))}
       />
+      {refusal && (
+        <RefusedRedemptionDialog
+          refusal={refusal}
+          decilitres={decilitres}
+          onReport={() => submitRedemption({ wasRefused: true })}
+          onCancel={dismissRefusal}
+        />
+      )}
       <DiscardGuard
-        hasInput={!problem}
+        hasInput={problem !== 'empty'}
         isSaving={isSaving}
         icon="water-outline"
         title={t('record.discardTitle')}

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { BottomSheet, Button, Screen, SuccessHeader, TextLink } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { selectRecords } from '../../features/Attendant/redemptionLogSlice';
-import { isQueued, isReversible } from '../../features/Attendant/redemptionRecords';
+import { isConflict, isQueued, isReversible } from '../../features/Attendant/redemptionRecords';
 import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
 import { describeReversal } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
@@ -22,19 +22,29 @@ export function RedemptionResult({ id, remainingDecilitres, onDone }) {
     return <Screen frame="dark" footer={<Button label={t('result.next')} onPress={onDone} />} />;
   }
   const messages = { queued: t('result.savedMessage'), accepted: t('result.recordedMessage') };
+  const details = <RedemptionDetails record={record} remainingDecilitres={remainingDecilitres} />;
 
   return (
     <Screen
+      frame={isConflict(record) ? 'dark' : 'green'}
+      title={isConflict(record) ? t('result.conflict') : undefined}
+      back="none"
       isFooterRaised={false}
       footer={<Button label={t('result.next')} icon="scan" onPress={onDone} />}
     >
-      <SuccessHeader
-        title={t(isQueued(record) ? 'result.saved' : 'result.recorded')}
-        message={messages[record.status]}
-      >
-        <RedemptionDetails record={record} remainingDecilitres={remainingDecilitres} />
-      </SuccessHeader>
-      <ConflictNotice record={record} />
+      {isConflict(record) ? (
+        <>
+          <ConflictNotice record={record} />
+          {details}
+        </>
+      ) : (
+        <SuccessHeader
+          title={t(isQueued(record) ? 'result.saved' : 'result.recorded')}
+          message={messages[record.status]}
+        >
+          {details}
+        </SuccessHeader>
+      )}
       {isReversible(record, now) && (
         <TextLink
           label={t('reversal.action')}

@@ -14,7 +14,7 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
   const { haptics } = useDevice();
   const [error, setError] = useState(null);
 
-  async function reverse() {
+  async function confirmReversal() {
     const result = await dispatch(reverseRedemption(record.id));
     setError(result.error);
     if (!result.error) {
@@ -28,7 +28,7 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
     <View className="gap-3">
       <Text color="textSecondary">{t('reversal.message')}</Text>
       <ErrorBanner error={error} />
-      <Button label={t('reversal.confirm')} variant="danger" onPress={reverse} />
+      <Button label={t('reversal.confirm')} variant="danger" onPress={confirmReversal} />
       <Button label={t('actions.cancel')} variant="secondary" onPress={onCancel} />
     </View>
   );

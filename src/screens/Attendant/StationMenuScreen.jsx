@@ -23,7 +23,7 @@ function LeaveStation({ onLeft }) {
   const [leaveStation, { error }] = useLeaveStationMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function leave() {
+  async function confirmLeaving() {
     const { data } = await leaveStation();
     if (data) {
       setIsConfirming(false);
@@ -51,7 +51,7 @@ function LeaveStation({ onLeft }) {
         isDestructive
         requiresConnection
         error={error}
-        onConfirm={leave}
+        onConfirm={confirmLeaving}
         onCancel={() => setIsConfirming(false)}
       />
     </>

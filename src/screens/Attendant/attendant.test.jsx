@@ -12,7 +12,7 @@ import {
   setIsOnline,
 } from '../../../dev/testing/renderApp';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const waitForRequest = (method, path) =>
   waitFor(() => expect(apiServer.listRequests(method, path)).not.toEqual([]));
 
@@ -23,22 +23,22 @@ async function openScanner({ device, data = buildStationData() } = {}) {
   return app;
 }
 
-async function scan({ camera }, ...frames) {
+async function scanFrames({ camera }, ...frames) {
   await waitFor(() => expect(camera.getIsScanning()).toBe(true));
   await act(async () => frames.forEach(camera.scanText));
 }
 
 async function confirmEightLitres(device) {
-  await scan(device, TOKEN);
-  await press('8');
-  await press('Confirm 8 L');
+  await scanFrames(device, TOKEN);
+  await pressButton('8');
+  await pressButton('Confirm 8 L');
 }
 
-async function queueFill(options) {
+async function queueRedemption(options) {
   const app = await openScanner(options);
   await setIsOnline(app.device, false);
   await confirmEightLitres(app.device);
-  await press('Next customer');
+  await pressButton('Next customer');
   return app;
 }
 
@@ -52,7 +52,7 @@ describe('linking', () => {
   async function submitInvite(text) {
     await renderApp({ data: { user: buildUser() }, route: ['Attendant'] });
     fireEvent.changeText(await screen.findByLabelText('Invite code'), text);
-    await press('Join station');
+    await pressButton('Join station');
   }
 
   test('an invite code, however it is typed, opens the scanner', async () => {
@@ -72,7 +72,7 @@ describe('scanning', () => {
   test('repeated camera frames open one form', async () => {
     const { device } = await openScanner();
 
-    await scan(device, TOKEN, TOKEN, TOKEN);
+    await scanFrames(device, TOKEN, TOKEN, TOKEN);
 
     expect(await screen.findByText('20 L available')).toBeVisible();
     expect(apiServer.listRequests('POST', '/redemptions/lookup')).toHaveLength(1);
@@ -82,7 +82,7 @@ describe('scanning', () => {
     const data = buildStationData({ pass: { driverPlate: 'AEZ 4821' } });
     const { device } = await openScanner({ data });
 
-    await scan(device, TOKEN);
+    await scanFrames(device, TOKEN);
 
     expect(await screen.findByText('Vehicle AEZ 4821')).toBeVisible();
   });
@@ -90,7 +90,7 @@ describe('scanning', () => {
   test('another kind of QR code is refused', async () => {
     const { device } = await openScanner();
 
-    await scan(device, 'https://example.com/menu');
+    await scanFrames(device, 'https://example.com/menu');
 
     expect(await screen.findByText(/isn't a Zadza code/)).toBeVisible();
   });
@@ -98,9 +98,9 @@ describe('scanning', () => {
   test('with the camera denied, a typed code opens the form', async () => {
     await openWithDeniedCamera();
 
-    await press('Type the code');
+    await pressButton('Type the code');
     fireEvent.changeText(await screen.findByLabelText('Pass code'), '7k4m9 q2xhl');
-    await press('Check pass');
+    await pressButton('Check pass');
 
     expect(await screen.findByText('20 L available')).toBeVisible();
   });
@@ -109,7 +109,7 @@ describe('scanning', () => {
     const { device } = await openWithDeniedCamera();
     await setIsOnline(device, false);
 
-    await press('Open Settings');
+    await pressButton('Open Settings');
 
     expect(await screen.findByText(/a typed code needs a connection/)).toBeVisible();
     expect(device.system.settingsOpenCount).toBe(1);
@@ -126,7 +126,7 @@ describe('scanning', () => {
   });
 
   test('an offline launch reopens the scanner with its queue', async () => {
-    const { device } = await queueFill();
+    const { device } = await queueRedemption();
 
     await restartApp(device);
 
@@ -136,8 +136,8 @@ describe('scanning', () => {
 
   test('a launch after switching to passes opens the passes', async () => {
     const { device } = await openScanner();
-    await press('Station menu');
-    await press('Switch to my passes');
+    await pressButton('Station menu');
+    await pressButton('Switch to my passes');
 
     await restartApp(device);
 
@@ -148,8 +148,8 @@ describe('scanning', () => {
 describe('recording', () => {
   test('a second tap on Confirm records nothing more', async () => {
     const { device } = await openScanner();
-    await scan(device, TOKEN);
-    await press('8');
+    await scanFrames(device, TOKEN);
+    await pressButton('8');
 
     const button = screen.getByRole('button', { name: 'Confirm 8 L' });
     fireEvent.press(button);
@@ -159,80 +159,109 @@ describe('recording', () => {
     expect(apiServer.listRequests('POST', '/redemptions')).toHaveLength(1);
   });
 
-  test("the server's refusal keeps the form open with its reason", async () => {
-    const { device } = await openScanner();
+  async function confirmAfterPassChanged() {
+    const app = await openScanner();
+    await scanFrames(app.device, TOKEN);
+    await pressButton('8');
+    app.database.customerPasses[0].remainingLitres = '0.0';
     apiServer.override('POST', '/redemptions', () => respondWithError(409, 'pass_code_replaced'));
+    await pressButton('Confirm 8 L');
+    return app;
+  }
 
-    await confirmEightLitres(device);
+  test("the server's refusal keeps the form open with its reason", async () => {
+    await confirmAfterPassChanged();
+
+    await pressButton('No, go back');
 
     expect(await screen.findByText(/This code was replaced/)).toBeVisible();
   });
 
+  test('a refused fill that was dispensed reaches the server as a conflict', async () => {
+    const { database } = await confirmAfterPassChanged();
+
+    await pressButton('Yes, report it');
+
+    expect(await screen.findByText('Fill has a conflict')).toBeVisible();
+    expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0', mode: 'online' }]);
+  });
+
+  test('closing the form with litres over the balance asks first', async () => {
+    const { device } = await openScanner();
+    await scanFrames(device, TOKEN);
+    await pressButton('8');
+    await pressButton('5');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Leave without recording?')).toBeVisible();
+  });
+
   test('closing the form with litres typed asks first', async () => {
     const { device } = await openScanner();
-    await scan(device, TOKEN);
-    await press('8');
+    await scanFrames(device, TOKEN);
+    await pressButton('8');
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(await screen.findByText('Leave without recording?')).toBeVisible();
   });
 
   test('leaving the form returns to the scanner', async () => {
     const { device } = await openScanner();
-    await scan(device, TOKEN);
-    await press('8');
-    await press('Close');
+    await scanFrames(device, TOKEN);
+    await pressButton('8');
+    await pressButton('Close');
 
-    await press('Leave');
+    await pressButton('Leave');
 
     await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
   });
 });
 
 describe("today's fills", () => {
-  async function openServerFill(ageMinutes) {
+  async function openServerRedemption(ageMinutes) {
     const data = buildStationData();
     const redeemedAt = getTimeAfter(-ageMinutes * 60_000);
     const shiftRedemptions = [buildRedemption({ attendantId: data.user.id, redeemedAt })];
     const app = await openScanner({ data: { ...data, shiftRedemptions } });
-    await press(/1 fill/);
-    await press(/Synced/);
+    await pressButton(/1 fill/);
+    await pressButton(/Synced/);
     return app;
   }
 
   test('the totals include a waiting fill', async () => {
-    await queueFill();
+    await queueRedemption();
 
-    await press(/1 fill/);
+    await pressButton(/1 fill/);
 
     expect(await screen.findByLabelText('Unleaded: 8 L')).toBeVisible();
   });
 
   test('a conflict is announced and explained', async () => {
-    const { device } = await queueFill({
+    const { device } = await queueRedemption({
       data: buildStationData({ pass: { remainingLitres: '2.0' } }),
     });
 
     await setIsOnline(device, true);
-    await press('Review');
-    await press(/Conflict/);
+    await pressButton('Review');
+    await pressButton(/Conflict/);
 
     expect(await screen.findByText('The pass no longer had these litres.')).toBeVisible();
   });
 
   test('a fill from another phone can be reversed', async () => {
-    const { database } = await openServerFill(10);
+    const { database } = await openServerRedemption(10);
 
-    await press('Reverse this fill');
-    await press('Reverse fill');
+    await pressButton('Reverse this fill');
+    await pressButton('Reverse fill');
 
     expect(await screen.findByText('Reversed')).toBeVisible();
     expect(database.shiftRedemptions[0].status).toBe('reversed');
   });
 
   test('a fill older than 15 minutes cannot be reversed', async () => {
-    await openServerFill(16);
+    await openServerRedemption(16);
 
     expect(await screen.findByRole('button', { name: 'Reverse this fill' })).toBeDisabled();
   });
@@ -241,7 +270,7 @@ describe("today's fills", () => {
 describe('station menu', () => {
   test('a grade can be marked out of stock', async () => {
     const { database } = await openScanner();
-    await press('Station menu');
+    await pressButton('Station menu');
 
     fireEvent.press(await screen.findByRole('switch', { name: /Blend/ }));
 
@@ -251,19 +280,19 @@ describe('station menu', () => {
 
   test('leaving returns to the passes', async () => {
     const { database } = await openScanner();
-    await press('Station menu');
+    await pressButton('Station menu');
 
-    await press('Leave this station');
-    await press('Leave station');
+    await pressButton('Leave this station');
+    await pressButton('Leave station');
 
     expect(await screen.findByText('No passes yet')).toBeVisible();
     expect(database.user.stationId).toBeNull();
   });
 
   test('leaving waits for an empty queue', async () => {
-    await queueFill();
+    await queueRedemption();
 
-    await press('Station menu');
+    await pressButton('Station menu');
 
     expect(await screen.findByText('Sync your 1 waiting fill first.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Leave this station' })).toBeDisabled();

@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { DiscardGuard } from '../../components';
 import { EMPTY_DRAFT, listGradeBalances } from '../../features/Fleets/batchDraft';
 import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
 import { useGetMeQuery } from '../../services/Auth/authApi';
@@ -29,7 +30,8 @@ export function BulkSendScreen({ route }) {
   const passesQuery = useUsablePasses();
   const { data: user } = useGetMeQuery();
   const [sendBatch, { data: batch, error, isLoading, reset }] = useSendBatchMutation();
-  const [draft, setDraft] = useState(route.params?.draft ?? EMPTY_DRAFT);
+  const initialDraft = route.params?.draft ?? EMPTY_DRAFT;
+  const [draft, setDraft] = useState(initialDraft);
   const [recipients, setRecipients] = useState(null);
   // A copy that no refetch changes: after a lost response, the same request must be repeatable.
   const [order, setOrder] = useState(null);
@@ -74,11 +76,14 @@ export function BulkSendScreen({ route }) {
     return <CannotSendScreen passesQuery={passesQuery} hasDebt={hasDebt} />;
   }
   return (
-    <SelectionStep
-      query={recipientsQuery}
-      selectedIds={draft.recipientIds}
-      onChange={(recipientIds) => updateDraft({ recipientIds })}
-      onContinue={confirmSelection}
-    />
+    <>
+      <SelectionStep
+        query={recipientsQuery}
+        selectedIds={draft.recipientIds}
+        onChange={(recipientIds) => updateDraft({ recipientIds })}
+        onContinue={confirmSelection}
+      />
+      <DiscardGuard hasInput={draft !== initialDraft && draft.recipientIds.length > 0} />
+    </>
   );
 }

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, OfflineBanner, Screen } from '../../components';
+import { Button, ChipGroup, OfflineBanner, Screen } from '../../components';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { BatchList } from './BatchList';
-import { ChoiceChips } from './ChoiceChips';
 import { DriverList } from './DriverList';
 import { RecipientList } from './RecipientList';
 
@@ -42,7 +41,8 @@ export function FleetScreen({ navigation }) {
       <List
         header={
           <>
-            <ChoiceChips
+            <ChipGroup
+              isStretched
               label={t('lists.label')}
               options={Object.keys(LISTS).map((value) => ({ value, label: t(`lists.${value}`) }))}
               value={listName}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import {
   Button,
+  ChipGroup,
   FieldError,
   ListCard,
   ListRow,
@@ -11,17 +12,11 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import {
-  buildRows,
-  findBlockerKey,
-  parseAmount,
-  sumRowDecilitres,
-} from '../../features/Fleets/batchDraft';
+import { buildRows, findBlockerKey, sumRowDecilitres } from '../../features/Fleets/batchDraft';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { formatLitres, toLitresInput } from '../../utils/litres';
+import { formatLitres, parseOptionalLitres, toLitresInput } from '../../utils/litres';
 import { KIND_ICONS } from './BatchCard';
 import { CardList } from './CardList';
-import { ChoiceChips } from './ChoiceChips';
 
 const SUGGESTED_DECILITRES = [100, 200, 400, 600];
 
@@ -47,7 +42,7 @@ function KindPicker({ kind, onChange }) {
 
 function EqualAmount({ text, onChangeText }) {
   const { t } = useTranslation('fleets');
-  const { decilitres, errorKey } = parseAmount(text);
+  const { decilitres, errorKey } = parseOptionalLitres(text);
 
   return (
     <>
@@ -59,7 +54,8 @@ function EqualAmount({ text, onChangeText }) {
         error={errorKey && t(errorKey)}
         onChangeText={onChangeText}
       />
-      <ChoiceChips
+      <ChipGroup
+        isStretched
         label={t('litresStep.suggestions')}
         options={SUGGESTED_DECILITRES.map((value) => ({ value, label: formatLitres(value) }))}
         value={decilitres}
@@ -117,7 +113,7 @@ function StepFooter({ rows, isEqual, balance, onContinue }) {
       <Button
         label={t('litresStep.reviewTotal', values)}
         requiresConnection
-        disabled={Boolean(blockerKey)}
+        disabledReason={blockerKey && t(blockerKey, values)}
         onPress={onContinue}
       />
     );
@@ -180,7 +176,8 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
           <>
             <KindPicker kind={kind} onChange={(value) => onChange({ kind: value })} />
             <SectionHeader title={t('litresStep.from')} />
-            <ChoiceChips
+            <ChipGroup
+              isStretched
               label={t('litresStep.from')}
               options={gradeOptions}
               value={balance.grade}

@@ -11,13 +11,13 @@ import {
   TextField,
 } from '../../components';
 import {
-  MAX_NAME_LENGTH,
   MAX_PLATE_LENGTH,
   parseRecipientForm,
   toFormValues,
 } from '../../features/Fleets/recipientForm';
 import { useSaveRecipientMutation } from '../../services/Fleets/fleetsApi';
 import { getErrorText } from '../../utils/errorText';
+import { MAX_NAME_LENGTH } from '../../utils/names';
 import { toPhoneInput } from '../../utils/phone';
 import { ContactPicker } from '../Transfers/ContactPicker';
 import { RemoveRecipientRow } from './RemoveRecipientRow';
@@ -113,14 +113,7 @@ export function RecipientScreen({ navigation, route }) {
       {recipient && (
         <RemoveRecipientRow recipient={recipient} onRemoved={() => setIsFinished(true)} />
       )}
-      <DiscardGuard
-        hasInput={values !== initialValues && !isFinished}
-        icon="create-outline"
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-      />
+      <DiscardGuard hasInput={values !== initialValues && !isFinished} />
     </Screen>
   );
 }

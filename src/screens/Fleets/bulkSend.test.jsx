@@ -31,6 +31,15 @@ async function openReviewStep(data) {
   return app;
 }
 
+test('asks before the selection is discarded', async () => {
+  const { user } = await openBulkSend();
+  await user.press(await findButton('Select all'));
+
+  await user.press(await findButton('Back'));
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
 test('sends individual litres as gifts', async () => {
   const { user } = await openLitresStep();
   await user.press(screen.getByRole('radio', { name: /Gift/ }));

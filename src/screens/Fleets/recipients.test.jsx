@@ -31,12 +31,15 @@ test('a saved contact appears in the list', async () => {
 
 test('saved recipients show after a restart with no connection', async () => {
   const recipients = [buildRecipient({ name: 'Farai Dube' })];
-  const { device } = await renderApp({ data: { recipients }, route: ['Fleet'] });
+  const { user, device } = await renderApp({ data: { recipients }, route: ['Fleet'] });
+  const openRecipients = () => user.press(screen.getByRole('radio', { name: 'Recipients' }));
+  await openRecipients();
   await findButton(/Farai Dube/);
   await setIsOnline(device, false);
 
   await restartApp(device);
   await navigateTo('Fleet');
+  await openRecipients();
 
   expect(await findButton(/Farai Dube/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectIsLocked } from '../../features/Lock/lockSlice';
+import { IsHiddenContext } from '../../hooks/useAnnouncement';
 import { LockScreen } from './LockScreen';
 
 /** Covers `children` while the app is locked. They stay mounted, so typed text and links survive. */
@@ -13,7 +14,7 @@ export function LockGate({ children }) {
   return (
     <>
       <View aria-hidden={isLocked} collapsable={false} className="flex-1">
-        {children}
+        <IsHiddenContext value={isLocked}>{children}</IsHiddenContext>
       </View>
       {isLocked && (
         <View role="dialog" aria-modal aria-label={t('lock.title')} className="absolute inset-0">

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPass } from '../../../dev/api/fixtures';
 import { createFakeDevice } from '../../../dev/device';
@@ -149,4 +150,14 @@ describe('on return from the background', () => {
 
     expect(queryLockScreen()).toBeNull();
   });
+});
+
+test('a banner under the lock is not announced', async () => {
+  const { device } = await renderWithLock('cancelled');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await setIsOnline(device, false);
+
+  await screen.findByText(/You're offline\./, { includeHiddenElements: true });
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { QueryState, Screen, Skeleton, Text } from '../../components';
-import { useReceiptOnFill } from '../../features/Activity/useReceiptOnFill';
+import { useReceiptOnRedemption } from '../../features/Activity/useReceiptOnRedemption';
 import { passCodeShown } from '../../features/Passes/passesSlice';
 import { useMaximumBrightness } from '../../features/Passes/useMaximumBrightness';
 import { usePass } from '../../features/Passes/usePass';
@@ -40,7 +40,7 @@ export function PassCodeScreen({ navigation, route }) {
   const { t } = useTranslation('passes');
   const passQuery = usePass(passId);
   const pass = passQuery.data;
-  useReceiptOnFill(pass);
+  useReceiptOnRedemption(pass);
 
   return (
     <Screen

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, TextField } from '../../components';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { getErrorText } from '../../utils/errorText';
-
-const MAX_TEXT_LENGTH = 60;
+import { MAX_NAME_LENGTH } from '../../utils/names';
 
 /** A sheet with one required field. It closes unless `onSave(text)` resolves to `{error}`. */
 export function TextEntrySheet({ title, initialText, requiredMessage, onSave, onClose, ...props }) {
@@ -44,7 +43,7 @@ export function TextEntrySheet({ title, initialText, requiredMessage, onSave, on
         autoFocus
         value={text}
         error={errorText}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
         onChangeText={changeText}
         onSubmitEditing={saveText}

@@ -54,8 +54,8 @@ function getPayLabel(order, t) {
     : t('buy.payAmount', { amount: formatMoney(order.chargeCents) });
 }
 
-/** `isUnanswered` is true while Pay would repeat an order whose response was lost. */
-export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
+/** `isOutcomeUnknown` is true while Pay would repeat an order whose response was lost. */
+export function BuyFooter({ order, isOutcomeUnknown, onSubmit, onFailure }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
@@ -65,7 +65,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
   const blockerKey = findOrderBlocker(order);
   const fuel = order.litres && describeFuel(order);
 
-  async function pay() {
+  async function submitOrder() {
     onSubmit();
     setRefusal(null);
     const { data: purchase, error } = await dispatch(placeOrder(order));
@@ -81,7 +81,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
 
   return (
     <>
-      {isUnanswered ? (
+      {isOutcomeUnknown ? (
         <Banner message={t('buy.outcomeUnknown')} />
       ) : (
         <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
@@ -92,7 +92,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
         requiresConnection
         disabledReason={blockerKey && t(blockerKey)}
         // A provider asks for its own approval, but credit is spent at once.
-        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : pay}
+        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : submitOrder}
       />
       <ConfirmDialog
         isVisible={isConfirming}
@@ -101,7 +101,7 @@ export function BuyFooter({ order, isUnanswered, onSubmit, onFailure }) {
         message={t('buy.confirmCredit.message', { amount: formatMoney(order.totalCents) })}
         confirmLabel={t('buy.confirmCredit.confirm')}
         requiresConnection
-        onConfirm={pay}
+        onConfirm={submitOrder}
         onCancel={() => setIsConfirming(false)}
       />
     </>

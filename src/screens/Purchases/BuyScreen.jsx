@@ -35,15 +35,15 @@ export function BuyScreen({ route }) {
   const [draft, updateDraft] = useDraft(route.params);
   // The data of an order that got no response. That order may have taken credit, and a refetched
   // balance would turn its retry into a different order, with a new idempotency key.
-  const [unansweredData, setUnansweredData] = useState(null);
-  const data = unansweredData ?? query.data;
+  const [unconfirmedOrderData, setUnconfirmedOrderData] = useState(null);
+  const data = unconfirmedOrderData ?? query.data;
   const isOnSale = data?.prices.some(({ onSale }) => onSale);
   const order = isOnSale ? resolveOrder(draft, data) : null;
 
-  useFocusEffect(useCallback(() => () => setUnansweredData(null), []));
+  useFocusEffect(useCallback(() => () => setUnconfirmedOrderData(null), []));
 
   function changeDraft(changes) {
-    setUnansweredData(null);
+    setUnconfirmedOrderData(null);
     updateDraft(changes);
   }
 
@@ -58,9 +58,9 @@ export function BuyScreen({ route }) {
         order && (
           <BuyFooter
             order={order}
-            isUnanswered={unansweredData !== null}
+            isOutcomeUnknown={unconfirmedOrderData !== null}
             onSubmit={keepGrade}
-            onFailure={(error) => setUnansweredData(isOutcomeUnknown(error) ? data : null)}
+            onFailure={(error) => setUnconfirmedOrderData(isOutcomeUnknown(error) ? data : null)}
           />
         )
       }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
-import { Card, Chip, FieldError, IconButton, Text } from '../../components';
+import { Card, ChipGroup, FieldError, IconButton, Text } from '../../components';
 import { fontSizes } from '../../constants/theme';
 import { MAX_LITRES, MIN_LITRES } from '../../features/Purchases/order';
 import { useTheme } from '../../features/Theme/ThemeScope';
@@ -64,21 +64,13 @@ export function LitresPicker({ text, errorKey, onChange }) {
         />
       </View>
       {errorKey && <FieldError message={t(errorKey, { min: MIN_LITRES, max: MAX_LITRES })} />}
-      <View
-        role="radiogroup"
-        aria-label={t('buy.presetsLabel')}
-        className="flex-row flex-wrap gap-2"
-      >
-        {PRESET_LITRES.map((preset) => (
-          <Chip
-            key={preset}
-            label={formatLitres(preset * 10)}
-            isSelected={litres === preset}
-            onPress={() => setLitres(preset)}
-            className="grow !px-1.5"
-          />
-        ))}
-      </View>
+      <ChipGroup
+        isStretched
+        label={t('buy.presetsLabel')}
+        options={PRESET_LITRES.map((value) => ({ value, label: formatLitres(value * 10) }))}
+        value={litres}
+        onChange={setLitres}
+      />
     </Card>
   );
 }

@@ -16,7 +16,7 @@ export function RetryActions({ purchase }) {
   const isUnconfirmed = error?.code === 'earlier_payment_unconfirmed';
   const hasOrderChanged = ['price_changed', 'credit_changed'].includes(error?.code);
 
-  async function retry(acceptUnconfirmed) {
+  async function submitRetry(acceptUnconfirmed) {
     const result = await retryPurchase({ purchaseId: purchase.id, acceptUnconfirmed });
     setError(result.error);
     if (result.data) {
@@ -27,7 +27,7 @@ export function RetryActions({ purchase }) {
   return (
     <>
       <ErrorBanner error={isUnconfirmed ? null : error} />
-      <Button label={t('actions.retry')} requiresConnection onPress={() => retry(false)} />
+      <Button label={t('actions.retry')} requiresConnection onPress={() => submitRetry(false)} />
       <Button
         label={t(hasOrderChanged ? 'failure.reviewOrder' : 'failure.changeOrder')}
         variant="secondary"
@@ -40,7 +40,7 @@ export function RetryActions({ purchase }) {
         confirmLabel={t('failure.unconfirmed.confirm')}
         cancelLabel={t('failure.unconfirmed.wait')}
         requiresConnection
-        onConfirm={() => retry(true)}
+        onConfirm={() => submitRetry(true)}
         onCancel={() => setError(null)}
       />
     </>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { BottomSheet, Button, Chip, ErrorBanner, TextField } from '../../components';
+import { BottomSheet, Button, ChipGroup, ErrorBanner, TextField } from '../../components';
 import {
   getMethodName,
   mayMissPrompt,
@@ -10,21 +9,6 @@ import {
 } from '../../features/Purchases/paymentMethods';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { formatPhone } from '../../utils/phone';
-
-function ChipGroup({ label, values, selectedValue, formatValue, onSelect }) {
-  return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-      {values.map((value) => (
-        <Chip
-          key={value}
-          label={formatValue(value)}
-          isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
-      ))}
-    </View>
-  );
-}
 
 /** Asks for a wallet number, and for one of `methods`. Mount it only while it is open. */
 export function WalletSheet({
@@ -43,7 +27,7 @@ export function WalletSheet({
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { phone, errorKey } = parseWalletPhone(text);
 
-  const [submit, isSubmitting] = useAsyncAction(() => {
+  const [submitWallet, isSubmitting] = useAsyncAction(() => {
     setIsSubmitted(true);
     return phone && onSubmit({ method, walletPhone: phone });
   });
@@ -58,15 +42,14 @@ export function WalletSheet({
       title={title}
       isVisible
       onClose={onClose}
-      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submit} />}
+      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitWallet} />}
     >
       {methods.length > 1 && (
         <ChipGroup
           label={t('wallet.methodLabel')}
-          values={methods}
-          selectedValue={method}
-          formatValue={getMethodName}
-          onSelect={setMethod}
+          options={methods.map((value) => ({ value, label: getMethodName(value) }))}
+          value={method}
+          onChange={setMethod}
         />
       )}
       <TextField
@@ -79,15 +62,14 @@ export function WalletSheet({
         error={isSubmitted && errorKey && t(errorKey)}
         hint={mayMissPrompt(method, phone) && t('wallet.notEconet')}
         onChangeText={changeText}
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitWallet()}
       />
       {suggestedPhones.length > 0 && (
         <ChipGroup
           label={t('wallet.savedLabel')}
-          values={suggestedPhones}
-          selectedValue={phone}
-          formatValue={formatPhone}
-          onSelect={(savedPhone) => changeText(formatPhone(savedPhone))}
+          options={suggestedPhones.map((value) => ({ value, label: formatPhone(value) }))}
+          value={phone}
+          onChange={(savedPhone) => changeText(formatPhone(savedPhone))}
         />
       )}
       <ErrorBanner error={error} />

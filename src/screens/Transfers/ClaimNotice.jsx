@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState } from '../../components';
 import { signOut } from '../../features/Auth/signOut';
-import { describeFuel } from '../../features/Transfers/transferText';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useGoBack } from '../../navigation/useGoBack';
 
 const APPEARANCES = {
@@ -24,7 +24,7 @@ export function ClaimNotice({ state, transfer }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const values = transfer && { ...describeFuel(transfer, t), digits: transfer.toPhoneEnding };
+  const values = transfer && { ...getFuelValues(transfer, t), digits: transfer.toPhoneEnding };
 
   return (
     <EmptyState
@@ -39,7 +39,11 @@ export function ClaimNotice({ state, transfer }) {
         />
       )}
       {state === 'wrongNumber' && (
-        <Button label={t('claim.switchAccount')} onPress={() => dispatch(signOut())} />
+        <Button
+          label={t('claim.switchAccount')}
+          requiresConnection
+          onPress={() => dispatch(signOut())}
+        />
       )}
       <Button label={t('actions.done')} variant="secondary" onPress={goBack} />
     </EmptyState>

@@ -12,7 +12,7 @@ import {
   Text,
   TextLink,
 } from '../../components';
-import { describeOffer } from '../../features/Transfers/transferText';
+import { getOfferValues } from '../../features/Transfers/transferText';
 import { formatDateTime } from '../../utils/dates';
 import { TransferCard } from './TransferCard';
 
@@ -20,7 +20,7 @@ import { TransferCard } from './TransferCard';
 export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline, onSignIn }) {
   const { t } = useTranslation('transfers');
   const [isDeclining, setIsDeclining] = useState(false);
-  const values = describeOffer(transfer, t);
+  const values = getOfferValues(transfer, t);
   const needsSignIn = transfer.viewerRole === 'anonymous';
   const digits = needsSignIn && transfer.toPhoneEnding;
 

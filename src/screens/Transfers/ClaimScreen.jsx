@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryState, Screen, Skeleton } from '../../components';
 import { getClaimState } from '../../features/Transfers/claimState';
-import { describeOffer } from '../../features/Transfers/transferText';
+import { getOfferValues } from '../../features/Transfers/transferText';
 import { useOpenClaim } from '../../features/Transfers/useOpenClaim';
 import {
   useClaimTransferMutation,
@@ -23,7 +23,7 @@ const OPEN_STATES = ['loading', 'offer', 'wrongNumber'];
 function ClaimResult({ transfer }) {
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
-  const values = describeOffer(transfer, t);
+  const values = getOfferValues(transfer, t);
 
   return (
     <ResultScreen

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListCard, ListRow, PhoneField, Screen } from '../../components';
-import { describeFuel } from '../../features/Transfers/transferText';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { parsePhoneInput, toPhoneInput } from '../../utils/phone';
 import { SavedRecipients } from '../Fleets/SavedRecipients';
@@ -34,7 +34,7 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
 
   return (
     <Screen
-      overline={t('fuel', describeFuel({ litres, grade: pass.grade }, t))}
+      overline={t('fuel', getFuelValues({ litres, grade: pass.grade }, t))}
       title={t('send.recipientTitle')}
       footer={<Button label={t('continue')} requiresConnection onPress={submitPhone} />}
     >

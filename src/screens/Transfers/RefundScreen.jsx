@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, DetailRows, ErrorBanner, PassCard, Screen } from '../../components';
 import { useServerTime } from '../../features/Clock/useServerTime';
 import { isPassRefundable } from '../../features/Passes/passStatus';
-import { describeFuel } from '../../features/Transfers/transferText';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useRefundPassMutation } from '../../services/Transfers/transfersApi';
 import { formatDateTime } from '../../utils/dates';
@@ -55,7 +55,7 @@ function RefundResult({ pass }) {
   const { t } = useTranslation('transfers');
   const openTab = useOpenTab();
   const amount = formatCost(pass);
-  const fuel = t('fuel', describeFuel({ litres: pass.remainingLitres, grade: pass.grade }, t));
+  const fuel = t('fuel', getFuelValues({ litres: pass.remainingLitres, grade: pass.grade }, t));
 
   return (
     <ResultScreen

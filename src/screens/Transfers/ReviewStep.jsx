@@ -6,10 +6,9 @@ import { isOutcomeUnknown } from '../../services/apiError';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres, toDecilitres } from '../../utils/litres';
+import { MAX_NAME_LENGTH } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { TransferCard } from './TransferCard';
-
-const MAX_NAME_LENGTH = 60;
 
 function listRecipientRows({ name, phone }, t) {
   if (!phone) {

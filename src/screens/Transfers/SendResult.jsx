@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeFuel } from '../../features/Transfers/transferText';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
 import { useGetTransferQuery } from '../../services/Transfers/transfersApi';
 import { formatPhone } from '../../utils/phone';
@@ -23,7 +23,9 @@ export function SendResult({ sentTransfer }) {
   return (
     <ResultScreen
       title={
-        toPhone || !isPending ? t('send.sentTitle', describeFuel(transfer, t)) : t('send.linkTitle')
+        toPhone || !isPending
+          ? t('send.sentTitle', getFuelValues(transfer, t))
+          : t('send.linkTitle')
       }
       message={isPending ? message : undefined}
       card={<TransferCard transfer={transfer} statusLabel={t(`status.${transfer.status}`)} />}

@@ -13,13 +13,13 @@ import { RecipientStep } from './RecipientStep';
 import { ReviewStep } from './ReviewStep';
 import { SendResult } from './SendResult';
 
-/** Each step adds one answer, and going back removes the newest. */
+/** Each step adds one value, and going back removes the newest. */
 export function SendScreen({ navigation, route }) {
   const { t } = useTranslation('transfers');
   const passesQuery = useUsablePasses();
   const shareTransfer = useShareTransfer();
   const [sendFuel, { data: transfer, error, isLoading, reset }] = useSendFuelMutation();
-  const [answers, setAnswers] = useState([]);
+  const [stepValues, setStepValues] = useState([]);
   const [litresText, setLitresText] = useState('');
   const [phoneInput, setPhoneInput] = useState(EMPTY_PHONE_INPUT);
 
@@ -29,16 +29,16 @@ export function SendScreen({ navigation, route }) {
     passId = route.params?.passId ?? onlyPassId,
     portion,
     recipient,
-  } = Object.assign({}, ...answers);
-  const addAnswer = (answer) => setAnswers([...answers, answer]);
+  } = Object.assign({}, ...stepValues);
+  const completeStep = (value) => setStepValues([...stepValues, value]);
 
-  usePreventRemove(answers.length > 0 && !transfer, ({ data: { action } }) => {
+  usePreventRemove(stepValues.length > 0 && !transfer, ({ data: { action } }) => {
     // A button that opens a tab is not a step back.
     if (action.type === 'POP_TO') {
       navigation.dispatch(action);
     } else if (!isLoading) {
       reset();
-      setAnswers(answers.slice(0, -1));
+      setStepValues(stepValues.slice(0, -1));
     }
   });
 
@@ -62,7 +62,7 @@ export function SendScreen({ navigation, route }) {
         {...portion}
         phoneInput={phoneInput}
         onChangePhoneInput={setPhoneInput}
-        onSelect={(selected) => addAnswer({ recipient: selected })}
+        onSelect={(selected) => completeStep({ recipient: selected })}
       />
     );
   }
@@ -74,11 +74,11 @@ export function SendScreen({ navigation, route }) {
             pass={pass}
             text={litresText}
             onChangeText={setLitresText}
-            onContinue={(litres) => addAnswer({ portion: { pass, litres } })}
+            onContinue={(litres) => completeStep({ portion: { pass, litres } })}
           />
         )}
       </ActivePassGuard>
     );
   }
-  return <PassStep query={passesQuery} onSelect={(pass) => addAnswer({ passId: pass.id })} />;
+  return <PassStep query={passesQuery} onSelect={(pass) => completeStep({ passId: pass.id })} />;
 }

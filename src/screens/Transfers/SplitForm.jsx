@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
+  DiscardGuard,
   ErrorBanner,
   IconButton,
   LitresField,
@@ -75,8 +76,8 @@ export function SplitForm({ pass, error, onConfirm }) {
   const maxPortionCount = getMaxPortionCount(totalDecilitres);
   const { portions, remainder, status } = validateSplit(texts, totalDecilitres);
   const isExact = status === 'exact';
-  // Above the keyboard, a small phone has room for the banner or the button, not both.
-  const hasRoomForBoth = !useIsKeyboardVisible();
+  // Above the keyboard, a small phone fits the banner or the button, not both.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   const changePortion = (index, newText) =>
     setTexts(texts.map((text, otherIndex) => (otherIndex === index ? newText : text)));
@@ -88,10 +89,10 @@ export function SplitForm({ pass, error, onConfirm }) {
       footer={
         <>
           <ErrorBanner error={error} />
-          {(hasRoomForBoth || !isExact) && (
+          {(!isKeyboardVisible || !isExact) && (
             <SumBanner status={status} remainder={remainder} totalDecilitres={totalDecilitres} />
           )}
-          {(hasRoomForBoth || isExact) && (
+          {(!isKeyboardVisible || isExact) && (
             <Button
               label={t('actions.confirm')}
               requiresConnection
@@ -132,6 +133,7 @@ export function SplitForm({ pass, error, onConfirm }) {
           {t('split.maxPortions', { portionCount: maxPortionCount })}
         </Text>
       )}
+      <DiscardGuard hasInput={texts.some(Boolean)} />
     </Screen>
   );
 }

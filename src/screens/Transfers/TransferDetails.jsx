@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, DetailRows } from '../../components';
-import { describeOutcome } from '../../features/Transfers/transferText';
+import { getOutcomeValues } from '../../features/Transfers/transferText';
 import { formatDateTime } from '../../utils/dates';
 import { formatPhone } from '../../utils/phone';
 
@@ -12,7 +12,7 @@ function StatusBanner({ transfer }) {
     return (
       <Banner
         tone={transfer.status === 'claimed' ? 'accent' : 'neutral'}
-        message={t(`transfer.outcome.${transfer.status}`, describeOutcome(transfer, t))}
+        message={t(`transfer.outcome.${transfer.status}`, getOutcomeValues(transfer, t))}
       />
     );
   }

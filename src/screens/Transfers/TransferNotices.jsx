@@ -8,7 +8,7 @@ import {
   outcomesDismissed,
   selectOutcomesDismissedAt,
 } from '../../features/Transfers/transfersSlice';
-import { describeOffer, describeOutcome } from '../../features/Transfers/transferText';
+import { getOfferValues, getOutcomeValues } from '../../features/Transfers/transferText';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import {
   useGetIncomingTransfersQuery,
@@ -34,7 +34,7 @@ function IncomingTransfers() {
           <ListRow
             key={transfer.id}
             icon="gift-outline"
-            title={t('notices.incomingRow', describeOffer(transfer, t))}
+            title={t('notices.incomingRow', getOfferValues(transfer, t))}
             subtitle={t('notices.claimBy', { date: formatDate(transfer.expiresAt) })}
             control="chevron"
             onPress={() => navigation.navigate('Claim', { token: transfer.claimToken })}
@@ -76,7 +76,7 @@ function TransferOutcomes() {
             key={transfer.id}
             icon={transfer.status === 'claimed' ? 'checkmark' : 'arrow-undo-outline'}
             tone={transfer.status === 'claimed' ? 'accent' : 'warning'}
-            title={t(`notices.outcome.${transfer.status}`, describeOutcome(transfer, t))}
+            title={t(`notices.outcome.${transfer.status}`, getOutcomeValues(transfer, t))}
             subtitle={formatRelativeDateTime(transfer.closedAt, now)}
             control="chevron"
             onPress={() => navigation.navigate('Transfer', { passId: transfer.passId })}

@@ -10,7 +10,7 @@ import {
   Skeleton,
   StaleDataBanner,
 } from '../../components';
-import { describeFuel } from '../../features/Transfers/transferText';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import {
@@ -43,7 +43,7 @@ function PendingActions({ transfer, cancelError, onCancel }) {
         isVisible={isConfirming}
         icon="arrow-undo-outline"
         title={t('transfer.cancelTitle')}
-        message={t('transfer.cancelMessage', describeFuel(transfer, t))}
+        message={t('transfer.cancelMessage', getFuelValues(transfer, t))}
         confirmLabel={t('transfer.cancelConfirm')}
         cancelLabel={t('transfer.cancelDismiss')}
         isDestructive

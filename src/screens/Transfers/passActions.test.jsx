@@ -29,6 +29,14 @@ describe('Split', () => {
     expect(await findButton('Confirm')).toBeDisabled();
   });
 
+  test('asks before typed portions are discarded', async () => {
+    const { user } = await splitEvenly();
+
+    await user.press(await findButton('Back'));
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+
   test('sends even portions', async () => {
     const { user } = await splitEvenly();
 

@@ -5,7 +5,7 @@ import { buildPass, buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 /** Opens a pass's code, then records a fill on the server and returns the app's socket. */
-async function fillShownPass({ redeemedAt }) {
+async function redeemShownPass({ redeemedAt }) {
   const pass = buildPass();
   const { database, device } = await renderApp({
     data: { passes: [pass] },
@@ -21,7 +21,7 @@ async function fillShownPass({ redeemedAt }) {
 }
 
 test('the code turns into the receipt on a fill event', async () => {
-  const { socket } = await fillShownPass({ redeemedAt: getTimeAfter(HOUR_MS) });
+  const { socket } = await redeemShownPass({ redeemedAt: getTimeAfter(HOUR_MS) });
 
   await act(async () => socket.receive({ type: 'redemption' }));
 
@@ -29,7 +29,7 @@ test('the code turns into the receipt on a fill event', async () => {
 });
 
 test('a fill that was missed while disconnected appears when the socket opens', async () => {
-  const { socket } = await fillShownPass({ redeemedAt: getTimeAfter(HOUR_MS) });
+  const { socket } = await redeemShownPass({ redeemedAt: getTimeAfter(HOUR_MS) });
 
   await act(async () => socket.accept());
 
@@ -37,7 +37,7 @@ test('a fill that was missed while disconnected appears when the socket opens', 
 });
 
 test('an earlier offline fill that syncs leaves the code open', async () => {
-  const { pass, socket } = await fillShownPass({ redeemedAt: getTimeAfter(-HOUR_MS) });
+  const { pass, socket } = await redeemShownPass({ redeemedAt: getTimeAfter(-HOUR_MS) });
 
   await act(async () => socket.receive({ type: 'redemption' }));
   await waitFor(() =>

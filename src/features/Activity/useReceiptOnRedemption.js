@@ -10,7 +10,7 @@ import { useServerTime } from '../Clock/useServerTime';
  * Replaces the current screen with the receipt of a fill that is recorded while it shows `pass`.
  * It watches the pass, not the socket, so it also works when the event was missed.
  */
-export function useReceiptOnFill(pass) {
+export function useReceiptOnRedemption(pass) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const now = useServerTime();
@@ -22,13 +22,13 @@ export function useReceiptOnFill(pass) {
   const hasChanged =
     pass && pass.id === baseline?.passId && pass.remainingLitres !== baseline.litres;
   const { currentData } = useGetPassRedemptionsInfiniteQuery(hasChanged ? pass.id : skipToken);
-  const fillId = flattenPages(currentData).find(
+  const redemptionId = flattenPages(currentData).find(
     ({ status, redeemedAt }) => status === 'accepted' && Date.parse(redeemedAt) >= baseline.time,
   )?.id;
 
   useEffect(() => {
-    if (fillId && isFocused) {
-      navigation.replace('Receipt', { refId: fillId, type: 'redeem', isNewFill: true });
+    if (redemptionId && isFocused) {
+      navigation.replace('Receipt', { refId: redemptionId, type: 'redeem', isNewRedemption: true });
     }
-  }, [fillId, isFocused, navigation]);
+  }, [redemptionId, isFocused, navigation]);
 }
