@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from tests.helpers import create_client
-from zadza.accounts.sessions import set_suspension
+from zadza.accounts.sessions import find_session, set_suspension, start_session
 
 
 def get_profile(token):
@@ -42,3 +42,13 @@ def test_session_that_started_during_deletion_is_refused(user, client):
     client.delete("/me")
 
     assert create_client(user).get("/me").status_code == 401
+
+
+def test_session_loads_its_user_and_station_in_one_query(attendant, django_assert_num_queries):
+    token = start_session(attendant)
+
+    with django_assert_num_queries(1):
+        user = find_session(token).user
+        actual = (user.phone, user.station.id, user.station.name, user.station.active)
+
+    assert actual == (attendant.phone, attendant.station.id, attendant.station.name, True)
