@@ -18,10 +18,10 @@ REST_FRAMEWORK = {
     "DEFAULT_THROTTLE_CLASSES": ["zadza.common.rate_limits.RequestThrottle"],
     "DEFAULT_PARSER_CLASSES": ["zadza.common.parsers.BoundedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "zadza.common.negotiation.JsonNegotiation",
     "DEFAULT_SCHEMA_CLASS": "zadza.common.schema.ApiSchema",
     "EXCEPTION_HANDLER": "zadza.common.error_handlers.handle_api_exception",
     "NUM_PROXIES": TRUSTED_PROXY_COUNT,
-    "URL_FORMAT_OVERRIDE": None,
 }
 
 SPECTACULAR_SETTINGS = {
