@@ -56,15 +56,16 @@ UNFOLD = {
     "SITE_HEADER": "Zadza",
     "SITE_SUBHEADER": "Back office",
     "SITE_URL": None,
-    "SITE_ICON": lambda request: static("back_office/mark.svg"),
+    "SITE_ICON": lambda request: static("common/mark.svg"),
     "SITE_FAVICONS": [
         {
             "rel": "icon",
             "type": "image/svg+xml",
-            "href": lambda request: static("back_office/mark.svg"),
+            "href": lambda request: static("common/mark.svg"),
         }
     ],
     "STYLES": [
+        lambda request: static("common/fonts.css"),
         lambda request: static("back_office/styles.css"),
         lambda request: static("back_office/forms.css"),
     ],

@@ -1,3 +1,4 @@
+import re
 from importlib import import_module
 from pathlib import Path
 from string import Formatter
@@ -32,8 +33,9 @@ TEMPLATES = list(find_templates())
 
 def test_every_template_in_the_source_is_checked():
     sources = (path.read_text(encoding="utf-8") for path in PACKAGE_DIRECTORY.rglob("*.py"))
+    calls = [call for source in sources for call in re.findall(r"(?<!class )SmsTemplate\(", source)]
 
-    assert len(TEMPLATES) == sum(source.count("SmsTemplate(") for source in sources) > 0
+    assert len(TEMPLATES) == len(calls) > 0
 
 
 @pytest.mark.parametrize("language", [Language.SHONA, Language.NDEBELE])

@@ -57,7 +57,7 @@ def test_token_is_not_passed_on(link_transfer):
 def test_store_is_listed_when_it_is_set(link_transfer, settings, url, is_listed):
     settings.APP_STORE_URL = url
 
-    assert ("Get it for iPhone" in fetch_page(link_transfer).text) == is_listed
+    assert ("Get Zadza for iPhone" in fetch_page(link_transfer).text) == is_listed
 
 
 def test_closed_transfer_offers_nothing(user, link_transfer):

@@ -1,25 +1,10 @@
-"""What the buyer must do next, or why the purchase ended without a pass."""
+"""What the buyer must do next."""
 
 from dataclasses import dataclass
 from enum import StrEnum
 
 from zadza.purchases.card_checkout import build_app_url, build_page_url
-from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.providers.base import FailureCode
-
-FAILURE_REASONS: dict[str, str] = {
-    FailureCode.DECLINED: "The payment was declined.",
-    FailureCode.INSUFFICIENT_FUNDS: "There isn’t enough money in the account.",
-    FailureCode.INCORRECT_PIN: "The PIN was wrong.",
-    FailureCode.INCORRECT_OTP: "The code was wrong too many times.",
-    FailureCode.LIMIT_EXCEEDED: "The amount is outside the account’s limit.",
-    FailureCode.INVALID_ACCOUNT: "This account isn’t registered or can’t make payments.",
-    FailureCode.TIMED_OUT: "The payment wasn’t approved in time.",
-    FailureCode.CANCELLED: "The payment was cancelled.",
-    FailureCode.PROVIDER_UNAVAILABLE: "The payment service isn’t available right now.",
-    FailureCode.AMOUNT_MISMATCH: "The amount paid didn’t match the order.",
-    FailureCode.CURRENCY_MISMATCH: "The payment wasn’t in US dollars.",
-}
+from zadza.purchases.models import PaymentMethod, Purchase
 
 
 class ActionType(StrEnum):
@@ -68,9 +53,3 @@ def get_next_action(purchase: Purchase) -> NextAction | None:
                 return_url=build_app_url(purchase),
             )
     return NextAction(ActionType.WAIT)
-
-
-def get_failure_reason(purchase: Purchase) -> str | None:
-    if purchase.status == PurchaseStatus.EXPIRED:
-        return FAILURE_REASONS[FailureCode.TIMED_OUT]
-    return FAILURE_REASONS.get(purchase.failure_code)

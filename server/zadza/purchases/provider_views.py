@@ -1,11 +1,13 @@
 """The routes that providers and the in-app browser call. They are not part of the app's API."""
 
+from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.cache import never_cache
 from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_GET, require_POST
 
+from zadza.common.choices import Language
 from zadza.common.quantities import format_money
 from zadza.purchases.callbacks import handle_callback
 from zadza.purchases.card_checkout import (
@@ -14,8 +16,16 @@ from zadza.purchases.card_checkout import (
     find_card_purchase,
     finish_checkout,
 )
+from zadza.purchases.card_texts import (
+    FORM_TEXTS,
+    FORM_TITLE,
+    RESULT_TEXTS,
+    WIDGET_ERRORS,
+    WIDGET_LABELS,
+    get_result_notice,
+    render_texts,
+)
 from zadza.purchases.models import Purchase
-from zadza.purchases.next_actions import get_failure_reason
 from zadza.purchases.providers.base import InvalidCallbackError
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
 
@@ -39,9 +49,17 @@ def show_card_form(request: HttpRequest, token: str) -> HttpResponse:
     if purchase is None or not purchase.is_pending or purchase.submitted_at:
         return _render_result(request, purchase)
     provider = get_card_provider()
+    language = purchase.user.language
     context = {
         "purchase": purchase,
-        "amount": format_money(purchase.charge_amount),
+        "language": language,
+        "title": FORM_TITLE.render(language, amount=format_money(purchase.charge_amount)),
+        "texts": render_texts(FORM_TEXTS, language),
+        "widget_options": {
+            "style": "plain",
+            "labels": render_texts(WIDGET_LABELS, language),
+            "errorMessages": render_texts(WIDGET_ERRORS, language),
+        },
         "brands": provider.brands,
         "widget_url": provider.build_widget_url(purchase.provider_session["checkout_id"]),
         "integrity": purchase.provider_session["integrity"],
@@ -59,11 +77,15 @@ def receive_card_return(request: HttpRequest, token: str) -> HttpResponse:
 
 
 def _render_result(request: HttpRequest, purchase: Purchase | None) -> HttpResponse:
-    if purchase is None:
-        return render(request, "purchases/card_result.html", status=404)
+    language = purchase.user.language if purchase else Language.ENGLISH
+    notice = get_result_notice(purchase)
     context = {
         "purchase": purchase,
-        "app_url": build_app_url(purchase),
-        "failure_reason": get_failure_reason(purchase),
+        "language": language,
+        "icon": notice.icon,
+        "title": notice.title.render(language),
+        "message": notice.message.render(language),
+        "texts": render_texts(RESULT_TEXTS, language),
+        "app_url": build_app_url(purchase) if purchase else f"{settings.APP_SCHEME}://",
     }
-    return render(request, "purchases/card_result.html", context)
+    return render(request, "purchases/card_result.html", context, status=200 if purchase else 404)

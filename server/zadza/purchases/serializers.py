@@ -13,8 +13,9 @@ from zadza.common.serializers import (
     PriceField,
     TimestampField,
 )
+from zadza.purchases.failure_reasons import find_failure_reason
 from zadza.purchases.models import WALLET_METHODS, PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.next_actions import ActionType, get_failure_reason, get_next_action
+from zadza.purchases.next_actions import ActionType, get_next_action
 from zadza.purchases.ordering import MAX_ORDER_LITRES, MIN_ORDER_LITRES
 from zadza.purchases.providers.base import FailureCode
 
@@ -128,7 +129,8 @@ class PurchaseSerializer(ApiSerializer):
     paid_at = TimestampField(allow_null=True)
 
     def get_failure_reason(self, purchase: Purchase) -> str | None:
-        return get_failure_reason(purchase)
+        failure_reason = find_failure_reason(purchase)
+        return failure_reason.en if failure_reason else None
 
     @extend_schema_field(NextActionSerializer(allow_null=True))
     def get_next_action(self, purchase: Purchase) -> Any:

@@ -15,7 +15,9 @@ from zadza.transfers.serializers import PresentedTransfer
 
 # The page's address is a secret, so nothing may pass it to another site or a search engine.
 CLAIM_PAGE_HEADERS = {
-    "Content-Security-Policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'",
+    "Content-Security-Policy": (
+        "default-src 'none'; img-src 'self'; style-src 'self'; font-src 'self'"
+    ),
     "Referrer-Policy": "no-referrer",
     "X-Robots-Tag": "noindex, nofollow",
 }

@@ -1,16 +1,4 @@
-/* The app's typeface and colours, and the parts that Unfold lacks. */
-
-@font-face {
-  font-family: "Plus Jakarta Sans";
-  font-weight: 400 500;
-  src: url("fonts/PlusJakartaSans_500Medium.ttf");
-}
-
-@font-face {
-  font-family: "Plus Jakarta Sans";
-  font-weight: 600 800;
-  src: url("fonts/PlusJakartaSans_700Bold.ttf");
-}
+/* The app's colours, and the parts that Unfold lacks. */
 
 :root {
   --font-sans: "Plus Jakarta Sans", sans-serif;

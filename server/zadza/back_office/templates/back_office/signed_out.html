@@ -5,7 +5,7 @@
 
 {% block base %}
   <main class="signed-out">
-    <p class="brand"><img src="{% static 'back_office/mark.svg' %}" alt=""> Zadza <span>Back office</span></p>
+    <p class="brand"><img src="{% static 'common/mark.svg' %}" alt=""> Zadza <span>Back office</span></p>
     <div class="panel">{% block content %}{% endblock %}</div>
   </main>
 {% endblock %}

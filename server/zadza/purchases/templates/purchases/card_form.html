@@ -1,17 +1,24 @@
-{% extends "purchases/card_page.html" %}
+{% extends "common/page.html" %}
+{% load static %}
+
+{% block title %}{{ title }} · Zadza{% endblock %}
 
 {% block head %}
-  <script>var wpwlOptions = { style: "plain" };</script>
+  <link rel="stylesheet" href="{% static 'purchases/card.css' %}">
+  {{ widget_options|json_script:"widget-options" }}
+  <script>var wpwlOptions = JSON.parse(document.getElementById("widget-options").textContent);</script>
   <script src="{{ widget_url }}"{% if integrity %} integrity="{{ integrity }}" crossorigin="anonymous"{% endif %}></script>
 {% endblock %}
 
 {% block header %}
-  <h1>Pay {{ amount }}</h1>
-  <p>{{ purchase.litres }} L {{ purchase.get_grade_display }} · {{ purchase.reference }}</p>
+  <div>
+    <h1>{{ title }}</h1>
+    <p>{{ purchase.litres }} L {{ purchase.get_grade_display }} · <span class="reference">{{ purchase.reference }}</span></p>
+  </div>
 {% endblock %}
 
 {% block content %}
   <form class="paymentWidgets" action="{{ return_url }}" data-brands="{{ brands }}"></form>
-  <p class="note">Your card details go straight to the bank. Zadza never sees your card number.</p>
-  <p class="note">No form? Check your connection, then <a href="">reload this page</a>.</p>
+  <p class="note">{{ texts.privacy }}</p>
+  <p class="note no-form">{{ texts.no_form }} <a href="">{{ texts.reload }}</a></p>
 {% endblock %}

@@ -1,0 +1,67 @@
+import json
+import re
+
+import pytest
+
+from zadza.purchases.failure_reasons import FAILURE_REASONS
+from zadza.purchases.providers.base import FailureCode
+
+
+@pytest.fixture
+def purchase(buyer):
+    return buyer.order("card")
+
+
+def set_language(buyer, language):
+    buyer.user.language = language
+    buyer.user.save()
+
+
+def read_form(buyer, purchase):
+    return buyer.open_page(buyer.fetch(purchase)["nextAction"]["url"]).text
+
+
+@pytest.mark.parametrize(
+    ("language", "verb"), [("en", "Pay"), ("sn", "Bhadhara"), ("nd", "Bhadala")]
+)
+def test_form_names_the_amount_in_the_buyers_language(buyer, purchase, language, verb):
+    set_language(buyer, language)
+
+    assert f"<h1>{verb} ${purchase.amount}</h1>" in read_form(buyer, purchase)
+
+
+def test_widget_gets_labels_in_the_buyers_language(buyer, purchase):
+    set_language(buyer, "nd")
+
+    [options] = re.findall(r'id="widget-options".*?>(.*?)<', read_form(buyer, purchase))
+
+    assert json.loads(options)["labels"]["cardNumber"] == "Inombolo yekhadi"
+
+
+def test_decline_is_explained_in_the_buyers_language(buyer, purchase):
+    set_language(buyer, "sn")
+
+    page = buyer.pay_by_card(purchase, is_declined=True)
+
+    assert "Muakaundi hamuna mari yakakwana." in page.text
+
+
+def test_payment_in_review_is_not_shown_as_failed(buyer, purchase):
+    buyer.get_charge(purchase).currency = "ZWG"
+
+    assert "don’t pay again" in buyer.pay_by_card(purchase).text
+
+
+def test_late_payment_is_shown_as_credit(buyer, purchase):
+    return_url = buyer.submit_card(purchase)
+    buyer.advance_time(minutes=11)
+
+    assert "Added to your credit" in buyer.open_page(return_url).text
+
+
+def test_invalid_link_leads_back_to_the_app(buyer):
+    assert 'href="zadza://"' in buyer.open_page("/card-payments/invalid").text
+
+
+def test_every_failure_code_has_a_reason():
+    assert set(FAILURE_REASONS) == set(FailureCode)
