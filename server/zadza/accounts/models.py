@@ -26,6 +26,14 @@ class User(BaseModel):
 
     is_authenticated = True
 
+    class Meta:
+        indexes = [
+            models.Index(fields=["created_at"], name="users_by_creation_time"),
+            models.Index(
+                fields=["created_at"], condition=models.Q(is_suspended=True), name="suspended_users"
+            ),
+        ]
+
     def __str__(self) -> str:
         return self.display_name or self.phone or "Deleted account"
 

@@ -60,6 +60,13 @@ class LedgerEntry(models.Model):
 
     class Meta:
         verbose_name_plural = "ledger entries"
+        indexes = [
+            models.Index(
+                fields=["kind", "id"],
+                condition=~models.Q(kind__in=["sale", "redemption"]),
+                name="rare_entries_by_kind",
+            )
+        ]
 
     def __str__(self) -> str:
         return f"{self.get_kind_display()} {self.pk}"

@@ -65,6 +65,12 @@ class FuelPass(BaseModel):
         verbose_name_plural = "passes"
         indexes = [
             models.Index(fields=["owner", "status", "-created_at"], name="passes_by_owner"),
+            models.Index(fields=["created_at"], name="passes_by_creation_time"),
+            models.Index(
+                fields=["status", "created_at"],
+                condition=~Q(status="active"),
+                name="inactive_passes",
+            ),
             models.Index(
                 fields=["expires_at"], condition=Q(status="active"), name="active_passes_by_expiry"
             ),
@@ -131,6 +137,7 @@ class Debt(BaseModel):
     outstanding_litres = models.DecimalField(max_digits=12, decimal_places=1)
 
     class Meta:
+        indexes = [models.Index(fields=["created_at"], name="debts_by_creation_time")]
         constraints = [
             models.CheckConstraint(
                 condition=Q(outstanding_litres__range=(0, F("litres"))), name="debt_is_in_range"

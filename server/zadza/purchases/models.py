@@ -135,6 +135,12 @@ class Purchase(BaseModel):
             models.Index(
                 fields=["created_at"], condition=Q(needs_review=True), name="purchases_to_review"
             ),
+            models.Index(fields=["created_at"], name="purchases_by_creation_time"),
+            models.Index(
+                fields=["status", "created_at"],
+                condition=Q(status__in=["failed", "expired"]),
+                name="unsuccessful_purchases",
+            ),
             models.Index(fields=["paid_at"], name="purchases_by_payment_time"),
             models.Index(fields=["provider_ref"], name="purchases_by_provider_ref"),
         ]

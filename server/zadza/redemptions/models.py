@@ -78,6 +78,10 @@ class Redemption(models.Model):
         indexes = [
             models.Index(fields=["attendant", "synced_at"], name="redemptions_by_attendant"),
             models.Index(fields=["station", "changed_at"], name="redemptions_by_station"),
+            models.Index(fields=["synced_at"], name="redemptions_by_sync_time"),
+            models.Index(
+                fields=["synced_at"], condition=Q(status="reversed"), name="reversed_redemptions"
+            ),
             models.Index(fields=["synced_at"], condition=IS_OPEN_CONFLICT, name="open_conflicts"),
             models.Index(
                 fields=["synced_at"],
