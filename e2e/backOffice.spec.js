@@ -133,7 +133,7 @@ test('support finds a pass by its short code and refunds it', async ({ page }) =
   await searchBackOffice(page, shortCode.toLowerCase());
   await runOperation(page, 'Refund pass', { Reason: 'Bought the wrong grade' });
 
-  await expect(getFact(page, 'Status')).toHaveText('Void');
+  await expect(getFact(page, 'Status')).toHaveText('Refunded');
   expect(await callApi('GET', '/me', { token })).toMatchObject({ creditBalance: '32.00' });
 });
 

@@ -56,6 +56,7 @@ UNFOLD = {
     "SITE_HEADER": "Zadza",
     "SITE_SUBHEADER": "Back office",
     "SITE_URL": None,
+    "SHOW_HISTORY": False,
     "SITE_ICON": lambda request: static("common/mark.svg"),
     "SITE_FAVICONS": [
         {
@@ -68,6 +69,8 @@ UNFOLD = {
         lambda request: static("common/fonts.css"),
         lambda request: static("back_office/styles.css"),
         lambda request: static("back_office/forms.css"),
+        lambda request: static("back_office/lists.css"),
+        lambda request: static("back_office/navigation.css"),
     ],
     "BORDER_RADIUS": "12px",
     "LOGIN": {"form": "zadza.back_office.access.forms.LoginForm"},

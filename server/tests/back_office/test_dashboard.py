@@ -31,7 +31,7 @@ def test_sales_are_totalled_for_today_the_week_and_the_month(finance, user):
     assert [sales["today"], sales["week"], sales["month"]] == ["$32.00", "$64.00", "$96.00"]
 
 
-def test_litres_owed_are_valued_at_cost_and_at_todays_price(redemption):
+def test_fuel_on_passes_is_valued_at_cost_and_at_todays_price(redemption):
     Price.objects.create(grade="unleaded", price_per_litre=2)
 
     assert list_liabilities()[-1] == Liability("unleaded", 12, Decimal("19.20"), 24)

@@ -98,7 +98,8 @@ def test_lineage_lists_the_child_of_each_merged_pass(client, fuel_pass):
 def test_a_pass_page_shows_its_ledger(support, fuel_pass, redemption):
     page = read_page(support, build_record_url(fuel_pass))
 
-    assert "<td>−8.0 L</td><td>−$12.80</td>" in page
+    assert '"Litres">−8.0 L</td>' in page
+    assert '"Cost">−$12.80</td>' in page
 
 
 def test_a_customers_name_stays_text(support):

@@ -23,8 +23,8 @@ from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption
 from zadza.settlements.models import Statement
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
-COST_COLOR, VALUE_COLOR, LABEL_COLOR = "#8794A0", "#3DB85A", "#75828D"
-LABEL_STYLE = {"color": LABEL_COLOR, "font": {"family": "'Plus Jakarta Sans', sans-serif"}}
+COST_COLOR, VALUE_COLOR = "#8794A0", "#3DB85A"
+LABEL_STYLE = {"font": {"family": "'Plus Jakarta Sans', sans-serif"}}
 
 
 @dataclass(frozen=True)
@@ -110,7 +110,7 @@ def _build_liabilities() -> dict[str, Any]:
         for row in liabilities
     ]
     return {
-        "table": Table("Litres owed", ["Grade", "Litres", "At cost", "At today’s price"], rows),
+        "table": Table("Fuel on passes", ["Grade", "Litres", "At cost", "At today’s price"], rows),
         **_build_chart([row.grade.label for row in liabilities], datasets, is_stacked=False),
     }
 
@@ -124,7 +124,7 @@ def _build_chart(
     labels: Sequence[str], datasets: Sequence[dict[str, Any]], *, is_stacked: bool
 ) -> dict[str, str]:
     """Return the `data` and `options` of a Chart.js bar chart of dollars."""
-    ticks = {**LABEL_STYLE, "maxTicksLimit": 6, "maxRotation": 0}
+    ticks = {**LABEL_STYLE, "maxTicksLimit": 6, "maxRotation": 0, "autoSkipPadding": 16}
     dollars = {"style": "currency", "currency": "USD", "minimumFractionDigits": 0}
     legend_labels = {**LABEL_STYLE, "usePointStyle": True, "boxHeight": 7}
     options = {

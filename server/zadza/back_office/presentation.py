@@ -1,11 +1,12 @@
 """The values and tables that the back office's pages are made of."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
+import phonenumbers
 from django.db.models import Model
 from django.urls import reverse
 from django.utils import timezone
@@ -22,8 +23,8 @@ TABLE_ROW_LIMIT = 25
 
 _STATUS_VARIANTS = {
     "success": {"Accepted", "Active", "Balanced", "In effect", "Paid"},
-    "warning": {"Pending", "Pending Transfer", "Scheduled", "Setup pending", "Unpaid", "Owed"},
-    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Paused", "Suspended"},
+    "warning": {"Owed", "Pending", "Scheduled", "Setup pending", "Unpaid", "Waiting to be claimed"},
+    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Suspended"},
 }
 
 
@@ -35,6 +36,15 @@ class Table:
     empty_text: str = ""
     list_url: str = ""
 
+    @property
+    def labelled_rows(self) -> list[list[tuple[str, object]]]:
+        return [list(zip(self.headers, row, strict=True)) for row in self.rows]
+
+    def omit_column(self, header: str) -> "Table":
+        headers = [name for name in self.headers if name != header]
+        rows = [[cell for name, cell in row if name != header] for row in self.labelled_rows]
+        return replace(self, headers=headers, rows=rows)
+
 
 def _get_url_prefix(model: type[Model]) -> str:
     options = (Customer if model is User else model)._meta
@@ -45,21 +55,28 @@ def build_list_url(model: type[Model], **filters: Any) -> str:
     return reverse(f"{_get_url_prefix(model)}_changelist", query=filters)
 
 
-def build_record_url(record: Model) -> str:
-    return reverse(f"{_get_url_prefix(type(record))}_change", args=[record.pk])
+def build_record_url(record: Model, view_name: str = "change") -> str:
+    return reverse(f"{_get_url_prefix(type(record))}_{view_name}", args=[record.pk])
+
+
+def render_anchor(url: str, text: object) -> SafeString:
+    return format_html('<a class="record-link" href="{}">{}</a>', url, text)
 
 
 def render_link(record: Model | None, text: object = None) -> str:
-    if record is None:
-        return EMPTY_VALUE
-    url = build_record_url(record)
-    return format_html('<a class="record-link" href="{}">{}</a>', url, text or record)
+    return render_anchor(build_record_url(record), text or record) if record else EMPTY_VALUE
 
 
 def render_status(label: object) -> SafeString:
     variant = next((name for name, labels in _STATUS_VARIANTS.items() if label in labels), "")
-    text = str(label).capitalize()
-    return format_html('<span class="status status-{}">{}</span>', variant or "neutral", text)
+    return format_html('<span class="status status-{}">{}</span>', variant or "neutral", label)
+
+
+def format_phone(phone: str | None) -> str:
+    if not phone:
+        return EMPTY_VALUE
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
 def format_time(moment: datetime | None) -> str:

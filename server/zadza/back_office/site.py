@@ -2,8 +2,10 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any
 
+from django.contrib import messages
 from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest
+from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path
 from unfold.sites import UnfoldAdminSite
@@ -16,6 +18,7 @@ class BackOfficeSite(UnfoldAdminSite):
     index_title = "Dashboard"
     index_template = "back_office/dashboard.html"
     login_template = "back_office/login.html"
+    password_change_template = "back_office/password_change.html"
 
     def has_permission(self, request: Any) -> bool:
         return super().has_permission(request) and request.user.is_verified()
@@ -25,6 +28,14 @@ class BackOfficeSite(UnfoldAdminSite):
 
     def search(self, request: HttpRequest, extra_context: Any = None) -> Any:
         return render_search(request, self.each_context(request))
+
+    def app_index(self, request: HttpRequest, app_label: str, extra_context: Any = None) -> Any:
+        """The sidebar replaces Django's page for each app."""
+        return redirect("admin:index")
+
+    def password_change_done(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        messages.success(request, "Your password is changed.")
+        return redirect("admin:index")
 
     def admin_view(self, view: Callable[..., Any], cacheable: bool = False) -> Any:
         """Show a refusal as a page of the back office, not as an API error."""

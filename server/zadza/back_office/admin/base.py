@@ -5,11 +5,13 @@ from typing import Any
 from django.contrib import admin
 from django.contrib.admin.models import CHANGE, LogEntry
 from django.contrib.contenttypes.models import ContentType
-from django.db.models import Q, QuerySet
-from django.http import HttpRequest, HttpResponse
+from django.db.models import Field, QuerySet
+from django.http import Http404, HttpRequest, HttpResponse
 from unfold.admin import ModelAdmin
 
-from zadza.back_office.presentation import EMPTY_VALUE, Table
+from zadza.back_office.admin.history import build_history_table
+from zadza.back_office.admin.pagination import CappedPaginator
+from zadza.back_office.presentation import EMPTY_VALUE, Table, build_list_url
 
 Facts = dict[str, object]
 
@@ -18,13 +20,22 @@ class BaseAdmin(ModelAdmin):
     """Nothing is deleted, or changed in bulk, unless a subclass allows it."""
 
     actions = None
-    change_form_outer_after_template = "back_office/parts/tables.html"
+    change_form_template = "back_office/form.html"
+    change_list_template = "back_office/list.html"
+    delete_confirmation_template = "back_office/deletion.html"
     empty_value_display = EMPTY_VALUE
+    list_max_show_all = 0
     list_per_page = 50
+    paginator = CappedPaginator
+    show_facets = admin.ShowFacets.NEVER
+    show_full_result_count = False
+    sortable_by: Any = ()
+    warn_unsaved_form = True
+
     # Loaded after the page's rows are chosen, which keeps a join out of a large table's sort.
     list_prefetch_related: list[str] = []
-    show_facets = admin.ShowFacets.NEVER
-    warn_unsaved_form = True
+    # The texts of the list, the form and the confirmation of a deletion.
+    add_label = delete_explanation = delete_label = empty_title = introduction = ""
 
     def list_facts(self, record: Any) -> Facts:
         """Return the labelled values that summarize the record."""
@@ -34,8 +45,11 @@ class BaseAdmin(ModelAdmin):
         """Return the tables of related records for the record's page."""
         return []
 
-    def get_log_name(self, record: Any) -> str:
+    def get_record_title(self, record: Any) -> str:
         return str(record)
+
+    def get_log_name(self, record: Any) -> str:
+        return self.get_record_title(record)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).prefetch_related(*self.list_prefetch_related)
@@ -51,14 +65,54 @@ class BaseAdmin(ModelAdmin):
             if record and _is_offered(action, request, record)
         ]
 
+    def get_object_or_404(self, request: HttpRequest, object_id: str) -> Any:
+        record = self.get_object(request, object_id)
+        if record is None:
+            raise Http404
+        return record
+
+    def formfield_for_choice_field(
+        self, db_field: Field, request: HttpRequest, **kwargs: Any
+    ) -> Any:
+        """Preselect nothing, so that Save cannot act on the first grade or method by mistake."""
+        choices = db_field.get_choices(blank_choice=[("", "Choose one")])
+        return super().formfield_for_choice_field(db_field, request, choices=choices, **kwargs)
+
+    def change_view(self, request: HttpRequest, object_id: str, **kwargs: Any) -> HttpResponse:
+        self.get_object_or_404(request, object_id)
+        return super().change_view(request, object_id, **kwargs)
+
+    def history_view(self, request: HttpRequest, object_id: str) -> HttpResponse:
+        """A record's own page shows its history."""
+        raise Http404
+
     def render_change_form(
         self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
     ) -> HttpResponse:
-        if not kwargs["add"]:
-            record = kwargs["obj"]
-            context.update(facts=self.list_facts(record), tables=self.list_tables(request, record))
-        context.update(show_save_and_add_another=False, show_save_and_continue=False)
-        return super().render_change_form(request, context, *args, **kwargs)
+        record = kwargs["obj"]
+        if kwargs["add"]:
+            context.update(title=self.add_label)
+        else:
+            context.update(
+                subtitle=self.get_record_title(record),
+                facts=self.list_facts(record),
+                tables=[*self.list_tables(request, record), build_history_table(record)],
+            )
+        response = super().render_change_form(request, context, *args, **kwargs)
+        if not kwargs["add"] and not self.has_change_permission(request, record):
+            response.template_name = "back_office/record.html"
+        return response
+
+    def render_delete_form(self, request: HttpRequest, context: dict[str, Any]) -> HttpResponse:
+        record = context["object"]
+        context.update(
+            title=self.delete_label,
+            subtitle=self.get_record_title(record),
+            explanation=self.delete_explanation,
+            facts=self.list_facts(record),
+            cancel_url=build_list_url(self.model),
+        )
+        return super().render_delete_form(request, context)
 
     def log_change(self, request: Any, obj: Any, message: Any) -> LogEntry:
         return LogEntry.objects.create(
@@ -74,9 +128,7 @@ class BaseAdmin(ModelAdmin):
 class ReadOnlyAdmin(BaseAdmin):
     """The record changes only through operations, which call the services."""
 
-    change_form_template = "back_office/record.html"
     fields = readonly_fields = ["id"]
-    sortable_by = ()
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
@@ -85,31 +137,14 @@ class ReadOnlyAdmin(BaseAdmin):
         return False
 
 
-def build_state_filter(**states: tuple[str, Callable[[], Q]]) -> type[admin.SimpleListFilter]:
-    """Return a filter on `?state=`. Each state is a label and a function that builds its query."""
-
-    class StateFilter(admin.SimpleListFilter):
-        title = "status"
-        parameter_name = "state"
-
-        def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
-            return [(name, label) for name, (label, _) in states.items()]
-
-        def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
-            state = states.get(self.value() or "")
-            return queryset.filter(state[1]()) if state else queryset
-
-    return StateFilter
-
-
-def build_column(title: str, get_value: Callable[[Any], object], ordering: str = "") -> Any:
+def build_column(title: str, get_value: Callable[[Any], object]) -> Any:
     """Return a `list_display` entry."""
 
     def display_value(record: Any) -> object:
         return get_value(record)
 
     display_value.__name__ = title.lower().replace(" ", "_")
-    return admin.display(display_value, description=title, ordering=ordering or None)
+    return admin.display(display_value, description=title)
 
 
 def _is_offered(action: Any, request: HttpRequest, record: Any) -> bool:

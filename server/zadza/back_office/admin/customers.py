@@ -4,20 +4,22 @@ from django.contrib import admin
 from django.db.models import Q
 
 from zadza.accounts.sessions import set_suspension
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.tables import (
     build_ledger_table,
     build_pass_table,
+    format_order,
     render_purchase_status,
 )
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
-    EMPTY_VALUE,
     TABLE_ROW_LIMIT,
     Table,
     build_list_url,
     format_amount,
+    format_phone,
     format_time,
     format_volume,
     render_link,
@@ -32,6 +34,10 @@ from zadza.purchases.models import Purchase
 from zadza.stations.attendants import remove_attendant
 
 
+def _format_name(customer: Customer) -> str:
+    return str(customer) if customer.is_deleted else customer.display_name or "No name"
+
+
 def _render_account_status(customer: Customer) -> str:
     if customer.is_deleted:
         return render_status("Deleted")
@@ -41,8 +47,8 @@ def _render_account_status(customer: Customer) -> str:
 @admin.register(Customer)
 class CustomerAdmin(ReadOnlyAdmin):
     list_display = [
-        build_column("Customer", str),
-        "phone",
+        build_column("Customer", _format_name),
+        build_column("Phone", lambda customer: format_phone(customer.phone)),
         build_column("Attendant at", lambda customer: render_link(customer.station)),
         build_column("Status", _render_account_status),
         build_column("Joined", lambda customer: format_time(customer.created_at)),
@@ -65,8 +71,8 @@ class CustomerAdmin(ReadOnlyAdmin):
         credit = Credit.objects.filter(user_id=customer.id).first()
         return {
             "Status": _render_account_status(customer),
-            "Name": customer.display_name or EMPTY_VALUE,
-            "Phone": customer.phone or EMPTY_VALUE,
+            "Name": _format_name(customer),
+            "Phone": format_phone(customer.phone),
             "Credit": format_amount(credit.balance if credit else ZERO),
             "Attendant at": render_link(customer.station),
             "Language": customer.get_language_display(),
@@ -79,7 +85,9 @@ class CustomerAdmin(ReadOnlyAdmin):
         pass_list_url = build_list_url(FuelPass, owner=customer.id)
         return [
             _build_debt_table(customer),
-            build_pass_table("Passes", passes, "No passes yet.", pass_list_url),
+            build_pass_table("Passes", passes, "No passes yet.", pass_list_url).omit_column(
+                "Owner"
+            ),
             _build_purchase_table(customer),
             build_ledger_table(user=customer.id),
         ]
@@ -126,14 +134,14 @@ def _build_debt_table(customer: Customer) -> Table:
         [render_link(debt), format_volume(debt.litres), format_time(debt.created_at)]
         for debt in list_outstanding_debts(customer.id)[:TABLE_ROW_LIMIT]
     ]
-    return Table("Debts", ["Debt", "Fill", "Since"], rows)
+    return Table("Debts", ["Debt", "Owed at first", "Since"], rows)
 
 
 def _build_purchase_table(customer: Customer) -> Table:
     rows = [
         [
             render_link(purchase),
-            f"{purchase.litres} L {purchase.get_grade_display()}",
+            format_order(purchase),
             format_amount(purchase.amount),
             render_purchase_status(purchase),
             format_time(purchase.created_at),

@@ -3,7 +3,8 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import Q
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.tables import build_ledger_table
 from zadza.back_office.presentation import (
@@ -24,10 +25,12 @@ def _render_debt_status(debt: Debt) -> str:
 
 @admin.register(Debt)
 class DebtAdmin(ReadOnlyAdmin):
+    empty_title = "No debts"
+    introduction = "A debt is a fill that no pass covered. The owner’s next fuel repays it."
     list_display = [
         build_column("Debt", str),
         build_column("Owner", lambda debt: render_link(debt.owner)),
-        build_column("Fill", lambda debt: format_volume(debt.litres)),
+        build_column("Owed at first", lambda debt: format_volume(debt.litres)),
         build_column("Status", _render_debt_status),
         build_column("Since", lambda debt: format_time(debt.created_at)),
     ]

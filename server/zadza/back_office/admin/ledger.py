@@ -4,7 +4,10 @@ from django.contrib import admin
 
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_choice_filter, build_record_filter
 from zadza.back_office.admin.tables import format_ledger_quantities
+from zadza.back_office.labels import ENTRY_KIND_LABELS
+from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
     Table,
@@ -15,6 +18,8 @@ from zadza.back_office.presentation import (
 from zadza.back_office.search import find_records
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
+from zadza.purchases.models import Purchase
+from zadza.redemptions.models import Redemption
 
 
 def _build_quantity_column(heading: str) -> Any:
@@ -28,15 +33,24 @@ def _render_audit_status(audit: LedgerAudit) -> str:
 @admin.register(LedgerEntry)
 class LedgerEntryAdmin(ReadOnlyAdmin):
     list_display = [
-        build_column("Entry", lambda entry: entry.get_kind_display().capitalize()),
+        build_column("Entry", lambda entry: ENTRY_KIND_LABELS[entry.kind]),
         build_column("Customer", lambda entry: render_link(entry.user)),
         "grade",
-        *map(_build_quantity_column, ["Litres", "Cost", "Credit"]),
+        *map(_build_quantity_column, ["Litres", "Cost", "Credit", "Debt"]),
         build_column("Time", lambda entry: format_time(entry.created_at)),
     ]
-    list_filter = ["kind", "grade"]
+    list_filter = [
+        build_record_filter("customer", "user", Customer),
+        build_record_filter("pass", "pass_id", FuelPass),
+        build_record_filter("caused by", "reference_id", Purchase, Redemption),
+        build_choice_filter("entry", "kind", ENTRY_KIND_LABELS),
+        "grade",
+    ]
     list_prefetch_related = ["user"]
     ordering = ["-id"]
+
+    def get_record_title(self, entry: LedgerEntry) -> str:
+        return ENTRY_KIND_LABELS[entry.kind]
 
     def list_facts(self, entry: LedgerEntry) -> Facts:
         return {
@@ -51,12 +65,16 @@ class LedgerEntryAdmin(ReadOnlyAdmin):
 
 @admin.register(LedgerAudit)
 class LedgerAuditAdmin(ReadOnlyAdmin):
+    introduction = "Each day at 02:00, every balance is compared with the ledger."
     list_display = [
         build_column("Time", lambda audit: format_time(audit.created_at)),
         build_column("Result", _render_audit_status),
         build_column("Differences", lambda audit: len(audit.differences)),
     ]
     ordering = ["-created_at"]
+
+    def get_record_title(self, audit: LedgerAudit) -> str:
+        return format_time(audit.created_at)
 
     def list_facts(self, audit: LedgerAudit) -> Facts:
         return {"Result": _render_audit_status(audit), "Time": format_time(audit.created_at)}

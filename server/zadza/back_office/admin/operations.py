@@ -9,7 +9,7 @@ from django import forms
 from django.contrib import messages
 from django.core.exceptions import PermissionDenied
 from django.db import transaction
-from django.http import Http404, HttpResponse
+from django.http import HttpResponse
 from django.shortcuts import redirect, render
 from unfold.decorators import action
 from unfold.widgets import UnfoldAdminTextareaWidget
@@ -72,9 +72,7 @@ class Operation:
     ) -> HttpResponse:
         if not request.user.has_perm(self.permission):
             raise PermissionDenied
-        record = model_admin.get_object(request, object_id)
-        if record is None:
-            raise Http404
+        record = model_admin.get_object_or_404(request, object_id)
         form = self.form_class(request.POST if request.method == "POST" else None, record=record)
         if form.is_valid():
             try:
@@ -90,7 +88,7 @@ class Operation:
         context = {
             **model_admin.admin_site.each_context(request),
             "opts": model_admin.opts,
-            "original": record,
+            "subtitle": model_admin.get_record_title(record),
             "title": self.title,
             "explanation": self.explanation,
             "facts": model_admin.list_facts(record),

@@ -1,38 +1,48 @@
+from typing import Any
+
 from django.contrib import admin
 from django.contrib.admin.models import LogEntry
-from django.utils.html import format_html
 
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
-from zadza.back_office.presentation import format_time
+from zadza.back_office.admin.history import describe_action
+from zadza.back_office.models import Customer
+from zadza.back_office.presentation import format_time, render_anchor, render_link
+
+
+class OperatorFilter(admin.RelatedFieldListFilter):
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.title = "operator"
 
 
 def _render_record(entry: LogEntry) -> str:
+    # The log holds only a customer's id, so the name comes from the account.
+    if entry.content_type and entry.content_type.model_class() is Customer:
+        return render_link(entry.get_edited_object())
     url = None if entry.is_deletion() else entry.get_admin_url()
-    if url is None:
-        return entry.object_repr
-    return format_html('<a class="record-link" href="{}">{}</a>', url, entry.object_repr)
-
-
-def _describe_action(entry: LogEntry) -> str:
-    return "Deleted." if entry.is_deletion() else entry.get_change_message()
+    return render_anchor(url, entry.object_repr) if url else entry.object_repr
 
 
 @admin.register(LogEntry)
 class OperatorLogAdmin(ReadOnlyAdmin):
+    empty_title = "No operator has changed anything yet"
     list_display = [
         build_column("Time", lambda entry: format_time(entry.action_time)),
         build_column("Operator", lambda entry: entry.user.username),
         build_column("Record", _render_record),
-        build_column("Action", _describe_action),
+        build_column("Action", describe_action),
     ]
-    list_filter = ["user"]
+    list_filter = [("user", OperatorFilter)]
     list_prefetch_related = ["user", "content_type"]
     ordering = ["-id"]
+
+    def get_record_title(self, entry: LogEntry) -> str:
+        return format_time(entry.action_time)
 
     def list_facts(self, entry: LogEntry) -> Facts:
         return {
             "Time": format_time(entry.action_time),
             "Operator": entry.user.username,
             "Record": _render_record(entry),
-            "Action": _describe_action(entry),
+            "Action": describe_action(entry),
         }

@@ -10,7 +10,7 @@ from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
 from zadza.back_office.admin.operations import Operation
 from zadza.back_office.models import Operator
-from zadza.back_office.presentation import format_time, render_status
+from zadza.back_office.presentation import EMPTY_VALUE, format_time, render_status
 from zadza.common.errors import ConflictError
 
 
@@ -23,6 +23,12 @@ class OperatorForm(forms.ModelForm):
         ],
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
+
+    class Meta:
+        help_texts = {
+            "username": "Letters, digits and @ . + - _ with no spaces.",
+            "is_active": "Turn this off when the operator leaves. They stay in the log.",
+        }
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
@@ -50,11 +56,12 @@ def _start_setup_with_message(operator: Operator) -> str:
 
 @admin.register(Operator)
 class OperatorAdmin(BaseAdmin):
+    add_label = "Add operator"
     form = OperatorForm
     fields = ["username", "first_name", "last_name", "roles", "is_active"]
     list_display = [
         "username",
-        build_column("Name", Operator.get_full_name),
+        build_column("Name", lambda operator: operator.get_full_name() or EMPTY_VALUE),
         build_column("Roles", lambda operator: ", ".join(list_roles(operator))),
         build_column("Status", _render_operator_status),
         build_column("Last sign-in", lambda operator: format_time(operator.last_login)),

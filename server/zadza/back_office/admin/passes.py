@@ -3,6 +3,7 @@ from typing import Any
 from django.contrib import admin
 
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_choice_filter, build_record_filter
 from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.tables import (
     build_ledger_table,
@@ -10,12 +11,14 @@ from zadza.back_office.admin.tables import (
     build_redemption_table,
     render_pass_status,
 )
+from zadza.back_office.labels import PASS_STATUS_LABELS
 from zadza.back_office.lineage import list_ancestors, list_children
+from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
-    EMPTY_VALUE,
     Table,
     build_list_url,
     format_amount,
+    format_phone,
     format_time,
     format_volume,
     render_link,
@@ -36,7 +39,11 @@ class PassAdmin(ReadOnlyAdmin):
         build_column("Status", render_pass_status),
         build_column("Created", lambda fuel_pass: format_time(fuel_pass.created_at)),
     ]
-    list_filter = ["status", "grade"]
+    list_filter = [
+        build_record_filter("owner", "owner", Customer),
+        build_choice_filter("status", "status", PASS_STATUS_LABELS),
+        "grade",
+    ]
     list_prefetch_related = ["owner"]
     ordering = ["-created_at"]
     actions_detail = ["refund"]
@@ -48,7 +55,7 @@ class PassAdmin(ReadOnlyAdmin):
             "Litres left": format_volume(fuel_pass.remaining_litres),
             "Cost of those litres": format_amount(fuel_pass.remaining_cost),
             "Purchase": render_link(getattr(fuel_pass, "purchase", None)),
-            "Driver": f"{fuel_pass.driver_phone} {fuel_pass.driver_plate}".strip() or EMPTY_VALUE,
+            "Driver": f"{format_phone(fuel_pass.driver_phone)} {fuel_pass.driver_plate}",
             "Created": format_time(fuel_pass.created_at),
             "Expires": format_time(fuel_pass.expires_at),
         }

@@ -8,7 +8,7 @@ from django.http import HttpRequest
 from django.utils import timezone
 from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldBooleanWidget
 
-from zadza.back_office.admin.base import BaseAdmin, build_column
+from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
 from zadza.back_office.admin.fields import DollarsField
 from zadza.back_office.presentation import format_price, format_time, render_status
 from zadza.stations.models import Price
@@ -26,7 +26,8 @@ class PriceForm(forms.ModelForm):
         widget=UnfoldAdminSplitDateTimeWidget,
     )
     is_large_change = forms.BooleanField(
-        label="I mean to change the price by more than 25%",
+        label="Large change",
+        help_text="Tick this to change the price by more than 25%.",
         required=False,
         widget=UnfoldBooleanWidget,
     )
@@ -69,11 +70,15 @@ def _render_price_status(price: Any) -> str:
 
 @admin.register(Price)
 class PriceAdmin(BaseAdmin):
+    add_label = "Add price"
+    delete_label = "Delete price"
+    delete_explanation = "This scheduled price will never start. The current price stays."
     form = PriceForm
+    fields = ["grade", "price_per_litre", "effective_from", "is_large_change"]
     list_display = [
         "grade",
         build_column("Price per litre", lambda price: format_price(price.price_per_litre)),
-        build_column("From", lambda price: format_time(price.effective_from), "effective_from"),
+        build_column("From", lambda price: format_time(price.effective_from)),
         build_column("Status", _render_price_status),
     ]
     list_filter = ["grade"]
@@ -87,9 +92,16 @@ class PriceAdmin(BaseAdmin):
         )
         return super().get_queryset(request).annotate(is_replaced=Exists(later_prices))
 
-    def get_fields(self, request: HttpRequest, obj: Price | None = None) -> list[str]:
-        is_editable = obj is None or self.has_change_permission(request, obj)
-        return [*PriceForm.Meta.fields, *(["is_large_change"] if is_editable else [])]
+    def get_record_title(self, price: Price) -> str:
+        return f"{price.get_grade_display()} at {format_price(price.price_per_litre)}"
+
+    def list_facts(self, price: Price) -> Facts:
+        return {
+            "Status": _render_price_status(price),
+            "Grade": price.get_grade_display(),
+            "Price per litre": format_price(price.price_per_litre),
+            "From": format_time(price.effective_from),
+        }
 
     def has_change_permission(self, request: Any, obj: Price | None = None) -> bool:
         return request.user.has_perm("stations.change_price") and (not obj or _is_scheduled(obj))

@@ -5,19 +5,23 @@ from django.contrib import admin
 from django.db import transaction
 from django.db.models import Q
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.fields import DollarsField
+from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm, ReasonForm
-from zadza.back_office.admin.tables import build_ledger_table, render_purchase_status
+from zadza.back_office.admin.tables import build_ledger_table, format_order, render_purchase_status
 from zadza.back_office.metrics import build_stuck_purchase_filter
+from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
     Table,
     format_amount,
+    format_phone,
     format_price,
     format_time,
     render_link,
 )
+from zadza.purchases.failure_reasons import find_failure_reason
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.reconciliation import query_now
 from zadza.purchases.unmatched_payments import resolve_review
@@ -42,13 +46,14 @@ class PurchaseAdmin(ReadOnlyAdmin):
     list_display = [
         "reference",
         build_column("Buyer", lambda purchase: render_link(purchase.user)),
-        build_column("Fuel", lambda row: f"{row.litres} L {row.get_grade_display()}"),
+        build_column("Fuel", format_order),
         build_column("Amount", lambda purchase: format_amount(purchase.amount)),
         build_column("Method", _format_method),
         build_column("Status", render_purchase_status),
         build_column("Ordered", lambda purchase: format_time(purchase.created_at)),
     ]
     list_filter = [
+        build_record_filter("buyer", "user", Customer),
         build_state_filter(
             stuck=("Stuck", build_stuck_purchase_filter),
             **{status: (status.label, partial(Q, status=status)) for status in PurchaseStatus},
@@ -63,18 +68,18 @@ class PurchaseAdmin(ReadOnlyAdmin):
         facts: Facts = {
             "Status": render_purchase_status(purchase),
             "Buyer": render_link(purchase.user),
-            "Fuel": f"{purchase.litres} L {purchase.get_grade_display()} "
-            f"at {format_price(purchase.price_per_litre)}",
+            "Fuel": f"{format_order(purchase)} at {format_price(purchase.price_per_litre)}",
             "Amount": format_amount(purchase.amount),
-            "Method": f"{_format_method(purchase)} {purchase.wallet_phone}",
+            "Method": _format_method(purchase),
+            "Wallet": format_phone(purchase.wallet_phone),
             "Paid from credit": format_amount(purchase.credit_amount),
             "Provider’s reference": purchase.provider_ref or EMPTY_VALUE,
             "Provider last asked": format_time(purchase.queried_at),
             "Pass": render_link(purchase.fuel_pass),
             "Ordered": format_time(purchase.created_at),
         }
-        if purchase.failure_code:
-            facts["Failure"] = purchase.failure_code.replace("_", " ").capitalize()
+        if failure_reason := find_failure_reason(purchase):
+            facts["Failure"] = failure_reason.en
         if purchase.received_amount is not None:
             facts["Provider collected"] = f"{purchase.received_currency} {purchase.received_amount}"
         if purchase.credited_amount:

@@ -1,11 +1,12 @@
-from typing import Any
+from typing import Any, cast
 
 from django import forms
 from django.contrib import admin
 from django.db.models import Q
 from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
 from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
 from zadza.back_office.presentation import (
@@ -17,6 +18,7 @@ from zadza.back_office.presentation import (
     render_link,
 )
 from zadza.common.choices import Grade
+from zadza.passes.models import FuelPass
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import (
     IS_OPEN_CONFLICT,
@@ -26,16 +28,19 @@ from zadza.redemptions.models import (
     Resolution,
 )
 from zadza.redemptions.reversals import reverse_redemption
+from zadza.stations.models import Station
+
+CHARGE_CHOICE = (Resolution.CHARGED, "Charge the owner and pay the station")
+UNCHARGED_CHOICES = [
+    (Resolution.WRITTEN_OFF, "Write it off and pay the station"),
+    (Resolution.DECLINED, "Decline to pay the station"),
+]
 
 
 class ResolutionForm(ReasonForm):
     resolution = forms.ChoiceField(
         label="Decision",
-        choices=[
-            (Resolution.CHARGED, "Charge the owner and pay the station"),
-            (Resolution.WRITTEN_OFF, "Write it off and pay the station"),
-            (Resolution.DECLINED, "Decline to pay the station"),
-        ],
+        choices=[CHARGE_CHOICE, *UNCHARGED_CHOICES],
         widget=UnfoldAdminRadioSelectWidget,
     )
     grade = forms.ChoiceField(
@@ -51,6 +56,8 @@ class ResolutionForm(ReasonForm):
         super().__init__(*args, **kwargs)
         if self.record.grade:
             del self.fields["grade"]
+        if self.record.owner is None or self.record.owner.is_deleted:
+            cast(forms.ChoiceField, self.fields["resolution"]).choices = UNCHARGED_CHOICES
 
 
 @admin.register(Redemption)
@@ -64,6 +71,8 @@ class RedemptionAdmin(ReadOnlyAdmin):
         build_column("Dispensed", lambda redemption: format_time(redemption.redeemed_at)),
     ]
     list_filter = [
+        build_record_filter("station", "station", Station),
+        build_record_filter("pass", "fuel_pass", FuelPass),
         build_state_filter(
             open_conflict=("Open conflict", lambda: IS_OPEN_CONFLICT),
             payable=("Payable to the station", lambda: IS_PAYABLE),
@@ -77,8 +86,12 @@ class RedemptionAdmin(ReadOnlyAdmin):
     actions_detail = ["resolve", "reverse"]
 
     def list_facts(self, redemption: Redemption) -> Facts:
-        facts: Facts = {
-            "Status": render_redemption_status(redemption),
+        facts: Facts = {"Status": render_redemption_status(redemption)}
+        if redemption.conflict_reason:
+            facts["Conflict"] = redemption.get_conflict_reason_display()
+        return {
+            **facts,
+            "Fuel": str(redemption),
             "Station": render_link(redemption.station),
             "Attendant": render_link(redemption.attendant),
             "Owner": render_link(redemption.owner),
@@ -87,20 +100,11 @@ class RedemptionAdmin(ReadOnlyAdmin):
             f"Dispensed {redemption.mode}": format_time(redemption.redeemed_at),
             "Recorded": format_time(redemption.synced_at),
         }
-        if redemption.conflict_reason:
-            facts["Conflict"] = redemption.get_conflict_reason_display()
-        return facts
 
     def list_tables(self, request: Any, redemption: Redemption) -> list[Table]:
-        rows = [
-            [render_link(line.statement), format_volume(line.litres), format_amount(line.amount)]
-            for line in redemption.statement_lines.select_related("statement__station").order_by(
-                "id"
-            )
-            if request.user.has_perm("settlements.view_statement")
-        ]
+        can_view_statements = request.user.has_perm("settlements.view_statement")
         return [
-            Table("Statements", ["Statement", "Litres", "Amount"], rows),
+            *([_build_statement_table(redemption)] if can_view_statements else []),
             build_ledger_table(reference_id=redemption.id),
         ]
 
@@ -130,3 +134,11 @@ class RedemptionAdmin(ReadOnlyAdmin):
     def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         reverse_redemption(redemption.id)
         return "The fill is reversed."
+
+
+def _build_statement_table(redemption: Redemption) -> Table:
+    rows = [
+        [render_link(line.statement), format_volume(line.litres), format_amount(line.amount)]
+        for line in redemption.statement_lines.select_related("statement__station").order_by("id")
+    ]
+    return Table("Statements", ["Statement", "Litres", "Amount"], rows)

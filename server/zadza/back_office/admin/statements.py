@@ -4,12 +4,13 @@ from django import forms
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.db.models import Q
-from django.http import Http404, HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponse
 from django.utils.http import content_disposition_header
 from unfold.decorators import action
 from unfold.widgets import UnfoldAdminTextInputWidget
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column, build_state_filter
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
@@ -62,7 +63,6 @@ def _render_payment_status(statement: Statement) -> str:
 @admin.register(Statement)
 class StatementAdmin(ReadOnlyAdmin):
     introduction = "Each Monday at 01:00, the week’s fills become one statement for each station."
-    list_before_template = "back_office/parts/introduction.html"
     list_display = [
         build_column("Week", _format_week),
         build_column("Station", lambda statement: render_link(statement.station)),
@@ -81,6 +81,7 @@ class StatementAdmin(ReadOnlyAdmin):
     list_prefetch_related = ["station"]
     ordering = ["-week_start", "station__name"]
     search_fields = ["station__name", "payment_reference"]
+    search_help_text = "Station or payment reference"
     actions_detail = ["download", "mail_again", "mark_paid"]
 
     def list_facts(self, statement: Statement) -> Facts:
@@ -111,9 +112,7 @@ class StatementAdmin(ReadOnlyAdmin):
     def download(self, request: HttpRequest, object_id: str) -> HttpResponse:
         if not self.has_view_permission(request):
             raise PermissionDenied
-        statement = self.get_object(request, object_id)
-        if statement is None:
-            raise Http404
+        statement = self.get_object_or_404(request, object_id)
         disposition = content_disposition_header(True, get_file_name(statement))
         headers = {"Content-Type": CSV_CONTENT_TYPE, "Content-Disposition": disposition}
         return HttpResponse(load_statement_csv(statement), headers=headers)

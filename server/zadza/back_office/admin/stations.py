@@ -2,22 +2,25 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin
-from django.db.models import Count, QuerySet
+from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest
-from django.urls import reverse
 from django.utils import timezone
 from django.utils.html import format_html
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
 from zadza.back_office.admin.fields import LitresField
+from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.tables import build_redemption_table
 from zadza.back_office.presentation import (
-    EMPTY_VALUE,
     Table,
     build_list_url,
+    build_record_url,
+    format_phone,
     format_time,
+    format_volume,
+    render_anchor,
     render_link,
     render_status,
 )
@@ -63,12 +66,17 @@ def _format_grades(station: Station) -> str:
     return ", ".join(grade.label for grade in Grade if grade in station.grades) or "None"
 
 
+def _render_station_status(station: Station) -> str:
+    return render_status("Active" if station.active else "Inactive")
+
+
 def _list_open_invites(station: Station) -> QuerySet[Invite]:
     return station.invites.filter(used_at=None, expires_at__gt=timezone.now())
 
 
 @admin.register(Station)
 class StationAdmin(BaseAdmin):
+    add_label = "Add station"
     form = StationForm
     fieldsets = [
         ("Station", {"fields": ["name", "town", "address", ("lat", "lng"), "active"]}),
@@ -80,19 +88,33 @@ class StationAdmin(BaseAdmin):
         "town",
         build_column("Hours", _format_hours),
         build_column("In stock", _format_grades),
-        build_column("Attendants", lambda station: station.attendant_count, "attendant_count"),
-        build_column("Status", lambda row: render_status("Active" if row.active else "Inactive")),
+        build_column("Attendants", lambda station: station.attendant_count),
+        build_column("Status", _render_station_status),
     ]
-    list_filter = ["active", "town"]
+    list_filter = [
+        build_state_filter(
+            active=("Active", lambda: Q(active=True)),
+            inactive=("Inactive", lambda: Q(active=False)),
+        ),
+        "town",
+    ]
     ordering = ["name"]
     search_fields = ["name", "town"]
+    search_help_text = "Name or town"
     actions_detail = ["invite_attendant", "cancel_invites"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Station]:
         return super().get_queryset(request).annotate(attendant_count=Count("attendants"))
 
     def list_facts(self, station: Station) -> Facts:
-        return {"Station": station.name, "Address": f"{station.address}, {station.town}"}
+        return {
+            "Status": _render_station_status(station),
+            "Address": f"{station.address}, {station.town}",
+            "Hours": _format_hours(station),
+            "In stock": _format_grades(station),
+            "Contact email": station.contact_email,
+            "Offline limit": format_volume(station.max_unsynced_litres),
+        }
 
     def list_tables(self, request: Any, station: Station) -> list[Table]:
         can_manage = request.user.has_perm(MANAGE_ATTENDANTS)
@@ -101,7 +123,7 @@ class StationAdmin(BaseAdmin):
             *([_build_invite_table(station)] if can_manage else []),
             build_redemption_table(
                 station.redemptions.all(), build_list_url(Redemption, station=station.id)
-            ),
+            ).omit_column("Station"),
         ]
 
     @Operation(
@@ -129,22 +151,18 @@ class StationAdmin(BaseAdmin):
 
 
 def _build_attendant_table(station: Station, *, can_manage: bool) -> Table:
-    rows = []
-    for assignment in station.assignments.filter(ended_at=None).select_related("user"):
-        attendant = assignment.user
-        url = reverse("admin:back_office_customer_remove_from_station", args=[attendant.id])
-        rows.append(
-            [
-                render_link(attendant),
-                attendant.phone,
-                format_time(assignment.created_at),
-                format_html('<a class="record-link" href="{}">Remove</a>', url)
-                if can_manage
-                else EMPTY_VALUE,
-            ]
-        )
+    rows = [
+        [
+            render_link(assignment.user),
+            format_phone(assignment.user.phone),
+            format_time(assignment.created_at),
+            render_anchor(build_record_url(assignment.user, "remove_from_station"), "Remove"),
+        ]
+        for assignment in station.assignments.filter(ended_at=None).select_related("user")
+    ]
     headers = ["Attendant", "Phone", "Since", "Action"]
-    return Table("Attendants", headers, rows, "No attendants yet. An invite code links one.")
+    table = Table("Attendants", headers, rows, "No attendants yet. An invite code links one.")
+    return table if can_manage else table.omit_column("Action")
 
 
 def _build_invite_table(station: Station) -> Table:

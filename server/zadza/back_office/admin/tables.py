@@ -1,10 +1,11 @@
-"""The tables that several kinds of record show."""
+"""The tables and cells that several pages show."""
 
 from collections.abc import Iterable
 from typing import Any
 
 from django.db.models import QuerySet
 
+from zadza.back_office.labels import ENTRY_KIND_LABELS, PASS_STATUS_LABELS
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
     TABLE_ROW_LIMIT,
@@ -17,7 +18,7 @@ from zadza.back_office.presentation import (
     render_status,
 )
 from zadza.ledger.models import LedgerEntry
-from zadza.passes.models import FuelPass, PassStatus
+from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption, RedemptionStatus
 
@@ -26,13 +27,13 @@ LEDGER_QUANTITIES: list[tuple[str, str, Any]] = [
     ("Litres", "litres", format_volume),
     ("Cost", "cost", format_amount),
     ("Credit", "credit", format_amount),
-    ("Owed", "owed_litres", format_volume),
+    ("Debt", "owed_litres", format_volume),
     ("Written off", "written_off_litres", format_volume),
 ]
 
 
 def render_pass_status(fuel_pass: FuelPass) -> str:
-    return render_status(PassStatus(fuel_pass.current_status).label)
+    return render_status(PASS_STATUS_LABELS[fuel_pass.current_status])
 
 
 def render_redemption_status(redemption: Redemption) -> str:
@@ -42,7 +43,15 @@ def render_redemption_status(redemption: Redemption) -> str:
 
 
 def render_purchase_status(purchase: Purchase) -> str:
-    return render_status("Needs review" if purchase.needs_review else purchase.get_status_display())
+    if purchase.needs_review:
+        return render_status("Needs review")
+    if purchase.credited_amount:
+        return render_status("Credited")
+    return render_status(purchase.get_status_display())
+
+
+def format_order(purchase: Purchase) -> str:
+    return f"{purchase.litres} L {purchase.get_grade_display()}"
 
 
 def format_ledger_quantities(entry: LedgerEntry) -> dict[str, str]:
@@ -69,18 +78,19 @@ def build_pass_table(
 
 
 def build_redemption_table(redemptions: QuerySet[Redemption], list_url: str) -> Table:
-    newest_first = redemptions.select_related("station").order_by("-changed_at")
+    newest_first = redemptions.select_related("station", "owner").order_by("-changed_at")
     rows = [
         [
             render_link(redemption),
             render_link(redemption.station),
+            render_link(redemption.owner),
             redemption.get_mode_display(),
             render_redemption_status(redemption),
             format_time(redemption.redeemed_at),
         ]
         for redemption in newest_first[:TABLE_ROW_LIMIT]
     ]
-    headers = ["Fill", "Station", "Mode", "Status", "Dispensed"]
+    headers = ["Fill", "Station", "Owner", "Mode", "Status", "Dispensed"]
     return Table("Fills", headers, rows, "No fills yet.", list_url)
 
 
@@ -89,7 +99,7 @@ def build_ledger_table(**filters: Any) -> Table:
     entries = LedgerEntry.objects.filter(**filters).order_by("-created_at", "-id")
     rows = [
         [
-            render_link(entry, entry.get_kind_display().capitalize()),
+            render_link(entry, ENTRY_KIND_LABELS[entry.kind]),
             *format_ledger_quantities(entry).values(),
             format_time(entry.created_at),
         ]

@@ -23,7 +23,7 @@
   color: var(--text);
 }
 
-.sidebar-search input::placeholder {
+:is(.sidebar-search, #main) input::placeholder {
   color: var(--text-secondary);
 }
 
@@ -97,4 +97,10 @@
 
 #main input:is([type="radio"], [type="checkbox"]):not(:checked) {
   border-color: var(--text-secondary);
+}
+
+#main fieldset > h2 {
+  padding-block: 0;
+  background: none;
+  font-size: 17px;
 }

@@ -5,6 +5,7 @@
   --page: #f2f4f3;
   --surface: #ffffff;
   --line: #e1e6e4;
+  --border: #d3dad7;
   --text: #141b22;
   --text-secondary: #56626c;
   --accent: #11692f;
@@ -13,6 +14,15 @@
   --warning-surface: #fff1cf;
   --danger: #a8231a;
   --danger-surface: #fde6e3;
+  /* Unfold's names for the colours of errors and messages. */
+  --color-red-100: var(--danger-surface);
+  --color-red-400: var(--danger);
+  --color-red-500: var(--danger);
+  --color-red-600: var(--danger);
+  --color-red-700: var(--danger);
+  --color-green-100: var(--accent-surface);
+  --color-green-400: var(--accent);
+  --color-green-700: var(--accent);
   font-variant-numeric: tabular-nums;
   word-spacing: 0.08em;
 }
@@ -21,6 +31,7 @@
   --page: #141b22;
   --surface: #1d252e;
   --line: #2a3541;
+  --border: #364352;
   --text: #ffffff;
   --text-secondary: #aeb9c2;
   --accent: #7fe08a;
@@ -29,33 +40,14 @@
   --warning-surface: #3a2f12;
   --danger: #ff9c92;
   --danger-surface: #40201d;
-  /* Unfold shows errors in these colours, whose defaults have too little contrast here. */
-  --color-red-400: var(--danger);
-  --color-red-500: var(--danger);
 }
 
 #main {
   background: var(--page);
 }
 
-#main :is(a, button).bg-primary-600 {
-  border-radius: 999px;
-  background: var(--color-primary-500);
-  color: var(--color-base-900);
-  font-weight: 700;
-}
-
-#main .form-rows,
-#main .data-row {
+#main .form-rows {
   background: var(--surface);
-}
-
-#nav-sidebar-apps a.active {
-  background: var(--accent-surface);
-}
-
-#changelist .panel {
-  margin-top: 16px;
 }
 
 .panel {
@@ -81,8 +73,12 @@
   column-gap: 16px;
 }
 
+.operation {
+  align-items: start;
+}
+
 .indicators {
-  grid-template-columns: repeat(auto-fit, minmax(min(150px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(130px, 100%), 1fr));
 }
 
 .indicator {
@@ -131,18 +127,25 @@
 }
 
 .totals {
-  column-gap: 48px;
+  column-gap: clamp(20px, 4vw, 48px);
+}
+
+.totals dd {
+  font-size: clamp(20px, 4vw, 24px);
 }
 
 .facts {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(220px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(140px, 24% - 16px, 100%), 1fr));
   gap: 20px 16px;
 }
 
+.operation .facts {
+  grid-template-columns: repeat(auto-fill, minmax(clamp(140px, 50% - 16px, 100%), 1fr));
+}
+
 .facts dt,
-.totals dt,
-.records th {
+.totals dt {
   color: var(--text-secondary);
   font-size: 13px;
   font-weight: 500;
@@ -156,28 +159,7 @@
   overflow-wrap: anywhere;
 }
 
-.records {
-  overflow-x: auto;
-}
-
-.records table {
-  width: 100%;
-  color: var(--text);
-  text-align: left;
-  white-space: nowrap;
-}
-
-.records :is(th, td) {
-  height: 44px;
-  padding-right: 16px;
-}
-
-.records td {
-  border-top: 1px solid var(--line);
-}
-
-.record-link,
-#result_list tbody a {
+.record-link {
   color: var(--accent);
   font-weight: 700;
 }
@@ -226,8 +208,9 @@
   justify-content: center;
   min-height: 48px;
   padding: 0 24px;
-  border: 1px solid var(--line);
+  border: 1px solid var(--border);
   border-radius: 999px;
+  background: var(--surface);
   color: var(--text);
   font-size: 15px;
   font-weight: 700;
@@ -240,6 +223,10 @@
   color: var(--color-base-900);
 }
 
+.pill-danger {
+  color: var(--danger);
+}
+
 .pill-compact {
   min-height: 40px;
   padding: 0 16px;
@@ -248,5 +235,5 @@
 }
 
 .pill:hover {
-  opacity: 0.85;
+  filter: brightness(0.95);
 }

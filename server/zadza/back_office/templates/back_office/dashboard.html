@@ -1,5 +1,7 @@
 {% extends "admin/base_site.html" %}
-{% load unfold %}
+{% load static unfold %}
+
+{% block extrahead %}<script src="{% static 'back_office/charts.js' %}"></script>{% endblock %}
 
 {% block content %}
   <div class="indicators">
@@ -28,8 +30,8 @@
     <div class="columns">
       {% include "back_office/parts/table.html" with table=liabilities.table %}
       <section class="panel">
-        <h2 class="section-title">Value of the litres owed</h2>
-        <div role="img" aria-label="The litres owed of each grade, at cost and at today’s price">
+        <h2 class="section-title">Value of the fuel on passes</h2>
+        <div role="img" aria-label="The fuel on passes of each grade, at cost and at today’s price">
           {% component "unfold/components/chart/bar.html" with data=liabilities.data options=liabilities.options height=180 %}{% endcomponent %}
         </div>
       </section>

@@ -1,11 +1,11 @@
 {% extends "admin/base_site.html" %}
 
 {% block content %}
-  <div class="columns">
+  <div class="columns operation">
     <form class="panel" method="post">
       <h2 class="page-title">{{ title }}</h2>
       <p>{{ explanation }}</p>
-      <div>{% include "back_office/parts/form.html" %}</div>
+      <div>{% block fields %}{% include "back_office/parts/form.html" %}{% endblock %}</div>
       <div class="buttons">
         <button class="pill pill-primary" type="submit">{{ title }}</button>
         <a class="pill" href="{{ cancel_url }}">Go back</a>

@@ -10,8 +10,12 @@
           <tr>{% for header in table.headers %}<th scope="col">{{ header }}</th>{% endfor %}</tr>
         </thead>
         <tbody>
-          {% for row in table.rows %}
-            <tr>{% for cell in row %}<td>{{ cell }}</td>{% endfor %}</tr>
+          {% for row in table.labelled_rows %}
+            <tr>
+              {% for header, cell in row %}
+                <td data-label="{{ header }}"{% if cell == "–" %} class="empty-value"{% endif %}>{{ cell }}</td>
+              {% endfor %}
+            </tr>
           {% endfor %}
         </tbody>
       </table>

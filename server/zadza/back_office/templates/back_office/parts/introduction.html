@@ -1,1 +1,0 @@
-<p class="mb-4">{{ cl.model_admin.introduction }}</p>
