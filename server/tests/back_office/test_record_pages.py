@@ -4,6 +4,7 @@ from tests.back_office.helpers import build_operation_url, read_page, run_operat
 from tests.helpers import build_sync_item, sync
 from zadza.back_office.presentation import build_record_url
 from zadza.redemptions.models import Redemption
+from zadza.stations.models import SalesPause
 
 
 def test_a_record_shows_what_operators_did_to_it(support, fuel_pass):
@@ -32,3 +33,17 @@ def test_the_log_shows_a_customers_current_name(administrator, user):
     run_operation(administrator, user, "suspend")
 
     assert ">Tariro Moyo</a>" in read_page(administrator, "/admin/admin/logentry/")
+
+
+def test_the_log_does_not_link_to_a_pause_that_has_ended(finance):
+    finance.post("/admin/stations/salespause/add/", {"grade": "diesel"})
+    pause = SalesPause.objects.get()
+    run_operation(finance, pause, "delete", post="yes")
+
+    assert build_record_url(pause) not in read_page(finance, "/admin/admin/logentry/")
+
+
+def test_the_log_names_a_deletion_as_its_button_does(finance):
+    run_operation(finance, SalesPause.objects.create(grade="diesel"), "delete", post="yes")
+
+    assert "Resume." in read_page(finance, "/admin/admin/logentry/")

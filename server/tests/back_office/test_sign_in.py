@@ -91,6 +91,15 @@ def test_a_deactivated_operator_is_signed_out(operator):
     assert not is_signed_in(client)
 
 
+def test_a_changed_password_is_confirmed_on_the_dashboard(support):
+    password = "correct horse battery"
+    values = {"old_password": DEMO_PASSWORD, "new_password1": password, "new_password2": password}
+
+    response = support.post("/admin/password_change/", values, follow=True)
+
+    assert "Your password is changed." in response.text
+
+
 def test_sign_in_needs_a_csrf_token():
     assert sign_in(Client(enforce_csrf_checks=True)).status_code == 403
 

@@ -2,11 +2,12 @@ from typing import Any
 
 from django.contrib import admin
 from django.contrib.admin.models import LogEntry
+from django.core.exceptions import ObjectDoesNotExist
 
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.history import describe_action
 from zadza.back_office.models import Customer
-from zadza.back_office.presentation import format_time, render_anchor, render_link
+from zadza.back_office.presentation import format_time, render_link
 
 
 class OperatorFilter(admin.RelatedFieldListFilter):
@@ -16,11 +17,12 @@ class OperatorFilter(admin.RelatedFieldListFilter):
 
 
 def _render_record(entry: LogEntry) -> str:
+    try:
+        record = entry.get_edited_object()
+    except ObjectDoesNotExist:
+        return entry.object_repr
     # The log holds only a customer's id, so the name comes from the account.
-    if entry.content_type and entry.content_type.model_class() is Customer:
-        return render_link(entry.get_edited_object())
-    url = None if entry.is_deletion() else entry.get_admin_url()
-    return render_anchor(url, entry.object_repr) if url else entry.object_repr
+    return render_link(record, record if isinstance(record, Customer) else entry.object_repr)
 
 
 @admin.register(LogEntry)

@@ -13,6 +13,7 @@ from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.presentation import (
+    EMPTY_VALUE,
     TABLE_ROW_LIMIT,
     Table,
     format_amount,
@@ -160,7 +161,7 @@ def _build_grade_table(statement: Statement) -> Table:
     for carried_statement in list_carried_statements(statement):
         label = f"Brought forward from {_format_week(carried_statement)}"
         amount = format_amount(carried_statement.amount_due)
-        rows.append([render_link(carried_statement, label), "", "", "", amount])
+        rows.append([render_link(carried_statement, label), *[EMPTY_VALUE] * 3, amount])
     return Table("Totals", ["Grade", "Fills", "Reversals", "Litres", "Amount"], rows)
 
 

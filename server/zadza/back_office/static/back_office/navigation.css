@@ -72,7 +72,7 @@
   max-height: 60vh;
   padding: 6px;
   overflow-y: auto;
-  border: 1px solid var(--line);
+  border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--surface);
   box-shadow: 0 8px 24px rgb(0 0 0 / 16%);

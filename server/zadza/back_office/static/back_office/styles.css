@@ -22,7 +22,7 @@
   --color-red-700: var(--danger);
   --color-green-100: var(--accent-surface);
   --color-green-400: var(--accent);
-  --color-green-700: var(--accent);
+  --color-green-700: #11692f;
   font-variant-numeric: tabular-nums;
   word-spacing: 0.08em;
 }
