@@ -22,7 +22,8 @@ const SERVERS = [
   },
   {
     name: 'preview',
-    command: 'cd dev && npx expo export --platform web && node ../scripts/servePreview.js',
+    command:
+      'cd dev && npx expo export --platform web --no-minify && node ../scripts/servePreview.js',
     port: Number(environment.PREVIEW_PORT),
   },
 ];

@@ -50,7 +50,13 @@ function readBundleSources(outputDirectory, platform) {
 
 function checkBundles(outputDirectory) {
   // Hermes has no compiler for Linux on Arm, and the check reads only the source maps.
-  const options = ['--no-bytecode', '--source-maps', '--output-dir', outputDirectory];
+  const options = [
+    '--no-bytecode',
+    '--no-minify',
+    '--source-maps',
+    '--output-dir',
+    outputDirectory,
+  ];
   runExpo(['export', ...options], ROOT_DIRECTORY);
 
   for (const platform of PLATFORMS) {

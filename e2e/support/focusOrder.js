@@ -1,6 +1,7 @@
 /**
  * Runs in the page. Describes each control that the focus reaches after one that is drawn below
- * it, or to its right. Controls in different scroll containers are not compared.
+ * it, or to its right. Controls in different scroll containers are not compared, and map
+ * markers have no reading order.
  */
 export function findFocusOrderViolations() {
   const CONTROL_SELECTOR = 'input, textarea, button, a[href], [role][tabindex="0"]';
@@ -24,6 +25,7 @@ export function findFocusOrderViolations() {
   const controls = [...root.querySelectorAll(CONTROL_SELECTOR)].filter(
     (element) =>
       element.tabIndex >= 0 &&
+      !element.ariaLabel?.startsWith('Map marker') &&
       element.checkVisibility({ visibilityProperty: true }) &&
       !element.closest('[aria-hidden="true"], [inert]'),
   );

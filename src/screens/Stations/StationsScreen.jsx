@@ -72,6 +72,10 @@ export function StationsScreen() {
           className="bg-mapLand"
           style={{ height: searchTop + SEARCH_HEIGHT + spacing.gap + mapHeight + radii.sheet }}
         >
+          {/* It precedes the map, so that the focus reaches it before the markers. */}
+          <View className="z-10" style={{ marginTop: searchTop }}>
+            {searchField}
+          </View>
           <StationMap
             stations={stations}
             selectedId={selectedId}
@@ -82,7 +86,6 @@ export function StationsScreen() {
             onSelect={(id) => changeSelection({ selectedId: id, pinnedId: id, focusedId })}
             onFail={hideMap}
           />
-          <View style={{ marginTop: searchTop }}>{searchField}</View>
         </View>
       ) : (
         <View className="pt-4">{searchField}</View>
