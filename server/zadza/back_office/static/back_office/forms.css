@@ -104,3 +104,9 @@
   background: none;
   font-size: 17px;
 }
+
+@media (width < 640px) {
+  .buttons .pill {
+    flex-grow: 1;
+  }
+}

@@ -122,3 +122,11 @@
     box-shadow: 0 0 0 100vmax rgb(0 0 0 / 40%);
   }
 }
+
+/* A record's operations are a menu at this width. */
+@media (width < 1024px) {
+  #header-inner ul {
+    border-radius: 12px;
+    box-shadow: 0 8px 24px rgb(0 0 0 / 24%);
+  }
+}
