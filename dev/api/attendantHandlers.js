@@ -15,6 +15,11 @@ export const STATION_LINK = {
 
 const REVOCATION_PAGE_SIZE = 2;
 
+const CONFLICTS = {
+  online: { conflictReason: 'refused_online', resolution: '' },
+  offline: { conflictReason: 'litres_unavailable', resolution: 'charged' },
+};
+
 function createStationHandlers(database) {
   const respondWithStock = () => HttpResponse.json({ grades: database.gradesInStock });
 
@@ -88,8 +93,7 @@ function createRedemptionHandlers(database) {
       remainingLitres: isCovered ? pass.remainingLitres : null,
       mode,
       status: isCovered ? 'accepted' : 'rejected_conflict',
-      conflictReason: isCovered ? '' : 'litres_unavailable',
-      resolution: isCovered ? '' : 'charged',
+      ...(!isCovered && CONFLICTS[mode]),
       redeemedAt: redeemedAt ?? syncedAt,
       syncedAt,
     });

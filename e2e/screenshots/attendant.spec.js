@@ -63,7 +63,7 @@ test('a fill that is refused after the pump has run', async ({ openSignedInApp }
   await clickButton(page, 'Confirm 8 L');
   await captureWhenVisible(page, 'Yes, report it', 'record-refused');
   await clickButton(page, 'Yes, report it');
-  await captureWhenVisible(page, 'Fill has a conflict', 'result-conflict');
+  await captureWhenVisible(page, 'Fill sent for review', 'result-conflict');
 });
 
 test('offline fills and a conflict', async ({ openSignedInApp }) => {
@@ -99,8 +99,8 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   await goOnline(page);
   await captureWhenVisible(page, 'Review', 'scanner-conflict');
   await clickButton(page, 'Review');
-  await captureWhenVisible(page, 'Conflicts', 'shift');
-  await clickButton(page, /Unleaded.*Conflict/);
+  await captureWhenVisible(page, 'Fills with a problem', 'shift');
+  await clickButton(page, /Unleaded.*Problem/);
   await captureWhenVisible(page, /no longer had these litres/, 'conflict');
 });
 

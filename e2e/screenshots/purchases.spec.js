@@ -53,7 +53,7 @@ test('buy with credit', async ({ openSignedInApp }) => {
 
 test('buy with a lost response', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ credit: '20.00' });
-  await page.route(`${API_URL}/purchases`, (route) => route.fetch().then(() => route.abort()));
+  await page.route(`${API_URL}/purchases`, (route) => route.abort());
   await openBuy(page);
   await page.getByRole('switch', { name: /Use my credit/ }).click();
   await clickButton(page, 'Pay $12.00');

@@ -178,7 +178,7 @@ test('debt', async ({ openSignedInApp }) => {
   }));
   await page.reload();
   await clickButton(page, 'Send');
-  await captureWhenVisible(page, 'You owe fuel', 'send-debt');
+  await captureWhenVisible(page, /^You owe .* of /, 'send-debt');
 });
 
 test('long names and large values', async ({ openApp }) => {

@@ -13,6 +13,8 @@ export async function checkAccessibility(page, label) {
   // Legacy mode skips the extra page that only cross-origin frames need.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // A toast that is fading out has no stable contrast.
+    .exclude('[aria-hidden="true"] [role="status"]')
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .analyze();

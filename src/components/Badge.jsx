@@ -5,7 +5,7 @@ import { useTheme } from '../features/Theme/ThemeScope';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'accent', icon, className = '' }) {
+export function Badge({ label, tone = 'accent', icon, maxFontSizeMultiplier, className = '' }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
 
@@ -15,7 +15,12 @@ export function Badge({ label, tone = 'accent', icon, className = '' }) {
       style={{ backgroundColor: colors[background] }}
     >
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="captionBold" color={foreground} className="shrink">
+      <Text
+        variant="captionBold"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

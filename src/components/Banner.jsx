@@ -48,7 +48,7 @@ export function Banner({
           <TextLink
             label={actionLabel}
             onPress={onAction}
-            color={foreground}
+            color={tone === 'neutral' ? 'accent' : foreground}
             className="-my-2 max-w-full"
           />
         )}

@@ -15,6 +15,7 @@ export function ConfirmDialog({
   message,
   icon = 'help-outline',
   isDestructive = false,
+  tone = isDestructive ? 'danger' : 'accent',
   confirmLabel,
   cancelLabel,
   requiresConnection = false,
@@ -37,7 +38,7 @@ export function ConfirmDialog({
       <View className="w-full max-w-sm shrink rounded-sheet bg-surface">
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
           <View className="items-center gap-2 pb-1">
-            <IconCircle name={icon} tone={isDestructive ? 'danger' : 'accent'} size={64} />
+            <IconCircle name={icon} tone={tone} size={64} />
             <Text role="heading" variant="heading" className="pt-1 text-center">
               {title}
             </Text>

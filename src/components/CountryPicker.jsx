@@ -18,7 +18,7 @@ function CountryList({ selectedCode, onSelect }) {
       <TextField
         label={t('phone.countrySearch')}
         isLabelHidden
-        placeholder={t('phone.countrySearch')}
+        placeholder={t('actions.search')}
         icon="search"
         autoCorrect={false}
         value={query}

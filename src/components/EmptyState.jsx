@@ -9,7 +9,7 @@ export function EmptyState({ icon, tone = 'accent', illustration, title, message
   const isShort = useIsShortScreen();
 
   return (
-    <View className={`grow items-center justify-center gap-2 ${isShort ? '' : 'px-3 py-6'}`}>
+    <View className={`grow items-center justify-center gap-2 ${isShort ? 'py-2' : 'px-3 py-6'}`}>
       {illustration ?? <IconCircle name={icon} tone={tone} size={isShort ? 56 : 88} />}
       <Text
         role="heading"

@@ -14,7 +14,9 @@ export function LitresField({ trailing, inputClassName = '', ...props }) {
       inputClassName={`font-jakarta-bold ${inputClassName}`}
       trailing={
         <>
-          <Text variant="section">{t('litres.unit')}</Text>
+          <Text variant="section" className="-ml-1.5">
+            {t('litres.unit')}
+          </Text>
           {trailing}
         </>
       }

@@ -33,7 +33,7 @@ export function OtpField({ ref, label, error, onChange, onFilled }) {
       <OtpInput
         ref={inputRef}
         numberOfDigits={OTP_LENGTH}
-        focusColor={colors.accent}
+        focusColor={error ? colors.danger : colors.accent}
         hideStick={isMotionReduced}
         onTextChange={onChange}
         onFilled={onFilled}

@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextField } from './TextField';
 
+// Larger text would clip the last digits.
+const MAX_FONT_SCALE = 1.5;
+
 function CountryButton({ countryCode, onPress }) {
   const { t } = useTranslation();
   const { name, callingCode } = getCountry(countryCode);
@@ -20,7 +23,9 @@ function CountryButton({ countryCode, onPress }) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-1.5 active:opacity-60"
     >
-      <Text variant="section">+{callingCode}</Text>
+      <Text variant="section" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        +{callingCode}
+      </Text>
       <Icon name="chevron-down" size={18} />
       <View className="ml-1 h-6 w-px bg-border" />
     </Pressable>
@@ -50,6 +55,7 @@ export function PhoneField({ value, onChange, label, ...props }) {
         placeholder={t('phone.placeholder')}
         inputMode="tel"
         autoComplete="tel"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value.text}
         onChangeText={changeText}
         leading={

@@ -21,7 +21,7 @@ export function QuickAction({ icon, label, onPress, requiresConnection = false }
       className="flex-1 items-center gap-1.5 active:opacity-60"
     >
       <View
-        className={`h-[52px] w-[52px] items-center justify-center rounded-full ${isDisabled ? 'bg-surfaceMuted' : 'bg-surface'}`}
+        className={`h-[52px] w-[52px] items-center justify-center rounded-full bg-surface ${isDisabled ? 'opacity-50' : 'opacity-100'}`}
         style={shadows.card}
       >
         <Icon name={icon} color={isDisabled ? 'textSecondary' : 'accent'} />

@@ -78,7 +78,6 @@ export function Screen({
   isScrollable = true,
   onRefresh,
   footer,
-  isFooterRaised = frame === 'green',
   children,
 }) {
   const theme = useTheme();
@@ -126,7 +125,7 @@ export function Screen({
             )}
           </BodyInsetContext>
           {footer && (
-            <Footer isRaised={isFooterRaised} bottomInset={bottomInset}>
+            <Footer isRaised={isGreen} bottomInset={bottomInset}>
               {footer}
             </Footer>
           )}

@@ -6,7 +6,7 @@ import { TextLink } from './TextLink';
 export function SectionHeader({ title, actionLabel, onAction }) {
   return (
     // The negative margin keeps the link's 48-point target from adding to the page's gaps.
-    <View className="-my-2 min-h-12 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-my-2 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text role="heading" variant="section" className="shrink py-2">
         {title}
       </Text>

@@ -11,6 +11,7 @@ export function TextLink({
   icon,
   color = 'accent',
   disabled = false,
+  maxFontSizeMultiplier,
   className = '',
   ...props
 }) {
@@ -27,7 +28,12 @@ export function TextLink({
       {...props}
     >
       {icon && <Icon name={icon} size={20} color={labelColor} />}
-      <Text variant="bodyBold" color={labelColor} className="shrink">
+      <Text
+        variant="bodyBold"
+        color={labelColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink"
+      >
         {label}
       </Text>
     </Pressable>

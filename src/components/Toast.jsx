@@ -3,11 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { shadows } from '../constants/theme';
+import { ThemeScope } from '../features/Theme/ThemeScope';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 // Below the header's buttons, so that a toast never covers Back.
-const TOP_OFFSET = 68;
+const TOP_OFFSET = 76;
 
 const TOAST_TYPES = {
   success: { icon: 'checkmark', tone: 'accent' },
@@ -20,24 +21,26 @@ function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
 
   return (
     // The library keeps a hidden toast mounted above the top edge.
-    <View aria-hidden={!isVisible} className="w-full px-5">
-      <Pressable
-        role="status"
-        tabIndex={-1}
-        onPress={() => hide()}
-        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3"
-        style={isVisible && shadows.raised}
-      >
-        <IconCircle name={icon} tone={tone} size={36} />
-        <View className="flex-1">
-          <Text variant="bodyBold">{title}</Text>
-          {Boolean(message) && (
-            <Text variant="secondary" color="textSecondary">
-              {message}
-            </Text>
-          )}
-        </View>
-      </Pressable>
+    <View aria-hidden={!isVisible} className="w-full px-8">
+      <ThemeScope scheme="dark" className="w-full">
+        <Pressable
+          role="status"
+          tabIndex={-1}
+          onPress={() => hide()}
+          className="flex-row items-center gap-3 rounded-card border border-border bg-surfaceMuted p-3"
+          style={isVisible && shadows.raised}
+        >
+          <IconCircle name={icon} tone={tone} size={36} />
+          <View className="flex-1">
+            <Text variant="bodyBold">{title}</Text>
+            {Boolean(message) && (
+              <Text variant="secondary" color="textSecondary">
+                {message}
+              </Text>
+            )}
+          </View>
+        </Pressable>
+      </ThemeScope>
     </View>
   );
 }

@@ -19,6 +19,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconCircle } from './IconCircle';
 export { ListRow } from './ListRow';
+export { LitresCard } from './LitresCard';
 export { LitresField } from './LitresField';
 export { Logo } from './Logo';
 export { NextPageState } from './NextPageState';

@@ -7,3 +7,8 @@ export function useIsShortScreen() {
   const { height, fontScale } = useWindowDimensions();
   return height / Math.max(fontScale, 1) < SHORT_SCREEN_HEIGHT;
 }
+
+/** True on a small phone, whatever its text size: for a layout that limits its own text's scale. */
+export function useIsShortWindow() {
+  return useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+}

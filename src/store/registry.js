@@ -20,6 +20,7 @@ import { profileListeners } from '../features/Profile/profileListeners';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { activityApi } from '../services/Activity/activityApi';
+import { attendantApi } from '../services/Attendant/attendantApi';
 import { authApi } from '../services/Auth/authApi';
 import { fleetsApi } from '../services/Fleets/fleetsApi';
 import { passesApi } from '../services/Passes/passesApi';
@@ -69,6 +70,7 @@ export const persistedQueries = [
     isStoredArg: ({ grade }) => !grade,
   },
   { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
+  { endpoint: attendantApi.endpoints.getStock, version: 1 },
   { endpoint: fleetsApi.endpoints.getFleet, version: 1 },
   { endpoint: fleetsApi.endpoints.getRecipients, version: 1 },
   { endpoint: fleetsApi.endpoints.getDrivers, version: 1 },

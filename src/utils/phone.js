@@ -35,3 +35,8 @@ export function formatPhone(phone) {
   }
   return phoneNumber.format(phoneNumber.country === DEFAULT_COUNTRY ? 'NATIONAL' : 'INTERNATIONAL');
 }
+
+/** The translation key of the error for an `input` that `parsePhoneInput` refused. */
+export function getPhoneErrorKey(input) {
+  return input.text.trim() ? 'phone.invalid' : 'phone.required';
+}

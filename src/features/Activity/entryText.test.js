@@ -18,13 +18,13 @@ test.each([
   [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to Credit', '−8\u00a0L'],
   [
     { type: 'refund', litres: null, amount: '32.00', details: { reason: 'late_payment' } },
-    'Payment to Credit',
+    'Payment added to Credit',
     '+$32.00',
   ],
   [{ type: 'reversal' }, 'Fill reversed', '+8\u00a0L'],
   [{ type: 'expiry' }, 'Pass expired', '−8\u00a0L'],
   [{ type: 'debt' }, 'Owed for a fill', '−8\u00a0L'],
-  [{ type: 'debt_recovery' }, 'Litres owed settled', '8\u00a0L'],
+  [{ type: 'debt_recovery' }, 'Owed litres repaid', '8\u00a0L'],
   [{ type: 'newer_type', summary: 'The server’s text' }, 'The server’s text', '8\u00a0L'],
 ])('%j reads "%s"', (overrides, title, value) => {
   expect(describeEntry(buildActivityEntry(overrides), t)).toMatchObject({ title, value });

@@ -1,4 +1,9 @@
-import { EMPTY_PHONE_INPUT, parsePhoneInput, toPhoneInput } from '../../utils/phone';
+import {
+  EMPTY_PHONE_INPUT,
+  getPhoneErrorKey,
+  parsePhoneInput,
+  toPhoneInput,
+} from '../../utils/phone';
 
 export const MAX_PLATE_LENGTH = 12;
 
@@ -19,7 +24,7 @@ export function parseRecipientForm(values) {
   };
   const errorKeys = {
     ...(!body.name && { name: 'recipient.nameRequired' }),
-    ...(!body.phone && { phone: 'phone.invalid' }),
+    ...(!body.phone && { phone: getPhoneErrorKey(values.phone) }),
   };
   return Object.keys(errorKeys).length > 0 ? { errorKeys } : { body };
 }

@@ -31,6 +31,7 @@ function FilterMenu({ title, choices, value, getLabel, onChange }) {
             label: getLabel(choice),
           }))}
           value={value}
+          hasTwoColumns
           onChange={selectChoice}
         />
       </BottomSheet>

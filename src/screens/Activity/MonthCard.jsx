@@ -31,7 +31,7 @@ function Totals({ query, month, onMove }) {
         <Text variant="secondary" color="textSecondary" className="flex-1">
           {t('totals.failed')}
         </Text>
-        <TextLink label={t('totals.reload')} onPress={() => query.refetch()} />
+        <TextLink label={t('actions.retry')} onPress={() => query.refetch()} />
       </View>
     ) : (
       <Skeleton height={TOTALS_HEIGHT} />

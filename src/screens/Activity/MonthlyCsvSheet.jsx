@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { BottomSheet, Button, Chip, ErrorBanner, Text } from '../../components';
+import { BottomSheet, Button, ChipGroup, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { addMonths, formatMonth } from '../../features/Activity/months';
 
@@ -38,6 +37,8 @@ export function MonthlyCsvSheet({
       .catch(() => setError({ code: 'share_failed' }));
   }
 
+  const months = MONTH_OFFSETS.map((offset) => addMonths(lastMonth, offset));
+
   return (
     <BottomSheet
       isVisible
@@ -56,21 +57,13 @@ export function MonthlyCsvSheet({
       }
     >
       <Text color="textSecondary">{message}</Text>
-      <View
-        role="radiogroup"
-        aria-label={t('statement.month')}
-        className="flex-row flex-wrap gap-2"
-      >
-        {MONTH_OFFSETS.map((offset) => addMonths(lastMonth, offset)).map((choice) => (
-          <Chip
-            key={choice}
-            label={formatMonth(choice)}
-            isSelected={choice === month}
-            onPress={() => setMonth(choice)}
-            className="grow basis-2/5 !px-1"
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t('statement.month')}
+        options={months.map((value) => ({ value, label: formatMonth(value) }))}
+        value={month}
+        hasTwoColumns
+        onChange={setMonth}
+      />
     </BottomSheet>
   );
 }

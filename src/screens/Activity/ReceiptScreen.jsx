@@ -35,25 +35,25 @@ function ReceiptHeading({ receipt }) {
 function ReceiptBody({ entry, isSuccess }) {
   const { t } = useTranslation('activity');
   const receipt = describeReceipt(entry, t);
+  const explanation = Boolean(receipt.explanation) && (
+    <Banner
+      tone={receipt.tone === 'warning' ? 'warning' : 'neutral'}
+      message={receipt.explanation}
+    />
+  );
 
-  return (
+  return isSuccess ? (
     <>
-      {isSuccess ? (
-        <SuccessHeader title={t('receipt.filled', { litres: receipt.quantity })}>
-          <DetailRows rows={receipt.rows} />
-        </SuccessHeader>
-      ) : (
-        <>
-          <ReceiptHeading receipt={receipt} />
-          <DetailRows rows={receipt.rows} />
-        </>
-      )}
-      {Boolean(receipt.explanation) && (
-        <Banner
-          tone={receipt.tone === 'warning' ? 'warning' : 'neutral'}
-          message={receipt.explanation}
-        />
-      )}
+      <SuccessHeader title={t('receipt.filled', { litres: receipt.quantity })}>
+        <DetailRows rows={receipt.rows} />
+      </SuccessHeader>
+      {explanation}
+    </>
+  ) : (
+    <>
+      <ReceiptHeading receipt={receipt} />
+      {explanation}
+      <DetailRows rows={receipt.rows} />
     </>
   );
 }
@@ -72,7 +72,6 @@ export function ReceiptScreen({ route }) {
   return (
     <Screen
       title={isSuccess ? undefined : t('receipt.title')}
-      isFooterRaised={false}
       footer={
         entry && (
           <>

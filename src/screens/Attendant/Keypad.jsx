@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '../../components';
 import { DELETE_KEY } from '../../features/Attendant/litresEntry';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortWindow } from '../../hooks/useIsShortScreen';
 
 const ROWS = [
   ['1', '2', '3'],
@@ -14,9 +14,9 @@ const ROWS = [
 
 export function Keypad({ onKeyPress }) {
   const { t } = useTranslation('attendant');
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const labels = { '.': t('record.decimalPoint'), [DELETE_KEY]: t('record.delete') };
-  const gapClass = isShortScreen ? 'gap-1' : 'gap-2';
+  const gapClass = isShortWindow ? 'gap-1' : 'gap-2';
 
   return (
     <View className={gapClass}>
@@ -28,7 +28,7 @@ export function Keypad({ onKeyPress }) {
               role="button"
               aria-label={labels[key] ?? key}
               onPress={() => onKeyPress(key)}
-              className={`flex-1 items-center justify-center rounded-field bg-surfaceMuted active:opacity-60 ${isShortScreen ? 'h-12' : 'h-[58px]'}`}
+              className={`flex-1 items-center justify-center rounded-field bg-surfaceMuted active:opacity-60 ${isShortWindow ? 'h-12' : 'h-[58px]'}`}
             >
               {key === DELETE_KEY ? (
                 <Icon name="backspace-outline" />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconCircle, Screen, Text } from '../../components';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLinkAttendantMutation } from '../../services/Attendant/attendantApi';
 import { authApi } from '../../services/Auth/authApi';
 import { CodeField } from './CodeField';
@@ -10,6 +11,7 @@ import { useCodeForm } from './useCodeForm';
 
 export function LinkStationScreen() {
   const { t } = useTranslation('attendant');
+  const isShortScreen = useIsShortScreen();
   const [linkAttendant, { isSuccess }] = useLinkAttendantMutation();
   const { fieldProps, buttonProps } = useCodeForm({
     invalidMessage: t('link.invalid'),
@@ -34,7 +36,7 @@ export function LinkStationScreen() {
     >
       <QueueBanner />
       <View className="items-center gap-2 pb-3 pt-2">
-        <IconCircle name="storefront-outline" size={72} />
+        {!isShortScreen && <IconCircle name="storefront-outline" size={72} />}
         <Text role="heading" variant="title" className="pt-1 text-center">
           {t('link.title')}
         </Text>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text, TextLink } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortWindow } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
@@ -13,15 +13,15 @@ const MAX_FONT_SCALE = 1.2;
 /** The typed litres, above `errorText` or else what the fill leaves on the pass. */
 export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
   const { t } = useTranslation('attendant');
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const { mode, availableDecilitres } = pass;
   // Offline, the device knows the pass's limit but not its balance.
   const isBalanceShown = mode === 'online' && decilitres > 0;
   useAnnouncement(errorText || (text && `${text} ${t('litres.unit')}`));
 
   return (
-    <View className={`grow items-center justify-center ${isShortScreen ? '-my-3' : ''}`}>
-      {!isShortScreen && (
+    <View className={`grow items-center justify-center ${isShortWindow ? '-my-3' : ''}`}>
+      {!isShortWindow && (
         <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('record.litresLabel')}
         </Text>
@@ -29,7 +29,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
       <Text
         variant="quantity"
         color={text ? 'text' : 'textSecondary'}
-        style={!isShortScreen && LARGE_DIGITS}
+        style={!isShortWindow && LARGE_DIGITS}
         maxFontSizeMultiplier={1}
       >
         {text || '0'}
@@ -39,7 +39,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         {errorText ? (
           <Text
             role="alert"
-            variant={isShortScreen ? 'secondaryBold' : 'bodyBold'}
+            variant={isShortWindow ? 'secondaryBold' : 'bodyBold'}
             color="danger"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="shrink text-center"
@@ -55,6 +55,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
             )}
             <TextLink
               label={t('record.useAll', { litres: formatLitres(availableDecilitres) })}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               onPress={onUseAll}
             />
           </>

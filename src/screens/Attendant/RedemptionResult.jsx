@@ -22,14 +22,14 @@ export function RedemptionResult({ id, remainingDecilitres, onDone }) {
     return <Screen frame="dark" footer={<Button label={t('result.next')} onPress={onDone} />} />;
   }
   const messages = { queued: t('result.savedMessage'), accepted: t('result.recordedMessage') };
+  const conflictTitle = t(record.resolution ? 'result.conflict' : 'result.underReview');
   const details = <RedemptionDetails record={record} remainingDecilitres={remainingDecilitres} />;
 
   return (
     <Screen
       frame={isConflict(record) ? 'dark' : 'green'}
-      title={isConflict(record) ? t('result.conflict') : undefined}
+      title={isConflict(record) ? conflictTitle : undefined}
       back="none"
-      isFooterRaised={false}
       footer={<Button label={t('result.next')} icon="scan" onPress={onDone} />}
     >
       {isConflict(record) ? (

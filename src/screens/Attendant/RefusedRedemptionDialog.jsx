@@ -12,6 +12,7 @@ export function RefusedRedemptionDialog({ refusal, decilitres, onReport, onCance
     <ConfirmDialog
       isVisible
       icon="water-outline"
+      tone="warning"
       title={t('refused.title', { litres: formatLitres(decilitres) })}
       message={t('refused.message')}
       confirmLabel={t('refused.report')}

@@ -16,6 +16,7 @@ import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { selectIsLocked } from '../../features/Lock/lockSlice';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 import { CameraDenied } from './CameraDenied';
 import { QueueBanner } from './QueueBanner';
@@ -79,6 +80,8 @@ export function ScannerScreen({ navigation }) {
   const isLocked = useSelector(selectIsLocked);
   const conflictCount = useSelector(selectUnseenConflictCount);
   const [permission, enableCamera] = useCameraPermission();
+  // A short screen fits the viewfinder with a banner or with the summary, which the menu repeats.
+  const isSummaryHidden = useIsShortScreen() && (!isOnline || conflictCount > 0);
   const openShift = () => navigation.navigate('Shift');
 
   // The camera reports every frame: those during a check, or after it has navigated, are dropped.
@@ -128,7 +131,7 @@ export function ScannerScreen({ navigation }) {
           onScan={(text) => navigation.isFocused() && checkCode(text)}
         />
       )}
-      <ShiftSummary onPress={openShift} />
+      {!isSummaryHidden && <ShiftSummary onPress={openShift} />}
     </Screen>
   );
 }

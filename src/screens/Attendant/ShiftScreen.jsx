@@ -25,7 +25,7 @@ import { isReversed } from '../../features/Attendant/redemptionRecords';
 import { syncQueue } from '../../features/Attendant/syncQueue';
 import { useShift } from '../../features/Attendant/useShift';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
-import { formatRelativeDateTime } from '../../utils/dates';
+import { formatRelativeDay, formatTime, toDayKey } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { QueueBanner } from './QueueBanner';
 import { RedemptionSheet } from './RedemptionSheet';
@@ -48,6 +48,7 @@ function listRows(shift) {
 
 function RedemptionRow({ row: { record, section }, now, onPress }) {
   const { t } = useTranslation('attendant');
+  const isToday = toDayKey(record.redeemedAt) === toDayKey(now);
 
   return (
     <View className="gap-2">
@@ -59,7 +60,9 @@ function RedemptionRow({ row: { record, section }, now, onPress }) {
           subtitle={describeStatus(t, record)}
           value={formatLitres(record.decilitres)}
           valueColor={isReversed(record) ? 'textSecondary' : 'text'}
-          valueCaption={formatRelativeDateTime(record.redeemedAt, now)}
+          valueCaption={
+            isToday ? formatTime(record.redeemedAt) : formatRelativeDay(record.redeemedAt, now)
+          }
           onPress={onPress}
         />
       </ListCard>

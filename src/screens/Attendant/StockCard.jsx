@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, ListCard, ListRow, QueryState, Skeleton, Text } from '../../components';
+import {
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  OfflineBanner,
+  QueryState,
+  Skeleton,
+  Text,
+} from '../../components';
 import { GRADES } from '../../constants/grades';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { useGetStockQuery, useUpdateStockMutation } from '../../services/Attendant/attendantApi';
@@ -29,9 +37,12 @@ export function StockCard() {
 
   return (
     <>
-      <Text variant="secondary" color="textSecondary" className="-mt-2">
-        {t(isOnline ? 'station.stockNote' : 'station.stockOffline')}
-      </Text>
+      {isOnline && (
+        <Text variant="secondary" color="textSecondary" className="-mt-2">
+          {t('station.stockNote')}
+        </Text>
+      )}
+      <OfflineBanner message={t('station.stockOffline')} />
       <ErrorBanner error={error} />
       {(isOnline || query.data) && (
         <QueryState query={query} skeleton={<Skeleton height={200} />}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, GradeSurface, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useIsShortWindow } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 
 // A taller card would push the typed litres behind the keypad.
@@ -11,28 +11,33 @@ const MAX_FONT_SCALE = 1.2;
 
 export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, driverPlate } }) {
   const { t } = useTranslation('attendant');
-  const isShortScreen = useIsShortScreen();
+  const isShortWindow = useIsShortWindow();
   const litres = formatLitres(availableDecilitres);
 
   return (
     <GradeSurface
       grade={grade}
-      className={`rounded-card px-4 ${isShortScreen ? 'py-2' : 'gap-1.5 py-4'}`}
+      className={`rounded-card px-4 ${isShortWindow ? 'py-2' : 'gap-1.5 py-4'}`}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text
-          variant={isShortScreen ? 'heading' : 'display'}
+          variant={isShortWindow ? 'heading' : 'display'}
           className="uppercase"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={{ color: gradeColors[grade].accent }}
         >
           {t(`grades.${grade}`)}
         </Text>
-        <Badge tone="onCard" icon="shield-checkmark" label={t('record.valid')} />
+        <Badge
+          tone="onCard"
+          icon="shield-checkmark"
+          label={t('record.valid')}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text
-          variant={isShortScreen ? 'bodyBold' : 'title'}
+          variant={isShortWindow ? 'bodyBold' : 'title'}
           color="onCharcoal"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
@@ -40,7 +45,7 @@ export function VerifiedPassCard({ pass: { grade, mode, availableDecilitres, dri
         </Text>
         {Boolean(driverPlate) && (
           <Text
-            variant={isShortScreen ? 'secondaryBold' : 'section'}
+            variant={isShortWindow ? 'secondaryBold' : 'section'}
             color="onCharcoal"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >

@@ -38,7 +38,7 @@ export function Viewfinder({ isActive, isChecking, onScan }) {
         {isChecking && <Spinner size="large" color="primary" />}
       </View>
       <View className="flex-row items-center gap-3 bg-backdrop py-2 pl-4 pr-2">
-        <Text aria-live="polite" className="flex-1">
+        <Text aria-live="polite" maxFontSizeMultiplier={1.3} className="flex-1">
           {t(isChecking ? 'scanner.checking' : 'scanner.instruction')}
         </Text>
         <IconButton

@@ -182,7 +182,7 @@ describe('recording', () => {
 
     await pressButton('Yes, report it');
 
-    expect(await screen.findByText('Fill has a conflict')).toBeVisible();
+    expect(await screen.findByText('Fill sent for review')).toBeVisible();
     expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0', mode: 'online' }]);
   });
 
@@ -232,8 +232,9 @@ describe("today's fills", () => {
 
   test('the totals include a waiting fill', async () => {
     await queueRedemption();
+    await pressButton('Station menu');
 
-    await pressButton(/1 fill/);
+    await pressButton(/Today's fills/);
 
     expect(await screen.findByLabelText('Unleaded: 8 L')).toBeVisible();
   });
@@ -245,7 +246,7 @@ describe("today's fills", () => {
 
     await setIsOnline(device, true);
     await pressButton('Review');
-    await pressButton(/Conflict/);
+    await pressButton(/Problem/);
 
     expect(await screen.findByText('The pass no longer had these litres.')).toBeVisible();
   });

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 
 import { Banner, IconButton, Logo, OfflineBanner, Screen, Text } from '../../components';
 import { selectHasSessionExpired } from '../../features/Auth/sessionSlice';
+import { selectPendingIdentity } from '../../features/Profile/pendingIdentitySlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { LanguageButton } from '../Profile/LanguageButton';
 import { OtherSignInMethods, PendingIdentityBanner } from '../Profile/OtherSignInMethods';
@@ -16,6 +17,7 @@ const MIN_HEIGHT_FOR_ARTWORK = 700;
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const hasPendingIdentity = Boolean(useSelector(selectPendingIdentity));
   const isOpenedFromLink = useNavigationState((state) => state.routes[0].name !== 'Welcome');
   const { height, fontScale } = useWindowDimensions();
   // The introduction gives way so that the field and its button stay above the keyboard.
@@ -43,7 +45,7 @@ export function WelcomeScreen({ navigation }) {
           {t('welcome.title')}
         </Text>
       )}
-      <Text color="textSecondary">{t('welcome.instructions')}</Text>
+      {!hasPendingIdentity && <Text color="textSecondary">{t('welcome.instructions')}</Text>}
       {hasSessionExpired && <Banner tone="neutral" message={t('welcome.sessionExpired')} />}
       <OfflineBanner message={t('welcome.offline')} />
       <PendingIdentityBanner />

@@ -11,7 +11,6 @@ export function BatchResult({ batch }) {
 
   return (
     <Screen
-      isFooterRaised={false}
       footer={
         <>
           <Button

@@ -29,9 +29,8 @@ function AddNameButton() {
   );
 }
 
-function BatchError({ error, rows }) {
+function BatchError({ error, name }) {
   const { t } = useTranslation('fleets');
-  const name = rows[error.details?.rowIndex]?.recipient.name;
 
   return isOutcomeUnknown(error) ? (
     <Banner message={t('review.outcomeUnknown')} />
@@ -40,12 +39,29 @@ function BatchError({ error, rows }) {
   );
 }
 
-export function BatchReviewStep({ order, error, onConfirm }) {
+export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
   const { t } = useTranslation('fleets');
   const { data: user } = useGetMeQuery();
   const { kind, grade, rows, keptDecilitres } = order;
   const totalDecilitres = sumRowDecilitres(rows);
   const litres = toLitresString(totalDecilitres);
+  const refusedRow = rows[error?.details?.rowIndex];
+
+  function renderAction() {
+    if (user?.displayName === '') {
+      return <AddNameButton />;
+    }
+    return refusedRow && rows.length > 1 ? (
+      <Button label={t('review.removeRow')} onPress={() => onRemoveRow(refusedRow)} />
+    ) : (
+      <Button
+        label={t('review.confirm', { litres: formatLitres(totalDecilitres) })}
+        icon="paper-plane-outline"
+        requiresConnection
+        onPress={onConfirm}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -54,17 +70,8 @@ export function BatchReviewStep({ order, error, onConfirm }) {
       isScrollable={false}
       footer={
         <>
-          {error && <BatchError error={error} rows={rows} />}
-          {user?.displayName === '' ? (
-            <AddNameButton />
-          ) : (
-            <Button
-              label={t('review.confirm', { litres: formatLitres(totalDecilitres) })}
-              icon="paper-plane-outline"
-              requiresConnection
-              onPress={onConfirm}
-            />
-          )}
+          {error && <BatchError error={error} name={refusedRow?.recipient.name} />}
+          {renderAction()}
         </>
       }
     >

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { DiscardGuard } from '../../components';
 import { EMPTY_DRAFT, listGradeBalances } from '../../features/Fleets/batchDraft';
-import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
+import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecipientsQuery, useSendBatchMutation } from '../../services/Fleets/fleetsApi';
 import { toLitresString } from '../../utils/litres';
@@ -36,7 +36,7 @@ export function BulkSendScreen({ route }) {
   // A copy that no refetch changes: after a lost response, the same request must be repeatable.
   const [order, setOrder] = useState(null);
   const balances = listGradeBalances(passesQuery.data ?? []);
-  const hasDebt = user?.debts.length > 0;
+  const debt = user?.debts[0];
   const updateDraft = (changes) => setDraft({ ...draft, ...changes });
 
   usePreventRemove(Boolean(recipients) && !batch, () => {
@@ -53,12 +53,30 @@ export function BulkSendScreen({ route }) {
     setRecipients(selection);
   }
 
+  function removeRow({ recipient, decilitres }) {
+    const isOther = ({ id }) => id !== recipient.id;
+    const otherRecipients = recipients.filter(isOther);
+    reset();
+    updateDraft({ recipientIds: otherRecipients.map(({ id }) => id) });
+    setRecipients(otherRecipients);
+    setOrder({
+      ...order,
+      rows: order.rows.filter((row) => isOther(row.recipient)),
+      keptDecilitres: order.keptDecilitres + decilitres,
+    });
+  }
+
   if (batch) {
     return <BatchResult batch={batch} />;
   }
   if (order) {
     return (
-      <BatchReviewStep order={order} error={error} onConfirm={() => sendBatch(buildBody(order))} />
+      <BatchReviewStep
+        order={order}
+        error={error}
+        onConfirm={() => sendBatch(buildBody(order))}
+        onRemoveRow={removeRow}
+      />
     );
   }
   if (recipients) {
@@ -72,8 +90,8 @@ export function BulkSendScreen({ route }) {
       />
     );
   }
-  if (hasDebt || balances.length === 0) {
-    return <CannotSendScreen passesQuery={passesQuery} hasDebt={hasDebt} />;
+  if (debt || balances.length === 0) {
+    return <CannotSendScreen passesQuery={passesQuery} debt={debt} />;
   }
   return (
     <>

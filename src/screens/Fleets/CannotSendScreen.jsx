@@ -2,25 +2,29 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryState, Screen } from '../../components';
 import { useOpenTab } from '../../navigation/useOpenTab';
+import { DebtState } from '../Passes/DebtState';
 
-/** Says that the owner has a debt or no fuel, once `passesQuery` has loaded. */
-export function CannotSendScreen({ passesQuery, hasDebt }) {
+/** Says that the owner has a `debt` or no fuel, once `passesQuery` has loaded. */
+export function CannotSendScreen({ passesQuery, debt }) {
   const { t } = useTranslation('fleets');
   const openTab = useOpenTab();
 
   return (
     <Screen title={t('sendFuel')}>
       <QueryState query={passesQuery}>
-        {() => (
-          <EmptyState
-            icon="water-outline"
-            tone={hasDebt ? 'warning' : 'accent'}
-            title={t(hasDebt ? 'debt.title' : 'noFuel.title')}
-            message={t(hasDebt ? 'debt.message' : 'noFuel.message')}
-          >
-            <Button label={t('buyFuel')} requiresConnection onPress={() => openTab('Buy')} />
-          </EmptyState>
-        )}
+        {() =>
+          debt ? (
+            <DebtState debt={debt} />
+          ) : (
+            <EmptyState
+              icon="water-outline"
+              title={t('noFuel.title')}
+              message={t('noFuel.message')}
+            >
+              <Button label={t('buyFuel')} requiresConnection onPress={() => openTab('Buy')} />
+            </EmptyState>
+          )
+        }
       </QueryState>
     </Screen>
   );

@@ -5,8 +5,7 @@ import {
   Button,
   ChipGroup,
   FieldError,
-  ListCard,
-  ListRow,
+  LitresCard,
   LitresField,
   Screen,
   SectionHeader,
@@ -24,19 +23,21 @@ function KindPicker({ kind, onChange }) {
   const { t } = useTranslation('fleets');
 
   return (
-    <ListCard role="radiogroup" aria-label={t('litresStep.kind')}>
-      {Object.entries(KIND_ICONS).map(([value, icon]) => (
-        <ListRow
-          key={value}
-          icon={icon}
-          title={t(`kinds.${value}.title`)}
-          subtitle={t(`kinds.${value}.hint`)}
-          control="radio"
-          isChecked={value === kind}
-          onPress={() => onChange(value)}
-        />
-      ))}
-    </ListCard>
+    <View className="gap-2">
+      <ChipGroup
+        label={t('litresStep.kind')}
+        options={Object.keys(KIND_ICONS).map((value) => ({
+          value,
+          label: t(`kinds.${value}.title`),
+        }))}
+        value={kind}
+        hasTwoColumns
+        onChange={onChange}
+      />
+      <Text variant="secondary" color="textSecondary">
+        {t(`kinds.${kind}.hint`)}
+      </Text>
+    </View>
   );
 }
 
@@ -45,23 +46,19 @@ function EqualAmount({ text, onChangeText }) {
   const { decilitres, errorKey } = parseOptionalLitres(text);
 
   return (
-    <>
-      <LitresField
-        label={t('litresStep.each')}
-        isLabelHidden
-        placeholder="0"
-        value={text}
-        error={errorKey && t(errorKey)}
-        onChangeText={onChangeText}
-      />
+    <LitresCard
+      label={t('litresStep.each')}
+      value={text}
+      error={errorKey && t(errorKey)}
+      onChangeText={onChangeText}
+    >
       <ChipGroup
-        isStretched
         label={t('litresStep.suggestions')}
         options={SUGGESTED_DECILITRES.map((value) => ({ value, label: formatLitres(value) }))}
         value={decilitres}
         onChange={(value) => onChangeText(toLitresInput(value))}
       />
-    </>
+    </LitresCard>
   );
 }
 
@@ -83,6 +80,7 @@ function IndividualAmount({ row: { recipient, text, errorKey }, onChangeText }) 
           label={t('litresStep.forRecipient', { name: recipient.name })}
           isLabelHidden
           placeholder="0"
+          isInvalid={Boolean(errorKey)}
           className="w-28"
           inputClassName="text-right"
           value={text}
@@ -175,9 +173,8 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
         header={
           <>
             <KindPicker kind={kind} onChange={(value) => onChange({ kind: value })} />
-            <SectionHeader title={t('litresStep.from')} />
             <ChipGroup
-              isStretched
+              isScrollable
               label={t('litresStep.from')}
               options={gradeOptions}
               value={balance.grade}

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { ListRow, Text } from '../../components';
 import { getInitials } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
+import { preventLineBreaks } from '../../utils/text';
 
 export function describeContact({ phone, plate }) {
-  return [formatPhone(phone), plate].filter(Boolean).join(' · ');
+  return [formatPhone(phone), plate].filter(Boolean).map(preventLineBreaks).join(' · ');
 }
 
 function Avatar({ name }) {

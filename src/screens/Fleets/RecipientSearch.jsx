@@ -15,7 +15,7 @@ export function RecipientSearch({ recipientCount, value, onChange }) {
     <TextField
       label={t('search.label')}
       isLabelHidden
-      placeholder={t('search.placeholder')}
+      placeholder={t('actions.search')}
       icon="search"
       autoCorrect={false}
       returnKeyType="search"

@@ -77,7 +77,21 @@ test('names the row that the server refuses', async () => {
 
   await user.press(await findButton('Send 40 L'));
 
-  expect(await screen.findByText(/Nothing was sent, because of Nomsa Dube/)).toBeVisible();
+  expect(await screen.findByText(/Nothing was sent. We can't send to Nomsa Dube/)).toBeVisible();
+});
+
+test('sends the other rows once the refused one is left out', async () => {
+  const { user } = await openReviewStep();
+  const refuseSecondRow = () =>
+    respondWithError(429, 'driver_number_sms_limit', { details: { rowIndex: 1 } });
+  apiServer.override('POST', '/batches', refuseSecondRow, { once: true });
+  await user.press(await findButton('Send 40 L'));
+
+  await user.press(await findButton('Leave them out'));
+  await user.press(await findButton('Send 20 L'));
+
+  await screen.findByText('Fuel sent');
+  expect(listSentBatches()[1].body.rows).toEqual([{ recipientId: farai.id, litres: '20.0' }]);
 });
 
 test('repeats a batch whose response was lost under the same key', async () => {

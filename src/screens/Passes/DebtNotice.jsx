@@ -14,7 +14,7 @@ export function DebtNotice({ debts }) {
 
   function buyFuel() {
     setIsSheetVisible(false);
-    openTab('Buy');
+    openTab('Buy', { grade: debts[0].grade });
   }
 
   return (

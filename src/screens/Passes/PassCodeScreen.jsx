@@ -1,13 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { QueryState, Screen, Skeleton, Text } from '../../components';
+import { Button, QueryState, Screen, Skeleton, Text } from '../../components';
 import { useReceiptOnRedemption } from '../../features/Activity/useReceiptOnRedemption';
 import { passCodeShown } from '../../features/Passes/passesSlice';
 import { useMaximumBrightness } from '../../features/Passes/useMaximumBrightness';
 import { usePass } from '../../features/Passes/usePass';
+import { useUsablePasses } from '../../features/Passes/useUsablePasses';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { InactivePass } from './InactivePass';
 import { PassSwitcher } from './PassSwitcher';
 import { PassTicket, TICKET_HEIGHT } from './PassTicket';
@@ -40,12 +42,27 @@ export function PassCodeScreen({ navigation, route }) {
   const { t } = useTranslation('passes');
   const passQuery = usePass(passId);
   const pass = passQuery.data;
+  const { data: usablePasses = [] } = useUsablePasses();
+  const [isSwitching, setIsSwitching] = useState(false);
+  // On a short screen the code fills the body, so this action moves to the header.
+  const isShortScreen = useIsShortScreen();
+  const switchAction = usablePasses.some(({ id }) => id !== passId) && {
+    icon: 'swap-horizontal',
+    label: t('code.switchPass'),
+    onPress: () => setIsSwitching(true),
+  };
   useReceiptOnRedemption(pass);
+
+  function selectPass({ id }) {
+    setIsSwitching(false);
+    navigation.setParams({ passId: id });
+  }
 
   return (
     <Screen
       frame="dark"
       back="close"
+      action={isShortScreen && switchAction}
       title={pass ? t('code.title', { grade: t(`grades.${pass.grade}`) }) : t('actions.fillUp')}
     >
       <QueryState query={passQuery} skeleton={<Skeleton height={TICKET_HEIGHT} />}>
@@ -53,12 +70,16 @@ export function PassCodeScreen({ navigation, route }) {
           pass.status === 'active' ? <ActiveCode pass={pass} /> : <InactivePass pass={pass} />
         }
       </QueryState>
-      <View className="mt-auto">
-        <PassSwitcher
-          passId={passId}
-          onSelect={(selectedId) => navigation.setParams({ passId: selectedId })}
-        />
-      </View>
+      {!isShortScreen && switchAction && (
+        <Button variant="muted" className="mt-auto" {...switchAction} />
+      )}
+      <PassSwitcher
+        passes={usablePasses}
+        passId={passId}
+        isVisible={isSwitching}
+        onSelect={selectPass}
+        onClose={() => setIsSwitching(false)}
+      />
     </Screen>
   );
 }

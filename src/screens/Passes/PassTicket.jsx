@@ -7,6 +7,7 @@ import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatShortCode } from '../../utils/shortCode';
+import { preventLineBreaks } from '../../utils/text';
 import { OfflineStatus } from './OfflineStatus';
 
 export const TICKET_HEIGHT = 460;
@@ -27,7 +28,7 @@ function TicketHeader({ pass }) {
         <Text variant="secondary" color="onCharcoal">
           {t('detail.summary', {
             litres: formatLitres(originalDecilitres),
-            date: formatDate(pass.expiresAt),
+            date: preventLineBreaks(formatDate(pass.expiresAt)),
           })}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function PassesScreen({ navigation }) {
         ListHeaderComponent={
           <View className="gap-3">
             <WalletHeader user={user} passes={passes} />
-            <OfflineBanner />
+            {passes && <OfflineBanner />}
             <StaleDataBanner query={passesQuery} />
             <LockOffer />
             <AttendantShortcut />

@@ -23,8 +23,12 @@ export function AccountCard({ user: { displayName, phone } }) {
         )}
       </View>
       <View className="flex-1">
-        <Text variant="section">{displayName || t('name.missing')}</Text>
-        <Text color="textSecondary">{formatPhone(phone)}</Text>
+        <Text variant="section" maxFontSizeMultiplier={1.4}>
+          {displayName || t('name.missing')}
+        </Text>
+        <Text color="textSecondary" maxFontSizeMultiplier={1.4}>
+          {formatPhone(phone)}
+        </Text>
       </View>
       <IconButton
         icon="pencil"

@@ -23,6 +23,7 @@ function DeviceRow({ session: { id, deviceName, isCurrent, renewedAt } }) {
   const [revokeSession] = useRevokeSessionMutation();
   const [isRevoking, setIsRevoking] = useState(false);
   const device = deviceName || t('devices.unnamed');
+  const context = deviceName ? undefined : 'unnamed';
 
   return (
     <>
@@ -36,7 +37,7 @@ function DeviceRow({ session: { id, deviceName, isCurrent, renewedAt } }) {
             <Badge label={t('devices.current')} />
           ) : (
             <TextLink
-              label={t('signOut.action')}
+              label={t('devices.revoke')}
               aria-label={t('devices.revokeLabel', { device })}
               color="danger"
               disabled={!isOnline}
@@ -48,10 +49,10 @@ function DeviceRow({ session: { id, deviceName, isCurrent, renewedAt } }) {
       {isRevoking && (
         <RemovalDialog
           icon="log-out-outline"
-          title={t('devices.revokeTitle', { device })}
+          title={t('devices.revokeTitle', { device, context })}
           message={t('devices.revokeMessage')}
-          confirmLabel={t('signOut.confirm')}
-          successMessage={t('devices.revoked', { device })}
+          confirmLabel={t('devices.revokeConfirm')}
+          successMessage={t('devices.revoked', { device, context })}
           onRemove={() => revokeSession(id)}
           onClose={() => setIsRevoking(false)}
         />

@@ -34,7 +34,7 @@ function ProviderRow({ provider, isLinked, isLinking, onLink }) {
     <>
       <ListRow
         title={names.provider}
-        subtitle={isLinked ? t('methods.linked') : t('methods.notLinked')}
+        subtitle={isLinked && t('methods.linked')}
         leading={
           <ProviderLogo
             provider={provider}

@@ -7,22 +7,31 @@ import { useDispatch } from 'react-redux';
 import { Banner, Button, ConfirmDialog, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { describeFuel, findOrderBlocker } from '../../features/Purchases/order';
+import { formatWalletPhone } from '../../features/Purchases/paymentMethods';
 import { placeOrder } from '../../features/Purchases/placeOrder';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatMoney, formatPrice } from '../../utils/money';
+
+// A taller footer would leave too little of the form in view.
+const MAX_FONT_SCALE = 1.4;
 
 function SummaryRow({ label, value, variant }) {
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-      <Text variant="secondary" color="textSecondary">
+      <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
-      <Text variant={variant}>{value}</Text>
+      <Text variant={variant} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {value}
+      </Text>
     </View>
   );
 }
 
 function OrderSummary({ order }) {
   const { t } = useTranslation('purchases');
+  // On a short screen the selected method can be scrolled out of view.
+  const isMethodShown = useIsShortScreen() && order.option && !order.isCoveredByCredit;
 
   return (
     <View>
@@ -38,6 +47,13 @@ function OrderSummary({ order }) {
         <SummaryRow
           label={t('details.credit')}
           value={`−${formatMoney(order.creditCents)}`}
+          variant="secondaryBold"
+        />
+      )}
+      {isMethodShown && (
+        <SummaryRow
+          label={t('buy.payingWith', { method: order.option.name })}
+          value={order.walletPhone && formatWalletPhone(order)}
           variant="secondaryBold"
         />
       )}

@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
+import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
 import { useOrderData } from '../../features/Purchases/useOrderData';
+import { useUnconfirmedOrder } from '../../features/Purchases/useUnconfirmedOrder';
 import { isOutcomeUnknown } from '../../services/apiError';
 import { BuyFooter } from './BuyFooter';
 import { GradePicker } from './GradePicker';
@@ -33,17 +33,13 @@ export function BuyScreen({ route }) {
   const { t } = useTranslation('purchases');
   const query = useOrderData();
   const [draft, updateDraft] = useDraft(route.params);
-  // The data of an order that got no response. That order may have taken credit, and a refetched
-  // balance would turn its retry into a different order, with a new idempotency key.
-  const [unconfirmedOrderData, setUnconfirmedOrderData] = useState(null);
-  const data = unconfirmedOrderData ?? query.data;
+  const unconfirmedOrder = useUnconfirmedOrder();
+  const data = unconfirmedOrder.data ?? query.data;
   const isOnSale = data?.prices.some(({ onSale }) => onSale);
   const order = isOnSale ? resolveOrder(draft, data) : null;
 
-  useFocusEffect(useCallback(() => () => setUnconfirmedOrderData(null), []));
-
   function changeDraft(changes) {
-    setUnconfirmedOrderData(null);
+    unconfirmedOrder.releaseData();
     updateDraft(changes);
   }
 
@@ -58,9 +54,13 @@ export function BuyScreen({ route }) {
         order && (
           <BuyFooter
             order={order}
-            isOutcomeUnknown={unconfirmedOrderData !== null}
+            isOutcomeUnknown={Boolean(unconfirmedOrder.data)}
             onSubmit={keepGrade}
-            onFailure={(error) => setUnconfirmedOrderData(isOutcomeUnknown(error) ? data : null)}
+            onFailure={(error) =>
+              isOutcomeUnknown(error)
+                ? unconfirmedOrder.holdData(data)
+                : unconfirmedOrder.releaseData()
+            }
           />
         )
       }
@@ -95,7 +95,14 @@ export function BuyScreen({ route }) {
                 tone="warning"
                 title={t('buy.paused.title')}
                 message={t('buy.paused.message')}
-              />
+              >
+                <Button
+                  label={t('buy.paused.refresh')}
+                  variant="secondary"
+                  requiresConnection
+                  onPress={query.refetch}
+                />
+              </EmptyState>
             )}
           </>
         )}

@@ -3,9 +3,11 @@ import { Image, View } from 'react-native';
 
 import { Button, Card, showToast, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { useIsShortWindow } from '../../hooks/useIsShortScreen';
 import { PendingPayment } from './PendingPayment';
 
 const QR_SIZE = 176;
+const SMALL_QR_SIZE = 104;
 
 /** '700000001' -> '700 000 001' */
 function groupDigits(code) {
@@ -16,6 +18,7 @@ export function CodeStep({ purchase }) {
   const { t } = useTranslation('purchases');
   const { system } = useDevice();
   const { code, qrImage, url } = purchase.nextAction;
+  const qrSize = useIsShortWindow() ? SMALL_QR_SIZE : QR_SIZE;
 
   function openInnBucks() {
     return system
@@ -42,7 +45,7 @@ export function CodeStep({ purchase }) {
               accessible
               accessibilityLabel={t('code.qrLabel')}
               source={{ uri: `data:image/png;base64,${qrImage}` }}
-              style={{ width: QR_SIZE, height: QR_SIZE }}
+              style={{ width: qrSize, height: qrSize }}
             />
           </View>
         )}

@@ -22,7 +22,7 @@ function GradeTile({ price: { grade, pricePerLitre, onSale }, isSelected, onPres
       aria-label={`${name}, ${caption}`}
       disabled={!onSale}
       onPress={onPress}
-      className="min-w-[84px] grow active:opacity-70"
+      className="min-w-[30%] grow active:opacity-70"
     >
       {isSelected ? (
         <GradeSurface grade={grade} className={`${TILE_CLASS} border border-accent`}>

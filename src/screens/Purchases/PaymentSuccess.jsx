@@ -32,7 +32,6 @@ export function PaymentSuccess({ purchase }) {
 
   return (
     <Screen
-      isFooterRaised={false}
       footer={
         <>
           {hasCode && (

@@ -75,9 +75,11 @@ export function PendingPayment({ purchase, illustration, title, message, footer,
       <PurchaseDetails purchase={purchase} />
       <View className="grow justify-end">
         <CancelLink purchaseId={purchase.id} />
-        <Text variant="secondary" color="textSecondary" className="text-center">
-          {t('payment.canLeave')}
-        </Text>
+        {purchase.nextAction.type !== 'enter_otp' && (
+          <Text variant="secondary" color="textSecondary" className="text-center">
+            {t('payment.canLeave')}
+          </Text>
+        )}
       </View>
     </Screen>
   );

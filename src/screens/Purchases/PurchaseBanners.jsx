@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -16,11 +16,9 @@ const MAX_BANNER_COUNT = 3;
 function PurchaseBanner({ purchaseId }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { data: purchase } = usePurchase(purchaseId, POLLING_INTERVAL_MS);
 
-  // A banner announces itself, which it must not do from behind another screen.
-  if (!purchase || !isFocused) {
+  if (!purchase) {
     return null;
   }
   const { name, icon, tone } = getOutcome(purchase);

@@ -101,6 +101,19 @@ test('an order whose response was lost is repeated unchanged after it took the c
   expect(second).toBe(first);
 });
 
+test('an order whose response was lost opens its payment once that is found', async () => {
+  const { user, database } = await renderBuy();
+  function createPurchaseAndLoseResponse() {
+    database.purchases.push(buildPurchase());
+    return HttpResponse.error();
+  }
+  apiServer.override('POST', '/purchases', createPurchaseAndLoseResponse, { once: true });
+
+  await user.press(await findButton('Pay $32.00'));
+
+  expect(await screen.findByText('Approve on your phone')).toBeVisible();
+});
+
 test('an order is not answered with an earlier purchase whose outcome was seen', async () => {
   const purchase = buildPurchase({ status: 'expired', nextAction: null });
   const route = ['Payment', { purchaseId: purchase.id }];
@@ -132,7 +145,7 @@ test('the default wallet and its number are preselected', async () => {
   await renderBuy({ savedMethods: [buildSavedMethod(wallet)] });
 
   expect(await findRadio("O'Mari")).toBeChecked();
-  expect(screen.getByText('078 123 4567')).toBeVisible();
+  expect(screen.getAllByText('078 123 4567')[0]).toBeVisible();
 });
 
 test('Pay is disabled offline', async () => {

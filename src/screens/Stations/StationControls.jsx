@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, TextInput, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
-import { Chip, Icon, IconButton } from '../../components';
+import { ChipGroup, Icon, IconButton } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { shadows } from '../../constants/theme';
 import { useTheme } from '../../features/Theme/ThemeScope';
@@ -18,7 +18,7 @@ export function StationSearch({ value, onChange }) {
       <Icon name="search" color="textSecondary" />
       <TextInput
         aria-label={t('search.label')}
-        placeholder={t('search.label')}
+        placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
         enterKeyHint="search"
@@ -45,23 +45,17 @@ export function GradeFilter({ value, onChange }) {
   const { t } = useTranslation('stations');
 
   return (
-    <View role="radiogroup" aria-label={t('gradeFilter.label')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2 px-5"
-      >
-        {[undefined, ...GRADES].map((grade) => (
-          <Chip
-            key={grade ?? 'all'}
-            label={t(grade ? `grades.${grade}` : 'gradeFilter.all')}
-            isSelected={grade === value}
-            onPress={() => onChange(grade)}
-            className="min-w-12 grow !px-1.5"
-          />
-        ))}
-      </ScrollView>
+    <View className="px-5">
+      <ChipGroup
+        isScrollable
+        label={t('gradeFilter.label')}
+        options={[undefined, ...GRADES].map((grade) => ({
+          value: grade,
+          label: t(grade ? `grades.${grade}` : 'gradeFilter.all'),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </View>
   );
 }

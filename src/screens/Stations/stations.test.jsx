@@ -113,7 +113,7 @@ test('the list survives a return to the foreground while offline', async () => {
 
 test('clearing a search offline shows every station again', async () => {
   const { device, user } = await openStations();
-  fireEvent.changeText(screen.getByPlaceholderText(/Search/), 'Gweru');
+  fireEvent.changeText(screen.getByLabelText(/Search/), 'Gweru');
   await setIsOnline(device, false);
 
   await user.press(screen.getByRole('button', { name: 'Clear search' }));

@@ -5,6 +5,7 @@ import { usePass } from '../../features/Passes/usePass';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatDate } from '../../utils/dates';
+import { DebtState } from '../Passes/DebtState';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 
 /** Says why an action is not possible, and leads back to Passes. */
@@ -38,12 +39,7 @@ export function ActivePassGuard({ title, passId, isBlockedByDebt = false, childr
       <QueryState query={query} skeleton={<Skeleton count={2} height={PASS_CARD_HEIGHT} />}>
         {({ status, expiresAt }) =>
           hasBlockingDebt ? (
-            <UnavailableState
-              icon="warning-outline"
-              tone="warning"
-              title={t('unavailable.debtTitle')}
-              message={t('unavailable.debtMessage')}
-            />
+            <DebtState debt={user.debts[0]} />
           ) : (
             <UnavailableState
               icon="wallet-outline"

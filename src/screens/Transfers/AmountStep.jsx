@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Chip, LitresField, PassCard, Screen } from '../../components';
+import { Button, ChipGroup, LitresCard, PassCard, Screen } from '../../components';
 import { validateSendAmount } from '../../features/Transfers/portions';
 import {
   formatLitres,
@@ -18,20 +17,15 @@ function AmountChips({ totalDecilitres, selectedDecilitres, onSelect }) {
   const parts = SUGGESTED_DECILITRES.filter((part) => part <= totalDecilitres - MIN_DECILITRES);
 
   return (
-    <View role="radiogroup" aria-label={t('send.suggestions')} className="flex-row flex-wrap gap-2">
-      {[...parts, totalDecilitres].map((decilitres) => {
-        const litres = formatLitres(decilitres);
-        return (
-          <Chip
-            key={decilitres}
-            label={decilitres === totalDecilitres ? t('send.all', { litres }) : litres}
-            isSelected={decilitres === selectedDecilitres}
-            className="grow"
-            onPress={() => onSelect(decilitres)}
-          />
-        );
-      })}
-    </View>
+    <ChipGroup
+      label={t('send.suggestions')}
+      options={[
+        ...parts.map((value) => ({ value, label: formatLitres(value) })),
+        { value: totalDecilitres, label: t('send.all', { litres: formatLitres(totalDecilitres) }) },
+      ]}
+      value={selectedDecilitres}
+      onChange={onSelect}
+    />
   );
 }
 
@@ -60,19 +54,19 @@ export function AmountStep({ pass, text, onChangeText, onContinue }) {
       }
     >
       <PassCard pass={pass} />
-      <LitresField
+      <LitresCard
         label={t('send.litres')}
-        placeholder="0"
         value={text}
         error={!isBlank && errorKey && t(errorKey, { litres: formatLitres(totalDecilitres) })}
-        hint={!errorKey && describeRemainder(totalDecilitres - decilitres, t)}
+        hint={isBlank ? t('send.litres') : describeRemainder(totalDecilitres - decilitres, t)}
         onChangeText={onChangeText}
-      />
-      <AmountChips
-        totalDecilitres={totalDecilitres}
-        selectedDecilitres={decilitres}
-        onSelect={(selected) => onChangeText(toLitresInput(selected))}
-      />
+      >
+        <AmountChips
+          totalDecilitres={totalDecilitres}
+          selectedDecilitres={decilitres}
+          onSelect={(selected) => onChangeText(toLitresInput(selected))}
+        />
+      </LitresCard>
     </Screen>
   );
 }

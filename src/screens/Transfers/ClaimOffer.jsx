@@ -12,6 +12,7 @@ import {
   Text,
   TextLink,
 } from '../../components';
+import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { getOfferValues } from '../../features/Transfers/transferText';
 import { formatDateTime } from '../../utils/dates';
 import { TransferCard } from './TransferCard';
@@ -20,6 +21,7 @@ import { TransferCard } from './TransferCard';
 export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline, onSignIn }) {
   const { t } = useTranslation('transfers');
   const [isDeclining, setIsDeclining] = useState(false);
+  const isOnline = useIsOnline();
   const values = getOfferValues(transfer, t);
   const needsSignIn = transfer.viewerRole === 'anonymous';
   const digits = needsSignIn && transfer.toPhoneEnding;
@@ -40,7 +42,7 @@ export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline,
           <TextLink
             label={t('claim.decline')}
             color="textSecondary"
-            disabled={claim.isLoading}
+            disabled={claim.isLoading || !isOnline}
             className="-my-1 justify-center"
             onPress={() => (needsSignIn ? onSignIn({ hasAccepted: false }) : setIsDeclining(true))}
           />

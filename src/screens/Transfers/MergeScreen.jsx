@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PassCard, QueryState, Screen, Skeleton } from '../../components';
 import { listMergeablePasses } from '../../features/Transfers/merging';
-import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
+import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { UnavailableState } from './ActivePassGuard';

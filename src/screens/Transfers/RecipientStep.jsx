@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, PhoneField, Screen } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
 import { useGetMeQuery } from '../../services/Auth/authApi';
-import { parsePhoneInput, toPhoneInput } from '../../utils/phone';
+import { getPhoneErrorKey, parsePhoneInput, toPhoneInput } from '../../utils/phone';
 import { SavedRecipients } from '../Fleets/SavedRecipients';
 import { ContactPicker } from './ContactPicker';
 
@@ -16,7 +16,7 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
 
   function selectRecipient({ name, phone }) {
     if (!phone) {
-      setErrorKey('phone.invalid');
+      setErrorKey(getPhoneErrorKey(phoneInput));
     } else if (phone === user?.phone) {
       onChangePhoneInput(toPhoneInput(phone));
       setErrorKey('send.ownNumber');

@@ -10,7 +10,6 @@ export function ResultScreen({ title, message, card, action, children }) {
 
   return (
     <Screen
-      isFooterRaised={false}
       footer={
         <>
           {action && <Button {...action} />}

@@ -10,7 +10,7 @@ import { TransferCard } from './TransferCard';
 import { TransferDetails } from './TransferDetails';
 
 /** The success screen of a send. It follows the transfer, so a claim shows at once. */
-export function SendResult({ sentTransfer }) {
+export function SendResult({ sentTransfer, contactName }) {
   const { t } = useTranslation('transfers');
   const shareTransfer = useShareTransfer();
   const { data: transfer = sentTransfer } = useGetTransferQuery(sentTransfer.claimToken);
@@ -37,7 +37,7 @@ export function SendResult({ sentTransfer }) {
         }
       }
     >
-      <TransferDetails transfer={transfer} />
+      <TransferDetails transfer={transfer} contactName={contactName} />
     </ResultScreen>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
-import { useUsablePasses } from '../../features/Transfers/useUsablePasses';
+import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useSendFuelMutation } from '../../services/Transfers/transfersApi';
 import { EMPTY_PHONE_INPUT } from '../../utils/phone';
 import { ActivePassGuard } from './ActivePassGuard';
@@ -51,7 +51,7 @@ export function SendScreen({ navigation, route }) {
   }
 
   if (transfer) {
-    return <SendResult sentTransfer={transfer} />;
+    return <SendResult sentTransfer={transfer} contactName={recipient.name} />;
   }
   if (recipient) {
     return <ReviewStep {...portion} recipient={recipient} error={error} onConfirm={confirmSend} />;

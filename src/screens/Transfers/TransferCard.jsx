@@ -1,13 +1,19 @@
 import { PassCard } from '../../components';
 
-/** The litres of a transfer, drawn as the full pass that its recipient gets. */
-export function TransferCard({ transfer: { grade, litres, passExpiresAt }, statusLabel }) {
+const RETURNED_STATUSES = ['cancelled', 'declined', 'expired'];
+
+/** The litres of a transfer, drawn as the pass that its recipient gets, or as closed if returned. */
+export function TransferCard({
+  transfer: { grade, litres, status, passExpiresAt, createdAt },
+  statusLabel,
+}) {
   const pass = {
     grade,
-    status: 'active',
+    status: RETURNED_STATUSES.includes(status) ? 'void' : 'active',
     originalLitres: litres,
     remainingLitres: litres,
     expiresAt: passExpiresAt,
+    createdAt,
   };
   return <PassCard pass={pass} statusLabel={statusLabel} />;
 }

@@ -23,8 +23,8 @@ function StatusBanner({ transfer }) {
   );
 }
 
-/** Where a transfer stands, for its sender. */
-export function TransferDetails({ transfer }) {
+/** Where a transfer stands, for its sender. `contactName` is the sender's name for the recipient. */
+export function TransferDetails({ transfer, contactName }) {
   const { t } = useTranslation('transfers');
   const { status, toPhone, createdAt, expiresAt, closedAt } = transfer;
 
@@ -33,7 +33,7 @@ export function TransferDetails({ transfer }) {
       <StatusBanner transfer={transfer} />
       <DetailRows
         rows={[
-          toPhone && { label: t('labels.to'), value: formatPhone(toPhone) },
+          toPhone && { label: t('labels.to'), value: contactName || formatPhone(toPhone) },
           { label: t('labels.sent'), value: formatDateTime(createdAt) },
           {
             label: t(status === 'pending' ? 'labels.claimBy' : `status.${status}`),

@@ -15,6 +15,7 @@ import {
   useGetTransferOutcomesQuery,
 } from '../../services/Transfers/transfersApi';
 import { formatDate, formatRelativeDateTime } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 
 const MAX_ROW_COUNT = 3;
 
@@ -35,7 +36,9 @@ function IncomingTransfers() {
             key={transfer.id}
             icon="gift-outline"
             title={t('notices.incomingRow', getOfferValues(transfer, t))}
-            subtitle={t('notices.claimBy', { date: formatDate(transfer.expiresAt) })}
+            subtitle={t('notices.claimBy', {
+              date: preventLineBreaks(formatDate(transfer.expiresAt)),
+            })}
             control="chevron"
             onPress={() => navigation.navigate('Claim', { token: transfer.claimToken })}
           />

@@ -53,20 +53,20 @@ describe('the amount', () => {
     expect(await screen.findByLabelText('Litres to send')).toHaveDisplayValue('5');
   });
 
-  test('gives way to a link to Passes, also after a pass was chosen', async () => {
+  test('gives way to a link to Buy with the grade owed, also after a pass was chosen', async () => {
     const user = buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] });
     await openSend({ user, passes: [buildPass(), buildPass({ grade: 'diesel' })] });
     await pressButton(/Diesel pass/);
 
-    await pressButton(/passes/);
+    await pressButton('Buy fuel');
 
-    expect(await findButton('Fill up')).toBeVisible();
+    expect(await screen.findByRole('radio', { name: /Diesel/ })).toBeChecked();
   });
 
   test('is not asked of a user who owes fuel', async () => {
     await openSend({ user: buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] }) });
 
-    expect(await screen.findByText('You owe fuel')).toBeVisible();
+    expect(await screen.findByText(/^You owe .* of /)).toBeVisible();
   });
 });
 

@@ -19,6 +19,7 @@ export const attendantApi = api.injectEndpoints({
     getStock: build.query({
       query: () => ({ url: '/attendant/stock' }),
       providesTags: ['Station'],
+      keepUnusedDataFor: Infinity,
     }),
     updateStock: build.mutation({
       query: (body) => ({ url: '/attendant/stock', method: 'PUT', body }),

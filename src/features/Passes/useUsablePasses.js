@@ -1,8 +1,8 @@
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { useServerTime } from '../Clock/useServerTime';
-import { isPassUsable } from '../Passes/passStatus';
+import { isPassUsable } from './passStatus';
 
-/** The query result for the passes that can be sent or merged now. */
+/** The query result for the passes that can be shown, sent or merged now. */
 export function useUsablePasses() {
   const now = useServerTime();
   const query = useGetCurrentPassesQuery();
