@@ -41,6 +41,7 @@ def revoke_code(fuel_pass: FuelPass, reason: RevocationReason) -> None:
     CodeRevocation.objects.create(
         fuel_pass=fuel_pass,
         code_version=fuel_pass.code_version,
+        short_code=fuel_pass.short_code,
         owner_id=fuel_pass.owner_id,
         reason=reason,
     )

@@ -119,9 +119,14 @@ class CodeRevocation(models.Model):
 
     fuel_pass = models.ForeignKey(FuelPass, models.PROTECT, related_name="revocations")
     code_version = models.PositiveIntegerField()
+    # Identifies the pass of a fill that is reported after the revocation.
+    short_code = models.CharField(max_length=SHORT_CODE_LENGTH, db_default="")
     owner = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     reason = models.CharField(max_length=16, choices=RevocationReason)
     revoked_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["short_code"], name="revocations_by_short_code")]
 
     def __str__(self) -> str:
         return f"Code {self.code_version} of pass {self.fuel_pass_id}"

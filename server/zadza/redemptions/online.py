@@ -26,15 +26,22 @@ FAILED_LOOKUP_LIMIT = RateLimit(
 
 # Each selected column adds to the cost of a redemption, so this selects only those that it reads.
 _PASSES_TO_DEBIT = FuelPass.objects.select_for_update(no_key=True).only(
-    "owner", "grade", "status", "remaining_litres", "remaining_cost", "code_version", "expires_at"
+    "owner",
+    "grade",
+    "status",
+    "remaining_litres",
+    "remaining_cost",
+    "short_code",
+    "code_version",
+    "expires_at",
 )
 
 
 def look_up_pass(*, attendant: User, pass_code: str) -> FuelPass:
     get_attendant_station(attendant)
     code = parse_pass_code(pass_code)
-    fuel_pass = get_code_pass(FuelPass.objects.all(), code, attendant.id)
-    require_redeemable(fuel_pass, code, attendant.id)
+    fuel_pass = _get_code_pass(FuelPass.objects.all(), code, attendant.id)
+    require_redeemable(fuel_pass, code.code_version, attendant.id)
     return fuel_pass
 
 
@@ -52,8 +59,9 @@ def redeem_online(*, attendant: User, id: UUID, pass_code: str, litres: Decimal)
     return stored
 
 
-def require_redeemable(fuel_pass: FuelPass, code: PassCode, attendant_id: UUID) -> None:
-    if code.claims and code.claims.code_version != fuel_pass.code_version:
+def require_redeemable(fuel_pass: FuelPass, code_version: int | None, attendant_id: UUID) -> None:
+    """`code_version` is None if `fuel_pass` was selected by its current short code."""
+    if code_version not in (None, fuel_pass.code_version):
         raise ConflictError(
             "pass_code_replaced", "This code was replaced. Ask the customer to refresh their pass."
         )
@@ -76,8 +84,8 @@ def _create_redemption(
     attendant: User, redemption_id: UUID, code: PassCode, litres: Decimal
 ) -> Redemption:
     station = get_attendant_station(attendant)
-    fuel_pass = get_code_pass(_PASSES_TO_DEBIT, code, attendant.id)
-    require_redeemable(fuel_pass, code, attendant.id)
+    fuel_pass = _get_code_pass(_PASSES_TO_DEBIT, code, attendant.id)
+    require_redeemable(fuel_pass, code.code_version, attendant.id)
     require_litres(fuel_pass, litres)
     now = timezone.now()
     redemption = Redemption(
@@ -100,7 +108,7 @@ def _create_redemption(
     return redemption
 
 
-def get_code_pass(passes: FuelPassQuerySet, code: PassCode, attendant_id: UUID) -> FuelPass:
+def _get_code_pass(passes: FuelPassQuerySet, code: PassCode, attendant_id: UUID) -> FuelPass:
     """A signed token cannot be guessed, so only short codes are throttled."""
     if code.short_code:
         FAILED_LOOKUP_LIMIT.require_capacity(attendant_id)

@@ -18,6 +18,10 @@ class PassCode:
     short_code: str | None = None
     claims: TokenClaims | None = None
 
+    @property
+    def code_version(self) -> int | None:
+        return self.claims.code_version if self.claims else None
+
     def build_pass_filter(self) -> Q:
         return Q(id=self.claims.pass_id) if self.claims else Q(short_code=self.short_code)
 

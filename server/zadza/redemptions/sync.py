@@ -18,10 +18,10 @@ from zadza.passes.token_format import TokenClaims
 from zadza.redemptions.conflicts import charge_owner
 from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.offline_rules import find_offline_fault
-from zadza.redemptions.online import get_code_pass, require_litres, require_redeemable
-from zadza.redemptions.pass_codes import PassCode, parse_pass_code
+from zadza.redemptions.online import require_litres, require_redeemable
 from zadza.redemptions.recording import RedemptionWriter
 from zadza.redemptions.reversals import ATTENDANT_REVERSAL_PERIOD, reverse_redemption
+from zadza.redemptions.sync_codes import ResolvedCode, resolve_code
 from zadza.redemptions.sync_state import SyncState, lock_sync_state
 from zadza.stations.models import AttendantAssignment
 from zadza.stations.prices import PriceHistory
@@ -80,7 +80,12 @@ def _split_after_reversals(items: Sequence[SyncItem]) -> Iterator[list[SyncItem]
 def _apply_items(
     attendant_id: UUID, assignments: list[AttendantAssignment], items: Sequence[SyncItem]
 ) -> dict[UUID, Redemption]:
-    codes = [_read_code(item.pass_code, attendant_id) for item in items]
+    codes = [
+        resolve_code(
+            item.pass_code, attendant_id, include_replaced=item.mode == RedemptionMode.ONLINE
+        )
+        for item in items
+    ]
     with transaction.atomic():
         batch = _SyncBatch(attendant_id, assignments, lock_sync_state(attendant_id, codes))
         results = Redemption.objects.in_bulk([item.id for item in items])
@@ -89,17 +94,6 @@ def _apply_items(
                 results[item.id] = batch.apply_item(item, code)
         batch.save()
     return {id_: row for id_, row in results.items() if row.attendant_id == attendant_id}
-
-
-def _read_code(text: str, attendant_id: UUID) -> PassCode:
-    """Return an empty code if `text` is invalid, or a short code that is unknown or throttled."""
-    try:
-        code = parse_pass_code(text)
-        if code.short_code:
-            get_code_pass(FuelPass.objects.all(), code, attendant_id)
-    except DomainError:
-        return PassCode()
-    return code
 
 
 def _needs_late_reversal(item: SyncItem, stored: Redemption) -> bool:
@@ -120,7 +114,7 @@ class _SyncBatch:
         self.now = timezone.now()
         self.new_debts: set[tuple[UUID, str]] = set()
 
-    def apply_item(self, item: SyncItem, code: PassCode) -> Redemption:
+    def apply_item(self, item: SyncItem, code: ResolvedCode | None) -> Redemption:
         assignment = self._find_assignment(item)
         fuel_pass = self.state.find_pass(code)
         redemption = self._build_redemption(item, code, fuel_pass, assignment)
@@ -131,7 +125,7 @@ class _SyncBatch:
             self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
         elif item.mode == RedemptionMode.ONLINE:
             self._apply_online_rules(redemption, code, fuel_pass, assignment)
-        elif fuel_pass and code.claims:
+        elif code and code.claims and fuel_pass:
             self._apply_offline_rules(redemption, code.claims, fuel_pass, assignment)
         else:
             self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
@@ -150,7 +144,7 @@ class _SyncBatch:
     def _build_redemption(
         self,
         item: SyncItem,
-        code: PassCode,
+        code: ResolvedCode | None,
         fuel_pass: FuelPass | None,
         assignment: AttendantAssignment,
     ) -> Redemption:
@@ -167,7 +161,7 @@ class _SyncBatch:
         if item.mode == RedemptionMode.ONLINE:
             # No token bounds this time, and it selects the price that the station is paid.
             redemption.redeemed_at = min(max(item.redeemed_at, self.now - TOKEN_LIFETIME), self.now)
-        if fuel_pass:
+        if code and fuel_pass:
             redemption.fuel_pass = fuel_pass
             redemption.owner_id = self.state.get_code_owner_id(fuel_pass, code)
             redemption.grade = fuel_pass.grade
@@ -179,16 +173,16 @@ class _SyncBatch:
     def _apply_online_rules(
         self,
         redemption: Redemption,
-        code: PassCode,
+        code: ResolvedCode | None,
         fuel_pass: FuelPass | None,
         assignment: AttendantAssignment,
     ) -> None:
         if assignment.ended_at or not assignment.station.active:
             return self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
-        if fuel_pass is None:
+        if code is None or fuel_pass is None:
             return self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
         try:
-            require_redeemable(fuel_pass, code, self.attendant_id)
+            require_redeemable(fuel_pass, code.code_version, self.attendant_id)
             require_litres(fuel_pass, redemption.litres)
         except DomainError:
             return self._record_conflict(redemption, ConflictReason.REFUSED_ONLINE)

@@ -5,43 +5,35 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import Q
-
 from zadza.accounts.locks import lock_users
 from zadza.passes.models import CodeRevocation, FuelPass
 from zadza.redemptions.models import IS_PAYABLE, Redemption, RedemptionMode
-from zadza.redemptions.pass_codes import PassCode
+from zadza.redemptions.sync_codes import ResolvedCode
 
 
 @dataclass
 class SyncState:
     passes_by_id: dict[UUID, FuelPass]
-    passes_by_short_code: dict[str, FuelPass]
     revocations_by_pass: dict[UUID, list[CodeRevocation]]
     # This attendant's offline redemptions that count against the caps of the batch's tokens.
     counted_by_owner: dict[UUID | None, list[Redemption]]
     deleted_user_ids: set[UUID]
 
-    def find_pass(self, code: PassCode) -> FuelPass | None:
-        if code.claims:
-            return self.passes_by_id.get(code.claims.pass_id)
-        return self.passes_by_short_code.get(code.short_code or "")
+    def find_pass(self, code: ResolvedCode | None) -> FuelPass | None:
+        return self.passes_by_id.get(code.pass_id) if code else None
 
-    def get_code_owner_id(self, fuel_pass: FuelPass, code: PassCode) -> UUID:
+    def get_code_owner_id(self, fuel_pass: FuelPass, code: ResolvedCode) -> UUID:
         """A pass changes its code before it changes its owner, so a code has one owner."""
         for revocation in self.revocations_by_pass[fuel_pass.id]:
-            if code.claims and revocation.code_version == code.claims.code_version:
+            if revocation.code_version == code.code_version:
                 return revocation.owner_id
         return fuel_pass.owner_id
 
 
-def lock_sync_state(attendant_id: UUID, codes: Sequence[PassCode]) -> SyncState:
+def lock_sync_state(attendant_id: UUID, codes: Sequence[ResolvedCode | None]) -> SyncState:
     """Lock the attendant, which serializes their syncs, then the owners, then the passes."""
-    all_claims = [code.claims for code in codes if code.claims]
-    matching_passes = FuelPass.objects.filter(
-        Q(id__in=[claims.pass_id for claims in all_claims])
-        | Q(short_code__in=[code.short_code for code in codes if code.short_code])
-    )
+    all_claims = [code.claims for code in codes if code and code.claims]
+    matching_passes = FuelPass.objects.filter(id__in=[code.pass_id for code in codes if code])
     owner_ids = {
         owner_id
         for row in matching_passes.values_list("owner_id", "revocations__owner_id")
@@ -68,7 +60,6 @@ def lock_sync_state(attendant_id: UUID, codes: Sequence[PassCode]) -> SyncState:
 
     return SyncState(
         passes_by_id={fuel_pass.id: fuel_pass for fuel_pass in passes},
-        passes_by_short_code={fuel_pass.short_code: fuel_pass for fuel_pass in passes},
         revocations_by_pass=revocations_by_pass,
         counted_by_owner=counted_by_owner,
         deleted_user_ids={user.id for user in users.values() if user.is_deleted},
