@@ -54,7 +54,7 @@ test('card payment after a cancellation in Ndebele', async ({ page }) => {
 test('card payment without a result', async ({ page }) => {
   await page.route(/paymentWidgets\.js/, (route) => route.abort());
   const { purchase } = await openCardForm(page);
-  await captureWhenVisible(page, 'No form?', 'card-form-unavailable');
+  await captureWhenVisible(page, 'The card form hasn’t loaded', 'card-form-unavailable');
   await page.goto(`${purchase.nextAction.url}/return`);
   await captureWhenVisible(page, 'Waiting for the bank', 'card-pending');
 });

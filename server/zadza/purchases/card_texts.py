@@ -15,14 +15,17 @@ FORM_TEXTS = {
         nd="Imininingwane yekhadi lakho iya ebhanga kuphela. "
         "IZadza kayiyiboni inombolo yekhadi lakho.",
     ),
-    "no_form": TranslatedText(
-        en="No form? Check your connection.",
-        sn="Hapana fomu? Tarisa netiweki yako.",
-        nd="Kakulafomu? Khangela inethiwekhi yakho.",
+    "no_form_title": TranslatedText(
+        en="The card form hasn’t loaded",
+        sn="Fomu rekadhi harisati ravhurika",
+        nd="Ifomu lekhadi kalikavuleki",
     ),
-    "reload": TranslatedText(
-        en="Reload this page", sn="Vhura peji rino zvakare", nd="Vula ikhasi leli njalo"
+    "no_form_message": TranslatedText(
+        en="Check your connection, then reload this page.",
+        sn="Tarisa netiweki yako, wovhura peji rino zvakare.",
+        nd="Khangela inethiwekhi yakho, ubusuvula ikhasi leli njalo.",
     ),
+    "reload": TranslatedText(en="Reload", sn="Vhura zvakare", nd="Vula njalo"),
 }
 
 # The widget has no Shona or Ndebele. These are its `labels` and `errorMessages` options.

@@ -32,15 +32,22 @@
   text-align: center;
 }
 
-.note a {
-  display: block;
-  padding: 14px;
-  color: var(--accent);
-  font-size: 0.9375rem;
-  font-weight: 700;
+/* The delay keeps the notice from flashing while the widget loads. */
+.no-form {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  animation: reveal 0s 2s backwards;
 }
 
-main:has(.wpwl-form) .no-form {
+@keyframes reveal {
+  from {
+    visibility: hidden;
+  }
+}
+
+main:has(.wpwl-form) .no-form,
+main:not(:has(.wpwl-form)) .note {
   display: none;
 }
 

@@ -20,5 +20,8 @@
 {% block content %}
   <form class="paymentWidgets" action="{{ return_url }}" data-brands="{{ brands }}"></form>
   <p class="note">{{ texts.privacy }}</p>
-  <p class="note no-form">{{ texts.no_form }} <a href="">{{ texts.reload }}</a></p>
+  <div class="no-form">
+    {% include "common/notice.html" with icon="clock" title=texts.no_form_title message=texts.no_form_message %}
+    <div class="actions"><a class="button button-primary" href="">{{ texts.reload }}</a></div>
+  </div>
 {% endblock %}
