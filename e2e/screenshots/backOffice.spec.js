@@ -9,6 +9,7 @@ import {
 } from '../support';
 import {
   DESKTOP,
+  getFact,
   openFirstRow,
   openList,
   runOperation,
@@ -105,6 +106,21 @@ test('finance reads the records', async ({ page }) => {
   await captureOperation(page, 'Mark as paid', 'mark-as-paid');
   await captureListAndRecord(page, 'Ledger', 'ledger', 'ledger-entry');
   await captureListAndRecord(page, 'Ledger audits', 'audits', 'audit');
+});
+
+test('finance reads negative statements', async ({ page }) => {
+  const stationName = `Kadoma Fuels ${Date.now() % 10000}`;
+  await runManagementCommand('create_negative_statements', stationName);
+  await signInOperator(page, 'finance');
+  await page.goto(`${API_URL}/admin/settlements/statement/?q=${stationName}`);
+  await capturePage(page, 'statements-carried');
+  await openFirstRow(page);
+  await capturePage(page, 'statement-negative');
+  await page.goBack();
+  await page.getByRole('row', { name: 'Carried forward' }).getByRole('link').first().click();
+  await capturePage(page, 'statement-carried');
+  await getFact(page, 'Deducted in').getByRole('link').click();
+  await capturePage(page, 'statement-brought-forward');
 });
 
 test('finance sets prices and pauses', async ({ page }) => {

@@ -189,6 +189,6 @@ def test_finance_mails_a_statement_again(
 ):
     for _ in range(2):
         with django_capture_on_commit_callbacks(execute=True):
-            run_operation(finance, statement, "mail_again")
+            run_operation(finance, statement, "mail_statement")
 
     assert len(mailoutbox) == 2

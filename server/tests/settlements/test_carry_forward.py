@@ -9,7 +9,7 @@ from tests.back_office.helpers import create_operator_client, read_page
 from tests.factories import create_attendant
 from tests.helpers import reload, run_concurrently, transactional
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE
-from zadza.back_office.presentation import build_record_url
+from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.common.errors import ConflictError
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
@@ -177,3 +177,55 @@ def test_the_back_office_links_a_carried_statement_to_the_next(
 
     assert "Carried forward" in page
     assert next_url in page
+
+
+def test_the_unpaid_filter_omits_a_carried_statement(negative_statement, close_week_with_fill):
+    next_statement = close_week_with_fill("25")
+
+    response = create_operator_client(ADMINISTRATOR).get(build_list_url(Statement, state="unpaid"))
+
+    assert list(response.context["cl"].result_list) == [next_statement]
+
+
+def test_the_dashboard_counts_a_carried_total_once(negative_statement, close_week_with_fill):
+    close_week_with_fill("25")
+
+    indicators = create_operator_client(ADMINISTRATOR).get("/admin/").context["indicators"]
+
+    [unpaid] = [indicator for indicator in indicators if indicator.title == "Unpaid statements"]
+    assert (unpaid.value, unpaid.detail) == (1, "$24.00 to pay")
+
+
+def test_the_mail_of_a_repaid_total_asks_for_nothing(negative_statement, mark_paid, mailoutbox):
+    mark_paid(negative_statement, "RTGS-2")
+
+    deliver_due_statements()
+
+    assert "You repaid USD 16.00 to Zadza, with reference RTGS-2." in mailoutbox[-1].body
+    assert "You owe" not in mailoutbox[-1].body
+
+
+def test_the_mail_of_a_carried_total_names_the_statement_that_deducts_it(
+    negative_statement, close_week_with_fill, mailoutbox
+):
+    close_week_with_fill("25")
+
+    deliver_due_statements()
+
+    expected_text = "We deducted USD 16.00 from your statement for the week of 15 March 2027."
+    assert expected_text in mailoutbox[-2].body
+    assert "You owe" not in mailoutbox[-2].body
+
+
+def test_the_mail_of_a_paid_statement_shows_the_payment(
+    close_week_with_fill, mark_paid, mailoutbox
+):
+    mark_paid(close_week_with_fill("25"))
+
+    deliver_due_statements()
+
+    assert "We paid you USD 40.00, with reference RTGS-1." in mailoutbox[-1].body
+
+
+def test_the_dashboard_shows_a_negative_total_as_owed_to_zadza(negative_statement):
+    assert "$16.00 owed to Zadza" in read_page(create_operator_client(ADMINISTRATOR), "/admin/")

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, Sum
+from django.db.models import Count, F, Sum
 from django.utils import timezone
 
 from zadza.audits.models import LedgerAudit
@@ -20,7 +20,7 @@ from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption
-from zadza.settlements.models import Statement
+from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
 COST_COLOR, VALUE_COLOR = "#8794A0", "#3DB85A"
@@ -66,10 +66,11 @@ def _build_payment_indicator() -> Indicator:
 
 
 def _build_statement_indicator() -> Indicator:
-    totals = Statement.objects.filter(paid_at=None).aggregate(
-        count=Count("*"), amount=Sum("amount", default=ZERO)
+    totals = Statement.objects.filter(IS_AWAITING_PAYMENT).aggregate(
+        count=Count("*"), amount_due=Sum(F("amount") + F("brought_forward_amount"), default=ZERO)
     )
-    detail = f"{format_amount(totals['amount'])} to pay"
+    amount_due = totals["amount_due"]
+    detail = f"{format_amount(abs(amount_due))} {'owed to Zadza' if amount_due < 0 else 'to pay'}"
     url = build_list_url(Statement, state="unpaid")
     return Indicator("Unpaid statements", totals["count"], detail, url, needs_attention=False)
 

@@ -18,7 +18,7 @@ from django.utils import timezone
 
 from zadza.common.quantities import round_money
 from zadza.redemptions.models import IS_PAYABLE, Redemption, RedemptionStatus
-from zadza.settlements.models import Statement, StatementLine
+from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement, StatementLine
 from zadza.stations.models import Station
 
 WEEK = timedelta(weeks=1)
@@ -91,7 +91,7 @@ def _close_week(
 def _bring_forward_negative_totals(statement: Statement) -> None:
     """Deduct from `statement` what its station still owes on earlier ones."""
     negative_statements = statement.station.statements.filter(
-        paid_at=None, carried_to=None, amount__lt=-F("brought_forward_amount")
+        IS_AWAITING_PAYMENT, amount__lt=-F("brought_forward_amount")
     )
     # The lock excludes an operator who records the station's repayment of the same total.
     for earlier_statement in negative_statements.select_for_update(no_key=True):

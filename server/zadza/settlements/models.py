@@ -10,6 +10,9 @@ from zadza.common.quantities import ZERO
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import Station
 
+# A carried statement is settled by the payment of the statement that deducts it.
+IS_AWAITING_PAYMENT = Q(paid_at=None, carried_to=None)
+
 
 class Statement(BaseModel):
     """What one station is owed for one week. Its lines and totals never change."""

@@ -28,7 +28,7 @@ from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.settlements.delivery import request_redelivery
 from zadza.settlements.files import get_file_name, load_statement_csv
-from zadza.settlements.models import Statement
+from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement
 from zadza.settlements.payments import mark_statement_paid
 from zadza.settlements.selectors import (
     list_carried_statements,
@@ -74,7 +74,8 @@ class StatementAdmin(ReadOnlyAdmin):
     ]
     list_filter = [
         build_state_filter(
-            unpaid=("Unpaid", lambda: Q(paid_at=None)),
+            unpaid=("Unpaid", lambda: IS_AWAITING_PAYMENT),
+            carried=("Carried forward", lambda: ~Q(carried_to=None)),
             paid=("Paid", lambda: ~Q(paid_at=None)),
             unmailed=("Not mailed", lambda: Q(mailed_at=None)),
         )
@@ -83,7 +84,7 @@ class StatementAdmin(ReadOnlyAdmin):
     ordering = ["-week_start", "station__name"]
     search_fields = ["station__name", "payment_reference"]
     search_help_text = "Station or payment reference"
-    actions_detail = ["download", "mail_again", "mark_paid"]
+    actions_detail = ["download", "mail_statement", "mark_paid"]
 
     def list_facts(self, statement: Statement) -> Facts:
         ledger_litres = sum_ledger_litres(statement)
@@ -119,13 +120,13 @@ class StatementAdmin(ReadOnlyAdmin):
         return HttpResponse(load_statement_csv(statement), headers=headers)
 
     @Operation(
-        title="Mail again",
+        title="Mail statement",
         icon="mail",
         permission="settlements.settle_statement",
         explanation="The statement goes to the station’s current contact address.",
         form_class=OperationForm,
     )
-    def mail_again(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
+    def mail_statement(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
         request_redelivery(statement)
         enqueue_after_commit(deliver_statements)
         return f"The statement is on its way to {statement.station.contact_email}."
