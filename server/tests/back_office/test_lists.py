@@ -14,7 +14,8 @@ from zadza.back_office.presentation import build_list_url
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.purchases.models import Purchase
-from zadza.redemptions.models import Redemption
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import Redemption, Resolution
 
 
 @pytest.fixture
@@ -84,3 +85,15 @@ def test_the_ledger_is_filtered_by_kind(support, redemption):
 )
 def test_every_stored_value_has_a_label(labels, choices):
     assert set(labels) == set(choices)
+
+
+def test_a_customer_without_a_name_is_shown_by_a_formatted_number(support, prices):
+    buy_pass(UserFactory(phone="+263789425992", display_name=""))
+
+    assert "+263 78 942 5992" in read_page(support, build_list_url(FuelPass))
+
+
+def test_the_ledger_shows_litres_that_were_written_off(support, conflict):
+    resolve_conflict(conflict.id, Resolution.WRITTEN_OFF)
+
+    assert "25.0 L" in read_page(support, build_list_url(LedgerEntry))

@@ -64,12 +64,20 @@ def render_anchor(url: str, text: object) -> SafeString:
 
 
 def render_link(record: Model | None, text: object = None) -> str:
-    return render_anchor(build_record_url(record), text or record) if record else EMPTY_VALUE
+    if record is None:
+        return EMPTY_VALUE
+    return render_anchor(build_record_url(record), text or format_record_name(record))
 
 
 def render_status(label: object) -> SafeString:
     variant = next((name for name, labels in _STATUS_VARIANTS.items() if label in labels), "")
     return format_html('<span class="status status-{}">{}</span>', variant or "neutral", label)
+
+
+def format_record_name(record: Model) -> str:
+    if isinstance(record, User) and record.phone and not record.display_name:
+        return format_phone(record.phone)
+    return str(record)
 
 
 def format_phone(phone: str | None) -> str:

@@ -11,7 +11,7 @@ from unfold.admin import ModelAdmin
 
 from zadza.back_office.admin.history import build_history_table
 from zadza.back_office.admin.pagination import CappedPaginator
-from zadza.back_office.presentation import EMPTY_VALUE, Table, build_list_url
+from zadza.back_office.presentation import EMPTY_VALUE, Table, build_list_url, format_record_name
 
 Facts = dict[str, object]
 
@@ -46,7 +46,7 @@ class BaseAdmin(ModelAdmin):
         return []
 
     def get_record_title(self, record: Any) -> str:
-        return str(record)
+        return format_record_name(record)
 
     def get_log_name(self, record: Any) -> str:
         return self.get_record_title(record)
@@ -138,7 +138,7 @@ class ReadOnlyAdmin(BaseAdmin):
 
 
 def build_column(title: str, get_value: Callable[[Any], object]) -> Any:
-    """Return a `list_display` entry."""
+    """Return a `list_display` entry. A bare field name would get a lowercase label on a phone."""
 
     def display_value(record: Any) -> object:
         return get_value(record)

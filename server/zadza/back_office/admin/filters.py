@@ -9,6 +9,8 @@ from django.contrib.admin.options import IncorrectLookupParameters
 from django.db.models import Q, QuerySet
 from django.http import HttpRequest
 
+from zadza.back_office.presentation import format_record_name
+
 
 def build_state_filter(**states: tuple[str, Callable[[], Q]]) -> type[SimpleListFilter]:
     """Return a filter on `?state=`. Each state is a label and a function that builds its query."""
@@ -68,5 +70,9 @@ def _find_record_name(record_id: str, models: tuple[Any, ...]) -> str:
         UUID(record_id)
     except ValueError as error:
         raise IncorrectLookupParameters(error) from error
-    names = (str(record) for model in models for record in model.objects.filter(id=record_id))
+    names = (
+        format_record_name(record)
+        for model in models
+        for record in model.objects.filter(id=record_id)
+    )
     return next(names, "Unknown")

@@ -5,7 +5,7 @@ from django.contrib import admin
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_choice_filter, build_record_filter
-from zadza.back_office.admin.tables import format_ledger_quantities
+from zadza.back_office.admin.tables import LEDGER_QUANTITIES, format_ledger_quantities
 from zadza.back_office.labels import ENTRY_KIND_LABELS
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
@@ -35,8 +35,8 @@ class LedgerEntryAdmin(ReadOnlyAdmin):
     list_display = [
         build_column("Entry", lambda entry: ENTRY_KIND_LABELS[entry.kind]),
         build_column("Customer", lambda entry: render_link(entry.user)),
-        "grade",
-        *map(_build_quantity_column, ["Litres", "Cost", "Credit", "Debt"]),
+        build_column("Grade", lambda entry: entry.get_grade_display() or EMPTY_VALUE),
+        *(_build_quantity_column(heading) for heading, _, _ in LEDGER_QUANTITIES),
         build_column("Time", lambda entry: format_time(entry.created_at)),
     ]
     list_filter = [

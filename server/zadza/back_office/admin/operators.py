@@ -60,7 +60,7 @@ class OperatorAdmin(BaseAdmin):
     form = OperatorForm
     fields = ["username", "first_name", "last_name", "roles", "is_active"]
     list_display = [
-        "username",
+        build_column("Username", lambda operator: operator.username),
         build_column("Name", lambda operator: operator.get_full_name() or EMPTY_VALUE),
         build_column("Roles", lambda operator: ", ".join(list_roles(operator))),
         build_column("Status", _render_operator_status),

@@ -76,7 +76,7 @@ class PriceAdmin(BaseAdmin):
     form = PriceForm
     fields = ["grade", "price_per_litre", "effective_from", "is_large_change"]
     list_display = [
-        "grade",
+        build_column("Grade", lambda price: price.get_grade_display()),
         build_column("Price per litre", lambda price: format_price(price.price_per_litre)),
         build_column("From", lambda price: format_time(price.effective_from)),
         build_column("Status", _render_price_status),

@@ -44,7 +44,7 @@ def _format_method(purchase: Purchase) -> str:
 @admin.register(Purchase)
 class PurchaseAdmin(ReadOnlyAdmin):
     list_display = [
-        "reference",
+        build_column("Reference", lambda purchase: purchase.reference),
         build_column("Buyer", lambda purchase: render_link(purchase.user)),
         build_column("Fuel", format_order),
         build_column("Amount", lambda purchase: format_amount(purchase.amount)),

@@ -66,7 +66,7 @@ class RedemptionAdmin(ReadOnlyAdmin):
         build_column("Fill", str),
         build_column("Station", lambda redemption: render_link(redemption.station)),
         build_column("Owner", lambda redemption: render_link(redemption.owner)),
-        "mode",
+        build_column("Mode", lambda redemption: redemption.get_mode_display()),
         build_column("Status", render_redemption_status),
         build_column("Dispensed", lambda redemption: format_time(redemption.redeemed_at)),
     ]

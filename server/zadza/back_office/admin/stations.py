@@ -84,8 +84,8 @@ class StationAdmin(BaseAdmin):
         ("Settlement", {"fields": ["contact_email", "max_unsynced_litres"]}),
     ]
     list_display = [
-        "name",
-        "town",
+        build_column("Name", lambda station: station.name),
+        build_column("Town", lambda station: station.town),
         build_column("Hours", _format_hours),
         build_column("In stock", _format_grades),
         build_column("Attendants", lambda station: station.attendant_count),

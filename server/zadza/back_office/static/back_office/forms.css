@@ -99,6 +99,19 @@
   border-color: var(--text-secondary);
 }
 
+/* A fieldset is by default as wide as its longest line, and Unfold truncates an option's label. */
+#main fieldset {
+  min-width: 0;
+}
+
+#main label > .truncate {
+  white-space: normal;
+}
+
+#main input:is([type="radio"], [type="checkbox"]) {
+  flex-shrink: 0;
+}
+
 #main fieldset > h2 {
   padding-block: 0;
   background: none;

@@ -59,6 +59,11 @@
   white-space: normal;
 }
 
+/* The label of a stacked row's value. */
+#result_list :is(th, td)::before {
+  text-transform: none;
+}
+
 #result_list tbody a {
   color: var(--accent);
   font-weight: 700;

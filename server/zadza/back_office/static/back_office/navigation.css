@@ -26,7 +26,7 @@
   justify-content: center;
   gap: 6px;
   min-width: 44px;
-  height: 44px;
+  min-height: 44px;
   color: var(--text-secondary);
   cursor: pointer;
 }
@@ -49,7 +49,13 @@
 }
 
 #nav-sidebar-apps a {
-  height: 34px;
+  height: auto;
+  min-height: 34px;
+}
+
+#nav-sidebar-apps .material-symbols-outlined {
+  flex-shrink: 0;
+  width: auto;
 }
 
 #nav-sidebar-apps a.active {
@@ -120,6 +126,29 @@
 @media (width < 1280px) {
   #nav-sidebar {
     box-shadow: 0 0 0 100vmax rgb(0 0 0 / 40%);
+  }
+}
+
+/* The header grows with its text, and operations that do not fit take a second row. */
+#nav-sidebar-inner > :first-child > div,
+div:has(> #header-inner) {
+  height: auto;
+  min-height: 64px;
+  padding-block: 8px;
+}
+
+#nav-sidebar-inner > :first-child {
+  height: auto;
+}
+
+@media (width >= 1024px) {
+  #header-inner > div {
+    flex-wrap: wrap;
+    row-gap: 8px;
+  }
+
+  .page-heading h1 {
+    white-space: normal;
   }
 }
 

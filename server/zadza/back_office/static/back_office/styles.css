@@ -66,8 +66,7 @@
   margin-top: 24px;
 }
 
-.columns,
-.indicators {
+.columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(420px, 100%), 1fr));
   column-gap: 16px;
@@ -78,11 +77,16 @@
 }
 
 .indicators {
-  grid-template-columns: repeat(auto-fit, minmax(min(130px, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 16px;
 }
 
+/* An indicator is never narrower than its longest word. */
 .indicator {
+  flex: 1 1 130px;
   gap: 4px;
+  min-width: min-content;
   color: var(--text-secondary);
 }
 
@@ -97,6 +101,10 @@
   font-size: 24px;
   font-weight: 700;
   line-height: 1.25;
+}
+
+.totals dd,
+.page-title {
   overflow-wrap: anywhere;
 }
 
@@ -178,6 +186,11 @@
   font-weight: 700;
   line-height: 20px;
   white-space: nowrap;
+}
+
+.facts .status {
+  border-radius: 1em;
+  white-space: normal;
 }
 
 .status-success {
