@@ -59,7 +59,7 @@ test('acceptance 6: a queued fill survives a restart and syncs when the network 
   await submitRedemption(page, customer.pass.offlineToken, '15');
   await page.goto('/');
   await page.getByRole('button', { name: /Today.*1 fill/ }).click();
-  await expect(page.getByText('1 fill is waiting to sync.')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Waiting to sync 15 L/ })).toBeVisible();
 
   await goOnline(page);
 

@@ -95,7 +95,7 @@ test('a revoked device loses its session', async ({ openSignedInApp }) => {
   await clickButton(page, 'Sign out Unnamed phone');
   await clickButton(page, 'Yes, sign out');
 
-  await expect(page.getByText('Unnamed phone is signed out')).toBeVisible();
+  await expect(page.getByText('That phone is signed out')).toBeVisible();
   await expect(callApi('GET', '/me', { token })).rejects.toThrow('401');
 });
 

@@ -45,7 +45,7 @@ test('acceptance 8: two Diesel passes merge into one', async ({ openSignedInApp 
   await getButton(page, 'Confirm').click();
   await getButton(page, 'Done').click();
 
-  await expect(getPassCard(page, 'Diesel pass')).toHaveAccessibleName(/25 L of 25 L, Active/);
+  await expect(getPassCard(page, 'Diesel pass')).toHaveAccessibleName(/25\sL of 25\sL, Active/);
   await getButton(page, 'Past passes').click();
   await expect(getPassCard(page, 'Diesel pass, .*, Merged')).toHaveCount(2);
 });
@@ -74,9 +74,9 @@ test('acceptance 9: a new user claims 5 L that were sent via WhatsApp', async ({
   await page.getByLabel('6-digit code').fill(await waitForSmsCode(phone));
   await getButton(page, 'Done').click();
 
-  await expect(getPassCard(page, 'Unleaded pass')).toHaveAccessibleName(/5 L of 5 L, Active/);
+  await expect(getPassCard(page, 'Unleaded pass')).toHaveAccessibleName(/5\sL of 5\sL, Active/);
   await expect(senderPage.getByText(/claimed 5\sL Unleaded/)).toBeVisible();
-  await expect(getPassCard(senderPage, 'Unleaded pass')).toHaveAccessibleName(/15 L of 15 L/);
+  await expect(getPassCard(senderPage, 'Unleaded pass')).toHaveAccessibleName(/15\sL of 15\sL/);
 });
 
 test('acceptance 10: the expiry job returns a transfer that waited 7 days', async ({ openApp }) => {

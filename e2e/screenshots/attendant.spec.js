@@ -89,7 +89,7 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   await clickButton(page, 'Station menu');
   await captureWhenVisible(page, /Sync your 2 waiting fills/, 'menu-offline');
   await clickButton(page, /Today's fills/);
-  await captureWhenVisible(page, '2 fills are waiting to sync.', 'shift-queued');
+  await captureWhenVisible(page, /another phone may be missing/, 'shift-queued');
   await clickButton(page, 'Back');
   await clickButton(page, 'Back');
 
@@ -100,7 +100,7 @@ test('offline fills and a conflict', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Review', 'scanner-conflict');
   await clickButton(page, 'Review');
   await captureWhenVisible(page, 'Fills with a problem', 'shift');
-  await clickButton(page, /Unleaded.*Problem/);
+  await clickButton(page, /Unleaded.*Will be paid/);
   await captureWhenVisible(page, /no longer had these litres/, 'conflict');
 });
 

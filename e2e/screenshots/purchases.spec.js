@@ -132,6 +132,21 @@ test('success', async ({ openSignedInApp }) => {
   await captureScreen(page, 'payment-success');
 });
 
+test('with a debt', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  const debts = [{ grade: 'unleaded', litres: '7.5' }];
+  await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, debts }));
+  await editResponses(page, `${API_URL}/passes?*`, (body) => ({
+    ...body,
+    results: body.results.map((pass) => ({ ...pass, remainingLitres: '12.5' })),
+  }));
+  await page.goto('/');
+  await openBuy(page);
+  await captureWhenVisible(page, 'Goes to the fuel you owe', 'buy-debt');
+  await payByWallet(page, 'EcoCash', WALLETS.approves);
+  await captureWhenVisible(page, /repaid the fuel/, 'payment-success-debt');
+});
+
 test('failed', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ credit: '4.80' });
   await openBuy(page);

@@ -9,6 +9,7 @@ export function Chip({
   isSelected = false,
   hasMenu = false,
   onPress,
+  maxFontSizeMultiplier,
   className = '',
   ...props
 }) {
@@ -19,10 +20,15 @@ export function Chip({
       role={hasMenu ? 'button' : 'radio'}
       aria-checked={hasMenu ? undefined : isSelected}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'} ${className}`}
+      className={`min-h-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 py-1 active:opacity-70 ${isSelected ? 'border-text bg-text' : 'border-border bg-surface'} ${className}`}
       {...props}
     >
-      <Text variant="bodyBold" color={color} className="shrink text-center">
+      <Text
+        variant="bodyBold"
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        className="shrink text-center"
+      >
         {label}
       </Text>
       {hasMenu && <Icon name="chevron-down" size={16} color={color} />}

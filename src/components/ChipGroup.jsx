@@ -2,34 +2,36 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from './Chip';
 
-const MAX_FONT_SCALE_FOR_NARROW_CHIPS = 1.2;
+// Up to this text size, narrow padding fits four chips in one row of a small phone.
+const MAX_NARROW_FONT_SCALE = 1.3;
 
 /**
- * One choice among `options`, each `{value, label}`. The chips fill each row, and wrap unless
- * `isScrollable` keeps them in one row that scrolls under the page margins.
+ * One choice among `options`, each `{value, label}`. The chips fill each row and wrap. With
+ * `isSingleRow` their text grows less instead, and the row scrolls under the page margins.
  */
 export function ChipGroup({
   label,
   options,
   value,
-  isScrollable = false,
+  isSingleRow = false,
   hasTwoColumns = false,
   onChange,
 }) {
-  // Narrow padding fits four chips in one row of a 320-wide phone.
-  const isNarrow = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_NARROW_CHIPS;
-  const narrowClass = hasTwoColumns ? 'basis-2/5 !px-1' : '!px-1.5';
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = isSingleRow || fontScale <= MAX_NARROW_FONT_SCALE;
+  const sizeClass = hasTwoColumns ? 'min-w-[48%] !px-2.5' : `min-w-12 ${isNarrow ? '!px-1.5' : ''}`;
   const chips = options.map((option) => (
     <Chip
       key={option.label}
       label={option.label}
       isSelected={option.value === value}
-      className={`min-w-12 grow ${isNarrow ? narrowClass : ''}`}
+      maxFontSizeMultiplier={isSingleRow ? MAX_NARROW_FONT_SCALE : undefined}
+      className={`grow ${sizeClass}`}
       onPress={() => onChange(option.value)}
     />
   ));
 
-  return isScrollable ? (
+  return isSingleRow ? (
     <View role="radiogroup" aria-label={label} className="-mx-5">
       <ScrollView
         horizontal

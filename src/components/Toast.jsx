@@ -8,7 +8,7 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
 // Below the header's buttons, so that a toast never covers Back.
-const TOP_OFFSET = 76;
+const TOP_OFFSET = 84;
 
 const TOAST_TYPES = {
   success: { icon: 'checkmark', tone: 'accent' },
@@ -21,7 +21,7 @@ function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
 
   return (
     // The library keeps a hidden toast mounted above the top edge.
-    <View aria-hidden={!isVisible} className="w-full px-8">
+    <View aria-hidden={!isVisible} className="w-full px-3">
       <ThemeScope scheme="dark" className="w-full">
         <Pressable
           role="status"

@@ -65,7 +65,7 @@ export function describeEntry(entry, t) {
     subtitle: `${method ? t(`methods.${method}`) : grade} · ${status ?? formatTime(entry.at)}`,
     status,
     value: litres ? `${sign}${litres}` : `+${amount}`,
-    valueCaption: litres && amount,
+    valueCaption: litres && (entry.type === 'refund' ? `+${amount}` : amount),
     isGain: sign === '+' || !litres,
   };
 }

@@ -15,10 +15,10 @@ test.each([
   [{ type: 'return', details: { reason: 'expired' } }, 'Fuel came back', '+8\u00a0L'],
   [{ type: 'split', details: { portions } }, 'Split into 2 passes', '8\u00a0L'],
   [{ type: 'merge', details: { portions } }, 'Merged 2 passes', '8\u00a0L'],
-  [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to Credit', '−8\u00a0L'],
+  [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to credit', '−8\u00a0L'],
   [
     { type: 'refund', litres: null, amount: '32.00', details: { reason: 'late_payment' } },
-    'Payment added to Credit',
+    'Payment added to credit',
     '+$32.00',
   ],
   [{ type: 'reversal' }, 'Fill reversed', '+8\u00a0L'],

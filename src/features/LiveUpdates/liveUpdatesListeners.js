@@ -12,7 +12,7 @@ const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 // A socket that closes sooner counts as a failure, so the delay keeps growing.
 const STABLE_CONNECTION_MS = 30_000;
-// The server's channel layer forgets a socket after 24 hours.
+// The app sends nothing, so it cannot detect a socket that a proxy has dropped silently.
 const MAX_CONNECTION_MS = 12 * 60 * 60 * 1000;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const FOREGROUND_SOCKET_TIMEOUT_MS = 2_000;

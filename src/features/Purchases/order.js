@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { formatLitres, parseLitres } from '../../utils/litres';
+import { formatLitres, parseLitres, toDecilitres } from '../../utils/litres';
 import { calculateCostCents, toAmountString, toCents } from '../../utils/money';
 import { isWallet, listPaymentOptions, selectPaymentOption } from './paymentMethods';
 
@@ -66,6 +66,7 @@ export function resolveOrder(draft, { prices, offeredMethods, savedMethods, user
   const { litres, errorKey: litresErrorKey } = parsePurchaseLitres(draft.litresText);
   const totalCents = litres ? calculateCostCents(litres * 10, price.pricePerLitre) : 0;
   const creditCents = draft.useCredit ? Math.min(toCents(user.creditBalance), totalCents) : 0;
+  const debt = user.debts.find(({ grade }) => grade === price.grade);
   const options = listPaymentOptions({ offeredMethods, savedMethods, userPhone: user.phone });
   const option = selectPaymentOption(options, draft.optionKey);
   const walletPhone = option && (draft.walletPhones[option.method] ?? option.walletPhone);
@@ -75,6 +76,7 @@ export function resolveOrder(draft, { prices, offeredMethods, savedMethods, user
     ...price,
     litres,
     litresErrorKey,
+    repaidDecilitres: debt && litres ? Math.min(toDecilitres(debt.litres), litres * 10) : 0,
     totalCents,
     creditCents,
     chargeCents: totalCents - creditCents,

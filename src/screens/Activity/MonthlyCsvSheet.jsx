@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ChipGroup, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { addMonths, formatMonth } from '../../features/Activity/months';
+import { addMonths, formatShortMonth } from '../../features/Activity/months';
 
 const MONTH_OFFSETS = [0, -1, -2, -3, -4, -5];
 
@@ -59,7 +59,10 @@ export function MonthlyCsvSheet({
       <Text color="textSecondary">{message}</Text>
       <ChipGroup
         label={t('statement.month')}
-        options={months.map((value) => ({ value, label: formatMonth(value) }))}
+        options={months.map((value) => ({
+          value,
+          label: `${formatShortMonth(value)} ${value.slice(0, 4)}`,
+        }))}
         value={month}
         hasTwoColumns
         onChange={setMonth}

@@ -75,13 +75,13 @@ export function ReceiptScreen({ route }) {
       footer={
         entry && (
           <>
+            {isSuccess && <Button label={t('actions.done')} onPress={goBack} />}
             <Button
               label={t('receipt.share')}
               icon="share-outline"
               variant={isSuccess ? 'secondary' : 'primary'}
               onPress={() => shareReceipt(entry)}
             />
-            {isSuccess && <Button label={t('actions.done')} onPress={goBack} />}
           </>
         )
       }

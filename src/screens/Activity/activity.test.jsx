@@ -115,7 +115,7 @@ test('a statement is shared once the job has written it', async () => {
   const { user, device } = await openActivity();
 
   await user.press(screen.getByRole('button', { name: 'Download a statement' }));
-  await user.press(screen.getByRole('radio', { name: 'December 2026' }));
+  await user.press(screen.getByRole('radio', { name: 'Dec 2026' }));
   await user.press(screen.getByRole('button', { name: 'Download CSV' }));
 
   await waitFor(() => expect(device.sharing.sharedTextFiles).toHaveLength(1));

@@ -35,7 +35,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
         {text || '0'}
         <Text variant="title"> {t('litres.unit')}</Text>
       </Text>
-      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-center gap-x-3">
+      <View className="min-h-12 flex-row flex-wrap content-center items-center justify-center gap-x-1">
         {errorText ? (
           <Text
             role="alert"
@@ -50,7 +50,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
           <>
             {isBalanceShown && (
               <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {t('record.left', { litres: formatLitres(availableDecilitres - decilitres) })}
+                {t('record.left', { litres: formatLitres(availableDecilitres - decilitres) })} ·
               </Text>
             )}
             <TextLink

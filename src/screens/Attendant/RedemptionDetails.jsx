@@ -5,7 +5,7 @@ import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { isConflict } from '../../features/Attendant/redemptionRecords';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
-import { describeGrade, describeStatus } from './redemptionText';
+import { describeGrade, describeStatus, getConflictTone } from './redemptionText';
 
 export function RedemptionDetails({ record, remainingDecilitres, isOutlined }) {
   const { t } = useTranslation('attendant');
@@ -33,7 +33,7 @@ export function ConflictNotice({ record }) {
 
   return isConflict(record) ? (
     <Banner
-      tone="danger"
+      tone={getConflictTone(record)}
       title={t(`fill.conflictReasons.${record.conflictReason}`)}
       message={t(`fill.resolutions.${record.resolution || 'open'}`)}
     />

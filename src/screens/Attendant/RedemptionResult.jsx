@@ -49,7 +49,6 @@ export function RedemptionResult({ id, remainingDecilitres, onDone }) {
         <TextLink
           label={t('reversal.action')}
           icon="arrow-undo-outline"
-          color="textSecondary"
           className="self-center"
           onPress={() => setIsReversing(true)}
         />

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button, ErrorBanner, showToast, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { isConflict } from '../../features/Attendant/redemptionRecords';
 import { reverseRedemption } from '../../features/Attendant/reverseRedemption';
 
 /** The confirmation of a reversal, as the content of a BottomSheet. */
@@ -13,6 +14,7 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
   const dispatch = useDispatch();
   const { haptics } = useDevice();
   const [error, setError] = useState(null);
+  const isUncharged = isConflict(record) && record.resolution !== 'charged';
 
   async function confirmReversal() {
     const result = await dispatch(reverseRedemption(record.id));
@@ -26,7 +28,9 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
 
   return (
     <View className="gap-3">
-      <Text color="textSecondary">{t('reversal.message')}</Text>
+      <Text color="textSecondary">
+        {t(isUncharged ? 'reversal.unchargedMessage' : 'reversal.message')}
+      </Text>
       <ErrorBanner error={error} />
       <Button label={t('reversal.confirm')} variant="danger" onPress={confirmReversal} />
       <Button label={t('actions.cancel')} variant="secondary" onPress={onCancel} />

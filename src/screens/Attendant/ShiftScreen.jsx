@@ -21,7 +21,7 @@ import {
   selectOtherQueueLength,
   selectUnseenConflictCount,
 } from '../../features/Attendant/redemptionLogSlice';
-import { isReversed } from '../../features/Attendant/redemptionRecords';
+import { isConflict, isReversed } from '../../features/Attendant/redemptionRecords';
 import { syncQueue } from '../../features/Attendant/syncQueue';
 import { useShift } from '../../features/Attendant/useShift';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
@@ -29,14 +29,13 @@ import { formatRelativeDay, formatTime, toDayKey } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { QueueBanner } from './QueueBanner';
 import { RedemptionSheet } from './RedemptionSheet';
-import { describeGrade, describeStatus } from './redemptionText';
+import { describeGrade, describeStatus, getConflictTone } from './redemptionText';
 import { ShiftTotals } from './ShiftTotals';
 
 const SECTIONS = ['conflicts', 'queued', 'synced'];
 const STATUS_ICONS = {
   queued: { icon: 'time-outline', tone: 'warning' },
   accepted: { icon: 'checkmark', tone: 'accent' },
-  rejected_conflict: { icon: 'alert', tone: 'danger' },
   reversed: { icon: 'arrow-undo-outline', tone: 'neutral' },
 };
 
@@ -55,7 +54,9 @@ function RedemptionRow({ row: { record, section }, now, onPress }) {
       {section && <SectionHeader title={t(`shift.sections.${section}`)} />}
       <ListCard>
         <ListRow
-          {...STATUS_ICONS[record.status]}
+          {...(isConflict(record)
+            ? { icon: 'alert', tone: getConflictTone(record) }
+            : STATUS_ICONS[record.status])}
           title={describeGrade(t, record)}
           subtitle={describeStatus(t, record)}
           value={formatLitres(record.decilitres)}
@@ -87,6 +88,7 @@ export function ShiftScreen() {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
   const now = useDeviceTime();
+  const isOnline = useIsOnline();
   const { shift, query } = useShift();
   const otherQueueLength = useSelector(selectOtherQueueLength);
   const hasUnseenConflicts = useSelector(selectUnseenConflictCount) > 0;
@@ -111,11 +113,7 @@ export function ShiftScreen() {
         onRefresh={() => dispatch(syncQueue()).then(query.refetch)}
         ListHeaderComponent={
           <View className="gap-3">
-            {shift.queued.length > 0 ? (
-              <QueueBanner />
-            ) : (
-              <OfflineBanner message={t('shift.offline')} />
-            )}
+            {isOnline ? <QueueBanner /> : <OfflineBanner message={t('shift.offline')} />}
             <StaleDataBanner query={query} />
             {otherQueueLength > 0 && (
               <Banner tone="neutral" message={t('queue.others', { count: otherQueueLength })} />

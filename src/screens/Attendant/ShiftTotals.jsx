@@ -26,7 +26,7 @@ export function ShiftTotals({ shift: { redemptionCount, totalDecilitres, gradeTo
               role="group"
               accessible
               aria-label={t('shift.gradeTotal', { grade: name, litres })}
-              className="grow rounded-field border border-border px-2.5 py-2.5"
+              className="min-w-[30%] grow rounded-field border border-border px-2.5 py-2.5"
             >
               <Text variant="captionBold" style={{ color: gradeColors[grade].accent }}>
                 {name}

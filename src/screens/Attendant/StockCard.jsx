@@ -10,13 +10,15 @@ import {
   Text,
 } from '../../components';
 import { GRADES } from '../../constants/grades';
+import { useStation } from '../../features/Attendant/useStation';
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { useGetStockQuery, useUpdateStockMutation } from '../../services/Attendant/attendantApi';
 
 export function StockCard() {
   const { t } = useTranslation('attendant');
   const isOnline = useIsOnline();
-  const query = useGetStockQuery();
+  const { stationId } = useStation();
+  const query = useGetStockQuery(stationId);
   const [updateStock, { error }] = useUpdateStockMutation();
 
   function renderRow(grade, inStock) {
@@ -30,7 +32,7 @@ export function StockCard() {
         control="switch"
         isChecked={inStock}
         disabled={!isOnline}
-        onPress={() => updateStock({ grade, inStock: !inStock })}
+        onPress={() => updateStock({ stationId, grade, inStock: !inStock })}
       />
     );
   }

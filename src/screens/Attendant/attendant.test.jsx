@@ -1,9 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildRedemption, buildUser, getTimeAfter } from '../../../dev/api/fixtures';
-import { respondWithError } from '../../../dev/api/responses';
 import { createFakeDevice } from '../../../dev/device';
 import { buildStationData, TOKEN } from '../../../dev/testing/attendant';
+import {
+  openScanner,
+  pressButton,
+  queueRedemption,
+  scanFrames,
+} from '../../../dev/testing/attendantScreens';
 import {
   apiServer,
   renderApp,
@@ -11,36 +16,6 @@ import {
   setAppState,
   setIsOnline,
 } from '../../../dev/testing/renderApp';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const waitForRequest = (method, path) =>
-  waitFor(() => expect(apiServer.listRequests(method, path)).not.toEqual([]));
-
-async function openScanner({ device, data = buildStationData() } = {}) {
-  const app = await renderApp({ data, device, route: ['Attendant'] });
-  await waitForRequest('GET', '/attendant/revocations');
-  await screen.findByText('Type the code');
-  return app;
-}
-
-async function scanFrames({ camera }, ...frames) {
-  await waitFor(() => expect(camera.getIsScanning()).toBe(true));
-  await act(async () => frames.forEach(camera.scanText));
-}
-
-async function confirmEightLitres(device) {
-  await scanFrames(device, TOKEN);
-  await pressButton('8');
-  await pressButton('Confirm 8 L');
-}
-
-async function queueRedemption(options) {
-  const app = await openScanner(options);
-  await setIsOnline(app.device, false);
-  await confirmEightLitres(app.device);
-  await pressButton('Next customer');
-  return app;
-}
 
 function openWithDeniedCamera() {
   const device = createFakeDevice();
@@ -145,80 +120,6 @@ describe('scanning', () => {
   });
 });
 
-describe('recording', () => {
-  test('a second tap on Confirm records nothing more', async () => {
-    const { device } = await openScanner();
-    await scanFrames(device, TOKEN);
-    await pressButton('8');
-
-    const button = screen.getByRole('button', { name: 'Confirm 8 L' });
-    fireEvent.press(button);
-    fireEvent.press(button);
-
-    expect(await screen.findByText('Fill recorded')).toBeVisible();
-    expect(apiServer.listRequests('POST', '/redemptions')).toHaveLength(1);
-  });
-
-  async function confirmAfterPassChanged() {
-    const app = await openScanner();
-    await scanFrames(app.device, TOKEN);
-    await pressButton('8');
-    app.database.customerPasses[0].remainingLitres = '0.0';
-    apiServer.override('POST', '/redemptions', () => respondWithError(409, 'pass_code_replaced'));
-    await pressButton('Confirm 8 L');
-    return app;
-  }
-
-  test("the server's refusal keeps the form open with its reason", async () => {
-    await confirmAfterPassChanged();
-
-    await pressButton('No, go back');
-
-    expect(await screen.findByText(/This code was replaced/)).toBeVisible();
-  });
-
-  test('a refused fill that was dispensed reaches the server as a conflict', async () => {
-    const { database } = await confirmAfterPassChanged();
-
-    await pressButton('Yes, report it');
-
-    expect(await screen.findByText('Fill sent for review')).toBeVisible();
-    expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0', mode: 'online' }]);
-  });
-
-  test('closing the form with litres over the balance asks first', async () => {
-    const { device } = await openScanner();
-    await scanFrames(device, TOKEN);
-    await pressButton('8');
-    await pressButton('5');
-
-    await pressButton('Close');
-
-    expect(await screen.findByText('Leave without recording?')).toBeVisible();
-  });
-
-  test('closing the form with litres typed asks first', async () => {
-    const { device } = await openScanner();
-    await scanFrames(device, TOKEN);
-    await pressButton('8');
-
-    await pressButton('Close');
-
-    expect(await screen.findByText('Leave without recording?')).toBeVisible();
-  });
-
-  test('leaving the form returns to the scanner', async () => {
-    const { device } = await openScanner();
-    await scanFrames(device, TOKEN);
-    await pressButton('8');
-    await pressButton('Close');
-
-    await pressButton('Leave');
-
-    await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
-  });
-});
-
 describe("today's fills", () => {
   async function openServerRedemption(ageMinutes) {
     const data = buildStationData();
@@ -246,7 +147,7 @@ describe("today's fills", () => {
 
     await setIsOnline(device, true);
     await pressButton('Review');
-    await pressButton(/Problem/);
+    await pressButton(/Will be paid/);
 
     expect(await screen.findByText('The pass no longer had these litres.')).toBeVisible();
   });

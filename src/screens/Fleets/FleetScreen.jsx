@@ -42,7 +42,7 @@ export function FleetScreen({ navigation }) {
         header={
           <>
             <ChipGroup
-              isScrollable
+              isSingleRow
               label={t('lists.label')}
               options={Object.keys(LISTS).map((value) => ({ value, label: t(`lists.${value}`) }))}
               value={listName}

@@ -31,7 +31,6 @@ function KindPicker({ kind, onChange }) {
           label: t(`kinds.${value}.title`),
         }))}
         value={kind}
-        hasTwoColumns
         onChange={onChange}
       />
       <Text variant="secondary" color="textSecondary">
@@ -174,7 +173,6 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
           <>
             <KindPicker kind={kind} onChange={(value) => onChange({ kind: value })} />
             <ChipGroup
-              isScrollable
               label={t('litresStep.from')}
               options={gradeOptions}
               value={balance.grade}

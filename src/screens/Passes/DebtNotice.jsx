@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, Button, ListRow, Text } from '../../components';
+import { getFuelValues } from '../../features/Transfers/transferText';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 
@@ -10,7 +11,6 @@ export function DebtNotice({ debts }) {
   const { t } = useTranslation('passes');
   const openTab = useOpenTab();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const totalDecilitres = debts.reduce((total, debt) => total + toDecilitres(debt.litres), 0);
 
   function buyFuel() {
     setIsSheetVisible(false);
@@ -19,12 +19,15 @@ export function DebtNotice({ debts }) {
 
   return (
     <>
-      <Banner
-        title={t('debt.bannerTitle', { litres: formatLitres(totalDecilitres) })}
-        message={t('debt.bannerMessage')}
-        actionLabel={t('debt.explain')}
-        onAction={() => setIsSheetVisible(true)}
-      />
+      {debts.map((debt) => (
+        <Banner
+          key={debt.grade}
+          title={t('debt.bannerTitle', getFuelValues(debt, t))}
+          message={t('debt.bannerMessage', getFuelValues(debt, t))}
+          actionLabel={t('debt.explain')}
+          onAction={() => setIsSheetVisible(true)}
+        />
+      ))}
       <BottomSheet
         title={t('debt.title')}
         isVisible={isSheetVisible}

@@ -17,6 +17,7 @@ import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { isPassRefundable } from '../../features/Passes/passStatus';
 import { useReplacePassCodeMutation } from '../../services/Passes/passesApi';
 import { formatDateTime } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 
 function MenuOptions({ pass, onReplaceCode, onClose }) {
   const { t } = useTranslation('passes');
@@ -44,7 +45,9 @@ function MenuOptions({ pass, onReplaceCode, onClose }) {
         <ListRow
           icon="cash-outline"
           title={t('menu.refund')}
-          subtitle={t('menu.refundHint', { time: formatDateTime(pass.refundableUntil) })}
+          subtitle={t('menu.refundHint', {
+            time: preventLineBreaks(formatDateTime(pass.refundableUntil)),
+          })}
           control="chevron"
           disabled={!isOnline}
           onPress={openRefund}

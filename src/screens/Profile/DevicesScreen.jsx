@@ -15,6 +15,7 @@ import {
 import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { useGetSessionsQuery, useRevokeSessionMutation } from '../../services/Profile/profileApi';
 import { formatDate } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 import { RemovalDialog } from './RemovalDialog';
 
 function DeviceRow({ session: { id, deviceName, isCurrent, renewedAt } }) {
@@ -31,7 +32,11 @@ function DeviceRow({ session: { id, deviceName, isCurrent, renewedAt } }) {
         icon="phone-portrait-outline"
         tone={isCurrent ? 'accent' : 'neutral'}
         title={device}
-        subtitle={isCurrent ? t('devices.inUse') : t('lastUsed', { date: formatDate(renewedAt) })}
+        subtitle={
+          isCurrent
+            ? t('devices.inUse')
+            : t('lastUsed', { date: preventLineBreaks(formatDate(renewedAt)) })
+        }
         trailing={
           isCurrent ? (
             <Badge label={t('devices.current')} />

@@ -23,6 +23,7 @@ import {
   useRenamePasskeyMutation,
 } from '../../services/Profile/signInMethodsApi';
 import { formatDate } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
 import { RemovalDialog } from './RemovalDialog';
 import { TextEntrySheet } from './TextEntrySheet';
 
@@ -40,8 +41,8 @@ function PasskeyRow({ passkey: { id, label, createdAt, lastUsedAt } }) {
         title={label}
         subtitle={
           lastUsedAt
-            ? t('lastUsed', { date: formatDate(lastUsedAt) })
-            : t('passkeys.addedOn', { date: formatDate(createdAt) })
+            ? t('lastUsed', { date: preventLineBreaks(formatDate(lastUsedAt)) })
+            : t('passkeys.addedOn', { date: preventLineBreaks(formatDate(createdAt)) })
         }
         trailing={
           <View className="-mx-3 flex-row">

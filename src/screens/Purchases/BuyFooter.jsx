@@ -10,6 +10,7 @@ import { describeFuel, findOrderBlocker } from '../../features/Purchases/order';
 import { formatWalletPhone } from '../../features/Purchases/paymentMethods';
 import { placeOrder } from '../../features/Purchases/placeOrder';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { formatLitres } from '../../utils/litres';
 import { formatMoney, formatPrice } from '../../utils/money';
 
 // A taller footer would leave too little of the form in view.
@@ -47,6 +48,13 @@ function OrderSummary({ order }) {
         <SummaryRow
           label={t('details.credit')}
           value={`−${formatMoney(order.creditCents)}`}
+          variant="secondaryBold"
+        />
+      )}
+      {order.repaidDecilitres > 0 && (
+        <SummaryRow
+          label={t('buy.repays')}
+          value={formatLitres(order.repaidDecilitres)}
           variant="secondaryBold"
         />
       )}

@@ -25,7 +25,11 @@ function GradeTile({ price: { grade, pricePerLitre, onSale }, isSelected, onPres
       className="min-w-[30%] grow active:opacity-70"
     >
       {isSelected ? (
-        <GradeSurface grade={grade} className={`${TILE_CLASS} border border-accent`}>
+        <GradeSurface
+          grade={grade}
+          className={`${TILE_CLASS} border`}
+          style={{ borderColor: gradeColors[grade].accent }}
+        >
           <Text variant="bodyBold" color="onCharcoal">
             {name}
           </Text>

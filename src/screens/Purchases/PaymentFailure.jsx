@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,15 +23,18 @@ function getMessage(purchase, outcomeName, t) {
 /** The actions after money arrived without buying a pass, when paying again would be wrong. */
 function ReceivedActions({ purchase, isCredited }) {
   const { t } = useTranslation('purchases');
+  const navigation = useNavigation();
   const openTab = useOpenTab();
 
   return (
     <>
-      {isCredited && (
+      {isCredited ? (
         <Button
           label={t('failure.buyWithCredit')}
           onPress={() => openTab('Buy', { ...toBuyParams(purchase), useCredit: true })}
         />
+      ) : (
+        <Button label={t('failure.contactUs')} onPress={() => navigation.navigate('Help')} />
       )}
       <Button label={t('actions.done')} variant="secondary" onPress={() => openTab('Passes')} />
     </>

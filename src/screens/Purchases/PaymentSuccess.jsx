@@ -15,6 +15,7 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
+import { RepaymentBanner } from './RepaymentBanner';
 
 export function PaymentSuccess({ purchase }) {
   const { t } = useTranslation('purchases');
@@ -49,6 +50,7 @@ export function PaymentSuccess({ purchase }) {
       >
         {pass ? <PassCard pass={pass} /> : <Skeleton height={PASS_CARD_HEIGHT} />}
       </SuccessHeader>
+      {pass && <RepaymentBanner pass={pass} />}
       <DetailRows
         rows={[
           purchase.method &&

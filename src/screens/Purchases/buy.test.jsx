@@ -24,6 +24,13 @@ test('the total follows the grade and the litres', async () => {
   expect(screen.getByText('Total $60.80')).toBeVisible();
 });
 
+test('an order of the grade owed says how much repays the debt', async () => {
+  await renderBuy({ user: buildUser({ debts: [{ grade: 'unleaded', litres: '7.5' }] }) });
+  await screen.findByText('Goes to the fuel you owe');
+
+  expect(screen.getByText('7.5 L')).toBeVisible();
+});
+
 test('too few litres show the minimum and disable Pay', async () => {
   const { user } = await renderBuy();
 

@@ -19,6 +19,23 @@ async function renderPayment(attributes) {
   return { purchase, ...(await renderApp({ data: { purchases: [purchase] }, route })) };
 }
 
+test('a new pass explains the litres that repaid a debt', async () => {
+  const { database, purchase } = await renderPayment();
+
+  completePurchase(database, purchase);
+  database.passes[0].remainingLitres = '12.5';
+
+  expect(await screen.findByText('7.5 L of this pass repaid the fuel you owed.')).toBeVisible();
+});
+
+test('a payment under review leads to Help', async () => {
+  const { user } = await renderPayment({ status: 'expired', nextAction: null, needsReview: true });
+
+  await user.press(await findButton('Contact us'));
+
+  expect(await findButton(/Call us/)).toBeVisible();
+});
+
 test('polling turns an approved prompt into the new pass', async () => {
   const { database, purchase } = await renderPayment();
   await screen.findByText(/EcoCash prompt to 077 000 0001/);

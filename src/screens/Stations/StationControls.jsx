@@ -47,7 +47,7 @@ export function GradeFilter({ value, onChange }) {
   return (
     <View className="px-5">
       <ChipGroup
-        isScrollable
+        isSingleRow
         label={t('gradeFilter.label')}
         options={[undefined, ...GRADES].map((grade) => ({
           value: grade,

@@ -41,7 +41,7 @@ export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline,
           />
           <TextLink
             label={t('claim.decline')}
-            color="textSecondary"
+            color="text"
             disabled={claim.isLoading || !isOnline}
             className="-my-1 justify-center"
             onPress={() => (needsSignIn ? onSignIn({ hasAccepted: false }) : setIsDeclining(true))}

@@ -30,7 +30,8 @@ export function SendResult({ sentTransfer, contactName }) {
       message={isPending ? message : undefined}
       card={<TransferCard transfer={transfer} statusLabel={t(`status.${transfer.status}`)} />}
       action={
-        isPending && {
+        isPending &&
+        !toPhone && {
           label: t('transfer.shareLink'),
           icon: 'share-outline',
           onPress: () => shareTransfer(transfer),

@@ -112,7 +112,7 @@ test('a claim that someone else made first is explained', async () => {
 test('a user with the wrong number can sign out and keep the claim', async () => {
   await openClaim({ viewerRole: 'other', toPhoneEnding: '567' });
 
-  await pressButton('Sign out to change number');
+  await pressButton('Sign out and switch account');
 
   expect(await screen.findByText('The number ending in 567')).toBeVisible();
 });

@@ -16,17 +16,22 @@ export const attendantApi = api.injectEndpoints({
       query: () => buildPost('/attendant/leave'),
       invalidatesTags: ['Me'],
     }),
+    // Its argument, the station's id, is only the cache key.
     getStock: build.query({
       query: () => ({ url: '/attendant/stock' }),
       providesTags: ['Station'],
       keepUnusedDataFor: Infinity,
     }),
     updateStock: build.mutation({
-      query: (body) => ({ url: '/attendant/stock', method: 'PUT', body }),
+      query: ({ grade, inStock }) => ({
+        url: '/attendant/stock',
+        method: 'PUT',
+        body: { grade, inStock },
+      }),
       invalidatesTags: ['Station'],
-      onQueryStarted({ grade, inStock }, { dispatch, queryFulfilled }) {
+      onQueryStarted({ stationId, grade, inStock }, { dispatch, queryFulfilled }) {
         const optimisticUpdate = dispatch(
-          attendantApi.util.updateQueryData('getStock', undefined, ({ grades }) => ({
+          attendantApi.util.updateQueryData('getStock', stationId, ({ grades }) => ({
             grades: inStock ? [...grades, grade] : grades.filter((other) => other !== grade),
           })),
         );
