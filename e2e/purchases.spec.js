@@ -1,4 +1,4 @@
-import { expect, FAKE_SERVICES_URL, test } from './support';
+import { emulatePhone, expect, FAKE_SERVICES_URL, PHONES, test } from './support';
 import { clickButton, payByWallet, readOmariCode, startPayment, WALLETS } from './support/payments';
 
 const SUCCESS_TITLE = 'Your pass is ready';
@@ -86,4 +86,14 @@ test('a card that paid on the bank form is preselected for the next purchase', a
   await page.goto('/');
   await page.getByRole('tab', { name: 'Buy' }).click();
   await expect(page.getByRole('radio', { name: 'Visa ending 1111' })).toBeChecked();
+});
+
+test("on a small phone, Buy's footer leads to the payment methods", async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await emulatePhone(page, PHONES.small);
+  await page.getByRole('tab', { name: 'Buy' }).click();
+
+  await clickButton(page, 'Show all ways to pay');
+
+  await expect(page.getByRole('radio', { name: /InnBucks/ })).toBeInViewport();
 });

@@ -147,5 +147,5 @@ test('a 1,000 L pass and full storage', async ({ openSignedInApp }) => {
     };
   });
   await clickButton(page, 'Confirm 999.5 L');
-  await captureWhenVisible(page, /use its storage/, 'record-storage-error');
+  await captureWhenVisible(page, /Nothing was recorded/, 'record-storage-error');
 });

@@ -70,6 +70,7 @@ test('passkeys', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'No passkeys yet', 'passkeys-empty');
   await clickButton(page, 'Add a passkey');
   await captureWhenVisible(page, 'Pixel 8', 'passkeys');
+  await expect(page.getByRole('status')).toBeHidden();
   await clickButton(page, 'Add a passkey');
   await captureWhenVisible(page, /couldn't create a passkey/, 'passkeys-error');
 });

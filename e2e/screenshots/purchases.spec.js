@@ -142,7 +142,7 @@ test('with a debt', async ({ openSignedInApp }) => {
   }));
   await page.goto('/');
   await openBuy(page);
-  await captureWhenVisible(page, 'Goes to the fuel you owe', 'buy-debt');
+  await captureWhenVisible(page, 'Repays fuel you owe', 'buy-debt');
   await payByWallet(page, 'EcoCash', WALLETS.approves);
   await captureWhenVisible(page, /repaid the fuel/, 'payment-success-debt');
 });

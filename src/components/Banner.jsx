@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { tones } from '../constants/theme';
 import { useTheme } from '../features/Theme/ThemeScope';
@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
+const MAX_FONT_SCALE_FOR_INLINE_ACTION = 1.3;
 const DEFAULT_ICONS = {
   accent: 'checkmark-circle',
   warning: 'warning-outline',
@@ -26,6 +27,7 @@ export function Banner({
 }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isTextLarge = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_INLINE_ACTION;
   useAnnouncement([title, message].filter(Boolean).join(' '));
 
   return (
@@ -36,7 +38,11 @@ export function Banner({
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <Text variant="secondary" color={foreground} className="shrink grow basis-[55%]">
+        <Text
+          variant="secondary"
+          color={foreground}
+          className={`shrink grow ${isTextLarge ? 'basis-full' : 'basis-[55%]'}`}
+        >
           {Boolean(title) && (
             <Text variant="secondaryBold" color={foreground}>
               {title}{' '}

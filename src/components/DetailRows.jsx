@@ -15,11 +15,11 @@ export function DetailRows({ rows, isOutlined = false, children }) {
       {rows.filter(Boolean).map(({ label, value, isTotal }, index) => (
         <Fragment key={label}>
           {index > 0 && <DashedRule />}
-          <View className="flex-row flex-wrap items-center gap-x-4 py-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-4 py-3">
             <Text color="textSecondary" className="max-w-full">
               {label}
             </Text>
-            <Text variant={isTotal ? 'heading' : 'bodyBold'} className="max-w-full grow text-right">
+            <Text variant={isTotal ? 'heading' : 'bodyBold'} className="max-w-full">
               {value}
             </Text>
           </View>

@@ -33,8 +33,12 @@ function useBodyProps(onRefresh, gap = spacing.gap) {
   };
 }
 
-function ScrollBody({ onRefresh, children }) {
-  return <ScrollView {...useBodyProps(onRefresh)}>{children}</ScrollView>;
+function ScrollBody({ ref, onRefresh, children }) {
+  return (
+    <ScrollView ref={ref} {...useBodyProps(onRefresh)}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /**
@@ -76,6 +80,7 @@ export function Screen({
   onBack,
   action,
   isScrollable = true,
+  scrollRef,
   onRefresh,
   footer,
   children,
@@ -119,7 +124,9 @@ export function Screen({
           )}
           <BodyInsetContext value={footer ? 0 : bottomInset}>
             {isScrollable ? (
-              <ScrollBody onRefresh={onRefresh}>{children}</ScrollBody>
+              <ScrollBody ref={scrollRef} onRefresh={onRefresh}>
+                {children}
+              </ScrollBody>
             ) : (
               <View className="flex-1">{children}</View>
             )}

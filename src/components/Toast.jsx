@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -55,5 +55,9 @@ export function showToast({ type = 'success', title, message }) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + TOP_OFFSET} />;
+  // A header grows about half as much as its text.
+  const headerScale = (1 + useWindowDimensions().fontScale) / 2;
+  return (
+    <Toast config={toastConfig} topOffset={insets.top + TOP_OFFSET * Math.max(headerScale, 1)} />
+  );
 }

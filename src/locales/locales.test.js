@@ -64,7 +64,7 @@ describe('without Intl.PluralRules, as on Hermes', () => {
   test.each([
     ['en', ['1 gift', '2 gifts']],
     ['sn', ['Chipo 1', 'Zvipo 2']],
-    ['nd', ['Isipho esi-1', 'Izipho ezi-2']],
+    ['nd', ['Isipho esi-\u20601', 'Izipho ezi-\u20602']],
   ])('%s selects the singular and the plural', async (language, expectedTexts) => {
     const t = await createInstance().init({ ...i18n.options, lng: language });
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 from django.contrib.admin.models import LogEntry
 
-from tests.back_office.helpers import get_form_errors, run_operation
+from tests.back_office.helpers import build_operation_url, get_form_errors, read_page, run_operation
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -14,6 +14,7 @@ from tests.helpers import (
 )
 from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.credits.services import get_credit_balance
+from zadza.passes.codes import request_new_code
 from zadza.passes.models import Debt
 from zadza.purchases.models import Purchase
 from zadza.redemptions.conflicts import resolve_conflict
@@ -79,6 +80,15 @@ def test_only_a_charge_takes_a_conflicts_litres_from_the_owner(
 
     assert reload(conflict).resolution == resolution
     assert reload(fuel_pass).remaining_litres == remaining_litres
+
+
+def test_resolving_a_refused_fill_shows_why_its_code_changed(finance, attendant, user, fuel_pass):
+    request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
+    sync(attendant, build_sync_item(fuel_pass.short_code, "5", mode="online"))
+
+    page = read_page(finance, build_operation_url(Redemption.objects.get(), "resolve"))
+
+    assert "The owner asked for a new code" in page
 
 
 def test_paying_for_an_unreadable_code_needs_a_grade(finance, attendant):

@@ -196,6 +196,12 @@ def test_the_dashboard_counts_a_carried_total_once(negative_statement, close_wee
     assert (unpaid.value, unpaid.detail) == (1, "$24.00 to pay")
 
 
+def test_the_dashboard_shows_a_negative_total_apart(negative_statement):
+    page = read_page(create_operator_client(ADMINISTRATOR), "/admin/")
+
+    assert "$0.00 to pay, $16.00 owed to Zadza" in page
+
+
 def test_the_mail_of_a_repaid_total_asks_for_nothing(negative_statement, mark_paid, mailoutbox):
     mark_paid(negative_statement, "RTGS-2")
 

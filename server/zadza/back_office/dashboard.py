@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, F, Sum
+from django.db.models import Count, F, Q, Sum
 from django.utils import timezone
 
 from zadza.audits.models import LedgerAudit
@@ -66,11 +66,17 @@ def _build_payment_indicator() -> Indicator:
 
 
 def _build_statement_indicator() -> Indicator:
-    totals = Statement.objects.filter(IS_AWAITING_PAYMENT).aggregate(
-        count=Count("*"), amount_due=Sum(F("amount") + F("brought_forward_amount"), default=ZERO)
+    statements = Statement.objects.filter(IS_AWAITING_PAYMENT).annotate(
+        balance=F("amount") + F("brought_forward_amount")
     )
-    amount_due = totals["amount_due"]
-    detail = f"{format_amount(abs(amount_due))} {'owed to Zadza' if amount_due < 0 else 'to pay'}"
+    totals = statements.aggregate(
+        count=Count("*"),
+        payable=Sum("balance", filter=Q(balance__gt=0), default=ZERO),
+        receivable=Sum("balance", filter=Q(balance__lt=0), default=ZERO),
+    )
+    detail = f"{format_amount(totals['payable'])} to pay"
+    if totals["receivable"]:
+        detail += f", {format_amount(-totals['receivable'])} owed to Zadza"
     url = build_list_url(Statement, state="unpaid")
     return Indicator("Unpaid statements", totals["count"], detail, url, needs_attention=False)
 

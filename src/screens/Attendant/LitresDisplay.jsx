@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text, TextLink } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortScreen';
-import { formatLitres } from '../../utils/litres';
+import { formatLitres, MIN_DECILITRES } from '../../utils/litres';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
 // Larger text would push an error behind the keypad.
@@ -17,6 +17,9 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
   const { mode, availableDecilitres } = pass;
   // Offline, the device knows the pass's limit but not its balance.
   const isBalanceShown = mode === 'online' && decilitres > 0;
+  const remainder = availableDecilitres - decilitres;
+  const remainderKey =
+    remainder > 0 && remainder < MIN_DECILITRES ? 'record.credited' : 'record.left';
   useAnnouncement(errorText || (text && `${text} ${t('litres.unit')}`));
 
   return (
@@ -50,7 +53,7 @@ export function LitresDisplay({ text, decilitres, pass, errorText, onUseAll }) {
           <>
             {isBalanceShown && (
               <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {t('record.left', { litres: formatLitres(availableDecilitres - decilitres) })} ·
+                {t(remainderKey, { litres: formatLitres(remainder) })} ·
               </Text>
             )}
             <TextLink

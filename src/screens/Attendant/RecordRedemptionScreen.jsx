@@ -13,10 +13,11 @@ import { formatLitres, toLitresInput } from '../../utils/litres';
 import { Keypad } from './Keypad';
 import { LitresDisplay } from './LitresDisplay';
 import { RedemptionResult } from './RedemptionResult';
+import { Refusal } from './RefusalScreen';
 import { RefusedRedemptionDialog } from './RefusedRedemptionDialog';
 import { VerifiedPassCard } from './VerifiedPassCard';
 
-function RedemptionForm({ id, pass, onRecorded }) {
+function RedemptionForm({ id, pass, onFinished }) {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
   const { haptics } = useDevice();
@@ -35,14 +36,9 @@ function RedemptionForm({ id, pass, onRecorded }) {
       setError(result.error);
       setRefusal(result.refusal);
     } else {
-      onRecorded(result);
+      onFinished(result);
     }
   });
-
-  function dismissRefusal() {
-    setError(refusal);
-    setRefusal(null);
-  }
 
   function changeText(update) {
     if (!isSaving) {
@@ -90,7 +86,7 @@ function RedemptionForm({ id, pass, onRecorded }) {
           refusal={refusal}
           decilitres={decilitres}
           onReport={() => submitRedemption({ wasRefused: true })}
-          onCancel={dismissRefusal}
+          onCancel={() => onFinished({ refusal })}
         />
       )}
       <DiscardGuard
@@ -112,6 +108,9 @@ export function RecordRedemptionScreen({ navigation, route }) {
   const [id] = useState(() => system.createUuid());
   const [result, setResult] = useState(null);
 
+  if (result?.refusal) {
+    return <Refusal error={result.refusal} onDone={navigation.goBack} />;
+  }
   return result ? (
     <RedemptionResult
       id={id}
@@ -119,6 +118,6 @@ export function RecordRedemptionScreen({ navigation, route }) {
       onDone={navigation.goBack}
     />
   ) : (
-    <RedemptionForm id={id} pass={route.params.pass} onRecorded={setResult} />
+    <RedemptionForm id={id} pass={route.params.pass} onFinished={setResult} />
   );
 }

@@ -14,8 +14,7 @@ const CONNECTION_CODES = [
   'offline_short_code',
 ];
 
-export function RefusalScreen({ navigation, route }) {
-  const { error } = route.params;
+export function Refusal({ error, onDone }) {
   const { t } = useTranslation('attendant');
   const { haptics } = useDevice();
   const message = getErrorText(error);
@@ -29,7 +28,7 @@ export function RefusalScreen({ navigation, route }) {
   return (
     <Screen
       frame="dark"
-      footer={<Button label={t('refusal.scanAgain')} icon="scan" onPress={navigation.goBack} />}
+      footer={<Button label={t('refusal.scanAgain')} icon="scan" onPress={onDone} />}
     >
       <EmptyState
         icon={needsConnection ? 'cloud-offline-outline' : 'hand-left-outline'}
@@ -39,4 +38,8 @@ export function RefusalScreen({ navigation, route }) {
       />
     </Screen>
   );
+}
+
+export function RefusalScreen({ navigation, route }) {
+  return <Refusal error={route.params.error} onDone={navigation.goBack} />;
 }

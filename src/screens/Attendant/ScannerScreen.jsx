@@ -22,7 +22,7 @@ import { CameraDenied } from './CameraDenied';
 import { QueueBanner } from './QueueBanner';
 import { Viewfinder } from './Viewfinder';
 
-function OfflineStatus() {
+function OfflineStatus({ canScan }) {
   const { t } = useTranslation('attendant');
   const isReady = useSelector(selectOfflineSettings) !== null;
   const count = useUnsyncedRedemptionCount();
@@ -40,7 +40,7 @@ function OfflineStatus() {
       <Banner
         icon="cloud-offline-outline"
         title={t('scanner.offlineTitle')}
-        message={t(isReady ? 'scanner.offlineMessage' : 'scanner.notReadyMessage')}
+        message={isReady ? canScan && t('scanner.offlineMessage') : t('scanner.notReadyMessage')}
         trailing={queueBadge}
       />
     </ThemeScope>
@@ -80,6 +80,7 @@ export function ScannerScreen({ navigation }) {
   const isLocked = useSelector(selectIsLocked);
   const conflictCount = useSelector(selectUnseenConflictCount);
   const [permission, enableCamera] = useCameraPermission();
+  const isCameraOff = permission !== null && permission.status !== 'granted';
   // A short screen fits the viewfinder with a banner or with the summary, which the menu repeats.
   const isSummaryHidden = useIsShortScreen() && (!isOnline || conflictCount > 0);
   const openShift = () => navigation.navigate('Shift');
@@ -113,7 +114,7 @@ export function ScannerScreen({ navigation }) {
         />
       }
     >
-      {isOnline ? <QueueBanner /> : <OfflineStatus />}
+      {isOnline ? <QueueBanner /> : <OfflineStatus canScan={!isCameraOff} />}
       {conflictCount > 0 && (
         <Banner
           tone="danger"
@@ -122,7 +123,7 @@ export function ScannerScreen({ navigation }) {
           onAction={openShift}
         />
       )}
-      {permission && permission.status !== 'granted' ? (
+      {isCameraOff ? (
         <CameraDenied canAskAgain={permission.canAskAgain} onEnable={enableCamera} />
       ) : (
         <Viewfinder

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWithError } from '../../../dev/api/responses';
-import { TOKEN } from '../../../dev/testing/attendant';
+import { buildStationData, TOKEN } from '../../../dev/testing/attendant';
 import { openScanner, pressButton, scanFrames } from '../../../dev/testing/attendantScreens';
 import { apiServer } from '../../../dev/testing/renderApp';
 
@@ -28,12 +28,13 @@ async function confirmAfterPassChanged() {
   return app;
 }
 
-test("the server's refusal keeps the form open with its reason", async () => {
+test("a refusal before dispensing ends the form with the server's reason", async () => {
   await confirmAfterPassChanged();
 
-  await pressButton('No, go back');
+  await pressButton('No, not yet');
 
-  expect(await screen.findByText(/This code was replaced/)).toBeVisible();
+  await screen.findByText("Don't dispense");
+  expect(screen.getByText(/This code was replaced/)).toBeVisible();
 });
 
 test('a refused fill that was dispensed reaches the server as a conflict', async () => {
@@ -85,4 +86,15 @@ test('leaving the form returns to the scanner', async () => {
   await pressButton('Leave');
 
   await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
+});
+
+test('a remainder under 1 L is shown as credit', async () => {
+  const { device } = await openScanner({
+    data: buildStationData({ pass: { remainingLitres: '8.5' } }),
+  });
+  await scanFrames(device, TOKEN);
+
+  await pressButton('8');
+
+  expect(await screen.findByText(/0.5 L becomes credit/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
@@ -37,6 +38,8 @@ export function BuyScreen({ route }) {
   const data = unconfirmedOrder.data ?? query.data;
   const isOnSale = data?.prices.some(({ onSale }) => onSale);
   const order = isOnSale ? resolveOrder(draft, data) : null;
+  const scrollRef = useRef(null);
+  const paymentOptionsTopRef = useRef(0);
 
   function changeDraft(changes) {
     unconfirmedOrder.releaseData();
@@ -49,12 +52,14 @@ export function BuyScreen({ route }) {
   return (
     <Screen
       title={t('buy.title')}
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
       footer={
         order && (
           <BuyFooter
             order={order}
             isOutcomeUnknown={Boolean(unconfirmedOrder.data)}
+            onChangeMethod={() => scrollRef.current.scrollTo({ y: paymentOptionsTopRef.current })}
             onSubmit={keepGrade}
             onFailure={(error) =>
               isOutcomeUnknown(error)
@@ -82,12 +87,19 @@ export function BuyScreen({ route }) {
                   errorKey={order.litresErrorKey}
                   onChange={(litresText) => changeDraft({ litresText })}
                 />
-                <PaymentOptions
-                  order={order}
-                  draft={draft}
-                  creditBalance={user.creditBalance}
-                  onChange={changeDraft}
-                />
+                <View
+                  className="gap-3"
+                  onLayout={({ nativeEvent }) =>
+                    (paymentOptionsTopRef.current = nativeEvent.layout.y)
+                  }
+                >
+                  <PaymentOptions
+                    order={order}
+                    draft={draft}
+                    creditBalance={user.creditBalance}
+                    onChange={changeDraft}
+                  />
+                </View>
               </>
             ) : (
               <EmptyState

@@ -36,7 +36,7 @@ export function CodeStep({ purchase }) {
       footer={<Button label={t('code.openApp')} icon="open-outline" onPress={openInnBucks} />}
     >
       <Card className="items-center gap-2">
-        <Text variant="display" selectable>
+        <Text variant="display" selectable style={{ letterSpacing: 2 }}>
           {groupDigits(code)}
         </Text>
         {qrImage && (

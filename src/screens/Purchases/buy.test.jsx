@@ -26,7 +26,7 @@ test('the total follows the grade and the litres', async () => {
 
 test('an order of the grade owed says how much repays the debt', async () => {
   await renderBuy({ user: buildUser({ debts: [{ grade: 'unleaded', litres: '7.5' }] }) });
-  await screen.findByText('Goes to the fuel you owe');
+  await screen.findByText('Repays fuel you owe');
 
   expect(screen.getByText('7.5 L')).toBeVisible();
 });
@@ -152,7 +152,7 @@ test('the default wallet and its number are preselected', async () => {
   await renderBuy({ savedMethods: [buildSavedMethod(wallet)] });
 
   expect(await findRadio("O'Mari")).toBeChecked();
-  expect(screen.getAllByText('078 123 4567')[0]).toBeVisible();
+  expect(screen.getByText('078 123 4567')).toBeVisible();
 });
 
 test('Pay is disabled offline', async () => {

@@ -12,7 +12,7 @@ export function StationSearch({ value, onChange }) {
 
   return (
     <View
-      className="mx-5 min-h-14 flex-row items-center gap-2.5 rounded-full border border-divider bg-surface pl-4 pr-1"
+      className="mx-5 min-h-14 flex-row items-center gap-2.5 rounded-full border border-border bg-surface pl-4 pr-1"
       style={shadows.raised}
     >
       <Icon name="search" color="textSecondary" />

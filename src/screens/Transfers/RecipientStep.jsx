@@ -38,7 +38,6 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
       title={t('send.recipientTitle')}
       footer={<Button label={t('continue')} requiresConnection onPress={submitPhone} />}
     >
-      <SavedRecipients onPick={selectRecipient} />
       <PhoneField
         label={t('send.phone')}
         hint={t('send.phoneHint')}
@@ -48,6 +47,7 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
         onChange={changePhoneInput}
         onSubmitEditing={submitPhone}
       />
+      <SavedRecipients onPick={selectRecipient} />
       <ContactPicker onPick={selectRecipient} />
       <ListCard>
         <ListRow

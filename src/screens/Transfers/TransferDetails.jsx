@@ -34,6 +34,7 @@ export function TransferDetails({ transfer, contactName }) {
       <DetailRows
         rows={[
           toPhone && { label: t('labels.to'), value: contactName || formatPhone(toPhone) },
+          contactName && { label: t('send.number'), value: formatPhone(toPhone) },
           { label: t('labels.sent'), value: formatDateTime(createdAt) },
           {
             label: t(status === 'pending' ? 'labels.claimBy' : `status.${status}`),

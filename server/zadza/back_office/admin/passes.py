@@ -73,7 +73,7 @@ class PassAdmin(ReadOnlyAdmin):
         title="Refund pass",
         icon="undo",
         permission="passes.refund_fuelpass",
-        explanation="The pass stops working, and what its remaining litres cost goes to the "
+        explanation="The pass stops working, and the cost of its remaining litres goes to the "
         "owner’s credit. This can’t be undone.",
         is_available=lambda fuel_pass: fuel_pass.is_usable,
     )

@@ -18,11 +18,12 @@ from zadza.back_office.presentation import (
     render_link,
 )
 from zadza.common.choices import Grade
-from zadza.passes.models import FuelPass
+from zadza.passes.models import CodeRevocation, FuelPass, RevocationReason
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import (
     IS_OPEN_CONFLICT,
     IS_PAYABLE,
+    ConflictReason,
     Redemption,
     RedemptionStatus,
     Resolution,
@@ -35,6 +36,13 @@ UNCHARGED_CHOICES = [
     (Resolution.WRITTEN_OFF, "Write it off and pay the station"),
     (Resolution.DECLINED, "Decline to pay the station"),
 ]
+REVOCATION_LABELS: dict[str, str] = {
+    RevocationReason.CLOSED: "The pass was closed",
+    RevocationReason.DRIVER_CHANGE: "Its driver changed",
+    RevocationReason.OWNER_REQUEST: "The owner asked for a new code",
+    RevocationReason.SUSPENSION: "Zadza suspended the owner",
+    RevocationReason.TRANSFER: "The owner sent the pass",
+}
 
 
 class ResolutionForm(ReasonForm):
@@ -89,6 +97,8 @@ class RedemptionAdmin(ReadOnlyAdmin):
         facts: Facts = {"Status": render_redemption_status(redemption)}
         if redemption.conflict_reason:
             facts["Conflict"] = redemption.get_conflict_reason_display()
+        if redemption.conflict_reason == ConflictReason.REFUSED_ONLINE:
+            facts |= _list_revocation_facts(redemption)
         return {
             **facts,
             "Fuel": str(redemption),
@@ -134,6 +144,18 @@ class RedemptionAdmin(ReadOnlyAdmin):
     def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         reverse_redemption(redemption.id)
         return "The fill is reversed."
+
+
+def _list_revocation_facts(redemption: Redemption) -> Facts:
+    """The time tells a code that was replaced during the fill from one that was already stolen."""
+    revocations = CodeRevocation.objects.filter(
+        fuel_pass=redemption.fuel_pass, owner=redemption.owner, revoked_at__lte=redemption.synced_at
+    )
+    revocation = revocations.order_by("revoked_at").last()
+    if revocation is None:
+        return {}
+    label = REVOCATION_LABELS[revocation.reason]
+    return {"Last code change": f"{label}, {format_time(revocation.revoked_at)}"}
 
 
 def _build_statement_table(redemption: Redemption) -> Table:

@@ -58,7 +58,9 @@ def _format_mailing(statement: Statement) -> str:
 def _render_payment_status(statement: Statement) -> str:
     if statement.carried_to_id:
         return render_status("Carried forward")
-    return render_status("Paid" if statement.paid_at else "Unpaid")
+    if statement.paid_at:
+        return render_status("Paid")
+    return render_status("Station owes" if statement.amount_due < 0 else "Unpaid")
 
 
 @admin.register(Statement)

@@ -6,7 +6,7 @@
   gap: 8px;
   margin: 0 12px 10px;
   padding: 0 12px;
-  border: 1px solid var(--line);
+  border: 1px solid var(--border);
   border-radius: 999px;
   background: var(--surface);
   color: var(--text-secondary);
