@@ -18,7 +18,7 @@ export const i18n = createInstance();
 // Hermes has no Intl.PluralRules. Without it i18next selects `_one` for 1 and `_other` otherwise,
 // which is the rule of all three languages, so there is no polyfill.
 i18n.use(initReactI18next).init({
-  resources: { en, sn, nd: joinPrefixes(nd) },
+  resources: { en, sn: joinPrefixes(sn), nd: joinPrefixes(nd) },
   lng: 'en',
   fallbackLng: 'en',
   ns: NAMESPACES,
