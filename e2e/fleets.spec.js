@@ -79,9 +79,7 @@ test('40 drivers get 20 L each, one fills from the SMS, and revocation stops the
     await clickButton(owner, /Take back/);
     await clickButton(owner, 'Yes, take back');
 
-    await expect(
-      findVisibleText(owner, /The other 12\sL is no longer with a driver/),
-    ).toBeVisible();
+    await expect(findVisibleText(owner, /The other 12\sL was taken back/)).toBeVisible();
   });
 
   await test.step('the old code fails', async () => {

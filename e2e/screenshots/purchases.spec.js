@@ -132,6 +132,17 @@ test('success', async ({ openSignedInApp }) => {
   await captureScreen(page, 'payment-success');
 });
 
+test('payment methods in view', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await openBuy(page);
+  await page.getByRole('radio', { name: /Bank card/ }).waitFor();
+  // Each variant has another layout, so the page scrolls after every change of it.
+  await page.getByRole('radio', { name: /EcoCash/ }).evaluate((row) => {
+    new ResizeObserver(() => row.scrollIntoView()).observe(row);
+  });
+  await captureScreen(page, 'buy-methods');
+});
+
 test('with a debt', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   const debts = [{ grade: 'unleaded', litres: '7.5' }];

@@ -55,7 +55,7 @@ export function Banner({
             label={actionLabel}
             onPress={onAction}
             color={tone === 'neutral' ? 'accent' : foreground}
-            className="-my-2 max-w-full"
+            className={`max-w-full ${isTextLarge ? 'ml-auto' : '-my-2'}`}
           />
         )}
         {trailing}

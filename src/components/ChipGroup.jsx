@@ -37,7 +37,7 @@ export function ChipGroup({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2 px-5"
+        contentContainerClassName="grow gap-1.5 px-5"
       >
         {chips}
       </ScrollView>

@@ -8,7 +8,10 @@ import { IconCircle } from './IconCircle';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
-/** It cannot be dismissed while a promise from `onConfirm` is pending. The caller closes it. */
+/**
+ * It cannot be dismissed while a promise from `onConfirm` is pending, and with `requiresAnswer`
+ * only its buttons dismiss it. The caller closes it.
+ */
 export function ConfirmDialog({
   isVisible,
   title,
@@ -16,6 +19,7 @@ export function ConfirmDialog({
   icon = 'help-outline',
   isDestructive = false,
   tone = isDestructive ? 'danger' : 'accent',
+  requiresAnswer = false,
   confirmLabel,
   cancelLabel,
   requiresConnection = false,
@@ -32,7 +36,7 @@ export function ConfirmDialog({
     <ModalFrame
       label={title}
       isVisible={isVisible}
-      onClose={cancel}
+      onClose={() => !requiresAnswer && cancel()}
       className="items-center justify-center px-5 pb-8"
     >
       <View className="w-full max-w-sm shrink rounded-sheet bg-surface">

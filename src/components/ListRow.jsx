@@ -66,7 +66,11 @@ export function ListRow({
         {trailing}
       </View>
       {control === 'chevron' && <Icon name="chevron-forward" size={20} color="textSecondary" />}
-      {isSelectable && <SelectionMark type={control} isChecked={isChecked} />}
+      {isSelectable && (
+        <View className={disabled ? 'opacity-40' : 'opacity-100'}>
+          <SelectionMark type={control} isChecked={isChecked} />
+        </View>
+      )}
     </>
   );
 

@@ -38,7 +38,11 @@ function CardFace({ pass, texts, isSelected }) {
   const remainingDecilitres = toDecilitres(pass.remainingLitres);
 
   return (
-    <GradeSurface grade={pass.grade} isClosed={isClosed} className="gap-1 rounded-card px-4 py-3.5">
+    <GradeSurface
+      grade={pass.grade}
+      isClosed={isClosed}
+      className="gap-1 rounded-card border border-onCharcoalTint px-[15px] py-[13px]"
+    >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Icon name="water" size={18} style={{ color: accent }} />
         <Text variant="section" className="grow" style={{ color: accent }}>

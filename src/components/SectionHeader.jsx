@@ -10,7 +10,14 @@ export function SectionHeader({ title, actionLabel, onAction }) {
       <Text role="heading" variant="section" className="shrink py-2">
         {title}
       </Text>
-      {actionLabel && <TextLink label={actionLabel} onPress={onAction} className="justify-end" />}
+      {actionLabel && (
+        <TextLink
+          label={actionLabel}
+          onPress={onAction}
+          maxFontSizeMultiplier={1.3}
+          className="ml-auto justify-end"
+        />
+      )}
     </View>
   );
 }

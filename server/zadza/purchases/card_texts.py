@@ -87,7 +87,7 @@ CREDITED_NOTICE = Notice(
     TranslatedText(
         en="Your payment arrived late or didn’t match the order, so it didn’t buy a pass.",
         sn="Mari yako yanonoka kusvika kana kuti haina kuenderana neodha, saka haina kutenga pasi.",
-        nd="Imbadalo yakho iphuzile ukufika kumbe kayihambelananga le-oda, "
+        nd="Imbadalo yakho iphuzile ukufika kumbe kayihambelananga le-\u2060oda, "
         "ngakho kayithenganga ipasi.",
     ),
 )

@@ -11,6 +11,7 @@ export function RefusedRedemptionDialog({ refusal, decilitres, onReport, onCance
   return (
     <ConfirmDialog
       isVisible
+      requiresAnswer
       icon="water-outline"
       tone="warning"
       title={t('refused.title', { litres: formatLitres(decilitres) })}

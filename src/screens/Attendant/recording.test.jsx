@@ -37,6 +37,15 @@ test("a refusal before dispensing ends the form with the server's reason", async
   expect(screen.getByText(/This code was replaced/)).toBeVisible();
 });
 
+test("Android's back button does not answer whether a refused fill was dispensed", async () => {
+  await confirmAfterPassChanged();
+  const reportButton = await screen.findByRole('button', { name: 'Yes, report it' });
+
+  fireEvent(reportButton, 'requestClose');
+
+  expect(screen.getByRole('button', { name: 'Yes, report it' })).toBeVisible();
+});
+
 test('a refused fill that was dispensed reaches the server as a conflict', async () => {
   const { database } = await confirmAfterPassChanged();
 

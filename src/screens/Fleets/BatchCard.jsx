@@ -12,7 +12,11 @@ export function BatchCard({ batch: { kind, grade, litres, recipientCount } }) {
   const accentStyle = { color: gradeColors[grade].accent };
 
   return (
-    <GradeSurface accessible grade={grade} className="gap-1 rounded-card px-4 py-3.5">
+    <GradeSurface
+      accessible
+      grade={grade}
+      className="gap-1 rounded-card border border-onCharcoalTint px-4 py-3.5"
+    >
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Icon name="water" size={18} style={accentStyle} />
         <Text variant="section" className="grow" style={accentStyle}>

@@ -73,5 +73,5 @@ test('a pass that is taken back is no longer left with the driver', async () => 
 
   await user.press(await findButton('Yes, take back'));
 
-  expect(await screen.findByText(/The other 12 L is no longer with a driver/)).toBeVisible();
+  expect(await screen.findByText(/The other 12 L was taken back/)).toBeVisible();
 });

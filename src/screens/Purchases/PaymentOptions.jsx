@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner, Icon, ListCard, ListRow, SectionHeader, TextLink } from '../../components';
 import { isWallet, mayMissPrompt, METHOD_ICONS } from '../../features/Purchases/paymentMethods';
@@ -16,6 +16,7 @@ function MethodRow({ option, isSelected, walletPhone, onSelect, onEditPhone }) {
   const { t } = useTranslation('purchases');
   const hasPhoneLink = isSelected && isWallet(option.method);
   const phone = hasPhoneLink && walletPhone && formatPhone(walletPhone);
+  const isLinkInline = useWindowDimensions().fontScale <= 1;
 
   return (
     <View className="justify-center">
@@ -28,20 +29,20 @@ function MethodRow({ option, isSelected, walletPhone, onSelect, onEditPhone }) {
             color={option.isPaused ? 'textSecondary' : 'text'}
           />
         }
-        trailing={hasPhoneLink && <View className="w-20" />}
+        trailing={hasPhoneLink && isLinkInline && <View className="w-20" />}
         control="radio"
         isChecked={isSelected}
         disabled={option.isPaused}
         style={ROW_STYLE}
         onPress={onSelect}
       />
-      {/* A screen reader cannot reach a button inside a radio, so the link lies over the row. */}
+      {/* A screen reader cannot reach a button inside a radio, so the link is the row's sibling. */}
       {hasPhoneLink && (
         <TextLink
           label={t(phone ? 'wallet.change' : 'wallet.add')}
           aria-label={phone ? t('wallet.changeLabel', { phone }) : t('wallet.addLabel')}
           onPress={onEditPhone}
-          className="absolute right-9 w-20 justify-end"
+          className={isLinkInline ? 'absolute right-9 min-w-20 justify-end' : 'self-start pl-9'}
         />
       )}
     </View>

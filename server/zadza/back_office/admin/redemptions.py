@@ -123,7 +123,7 @@ class RedemptionAdmin(ReadOnlyAdmin):
         icon="gavel",
         permission="redemptions.resolve_redemption",
         explanation="Charging takes the litres from the owner’s passes, now or when they next get "
-        "fuel. A station that is paid has the fill in its next statement.",
+        "fuel. If you pay the station, the fill goes on its next statement.",
         form_class=ResolutionForm,
         is_available=lambda redemption: redemption.is_open_conflict,
     )
