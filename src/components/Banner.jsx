@@ -55,7 +55,7 @@ export function Banner({
             label={actionLabel}
             onPress={onAction}
             color={tone === 'neutral' ? 'accent' : foreground}
-            className={`max-w-full ${isTextLarge ? 'ml-auto' : '-my-2'}`}
+            className={`ml-auto max-w-full ${isTextLarge ? '' : '-my-2'}`}
           />
         )}
         {trailing}

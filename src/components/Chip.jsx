@@ -9,6 +9,7 @@ export function Chip({
   isSelected = false,
   hasMenu = false,
   onPress,
+  textVariant = 'bodyBold',
   maxFontSizeMultiplier,
   className = '',
   ...props
@@ -24,7 +25,7 @@ export function Chip({
       {...props}
     >
       <Text
-        variant="bodyBold"
+        variant={textVariant}
         color={color}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center"

@@ -8,6 +8,7 @@ const MAX_NARROW_FONT_SCALE = 1.3;
 /**
  * One choice among `options`, each `{value, label}`. The chips fill each row and wrap. With
  * `isSingleRow` their text grows less instead, and the row scrolls under the page margins.
+ * `hasTwoColumns` makes an even grid, which has one column with large text.
  */
 export function ChipGroup({
   label,
@@ -19,14 +20,16 @@ export function ChipGroup({
 }) {
   const { fontScale } = useWindowDimensions();
   const isNarrow = isSingleRow || fontScale <= MAX_NARROW_FONT_SCALE;
-  const sizeClass = hasTwoColumns ? 'min-w-[48%] !px-2.5' : `min-w-12 ${isNarrow ? '!px-1.5' : ''}`;
+  const gridClass = isNarrow ? 'basis-2/5 !px-2' : 'basis-full';
+  const rowClass = isNarrow ? 'min-w-12 !px-1.5' : 'min-w-12';
   const chips = options.map((option) => (
     <Chip
       key={option.label}
       label={option.label}
       isSelected={option.value === value}
       maxFontSizeMultiplier={isSingleRow ? MAX_NARROW_FONT_SCALE : undefined}
-      className={`grow ${sizeClass}`}
+      textVariant={hasTwoColumns ? 'secondaryBold' : 'bodyBold'}
+      className={`grow ${hasTwoColumns ? gridClass : rowClass}`}
       onPress={() => onChange(option.value)}
     />
   ));

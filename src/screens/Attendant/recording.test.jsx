@@ -31,7 +31,7 @@ async function confirmAfterPassChanged() {
 test("a refusal before dispensing ends the form with the server's reason", async () => {
   await confirmAfterPassChanged();
 
-  await pressButton('No, not yet');
+  await pressButton('No, nothing dispensed');
 
   await screen.findByText("Don't dispense");
   expect(screen.getByText(/This code was replaced/)).toBeVisible();
