@@ -26,17 +26,17 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
-def reload(instance):
+def reload_instance(instance):
     return type(instance).objects.get(pk=instance.pk)
 
 
 def issue_token(fuel_pass):
     """Return the QR text that the pass's owner would see now."""
-    current_pass = reload(fuel_pass)
+    current_pass = reload_instance(fuel_pass)
     return issue_offline_tokens(current_pass.owner_id, [current_pass])[fuel_pass.id].text
 
 
-def redeem(attendant, pass_code, litres, redemption_id=None):
+def post_redemption(attendant, pass_code, litres, redemption_id=None):
     body = {"id": str(redemption_id or uuid4()), "passCode": pass_code, "litres": str(litres)}
     return create_client(attendant).post("/redemptions", body)
 
@@ -51,7 +51,7 @@ def build_sync_item(pass_code, litres, **overrides):
     }
 
 
-def sync(attendant, *items):
+def sync_redemptions(attendant, *items):
     """Sync `items` and return their results."""
     response = create_client(attendant).post("/redemptions/sync", {"redemptions": items})
     assert response.status_code == 200, response.json()

@@ -10,7 +10,7 @@ from django.db import transaction
 from config.asgi import application
 from tests.activity.sockets import TIMEOUT_SECONDS, open_socket, publish
 from tests.factories import UserFactory
-from tests.helpers import redeem, transactional
+from tests.helpers import post_redemption, transactional
 from zadza.accounts.models import Session
 from zadza.activity.consumers import SESSION_ENDED_CLOSE_CODE, SUBPROTOCOL
 from zadza.notifications.events import EventType, publish_event
@@ -20,7 +20,7 @@ pytestmark = [transactional, pytest.mark.asyncio]
 
 async def test_owner_receives_a_redemption(token, fuel_pass, attendant):
     async with open_socket(token) as socket:
-        response = await sync_to_async(redeem)(attendant, fuel_pass.short_code, 8)
+        response = await sync_to_async(post_redemption)(attendant, fuel_pass.short_code, 8)
 
         assert await socket.receive_json_from(TIMEOUT_SECONDS) == {
             "type": "redemption",

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from tests.activity.factories import EntryFactory
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import build_sync_item, issue_token, redeem, sync
+from tests.helpers import build_sync_item, issue_token, post_redemption, sync_redemptions
 from zadza.passes.sales import refund_pass
 from zadza.redemptions.reversals import reverse_redemption
 
@@ -26,7 +26,7 @@ def test_six_months_end_with_the_requested_one(client):
 
 
 def test_current_month_sums_purchases_and_redemptions(client, fuel_pass, attendant):
-    redeem(attendant, fuel_pass.short_code, "8.5")
+    post_redemption(attendant, fuel_pass.short_code, "8.5")
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "8.5")
 
@@ -53,7 +53,7 @@ def test_month_starts_at_midnight_in_harare(client, user):
 
 
 def test_reversed_redemption_is_not_counted(client, fuel_pass, attendant):
-    reverse_redemption(redeem(attendant, fuel_pass.short_code, 8).json()["id"])
+    reverse_redemption(post_redemption(attendant, fuel_pass.short_code, 8).json()["id"])
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "0.0")
 
@@ -99,8 +99,8 @@ def test_late_payment_does_not_reduce_spending(client, user, fuel_pass):
 
 def test_recovered_debt_counts_as_used_once(client, user, fuel_pass, attendant):
     token = issue_token(fuel_pass)
-    redeem(attendant, fuel_pass.short_code, 20)
-    sync(attendant, build_sync_item(token, 5))
+    post_redemption(attendant, fuel_pass.short_code, 20)
+    sync_redemptions(attendant, build_sync_item(token, 5))
     buy_pass(user, 10)
 
     assert list_totals(client)[-1] == ("48.00", "30.0", "25.0")

@@ -2,7 +2,7 @@ from datetime import date
 from decimal import Decimal
 
 from tests.factories import buy_pass
-from tests.helpers import redeem
+from tests.helpers import post_redemption
 from zadza.accounts.models import Passkey, Session
 from zadza.activity.models import Statement
 from zadza.fleets.batches import BatchRow, send_batch
@@ -29,7 +29,7 @@ def create_path_parameters(owner, attendant):
         "passkey_id": passkey.id,
         "provider": "google",
         "purchase_id": fuel_pass.purchase.id,
-        "redemption_id": redeem(attendant, fuel_pass.short_code, 1).json()["id"],
+        "redemption_id": post_redemption(attendant, fuel_pass.short_code, 1).json()["id"],
         "saved_method_id": SavedPaymentMethod.objects.create(user=owner, method="ecocash").id,
         "session_id": Session.objects.create(user=owner).id,
         "statement_id": Statement.objects.create(user=owner, month=date(2027, 1, 1)).id,

@@ -3,7 +3,7 @@ import time_machine
 from django.utils import timezone
 
 from tests.back_office.helpers import create_operator_client
-from tests.helpers import build_sync_item, issue_token, redeem, sync
+from tests.helpers import build_sync_item, issue_token, post_redemption, sync_redemptions
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.redemptions.models import Redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
@@ -28,13 +28,15 @@ def administrator(db):
 @pytest.fixture
 def redemption(attendant, fuel_pass):
     """8 L of Unleaded from `fuel_pass`."""
-    return Redemption.objects.get(id=redeem(attendant, fuel_pass.short_code, "8").json()["id"])
+    return Redemption.objects.get(
+        id=post_redemption(attendant, fuel_pass.short_code, "8").json()["id"]
+    )
 
 
 @pytest.fixture
 def conflict(attendant, fuel_pass):
     """An open conflict of 25 L on `fuel_pass`, which is over its offline cap."""
-    [result] = sync(attendant, build_sync_item(issue_token(fuel_pass), "25"))
+    [result] = sync_redemptions(attendant, build_sync_item(issue_token(fuel_pass), "25"))
     return Redemption.objects.get(id=result["id"])
 
 

@@ -8,9 +8,9 @@ from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     get_error,
-    redeem,
-    reload,
-    sync,
+    post_redemption,
+    reload_instance,
+    sync_redemptions,
 )
 from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.credits.services import get_credit_balance
@@ -37,7 +37,10 @@ def test_a_refund_credits_the_cost_of_the_unused_litres(support, fuel_pass, rede
 def test_an_operation_needs_a_reason(support, fuel_pass):
     response = run_operation(support, fuel_pass, "refund", reason="  ")
 
-    assert (list(get_form_errors(response)), reload(fuel_pass).status) == (["reason"], "active")
+    assert (list(get_form_errors(response)), reload_instance(fuel_pass).status) == (
+        ["reason"],
+        "active",
+    )
 
 
 def test_an_operation_is_logged_with_its_operator_and_values(finance, conflict):
@@ -67,7 +70,7 @@ def test_a_refusal_is_a_form_error_and_is_not_logged(support, fuel_pass):
 def test_a_reversal_returns_the_litres(support, fuel_pass, redemption):
     run_operation(support, redemption, "reverse")
 
-    assert reload(fuel_pass).remaining_litres == 20
+    assert reload_instance(fuel_pass).remaining_litres == 20
 
 
 @pytest.mark.parametrize(
@@ -78,13 +81,13 @@ def test_only_a_charge_takes_a_conflicts_litres_from_the_owner(
 ):
     run_operation(finance, conflict, "resolve", resolution=resolution)
 
-    assert reload(conflict).resolution == resolution
-    assert reload(fuel_pass).remaining_litres == remaining_litres
+    assert reload_instance(conflict).resolution == resolution
+    assert reload_instance(fuel_pass).remaining_litres == remaining_litres
 
 
 def test_resolving_a_refused_fill_shows_why_its_code_changed(finance, attendant, user, fuel_pass):
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
-    sync(attendant, build_sync_item(fuel_pass.short_code, "5", mode="online"))
+    sync_redemptions(attendant, build_sync_item(fuel_pass.short_code, "5", mode="online"))
 
     page = read_page(finance, build_operation_url(Redemption.objects.get(), "resolve"))
 
@@ -92,7 +95,7 @@ def test_resolving_a_refused_fill_shows_why_its_code_changed(finance, attendant,
 
 
 def test_paying_for_an_unreadable_code_needs_a_grade(finance, attendant):
-    sync(attendant, build_sync_item("unreadable", "5"))
+    sync_redemptions(attendant, build_sync_item("unreadable", "5"))
 
     response = run_operation(finance, Redemption.objects.get(), "resolve", resolution="written_off")
 
@@ -100,12 +103,12 @@ def test_paying_for_an_unreadable_code_needs_a_grade(finance, attendant):
 
 
 def test_the_chosen_grade_prices_an_unreadable_code(finance, attendant):
-    sync(attendant, build_sync_item("unreadable", "5"))
+    sync_redemptions(attendant, build_sync_item("unreadable", "5"))
     conflict = Redemption.objects.get()
 
     run_operation(finance, conflict, "resolve", resolution="written_off", grade="diesel")
 
-    assert reload(conflict).price_per_litre == Decimal("1.52")
+    assert reload_instance(conflict).price_per_litre == Decimal("1.52")
 
 
 def test_a_debt_can_be_written_off(finance, conflict):
@@ -126,7 +129,7 @@ def test_a_suspension_stops_saved_codes(support, fuel_pass, attendant):
     run_operation(support, fuel_pass.owner, "suspend")
     run_operation(support, fuel_pass.owner, "reinstate")
 
-    assert redeem(attendant, fuel_pass.short_code, "5").status_code == 404
+    assert post_redemption(attendant, fuel_pass.short_code, "5").status_code == 404
 
 
 def test_a_reinstated_customer_is_no_longer_suspended(support, user):
@@ -134,13 +137,16 @@ def test_a_reinstated_customer_is_no_longer_suspended(support, user):
 
     run_operation(support, user, "reinstate")
 
-    assert not reload(user).is_suspended
+    assert not reload_instance(user).is_suspended
 
 
 def test_a_removed_attendant_cannot_redeem(support, attendant, fuel_pass):
     run_operation(support, attendant, "remove_from_station")
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, "5")) == (403, "not_attendant")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, "5")) == (
+        403,
+        "not_attendant",
+    )
 
 
 def test_closing_a_review_credits_the_buyer(finance, user):
@@ -150,7 +156,10 @@ def test_closing_a_review_credits_the_buyer(finance, user):
 
     run_operation(finance, purchase, "close_review", credit_amount="$9,50")
 
-    assert (get_credit_balance(user.id), reload(purchase).needs_review) == (Decimal("9.50"), False)
+    assert (get_credit_balance(user.id), reload_instance(purchase).needs_review) == (
+        Decimal("9.50"),
+        False,
+    )
 
 
 def test_support_asks_the_provider_about_a_payment(support, user, provider_server, clock):
@@ -162,13 +171,13 @@ def test_support_asks_the_provider_about_a_payment(support, user, provider_serve
     with run_commit_hooks():
         run_operation(support, purchase, "check_payment")
 
-    assert reload(purchase).status == "paid"
+    assert reload_instance(purchase).status == "paid"
 
 
 def test_finance_marks_a_statement_paid_with_a_reference(finance, statement):
     run_operation(finance, statement, "mark_paid", reference=" RTGS-20481 ")
 
-    statement = reload(statement)
+    statement = reload_instance(statement)
     assert (statement.payment_reference, statement.paid_by) == ("RTGS-20481", finance.operator)
 
 

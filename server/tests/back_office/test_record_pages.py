@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
-from tests.helpers import build_sync_item, sync
+from tests.helpers import build_sync_item, sync_redemptions
 from zadza.back_office.presentation import build_record_url
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import SalesPause
@@ -22,7 +22,7 @@ def test_a_role_that_cannot_edit_a_station_gets_no_form(finance, attendant):
 
 
 def test_an_unreadable_code_offers_no_owner_to_charge(finance, attendant):
-    sync(attendant, build_sync_item("unreadable", "5"))
+    sync_redemptions(attendant, build_sync_item("unreadable", "5"))
 
     page = read_page(finance, build_operation_url(Redemption.objects.get(), "resolve"))
 

@@ -18,8 +18,8 @@ from tests.helpers import (
     assert_ledger_balances,
     create_client,
     get_error,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
     sum_usable_litres,
     transactional,
@@ -67,7 +67,7 @@ def test_earliest_expiry_is_used_first(client, user, recipient, clock):
 
     send_batch(client, {recipient: 20})
 
-    assert reload(later_pass).remaining_litres == 30
+    assert reload_instance(later_pass).remaining_litres == 30
 
 
 def test_sources_are_never_merged(client, user, recipient, clock):
@@ -110,7 +110,11 @@ def test_refusal_of_the_last_row_undoes_the_earlier_rows(client, user, fuel_pass
     response = send_batch(client, create_rows(user, 3, 5))
 
     assert get_error(response) == (429, "driver_sms_limit")
-    assert (reload(fuel_pass).remaining_litres, Batch.objects.count(), outbox) == (20, 0, [])
+    assert (reload_instance(fuel_pass).remaining_litres, Batch.objects.count(), outbox) == (
+        20,
+        0,
+        [],
+    )
 
 
 @pytest.mark.usefixtures("fuel_pass")
@@ -180,7 +184,7 @@ def test_driver_batch_shows_each_status(client, user, attendant):
     batch = send_batch(client, create_rows(user, 3, 5)).json()
     passes = FuelPass.objects.exclude(driver_phone="").order_by("driver_phone")
 
-    redeem(attendant, passes[0].short_code, 5)
+    post_redemption(attendant, passes[0].short_code, 5)
     revoke_pass(client, passes[1])
 
     statuses = [status for _, status in list_outcomes(client, batch["id"])]

@@ -12,10 +12,10 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
-    sync,
+    sync_redemptions,
     transactional,
 )
 from tests.sms import list_sms
@@ -41,14 +41,14 @@ def test_assigning_a_whole_pass_stops_its_earlier_code(client, recipient, fuel_p
 
     send_batch(client, {recipient: 20})
 
-    assert redeem(attendant, fuel_pass.short_code, 5).status_code == 409
-    assert redeem(attendant, token, 5).status_code == 409
+    assert post_redemption(attendant, fuel_pass.short_code, 5).status_code == 409
+    assert post_redemption(attendant, token, 5).status_code == 409
 
 
 def test_reversal_of_the_owners_redemption_never_reaches_the_driver(
     client, recipient, fuel_pass, attendant
 ):
-    redemption = redeem(attendant, fuel_pass.short_code, 8).json()
+    redemption = post_redemption(attendant, fuel_pass.short_code, 8).json()
     send_batch(client, {recipient: 12})
 
     reverse_redemption(redemption["id"])
@@ -74,7 +74,7 @@ def test_pass_cannot_be_split_merged_sent_or_refunded(client, user, driver_pass)
 @transactional
 @pytest.mark.usefixtures("driver_pass")
 def test_sms_alone_is_enough_to_redeem(recipient, attendant):
-    response = redeem(attendant, read_newest_code(recipient.phone), 8)
+    response = post_redemption(attendant, read_newest_code(recipient.phone), 8)
 
     assert response.json()["remainingLitres"] == "12.0"
 
@@ -101,7 +101,7 @@ def test_driver_gets_the_balance_even_if_the_owner_gets_no_receipts(
 ):
     User.objects.update(sms_receipts=False)
 
-    redeem(attendant, driver_pass.short_code, 8)
+    post_redemption(attendant, driver_pass.short_code, 8)
 
     assert list_sms(recipient.phone)[-1] == (
         "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass."
@@ -113,12 +113,15 @@ def test_revocation_stops_the_code_and_the_voucher(client, driver_pass, attendan
 
     revoke_pass(client, driver_pass)
 
-    assert get_error(redeem(attendant, driver_pass.short_code, 5)) == (404, "pass_code_unknown")
-    assert get_error(redeem(attendant, token, 5)) == (409, "pass_code_replaced")
+    assert get_error(post_redemption(attendant, driver_pass.short_code, 5)) == (
+        404,
+        "pass_code_unknown",
+    )
+    assert get_error(post_redemption(attendant, token, 5)) == (409, "pass_code_replaced")
 
 
 def test_revocation_returns_the_remaining_litres(client, driver_pass, attendant):
-    redeem(attendant, driver_pass.short_code, 8)
+    post_redemption(attendant, driver_pass.short_code, 8)
 
     revoke_pass(client, driver_pass)
 
@@ -131,7 +134,7 @@ def test_driver_hears_of_the_revocation_once_and_of_no_later_redemption(
 ):
     revoke_pass(client, driver_pass)
     revoke_pass(client, driver_pass)
-    redeem(attendant, reload(driver_pass).short_code, 5)
+    post_redemption(attendant, reload_instance(driver_pass).short_code, 5)
 
     _, notice = list_sms(recipient.phone)
     assert notice.endswith(f"{driver_pass.short_code[5:]} no longer works.")
@@ -142,12 +145,12 @@ def test_revocation_and_a_redemption_agree_on_who_used_the_litres(
     client, user, driver_pass, attendant
 ):
     run_concurrently(
-        lambda: redeem(attendant, driver_pass.short_code, 8),
+        lambda: post_redemption(attendant, driver_pass.short_code, 8),
         lambda: revoke_pass(create_client(user), driver_pass),
     )
 
     [driver] = client.get("/drivers").json()["results"]
-    assert Decimal(driver["usedLitres"]) + reload(driver_pass).remaining_litres == 20
+    assert Decimal(driver["usedLitres"]) + reload_instance(driver_pass).remaining_litres == 20
     assert_ledger_balances()
 
 
@@ -166,7 +169,7 @@ def test_resend_gives_the_code_that_a_suspension_replaced(
 
     resend_code(client, driver_pass)
 
-    assert redeem(attendant, read_newest_code(recipient.phone), 8).status_code == 201
+    assert post_redemption(attendant, read_newest_code(recipient.phone), 8).status_code == 201
 
 
 def test_revoked_code_is_not_resent(client, driver_pass):
@@ -187,7 +190,7 @@ def test_one_number_gets_ten_codes_in_24_hours(client, driver_pass, clock):
 
 def test_account_deletion_erases_recipients_and_driver_fields(client, user, driver_pass, attendant):
     for fuel_pass in FuelPass.objects.filter_usable():
-        redeem(attendant, fuel_pass.short_code, fuel_pass.remaining_litres)
+        post_redemption(attendant, fuel_pass.short_code, fuel_pass.remaining_litres)
 
     assert client.delete("/me").status_code == 204
 
@@ -199,12 +202,12 @@ def test_debt_takes_the_owners_portion_before_the_drivers(user, client, attendan
     item = build_sync_item(issue_token(buy_pass(user, 50)), 15)
     send_batch(client, {recipient: 20})
 
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
 
     assert list_own_balances(client) == ["15.0"]
 
 
 def test_voucher_used_offline_charges_nobody(attendant, driver_pass):
-    [result] = sync(attendant, build_sync_item(issue_token(driver_pass), 5))
+    [result] = sync_redemptions(attendant, build_sync_item(issue_token(driver_pass), 5))
 
     assert (result["conflictReason"], result["resolution"]) == ("over_offline_cap", "")

@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from tests.factories import UserFactory
 from tests.fleets.helpers import RecipientFactory, count_queries, revoke_pass, send_batch
-from tests.helpers import create_client, redeem, reload
+from tests.helpers import create_client, post_redemption, reload_instance
 from zadza.activity.months import add_months, get_current_month, get_month_start
 from zadza.fleets.models import Recipient
 from zadza.passes.debts import create_debt, recover_debts
@@ -20,7 +20,7 @@ from zadza.redemptions.reversals import reverse_redemption
 @pytest.fixture
 def redemption(driver_pass, attendant):
     """The driver's fill of 8 L."""
-    return redeem(attendant, driver_pass.short_code, 8).json()
+    return post_redemption(attendant, driver_pass.short_code, 8).json()
 
 
 def get_totals(client):
@@ -36,7 +36,7 @@ def read_statement(client, month):
 
 @pytest.mark.usefixtures("redemption")
 def test_totals_add_up_passes_and_redemptions(client, recipient, driver_pass, attendant):
-    redeem(attendant, driver_pass.short_code, 2)
+    post_redemption(attendant, driver_pass.short_code, 2)
     send_batch(client, {recipient: 20})
 
     assert get_totals(client) == (40, 10, 30)
@@ -45,7 +45,7 @@ def test_totals_add_up_passes_and_redemptions(client, recipient, driver_pass, at
 @pytest.mark.usefixtures("redemption")
 def test_redemption_after_revocation_is_not_the_drivers(client, driver_pass, attendant):
     revoke_pass(client, driver_pass)
-    redeem(attendant, reload(driver_pass).short_code, 5)
+    post_redemption(attendant, reload_instance(driver_pass).short_code, 5)
 
     assert get_totals(client) == (20, 8, 0)
 
@@ -64,12 +64,12 @@ def test_reversal_after_revocation_returns_nothing_to_the_driver(client, driver_
 
 
 def test_reversal_revives_no_code_of_a_removed_driver(client, recipient, driver_pass, attendant):
-    last_redemption = redeem(attendant, driver_pass.short_code, 20).json()
+    last_redemption = post_redemption(attendant, driver_pass.short_code, 20).json()
     client.delete(f"/recipients/{recipient.id}")
 
     reverse_redemption(last_redemption["id"])
 
-    assert redeem(attendant, driver_pass.short_code, 5).status_code == 404
+    assert post_redemption(attendant, driver_pass.short_code, 5).status_code == 404
 
 
 @pytest.mark.usefixtures("redemption")
@@ -145,9 +145,9 @@ def test_statement_keeps_a_formula_as_text(client):
 def test_statement_month_ends_at_midnight_in_harare(client, driver_pass, attendant, clock):
     next_month = add_months(get_current_month(), 1)
     clock.move_to(get_month_start(next_month) - timedelta(minutes=1))
-    redeem(attendant, driver_pass.short_code, 3)
+    post_redemption(attendant, driver_pass.short_code, 3)
     clock.shift(timedelta(minutes=2))
-    redeem(attendant, driver_pass.short_code, 4)
+    post_redemption(attendant, driver_pass.short_code, 4)
 
     assert [row["Litres"] for row in read_statement(client, next_month)] == ["4.0"]
 
@@ -161,6 +161,6 @@ def test_query_count_is_constant(client, user, recipient, driver_pass, attendant
 
     others = RecipientFactory.create_batch(5, owner=user)
     send_batch(client, dict.fromkeys([recipient, *others], 2))
-    redeem(attendant, driver_pass.short_code, 1)
+    post_redemption(attendant, driver_pass.short_code, 1)
 
     assert count_queries(client, path.format(id=recipient.id)) == expected_count

@@ -2,7 +2,7 @@ import pytest
 
 from tests.factories import UserFactory
 from tests.fleets.helpers import RecipientFactory, count_queries, list_own_balances, revoke_pass
-from tests.helpers import create_client, get_error, redeem, reload
+from tests.helpers import create_client, get_error, post_redemption, reload_instance
 from zadza.fleets import recipients
 from zadza.fleets.models import Recipient
 
@@ -77,7 +77,7 @@ def test_number_can_change_after_revocation(client, recipient, driver_pass):
 
     edit_recipient(client, recipient, phone="0771234567")
 
-    assert reload(recipient).phone == "+263771234567"
+    assert reload_instance(recipient).phone == "+263771234567"
 
 
 def test_removal_deletes_a_recipient_without_history(client, recipient):
@@ -90,7 +90,10 @@ def test_removal_takes_back_the_drivers_passes(client, recipient, driver_pass, a
     client.delete(f"/recipients/{recipient.id}")
 
     assert list_own_balances(client) == ["20.0", "30.0"]
-    assert get_error(redeem(attendant, driver_pass.short_code, 5)) == (404, "pass_code_unknown")
+    assert get_error(post_redemption(attendant, driver_pass.short_code, 5)) == (
+        404,
+        "pass_code_unknown",
+    )
 
 
 @pytest.mark.usefixtures("driver_pass")

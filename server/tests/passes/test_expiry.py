@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 from tests.factories import buy_pass
-from tests.helpers import assert_ledger_balances, reload, run_concurrently, transactional
+from tests.helpers import assert_ledger_balances, reload_instance, run_concurrently, transactional
 from tests.sms import list_sms
 from zadza.activity.models import ActivityEntry
 from zadza.common import batches
@@ -13,7 +13,10 @@ def test_pass_expires_after_twelve_months(fuel_pass, clock):
 
     expire_passes()
 
-    assert (reload(fuel_pass).status, reload(fuel_pass).remaining_litres) == ("expired", 0)
+    assert (reload_instance(fuel_pass).status, reload_instance(fuel_pass).remaining_litres) == (
+        "expired",
+        0,
+    )
     assert_ledger_balances()
 
 
@@ -22,7 +25,7 @@ def test_pass_does_not_expire_early(fuel_pass, clock):
 
     expire_passes()
 
-    assert reload(fuel_pass).status == "active"
+    assert reload_instance(fuel_pass).status == "active"
 
 
 @transactional

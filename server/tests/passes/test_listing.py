@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from django.utils import timezone
 
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, get_error, issue_token, redeem
+from tests.helpers import create_client, get_error, issue_token, post_redemption
 from zadza.passes import views
 from zadza.passes.token_format import decode_token
 
@@ -20,7 +20,7 @@ def test_pass_lasts_twelve_months(user, clock):
 
 def test_status_filter_separates_current_and_past_passes(user, client, attendant, fuel_pass):
     active_pass = buy_pass(user)
-    redeem(attendant, fuel_pass.short_code, 20)
+    post_redemption(attendant, fuel_pass.short_code, 20)
 
     assert list_ids(client, status="active,pending_transfer") == [str(active_pass.id)]
     assert list_ids(client, status="consumed") == [str(fuel_pass.id)]

@@ -8,8 +8,8 @@ from tests.helpers import (
     assert_ledger_balances,
     create_client,
     get_error,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
     sum_usable_litres,
     transactional,
@@ -30,7 +30,7 @@ def test_split_replaces_the_pass_with_its_portions(client, fuel_pass):
 
     assert [child["remainingLitres"] for child in children] == ["12.5", "7.5"]
     assert [child["parentIds"] for child in children] == [[str(fuel_pass.id)]] * 2
-    assert reload(fuel_pass).status == "split"
+    assert reload_instance(fuel_pass).status == "split"
     assert_ledger_balances()
 
 
@@ -62,7 +62,7 @@ def test_split_loses_no_cent(user, client):
 )
 def test_invalid_portions_change_nothing(client, fuel_pass, portions, expected_code):
     assert split(client, fuel_pass, *portions).json()["code"] == expected_code
-    assert reload(fuel_pass).status == "active"
+    assert reload_instance(fuel_pass).status == "active"
 
 
 def test_another_users_pass_cannot_be_split(fuel_pass):
@@ -75,7 +75,10 @@ def test_merge_adds_litres_and_cost(user, client, fuel_pass):
     body = merge(client, fuel_pass, other_pass).json()
 
     assert (body["remainingLitres"], body["remainingCost"]) == ("35.0", "56.00")
-    assert (reload(fuel_pass).status, reload(other_pass).status) == ("merged", "merged")
+    assert (reload_instance(fuel_pass).status, reload_instance(other_pass).status) == (
+        "merged",
+        "merged",
+    )
     assert_ledger_balances()
 
 
@@ -104,7 +107,7 @@ def test_another_users_pass_cannot_be_merged(client, fuel_pass):
 @transactional
 def test_redemption_and_split_exclude_each_other(user, client, attendant, fuel_pass):
     redemption, split_response = run_concurrently(
-        lambda: redeem(attendant, fuel_pass.short_code, 8),
+        lambda: post_redemption(attendant, fuel_pass.short_code, 8),
         lambda: split(client, fuel_pass, 10, 10),
     )
 

@@ -11,10 +11,10 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
-    sync,
+    sync_redemptions,
     transactional,
 )
 from tests.purchases.drivers import build_order
@@ -65,8 +65,8 @@ def test_pending_purchase_blocks_deletion(client, provider_server):
 
 def test_debt_blocks_deletion(client, fuel_pass, attendant):
     token = issue_token(fuel_pass)
-    redeem(attendant, token, 20)
-    sync(attendant, build_sync_item(token, 5))
+    post_redemption(attendant, token, 20)
+    sync_redemptions(attendant, build_sync_item(token, 5))
 
     assert list_blockers(client) == [("debt", None, "5.0")]
     assert get_error(client.delete("/me")) == BLOCKED
@@ -114,7 +114,7 @@ def test_deletion_revokes_every_session(user, client):
 def test_deletion_ends_the_station_assignment(attendant):
     create_client(attendant).delete("/me")
 
-    assert reload(attendant).station is None
+    assert reload_instance(attendant).station is None
     assert AttendantAssignment.objects.get(user=attendant).ended_at is not None
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from dev.fake_services.http import Response
 from dev.fake_services.wallets import APPROVING_WALLET
-from tests.helpers import get_error, reload
+from tests.helpers import get_error, reload_instance
 
 
 def test_innbucks_action_has_the_code_its_image_and_a_deep_link(buyer):
@@ -81,7 +81,7 @@ class TestCard:
     def test_return_after_a_decline_fails_the_purchase(self, buyer, purchase):
         buyer.pay_by_card(purchase, is_declined=True)
 
-        assert reload(purchase).failure_code == "insufficient_funds"
+        assert reload_instance(purchase).failure_code == "insufficient_funds"
 
     def test_checkout_is_not_read_before_the_browser_returns(self, buyer, purchase):
         buyer.run_jobs_after(minutes=1)
@@ -101,7 +101,7 @@ class TestCard:
 
         buyer.open_page(f"{return_url}?resourcePath=/v1/checkouts/another/payment")
 
-        assert reload(purchase).status == "paid"
+        assert reload_instance(purchase).status == "paid"
 
     def test_expired_purchase_has_no_form(self, buyer, purchase):
         form_url = buyer.fetch(purchase)["nextAction"]["url"]

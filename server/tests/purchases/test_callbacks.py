@@ -6,7 +6,7 @@ from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 from django.test import Client
 
 from dev.fake_services.credentials import CARD_WEBHOOK_KEY
-from tests.helpers import reload
+from tests.helpers import reload_instance
 from tests.purchases.drivers import QUERY_PATHS, run_commit_hooks
 
 TAG_LENGTH = 16
@@ -60,7 +60,7 @@ def test_callbacks_in_either_order_leave_a_payment_paid(buyer, method, claims):
     for claims_success in claims:
         send_callback(purchase, claims_success=claims_success)
 
-    assert reload(purchase).status == "paid"
+    assert reload_instance(purchase).status == "paid"
 
 
 @for_each_method
@@ -70,7 +70,7 @@ def test_forged_status_changes_nothing(buyer, method, claims_success):
 
     send_callback(purchase, claims_success=claims_success)
 
-    assert reload(purchase).status == "pending"
+    assert reload_instance(purchase).status == "pending"
 
 
 @for_each_method

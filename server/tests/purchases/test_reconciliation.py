@@ -5,7 +5,7 @@ import pytest
 
 from dev.fake_services.wallets import APPROVING_WALLET, DECLINING_WALLET, LATE_WALLET
 from dev.fixtures import grant_credit
-from tests.helpers import reload, run_concurrently, transactional
+from tests.helpers import reload_instance, run_concurrently, transactional
 from tests.purchases.drivers import QUERY_PATHS, build_order
 from zadza.common.errors import ConflictError
 from zadza.purchases.closing import expire_due_purchases
@@ -31,7 +31,7 @@ def test_test_wallet_settles_by_itself(buyer, wallet, expected_status):
 
     buyer.run_jobs_after(seconds=3)
 
-    assert reload(purchase).status == expected_status
+    assert reload_instance(purchase).status == expected_status
 
 
 def test_late_test_wallet_pays_after_expiry(buyer):
@@ -157,7 +157,7 @@ class TestAnotherCurrency:
         buyer.get_charge(purchase).currency = "ZWG"
         buyer.approve(purchase)
         buyer.run_jobs_after(seconds=30)
-        return reload(purchase)
+        return reload_instance(purchase)
 
     def test_payment_goes_to_an_operator(self, buyer, purchase):
         assert (purchase.needs_review, purchase.received_currency) == (True, "ZWG")

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import create_client, get_error, reload
+from tests.helpers import create_client, get_error, reload_instance
 from tests.purchases.drivers import build_order, run_commit_hooks
 from zadza.purchases.erasure import erase_payment_details
 
@@ -106,7 +106,7 @@ def test_erasure_leaves_no_wallet_number_or_card(buyer, card, wallet_ids):
     with run_commit_hooks():
         erase_payment_details(buyer.user.id)
 
-    assert (list_methods(buyer), reload(purchase).wallet_phone) == ([], "")
+    assert (list_methods(buyer), reload_instance(purchase).wallet_phone) == ([], "")
     assert buyer.services.card.registered_cards == {}
 
 
@@ -119,7 +119,7 @@ def test_late_payment_for_a_deleted_account_goes_to_an_operator(buyer):
 
     buyer.run_jobs_after(minutes=5)
 
-    assert reload(purchase).needs_review
+    assert reload_instance(purchase).needs_review
 
 
 @pytest.mark.parametrize(("is_declined", "expected_review"), [(False, True), (True, False)])
@@ -133,4 +133,4 @@ def test_erasure_sends_an_unsettled_ecocash_payment_to_an_operator(
 
     erase_payment_details(buyer.user.id)
 
-    assert reload(purchase).needs_review == expected_review
+    assert reload_instance(purchase).needs_review == expected_review

@@ -14,10 +14,10 @@ from tests.helpers import (
     build_sync_item,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from zadza.accounts.models import User
 from zadza.accounts.sessions import set_suspension
@@ -42,9 +42,9 @@ def suspend_account(user):
 def deleted_owner_conflict(client, attendant, fuel_pass):
     """15 L dispensed offline, and synced after the owner emptied the pass and left."""
     item = build_sync_item(issue_token(fuel_pass), 15)
-    redeem(create_attendant(), fuel_pass.short_code, 20)
+    post_redemption(create_attendant(), fuel_pass.short_code, 20)
     client.delete("/me")
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
     return Redemption.objects.get(id=item["id"])
 
 
@@ -59,7 +59,7 @@ def test_operator_cannot_charge_a_deleted_owner(deleted_owner_conflict):
 
 
 def test_reversal_gives_a_deleted_owner_no_usable_pass(user, client, attendant, fuel_pass):
-    redemption_id = redeem(attendant, fuel_pass.short_code, 20).json()["id"]
+    redemption_id = post_redemption(attendant, fuel_pass.short_code, 20).json()["id"]
     client.delete("/me")
 
     reverse_redemption(redemption_id)
@@ -80,7 +80,7 @@ def test_fraction_of_a_deleted_owner_is_forfeited_in_the_ledger(
         expire_due_passes()
     delete_account(user.id, confirmed_credit=0)
 
-    [result] = sync(attendant, item)
+    [result] = sync_redemptions(attendant, item)
 
     assert result["status"] == "accepted"
     assert get_credit_balance(user.id) == 0
@@ -105,10 +105,10 @@ def test_suspension_protects_the_owner_from_later_offline_redemptions(user, atte
     earlier_item = build_sync_item(token, 5)
     suspend_account(user)
 
-    results = sync(attendant, earlier_item, build_sync_item(token, 5))
+    results = sync_redemptions(attendant, earlier_item, build_sync_item(token, 5))
 
     assert [result["conflictReason"] for result in results] == ["", "owner_suspended"]
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_code_that_the_owner_replaced_before_a_suspension_keeps_its_reason(
@@ -118,7 +118,7 @@ def test_code_that_the_owner_replaced_before_a_suspension_keeps_its_reason(
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
     suspend_account(user)
 
-    [result] = sync(attendant, build_sync_item(token, 5))
+    [result] = sync_redemptions(attendant, build_sync_item(token, 5))
 
     assert result["conflictReason"] == "code_replaced"
 
@@ -127,7 +127,9 @@ def test_migration_relabels_only_the_conflicts_of_a_suspension(user, attendant, 
     replaced_token, suspended_token = issue_token(fuel_pass), issue_token(buy_pass(user))
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
     suspend_account(user)
-    sync(attendant, build_sync_item(replaced_token, 5), build_sync_item(suspended_token, 6))
+    sync_redemptions(
+        attendant, build_sync_item(replaced_token, 5), build_sync_item(suspended_token, 6)
+    )
     Redemption.objects.update(conflict_reason="code_replaced")
     migration = import_module("zadza.redemptions.migrations.0003_owner_suspended_reason")
 
@@ -138,10 +140,13 @@ def test_migration_relabels_only_the_conflicts_of_a_suspension(user, attendant, 
 
 
 def test_reversal_does_not_restore_a_suspended_owners_code(user, attendant, fuel_pass):
-    redemption_id = redeem(attendant, fuel_pass.short_code, 20).json()["id"]
+    redemption_id = post_redemption(attendant, fuel_pass.short_code, 20).json()["id"]
     suspend_account(user)
 
     reverse_redemption(redemption_id)
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, 5)) == (404, "pass_code_unknown")
-    assert reload(fuel_pass).remaining_litres == 20
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 5)) == (
+        404,
+        "pass_code_unknown",
+    )
+    assert reload_instance(fuel_pass).remaining_litres == 20

@@ -8,8 +8,8 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     issue_token,
-    reload,
-    sync,
+    reload_instance,
+    sync_redemptions,
     transactional,
 )
 from tests.sms import list_sms
@@ -23,13 +23,13 @@ def conflict(client, attendant, fuel_pass):
     """5 L dispensed against a code that its owner had replaced."""
     token = issue_token(fuel_pass)
     client.post(f"/passes/{fuel_pass.id}/replace-code")
-    sync(attendant, build_sync_item(token, 5))
+    sync_redemptions(attendant, build_sync_item(token, 5))
     return Redemption.objects.get()
 
 
 @pytest.fixture
 def unreadable_conflict(attendant):
-    sync(attendant, build_sync_item("not a token", 5))
+    sync_redemptions(attendant, build_sync_item("not a token", 5))
     return Redemption.objects.get()
 
 
@@ -46,7 +46,7 @@ def test_resolution_decides_who_pays(
 ):
     resolve_conflict(conflict.id, resolution)
 
-    assert reload(fuel_pass).remaining_litres == expected_litres
+    assert reload_instance(fuel_pass).remaining_litres == expected_litres
     assert Redemption.objects.filter(IS_PAYABLE).exists() == expected_payable
     assert_ledger_balances()
 
@@ -79,7 +79,7 @@ def test_unreadable_code_has_no_owner_to_charge(unreadable_conflict):
 def test_unreadable_code_is_paid_at_the_chosen_grades_price(unreadable_conflict):
     resolve_conflict(unreadable_conflict.id, Resolution.WRITTEN_OFF, grade="diesel")
 
-    assert reload(unreadable_conflict).price_per_litre == Decimal("1.52")
+    assert reload_instance(unreadable_conflict).price_per_litre == Decimal("1.52")
     assert_ledger_balances()
 
 

@@ -8,10 +8,10 @@ from tests.helpers import (
     build_sync_item,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from zadza.activity.models import ActivityEntry
 from zadza.passes.debts import write_off_debt
@@ -27,13 +27,13 @@ def queued_redemption(fuel_pass):
 @pytest.fixture
 def debt(attendant, fuel_pass, queued_redemption):
     """The owner has no fuel left and owes 15 L of Unleaded."""
-    redeem(create_attendant(), fuel_pass.short_code, 20)
-    sync(attendant, queued_redemption)
+    post_redemption(create_attendant(), fuel_pass.short_code, 20)
+    sync_redemptions(attendant, queued_redemption)
     return Debt.objects.get()
 
 
 def test_unavailable_litres_are_a_conflict_charged_to_the_owner(attendant, queued_redemption, debt):
-    [result] = sync(attendant, queued_redemption)
+    [result] = sync_redemptions(attendant, queued_redemption)
 
     assert (result["status"], result["resolution"]) == ("rejected_conflict", "charged")
     assert_ledger_balances()
@@ -45,7 +45,7 @@ def test_owner_sees_the_debt(client, debt):
 
 def test_next_purchase_pays_the_debt(user, debt):
     assert buy_pass(user, litres=40).remaining_litres == 25
-    assert reload(debt).outstanding_litres == 0
+    assert reload_instance(debt).outstanding_litres == 0
     assert_ledger_balances()
 
 
@@ -76,14 +76,17 @@ def test_debt_blocks_refunds(user, client, debt):
 def test_debt_is_recovered_from_the_earliest_expiry_first(
     user, attendant, fuel_pass, queued_redemption, clock
 ):
-    redeem(create_attendant(), fuel_pass.short_code, 20)
+    post_redemption(create_attendant(), fuel_pass.short_code, 20)
     earlier_pass = buy_pass(user, litres=10)
     clock.shift(timedelta(days=1))
     later_pass = buy_pass(user, litres=10)
 
-    sync(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
 
-    assert (reload(earlier_pass).remaining_litres, reload(later_pass).remaining_litres) == (0, 5)
+    assert (
+        reload_instance(earlier_pass).remaining_litres,
+        reload_instance(later_pass).remaining_litres,
+    ) == (0, 5)
 
 
 def test_split_before_sync_charges_the_owner_once(
@@ -91,8 +94,8 @@ def test_split_before_sync_charges_the_owner_once(
 ):
     client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["10", "10"]})
 
-    sync(attendant, queued_redemption)
-    sync(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
 
     assert sum_usable_litres(user) == 5
     assert_ledger_balances()
@@ -103,8 +106,8 @@ def test_merge_before_sync_charges_the_owner_once(
 ):
     client.post("/passes/merge", {"passIds": [fuel_pass.id, buy_pass(user).id]})
 
-    sync(attendant, queued_redemption)
-    sync(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
 
     assert sum_usable_litres(user) == 25
     assert_ledger_balances()
@@ -115,8 +118,8 @@ def test_refund_before_sync_charges_the_owner_once(
 ):
     client.post(f"/passes/{fuel_pass.id}/refund")
 
-    sync(attendant, queued_redemption)
-    sync(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
+    sync_redemptions(attendant, queued_redemption)
 
     assert Debt.objects.get(owner=user).outstanding_litres == 15
     assert_ledger_balances()
@@ -124,9 +127,9 @@ def test_refund_before_sync_charges_the_owner_once(
 
 def test_redemption_after_a_debt_in_the_same_batch_loses_no_litres(user, attendant, fuel_pass):
     token = issue_token(fuel_pass)
-    redeem(create_attendant(), fuel_pass.short_code, 10)
+    post_redemption(create_attendant(), fuel_pass.short_code, 10)
 
-    sync(attendant, build_sync_item(token, 15), build_sync_item(token, 5))
+    sync_redemptions(attendant, build_sync_item(token, 15), build_sync_item(token, 5))
 
     assert (sum_usable_litres(user), Debt.objects.get().outstanding_litres) == (0, 10)
     assert_ledger_balances()

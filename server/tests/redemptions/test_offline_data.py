@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from django.core.management import call_command
 
-from tests.helpers import create_client, get_error, issue_token, redeem
+from tests.helpers import create_client, get_error, issue_token, post_redemption
 from zadza.passes.token_format import decode_token
 from zadza.redemptions import revocation_list
 
@@ -45,21 +45,21 @@ def test_token_of_an_earlier_key_still_works(attendant, fuel_pass, clock):
     call_command("rotate_signing_key")
     clock.shift(timedelta(hours=73))
 
-    assert redeem(attendant, token, 5).status_code == 201
+    assert post_redemption(attendant, token, 5).status_code == 201
 
 
 def test_token_of_a_compromised_key_is_refused(attendant, fuel_pass):
     token = issue_token(fuel_pass)
     call_command("rotate_signing_key", "--compromised")
 
-    assert get_error(redeem(attendant, token, 5)) == (400, "pass_code_bad_signature")
+    assert get_error(post_redemption(attendant, token, 5)) == (400, "pass_code_bad_signature")
 
 
 def test_new_signing_secret_gets_a_new_key(attendant, fuel_pass, settings):
     issue_token(fuel_pass)
     settings.OFFLINE_SIGNING_SECRET = "another secret"
 
-    assert redeem(attendant, issue_token(fuel_pass), 5).status_code == 201
+    assert post_redemption(attendant, issue_token(fuel_pass), 5).status_code == 201
 
 
 def test_replaced_and_closed_codes_are_listed(client, attendant_client, fuel_pass):

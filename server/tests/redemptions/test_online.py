@@ -11,8 +11,8 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
     transactional,
 )
@@ -43,15 +43,15 @@ def test_short_code_is_read_as_people_type_it(attendant, fuel_pass):
 
 
 def test_redemption_debits_the_pass(attendant, fuel_pass):
-    response = redeem(attendant, issue_token(fuel_pass), 8)
+    response = post_redemption(attendant, issue_token(fuel_pass), 8)
 
     assert response.status_code == 201
-    assert reload(fuel_pass).remaining_litres == 12
+    assert reload_instance(fuel_pass).remaining_litres == 12
     assert_ledger_balances()
 
 
 def test_redemption_is_listed_on_its_pass(client, attendant, fuel_pass):
-    redeem(attendant, fuel_pass.short_code, "8,5")
+    post_redemption(attendant, fuel_pass.short_code, "8,5")
 
     [row] = client.get(f"/passes/{fuel_pass.id}/redemptions").json()["results"]
 
@@ -59,15 +59,15 @@ def test_redemption_is_listed_on_its_pass(client, attendant, fuel_pass):
 
 
 def test_last_litre_consumes_the_pass(attendant, fuel_pass):
-    redeem(attendant, fuel_pass.short_code, 20)
+    post_redemption(attendant, fuel_pass.short_code, 20)
 
-    assert reload(fuel_pass).status == "consumed"
+    assert reload_instance(fuel_pass).status == "consumed"
 
 
 def test_fraction_below_one_litre_returns_to_credit(user, attendant, fuel_pass):
-    redeem(attendant, fuel_pass.short_code, "19.5")
+    post_redemption(attendant, fuel_pass.short_code, "19.5")
 
-    assert reload(fuel_pass).status == "consumed"
+    assert reload_instance(fuel_pass).status == "consumed"
     assert get_credit_balance(user.id) == Decimal("0.80")
     assert_ledger_balances()
 
@@ -77,7 +77,7 @@ def test_redemption_stores_the_price_in_effect(attendant, fuel_pass):
     Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=now)
     Price.objects.create(grade="unleaded", price_per_litre="9", effective_from=now + timedelta(1))
 
-    redeem(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, fuel_pass.short_code, 8)
 
     assert Redemption.objects.get().price_per_litre == Decimal("1.70")
 
@@ -92,8 +92,8 @@ def test_redemption_stores_the_price_in_effect(attendant, fuel_pass):
     ],
 )
 def test_bad_litres_change_nothing(attendant, fuel_pass, litres, expected_error):
-    assert get_error(redeem(attendant, fuel_pass.short_code, litres)) == expected_error
-    assert reload(fuel_pass).remaining_litres == 20
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, litres)) == expected_error
+    assert reload_instance(fuel_pass).remaining_litres == 20
 
 
 @pytest.mark.parametrize(
@@ -118,7 +118,7 @@ def test_token_works_online_after_72_hours(attendant, fuel_pass, clock):
     token = issue_token(fuel_pass)
     clock.shift(timedelta(days=10))
 
-    assert redeem(attendant, token, 8).status_code == 201
+    assert post_redemption(attendant, token, 8).status_code == 201
 
 
 def test_replaced_codes_fail(client, attendant, fuel_pass):
@@ -126,28 +126,37 @@ def test_replaced_codes_fail(client, attendant, fuel_pass):
 
     client.post(f"/passes/{fuel_pass.id}/replace-code")
 
-    assert get_error(redeem(attendant, token, 8)) == (409, "pass_code_replaced")
-    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (404, "pass_code_unknown")
+    assert get_error(post_redemption(attendant, token, 8)) == (409, "pass_code_replaced")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 8)) == (
+        404,
+        "pass_code_unknown",
+    )
 
 
 def test_expired_pass_is_refused_before_the_job_runs(attendant, fuel_pass, clock):
     clock.move_to(fuel_pass.expires_at)
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (409, "pass_expired")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 8)) == (409, "pass_expired")
 
 
 def test_attendant_cannot_redeem_their_own_pass(attendant):
-    assert get_error(redeem(attendant, buy_pass(attendant).short_code, 8)) == (403, "own_pass")
+    assert get_error(post_redemption(attendant, buy_pass(attendant).short_code, 8)) == (
+        403,
+        "own_pass",
+    )
 
 
 def test_motorist_cannot_redeem(fuel_pass):
-    assert get_error(redeem(UserFactory(), fuel_pass.short_code, 8)) == (403, "not_attendant")
+    assert get_error(post_redemption(UserFactory(), fuel_pass.short_code, 8)) == (
+        403,
+        "not_attendant",
+    )
 
 
 def test_removed_attendant_cannot_redeem(attendant, fuel_pass):
     remove_attendant(attendant.id)
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, 8)) == (403, "not_attendant")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 8)) == (403, "not_attendant")
 
 
 def test_failed_lookups_are_throttled(attendant, fuel_pass, clock):
@@ -162,25 +171,25 @@ def test_failed_lookups_are_throttled(attendant, fuel_pass, clock):
 def test_repeated_request_returns_the_first_result(attendant, fuel_pass, litres):
     redemption_id = uuid4()
 
-    first = redeem(attendant, fuel_pass.short_code, litres, redemption_id)
-    second = redeem(attendant, fuel_pass.short_code, litres, redemption_id)
+    first = post_redemption(attendant, fuel_pass.short_code, litres, redemption_id)
+    second = post_redemption(attendant, fuel_pass.short_code, litres, redemption_id)
 
     assert (second.status_code, second.json()) == (201, first.json())
-    assert reload(fuel_pass).remaining_litres == 20 - litres
+    assert reload_instance(fuel_pass).remaining_litres == 20 - litres
 
 
 def test_id_cannot_be_reused_for_other_litres(attendant, fuel_pass):
-    redemption_id = redeem(attendant, fuel_pass.short_code, 8).json()["id"]
+    redemption_id = post_redemption(attendant, fuel_pass.short_code, 8).json()["id"]
 
-    response = redeem(attendant, fuel_pass.short_code, 5, redemption_id)
+    response = post_redemption(attendant, fuel_pass.short_code, 5, redemption_id)
 
     assert get_error(response) == (409, "redemption_id_reused")
 
 
 def test_id_cannot_be_reused_for_another_pass(user, attendant, fuel_pass):
-    redemption_id = redeem(attendant, fuel_pass.short_code, 8).json()["id"]
+    redemption_id = post_redemption(attendant, fuel_pass.short_code, 8).json()["id"]
 
-    response = redeem(attendant, buy_pass(user).short_code, 8, redemption_id)
+    response = post_redemption(attendant, buy_pass(user).short_code, 8, redemption_id)
 
     assert get_error(response) == (409, "redemption_id_reused")
 
@@ -190,12 +199,12 @@ def test_one_of_two_simultaneous_redemptions_succeeds(attendant, fuel_pass):
     other_attendant = create_attendant()
 
     responses = run_concurrently(
-        lambda: redeem(attendant, fuel_pass.short_code, 15),
-        lambda: redeem(other_attendant, fuel_pass.short_code, 15),
+        lambda: post_redemption(attendant, fuel_pass.short_code, 15),
+        lambda: post_redemption(other_attendant, fuel_pass.short_code, 15),
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
-    assert reload(fuel_pass).remaining_litres == 5
+    assert reload_instance(fuel_pass).remaining_litres == 5
 
 
 @transactional
@@ -203,16 +212,16 @@ def test_simultaneous_repeats_have_one_effect(attendant, fuel_pass):
     redemption_id = uuid4()
 
     responses = run_concurrently(
-        *[lambda: redeem(attendant, fuel_pass.short_code, 5, redemption_id)] * 3
+        *[lambda: post_redemption(attendant, fuel_pass.short_code, 5, redemption_id)] * 3
     )
 
     assert [response.status_code for response in responses] == [201] * 3
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 @transactional
 def test_owner_gets_an_sms_receipt(user, attendant, fuel_pass):
-    redeem(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, fuel_pass.short_code, 8)
 
     assert list_sms(user.phone) == [
         "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass."
@@ -223,7 +232,7 @@ def test_owner_gets_an_sms_receipt(user, attendant, fuel_pass):
 def test_owner_can_turn_sms_receipts_off(user, client, attendant, fuel_pass):
     client.patch("/me", {"smsReceipts": False})
 
-    redeem(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, fuel_pass.short_code, 8)
 
     assert list_sms(user.phone) == []
 
@@ -233,7 +242,7 @@ def test_receipt_that_could_not_be_queued_is_sent_by_the_next_run(
     user, attendant, fuel_pass, monkeypatch
 ):
     monkeypatch.setattr(recording, "schedule_announcements", lambda: None)
-    redeem(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, fuel_pass.short_code, 8)
 
     announce_redemptions()
     announce_redemptions()
@@ -245,4 +254,7 @@ def test_inactive_station_cannot_redeem(attendant, fuel_pass):
     attendant.station.active = False
     attendant.station.save()
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, 5)) == (403, "station_inactive")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 5)) == (
+        403,
+        "station_inactive",
+    )

@@ -11,14 +11,14 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     get_error,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.passes.codes import replace_code, request_new_code
-from zadza.redemptions import sync as sync_module
+from zadza.redemptions import sync_redemptions as sync_module
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.online import FAILED_LOOKUP_LIMIT
@@ -32,20 +32,20 @@ def replaced_code(user, fuel_pass):
 
 
 def sync_fill(attendant, short_code, mode="online"):
-    [result] = sync(attendant, build_sync_item(short_code, 5, mode=mode))
+    [result] = sync_redemptions(attendant, build_sync_item(short_code, 5, mode=mode))
     return Redemption.objects.get(id=result["id"])
 
 
 def send_pass(fuel_pass):
     """Transfer the whole pass to a new user, and return that user."""
     recipient = UserFactory()
-    post_action(recipient, create_transfer(reload(fuel_pass)), "claim")
+    post_action(recipient, create_transfer(reload_instance(fuel_pass)), "claim")
     return recipient
 
 
 @pytest.mark.parametrize("reason", ["driver_change", "owner_request", "suspension", "transfer"])
 def test_the_conflict_names_the_pass_owner_and_grade(attendant, user, fuel_pass, reason):
-    replace_code(reload(fuel_pass), reason)
+    replace_code(reload_instance(fuel_pass), reason)
 
     redemption = sync_fill(attendant, fuel_pass.short_code)
 
@@ -78,7 +78,7 @@ def test_the_sender_is_charged_and_not_the_recipient(attendant, user, fuel_pass)
 
 def test_each_code_names_the_owner_who_held_it(attendant, user, fuel_pass):
     recipient = send_pass(fuel_pass)
-    short_codes = [fuel_pass.short_code, reload(fuel_pass).short_code]
+    short_codes = [fuel_pass.short_code, reload_instance(fuel_pass).short_code]
     send_pass(fuel_pass)
 
     assert [sync_fill(attendant, code).owner for code in short_codes] == [user, recipient]
@@ -133,7 +133,7 @@ def test_a_lookup_refuses_the_code(attendant, replaced_code):
 
 
 def test_an_online_fill_refuses_the_code(attendant, replaced_code):
-    assert get_error(redeem(attendant, replaced_code, 5)) == (404, "pass_code_unknown")
+    assert get_error(post_redemption(attendant, replaced_code, 5)) == (404, "pass_code_unknown")
 
 
 def test_the_revocation_list_omits_the_code(attendant, fuel_pass, replaced_code):

@@ -9,10 +9,10 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from zadza.passes.debts import has_debt
 from zadza.passes.models import FuelPass
@@ -20,7 +20,7 @@ from zadza.redemptions.reversals import reverse_redemption
 
 
 def record_redemption(attendant, fuel_pass, litres):
-    return redeem(attendant, fuel_pass.short_code, litres).json()["id"]
+    return post_redemption(attendant, fuel_pass.short_code, litres).json()["id"]
 
 
 def reverse(attendant, redemption_id):
@@ -31,7 +31,10 @@ def test_reversal_returns_litres_and_cost_to_the_same_pass(attendant, fuel_pass)
     response = reverse(attendant, record_redemption(attendant, fuel_pass, 8))
 
     assert response.json()["status"] == "reversed"
-    assert (reload(fuel_pass).remaining_litres, reload(fuel_pass).remaining_cost) == (20, 32)
+    assert (
+        reload_instance(fuel_pass).remaining_litres,
+        reload_instance(fuel_pass).remaining_cost,
+    ) == (20, 32)
     assert_ledger_balances()
 
 
@@ -39,7 +42,7 @@ def test_reopened_pass_keeps_its_code(attendant, fuel_pass):
     token = issue_token(fuel_pass)
     reverse(attendant, record_redemption(attendant, fuel_pass, 20))
 
-    assert redeem(attendant, token, 2).status_code == 201
+    assert post_redemption(attendant, token, 2).status_code == 201
 
 
 def test_second_reversal_changes_nothing(attendant, fuel_pass):
@@ -49,7 +52,7 @@ def test_second_reversal_changes_nothing(attendant, fuel_pass):
     reverse(attendant, redemption_id)
     reverse(attendant, redemption_id)
 
-    assert reload(fuel_pass).remaining_litres == 12
+    assert reload_instance(fuel_pass).remaining_litres == 12
 
 
 def test_litres_of_a_split_pass_return_on_a_new_pass(client, attendant, fuel_pass):
@@ -99,24 +102,24 @@ def test_attendant_cannot_reverse_a_colleagues_redemption(attendant, fuel_pass):
 def test_redemption_reversed_while_queued_charges_nothing(attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 8, reversedAt=timezone.now().isoformat())
 
-    [result] = sync(attendant, item)
+    [result] = sync_redemptions(attendant, item)
 
-    assert (result["status"], reload(fuel_pass).remaining_litres) == ("reversed", 20)
+    assert (result["status"], reload_instance(fuel_pass).remaining_litres) == ("reversed", 20)
 
 
 def test_queued_reversal_undoes_a_redemption_that_was_already_recorded(attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 8)
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
 
-    [result] = sync(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+    [result] = sync_redemptions(attendant, {**item, "reversedAt": timezone.now().isoformat()})
 
-    assert (result["status"], reload(fuel_pass).remaining_litres) == ("reversed", 20)
+    assert (result["status"], reload_instance(fuel_pass).remaining_litres) == ("reversed", 20)
 
 
 def test_reversing_a_debt_cancels_it_and_returns_what_was_recovered(user, attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 15)
     record_redemption(create_attendant(), fuel_pass, 20)
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
     buy_pass(user, litres=10)
 
     reverse(attendant, item["id"])
@@ -128,21 +131,21 @@ def test_reversing_a_debt_cancels_it_and_returns_what_was_recovered(user, attend
 def test_queued_reversal_frees_its_litres_for_the_next_item(attendant, fuel_pass):
     token = issue_token(fuel_pass)
     mistyped_item = build_sync_item(token, 18)
-    sync(attendant, mistyped_item)
+    sync_redemptions(attendant, mistyped_item)
     reversed_item = {**mistyped_item, "reversedAt": timezone.now().isoformat()}
 
-    results = sync(attendant, reversed_item, build_sync_item(token, 8))
+    results = sync_redemptions(attendant, reversed_item, build_sync_item(token, 8))
 
     assert [result["status"] for result in results] == ["reversed", "accepted"]
-    assert reload(fuel_pass).remaining_litres == 12
+    assert reload_instance(fuel_pass).remaining_litres == 12
 
 
 def test_queued_reversal_after_15_minutes_changes_nothing(attendant, fuel_pass, clock):
     item = build_sync_item(issue_token(fuel_pass), 8)
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
     clock.shift(timedelta(minutes=16))
 
-    [result] = sync(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+    [result] = sync_redemptions(attendant, {**item, "reversedAt": timezone.now().isoformat()})
 
     assert result["status"] == "accepted"
 
@@ -150,7 +153,7 @@ def test_queued_reversal_after_15_minutes_changes_nothing(attendant, fuel_pass, 
 def test_recovered_litres_return_with_their_own_expiry(user, attendant, fuel_pass, clock):
     item = build_sync_item(issue_token(fuel_pass), 15)
     record_redemption(create_attendant(), fuel_pass, 20)
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
     clock.shift(timedelta(days=300))
     later_pass = buy_pass(user, litres=15)
 

@@ -12,10 +12,10 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
-    sync,
+    sync_redemptions,
     transactional,
 )
 from zadza.activity.models import ActivityEntry
@@ -35,68 +35,70 @@ def get_outcomes(results):
 
 
 def test_offline_redemption_is_accepted_with_its_sync_time(attendant, fuel_pass, token):
-    [result] = sync(attendant, build_sync_item(token, 15))
+    [result] = sync_redemptions(attendant, build_sync_item(token, 15))
 
     assert result["status"] == "accepted"
     assert result["syncedAt"].endswith("Z")
-    assert reload(fuel_pass).remaining_litres == 5
+    assert reload_instance(fuel_pass).remaining_litres == 5
     assert_ledger_balances()
 
 
 def test_two_equal_redemptions_in_one_minute_both_count(attendant, fuel_pass, token):
-    sync(attendant, build_sync_item(token, 5), build_sync_item(token, 5))
+    sync_redemptions(attendant, build_sync_item(token, 5), build_sync_item(token, 5))
 
-    assert reload(fuel_pass).remaining_litres == 10
+    assert reload_instance(fuel_pass).remaining_litres == 10
 
 
 def test_duplicate_batch_returns_the_stored_results(attendant, fuel_pass, token):
     item = build_sync_item(token, 5)
 
-    assert sync(attendant, item) == sync(attendant, item)
-    assert reload(fuel_pass).remaining_litres == 15
+    assert sync_redemptions(attendant, item) == sync_redemptions(attendant, item)
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_item_repeated_in_one_batch_applies_once(attendant, fuel_pass, token):
     item = build_sync_item(token, 5)
 
-    sync(attendant, item, item)
+    sync_redemptions(attendant, item, item)
 
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 @transactional
 def test_concurrent_syncs_apply_a_redemption_once(attendant, fuel_pass, token):
     item = build_sync_item(token, 5)
 
-    first, second = run_concurrently(lambda: sync(attendant, item), lambda: sync(attendant, item))
+    first, second = run_concurrently(
+        lambda: sync_redemptions(attendant, item), lambda: sync_redemptions(attendant, item)
+    )
 
     assert first == second
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_online_redemption_whose_response_was_lost_applies_once(attendant, fuel_pass):
     item = build_sync_item(fuel_pass.short_code, 5, mode="online")
-    redeem(attendant, fuel_pass.short_code, 5, item["id"])
+    post_redemption(attendant, fuel_pass.short_code, 5, item["id"])
 
-    assert get_outcomes(sync(attendant, item)) == ["accepted"]
-    assert reload(fuel_pass).remaining_litres == 15
+    assert get_outcomes(sync_redemptions(attendant, item)) == ["accepted"]
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_online_redemption_whose_request_was_lost_is_applied(attendant, fuel_pass):
-    sync(attendant, build_sync_item(fuel_pass.short_code, 5, mode="online"))
+    sync_redemptions(attendant, build_sync_item(fuel_pass.short_code, 5, mode="online"))
 
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_online_item_that_the_online_rules_refuse_charges_nobody(attendant, fuel_pass, token):
-    results = sync(attendant, build_sync_item(token, 25, mode="online"))
+    results = sync_redemptions(attendant, build_sync_item(token, 25, mode="online"))
 
     assert get_outcomes(results) == ["refused_online"]
-    assert reload(fuel_pass).remaining_litres == 20
+    assert reload_instance(fuel_pass).remaining_litres == 20
 
 
 def test_bad_items_do_not_block_the_rest(attendant, fuel_pass, token):
-    results = sync(
+    results = sync_redemptions(
         attendant,
         {"id": "not-a-uuid"},
         build_sync_item(token, "0.5"),
@@ -118,27 +120,29 @@ def test_bad_items_do_not_block_the_rest(attendant, fuel_pass, token):
 def test_time_before_the_token_or_in_the_future_is_a_conflict(attendant, token, offset):
     item = build_sync_item(token, 5, redeemedAt=(timezone.now() + offset).isoformat())
 
-    assert get_outcomes(sync(attendant, item)) == ["outside_validity"]
+    assert get_outcomes(sync_redemptions(attendant, item)) == ["outside_validity"]
 
 
 def test_redemption_after_the_token_expired_is_a_conflict(attendant, token, clock):
     clock.shift(timedelta(hours=73))
 
-    assert get_outcomes(sync(attendant, build_sync_item(token, 5))) == ["outside_validity"]
+    assert get_outcomes(sync_redemptions(attendant, build_sync_item(token, 5))) == [
+        "outside_validity"
+    ]
 
 
 def test_redemption_within_validity_can_sync_weeks_later(attendant, token, clock):
     item = build_sync_item(token, 5)
     clock.shift(timedelta(days=20))
 
-    assert get_outcomes(sync(attendant, item)) == ["accepted"]
+    assert get_outcomes(sync_redemptions(attendant, item)) == ["accepted"]
 
 
 def test_station_is_owed_the_price_at_the_time_of_the_redemption(attendant, token):
     item = build_sync_item(token, 5)
     Price.objects.create(grade="unleaded", price_per_litre="1.70")
 
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
 
     assert Redemption.objects.get().price_per_litre == Decimal("1.60")
 
@@ -147,7 +151,7 @@ def test_removed_attendant_syncs_only_earlier_redemptions(attendant, token):
     earlier_item = build_sync_item(token, 5)
     remove_attendant(attendant.id)
 
-    results = sync(attendant, earlier_item, build_sync_item(token, 5))
+    results = sync_redemptions(attendant, earlier_item, build_sync_item(token, 5))
 
     assert get_outcomes(results) == ["accepted", "attendant_removed"]
 
@@ -158,7 +162,7 @@ def test_redemption_syncs_under_the_station_that_recorded_it(attendant, token):
     remove_attendant(attendant.id)
     assign_station(attendant, StationFactory(name="Belgravia Fuels"))
 
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
 
     assert Redemption.objects.get(status="accepted").station == first_station
 
@@ -169,19 +173,21 @@ def test_new_code_protects_the_owner_from_later_redemptions_only(
     earlier_item = build_sync_item(token, 5)
     client.post(f"/passes/{fuel_pass.id}/replace-code")
 
-    results = sync(attendant, earlier_item, build_sync_item(token, 5))
+    results = sync_redemptions(attendant, earlier_item, build_sync_item(token, 5))
 
     assert get_outcomes(results) == ["accepted", "code_replaced"]
-    assert reload(fuel_pass).remaining_litres == 15
+    assert reload_instance(fuel_pass).remaining_litres == 15
 
 
 def test_attendant_cannot_exceed_a_cap_across_batches(user, attendant):
     large_pass = buy_pass(user, litres=200)
     token = issue_token(large_pass)
-    sync(attendant, build_sync_item(token, 40))
+    sync_redemptions(attendant, build_sync_item(token, 40))
 
-    assert get_outcomes(sync(attendant, build_sync_item(token, 21))) == ["over_offline_cap"]
-    assert reload(large_pass).remaining_litres == 160
+    assert get_outcomes(sync_redemptions(attendant, build_sync_item(token, 21))) == [
+        "over_offline_cap"
+    ]
+    assert reload_instance(large_pass).remaining_litres == 160
 
 
 def test_tokens_of_split_portions_share_the_owner_cap(client, attendant, fuel_pass, token):
@@ -189,16 +195,16 @@ def test_tokens_of_split_portions_share_the_owner_cap(client, attendant, fuel_pa
     response = client.post(f"/passes/{fuel_pass.id}/split", {"portions": ["10", "10"]})
     second_item = build_sync_item(response.json()["passes"][0]["offlineToken"], 10)
 
-    results = sync(attendant, first_item, second_item)
+    results = sync_redemptions(attendant, first_item, second_item)
 
     assert get_outcomes(results) == ["litres_unavailable", "over_offline_cap"]
 
 
 def test_token_refreshed_after_sync_has_a_new_cap(user, attendant):
     large_pass = buy_pass(user, litres=200)
-    sync(attendant, build_sync_item(issue_token(large_pass), 60))
+    sync_redemptions(attendant, build_sync_item(issue_token(large_pass), 60))
 
-    results = sync(attendant, build_sync_item(issue_token(large_pass), 60))
+    results = sync_redemptions(attendant, build_sync_item(issue_token(large_pass), 60))
 
     assert get_outcomes(results) == ["accepted"]
 
@@ -206,7 +212,7 @@ def test_token_refreshed_after_sync_has_a_new_cap(user, attendant):
 def test_own_pass_is_a_conflict(attendant):
     item = build_sync_item(issue_token(buy_pass(attendant)), 5)
 
-    assert get_outcomes(sync(attendant, item)) == ["own_pass"]
+    assert get_outcomes(sync_redemptions(attendant, item)) == ["own_pass"]
 
 
 def test_redemption_before_expiry_is_accepted_after_the_pass_expired(attendant, fuel_pass, clock):
@@ -215,17 +221,17 @@ def test_redemption_before_expiry_is_accepted_after_the_pass_expired(attendant, 
     clock.shift(timedelta(hours=2))
     expire_due_passes()
 
-    assert get_outcomes(sync(attendant, item)) == ["accepted"]
-    assert reload(fuel_pass).status == "expired"
+    assert get_outcomes(sync_redemptions(attendant, item)) == ["accepted"]
+    assert reload_instance(fuel_pass).status == "expired"
     assert ActivityEntry.objects.get(type="expiry").litres == 5
     assert_ledger_balances()
 
 
 def test_another_attendants_id_reveals_nothing(attendant, token):
     item = build_sync_item(token, 5)
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
 
-    [result] = sync(create_attendant(), item)
+    [result] = sync_redemptions(create_attendant(), item)
 
     assert (result["conflictReason"], result["passId"]) == ("invalid_item", None)
 
@@ -246,7 +252,9 @@ def test_batch_over_200_is_refused(attendant, token):
 
 @transactional
 def test_station_gets_one_mail_for_a_batch_of_conflicts(attendant, mailoutbox):
-    sync(attendant, build_sync_item("not a token", 5), build_sync_item("not a token", 7))
+    sync_redemptions(
+        attendant, build_sync_item("not a token", 5), build_sync_item("not a token", 7)
+    )
 
     [mail] = mailoutbox
     assert mail.to == ["avondale@stations.example"]

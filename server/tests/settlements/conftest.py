@@ -4,7 +4,7 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from tests.factories import buy_pass
-from tests.helpers import redeem
+from tests.helpers import post_redemption
 from zadza.redemptions.models import Redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
 
@@ -18,7 +18,7 @@ def record_redemption(time_machine, user, attendant):
     short_code = buy_pass(user, litres=1000).short_code
 
     def record(litres, *, by=attendant):
-        return Redemption.objects.get(id=redeem(by, short_code, litres).json()["id"])
+        return Redemption.objects.get(id=post_redemption(by, short_code, litres).json()["id"])
 
     return record
 

@@ -7,7 +7,7 @@ import pytest
 from dev.demo_data.operators import create_operator
 from tests.back_office.helpers import create_operator_client, read_page
 from tests.factories import create_attendant
-from tests.helpers import reload, run_concurrently, transactional
+from tests.helpers import reload_instance, run_concurrently, transactional
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE
 from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.common.errors import ConflictError
@@ -131,7 +131,7 @@ def test_a_repayment_and_a_concurrent_close_exclude_each_other(
 
     run_concurrently(record_repayment, close_finished_weeks, close_finished_weeks)
 
-    expected_amount = 40 if reload(negative_statement).paid_at else 40 - 16
+    expected_amount = 40 if reload_instance(negative_statement).paid_at else 40 - 16
     assert get_latest_statement().amount_due == expected_amount
 
 

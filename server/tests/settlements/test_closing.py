@@ -6,7 +6,13 @@ import pytest
 from django.db.models import Sum
 
 from tests.factories import create_attendant
-from tests.helpers import build_sync_item, issue_token, run_concurrently, sync, transactional
+from tests.helpers import (
+    build_sync_item,
+    issue_token,
+    run_concurrently,
+    sync_redemptions,
+    transactional,
+)
 from tests.settlements.conftest import WEDNESDAY
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
@@ -103,7 +109,7 @@ def test_a_late_sync_goes_into_the_next_statement(record_redemption, attendant, 
     item = build_sync_item(issue_token(record_redemption("10").fuel_pass), "5")
     close_week()
 
-    sync(attendant, item)
+    sync_redemptions(attendant, item)
     close_week()
 
     assert list_weekly_litres() == [(FIRST_WEEK, 10), (FIRST_WEEK + WEEK, 5)]
@@ -150,7 +156,7 @@ def test_a_reversal_after_the_statement_is_one_negative_line_in_the_next(
 def test_a_conflict_is_settled_only_once_it_is_payable(
     record_redemption, attendant, close_week, resolution, expected
 ):
-    [result] = sync(attendant, build_sync_item("unreadable", "5"))
+    [result] = sync_redemptions(attendant, build_sync_item("unreadable", "5"))
     close_week()
 
     resolve_conflict(result["id"], resolution, grade="diesel")

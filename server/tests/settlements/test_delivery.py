@@ -5,7 +5,7 @@ import pytest
 from anymail.message import AnymailMessage
 
 from tests.factories import create_attendant
-from tests.helpers import reload, run_concurrently, transactional
+from tests.helpers import reload_instance, run_concurrently, transactional
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.delivery import RETRY_DELAY, deliver_due_statements
 from zadza.settlements.models import Statement
@@ -22,7 +22,7 @@ def statement(record_redemption, time_machine):
 def test_the_stored_file_lists_each_redemption_and_the_total(statement):
     deliver_due_statements()
 
-    with reload(statement).file.open("rb") as file:
+    with reload_instance(statement).file.open("rb") as file:
         rows = file.read().decode("utf-8-sig").splitlines()
     redemption_id = statement.lines.get().redemption_id
     assert rows == [

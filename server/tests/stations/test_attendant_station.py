@@ -6,10 +6,10 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
-    sync,
+    sync_redemptions,
     transactional,
 )
 
@@ -32,7 +32,7 @@ def test_stock_lists_the_grades_of_the_attendants_station(db):
 def test_marking_a_grade_out_of_stock_keeps_the_others(attendant):
     update_stock(attendant, "blend", False)
 
-    assert reload(attendant.station).grades == ["diesel", "unleaded"]
+    assert reload_instance(attendant.station).grades == ["diesel", "unleaded"]
 
 
 def test_marking_a_grade_in_stock_twice_lists_it_once(db):
@@ -50,7 +50,9 @@ def test_stock_change_records_its_time(attendant, clock):
 
     update_stock(attendant, "blend", False)
 
-    assert reload(attendant.station).grades_updated_at - previous_time > timedelta(minutes=59)
+    assert reload_instance(attendant.station).grades_updated_at - previous_time > timedelta(
+        minutes=59
+    )
 
 
 @transactional
@@ -62,7 +64,7 @@ def test_concurrent_stock_changes_both_apply(attendant):
         lambda: update_stock(colleague, "blend", False),
     )
 
-    assert reload(attendant.station).grades == ["unleaded"]
+    assert reload_instance(attendant.station).grades == ["unleaded"]
 
 
 def test_stock_change_refuses_an_unknown_grade(attendant):
@@ -96,17 +98,17 @@ def test_attendant_can_leave_an_inactive_station(db):
 
     leave_station(attendant)
 
-    assert reload(attendant).station is None
+    assert reload_instance(attendant).station is None
 
 
 def test_attendant_who_left_cannot_redeem(attendant, fuel_pass):
     leave_station(attendant)
 
-    assert get_error(redeem(attendant, fuel_pass.short_code, 5)) == (403, "not_attendant")
+    assert get_error(post_redemption(attendant, fuel_pass.short_code, 5)) == (403, "not_attendant")
 
 
 def test_redemption_recorded_before_leaving_still_syncs(attendant, fuel_pass):
     item = build_sync_item(issue_token(fuel_pass), 5)
     leave_station(attendant)
 
-    assert sync(attendant, item)[0]["status"] == "accepted"
+    assert sync_redemptions(attendant, item)[0]["status"] == "accepted"

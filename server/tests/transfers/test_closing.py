@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import assert_ledger_balances, get_error, reload, sum_usable_litres
+from tests.helpers import assert_ledger_balances, get_error, reload_instance, sum_usable_litres
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.accounts.models import User
 from zadza.passes.expiry import expire_due_passes
@@ -102,7 +102,7 @@ def test_job_returns_a_transfer_after_seven_days(user, link_transfer, clock):
 
     expire_due_transfers()
 
-    assert (reload(link_transfer).status, sum_usable_litres(user)) == ("expired", 20)
+    assert (reload_instance(link_transfer).status, sum_usable_litres(user)) == ("expired", 20)
 
 
 def test_job_leaves_a_younger_transfer(link_transfer, clock):
@@ -110,7 +110,7 @@ def test_job_leaves_a_younger_transfer(link_transfer, clock):
 
     expire_due_transfers()
 
-    assert reload(link_transfer).status == "pending"
+    assert reload_instance(link_transfer).status == "pending"
 
 
 def test_job_processes_every_batch(user, clock, monkeypatch):
@@ -139,5 +139,8 @@ def test_pass_that_expires_in_transfer_expires_for_its_sender(user, fuel_pass, c
     expire_due_transfers()
     expire_due_passes()
 
-    assert (reload(fuel_pass).status, reload(fuel_pass).owner) == ("expired", user)
+    assert (reload_instance(fuel_pass).status, reload_instance(fuel_pass).owner) == (
+        "expired",
+        user,
+    )
     assert_ledger_balances()

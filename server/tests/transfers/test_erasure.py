@@ -1,5 +1,5 @@
 from tests.factories import UserFactory
-from tests.helpers import get_error, reload, sum_usable_litres
+from tests.helpers import get_error, reload_instance, sum_usable_litres
 from tests.transfers.helpers import post_action
 from zadza.transfers.closing import expire_due_transfers
 from zadza.transfers.erasure import erase_transfer_data
@@ -10,7 +10,7 @@ def test_recipients_number_is_erased(recipient, sms_transfer):
 
     erase_transfer_data(recipient)
 
-    assert reload(sms_transfer).to_phone == ""
+    assert reload_instance(sms_transfer).to_phone == ""
 
 
 def test_numbers_that_the_user_sent_to_are_erased(user, sms_transfer):
@@ -18,13 +18,13 @@ def test_numbers_that_the_user_sent_to_are_erased(user, sms_transfer):
 
     erase_transfer_data(user)
 
-    assert reload(sms_transfer).to_phone == ""
+    assert reload_instance(sms_transfer).to_phone == ""
 
 
 def test_another_users_transfer_is_unchanged(recipient, sms_transfer):
     erase_transfer_data(UserFactory())
 
-    assert reload(sms_transfer).to_phone == recipient.phone
+    assert reload_instance(sms_transfer).to_phone == recipient.phone
 
 
 def test_transfer_to_an_erased_number_cannot_be_claimed(recipient, sms_transfer):

@@ -4,7 +4,7 @@ import pytest
 from django.contrib.staticfiles import finders
 
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, reload
+from tests.helpers import create_client, reload_instance
 from tests.transfers.helpers import create_transfer, post_action
 
 
@@ -19,7 +19,7 @@ def test_page_opens_the_claim_in_the_app(link_transfer):
 def test_page_changes_nothing(link_transfer):
     fetch_page(link_transfer)
 
-    assert reload(link_transfer).status == "pending"
+    assert reload_instance(link_transfer).status == "pending"
 
 
 def test_preview_describes_the_offer(link_transfer):

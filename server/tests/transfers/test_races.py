@@ -8,8 +8,8 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     create_client,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     run_concurrently,
     sum_usable_litres,
     transactional,
@@ -73,7 +73,7 @@ def test_job_skips_a_transfer_claimed_after_the_job_listed_it(
 
     closing.expire_due_transfers()
 
-    assert (reload(link_transfer).status, sum_usable_litres(recipient)) == ("claimed", 20)
+    assert (reload_instance(link_transfer).status, sum_usable_litres(recipient)) == ("claimed", 20)
     assert count_closing_entries() == 1
 
 
@@ -113,7 +113,7 @@ def test_two_users_can_claim_from_each_other_at_once(user, recipient, link_trans
 def test_litres_are_spent_once(user, attendant, fuel_pass, rival):
     rivals = {
         "send": partial(post_transfer, create_client(user), fuel_pass, "15"),
-        "redeem": partial(redeem, attendant, fuel_pass.short_code, 15),
+        "redeem": partial(post_redemption, attendant, fuel_pass.short_code, 15),
     }
 
     responses = run_concurrently(

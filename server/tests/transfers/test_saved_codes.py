@@ -7,10 +7,10 @@ from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     issue_token,
-    redeem,
-    reload,
+    post_redemption,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.passes.debts import sum_debts_by_grade
@@ -25,7 +25,7 @@ def send_and_claim(fuel_pass, recipient, litres=None):
 
 
 def test_pass_in_transfer_cannot_be_redeemed(attendant, fuel_pass, link_transfer):
-    response = redeem(attendant, reload(fuel_pass).short_code, 5)
+    response = post_redemption(attendant, reload_instance(fuel_pass).short_code, 5)
 
     assert response.json()["code"] == "pass_pending_transfer"
 
@@ -41,7 +41,7 @@ def test_saved_code_fails_online_after_a_claim(attendant, recipient, fuel_pass, 
     saved_code = {"qr": issue_token(fuel_pass), "short": fuel_pass.short_code}[code_type]
     send_and_claim(fuel_pass, recipient)
 
-    assert redeem(attendant, saved_code, 5).status_code in (404, 409)
+    assert post_redemption(attendant, saved_code, 5).status_code in (404, 409)
     assert sum_usable_litres(recipient) == 20
 
 
@@ -52,7 +52,7 @@ def test_saved_code_never_debits_the_recipient_by_sync(
     saved_token = issue_token(fuel_pass)
     send_and_claim(fuel_pass, recipient)
 
-    [result] = sync(attendant, build_sync_item(saved_token, 8, mode=mode))
+    [result] = sync_redemptions(attendant, build_sync_item(saved_token, 8, mode=mode))
 
     assert result["status"] == "rejected_conflict"
     assert (sum_usable_litres(recipient), sum_owed_litres(user)) == (20, expected_debt)
@@ -62,7 +62,7 @@ def test_saved_code_never_debits_the_recipient_by_sync(
 def test_recipients_code_redeems(attendant, recipient, fuel_pass):
     send_and_claim(fuel_pass, recipient)
 
-    assert redeem(attendant, issue_token(fuel_pass), 5).status_code == 201
+    assert post_redemption(attendant, issue_token(fuel_pass), 5).status_code == 201
 
 
 def test_offline_redemption_before_a_partial_send_is_charged_once(
@@ -71,8 +71,8 @@ def test_offline_redemption_before_a_partial_send_is_charged_once(
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     send_and_claim(fuel_pass, recipient, litres=5)
 
-    sync(attendant, offline_redemption)
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
 
     assert (sum_usable_litres(user), sum_owed_litres(user)) == (7, 0)
     assert sum_usable_litres(recipient) == 5
@@ -83,9 +83,9 @@ def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, re
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
 
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
     post_action(recipient, transfer, "claim")
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
 
     assert (sum_owed_litres(user), sum_usable_litres(recipient)) == (8, 20)
     assert_ledger_balances()
@@ -94,7 +94,7 @@ def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, re
 def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
 
     post_action(user, transfer, "cancel")
 
@@ -106,7 +106,7 @@ def test_claimed_pass_repays_the_recipients_debt(attendant, recipient, link_tran
     recipients_pass = buy_pass(recipient)
     offline_redemption = build_sync_item(issue_token(recipients_pass), 8)
     create_transfer(recipients_pass)
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
 
     post_action(recipient, link_transfer, "claim")
 

@@ -10,9 +10,9 @@ from tests.helpers import (
     create_client,
     get_error,
     issue_token,
-    reload,
+    reload_instance,
     sum_usable_litres,
-    sync,
+    sync_redemptions,
 )
 from tests.transfers.helpers import create_transfer, post_action, post_transfer
 from zadza.passes.models import FuelPass
@@ -24,7 +24,7 @@ def test_whole_pass_is_held_without_a_split(client, fuel_pass):
     response = post_transfer(client, fuel_pass, "20")
 
     assert (response.status_code, response.json()["passId"]) == (201, str(fuel_pass.id))
-    assert reload(fuel_pass).status == "pending_transfer"
+    assert reload_instance(fuel_pass).status == "pending_transfer"
 
 
 def test_partial_send_splits_the_pass(client, user, fuel_pass):
@@ -63,14 +63,14 @@ def test_bad_input_changes_nothing(client, fuel_pass, litres, fields, expected_e
     response = post_transfer(client, fuel_pass, litres, **fields)
 
     assert get_error(response) == expected_error
-    assert reload(fuel_pass).status == "active"
+    assert reload_instance(fuel_pass).status == "active"
 
 
 def test_send_to_own_number_changes_nothing(client, user, fuel_pass):
     response = post_transfer(client, fuel_pass, "5", toPhone=user.phone)
 
     assert get_error(response) == (400, "transfer_to_self")
-    assert reload(fuel_pass).status == "active"
+    assert reload_instance(fuel_pass).status == "active"
 
 
 def test_another_users_pass_is_not_found(recipient, fuel_pass):
@@ -93,7 +93,7 @@ def test_driver_pass_cannot_be_sent(client, fuel_pass):
 def test_owner_with_a_debt_cannot_send(client, user, attendant, fuel_pass):
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     create_transfer(fuel_pass)
-    sync(attendant, offline_redemption)
+    sync_redemptions(attendant, offline_redemption)
 
     response = post_transfer(client, buy_pass(user, grade="diesel"), "5")
 
