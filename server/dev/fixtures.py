@@ -11,8 +11,8 @@ from zadza.common.quantities import round_money
 from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.passes.models import FuelPass
-from zadza.purchases.completion import complete_purchase
 from zadza.purchases.models import PaymentMethod, Purchase
+from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.stations.models import AttendantAssignment, Station
 from zadza.stations.prices import get_sale_price
 

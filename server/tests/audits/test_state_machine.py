@@ -28,11 +28,11 @@ from zadza.passes.expiry import expire_due_passes
 from zadza.passes.models import Debt, FuelPass
 from zadza.passes.sales import refund_pass
 from zadza.passes.split_merge import merge_passes, split_pass
-from zadza.purchases.closing import expire_due_purchases
 from zadza.purchases.models import Purchase
-from zadza.purchases.ordering import Order, create_purchase
+from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
-from zadza.purchases.results import apply_result
+from zadza.purchases.reconciliation.closing import expire_due_purchases
+from zadza.purchases.reconciliation.results import apply_result
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption, Resolution
 from zadza.redemptions.online import redeem_online

@@ -22,7 +22,7 @@ from zadza.accounts.models import User
 from zadza.common.errors import ForbiddenError
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import FuelPass
-from zadza.purchases.ordering import Order, create_purchase
+from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.stations.models import AttendantAssignment
 
 BLOCKED = (409, "deletion_blocked")

@@ -3,8 +3,8 @@ import re
 
 import pytest
 
-from zadza.purchases.failure_reasons import FAILURE_REASONS
 from zadza.purchases.providers.base import FailureCode
+from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
 
 
 @pytest.fixture

@@ -8,12 +8,12 @@ from dev.fixtures import grant_credit
 from tests.helpers import reload_instance, run_concurrently, transactional
 from tests.purchases.drivers import QUERY_PATHS, build_order
 from zadza.common.errors import ConflictError
-from zadza.purchases.closing import expire_due_purchases
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState, build_failure
-from zadza.purchases.results import apply_result
+from zadza.purchases.reconciliation.closing import expire_due_purchases
+from zadza.purchases.reconciliation.results import apply_result
+from zadza.purchases.reconciliation.unmatched_payments import resolve_review
 from zadza.purchases.tasks import check_purchase
-from zadza.purchases.unmatched_payments import resolve_review
 
 PAID_RESULT = PaymentResult(PaymentState.PAID, amount=Decimal(32), currency="USD")
 

@@ -7,7 +7,7 @@ from celery import Celery, Task
 from dev.fake_services.wallets import Outcome
 from tests.helpers import post_redemption, reload_instance, transactional
 from zadza.common.redis_client import get_redis_client
-from zadza.purchases.reconciliation import LOST_TASK_DELAY
+from zadza.purchases.reconciliation.checks import LOST_TASK_DELAY
 
 pytestmark = transactional
 

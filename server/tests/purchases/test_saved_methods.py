@@ -3,7 +3,7 @@ import pytest
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error, reload_instance
 from tests.purchases.drivers import build_order, run_commit_hooks
-from zadza.purchases.erasure import erase_payment_details
+from zadza.purchases.saved_methods.erasure import erase_payment_details
 
 
 def add_wallet(buyer, phone="0771234567"):

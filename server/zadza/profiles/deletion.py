@@ -10,8 +10,8 @@ from zadza.credits.services import forfeit_credit, lock_credit
 from zadza.passes.debts import list_outstanding_debts
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.profiles.erasure import ERASE_FUNCTIONS
-from zadza.purchases.closing import expire_if_overdue
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.reconciliation.closing import expire_if_overdue
 from zadza.purchases.selectors import list_pending_purchases
 
 

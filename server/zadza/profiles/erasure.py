@@ -12,7 +12,7 @@ from zadza.activity.tasks import delete_user_statements
 from zadza.common.models import IdempotencyRecord
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.fleets.erasure import erase_fleet_data
-from zadza.purchases.erasure import erase_payment_details
+from zadza.purchases.saved_methods.erasure import erase_payment_details
 from zadza.stations.attendants import remove_attendant
 from zadza.transfers.erasure import erase_transfer_data
 

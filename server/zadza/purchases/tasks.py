@@ -1,11 +1,11 @@
 from celery import shared_task
 
 from zadza.common.task_queue import enqueue_after_commit
-from zadza.purchases.closing import expire_due_purchases
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import ProviderError
 from zadza.purchases.providers.registry import get_card_provider
-from zadza.purchases.reconciliation import list_due_purchase_ids, run_due_check
+from zadza.purchases.reconciliation.checks import list_due_purchase_ids, run_due_check
+from zadza.purchases.reconciliation.closing import expire_due_purchases
 
 
 @shared_task

@@ -1,6 +1,9 @@
 from django.urls import path
 
-from zadza.purchases import provider_views, saved_method_views, views
+from zadza.purchases.card_pages import views as card_page_views
+from zadza.purchases.ordering import views
+from zadza.purchases.reconciliation.views import receive_callback
+from zadza.purchases.saved_methods import views as saved_method_views
 
 urlpatterns = [
     path("purchases", views.PurchaseCreateView.as_view()),
@@ -18,9 +21,9 @@ urlpatterns = [
         "payment-methods/<uuid:saved_method_id>/default",
         saved_method_views.DefaultMethodView.as_view(),
     ),
-    path("callbacks/<str:method>", provider_views.receive_callback),
-    path("card-payments/<str:token>", provider_views.show_card_form, name="card-form"),
+    path("callbacks/<str:method>", receive_callback),
+    path("card-payments/<str:token>", card_page_views.show_card_form, name="card-form"),
     path(
-        "card-payments/<str:token>/return", provider_views.receive_card_return, name="card-return"
+        "card-payments/<str:token>/return", card_page_views.receive_card_return, name="card-return"
     ),
 ]

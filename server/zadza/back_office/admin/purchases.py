@@ -21,10 +21,10 @@ from zadza.back_office.presentation import (
     format_time,
     render_link,
 )
-from zadza.purchases.failure_reasons import find_failure_reason
 from zadza.purchases.models import Purchase, PurchaseStatus
-from zadza.purchases.reconciliation import query_now
-from zadza.purchases.unmatched_payments import resolve_review
+from zadza.purchases.reconciliation.checks import query_payment_status
+from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
+from zadza.purchases.reconciliation.unmatched_payments import resolve_review
 
 
 class ReviewForm(ReasonForm):
@@ -99,7 +99,7 @@ class PurchaseAdmin(ReadOnlyAdmin):
     )
     def check_payment(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
         # No network call may happen inside the operation's transaction.
-        transaction.on_commit(lambda: query_now(purchase))
+        transaction.on_commit(lambda: query_payment_status(purchase))
         return "This is the latest status from the provider."
 
     @Operation(

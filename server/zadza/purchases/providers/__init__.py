@@ -1,0 +1,1 @@
+"""One adapter for each payment provider's protocol."""

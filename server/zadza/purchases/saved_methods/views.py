@@ -6,14 +6,14 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.pagination import Page
-from zadza.purchases.erasure import remove_saved_method
-from zadza.purchases.saved_methods import add_wallet, set_default_method
-from zadza.purchases.selectors import list_saved_methods
-from zadza.purchases.serializers import (
+from zadza.purchases.saved_methods.erasure import remove_saved_method
+from zadza.purchases.saved_methods.serializers import (
     SavedMethodPageSerializer,
     SavedMethodSerializer,
     WalletSerializer,
 )
+from zadza.purchases.saved_methods.services import add_wallet, set_default_method
+from zadza.purchases.selectors import list_saved_methods
 
 
 class SavedMethodListView(UserApiView):

@@ -3,12 +3,12 @@
 from django.db import transaction
 
 from zadza.notifications.events import EventType, publish_event
-from zadza.purchases.closing import fail_purchase, lock_and_expire
-from zadza.purchases.completion import complete_purchase
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
-from zadza.purchases.saved_methods import save_purchase_method
-from zadza.purchases.unmatched_payments import record_unmatched_payment
+from zadza.purchases.reconciliation.closing import fail_purchase, lock_and_expire
+from zadza.purchases.reconciliation.completion import complete_purchase
+from zadza.purchases.reconciliation.unmatched_payments import record_unmatched_payment
+from zadza.purchases.saved_methods.services import save_purchase_method
 
 
 @transaction.atomic
@@ -27,7 +27,7 @@ def apply_result(purchase: Purchase, result: PaymentResult) -> Purchase:
 
 
 def _record_state(purchase: Purchase, result: PaymentResult) -> None:
-    # An unanswered query does not cast doubt on an earlier decline.
+    # An UNKNOWN result does not overwrite a FAILED state.
     if (purchase.provider_state, result.state) != (PaymentState.FAILED, PaymentState.UNKNOWN):
         purchase.provider_state = result.state
     # The first session stays: the buyer may already be paying its code.

@@ -8,22 +8,22 @@ from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
 from zadza.common.pagination import CursorQuerySerializer, Page, load_page
 from zadza.common.rate_limits import RateLimit
-from zadza.purchases.ordering import Order, create_purchase
-from zadza.purchases.otp import submit_otp
-from zadza.purchases.reconciliation import catch_up_purchase
-from zadza.purchases.retries import cancel_purchase, retry_purchase
-from zadza.purchases.selectors import (
-    get_owned_purchase,
-    list_offered_methods,
-    list_pending_purchases,
-)
-from zadza.purchases.serializers import (
+from zadza.purchases.ordering.orders import Order, create_purchase
+from zadza.purchases.ordering.otp import submit_otp
+from zadza.purchases.ordering.retries import cancel_purchase, retry_purchase
+from zadza.purchases.ordering.serializers import (
     OfferedMethodPageSerializer,
     OrderSerializer,
     OtpSerializer,
     PurchasePageSerializer,
     PurchaseSerializer,
     RetrySerializer,
+)
+from zadza.purchases.reconciliation.checks import run_overdue_check
+from zadza.purchases.selectors import (
+    get_owned_purchase,
+    list_offered_methods,
+    list_pending_purchases,
 )
 
 # A payment can put a prompt or an SMS on any phone that the buyer names.
@@ -68,7 +68,7 @@ class OfferedMethodListView(UserApiView):
 class PurchaseDetailView(UserApiView):
     @extend_schema(responses=PurchaseSerializer)
     def get(self, request: Request, purchase_id: UUID) -> Response:
-        purchase = catch_up_purchase(get_owned_purchase(self.user.id, purchase_id))
+        purchase = run_overdue_check(get_owned_purchase(self.user.id, purchase_id))
         return Response(PurchaseSerializer(purchase).data)
 
 

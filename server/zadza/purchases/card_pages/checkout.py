@@ -5,11 +5,11 @@ from django.core.signing import BadSignature, Signer
 from django.urls import reverse
 from django.utils import timezone
 
-from zadza.purchases.closing import expire_if_overdue
 from zadza.purchases.models import PaymentMethod, Purchase
-from zadza.purchases.provider_calls import call_provider
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
-from zadza.purchases.results import apply_result
+from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.provider_calls import call_provider
+from zadza.purchases.reconciliation.results import apply_result
 
 TOKEN_SALT = "card-checkout"
 

@@ -9,17 +9,15 @@ from zadza.common.quantities import parse_litres
 from zadza.common.serializers import (
     ApiSerializer,
     MoneyField,
-    PhoneField,
     PriceField,
     TimestampField,
 )
-from zadza.purchases.failure_reasons import find_failure_reason
-from zadza.purchases.models import WALLET_METHODS, PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.next_actions import ActionType, get_next_action
-from zadza.purchases.ordering import MAX_ORDER_LITRES, MIN_ORDER_LITRES
+from zadza.purchases.fields import EmptyAsNullChoiceField, EmptyAsNullField, WalletPhoneField
+from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.ordering.next_actions import ActionType, get_next_action
+from zadza.purchases.ordering.orders import MAX_ORDER_LITRES, MIN_ORDER_LITRES
 from zadza.purchases.providers.base import FailureCode
-
-WALLET_COUNTRY_CODE = "+263"
+from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 
 
 class WholeLitresField(serializers.IntegerField):
@@ -41,14 +39,6 @@ class WholeLitresField(serializers.IntegerField):
         if litres != int(litres):
             raise serializers.ValidationError("Buy whole litres, such as 20.")
         return int(litres)
-
-
-class WalletPhoneField(PhoneField):
-    def to_internal_value(self, data: Any) -> str:
-        phone = super().to_internal_value(data)
-        if not phone.startswith(WALLET_COUNTRY_CODE):
-            raise serializers.ValidationError("A wallet needs a Zimbabwean mobile number.")
-        return phone
 
 
 class OrderSerializer(ApiSerializer):
@@ -86,22 +76,6 @@ class NextActionSerializer(ApiSerializer):
     otp_reference = serializers.CharField(allow_null=True)
     url = serializers.CharField(allow_null=True, help_text="The InnBucks link or the card form.")
     return_url = serializers.CharField(allow_null=True)
-
-
-class EmptyAsNullField(serializers.CharField):
-    def __init__(self) -> None:
-        super().__init__(allow_null=True)
-
-    def to_representation(self, value: str) -> Any:
-        return value or None
-
-
-class EmptyAsNullChoiceField(serializers.ChoiceField):
-    def __init__(self, choices: Any) -> None:
-        super().__init__(choices, allow_null=True)
-
-    def to_representation(self, value: str) -> Any:
-        return value or None
 
 
 class PurchaseSerializer(ApiSerializer):
@@ -144,20 +118,5 @@ class OfferedMethodSerializer(ApiSerializer):
     can_be_saved = serializers.BooleanField()
 
 
-class WalletSerializer(ApiSerializer):
-    method = serializers.ChoiceField([method.value for method in WALLET_METHODS])
-    wallet_phone = WalletPhoneField()
-
-
-class SavedMethodSerializer(ApiSerializer):
-    id = serializers.UUIDField()
-    method = serializers.ChoiceField(PaymentMethod.choices)
-    wallet_phone = EmptyAsNullField()
-    card_brand = EmptyAsNullField()
-    card_last_digits = EmptyAsNullField()
-    is_default = serializers.BooleanField()
-
-
 PurchasePageSerializer = build_page_serializer(PurchaseSerializer)
 OfferedMethodPageSerializer = build_page_serializer(OfferedMethodSerializer)
-SavedMethodPageSerializer = build_page_serializer(SavedMethodSerializer)

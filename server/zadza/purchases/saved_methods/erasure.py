@@ -8,7 +8,7 @@ from zadza.accounts.locks import lock_users
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
 from zadza.purchases.providers.base import UNPAID_STATES
-from zadza.purchases.saved_methods import set_default_method
+from zadza.purchases.saved_methods.services import set_default_method
 from zadza.purchases.selectors import get_saved_method, list_saved_methods
 from zadza.purchases.tasks import delete_card_token
 

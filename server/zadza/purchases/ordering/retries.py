@@ -3,16 +3,16 @@
 from django.db import transaction
 
 from zadza.common.errors import ConflictError
-from zadza.purchases.closing import fail_purchase, lock_and_expire
 from zadza.purchases.models import Purchase, PurchaseStatus
-from zadza.purchases.ordering import Order, create_purchase
+from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import UNPAID_STATES, FailureCode
-from zadza.purchases.reconciliation import query_now
+from zadza.purchases.reconciliation.checks import query_payment_status
+from zadza.purchases.reconciliation.closing import fail_purchase, lock_and_expire
 
 
 def cancel_purchase(purchase: Purchase) -> Purchase:
     """Fail the purchase and release its credit, unless it turns out to be paid."""
-    query_now(purchase)
+    query_payment_status(purchase)
     with transaction.atomic():
         purchase = lock_and_expire(purchase)
         if purchase.is_pending:
@@ -22,7 +22,7 @@ def cancel_purchase(purchase: Purchase) -> Purchase:
 
 def retry_purchase(purchase: Purchase, *, accept_unconfirmed: bool) -> Purchase:
     """Order the same again. A purchase has one retry, which a repeated request returns."""
-    query_now(purchase)
+    query_payment_status(purchase)
     with transaction.atomic():
         purchase = lock_and_expire(purchase)
         if existing_retry := Purchase.objects.filter(retry_of=purchase).first():

@@ -4,7 +4,7 @@ from zadza.common.task_queue import enqueue_after_commit
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import REFERENCE_FORMAT
 from zadza.purchases.providers.registry import get_provider
-from zadza.purchases.reconciliation import advance_next_check
+from zadza.purchases.reconciliation.checks import advance_next_check
 from zadza.purchases.tasks import check_purchase
 
 

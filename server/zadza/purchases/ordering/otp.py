@@ -6,12 +6,12 @@ from django.db.models import F
 from django.utils import timezone
 
 from zadza.common.errors import ConflictError, DomainError, UnavailableError
-from zadza.purchases.closing import expire_if_overdue
 from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.provider_calls import NOT_SENT_RESULT, call_provider
 from zadza.purchases.providers.base import FailureCode, PaymentState
 from zadza.purchases.providers.registry import get_omari_provider, list_configured_methods
-from zadza.purchases.results import apply_result
+from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.provider_calls import NOT_SENT_RESULT, call_provider
+from zadza.purchases.reconciliation.results import apply_result
 
 MAX_OTP_ATTEMPTS = 3
 

@@ -4,8 +4,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from zadza.common.translations import TranslatedText
-from zadza.purchases.failure_reasons import find_failure_reason
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 
 FORM_TITLE = TranslatedText(en="Pay {amount}", sn="Bhadhara {amount}", nd="Bhadala {amount}")
 FORM_TEXTS = {

@@ -10,8 +10,8 @@ from zadza.common.quantities import ZERO, format_money, round_money
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.credits.services import change_credit, get_credit_balance
 from zadza.ledger.models import EntryKind
-from zadza.purchases.completion import complete_purchase
 from zadza.purchases.models import PaymentMethod, Purchase
+from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.purchases.selectors import get_saved_method, list_offered_methods
 from zadza.purchases.tasks import check_purchase
 from zadza.stations.prices import get_sale_price

@@ -1,22 +1,18 @@
-"""The routes that providers and the in-app browser call. They are not part of the app's API."""
-
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
 from django.views.decorators.cache import never_cache
-from django.views.decorators.csrf import csrf_exempt
-from django.views.decorators.http import require_GET, require_POST
+from django.views.decorators.http import require_GET
 
 from zadza.common.choices import Language
 from zadza.common.quantities import format_money
-from zadza.purchases.callbacks import handle_callback
-from zadza.purchases.card_checkout import (
+from zadza.purchases.card_pages.checkout import (
     build_app_url,
     build_page_url,
     find_card_purchase,
     finish_checkout,
 )
-from zadza.purchases.card_texts import (
+from zadza.purchases.card_pages.texts import (
     FORM_TEXTS,
     FORM_TITLE,
     RESULT_TEXTS,
@@ -26,20 +22,7 @@ from zadza.purchases.card_texts import (
     render_texts,
 )
 from zadza.purchases.models import Purchase
-from zadza.purchases.providers.base import InvalidCallbackError
-from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
-
-
-@csrf_exempt
-@require_POST
-def receive_callback(request: HttpRequest, method: str) -> HttpResponse:
-    if method not in list_configured_methods():
-        return HttpResponse(status=404)
-    try:
-        handle_callback(method=method, body=request.body, headers=request.headers)
-    except InvalidCallbackError:
-        return HttpResponse(status=400)
-    return HttpResponse()
+from zadza.purchases.providers.registry import get_card_provider
 
 
 @never_cache

@@ -11,12 +11,16 @@ from django.utils import timezone
 
 from zadza.common.errors import RateLimitError
 from zadza.common.rate_limits import RateLimit
-from zadza.purchases.closing import expire_if_overdue
 from zadza.purchases.models import Purchase
-from zadza.purchases.provider_calls import NOT_SENT_RESULT, UNKNOWN_RESULT, call_provider
 from zadza.purchases.providers.base import PaymentProvider, PaymentResult
 from zadza.purchases.providers.registry import get_provider, list_configured_methods
-from zadza.purchases.results import apply_result
+from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.provider_calls import (
+    NOT_SENT_RESULT,
+    UNKNOWN_RESULT,
+    call_provider,
+)
+from zadza.purchases.reconciliation.results import apply_result
 
 LATE_PAYMENT_PERIOD = timedelta(hours=48)
 # The delay between checks is this share of the purchase's age, within the bounds below.
@@ -62,14 +66,14 @@ def advance_next_check(purchase: Purchase) -> datetime | None:
     return check_at if row_count else None
 
 
-def query_now(purchase: Purchase) -> Purchase:
+def query_payment_status(purchase: Purchase) -> Purchase:
     """Return the purchase after a query, unless the last one is too recent for another."""
     if advance_next_check(purchase):
         run_due_check(Purchase.objects.get(id=purchase.id))
     return expire_if_overdue(Purchase.objects.get(id=purchase.id))
 
 
-def catch_up_purchase(purchase: Purchase) -> Purchase:
+def run_overdue_check(purchase: Purchase) -> Purchase:
     """Do the expiry or check that the jobs are late with, so buying works without the broker."""
     purchase = expire_if_overdue(purchase)
     lost_before = timezone.now() - LOST_TASK_DELAY

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from zadza.purchases.card_checkout import build_app_url, build_page_url
+from zadza.purchases.card_pages.checkout import build_app_url, build_page_url
 from zadza.purchases.models import PaymentMethod, Purchase
 
 

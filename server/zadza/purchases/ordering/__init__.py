@@ -1,0 +1,1 @@
+"""What a buyer does: orders, enters a code, cancels and retries."""

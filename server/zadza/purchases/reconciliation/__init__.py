@@ -1,0 +1,1 @@
+"""Starts each payment, queries its provider and applies the outcome."""

@@ -1,0 +1,1 @@
+"""The wallet numbers and card tokens that a buyer keeps."""
