@@ -4,6 +4,35 @@ const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.{js,jsx}', '**/__tests__/**', 'dev/testing/**', 'jest.setup.js'];
 
+// The directories of src/, lowest first. Each imports only from those before it.
+const LAYERS = [
+  'constants',
+  'locales',
+  'utils',
+  'device',
+  'state',
+  'services',
+  'hooks',
+  'features',
+  'components',
+  'screens',
+  'navigation',
+  'store',
+];
+
+function restrictLayerImports(layer, index) {
+  const forbiddenDirectories = [...LAYERS.slice(index + 1), 'dev'];
+  const pattern = {
+    regex: `^(\\.\\./)+(${forbiddenDirectories.join('|')})(/|$)`,
+    message: `src/${layer} imports only from the layers before it in eslint.config.js.`,
+  };
+  return {
+    files: [`src/${layer}/**`],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [pattern] }] },
+  };
+}
+
 module.exports = defineConfig([
   globalIgnores(['server/', 'android/', 'ios/', '**/dist/', '**/.expo/', '**/*.d.ts']),
   expoConfig,
@@ -17,7 +46,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.js', 'src/**'],
+    files: ['index.js', 'src/*'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': [
@@ -26,6 +55,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  ...LAYERS.map(restrictLayerImports),
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.config.js', 'scripts/**', 'e2e/**', ...TEST_FILES],

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useIsOnline } from '../features/Connectivity/useIsOnline';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';

@@ -19,7 +19,6 @@ function LitresInput({ label, value, isInvalid, ...props }) {
     <View className="flex-1 flex-row items-end justify-center gap-1">
       <TextInput
         aria-label={label}
-        aria-invalid={isInvalid}
         inputMode="decimal"
         keyboardAppearance={scheme}
         placeholder="0"
@@ -28,7 +27,7 @@ function LitresInput({ label, value, isInvalid, ...props }) {
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
-        className={`min-h-14 shrink border-b-2 p-0 text-center font-jakarta-extrabold text-[44px] outline-none ${isInvalid ? 'border-danger' : 'border-border focus:border-accent'}`}
+        className={`min-h-14 shrink border-b-2 p-0 text-center font-jakarta-extrabold text-[44px] ${isInvalid ? 'border-danger' : 'border-border focus:border-accent'}`}
         // A TextInput does not size itself to its text.
         style={{
           color: colors.text,

@@ -32,7 +32,7 @@ export function ModalFrame({ label, isVisible, onClose, className, children }) {
       <ThemeScope scheme={scheme}>
         <Pressable
           aria-hidden
-          tabIndex={-1}
+          focusable={false}
           onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           className="absolute inset-0 bg-backdrop"
         />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectLastContactAt } from '../features/Clock/clockSlice';
-import { useServerTime } from '../features/Clock/useServerTime';
-import { useIsOnline } from '../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { useServerTime } from '../hooks/useServerTime';
+import { selectLastContactAt } from '../state/clockSlice';
 import { formatDateTime, formatTime, toDayKey } from '../utils/dates';
 import { Banner } from './Banner';
 

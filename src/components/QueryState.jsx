@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { useIsOnline } from '../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { api } from '../services/api';
 import { isNetworkError } from '../services/apiError';
 import { getErrorText } from '../utils/errorText';

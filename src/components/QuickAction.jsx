@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { shadows } from '../constants/theme';
-import { useIsOnline } from '../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -9,8 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows, spacing } from '../constants/theme';
 import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
 import { IsHiddenContext } from '../hooks/useAnnouncement';
-import { useRefreshControl } from '../hooks/useRefreshControl';
 import { ScreenHeader } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
 
 const BodyInsetContext = createContext(0);
 const ROW_TRANSITION = LinearTransition.duration(200);
@@ -21,8 +21,6 @@ function useBodyProps(onRefresh, gap = spacing.gap) {
   return {
     refreshControl: useRefreshControl(onRefresh),
     keyboardShouldPersistTaps: 'handled',
-    // A hardware keyboard can then scroll a body that contains no control.
-    tabIndex: 0,
     contentContainerStyle: {
       flexGrow: 1,
       gap,

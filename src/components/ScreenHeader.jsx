@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useGoBack } from '../navigation/useGoBack';
+import { useGoBack } from '../hooks/useGoBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -26,7 +26,6 @@ function InputBox({
     >
       {icon ? <Icon name={icon} color="textSecondary" /> : leading}
       <TextInput
-        aria-invalid={isInvalid}
         placeholderTextColor={colors.textSecondary}
         onFocus={(event) => {
           setIsFocused(true);
@@ -36,7 +35,7 @@ function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={`min-h-12 w-0 flex-1 py-2 text-[17px] outline-none ${inputClassName}`}
+        className={`min-h-12 w-0 flex-1 py-2 text-[17px] ${inputClassName}`}
         style={{ color: colors.text }}
         {...props}
       />

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -25,7 +25,6 @@ function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
       <ThemeScope scheme="dark" className="w-full">
         <Pressable
           role="status"
-          tabIndex={-1}
           onPress={() => hide()}
           className="flex-row items-center gap-3 rounded-card border border-border bg-surfaceMuted p-3"
           style={isVisible && shadows.raised}
@@ -46,12 +45,6 @@ function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
 }
 
 const toastConfig = { success: renderToast, error: renderToast, info: renderToast };
-
-/** `type` is 'success', 'error' or 'info'. */
-export function showToast({ type = 'success', title, message }) {
-  Toast.show({ type, text1: title, text2: message });
-  AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join(' '));
-}
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

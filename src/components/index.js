@@ -41,4 +41,4 @@ export { SuccessHeader } from './SuccessHeader';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
-export { showToast, ToastHost } from './Toast';
+export { ToastHost } from './Toast';

@@ -2,14 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
-import { useReopenAttendantMode } from '../features/Attendant/useReopenAttendantMode';
-import { selectIsSignedIn } from '../features/Auth/sessionSlice';
 import { useTheme } from '../features/Theme/ThemeScope';
-import { useClaimResumption } from '../features/Transfers/useClaimResumption';
+import { selectIsSignedIn } from '../state/sessionSlice';
 import { linking } from './linking';
 import { MotoristTabs } from './MotoristTabs';
 import { navigationRef } from './navigationRef';
 import { routes } from './routes';
+import { useClaimResumption } from './useClaimResumption';
+import { useReopenAttendantMode } from './useReopenAttendantMode';
 
 const Stack = createNativeStackNavigator();
 

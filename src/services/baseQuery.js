@@ -1,6 +1,6 @@
-import { selectToken, selectUserId, signedOut, tokenRenewed } from '../features/Auth/sessionSlice';
-import { serverTimeReceived } from '../features/Clock/clockSlice';
-import { reportConnectivity } from '../features/Connectivity/connectivitySlice';
+import { serverTimeReceived } from '../state/clockSlice';
+import { reportConnectivity } from '../state/connectivitySlice';
+import { selectToken, selectUserId, signedOut, tokenRenewed } from '../state/sessionSlice';
 import { createApiError, isGatewayError, isOutcomeUnknown, NETWORK_ERROR } from './apiError';
 import { createAuthorizationHeader } from './httpClient';
 

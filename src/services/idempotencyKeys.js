@@ -1,7 +1,7 @@
 import { hex } from '@scure/base';
 import nacl from 'tweetnacl';
 
-import { createVersionedStorage } from '../store/versionedStorage';
+import { createVersionedStorage } from '../utils/versionedStorage';
 
 // After this time an identical request is a new operation, not a retry.
 const KEY_LIFETIME_MS = 60 * 60 * 1000;

@@ -1,8 +1,8 @@
-import { selectIsSignedIn, selectUserId, signedOut } from '../features/Auth/sessionSlice';
-import { connectionLost } from '../features/Connectivity/connectivitySlice';
 import { api } from '../services/api';
+import { connectionLost } from '../state/connectivitySlice';
+import { selectIsSignedIn, selectUserId, signedOut } from '../state/sessionSlice';
+import { createVersionedStorage } from '../utils/versionedStorage';
 import { persistedQueries } from './registry';
-import { createVersionedStorage } from './versionedStorage';
 
 // Android's AsyncStorage cannot read an entry above 2 MB, and holds 6 MB in total.
 const MAX_ENTRY_LENGTH = 1_500_000;

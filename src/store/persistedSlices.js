@@ -1,5 +1,5 @@
+import { createVersionedStorage } from '../utils/versionedStorage';
 import { persistedSlices } from './registry';
-import { createVersionedStorage } from './versionedStorage';
 
 const entries = persistedSlices.map(({ slice, version }) => ({
   slice,

@@ -9,7 +9,7 @@ import { signOut } from '../features/Auth/signOut';
 import { appearanceChanged, selectAppearance } from '../features/Preferences/preferencesSlice';
 import { api } from '../services/api';
 import { passesApi } from '../services/Passes/passesApi';
-import { createVersionedStorage } from './versionedStorage';
+import { createVersionedStorage } from '../utils/versionedStorage';
 
 const { getCurrentPasses } = passesApi.endpoints;
 

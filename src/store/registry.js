@@ -4,10 +4,7 @@ import { attendantSlice } from '../features/Attendant/attendantSlice';
 import { redemptionLogSlice } from '../features/Attendant/redemptionLogSlice';
 import { revocationsSlice } from '../features/Attendant/revocationsSlice';
 import { sessionListeners } from '../features/Auth/sessionListeners';
-import { sessionSlice } from '../features/Auth/sessionSlice';
-import { clockSlice } from '../features/Clock/clockSlice';
 import { connectivityListeners } from '../features/Connectivity/connectivityListeners';
-import { connectivitySlice } from '../features/Connectivity/connectivitySlice';
 import { liveUpdatesListeners } from '../features/LiveUpdates/liveUpdatesListeners';
 import { liveUpdatesSlice } from '../features/LiveUpdates/liveUpdatesSlice';
 import { lockListeners } from '../features/Lock/lockListeners';
@@ -24,8 +21,11 @@ import { attendantApi } from '../services/Attendant/attendantApi';
 import { authApi } from '../services/Auth/authApi';
 import { fleetsApi } from '../services/Fleets/fleetsApi';
 import { passesApi } from '../services/Passes/passesApi';
-import { stationsApi } from '../services/Stations/stationsApi';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
+import { stationsApi } from '../services/Stations/stationsApi';
+import { clockSlice } from '../state/clockSlice';
+import { connectivitySlice } from '../state/connectivitySlice';
+import { sessionSlice } from '../state/sessionSlice';
 
 /** Slices that start from their initial state at each launch. */
 export const slices = [

@@ -1,8 +1,13 @@
 import { AppState } from 'react-native';
 
-import { reportConnectivity } from '../features/Connectivity/connectivitySlice';
 import { api } from '../services/api';
-import { appBackgrounded, appForegrounded, appStarted, appStopped } from './lifecycleActions';
+import { reportConnectivity } from '../state/connectivitySlice';
+import {
+  appBackgrounded,
+  appForegrounded,
+  appStarted,
+  appStopped,
+} from '../state/lifecycleActions';
 
 const APP_STATE_ACTIONS = { active: appForegrounded, background: appBackgrounded };
 

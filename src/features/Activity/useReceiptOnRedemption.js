@@ -2,9 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 
+import { useServerTime } from '../../hooks/useServerTime';
 import { flattenPages } from '../../services/pagination';
 import { useGetPassRedemptionsInfiniteQuery } from '../../services/Passes/passesApi';
-import { useServerTime } from '../Clock/useServerTime';
 
 /**
  * Replaces the current screen with the receipt of a fill that is recorded while it shows `pass`.

@@ -1,15 +1,15 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { showToast } from '../../components/Toast';
 import { i18n } from '../../locales/i18n';
 import { authApi } from '../../services/Auth/authApi';
+import { connectionRestored, selectIsOnline } from '../../state/connectivitySlice';
 import {
   appBackgrounded,
   appForegrounded,
   appStarted,
   appStopped,
-} from '../../store/lifecycleActions';
-import { connectionRestored, selectIsOnline } from '../Connectivity/connectivitySlice';
+} from '../../state/lifecycleActions';
+import { showToast } from '../../utils/toast';
 import { offlineAccessDenied, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { refreshOfflineData } from './offlineData';

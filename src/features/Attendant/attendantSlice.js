@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { serverTimeReceived } from '../../state/clockSlice';
+import { signedOut } from '../../state/sessionSlice';
 import { toDecilitres } from '../../utils/litres';
-import { signedOut } from '../Auth/sessionSlice';
-import { serverTimeReceived } from '../Clock/clockSlice';
 
 export const attendantSlice = createSlice({
   name: 'attendant',

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
-import { selectClockOffsetMs, selectLastContactAt } from '../Clock/clockSlice';
-import { useServerTime } from '../Clock/useServerTime';
+import { useServerTime } from '../../hooks/useServerTime';
+import { selectClockOffsetMs, selectLastContactAt } from '../../state/clockSlice';
 import { selectLatestTime, timeObserved } from './attendantSlice';
 
 const selectMinimumTime = (state) => Math.max(selectLatestTime(state), selectLastContactAt(state));

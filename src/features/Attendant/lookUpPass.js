@@ -1,7 +1,7 @@
 import { isOutcomeUnknown } from '../../services/apiError';
 import { attendantApi } from '../../services/Attendant/attendantApi';
+import { selectIsOnline } from '../../state/connectivitySlice';
 import { MIN_DECILITRES, toDecilitres } from '../../utils/litres';
-import { selectIsOnline } from '../Connectivity/connectivitySlice';
 import { selectOfflineSettings, timeObserved } from './attendantSlice';
 import { parseCrockfordCode } from './crockford';
 import { readDeviceTime } from './deviceTime';

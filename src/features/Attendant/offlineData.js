@@ -1,6 +1,6 @@
 import { attendantApi } from '../../services/Attendant/attendantApi';
-import { selectUserId } from '../Auth/sessionSlice';
-import { selectLastContactAt } from '../Clock/clockSlice';
+import { selectLastContactAt } from '../../state/clockSlice';
+import { selectUserId } from '../../state/sessionSlice';
 import { offlineAccessDenied, offlineSettingsReceived } from './attendantSlice';
 import { revocationPageReceived, selectRevocationCursor } from './revocationsSlice';
 

@@ -1,7 +1,7 @@
 import { isOutcomeUnknown } from '../../services/apiError';
 import { attendantApi } from '../../services/Attendant/attendantApi';
+import { selectUserId } from '../../state/sessionSlice';
 import { toDecilitres, toLitresString } from '../../utils/litres';
-import { selectUserId } from '../Auth/sessionSlice';
 import { readDeviceTime } from './deviceTime';
 import { updateRecord, updateRecords } from './redemptionLog';
 import { sendingFinished, sendingStarted } from './redemptionLogSlice';

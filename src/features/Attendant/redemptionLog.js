@@ -1,9 +1,9 @@
 // The stored log holds the queue and the recently synced redemptions of every attendant who used
 // the device. Each change reads, updates and writes it before the store sees the result, so a
 // failed read or write never loses or invents a redemption.
-import { createVersionedStorage } from '../../store/versionedStorage';
-import { selectUserId } from '../Auth/sessionSlice';
-import { selectLastContactAt } from '../Clock/clockSlice';
+import { selectLastContactAt } from '../../state/clockSlice';
+import { selectUserId } from '../../state/sessionSlice';
+import { createVersionedStorage } from '../../utils/versionedStorage';
 import { recordsChanged, selectIsLogLoaded, selectRecords } from './redemptionLogSlice';
 import { isConflict, pruneRecords } from './redemptionRecords';
 

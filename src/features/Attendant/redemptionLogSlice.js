@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-import { selectUserId } from '../Auth/sessionSlice';
+import { selectUserId } from '../../state/sessionSlice';
 import { isConflict, isQueued } from './redemptionRecords';
 
 /** The in-memory copy of the stored log, which only redemptionLog.js writes. */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { useIsOnline } from '../Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { readDeviceTime } from './deviceTime';
 import { refreshOfflineData } from './offlineData';
 

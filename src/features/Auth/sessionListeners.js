@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../services/api';
-import { signedIn, signedOut, tokenRenewed } from './sessionSlice';
+import { signedIn, signedOut, tokenRenewed } from '../../state/sessionSlice';
 import { deleteSession, saveSession } from './sessionStorage';
 
 export const sessionListeners = [

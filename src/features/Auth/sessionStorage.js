@@ -1,4 +1,4 @@
-import { sessionSlice } from './sessionSlice';
+import { sessionSlice } from '../../state/sessionSlice';
 
 const SESSION_KEY = 'session';
 

@@ -1,5 +1,5 @@
 import { createAuthorizationHeader } from '../../services/httpClient';
-import { selectToken, signedOut } from './sessionSlice';
+import { selectToken, signedOut } from '../../state/sessionSlice';
 
 /** A thunk that signs out at once. Revoking the server's session is best effort, so it works offline. */
 export const signOut =

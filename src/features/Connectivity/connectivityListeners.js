@@ -2,7 +2,6 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
-import { appForegrounded, appStopped } from '../../store/lifecycleActions';
 import {
   connectionLost,
   connectionRestored,
@@ -10,7 +9,8 @@ import {
   selectIsOnline,
   selectResumptionCount,
   updatesResumed,
-} from './connectivitySlice';
+} from '../../state/connectivitySlice';
+import { appForegrounded, appStopped } from '../../state/lifecycleActions';
 
 const INITIAL_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 60_000;

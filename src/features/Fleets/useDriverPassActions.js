@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import {
   useDownloadDriverPassMutation,
   useResendDriverCodeMutation,
 } from '../../services/Fleets/fleetsApi';
 import { getErrorText } from '../../utils/errorText';
+import { showToast } from '../../utils/toast';
 import { buildVoucherPdf } from './voucherPdf';
 
 const showError = (error) => showToast({ type: 'error', title: getErrorText(error) });

@@ -5,8 +5,8 @@ import { apiServer } from '../../../dev/testing/apiServer';
 import { startTestStore } from '../../../dev/testing/startTestStore';
 import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
-import { appBackgrounded, appForegrounded } from '../../store/lifecycleActions';
-import { selectIsSignedIn, signedOut } from '../Auth/sessionSlice';
+import { appBackgrounded, appForegrounded } from '../../state/lifecycleActions';
+import { selectIsSignedIn, signedOut } from '../../state/sessionSlice';
 import { getEventTags } from './liveEvents';
 
 async function startWithSockets() {

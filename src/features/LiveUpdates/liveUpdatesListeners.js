@@ -2,9 +2,9 @@ import { createAction } from '@reduxjs/toolkit';
 
 import { api } from '../../services/api';
 import { openEventSocket } from '../../services/LiveUpdates/eventSocket';
-import { appForegrounded } from '../../store/lifecycleActions';
-import { selectToken, selectUserId } from '../Auth/sessionSlice';
-import { selectAreUpdatesPaused } from '../Connectivity/connectivitySlice';
+import { selectAreUpdatesPaused } from '../../state/connectivitySlice';
+import { appForegrounded } from '../../state/lifecycleActions';
+import { selectToken, selectUserId } from '../../state/sessionSlice';
 import { ALL_LIVE_TAGS, getEventTags, liveEventReceived } from './liveEvents';
 import { selectIsInForeground } from './liveUpdatesSlice';
 

@@ -5,7 +5,7 @@ import {
   appForegrounded,
   appStarted,
   appStopped,
-} from '../../store/lifecycleActions';
+} from '../../state/lifecycleActions';
 
 export const liveUpdatesSlice = createSlice({
   name: 'liveUpdates',

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { appBackgrounded, appForegrounded } from '../../store/lifecycleActions';
-import { signedIn } from '../Auth/sessionSlice';
+import { appBackgrounded, appForegrounded } from '../../state/lifecycleActions';
+import { signedIn } from '../../state/sessionSlice';
 import { backgroundTimeoutElapsed, lockSettingChanged, selectIsLockEnabled } from './lockSlice';
 import { saveLock } from './lockStorage';
 

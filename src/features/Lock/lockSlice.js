@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut } from '../Auth/sessionSlice';
+import { signedIn, signedOut } from '../../state/sessionSlice';
 
 const initialState = { isEnabled: false, isLocked: false, isOffered: false };
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { showToast } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { showToast } from '../../utils/toast';
 import { lockSettingChanged } from './lockSlice';
 
 /** `kind` is 'fingerprint', 'face' or null. `enableLock` first checks that the prompt succeeds. */

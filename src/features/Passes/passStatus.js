@@ -1,4 +1,4 @@
-/** @typedef {import('../../services/apiTypes').components['schemas']['Pass']} Pass */
+/** @typedef {import('../../services/endpointTypes').Schemas['Pass']} Pass */
 
 /**
  * True for a pass that holds no litres any more.

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { signedOut } from '../Auth/sessionSlice';
+import { signedOut } from '../../state/sessionSlice';
 
 const initialState = { lastShownPassId: null };
 

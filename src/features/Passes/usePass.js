@@ -1,5 +1,5 @@
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetCurrentPassesQuery, useGetPassQuery } from '../../services/Passes/passesApi';
-import { useServerTime } from '../Clock/useServerTime';
 import { applyExpiry } from './passStatus';
 
 /**

@@ -1,5 +1,5 @@
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
-import { useServerTime } from '../Clock/useServerTime';
 import { isPassUsable } from './passStatus';
 
 /** The query result for the passes that can be shown, sent or merged now. */

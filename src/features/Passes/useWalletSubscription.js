@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { authApi } from '../../services/Auth/authApi';
 import { passesApi } from '../../services/Passes/passesApi';
-import { selectIsSignedIn } from '../Auth/sessionSlice';
+import { selectIsSignedIn } from '../../state/sessionSlice';
 
 /**
  * Subscribes to the user and their passes for the whole session, whichever screen is open. That

@@ -1,5 +1,5 @@
 import { i18n } from '../../locales/i18n';
-import { appStarted } from '../../store/lifecycleActions';
+import { appStarted } from '../../state/lifecycleActions';
 import { languageChanged, selectLanguage } from './preferencesSlice';
 
 export const preferencesListeners = [

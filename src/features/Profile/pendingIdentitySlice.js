@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { signedIn } from '../Auth/sessionSlice';
+import { signedIn } from '../../state/sessionSlice';
 
 /** A social identity that no account has yet: `{provider, identityTicket}` until sign-in, or null. */
 export const pendingIdentitySlice = createSlice({

@@ -1,11 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { showToast } from '../../components';
 import { i18n } from '../../locales/i18n';
 import { authApi } from '../../services/Auth/authApi';
+import { connectionRestored } from '../../state/connectivitySlice';
+import { selectIsSignedIn, signedIn } from '../../state/sessionSlice';
 import { getErrorText } from '../../utils/errorText';
-import { selectIsSignedIn, signedIn } from '../Auth/sessionSlice';
-import { connectionRestored } from '../Connectivity/connectivitySlice';
+import { showToast } from '../../utils/toast';
 import { languageChanged, selectLanguage } from '../Preferences/preferencesSlice';
 import { selectPendingIdentity } from './pendingIdentitySlice';
 import { linkPendingIdentity } from './signInFlows';

@@ -1,8 +1,8 @@
 // Thunks that combine the server's challenge with a system prompt. Run them with `useSignInFlow`.
-import { showToast } from '../../components';
 import { i18n } from '../../locales/i18n';
 import { signInMethodsApi } from '../../services/Profile/signInMethodsApi';
-import { signedIn } from '../Auth/sessionSlice';
+import { signedIn } from '../../state/sessionSlice';
+import { showToast } from '../../utils/toast';
 import { identityVerified } from './pendingIdentitySlice';
 
 /** Resolves to the response's body, or rejects with its ApiError. */

@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { purchasesApi } from '../../services/Purchases/purchasesApi';
-import { signedOut } from '../Auth/sessionSlice';
+import { signedOut } from '../../state/sessionSlice';
 
 const { createPurchase, getPendingPurchases, retryPurchase } = purchasesApi.endpoints;
 

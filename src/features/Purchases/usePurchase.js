@@ -1,5 +1,5 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { purchasesApi, useGetPurchaseQuery } from '../../services/Purchases/purchasesApi';
-import { useIsOnline } from '../Connectivity/useIsOnline';
 
 /** The query result for a purchase, polled every `intervalMs` while it is pending. */
 export function usePurchase(purchaseId, intervalMs) {

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../device/DeviceContext';
 import { api } from '../../services/api';
 import { isMeasuredNear, stationsApi } from '../../services/Stations/stationsApi';
-import { selectAreUpdatesPaused } from '../Connectivity/connectivitySlice';
+import { selectAreUpdatesPaused } from '../../state/connectivitySlice';
 import { selectIsInForeground } from '../LiveUpdates/liveUpdatesSlice';
 import { locateUser } from './locateUser';
 import { listByName } from './stationList';

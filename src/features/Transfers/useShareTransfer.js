@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { showToast } from '../../utils/toast';
 import { getFuelValues } from './transferText';
 
 /** Returns `shareTransfer(transfer)`, which opens the share sheet with the claim link. */

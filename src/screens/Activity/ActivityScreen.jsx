@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { TYPE_FILTERS } from '../../features/Activity/filters';
 import { addMonths, getLastChartMonth, toMonth } from '../../features/Activity/months';
-import { useServerTime } from '../../features/Clock/useServerTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import {
   useGetActivityInfiniteQuery,
   useGetMonthTotalsQuery,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Skeleton, Text, TextLink } from '../../components';
 import { formatMonth } from '../../features/Activity/months';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
 import { SpendingChart } from './SpendingChart';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
 export function NoActivity({ isFiltered, onReset }) {
   const { t } = useTranslation('activity');

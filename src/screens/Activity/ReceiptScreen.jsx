@@ -16,7 +16,7 @@ import {
 } from '../../components';
 import { describeReceipt } from '../../features/Activity/entryText';
 import { useShareReceipt } from '../../features/Activity/useShareReceipt';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBack } from '../../hooks/useGoBack';
 import { selectListedEntry, useGetActivityEntryQuery } from '../../services/Activity/activityApi';
 
 function ReceiptHeading({ receipt }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, IconCircle, Text } from '../../components';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 export function CameraDenied({ canAskAgain, onEnable }) {

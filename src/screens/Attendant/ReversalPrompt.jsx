@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, ErrorBanner, showToast, Text } from '../../components';
+import { Button, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { isConflict } from '../../features/Attendant/redemptionRecords';
 import { reverseRedemption } from '../../features/Attendant/reverseRedemption';
+import { showToast } from '../../utils/toast';
 
 /** The confirmation of a reversal, as the content of a BottomSheet. */
 export function ReversalPrompt({ record, onReversed, onCancel }) {

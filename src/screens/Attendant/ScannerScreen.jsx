@@ -12,10 +12,10 @@ import { useCameraPermission } from '../../features/Attendant/useCameraPermissio
 import { useShift } from '../../features/Attendant/useShift';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { selectIsLocked } from '../../features/Lock/lockSlice';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
 import { CameraDenied } from './CameraDenied';

@@ -24,7 +24,7 @@ import {
 import { isConflict, isReversed } from '../../features/Attendant/redemptionRecords';
 import { syncQueue } from '../../features/Attendant/syncQueue';
 import { useShift } from '../../features/Attendant/useShift';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatRelativeDay, formatTime, toDayKey } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { QueueBanner } from './QueueBanner';

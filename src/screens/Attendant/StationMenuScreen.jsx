@@ -1,18 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ConfirmDialog,
-  ListCard,
-  ListRow,
-  Screen,
-  SectionHeader,
-  showToast,
-} from '../../components';
+import { Button, ConfirmDialog, ListCard, ListRow, Screen, SectionHeader } from '../../components';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { useLeaveStationMutation } from '../../services/Attendant/attendantApi';
+import { showToast } from '../../utils/toast';
 import { QueueBadge } from './QueueBanner';
 import { StockCard } from './StockCard';
 

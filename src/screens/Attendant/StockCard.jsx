@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { useStation } from '../../features/Attendant/useStation';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetStockQuery, useUpdateStockMutation } from '../../services/Attendant/attendantApi';
 
 export function StockCard() {

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, OTP_LENGTH, OtpField, Screen, showToast, Text, TextLink } from '../../components';
+import { Button, OTP_LENGTH, OtpField, Screen, Text, TextLink } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { signedIn } from '../../features/Auth/sessionSlice';
 import { useRequestOtp } from '../../features/Auth/useRequestOtp';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCountdown } from '../../hooks/useCountdown';
 import { isOutcomeUnknown } from '../../services/apiError';
 import { useVerifyOtpMutation } from '../../services/Auth/authApi';
+import { signedIn } from '../../state/sessionSlice';
 import { formatCountdown } from '../../utils/dates';
 import { getErrorText } from '../../utils/errorText';
 import { formatPhone } from '../../utils/phone';
 import { preventLineBreaks } from '../../utils/text';
+import { showToast } from '../../utils/toast';
 
 function ResendLink({ phone, initialSeconds, onSent, onError }) {
   const { t } = useTranslation('auth');

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Banner, IconButton, Logo, OfflineBanner, Screen, Text } from '../../components';
-import { selectHasSessionExpired } from '../../features/Auth/sessionSlice';
 import { selectPendingIdentity } from '../../features/Profile/pendingIdentitySlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { selectHasSessionExpired } from '../../state/sessionSlice';
 import { LanguageButton } from '../Profile/LanguageButton';
 import { OtherSignInMethods, PendingIdentityBanner } from '../Profile/OtherSignInMethods';
 import { PhoneSignInForm } from './PhoneSignInForm';

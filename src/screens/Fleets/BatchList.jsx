@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListRow, NextPageState, QueryState, StaleDataBanner } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetBatchesInfiniteQuery } from '../../services/Fleets/fleetsApi';
 import { flattenPages } from '../../services/pagination';
 import { formatRelativeDateTime } from '../../utils/dates';

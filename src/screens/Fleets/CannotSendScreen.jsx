@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryState, Screen } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { DebtState } from '../Passes/DebtState';
 
 /** Says that the owner has a `debt` or no fuel, once `passesQuery` has loaded. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TextLink } from '../../components';
 import { toMonth } from '../../features/Activity/months';
-import { useServerTime } from '../../features/Clock/useServerTime';
+import { useServerTime } from '../../hooks/useServerTime';
 import {
   useDownloadDriverStatementMutation,
   useGetDriversQuery,

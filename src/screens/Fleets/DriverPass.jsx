@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListCard, ListRow, PassCard, showToast, Spinner } from '../../components';
+import { ConfirmDialog, ListCard, ListRow, PassCard, Spinner } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { useDriverPassActions } from '../../features/Fleets/useDriverPassActions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRevokeDriverPassMutation } from '../../services/Fleets/fleetsApi';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatShortCode } from '../../utils/shortCode';
+import { showToast } from '../../utils/toast';
 
 function ActionRow({ onPress, ...props }) {
   const isOnline = useIsOnline();

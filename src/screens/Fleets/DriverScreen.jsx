@@ -15,8 +15,8 @@ import {
   StaleDataBanner,
   Text,
 } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import { EMPTY_DRAFT } from '../../features/Fleets/batchDraft';
+import { useServerTime } from '../../hooks/useServerTime';
 import {
   useGetDriverQuery,
   useGetDriverRedemptionsInfiniteQuery,

@@ -1,15 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  DiscardGuard,
-  ErrorBanner,
-  PhoneField,
-  Screen,
-  showToast,
-  TextField,
-} from '../../components';
+import { Button, DiscardGuard, ErrorBanner, PhoneField, Screen, TextField } from '../../components';
 import {
   MAX_PLATE_LENGTH,
   parseRecipientForm,
@@ -19,6 +11,7 @@ import { useSaveRecipientMutation } from '../../services/Fleets/fleetsApi';
 import { getErrorText } from '../../utils/errorText';
 import { MAX_NAME_LENGTH } from '../../utils/names';
 import { toPhoneInput } from '../../utils/phone';
+import { showToast } from '../../utils/toast';
 import { ContactPicker } from '../Transfers/ContactPicker';
 import { RemoveRecipientRow } from './RemoveRecipientRow';
 

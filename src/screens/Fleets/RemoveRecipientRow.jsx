@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, ListCard, ListRow, showToast } from '../../components';
+import { ConfirmDialog, ListCard, ListRow } from '../../components';
 import { useRemoveRecipientMutation } from '../../services/Fleets/fleetsApi';
+import { showToast } from '../../utils/toast';
 
 export function RemoveRecipientRow({ recipient: { id, name }, onRemoved }) {
   const { t } = useTranslation('fleets');

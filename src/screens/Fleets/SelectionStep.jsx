@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, SectionHeader, showToast } from '../../components';
+import { Button, Screen, SectionHeader } from '../../components';
 import { MAX_RECIPIENT_COUNT } from '../../features/Fleets/batchDraft';
+import { showToast } from '../../utils/toast';
 import { RecipientRow } from './RecipientRow';
 import { SearchableList } from './SearchableList';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, Button, ListRow, Text } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 
 /** Explains the litres that offline fills took beyond the user's passes. `debts` comes from GET /me. */

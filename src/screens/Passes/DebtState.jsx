@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
 /** Replaces a form that `debt` blocks, and leads to buying its grade. */
 export function DebtState({ debt }) {

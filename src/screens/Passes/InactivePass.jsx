@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, PassCard } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDate } from '../../utils/dates';
 
 /** A pass that has no code: it says what happened and offers the next step. */

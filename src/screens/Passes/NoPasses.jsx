@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button, EmptyState, Logo, TextLink } from '../../components';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
 export function NoPasses() {
   const { t } = useTranslation('passes');

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, Text } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import { getOfflineStatus } from '../../features/Passes/passStatus';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 

@@ -2,22 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  Button,
-  ErrorBanner,
-  ListRow,
-  OfflineBanner,
-  showToast,
-  Text,
-} from '../../components';
+import { BottomSheet, Button, ErrorBanner, ListRow, OfflineBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { useServerTime } from '../../features/Clock/useServerTime';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { isPassRefundable } from '../../features/Passes/passStatus';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useReplacePassCodeMutation } from '../../services/Passes/passesApi';
 import { formatDateTime } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
+import { showToast } from '../../utils/toast';
 
 function MenuOptions({ pass, onReplaceCode, onClose }) {
   const { t } = useTranslation('passes');

@@ -12,8 +12,8 @@ import {
   Text,
   TextLink,
 } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { flattenPages } from '../../services/pagination';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';

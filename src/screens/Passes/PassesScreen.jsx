@@ -10,16 +10,16 @@ import {
   Skeleton,
   StaleDataBanner,
 } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import { listOpenPasses } from '../../features/Passes/passStatus';
+import { useServerTime } from '../../hooks/useServerTime';
 import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { FleetShortcut } from '../Fleets/FleetShortcut';
+import { LockOffer } from '../Lock/LockOffer';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
-import { LockOffer } from '../Lock/LockOffer';
 import { DebtNotice } from './DebtNotice';
 import { NoPasses } from './NoPasses';
 import { PASS_CARD_HEIGHT, PassList } from './PassList';

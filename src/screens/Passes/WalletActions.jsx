@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { QuickAction, showToast } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
+import { QuickAction } from '../../components';
 import { selectLastShownPassId } from '../../features/Passes/passesSlice';
 import { choosePassToShow } from '../../features/Passes/passStatus';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useServerTime } from '../../hooks/useServerTime';
+import { showToast } from '../../utils/toast';
 
 export function WalletActions({ passes }) {
   const { t } = useTranslation('passes');

@@ -3,12 +3,12 @@ import { Pressable, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Card, HeroHeader, Icon, IconButton, Text } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import {
   balanceVisibilityToggled,
   selectIsBalanceHidden,
 } from '../../features/Preferences/preferencesSlice';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useServerTime } from '../../hooks/useServerTime';
 import { getDayPeriod } from '../../utils/dates';
 import { formatLitres, sumRemainingDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';

@@ -4,11 +4,11 @@ import { useDispatch } from 'react-redux';
 
 import { Button, ListCard, ListRow, QueryState, Screen, Text } from '../../components';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
-import { signedOut } from '../../features/Auth/sessionSlice';
 import {
   useDeleteAccountMutation,
   useGetDeletionCheckQuery,
 } from '../../services/Profile/profileApi';
+import { signedOut } from '../../state/sessionSlice';
 import { formatMoney, toCents } from '../../utils/money';
 import { DeletionBlockers } from './DeletionBlockers';
 import { RemovalDialog } from './RemovalDialog';

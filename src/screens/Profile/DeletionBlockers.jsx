@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListCard, ListRow } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { LinkRow } from './LinkRow';
 

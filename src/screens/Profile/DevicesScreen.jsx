@@ -12,7 +12,7 @@ import {
   Text,
   TextLink,
 } from '../../components';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetSessionsQuery, useRevokeSessionMutation } from '../../services/Profile/profileApi';
 import { formatDate } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ListCard, ListRow, Screen, SectionHeader, showToast, Text } from '../../components';
+import { Icon, ListCard, ListRow, Screen, SectionHeader, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { useGetSupportContactsQuery } from '../../services/Profile/profileApi';
 import { formatPhone } from '../../utils/phone';
+import { showToast } from '../../utils/toast';
 
 const TOPICS = ['fill', 'offline', 'price', 'payment', 'refund', 'send', 'lostPhone'];
 

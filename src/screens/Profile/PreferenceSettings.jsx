@@ -2,16 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ListCard, ListRow, SectionHeader, showToast } from '../../components';
+import { ListCard, ListRow, SectionHeader } from '../../components';
 import { LANGUAGE_NAMES } from '../../constants/languages';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import {
   appearanceChanged,
   selectAppearance,
   selectLanguage,
 } from '../../features/Preferences/preferencesSlice';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMeMutation } from '../../services/Auth/authApi';
 import { getErrorText } from '../../utils/errorText';
+import { showToast } from '../../utils/toast';
 import { ChoiceSheet } from './ChoiceSheet';
 import { LanguageSheet } from './LanguageSheet';
 

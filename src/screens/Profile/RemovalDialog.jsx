@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { ConfirmDialog, showToast } from '../../components';
+import { ConfirmDialog } from '../../components';
+import { showToast } from '../../utils/toast';
 
 /** Confirms a removal on the server. It closes unless `onRemove()` resolves to `{error}`. */
 export function RemovalDialog({ successMessage, onRemove, onClose, ...props }) {

@@ -13,10 +13,10 @@ import {
   TextLink,
 } from '../../components';
 import { PROVIDER_BRANDS } from '../../constants/providerBrands';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { linkProvider } from '../../features/Profile/signInFlows';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useSocialProviders } from '../../features/Profile/useSocialProviders';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useUnlinkIdentityMutation } from '../../services/Profile/signInMethodsApi';
 import { formatPhone } from '../../utils/phone';

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconCircle, showToast } from '../../components';
+import { Button, IconCircle } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { showToast } from '../../utils/toast';
 import { PendingPayment } from './PendingPayment';
 
 export function CardStep({ purchase, onRefresh }) {

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
-import { Button, Card, showToast, Text } from '../../components';
+import { Button, Card, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { useIsShortWindow } from '../../hooks/useIsShortScreen';
+import { showToast } from '../../utils/toast';
 import { PendingPayment } from './PendingPayment';
 
 const QR_SIZE = 176;

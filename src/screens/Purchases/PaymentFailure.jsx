@@ -8,7 +8,7 @@ import { useDevice } from '../../device/DeviceContext';
 import { toBuyParams } from '../../features/Purchases/order';
 import { getOutcome } from '../../features/Purchases/outcome';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatMoney, toCents } from '../../utils/money';
 import { PurchaseDetails } from './PurchaseDetails';
 import { RetryActions } from './RetryActions';

@@ -11,7 +11,6 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
-  showToast,
 } from '../../components';
 import {
   getSavedMethodName,
@@ -19,7 +18,7 @@ import {
   METHOD_ICONS,
   parseWalletPhone,
 } from '../../features/Purchases/paymentMethods';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import {
   useAddWalletMutation,
@@ -27,6 +26,7 @@ import {
   useGetSavedMethodsQuery,
 } from '../../services/Purchases/purchasesApi';
 import { formatPhone } from '../../utils/phone';
+import { showToast } from '../../utils/toast';
 import { SavedMethodSheet } from './SavedMethodSheet';
 import { WalletSheet } from './WalletSheet';
 

@@ -11,7 +11,7 @@ import {
   TextLink,
 } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';

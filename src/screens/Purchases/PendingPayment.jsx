@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge, ConfirmDialog, OfflineBanner, Screen, Text, TextLink } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useCancelPurchaseMutation } from '../../services/Purchases/purchasesApi';
 import { formatCountdown } from '../../utils/dates';
 import { PurchaseDetails } from './PurchaseDetails';

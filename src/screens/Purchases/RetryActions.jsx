@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ErrorBanner } from '../../components';
 import { toBuyParams } from '../../features/Purchases/order';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRetryPurchaseMutation } from '../../services/Purchases/purchasesApi';
 
 export function RetryActions({ purchase }) {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, Button, ErrorBanner, showToast, Text } from '../../components';
+import { BottomSheet, Button, ErrorBanner, Text } from '../../components';
 import { getSavedMethodName } from '../../features/Purchases/paymentMethods';
 import {
   useRemoveSavedMethodMutation,
   useSetDefaultMethodMutation,
 } from '../../services/Purchases/purchasesApi';
 import { formatPhone } from '../../utils/phone';
+import { showToast } from '../../utils/toast';
 
 export function SavedMethodSheet({ savedMethod, onClose }) {
   const { t } = useTranslation('purchases');

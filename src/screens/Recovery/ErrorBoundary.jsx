@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, StandaloneScreen } from '../../components';
-import { selectIsSignedIn } from '../../features/Auth/sessionSlice';
 import { signOut } from '../../features/Auth/signOut';
+import { selectIsSignedIn } from '../../state/sessionSlice';
 
 /** Signing out erases the cached data, which is the remedy if that data causes the error. */
 function RecoveryScreen({ isRepeated, onRestart }) {

@@ -2,12 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Card, showToast, Text, TextLink } from '../../components';
+import { Badge, Card, Text, TextLink } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { useDevice } from '../../device/DeviceContext';
 import { buildDirectionsUrl } from '../../features/Stations/directions';
 import { getOpeningStatus } from '../../features/Stations/openingHours';
 import { formatRelativeDateTime } from '../../utils/dates';
+import { showToast } from '../../utils/toast';
 
 const formatKm = (distanceKm) => distanceKm.toFixed(distanceKm < 100 ? 1 : 0);
 

@@ -26,7 +26,7 @@ export function StationSearch({ value, onChange }) {
         maxLength={80}
         value={value}
         onChangeText={onChange}
-        className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px] outline-none"
+        className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px]"
         style={{ color: colors.text }}
       />
       {value !== '' && (

@@ -10,8 +10,8 @@ import {
   Skeleton,
   StaleDataBanner,
 } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { LocationBanner } from './LocationBanner';
 import { StationCard } from './StationCard';
 

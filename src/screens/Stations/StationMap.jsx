@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Icon } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { fitRegion, listNearest } from '../../features/Stations/geography';
 import { useTheme } from '../../features/Theme/ThemeScope';
+import { fitRegion, listNearest } from '../../utils/geography';
 
 // Each marker is a native view, and hundreds of them stall a low-end phone.
 const MAX_MARKER_COUNT = 60;

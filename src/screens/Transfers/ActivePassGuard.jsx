@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryState, Screen, Skeleton } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatDate } from '../../utils/dates';
 import { DebtState } from '../Passes/DebtState';

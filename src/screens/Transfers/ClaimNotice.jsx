@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { Button, EmptyState } from '../../components';
 import { signOut } from '../../features/Auth/signOut';
 import { getFuelValues } from '../../features/Transfers/transferText';
-import { useGoBack } from '../../navigation/useGoBack';
+import { useGoBack } from '../../hooks/useGoBack';
 
 const APPEARANCES = {
   claimed: { icon: 'checkmark-done-outline', tone: 'neutral' },

@@ -12,8 +12,8 @@ import {
   Text,
   TextLink,
 } from '../../components';
-import { useIsOnline } from '../../features/Connectivity/useIsOnline';
 import { getOfferValues } from '../../features/Transfers/transferText';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDateTime } from '../../utils/dates';
 import { TransferCard } from './TransferCard';
 

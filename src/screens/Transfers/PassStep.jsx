@@ -11,7 +11,7 @@ import {
   SectionHeader,
   Skeleton,
 } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 
 export function PassStep({ query, onSelect }) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, DetailRows, ErrorBanner, PassCard, Screen } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import { isPassRefundable } from '../../features/Passes/passStatus';
 import { getFuelValues } from '../../features/Transfers/transferText';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useRefundPassMutation } from '../../services/Transfers/transfersApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, SuccessHeader } from '../../components';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 
 /** A success screen. `card` overlaps the header, and `action` is a Button's props, above Done. */
 export function ResultScreen({ title, message, card, action, children }) {

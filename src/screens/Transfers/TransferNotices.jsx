@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { ListCard, ListRow, SectionHeader, Text, TextLink } from '../../components';
-import { useServerTime } from '../../features/Clock/useServerTime';
 import {
   outcomesDismissed,
   selectOutcomesDismissedAt,
 } from '../../features/Transfers/transfersSlice';
 import { getOfferValues, getOutcomeValues } from '../../features/Transfers/transferText';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useServerTime } from '../../hooks/useServerTime';
 import {
   useGetIncomingTransfersQuery,
   useGetTransferOutcomesQuery,

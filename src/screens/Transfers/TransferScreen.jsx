@@ -12,7 +12,7 @@ import {
 } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
 import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
-import { useOpenTab } from '../../navigation/useOpenTab';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import {
   useCancelTransferMutation,
   useGetPassTransferQuery,

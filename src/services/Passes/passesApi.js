@@ -1,17 +1,21 @@
 import { api } from '../api';
 import { cursorPagination, fetchAllPages } from '../pagination';
 
+/** @import { Mutation, PagedQuery, Query, Schemas } from '../endpointTypes' */
+
 const CURRENT_STATUSES = 'active,pending_transfer';
 const PAST_STATUSES = 'consumed,merged,split,expired,void';
 
 export const passesApi = api.injectEndpoints({
   endpoints: (build) => ({
     // Every page, so that every code is available offline.
+    /** @type {Query<void, Schemas['Pass'][]>} */
     getCurrentPasses: build.query({
       queryFn: (_arg, _queryApi, _extraOptions, baseQuery) =>
         fetchAllPages(baseQuery, { url: '/passes', params: { status: CURRENT_STATUSES } }),
       providesTags: ['Pass'],
     }),
+    /** @type {PagedQuery<void, Schemas['Pass']>} */
     getPastPasses: build.infiniteQuery({
       infiniteQueryOptions: cursorPagination,
       query: ({ pageParam }) => ({
@@ -20,10 +24,12 @@ export const passesApi = api.injectEndpoints({
       }),
       providesTags: ['Pass'],
     }),
+    /** @type {Query<string, Schemas['Pass']>} */
     getPass: build.query({
       query: (passId) => ({ url: `/passes/${passId}` }),
       providesTags: ['Pass'],
     }),
+    /** @type {PagedQuery<string, Schemas['Redemption']>} */
     getPassRedemptions: build.infiniteQuery({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg: passId, pageParam }) => ({
@@ -32,6 +38,7 @@ export const passesApi = api.injectEndpoints({
       }),
       providesTags: ['Redemption'],
     }),
+    /** @type {Mutation<string, Schemas['Pass']>} */
     replacePassCode: build.mutation({
       query: (passId) => ({ url: `/passes/${passId}/replace-code`, method: 'POST' }),
       invalidatesTags: ['Pass'],

@@ -1,4 +1,4 @@
-import { measureKm } from '../../features/Stations/geography';
+import { measureKm } from '../../utils/geography';
 import { api } from '../api';
 
 const NEARBY_STATION_COUNT = 50;

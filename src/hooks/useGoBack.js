@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { selectIsSignedIn } from '../features/Auth/sessionSlice';
+import { selectIsSignedIn } from '../state/sessionSlice';
 
 /** Returns `goBack()`. A screen that a link opened may have no previous screen; it goes home. */
 export function useGoBack() {

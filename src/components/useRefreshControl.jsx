@@ -1,7 +1,7 @@
 import { RefreshControl } from 'react-native';
 
 import { useTheme } from '../features/Theme/ThemeScope';
-import { useAsyncAction } from './useAsyncAction';
+import { useAsyncAction } from '../hooks/useAsyncAction';
 
 /** The `refreshControl` of a scroll view. It spins until the promise from `onRefresh` settles. */
 export function useRefreshControl(onRefresh) {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectClockOffsetMs } from './clockSlice';
+import { selectClockOffsetMs } from '../state/clockSlice';
 
 // The offset varies with each response's latency; a smaller change does not cause a render.
 const isWithinOneSecond = (first, second) => Math.abs(first - second) < 1000;

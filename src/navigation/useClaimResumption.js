@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 
-import { navigationRef } from '../../navigation/navigationRef';
-import { selectOpenClaimToken } from './transfersSlice';
+import { selectOpenClaimToken } from '../features/Transfers/transfersSlice';
+import { navigationRef } from './navigationRef';
 
 /** Returns the navigator's `onReady`, which reopens the claim that was open when the app stopped. */
 export function useClaimResumption() {

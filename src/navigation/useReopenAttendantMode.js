@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 
-import { navigationRef } from '../../navigation/navigationRef';
-import { selectIsModeOpen } from './attendantSlice';
+import { selectIsModeOpen } from '../features/Attendant/attendantSlice';
+import { navigationRef } from './navigationRef';
 
 /** Returns the navigator's `onReady`, which reopens the scanner if the app was closed on it. */
 export function useReopenAttendantMode() {
