@@ -13,6 +13,7 @@ from zadza.common.models import BaseModel
 
 class Station(BaseModel):
     name = models.CharField(max_length=80)
+    brand = models.CharField(max_length=40, blank=True, help_text="The name on the canopy.")
     town = models.CharField(max_length=60)
     address = models.CharField(max_length=120)
     lat = models.FloatField("latitude", validators=[MinValueValidator(-90), MaxValueValidator(90)])
@@ -25,6 +26,7 @@ class Station(BaseModel):
     grades_updated_at = models.DateTimeField(default=timezone.now)
     opens_at = models.TimeField(null=True, blank=True, help_text="Leave empty for 24 hours.")
     closes_at = models.TimeField(null=True, blank=True, help_text="Leave empty for 24 hours.")
+    phone = models.CharField(max_length=16, blank=True, help_text="Shown to customers.")
     contact_email = models.EmailField(help_text="Receives conflicts and weekly statements.")
     max_unsynced_litres = models.DecimalField(
         max_digits=9,
@@ -34,6 +36,8 @@ class Station(BaseModel):
         help_text="The most that one device may dispense offline before it syncs.",
     )
     active = models.BooleanField(default=True)
+    # Phones download the stations that changed since their last visit. List it in `update_fields`.
+    changed_at = models.DateTimeField(auto_now=True)
 
     class Meta:
         constraints = [

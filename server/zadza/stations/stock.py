@@ -15,5 +15,5 @@ def update_stock(*, attendant: User, grade: str, in_stock: bool) -> Station:
     grades = {*station.grades, grade} if in_stock else set(station.grades) - {grade}
     station.grades = [value for value in Grade.values if value in grades]
     station.grades_updated_at = timezone.now()
-    station.save(update_fields=["grades", "grades_updated_at"])
+    station.save(update_fields=["grades", "grades_updated_at", "changed_at"])
     return station
