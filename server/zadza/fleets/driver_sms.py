@@ -6,10 +6,11 @@ from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.crockford import format_code
+from zadza.common.localization import SmsText
 from zadza.common.quantities import format_litres
 from zadza.common.rate_limits import require_window_capacity
 from zadza.fleets.models import CodeMessage
-from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.notifications.sms import queue_sms
 from zadza.passes.models import FuelPass
 from zadza.transfers.announcements import format_sms_name
 
@@ -17,19 +18,11 @@ WINDOW = timedelta(hours=24)
 MAX_CODES_PER_OWNER = 300
 MAX_CODES_PER_NUMBER = 10
 
-CODE_SMS = SmsTemplate(
-    en="Zadza: {litres} {grade} from {name}. Code {code}. "
-    "Works only at connected Zadza stations, until {date}. Keep it private.",
-    sn="Zadza: {litres} {grade} kubva kuna {name}. Kodhi {code}. "
-    "Inoshanda pazviteshi zvine netiweki chete, kusvika {date}.",
-    nd="Zadza: {litres} {grade} evela ku{name}. Ikhodi {code}. "
-    "Isebenza eziteshini ezilenethiwekhi kuphela, kuze kube {date}.",
+CODE_SMS = SmsText(
+    "Zadza: {litres} {grade} from {name}. Code {code}. Works only at connected Zadza "
+    "stations, until {date}. Keep it private."
 )
-REVOCATION_SMS = SmsTemplate(
-    en="Zadza: {name} took back {litres} {grade}. Code {code} no longer works.",
-    sn="Zadza: {name} atora zvakare {litres} {grade}. Kodhi {code} haichashandi.",
-    nd="Zadza: {name} usethethe njalo {litres} {grade}. Ikhodi {code} ayisasebenzi.",
-)
+REVOCATION_SMS = SmsText("Zadza: {name} took back {litres} {grade}. Code {code} no longer works.")
 
 
 class CodeSender:
@@ -66,7 +59,7 @@ def send_revocation_notice(owner: User, fuel_pass: FuelPass) -> None:
     queue_sms(phone=fuel_pass.driver_phone, text=_render_sms(REVOCATION_SMS, owner, fuel_pass))
 
 
-def _render_sms(template: SmsTemplate, owner: User, fuel_pass: FuelPass) -> str:
+def _render_sms(template: SmsText, owner: User, fuel_pass: FuelPass) -> str:
     return template.render(
         owner.language,
         name=format_sms_name(owner),

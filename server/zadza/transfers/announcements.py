@@ -6,35 +6,24 @@ from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.common.localization import SmsText
 from zadza.common.quantities import format_litres
 from zadza.notifications.events import EventType, publish_event
-from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.notifications.sms import queue_sms
 from zadza.transfers.models import Transfer, TransferStatus
 from zadza.transfers.sms_limits import has_outcome_sms_capacity
 
 MAX_SMS_NAME_LENGTH = 30
 
 # The link comes last, where no punctuation can join it.
-INVITATION_SMS = SmsTemplate(
-    en="Zadza: {name} sent you {litres} of {grade}. Claim it by {date}: {url}",
-    sn="Zadza: {name} akutumira {litres} ye{grade}. Itore isati yapfuura {date}: {url}",
-    nd="Zadza: {name} ukuthumele {litres} ye{grade}. Ithathe kungakadluli {date}: {url}",
-)
+INVITATION_SMS = SmsText("Zadza: {name} sent you {litres} of {grade}. Claim it by {date}: {url}")
 OUTCOME_SMS = {
-    TransferStatus.CLAIMED: SmsTemplate(
-        en="Zadza: {name} claimed the {litres} of {grade} that you sent.",
-        sn="Zadza: {name} atora {litres} ye{grade} yawakatumira.",
-        nd="Zadza: {name} usethethe {litres} ye{grade} oyithumeleyo.",
+    TransferStatus.CLAIMED: SmsText("Zadza: {name} claimed the {litres} of {grade} that you sent."),
+    TransferStatus.DECLINED: SmsText(
+        "Zadza: {name} declined your {litres} of {grade}. It is back in your passes."
     ),
-    TransferStatus.DECLINED: SmsTemplate(
-        en="Zadza: {name} declined your {litres} of {grade}. It is back in your passes.",
-        sn="Zadza: {name} aramba {litres} ye{grade} yako. Yadzokera kumapasi ako.",
-        nd="Zadza: {name} walile {litres} ye{grade} yakho. Isibuyele kumapasi akho.",
-    ),
-    TransferStatus.EXPIRED: SmsTemplate(
-        en="Zadza: nobody claimed your {litres} of {grade} in time. It is back in your passes.",
-        sn="Zadza: hapana akatora {litres} ye{grade} yako nenguva. Yadzokera kumapasi ako.",
-        nd="Zadza: kakho othethe {litres} ye{grade} yakho ngesikhathi. Isibuyele kumapasi akho.",
+    TransferStatus.EXPIRED: SmsText(
+        "Zadza: nobody claimed your {litres} of {grade} in time. It is back in your passes."
     ),
 }
 

@@ -5,11 +5,14 @@ from typing import Any
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
+from django.utils import timezone
 from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
+from zadza.common.choices import Language
 from zadza.common.quantities import format_litres
-from zadza.transfers.models import Transfer
+from zadza.transfers import claim_page_texts
+from zadza.transfers.models import Transfer, TransferStatus
 from zadza.transfers.selectors import find_transfer
 from zadza.transfers.serializers import PresentedTransfer
 
@@ -31,11 +34,16 @@ ANDROID_RELATIONS = [
 @never_cache
 def show_claim_page(request: HttpRequest, token: str) -> HttpResponse:
     transfer = find_transfer(token)
+    language = _choose_language(request, transfer)
     context = {
+        "language": language,
+        "language_names": claim_page_texts.LANGUAGE_NAMES,
+        "texts": {key: text.render(language) for key, text in claim_page_texts.PAGE_TEXTS.items()},
+        "app_url": f"{settings.APP_SCHEME}://claim/{transfer.claim_token}" if transfer else "",
         "public_url": settings.PUBLIC_URL,
         "play_store_url": settings.PLAY_STORE_URL,
         "app_store_url": settings.APP_STORE_URL,
-        **(_build_transfer_context(transfer) if transfer else {}),
+        **_build_transfer_context(transfer, language),
     }
     response = render(request, "transfers/claim.html", context, status=200 if transfer else 404)
     for name, value in CLAIM_PAGE_HEADERS.items():
@@ -65,14 +73,46 @@ def show_apple_association(request: HttpRequest) -> JsonResponse:
     )
 
 
-def _build_transfer_context(transfer: Transfer) -> dict[str, Any]:
+def _choose_language(request: HttpRequest, transfer: Transfer | None) -> str:
+    requested_language = request.GET.get("language", "")
+    if requested_language in Language.values:
+        return requested_language
+    return transfer.sender.language if transfer else Language.ENGLISH
+
+
+def _build_transfer_context(transfer: Transfer | None, language: str) -> dict[str, Any]:
+    if transfer is None:
+        return {"notice": _render_notice(claim_page_texts.UNKNOWN_LINK_NOTICE, language)}
+    status = transfer.current_status
+    if status == TransferStatus.PENDING:
+        return {"offer": _render_offer(transfer, language)}
+    notice = claim_page_texts.NOTICES_BY_STATUS[status]
+    return {"status": status, "notice": _render_notice(notice, language)}
+
+
+def _render_notice(notice: claim_page_texts.Notice, language: str) -> dict[str, str]:
     return {
-        "status": transfer.current_status,
-        "sender_name": transfer.sender.display_name or "Someone",
+        "icon": notice.icon,
+        "title": notice.title.render(language),
+        "message": notice.message.render(language),
+    }
+
+
+def _render_offer(transfer: Transfer, language: str) -> dict[str, Any]:
+    values = {
+        "name": transfer.sender.display_name or claim_page_texts.UNNAMED_SENDER.render(language),
         "litres": format_litres(transfer.litres),
-        "grade": transfer.fuel_pass.grade,
-        "grade_name": transfer.fuel_pass.get_grade_display(),
-        "expires_at": transfer.expires_at,
-        "to_phone_ending": PresentedTransfer(transfer, viewer=None).to_phone_ending,
-        "app_url": f"{settings.APP_SCHEME}://claim/{transfer.claim_token}",
+        "grade": transfer.fuel_pass.get_grade_display(),
+        "deadline": f"{timezone.localtime(transfer.expires_at):%d/%m/%Y %H:%M}",
+        "phone_ending": PresentedTransfer(transfer, viewer=None).to_phone_ending,
+    }
+    steps = claim_page_texts.ADDRESSED_STEPS if transfer.to_phone else claim_page_texts.LINK_STEPS
+    return {
+        "fuel_pass": transfer.fuel_pass,
+        "litres": values["litres"],
+        "steps": [step.render(language, **values) for step in steps],
+        **{
+            key: text.render(language, **values)
+            for key, text in claim_page_texts.OFFER_TEXTS.items()
+        },
     }

@@ -57,3 +57,20 @@ header:has(h1) {
 .card + .actions {
   margin-top: 0;
 }
+
+.languages {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+
+.languages a {
+  padding: 14px 12px;
+  color: var(--accent);
+}
+
+.languages [aria-current] {
+  color: var(--text);
+  font-weight: 700;
+  text-decoration: none;
+}
