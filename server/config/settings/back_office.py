@@ -4,19 +4,6 @@ from django.templatetags.static import static
 
 BACK_OFFICE_PATH = "/admin/"
 
-# `route_back_office` runs these for the back office and its static files, and never for the API.
-# CSRF protection needs no entry: the admin site applies it to each of its views.
-BACK_OFFICE_MIDDLEWARE = [
-    "whitenoise.middleware.WhiteNoiseMiddleware",
-    "django.contrib.sessions.middleware.SessionMiddleware",
-    "django.contrib.auth.middleware.AuthenticationMiddleware",
-    "django_otp.middleware.OTPMiddleware",
-    "django.contrib.messages.middleware.MessageMiddleware",
-    "axes.middleware.AxesMiddleware",
-]
-# These checks look for the same middleware in MIDDLEWARE.
-SILENCED_SYSTEM_CHECKS = ["admin.E408", "admin.E409", "admin.E410", "axes.W002", "security.W003"]
-
 SESSION_COOKIE_AGE = 12 * 3600
 SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = BACK_OFFICE_PATH
 MESSAGE_STORAGE = "django.contrib.messages.storage.session.SessionStorage"

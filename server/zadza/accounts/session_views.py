@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
@@ -8,8 +9,8 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.models import Session
-from zadza.common.pagination import CursorQuerySerializer, build_page_serializer, load_page
 from zadza.common.serializers import ApiSerializer, TimestampField
+from zadza.common.views import ListApiView
 
 
 class SessionSerializer(ApiSerializer):
@@ -20,17 +21,14 @@ class SessionSerializer(ApiSerializer):
     renewed_at = TimestampField(help_text="At most one day before the session's latest use.")
 
     def get_is_current(self, session: Session) -> bool:
-        return session == self.context["current_session"]
+        return session == self.context["request"].auth
 
 
-SessionPageSerializer = build_page_serializer(SessionSerializer)
+class SessionsView(UserApiView, ListApiView):
+    serializer_class = SessionSerializer
 
-
-class SessionsView(UserApiView):
-    @extend_schema(parameters=[CursorQuerySerializer], responses=SessionPageSerializer)
-    def get(self, request: Request) -> Response:
-        page = load_page(self.user.sessions.all(), **self.validate_query(CursorQuerySerializer))
-        return Response(SessionPageSerializer(page, context={"current_session": self.session}).data)
+    def get_queryset(self) -> QuerySet[Session]:
+        return self.user.sessions.all()
 
 
 class SessionView(UserApiView):

@@ -8,7 +8,7 @@ from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.activity.months import get_current_month
 from zadza.activity.summaries import build_summary, get_counterparty_name
 from zadza.common.choices import Grade
-from zadza.common.pagination import CursorQuerySerializer, build_page_serializer
+from zadza.common.pagination import build_page_serializer
 from zadza.common.serializers import (
     ApiSerializer,
     ChoiceListField,
@@ -38,7 +38,7 @@ class MonthField(serializers.Field):
         return f"{value:%Y-%m}"
 
 
-class ActivityQuerySerializer(CursorQuerySerializer):
+class ActivityQuerySerializer(ApiSerializer):
     type = ChoiceListField(ActivityType.values, source="types", required=False)
     grade = serializers.ChoiceField(Grade.choices, required=False)
     month = MonthField(required=False)
@@ -65,9 +65,6 @@ class ActivityEntrySerializer(ApiSerializer):
 
     def get_counterparty_name(self, entry: ActivityEntry) -> str | None:
         return get_counterparty_name(entry)
-
-
-ActivityEntryPageSerializer = build_page_serializer(ActivityEntrySerializer)
 
 
 class TotalsQuerySerializer(ApiSerializer):

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
 from drf_spectacular.utils import extend_schema
@@ -7,10 +8,9 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
-from zadza.activity.models import Statement
+from zadza.activity.models import ActivityEntry, Statement
 from zadza.activity.selectors import get_entry, list_entries
 from zadza.activity.serializers import (
-    ActivityEntryPageSerializer,
     ActivityEntrySerializer,
     ActivityQuerySerializer,
     ActivityStatementSerializer,
@@ -20,27 +20,23 @@ from zadza.activity.serializers import (
 from zadza.activity.statements import get_owned_statement, read_statement_file
 from zadza.activity.tasks import write_statement
 from zadza.activity.totals import calculate_totals
-from zadza.common.pagination import Page, load_page
+from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
+from zadza.common.views import ListApiView
 
-PAGE_SIZE = 30
 STATEMENT_LIMIT = RateLimit("statements", max_count=30, window_seconds=3600)
 
 
-class ActivityListView(UserApiView):
-    @extend_schema(
-        operation_id="activity_list",
-        parameters=[ActivityQuerySerializer],
-        responses=ActivityEntryPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        filters = self.validate_query(ActivityQuerySerializer)
-        cursor = filters.pop("cursor")
-        entries = list_entries(self.user.id, **filters)
-        page = load_page(entries, cursor=cursor, time_field="at", page_size=PAGE_SIZE)
-        return Response(ActivityEntryPageSerializer(page).data)
+@extend_schema(parameters=[ActivityQuerySerializer])
+class ActivityListView(UserApiView, ListApiView):
+    serializer_class = ActivityEntrySerializer
+    ordering = "-at"
+    page_size = 30
+
+    def get_queryset(self) -> QuerySet[ActivityEntry]:
+        return list_entries(self.user.id, **self.validate_query(ActivityQuerySerializer))
 
 
 class ActivityDetailView(UserApiView):

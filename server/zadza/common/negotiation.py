@@ -6,7 +6,7 @@ from rest_framework.request import Request
 
 
 class JsonNegotiation(DefaultContentNegotiation):
-    """JSON is the only renderer, so a request's `Accept` header is not parsed."""
+    """Ignores `Accept`, so that a CSV download gets its refusal as JSON and not a 406."""
 
     def select_renderer(
         self, request: Request, renderers: Iterable[BaseRenderer], format_suffix: str | None = None

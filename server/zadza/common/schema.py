@@ -2,6 +2,7 @@ from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
 from drf_spectacular.utils import Direction, OpenApiParameter
+from rest_framework.serializers import ModelSerializer
 
 from zadza.common.serializers import ErrorSerializer
 
@@ -14,6 +15,16 @@ class ApiSchema(AutoSchema):
         if not getattr(handler, "is_idempotent", False):
             return []
         return [OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)]
+
+    def get_paginated_name(self, serializer_name: str) -> str:
+        return f"{serializer_name}Page"
+
+    def _map_basic_serializer(self, serializer: Any, direction: Direction) -> dict[str, Any]:
+        schema = super()._map_basic_serializer(serializer, direction)
+        # A response has every field of a model, also one that has a default.
+        if direction == "response" and isinstance(serializer, ModelSerializer):
+            schema["required"] = sorted(schema["properties"])
+        return schema
 
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = self._get_response_for_code(ErrorSerializer, "default")

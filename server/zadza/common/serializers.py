@@ -1,9 +1,9 @@
 import unicodedata
 from datetime import UTC
 from decimal import Decimal
-from functools import cache
 from typing import Any
 
+from django.db import models
 from rest_framework import serializers
 
 from zadza.common.phones import parse_phone
@@ -30,15 +30,6 @@ class ApiSerializer(serializers.Serializer):
         return fields
 
 
-@cache
-def get_shared_serializer(serializer_class: type[serializers.Serializer]) -> serializers.Serializer:
-    """Return one instance for `run_validation` and `to_representation`, which keep no state.
-
-    A new instance copies every field, which costs about as much as a database query.
-    """
-    return serializer_class()
-
-
 class LitresField(serializers.DecimalField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=12, decimal_places=1, **kwargs)
@@ -63,6 +54,15 @@ class PriceField(serializers.DecimalField):
 class TimestampField(serializers.DateTimeField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(default_timezone=UTC, **kwargs)
+
+
+class ApiModelSerializer(ApiSerializer, serializers.ModelSerializer):
+    """A `ModelSerializer` whose `Meta.fields` are camelCase on the wire, with times in UTC."""
+
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.DateTimeField: TimestampField,
+    }
 
 
 class PhoneField(serializers.CharField):

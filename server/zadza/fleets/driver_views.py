@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import HttpResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -7,9 +8,9 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
-from zadza.common.pagination import CursorQuerySerializer, load_page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
+from zadza.common.views import ListApiView
 from zadza.fleets.assignments import resend_code, revoke_assignment
 from zadza.fleets.drivers import (
     build_statement,
@@ -18,27 +19,24 @@ from zadza.fleets.drivers import (
     list_driver_redemptions,
     list_drivers,
 )
+from zadza.fleets.models import Recipient
 from zadza.fleets.serializers import (
     DriverDetailSerializer,
-    DriverPageSerializer,
-    DriverRedemptionPageSerializer,
+    DriverRedemptionSerializer,
+    DriverSerializer,
     DriverStatementQuerySerializer,
 )
+from zadza.redemptions.models import Redemption
 
-DRIVER_PAGE_SIZE = 500
 STATEMENT_LIMIT = RateLimit("driver_statements", max_count=30, window_seconds=3600)
 
 
-class DriverListView(UserApiView):
-    @extend_schema(
-        operation_id="drivers_list",
-        parameters=[CursorQuerySerializer],
-        responses=DriverPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        query = self.validate_query(CursorQuerySerializer)
-        page = load_page(list_drivers(self.user.id), page_size=DRIVER_PAGE_SIZE, **query)
-        return Response(DriverPageSerializer(page).data)
+class DriverListView(UserApiView, ListApiView):
+    serializer_class = DriverSerializer
+    page_size = 500
+
+    def get_queryset(self) -> QuerySet[Recipient]:
+        return list_drivers(self.user.id)
 
 
 class DriverDetailView(UserApiView):
@@ -49,13 +47,12 @@ class DriverDetailView(UserApiView):
         return Response(DriverDetailSerializer(detail).data)
 
 
-class DriverRedemptionListView(UserApiView):
-    @extend_schema(parameters=[CursorQuerySerializer], responses=DriverRedemptionPageSerializer)
-    def get(self, request: Request, recipient_id: UUID) -> Response:
-        query = self.validate_query(CursorQuerySerializer)
-        redemptions = list_driver_redemptions(get_driver(self.user.id, recipient_id))
-        page = load_page(redemptions, time_field="redeemed_at", **query)
-        return Response(DriverRedemptionPageSerializer(page).data)
+class DriverRedemptionListView(UserApiView, ListApiView):
+    serializer_class = DriverRedemptionSerializer
+    ordering = "-redeemed_at"
+
+    def get_queryset(self) -> QuerySet[Redemption]:
+        return list_driver_redemptions(get_driver(self.user.id, self.kwargs["recipient_id"]))
 
 
 class DriverStatementView(UserApiView):

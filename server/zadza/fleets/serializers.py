@@ -5,7 +5,6 @@ from rest_framework import serializers
 
 from zadza.activity.serializers import MonthField
 from zadza.common.choices import Grade
-from zadza.common.pagination import build_page_serializer
 from zadza.common.serializers import (
     ApiSerializer,
     LitresField,
@@ -40,9 +39,6 @@ class RecipientSerializer(ApiSerializer):
     is_removed = serializers.BooleanField(read_only=True)
 
 
-RecipientPageSerializer = build_page_serializer(RecipientSerializer)
-
-
 class FleetSerializer(ApiSerializer):
     recipient_count = serializers.IntegerField()
     driver_count = serializers.IntegerField(help_text="Drivers who have litres left.")
@@ -53,9 +49,6 @@ class DriverSerializer(RecipientSerializer):
     assigned_litres = LitresField()
     used_litres = LitresField()
     left_litres = LitresField()
-
-
-DriverPageSerializer = build_page_serializer(DriverSerializer)
 
 
 class DriverPassSerializer(ApiSerializer):
@@ -78,9 +71,6 @@ class DriverRedemptionSerializer(ApiSerializer):
     grade = serializers.ChoiceField(Grade.choices)
     litres = LitresField()
     redeemed_at = TimestampField()
-
-
-DriverRedemptionPageSerializer = build_page_serializer(DriverRedemptionSerializer)
 
 
 class DriverStatementQuerySerializer(ApiSerializer):
@@ -117,9 +107,6 @@ class BatchSerializer(ApiSerializer):
     recipient_count = serializers.IntegerField()
     source_pass_ids = serializers.ListField(child=serializers.UUIDField())
     created_at = TimestampField()
-
-
-BatchPageSerializer = build_page_serializer(BatchSerializer)
 
 
 class RecipientOutcomeSerializer(ApiSerializer):

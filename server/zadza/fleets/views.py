@@ -1,26 +1,24 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
-from zadza.common.pagination import CursorQuerySerializer, load_page
+from zadza.common.views import ListApiView
 from zadza.fleets.batches import send_batch
+from zadza.fleets.models import Batch, Recipient
 from zadza.fleets.recipients import create_recipient, remove_recipient, update_recipient
 from zadza.fleets.selectors import get_batch, list_outcomes, list_recipients, summarize_fleet
 from zadza.fleets.serializers import (
     BatchDetailSerializer,
-    BatchPageSerializer,
     BatchSerializer,
     FleetSerializer,
-    RecipientPageSerializer,
     RecipientSerializer,
     SendBatchSerializer,
 )
-
-RECIPIENT_PAGE_SIZE = 500
 
 
 class FleetView(UserApiView):
@@ -29,16 +27,12 @@ class FleetView(UserApiView):
         return Response(FleetSerializer(summarize_fleet(self.user.id)).data)
 
 
-class RecipientListView(UserApiView):
-    @extend_schema(
-        operation_id="recipients_list",
-        parameters=[CursorQuerySerializer],
-        responses=RecipientPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        query = self.validate_query(CursorQuerySerializer)
-        page = load_page(list_recipients(self.user.id), page_size=RECIPIENT_PAGE_SIZE, **query)
-        return Response(RecipientPageSerializer(page).data)
+class RecipientListView(UserApiView, ListApiView):
+    serializer_class = RecipientSerializer
+    page_size = 500
+
+    def get_queryset(self) -> QuerySet[Recipient]:
+        return list_recipients(self.user.id)
 
     @extend_schema(request=RecipientSerializer, responses={201: RecipientSerializer})
     @idempotent
@@ -61,15 +55,11 @@ class RecipientDetailView(UserApiView):
         return Response(status=204)
 
 
-class BatchListView(UserApiView):
-    @extend_schema(
-        operation_id="batches_list",
-        parameters=[CursorQuerySerializer],
-        responses=BatchPageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        page = load_page(self.user.batches.all(), **self.validate_query(CursorQuerySerializer))
-        return Response(BatchPageSerializer(page).data)
+class BatchListView(UserApiView, ListApiView):
+    serializer_class = BatchSerializer
+
+    def get_queryset(self) -> QuerySet[Batch]:
+        return self.user.batches.all()
 
     @extend_schema(request=SendBatchSerializer, responses={201: BatchSerializer})
     @idempotent

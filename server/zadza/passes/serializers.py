@@ -7,7 +7,6 @@ from uuid import UUID
 from rest_framework import serializers
 
 from zadza.common.choices import Grade
-from zadza.common.pagination import CursorQuerySerializer, build_page_serializer
 from zadza.common.serializers import (
     ApiSerializer,
     ChoiceListField,
@@ -61,10 +60,7 @@ class PassSerializer(ApiSerializer):
     created_at = TimestampField(source="row.created_at")
 
 
-PassPageSerializer = build_page_serializer(PassSerializer)
-
-
-class PassQuerySerializer(CursorQuerySerializer):
+class PassQuerySerializer(ApiSerializer):
     status = ChoiceListField(PassStatus.values, required=False)
 
 

@@ -1,19 +1,19 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
-from zadza.common.pagination import Page, load_page
+from zadza.common.views import ListApiView
 from zadza.passes.codes import NEW_CODE_LIMIT, request_new_code
-from zadza.passes.models import PassStatus
+from zadza.passes.models import FuelPass, PassStatus
 from zadza.passes.sales import refund_pass
 from zadza.passes.selectors import get_owned_pass, list_passes
 from zadza.passes.serializers import (
     MergeSerializer,
-    PassPageSerializer,
     PassQuerySerializer,
     PassSerializer,
     SplitResultSerializer,
@@ -23,19 +23,19 @@ from zadza.passes.serializers import (
 )
 from zadza.passes.split_merge import merge_passes, split_pass
 
-PAGE_SIZE = 100
 
+@extend_schema(parameters=[PassQuerySerializer])
+class PassListView(UserApiView, ListApiView):
+    serializer_class = PassSerializer
+    page_size = 100
 
-class PassListView(UserApiView):
-    @extend_schema(
-        operation_id="passes_list", parameters=[PassQuerySerializer], responses=PassPageSerializer
-    )
-    def get(self, request: Request) -> Response:
+    def get_queryset(self) -> QuerySet[FuelPass]:
         query = self.validate_query(PassQuerySerializer)
-        passes = list_passes(self.user.id, query.get("status", PassStatus.values))
-        page = load_page(passes, cursor=query["cursor"], page_size=PAGE_SIZE)
-        results = present_passes(self.user.id, page.results)
-        return Response(PassPageSerializer(Page(results, page.next)).data)
+        return list_passes(self.user.id, query.get("status", PassStatus.values))
+
+    def list(self, request: Request) -> Response:
+        passes = present_passes(self.user.id, self.load_page())
+        return self.get_paginated_response(PassSerializer(passes, many=True).data)
 
 
 class PassDetailView(UserApiView):

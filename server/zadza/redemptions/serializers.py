@@ -5,7 +5,6 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from zadza.common.choices import Grade
-from zadza.common.pagination import build_page_serializer
 from zadza.common.quantities import MIN_LITRES
 from zadza.common.serializers import ApiSerializer, LitresField, TimestampField
 from zadza.passes.models import FuelPass
@@ -86,6 +85,3 @@ class RedemptionSerializer(SyncResultSerializer):
     remaining_litres = LitresField(allow_null=True)
     mode = serializers.ChoiceField(RedemptionMode.choices)
     redeemed_at = TimestampField()
-
-
-RedemptionPageSerializer = build_page_serializer(RedemptionSerializer)

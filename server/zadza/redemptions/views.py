@@ -1,17 +1,16 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
-from zadza.common.pagination import CursorQuerySerializer, load_page
-from zadza.common.serializers import get_shared_serializer
+from zadza.common.views import ListApiView
 from zadza.passes.selectors import get_owned_pass
-from zadza.redemptions.models import ConflictReason, RedemptionStatus
+from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus
 from zadza.redemptions.online import look_up_pass, redeem_online
 from zadza.redemptions.reversals import reverse_own_redemption
 from zadza.redemptions.selectors import list_owner_redemptions, list_shift_redemptions
@@ -19,7 +18,6 @@ from zadza.redemptions.serializers import (
     LookupResultSerializer,
     LookupSerializer,
     RedeemSerializer,
-    RedemptionPageSerializer,
     RedemptionSerializer,
     SyncItemSerializer,
     SyncResultsSerializer,
@@ -39,8 +37,7 @@ class RedeemView(UserApiView):
     @extend_schema(request=RedeemSerializer, responses={201: RedemptionSerializer})
     def post(self, request: Request) -> Response:
         redemption = redeem_online(attendant=self.user, **self.validate_body(RedeemSerializer))
-        body = get_shared_serializer(RedemptionSerializer).to_representation(redemption)
-        return Response(body, status=201)
+        return Response(RedemptionSerializer(redemption).data, status=201)
 
 
 class SyncView(UserApiView):
@@ -65,30 +62,28 @@ class ReverseView(UserApiView):
         return Response(RedemptionSerializer(redemption).data)
 
 
-class PassRedemptionListView(UserApiView):
-    @extend_schema(parameters=[CursorQuerySerializer], responses=RedemptionPageSerializer)
-    def get(self, request: Request, pass_id: UUID) -> Response:
-        query = self.validate_query(CursorQuerySerializer)
-        redemptions = list_owner_redemptions(get_owned_pass(self.user.id, pass_id))
-        page = load_page(redemptions, cursor=query["cursor"], time_field="redeemed_at")
-        return Response(RedemptionPageSerializer(page).data)
+class PassRedemptionListView(UserApiView, ListApiView):
+    serializer_class = RedemptionSerializer
+    ordering = "-redeemed_at"
+
+    def get_queryset(self) -> QuerySet[Redemption]:
+        return list_owner_redemptions(get_owned_pass(self.user.id, self.kwargs["pass_id"]))
 
 
-class ShiftRedemptionListView(UserApiView):
-    @extend_schema(parameters=[CursorQuerySerializer], responses=RedemptionPageSerializer)
-    def get(self, request: Request) -> Response:
-        """This attendant's redemptions of today and conflicts of 7 days."""
-        query = self.validate_query(CursorQuerySerializer)
-        redemptions = list_shift_redemptions(self.user)
-        page = load_page(redemptions, cursor=query["cursor"], time_field="synced_at", page_size=200)
-        return Response(RedemptionPageSerializer(page).data)
+class ShiftRedemptionListView(UserApiView, ListApiView):
+    """This attendant's redemptions of today and conflicts of 7 days."""
+
+    serializer_class = RedemptionSerializer
+    ordering = "-synced_at"
+    page_size = 200
+
+    def get_queryset(self) -> QuerySet[Redemption]:
+        return list_shift_redemptions(self.user)
 
 
 def _validate_item(raw_item: dict[str, Any]) -> SyncItem | None:
-    try:
-        return SyncItem(**get_shared_serializer(SyncItemSerializer).run_validation(raw_item))
-    except ValidationError:
-        return None
+    serializer = SyncItemSerializer(data=raw_item)
+    return SyncItem(**serializer.validated_data) if serializer.is_valid() else None
 
 
 def _build_invalid_result(raw_item: dict[str, Any]) -> dict[str, Any]:

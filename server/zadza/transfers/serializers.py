@@ -7,7 +7,6 @@ from rest_framework import serializers
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
-from zadza.common.pagination import build_page_serializer
 from zadza.common.serializers import ApiSerializer, LitresField, PhoneField, TimestampField
 from zadza.transfers.models import Transfer, TransferChannel, TransferStatus
 
@@ -95,9 +94,6 @@ class TransferSerializer(ApiSerializer):
     expires_at = TimestampField(source="row.expires_at")
     closed_at = TimestampField(source="row.closed_at", allow_null=True)
     created_at = TimestampField(source="row.created_at")
-
-
-TransferPageSerializer = build_page_serializer(TransferSerializer)
 
 
 class SendSerializer(ApiSerializer):

@@ -10,8 +10,7 @@ from rest_framework.response import Response
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.models import User
 from zadza.common.idempotency import idempotent
-from zadza.common.pagination import CursorQuerySerializer, Page, load_page
-from zadza.common.views import BaseApiView
+from zadza.common.views import BaseApiView, ListApiView
 from zadza.transfers.closing import cancel_transfer, claim_transfer, decline_transfer
 from zadza.transfers.models import Transfer
 from zadza.transfers.selectors import (
@@ -25,14 +24,12 @@ from zadza.transfers.sending import send_fuel
 from zadza.transfers.serializers import (
     PresentedTransfer,
     SendSerializer,
-    TransferPageSerializer,
     TransferSerializer,
     serialize_transfer,
 )
 
 OUTCOME_PERIOD = timedelta(days=3)
 
-document_list = extend_schema(parameters=[CursorQuerySerializer], responses=TransferPageSerializer)
 document_action = extend_schema(request=None, responses=TransferSerializer)
 
 
@@ -44,39 +41,35 @@ class SendView(UserApiView):
         return Response(serialize_transfer(transfer, self.user), status=201)
 
 
-class TransferListView(UserApiView):
-    def respond_with_page(
-        self, transfers: QuerySet[Transfer], time_field: str = "created_at"
-    ) -> Response:
-        cursor = self.validate_query(CursorQuerySerializer)["cursor"]
-        page = load_page(transfers, cursor=cursor, time_field=time_field)
-        results = [PresentedTransfer(transfer, self.user) for transfer in page.results]
-        return Response(TransferPageSerializer(Page(results, page.next)).data)
+class TransferListView(UserApiView, ListApiView):
+    serializer_class = TransferSerializer
+
+    def list(self, request: Request) -> Response:
+        transfers = [PresentedTransfer(transfer, self.user) for transfer in self.load_page()]
+        return self.get_paginated_response(TransferSerializer(transfers, many=True).data)
 
 
 class IncomingListView(TransferListView):
     """Pending transfers to the user's number."""
 
-    @document_list
-    def get(self, request: Request) -> Response:
-        return self.respond_with_page(list_incoming_transfers(self.user))
+    def get_queryset(self) -> QuerySet[Transfer]:
+        return list_incoming_transfers(self.user)
 
 
 class OutgoingListView(TransferListView):
     """Pending transfers from the user."""
 
-    @document_list
-    def get(self, request: Request) -> Response:
-        return self.respond_with_page(list_outgoing_transfers(self.user.id))
+    def get_queryset(self) -> QuerySet[Transfer]:
+        return list_outgoing_transfers(self.user.id)
 
 
 class OutcomeListView(TransferListView):
     """Transfers from the user that were claimed, declined or expired in the last 3 days."""
 
-    @document_list
-    def get(self, request: Request) -> Response:
-        outcomes = list_outcomes(self.user.id, period=OUTCOME_PERIOD)
-        return self.respond_with_page(outcomes, "closed_at")
+    ordering = "-closed_at"
+
+    def get_queryset(self) -> QuerySet[Transfer]:
+        return list_outcomes(self.user.id, period=OUTCOME_PERIOD)
 
 
 class PassTransferView(UserApiView):

@@ -118,5 +118,4 @@ class OfferedMethodSerializer(ApiSerializer):
     can_be_saved = serializers.BooleanField()
 
 
-PurchasePageSerializer = build_page_serializer(PurchaseSerializer)
 OfferedMethodPageSerializer = build_page_serializer(OfferedMethodSerializer)

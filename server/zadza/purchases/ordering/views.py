@@ -1,13 +1,16 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
-from zadza.common.pagination import CursorQuerySerializer, Page, load_page
+from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
+from zadza.common.views import ListApiView
+from zadza.purchases.models import Purchase
 from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.ordering.otp import submit_otp
 from zadza.purchases.ordering.retries import cancel_purchase, retry_purchase
@@ -15,7 +18,6 @@ from zadza.purchases.ordering.serializers import (
     OfferedMethodPageSerializer,
     OrderSerializer,
     OtpSerializer,
-    PurchasePageSerializer,
     PurchaseSerializer,
     RetrySerializer,
 )
@@ -47,16 +49,11 @@ class PurchaseCreateView(UserApiView):
         return Response(PurchaseSerializer(purchase).data, status=201)
 
 
-class PendingPurchaseListView(UserApiView):
-    @extend_schema(
-        operation_id="purchases_pending_list",
-        parameters=[CursorQuerySerializer],
-        responses=PurchasePageSerializer,
-    )
-    def get(self, request: Request) -> Response:
-        cursor = self.validate_query(CursorQuerySerializer)["cursor"]
-        page = load_page(list_pending_purchases(self.user.id), cursor=cursor)
-        return Response(PurchasePageSerializer(page).data)
+class PendingPurchaseListView(UserApiView, ListApiView):
+    serializer_class = PurchaseSerializer
+
+    def get_queryset(self) -> QuerySet[Purchase]:
+        return list_pending_purchases(self.user.id)
 
 
 class OfferedMethodListView(UserApiView):
