@@ -9,12 +9,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       - in: query
         name: grade
         schema:
@@ -207,15 +207,15 @@ paths:
           description: ''
   /attendant/redemptions:
     get:
-      operationId: attendant_redemptions_retrieve
+      operationId: attendant_redemptions_list
       description: This attendant's redemptions of today and conflicts of 7 days.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - attendant
       security:
@@ -505,12 +505,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - batches
       security:
@@ -649,12 +649,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - drivers
       security:
@@ -703,16 +703,16 @@ paths:
           description: ''
   /drivers/{recipient_id}/redemptions:
     get:
-      operationId: drivers_redemptions_retrieve
+      operationId: drivers_redemptions_list
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       - in: path
         name: recipient_id
         schema:
@@ -1094,16 +1094,16 @@ paths:
           description: ''
   /me/sessions:
     get:
-      operationId: me_sessions_retrieve
+      operationId: me_sessions_list
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - me
       security:
@@ -1152,12 +1152,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       - in: query
         name: status
         schema:
@@ -1213,16 +1213,16 @@ paths:
           description: ''
   /passes/{pass_id}/redemptions:
     get:
-      operationId: passes_redemptions_retrieve
+      operationId: passes_redemptions_list
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       - in: path
         name: pass_id
         schema:
@@ -1721,12 +1721,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - purchases
       security:
@@ -1750,12 +1750,12 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - recipients
       security:
@@ -2306,15 +2306,15 @@ paths:
           description: ''
   /transfers/incoming:
     get:
-      operationId: transfers_incoming_retrieve
+      operationId: transfers_incoming_list
       description: Pending transfers to the user's number.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - transfers
       security:
@@ -2334,16 +2334,16 @@ paths:
           description: ''
   /transfers/outcomes:
     get:
-      operationId: transfers_outcomes_retrieve
+      operationId: transfers_outcomes_list
       description: Transfers from the user that were claimed, declined or expired
         in the last 3 days.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - transfers
       security:
@@ -2363,15 +2363,15 @@ paths:
           description: ''
   /transfers/outgoing:
     get:
-      operationId: transfers_outgoing_retrieve
+      operationId: transfers_outgoing_list
       description: Pending transfers from the user.
       parameters:
-      - in: query
-        name: cursor
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
         schema:
           type: string
-          default: ''
-          maxLength: 200
       tags:
       - transfers
       security:
@@ -2502,8 +2502,9 @@ components:
       - type
     ActivityEntryPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -2512,9 +2513,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     ActivityStatement:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2610,8 +2608,9 @@ components:
       - outcomes
     BatchPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -2620,9 +2619,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     BatchRowRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2787,8 +2783,9 @@ components:
       - passes
     DriverPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -2797,9 +2794,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     DriverPass:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -2875,8 +2869,9 @@ components:
       - stationName
     DriverRedemptionPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -2885,9 +2880,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     Error:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3342,8 +3334,9 @@ components:
       - status
     PassPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -3352,9 +3345,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     Passkey:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3761,8 +3751,9 @@ components:
       - walletPhone
     PurchasePage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -3771,9 +3762,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     Recipient:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -3847,8 +3835,9 @@ components:
       - status
     RecipientPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -3857,9 +3846,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     RecipientRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -4024,8 +4010,9 @@ components:
       - syncedAt
     RedemptionPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -4034,9 +4021,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     RetryRequest:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -4238,8 +4222,9 @@ components:
       - renewedAt
     SessionPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -4248,9 +4233,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     SignIn:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase
@@ -4753,8 +4735,9 @@ components:
       - viewerRole
     TransferPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
+      required:
+      - results
+      - next
       properties:
         results:
           type: array
@@ -4763,9 +4746,6 @@ components:
         next:
           type: string
           nullable: true
-      required:
-      - next
-      - results
     User:
       type: object
       description: Fields are declared and validated in snake_case, and are camelCase

@@ -30,5 +30,6 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     # Enumerations stay inline, so two fields named `status` need no global names.
     "POSTPROCESSING_HOOKS": [],
+    "GET_LIB_DOC_EXCLUDES": "zadza.common.schema.list_base_classes",
     "PREPROCESSING_HOOKS": ["zadza.common.schema.select_production_endpoints"],
 }

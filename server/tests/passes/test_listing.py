@@ -35,7 +35,7 @@ def test_overdue_pass_is_listed_as_expired_without_codes(user, fuel_pass, clock)
 
 
 def test_pages_hold_each_pass_once_when_times_are_equal(user, client, clock, monkeypatch):
-    monkeypatch.setattr(views, "PAGE_SIZE", 2)
+    monkeypatch.setattr(views.PassListView, "page_size", 2)
     clock.move_to(timezone.now(), tick=False)
     expected_ids = sorted(str(buy_pass(user).id) for _ in range(3))
 

@@ -1,10 +1,11 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import get_lib_doc_excludes
 from drf_spectacular.utils import Direction, OpenApiParameter
 from rest_framework.serializers import ModelSerializer
 
-from zadza.common.serializers import ErrorSerializer
+from zadza.common.serializers import ApiModelSerializer, ApiSerializer, ErrorSerializer
 
 
 class ApiSchema(AutoSchema):
@@ -29,6 +30,11 @@ class ApiSchema(AutoSchema):
     def _get_response_bodies(self, direction: Direction = "response") -> dict[str, Any]:
         error_response = self._get_response_for_code(ErrorSerializer, "default")
         return {**super()._get_response_bodies(direction), "default": error_response}
+
+
+def list_base_classes() -> list[type]:
+    """Return the classes whose docstrings describe no route or component."""
+    return [*get_lib_doc_excludes(), ApiSerializer, ApiModelSerializer]
 
 
 def select_production_endpoints(endpoints: list[Any]) -> list[Any]:
