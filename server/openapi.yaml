@@ -2393,8 +2393,6 @@ components:
   schemas:
     ActivityEntry:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2515,8 +2513,6 @@ components:
           nullable: true
     ActivityStatement:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2534,8 +2530,6 @@ components:
       - month
     ActivityStatementRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         month:
           type: string
@@ -2544,8 +2538,6 @@ components:
       - month
     Batch:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2594,8 +2586,6 @@ components:
       - sourcePassIds
     BatchDetail:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         batch:
           $ref: '#/components/schemas/Batch'
@@ -2621,8 +2611,6 @@ components:
           nullable: true
     BatchRowRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         recipientId:
           type: string
@@ -2636,8 +2624,6 @@ components:
       - recipientId
     Blocker:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         type:
           enum:
@@ -2681,8 +2667,6 @@ components:
       - type
     CodeSent:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         resendAfterSeconds:
           type: integer
@@ -2690,8 +2674,6 @@ components:
       - resendAfterSeconds
     Debt:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grade:
           enum:
@@ -2713,8 +2695,6 @@ components:
       - litres
     DeletionCheck:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         blockers:
           type: array
@@ -2729,8 +2709,6 @@ components:
       - creditBalance
     Driver:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2769,8 +2747,6 @@ components:
       - usedLitres
     DriverDetail:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         driver:
           $ref: '#/components/schemas/Driver'
@@ -2796,8 +2772,6 @@ components:
           nullable: true
     DriverPass:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2835,8 +2809,6 @@ components:
       - shortCode
     DriverRedemption:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -2882,8 +2854,6 @@ components:
           nullable: true
     Error:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         code:
           type: string
@@ -2902,8 +2872,6 @@ components:
       - message
     Fleet:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         recipientCount:
           type: integer
@@ -2920,8 +2888,6 @@ components:
       - recipientCount
     IdentityTicketRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         identityTicket:
           type: string
@@ -2931,8 +2897,6 @@ components:
       - identityTicket
     LinkAttendantRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         inviteCode:
           type: string
@@ -2942,8 +2906,6 @@ components:
       - inviteCode
     LookupRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passCode:
           type: string
@@ -2954,8 +2916,6 @@ components:
       - passCode
     LookupResult:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grade:
           enum:
@@ -2988,8 +2948,6 @@ components:
       - remainingLitres
     MergeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passIds:
           type: array
@@ -3000,8 +2958,6 @@ components:
       - passIds
     MonthTotals:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         month:
           type: string
@@ -3025,8 +2981,6 @@ components:
       - spent
     MonthTotalsPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -3040,8 +2994,6 @@ components:
       - results
     NewPasskeyRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         label:
           type: string
@@ -3056,8 +3008,6 @@ components:
       - label
     NextAction:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         type:
           enum:
@@ -3100,8 +3050,6 @@ components:
       - url
     Nonce:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         nonce:
           type: string
@@ -3109,8 +3057,6 @@ components:
       - nonce
     OfferedMethod:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         method:
           enum:
@@ -3135,8 +3081,6 @@ components:
       - method
     OfferedMethodPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -3150,8 +3094,6 @@ components:
       - results
     OfflineSettings:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         publicKeys:
           type: array
@@ -3170,8 +3112,6 @@ components:
       - publicKeys
     OrderRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grade:
           enum:
@@ -3228,8 +3168,6 @@ components:
       - litres
     OtpRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         code:
           type: string
@@ -3239,8 +3177,6 @@ components:
       - code
     Pass:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -3347,8 +3283,6 @@ components:
           nullable: true
     Passkey:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -3369,8 +3303,6 @@ components:
       - lastUsedAt
     PasskeyOptions:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         options:
           type: object
@@ -3380,8 +3312,6 @@ components:
       - options
     PasskeyPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -3395,8 +3325,6 @@ components:
       - results
     PasskeySignInRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         deviceName:
           type: string
@@ -3410,8 +3338,6 @@ components:
       - credential
     PatchedPasskeyLabelRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         label:
           type: string
@@ -3419,8 +3345,6 @@ components:
           maxLength: 60
     PatchedUpdateProfileRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         displayName:
           type: string
@@ -3441,8 +3365,6 @@ components:
           x-spec-enum-id: 68da6c7b011b4e46
     Price:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grade:
           enum:
@@ -3471,8 +3393,6 @@ components:
       - pricePerLitre
     PricePage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -3486,8 +3406,6 @@ components:
       - results
     Profile:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -3558,8 +3476,6 @@ components:
       - stationName
     Providers:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         providers:
           type: array
@@ -3578,8 +3494,6 @@ components:
       - providers
     PublicKey:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: integer
@@ -3592,8 +3506,6 @@ components:
       - publicKey
     Purchase:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -3764,8 +3676,6 @@ components:
           nullable: true
     Recipient:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -3789,8 +3699,6 @@ components:
       - phone
     RecipientOutcome:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         recipient:
           $ref: '#/components/schemas/Recipient'
@@ -3848,8 +3756,6 @@ components:
           nullable: true
     RecipientRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         name:
           type: string
@@ -3866,8 +3772,6 @@ components:
       - phone
     RedeemRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passCode:
           type: string
@@ -3887,8 +3791,6 @@ components:
       - passCode
     Redemption:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4023,16 +3925,12 @@ components:
           nullable: true
     RetryRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         acceptUnconfirmed:
           type: boolean
           default: false
     Revocation:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passId:
           type: string
@@ -4048,8 +3946,6 @@ components:
       - revokedAt
     RevocationPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -4067,8 +3963,6 @@ components:
       - resumeCursor
     SavedMethod:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4106,8 +4000,6 @@ components:
       - walletPhone
     SavedMethodPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -4121,8 +4013,6 @@ components:
       - results
     SendBatchRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         kind:
           enum:
@@ -4154,8 +4044,6 @@ components:
       - rows
     SendCodeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         phone:
           type: string
@@ -4176,8 +4064,6 @@ components:
       - phone
     SendRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passId:
           type: string
@@ -4196,8 +4082,6 @@ components:
       - passId
     Session:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4235,8 +4119,6 @@ components:
           nullable: true
     SignIn:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         token:
           type: string
@@ -4247,8 +4129,6 @@ components:
       - user
     SocialCredentialRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         provider:
           enum:
@@ -4279,8 +4159,6 @@ components:
       - provider
     SocialSignInRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         provider:
           enum:
@@ -4315,8 +4193,6 @@ components:
       - provider
     SocialSignInResult:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         session:
           allOf:
@@ -4332,8 +4208,6 @@ components:
       - session
     SplitRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         portions:
           type: array
@@ -4345,8 +4219,6 @@ components:
       - portions
     SplitResult:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passes:
           type: array
@@ -4356,8 +4228,6 @@ components:
       - passes
     Station:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4411,8 +4281,6 @@ components:
       - town
     StationPage:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -4426,8 +4294,6 @@ components:
       - results
     Stock:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grades:
           type: array
@@ -4446,8 +4312,6 @@ components:
       - grades
     StockChangeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         grade:
           enum:
@@ -4467,8 +4331,6 @@ components:
       - inStock
     SupportContacts:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         phone:
           type: string
@@ -4482,8 +4344,6 @@ components:
       - privacyPolicyUrl
     SyncItemRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         passCode:
           type: string
@@ -4524,8 +4384,6 @@ components:
       - redeemedAt
     SyncRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         redemptions:
           type: array
@@ -4536,8 +4394,6 @@ components:
       - redemptions
     SyncResult:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4610,8 +4466,6 @@ components:
       - syncedAt
     SyncResults:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         results:
           type: array
@@ -4621,8 +4475,6 @@ components:
       - results
     Transfer:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4748,8 +4600,6 @@ components:
           nullable: true
     User:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         id:
           type: string
@@ -4808,8 +4658,6 @@ components:
       - stationName
     VerifyCodeRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         deviceName:
           type: string
@@ -4826,8 +4674,6 @@ components:
       - phone
     WalletRequest:
       type: object
-      description: Fields are declared and validated in snake_case, and are camelCase
-        on the wire.
       properties:
         method:
           enum:
