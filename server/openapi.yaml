@@ -265,8 +265,7 @@ paths:
   /attendant/stock:
     get:
       operationId: attendant_stock_retrieve
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: A route for an attendant of an active station, which is `self.station`.
       tags:
       - attendant
       security:

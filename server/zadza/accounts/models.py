@@ -17,6 +17,10 @@ class User(BaseModel):
     # Null once the account is deleted.
     phone = models.CharField(max_length=16, unique=True, null=True, blank=True)
     display_name = models.CharField(max_length=60, blank=True)
+    # Optional, and printed on receipts and statements.
+    company_name = models.CharField(max_length=100, blank=True, default="")
+    company_address = models.CharField(max_length=200, blank=True, default="")
+    tax_number = models.CharField(max_length=30, blank=True, default="")
     language = models.CharField(max_length=2, choices=Language, default=Language.ENGLISH)
     sms_receipts = models.BooleanField(default=True)
     station = models.ForeignKey(
@@ -55,6 +59,36 @@ class Session(BaseModel):
 
     def __str__(self) -> str:
         return self.device_name
+
+
+class RestrictionReason(models.TextChoices):
+    OTHER_SESSION = "other_session"
+    PASSKEY = "passkey"
+    DORMANT = "dormant"
+    RECENT_SIGN_IN = "recent_sign_in"
+
+
+class RestrictionQuerySet(models.QuerySet["Restriction"]):
+    def filter_active(self) -> "RestrictionQuerySet":
+        return self.filter(ends_at__gt=timezone.now())
+
+
+class Restriction(BaseModel):
+    """Limits a session that signed in by SMS alone.
+
+    The row outlives its session, so that signing in again does not reset `used_litres`.
+    """
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="restrictions")
+    session = models.OneToOneField(Session, models.SET_NULL, null=True, related_name="restriction")
+    reason = models.CharField(max_length=16, choices=RestrictionReason)
+    ends_at = models.DateTimeField()
+    used_litres = models.DecimalField(max_digits=12, decimal_places=1, default=0)
+
+    objects = RestrictionQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return self.get_reason_display()
 
 
 class OneTimeCode(models.Model):

@@ -11,7 +11,7 @@ from zadza.accounts.serializers import (
     SignInSerializer,
     VerifyCodeSerializer,
 )
-from zadza.accounts.sessions import start_session
+from zadza.accounts.sessions import end_sessions, start_session
 from zadza.common.rate_limits import consume_address_limit
 from zadza.common.views import PublicApiView
 
@@ -38,5 +38,5 @@ class VerifyCodeView(PublicApiView):
 class SignOutView(UserApiView):
     @extend_schema(request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        self.session.delete()
+        end_sessions(self.user.sessions.filter(id=self.session.id))
         return Response(status=204)

@@ -7,7 +7,8 @@ from zadza.accounts.base_views import UserApiView
 from zadza.accounts.serializers import UserSerializer
 from zadza.common.choices import Grade
 from zadza.common.serializers import ApiSerializer
-from zadza.stations.attendants import get_attendant_station, link_attendant, remove_attendant
+from zadza.stations.attendants import link_attendant, remove_attendant
+from zadza.stations.permissions import AttendantApiView
 from zadza.stations.stock import update_stock
 
 
@@ -39,13 +40,14 @@ class LeaveStationView(UserApiView):
         return Response(UserSerializer(self.user).data)
 
 
-class StockView(UserApiView):
+class StockView(AttendantApiView):
     @extend_schema(responses=StockSerializer)
     def get(self, request: Request) -> Response:
-        return Response(StockSerializer(get_attendant_station(self.user)).data)
+        return Response(StockSerializer(self.station).data)
 
     @extend_schema(request=StockChangeSerializer, responses=StockSerializer)
     def put(self, request: Request) -> Response:
         """Mark one grade in stock or out of stock at the attendant's station."""
-        station = update_stock(attendant=self.user, **self.validate_body(StockChangeSerializer))
+        change = self.validate_body(StockChangeSerializer)
+        station = update_stock(station_id=self.station.id, **change)
         return Response(StockSerializer(station).data)

@@ -1,16 +1,15 @@
+from uuid import UUID
+
 from django.db import transaction
 from django.utils import timezone
 
-from zadza.accounts.models import User
 from zadza.common.choices import Grade
-from zadza.stations.attendants import get_attendant_station
 from zadza.stations.models import Station
 
 
 @transaction.atomic
-def update_stock(*, attendant: User, grade: str, in_stock: bool) -> Station:
+def update_stock(*, station_id: UUID, grade: str, in_stock: bool) -> Station:
     """Change one grade under a lock, so that two attendants never overwrite each other."""
-    station_id = get_attendant_station(attendant).id
     station = Station.objects.select_for_update(no_key=True).get(id=station_id)
     grades = {*station.grades, grade} if in_stock else set(station.grades) - {grade}
     station.grades = [value for value in Grade.values if value in grades]
