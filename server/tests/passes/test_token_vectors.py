@@ -32,6 +32,7 @@ def build_claims(claims):
         owner_cap=Decimal(claims["ownerCap"]) / 10,
         issued_at=EPOCH + timedelta(milliseconds=claims["issuedAt"]),
         expires_at=EPOCH + timedelta(milliseconds=claims["expiresAt"]),
+        device_key=bytes.fromhex(claims.get("deviceKey", "")) or None,
     )
 
 
