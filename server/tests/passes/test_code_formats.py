@@ -145,7 +145,9 @@ def test_fingerprints_device_key():
 
 def test_groups_fingerprints_by_hour():
     minutes_by_fingerprint = {"AAAAAA": 1, "BBBBBB": 60, "CCCCCC": 59}
-    entries = [(text, EPOCH + timedelta(minutes=count)) for text, count in minutes_by_fingerprint.items()]
+    entries = [
+        (text, EPOCH + timedelta(minutes=count)) for text, count in minutes_by_fingerprint.items()
+    ]
 
     assert group_by_hour(entries) == [
         RevocationHour(EPOCH, "AAAAAACCCCCC"),
