@@ -262,6 +262,34 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /attendant/shifts/sync:
+    post:
+      operationId: attendant_shifts_sync_create
+      description: Store this device's new and closed shifts, and list the attendant's
+        last 72 hours.
+      tags:
+      - attendant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShiftSyncRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShiftSync'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /attendant/stock:
     get:
       operationId: attendant_stock_retrieve
@@ -2706,6 +2734,48 @@ components:
       required:
       - blockers
       - creditBalance
+    DeviceShift:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        stationId:
+          type: string
+          format: uuid
+        openedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - closedAt
+      - id
+      - openedAt
+      - stationId
+    DeviceShiftRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        stationId:
+          type: string
+          format: uuid
+        openedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - closedAt
+      - id
+      - openedAt
+      - stationId
     Driver:
       type: object
       properties:
@@ -4116,6 +4186,26 @@ components:
         next:
           type: string
           nullable: true
+    ShiftSync:
+      type: object
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceShift'
+          maxItems: 100
+      required:
+      - shifts
+    ShiftSyncRequest:
+      type: object
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeviceShiftRequest'
+          maxItems: 100
+      required:
+      - shifts
     SignIn:
       type: object
       properties:

@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("zadza.fleets.urls")),
     path("", include("zadza.profiles.urls")),
     path("", include("zadza.purchases.urls")),
+    path("", include("zadza.shifts.urls")),
     path("", include("zadza.stations.urls")),
     path("", include("zadza.transfers.urls")),
     path("", include("zadza.back_office.urls")),

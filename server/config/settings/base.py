@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "zadza.activity",
     "zadza.ledger",
     "zadza.stations",
+    "zadza.shifts",
     "zadza.credits",
     "zadza.passes",
     "zadza.purchases",
