@@ -58,8 +58,7 @@ async function addStation(page) {
     Name: 'Gweru Fuels',
     Town: 'Gweru',
     Address: 'Main St',
-    Latitude: '-19.4543',
-    Longitude: '29.8149',
+    Position: '-19.4543, 29.8149',
     'Contact email': 'gweru@stations.example',
   };
   for (const [label, value] of Object.entries(values)) await page.getByLabel(label).fill(value);

@@ -112,7 +112,7 @@ test('finance reads negative statements', async ({ page }) => {
   const stationName = `Kadoma Fuels ${Date.now() % 10000}`;
   await runManagementCommand('create_negative_statements', stationName);
   await signInOperator(page, 'finance');
-  await page.goto(`${API_URL}/admin/settlements/statement/?q=${stationName}`);
+  await page.goto(`${API_URL}/admin/settlements/stationstatement/?q=${stationName}`);
   await capturePage(page, 'statements-carried');
   await openFirstRow(page);
   await capturePage(page, 'statement-negative');
@@ -183,7 +183,7 @@ test('support manages a station', async ({ page }) => {
   await capturePage(page, 'station');
   await page.getByRole('region', { name: 'Unused invite codes' }).scrollIntoViewIfNeeded();
   await capturePage(page, 'station-attendants');
-  await page.goto(`${API_URL}/admin/settlements/statement/`);
+  await page.goto(`${API_URL}/admin/settlements/stationstatement/`);
   await capturePage(page, 'forbidden');
 });
 
@@ -192,7 +192,7 @@ test('an administrator adds an operator', async ({ page }) => {
   await openList(page, 'Operators');
   await page.getByRole('link', { name: 'Add operator' }).click();
   await page.getByLabel('Username').fill(`farai${Date.now()}`);
-  await page.getByText('Finance: prices').click();
+  await page.getByLabel('Finance').check();
   await capturePage(page, 'operator-form');
   await clickButton(page, 'Save');
   await capturePage(page, 'operators');

@@ -29,7 +29,7 @@ export function openFirstRow(page) {
 }
 
 export async function searchBackOffice(page, query) {
-  const field = page.getByRole('searchbox', { name: /Search by phone/ }).first();
+  const field = page.getByRole('searchbox', { name: /Search by name/ }).first();
   await field.fill(query);
   await field.press('Enter');
 }

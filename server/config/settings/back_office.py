@@ -3,6 +3,7 @@ from datetime import timedelta
 from django.templatetags.static import static
 
 BACK_OFFICE_PATH = "/admin/"
+FORMAT_MODULE_PATH = "zadza.back_office.formats"
 
 SESSION_COOKIE_AGE = 12 * 3600
 SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = BACK_OFFICE_PATH

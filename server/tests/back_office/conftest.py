@@ -7,7 +7,7 @@ from tests.helpers import build_sync_item, issue_token, post_redemption, sync_re
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.redemptions.models import Redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 
 
 @pytest.fixture
@@ -44,4 +44,4 @@ def conflict(attendant, fuel_pass):
 def statement(redemption):
     with time_machine.travel(timezone.now() + WEEK):
         close_finished_weeks()
-    return Statement.objects.get()
+    return StationStatement.objects.get()

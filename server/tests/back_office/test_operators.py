@@ -3,11 +3,13 @@ from datetime import timedelta
 from io import StringIO
 
 import pytest
+from django.contrib.admin.models import LogEntry
 from django.core.management import CommandError, call_command
 from django.test import Client
 from django_otp.oath import totp
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
+from dev.demo_data.operators import DEMO_PASSWORD
 from tests.back_office.helpers import get_form_errors, run_operation
 from zadza.back_office.access.operators import list_roles
 from zadza.back_office.models import Operator
@@ -100,3 +102,23 @@ def test_an_administrator_cannot_remove_their_own_role(administrator):
     response = administrator.post(build_record_url(Operator.objects.get()), values)
 
     assert "Another administrator" in get_form_errors(response)["__all__"]
+
+
+def test_the_create_operator_command_is_logged():
+    run_create_operator("rudo")
+
+    assert "create_operator command" in LogEntry.objects.get(object_repr="rudo").change_message
+
+
+def test_completing_the_setup_is_logged():
+    complete_setup(run_create_operator("rudo"))
+
+    assert LogEntry.objects.latest("id").change_message == "Set up password and authenticator."
+
+
+def test_a_password_change_is_logged(support):
+    passwords = {"new_password1": PASSWORD, "new_password2": PASSWORD}
+
+    support.post("/admin/password_change/", {"old_password": DEMO_PASSWORD, **passwords})
+
+    assert LogEntry.objects.get(user=support.operator).change_message == "Change password."

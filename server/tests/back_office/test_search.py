@@ -1,7 +1,7 @@
 import pytest
 
 from tests.back_office.helpers import read_page
-from tests.factories import UserFactory
+from tests.factories import StationFactory, UserFactory
 from tests.helpers import post_redemption
 from zadza.back_office.lineage import list_ancestors, list_children
 from zadza.back_office.presentation import build_record_url
@@ -106,3 +106,22 @@ def test_a_customers_name_stays_text(support):
     customer = UserFactory(display_name="<b>Tariro</b>")
 
     assert "<b>Tariro" not in read_page(support, build_record_url(customer))
+
+
+@pytest.mark.parametrize("query", ["mary's", "Mary’s", "  TAXIS mary "])
+def test_a_name_finds_its_customer(support, query):
+    customer = UserFactory(display_name="Mary’s Taxis")
+
+    assert search(support, query).url == build_record_url(customer)
+
+
+def test_a_lists_search_treats_apostrophes_as_equal(support):
+    StationFactory(name="St Mary’s Fuels")
+
+    assert "St Mary’s Fuels" in read_page(support, "/admin/stations/station/?q=Mary's")
+
+
+def test_a_wallet_number_finds_the_purchase_that_it_paid_for(support, fuel_pass):
+    Purchase.objects.update(wallet_phone="+263771234567")
+
+    assert search(support, "0771234567").url == build_record_url(fuel_pass.purchase)

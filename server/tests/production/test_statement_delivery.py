@@ -11,7 +11,7 @@ from django.utils import timezone
 from tests.helpers import post_redemption, transactional
 from tests.production.processes import run_management_command
 from zadza.settlements.closing import WEEK
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 
 
 class StandInHandler(BaseHTTPRequestHandler):
@@ -63,7 +63,7 @@ def test_the_station_is_mailed_the_file_that_the_bucket_stores(
 
     result = run_management_command({**environment, **services}, "close_weeks")
 
-    statement = Statement.objects.get()
+    statement = StationStatement.objects.get()
     assert statement.mailed_at, result.stdout
     mailed_file = b64decode(stand_in.messages[0]["attachments"][0]["data"])
     assert stand_in.objects == {f"/zadza/settlements/{statement.id}.csv": mailed_file}

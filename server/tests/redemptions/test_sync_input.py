@@ -10,7 +10,7 @@ from tests.helpers import build_sync_item, issue_token, reload_instance, sync_re
 from zadza.redemptions.announcements import send_announcements
 from zadza.redemptions.online import FAILED_LOOKUP_LIMIT
 from zadza.settlements.closing import close_finished_weeks
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price
 
 
@@ -23,7 +23,7 @@ def test_redemption_dated_before_the_first_price_is_settled(user, attendant, clo
 
     close_finished_weeks()
 
-    assert Statement.objects.get().amount == Decimal("8.00")
+    assert StationStatement.objects.get().amount == Decimal("8.00")
 
 
 def test_time_beyond_the_calendar_does_not_stop_announcements(attendant, fuel_pass):

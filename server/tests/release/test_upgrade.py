@@ -14,7 +14,7 @@ from tests.release.stored_data import (
 )
 from zadza.accounts.models import User
 from zadza.ledger.models import LedgerEntry
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 
 FLEET_OWNER_NUMBER = "+263771000003"
 DEBTOR_NUMBER = "+263771000021"
@@ -107,7 +107,7 @@ def test_driver_short_code_pays_for_a_fill():
 
 
 def test_station_statements_keep_their_totals():
-    totals = Statement.objects.aggregate(Count("id"), Sum("litres"), Sum("amount"))
+    totals = StationStatement.objects.aggregate(Count("id"), Sum("litres"), Sum("amount"))
 
     assert list(totals.values()) == [6, Decimal("205.5"), Decimal("321.32")]
 

@@ -15,7 +15,7 @@ from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.delivery import deliver_due_statements
 from zadza.settlements.files import load_statement_csv
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.payments import mark_statement_paid
 
 
@@ -53,7 +53,7 @@ def close_week_with_fill(record_redemption, close_week):
 
 
 def get_latest_statement():
-    return Statement.objects.latest("week_start")
+    return StationStatement.objects.latest("week_start")
 
 
 def read_csv_rows(statement):
@@ -112,7 +112,7 @@ def test_a_payment_settles_every_statement_that_it_deducts(
 
     mark_paid(close_week_with_fill("25"), "RTGS-2")
 
-    references = Statement.objects.order_by("week_start").values_list(
+    references = StationStatement.objects.order_by("week_start").values_list(
         "payment_reference", flat=True
     )
     assert list(references) == ["RTGS-1", "RTGS-2", "RTGS-2", "RTGS-2"]
@@ -182,7 +182,9 @@ def test_the_back_office_links_a_carried_statement_to_the_next(
 def test_the_unpaid_filter_omits_a_carried_statement(negative_statement, close_week_with_fill):
     next_statement = close_week_with_fill("25")
 
-    response = create_operator_client(ADMINISTRATOR).get(build_list_url(Statement, state="unpaid"))
+    response = create_operator_client(ADMINISTRATOR).get(
+        build_list_url(StationStatement, state="unpaid")
+    )
 
     assert list(response.context["cl"].result_list) == [next_statement]
 

@@ -19,7 +19,7 @@ from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements import closing
 from zadza.settlements.closing import WEEK, close_finished_weeks
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.selectors import sum_ledger_litres
 from zadza.stations.models import Price
 
@@ -27,7 +27,7 @@ FIRST_WEEK = date(2027, 3, 1)
 
 
 def list_weekly_litres():
-    return list(Statement.objects.order_by("week_start").values_list("week_start", "litres"))
+    return list(StationStatement.objects.order_by("week_start").values_list("week_start", "litres"))
 
 
 def test_a_statement_totals_litres_at_the_price_of_each_redemption(record_redemption, close_week):
@@ -37,7 +37,7 @@ def test_a_statement_totals_litres_at_the_price_of_each_redemption(record_redemp
 
     close_week()
 
-    statement = Statement.objects.get()
+    statement = StationStatement.objects.get()
     assert (statement.litres, statement.amount) == (15, Decimal("24.53"))
 
 
@@ -49,7 +49,7 @@ def test_each_station_gets_its_own_statement(record_redemption, close_week):
 
     close_week()
 
-    assert dict(Statement.objects.values_list("station", "litres")) == {
+    assert dict(StationStatement.objects.values_list("station", "litres")) == {
         first_redemption.station_id: 10,
         second_redemption.station_id: 5,
     }
@@ -172,7 +172,7 @@ def test_redemptions_are_written_in_batches(record_redemption, close_week, monke
 
     close_week()
 
-    statement = Statement.objects.get()
+    statement = StationStatement.objects.get()
     assert (statement.lines.count(), statement.litres) == (5, 5)
 
 
@@ -193,7 +193,7 @@ def test_statements_match_the_payable_redemptions_and_the_ledger_after_random_ev
 
     close_week()
 
-    statements = Statement.objects.all()
+    statements = StationStatement.objects.all()
     payable_litres = Redemption.objects.filter(IS_PAYABLE).aggregate(total=Sum("litres"))["total"]
     assert sum(statement.litres for statement in statements) == payable_litres
     assert all(sum_ledger_litres(statement) == statement.litres for statement in statements)

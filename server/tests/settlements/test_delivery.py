@@ -8,7 +8,7 @@ from tests.factories import create_attendant
 from tests.helpers import reload_instance, run_concurrently, transactional
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.delivery import RETRY_DELAY, deliver_due_statements
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 
 
 @pytest.fixture
@@ -16,7 +16,7 @@ def statement(record_redemption, time_machine):
     record_redemption("12.5")
     time_machine.shift(WEEK)
     close_finished_weeks()
-    return Statement.objects.get()
+    return StationStatement.objects.get()
 
 
 def test_the_stored_file_lists_each_redemption_and_the_total(statement):
@@ -69,7 +69,7 @@ def test_one_failure_does_not_stop_other_stations(record_redemption, time_machin
     with patch.object(AnymailMessage, "send", side_effect=[SMTPServerDisconnected, 1]):
         deliver_due_statements()
 
-    assert Statement.objects.exclude(mailed_at=None).count() == 1
+    assert StationStatement.objects.exclude(mailed_at=None).count() == 1
 
 
 @transactional

@@ -20,7 +20,7 @@ from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption
-from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement
+from zadza.settlements.models import IS_AWAITING_PAYMENT, StationStatement
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
 COST_COLOR, VALUE_COLOR = "#8794A0", "#3DB85A"
@@ -66,7 +66,7 @@ def _build_payment_indicator() -> Indicator:
 
 
 def _build_statement_indicator() -> Indicator:
-    statements = Statement.objects.filter(IS_AWAITING_PAYMENT).annotate(
+    statements = StationStatement.objects.filter(IS_AWAITING_PAYMENT).annotate(
         balance=F("amount") + F("brought_forward_amount")
     )
     totals = statements.aggregate(
@@ -77,7 +77,7 @@ def _build_statement_indicator() -> Indicator:
     detail = f"{format_amount(totals['payable'])} to pay"
     if totals["receivable"]:
         detail += f", {format_amount(-totals['receivable'])} owed to Zadza"
-    url = build_list_url(Statement, state="unpaid")
+    url = build_list_url(StationStatement, state="unpaid")
     return Indicator("Unpaid statements", totals["count"], detail, url, needs_attention=False)
 
 

@@ -10,7 +10,7 @@ from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import Debt, FuelPass
 from zadza.purchases.models import PaymentMethodPause, Purchase
 from zadza.redemptions.models import Redemption
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price, SalesPause, Station
 
 # Each item is a title, a Material Symbols icon and the model whose list it opens.
@@ -29,7 +29,7 @@ SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
         ("Paused payments", "credit_card_off", PaymentMethodPause),
     ],
     "Records": [
-        ("Statements", "receipt_long", Statement),
+        ("Statements", "receipt_long", StationStatement),
         ("Ledger", "menu_book", LedgerEntry),
         ("Ledger audits", "fact_check", LedgerAudit),
         ("Operator log", "history", LogEntry),

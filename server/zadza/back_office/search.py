@@ -1,6 +1,8 @@
-"""Finds records by an exact, indexed value, typed or pasted in any usual form."""
+"""Finds records by a name, number, code or reference, typed or pasted in any usual form."""
 
 import re
+import unicodedata
+from collections.abc import Sequence
 from contextlib import suppress
 from typing import Any
 from uuid import UUID
@@ -14,6 +16,8 @@ from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
     Table,
     build_record_url,
+    format_phone,
+    format_time,
     render_link,
 )
 from zadza.common.crockford import normalize_code
@@ -22,8 +26,10 @@ from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import REFERENCE_PREFIX
 from zadza.redemptions.models import Redemption
+from zadza.stations.models import Station
 
 MAX_QUERY_LENGTH = 100
+APOSTROPHE_PATTERN = "['`’\u2018\u02bc]"
 RECEIPT_REFERENCE_PATTERN = re.compile("ZD([0-9A-F]{8})")
 
 
@@ -35,9 +41,10 @@ def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
     if len(records) == 1:
         return redirect(build_record_url(records[0]))
     rows = [
-        [render_link(record), str(record._meta.verbose_name).capitalize()] for record in records
+        [render_link(record), str(record._meta.verbose_name).capitalize(), _describe_match(record)]
+        for record in records
     ]
-    table = Table("Results", ["Record", "Type"], rows)
+    table = Table("Results", ["Record", "Type", "Details"], rows)
     context = {**context, "title": "Search", "query": query, "table": table}
     return render(request, "back_office/search.html", context)
 
@@ -48,11 +55,21 @@ def find_records(query: str) -> list[Model]:
     with suppress(ValueError):
         return _find_by_id(UUID(query))
     return [
-        *_find_customers(query),
+        *_find_by_phone(query),
         *FuelPass.objects.filter(short_code=normalize_code(query)),
         *_find_purchases(query),
         *_find_by_receipt_reference(query),
+        *_find_by_name(query),
     ]
+
+
+def build_text_filter(query: str, field_names: Sequence[str]) -> Q:
+    """Match a row in which each word of `query` is part of one of the fields."""
+    condition = Q()
+    for word in unicodedata.normalize("NFC", query).split():
+        pattern = re.sub(APOSTROPHE_PATTERN, APOSTROPHE_PATTERN, re.escape(word))
+        condition &= Q(*((f"{name}__iregex", pattern) for name in field_names), _connector=Q.OR)
+    return condition
 
 
 def _find_by_id(record_id: UUID) -> list[Model]:
@@ -76,11 +93,37 @@ def _list_id_range(*id_range: UUID) -> list[Model]:
     ]
 
 
-def _find_customers(query: str) -> list[Model]:
+def _find_by_phone(query: str) -> list[Model]:
+    """Return the number's account, and the purchases that its wallet paid for other accounts."""
     try:
-        return list(Customer.objects.filter(phone=parse_phone(query)))
+        phone = parse_phone(query)
     except ValueError:
         return []
+    purchases = Purchase.objects.filter(wallet_phone=phone).exclude(user__phone=phone)
+    return [
+        *Customer.objects.filter(phone=phone),
+        *purchases.order_by("-created_at")[:TABLE_ROW_LIMIT],
+    ]
+
+
+def _find_by_name(query: str) -> list[Model]:
+    if not any(char.isalpha() for char in query):
+        return []
+    customers = Customer.objects.filter(build_text_filter(query, ["display_name"]))
+    stations = Station.objects.filter(build_text_filter(query, ["name"]))
+    return [
+        *customers.order_by("display_name")[:TABLE_ROW_LIMIT],
+        *stations.order_by("name")[:TABLE_ROW_LIMIT],
+    ]
+
+
+def _describe_match(record: Any) -> str:
+    """Return what distinguishes records that have the same name."""
+    if isinstance(record, Customer):
+        return format_phone(record.phone)
+    if isinstance(record, Station):
+        return record.town
+    return format_time(record.redeemed_at if isinstance(record, Redemption) else record.created_at)
 
 
 def _find_purchases(query: str) -> list[Model]:

@@ -1,17 +1,20 @@
 from collections.abc import Callable
-from functools import wraps
+from functools import partial, wraps
 from typing import Any
 
 from django.contrib import messages
 from django.core.exceptions import PermissionDenied
-from django.http import Http404, HttpRequest
+from django.db import transaction
+from django.http import Http404, HttpRequest, HttpResponseRedirect
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
 from django.urls import URLPattern, path
 from unfold.sites import UnfoldAdminSite
 
 from zadza.back_office.access.views import set_up_operator
+from zadza.back_office.log import log_sign_in_change
 from zadza.back_office.search import render_search
+from zadza.back_office.submissions import handle_submission_once
 
 
 class BackOfficeSite(UnfoldAdminSite):
@@ -33,6 +36,13 @@ class BackOfficeSite(UnfoldAdminSite):
         """The sidebar replaces Django's page for each app."""
         return redirect("admin:index")
 
+    @transaction.atomic
+    def password_change(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        response = super().password_change(request, extra_context)
+        if isinstance(response, HttpResponseRedirect):
+            log_sign_in_change(request.user, "Change password.")
+        return response
+
     def password_change_done(self, request: HttpRequest, extra_context: Any = None) -> Any:
         messages.success(request, "Your password is changed.")
         return redirect("admin:index")
@@ -42,8 +52,11 @@ class BackOfficeSite(UnfoldAdminSite):
 
         @wraps(view)
         def handle_request(request: HttpRequest, *args: Any, **kwargs: Any) -> Any:
+            if "%00" in request.get_full_path():
+                text = "It has a NUL character, which no record can contain."
+                return self._render_refusal(request, 400, "That address isn’t valid", text)
             try:
-                return view(request, *args, **kwargs)
+                return handle_submission_once(request, partial(view, request, *args, **kwargs))
             except PermissionDenied:
                 text = "Ask an administrator if you need it."
                 return self._render_refusal(request, 403, "Your role can’t do this", text)

@@ -66,6 +66,7 @@ def _flatten_messages(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple
             is_field = key != api_settings.NON_FIELD_ERRORS_KEY
             yield from _flatten_messages(value, (*path, str(key)) if is_field else path)
     elif detail and isinstance(detail[0], str):
-        yield ".".join(path), str(detail[0])
+        # A message can quote the input, and a lone surrogate in it cannot be encoded.
+        yield ".".join(path), detail[0].encode(errors="replace").decode()
     else:
         yield from _flatten_messages(dict(enumerate(detail)), path)

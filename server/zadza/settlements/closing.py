@@ -18,7 +18,7 @@ from django.utils import timezone
 
 from zadza.common.quantities import round_money
 from zadza.redemptions.models import IS_PAYABLE, Redemption, RedemptionStatus
-from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement, StatementLine
+from zadza.settlements.models import IS_AWAITING_PAYMENT, StatementLine, StationStatement
 from zadza.stations.models import Station
 
 WEEK = timedelta(weeks=1)
@@ -75,7 +75,7 @@ def _close_week(
     station: Station, week_start: date, start_time: datetime, end_time: datetime
 ) -> None:
     """Write the due redemptions that changed in the period. A week without any has no statement."""
-    statement = Statement(station=station, week_start=week_start)
+    statement = StationStatement(station=station, week_start=week_start)
     line_count = 0
     for is_reversal in (False, True):
         redemptions = _list_due_redemptions(station, is_reversal=is_reversal).filter(
@@ -88,7 +88,7 @@ def _close_week(
         statement.save()
 
 
-def _bring_forward_negative_totals(statement: Statement) -> None:
+def _bring_forward_negative_totals(statement: StationStatement) -> None:
     """Deduct from `statement` what its station still owes on earlier ones."""
     negative_statements = statement.station.statements.filter(
         IS_AWAITING_PAYMENT, amount__lt=-F("brought_forward_amount")
@@ -101,7 +101,7 @@ def _bring_forward_negative_totals(statement: Statement) -> None:
 
 
 def _add_lines(
-    statement: Statement, redemptions: QuerySet[Redemption], *, is_reversal: bool
+    statement: StationStatement, redemptions: QuerySet[Redemption], *, is_reversal: bool
 ) -> int:
     """Insert a line for each redemption, add it to the statement's totals, and return the count."""
     values = redemptions.values_list("id", "litres", "price_per_litre")
@@ -119,7 +119,12 @@ def _add_lines(
 
 
 def _build_line(
-    statement: Statement, redemption_id: UUID, litres: Decimal, price: Decimal, *, is_reversal: bool
+    statement: StationStatement,
+    redemption_id: UUID,
+    litres: Decimal,
+    price: Decimal,
+    *,
+    is_reversal: bool,
 ) -> StatementLine:
     signed_litres = -litres if is_reversal else litres
     return StatementLine(

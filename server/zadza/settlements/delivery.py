@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from zadza.common.quantities import ZERO
 from zadza.settlements.files import get_file_name, load_statement_csv
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.selectors import list_carried_statements, sum_lines_by_grade
 
 RETRY_DELAY = timedelta(minutes=10)
@@ -25,22 +25,26 @@ def deliver_due_statements() -> None:
         if not claimed_rows.update(delivery_attempted_at=timezone.now()):
             continue
         try:
-            _deliver_statement(Statement.objects.select_related("station").get(id=statement_id))
+            _deliver_statement(
+                StationStatement.objects.select_related("station").get(id=statement_id)
+            )
         except Exception:
             # Storage and mail backends share no error type, and other stations must not wait.
             logger.exception("Statement %s was not delivered", statement_id)
 
 
-def request_redelivery(statement: Statement) -> None:
-    Statement.objects.filter(id=statement.id).update(mailed_at=None, delivery_attempted_at=None)
+def request_redelivery(statement: StationStatement) -> None:
+    StationStatement.objects.filter(id=statement.id).update(
+        mailed_at=None, delivery_attempted_at=None
+    )
 
 
-def _list_due_statements() -> QuerySet[Statement]:
+def _list_due_statements() -> QuerySet[StationStatement]:
     cutoff = timezone.now() - RETRY_DELAY
-    return Statement.objects.filter(mailed_at=None).exclude(delivery_attempted_at__gt=cutoff)
+    return StationStatement.objects.filter(mailed_at=None).exclude(delivery_attempted_at__gt=cutoff)
 
 
-def _deliver_statement(statement: Statement) -> None:
+def _deliver_statement(statement: StationStatement) -> None:
     context = {
         "statement": statement,
         "grades": sum_lines_by_grade(statement),

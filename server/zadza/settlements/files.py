@@ -5,17 +5,17 @@ from django.utils.text import slugify
 
 from zadza.common.choices import Grade
 from zadza.common.spreadsheets import build_csv
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.selectors import list_carried_statements
 
 HEADER = ["Fill", "Dispensed at", "Type", "Grade", "Litres", "Price (USD)", "Amount (USD)"]
 
 
-def get_file_name(statement: Statement) -> str:
+def get_file_name(statement: StationStatement) -> str:
     return f"zadza-{slugify(statement.station.name)}-{statement.week_start}.csv"
 
 
-def load_statement_csv(statement: Statement) -> bytes:
+def load_statement_csv(statement: StationStatement) -> bytes:
     """Return the statement's stored file, and store it first if it has none."""
     if statement.file:
         with statement.file.open("rb") as file:
@@ -26,7 +26,7 @@ def load_statement_csv(statement: Statement) -> bytes:
     return content
 
 
-def _list_rows(statement: Statement) -> Iterator[list[object]]:
+def _list_rows(statement: StationStatement) -> Iterator[list[object]]:
     lines = statement.lines.select_related("redemption")
     for line in lines.order_by("redemption__redeemed_at", "id").iterator():
         redemption = line.redemption

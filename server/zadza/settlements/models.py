@@ -14,7 +14,7 @@ from zadza.stations.models import Station
 IS_AWAITING_PAYMENT = Q(paid_at=None, carried_to=None)
 
 
-class Statement(BaseModel):
+class StationStatement(BaseModel):
     """What one station is owed for one week. Its lines and totals never change."""
 
     station = models.ForeignKey(Station, models.PROTECT, related_name="statements", db_index=False)
@@ -39,6 +39,7 @@ class Statement(BaseModel):
     payment_reference = models.CharField(max_length=64, blank=True)
 
     class Meta:
+        verbose_name = "statement"
         constraints = [
             models.UniqueConstraint(fields=["station", "week_start"], name="one_statement_a_week"),
             models.CheckConstraint(
@@ -67,7 +68,7 @@ class Statement(BaseModel):
 class StatementLine(models.Model):
     """A fill, or the reversal of a fill that an earlier statement lists. A reversal is negative."""
 
-    statement = models.ForeignKey(Statement, models.PROTECT, related_name="lines")
+    statement = models.ForeignKey(StationStatement, models.PROTECT, related_name="lines")
     redemption = models.ForeignKey(
         Redemption, models.PROTECT, related_name="statement_lines", db_index=False
     )

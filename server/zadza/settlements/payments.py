@@ -4,14 +4,16 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.common.errors import ConflictError
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.selectors import sum_ledger_litres
 
 
 @transaction.atomic
-def mark_statement_paid(statement_id: UUID, *, reference: str, operator_id: int) -> Statement:
+def mark_statement_paid(
+    statement_id: UUID, *, reference: str, operator_id: int
+) -> StationStatement:
     """Record one payment for the statement and for every earlier one that it deducts."""
-    statement = Statement.objects.select_for_update(no_key=True).get(id=statement_id)
+    statement = StationStatement.objects.select_for_update(no_key=True).get(id=statement_id)
     if statement.paid_at:
         raise ConflictError(
             "statement_paid",
@@ -26,7 +28,7 @@ def mark_statement_paid(statement_id: UUID, *, reference: str, operator_id: int)
     return statement
 
 
-def _record_payment(statement: Statement, reference: str, operator_id: int) -> None:
+def _record_payment(statement: StationStatement, reference: str, operator_id: int) -> None:
     if sum_ledger_litres(statement) != statement.litres:
         raise ConflictError(
             "statement_differs", f"{statement} differs from the ledger. Check the ledger audit."

@@ -6,14 +6,14 @@ from django.db.models import Count, F, Q, QuerySet, Sum
 from zadza.audits.comparisons import DISPENSED_LITRES
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 
 
-def list_carried_statements(statement: Statement) -> QuerySet[Statement]:
+def list_carried_statements(statement: StationStatement) -> QuerySet[StationStatement]:
     return statement.carried_statements.order_by("week_start")
 
 
-def sum_lines_by_grade(statement: Statement) -> QuerySet[Any]:
+def sum_lines_by_grade(statement: StationStatement) -> QuerySet[Any]:
     return (
         statement.lines.values(grade=F("redemption__grade"))
         .annotate(
@@ -26,7 +26,7 @@ def sum_lines_by_grade(statement: Statement) -> QuerySet[Any]:
     )
 
 
-def sum_ledger_litres(statement: Statement) -> Decimal:
+def sum_ledger_litres(statement: StationStatement) -> Decimal:
     """Return the litres that the ledger records as dispensed for the statement's lines."""
     total = ZERO
     for kind, is_reversal in [(EntryKind.REDEMPTION, False), (EntryKind.REVERSAL, True)]:

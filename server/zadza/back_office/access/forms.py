@@ -8,6 +8,8 @@ from django_otp.plugins.otp_totp.models import TOTPDevice
 from unfold.forms import AuthenticationForm
 from unfold.widgets import UnfoldAdminPasswordWidget, UnfoldAdminTextInputWidget
 
+from zadza.back_office.log import log_sign_in_change
+
 
 class AuthenticatorCodeField(forms.CharField):
     def __init__(self) -> None:
@@ -65,4 +67,5 @@ class SetupForm(SetPasswordForm):
     def save(self, commit: bool = True) -> Any:
         self.device.confirmed = True
         self.device.save(update_fields=["confirmed"])
+        log_sign_in_change(self.user, "Set up password and authenticator.")
         return super().save(commit)

@@ -9,6 +9,7 @@ from zadza.back_office.admin import (
     prices,
     purchases,
     redemptions,
+    statement_lines,
     statements,
     stations,
 )
@@ -24,6 +25,7 @@ __all__ = [
     "prices",
     "purchases",
     "redemptions",
+    "statement_lines",
     "statements",
     "stations",
 ]

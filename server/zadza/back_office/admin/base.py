@@ -1,17 +1,22 @@
-import json
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
+from html import unescape
 from typing import Any
 
 from django.contrib import admin
-from django.contrib.admin.models import CHANGE, LogEntry
-from django.contrib.contenttypes.models import ContentType
+from django.contrib.admin.models import DELETION, LogEntry
+from django.db import transaction
 from django.db.models import Field, QuerySet
 from django.http import Http404, HttpRequest, HttpResponse
+from django.utils.html import format_html, strip_tags
 from unfold.admin import ModelAdmin
 
+from zadza.back_office.admin.concurrent_edits import ConcurrentEditForm
+from zadza.back_office.admin.form_values import format_labelled_values
 from zadza.back_office.admin.history import build_history_table
 from zadza.back_office.admin.pagination import CappedPaginator
+from zadza.back_office.log import describe_changes, describe_values, write_log_entry
 from zadza.back_office.presentation import EMPTY_VALUE, Table, build_list_url, format_record_name
+from zadza.back_office.search import build_text_filter
 
 Facts = dict[str, object]
 
@@ -34,8 +39,12 @@ class BaseAdmin(ModelAdmin):
 
     # Loaded after the page's rows are chosen, which keeps a join out of a large table's sort.
     list_prefetch_related: list[str] = []
+    # The facts whose old and new values an operation logs. None may name a customer.
+    logged_facts = ["Status"]
     # The texts of the list, the form and the confirmation of a deletion.
     add_label = delete_explanation = delete_label = empty_title = introduction = ""
+    # The heading of a list that is not in the sidebar.
+    list_title = ""
 
     def list_facts(self, record: Any) -> Facts:
         """Return the labelled values that summarize the record."""
@@ -51,8 +60,24 @@ class BaseAdmin(ModelAdmin):
     def get_log_name(self, record: Any) -> str:
         return self.get_record_title(record)
 
+    def format_logged_facts(self, record: Any) -> dict[str, str]:
+        facts = self.list_facts(record)
+        return {
+            label: unescape(strip_tags(format_html("{}", facts.get(label, ""))))
+            for label in self.logged_facts
+        }
+
     def get_queryset(self, request: HttpRequest) -> QuerySet[Any]:
         return super().get_queryset(request).prefetch_related(*self.list_prefetch_related)
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Any], search_term: str
+    ) -> tuple[QuerySet[Any], bool]:
+        return queryset.filter(build_text_filter(search_term, self.search_fields)), False
+
+    def get_form(self, request: HttpRequest, obj: Any = None, **kwargs: Any) -> Any:
+        form_class = super().get_form(request, obj, **kwargs)
+        return type(form_class.__name__, (ConcurrentEditForm, form_class), {})
 
     def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
@@ -78,8 +103,11 @@ class BaseAdmin(ModelAdmin):
         choices = db_field.get_choices(blank_choice=[("", "Choose one")])
         return super().formfield_for_choice_field(db_field, request, choices=choices, **kwargs)
 
+    @transaction.atomic
     def change_view(self, request: HttpRequest, object_id: str, **kwargs: Any) -> HttpResponse:
-        self.get_object_or_404(request, object_id)
+        record = self.get_object_or_404(request, object_id)
+        if request.method == "POST":
+            self.model.objects.select_for_update(no_key=True).get(pk=record.pk)
         return super().change_view(request, object_id, **kwargs)
 
     def history_view(self, request: HttpRequest, object_id: str) -> HttpResponse:
@@ -114,15 +142,32 @@ class BaseAdmin(ModelAdmin):
         )
         return super().render_delete_form(request, context)
 
-    def log_change(self, request: Any, obj: Any, message: Any) -> LogEntry:
-        return LogEntry.objects.create(
-            user=request.user,
-            content_type=ContentType.objects.get_for_model(obj, for_concrete_model=False),
-            object_id=str(obj.pk),
-            object_repr=self.get_log_name(obj)[:200],
-            action_flag=CHANGE,
-            change_message=message if isinstance(message, str) else json.dumps(message),
+    def construct_change_message(
+        self, request: HttpRequest, form: Any, formsets: Any, add: bool = False
+    ) -> str:
+        new_values = format_labelled_values(form, form.cleaned_data)
+        if add:
+            return describe_values(new_values)
+        old_values = format_labelled_values(form, form.stored_values)
+        return describe_changes(old_values, new_values) or "Saved with no change."
+
+    def log_change(self, request: Any, obj: Any, message: str) -> LogEntry:
+        return write_log_entry(
+            operator_id=request.user.pk,
+            record=obj,
+            record_name=self.get_log_name(obj),
+            message=message,
         )
+
+    def log_deletions(self, request: Any, queryset: Iterable[Any]) -> None:
+        for record in queryset:
+            write_log_entry(
+                operator_id=request.user.pk,
+                record=record,
+                record_name=self.get_log_name(record),
+                message=describe_values(self.format_logged_facts(record)),
+                action_flag=DELETION,
+            )
 
 
 class ReadOnlyAdmin(BaseAdmin):

@@ -61,6 +61,7 @@ class CustomerAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["station"]
     ordering = ["-created_at"]
+    logged_facts = ["Status", "Attendant at"]
     actions_detail = ["remove_from_station", "suspend", "reinstate"]
 
     def get_log_name(self, customer: Customer) -> str:

@@ -42,6 +42,7 @@ class DebtAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["owner"]
     ordering = ["-created_at"]
+    logged_facts = ["Status", "Still owed"]
     actions_detail = ["write_off"]
 
     def list_facts(self, debt: Debt) -> Facts:

@@ -1,11 +1,15 @@
 import re
+from collections.abc import Callable
+from datetime import time, timedelta
 from decimal import Decimal
 from typing import Any
 
 from django import forms
-from unfold.widgets import UnfoldAdminTextInputWidget
+from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldAdminTextInputWidget
 
 from zadza.common.quantities import parse_litres
+from zadza.common.times import parse_time_of_day
+from zadza.stations.positions import parse_position
 
 _DOLLARS_PATTERN = re.compile(r"(?:US\$|USD|\$)?\s*([0-9]{1,9})(?:([.,])([0-9]+))?", re.IGNORECASE)
 
@@ -34,9 +38,48 @@ class LitresField(forms.DecimalField):
         super().__init__(widget=UnfoldAdminTextInputWidget({"inputmode": "decimal"}), **kwargs)
 
     def to_python(self, value: Any) -> Any:
-        if value in self.empty_values:
-            return None
-        try:
-            return parse_litres(str(value))
-        except ValueError as error:
-            raise forms.ValidationError(str(error)) from None
+        return _parse_value(parse_litres, value)
+
+
+class PositionField(forms.Field):
+    widget = UnfoldAdminTextInputWidget
+
+    def to_python(self, value: Any) -> Any:
+        return _parse_value(parse_position, value)
+
+
+class TimeOfDayField(forms.TimeField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(widget=UnfoldAdminTextInputWidget, **kwargs)
+
+    def prepare_value(self, value: Any) -> Any:
+        return f"{value:%H:%M}" if isinstance(value, time) else value
+
+    def to_python(self, value: Any) -> Any:
+        return _parse_value(parse_time_of_day, value)
+
+
+class DateAndTimeField(forms.SplitDateTimeField):
+    """`24:00` is the end of the date."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(widget=UnfoldAdminSplitDateTimeWidget, **kwargs)
+        date_error = {"invalid": "Enter the day first, such as 31/01/2027."}
+        self.fields = (
+            forms.DateField(required=False, error_messages=date_error),
+            TimeOfDayField(required=False),
+        )
+
+    def clean(self, value: Any) -> Any:
+        moment = super().clean(value)
+        is_end_of_day = moment and moment.time() == time.min and value[1].strip().startswith("24")
+        return moment + timedelta(days=1) if is_end_of_day else moment
+
+
+def _parse_value(parse_text: Callable[[str], Any], value: Any) -> Any:
+    if value is None or not str(value).strip():
+        return None
+    try:
+        return parse_text(str(value))
+    except ValueError as error:
+        raise forms.ValidationError(str(error)) from None

@@ -16,7 +16,8 @@ def describe_action(entry: LogEntry) -> str:
         return entry.get_change_message()
     content_type: Any = entry.content_type
     model_admin: Any = admin.site.get_model_admin(content_type.model_class())
-    return f"{model_admin.add_label if entry.is_addition() else model_admin.delete_label}."
+    label = model_admin.add_label if entry.is_addition() else model_admin.delete_label
+    return f"{label}. {entry.get_change_message()}".strip()
 
 
 def build_history_table(record: Model) -> Table:

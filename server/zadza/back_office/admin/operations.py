@@ -14,8 +14,10 @@ from django.shortcuts import redirect, render
 from unfold.decorators import action
 from unfold.widgets import UnfoldAdminTextareaWidget
 
+from zadza.back_office.admin.form_values import format_labelled_values
+from zadza.back_office.log import describe_changes, describe_values
 from zadza.back_office.presentation import build_record_url
-from zadza.common.errors import DomainError
+from zadza.common.errors import ConflictError, DomainError
 
 # Takes the admin, the request, the record and the form's values, and returns a success message.
 Handler = Callable[[Any, Any, Any, dict[str, Any]], str]
@@ -28,11 +30,7 @@ class OperationForm(forms.Form):
 
     def describe_values(self) -> str:
         """Return each value with its label, for the operator log."""
-        return " ".join(
-            f"{field.label}: {_format_value(field.field, value).rstrip('.')}."
-            for field in self
-            if (value := self.cleaned_data[field.name]) not in ("", None)
-        )
+        return describe_values(format_labelled_values(self, self.cleaned_data))
 
 
 class ReasonForm(OperationForm):
@@ -52,7 +50,7 @@ class Operation:
     permission: str
     explanation: str
     form_class: type[OperationForm] = ReasonForm
-    # Decides only whether the button shows: the service validates under its lock.
+    # Hides the button and refuses the form. The service still validates under its lock.
     is_available: Callable[[Any], bool] = lambda record: True
 
     def __call__(self, handler: Handler) -> Any:
@@ -76,10 +74,7 @@ class Operation:
         form = self.form_class(request.POST if request.method == "POST" else None, record=record)
         if form.is_valid():
             try:
-                with transaction.atomic():
-                    message = handler(model_admin, request, record, form.cleaned_data)
-                    log_message = f"{self.title}. {form.describe_values()}".strip()
-                    model_admin.log_change(request, record, log_message)
+                message = self._run_handler(handler, model_admin, request, form)
             except DomainError as error:
                 form.add_error(None, error.message)
             else:
@@ -97,6 +92,19 @@ class Operation:
         }
         return render(request, "back_office/operation.html", context)
 
-
-def _format_value(field: forms.Field, value: Any) -> str:
-    return str(dict(getattr(field, "choices", [])).get(value, value))
+    @transaction.atomic
+    def _run_handler(
+        self, handler: Handler, model_admin: Any, request: Any, form: OperationForm
+    ) -> str:
+        record = form.record
+        if not self.is_available(record):
+            raise ConflictError(
+                "operation_unavailable",
+                f"Nothing was done: “{self.title}” no longer applies to this record.",
+            )
+        old_facts = model_admin.format_logged_facts(record)
+        message = handler(model_admin, request, record, form.cleaned_data)
+        new_facts = model_admin.format_logged_facts(model_admin.get_object(request, record.pk))
+        parts = [f"{self.title}.", form.describe_values(), describe_changes(old_facts, new_facts)]
+        model_admin.log_change(request, record, " ".join(filter(None, parts)))
+        return message

@@ -16,11 +16,9 @@ from zadza.common.errors import ConflictError
 
 class OperatorForm(forms.ModelForm):
     roles = forms.MultipleChoiceField(
-        choices=[
-            (SUPPORT, "Support: stations, attendants, refunds, reversals and suspensions"),
-            (FINANCE, "Finance: prices, conflicts, debts, payments and statements"),
-            (ADMINISTRATOR, "Administrator: everything, including operators"),
-        ],
+        choices=[(role, role) for role in (SUPPORT, FINANCE, ADMINISTRATOR)],
+        help_text="Support helps customers and stations. Finance sets prices and decides about "
+        "money. An administrator does both, and manages operators.",
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
 
@@ -79,7 +77,7 @@ class OperatorAdmin(BaseAdmin):
         class OwnAccountForm(form_class):  # type: ignore[misc,valid-type]
             def clean(self) -> dict[str, Any]:
                 values = super().clean()
-                if not values["is_active"] or ADMINISTRATOR not in values.get("roles", []):
+                if not values.get("is_active") or ADMINISTRATOR not in values.get("roles", []):
                     raise forms.ValidationError("Another administrator must remove your access.")
                 return values
 

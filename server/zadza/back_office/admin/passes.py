@@ -46,6 +46,7 @@ class PassAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["owner"]
     ordering = ["-created_at"]
+    logged_facts = ["Status", "Litres left"]
     actions_detail = ["refund"]
 
     def list_facts(self, fuel_pass: FuelPass) -> Facts:

@@ -2,15 +2,16 @@ from decimal import Decimal
 from typing import Any
 
 from django import forms
-from django.contrib import admin
+from django.contrib import admin, messages
 from django.db.models import Exists, OuterRef, QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
 from django.utils import timezone
-from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldBooleanWidget
+from unfold.widgets import UnfoldBooleanWidget
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
-from zadza.back_office.admin.fields import DollarsField
-from zadza.back_office.presentation import format_price, format_time, render_status
+from zadza.back_office.admin.fields import DateAndTimeField, DollarsField
+from zadza.back_office.presentation import build_list_url, format_price, format_time, render_status
 from zadza.stations.models import Price
 from zadza.stations.prices import find_price
 
@@ -20,10 +21,10 @@ MAX_UNCONFIRMED_CHANGE = Decimal("0.25")
 
 class PriceForm(forms.ModelForm):
     price_per_litre = DollarsField(label="Price per litre (USD)", max_digits=8, decimal_places=4)
-    effective_from = forms.SplitDateTimeField(
+    effective_from = DateAndTimeField(
         required=False,
-        help_text="Harare time. Leave it empty to start now. A price can’t change once it starts.",
-        widget=UnfoldAdminSplitDateTimeWidget,
+        help_text="Day first, in Harare time. Leave it empty to start now. A price can’t change "
+        "once it starts.",
     )
     is_large_change = forms.BooleanField(
         label="Large change",
@@ -83,6 +84,7 @@ class PriceAdmin(BaseAdmin):
     ]
     list_filter = ["grade"]
     ordering = ["-effective_from"]
+    logged_facts = ["Price per litre", "From"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Price]:
         later_prices = Price.objects.filter(
@@ -102,6 +104,15 @@ class PriceAdmin(BaseAdmin):
             "Price per litre": format_price(price.price_per_litre),
             "From": format_time(price.effective_from),
         }
+
+    def response_add(self, request: HttpRequest, price: Price) -> HttpResponse:
+        """Confirm the start in words, which shows a date that was typed in the wrong order."""
+        start_time = timezone.localtime(price.effective_from)
+        start = f"{start_time:on %A %-d %B %Y at %H:%M}" if _is_scheduled(price) else "now"
+        messages.success(request, f"{self.get_record_title(price)} starts {start}.")
+        return redirect(build_list_url(Price))
+
+    response_change = response_add
 
     def has_change_permission(self, request: Any, obj: Price | None = None) -> bool:
         return request.user.has_perm("stations.change_price") and (not obj or _is_scheduled(obj))

@@ -36,6 +36,10 @@ UNCHARGED_CHOICES = [
     (Resolution.WRITTEN_OFF, "Write it off and pay the station"),
     (Resolution.DECLINED, "Decline to pay the station"),
 ]
+REVERSAL_EXPLANATION = (
+    "The owner gets back any litres that they were charged, and the station isn’t paid. If a "
+    "statement already lists the fill, the next one deducts it."
+)
 REVOCATION_LABELS: dict[str, str] = {
     RevocationReason.CLOSED: "The pass was closed",
     RevocationReason.DRIVER_CHANGE: "Its driver changed",
@@ -91,7 +95,7 @@ class RedemptionAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["station", "owner"]
     ordering = ["-synced_at"]
-    actions_detail = ["resolve", "reverse"]
+    actions_detail = ["resolve", "reverse", "reverse_conflict"]
 
     def list_facts(self, redemption: Redemption) -> Facts:
         facts: Facts = {"Status": render_redemption_status(redemption)}
@@ -112,7 +116,7 @@ class RedemptionAdmin(ReadOnlyAdmin):
         }
 
     def list_tables(self, request: Any, redemption: Redemption) -> list[Table]:
-        can_view_statements = request.user.has_perm("settlements.view_statement")
+        can_view_statements = request.user.has_perm("settlements.view_stationstatement")
         return [
             *([_build_statement_table(redemption)] if can_view_statements else []),
             build_ledger_table(reference_id=redemption.id),
@@ -137,11 +141,21 @@ class RedemptionAdmin(ReadOnlyAdmin):
         title="Reverse fill",
         icon="undo",
         permission="redemptions.reverse_redemption",
-        explanation="The owner gets back any litres that they were charged, and the station isn’t "
-        "paid. If a statement already lists the fill, the next one deducts it.",
-        is_available=lambda redemption: redemption.status != RedemptionStatus.REVERSED,
+        explanation=REVERSAL_EXPLANATION,
+        is_available=lambda redemption: redemption.status == RedemptionStatus.ACCEPTED,
     )
     def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        reverse_redemption(redemption.id)
+        return "The fill is reversed."
+
+    @Operation(
+        title="Reverse conflict",
+        icon="undo",
+        permission="redemptions.resolve_redemption",
+        explanation=REVERSAL_EXPLANATION,
+        is_available=lambda redemption: redemption.status == RedemptionStatus.REJECTED_CONFLICT,
+    )
+    def reverse_conflict(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         reverse_redemption(redemption.id)
         return "The fill is reversed."
 

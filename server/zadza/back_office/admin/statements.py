@@ -12,12 +12,11 @@ from unfold.widgets import UnfoldAdminTextInputWidget
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
+from zadza.back_office.admin.statement_lines import build_line_table
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
-    TABLE_ROW_LIMIT,
     Table,
     format_amount,
-    format_price,
     format_time,
     format_volume,
     render_link,
@@ -28,7 +27,7 @@ from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.settlements.delivery import request_redelivery
 from zadza.settlements.files import get_file_name, load_statement_csv
-from zadza.settlements.models import IS_AWAITING_PAYMENT, Statement
+from zadza.settlements.models import IS_AWAITING_PAYMENT, StationStatement
 from zadza.settlements.payments import mark_statement_paid
 from zadza.settlements.selectors import (
     list_carried_statements,
@@ -47,15 +46,15 @@ class PaymentForm(OperationForm):
     )
 
 
-def _format_week(statement: Statement) -> str:
+def _format_week(statement: StationStatement) -> str:
     return f"{statement.week_start:%-d %b} to {statement.last_day:%-d %b %Y}"
 
 
-def _format_mailing(statement: Statement) -> str:
+def _format_mailing(statement: StationStatement) -> str:
     return format_time(statement.mailed_at) if statement.mailed_at else "Not yet"
 
 
-def _render_payment_status(statement: Statement) -> str:
+def _render_payment_status(statement: StationStatement) -> str:
     if statement.carried_to_id:
         return render_status("Carried forward")
     if statement.paid_at:
@@ -63,7 +62,7 @@ def _render_payment_status(statement: Statement) -> str:
     return render_status("Station owes" if statement.amount_due < 0 else "Unpaid")
 
 
-@admin.register(Statement)
+@admin.register(StationStatement)
 class StatementAdmin(ReadOnlyAdmin):
     introduction = "Each Monday at 01:00, the week’s fills become one statement for each station."
     list_display = [
@@ -88,7 +87,7 @@ class StatementAdmin(ReadOnlyAdmin):
     search_help_text = "Station or payment reference"
     actions_detail = ["download", "mail_statement", "mark_paid"]
 
-    def list_facts(self, statement: Statement) -> Facts:
+    def list_facts(self, statement: StationStatement) -> Facts:
         ledger_litres = sum_ledger_litres(statement)
         is_matching = ledger_litres == statement.litres
         facts: Facts = {
@@ -109,8 +108,8 @@ class StatementAdmin(ReadOnlyAdmin):
             facts["Payment reference"] = statement.payment_reference
         return facts
 
-    def list_tables(self, request: Any, statement: Statement) -> list[Table]:
-        return [_build_grade_table(statement), _build_line_table(statement)]
+    def list_tables(self, request: Any, statement: StationStatement) -> list[Table]:
+        return [_build_grade_table(statement), build_line_table(statement)]
 
     @action(description="Download CSV", icon="download")
     def download(self, request: HttpRequest, object_id: str) -> HttpResponse:
@@ -124,11 +123,13 @@ class StatementAdmin(ReadOnlyAdmin):
     @Operation(
         title="Mail statement",
         icon="mail",
-        permission="settlements.settle_statement",
+        permission="settlements.settle_stationstatement",
         explanation="The statement goes to the station’s current contact address.",
         form_class=OperationForm,
     )
-    def mail_statement(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
+    def mail_statement(
+        self, request: Any, statement: StationStatement, values: dict[str, Any]
+    ) -> str:
         request_redelivery(statement)
         enqueue_after_commit(deliver_statements)
         return f"The statement is on its way to {statement.station.contact_email}."
@@ -136,21 +137,21 @@ class StatementAdmin(ReadOnlyAdmin):
     @Operation(
         title="Mark as paid",
         icon="paid",
-        permission="settlements.settle_statement",
+        permission="settlements.settle_stationstatement",
         explanation="Record a transfer that you have already made. This moves no money, and can’t "
         "be undone. The next statement deducts a negative amount, so mark one as paid only if the "
         "station has repaid it.",
         form_class=PaymentForm,
         is_available=lambda statement: statement.is_awaiting_payment,
     )
-    def mark_paid(self, request: Any, statement: Statement, values: dict[str, Any]) -> str:
+    def mark_paid(self, request: Any, statement: StationStatement, values: dict[str, Any]) -> str:
         mark_statement_paid(
             statement.id, reference=values["reference"], operator_id=request.user.pk
         )
         return "The statement is marked as paid."
 
 
-def _build_grade_table(statement: Statement) -> Table:
+def _build_grade_table(statement: StationStatement) -> Table:
     rows = [
         [
             Grade(row["grade"]).label,
@@ -166,19 +167,3 @@ def _build_grade_table(statement: Statement) -> Table:
         amount = format_amount(carried_statement.amount_due)
         rows.append([render_link(carried_statement, label), *[EMPTY_VALUE] * 3, amount])
     return Table("Totals", ["Grade", "Fills", "Reversals", "Litres", "Amount"], rows)
-
-
-def _build_line_table(statement: Statement) -> Table:
-    lines = statement.lines.select_related("redemption").order_by("-redemption__redeemed_at")
-    rows = [
-        [
-            render_link(line.redemption),
-            "Reversal" if line.is_reversal else "Fill",
-            format_price(line.redemption.price_per_litre),
-            format_amount(line.amount),
-            format_time(line.redemption.redeemed_at),
-        ]
-        for line in lines[:TABLE_ROW_LIMIT]
-    ]
-    title = "Lines" if len(rows) < TABLE_ROW_LIMIT else "Latest lines (the CSV has all of them)"
-    return Table(title, ["Fill", "Type", "Price", "Amount", "Dispensed"], rows)

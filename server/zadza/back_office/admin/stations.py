@@ -9,7 +9,7 @@ from django.utils.html import format_html
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
-from zadza.back_office.admin.fields import LitresField
+from zadza.back_office.admin.fields import LitresField, PositionField, TimeOfDayField
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.tables import build_redemption_table
@@ -29,17 +29,20 @@ from zadza.common.crockford import format_code
 from zadza.redemptions.models import Redemption
 from zadza.stations.attendants import create_invite
 from zadza.stations.models import Invite, Station
+from zadza.stations.positions import Position
 
 MANAGE_ATTENDANTS = "stations.manage_attendants"
 
 
 class StationForm(forms.ModelForm):
+    position = PositionField(help_text="Paste it from a maps app, such as -17.8292, 31.0522.")
+    opens_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
+    closes_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
     grades = forms.MultipleChoiceField(
         label="Grades in stock",
         choices=Grade.choices,
         initial=Grade.values,
         required=False,
-        show_hidden_initial=True,
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
     max_unsynced_litres = LitresField(
@@ -48,12 +51,22 @@ class StationForm(forms.ModelForm):
         help_text="The most that one phone may dispense before it syncs. 0 forbids offline fills.",
     )
 
-    def clean_grades(self) -> list[str]:
-        """Keep a change that an attendant made while the form was open."""
-        if self.instance._state.adding or "grades" in self.changed_data:
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        if not self.instance._state.adding:
+            self.initial["position"] = Position(self.instance.lat, self.instance.lng)
+
+    def clean(self) -> dict[str, Any]:
+        super().clean()
+        values = self.cleaned_data
+        if self.errors:
+            return values
+        self.instance.lat, self.instance.lng = values["position"]
+        if values["opens_at"] == values["closes_at"]:
+            values["opens_at"] = values["closes_at"] = None
+        if set(values["grades"]) != set(self.instance.grades or []):
             self.instance.grades_updated_at = timezone.now()
-            return self.cleaned_data["grades"]
-        return self.instance.grades
+        return values
 
 
 def _format_hours(station: Station) -> str:
@@ -79,7 +92,7 @@ class StationAdmin(BaseAdmin):
     add_label = "Add station"
     form = StationForm
     fieldsets = [
-        ("Station", {"fields": ["name", "town", "address", ("lat", "lng"), "active"]}),
+        ("Station", {"fields": ["name", "brand", "town", "address", "position", "active"]}),
         ("Forecourt", {"fields": [("opens_at", "closes_at"), "grades"]}),
         ("Settlement", {"fields": ["contact_email", "max_unsynced_litres"]}),
     ]
@@ -110,6 +123,7 @@ class StationAdmin(BaseAdmin):
         return {
             "Status": _render_station_status(station),
             "Address": f"{station.address}, {station.town}",
+            "Position": Position(station.lat, station.lng),
             "Hours": _format_hours(station),
             "In stock": _format_grades(station),
             "Contact email": station.contact_email,

@@ -7,6 +7,7 @@ from django.db import transaction
 
 from zadza.back_office.access.operators import assign_roles, start_setup
 from zadza.back_office.access.roles import ADMINISTRATOR
+from zadza.back_office.log import log_sign_in_change
 
 
 class Command(BaseCommand):
@@ -30,7 +31,10 @@ class Command(BaseCommand):
             raise CommandError(f"Operator {username} exists. Pass --reset to replace the sign-in.")
         if reset and not (operator and operator.is_active):
             raise CommandError(f"No active operator has the username {username}.")
-        link = start_setup(operator or _create_administrator(username))
+        operator = operator or _create_administrator(username)
+        link = start_setup(operator)
+        action = "Reset sign-in" if reset else "Add administrator"
+        log_sign_in_change(operator, f"{action}, with the create_operator command on the server.")
         self.stdout.write(f"Open this link within 24 hours. It works once.\n{link}")
 
 

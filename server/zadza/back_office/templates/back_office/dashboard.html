@@ -40,7 +40,7 @@
     <div class="panel empty-state">
       <span class="material-symbols-outlined" aria-hidden="true">support_agent</span>
       <h2 class="page-title">Helping a customer?</h2>
-      <p>Search for their mobile number, a pass’s short code or a payment reference.</p>
+      <p>Search for their name, their mobile number, a pass’s short code or a payment reference.</p>
       {% include "unfold/helpers/search.html" %}
     </div>
   {% endif %}

@@ -5,6 +5,10 @@
   {% if adminform.model_admin.introduction %}<p class="mb-4">{{ adminform.model_admin.introduction }}</p>{% endif %}
 {% endblock %}
 
+{% block form_top %}
+  {% for name, value in adminform.form.opened_values.items %}<input type="hidden" name="{{ name }}" value="{{ value }}">{% endfor %}
+{% endblock %}
+
 {% block after_field_sets %}
   <div class="buttons">
     <button class="pill pill-primary" type="submit" name="_save">Save</button>

@@ -7,7 +7,7 @@
     <div class="panel empty-state">
       <span class="material-symbols-outlined" aria-hidden="true">search</span>
       <h2 class="page-title">{% if query %}Nothing matches “{{ query }}”{% else %}Search{% endif %}</h2>
-      <p>Enter a whole mobile number, a pass’s current 10-character code, or a payment reference from Zadza or the provider.</p>
+      <p>Enter a name, a whole mobile or wallet number, a pass’s current 10-character code, or a payment reference from Zadza or the provider.</p>
       {% include "unfold/helpers/search.html" %}
     </div>
   {% endif %}

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand
 
-from zadza.settlements.models import Statement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.tasks import close_weeks
 
 
@@ -10,6 +10,7 @@ class Command(BaseCommand):
     help = "Closes every finished week into statements and mails them, as the daily job does."
 
     def handle(self, *args: Any, **options: Any) -> None:
-        previous_count = Statement.objects.count()
+        previous_count = StationStatement.objects.count()
         close_weeks()
-        self.stdout.write(f"Statements created: {Statement.objects.count() - previous_count}")
+        created_count = StationStatement.objects.count() - previous_count
+        self.stdout.write(f"Statements created: {created_count}")

@@ -2,5 +2,5 @@
   {% csrf_token %}
   <span class="material-symbols-outlined" aria-hidden="true">search</span>
   <input type="search" name="query" value="{{ query }}" maxlength="100" autocomplete="off" required
-    placeholder="Phone, code or reference" aria-label="Search by phone, short code or payment reference">
+    placeholder="Name, phone or reference" aria-label="Search by name, phone, short code or payment reference">
 </form>

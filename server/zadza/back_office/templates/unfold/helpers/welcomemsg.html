@@ -4,7 +4,9 @@
     matchMedia('(min-width: 80rem)').matches ? sidebarDesktopOpen = !sidebarDesktopOpen : sidebarMobileOpen = true">
     <span class="material-symbols-outlined" aria-hidden="true">menu</span>
   </button>
-  {% if opts %}
+  {% if cl.model_admin.list_title %}
+    <h1>{{ cl.model_admin.list_title }}</h1>
+  {% elif opts %}
     {% for group in sidebar_navigation %}
       {% for item in group.items %}
         {% if item.active and cl %}

@@ -1,0 +1,26 @@
+import re
+import unicodedata
+from datetime import time
+
+_TIME_PATTERN = re.compile(
+    r"([0-9]{1,2})(?:[:.h]?([0-9]{2})(?::[0-9]{2})?)?\s*(?:([ap])\.?m\.?|hrs|h)?", re.IGNORECASE
+)
+
+
+def parse_time_of_day(text: str) -> time:
+    """Parse `06:00`, `0600`, `6am` or `24:00`, which is midnight.
+
+    Raise ValueError with a message for the user.
+    """
+    message = "Enter a time such as 06:00, 6am or 24:00."
+    match = _TIME_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).strip())
+    if match is None:
+        raise ValueError(message)
+    hour, minute, meridiem = int(match[1]), int(match[2] or 0), (match[3] or "").lower()
+    if minute > 59 or (hour, minute) > (24, 0) or (meridiem and not 1 <= hour <= 12):
+        raise ValueError(message)
+    if meridiem:
+        return time(hour % 12 + (12 if meridiem == "p" else 0), minute)
+    if match[2] is None and 1 <= hour <= 12:
+        raise ValueError(f"Enter {hour}am or {hour}pm.")
+    return time(hour % 24, minute)
