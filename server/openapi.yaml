@@ -561,6 +561,10 @@ paths:
         session is renewed.
       parameters:
       - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
         name: Idempotency-Key
         schema:
           type: string
@@ -622,6 +626,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:
@@ -1280,6 +1288,10 @@ paths:
         session is renewed.
       parameters:
       - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
         name: Idempotency-Key
         schema:
           type: string
@@ -1341,6 +1353,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:
@@ -1408,6 +1424,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:
@@ -1566,6 +1586,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:
@@ -1805,6 +1829,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:
@@ -2181,6 +2209,10 @@ paths:
         session is renewed.
       parameters:
       - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
         name: Idempotency-Key
         schema:
           type: string
@@ -2242,6 +2274,10 @@ paths:
         session is renewed.
       parameters:
       - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
         name: Idempotency-Key
         schema:
           type: string
@@ -2274,6 +2310,10 @@ paths:
         session is renewed.
       parameters:
       - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
         name: Idempotency-Key
         schema:
           type: string
@@ -2305,6 +2345,10 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
       - in: header
         name: Idempotency-Key
         schema:

@@ -3,7 +3,7 @@ import { setupServer } from 'msw/node';
 
 import { buildUser, FIXED_TIME } from './fixtures';
 import { handlerFactories } from './handlers';
-import { API_URL } from './responses';
+import { API_URL, respondWithError } from './responses';
 
 async function describeRequest(request) {
   const { pathname, searchParams } = new URL(request.url);
@@ -23,6 +23,24 @@ async function describeRequest(request) {
  */
 export function createApiServer({ onResponse }) {
   let handlers = [];
+  let responsesByKey = new Map();
+  let droppedRoutes = [];
+
+  /** Like the real server, it applies an Idempotency-Key once, and not after its deadline. */
+  async function getIdempotentResponse(request) {
+    const key = request.headers.get('Idempotency-Key');
+    if (responsesByKey.has(key)) {
+      return responsesByKey.get(key).clone();
+    }
+    if (key && Number(request.headers.get('Action-Deadline')) < server.database.now) {
+      return respondWithError(409, 'action_expired');
+    }
+    const response = await getResponse(handlers, request);
+    if (key && response?.ok) {
+      responsesByKey.set(key, response.clone());
+    }
+    return response;
+  }
 
   async function handleRequest({ request }) {
     const { database, requests, isReachable } = server;
@@ -31,7 +49,15 @@ export function createApiServer({ onResponse }) {
     if (!isReachable) {
       return HttpResponse.error();
     }
-    const response = await getResponse(handlers, request);
+    const response = await getIdempotentResponse(request);
+    const droppedRoute = droppedRoutes.find(
+      ({ method, path }) => method === description.method && path === description.path,
+    );
+    if (droppedRoute) {
+      droppedRoutes = droppedRoutes.filter((route) => route !== droppedRoute);
+      server.isReachable = !droppedRoute.staysUnreachable;
+      return HttpResponse.error();
+    }
     if (response?.type === 'error') {
       return response;
     }
@@ -61,12 +87,22 @@ export function createApiServer({ onResponse }) {
         redemptions: [],
       };
       Object.assign(server, { database, requests: [], isReachable: true });
+      responsesByKey = new Map();
+      droppedRoutes = [];
       handlers = handlerFactories.flatMap((createHandlers) => createHandlers(database));
     },
 
     /** Overrides a route until the next reset. `options` are msw's, such as `{once: true}`. */
     override(method, path, resolver, options) {
       handlers.unshift(http[method.toLowerCase()](`${API_URL}${path}`, resolver, options));
+    },
+
+    /**
+     * Applies the next request to `path` and loses its response. With `staysUnreachable`, later
+     * requests fail too, until `isReachable` is set again.
+     */
+    dropNextResponse(method, path, { staysUnreachable = false } = {}) {
+      droppedRoutes.push({ method, path, staysUnreachable });
     },
 
     listRequests: (method, path) =>

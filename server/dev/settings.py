@@ -47,7 +47,7 @@ WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
 
 # The browser preview is served from another port.
 CORS_ALLOWED_ORIGIN_REGEXES = [r"^http://(localhost|127\.0\.0\.1):\d+$"]
-CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+CORS_ALLOW_HEADERS = ["action-deadline", "authorization", "content-type", "idempotency-key"]
 CORS_EXPOSE_HEADERS = ["Renewed-Token", "Retry-After", "Server-Time"]
 
 ADDRESS_RATE_LIMITS = {}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useHasUnansweredAction } from '../hooks/useHasUnansweredAction';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -15,9 +16,20 @@ const VARIANTS = {
 };
 const DISABLED = { className: 'border-surfaceMuted bg-surfaceMuted', color: 'textSecondary' };
 
+/** Why the user cannot start a request now, or undefined. */
+function useConnectionBlocker() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (useHasUnansweredAction()) {
+    return t('userActions.unanswered');
+  }
+  return isOnline ? undefined : t('offline.title');
+}
+
 /**
  * A pill button. If `onPress` returns a promise, it shows progress and ignores taps until that
- * settles. `disabledReason` disables it and is shown below; so does `requiresConnection` offline.
+ * settles. `disabledReason` disables it and is shown below. So does `requiresConnection`, while
+ * the app is offline or an earlier user action is unanswered.
  */
 export function Button({
   label,
@@ -31,10 +43,9 @@ export function Button({
   className = '',
   ...props
 }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const connectionBlocker = useConnectionBlocker();
   const [handlePress, isPending] = useAsyncAction(onPress);
-  const reason = requiresConnection && !isOnline ? t('offline.title') : disabledReason;
+  const reason = (requiresConnection && connectionBlocker) || disabledReason;
   const isBusy = isLoading || isPending;
   const isDisabled = disabled || Boolean(reason);
   const appearance = isDisabled ? DISABLED : VARIANTS[variant];

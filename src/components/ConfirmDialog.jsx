@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useHasUnansweredAction } from '../hooks/useHasUnansweredAction';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { IconCircle } from './IconCircle';
@@ -9,8 +10,8 @@ import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
 /**
- * It cannot be dismissed while a promise from `onConfirm` is pending, and with `requiresAnswer`
- * only its buttons dismiss it. The caller closes it.
+ * It cannot be dismissed while a promise from `onConfirm` is pending, unless the response was lost.
+ * With `requiresAnswer` only its buttons dismiss it. The caller closes it.
  */
 export function ConfirmDialog({
   isVisible,
@@ -30,7 +31,9 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const [confirm, isPending] = useAsyncAction(onConfirm);
-  const cancel = () => !isPending && onCancel();
+  const isUnanswered = useHasUnansweredAction() && isPending;
+  const isDismissible = !isPending || isUnanswered;
+  const cancel = () => isDismissible && onCancel();
 
   return (
     <ModalFrame
@@ -60,9 +63,9 @@ export function ConfirmDialog({
             onPress={confirm}
           />
           <Button
-            label={cancelLabel ?? t('actions.cancel')}
+            label={isUnanswered ? t('actions.close') : (cancelLabel ?? t('actions.cancel'))}
             variant="secondary"
-            disabled={isPending}
+            disabled={!isDismissible}
             onPress={cancel}
           />
         </ScrollView>

@@ -4,7 +4,6 @@ import { loadSession } from '../features/Auth/sessionStorage';
 import { loadLock } from '../features/Lock/lockStorage';
 import { api } from '../services/api';
 import { createHttpClient } from '../services/httpClient';
-import { loadIdempotencyKeys } from '../services/idempotencyKeys';
 import { persistedQueryListeners, restorePersistedQueries } from './persistedQueries';
 import { loadPersistedSlices, persistedSliceListeners } from './persistedSlices';
 import { listeners, persistedSlices, slices } from './registry';
@@ -23,7 +22,6 @@ export async function createStore({ device, apiUrl }) {
     device,
     apiUrl,
     httpClient: createHttpClient(apiUrl),
-    idempotencyKeys: await loadIdempotencyKeys(device.system.createUuid),
   };
   const [session, persistedState] = await Promise.all([
     loadSession(device.secureStore),

@@ -16,6 +16,7 @@ import { pendingIdentitySlice } from '../features/Profile/pendingIdentitySlice';
 import { profileListeners } from '../features/Profile/profileListeners';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
+import { userActionsListeners } from '../features/UserActions/userActionsListeners';
 import { activityApi } from '../services/Activity/activityApi';
 import { attendantApi } from '../services/Attendant/attendantApi';
 import { authApi } from '../services/Auth/authApi';
@@ -26,6 +27,7 @@ import { stationsApi } from '../services/Stations/stationsApi';
 import { clockSlice } from '../state/clockSlice';
 import { connectivitySlice } from '../state/connectivitySlice';
 import { sessionSlice } from '../state/sessionSlice';
+import { userActionsSlice } from '../state/userActionsSlice';
 
 /** Slices that start from their initial state at each launch. */
 export const slices = [
@@ -35,6 +37,7 @@ export const slices = [
   connectivitySlice,
   sessionSlice,
   liveUpdatesSlice,
+  userActionsSlice,
 ];
 
 /** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
@@ -84,6 +87,7 @@ export const listeners = [
   ...sessionListeners,
   ...liveUpdatesListeners,
   ...lockListeners,
+  ...userActionsListeners,
   // After sessionListeners, which reset the API's state at sign-in.
   ...profileListeners,
 ];

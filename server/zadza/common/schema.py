@@ -15,7 +15,10 @@ class ApiSchema(AutoSchema):
         handler = getattr(self.view, self.method.lower())
         if not getattr(handler, "is_idempotent", False):
             return []
-        return [OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER)]
+        return [
+            OpenApiParameter("Idempotency-Key", str, OpenApiParameter.HEADER),
+            OpenApiParameter("Action-Deadline", int, OpenApiParameter.HEADER),
+        ]
 
     def get_paginated_name(self, serializer_name: str) -> str:
         return f"{serializer_name}Page"

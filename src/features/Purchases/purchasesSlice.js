@@ -1,7 +1,8 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { purchasesApi } from '../../services/Purchases/purchasesApi';
 import { signedOut } from '../../state/sessionSlice';
+import { matchAppliedAction } from '../../state/userActionsSlice';
 
 const { createPurchase, getPendingPurchases, retryPurchase } = purchasesApi.endpoints;
 
@@ -31,15 +32,16 @@ export const purchasesSlice = createSlice({
       .addMatcher(getPendingPurchases.matchFulfilled, (state, { payload }) =>
         trackPurchases(state, payload),
       )
-      .addMatcher(
-        isAnyOf(createPurchase.matchFulfilled, retryPurchase.matchFulfilled),
-        (state, { payload }) => trackPurchases(state, [payload]),
+      .addMatcher(matchAppliedAction(createPurchase), (state, { payload }) =>
+        trackPurchases(state, [payload.data]),
+      )
+      .addMatcher(retryPurchase.matchFulfilled, (state, { payload }) =>
+        trackPurchases(state, [payload]),
       ),
   selectors: {
     selectTrackedPurchaseIds: (state) => state.trackedIds,
-    selectSeenPurchaseIds: (state) => state.seenIds,
   },
 });
 
 export const { outcomeSeen } = purchasesSlice.actions;
-export const { selectTrackedPurchaseIds, selectSeenPurchaseIds } = purchasesSlice.selectors;
+export const { selectTrackedPurchaseIds } = purchasesSlice.selectors;

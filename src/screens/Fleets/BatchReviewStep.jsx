@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
+import { Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
 import { sumRowDecilitres } from '../../features/Fleets/batchDraft';
-import { isOutcomeUnknown } from '../../services/apiError';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatLitres, toLitresString } from '../../utils/litres';
 import { NameSheet } from '../Profile/NameSheet';
@@ -32,9 +31,7 @@ function AddNameButton() {
 function BatchError({ error, name }) {
   const { t } = useTranslation('fleets');
 
-  return isOutcomeUnknown(error) ? (
-    <Banner message={t('review.outcomeUnknown')} />
-  ) : (
+  return (
     <ErrorBanner error={error} title={t(name ? 'review.rowRefused' : 'review.refused', { name })} />
   );
 }

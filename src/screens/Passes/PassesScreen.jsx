@@ -9,6 +9,7 @@ import {
   SectionHeader,
   Skeleton,
   StaleDataBanner,
+  UserActionBanners,
 } from '../../components';
 import { listOpenPasses } from '../../features/Passes/passStatus';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -51,6 +52,7 @@ export function PassesScreen({ navigation }) {
             <WalletHeader user={user} passes={passes} />
             {passes && <OfflineBanner />}
             <StaleDataBanner query={passesQuery} />
+            <UserActionBanners />
             <LockOffer />
             <AttendantShortcut />
             <PurchaseBanners />

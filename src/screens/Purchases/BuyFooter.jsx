@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
-import { Banner, Button, ConfirmDialog, ErrorBanner } from '../../components';
+import { Button, ConfirmDialog, ErrorBanner } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { describeFuel, findOrderBlocker } from '../../features/Purchases/order';
-import { placeOrder } from '../../features/Purchases/placeOrder';
+import { describeFuel, findOrderBlocker, toPurchaseRequest } from '../../features/Purchases/order';
+import { useCreatePurchaseMutation } from '../../services/Purchases/purchasesApi';
 import { formatMoney } from '../../utils/money';
 import { OrderSummary } from './OrderSummary';
 
@@ -19,12 +18,11 @@ function getPayLabel(order, t) {
     : t('buy.payAmount', { amount: formatMoney(order.chargeCents) });
 }
 
-/** `isOutcomeUnknown` is true while Pay would repeat an order whose response was lost. */
-export function BuyFooter({ order, isOutcomeUnknown, onChangeMethod, onSubmit, onFailure }) {
+export function BuyFooter({ order, onChangeMethod, onSubmit }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
-  const dispatch = useDispatch();
+  const [createPurchase] = useCreatePurchaseMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [refusal, setRefusal] = useState(null);
   const blockerKey = findOrderBlocker(order);
@@ -33,12 +31,11 @@ export function BuyFooter({ order, isOutcomeUnknown, onChangeMethod, onSubmit, o
   async function submitOrder() {
     onSubmit();
     setRefusal(null);
-    const { data: purchase, error } = await dispatch(placeOrder(order));
+    const { data: purchase, error } = await createPurchase(toPurchaseRequest(order));
     setIsConfirming(false);
     if (error) {
       haptics.notifyError();
       setRefusal({ error, fuel });
-      onFailure(error);
       return;
     }
     navigation.navigate('Payment', { purchaseId: purchase.id });
@@ -46,11 +43,7 @@ export function BuyFooter({ order, isOutcomeUnknown, onChangeMethod, onSubmit, o
 
   return (
     <>
-      {isOutcomeUnknown ? (
-        <Banner message={t('buy.outcomeUnknown')} />
-      ) : (
-        <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
-      )}
+      <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
       {order.litres && <OrderSummary order={order} onChangeMethod={onChangeMethod} />}
       <Button
         label={getPayLabel(order, t)}

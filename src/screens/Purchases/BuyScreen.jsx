@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
 import { useOrderData } from '../../features/Purchases/useOrderData';
-import { useUnconfirmedOrder } from '../../features/Purchases/useUnconfirmedOrder';
-import { isOutcomeUnknown } from '../../services/apiError';
 import { BuyFooter } from './BuyFooter';
 import { GradePicker } from './GradePicker';
 import { LitresPicker } from './LitresPicker';
@@ -33,21 +31,15 @@ function BuySkeleton() {
 export function BuyScreen({ route }) {
   const { t } = useTranslation('purchases');
   const query = useOrderData();
-  const [draft, updateDraft] = useDraft(route.params);
-  const unconfirmedOrder = useUnconfirmedOrder();
-  const data = unconfirmedOrder.data ?? query.data;
+  const [draft, changeDraft] = useDraft(route.params);
+  const { data } = query;
   const isOnSale = data?.prices.some(({ onSale }) => onSale);
   const order = isOnSale ? resolveOrder(draft, data) : null;
   const scrollRef = useRef(null);
   const paymentOptionsTopRef = useRef(0);
 
-  function changeDraft(changes) {
-    unconfirmedOrder.releaseData();
-    updateDraft(changes);
-  }
-
   // Once an order is sent, a refetch after its refusal must not select another grade.
-  const keepGrade = () => updateDraft({ grade: order.grade });
+  const keepGrade = () => changeDraft({ grade: order.grade });
 
   return (
     <Screen
@@ -58,19 +50,13 @@ export function BuyScreen({ route }) {
         order && (
           <BuyFooter
             order={order}
-            isOutcomeUnknown={Boolean(unconfirmedOrder.data)}
             onChangeMethod={() => scrollRef.current.scrollTo({ y: paymentOptionsTopRef.current })}
             onSubmit={keepGrade}
-            onFailure={(error) =>
-              isOutcomeUnknown(error)
-                ? unconfirmedOrder.holdData(data)
-                : unconfirmedOrder.releaseData()
-            }
           />
         )
       }
     >
-      <QueryState query={{ ...query, data }} skeleton={<BuySkeleton />}>
+      <QueryState query={query} skeleton={<BuySkeleton />}>
         {({ prices, user }) => (
           <>
             <OfflineBanner message={t('buy.offline')} />

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, DetailRows, ErrorBanner, Screen, Text, TextField } from '../../components';
-import { isOutcomeUnknown } from '../../services/apiError';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres, toDecilitres } from '../../utils/litres';
@@ -52,11 +51,7 @@ export function ReviewStep({ pass, litres, recipient, error, onConfirm }) {
       title={t('send.reviewTitle')}
       footer={
         <>
-          {isOutcomeUnknown(error) ? (
-            <Banner message={t('send.outcomeUnknown')} />
-          ) : (
-            <ErrorBanner error={error} />
-          )}
+          <ErrorBanner error={error} />
           <Button
             label={t('send.confirm', { litres: formatLitres(decilitres) })}
             icon={recipient.phone ? 'paper-plane-outline' : 'logo-whatsapp'}

@@ -31,7 +31,7 @@ export const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).in
       query: ({ id, ...body }) =>
         id
           ? { url: `/recipients/${id}`, method: 'PUT', body }
-          : { url: '/recipients', method: 'POST', body },
+          : { url: '/recipients', method: 'POST', body, isAction: true },
       invalidatesTags: ['Recipient'],
     }),
     removeRecipient: build.mutation({
@@ -48,7 +48,7 @@ export const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).in
       providesTags: FLEET_TAGS,
     }),
     sendBatch: build.mutation({
-      query: (body) => ({ url: '/batches', method: 'POST', body, isKeyPersistent: true }),
+      query: (body) => ({ url: '/batches', method: 'POST', body, isAction: true }),
       // A refusal can mean that a recipient was removed on another phone.
       invalidatesTags: [...WALLET_TAGS, 'Recipient'],
       onQueryStarted: updateCachedPasses((_body, batch) => ({ removedIds: batch.sourcePassIds })),
@@ -76,7 +76,11 @@ export const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).in
     }),
     downloadDriverPass: build.mutation({ query: (passId) => ({ url: `/passes/${passId}` }) }),
     resendDriverCode: build.mutation({
-      query: (passId) => ({ url: `/driver-passes/${passId}/resend-code`, method: 'POST' }),
+      query: (passId) => ({
+        url: `/driver-passes/${passId}/resend-code`,
+        method: 'POST',
+        isAction: true,
+      }),
     }),
     revokeDriverPass: build.mutation({
       query: (passId) => ({ url: `/driver-passes/${passId}/revoke`, method: 'POST' }),

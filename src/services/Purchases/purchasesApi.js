@@ -66,7 +66,7 @@ export const purchasesApi = api
         onQueryStarted: refreshWalletOnOutcome,
       }),
       createPurchase: build.mutation({
-        query: (body) => ({ url: '/purchases', method: 'POST', body, isKeyPersistent: true }),
+        query: (body) => ({ url: '/purchases', method: 'POST', body, isAction: true }),
         invalidatesTags: (_result, error) =>
           error
             ? [...WALLET_TAGS, 'OfferedMethod', 'Price', 'Purchase', 'SavedMethod']
@@ -102,6 +102,7 @@ export const purchasesApi = api
 export const {
   useAddWalletMutation,
   useCancelPurchaseMutation,
+  useCreatePurchaseMutation,
   useGetOfferedMethodsQuery,
   useGetPendingPurchasesQuery,
   useGetPricesQuery,

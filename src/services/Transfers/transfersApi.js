@@ -30,7 +30,11 @@ export function updateCachedPasses(describeChange) {
 
 function defineTransferAction(action) {
   return {
-    query: (token) => ({ url: `${getTransferUrl(token)}/${action}`, method: 'POST' }),
+    query: (token) => ({
+      url: `${getTransferUrl(token)}/${action}`,
+      method: 'POST',
+      isAction: true,
+    }),
     invalidatesTags: TRANSFER_TAGS,
   };
 }
@@ -38,7 +42,12 @@ function defineTransferAction(action) {
 const transfersApi = api.injectEndpoints({
   endpoints: (build) => ({
     splitPass: build.mutation({
-      query: ({ passId, ...body }) => ({ url: `/passes/${passId}/split`, method: 'POST', body }),
+      query: ({ passId, ...body }) => ({
+        url: `/passes/${passId}/split`,
+        method: 'POST',
+        body,
+        isAction: true,
+      }),
       invalidatesTags: WALLET_TAGS,
       onQueryStarted: updateCachedPasses(({ passId }, { passes }) => ({
         removedIds: [passId],
@@ -46,7 +55,12 @@ const transfersApi = api.injectEndpoints({
       })),
     }),
     mergePasses: build.mutation({
-      query: (passIds) => ({ url: '/passes/merge', method: 'POST', body: { passIds } }),
+      query: (passIds) => ({
+        url: '/passes/merge',
+        method: 'POST',
+        body: { passIds },
+        isAction: true,
+      }),
       invalidatesTags: WALLET_TAGS,
       onQueryStarted: updateCachedPasses((passIds, pass) => ({
         removedIds: passIds,
@@ -54,12 +68,12 @@ const transfersApi = api.injectEndpoints({
       })),
     }),
     refundPass: build.mutation({
-      query: (pass) => ({ url: `/passes/${pass.id}/refund`, method: 'POST' }),
+      query: (pass) => ({ url: `/passes/${pass.id}/refund`, method: 'POST', isAction: true }),
       invalidatesTags: WALLET_TAGS,
       onQueryStarted: updateCachedPasses((pass) => ({ removedIds: [pass.id] })),
     }),
     sendFuel: build.mutation({
-      query: (body) => ({ url: '/transfers', method: 'POST', body }),
+      query: (body) => ({ url: '/transfers', method: 'POST', body, isAction: true }),
       invalidatesTags: TRANSFER_TAGS,
       onQueryStarted: updateCachedPasses(({ passId }) => ({ removedIds: [passId] })),
     }),

@@ -1,0 +1,106 @@
+// A user action gets its id when the user confirms it, and is stored and repeated under that id
+// until the server answers. The server applies an id once, and starts none after its deadline.
+import { addListener, isAnyOf } from '@reduxjs/toolkit';
+
+import { selectClockOffsetMs } from '../state/clockSlice';
+import { updatesResumed } from '../state/connectivitySlice';
+import { appStopped } from '../state/lifecycleActions';
+import {
+  actionAnswered,
+  actionStarted,
+  responseLost,
+  selectPendingActions,
+} from '../state/userActionsSlice';
+import { createVersionedStorage } from '../utils/versionedStorage';
+import { isNetworkError, NETWORK_ERROR } from './apiError';
+import { sendRequest } from './sendRequest';
+
+const START_WINDOW_MS = 60_000;
+const INITIAL_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export const actionStorage = createVersionedStorage('userActions', 1);
+
+const getServerTime = (state) => Date.now() + selectClockOffsetMs(state);
+const isPending = (state, action) => selectPendingActions(state).some(({ id }) => id === action.id);
+
+// With full storage, an action is still resolved unless the app stops.
+const savePendingActions = (state) =>
+  actionStorage.save(selectPendingActions(state)).catch(() => null);
+
+/** False when `error` leaves open whether this attempt, or an earlier one, was applied. */
+function isAnswer(error, { isRepeat, isPastDeadline }) {
+  if (isNetworkError(error) || error?.code === 'unavailable') {
+    return false;
+  }
+  if (error?.code === 'server_error') {
+    // A route that fails at every attempt must not block the app for ever.
+    return isPastDeadline && isRepeat;
+  }
+  // The request limit precedes the look-up of the id.
+  return !(isRepeat && error?.status === 429);
+}
+
+/** Resolves after `delayMs`, or earlier when the connection returns or the app stops. */
+function waitForRetry(dispatch, delayMs) {
+  return new Promise((resolve) => {
+    const timeout = setTimeout(finishWaiting, delayMs);
+    const removeListener = dispatch(
+      addListener({ matcher: isAnyOf(updatesResumed, appStopped), effect: finishWaiting }),
+    );
+    function finishWaiting() {
+      clearTimeout(timeout);
+      removeListener();
+      resolve();
+    }
+  });
+}
+
+async function resolveAction(action, storeApi, { isRestored }) {
+  const { dispatch, getState } = storeApi;
+  const { id, endpointName, request, deadline } = action;
+  const headers = { 'Idempotency-Key': id, 'Action-Deadline': String(deadline) };
+
+  for (let repeatCount = 0; isPending(getState(), action); repeatCount += 1) {
+    const result = await sendRequest({ ...request, headers }, storeApi);
+    if (!isPending(getState(), action)) {
+      return result;
+    }
+    const isRepeat = isRestored || repeatCount > 0;
+    const isPastDeadline = getServerTime(getState()) > deadline;
+    if (isAnswer(result.error, { isRepeat, isPastDeadline })) {
+      const isLate = isRestored || repeatCount > 1;
+      dispatch(actionAnswered({ id, endpointName, isLate, ...result }));
+      await savePendingActions(getState());
+      return result;
+    }
+    dispatch(responseLost(id));
+    const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** repeatCount, MAX_RETRY_DELAY_MS);
+    await waitForRetry(dispatch, delayMs);
+  }
+  // The session ended or the app stopped.
+  return { error: NETWORK_ERROR };
+}
+
+/** Sends `request` as a new action. Resolves to the server's answer, however long that takes. */
+export async function sendUserAction(request, queryApi) {
+  const { dispatch, endpoint, extra, getState } = queryApi;
+  const action = {
+    id: extra.device.system.createUuid(),
+    endpointName: endpoint,
+    request,
+    deadline: getServerTime(getState()) + START_WINDOW_MS,
+  };
+  dispatch(actionStarted(action));
+  await savePendingActions(getState());
+  return resolveAction(action, queryApi, { isRestored: false });
+}
+
+/** Resolves the actions that were unanswered when the app last stopped. Returns their results. */
+export async function resolveStoredActions(storeApi) {
+  const actions = (await actionStorage.load().catch(() => null)) ?? [];
+  actions.forEach((action) => storeApi.dispatch(actionStarted({ ...action, isUnanswered: true })));
+  return Promise.all(
+    actions.map((action) => resolveAction(action, storeApi, { isRestored: true })),
+  );
+}

@@ -1,0 +1,136 @@
+import { waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+
+import { HOUR_MS } from '../../dev/api/fixtures';
+import { buildPurchase } from '../../dev/api/purchasesHandlers';
+import { respondWithError } from '../../dev/api/responses';
+import { apiServer } from '../../dev/testing/apiServer';
+import { startTestStore } from '../../dev/testing/startTestStore';
+import { signOut } from '../features/Auth/signOut';
+import { selectTrackedPurchaseIds } from '../features/Purchases/purchasesSlice';
+import { appStopped } from '../state/lifecycleActions';
+import { selectHasUnansweredAction, selectLateAnswers } from '../state/userActionsSlice';
+import { authApi } from './Auth/authApi';
+import { purchasesApi } from './Purchases/purchasesApi';
+import { actionStorage } from './userActions';
+
+const ORDER = { grade: 'diesel', litres: 20 };
+
+const placeOrder = (store) => store.dispatch(purchasesApi.endpoints.createPurchase.initiate(ORDER));
+const respondOnce = (resolver) =>
+  apiServer.override('POST', '/purchases', resolver, { once: true });
+
+beforeEach(() =>
+  apiServer.override('POST', '/purchases', () => {
+    apiServer.database.purchases.push(buildPurchase());
+    return HttpResponse.json(apiServer.database.purchases.at(-1), { status: 201 });
+  }),
+);
+
+async function startStoreWithServerTime() {
+  const { store } = await startTestStore();
+  await store.dispatch(authApi.endpoints.getMe.initiate());
+  return store;
+}
+
+async function placeUnansweredOrder(store) {
+  placeOrder(store);
+  await waitFor(() => expect(selectHasUnansweredAction(store.getState())).toBe(true));
+}
+
+/** Stops `store`, and returns a new one once it has resolved the stored action. */
+async function restartOnline(store) {
+  store.dispatch(appStopped());
+  apiServer.isReachable = true;
+  const { store: newStore } = await startTestStore();
+  await waitFor(() => expect(selectLateAnswers(newStore.getState())).toHaveLength(1));
+  return newStore;
+}
+
+test('an action whose response was lost resolves to its result, and is applied once', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.dropNextResponse('POST', '/purchases');
+
+  const { data } = await placeOrder(store);
+
+  expect(apiServer.database.purchases).toEqual([data]);
+});
+
+test('the same order after a lost response is a second purchase', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.dropNextResponse('POST', '/purchases');
+  await placeOrder(store);
+
+  await placeOrder(store);
+
+  expect(apiServer.database.purchases).toHaveLength(2);
+});
+
+test.each([
+  ['a 500', () => respondWithError(500, 'server_error')],
+  ['a database failure', () => respondWithError(503, 'unavailable')],
+  ["a proxy's 504", () => new HttpResponse(null, { status: 504 })],
+])('%s is not an answer', async (_title, resolver) => {
+  const store = await startStoreWithServerTime();
+  respondOnce(resolver);
+
+  expect(await placeOrder(store)).toHaveProperty('data.id');
+});
+
+test.each([
+  [409, 'price_changed'],
+  [429, 'payment_limit'],
+])('a %i is an answer to the first attempt', async (status, code) => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(status, code));
+
+  expect(await placeOrder(store)).toHaveProperty('error.code', code);
+});
+
+test('a 429 is not an answer to a repeat', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(429, 'rate_limited'));
+  respondOnce(() => HttpResponse.error());
+
+  expect(await placeOrder(store)).toHaveProperty('data.id');
+});
+
+test('an applied action is resolved by its id after a restart', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.dropNextResponse('POST', '/purchases', { staysUnreachable: true });
+  await placeUnansweredOrder(store);
+  apiServer.database.now += HOUR_MS;
+
+  const newStore = await restartOnline(store);
+
+  const purchaseIds = apiServer.database.purchases.map(({ id }) => id);
+  expect(purchaseIds).toHaveLength(1);
+  expect(selectTrackedPurchaseIds(newStore.getState())).toEqual(purchaseIds);
+});
+
+test('an action that never arrived is not applied an hour later', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.isReachable = false;
+  await placeUnansweredOrder(store);
+  apiServer.database.now += HOUR_MS;
+
+  const newStore = await restartOnline(store);
+
+  expect(selectLateAnswers(newStore.getState())[0].error.code).toBe('action_expired');
+});
+
+test('an answered action is no longer stored', async () => {
+  await placeOrder(await startStoreWithServerTime());
+
+  expect(await actionStorage.load()).toEqual([]);
+});
+
+test('signing out erases an unanswered action', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.isReachable = false;
+  await placeUnansweredOrder(store);
+
+  await store.dispatch(signOut());
+
+  expect(await actionStorage.load()).toBeUndefined();
+});
