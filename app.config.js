@@ -1,3 +1,5 @@
+const { withPodfile } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
 
 const APPLICATION_ID = 'zw.co.zadza';
@@ -34,7 +36,25 @@ const socialSignInPlugins = [
       iosUserTrackingPermission: false,
     },
   ],
-].filter(Boolean);
+  !facebookAppId && excludeFacebookPod,
+];
+
+/** react-native.config.js unlinks the React Native module, but its Expo module links the SDK too. */
+function excludeFacebookPod(config) {
+  return withPodfile(config, (podfileConfig) => {
+    podfileConfig.modResults.contents = podfileConfig.modResults.contents.replace(
+      /use_expo_modules!$/m,
+      "use_expo_modules!(exclude: ['react-native-fbsdk-next'])",
+    );
+    return podfileConfig;
+  });
+}
+
+// The plugin only uploads source maps, and fails a release build that has no credentials.
+const sentryPlugin = process.env.SENTRY_AUTH_TOKEN && [
+  '@sentry/react-native/expo',
+  { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
+];
 
 module.exports = {
   name: 'Zadza',
@@ -66,6 +86,7 @@ module.exports = {
     // Libraries and Expo's template declare these; the app does not use them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -82,10 +103,12 @@ module.exports = {
   plugins: [
     ...socialSignInPlugins,
     'expo-apple-authentication',
+    // Xcode 27 requires the scene life cycle, which is opt-in on SDK 57.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
-        cameraPermission: 'Zadza uses the camera to scan a customer’s fuel pass.',
+        cameraPermission: 'Zadza uses the camera to scan fuel passes and stations’ codes.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -101,7 +124,8 @@ module.exports = {
         locationWhenInUsePermission: 'Zadza uses your location to show the nearest stations.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links Core Motion, so App Store Connect requires this text.
+        motionUsagePermission: 'Zadza does not use your motion activity, and never asks for it.',
       },
     ],
     // Android 12 and later ignore `allowBackup` in a transfer to a new phone. This plugin's rules
@@ -119,9 +143,6 @@ module.exports = {
         iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
       },
     ],
-    [
-      '@sentry/react-native/expo',
-      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
-    ],
-  ],
+    sentryPlugin,
+  ].filter(Boolean),
 };

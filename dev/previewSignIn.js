@@ -12,7 +12,7 @@ async function readCredential(request) {
 /** The passkeys adapter over the browser's WebAuthn. */
 export function createBrowserPasskeys() {
   return {
-    isSupported: () => window.isSecureContext,
+    isSupported: async () => window.isSecureContext,
     createCredential(options) {
       const publicKey = PublicKeyCredential.parseCreationOptionsFromJSON(options);
       return readCredential(navigator.credentials.create({ publicKey }));

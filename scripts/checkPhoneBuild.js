@@ -19,25 +19,39 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'USE_FINGERPRINT',
   'VIBRATE',
 ];
-const EXPECTED_IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocationWhenInUse'];
+const EXPECTED_IOS_PERMISSIONS = ['Camera', 'Contacts', 'FaceID', 'LocationWhenInUse', 'Motion'];
 
 const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const IOS_PLIST_PATH = 'ios/Zadza/Info.plist';
-/** The backup exclusions and app links that each generated file must declare. */
+/** What each generated file must declare. */
 const EXPECTED_SETTINGS = {
   [ANDROID_MANIFEST_PATH]: [
     /android:allowBackup="false"/,
     /android:dataExtractionRules="@xml\/secure_store_data_extraction_rules"/,
     /android:host="zadza.example" android:pathPrefix="\/claim\/"/,
+    /READ_MEDIA_IMAGES" tools:node="remove"/,
   ],
-  [IOS_PLIST_PATH]: [/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/],
+  [IOS_PLIST_PATH]: [
+    /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/,
+    /UIApplicationSceneManifest/,
+  ],
+  'ios/Podfile': [/use_expo_modules!\(exclude: \['react-native-fbsdk-next'\]\)/],
   'ios/Zadza/Zadza.entitlements': [/applinks:zadza.example/, /webcredentials:zadza.example/],
 };
+
+// A release build without Sentry's credentials fails if one of these runs Sentry's upload.
+const BUILD_SCRIPT_PATHS = ['android/app/build.gradle', 'ios/Zadza.xcodeproj/project.pbxproj'];
 
 function runExpo(args, cwd) {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
-    env: { ...developmentEnvironment, APP_LINK_HOST: 'zadza.example', CI: '1' },
+    env: {
+      ...developmentEnvironment,
+      APP_LINK_HOST: 'zadza.example',
+      CI: '1',
+      SENTRY_AUTH_TOKEN: '',
+      EXPO_PUBLIC_FACEBOOK_APP_ID: '',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
@@ -102,7 +116,11 @@ function checkNativeProjects(projectDirectory) {
     const text = fs.readFileSync(path.join(projectDirectory, filePath), 'utf8');
     patterns.forEach((pattern) => assert.ok(pattern.test(text), `${filePath} lacks ${pattern}.`));
   }
-  console.log('prebuild: both projects have the expected permissions, backup rules and app links');
+  for (const filePath of BUILD_SCRIPT_PATHS) {
+    const text = fs.readFileSync(path.join(projectDirectory, filePath), 'utf8');
+    assert.ok(!/sentry/i.test(text), `${filePath} uploads to Sentry without SENTRY_AUTH_TOKEN.`);
+  }
+  console.log('prebuild: both projects have the expected permissions, settings and build scripts');
 }
 
 const temporaryDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'zadza-phone-build-'));

@@ -9,6 +9,7 @@ import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakePasskeys } from './passkeys';
+import { createFakeScreenCapture } from './screenCapture';
 import { createFakeSecureStore } from './secureStore';
 import { createFakeSharing } from './sharing';
 import { createFakeSocialSignIn } from './socialSignIn';
@@ -29,6 +30,7 @@ export function createFakeDevice() {
     map: createFakeMap(),
     network: createFakeNetwork(),
     passkeys: createFakePasskeys(),
+    screenCapture: createFakeScreenCapture(),
     secureStore: createFakeSecureStore(),
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),

@@ -2,7 +2,7 @@
 export function createFakePasskeys() {
   const passkeys = {
     credential: { id: 'fake-credential' },
-    isSupported: () => true,
+    isSupported: async () => true,
     createCredential: async () => passkeys.credential,
     getCredential: async () => passkeys.credential,
   };

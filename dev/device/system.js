@@ -10,6 +10,7 @@ export function createFakeSystem() {
     },
     getDeviceName: () => 'Pixel 8',
     createUuid: () => crypto.randomUUID(),
+    createRandomBytes: (length) => crypto.getRandomValues(new Uint8Array(length)),
   };
   return system;
 }

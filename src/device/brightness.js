@@ -11,19 +11,21 @@ function enqueueOperation(operation) {
 }
 
 async function maximizeLevel() {
-  originalLevel ??= await Brightness.getBrightnessAsync();
+  // Android restores without the level, and its read throws on some phones.
+  if (Platform.OS === 'ios') {
+    originalLevel ??= await Brightness.getBrightnessAsync();
+  }
   await Brightness.setBrightnessAsync(1);
 }
 
 async function restoreLevel() {
-  if (originalLevel === null) return;
   if (Platform.OS === 'android') {
     // Setting a level would keep overriding adaptive brightness.
     await Brightness.restoreSystemBrightnessAsync();
-  } else {
+  } else if (originalLevel !== null) {
     await Brightness.setBrightnessAsync(originalLevel);
+    originalLevel = null;
   }
-  originalLevel = null;
 }
 
 export const brightness = {

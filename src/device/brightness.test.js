@@ -42,3 +42,13 @@ test('restore takes effect when it is called before maximize has finished', asyn
 
   expect(currentLevel).toBe(USER_LEVEL);
 });
+
+test('maximize works on an Android phone whose level cannot be read', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  Brightness.getBrightnessAsync.mockRejectedValue(new Error('SettingNotFoundException'));
+
+  await brightness.maximize();
+  platform.restore();
+
+  expect(currentLevel).toBe(1);
+});

@@ -9,6 +9,7 @@ import { location } from './location';
 import { map } from './map';
 import { network } from './network';
 import { passkeys } from './passkeys';
+import { screenCapture } from './screenCapture';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { socialSignIn } from './socialSignIn';
@@ -28,6 +29,7 @@ export const device = {
   map,
   network,
   passkeys,
+  screenCapture,
   secureStore,
   sharing,
   socialSignIn,

@@ -1,4 +1,6 @@
 import { isRunningInExpoGo } from 'expo';
+import { isEnrolledAsync } from 'expo-local-authentication';
+import { Platform } from 'react-native';
 
 // The library reports these only in the error's text: UserCancelled(Exception), NoCredentials.
 const NO_SELECTION_PATTERN = /user ?cancel|NoCredentials/i;
@@ -11,9 +13,15 @@ function ignoreNoSelection(error) {
   throw error;
 }
 
+async function isSupported() {
+  if (isRunningInExpoGo() || !loadModule().isSupported()) return false;
+  // On iOS the library throws from both prompts unless Face ID or Touch ID is enrolled.
+  return Platform.OS !== 'ios' || isEnrolledAsync();
+}
+
 /** Both prompts take and return WebAuthn's JSON forms, or null if the user chose no passkey. */
 export const passkeys = {
-  isSupported: () => !isRunningInExpoGo() && loadModule().isSupported(),
+  isSupported,
   createCredential: (options) => loadModule().create(options).catch(ignoreNoSelection),
   getCredential: (options) => loadModule().get(options).catch(ignoreNoSelection),
 };

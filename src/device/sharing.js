@@ -6,12 +6,16 @@ import { Share } from 'react-native';
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
+// expo-print keeps its own copy of each PDF here.
+const getPrintDirectory = () => new Directory(Paths.cache, 'Print');
 
 // The receiving app can read a file after the share sheet closes, so it stays until sign-out.
-function prepareSharedFile(fileName) {
+function createSharedFile(fileName) {
   const directory = getSharedDirectory();
   directory.create({ idempotent: true });
-  return new File(directory, fileName);
+  const file = new File(directory, fileName);
+  file.create({ overwrite: true });
+  return file;
 }
 
 export const sharing = {
@@ -21,23 +25,24 @@ export const sharing = {
   },
 
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_IN_POINTS });
-    const file = prepareSharedFile(fileName);
-    await new File(uri).move(file, { overwrite: true });
+    // In Expo Go on Android, the printed file is in a directory that the app may not access.
+    const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_IN_POINTS });
+    const file = createSharedFile(fileName);
+    file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
   async shareTextFile({ text, fileName, mimeType }) {
-    const file = prepareSharedFile(fileName);
-    file.create({ overwrite: true });
+    const file = createSharedFile(fileName);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
 
   deleteSharedFiles() {
-    const directory = getSharedDirectory();
-    if (directory.exists) {
-      directory.delete();
+    for (const directory of [getSharedDirectory(), getPrintDirectory()]) {
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 };

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues, randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import * as Linking from 'expo-linking';
 
@@ -9,4 +9,5 @@ export const system = {
   /** Returns the model, such as "Pixel 8": the name that an owner gave a phone is personal data. */
   getDeviceName: () => modelName ?? '',
   createUuid: () => randomUUID(),
+  createRandomBytes: (length) => getRandomValues(new Uint8Array(length)),
 };

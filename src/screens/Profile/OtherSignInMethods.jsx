@@ -3,12 +3,12 @@ import { Pressable, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner, Button, ErrorBanner } from '../../components';
-import { useDevice } from '../../device/DeviceContext';
 import {
   identityDiscarded,
   selectPendingIdentity,
 } from '../../features/Profile/pendingIdentitySlice';
 import { signInWithPasskey, signInWithProvider } from '../../features/Profile/signInFlows';
+import { useIsPasskeySupported } from '../../features/Profile/useIsPasskeySupported';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useSocialProviders } from '../../features/Profile/useSocialProviders';
 import { ProviderLogo } from './ProviderLogo';
@@ -50,7 +50,7 @@ export function PendingIdentityBanner() {
 /** The social and passkey buttons at the bottom of Welcome. */
 export function OtherSignInMethods() {
   const { t } = useTranslation('profile');
-  const { passkeys } = useDevice();
+  const isPasskeySupported = useIsPasskeySupported();
   const providers = useSocialProviders();
   const pendingIdentity = useSelector(selectPendingIdentity);
   const { runFlow, pendingName, error } = useSignInFlow();
@@ -69,7 +69,7 @@ export function OtherSignInMethods() {
           />
         ))}
       </View>
-      {passkeys.isSupported() && (
+      {isPasskeySupported && (
         <Button
           label={t('welcome.passkey')}
           variant="muted"

@@ -14,8 +14,8 @@ import {
   StaleDataBanner,
   Text,
 } from '../../components';
-import { useDevice } from '../../device/DeviceContext';
 import { addPasskey } from '../../features/Profile/signInFlows';
+import { useIsPasskeySupported } from '../../features/Profile/useIsPasskeySupported';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import {
   useGetPasskeysQuery,
@@ -108,7 +108,7 @@ function PasskeyList({ passkeys }) {
 
 export function PasskeysScreen() {
   const { t } = useTranslation('profile');
-  const { passkeys: authenticator } = useDevice();
+  const isPasskeySupported = useIsPasskeySupported();
   const passkeysQuery = useGetPasskeysQuery();
   const { runFlow, error } = useSignInFlow('passkey_prompt_failed');
 
@@ -121,7 +121,7 @@ export function PasskeysScreen() {
           label={t('passkeys.add')}
           icon="add"
           requiresConnection
-          disabledReason={authenticator.isSupported() ? null : t('passkeys.unsupported')}
+          disabledReason={isPasskeySupported === false ? t('passkeys.unsupported') : null}
           onPress={() => runFlow('passkey', addPasskey())}
         />
       }
