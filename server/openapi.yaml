@@ -44,8 +44,9 @@ paths:
         schema:
           type: string
           minLength: 1
-        description: 'Comma-separated: purchase, redeem, send, receive, return, split,
-          merge, refund, reversal, expiry, debt, debt_recovery.'
+        description: 'Comma-separated: purchase, redeem, send, receive, return, assign,
+          take_back, split, merge, refund, reversal, expiry, debt, debt_recovery,
+          debt_write_off, deposit, payout, chargeback.'
       tags:
       - activity
       security:
@@ -2474,6 +2475,8 @@ components:
           - send
           - receive
           - return
+          - assign
+          - take_back
           - split
           - merge
           - refund
@@ -2481,6 +2484,10 @@ components:
           - expiry
           - debt
           - debt_recovery
+          - debt_write_off
+          - deposit
+          - payout
+          - chargeback
           type: string
           description: |-
             * `purchase` - Purchase
@@ -2488,6 +2495,8 @@ components:
             * `send` - Send
             * `receive` - Receive
             * `return` - Return
+            * `assign` - Assign
+            * `take_back` - Take Back
             * `split` - Split
             * `merge` - Merge
             * `refund` - Refund
@@ -2495,7 +2504,11 @@ components:
             * `expiry` - Expiry
             * `debt` - Debt
             * `debt_recovery` - Debt Recovery
-          x-spec-enum-id: 3d3029fdf9edb36d
+            * `debt_write_off` - Debt Write Off
+            * `deposit` - Deposit
+            * `payout` - Payout
+            * `chargeback` - Chargeback
+          x-spec-enum-id: 4dab580dcc4f94a4
         refId:
           type: string
           format: uuid

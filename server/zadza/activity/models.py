@@ -7,20 +7,32 @@ from zadza.common.models import BaseModel
 
 
 class ActivityType(models.TextChoices):
-    """Each comment names the `ref_id` and the keys of `details`."""
+    """Each comment names the `ref_id` and the keys of `details`.
+
+    A fill also has `passLabel`. An entry that concerns a saved person also has `personName`.
+    """
 
     PURCHASE = "purchase"  # purchase; method, reference, pricePerLitre, creditAmount, passId
-    REDEEM = "redeem"  # redemption; stationName, remainingLitres, mode, passId
+    # redemption; stationName, attendantName, remainingLitres, mode, passId, cost, pumpValue,
+    # correctedFrom
+    REDEEM = "redeem"
     SEND = "send"  # transfer
     RECEIVE = "receive"  # transfer
     RETURN = "return"  # transfer; reason
+    ASSIGN = "assign"  # driver pass; passId, recipientId
+    TAKE_BACK = "take_back"  # driver pass; passId, recipientId
     SPLIT = "split"  # parent pass; portions
     MERGE = "merge"  # new pass; portions
     REFUND = "refund"  # pass or purchase; reason (see `RefundReason`)
     REVERSAL = "reversal"  # redemption; stationName
     EXPIRY = "expiry"  # pass
-    DEBT = "debt"  # redemption; stationName
-    DEBT_RECOVERY = "debt_recovery"  # redemption; passId
+    DEBT = "debt"  # redemption; stationName, reason
+    # redemption or purchase; source, passId, owedGrade, settledLitres, outstandingLitres
+    DEBT_RECOVERY = "debt_recovery"
+    DEBT_WRITE_OFF = "debt_write_off"  # redemption or purchase
+    DEPOSIT = "deposit"  # bank deposit; reference
+    PAYOUT = "payout"  # payout; reference
+    CHARGEBACK = "chargeback"  # purchase; reference
 
 
 class RefundReason(models.TextChoices):
@@ -33,7 +45,8 @@ class RefundReason(models.TextChoices):
 class ActivityEntry(models.Model):
     """One row of a user's history. `litres` and `amount` are magnitudes; `type` gives the sign.
 
-    It holds no personal data: another person appears only as `counterparty`.
+    Only a deposit or payout that was undone has a negative `amount`. `details` keeps the names and
+    prices of the entry's time; its only personal data is `personName` and `attendantName`.
     """
 
     user = models.ForeignKey(User, models.PROTECT, related_name="activity", db_index=False)

@@ -16,6 +16,12 @@ _TEMPLATES: dict[str, str] = {
     ActivityType.EXPIRY: "{fuel} expired",
     ActivityType.DEBT: "Filled {fuel} at {station} that the pass could not cover",
     ActivityType.DEBT_RECOVERY: "{fuel} was taken from a pass to settle litres owed",
+    ActivityType.DEBT_WRITE_OFF: "{fuel} owed was written off",
+    ActivityType.ASSIGN: "Assigned {fuel}",
+    ActivityType.TAKE_BACK: "Took back {fuel}",
+    ActivityType.DEPOSIT: "A bank transfer of {amount} was added to Credit",
+    ActivityType.PAYOUT: "{amount} of Credit was set aside for a payout",
+    ActivityType.CHARGEBACK: "A payment was charged back",
 }
 _COUNTERPARTY_TEMPLATES: dict[str, str] = {
     ActivityType.SEND: "Sent {fuel} to {name}",
