@@ -3940,10 +3940,16 @@ components:
           - invalid_token
           - outside_validity
           - attendant_removed
+          - station_inactive
+          - late_report
+          - code_used
+          - code_stale
+          - device_signed_out
           - code_replaced
           - owner_suspended
           - own_pass
           - over_offline_cap
+          - over_limit
           - refused_online
           - litres_unavailable
           - ''
@@ -3953,13 +3959,19 @@ components:
             * `invalid_token` - The code was not a valid Zadza code
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
+            * `station_inactive` - Zadza had deactivated the station
+            * `late_report` - The device had already reported later fills
+            * `code_used` - The code had already paid for a fill
+            * `code_stale` - The code was more than 10 minutes old
+            * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
             * `own_pass` - The pass belongs to the attendant
             * `over_offline_cap` - The fill was over the offline limit
+            * `over_limit` - The fill was over the limit of the owner’s code or phone
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: a18a8d7e96c0f8a3
+          x-spec-enum-id: 532f6b9e6a12356a
           default: ''
         resolution:
           enum:
@@ -4563,10 +4575,16 @@ components:
           - invalid_token
           - outside_validity
           - attendant_removed
+          - station_inactive
+          - late_report
+          - code_used
+          - code_stale
+          - device_signed_out
           - code_replaced
           - owner_suspended
           - own_pass
           - over_offline_cap
+          - over_limit
           - refused_online
           - litres_unavailable
           - ''
@@ -4576,13 +4594,19 @@ components:
             * `invalid_token` - The code was not a valid Zadza code
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
+            * `station_inactive` - Zadza had deactivated the station
+            * `late_report` - The device had already reported later fills
+            * `code_used` - The code had already paid for a fill
+            * `code_stale` - The code was more than 10 minutes old
+            * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
             * `own_pass` - The pass belongs to the attendant
             * `over_offline_cap` - The fill was over the offline limit
+            * `over_limit` - The fill was over the limit of the owner’s code or phone
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: a18a8d7e96c0f8a3
+          x-spec-enum-id: 532f6b9e6a12356a
           default: ''
         resolution:
           enum:

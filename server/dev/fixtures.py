@@ -2,6 +2,7 @@
 
 import secrets
 from decimal import Decimal
+from uuid import uuid4
 
 from django.db import transaction
 
@@ -13,6 +14,8 @@ from zadza.ledger.models import EntryKind
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.reconciliation.completion import complete_purchase
+from zadza.redemptions.models import Redemption
+from zadza.redemptions.online import redeem_online
 from zadza.stations.models import AttendantAssignment, Station
 from zadza.stations.prices import get_sale_price
 
@@ -39,6 +42,13 @@ def grant_pass(user: User, *, grade: str, litres: int) -> FuelPass:
 @transaction.atomic
 def grant_credit(user: User, amount: Decimal) -> None:
     change_credit(user_id=user.id, amount=amount, kind=EntryKind.LATE_PAYMENT, reference_id=user.id)
+
+
+def record_fill(attendant: User, fuel_pass: FuelPass, litres: Decimal | int | str) -> Redemption:
+    fuel_pass = FuelPass.objects.get(id=fuel_pass.id)
+    return redeem_online(
+        attendant=attendant, id=uuid4(), pass_code=fuel_pass.short_code, litres=Decimal(litres)
+    )
 
 
 def assign_station(user: User, station: Station) -> User:

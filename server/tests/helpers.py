@@ -36,6 +36,12 @@ def issue_token(fuel_pass):
     return issue_offline_tokens(current_pass.owner_id, [current_pass])[fuel_pass.id].text
 
 
+def issue_pass_code(fuel_pass):
+    """Return a new QR text from the owner's phone, or a driver's current short code."""
+    current_pass = reload_instance(fuel_pass)
+    return current_pass.short_code if current_pass.is_assigned else issue_token(current_pass)
+
+
 def post_redemption(attendant, pass_code, litres, redemption_id=None):
     body = {"id": str(redemption_id or uuid4()), "passCode": pass_code, "litres": str(litres)}
     return create_client(attendant).post("/redemptions", body)

@@ -26,7 +26,7 @@ from zadza.credits.models import Credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import Purchase, PurchaseStatus
-from zadza.redemptions.models import IS_PAYABLE, Redemption
+from zadza.redemptions.models import IS_DISPENSED, Redemption
 
 MAX_DIFFERENCES_PER_COMPARISON = 20
 
@@ -97,7 +97,7 @@ def _compare_sources() -> Iterator[str]:
     yield from _compare_rows(
         "redemption litres",
         Redemption.objects.all(),
-        _select_when(IS_PAYABLE, "litres"),
+        _select_when(IS_DISPENSED, "litres"),
         _sum_entries(DISPENSED_LITRES, "reference_id", Q(kind__in=DISPENSING_KINDS)),
     )
 

@@ -19,11 +19,17 @@ class EntryKind(models.TextChoices):
     REFUND = "refund"
     FRACTION_RETURN = "fraction_return"
     DEBT_RECOVERY = "debt_recovery"
+    DEBT_PAYMENT = "debt_payment"
     DEBT_WRITE_OFF = "debt_write_off"
     CREDIT_RESERVATION = "credit_reservation"
     CREDIT_RELEASE = "credit_release"
     LATE_PAYMENT = "late_payment"
     CREDIT_FORFEIT = "credit_forfeit"
+    BANK_DEPOSIT = "bank_deposit"
+    CHARGEBACK = "chargeback"
+    TRANSFER_RETURN = "transfer_return"
+    PAYOUT = "payout"
+    PAYOUT_RELEASE = "payout_release"
 
 
 class ImmutableEntryError(Exception):

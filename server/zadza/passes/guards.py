@@ -3,9 +3,11 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from django.utils import timezone
+
 from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError, NotFoundError
-from zadza.passes.models import FuelPass, PassStatus
+from zadza.passes.models import FuelPass, PassStatus, Reservation
 
 _REFUSAL_MESSAGES = {
     PassStatus.PENDING_TRANSFER: "This pass has been sent and is waiting to be claimed.",
@@ -40,8 +42,24 @@ def require_usable(fuel_pass: FuelPass) -> None:
         raise ConflictError(f"pass_{status}", _REFUSAL_MESSAGES[status])
 
 
+def build_in_use_error(reservation: Reservation) -> ConflictError:
+    station_name = reservation.station.name
+    local_time = timezone.localtime(reservation.expires_at)
+    return ConflictError(
+        "pass_in_use",
+        f"This pass is in use at {station_name}, until {local_time:%H:%M} at the latest.",
+        details={"stationName": station_name, "until": reservation.expires_at},
+    )
+
+
+def require_unreserved(fuel_pass: FuelPass) -> None:
+    if reservation := fuel_pass.current_reservation:
+        raise build_in_use_error(reservation)
+
+
 def require_movable(fuel_pass: FuelPass) -> None:
     """Raise unless the pass can be split, merged, sent or refunded."""
     require_usable(fuel_pass)
+    require_unreserved(fuel_pass)
     if fuel_pass.is_assigned:
         raise ConflictError("pass_assigned", "Take this pass back from its driver first.")

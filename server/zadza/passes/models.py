@@ -1,15 +1,19 @@
+from typing import Any
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
 
-from zadza.accounts.models import User
+from zadza.accounts.models import Session, User
 from zadza.common.choices import Grade
 from zadza.common.crockford import generate_code
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
+from zadza.stations.models import Station
 
 SHORT_CODE_LENGTH = 10
+MAX_LABEL_LENGTH = 30
 
 
 def generate_short_code() -> str:
@@ -33,6 +37,10 @@ class FuelPassQuerySet(models.QuerySet["FuelPass"]):
     def filter_usable(self) -> "FuelPassQuerySet":
         return self.filter(status=PassStatus.ACTIVE, expires_at__gt=timezone.now())
 
+    def filter_unreserved(self) -> "FuelPassQuerySet":
+        """A lapsed reservation counts until the job that runs each minute has released it."""
+        return self.filter(reservation=None)
+
     def lock_rows(self) -> list["FuelPass"]:
         return list(self.order_by("id").select_for_update(no_key=True))
 
@@ -46,10 +54,19 @@ class FuelPass(BaseModel):
     # What was paid for the remaining litres. Refunds use it, never today's price.
     remaining_cost = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
     parent_ids = ArrayField(models.UUIDField(), default=list)
+    label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)
+    # A driver's whole code. For any other pass, its first half is the rotating code's prefix.
     short_code = models.CharField(
         max_length=SHORT_CODE_LENGTH, unique=True, default=generate_short_code
     )
     code_version = models.PositiveIntegerField(default=1)
+    # The epoch minute of the newest rotating short code that paid for a fill.
+    last_code_minute = models.PositiveIntegerField(default=0)
+    # Until this time the whole `short_code` was the owner's code, which a queued fill can hold.
+    static_code_until = models.DateTimeField(null=True)
+    reservation = models.ForeignKey(
+        "Reservation", models.DO_NOTHING, null=True, related_name="+", db_index=False
+    )
     # Set by a purchase, and cleared by the first use of the pass.
     refundable_until = models.DateTimeField(null=True)
     expires_at = models.DateTimeField()
@@ -57,6 +74,7 @@ class FuelPass(BaseModel):
     reminder_days = models.PositiveSmallIntegerField(null=True)
     driver_phone = models.CharField(max_length=16, blank=True)
     driver_plate = models.CharField(max_length=12, blank=True)
+    changed_at = models.DateTimeField(auto_now=True)
 
     objects = FuelPassQuerySet.as_manager()
 
@@ -74,6 +92,11 @@ class FuelPass(BaseModel):
             models.Index(
                 fields=["expires_at"], condition=Q(status="active"), name="active_passes_by_expiry"
             ),
+            models.Index(
+                fields=["reservation"],
+                condition=Q(reservation__isnull=False),
+                name="reserved_passes",
+            ),
         ]
         constraints = [
             models.CheckConstraint(
@@ -85,6 +108,12 @@ class FuelPass(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.original_litres} L {self.get_grade_display()}"
+
+    def save(self, **kwargs: Any) -> None:
+        """Write `changed_at` with every change, since phones download passes by it."""
+        if kwargs.get("update_fields"):
+            kwargs["update_fields"] = [*kwargs["update_fields"], "changed_at"]
+        super().save(**kwargs)
 
     @property
     def current_status(self) -> str:
@@ -104,6 +133,47 @@ class FuelPass(BaseModel):
     @property
     def is_assigned(self) -> bool:
         return bool(self.driver_phone)
+
+    @property
+    def current_reservation(self) -> "Reservation | None":
+        is_current = self.reservation and self.reservation.expires_at > timezone.now()
+        return self.reservation if is_current else None
+
+
+class Reservation(BaseModel):
+    """A code that a look-up accepted, and for which no fill is recorded yet.
+
+    It holds its pass until `expires_at`. The row stays longer, for a fill that syncs late.
+    """
+
+    redemption_id = models.UUIDField(null=True)
+    fuel_pass = models.ForeignKey(FuelPass, models.PROTECT, related_name="+", db_index=False)
+    attendant = models.ForeignKey(User, models.PROTECT, related_name="+")
+    station = models.ForeignKey(Station, models.PROTECT, related_name="+", db_index=False)
+    expires_at = models.DateTimeField()
+    # The code's text is never stored. The other fields are those of its `PassCode`.
+    text_hash = models.CharField(max_length=32)
+    code_version = models.PositiveIntegerField()
+    code_key = models.CharField(max_length=32, blank=True)
+    shown_at = models.DateTimeField(null=True)
+    limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    minute = models.PositiveIntegerField(null=True)
+    session_id = models.UUIDField(null=True)
+
+    def __str__(self) -> str:
+        return f"Reservation of pass {self.fuel_pass_id}"
+
+
+class DeviceKey(BaseModel):
+    """The Ed25519 key with which one signed-in phone signs its codes."""
+
+    owner = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    session = models.ForeignKey(Session, models.SET_NULL, null=True, related_name="device_keys")
+    public_key = models.BinaryField(unique=True)
+    revoked_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"Device key {self.id}"
 
 
 class RevocationReason(models.TextChoices):
@@ -130,6 +200,20 @@ class CodeRevocation(models.Model):
 
     def __str__(self) -> str:
         return f"Code {self.code_version} of pass {self.fuel_pass_id}"
+
+
+class RevocationListEntry(models.Model):
+    """What attendants' devices download: the fingerprint of a code or device key, or an owner."""
+
+    fingerprint = models.CharField(max_length=6, blank=True)
+    owner_hash = models.CharField(max_length=16, blank=True)
+    revoked_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    class Meta:
+        verbose_name_plural = "revocation list entries"
+
+    def __str__(self) -> str:
+        return self.fingerprint or self.owner_hash
 
 
 class Debt(BaseModel):

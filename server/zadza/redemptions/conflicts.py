@@ -21,6 +21,7 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
     The caller saves the redemption and recovers the debt.
     """
     redemption.resolution = Resolution.CHARGED
+    redemption.payable_litres = redemption.litres
     create_debt(
         owner_id=owner_id,
         redemption_id=redemption.id,
@@ -42,6 +43,7 @@ def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str 
     if resolution == Resolution.CHARGED:
         _charge_after_review(redemption)
     elif resolution == Resolution.WRITTEN_OFF:
+        redemption.payable_litres = redemption.litres
         LedgerEntry.objects.create(
             kind=EntryKind.REDEMPTION,
             reference_id=redemption.id,

@@ -1,9 +1,15 @@
-from django.db import models
-from django.db.models import Q
+import json
+from decimal import Decimal
 
-from zadza.accounts.models import User
+from django.db import models
+from django.db.models import F, Q
+from django.utils import timezone
+
+from zadza.accounts.models import Session, User
 from zadza.common.choices import Grade
-from zadza.passes.models import FuelPass
+from zadza.common.models import BaseModel
+from zadza.common.quantities import ZERO, round_money
+from zadza.passes.models import MAX_LABEL_LENGTH, FuelPass
 from zadza.passes.token_format import hash_owner
 from zadza.stations.models import Station
 
@@ -24,10 +30,16 @@ class ConflictReason(models.TextChoices):
     INVALID_TOKEN = "invalid_token", "The code was not a valid Zadza code"
     OUTSIDE_VALIDITY = "outside_validity", "The code was not valid offline at that time"
     ATTENDANT_REMOVED = "attendant_removed", "The attendant was not linked to the station"
+    STATION_INACTIVE = "station_inactive", "Zadza had deactivated the station"
+    LATE_REPORT = "late_report", "The device had already reported later fills"
+    CODE_USED = "code_used", "The code had already paid for a fill"
+    CODE_STALE = "code_stale", "The code was more than 10 minutes old"
+    DEVICE_SIGNED_OUT = "device_signed_out", "The phone that showed the code was signed out"
     CODE_REPLACED = "code_replaced", "The owner had replaced the code"
     OWNER_SUSPENDED = "owner_suspended", "Zadza had suspended the owner’s account"
     OWN_PASS = "own_pass", "The pass belongs to the attendant"
     OVER_OFFLINE_CAP = "over_offline_cap", "The fill was over the offline limit"
+    OVER_LIMIT = "over_limit", "The fill was over the limit of the owner’s code or phone"
     REFUSED_ONLINE = "refused_online", "The pass could not cover a fill that was started online"
     LITRES_UNAVAILABLE = "litres_unavailable", "The pass no longer had the litres"
 
@@ -38,12 +50,21 @@ class Resolution(models.TextChoices):
     DECLINED = "declined", "Not paid"
 
 
-# The redemptions that dispensed ledger litres, and that the station is paid for.
-IS_PAYABLE = Q(status=RedemptionStatus.ACCEPTED) | Q(
+class HoldDecision(models.TextChoices):
+    PAID = "paid"
+    DECLINED = "declined", "Not paid"
+
+
+# The redemptions whose litres the ledger records as dispensed.
+IS_DISPENSED = Q(status=RedemptionStatus.ACCEPTED) | Q(
     status=RedemptionStatus.REJECTED_CONFLICT,
     resolution__in=[Resolution.CHARGED, Resolution.WRITTEN_OFF],
 )
+IS_PAYABLE = Q(payable_litres__gt=0)
+IS_HELD = Q(held_litres__gt=0)
 IS_OPEN_CONFLICT = Q(status=RedemptionStatus.REJECTED_CONFLICT, resolution="")
+HOLDS_CODE = ~Q(code_key="") & ~Q(status=RedemptionStatus.REVERSED)
+IS_AWAITING_REVIEW = ~Q(error="") & Q(reviewed_at=None)
 
 
 class Redemption(models.Model):
@@ -61,14 +82,33 @@ class Redemption(models.Model):
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     # The pass's balance after an accepted redemption.
     remaining_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    # What the owner had paid for the litres of an accepted redemption.
+    cost = models.DecimalField(max_digits=12, decimal_places=2, null=True)
+    pass_label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)
+    # Identifies the single-use code that paid. It is empty for a reusable one.
+    code_key = models.CharField(max_length=32, blank=True)
+    # The most that the owner's code allowed, which also bounds a correction.
+    limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    # The most that the token allowed, if the redemption was verified offline.
+    offline_cap_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    # The owner's session whose phone showed the code.
+    session_id = models.UUIDField(null=True)
     mode = models.CharField(max_length=8, choices=RedemptionMode)
     status = models.CharField(max_length=20, choices=RedemptionStatus)
     conflict_reason = models.CharField(max_length=20, choices=ConflictReason, blank=True)
     resolution = models.CharField(max_length=12, choices=Resolution, blank=True)
+    # What the station is paid for now. `payouts.py` sets this and the next three fields.
+    payable_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
+    # The part of `payable_litres` that is unrecovered, and uses the station's weekly allowance.
+    allowance_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
+    # Unrecovered litres beyond the allowance, which wait for Finance.
+    held_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
+    hold_decision = models.CharField(max_length=8, choices=HoldDecision, blank=True)
     redeemed_at = models.DateTimeField()
+    corrected_at = models.DateTimeField(null=True)
     # When the server recorded it, online or by sync.
     synced_at = models.DateTimeField()
-    # When it was last recorded, resolved or reversed.
+    # When it was last recorded, corrected, resolved or reversed, or its payment changed.
     changed_at = models.DateTimeField()
     # False until its SMS, mail and live events are queued.
     is_announced = models.BooleanField(default=False)
@@ -83,6 +123,12 @@ class Redemption(models.Model):
                 fields=["synced_at"], condition=Q(status="reversed"), name="reversed_redemptions"
             ),
             models.Index(fields=["synced_at"], condition=IS_OPEN_CONFLICT, name="open_conflicts"),
+            models.Index(fields=["synced_at"], condition=IS_HELD, name="held_redemptions"),
+            models.Index(
+                fields=["station", "synced_at"],
+                condition=Q(allowance_litres__gt=0),
+                name="redemptions_within_allowance",
+            ),
             models.Index(
                 fields=["synced_at"],
                 condition=Q(is_announced=False),
@@ -92,7 +138,14 @@ class Redemption(models.Model):
         constraints = [
             models.CheckConstraint(
                 condition=Q(litres__gte=1), name="redemption_is_at_least_1_litre"
-            )
+            ),
+            models.CheckConstraint(
+                condition=Q(payable_litres__range=(0, F("litres") - F("held_litres"))),
+                name="payable_litres_are_in_range",
+            ),
+            models.UniqueConstraint(
+                fields=["code_key"], condition=HOLDS_CODE, name="code_pays_for_one_redemption"
+            ),
         ]
 
     def __str__(self) -> str:
@@ -105,3 +158,82 @@ class Redemption(models.Model):
     @property
     def owner_hash(self) -> str | None:
         return hash_owner(self.owner_id) if self.owner_id else None
+
+    @property
+    def reference(self) -> str:
+        return f"ZD-{self.id.hex[:8].upper()}"
+
+    @property
+    def pump_value(self) -> Decimal | None:
+        return round_money(self.litres * self.price_per_litre) if self.price_per_litre else None
+
+
+class SyncRecord(models.Model):
+    """One item of a sync, exactly as a device sent it."""
+
+    uploaded_by = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    station = models.ForeignKey(Station, models.PROTECT, related_name="+", db_index=False)
+    # JSON as ASCII text, since PostgreSQL's JSON types refuse NUL and lone surrogates.
+    payload = models.TextField()
+    # A hash of `uploaded_by` and `payload`, so that a repeated item is stored once.
+    digest = models.CharField(max_length=32, unique=True)
+    # Why the item could not become a redemption. It is empty for one that did.
+    error = models.TextField(blank=True)
+    received_at = models.DateTimeField(default=timezone.now, db_index=True)
+    reviewed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [
+            models.Index(
+                fields=["received_at"], condition=~Q(error=""), name="invalid_sync_records"
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"Sync record {self.pk}"
+
+    @property
+    def masked_payload(self) -> str:
+        """`payload` without its pass code, which may still pay for a fill."""
+        fields = json.loads(self.payload)
+        if isinstance(fields, dict):
+            fields.pop("passCode", None)
+        return json.dumps(fields)
+
+
+class DeviceContact(models.Model):
+    """When an attendant's device reached the server, which bounds the times that it can claim."""
+
+    session = models.OneToOneField(Session, models.CASCADE, primary_key=True, related_name="+")
+    contacted_at = models.DateTimeField(default=timezone.now)
+    previous_contact_at = models.DateTimeField(null=True)
+    # The time of the newest fill that it has synced. A device sends its oldest fill first.
+    synced_until = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"Contact at {self.contacted_at}"
+
+
+class FailedLookup(models.Model):
+    """A short code that matched no pass."""
+
+    attendant = models.ForeignKey(User, models.PROTECT, related_name="+")
+    prefix = models.CharField(max_length=5, db_index=True)
+    is_from_sync = models.BooleanField()
+    created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Failed look-up at {self.created_at}"
+
+
+class PumpCode(BaseModel):
+    """What an attendant shows, so that a customer can scan it and offer a pass."""
+
+    attendant = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    station = models.ForeignKey(Station, models.PROTECT, related_name="+", db_index=False)
+    expires_at = models.DateTimeField()
+    # The QR text that the customer offered.
+    pass_code = models.TextField(blank=True)
+
+    def __str__(self) -> str:
+        return f"Pump code of {self.station}"

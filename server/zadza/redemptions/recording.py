@@ -24,6 +24,8 @@ class RedemptionWriter:
             fuel_pass, redemption.litres, kind=EntryKind.REDEMPTION, reference_id=redemption.id
         )
         redemption.status = RedemptionStatus.ACCEPTED
+        redemption.payable_litres = redemption.litres
+        redemption.cost = -entry.cost
         redemption.remaining_litres = fuel_pass.remaining_litres
         self.redemptions.append(redemption)
         self.ledger_entries.append(entry)

@@ -50,7 +50,8 @@ def reverse_redemption(redemption_id: UUID) -> Redemption:
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
     redemption.status = RedemptionStatus.REVERSED
     redemption.changed_at = timezone.now()
-    redemption.save(update_fields=["status", "changed_at"])
+    redemption.payable_litres = ZERO
+    redemption.save()
 
     if debt := Debt.objects.filter(redemption_id=redemption.id).first():
         cancel_debt(debt)

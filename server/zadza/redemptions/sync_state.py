@@ -7,7 +7,7 @@ from uuid import UUID
 
 from zadza.accounts.locks import lock_users
 from zadza.passes.models import CodeRevocation, FuelPass
-from zadza.redemptions.models import IS_PAYABLE, Redemption, RedemptionMode
+from zadza.redemptions.models import IS_DISPENSED, Redemption, RedemptionMode
 from zadza.redemptions.sync_codes import ResolvedCode
 
 
@@ -50,7 +50,7 @@ def lock_sync_state(attendant_id: UUID, codes: Sequence[ResolvedCode | None]) ->
     counted_by_owner = defaultdict(list)
     if all_claims:
         for redemption in Redemption.objects.filter(
-            IS_PAYABLE,
+            IS_DISPENSED,
             attendant_id=attendant_id,
             owner_id__in=owner_ids,
             mode=RedemptionMode.OFFLINE,

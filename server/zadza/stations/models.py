@@ -1,4 +1,5 @@
 from decimal import Decimal
+from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.validators import MaxValueValidator, MinValueValidator
@@ -35,7 +36,15 @@ class Station(BaseModel):
         validators=[MinValueValidator(0)],
         help_text="The most that one device may dispense offline before it syncs.",
     )
+    weekly_allowance_litres = models.DecimalField(
+        max_digits=9,
+        decimal_places=1,
+        default=Decimal(120),
+        validators=[MinValueValidator(0)],
+        help_text="Offline litres a week that are paid before Zadza has recovered them.",
+    )
     active = models.BooleanField(default=True)
+    deactivated_at = models.DateTimeField(null=True, editable=False)
     # Phones download the stations that changed since their last visit. List it in `update_fields`.
     changed_at = models.DateTimeField(auto_now=True)
 
@@ -51,6 +60,10 @@ class Station(BaseModel):
 
     def __str__(self) -> str:
         return self.name
+
+    def save(self, **kwargs: Any) -> None:
+        self.deactivated_at = None if self.active else self.deactivated_at or timezone.now()
+        super().save(**kwargs)
 
 
 class Price(BaseModel):
