@@ -28,7 +28,7 @@ test('the nearest stations can be searched after an offline start', async ({ ope
   await goOffline(page);
   await page.reload();
   await openStations(page);
-  await page.getByRole('textbox', { name: 'Search by name or town' }).fill('bulawayo');
+  await page.getByRole('textbox', { name: 'Search by name, street or town' }).fill('bulawayo');
 
   await expect(page.getByTestId('station-name')).toHaveText([
     'Ascot Motors',

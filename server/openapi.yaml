@@ -1562,12 +1562,11 @@ paths:
   /prices:
     get:
       operationId: prices_retrieve
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
       tags:
       - prices
       security:
       - sessionToken: []
+      - {}
       responses:
         '200':
           content:
@@ -2122,8 +2121,8 @@ paths:
   /stations:
     get:
       operationId: stations_retrieve
-      description: One page holds the whole network, so that the app can search it
-        offline.
+      description: 'The active stations in one page: nearest first, or by name without
+        a position.'
       parameters:
       - in: query
         name: grade
@@ -2169,12 +2168,57 @@ paths:
       - stations
       security:
       - sessionToken: []
+      - {}
       responses:
         '200':
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/StationPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /stations/changes:
+    get:
+      operationId: stations_changes_retrieve
+      description: The stations that changed or left the network after `since`, or
+        else all of them.
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+        description: The `asOf` of the previous response.
+      tags:
+      - stations
+      security:
+      - sessionToken: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationChanges'
           description: ''
         default:
           content:
@@ -4392,9 +4436,13 @@ components:
           format: uuid
         name:
           type: string
+        brand:
+          type: string
         town:
           type: string
         address:
+          type: string
+        phone:
           type: string
         lat:
           type: number
@@ -4428,6 +4476,7 @@ components:
           description: '`24 hours`, or `06:00-22:00` in Harare.'
       required:
       - address
+      - brand
       - distanceKm
       - grades
       - gradesUpdatedAt
@@ -4436,7 +4485,27 @@ components:
       - lat
       - lng
       - name
+      - phone
       - town
+    StationChanges:
+      type: object
+      properties:
+        stations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Station'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        asOf:
+          type: string
+          format: date-time
+      required:
+      - asOf
+      - removedIds
+      - stations
     StationPage:
       type: object
       properties:

@@ -8,6 +8,8 @@ export function buildStation(overrides) {
   return {
     id: crypto.randomUUID(),
     name: 'Avondale Service Station',
+    brand: 'Mwenje',
+    phone: '+263242000001',
     town: 'Harare',
     address: 'King George Rd',
     lat: -17.8008,
@@ -22,14 +24,25 @@ export function buildStation(overrides) {
 
 /** `database.stations` is nearest first, with the distances that any position gets. */
 export function createStationsHandlers(database) {
-  database.stations = [];
+  Object.assign(database, { stations: [], changedStations: [], removedStationIds: [] });
+  const sortStations = (stations, query) => (query.has('lat') ? stations : listByName(stations));
 
   return [
     http.get(`${API_URL}/stations`, ({ request }) => {
       const { searchParams } = new URL(request.url);
-      const stations = searchParams.has('lat') ? database.stations : listByName(database.stations);
+      const stations = sortStations(database.stations, searchParams);
       const limit = searchParams.get('limit') ?? undefined;
       return HttpResponse.json({ results: stations.slice(0, limit), next: null });
+    }),
+
+    http.get(`${API_URL}/stations/changes`, ({ request }) => {
+      const { searchParams } = new URL(request.url);
+      const stations = searchParams.has('since') ? database.changedStations : database.stations;
+      return HttpResponse.json({
+        stations: sortStations(stations, searchParams),
+        removedIds: database.removedStationIds,
+        asOf: new Date(database.now).toISOString(),
+      });
     }),
   ];
 }

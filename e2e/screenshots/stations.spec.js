@@ -1,6 +1,6 @@
 import { API_URL, captureScreen, controlDevice, expect, goOffline, test } from '../support';
 
-const STATIONS_URL = `${API_URL}/stations*`;
+const STATIONS_URL = `${API_URL}/stations/changes*`;
 
 const openTab = (page) => page.getByRole('tab', { name: 'Stations' }).click();
 
@@ -16,6 +16,10 @@ test('stations', async ({ openSignedInApp }) => {
 
   await page.getByRole('button', { name: 'Map marker: Msasa Truck Stop' }).click();
   await captureScreen(page, 'selected');
+
+  await page.getByTestId('station-name').first().click();
+  await captureScreen(page, 'page');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('textbox').fill('Lusaka');
   await captureScreen(page, 'no-match');
@@ -45,4 +49,10 @@ test('loading and error', async ({ openSignedInApp }) => {
   await pendingRoutes[0].fulfill({ status: 500, json: { code: 'server_error' } });
   await expect(page.getByText("That didn't load")).toBeVisible();
   await captureScreen(page, 'error');
+});
+
+test('before sign-in', async ({ openApp }) => {
+  const page = await openApp({ path: '/stations' });
+  await expect(page.getByTestId('station-name').first()).toBeVisible();
+  await captureScreen(page, 'public');
 });

@@ -5,6 +5,8 @@ import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 
 // Without Google Play services, the map reports no error: it just never becomes ready.
 const READY_TIMEOUT_MS = 10_000;
+// The map zooms out until a region fits between its paddings, so a collapsed map is not moved.
+const MIN_FRAMING_HEIGHT = 48;
 
 const hasGoogleKey = Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Platform.OS]);
 
@@ -15,6 +17,8 @@ const hasGoogleKey = Boolean(Constants.expoConfig?.extra?.hasGoogleMapsKey?.[Pla
 function MapCanvas({ region, markers, userPosition, colorScheme, padding, onMove, onFail }) {
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const [height, setHeight] = useState(0);
+  const canFrame = isReady && height - padding.top - padding.bottom >= MIN_FRAMING_HEIGHT;
   const { latitude, longitude, latitudeDelta, longitudeDelta } = region;
 
   useEffect(() => {
@@ -23,10 +27,10 @@ function MapCanvas({ region, markers, userPosition, colorScheme, padding, onMove
   }, [isReady, onFail]);
 
   useEffect(() => {
-    if (isReady) {
+    if (canFrame) {
       mapRef.current.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
     }
-  }, [isReady, latitude, longitude, latitudeDelta, longitudeDelta]);
+  }, [canFrame, latitude, longitude, latitudeDelta, longitudeDelta]);
 
   return (
     <MapView
@@ -40,6 +44,7 @@ function MapCanvas({ region, markers, userPosition, colorScheme, padding, onMove
       showsMyLocationButton={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={(centre) => onMove({ lat: centre.latitude, lng: centre.longitude })}
     >

@@ -17,11 +17,12 @@ jest.mock('react-native-maps', () => {
 });
 
 const REGION = { latitude: -19, longitude: 30, latitudeDelta: 1, longitudeDelta: 1 };
+const PADDING = { top: 100, bottom: 24 };
 
 function renderMap() {
   jest.useFakeTimers();
   const onFail = jest.fn();
-  render(<map.MapCanvas region={REGION} markers={[]} onFail={onFail} />);
+  render(<map.MapCanvas region={REGION} markers={[]} padding={PADDING} onFail={onFail} />);
   return onFail;
 }
 
@@ -46,4 +47,18 @@ test('a ready map does not fail', () => {
   act(() => jest.advanceTimersByTime(10_000));
 
   expect(onFail).not.toHaveBeenCalled();
+});
+
+test('a map that the keyboard has collapsed is framed only once it is tall again', () => {
+  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion');
+  renderMap();
+  const { onLayout, onMapReady } = screen.UNSAFE_getByType(MapView).props;
+  const setHeight = (height) => act(() => onLayout({ nativeEvent: { layout: { height } } }));
+  setHeight(136);
+  act(() => onMapReady());
+  expect(animateToRegion).not.toHaveBeenCalled();
+
+  setHeight(368);
+
+  expect(animateToRegion).toHaveBeenCalledWith(REGION);
 });

@@ -11,6 +11,7 @@ from zadza.stations.models import Price, Station
 PRICES = {Grade.DIESEL: "1.52", Grade.BLEND: "1.56", Grade.UNLEADED: "1.60"}
 PRICES_EFFECTIVE_FROM = datetime(2020, 1, 1, tzinfo=UTC)
 
+BRANDS = ["Mwenje", "Savanna", "Kopje"]
 ALL_GRADES = "diesel blend unleaded"
 # Name, town, address, latitude, longitude, grades in stock, opening and closing hour.
 STATIONS = [
@@ -51,6 +52,8 @@ def create_stations() -> None:
     Station.objects.bulk_create(
         Station(
             name=name,
+            brand=BRANDS[index % len(BRANDS)],
+            phone=f"+2637700001{index:02d}",
             town=town,
             address=address,
             lat=lat,
@@ -60,7 +63,7 @@ def create_stations() -> None:
             closes_at=time(hours[1]) if hours else None,
             contact_email=f"{slugify(name)}@stations.example",
         )
-        for name, town, address, lat, lng, grades, hours in STATIONS
+        for index, (name, town, address, lat, lng, grades, hours) in enumerate(STATIONS)
     )
 
 

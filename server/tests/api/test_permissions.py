@@ -17,6 +17,9 @@ OPERATIONS = [f"{method.upper()} {path}" for path in PATHS for method in PATHS[p
 
 PUBLIC_OPERATIONS = {
     "GET /auth/social/providers",
+    "GET /prices",
+    "GET /stations",
+    "GET /stations/changes",
     "GET /support",
     "GET /transfers/{token}",
     "POST /auth/otp/request",

@@ -3,14 +3,15 @@ from typing import Any
 
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from zadza.accounts.base_views import UserApiView
 from zadza.common.choices import Grade
 from zadza.common.pagination import Page, build_page_serializer
 from zadza.common.serializers import ApiSerializer, TimestampField
-from zadza.stations.directory import list_stations
+from zadza.common.views import BaseApiView
+from zadza.stations.directory import list_station_changes, list_stations
 from zadza.stations.models import Station
 
 MAX_STATION_COUNT = 5000
@@ -29,14 +30,9 @@ class CoordinateField(serializers.FloatField):
         return round(degrees, COORDINATE_DECIMAL_PLACES)
 
 
-class StationQuerySerializer(ApiSerializer):
+class PositionQuerySerializer(ApiSerializer):
     lat = CoordinateField(90)
     lng = CoordinateField(180)
-    search = serializers.CharField(required=False, allow_blank=True, max_length=80)
-    grade = serializers.ChoiceField(Grade.choices, required=False)
-    limit = serializers.IntegerField(
-        min_value=1, max_value=MAX_STATION_COUNT, default=MAX_STATION_COUNT
-    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("lat" in attrs) != ("lng" in attrs):
@@ -44,11 +40,25 @@ class StationQuerySerializer(ApiSerializer):
         return attrs
 
 
+class StationQuerySerializer(PositionQuerySerializer):
+    search = serializers.CharField(required=False, allow_blank=True, max_length=80)
+    grade = serializers.ChoiceField(Grade.choices, required=False)
+    limit = serializers.IntegerField(
+        min_value=1, max_value=MAX_STATION_COUNT, default=MAX_STATION_COUNT
+    )
+
+
+class StationChangesQuerySerializer(PositionQuerySerializer):
+    since = TimestampField(required=False, help_text="The `asOf` of the previous response.")
+
+
 class StationSerializer(ApiSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
+    brand = serializers.CharField(allow_blank=True)
     town = serializers.CharField()
     address = serializers.CharField()
+    phone = serializers.CharField(allow_blank=True)
     lat = serializers.FloatField()
     lng = serializers.FloatField()
     distance_km = serializers.FloatField(allow_null=True)
@@ -65,11 +75,30 @@ class StationSerializer(ApiSerializer):
 StationPageSerializer = build_page_serializer(StationSerializer)
 
 
-class StationListView(UserApiView):
-    """One page holds the whole network, so that the app can search it offline."""
+class StationChangesSerializer(ApiSerializer):
+    stations = StationSerializer(many=True)
+    removed_ids = serializers.ListField(child=serializers.UUIDField())
+    as_of = TimestampField()
+
+
+class StationListView(BaseApiView):
+    """The active stations in one page: nearest first, or by name without a position."""
+
+    permission_classes = [AllowAny]
 
     @extend_schema(parameters=[StationQuerySerializer], responses=StationPageSerializer)
     def get(self, request: Request) -> Response:
         filters = self.validate_query(StationQuerySerializer)
         limit = filters.pop("limit")
         return Response(StationPageSerializer(Page(list(list_stations(**filters)[:limit]))).data)
+
+
+class StationChangesView(BaseApiView):
+    """The stations that changed or left the network after `since`, or else all of them."""
+
+    permission_classes = [AllowAny]
+
+    @extend_schema(parameters=[StationChangesQuerySerializer], responses=StationChangesSerializer)
+    def get(self, request: Request) -> Response:
+        changes = list_station_changes(**self.validate_query(StationChangesQuerySerializer))
+        return Response(StationChangesSerializer(changes).data)

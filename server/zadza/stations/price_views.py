@@ -1,12 +1,13 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.permissions import AllowAny
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from zadza.accounts.base_views import UserApiView
 from zadza.common.choices import Grade
 from zadza.common.pagination import Page, build_page_serializer
 from zadza.common.serializers import ApiSerializer, PriceField, TimestampField
+from zadza.common.views import BaseApiView
 from zadza.stations.prices import list_current_prices
 
 
@@ -20,7 +21,9 @@ class PriceSerializer(ApiSerializer):
 PricePageSerializer = build_page_serializer(PriceSerializer)
 
 
-class PriceListView(UserApiView):
+class PriceListView(BaseApiView):
+    permission_classes = [AllowAny]
+
     @extend_schema(responses=PricePageSerializer)
     def get(self, request: Request) -> Response:
         return Response(PricePageSerializer(Page(list_current_prices())).data)

@@ -8,4 +8,5 @@ urlpatterns = [
     path("attendant/stock", attendant_views.StockView.as_view()),
     path("prices", price_views.PriceListView.as_view()),
     path("stations", directory_views.StationListView.as_view()),
+    path("stations/changes", directory_views.StationChangesView.as_view()),
 ]

@@ -1,21 +1,42 @@
 import { foldText } from '../../utils/searchText';
+import { getOpeningStatus } from './openingHours';
 
 const nameCollator = new Intl.Collator('en', { sensitivity: 'base' });
+
+const ABBREVIATIONS = { avenue: 'ave', drive: 'dr', road: 'rd', saint: 'st', street: 'st' };
 
 /** Ignores case, accents and punctuation, so that "st marys" finds "St. Mary’s". */
 function normalizeText(text) {
   return foldText(text).replace(/['’.]/g, '').replace(/[,-]/g, ' ');
 }
 
-/** The stations that have `grade` in stock and every word of `search` in their name or town. */
-export function filterStations(stations, { search, grade }) {
+/** A word that is still being typed counts too: "stre" finds "St". */
+function containsWord(text, word) {
+  return (
+    text.includes(word) ||
+    Object.entries(ABBREVIATIONS).some(
+      ([fullWord, abbreviation]) =>
+        (fullWord.startsWith(word) && text.split(' ').includes(abbreviation)) ||
+        (word === abbreviation && text.includes(fullWord)),
+    )
+  );
+}
+
+export const formatKm = (distanceKm) => distanceKm.toFixed(distanceKm < 100 ? 1 : 0);
+
+/**
+ * The stations that have `grade` in stock, are open at `openAt` if that is given, and have every
+ * word of `search` in their name, brand, address or town.
+ */
+export function filterStations(stations, { search, grade, openAt }) {
   const words = normalizeText(search).split(/\s+/).filter(Boolean);
-  const hasEveryWord = (text) => words.every((word) => text.includes(word));
+  const hasEveryWord = (text) => words.every((word) => containsWord(text, word));
 
   return stations.filter(
-    ({ name, town, grades }) =>
+    ({ name, brand = '', address, town, grades, hours }) =>
       (!grade || grades.includes(grade)) &&
-      (words.length === 0 || hasEveryWord(normalizeText(`${name} ${town}`))),
+      (!openAt || getOpeningStatus(hours, openAt).isOpen) &&
+      (words.length === 0 || hasEveryWord(normalizeText(`${name} ${brand} ${address} ${town}`))),
   );
 }
 

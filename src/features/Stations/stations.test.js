@@ -25,6 +25,16 @@ test.each(['st marys', ' ST. MARY’S ', "mary's, chitungwiza", 'cafe'])(
   },
 );
 
+test.each([
+  ['second street', 'Second St'],
+  ['Mutare ro', 'Mutare Rd'],
+  ['seke rd', 'Seke Road'],
+])('%j finds the address %j', (search, address) => {
+  const station = buildStation({ address });
+
+  expect(filterStations([station, buildStation()], { search })).toEqual([station]);
+});
+
 test('a name stays one label in the directions link', () => {
   const expectedUrls = {
     android: 'geo:0,0?q=-17.8,31(Fuel%20%26%20Go%20East)',

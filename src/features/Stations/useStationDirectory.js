@@ -33,13 +33,13 @@ export function useStationDirectory() {
   const query = getStationDirectory.useQueryState();
 
   const refresh = useCallback(
-    async ({ isForced = false, shouldFetch = true } = {}) => {
+    async ({ shouldFetch = true } = {}) => {
       const result = await locateUser(location);
       setUserLocation(result);
       if (shouldFetch) {
         // A query in flight would make this one a no-op, although the position may have changed.
         await dispatch(api.util.getRunningQueryThunk(getStationDirectory.name));
-        const arg = { position: result.position, isForced };
+        const arg = { position: result.position };
         const previousSubscription = subscriptionRef.current;
         subscriptionRef.current = dispatch(getStationDirectory.initiate(arg, REQUEST_OPTIONS));
         previousSubscription?.unsubscribe();
@@ -66,7 +66,7 @@ export function useStationDirectory() {
   );
 
   return {
-    query: { ...query, data: stations, refetch: () => refresh({ isForced: true }) },
+    query: { ...query, data: stations, refetch: () => refresh() },
     userLocation,
     refresh,
   };

@@ -5,6 +5,7 @@ import { fleetsRoutes } from './fleetsRoutes';
 import { passesRoutes } from './passesRoutes';
 import { profileRoutes } from './profileRoutes';
 import { purchasesRoutes } from './purchasesRoutes';
+import { stationsRoutes } from './stationsRoutes';
 import { transfersRoutes } from './transfersRoutes';
 
 /**
@@ -26,5 +27,6 @@ export const routes = [
   ...passesRoutes,
   ...profileRoutes,
   ...purchasesRoutes,
+  ...stationsRoutes,
   ...transfersRoutes,
 ];

@@ -2,48 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Badge, Card, Text, TextLink } from '../../components';
-import { GRADES } from '../../constants/grades';
-import { useDevice } from '../../device/DeviceContext';
-import { buildDirectionsUrl } from '../../features/Stations/directions';
-import { getOpeningStatus } from '../../features/Stations/openingHours';
-import { formatRelativeDateTime } from '../../utils/dates';
-import { showToast } from '../../utils/toast';
+import { Card, Text, TextLink } from '../../components';
+import { formatKm } from '../../features/Stations/stationList';
+import { useStationLinks } from '../../features/Stations/useStationLinks';
+import { StationBadges } from './StationBadges';
 
-const formatKm = (distanceKm) => distanceKm.toFixed(distanceKm < 100 ? 1 : 0);
-
-function StationBadges({ station, now }) {
+export const StationCard = memo(function StationCard({ station, now, isSelected, onOpen }) {
   const { t } = useTranslation('stations');
-  const { isOpen, changesAt } = getOpeningStatus(station.hours, now);
-  const hoursKey = isOpen ? 'hours.openUntil' : 'hours.closedUntil';
-  const grades = GRADES.filter((grade) => station.grades.includes(grade));
-
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      <Badge
-        label={changesAt ? t(hoursKey, { time: changesAt }) : t('hours.alwaysOpen')}
-        tone={isOpen ? 'accent' : 'danger'}
-      />
-      {grades.map((grade) => (
-        <Badge key={grade} label={t(`grades.${grade}`)} tone="neutral" />
-      ))}
-      {grades.length === 0 && <Badge label={t('stock.none')} tone="warning" />}
-    </View>
-  );
-}
-
-/** `onSelect` is undefined when there is no map to show the station on. */
-export const StationCard = memo(function StationCard({ station, now, isSelected, onSelect }) {
-  const { t } = useTranslation('stations');
-  const { system } = useDevice();
-  const { id, name, address, town, distanceKm, hours, gradesUpdatedAt } = station;
-  const [opensAt, closesAt] = hours.split('-');
-  const stockTime = formatRelativeDateTime(gradesUpdatedAt, now);
-
-  const openDirections = () =>
-    system
-      .openUrl(buildDirectionsUrl(station))
-      .catch(() => showToast({ type: 'error', title: t('directions.failed') }));
+  const { openDirections } = useStationLinks(station);
+  const { name, address, town, distanceKm } = station;
 
   return (
     <Card
@@ -52,9 +19,9 @@ export const StationCard = memo(function StationCard({ station, now, isSelected,
     >
       <View className="flex-row flex-wrap items-start gap-x-3">
         <Pressable
-          role={onSelect && 'button'}
-          accessibilityHint={onSelect && t('showOnMap')}
-          onPress={onSelect && (() => onSelect(id))}
+          role="button"
+          accessibilityHint={t('openStation')}
+          onPress={() => onOpen(station)}
           className="min-h-12 shrink grow basis-1/2 justify-center active:opacity-60"
         >
           <Text testID="station-name" variant="section">
@@ -74,11 +41,6 @@ export const StationCard = memo(function StationCard({ station, now, isSelected,
         />
       </View>
       <StationBadges station={station} now={now} />
-      <Text variant="caption" color="textSecondary">
-        {closesAt
-          ? t('stock.updatedWithHours', { time: stockTime, opensAt, closesAt })
-          : t('stock.updated', { time: stockTime })}
-      </Text>
     </Card>
   );
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Pressable, TextInput, View } from 'react-native';
 
-import { ChipGroup, Icon, IconButton } from '../../components';
+import { ChipGroup, Icon, IconButton, Text } from '../../components';
+import { SelectionMark } from '../../components/SelectionMark';
 import { GRADES } from '../../constants/grades';
 import { shadows } from '../../constants/theme';
 import { useTheme } from '../../features/Theme/ThemeScope';
@@ -56,6 +57,27 @@ export function GradeFilter({ value, onChange }) {
         value={value}
         onChange={onChange}
       />
+    </View>
+  );
+}
+
+export function OpenNowFilter({ stationCount, isChecked, onChange }) {
+  const { t } = useTranslation('stations');
+
+  return (
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="secondaryBold" color="textSecondary">
+        {t('count', { count: stationCount })}
+      </Text>
+      <Pressable
+        role="switch"
+        aria-checked={isChecked}
+        onPress={() => onChange(!isChecked)}
+        className="min-h-12 flex-row items-center gap-2.5 active:opacity-60"
+      >
+        <Text variant="secondaryBold">{t('openNow')}</Text>
+        <SelectionMark type="switch" isChecked={isChecked} />
+      </Pressable>
     </View>
   );
 }

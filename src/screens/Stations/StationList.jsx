@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,12 +12,10 @@ import {
   Skeleton,
   StaleDataBanner,
 } from '../../components';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useServerTime } from '../../hooks/useServerTime';
 import { LocationBanner } from './LocationBanner';
 import { StationCard } from './StationCard';
 
-const CARD_HEIGHT = 124;
+const CARD_HEIGHT = 108;
 
 function NoStations({ isFiltered, onReset }) {
   const { t } = useTranslation('stations');
@@ -29,12 +29,14 @@ function NoStations({ isFiltered, onReset }) {
 }
 
 /** `directory` is the result of useStationDirectory; `stations` are those that pass the filters. */
-export function StationList({ ref, directory, stations, selectedId, onSelect, onResetFilters }) {
+export function StationList({ ref, directory, stations, now, selectedId, header, onResetFilters }) {
   const { t } = useTranslation('stations');
-  const now = useServerTime();
-  const isOnline = useIsOnline();
+  const navigation = useNavigation();
   const { query, userLocation, refresh } = directory;
-  const hasBanner = query.data && (!isOnline || query.isError || userLocation?.problem);
+  const openStation = useCallback(
+    ({ id, distanceKm }) => navigation.navigate('Station', { stationId: id, distanceKm }),
+    [navigation],
+  );
 
   return (
     <ScreenList
@@ -47,15 +49,16 @@ export function StationList({ ref, directory, stations, selectedId, onSelect, on
           station={item}
           now={now}
           isSelected={item.id === selectedId}
-          onSelect={onSelect}
+          onOpen={openStation}
         />
       )}
       ListHeaderComponent={
-        hasBanner ? (
+        query.data ? (
           <View className="gap-3">
             <OfflineBanner message={t('offlineNotice')} />
             <StaleDataBanner query={query} />
             <LocationBanner userLocation={userLocation} onRetry={refresh} />
+            {header}
           </View>
         ) : null
       }

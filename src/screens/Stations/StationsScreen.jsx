@@ -9,12 +9,13 @@ import { useDevice } from '../../device/DeviceContext';
 import { filterStations } from '../../features/Stations/stationList';
 import { useStationDirectory } from '../../features/Stations/useStationDirectory';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { GradeFilter, StationSearch } from './StationControls';
+import { useServerTime } from '../../hooks/useServerTime';
+import { PriceSummary } from './PriceSummary';
+import { GradeFilter, OpenNowFilter, StationSearch } from './StationControls';
 import { StationList } from './StationList';
 import { StationMap } from './StationMap';
 
-const NO_FILTERS = { search: '', grade: undefined };
-const NO_SELECTION = { selectedId: null, pinnedId: null, focusedId: null };
+const NO_FILTERS = { search: '', grade: undefined, isOpenNow: false };
 const SEARCH_HEIGHT = 56;
 // The map gets half of the window's height beyond this, so a small phone keeps room for the list.
 const MIN_WINDOW_HEIGHT = 380;
@@ -24,39 +25,39 @@ function moveToFront(stations, stationId) {
   return station ? [station, ...stations.filter((other) => other !== station)] : stations;
 }
 
-export function StationsScreen() {
-  const { t } = useTranslation('stations');
-  const { map } = useDevice();
+function StationBrowser({ title, isMapOffered, listHeader }) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const now = useServerTime();
   const listRef = useRef(null);
   const directory = useStationDirectory();
   const { query, userLocation } = directory;
-  const [hasMap, setHasMap] = useState(map.isAvailable);
+  const [hasMap, setHasMap] = useState(isMapOffered);
   const [filters, setFilters] = useState(NO_FILTERS);
-  // A tapped marker pins its card to the top of the list; a tapped card focuses the map.
-  const [{ selectedId, pinnedId, focusedId }, setSelection] = useState(NO_SELECTION);
+  // A tapped marker brings its card to the top of the list.
+  const [selectedId, setSelectedId] = useState(null);
 
-  const stations = useMemo(() => filterStations(query.data ?? [], filters), [query.data, filters]);
-  const hideMap = useCallback(() => setHasMap(false), []);
-  const selectCard = useCallback(
-    (id) => setSelection((selection) => ({ ...selection, selectedId: id, focusedId: id })),
-    [],
+  const { search, grade, isOpenNow } = filters;
+  const openAt = isOpenNow ? now : undefined;
+  const stations = useMemo(
+    () => filterStations(query.data ?? [], { search, grade, openAt }),
+    [query.data, search, grade, openAt],
   );
+  const hideMap = useCallback(() => setHasMap(false), []);
 
-  function changeSelection(selection) {
-    setSelection(selection);
+  function selectStation(stationId) {
+    setSelectedId(stationId);
     listRef.current.scrollToOffset({ offset: 0 });
   }
 
   function updateFilters(changes) {
     setFilters({ ...filters, ...changes });
-    changeSelection(NO_SELECTION);
+    selectStation(null);
   }
 
   const searchField = (
-    <StationSearch value={filters.search} onChange={(search) => updateFilters({ search })} />
+    <StationSearch value={search} onChange={(text) => updateFilters({ search: text })} />
   );
   const searchTop = insets.top + spacing.gap;
   const mapHeight = isKeyboardVisible ? 0 : Math.max(0, height - MIN_WINDOW_HEIGHT) / 2;
@@ -64,7 +65,7 @@ export function StationsScreen() {
   return (
     <Screen
       frame={hasMap ? 'none' : 'green'}
-      title={hasMap ? undefined : t('tabs.Stations')}
+      title={hasMap ? undefined : title}
       isScrollable={false}
     >
       {hasMap ? (
@@ -79,11 +80,11 @@ export function StationsScreen() {
           <StationMap
             stations={stations}
             selectedId={selectedId}
-            focusedStation={stations.find(({ id }) => id === focusedId)}
+            now={now}
             userPosition={userLocation?.position}
-            isSearching={filters.search.trim() !== ''}
+            isSearching={search.trim() !== ''}
             padding={{ top: searchTop + SEARCH_HEIGHT, bottom: radii.sheet }}
-            onSelect={(id) => changeSelection({ selectedId: id, pinnedId: id, focusedId })}
+            onSelect={selectStation}
             onFail={hideMap}
           />
         </View>
@@ -91,16 +92,42 @@ export function StationsScreen() {
         <View className="pt-4">{searchField}</View>
       )}
       <View className={`flex-1 pt-4 ${hasMap ? '-mt-6 rounded-t-sheet bg-background' : ''}`}>
-        <GradeFilter value={filters.grade} onChange={(grade) => updateFilters({ grade })} />
+        <GradeFilter value={grade} onChange={(value) => updateFilters({ grade: value })} />
         <StationList
           ref={listRef}
           directory={directory}
-          stations={moveToFront(stations, pinnedId)}
+          stations={moveToFront(stations, selectedId)}
           selectedId={selectedId}
-          onSelect={hasMap ? selectCard : undefined}
+          now={now}
+          header={
+            <>
+              {listHeader}
+              <OpenNowFilter
+                stationCount={stations.length}
+                isChecked={isOpenNow}
+                onChange={(isChecked) => updateFilters({ isOpenNow: isChecked })}
+              />
+            </>
+          }
           onResetFilters={() => updateFilters(NO_FILTERS)}
         />
       </View>
     </Screen>
+  );
+}
+
+export function StationsScreen() {
+  const { t } = useTranslation('stations');
+  const { map } = useDevice();
+
+  return <StationBrowser title={t('tabs.Stations')} isMapOffered={map.isAvailable} />;
+}
+
+/** Before sign-in: today's prices take the map's space. */
+export function PublicStationsScreen() {
+  const { t } = useTranslation('stations');
+
+  return (
+    <StationBrowser title={t('public.title')} isMapOffered={false} listHeader={<PriceSummary />} />
   );
 }

@@ -22,13 +22,12 @@ async function openStations(setUpDevice) {
   return app;
 }
 
-test('a card shows the distance, opening state and age of the stock', async () => {
+test('a card shows the distance and opening state', async () => {
   await openStations();
 
   expect(listNames()).toEqual(NEAREST_FIRST);
   expect(screen.getByText('0.8 km · King George Rd, Harare')).toBeOnTheScreen();
   expect(screen.getByText('Closed until 10:00')).toBeOnTheScreen();
-  expect(screen.getByText('Stock updated: Today, 08:41')).toBeOnTheScreen();
 });
 
 test('the grade filter keeps stations with that grade in stock', async () => {
@@ -39,10 +38,44 @@ test('the grade filter keeps stations with that grade in stock', async () => {
   await waitForNames(['Belgravia Fuels']);
 });
 
+test('Open now hides the closed stations', async () => {
+  const { user } = await openStations();
+
+  await user.press(screen.getByRole('switch', { name: 'Open now' }));
+
+  await waitForNames(['Msasa Truck Stop']);
+});
+
+test('a station’s page shows its brand, hours and the age of its stock', async () => {
+  const { user } = await openStations();
+
+  await user.press(screen.getByText('Belgravia Fuels'));
+
+  expect(await screen.findByText('Mwenje · 3.5 km away')).toBeOnTheScreen();
+  expect(screen.getByText('10:00 to 22:00')).toBeOnTheScreen();
+  expect(screen.getByText('Stock updated: Today, 08:41')).toBeOnTheScreen();
+});
+
+test('a station’s page calls its number', async () => {
+  const { user, device } = await openStations();
+  await user.press(screen.getByText('Belgravia Fuels'));
+
+  await user.press(await screen.findByText('Call the station'));
+
+  expect(device.system.openedUrls).toEqual(['tel:+263242000001']);
+});
+
+test('stations and prices show before sign-in', async () => {
+  await renderApp({ isSignedIn: false, data: { stations: STATIONS }, route: ['PublicStations'] });
+
+  expect(await screen.findByText('Msasa Truck Stop')).toBeOnTheScreen();
+  expect(await screen.findByText('$1.52')).toBeOnTheScreen();
+});
+
 test('a marker brings its station to the top of the list', async () => {
   const { user } = await openStations();
 
-  await user.press(screen.getByRole('button', { name: 'Map marker: Belgravia Fuels' }));
+  await user.press(screen.getByRole('button', { name: 'Map marker: Belgravia Fuels, closed' }));
 
   expect(listNames()[0]).toBe('Belgravia Fuels');
 });

@@ -1,9 +1,17 @@
 import { measureKm } from '../../utils/geography';
 import { api } from '../api';
 
+/** @import { Query, Schemas } from '../endpointTypes' */
+
+/**
+ * @typedef {{lat: number, lng: number}} Position
+ * @typedef {object} StationDirectory
+ * @property {Schemas['Station'][]} stations Nearest first, if `position` is set.
+ * @property {?Position} position Where the distances of the whole network were measured.
+ * @property {string} [asOf] The server's time of the latest download.
+ */
+
 const NEARBY_STATION_COUNT = 50;
-const MAX_DIRECTORY_AGE_MS = 24 * 60 * 60 * 1000;
-const MAX_UNLOCATED_AGE_MS = 15 * 60 * 1000;
 // Beyond this distance from where they were measured, the stored distances are misleading.
 const MAX_DRIFT_KM = 2;
 
@@ -14,46 +22,56 @@ export function isMeasuredNear(directory, position) {
   );
 }
 
-/** Replaces the nearest of `stations`. One that is missing from `nearby` has left the network. */
-function mergeNearby(stations, nearby) {
-  if (nearby.length < NEARBY_STATION_COUNT) {
-    return nearby;
-  }
-  const nearbyIds = new Set(nearby.map(({ id }) => id));
-  const radiusKm = nearby.at(-1).distanceKm;
-  const distant = stations.filter(
-    ({ id, distanceKm }) => !nearbyIds.has(id) && distanceKm >= radiusKm,
-  );
-  return [...nearby, ...distant];
+function mergeStations(stations, changedStations, removedIds) {
+  const byId = new Map([...stations, ...changedStations].map((station) => [station.id, station]));
+  removedIds.forEach((id) => byId.delete(id));
+  return [...byId.values()].sort((first, second) => first.distanceKm - second.distanceKm);
 }
 
-/** Downloads as little as it can: nothing, the nearest stations, or the whole network. */
-async function fetchDirectory({ position, isForced }, cached, baseQuery) {
-  const ageMs = cached && !isForced ? Math.abs(Date.now() - cached.downloadedAt) : Infinity;
-  if (!position && ageMs < MAX_UNLOCATED_AGE_MS) {
-    return { data: cached };
-  }
-  const isPartial = ageMs < MAX_DIRECTORY_AGE_MS && isMeasuredNear(cached, position);
-  const params = { ...position, limit: isPartial ? NEARBY_STATION_COUNT : undefined };
-  const { data, error } = await baseQuery({ url: '/stations', params });
+async function fetchNetwork(position, baseQuery) {
+  const { data, error } = await baseQuery({ url: '/stations/changes', params: { ...position } });
+  return error ? { error } : { data: { stations: data.stations, position, asOf: data.asOf } };
+}
+
+/** Downloads the stations that changed and, if the user has moved, the nearest distances. */
+async function fetchChanges(directory, position, baseQuery) {
+  const hasMoved = position && measureKm(position, directory.position) > 0;
+  const [changes, nearby] = await Promise.all([
+    baseQuery({
+      url: '/stations/changes',
+      params: { ...directory.position, since: directory.asOf },
+    }),
+    hasMoved
+      ? baseQuery({ url: '/stations', params: { ...position, limit: NEARBY_STATION_COUNT } })
+      : { data: { results: [] } },
+  ]);
+  const error = changes.error ?? nearby.error;
   if (error) {
     return { error };
   }
+  const { stations, removedIds, asOf } = changes.data;
+  const changedStations = [...stations, ...nearby.data.results];
   return {
-    data: isPartial
-      ? { ...cached, stations: mergeNearby(cached.stations, data.results) }
-      : { stations: data.results, position, downloadedAt: Date.now() },
+    data: {
+      stations: mergeStations(directory.stations, changedStations, removedIds),
+      position: directory.position,
+      asOf,
+    },
   };
 }
 
 export const stationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    // One cache entry, `{stations, position, downloadedAt}`, whatever the argument.
+    // One cache entry, whatever the argument.
+    /** @type {Query<{position: ?Position}, StationDirectory>} */
     getStationDirectory: build.query({
       serializeQueryArgs: ({ endpointName }) => endpointName,
-      queryFn(arg, { getState }, _extraOptions, baseQuery) {
-        const cached = stationsApi.endpoints.getStationDirectory.select()(getState()).data;
-        return fetchDirectory(arg, cached, baseQuery);
+      queryFn({ position }, { getState }, _extraOptions, baseQuery) {
+        const directory = stationsApi.endpoints.getStationDirectory.select()(getState()).data;
+        const isReusable = directory?.asOf && (!position || isMeasuredNear(directory, position));
+        return isReusable
+          ? fetchChanges(directory, position, baseQuery)
+          : fetchNetwork(position, baseQuery);
       },
       keepUnusedDataFor: Infinity,
     }),

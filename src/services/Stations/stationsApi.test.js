@@ -4,13 +4,14 @@ import { startTestStore } from '../../../dev/testing/startTestStore';
 import { stationsApi } from './stationsApi';
 
 const HARARE = { lat: -17.829, lng: 31.052 };
+const NEAR_HARARE = { lat: -17.83, lng: 31.055 };
 const BULAWAYO = { lat: -20.133, lng: 28.627 };
 
 const { getStationDirectory } = stationsApi.endpoints;
 
-async function loadStations(store, arg) {
-  const { data } = await store.dispatch(getStationDirectory.initiate(arg, { forceRefetch: true }));
-  return data.stations;
+async function loadStations(store, position) {
+  const request = getStationDirectory.initiate({ position }, { forceRefetch: true });
+  return (await store.dispatch(request)).data.stations;
 }
 
 async function startWithDirectory() {
@@ -18,39 +19,46 @@ async function startWithDirectory() {
     buildStation({ distanceKm: index }),
   );
   const app = await startTestStore();
-  await loadStations(app.store, { position: HARARE });
+  await loadStations(app.store, HARARE);
   return app;
 }
 
-const listLimits = () => apiServer.listRequests('GET', '/stations').map(({ query }) => query.limit);
+const getLastChangesQuery = () => apiServer.listRequests('GET', '/stations/changes').at(-1).query;
 
-test('a second visit downloads only the nearest stations and keeps the rest', async () => {
+test.each([HARARE, null])('at %j, a distant station’s new stock is merged', async (position) => {
   const { store } = await startWithDirectory();
-  apiServer.database.stations[0].grades = [];
+  const { database } = apiServer;
+  database.stations[1500] = { ...database.stations[1500], grades: [] };
+  database.changedStations = [database.stations[1500]];
 
-  const stations = await loadStations(store, { position: HARARE });
-
-  expect(listLimits()).toEqual([undefined, '50']);
-  expect(stations).toEqual(apiServer.database.stations);
+  expect(await loadStations(store, position)).toEqual(database.stations);
+  expect(getLastChangesQuery()).toHaveProperty('since');
 });
 
-test('a nearby station that left the network is dropped', async () => {
+test('a station that left the network is dropped', async () => {
   const { store } = await startWithDirectory();
-  apiServer.database.stations.shift();
+  const { database } = apiServer;
+  database.removedStationIds = [database.stations.pop().id];
 
-  expect(await loadStations(store, { position: HARARE })).toEqual(apiServer.database.stations);
+  expect(await loadStations(store, HARARE)).toEqual(database.stations);
 });
 
-test.each([{ position: BULAWAYO }, { position: HARARE, isForced: true }])(
-  '%j downloads the whole network again',
-  async (arg) => {
-    const { store } = await startWithDirectory();
+test('a short move measures the nearest stations again', async () => {
+  const { store } = await startWithDirectory();
+  apiServer.database.stations[0].distanceKm = 1.4;
 
-    await loadStations(store, arg);
+  const stations = await loadStations(store, NEAR_HARARE);
 
-    expect(listLimits()).toEqual([undefined, undefined]);
-  },
-);
+  expect(stations.slice(0, 3).map(({ distanceKm }) => distanceKm)).toEqual([1, 1.4, 2]);
+});
+
+test('another town downloads the whole network again', async () => {
+  const { store } = await startWithDirectory();
+
+  await loadStations(store, BULAWAYO);
+
+  expect(getLastChangesQuery()).not.toHaveProperty('since');
+});
 
 test('2,000 stations survive a restart', async () => {
   const { device } = await startWithDirectory();
