@@ -9,6 +9,7 @@ from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldAdminTextInputW
 
 from zadza.common.quantities import parse_litres
 from zadza.common.times import parse_time_of_day
+from zadza.stations.phones import parse_station_phone
 from zadza.stations.positions import parse_position
 
 _DOLLARS_PATTERN = re.compile(r"(?:US\$|USD|\$)?\s*([0-9]{1,9})(?:([.,])([0-9]+))?", re.IGNORECASE)
@@ -46,6 +47,13 @@ class PositionField(forms.Field):
 
     def to_python(self, value: Any) -> Any:
         return _parse_value(parse_position, value)
+
+
+class StationPhoneField(forms.Field):
+    widget = UnfoldAdminTextInputWidget
+
+    def to_python(self, value: Any) -> Any:
+        return _parse_value(parse_station_phone, value) or ""
 
 
 class TimeOfDayField(forms.TimeField):

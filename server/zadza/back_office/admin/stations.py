@@ -9,7 +9,12 @@ from django.utils.html import format_html
 from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
-from zadza.back_office.admin.fields import LitresField, PositionField, TimeOfDayField
+from zadza.back_office.admin.fields import (
+    LitresField,
+    PositionField,
+    StationPhoneField,
+    TimeOfDayField,
+)
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.tables import build_redemption_table
@@ -36,6 +41,7 @@ MANAGE_ATTENDANTS = "stations.manage_attendants"
 
 class StationForm(forms.ModelForm):
     position = PositionField(help_text="Paste it from a maps app, such as -17.8292, 31.0522.")
+    phone = StationPhoneField(required=False, help_text="Shown to customers.")
     opens_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
     closes_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
     grades = forms.MultipleChoiceField(
@@ -92,7 +98,10 @@ class StationAdmin(BaseAdmin):
     add_label = "Add station"
     form = StationForm
     fieldsets = [
-        ("Station", {"fields": ["name", "brand", "town", "address", "position", "active"]}),
+        (
+            "Station",
+            {"fields": ["name", "brand", "town", "address", "phone", "position", "active"]},
+        ),
         ("Forecourt", {"fields": [("opens_at", "closes_at"), "grades"]}),
         ("Settlement", {"fields": ["contact_email", "max_unsynced_litres"]}),
     ]
@@ -123,6 +132,7 @@ class StationAdmin(BaseAdmin):
         return {
             "Status": _render_station_status(station),
             "Address": f"{station.address}, {station.town}",
+            "Phone": format_phone(station.phone) if station.phone else "None",
             "Position": Position(station.lat, station.lng),
             "Hours": _format_hours(station),
             "In stock": _format_grades(station),
