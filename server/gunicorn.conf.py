@@ -7,9 +7,9 @@ bind = os.environ.get("BIND_ADDRESS", "127.0.0.1:8000")
 
 # Each thread keeps one database connection.
 workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
-# Threads keep a process responsive while one request waits for a payment provider.
+# Threads keep a process responsive while some requests wait for an outside service.
 worker_class = "gthread"
-threads = int(os.environ.get("WEB_THREADS", "4"))
+threads = int(os.environ.get("WEB_THREADS", "8"))
 
 # Longer than a load balancer's usual 60 seconds, so that it is the side that closes.
 keepalive = 75

@@ -2,9 +2,8 @@ from django.contrib.contenttypes.models import ContentType
 from django.db import Error as DatabaseError
 from django.http import HttpRequest, JsonResponse
 from django.views.decorators.cache import never_cache
-from redis import RedisError
 
-from zadza.common.redis_client import get_redis_client
+from zadza.common.redis_client import ping_redis
 
 
 @never_cache
@@ -15,7 +14,7 @@ def report_health(request: HttpRequest) -> JsonResponse:
 @never_cache
 def report_readiness(request: HttpRequest) -> JsonResponse:
     """Only PostgreSQL decides the status: purchases and fills succeed without Redis."""
-    checks = {"database": _check_database(), "redis": _check_redis()}
+    checks = {"database": _check_database(), "redis": ping_redis()}
     return JsonResponse(checks, status=200 if checks["database"] else 503)
 
 
@@ -23,11 +22,4 @@ def _check_database() -> bool:
     try:
         return ContentType.objects.exists()
     except DatabaseError:
-        return False
-
-
-def _check_redis() -> bool:
-    try:
-        return bool(get_redis_client().ping())
-    except RedisError:
         return False

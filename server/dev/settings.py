@@ -51,6 +51,8 @@ CORS_ALLOW_HEADERS = ["action-deadline", "authorization", "content-type", "idemp
 CORS_EXPOSE_HEADERS = ["Renewed-Token", "Retry-After", "Server-Time"]
 
 ADDRESS_RATE_LIMITS = {}
+# uvicorn, which serves the API here, has a thread for every request.
+MAX_WEB_CALLS = MAX_WEB_CALLS_PER_SERVICE = 100
 SMS_SENDER = "dev.sms.FakeSmsSender"
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 

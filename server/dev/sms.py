@@ -11,7 +11,7 @@ MESSAGE_LIFETIME_SECONDS = 24 * 3600
 class FakeSmsSender:
     """Prints each message, and keeps it in Redis for `GET /dev/sms`."""
 
-    def send(self, *, phone: str, text: str, validity_minutes: int | None = None) -> None:
+    def send(self, *, phone: str, text: str, validity_minutes: int) -> None:
         print(f"SMS to {phone}: {text}", file=sys.__stdout__, flush=True)
         get_redis_client().lpush(_build_key(phone), text)
         get_redis_client().expire(_build_key(phone), MESSAGE_LIFETIME_SECONDS)

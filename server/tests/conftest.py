@@ -10,6 +10,7 @@ from dev.demo_data.stations import create_prices
 from tests import sms
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import create_client
+from zadza.common.redis_client import get_circuit_breaker
 
 pytest_plugins = ["tests.provider_server"]
 
@@ -28,6 +29,7 @@ def _isolate_shared_state(settings):
     settings.REDIS_KEY_PREFIX = f"test-{uuid4()}:"
     sms.outbox.clear()
     cache.clear()
+    get_circuit_breaker.cache_clear()
 
 
 @pytest.fixture

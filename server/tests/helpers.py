@@ -89,5 +89,5 @@ def run_concurrently(*functions):
         return list(executor.map(run_function, functions))
 
 
-# Commits for real: needed by threads, and for SMS, mail and events, which are sent after commit.
+# Commits for real: needed by threads, and for mail, jobs and events, which start after commit.
 transactional = pytest.mark.django_db(transaction=True)

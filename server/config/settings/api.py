@@ -7,10 +7,15 @@ MAX_JSON_DEPTH = 10
 # Limits that depend on the client's address, as (request count, window in seconds). They are
 # generous because a mobile network puts many subscribers behind one address.
 ADDRESS_RATE_LIMITS = {
-    "anonymous_requests": (300, 60),
+    "anonymous_requests": (3000, 60),
     "one_time_codes": (100, 3600),
 }
 USER_REQUESTS_PER_MINUTE = env.int("USER_REQUESTS_PER_MINUTE", 600)
+
+# gunicorn.conf.py reads the same variable. Half of the threads never wait on an outside service.
+WEB_THREADS = env.int("WEB_THREADS", 8)
+MAX_WEB_CALLS = max(WEB_THREADS // 2, 1)
+MAX_WEB_CALLS_PER_SERVICE = max(WEB_THREADS // 4, 1)
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["zadza.accounts.authentication.SessionTokenAuthentication"],

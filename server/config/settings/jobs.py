@@ -1,4 +1,5 @@
 from celery.schedules import crontab
+from kombu import Queue
 
 from config.settings.base import REDIS_KEY_PREFIX, TIME_ZONE
 from config.settings.environment import REDIS_URL
@@ -7,7 +8,7 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     "socket_connect_timeout": 0.5,
-    "socket_timeout": 5,
+    "socket_timeout": 1.5,
     "max_retries": 0,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
@@ -16,6 +17,15 @@ CELERY_TASK_IGNORE_RESULT = True
 # A request must not wait for the broker: scheduled jobs find the work that matters.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TIMEZONE = TIME_ZONE
+
+# A worker that is started without `--queues` takes all three.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "messages", "payments")]
+CELERY_TASK_ROUTES = {
+    "zadza.notifications.tasks.*": {"queue": "messages"},
+    "zadza.purchases.tasks.*": {"queue": "payments"},
+}
+# With 20 threads, each of the four payment providers can be slow while the others are served.
+MAX_JOB_CALLS_PER_SERVICE = 4
 
 CELERY_BEAT_SCHEDULER = "django_celery_beat.schedulers:DatabaseScheduler"
 CELERY_BEAT_SCHEDULE = {
@@ -31,6 +41,16 @@ CELERY_BEAT_SCHEDULE = {
     "close-weeks": {
         "task": "zadza.settlements.tasks.close_weeks",
         "schedule": crontab(hour=1, minute=0),
+    },
+    "deliver-mail": {
+        "task": "zadza.notifications.tasks.deliver_messages",
+        "args": ["mail"],
+        "schedule": 30,
+    },
+    "deliver-sms": {
+        "task": "zadza.notifications.tasks.deliver_messages",
+        "args": ["sms"],
+        "schedule": 5,
     },
     "deliver-statements": {"task": "zadza.settlements.tasks.deliver_statements", "schedule": 600},
     "delete-expired-operator-sessions": {
@@ -49,6 +69,7 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.activity.tasks.delete_old_statements",
         "schedule": crontab(minute=45),
     },
+    "expire-messages": {"task": "zadza.notifications.tasks.expire_messages", "schedule": 60},
     "expire-passes": {"task": "zadza.passes.tasks.expire_passes", "schedule": 300},
     "expire-transfers": {"task": "zadza.transfers.tasks.expire_transfers", "schedule": 60},
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},

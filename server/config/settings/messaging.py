@@ -8,6 +8,7 @@ KANNEL_USERNAME = env.str("KANNEL_USERNAME")
 KANNEL_PASSWORD = env.str("KANNEL_PASSWORD")
 
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
+ALERT_EMAILS = env.list("ALERT_EMAILS", default=[])
 
 CHANNEL_LAYERS = {
     "default": {

@@ -6,7 +6,7 @@ import pytest
 from django.test import Client
 
 from config.log_format import JsonFormatter
-from zadza.notifications.tasks import deliver_sms
+from zadza.notifications.tasks import deliver_messages
 
 PHONE = "+263771234567"
 
@@ -19,10 +19,10 @@ def read_log(caplog):
 
 
 def test_a_failed_task_is_logged_without_its_arguments(read_log, caplog):
-    with patch("zadza.notifications.tasks.get_sms_sender", side_effect=ValueError("code 482913")):
-        deliver_sms.apply([PHONE, "Your code is 482913"])
+    with patch("zadza.notifications.tasks.deliver_due_messages", side_effect=ValueError("482913")):
+        deliver_messages.apply([f"{PHONE} 482913"])
 
-    assert deliver_sms.name in read_log()[0]["message"]
+    assert deliver_messages.name in read_log()[0]["message"]
     assert "482913" not in caplog.text
     assert PHONE not in caplog.text
 

@@ -6,11 +6,10 @@ from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
 from zadza.accounts.models import OneTimeCode
-from zadza.common.errors import DomainError, UnavailableError
+from zadza.common.errors import DomainError
 from zadza.common.rate_limits import require_window_capacity
-from zadza.notifications.errors import SmsError
-from zadza.notifications.sms import SmsTemplate
-from zadza.notifications.sms_sender import get_sms_sender
+from zadza.notifications.models import Priority
+from zadza.notifications.sms import SmsTemplate, queue_sms
 
 CODE_LENGTH = 6
 CODE_LIFETIME_MINUTES = 5
@@ -25,19 +24,17 @@ CODE_SMS = SmsTemplate(
 )
 
 
+@transaction.atomic
 def send_one_time_code(*, phone: str, language: str) -> None:
-    """Replace the number's code and send it within the request, so that a failure is reported."""
+    """Replace the number's code, and queue its SMS."""
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    code_hash = _hash_code(phone, code)
-    _store_code(phone, code_hash)
-    text = CODE_SMS.render(language, code=code, minutes=CODE_LIFETIME_MINUTES)
-    try:
-        get_sms_sender().send(phone=phone, text=text, validity_minutes=CODE_LIFETIME_MINUTES)
-    except SmsError as error:
-        OneTimeCode.objects.filter(phone=phone, code_hash=code_hash).update(code_hash="")
-        raise UnavailableError(
-            "sms_unavailable", "We couldn’t send your code. Try again in a moment."
-        ) from error
+    _store_code(phone, _hash_code(phone, code))
+    queue_sms(
+        phone=phone,
+        text=CODE_SMS.render(language, code=code, minutes=CODE_LIFETIME_MINUTES),
+        priority=Priority.SIGN_IN,
+        lifetime=timedelta(minutes=CODE_LIFETIME_MINUTES),
+    )
 
 
 def verify_one_time_code(*, phone: str, code: str) -> None:

@@ -1,11 +1,5 @@
-"""Fixed-window counters in Redis.
+"""Fixed-window counters, and a sliding window over times that the caller stores."""
 
-While Redis is unreachable they allow everything, so that purchases and fills still succeed.
-A limit that guards a secret, or that costs an SMS, keeps its events in
-PostgreSQL and checks them with `require_window_capacity`.
-"""
-
-import logging
 import time
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -14,22 +8,23 @@ from math import ceil
 from typing import TYPE_CHECKING
 
 from django.conf import settings
+from django.db import transaction
 from django.utils import timezone
-from redis import RedisError
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
 
 from zadza.common.errors import RateLimitError
-from zadza.common.redis_client import get_redis_client
+from zadza.common.models import RateLimitCounter
+from zadza.common.redis_client import call_redis, get_redis_client
 
 if TYPE_CHECKING:
     from rest_framework.views import APIView
 
-logger = logging.getLogger(__name__)
-
 
 @dataclass(frozen=True)
 class RateLimit:
+    """Counts in Redis, and allows everything while Redis is unavailable."""
+
     name: str
     max_count: int
     window_seconds: int
@@ -46,22 +41,41 @@ class RateLimit:
         if self._increment(subject, 0) >= self.max_count:
             raise self._build_error()
 
+    def release(self, subject: object) -> None:
+        """Take back one event, such as a guess that was correct."""
+        self._increment(subject, -1)
+
     def _increment(self, subject: object, count: int) -> int:
-        window_index = int(time.time()) // self.window_seconds
-        key = f"{settings.REDIS_KEY_PREFIX}rate:{self.name}:{subject}:{window_index}"
-        client = get_redis_client()
-        try:
-            total = client.incrby(key, count)
-            if total == count:
-                client.expire(key, self.window_seconds)
-        except RedisError:
-            logger.warning("Rate limit %s is not enforced: Redis is unreachable", self.name)
-            return 0
-        return total
+        key = f"{settings.REDIS_KEY_PREFIX}rate:{self._build_key(subject)}"
+        pipeline = get_redis_client().pipeline()
+        pipeline.incrby(key, count)
+        pipeline.expire(key, self.window_seconds)
+        results = call_redis(pipeline.execute)
+        return results[0] if results else 0
+
+    def _build_key(self, subject: object) -> str:
+        return f"{self.name}:{subject}:{int(time.time()) // self.window_seconds}"
 
     def _build_error(self) -> RateLimitError:
         remaining_seconds = self.window_seconds - int(time.time()) % self.window_seconds
         return RateLimitError(self.code, self.message, retry_after_seconds=remaining_seconds)
+
+
+class DurableRateLimit(RateLimit):
+    """Counts in PostgreSQL, for a limit that guards a secret or a cost.
+
+    It raises RuntimeError inside a transaction, whose rollback would discard the count.
+    """
+
+    def _increment(self, subject: object, count: int) -> int:
+        expires_at = timezone.now() + timedelta(seconds=self.window_seconds)
+        with transaction.atomic(durable=True):
+            counter, _ = RateLimitCounter.objects.select_for_update().get_or_create(
+                key=self._build_key(subject), defaults={"expires_at": expires_at}
+            )
+            counter.count = max(counter.count + count, 0)
+            counter.save(update_fields=["count"])
+        return counter.count
 
 
 def require_window_capacity(

@@ -1,23 +1,17 @@
-import logging
 from datetime import datetime
 from typing import Any
 
 from celery import Task
 from django.db import transaction
-from kombu.exceptions import OperationalError
-from redis import RedisError
 
-logger = logging.getLogger(__name__)
+from zadza.common.redis_client import call_redis
+
+
+def enqueue_task(task: Task, *args: Any, eta: datetime | None = None) -> None:
+    """Queue `task`. An unavailable broker fails nothing: scheduled jobs find the work."""
+    # Celery logs a task's arguments, which can hold tokens.
+    call_redis(task.apply_async, args, argsrepr="(...)", eta=eta)
 
 
 def enqueue_after_commit(task: Task, *args: Any, eta: datetime | None = None) -> None:
-    """Queue `task` once the transaction commits. An unreachable broker fails nothing."""
-
-    def enqueue_task() -> None:
-        try:
-            # Celery logs a task's arguments, which can hold phone numbers and codes.
-            task.apply_async(args, argsrepr="(...)", eta=eta)
-        except (OperationalError, RedisError):
-            logger.error("Task %s was not queued: the broker is unreachable", task.name)
-
-    transaction.on_commit(enqueue_task)
+    transaction.on_commit(lambda: enqueue_task(task, *args, eta=eta))

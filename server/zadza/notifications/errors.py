@@ -1,10 +1,14 @@
-class SmsError(Exception):
-    """The gateway did not accept a message. The error names neither the number nor the text."""
+class DeliveryError(Exception):
+    """A gateway did not accept a message. The error names neither the recipient nor the text."""
 
 
-class TemporarySmsError(SmsError):
-    """Sending the same message again may succeed."""
+class TemporaryDeliveryError(DeliveryError):
+    """Nothing was sent, and another attempt may succeed."""
 
 
-class PermanentSmsError(SmsError):
-    """Sending the same message again will fail."""
+class PermanentDeliveryError(DeliveryError):
+    """Nothing was sent, and another attempt will fail."""
+
+
+class UnconfirmedDeliveryError(DeliveryError):
+    """The request was sent but not answered, so another attempt may deliver a duplicate."""

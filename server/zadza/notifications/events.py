@@ -1,15 +1,16 @@
 """Live events. Each only tells the app what to fetch again, so losing one loses nothing."""
 
-import logging
+import asyncio
 from enum import StrEnum
+from functools import cache
+from threading import Thread
+from typing import Any
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
-from redis import RedisError
 
-logger = logging.getLogger(__name__)
+from zadza.common.redis_client import REDIS_ERRORS, get_circuit_breaker
 
 
 class EventType(StrEnum):
@@ -27,12 +28,25 @@ def get_group_name(user_id: UUID) -> str:
 def publish_event(user_id: UUID, event_type: EventType, **ids: UUID | None) -> None:
     """Send `{type, ...ids}` to the user's open sockets after commit. Name `ids` in camelCase."""
     event = {"type": event_type.value} | {name: str(id_) for name, id_ in ids.items() if id_}
+    transaction.on_commit(lambda: _start_sending(user_id, event))
 
-    def send_event() -> None:
-        message = {"type": "forward.event", "event": event}
-        try:
-            async_to_sync(get_channel_layer().group_send)(get_group_name(user_id), message)
-        except (OSError, RedisError):
-            logger.warning("Event %s was not published: Redis is unreachable", event_type)
 
-    transaction.on_commit(send_event)
+def _start_sending(user_id: UUID, event: dict[str, Any]) -> None:
+    """Send in a background thread, so that the caller never waits for Redis."""
+    if not get_circuit_breaker().is_open:
+        asyncio.run_coroutine_threadsafe(_send_event(user_id, event), _get_event_loop())
+
+
+async def _send_event(user_id: UUID, event: dict[str, Any]) -> None:
+    message = {"type": "forward.event", "event": event}
+    try:
+        await get_channel_layer().group_send(get_group_name(user_id), message)
+    except REDIS_ERRORS:
+        get_circuit_breaker().open()
+
+
+@cache
+def _get_event_loop() -> asyncio.AbstractEventLoop:
+    loop = asyncio.new_event_loop()
+    Thread(target=loop.run_forever, daemon=True).start()
+    return loop

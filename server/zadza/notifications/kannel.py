@@ -1,22 +1,30 @@
 """Sends SMS through the sendsms interface of a Kannel gateway."""
 
-import re
+from functools import cache
 from http import HTTPStatus
 
 import httpx
 from django.conf import settings
 
-from zadza.notifications.errors import PermanentSmsError, TemporarySmsError
+from zadza.notifications.errors import (
+    PermanentDeliveryError,
+    TemporaryDeliveryError,
+    UnconfirmedDeliveryError,
+)
 
-TIMEOUT_SECONDS = 10
-# Printable ASCII without the backtick, all of which the 7-bit GSM alphabet can carry.
-GSM_TEXT = re.compile(r"[\n\r -_a-~]*")
+TIMEOUT = httpx.Timeout(10, connect=3)
 GSM_CODING = "0"
-UCS2_CODING = "2"
+
+_ERRORS_BEFORE_SENDING = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout)
+
+
+@cache
+def get_http_client() -> httpx.Client:
+    return httpx.Client(timeout=TIMEOUT)
 
 
 class KannelSender:
-    def send(self, *, phone: str, text: str, validity_minutes: int | None = None) -> None:
+    def send(self, *, phone: str, text: str, validity_minutes: int) -> None:
         # A POST keeps the password, number and text out of URLs, and so out of access logs.
         headers = {
             "Content-Type": "text/plain; charset=UTF-8",
@@ -24,21 +32,20 @@ class KannelSender:
             "X-Kannel-Password": settings.KANNEL_PASSWORD,
             "X-Kannel-From": settings.SMS_SENDER_NAME,
             "X-Kannel-To": phone,
-            "X-Kannel-Coding": GSM_CODING if GSM_TEXT.fullmatch(text) else UCS2_CODING,
+            "X-Kannel-Coding": GSM_CODING,
+            "X-Kannel-Validity": str(validity_minutes),
         }
-        if validity_minutes is not None:
-            headers["X-Kannel-Validity"] = str(validity_minutes)
+        url = f"{settings.KANNEL_URL.rstrip('/')}/cgi-bin/sendsms"
         try:
-            response = httpx.post(
-                f"{settings.KANNEL_URL.rstrip('/')}/cgi-bin/sendsms",
-                content=text.encode(),
-                headers=headers,
-                timeout=TIMEOUT_SECONDS,
-            )
+            response = get_http_client().post(url, content=text.encode(), headers=headers)
+        except _ERRORS_BEFORE_SENDING as error:
+            raise TemporaryDeliveryError(f"Kannel is unreachable: {type(error).__name__}") from None
         except httpx.HTTPError as error:
-            raise TemporarySmsError(f"Kannel request failed with {type(error).__name__}") from None
+            raise UnconfirmedDeliveryError(f"No Kannel response: {type(error).__name__}") from None
         if response.status_code == HTTPStatus.ACCEPTED:
             return
+        # Only 400 concerns this message. A 403 is our password, which an operator can correct.
+        is_permanent = response.status_code == HTTPStatus.BAD_REQUEST
+        error_class = PermanentDeliveryError if is_permanent else TemporaryDeliveryError
         # The body is left out because it can repeat the recipient's number.
-        error_class = PermanentSmsError if response.is_client_error else TemporarySmsError
         raise error_class(f"Kannel answered HTTP {response.status_code}")

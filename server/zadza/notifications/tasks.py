@@ -1,15 +1,13 @@
 from celery import shared_task
-from django.core.mail import send_mail
 
-from zadza.notifications.errors import TemporarySmsError
-from zadza.notifications.sms_sender import get_sms_sender
+from zadza.notifications.delivery import deliver_due_messages, fail_expired_messages
 
 
-@shared_task(autoretry_for=(TemporarySmsError,), retry_backoff=5, max_retries=8)
-def deliver_sms(phone: str, text: str) -> None:
-    get_sms_sender().send(phone=phone, text=text)
+@shared_task
+def deliver_messages(channel: str) -> None:
+    deliver_due_messages(channel)
 
 
-@shared_task(autoretry_for=(OSError,), retry_backoff=30, max_retries=8)
-def deliver_mail(to: str, subject: str, body: str) -> None:
-    send_mail(subject, body, from_email=None, recipient_list=[to])
+@shared_task
+def expire_messages() -> None:
+    fail_expired_messages()

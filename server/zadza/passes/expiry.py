@@ -13,6 +13,7 @@ from zadza.common.batches import process_in_batches
 from zadza.common.quantities import format_litres
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
+from zadza.notifications.models import Priority
 from zadza.notifications.sms import SmsTemplate, queue_sms
 from zadza.passes.balances import close_pass, restore_litres
 from zadza.passes.models import FuelPass, PassStatus
@@ -91,4 +92,4 @@ def _remind_batch(passes: Sequence[FuelPass], *, days: int) -> None:
             litres=format_litres(litres),
             date=f"{expiry_date:%d/%m/%Y}",
         )
-        queue_sms(phone=owner.phone, text=text)
+        queue_sms(phone=owner.phone, text=text, priority=Priority.BULK)

@@ -8,12 +8,12 @@ from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
 from zadza.common.crockford import generate_code, normalize_code
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
-from zadza.common.rate_limits import RateLimit
+from zadza.common.rate_limits import DurableRateLimit
 from zadza.stations.models import AttendantAssignment, Invite, Station
 
 INVITE_CODE_LENGTH = 10
 INVITE_LIFETIME = timedelta(days=7)
-LINK_ATTEMPT_LIMIT = RateLimit("link_attempts", max_count=10, window_seconds=3600)
+LINK_ATTEMPT_LIMIT = DurableRateLimit("link_attempts", max_count=10, window_seconds=3600)
 
 
 def get_attendant_station(user: User) -> Station:
