@@ -8,12 +8,12 @@ from dev.demo_data.operators import create_operator
 from tests.back_office.helpers import create_operator_client, read_page
 from tests.factories import create_attendant
 from tests.helpers import reload_instance, run_concurrently, transactional
+from tests.settlements.mail import deliver_due_statements
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE
 from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.common.errors import ConflictError
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
-from zadza.settlements.delivery import deliver_due_statements
 from zadza.settlements.files import load_statement_csv
 from zadza.settlements.models import StationStatement
 from zadza.settlements.payments import mark_statement_paid

@@ -6,8 +6,9 @@ from anymail.message import AnymailMessage
 
 from tests.factories import create_attendant
 from tests.helpers import reload_instance, run_concurrently, transactional
+from tests.settlements.mail import deliver_due_statements
+from zadza.notifications.delivery import MAX_RETRY_DELAY
 from zadza.settlements.closing import WEEK, close_finished_weeks
-from zadza.settlements.delivery import RETRY_DELAY, deliver_due_statements
 from zadza.settlements.models import StationStatement
 
 
@@ -43,7 +44,7 @@ def test_the_station_gets_the_totals_and_the_file_by_mail(statement, mailoutbox)
 
 def test_a_mailed_statement_is_not_mailed_again(statement, mailoutbox, time_machine):
     deliver_due_statements()
-    time_machine.shift(2 * RETRY_DELAY)
+    time_machine.shift(MAX_RETRY_DELAY)
 
     deliver_due_statements()
 
@@ -53,20 +54,27 @@ def test_a_mailed_statement_is_not_mailed_again(statement, mailoutbox, time_mach
 def test_a_failed_mail_is_retried(statement, mailoutbox, time_machine):
     with patch.object(AnymailMessage, "send", side_effect=SMTPServerDisconnected):
         deliver_due_statements()
-    time_machine.shift(RETRY_DELAY)
+    time_machine.shift(MAX_RETRY_DELAY)
 
     deliver_due_statements()
 
     assert len(mailoutbox) == 1
 
 
-def test_one_failure_does_not_stop_other_stations(record_redemption, time_machine):
+def test_a_statement_counts_as_mailed_only_once_the_gateway_accepts_it(statement):
+    with patch.object(AnymailMessage, "send", side_effect=SMTPServerDisconnected):
+        deliver_due_statements()
+
+    assert reload_instance(statement).mailed_at is None
+
+
+def test_one_storage_failure_does_not_stop_other_stations(record_redemption, time_machine):
     record_redemption("10")
     record_redemption("5", by=create_attendant())
     time_machine.shift(WEEK)
     close_finished_weeks()
 
-    with patch.object(AnymailMessage, "send", side_effect=[SMTPServerDisconnected, 1]):
+    with patch("zadza.settlements.delivery.load_statement_csv", side_effect=[OSError, b""]):
         deliver_due_statements()
 
     assert StationStatement.objects.exclude(mailed_at=None).count() == 1

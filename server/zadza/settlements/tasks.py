@@ -1,15 +1,15 @@
 from celery import shared_task
 
 from zadza.settlements.closing import close_finished_weeks
-from zadza.settlements.delivery import deliver_due_statements
+from zadza.settlements.delivery import queue_statement_mails
 
 
 @shared_task
 def close_weeks() -> None:
     close_finished_weeks()
-    deliver_due_statements()
+    queue_statement_mails()
 
 
 @shared_task
 def deliver_statements() -> None:
-    deliver_due_statements()
+    queue_statement_mails()
