@@ -1,6 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+// In another zone, the screens add the zone's name to each time.
+process.env.TZ = 'Africa/Harare';
+
 /** Name prefixes of the packages that ship ES modules or JSX, which Jest has to transform. */
 const UNTRANSPILED_PACKAGES = [
   '@expo',

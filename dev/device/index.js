@@ -35,6 +35,7 @@ export function createFakeDevice() {
     sharing: createFakeSharing(),
     socialSignIn: createFakeSocialSignIn(),
     system: createFakeSystem(),
+    systemUi: { isOpen: () => false },
     webSocket: createFakeWebSocket(),
   };
 }

@@ -1,6 +1,5 @@
 import { saveSession } from '../../src/features/Auth/sessionStorage';
-import { createStore } from '../../src/store/createStore';
-import { startStore } from '../../src/store/startStore';
+import { createStore, startStore } from '../../src/store/store';
 import { API_URL } from '../api/responses';
 import { createFakeDevice } from '../device';
 import { apiServer } from './apiServer';

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServerTime } from '../hooks/useServerTime';
 import { selectLastContactAt } from '../state/clockSlice';
-import { formatDateTime, formatTime, toDayKey } from '../utils/dates';
+import { formatDateTime, formatZonedTime, toDayKey } from '../utils/dates';
 import { Banner } from './Banner';
 
 function OfflineNotice({ message }) {
@@ -13,7 +13,7 @@ function OfflineNotice({ message }) {
   const now = useServerTime();
 
   function describeLastContact() {
-    const format = toDayKey(lastContactAt) === toDayKey(now) ? formatTime : formatDateTime;
+    const format = toDayKey(lastContactAt) === toDayKey(now) ? formatZonedTime : formatDateTime;
     return t('offline.lastUpdated', { time: format(lastContactAt) });
   }
 

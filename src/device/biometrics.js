@@ -1,5 +1,7 @@
 import * as LocalAuthentication from 'expo-local-authentication';
 
+import { showSystemUi } from './systemUi';
+
 const CANCELLATION_ERRORS = ['app_cancel', 'system_cancel', 'user_cancel'];
 
 export const biometrics = {
@@ -16,10 +18,12 @@ export const biometrics = {
    * @returns {Promise<'success' | 'cancelled' | 'failed'>}
    */
   async authenticate(promptMessage) {
-    const { success, error } = await LocalAuthentication.authenticateAsync({
-      promptMessage,
-      requireConfirmation: false,
-    });
+    const { success, error } = await showSystemUi(() =>
+      LocalAuthentication.authenticateAsync({
+        promptMessage,
+        requireConfirmation: false,
+      }),
+    );
     if (success) return 'success';
     return CANCELLATION_ERRORS.includes(error) ? 'cancelled' : 'failed';
   },

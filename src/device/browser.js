@@ -1,5 +1,7 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 
+import { showSystemUi } from './systemUi';
+
 export const browser = {
   /**
    * Shows `url` in the in-app browser. Resolves when the user is back in the app: the page
@@ -7,6 +9,8 @@ export const browser = {
    */
   async openPage(url, returnUrl) {
     // Without an ephemeral session, iOS first asks whether the app may "sign in" with the site.
-    await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true });
+    await showSystemUi(() =>
+      openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true }),
+    );
   },
 };

@@ -1,6 +1,7 @@
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 
 import { createPermissionMethods } from './permission';
+import { showSystemUi } from './systemUi';
 
 export const contacts = {
   ...createPermissionMethods(getPermissionsAsync, requestPermissionsAsync),
@@ -10,7 +11,7 @@ export const contacts = {
    * @returns {Promise<{name: string, phones: {label: string, number: string}[]} | null>}
    */
   async pickContact() {
-    const contact = await Contact.presentPicker();
+    const contact = await showSystemUi(() => Contact.presentPicker());
     if (!contact) return null;
     const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
     return {

@@ -14,6 +14,7 @@ import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { socialSignIn } from './socialSignIn';
 import { system } from './system';
+import { systemUi } from './systemUi';
 import { webSocket } from './webSocket';
 
 /** The real adapters. Only the production entry imports them; screens call `useDevice`. */
@@ -34,5 +35,6 @@ export const device = {
   sharing,
   socialSignIn,
   system,
+  systemUi,
   webSocket,
 };

@@ -2,6 +2,8 @@ import { isRunningInExpoGo } from 'expo';
 import { isEnrolledAsync } from 'expo-local-authentication';
 import { Platform } from 'react-native';
 
+import { showSystemUi } from './systemUi';
+
 // The library reports these only in the error's text: UserCancelled(Exception), NoCredentials.
 const NO_SELECTION_PATTERN = /user ?cancel|NoCredentials/i;
 
@@ -22,6 +24,8 @@ async function isSupported() {
 /** Both prompts take and return WebAuthn's JSON forms, or null if the user chose no passkey. */
 export const passkeys = {
   isSupported,
-  createCredential: (options) => loadModule().create(options).catch(ignoreNoSelection),
-  getCredential: (options) => loadModule().get(options).catch(ignoreNoSelection),
+  createCredential: (options) =>
+    showSystemUi(() => loadModule().create(options)).catch(ignoreNoSelection),
+  getCredential: (options) =>
+    showSystemUi(() => loadModule().get(options)).catch(ignoreNoSelection),
 };

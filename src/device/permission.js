@@ -1,3 +1,5 @@
+import { showSystemUi } from './systemUi';
+
 /**
  * @typedef {object} Permission
  * @property {'undetermined' | 'granted' | 'denied'} status
@@ -11,6 +13,6 @@ export function createPermissionMethods(getPermissionsAsync, requestPermissionsA
     /** @returns {Promise<Permission>} The current state, without a prompt. */
     getPermission: async () => toPermission(await getPermissionsAsync()),
     /** @returns {Promise<Permission>} The state after the system prompt, if one can be shown. */
-    requestPermission: async () => toPermission(await requestPermissionsAsync()),
+    requestPermission: async () => toPermission(await showSystemUi(requestPermissionsAsync)),
   };
 }

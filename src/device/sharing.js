@@ -3,6 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { showSystemUi } from './systemUi';
+
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
 
 const getSharedDirectory = () => new Directory(Paths.cache, 'shared');
@@ -21,7 +23,7 @@ function createSharedFile(fileName) {
 export const sharing = {
   // expo-sharing shares only files on Android.
   async shareText(message) {
-    await Share.share({ message });
+    await showSystemUi(() => Share.share({ message }));
   },
 
   async sharePdf({ html, fileName }) {
@@ -29,13 +31,15 @@ export const sharing = {
     const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_IN_POINTS });
     const file = createSharedFile(fileName);
     file.write(base64, { encoding: 'base64' });
-    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    await showSystemUi(() =>
+      shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+    );
   },
 
   async shareTextFile({ text, fileName, mimeType }) {
     const file = createSharedFile(fileName);
     file.write(text);
-    await shareAsync(file.uri, { mimeType });
+    await showSystemUi(() => shareAsync(file.uri, { mimeType }));
   },
 
   deleteSharedFiles() {

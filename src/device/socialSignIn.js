@@ -2,6 +2,8 @@ import { isRunningInExpoGo } from 'expo';
 import * as AppleAuthentication from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 
+import { showSystemUi } from './systemUi';
+
 // Google's and Facebook's native modules exist only in a build that has their ids, and never in
 // Expo Go, so each is loaded on first use.
 
@@ -63,5 +65,5 @@ export const socialSignIn = {
    * Runs the provider's native flow. Resolves to null if the user cancels.
    * @returns {Promise<{idToken?: string, accessToken?: string, authorizationCode?: string} | null>}
    */
-  getCredential: (provider, nonce) => SIGN_IN_FUNCTIONS[provider](nonce),
+  getCredential: (provider, nonce) => showSystemUi(() => SIGN_IN_FUNCTIONS[provider](nonce)),
 };

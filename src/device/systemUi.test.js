@@ -1,24 +1,28 @@
-import { createFakeDevice } from '../../dev/device';
-import { trackSystemUi } from './systemUi';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+import { browser } from './browser';
+import { showSystemUi, systemUi } from './systemUi';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+
+beforeAll(() => jest.useFakeTimers());
+afterAll(() => jest.useRealTimers());
 
 test('a payment page counts as open until it closes', async () => {
-  const { browser, systemUi } = trackSystemUi(createFakeDevice());
+  let closePage;
+  openAuthSessionAsync.mockReturnValue(new Promise((resolve) => (closePage = resolve)));
   const page = browser.openPage('https://pay.example');
   jest.advanceTimersByTime(60_000);
   expect(systemUi.isOpen()).toBe(true);
 
-  browser.closePage();
+  closePage();
   await page;
 
   expect(systemUi.isOpen()).toBe(false);
 });
 
-test('a share sheet that resolves at once counts as open for 3 seconds', async () => {
-  const { sharing, systemUi } = trackSystemUi(createFakeDevice());
-  await sharing.shareText('Claim your fuel');
+test('a call that resolves at once counts as open for 3 seconds', async () => {
+  await showSystemUi(async () => null);
   expect(systemUi.isOpen()).toBe(true);
 
   jest.advanceTimersByTime(3000);
@@ -27,11 +31,9 @@ test('a share sheet that resolves at once counts as open for 3 seconds', async (
 });
 
 test('a call that fails no longer counts as open', async () => {
-  const device = createFakeDevice();
-  device.contacts.pickContact = () => Promise.reject(new Error('No picker is installed.'));
-  const { contacts, systemUi } = trackSystemUi(device);
+  const failingCall = () => Promise.reject(new Error('No picker is installed.'));
 
-  await expect(contacts.pickContact()).rejects.toThrow('No picker');
+  await expect(showSystemUi(failingCall)).rejects.toThrow('No picker');
   jest.advanceTimersByTime(3000);
 
   expect(systemUi.isOpen()).toBe(false);

@@ -54,6 +54,7 @@ export const persistedSlices = [
 /**
  * Queries whose latest result is kept in AsyncStorage for its user, and erased at sign-out.
  * `isStoredArg` limits that to the argument with which a screen starts.
+ * `toStoredValue` and `fromStoredValue` convert the result.
  * One with no permanent subscriber needs `keepUnusedDataFor: Infinity`.
  */
 export const persistedQueries = [

@@ -35,9 +35,21 @@ export function formatTime(time) {
   return toHarareDate(time).toISOString().slice(11, 16);
 }
 
-/** '10 Jan 2027, 09:41' */
+/** False when the phone's clock shows another time than Harare's. */
+export function isOnHarareTime() {
+  return new Date().getTimezoneOffset() * 60 * 1000 === -HARARE_OFFSET_MS;
+}
+
+/** '09:41', or '09:41 Harare time' on a phone in another zone. */
+export function formatZonedTime(time) {
+  return isOnHarareTime()
+    ? formatTime(time)
+    : i18n.t('dates.harareTime', { time: formatTime(time) });
+}
+
+/** '10 Jan 2027, 09:41', with the zone as in `formatZonedTime`. */
 export function formatDateTime(time) {
-  return `${formatDate(time)}, ${formatTime(time)}`;
+  return `${formatDate(time)}, ${formatZonedTime(time)}`;
 }
 
 /** 'Wed 13 Jan' */
@@ -59,9 +71,9 @@ export function formatRelativeDay(time, now) {
   return isSameYear ? formatWeekdayDate(time) : formatDate(time);
 }
 
-/** 'Today, 08:12' */
+/** 'Today, 08:12', with the zone as in `formatZonedTime`. */
 export function formatRelativeDateTime(time, now) {
-  return `${formatRelativeDay(time, now)}, ${formatTime(time)}`;
+  return `${formatRelativeDay(time, now)}, ${formatZonedTime(time)}`;
 }
 
 /** 582 -> '9:42' */

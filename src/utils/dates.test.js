@@ -6,6 +6,15 @@ test('22:00 UTC is midnight of the next day in Harare', () => {
   expect(formatDateTime('2026-12-31T22:00:00Z')).toBe('1 Jan 2027, 00:00');
 });
 
+test('a phone in another zone is told whose time it reads', () => {
+  const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+
+  const text = formatDateTime(NOW);
+
+  offsetSpy.mockRestore();
+  expect(text).toBe('10 Jan 2027, 09:41 Harare time');
+});
+
 test.each([
   ['2027-01-09T22:00:00Z', 'Today'],
   ['2027-01-09T21:59:00Z', 'Yesterday'],

@@ -116,8 +116,8 @@ describe('on return from the background', () => {
     ['stays open after a page that it opened', SYSTEM_UI_TIMEOUT_MS - 1, false],
     ['locks if that page was abandoned', SYSTEM_UI_TIMEOUT_MS, true],
   ])('the app %s', async (_title, durationMs, isLocked) => {
-    const { user } = await renderUnlocked({ route: ['Help'] });
-    await user.press(await findButton(/Call us/));
+    const { device } = await renderUnlocked();
+    device.systemUi.isOpen = () => true;
 
     await leaveAppFor(durationMs);
 
