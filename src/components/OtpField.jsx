@@ -5,15 +5,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { fontFamilies, fontSizes } from '../constants/theme';
 import { useTheme } from '../features/Theme/ThemeScope';
+import { extractDigitCode } from '../utils/typedText';
 import { FieldError } from './FieldError';
 
 export const OTP_LENGTH = 6;
 const BOX_RADIUS = 12;
-
-/** The code in typed or pasted `text`, which may be spaced or be the whole SMS. */
-function extractCode(text) {
-  return new RegExp(`\\d{${OTP_LENGTH}}`).exec(text)?.[0] ?? text.replace(/\D/g, '');
-}
 
 /** Six boxes with SMS autofill. `ref.current.clear()` empties and focuses them. */
 export function OtpField({ ref, label, error, onChange, onFilled }) {
@@ -41,7 +37,7 @@ export function OtpField({ ref, label, error, onChange, onFilled }) {
         textInputProps={{
           'aria-label': label,
           maxLength: undefined,
-          onChangeText: (text) => inputRef.current.setValue(extractCode(text)),
+          onChangeText: (text) => inputRef.current.setValue(extractDigitCode(text, OTP_LENGTH)),
         }}
         theme={{
           containerStyle: { gap: 8 },

@@ -1,5 +1,7 @@
 // The app computes in integer decilitres. The API sends and receives litres as decimal strings.
 
+import { normalizeTypedText } from './typedText';
+
 /** The least that can be filled, split off, sent or kept on a pass. */
 export const MIN_DECILITRES = 10;
 const MAX_INTEGER_DIGITS = 6;
@@ -39,7 +41,7 @@ export function sumRemainingDecilitres(passes) {
  * @returns {{decilitres: number} | {errorKey: string}} `errorKey` is a translation key.
  */
 export function parseLitres(text) {
-  const input = text.trim().replace(/\s*(l|litres?|liters?)$/i, '');
+  const input = normalizeTypedText(text).replace(/ ?(l|litres?|liters?)$/i, '');
   if (input === '') {
     return { errorKey: 'litres.errors.required' };
   }

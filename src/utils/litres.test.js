@@ -22,7 +22,7 @@ test.each([
   ['1 000', 'thousandsSeparator'],
   ['-5', 'notANumber'],
   ['1e3', 'notANumber'],
-  ['.', 'notANumber'],
+  [',', 'notANumber'],
   ['9'.repeat(30), 'tooLarge'],
 ])('parseLitres rejects "%s" as %s', (text, reason) => {
   expect(parseLitres(text)).toEqual({ errorKey: `litres.errors.${reason}` });

@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
+import { normalizeTypedText } from './typedText';
+
 const DEFAULT_COUNTRY = 'ZW';
 
 /** The value of an empty PhoneField. */
@@ -7,9 +9,7 @@ export const EMPTY_PHONE_INPUT = { country: DEFAULT_COUNTRY, text: '' };
 
 /** Returns typed, pasted or picked `text` in E.164 format, or null if it is not a valid number. */
 export function parsePhone(text, country = DEFAULT_COUNTRY) {
-  // Contact cards and chat apps surround numbers with invisible direction marks.
-  const visibleText = text.replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
-  const phoneNumber = parsePhoneNumberFromString(visibleText, country);
+  const phoneNumber = parsePhoneNumberFromString(normalizeTypedText(text), country);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 

@@ -18,6 +18,16 @@ def test_text_that_starts_like_a_formula_stays_text(text):
     assert write_and_read_cell(text) == f"'{text}"
 
 
+@pytest.mark.parametrize("text", ["12E3", "0771234567", "3-4", "MAR 2024", "1DEC", "5%", "TRUE"])
+def test_text_that_a_spreadsheet_would_convert_stays_text(text):
+    assert write_and_read_cell(text) == f"'{text}"
+
+
+@pytest.mark.parametrize("text", ["ABC 1234", "May", "12 Samora Machel Ave", "ZDZ-1042"])
+def test_other_text_is_unchanged(text):
+    assert write_and_read_cell(text) == text
+
+
 def test_negative_number_stays_a_number():
     assert write_and_read_cell(Decimal("-8.5")) == "-8.5"
 

@@ -1,7 +1,8 @@
 """Codes that people read aloud and type, in Crockford's base32."""
 
 import secrets
-import unicodedata
+
+from zadza.common.typed_text import normalize_typed_text
 
 ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 
@@ -14,7 +15,7 @@ def generate_code(length: int) -> str:
 
 def normalize_code(text: str) -> str:
     """Ignore case, spaces and hyphens, and read `O` as `0` and `I` or `L` as `1`."""
-    characters = (char for char in unicodedata.normalize("NFKC", text) if char.isalnum())
+    characters = (char for char in normalize_typed_text(text) if char.isalnum())
     return "".join(characters).upper().translate(_LOOKALIKES)
 
 

@@ -1,6 +1,8 @@
 import phonenumbers
 from phonenumbers import PhoneNumberType
 
+from zadza.common.typed_text import normalize_typed_text
+
 DEFAULT_REGION = "ZW"
 
 _MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
@@ -10,7 +12,7 @@ def parse_phone(text: str) -> str:
     """Return a mobile number in E.164. Raise ValueError with a message for the user."""
     message = "Enter a valid mobile number, such as 077 123 4567."
     try:
-        number = phonenumbers.parse(text, DEFAULT_REGION)
+        number = phonenumbers.parse(normalize_typed_text(text), DEFAULT_REGION)
     except phonenumbers.NumberParseException:
         raise ValueError(message) from None
     if phonenumbers.number_type(number) not in _MOBILE_TYPES:

@@ -4,6 +4,8 @@ import re
 from collections.abc import Sequence
 from decimal import ROUND_HALF_UP, Decimal
 
+from zadza.common.typed_text import normalize_typed_text
+
 ZERO = Decimal(0)
 CENT = Decimal("0.01")
 MIN_LITRES = Decimal(1)
@@ -34,7 +36,7 @@ def allocate_cost(cost: Decimal, portions: Sequence[Decimal]) -> list[Decimal]:
 
 def parse_litres(text: str) -> Decimal:
     """Parse `12.5`, `12,5` or `12.5 L`. Raise ValueError with a message for the user."""
-    match = _LITRES_PATTERN.fullmatch(text.strip())
+    match = _LITRES_PATTERN.fullmatch(normalize_typed_text(text))
     if match is None:
         raise ValueError("Enter litres as a number, such as 20 or 12.5.")
     whole, fraction = match.group(1), match.group(2) or ""

@@ -1,6 +1,7 @@
 import re
-import unicodedata
 from datetime import time
+
+from zadza.common.typed_text import normalize_typed_text
 
 _TIME_PATTERN = re.compile(
     r"([0-9]{1,2})(?:[:.h]?([0-9]{2})(?::[0-9]{2})?)?\s*(?:([ap])\.?m\.?|hrs|h)?", re.IGNORECASE
@@ -13,7 +14,7 @@ def parse_time_of_day(text: str) -> time:
     Raise ValueError with a message for the user.
     """
     message = "Enter a time such as 06:00, 6am or 24:00."
-    match = _TIME_PATTERN.fullmatch(unicodedata.normalize("NFKC", text).strip())
+    match = _TIME_PATTERN.fullmatch(normalize_typed_text(text))
     if match is None:
         raise ValueError(message)
     hour, minute, meridiem = int(match[1]), int(match[2] or 0), (match[3] or "").lower()

@@ -1,11 +1,12 @@
+import { normalizeTypedText } from '../../utils/typedText';
+
 const CODE_PATTERN = /^[0-9A-HJKMNP-TV-Z]{10}$/;
 
 /** Returns a short code or invite code in its canonical form, or null if `text` is neither. */
 export function parseCrockfordCode(text) {
-  const code = text
-    .normalize('NFKC')
+  const code = normalizeTypedText(text)
     .toUpperCase()
-    .replace(/[\s\u200b-\u200f\u2010-\u2015-]/g, '')
+    .replace(/[ -]/g, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return CODE_PATTERN.test(code) ? code : null;
