@@ -117,7 +117,8 @@ test('an empty database leads to a paid statement that matches the ledger', asyn
 
   await expect(getFact(page, 'Status')).toHaveText('Paid');
   await expect(getFact(page, 'Amount')).toHaveText('$19.00');
-  await expect(getFact(page, 'Ledger')).toHaveText('Matches: 12.5 L');
+  await expect(getFact(page, 'Ledger')).toHaveText('Matches');
+  await expect(getFact(page, 'Litres')).toHaveText('12.5 L');
   const download = page.waitForEvent('download');
   await page.getByRole('link', { name: 'Download CSV' }).click();
   expect(await fs.readFile(await (await download).path(), 'utf8')).toContain(fill.id);

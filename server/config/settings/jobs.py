@@ -37,6 +37,7 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.audits.tasks.audit_ledger",
         "schedule": crontab(hour=2, minute=0),
     },
+    "check-sales": {"task": "zadza.back_office.tasks.check_sales", "schedule": 600},
     # It runs daily, so a Monday that fails delays the statements by a day and not a week.
     "close-weeks": {
         "task": "zadza.settlements.tasks.close_weeks",

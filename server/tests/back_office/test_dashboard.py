@@ -1,12 +1,16 @@
 from datetime import timedelta
 from decimal import Decimal
 
+import pytest
 from django.utils import timezone
 
 from tests.factories import buy_pass
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.metrics import Liability, list_liabilities
+from zadza.back_office.tasks import check_sales
+from zadza.notifications.models import OutboxMessage
 from zadza.purchases.models import Purchase
+from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price
 
 
@@ -64,3 +68,39 @@ def test_an_audit_that_has_stopped_running_is_overdue(finance):
 
 def test_support_sees_no_money(support, fuel_pass):
     assert "$32.00" not in support.get("/admin/").text
+
+
+def record_daily_sales(user, *daily_litres):
+    """The last of `daily_litres` is today's."""
+    for days_ago, litres in enumerate(reversed(daily_litres)):
+        purchases = Purchase.objects.filter(fuel_pass=buy_pass(user, litres))
+        purchases.update(paid_at=timezone.now() - timedelta(days=days_ago))
+
+
+def test_sales_above_three_times_the_usual_show_an_alert(finance, user):
+    record_daily_sales(user, 10, 30, 61)
+
+    assert "$97.60, more than 3 times the usual $32.00" in finance.get("/admin/").text
+
+
+@pytest.mark.parametrize("daily_litres", [(10, 30, 60), (500,)])
+def test_usual_sales_or_a_first_day_show_no_alert(finance, user, daily_litres):
+    record_daily_sales(user, *daily_litres)
+
+    assert finance.get("/admin/").context["sales_alert"] is None
+
+
+def test_unusual_sales_are_mailed_once_a_day(user, settings):
+    settings.ALERT_EMAILS = ["finance@zadza.example"]
+    record_daily_sales(user, 10, 100)
+
+    check_sales()
+    check_sales()
+
+    assert OutboxMessage.objects.filter(recipient="finance@zadza.example").count() == 1
+
+
+def test_an_overdue_statement_needs_attention(finance, statement):
+    StationStatement.objects.update(due_on=timezone.localdate() - timedelta(days=1))
+
+    assert "$12.80 to pay, 1 overdue" in finance.get("/admin/").text

@@ -233,7 +233,7 @@ def test_a_statement_that_differs_from_the_ledger_cannot_be_paid(finance, statem
 def test_finance_downloads_a_statement(finance, statement):
     response = run_operation(finance, statement, "download")
 
-    assert response.text.splitlines()[-1] == ",,Total,,8.0,,12.80"
+    assert response.text.splitlines()[-1] == ",,Total,,8.0,,12.80,0.00,"
 
 
 def test_finance_mails_a_statement_again(

@@ -34,6 +34,8 @@ def test_a_role_cannot_run_the_other_roles_operation(request, role, record_name,
     ("role", "path"),
     [
         ("support", "settlements/stationstatement/"),
+        ("support", "back_office/stationterms/"),
+        ("support", "month-end/"),
         ("support", "stations/price/add/"),
         ("support", "stations/salespause/add/"),
         ("support", "back_office/operator/"),

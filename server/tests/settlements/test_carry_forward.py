@@ -137,8 +137,8 @@ def test_a_repayment_and_a_concurrent_close_exclude_each_other(
 
 def test_the_file_lists_the_deduction_before_the_total(negative_statement, close_week_with_fill):
     assert read_csv_rows(close_week_with_fill("25"))[-2:] == [
-        ",,Brought forward from the week of 2027-03-08,,,,-16.00",
-        ",,Total,,25.0,,24.00",
+        ",,Brought forward from the week of 2027-03-08,,,,-16.00,,",
+        ",,Total,,25.0,,24.00,0.00,",
     ]
 
 

@@ -25,11 +25,13 @@ def test_the_stored_file_lists_each_redemption_and_the_total(statement):
 
     with reload_instance(statement).file.open("rb") as file:
         rows = file.read().decode("utf-8-sig").splitlines()
-    redemption_id = statement.lines.get().redemption_id
+    redemption = statement.lines.get().redemption
     assert rows == [
-        "Fill,Dispensed at,Type,Grade,Litres,Price (USD),Amount (USD)",
-        f"{redemption_id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00",
-        ",,Total,,12.5,,20.00",
+        "Fill,Dispensed at,Type,Grade,Litres,Price (USD),Amount (USD),"
+        "Commission deducted (USD),Reference",
+        f"{redemption.id},2027-03-03 12:00:00,Fill,Unleaded,12.5,1.6000,20.00,"
+        f"0.00,{redemption.reference}",
+        ",,Total,,12.5,,20.00,0.00,",
     ]
 
 

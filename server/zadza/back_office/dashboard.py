@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, F, Q, Sum
+from django.db.models import Count, Q, Sum
 from django.utils import timezone
 
 from zadza.audits.models import LedgerAudit
 from zadza.back_office import metrics
+from zadza.back_office.access.roles import VIEW_FINANCES
 from zadza.back_office.presentation import (
     Table,
     build_list_url,
@@ -16,11 +17,12 @@ from zadza.back_office.presentation import (
     format_time,
     format_volume,
 )
+from zadza.back_office.reports.sales_alerts import describe_unusual_sales
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption
-from zadza.settlements.models import IS_AWAITING_PAYMENT, StationStatement
+from zadza.settlements.models import AMOUNT_DUE, IS_AWAITING_PAYMENT, StationStatement
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
 COST_COLOR, VALUE_COLOR = "#8794A0", "#3DB85A"
@@ -38,12 +40,14 @@ class Indicator:
 
 def add_dashboard_context(request: Any, context: dict[str, Any]) -> dict[str, Any]:
     indicators = [_build_conflict_indicator(), _build_payment_indicator()]
-    if not request.user.has_perm("back_office.view_finances"):
+    if not request.user.has_perm(VIEW_FINANCES):
         return {**context, "indicators": indicators}
+    daily_sales = metrics.sum_daily_sales()
     return {
         **context,
         "indicators": [*indicators, _build_statement_indicator(), _build_audit_indicator()],
-        "sales": _build_sales(),
+        "sales_alert": describe_unusual_sales(daily_sales),
+        "sales": _build_sales(daily_sales),
         "liabilities": _build_liabilities(),
     }
 
@@ -66,19 +70,20 @@ def _build_payment_indicator() -> Indicator:
 
 
 def _build_statement_indicator() -> Indicator:
-    statements = StationStatement.objects.filter(IS_AWAITING_PAYMENT).annotate(
-        balance=F("amount") + F("brought_forward_amount")
-    )
+    statements = StationStatement.objects.filter(IS_AWAITING_PAYMENT).annotate(balance=AMOUNT_DUE)
     totals = statements.aggregate(
         count=Count("*"),
+        overdue_count=Count("id", filter=Q(balance__gt=0, due_on__lt=timezone.localdate())),
         payable=Sum("balance", filter=Q(balance__gt=0), default=ZERO),
         receivable=Sum("balance", filter=Q(balance__lt=0), default=ZERO),
     )
     detail = f"{format_amount(totals['payable'])} to pay"
     if totals["receivable"]:
         detail += f", {format_amount(-totals['receivable'])} owed to Zadza"
+    if totals["overdue_count"]:
+        detail += f", {totals['overdue_count']} overdue"
     url = build_list_url(StationStatement, state="unpaid")
-    return Indicator("Unpaid statements", totals["count"], detail, url, needs_attention=False)
+    return Indicator("Unpaid statements", totals["count"], detail, url, totals["overdue_count"] > 0)
 
 
 def _build_audit_indicator() -> Indicator:
@@ -91,8 +96,7 @@ def _build_audit_indicator() -> Indicator:
     return Indicator(title, value, format_time(audit.created_at), url, value != "Balanced")
 
 
-def _build_sales() -> dict[str, str]:
-    sales = metrics.sum_daily_sales()
+def _build_sales(sales: metrics.DailySales) -> dict[str, str]:
     daily_totals = [sum(amounts.values(), ZERO) for amounts in sales.values()]
     datasets = [
         _build_dataset(grade.label, color, (amounts[grade] for amounts in sales.values()))

@@ -16,6 +16,8 @@ from zadza.stations.prices import list_current_prices
 
 SALES_DAY_COUNT = 30
 
+DailySales = dict[date, dict[str, Decimal]]
+
 
 @dataclass(frozen=True)
 class Liability:
@@ -27,7 +29,7 @@ class Liability:
     value: Decimal | None
 
 
-def sum_daily_sales() -> dict[date, dict[str, Decimal]]:
+def sum_daily_sales() -> DailySales:
     """Return the amount sold of each grade on each of the last `SALES_DAY_COUNT` days."""
     first_day = timezone.localdate() - timedelta(days=SALES_DAY_COUNT - 1)
     days = [first_day + timedelta(days=index) for index in range(SALES_DAY_COUNT)]

@@ -3,6 +3,7 @@ from django.db import models
 from django.utils import timezone
 
 from zadza.accounts.models import User
+from zadza.stations.models import Station
 
 
 # Two models are named `User`. The proxies give each the name that operators know.
@@ -14,6 +15,23 @@ class Customer(User):
 class Operator(AuthUser):
     class Meta:
         proxy = True
+
+
+class StationTerms(Station):
+    """The fields of a station that only Finance edits."""
+
+    class Meta:
+        proxy = True
+        verbose_name = verbose_name_plural = "station terms"
+
+
+class SalesAlert(models.Model):
+    """A day whose unusual sales Finance has been told about."""
+
+    day = models.DateField(primary_key=True)
+
+    def __str__(self) -> str:
+        return f"Sales alert of {self.day}"
 
 
 class FormSubmission(models.Model):

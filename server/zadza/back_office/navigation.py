@@ -4,7 +4,8 @@ from django.contrib.admin.models import LogEntry
 from django.urls import reverse
 
 from zadza.audits.models import LedgerAudit
-from zadza.back_office.models import Customer, Operator
+from zadza.back_office.access.roles import VIEW_FINANCES
+from zadza.back_office.models import Customer, Operator, StationTerms
 from zadza.back_office.presentation import build_list_url
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import Debt, FuelPass
@@ -24,6 +25,7 @@ SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
     ],
     "Network": [
         ("Stations", "local_gas_station", Station),
+        ("Station terms", "handshake", StationTerms),
         ("Prices", "sell", Price),
         ("Paused grades", "pause_circle", SalesPause),
         ("Paused payments", "credit_card_off", PaymentMethodPause),
@@ -46,6 +48,8 @@ def build_navigation(request: Any) -> list[dict[str, Any]]:
         "link": index_url,
         "active": request.path == index_url,
     }
+    report = {"title": "Month end", "icon": "calendar_month", "link": reverse("admin:month_end")}
+    overviews = [dashboard, report] if request.user.has_perm(VIEW_FINANCES) else [dashboard]
     sections = [
         {
             "title": section_title,
@@ -57,4 +61,4 @@ def build_navigation(request: Any) -> list[dict[str, Any]]:
         }
         for section_title, items in SECTIONS.items()
     ]
-    return [{"items": [dashboard]}, *sections]
+    return [{"items": overviews}, *sections]

@@ -24,7 +24,7 @@ TABLE_ROW_LIMIT = 25
 _STATUS_VARIANTS = {
     "success": {"Accepted", "Active", "Balanced", "In effect", "Paid"},
     "warning": {"Owed", "Pending", "Scheduled", "Setup pending", "Unpaid", "Waiting to be claimed"},
-    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Suspended"},
+    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Overdue", "Suspended"},
 }
 
 

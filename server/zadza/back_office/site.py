@@ -13,6 +13,7 @@ from unfold.sites import UnfoldAdminSite
 
 from zadza.back_office.access.views import set_up_operator
 from zadza.back_office.log import log_sign_in_change
+from zadza.back_office.reports.month_end_page import render_month_end
 from zadza.back_office.search import render_search
 from zadza.back_office.submissions import handle_submission_once
 
@@ -27,7 +28,10 @@ class BackOfficeSite(UnfoldAdminSite):
         return super().has_permission(request) and request.user.is_verified()
 
     def extra_urls(self) -> list[URLPattern]:
-        return [path("setup/<int:operator_id>/<token>/", set_up_operator, name="setup")]
+        return [
+            path("month-end/", self.admin_view(render_month_end), name="month_end"),
+            path("setup/<int:operator_id>/<token>/", set_up_operator, name="setup"),
+        ]
 
     def search(self, request: HttpRequest, extra_context: Any = None) -> Any:
         return render_search(request, self.each_context(request))

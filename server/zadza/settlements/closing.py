@@ -1,24 +1,31 @@
 """Closes finished weeks into statements.
 
-A redemption is due because it has no line yet, not because of when it changed. One that commits
-after its week has closed is therefore still found, and goes into the next statement.
+A redemption is due because its lines do not add up to its payable litres, not because of when it
+changed. One that commits after its week has closed is therefore still found, and goes into the
+next statement.
 """
 
 from collections.abc import Generator
 from contextlib import closing
 from datetime import date, datetime, time, timedelta
-from decimal import Decimal
 from itertools import islice
-from typing import cast
+from typing import Any, cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Exists, F, Max, Min, OuterRef, QuerySet
+from django.db.models import F, Max, Min, QuerySet
 from django.utils import timezone
 
 from zadza.common.quantities import round_money
-from zadza.redemptions.models import IS_PAYABLE, Redemption, RedemptionStatus
-from zadza.settlements.models import IS_AWAITING_PAYMENT, StatementLine, StationStatement
+from zadza.redemptions.models import Redemption, RedemptionStatus
+from zadza.settlements.models import (
+    AMOUNT_DUE,
+    IS_AWAITING_PAYMENT,
+    LineKind,
+    StatementLine,
+    StationStatement,
+)
+from zadza.settlements.selectors import LISTED_COMMISSION_RATE, sum_fill_lines
 from zadza.stations.models import Station
 
 WEEK = timedelta(weeks=1)
@@ -44,7 +51,7 @@ def _close_station_weeks(station_id: UUID, current_week: date) -> None:
     first_open_week = last_closed_week + WEEK if last_closed_week else date.min
     if first_open_week >= current_week:
         return
-    start_time = _find_earliest_change(station)
+    start_time = _list_due_redemptions(station).aggregate(time=Min("changed_at"))["time"]
     if start_time is None:
         return
     week_start = max(first_open_week, get_week_start(start_time))
@@ -54,21 +61,9 @@ def _close_station_weeks(station_id: UUID, current_week: date) -> None:
         week_start, start_time = week_start + WEEK, end_time
 
 
-def _list_due_redemptions(station: Station, *, is_reversal: bool) -> QuerySet[Redemption]:
-    lines = StatementLine.objects.filter(redemption=OuterRef("pk"))
-    has_redemption_line = Exists(lines.filter(is_reversal=False))
-    if is_reversal:
-        has_reversal_line = Exists(lines.filter(is_reversal=True))
-        return station.redemptions.filter(
-            has_redemption_line, ~has_reversal_line, status=RedemptionStatus.REVERSED
-        )
-    return station.redemptions.filter(IS_PAYABLE, ~has_redemption_line)
-
-
-def _find_earliest_change(station: Station) -> datetime | None:
-    querysets = (_list_due_redemptions(station, is_reversal=value) for value in (False, True))
-    times = (queryset.aggregate(time=Min("changed_at"))["time"] for queryset in querysets)
-    return min(filter(None, times), default=None)
+def _list_due_redemptions(station: Station) -> QuerySet[Redemption]:
+    redemptions = station.redemptions.annotate(listed_litres=sum_fill_lines("litres"))
+    return redemptions.exclude(payable_litres=F("listed_litres"))
 
 
 def _close_week(
@@ -76,12 +71,11 @@ def _close_week(
 ) -> None:
     """Write the due redemptions that changed in the period. A week without any has no statement."""
     statement = StationStatement(station=station, week_start=week_start)
-    line_count = 0
-    for is_reversal in (False, True):
-        redemptions = _list_due_redemptions(station, is_reversal=is_reversal).filter(
-            changed_at__gte=start_time, changed_at__lt=end_time
-        )
-        line_count += _add_lines(statement, redemptions, is_reversal=is_reversal)
+    statement.due_on = statement.last_day + timedelta(days=station.payment_days)
+    redemptions = _list_due_redemptions(station).filter(
+        changed_at__gte=start_time, changed_at__lt=end_time
+    )
+    line_count = _add_lines(statement, redemptions)
     # Foreign keys are checked at commit, so the statement can follow the rows that refer to it.
     if line_count:
         _bring_forward_negative_totals(statement)
@@ -90,8 +84,8 @@ def _close_week(
 
 def _bring_forward_negative_totals(statement: StationStatement) -> None:
     """Deduct from `statement` what its station still owes on earlier ones."""
-    negative_statements = statement.station.statements.filter(
-        IS_AWAITING_PAYMENT, amount__lt=-F("brought_forward_amount")
+    negative_statements = statement.station.statements.alias(balance=AMOUNT_DUE).filter(
+        IS_AWAITING_PAYMENT, balance__lt=0
     )
     # The lock excludes an operator who records the station's repayment of the same total.
     for earlier_statement in negative_statements.select_for_update(no_key=True):
@@ -100,13 +94,17 @@ def _bring_forward_negative_totals(statement: StationStatement) -> None:
         earlier_statement.save(update_fields=["carried_to"])
 
 
-def _add_lines(
-    statement: StationStatement, redemptions: QuerySet[Redemption], *, is_reversal: bool
-) -> int:
+def _add_lines(statement: StationStatement, redemptions: QuerySet[Redemption]) -> int:
     """Insert a line for each redemption, add it to the statement's totals, and return the count."""
-    values = redemptions.values_list("id", "litres", "price_per_litre")
-    rows = cast(Generator, values.iterator(BATCH_SIZE))
-    lines = (_build_line(statement, *row, is_reversal=is_reversal) for row in rows)
+    redemptions = redemptions.only(
+        "station", "status", "payable_litres", "price_per_litre"
+    ).annotate(
+        listed_amount=sum_fill_lines("amount"),
+        listed_commission=sum_fill_lines("commission"),
+        listed_commission_rate=LISTED_COMMISSION_RATE,
+    )
+    rows = cast(Generator, redemptions.iterator(BATCH_SIZE))
+    lines = (_build_line(statement, redemption) for redemption in rows)
     line_count = 0
     # After an error, an open cursor that is garbage-collected during a query deadlocks psycopg.
     with closing(rows):
@@ -114,23 +112,27 @@ def _add_lines(
             StatementLine.objects.bulk_create(batch)
             statement.litres += sum(line.litres for line in batch)
             statement.amount += sum(line.amount for line in batch)
+            statement.commission += sum(line.commission for line in batch)
             line_count += len(batch)
     return line_count
 
 
-def _build_line(
-    statement: StationStatement,
-    redemption_id: UUID,
-    litres: Decimal,
-    price: Decimal,
-    *,
-    is_reversal: bool,
-) -> StatementLine:
-    signed_litres = -litres if is_reversal else litres
+def _build_line(statement: StationStatement, redemption: Any) -> StatementLine:
+    """Subtract the earlier lines from the rounded totals, so that a fill's lines add up exactly."""
+    rate = redemption.listed_commission_rate
+    if rate is None:
+        kind, rate = LineKind.FILL, statement.station.commission_per_litre
+    elif redemption.status == RedemptionStatus.REVERSED:
+        kind = LineKind.REVERSAL
+    else:
+        kind = LineKind.ADJUSTMENT
+    litres = redemption.payable_litres
     return StatementLine(
         statement_id=statement.id,
-        redemption_id=redemption_id,
-        is_reversal=is_reversal,
-        litres=signed_litres,
-        amount=round_money(signed_litres * price),
+        redemption_id=redemption.id,
+        kind=kind,
+        litres=litres - redemption.listed_litres,
+        amount=round_money(litres * redemption.price_per_litre) - redemption.listed_amount,
+        commission_per_litre=rate,
+        commission=round_money(litres * rate) - redemption.listed_commission,
     )

@@ -8,7 +8,17 @@ from zadza.common.spreadsheets import build_csv
 from zadza.settlements.models import StationStatement
 from zadza.settlements.selectors import list_carried_statements
 
-HEADER = ["Fill", "Dispensed at", "Type", "Grade", "Litres", "Price (USD)", "Amount (USD)"]
+HEADER = [
+    "Fill",
+    "Dispensed at",
+    "Type",
+    "Grade",
+    "Litres",
+    "Price (USD)",
+    "Amount (USD)",
+    "Commission deducted (USD)",
+    "Reference",
+]
 
 
 def get_file_name(statement: StationStatement) -> str:
@@ -33,13 +43,16 @@ def _list_rows(statement: StationStatement) -> Iterator[list[object]]:
         yield [
             str(redemption.id),
             redemption.redeemed_at,
-            "Reversal" if line.is_reversal else "Fill",
+            line.get_kind_display(),
             Grade(redemption.grade).label,
             line.litres,
             redemption.price_per_litre,
-            line.amount,
+            line.net_amount,
+            line.commission,
+            redemption.reference,
         ]
     for carried_statement in list_carried_statements(statement):
         label = f"Brought forward from the week of {carried_statement.week_start}"
-        yield [None, None, label, None, None, None, carried_statement.amount_due]
-    yield [None, None, "Total", None, statement.litres, None, statement.amount_due]
+        yield [None, None, label, None, None, None, carried_statement.amount_due, None, None]
+    totals = [statement.litres, None, statement.amount_due, statement.commission]
+    yield [None, None, "Total", None, *totals, None]

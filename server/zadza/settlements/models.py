@@ -3,7 +3,7 @@ from decimal import Decimal
 
 from django.conf import settings
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
 
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
@@ -12,6 +12,7 @@ from zadza.stations.models import Station
 
 # A carried statement is settled by the payment of the statement that deducts it.
 IS_AWAITING_PAYMENT = Q(paid_at=None, carried_to=None)
+AMOUNT_DUE = F("amount") - F("commission") + F("brought_forward_amount")
 
 
 class StationStatement(BaseModel):
@@ -21,8 +22,9 @@ class StationStatement(BaseModel):
     # A Monday in Africa/Harare.
     week_start = models.DateField()
     litres = models.DecimalField(max_digits=14, decimal_places=1, default=ZERO)
-    # The sum of the lines.
+    # `amount` and `commission` are sums of the lines.
     amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
+    commission = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
     # The sum of the negative `amount_due` of each of `carried_statements`.
     brought_forward_amount = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
     # The later statement that deducts this one's negative `amount_due`.
@@ -30,13 +32,16 @@ class StationStatement(BaseModel):
         "self", models.PROTECT, null=True, related_name="carried_statements"
     )
     file = models.FileField(upload_to="settlements", max_length=200, blank=True)
-    delivery_attempted_at = models.DateTimeField(null=True)
+    # Null on a statement from before stations had payment terms.
+    due_on = models.DateField(null=True)
     mailed_at = models.DateTimeField(null=True)
     paid_at = models.DateTimeField(null=True)
     paid_by = models.ForeignKey(
         settings.AUTH_USER_MODEL, models.PROTECT, null=True, related_name="+"
     )
     payment_reference = models.CharField(max_length=64, blank=True)
+    # The station's payout details when the payment was recorded.
+    paid_to = models.CharField(max_length=180, blank=True)
 
     class Meta:
         verbose_name = "statement"
@@ -58,30 +63,45 @@ class StationStatement(BaseModel):
     @property
     def amount_due(self) -> Decimal:
         """What Zadza transfers or, if negative, what the station owes."""
-        return self.amount + self.brought_forward_amount
+        return self.amount - self.commission + self.brought_forward_amount
 
     @property
     def is_awaiting_payment(self) -> bool:
         return self.paid_at is None and self.carried_to_id is None
 
 
+class LineKind(models.TextChoices):
+    FILL = "fill"
+    # A correction, or held litres that became payable.
+    ADJUSTMENT = "adjustment"
+    REVERSAL = "reversal"
+
+
 class StatementLine(models.Model):
-    """A fill, or the reversal of a fill that an earlier statement lists. A reversal is negative."""
+    """The signed change in a fill's payable litres since its previous line."""
 
     statement = models.ForeignKey(StationStatement, models.PROTECT, related_name="lines")
-    redemption = models.ForeignKey(
-        Redemption, models.PROTECT, related_name="statement_lines", db_index=False
-    )
-    is_reversal = models.BooleanField()
+    redemption = models.ForeignKey(Redemption, models.PROTECT, related_name="statement_lines")
+    kind = models.CharField(max_length=10, choices=LineKind)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
+    # The litres at the price of the fill's time.
     amount = models.DecimalField(max_digits=14, decimal_places=2)
+    # The station's rate when the fill was first listed.
+    commission_per_litre = models.DecimalField(max_digits=8, decimal_places=4, default=ZERO)
+    commission = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
 
     class Meta:
         constraints = [
             models.UniqueConstraint(
-                fields=["redemption", "is_reversal"], name="redemption_is_settled_once"
+                fields=["redemption", "kind"],
+                condition=~Q(kind=LineKind.ADJUSTMENT),
+                name="one_fill_and_one_reversal_line",
             )
         ]
 
     def __str__(self) -> str:
         return f"{self.litres} L for ${self.amount}"
+
+    @property
+    def net_amount(self) -> Decimal:
+        return self.amount - self.commission

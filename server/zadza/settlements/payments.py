@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from zadza.common.errors import ConflictError
 from zadza.settlements.models import StationStatement
-from zadza.settlements.selectors import sum_ledger_litres
+from zadza.settlements.selectors import matches_ledger
 
 
 @transaction.atomic
@@ -29,13 +29,14 @@ def mark_statement_paid(
 
 
 def _record_payment(statement: StationStatement, reference: str, operator_id: int) -> None:
-    if sum_ledger_litres(statement) != statement.litres:
+    if not matches_ledger(statement):
         raise ConflictError(
             "statement_differs", f"{statement} differs from the ledger. Check the ledger audit."
         )
     statement.paid_at = timezone.now()
     statement.paid_by_id = operator_id
     statement.payment_reference = reference
-    statement.save(update_fields=["paid_at", "paid_by", "payment_reference"])
+    statement.paid_to = statement.station.payout_details if statement.amount_due > 0 else ""
+    statement.save(update_fields=["paid_at", "paid_by", "payment_reference", "paid_to"])
     for carried_statement in statement.carried_statements.all():
         _record_payment(carried_statement, reference, operator_id)

@@ -1,12 +1,23 @@
-from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, F, Q, QuerySet, Sum
+from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models.functions import Coalesce
 
-from zadza.audits.comparisons import DISPENSED_LITRES
+from zadza.audits.comparisons import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.settlements.models import StationStatement
+from zadza.redemptions.models import Redemption
+from zadza.settlements.models import LineKind, StatementLine, StationStatement
+
+_FILL_LINES = StatementLine.objects.filter(redemption=OuterRef("pk"))
+# For a query of redemptions. It is null until a statement lists the redemption.
+LISTED_COMMISSION_RATE = Subquery(_FILL_LINES.values("commission_per_litre")[:1])
+
+
+def sum_fill_lines(field_name: str) -> Coalesce:
+    """For a query of redemptions, sum `field_name` over each one's statement lines."""
+    totals = _FILL_LINES.values("redemption").annotate(total=Sum(field_name))
+    return Coalesce(Subquery(totals.values("total")), ZERO)
 
 
 def list_carried_statements(statement: StationStatement) -> QuerySet[StationStatement]:
@@ -17,20 +28,36 @@ def sum_lines_by_grade(statement: StationStatement) -> QuerySet[Any]:
     return (
         statement.lines.values(grade=F("redemption__grade"))
         .annotate(
-            redemption_count=Count("id", filter=Q(is_reversal=False)),
-            reversal_count=Count("id", filter=Q(is_reversal=True)),
+            redemption_count=Count("id", filter=Q(kind=LineKind.FILL)),
+            change_count=Count("id", filter=~Q(kind=LineKind.FILL)),
             total_litres=Sum("litres"),
             total_amount=Sum("amount"),
+            total_commission=Sum("commission"),
         )
         .order_by("grade")
     )
 
 
-def sum_ledger_litres(statement: StationStatement) -> Decimal:
-    """Return the litres that the ledger records as dispensed for the statement's lines."""
-    total = ZERO
-    for kind, is_reversal in [(EntryKind.REDEMPTION, False), (EntryKind.REVERSAL, True)]:
-        redemption_ids = statement.lines.filter(is_reversal=is_reversal).values("redemption_id")
-        entries = LedgerEntry.objects.filter(kind=kind, reference_id__in=redemption_ids)
-        total += entries.aggregate(litres=Sum(DISPENSED_LITRES, default=ZERO))["litres"]
-    return total
+def matches_ledger(statement: StationStatement) -> bool:
+    """Check that the lines make the total, and that the ledger records their litres.
+
+    A fill may have been reversed or corrected since, so its lines are compared with all that it
+    ever dispensed, and its payable litres with what stands now.
+    """
+    if statement.lines.aggregate(total=Sum("litres", default=ZERO))["total"] != statement.litres:
+        return False
+    redemptions = Redemption.objects.filter(id__in=statement.lines.values("redemption_id"))
+    return not (
+        redemptions.alias(listed_litres=sum_fill_lines("litres"))
+        .filter(
+            Q(listed_litres__gt=_sum_dispensed_litres([EntryKind.REDEMPTION]))
+            | Q(payable_litres__gt=_sum_dispensed_litres(DISPENSING_KINDS))
+        )
+        .exists()
+    )
+
+
+def _sum_dispensed_litres(kinds: list[EntryKind]) -> Coalesce:
+    entries = LedgerEntry.objects.filter(kind__in=kinds, reference_id=OuterRef("pk"))
+    totals = entries.values("reference_id").annotate(total=Sum(DISPENSED_LITRES))
+    return Coalesce(Subquery(totals.values("total")), ZERO)

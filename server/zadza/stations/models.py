@@ -43,6 +43,18 @@ class Station(BaseModel):
         validators=[MinValueValidator(0)],
         help_text="Offline litres a week that are paid before Zadza has recovered them.",
     )
+    commission_per_litre = models.DecimalField(
+        max_digits=8, decimal_places=4, default=Decimal(0), validators=[MinValueValidator(0)]
+    )
+    payment_days = models.PositiveSmallIntegerField(
+        "days to pay",
+        default=7,
+        validators=[MaxValueValidator(90)],
+        help_text="A statement is due this many days after its week ends.",
+    )
+    bank_name = models.CharField("bank", max_length=60, blank=True)
+    bank_account_name = models.CharField("account name", max_length=80, blank=True)
+    bank_account_number = models.CharField("account number", max_length=34, blank=True)
     active = models.BooleanField(default=True)
     deactivated_at = models.DateTimeField(null=True, editable=False)
     # Phones download the stations that changed since their last visit. List it in `update_fields`.
@@ -64,6 +76,11 @@ class Station(BaseModel):
     def save(self, **kwargs: Any) -> None:
         self.deactivated_at = None if self.active else self.deactivated_at or timezone.now()
         super().save(**kwargs)
+
+    @property
+    def payout_details(self) -> str:
+        parts = [self.bank_account_name, self.bank_name, self.bank_account_number]
+        return ", ".join(filter(None, parts))
 
 
 class Price(BaseModel):

@@ -4,6 +4,8 @@ SUPPORT = "Support"
 FINANCE = "Finance"
 ADMINISTRATOR = "Administrator"
 
+VIEW_FINANCES = "back_office.view_finances"
+
 _SHARED_PERMISSIONS = {
     "back_office.view_customer",
     "ledger.view_ledgerentry",
@@ -31,7 +33,9 @@ ROLE_PERMISSIONS = {
     | {
         "admin.view_logentry",
         "audits.view_ledgeraudit",
-        "back_office.view_finances",
+        "back_office.change_stationterms",
+        VIEW_FINANCES,
+        "back_office.view_stationterms",
         "passes.write_off_debt",
         "purchases.add_paymentmethodpause",
         "purchases.delete_paymentmethodpause",

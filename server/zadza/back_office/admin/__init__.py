@@ -11,6 +11,7 @@ from zadza.back_office.admin import (
     redemptions,
     statement_lines,
     statements,
+    station_terms,
     stations,
 )
 
@@ -27,5 +28,6 @@ __all__ = [
     "redemptions",
     "statement_lines",
     "statements",
+    "station_terms",
     "stations",
 ]

@@ -174,7 +174,7 @@ def _list_revocation_facts(redemption: Redemption) -> Facts:
 
 def _build_statement_table(redemption: Redemption) -> Table:
     rows = [
-        [render_link(line.statement), format_volume(line.litres), format_amount(line.amount)]
+        [render_link(line.statement), format_volume(line.litres), format_amount(line.net_amount)]
         for line in redemption.statement_lines.select_related("statement__station").order_by("id")
     ]
     return Table("Statements", ["Statement", "Litres", "Amount"], rows)

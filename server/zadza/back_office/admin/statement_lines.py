@@ -11,15 +11,18 @@ from zadza.back_office.presentation import (
     format_amount,
     format_price,
     format_time,
+    format_volume,
     render_link,
 )
 from zadza.settlements.models import StatementLine, StationStatement
 
 COLUMNS: dict[str, Callable[[StatementLine], object]] = {
     "Fill": lambda line: render_link(line.redemption),
-    "Type": lambda line: "Reversal" if line.is_reversal else "Fill",
+    "Type": lambda line: line.get_kind_display(),
+    "Litres": lambda line: format_volume(line.litres),
     "Price": lambda line: format_price(line.redemption.price_per_litre),
-    "Amount": lambda line: format_amount(line.amount),
+    "Pump value": lambda line: format_amount(line.amount),
+    "Commission": lambda line: format_amount(line.commission),
     "Dispensed": lambda line: format_time(line.redemption.redeemed_at),
 }
 

@@ -5,6 +5,7 @@ from django.contrib import admin
 from django.core.exceptions import PermissionDenied
 from django.db.models import Q
 from django.http import HttpRequest, HttpResponse
+from django.utils import timezone
 from django.utils.http import content_disposition_header
 from unfold.decorators import action
 from unfold.widgets import UnfoldAdminTextInputWidget
@@ -13,6 +14,7 @@ from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.statement_lines import build_line_table
+from zadza.back_office.models import StationTerms
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
     Table,
@@ -31,7 +33,7 @@ from zadza.settlements.models import IS_AWAITING_PAYMENT, StationStatement
 from zadza.settlements.payments import mark_statement_paid
 from zadza.settlements.selectors import (
     list_carried_statements,
-    sum_ledger_litres,
+    matches_ledger,
     sum_lines_by_grade,
 )
 from zadza.settlements.tasks import deliver_statements
@@ -50,6 +52,10 @@ def _format_week(statement: StationStatement) -> str:
     return f"{statement.week_start:%-d %b} to {statement.last_day:%-d %b %Y}"
 
 
+def _format_due_date(statement: StationStatement) -> str:
+    return f"{statement.due_on:%-d %b %Y}" if statement.due_on else EMPTY_VALUE
+
+
 def _format_mailing(statement: StationStatement) -> str:
     return format_time(statement.mailed_at) if statement.mailed_at else "Not yet"
 
@@ -59,7 +65,10 @@ def _render_payment_status(statement: StationStatement) -> str:
         return render_status("Carried forward")
     if statement.paid_at:
         return render_status("Paid")
-    return render_status("Station owes" if statement.amount_due < 0 else "Unpaid")
+    if statement.amount_due < 0:
+        return render_status("Station owes")
+    is_overdue = statement.due_on and statement.due_on < timezone.localdate()
+    return render_status("Overdue" if is_overdue else "Unpaid")
 
 
 @admin.register(StationStatement)
@@ -70,6 +79,7 @@ class StatementAdmin(ReadOnlyAdmin):
         build_column("Station", lambda statement: render_link(statement.station)),
         build_column("Litres", lambda statement: format_volume(statement.litres)),
         build_column("Amount", lambda statement: format_amount(statement.amount_due)),
+        build_column("Due", _format_due_date),
         build_column("Mailed", _format_mailing),
         build_column("Status", _render_payment_status),
     ]
@@ -88,15 +98,15 @@ class StatementAdmin(ReadOnlyAdmin):
     actions_detail = ["download", "mail_statement", "mark_paid"]
 
     def list_facts(self, statement: StationStatement) -> Facts:
-        ledger_litres = sum_ledger_litres(statement)
-        is_matching = ledger_litres == statement.litres
         facts: Facts = {
             "Status": _render_payment_status(statement),
             "Station": render_link(statement.station),
             "Week": _format_week(statement),
             "Amount": format_amount(statement.amount_due),
+            "Due": _format_due_date(statement),
             "Litres": format_volume(statement.litres),
-            "Ledger": f"{'Matches' if is_matching else 'Differs'}: {format_volume(ledger_litres)}",
+            "Commission deducted": format_amount(statement.commission),
+            "Ledger": "Matches" if matches_ledger(statement) else "Differs",
             "Mailed": _format_mailing(statement),
         }
         if statement.carried_to:
@@ -106,6 +116,10 @@ class StatementAdmin(ReadOnlyAdmin):
         if statement.paid_at:
             facts["Paid"] = f"{format_time(statement.paid_at)} by {statement.paid_by}"
             facts["Payment reference"] = statement.payment_reference
+            facts["Paid to"] = statement.paid_to or EMPTY_VALUE
+        elif statement.is_awaiting_payment:
+            terms = StationTerms(id=statement.station_id)
+            facts["Pay to"] = render_link(terms, statement.station.payout_details or "Add details")
         return facts
 
     def list_tables(self, request: Any, statement: StationStatement) -> list[Table]:
@@ -156,14 +170,17 @@ def _build_grade_table(statement: StationStatement) -> Table:
         [
             Grade(row["grade"]).label,
             row["redemption_count"],
-            row["reversal_count"],
+            row["change_count"],
             format_volume(row["total_litres"]),
             format_amount(row["total_amount"]),
+            format_amount(row["total_commission"]),
+            format_amount(row["total_amount"] - row["total_commission"]),
         ]
         for row in sum_lines_by_grade(statement)
     ]
     for carried_statement in list_carried_statements(statement):
         label = f"Brought forward from {_format_week(carried_statement)}"
         amount = format_amount(carried_statement.amount_due)
-        rows.append([render_link(carried_statement, label), *[EMPTY_VALUE] * 3, amount])
-    return Table("Totals", ["Grade", "Fills", "Reversals", "Litres", "Amount"], rows)
+        rows.append([render_link(carried_statement, label), *[EMPTY_VALUE] * 5, amount])
+    headers = ["Grade", "Fills", "Changes", "Litres", "Pump value", "Commission", "Amount"]
+    return Table("Totals", headers, rows)

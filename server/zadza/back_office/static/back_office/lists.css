@@ -152,3 +152,12 @@
     content: attr(data-label);
   }
 }
+
+/* Tables that go from an opening balance to a closing one. */
+.balances table {
+  table-layout: fixed;
+}
+
+.balances tbody tr:is(:first-child, :last-child) {
+  font-weight: 700;
+}

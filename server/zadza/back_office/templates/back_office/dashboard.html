@@ -4,6 +4,7 @@
 {% block extrahead %}<script src="{% static 'back_office/charts.js' %}"></script>{% endblock %}
 
 {% block content %}
+  {% if sales_alert %}<p class="panel needs-attention" role="alert">{{ sales_alert }}</p>{% endif %}
   <div class="indicators">
     {% for indicator in indicators %}
       <a class="panel indicator{% if indicator.needs_attention %} needs-attention{% endif %}" href="{{ indicator.url }}">

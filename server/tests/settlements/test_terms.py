@@ -1,0 +1,58 @@
+from datetime import date
+from decimal import Decimal
+
+import pytest
+from django.contrib.auth.models import User as Operator
+
+from tests.helpers import reload_instance
+from zadza.notifications.models import OutboxMessage
+from zadza.redemptions.models import Redemption
+from zadza.redemptions.reversals import reverse_redemption
+from zadza.settlements.delivery import queue_statement_mails
+from zadza.settlements.models import StationStatement
+from zadza.settlements.payments import mark_statement_paid
+from zadza.stations.models import Station
+
+
+@pytest.fixture
+def statement(record_redemption, close_week):
+    """12.5 L at 1.60, with a commission of 0.035 a litre."""
+    Station.objects.update(commission_per_litre=Decimal("0.035"))
+    record_redemption("12.5")
+    close_week()
+    return StationStatement.objects.get()
+
+
+def test_a_statement_deducts_the_commission(statement):
+    assert (statement.commission, statement.amount_due) == (Decimal("0.44"), Decimal("19.56"))
+
+
+def test_a_statement_is_due_the_stations_days_after_its_week(statement):
+    assert (statement.last_day, statement.due_on) == (date(2027, 3, 7), date(2027, 3, 14))
+
+
+def test_the_mail_gives_the_commission_and_the_due_date(statement):
+    queue_statement_mails()
+
+    assert (
+        "Commission deducted: USD 0.44\nAmount due to you: USD 19.56\nDue date: 14 March 2027"
+        in OutboxMessage.objects.get(channel="mail").text
+    )
+
+
+def test_a_reversal_returns_the_commission_at_the_fills_rate(statement, close_week):
+    Station.objects.update(commission_per_litre=Decimal("0.10"))
+
+    reverse_redemption(Redemption.objects.get().id)
+    close_week()
+
+    assert StationStatement.objects.latest("week_start").amount_due == Decimal("-19.56")
+
+
+def test_a_payment_keeps_the_payout_details_of_its_time(statement):
+    Station.objects.update(bank_name="CBZ", bank_account_name="Avondale", bank_account_number="12")
+    mark_statement_paid(statement.id, reference="RTGS-1", operator_id=Operator.objects.create().id)
+
+    Station.objects.update(bank_account_number="34")
+
+    assert reload_instance(statement).paid_to == "Avondale, CBZ, 12"
