@@ -527,6 +527,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /bank-transfer:
+    get:
+      operationId: bank_transfer_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - bank-transfer
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BankTransfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /batches:
     get:
       operationId: batches_list
@@ -1580,6 +1602,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /prices/history:
+    get:
+      operationId: prices_history_list
+      description: Each price of the last six months, oldest first, and no scheduled
+        one.
+      tags:
+      - prices
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PastPricePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /purchases:
     post:
       operationId: purchases_create
@@ -1675,6 +1719,35 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /purchases/{purchase_id}/check:
+    post:
+      operationId: purchases_check_create
+      description: 'The buyer says that they have paid: query the provider ahead of
+        other purchases.'
+      parameters:
+      - in: path
+        name: purchase_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /purchases/{purchase_id}/otp:
     post:
       operationId: purchases_otp_create
@@ -1728,7 +1801,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/RetryRequest'
+              $ref: '#/components/schemas/ConfirmationRequest'
       security:
       - sessionToken: []
       responses:
@@ -1737,6 +1810,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Purchase'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/bulk:
+    post:
+      operationId: purchases_bulk_create
+      description: Buy any number of litres with credit, as purchases of at most 1,000
+        L each.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - purchases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BulkOrderResult'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /purchases/defaults:
+    get:
+      operationId: purchases_defaults_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - purchases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BuyerDefaults'
           description: ''
         default:
           content:
@@ -2664,6 +2796,69 @@ components:
           pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       required:
       - month
+    BankAccount:
+      type: object
+      properties:
+        bankName:
+          type: string
+        accountName:
+          type: string
+        accountNumber:
+          type: string
+        branch:
+          type: string
+          nullable: true
+        swiftCode:
+          type: string
+          nullable: true
+      required:
+      - accountName
+      - accountNumber
+      - bankName
+      - branch
+      - swiftCode
+    BankDeposit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        bankReference:
+          type: string
+          maxLength: 64
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - bankReference
+      - createdAt
+      - id
+    BankTransfer:
+      type: object
+      properties:
+        account:
+          allOf:
+          - $ref: '#/components/schemas/BankAccount'
+          nullable: true
+          description: Null if Zadza takes no transfers.
+        reference:
+          type: string
+          description: What the user quotes on a transfer.
+        recentDeposits:
+          type: array
+          items:
+            $ref: '#/components/schemas/BankDeposit'
+      required:
+      - account
+      - recentDeposits
+      - reference
     Batch:
       type: object
       properties:
@@ -2793,6 +2988,69 @@ components:
       - id
       - litres
       - type
+    BulkOrderRequest:
+      type: object
+      description: What the buyer was shown before they confirmed.
+      properties:
+        expectedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The total, including credit.
+        expectedCreditAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        acceptUnconfirmed:
+          type: boolean
+          default: false
+          description: Order although an earlier payment can still go through.
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: integer
+          maximum: 50000
+          minimum: 5
+      required:
+      - grade
+      - litres
+    BulkOrderResult:
+      type: object
+      properties:
+        purchases:
+          type: array
+          items:
+            $ref: '#/components/schemas/Purchase'
+      required:
+      - purchases
+    BuyerDefaults:
+      type: object
+      properties:
+        limits:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradeLimit'
+        lastPurchase:
+          allOf:
+          - $ref: '#/components/schemas/LastPurchase'
+          nullable: true
+        preferredMethod:
+          allOf:
+          - $ref: '#/components/schemas/PreferredMethod'
+          nullable: true
+      required:
+      - lastPurchase
+      - limits
+      - preferredMethod
     CodeSent:
       type: object
       properties:
@@ -2800,6 +3058,23 @@ components:
           type: integer
       required:
       - resendAfterSeconds
+    ConfirmationRequest:
+      type: object
+      description: What the buyer was shown before they confirmed.
+      properties:
+        expectedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The total, including credit.
+        expectedCreditAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        acceptUnconfirmed:
+          type: boolean
+          default: false
+          description: Order although an earlier payment can still go through.
     Debt:
       type: object
       properties:
@@ -3056,6 +3331,26 @@ components:
       - driverCount
       - leftLitres
       - recipientCount
+    GradeLimit:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        availableLitres:
+          type: integer
+          description: The most that can be ordered now.
+      required:
+      - availableLitres
+      - grade
     IdentityTicketRequest:
       type: object
       properties:
@@ -3065,6 +3360,25 @@ components:
           maxLength: 64
       required:
       - identityTicket
+    LastPurchase:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: integer
+      required:
+      - grade
+      - litres
     LinkAttendantRequest:
       type: object
       properties:
@@ -3181,6 +3495,7 @@ components:
       properties:
         type:
           enum:
+          - sending
           - wait
           - approve_prompt
           - pay_code
@@ -3188,12 +3503,13 @@ components:
           - open_card_form
           type: string
           description: |-
+            * `sending` - sending
             * `wait` - wait
             * `approve_prompt` - approve_prompt
             * `pay_code` - pay_code
             * `enter_otp` - enter_otp
             * `open_card_form` - open_card_form
-          x-spec-enum-id: 63ac7d03ad930135
+          x-spec-enum-id: 6388b7f2d01ad856
         code:
           type: string
           nullable: true
@@ -3243,10 +3559,14 @@ components:
           x-spec-enum-id: 765e89ed9ab5b84e
         isPaused:
           type: boolean
+        isFailing:
+          type: boolean
+          description: Paused until the provider answers again.
         canBeSaved:
           type: boolean
       required:
       - canBeSaved
+      - isFailing
       - isPaused
       - method
     OfferedMethodPage:
@@ -3282,7 +3602,21 @@ components:
       - publicKeys
     OrderRequest:
       type: object
+      description: What the buyer was shown before they confirmed.
       properties:
+        expectedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: The total, including credit.
+        expectedCreditAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        acceptUnconfirmed:
+          type: boolean
+          default: false
+          description: Order although an earlier payment can still go through.
         grade:
           enum:
           - diesel
@@ -3324,15 +3658,6 @@ components:
           type: boolean
         useCredit:
           type: boolean
-        expectedAmount:
-          type: string
-          format: decimal
-          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
-          description: The total, including credit.
-        expectedCreditAmount:
-          type: string
-          format: decimal
-          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
       required:
       - grade
       - litres
@@ -3506,6 +3831,44 @@ components:
           description: A WebAuthn AuthenticationResponseJSON.
       required:
       - credential
+    PastPrice:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+        effectiveFrom:
+          type: string
+          format: date-time
+      required:
+      - effectiveFrom
+      - grade
+      - pricePerLitre
+    PastPricePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PastPrice'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     PatchedPasskeyLabelRequest:
       type: object
       properties:
@@ -3533,6 +3896,33 @@ components:
             * `sn` - Shona
             * `nd` - Ndebele
           x-spec-enum-id: 68da6c7b011b4e46
+    PreferredMethod:
+      type: object
+      properties:
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          - card
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+            * `card` - Bank card
+          x-spec-enum-id: 765e89ed9ab5b84e
+        walletPhone:
+          type: string
+          nullable: true
+        savedCardId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - method
+      - savedCardId
+      - walletPhone
     Price:
       type: object
       properties:
@@ -3766,6 +4156,7 @@ components:
           - provider_unavailable
           - amount_mismatch
           - currency_mismatch
+          - not_approved
           - null
           type: string
           description: |-
@@ -3780,12 +4171,16 @@ components:
             * `provider_unavailable` - provider_unavailable
             * `amount_mismatch` - amount_mismatch
             * `currency_mismatch` - currency_mismatch
-          x-spec-enum-id: a1a3805466e5807c
+            * `not_approved` - not_approved
+          x-spec-enum-id: 827a0a7e650708a1
           nullable: true
         failureReason:
           type: string
           nullable: true
           readOnly: true
+        providerReason:
+          type: string
+          nullable: true
         nextAction:
           allOf:
           - $ref: '#/components/schemas/NextAction'
@@ -3827,6 +4222,7 @@ components:
       - paidAt
       - passId
       - pricePerLitre
+      - providerReason
       - providerRef
       - reference
       - status
@@ -4105,12 +4501,6 @@ components:
         next:
           type: string
           nullable: true
-    RetryRequest:
-      type: object
-      properties:
-        acceptUnconfirmed:
-          type: boolean
-          default: false
     Revocation:
       type: object
       properties:

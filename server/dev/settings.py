@@ -61,6 +61,13 @@ PAYMENT_PROVIDERS = {
     method: {**options, "query_interval_seconds": 1}
     for method, options in build_payment_providers(FAKE_SERVICES_URL).items()
 }
+DEPOSIT_ACCOUNT = {
+    "bank_name": "Example Bank",
+    "account_name": "Zadza (Private) Limited",
+    "account_number": "0012345678901",
+    "branch": "Samora Machel Avenue",
+    "swift_code": "EXMPZWHA",
+}
 
 SIGN_IN_PROVIDERS = build_sign_in_providers(FAKE_SERVICES_URL)
 # Browsers allow WebAuthn without TLS only on localhost. A phone needs an HTTPS PUBLIC_URL.

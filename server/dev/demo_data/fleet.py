@@ -7,6 +7,7 @@ from zadza.accounts.models import User
 from zadza.fleets.batches import BatchRow, send_batch
 from zadza.fleets.models import BatchKind
 from zadza.fleets.recipients import create_recipient
+from zadza.purchases.models import PurchaseLimit
 from zadza.redemptions.online import redeem_online
 
 FLEET_OWNER_PHONE = "+263771000003"
@@ -22,6 +23,9 @@ DRIVERS = [
 
 def create_fleet() -> None:
     owner = User.objects.create(phone=FLEET_OWNER_PHONE, display_name="Rudo Marufu")
+    PurchaseLimit.objects.create(
+        user=owner, max_held_litres=20_000, max_daily_litres=10_000, max_pre_rise_litres=2000
+    )
     attendant = User.objects.get(phone=ATTENDANT_PHONE)
     grant_pass(owner, grade="diesel", litres=400)
     recipients = [

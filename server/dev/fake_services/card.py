@@ -15,6 +15,7 @@ from dev.fake_services.wallets import Charge, Outcome
 
 APPROVING_CARD = "4111111111111111"
 DECLINING_CARD = "4000000000000002"
+FLAGGED_CARD = "4000000000000010"
 
 WIDGET_SCRIPT = Path(__file__).with_name("card_widget.js").read_text()
 RESULTS = {
@@ -22,6 +23,7 @@ RESULTS = {
     Outcome.APPROVED: {"code": "000.100.112", "description": "Request successfully processed"},
     Outcome.DECLINED: {"code": "800.100.203", "description": "insufficient funds"},
 }
+FLAGGED_RESULT = {"code": "000.400.000", "description": "please review manually"}
 UNAUTHORIZED = build_json({"result": {"code": "800.900.300"}}, HTTPStatus.UNAUTHORIZED)
 
 
@@ -115,9 +117,10 @@ class FakeCardGateway:
 
     def build_attempt(self, checkout_id: str) -> dict[str, Any]:
         checkout, charge = self.checkouts[checkout_id], self.charges[checkout_id]
+        is_flagged = checkout.last_digits == FLAGGED_CARD[-4:]
         return {
             "id": charge.provider_ref,
-            "result": RESULTS[charge.get_outcome()],
+            "result": FLAGGED_RESULT if is_flagged else RESULTS[charge.get_outcome()],
             "paymentType": "DB",
             "paymentBrand": "VISA",
             "amount": f"{charge.amount:.2f}",

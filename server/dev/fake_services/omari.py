@@ -11,6 +11,7 @@ from dev.fake_services.http import Request, Response, Route, build_json
 from dev.fake_services.wallets import Charge, Outcome
 
 RESPONSE_CODES = {Outcome.PENDING: "009", Outcome.APPROVED: "000", Outcome.DECLINED: "051"}
+MESSAGES = {"051": "Insufficient funds", "055": "Invalid OTP"}
 
 
 class FakeOmari:
@@ -77,4 +78,7 @@ def _is_authenticated(request: Request) -> bool:
 
 
 def _build_response(code: str, http_status: int = HTTPStatus.OK, **fields: Any) -> Response:
-    return build_json({"error": code != "000", "responseCode": code, **fields}, http_status)
+    return build_json(
+        {"error": code != "000", "responseCode": code, "message": MESSAGES.get(code), **fields},
+        http_status,
+    )

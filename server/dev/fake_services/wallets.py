@@ -13,8 +13,8 @@ HANGING_WALLET = "+263770000003"
 LATE_WALLET = "+263770000004"
 
 ANSWER_DELAY_SECONDS = 2
-# Ten seconds after the purchase expires.
-LATE_DELAY_SECONDS = 10 * 60 + 10
+# After the first query that follows the purchase's deadline.
+LATE_DELAY_SECONDS = 11 * 60
 
 
 class Outcome(Enum):

@@ -28,7 +28,8 @@ from zadza.passes.expiry import expire_due_passes
 from zadza.passes.models import Debt, FuelPass
 from zadza.passes.sales import refund_pass
 from zadza.passes.split_merge import merge_passes, split_pass
-from zadza.purchases.models import Purchase
+from zadza.purchases.deposits.services import confirm_deposit, reverse_deposit
+from zadza.purchases.models import BankDeposit, Purchase
 from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
 from zadza.purchases.reconciliation.closing import expire_due_purchases
@@ -50,6 +51,8 @@ from zadza.transfers.sending import send_fuel
 
 OPERATIONS = [
     "buy",
+    "deposit",
+    "reverse_deposit",
     "answer_purchase",
     "answer_purchase",
     "redeem",
@@ -150,8 +153,23 @@ class WalletMachine(RuleBasedStateMachine):
             method="ecocash",
             wallet_phone=user.phone,
             use_credit=self.random.random() < 0.7,
+            accept_unconfirmed=True,
         )
         create_purchase(user_id=user.id, order=order)
+
+    def deposit(self):
+        deposit = BankDeposit(
+            user=self.random.choice(self.users),
+            amount=self.random.randint(1, 80),
+            bank_reference=f"FT{self.random.randint(1, 5)}",
+            received_on=timezone.localdate(),
+        )
+        self.dollars_received += confirm_deposit(deposit).amount
+
+    def reverse_deposit(self):
+        deposit = self.choose_row(BankDeposit.objects.all())
+        reverse_deposit(deposit)
+        self.dollars_received -= deposit.amount
 
     def answer_purchase(self):
         purchase = self.choose_row(Purchase.objects.filter(received_amount=None, fuel_pass=None))

@@ -4,7 +4,7 @@ from django.contrib import admin
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from zadza.audits.services import run_audit
 from zadza.back_office.presentation import build_list_url, build_record_url
-from zadza.purchases.models import PaymentMethodPause
+from zadza.purchases.models import BankDeposit, PaymentFee, PaymentMethodPause
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
 from zadza.stations.attendants import create_invite
@@ -82,6 +82,8 @@ def test_every_list_and_record_page_renders(administrator, statement, conflict, 
     run_operation(administrator, user, "suspend")
     SalesPause.objects.create(grade="diesel")
     PaymentMethodPause.objects.create(method="card")
+    PaymentFee.objects.create(method="card", percent=2)
+    BankDeposit.objects.create(user=user, amount=5, bank_reference="FT01", received_on="2027-01-04")
     run_audit()
 
     for model in admin.site._registry:

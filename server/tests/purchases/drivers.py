@@ -35,7 +35,13 @@ def run_commit_hooks():
 
 def build_order(**overrides):
     """20 L of Unleaded for 32.00. The wallet answers only when the test settles its charge."""
-    order = {"grade": "unleaded", "litres": 20, "method": "ecocash", "walletPhone": HANGING_WALLET}
+    order = {
+        "grade": "unleaded",
+        "litres": 20,
+        "method": "ecocash",
+        "walletPhone": HANGING_WALLET,
+        "acceptUnconfirmed": True,
+    }
     return {name: value for name, value in (order | overrides).items() if value is not None}
 
 
@@ -62,6 +68,9 @@ class Buyer:
 
     def retry(self, purchase, **body):
         return self.post(f"/purchases/{purchase.id}/retry", body)
+
+    def check(self, purchase):
+        return self.post(f"/purchases/{purchase.id}/check")
 
     def read_otp(self):
         return re.search(r"\d{6}", self.services.kannel.messages[-1]["text"]).group()

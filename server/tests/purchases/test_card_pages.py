@@ -54,7 +54,7 @@ def test_payment_in_review_is_not_shown_as_failed(buyer, purchase):
 
 def test_late_payment_is_shown_as_credit(buyer, purchase):
     return_url = buyer.submit_card(purchase)
-    buyer.advance_time(minutes=11)
+    buyer.advance_time(minutes=70)
 
     assert "Added to your credit" in buyer.open_page(return_url).text
 

@@ -1,9 +1,11 @@
 import runpy
 
 import pytest
+from django.core.checks import run_checks
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings import payments
+from zadza.purchases.deployment_checks import check_card_brands
 from zadza.purchases.providers.registry import get_provider
 
 URL_VARIABLES = {
@@ -56,3 +58,24 @@ def test_missing_credential_is_named_at_startup(monkeypatch):
 
     with pytest.raises(ImproperlyConfigured, match="OMARI_MERCHANT_KEY"):
         load_providers()
+
+
+@pytest.fixture
+def card_environment(monkeypatch):
+    for name in ["CARD_GATEWAY_URL", "CARD_ENTITY_ID", "CARD_ACCESS_TOKEN"]:
+        monkeypatch.setenv(name, "value")
+
+
+def test_default_card_brands_take_foreign_cards(card_environment, settings):
+    settings.PAYMENT_PROVIDERS = load_providers()
+
+    assert check_card_brands() == []
+
+
+def test_deploy_check_says_why_foreign_cards_cannot_pay(card_environment, monkeypatch, settings):
+    monkeypatch.setenv("CARD_BRANDS", "PRIVATE_LABEL")
+    settings.PAYMENT_PROVIDERS = load_providers()
+
+    messages = run_checks(include_deployment_checks=True)
+
+    assert "purchases.W001" in [message.id for message in messages]

@@ -55,7 +55,11 @@ def test_changed_price_is_refused_with_the_new_total(buyer):
     response = buyer.post("/purchases", build_order(expectedAmount="32.00"))
 
     assert get_error(response) == (409, "price_changed")
-    assert response.json()["details"] == {"amount": "34.00", "pricePerLitre": "1.7000"}
+    assert response.json()["details"] == {
+        "amount": "34.00",
+        "creditAmount": "0.00",
+        "pricePerLitre": "1.7000",
+    }
 
 
 @pytest.mark.parametrize("litres", [5, 1000, "20", "20.0", " 20 L"])
@@ -120,9 +124,9 @@ def test_another_user_cannot_read_a_purchase(buyer):
     assert create_client(UserFactory()).get(f"/purchases/{buyer.order().id}").status_code == 404
 
 
-def test_pending_list_has_only_purchases_that_can_still_be_paid(buyer):
+def test_pending_list_omits_an_overdue_purchase_before_the_job_expires_it(buyer):
     buyer.order()
-    buyer.advance_time(minutes=10)
+    buyer.advance_time(minutes=70)
     recent_purchase = buyer.order()
 
     results = buyer.client.get("/purchases/pending").json()["results"]
@@ -217,6 +221,7 @@ class TestCredit:
         response = buyer.post("/purchases", build_order(useCredit=True, expectedCreditAmount="5"))
 
         assert get_error(response) == (409, "credit_changed")
+        assert response.json()["details"]["creditAmount"] == "2.00"
 
     @transactional
     def test_two_concurrent_purchases_cannot_spend_the_same_credit(self, buyer):

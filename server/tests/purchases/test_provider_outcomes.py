@@ -2,14 +2,19 @@
 
 import logging
 from decimal import Decimal
+from unittest.mock import Mock
 
+import httpx
 import pytest
+from django.utils import timezone
 
 from dev.fake_services import credentials
 from dev.fake_services.http import Response, build_json
 from dev.fake_services.wallets import HANGING_WALLET
 from tests.purchases.drivers import METHODS, QUERY_PATHS, START_PATHS
 from tests.sms import list_sms
+from zadza.purchases.providers.http import get_client
+from zadza.stations.models import Price
 
 SERVER_ERROR = Response("Bad gateway", 502)
 FIREWALL_PAGE = Response("<html>Request rejected</html>", 200, "text/html")
@@ -60,10 +65,10 @@ def test_decline_fails_with_a_sentence_and_no_pass(buyer, method):
 def test_no_answer_expires_after_10_minutes(buyer, method):
     purchase = buyer.start_charge(method)
 
-    buyer.run_jobs_after(seconds=599)
+    buyer.run_jobs_after(seconds=570)
     assert buyer.fetch(purchase)["status"] == "pending"
 
-    buyer.run_jobs_after(seconds=1)
+    buyer.run_jobs_after(seconds=30)
     assert buyer.fetch(purchase)["status"] == "expired"
 
 
@@ -172,3 +177,53 @@ def test_logs_hold_no_pin_key_code_or_number(buyer, method, caplog):
     secrets += [buyer.read_otp()] if method == "omari" else []
     assert "HTTP 500" in caplog.text
     assert [secret for secret in secrets if secret in caplog.text] == []
+
+
+def test_decline_keeps_the_providers_own_reason(buyer, method):
+    purchase = buyer.start_charge(method)
+    buyer.decline(purchase)
+
+    buyer.run_jobs_after(seconds=30)
+
+    expected_reasons = {
+        "ecocash": "Insufficient balance",
+        "innbucks": "Timed Out",
+        "omari": "Insufficient funds",
+        "card": "insufficient funds",
+    }
+    assert buyer.fetch(purchase)["providerReason"] == expected_reasons[method]
+
+
+def test_unacknowledged_request_is_shown_as_sending(buyer, method):
+    buyer.provider_server.replace_response(START_PATHS[method], SERVER_ERROR)
+
+    next_action = buyer.fetch(buyer.order(method))["nextAction"]
+
+    # O'Mari may have sent its code, so the buyer can still enter one.
+    assert next_action["type"] == ("enter_otp" if method == "omari" else "sending")
+
+
+@pytest.mark.parametrize("status", [401, 403])
+def test_rejected_credentials_fail_at_once(buyer, method, status):
+    buyer.provider_server.replace_response(START_PATHS[method], Response("", status))
+
+    assert buyer.fetch(buyer.order(method))["failureCode"] == "provider_unavailable"
+
+
+@pytest.mark.parametrize("error_class", [httpx.ConnectTimeout, httpx.PoolTimeout])
+def test_timeout_before_sending_fails_at_once(buyer, method, error_class, monkeypatch):
+    monkeypatch.setattr(get_client(), "request", Mock(side_effect=error_class("")))
+
+    assert buyer.fetch(buyer.order(method))["failureCode"] == "provider_unavailable"
+
+
+def test_payment_with_20_seconds_left_buys_the_pass_at_the_orders_price(buyer, method):
+    purchase = buyer.start_charge(method)
+    buyer.run_jobs_after(minutes=9, seconds=39)
+    buyer.approve(purchase)
+    Price.objects.create(grade="unleaded", price_per_litre="2.00", effective_from=timezone.now())
+
+    buyer.run_jobs_after(seconds=31)
+
+    body = buyer.fetch(purchase)
+    assert (body["status"], body["amount"]) == ("paid", "32.00")

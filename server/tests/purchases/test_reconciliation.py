@@ -26,7 +26,7 @@ def order_without_task(buyer):
 @pytest.mark.parametrize(
     ("wallet", "expected_status"), [(APPROVING_WALLET, "paid"), (DECLINING_WALLET, "failed")]
 )
-def test_test_wallet_settles_by_itself(buyer, wallet, expected_status):
+def test_demo_wallet_settles_by_itself(buyer, wallet, expected_status):
     purchase = buyer.order(walletPhone=wallet)
 
     buyer.run_jobs_after(seconds=3)
@@ -34,10 +34,11 @@ def test_test_wallet_settles_by_itself(buyer, wallet, expected_status):
     assert reload_instance(purchase).status == expected_status
 
 
-def test_late_test_wallet_pays_after_expiry(buyer):
+def test_late_demo_wallet_pays_after_expiry(buyer):
     buyer.order(walletPhone=LATE_WALLET)
 
-    buyer.run_jobs_after(minutes=11)
+    buyer.run_jobs_after(minutes=10)
+    buyer.run_jobs_after(minutes=2)
 
     assert buyer.get_holdings() == (0, "32.00")
 
@@ -78,16 +79,6 @@ def test_innbucks_code_is_queried_every_30_seconds_however_often_the_app_polls(b
     assert buyer.count_requests(QUERY_PATHS["innbucks"]) == 2
 
 
-def test_queries_stay_within_the_provider_limit_per_minute(buyer, settings):
-    settings.PAYMENT_PROVIDERS["ecocash"]["max_queries_per_minute"] = 2
-    for _ in range(3):
-        buyer.order()
-
-    buyer.run_jobs_after(seconds=3)
-
-    assert buyer.count_requests(QUERY_PATHS["ecocash"]) == 2
-
-
 def test_expiry_is_enforced_on_reading_without_the_job(buyer):
     purchase = buyer.order()
 
@@ -98,7 +89,7 @@ def test_expiry_is_enforced_on_reading_without_the_job(buyer):
 
 def test_expiry_is_enforced_on_payment_without_the_job(buyer):
     purchase = buyer.order()
-    buyer.advance_time(minutes=10)
+    buyer.advance_time(minutes=70)
 
     apply_result(purchase, PAID_RESULT)
 
@@ -124,8 +115,8 @@ def test_queries_stop_48_hours_after_expiry(buyer):
     assert buyer.count_requests(QUERY_PATHS["ecocash"]) == 1
 
 
-def test_payment_after_a_decline_goes_to_credit(buyer):
-    purchase = buyer.order()
+def test_card_payment_after_a_decline_goes_to_credit(buyer):
+    purchase = buyer.order("card")
     buyer.decline(purchase)
     buyer.run_jobs_after(seconds=30)
     buyer.approve(purchase)
@@ -139,7 +130,8 @@ def test_late_payment_and_reserved_credit_both_return(buyer):
     grant_credit(buyer.user, Decimal("4.80"))
     buyer.order(walletPhone=LATE_WALLET, useCredit=True)
 
-    buyer.run_jobs_after(minutes=11)
+    buyer.run_jobs_after(minutes=10)
+    buyer.run_jobs_after(minutes=2)
 
     assert buyer.get_holdings() == (0, "32.00")
 
@@ -191,7 +183,7 @@ class TestRaces:
         grant_credit(buyer.user, Decimal(5))
         purchase = buyer.order(useCredit=True)
         result = PaymentResult(PaymentState.PAID, amount=Decimal(27), currency="USD")
-        buyer.advance_time(minutes=10)
+        buyer.advance_time(minutes=70)
 
         run_concurrently(
             partial(apply_result, purchase, result), expire_due_purchases, expire_due_purchases

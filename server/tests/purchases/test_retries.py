@@ -6,6 +6,7 @@ from django.utils import timezone
 from dev.fake_services.http import Response
 from dev.fixtures import grant_credit
 from tests.helpers import get_error
+from tests.purchases.drivers import build_order
 from zadza.stations.models import Price
 
 
@@ -56,7 +57,7 @@ def test_retry_proceeds_once_the_warning_is_accepted(buyer, expired_purchase):
     assert buyer.retry(expired_purchase, acceptUnconfirmed=True).status_code == 201
 
 
-def test_unanswered_query_does_not_put_a_decline_in_doubt(buyer, declined_purchase):
+def test_unanswered_query_does_not_overwrite_a_decline(buyer, declined_purchase):
     buyer.provider_server.replace_response("/transactions/amount/", Response("", 500))
 
     assert buyer.retry(declined_purchase).status_code == 201
@@ -66,6 +67,41 @@ def test_retry_never_charges_a_new_price(buyer, declined_purchase):
     Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=timezone.now())
 
     assert get_error(buyer.retry(declined_purchase)) == (409, "price_changed")
+
+
+def test_retry_charges_a_new_total_that_the_buyer_confirmed(buyer, declined_purchase):
+    Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=timezone.now())
+
+    assert buyer.retry(declined_purchase, expectedAmount="34.00").json()["amount"] == "34.00"
+
+
+class TestNewOrder:
+    def post_order(self, buyer):
+        return buyer.post("/purchases", build_order(method="innbucks", acceptUnconfirmed=None))
+
+    def test_warns_of_a_pending_payment(self, buyer):
+        purchase = buyer.order()
+
+        response = self.post_order(buyer)
+
+        assert get_error(response) == (409, "earlier_payment_unconfirmed")
+        assert response.json()["details"] == {"purchaseId": str(purchase.id), "isPending": True}
+
+    def test_warns_of_an_expired_prompt(self, buyer, expired_purchase):
+        assert get_error(self.post_order(buyer)) == (409, "earlier_payment_unconfirmed")
+
+    def test_warns_of_a_cancelled_prompt(self, buyer):
+        buyer.post(f"/purchases/{buyer.order().id}/cancel")
+
+        assert get_error(self.post_order(buyer)) == (409, "earlier_payment_unconfirmed")
+
+    def test_does_not_warn_after_a_decline(self, buyer, declined_purchase):
+        assert self.post_order(buyer).status_code == 201
+
+    def test_does_not_warn_after_30_minutes(self, buyer, expired_purchase):
+        buyer.advance_time(minutes=20)
+
+        assert self.post_order(buyer).status_code == 201
 
 
 def test_pending_purchase_cannot_be_retried(buyer):

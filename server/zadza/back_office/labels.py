@@ -29,6 +29,7 @@ ENTRY_KIND_LABELS: dict[str, str] = {
     EntryKind.CREDIT_RESERVATION: "Credit used",
     EntryKind.CREDIT_RELEASE: "Credit returned",
     EntryKind.LATE_PAYMENT: "Payment credited",
+    EntryKind.BANK_DEPOSIT: "Bank deposit",
     EntryKind.CREDIT_FORFEIT: "Credit forfeited",
     EntryKind.BANK_DEPOSIT: "Bank transfer",
     EntryKind.CHARGEBACK: "Chargeback",

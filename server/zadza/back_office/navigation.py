@@ -9,7 +9,13 @@ from zadza.back_office.models import Customer, Operator, StationTerms
 from zadza.back_office.presentation import build_list_url
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import Debt, FuelPass
-from zadza.purchases.models import PaymentMethodPause, Purchase
+from zadza.purchases.models import (
+    BankDeposit,
+    PaymentFee,
+    PaymentMethodPause,
+    Purchase,
+    PurchaseLimit,
+)
 from zadza.redemptions.models import Redemption
 from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price, SalesPause, Station
@@ -20,6 +26,7 @@ SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
         ("Customers", "person", Customer),
         ("Passes", "wallet", FuelPass),
         ("Purchases", "shopping_bag", Purchase),
+        ("Bank deposits", "account_balance", BankDeposit),
         ("Fills", "water_drop", Redemption),
         ("Debts", "hourglass", Debt),
     ],
@@ -27,6 +34,8 @@ SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
         ("Stations", "local_gas_station", Station),
         ("Station terms", "handshake", StationTerms),
         ("Prices", "sell", Price),
+        ("Buying limits", "speed", PurchaseLimit),
+        ("Payment fees", "percent", PaymentFee),
         ("Paused grades", "pause_circle", SalesPause),
         ("Paused payments", "credit_card_off", PaymentMethodPause),
     ],

@@ -3,21 +3,30 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 from django.db import models
-from django.db.models import F, Q
+from django.db.models import ExpressionWrapper, F, Q
+from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
+from zadza.common.crockford import generate_code
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
 from zadza.passes.models import FuelPass
-from zadza.purchases.providers.base import REFERENCE_PREFIX
+from zadza.purchases.providers.base import REFERENCE_PREFIX, UNPAID_STATES, PaymentState
 
 PAYMENT_WINDOW = timedelta(minutes=10)
+# How long after its deadline a purchase waits for the provider's answer before it expires.
+DECISION_TIMEOUT = timedelta(hours=1)
+DEPOSIT_REFERENCE_LENGTH = 8
 
 
 def generate_reference() -> str:
     # No leading zero: EcoCash receives the digits as its correlator and may treat them as a number.
     return f"{REFERENCE_PREFIX}{10**11 + secrets.randbelow(9 * 10**11)}"
+
+
+def generate_deposit_code() -> str:
+    return generate_code(DEPOSIT_REFERENCE_LENGTH)
 
 
 class PaymentMethod(models.TextChoices):
@@ -47,6 +56,88 @@ class PaymentMethodPause(models.Model):
         return f"{self.get_method_display()} is paused"
 
 
+class PaymentFee(models.Model):
+    """What a provider charges Zadza. A method without a row has no fee."""
+
+    method = models.CharField(max_length=8, choices=PaymentMethod, unique=True)
+    percent = models.DecimalField(max_digits=4, decimal_places=2)
+
+    def __str__(self) -> str:
+        return f"{self.get_method_display()} fee"
+
+
+class ProviderStatus(models.Model):
+    """The query budget and circuit breaker of one method, shared by every process."""
+
+    method = models.CharField(max_length=8, choices=PaymentMethod, primary_key=True)
+    window_started_at = models.DateTimeField(default=timezone.now)
+    query_count = models.PositiveIntegerField(default=0)
+    consecutive_failure_count = models.PositiveIntegerField(default=0)
+    last_failed_reference = models.CharField(max_length=16, blank=True)
+    paused_until = models.DateTimeField(null=True)
+    next_probe_at = models.DateTimeField(null=True)
+
+    def __str__(self) -> str:
+        return f"{self.get_method_display()} status"
+
+
+class PurchaseLimit(models.Model):
+    """The row without a user applies to everyone. A user's row can only raise its values."""
+
+    user = models.OneToOneField(User, models.CASCADE, null=True, related_name="+")
+    max_held_litres = models.PositiveIntegerField(default=2000)
+    max_daily_litres = models.PositiveIntegerField(default=2000)
+    max_pre_rise_litres = models.PositiveIntegerField(default=200)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                ExpressionWrapper(Q(user__isnull=True), models.BooleanField()),
+                condition=Q(user__isnull=True),
+                name="one_default_purchase_limit",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"Buying limits for {self.user or 'everyone'}"
+
+
+class DepositReference(models.Model):
+    """The code that a user quotes on a bank transfer."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    code = models.CharField(
+        max_length=DEPOSIT_REFERENCE_LENGTH, unique=True, default=generate_deposit_code
+    )
+
+    def __str__(self) -> str:
+        return f"{self.code[:4]}-{self.code[4:]}"
+
+
+class BankDeposit(BaseModel):
+    """A bank transfer that Finance found on the bank statement and added to a user's credit."""
+
+    user = models.ForeignKey(User, models.PROTECT, related_name="bank_deposits")
+    amount = models.DecimalField(max_digits=12, decimal_places=2)
+    # The bank's id of the transaction, in upper-case letters and digits.
+    bank_reference = models.CharField(max_length=64)
+    received_on = models.DateField()
+    reversed_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                fields=["bank_reference"],
+                condition=Q(reversed_at__isnull=True),
+                name="deposit_is_confirmed_once",
+            ),
+            models.CheckConstraint(condition=Q(amount__gt=0), name="deposit_is_positive"),
+        ]
+
+    def __str__(self) -> str:
+        return f"Deposit {self.bank_reference}"
+
+
 class SavedPaymentMethod(BaseModel):
     """A wallet number, or the gateway's token for a card."""
 
@@ -57,6 +148,7 @@ class SavedPaymentMethod(BaseModel):
     card_brand = models.CharField(max_length=32, blank=True)
     card_last_digits = models.CharField(max_length=4, blank=True)
     is_default = models.BooleanField(default=False)
+    made_default_at = models.DateTimeField(null=True)
 
     class Meta:
         constraints = [
@@ -85,15 +177,26 @@ class Purchase(BaseModel):
     currency = models.CharField(max_length=3, default="USD")
     retry_of = models.OneToOneField("self", models.PROTECT, null=True, related_name="+")
 
+    # The saved person for whom the pass was bought, as they were at order time.
+    recipient_id = models.UUIDField(null=True)
+    recipient_name = models.CharField(max_length=80, blank=True)
+    delivery_method = models.CharField(max_length=8, blank=True)
+    # Null if the pass has not been sent. A paid purchase then left it with the buyer.
+    delivery_batch_id = models.UUIDField(null=True)
+
     # Empty when credit covers the whole amount.
     method = models.CharField(max_length=8, choices=PaymentMethod, blank=True)
     wallet_phone = models.CharField(max_length=16, blank=True)
     saved_card = models.ForeignKey(SavedPaymentMethod, models.SET_NULL, null=True, related_name="+")
     save_method = models.BooleanField(default=False)
+    # The method's fee at order time, as a fraction of what the provider collects.
+    fee_rate = models.DecimalField(max_digits=5, decimal_places=4, default=ZERO)
 
     status = models.CharField(max_length=8, choices=PurchaseStatus, default=PurchaseStatus.PENDING)
     # A `FailureCode`, when the status is failed.
     failure_code = models.CharField(max_length=24, blank=True)
+    # The provider's own words for a decline.
+    provider_reason = models.CharField(max_length=160, blank=True)
     paid_at = models.DateTimeField(null=True)
     fuel_pass = models.OneToOneField(FuelPass, models.PROTECT, null=True, related_name="purchase")
 
@@ -109,10 +212,14 @@ class Purchase(BaseModel):
     queried_at = models.DateTimeField(null=True)
     # Null when the provider has nothing more to tell us.
     next_check_at = models.DateTimeField(null=True)
+    # Set by a callback or by the buyer, and cleared by the next query.
+    is_query_requested = models.BooleanField(default=False)
 
     # What the provider collected. It is set once, and became the pass, credit or a review.
     received_amount = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     received_currency = models.CharField(max_length=3, blank=True)
+    received_at = models.DateTimeField(null=True)
+    fee_amount = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
     credited_amount = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
     needs_review = models.BooleanField(default=False)
 
@@ -143,6 +250,9 @@ class Purchase(BaseModel):
             ),
             models.Index(fields=["paid_at"], name="purchases_by_payment_time"),
             models.Index(fields=["provider_ref"], name="purchases_by_provider_ref"),
+            models.Index(fields=["wallet_phone"], name="purchases_by_wallet_phone"),
+            models.Index(fields=["received_at"], name="purchases_by_receipt_time"),
+            models.Index(fields=["user", "-created_at"], name="purchases_by_user"),
         ]
 
     def __str__(self) -> str:
@@ -160,3 +270,27 @@ class Purchase(BaseModel):
     @property
     def is_pending(self) -> bool:
         return self.status == PurchaseStatus.PENDING
+
+    @property
+    def is_past_deadline(self) -> bool:
+        return self.expires_at <= timezone.now()
+
+    @property
+    def is_payment_received(self) -> bool:
+        return self.provider_state == PaymentState.PAID
+
+    @property
+    def is_chargeable(self) -> bool:
+        """True if the payment reached a step at which the provider can take the money."""
+        match self.method:
+            case PaymentMethod.ECOCASH:
+                return self.started_at is not None
+            case PaymentMethod.OMARI:
+                return self.submitted_at is not None
+        return bool(self.provider_session)
+
+    @property
+    def can_still_be_paid(self) -> bool:
+        if self.status == PurchaseStatus.PAID or self.is_payment_received:
+            return False
+        return self.is_pending or (self.is_chargeable and self.provider_state not in UNPAID_STATES)

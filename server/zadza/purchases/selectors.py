@@ -1,11 +1,12 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from zadza.common.errors import NotFoundError
 from zadza.purchases.models import (
+    DECISION_TIMEOUT,
     PAYMENT_WINDOW,
     PaymentMethod,
     PaymentMethodPause,
@@ -14,21 +15,25 @@ from zadza.purchases.models import (
     SavedPaymentMethod,
 )
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
+from zadza.purchases.reconciliation.circuit_breaker import list_failing_methods
 
 
 @dataclass(frozen=True)
 class OfferedMethod:
     method: str
     is_paused: bool
+    is_failing: bool
     can_be_saved: bool
 
 
 def list_offered_methods() -> list[OfferedMethod]:
     paused_methods = set(PaymentMethodPause.objects.values_list("method", flat=True))
+    failing_methods = list_failing_methods()
     return [
         OfferedMethod(
             method=method,
-            is_paused=method in paused_methods,
+            is_paused=method in paused_methods or method in failing_methods,
+            is_failing=method in failing_methods,
             can_be_saved=method != PaymentMethod.CARD or get_card_provider().can_save_cards,
         )
         for method in list_configured_methods()
@@ -43,11 +48,14 @@ def get_owned_purchase(user_id: UUID, purchase_id: UUID) -> Purchase:
 
 
 def list_pending_purchases(user_id: UUID) -> QuerySet[Purchase]:
-    """Return the purchases that can still be paid, even if the expiry job is late."""
+    """Return the purchases without an outcome, even if the expiry job is late."""
+    opened_after = timezone.now() - PAYMENT_WINDOW
     return Purchase.objects.filter(
+        Q(created_at__gt=opened_after)
+        | Q(created_at__gt=opened_after - DECISION_TIMEOUT, started_at__isnull=False)
+        | Q(needs_review=True),
         user_id=user_id,
         status=PurchaseStatus.PENDING,
-        created_at__gt=timezone.now() - PAYMENT_WINDOW,
     )
 
 

@@ -1,13 +1,14 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
-from functools import cache
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
 from zadza.common.choices import Grade
 from zadza.common.errors import ConflictError
 from zadza.stations.models import Price, SalesPause
+
+PRICE_HISTORY_PERIOD = timedelta(days=183)
 
 
 def list_current_prices() -> list[Price]:
@@ -31,14 +32,31 @@ def get_sale_price(grade: str) -> Decimal:
 
 def find_price(grade: str, time: datetime) -> Decimal | None:
     """Return the price of `grade` in effect at `time`."""
-    return next(iter(_list_prices(grade).filter(effective_from__lte=time)[:1]), None)
+    prices = Price.objects.filter(grade=grade, effective_from__lte=time)
+    return prices.order_by("-effective_from").values_list("price_per_litre", flat=True).first()
 
 
-@cache
-def _list_prices(grade: str) -> QuerySet[Price, Decimal]:
-    """Cache the query, never its rows: building it is a noticeable part of a redemption."""
-    prices = Price.objects.filter(grade=grade).order_by("-effective_from")
-    return prices.values_list("price_per_litre", flat=True)
+def find_next_rise(grade: str, *, before: datetime) -> datetime | None:
+    """Return when a scheduled price first exceeds the current one, if that is by `before`."""
+    now = timezone.now()
+    rises = Price.objects.filter(
+        grade=grade,
+        effective_from__range=(now, before),
+        price_per_litre__gt=find_price(grade, now) or 0,
+    )
+    return rises.order_by("effective_from").values_list("effective_from", flat=True).first()
+
+
+def list_recent_prices() -> list[Price]:
+    """Return each price in effect during the last PRICE_HISTORY_PERIOD, oldest first."""
+    now = timezone.now()
+    earlier_replacements = Price.objects.filter(
+        grade=OuterRef("grade"),
+        effective_from__gt=OuterRef("effective_from"),
+        effective_from__lte=now - PRICE_HISTORY_PERIOD,
+    )
+    prices = Price.objects.filter(~Exists(earlier_replacements), effective_from__lte=now)
+    return list(prices.order_by("effective_from"))
 
 
 class PriceHistory:

@@ -36,6 +36,7 @@ def build_attempt(result_code, payment_type="DB"):
         ("200.300.404", "unknown"),
         ("800.120.100", "unknown"),
         ("900.100.300", "unknown"),
+        ("800.900.300", "unknown"),
         ("", "unknown"),
     ],
 )
@@ -63,6 +64,14 @@ def test_query_classifies_each_debit_attempt(
     provider_server.replace_response("/v1/query", build_json(body))
 
     assert provider.query_payment(payment).state == expected_state
+
+
+def test_query_reads_a_version_3_report(provider, provider_server, payment):
+    provider_server.replace_response(
+        "/query", build_json({"records": [build_attempt("000.000.000")]})
+    )
+
+    assert provider.query_payment(payment).state == "paid"
 
 
 def test_checkout_sends_the_amount_with_two_decimals(provider, provider_server, payment):

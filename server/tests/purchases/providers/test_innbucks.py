@@ -1,4 +1,5 @@
 from dataclasses import replace
+from decimal import Decimal
 
 import pytest
 
@@ -50,3 +51,11 @@ def test_status_is_read_even_from_an_http_400(
     provider_server.replace_response("/code/inquiry", build_json(body, 400))
 
     assert provider.query_payment(started_payment).state == expected_state
+
+
+def test_claimed_code_without_an_amount_falls_back_to_the_echoed_amount(
+    provider, provider_server, started_payment
+):
+    provider_server.replace_response("/code/inquiry", build_json({"status": "Claimed"}))
+
+    assert provider.query_payment(started_payment).amount == Decimal("30.40")

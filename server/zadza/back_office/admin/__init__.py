@@ -1,4 +1,5 @@
 from zadza.back_office.admin import (
+    bank_deposits,
     customers,
     debts,
     ledger,
@@ -6,7 +7,9 @@ from zadza.back_office.admin import (
     operators,
     passes,
     pauses,
+    payment_fees,
     prices,
+    purchase_limits,
     purchases,
     redemptions,
     statement_lines,
@@ -16,6 +19,7 @@ from zadza.back_office.admin import (
 )
 
 __all__ = [
+    "bank_deposits",
     "customers",
     "debts",
     "ledger",
@@ -23,7 +27,9 @@ __all__ = [
     "operators",
     "passes",
     "pauses",
+    "payment_fees",
     "prices",
+    "purchase_limits",
     "purchases",
     "redemptions",
     "statement_lines",

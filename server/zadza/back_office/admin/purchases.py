@@ -24,7 +24,7 @@ from zadza.back_office.presentation import (
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.reconciliation.checks import query_payment_status
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
-from zadza.purchases.reconciliation.unmatched_payments import resolve_review
+from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
 
 
 class ReviewForm(ReasonForm):
@@ -62,7 +62,7 @@ class PurchaseAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["user"]
     ordering = ["-created_at"]
-    actions_detail = ["check_payment", "close_review"]
+    actions_detail = ["check_payment", "issue_pass", "close_review"]
 
     def list_facts(self, purchase: Purchase) -> Facts:
         facts: Facts = {
@@ -79,7 +79,11 @@ class PurchaseAdmin(ReadOnlyAdmin):
             "Ordered": format_time(purchase.created_at),
         }
         if failure_reason := find_failure_reason(purchase):
-            facts["Failure"] = failure_reason.en
+            facts["Failure"] = failure_reason.english
+        if purchase.provider_reason:
+            facts["Provider’s reason"] = purchase.provider_reason
+        if purchase.fee_amount:
+            facts["Provider’s fee"] = format_amount(purchase.fee_amount)
         if purchase.received_amount is not None:
             facts["Provider collected"] = f"{purchase.received_currency} {purchase.received_amount}"
         if purchase.credited_amount:
@@ -95,12 +99,24 @@ class PurchaseAdmin(ReadOnlyAdmin):
         permission="purchases.view_purchase",
         explanation="Zadza asks the provider about this payment now. Nobody is charged twice.",
         form_class=OperationForm,
-        is_available=lambda purchase: purchase.is_pending or purchase.next_check_at is not None,
+        is_available=lambda purchase: purchase.is_chargeable and not purchase.is_payment_received,
     )
     def check_payment(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
         # No network call may happen inside the operation's transaction.
         transaction.on_commit(lambda: query_payment_status(purchase))
-        return "This is the latest status from the provider."
+        return "The query was requested. “Provider last asked” shows when it was sent."
+
+    @Operation(
+        title="Issue pass",
+        icon="verified",
+        permission="purchases.review_purchase",
+        explanation="The provider flagged this payment, or didn’t say how much it collected. "
+        "First check in its portal that the full amount arrived and is genuine.",
+        is_available=lambda purchase: purchase.needs_review and purchase.is_pending,
+    )
+    def issue_pass(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
+        approve_review(purchase)
+        return "The buyer has the pass, at the order’s price."
 
     @Operation(
         title="Close review",

@@ -1,12 +1,16 @@
 """The card form. The in-app browser has no session, so a signed token names the purchase."""
 
+from contextlib import suppress
+
 from django.conf import settings
 from django.core.signing import BadSignature, Signer
 from django.urls import reverse
 from django.utils import timezone
 
+from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
+from zadza.purchases.reconciliation.checks import request_query
 from zadza.purchases.reconciliation.closing import expire_if_overdue
 from zadza.purchases.reconciliation.provider_calls import call_provider
 from zadza.purchases.reconciliation.results import apply_result
@@ -38,7 +42,11 @@ def find_card_purchase(token: str) -> Purchase | None:
 
 def finish_checkout(purchase: Purchase) -> Purchase:
     """Read the result on the browser's first return: the gateway gives a success only once."""
-    unreturned = Purchase.objects.filter(id=purchase.id, submitted_at=None)
-    if not unreturned.update(submitted_at=timezone.now()):
-        return purchase
-    return apply_result(purchase, call_provider(purchase, get_card_provider().read_checkout))
+    with suppress(ServiceBusyError), limit_concurrent_calls(purchase.method):
+        unreturned = Purchase.objects.filter(id=purchase.id, submitted_at=None)
+        if unreturned.update(submitted_at=timezone.now()):
+            result = call_provider(purchase, get_card_provider().read_checkout)
+            purchase = apply_result(purchase, result)
+    if purchase.is_pending:
+        request_query(purchase)
+    return purchase

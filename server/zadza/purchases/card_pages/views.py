@@ -22,6 +22,7 @@ from zadza.purchases.card_pages.texts import (
     render_texts,
 )
 from zadza.purchases.models import Purchase
+from zadza.purchases.ordering.next_actions import ActionType, get_next_action
 from zadza.purchases.providers.registry import get_card_provider
 
 
@@ -29,7 +30,7 @@ from zadza.purchases.providers.registry import get_card_provider
 @require_GET
 def show_card_form(request: HttpRequest, token: str) -> HttpResponse:
     purchase = find_card_purchase(token)
-    if purchase is None or not purchase.is_pending or purchase.submitted_at:
+    if purchase is None or not _is_form_open(purchase):
         return _render_result(request, purchase)
     provider = get_card_provider()
     language = purchase.user.language
@@ -57,6 +58,11 @@ def receive_card_return(request: HttpRequest, token: str) -> HttpResponse:
     """The `resourcePath` parameter is untrusted, so the stored checkout id is read instead."""
     purchase = find_card_purchase(token)
     return _render_result(request, finish_checkout(purchase) if purchase else None)
+
+
+def _is_form_open(purchase: Purchase) -> bool:
+    next_action = get_next_action(purchase)
+    return next_action is not None and next_action.type == ActionType.OPEN_CARD_FORM
 
 
 def _render_result(request: HttpRequest, purchase: Purchase | None) -> HttpResponse:

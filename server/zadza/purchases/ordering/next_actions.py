@@ -5,9 +5,11 @@ from enum import StrEnum
 
 from zadza.purchases.card_pages.checkout import build_app_url, build_page_url
 from zadza.purchases.models import PaymentMethod, Purchase
+from zadza.purchases.providers.base import PaymentState
 
 
 class ActionType(StrEnum):
+    SENDING = "sending"
     WAIT = "wait"
     APPROVE_PROMPT = "approve_prompt"
     PAY_CODE = "pay_code"
@@ -29,10 +31,10 @@ def get_next_action(purchase: Purchase) -> NextAction | None:
     if not purchase.is_pending:
         return None
     session = purchase.provider_session
-    if purchase.started_at is None or purchase.submitted_at:
+    if purchase.submitted_at or purchase.needs_review or purchase.is_past_deadline:
         return NextAction(ActionType.WAIT)
     match purchase.method:
-        case PaymentMethod.ECOCASH:
+        case PaymentMethod.ECOCASH if purchase.provider_state == PaymentState.PENDING:
             return NextAction(ActionType.APPROVE_PROMPT)
         # Without a session too: the code may have been sent although the response was lost.
         case PaymentMethod.OMARI if purchase.provider_state:
@@ -52,4 +54,4 @@ def get_next_action(purchase: Purchase) -> NextAction | None:
                 url=build_page_url("card-form", purchase),
                 return_url=build_app_url(purchase),
             )
-    return NextAction(ActionType.WAIT)
+    return NextAction(ActionType.SENDING)

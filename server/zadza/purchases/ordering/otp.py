@@ -6,7 +6,8 @@ from django.db.models import F
 from django.utils import timezone
 
 from zadza.common.errors import ConflictError, DomainError, UnavailableError
-from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.common.service_calls import limit_concurrent_calls
+from zadza.purchases.models import PAYMENT_WINDOW, PaymentMethod, Purchase, PurchaseStatus
 from zadza.purchases.providers.base import FailureCode, PaymentState
 from zadza.purchases.providers.registry import get_omari_provider, list_configured_methods
 from zadza.purchases.reconciliation.closing import expire_if_overdue
@@ -21,6 +22,11 @@ def submit_otp(purchase: Purchase, otp: str) -> Purchase:
     is_omari = purchase.method == PaymentMethod.OMARI
     if not (is_omari and purchase.started_at and purchase.method in list_configured_methods()):
         raise ConflictError("payment_code_not_expected", "This payment doesn’t need a code.")
+    with limit_concurrent_calls(purchase.method):
+        return _debit_wallet(purchase, otp)
+
+
+def _debit_wallet(purchase: Purchase, otp: str) -> Purchase:
     is_claimed = _claim_submission(expire_if_overdue(purchase))
     purchase.refresh_from_db()
     if not is_claimed:
@@ -28,7 +34,7 @@ def submit_otp(purchase: Purchase, otp: str) -> Purchase:
 
     provider = get_omari_provider()
     result = call_provider(
-        purchase, partial(provider.submit_otp, otp=otp), if_unreachable=NOT_SENT_RESULT
+        purchase, partial(provider.submit_otp, otp=otp), if_not_processed=NOT_SENT_RESULT
     )
     if result is NOT_SENT_RESULT:
         _release_submission(purchase, attempt_count=purchase.otp_attempt_count - 1)
@@ -48,7 +54,10 @@ def submit_otp(purchase: Purchase, otp: str) -> Purchase:
 
 def _claim_submission(purchase: Purchase) -> bool:
     row_count = Purchase.objects.filter(
-        id=purchase.id, status=PurchaseStatus.PENDING, submitted_at=None
+        id=purchase.id,
+        status=PurchaseStatus.PENDING,
+        submitted_at=None,
+        created_at__gt=timezone.now() - PAYMENT_WINDOW,
     ).update(submitted_at=timezone.now(), otp_attempt_count=F("otp_attempt_count") + 1)
     return row_count == 1
 

@@ -12,22 +12,24 @@ from zadza.common.serializers import (
     PriceField,
     TimestampField,
 )
+from zadza.common.typed_text import normalize_digit_code
 from zadza.purchases.fields import EmptyAsNullChoiceField, EmptyAsNullField, WalletPhoneField
 from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.ordering.limits import MIN_ORDER_LITRES
 from zadza.purchases.ordering.next_actions import ActionType, get_next_action
-from zadza.purchases.ordering.orders import MAX_ORDER_LITRES, MIN_ORDER_LITRES
+from zadza.purchases.ordering.orders import MAX_BULK_ORDER_LITRES, MAX_ORDER_LITRES
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 
 
 class WholeLitresField(serializers.IntegerField):
-    def __init__(self) -> None:
+    def __init__(self, *, max_value: int) -> None:
         super().__init__(
             min_value=MIN_ORDER_LITRES,
-            max_value=MAX_ORDER_LITRES,
+            max_value=max_value,
             error_messages={
                 "min_value": f"Buy at least {MIN_ORDER_LITRES} litres.",
-                "max_value": f"Buy at most {MAX_ORDER_LITRES} litres at a time.",
+                "max_value": f"Buy at most {max_value} litres at a time.",
             },
         )
 
@@ -41,9 +43,24 @@ class WholeLitresField(serializers.IntegerField):
         return int(litres)
 
 
-class OrderSerializer(ApiSerializer):
+class ConfirmationSerializer(ApiSerializer):
+    """What the buyer was shown before they confirmed."""
+
+    expected_amount = MoneyField(required=False, help_text="The total, including credit.")
+    expected_credit_amount = MoneyField(required=False)
+    accept_unconfirmed = serializers.BooleanField(
+        default=False, help_text="Order although an earlier payment can still go through."
+    )
+
+
+class BulkOrderSerializer(ConfirmationSerializer):
     grade = serializers.ChoiceField(Grade.choices)
-    litres = WholeLitresField()
+    litres = WholeLitresField(max_value=MAX_BULK_ORDER_LITRES)
+
+
+class OrderSerializer(ConfirmationSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    litres = WholeLitresField(max_value=MAX_ORDER_LITRES)
     method = serializers.ChoiceField(
         PaymentMethod.choices, required=False, help_text="Required unless credit pays it all."
     )
@@ -51,22 +68,16 @@ class OrderSerializer(ApiSerializer):
     saved_card_id = serializers.UUIDField(required=False)
     save_method = serializers.BooleanField(required=False)
     use_credit = serializers.BooleanField(required=False)
-    expected_amount = MoneyField(required=False, help_text="The total, including credit.")
-    expected_credit_amount = MoneyField(required=False)
 
 
 class OtpSerializer(ApiSerializer):
     code = serializers.CharField(max_length=20)
 
     def validate_code(self, code: str) -> str:
-        digits = "".join(code.replace("-", " ").split())
+        digits = normalize_digit_code(code)
         if not (digits.isascii() and digits.isdigit()):
             raise serializers.ValidationError("Enter the digits from the O’Mari SMS.")
         return digits
-
-
-class RetrySerializer(ApiSerializer):
-    accept_unconfirmed = serializers.BooleanField(default=False)
 
 
 class NextActionSerializer(ApiSerializer):
@@ -95,6 +106,7 @@ class PurchaseSerializer(ApiSerializer):
     pass_id = serializers.UUIDField(source="fuel_pass_id", allow_null=True)
     failure_code = EmptyAsNullChoiceField([failure_code.value for failure_code in FailureCode])
     failure_reason = serializers.SerializerMethodField()
+    provider_reason = EmptyAsNullField()
     next_action = serializers.SerializerMethodField()
     credited_amount = MoneyField(help_text="A payment that bought no pass and went to credit.")
     needs_review = serializers.BooleanField()
@@ -104,7 +116,7 @@ class PurchaseSerializer(ApiSerializer):
 
     def get_failure_reason(self, purchase: Purchase) -> str | None:
         failure_reason = find_failure_reason(purchase)
-        return failure_reason.en if failure_reason else None
+        return failure_reason.english if failure_reason else None
 
     @extend_schema_field(NextActionSerializer(allow_null=True))
     def get_next_action(self, purchase: Purchase) -> Any:
@@ -115,7 +127,34 @@ class PurchaseSerializer(ApiSerializer):
 class OfferedMethodSerializer(ApiSerializer):
     method = serializers.ChoiceField(PaymentMethod.choices)
     is_paused = serializers.BooleanField()
+    is_failing = serializers.BooleanField(help_text="Paused until the provider answers again.")
     can_be_saved = serializers.BooleanField()
+
+
+class GradeLimitSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    available_litres = serializers.IntegerField(help_text="The most that can be ordered now.")
+
+
+class LastPurchaseSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    litres = serializers.IntegerField()
+
+
+class PreferredMethodSerializer(ApiSerializer):
+    method = serializers.ChoiceField(PaymentMethod.choices)
+    wallet_phone = EmptyAsNullField()
+    saved_card_id = serializers.UUIDField(allow_null=True)
+
+
+class BuyerDefaultsSerializer(ApiSerializer):
+    limits = GradeLimitSerializer(many=True)
+    last_purchase = LastPurchaseSerializer(allow_null=True)
+    preferred_method = PreferredMethodSerializer(allow_null=True)
+
+
+class BulkOrderResultSerializer(ApiSerializer):
+    purchases = PurchaseSerializer(many=True)
 
 
 OfferedMethodPageSerializer = build_page_serializer(OfferedMethodSerializer)

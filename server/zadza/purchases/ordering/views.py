@@ -11,17 +11,21 @@ from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.views import ListApiView
 from zadza.purchases.models import Purchase
-from zadza.purchases.ordering.orders import Order, create_purchase
+from zadza.purchases.ordering.buyer_defaults import get_buyer_defaults
+from zadza.purchases.ordering.orders import Order, create_bulk_order, create_purchase
 from zadza.purchases.ordering.otp import submit_otp
 from zadza.purchases.ordering.retries import cancel_purchase, retry_purchase
 from zadza.purchases.ordering.serializers import (
+    BulkOrderResultSerializer,
+    BulkOrderSerializer,
+    BuyerDefaultsSerializer,
+    ConfirmationSerializer,
     OfferedMethodPageSerializer,
     OrderSerializer,
     OtpSerializer,
     PurchaseSerializer,
-    RetrySerializer,
 )
-from zadza.purchases.reconciliation.checks import run_overdue_check
+from zadza.purchases.reconciliation.checks import query_payment_status, run_overdue_check
 from zadza.purchases.selectors import (
     get_owned_purchase,
     list_offered_methods,
@@ -36,6 +40,8 @@ PAYMENT_LIMIT = RateLimit(
     code="payment_limit",
     message="You’ve started many payments in the last hour. Try again later.",
 )
+# Keeps one buyer from using up a provider's query budget.
+CHECK_LIMIT = RateLimit("payment_checks", max_count=6, window_seconds=60)
 
 
 class PurchaseCreateView(UserApiView):
@@ -54,6 +60,22 @@ class PendingPurchaseListView(UserApiView, ListApiView):
 
     def get_queryset(self) -> QuerySet[Purchase]:
         return list_pending_purchases(self.user.id)
+
+
+class BulkOrderView(UserApiView):
+    @extend_schema(request=BulkOrderSerializer, responses={201: BulkOrderResultSerializer})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        """Buy any number of litres with credit, as purchases of at most 1,000 L each."""
+        order = Order(**self.validate_body(BulkOrderSerializer))
+        purchases = create_bulk_order(user_id=self.user.id, order=order)
+        return Response(BulkOrderResultSerializer({"purchases": purchases}).data, status=201)
+
+
+class BuyerDefaultsView(UserApiView):
+    @extend_schema(responses=BuyerDefaultsSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(BuyerDefaultsSerializer(get_buyer_defaults(self.user.id)).data)
 
 
 class OfferedMethodListView(UserApiView):
@@ -81,6 +103,15 @@ class OtpView(UserApiView):
         return Response(PurchaseSerializer(purchase).data)
 
 
+class CheckView(UserApiView):
+    @extend_schema(request=None, responses=PurchaseSerializer)
+    def post(self, request: Request, purchase_id: UUID) -> Response:
+        """The buyer says that they have paid: query the provider ahead of other purchases."""
+        purchase = get_owned_purchase(self.user.id, purchase_id)
+        CHECK_LIMIT.consume(self.user.id)
+        return Response(PurchaseSerializer(query_payment_status(purchase)).data)
+
+
 class CancelView(UserApiView):
     @extend_schema(request=None, responses=PurchaseSerializer)
     def post(self, request: Request, purchase_id: UUID) -> Response:
@@ -89,9 +120,9 @@ class CancelView(UserApiView):
 
 
 class RetryView(UserApiView):
-    @extend_schema(request=RetrySerializer, responses={201: PurchaseSerializer})
+    @extend_schema(request=ConfirmationSerializer, responses={201: PurchaseSerializer})
     def post(self, request: Request, purchase_id: UUID) -> Response:
-        data = self.validate_body(RetrySerializer)
+        data = self.validate_body(ConfirmationSerializer)
         PAYMENT_LIMIT.consume(self.user.id)
         purchase = retry_purchase(get_owned_purchase(self.user.id, purchase_id), **data)
         return Response(PurchaseSerializer(purchase).data, status=201)

@@ -4,6 +4,7 @@ import re
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from datetime import timedelta
 from decimal import Decimal
 from enum import StrEnum
 from typing import ClassVar
@@ -36,6 +37,7 @@ class FailureCode(StrEnum):
     PROVIDER_UNAVAILABLE = "provider_unavailable"
     AMOUNT_MISMATCH = "amount_mismatch"
     CURRENCY_MISMATCH = "currency_mismatch"
+    NOT_APPROVED = "not_approved"
 
 
 class ProviderError(Exception):
@@ -45,8 +47,16 @@ class ProviderError(Exception):
     """
 
 
-class ProviderUnreachableError(ProviderError):
-    """No connection was established, so the provider did not receive the request."""
+class ProviderOutageError(ProviderError):
+    """The provider's service failed, as opposed to its answer about one payment."""
+
+
+class RequestNotProcessedError(ProviderOutageError):
+    """The provider did not act on the request, so no money moved."""
+
+
+class CredentialsRejectedError(RequestNotProcessedError):
+    """The provider rejected the merchant's credentials or address."""
 
 
 class InvalidCallbackError(Exception):
@@ -67,6 +77,9 @@ class Payment:
     card_token: str = field(default="", repr=False)
     save_card: bool = False
     is_submitted: bool = False
+    # True once the buyer is no longer asked to pay: after the deadline or a cancellation.
+    is_window_closed: bool = False
+    age: timedelta = timedelta()
     session: Mapping[str, str] = field(default_factory=dict, repr=False)
 
     @property
@@ -83,19 +96,27 @@ class RegisteredCard:
 
 @dataclass(frozen=True)
 class PaymentResult:
-    """A provider's answer. `session` holds the values that later steps of the payment need."""
+    """A provider's answer. `session` holds the values that later steps of the payment need.
+
+    A PAID result has no `amount` or `currency` if the response's value was unreadable.
+    """
 
     state: PaymentState
     amount: Decimal | None = None
     currency: str = ""
     provider_ref: str = ""
+    # The provider asks for a manual fraud review of this payment.
+    is_flagged: bool = False
     failure_code: FailureCode | None = None
+    provider_reason: str = field(default="", repr=False)
     session: Mapping[str, str] = field(default_factory=dict, repr=False)
     card: RegisteredCard | None = None
 
 
-def build_failure(failure_code: FailureCode) -> PaymentResult:
-    return PaymentResult(PaymentState.FAILED, failure_code=failure_code)
+def build_failure(failure_code: FailureCode, provider_reason: str = "") -> PaymentResult:
+    return PaymentResult(
+        PaymentState.FAILED, failure_code=failure_code, provider_reason=provider_reason
+    )
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -104,6 +125,8 @@ class PaymentProvider(ABC):
 
     # True if start_payment moves no money and sends the buyer nothing.
     is_start_repeatable: ClassVar[bool] = False
+    # False if the buyer can still pay the same request after a decline.
+    is_decline_final: ClassVar[bool] = True
 
     base_url: str
     timeout_seconds: float = 15

@@ -3,6 +3,7 @@
 import json
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from datetime import timedelta
 from http import HTTPStatus
 from typing import ClassVar
 from urllib.parse import quote, urlencode
@@ -11,6 +12,7 @@ from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from zadza.purchases.providers.base import (
+    CredentialsRejectedError,
     FailureCode,
     InvalidCallbackError,
     Payment,
@@ -21,7 +23,12 @@ from zadza.purchases.providers.base import (
     RegisteredCard,
     build_failure,
 )
-from zadza.purchases.providers.card_result_codes import classify_result_code
+from zadza.purchases.providers.card_result_codes import (
+    INVALID_CREDENTIALS,
+    MANUAL_REVIEW_PREFIXES,
+    NO_SESSION,
+    classify_result_code,
+)
 from zadza.purchases.providers.http import (
     JsonObject,
     ProviderResponse,
@@ -35,6 +42,7 @@ from zadza.purchases.providers.reasons import classify_reason
 CHECKOUT_CREATED = "000.200.100"
 NO_TRANSACTION = "700.400.580"
 DEBIT = "DB"
+CHECKOUT_LIFETIME = timedelta(minutes=30)
 # The first state that any attempt has is the state of the payment.
 STATE_PRECEDENCE = (
     PaymentState.PAID,
@@ -47,6 +55,7 @@ STATE_PRECEDENCE = (
 @dataclass(frozen=True, kw_only=True)
 class CardProvider(PaymentProvider):
     is_start_repeatable: ClassVar[bool] = True
+    is_decline_final: ClassVar[bool] = False
 
     entity_id: str
     access_token: str = field(repr=False)
@@ -54,6 +63,7 @@ class CardProvider(PaymentProvider):
     webhook_key: str = field(repr=False)
     can_save_cards: bool
     is_test_mode: bool
+    query_path: str = "/v1/query"
 
     def start_payment(self, payment: Payment) -> PaymentResult:
         body = self._send("POST", "/v1/checkouts", self._build_checkout(payment)).body
@@ -70,28 +80,27 @@ class CardProvider(PaymentProvider):
 
     def read_checkout(self, payment: Payment) -> PaymentResult:
         """Read the result after the browser returns. An earlier read invalidates the checkout."""
-        checkout_id = quote(payment.session["checkout_id"], safe="")
-        body = self._send("GET", f"/v1/checkouts/{checkout_id}/payment").body
-        return self._parse_attempt(body, payment)
+        return self._parse_attempt(self._fetch_checkout(payment), payment)
 
     def query_payment(self, payment: Payment) -> PaymentResult:
-        body = self._send("GET", "/v1/query", {"merchantTransactionId": payment.reference}).body
-        if read_text(body, "result", "code") == NO_TRANSACTION:
-            return PaymentResult(PaymentState.NOT_FOUND)
-        # The top-level result code describes the query, not a payment.
-        attempts = body.get("payments")
-        if not isinstance(attempts, list):
-            raise ProviderError("Response has no payments list")
-        results = [
-            self._parse_attempt(attempt, payment)
-            for attempt in attempts
-            if read_text(attempt, "paymentType") == DEBIT
-        ]
-        return min(
-            results,
-            key=lambda result: STATE_PRECEDENCE.index(result.state),
-            default=PaymentResult(PaymentState.NOT_FOUND),
-        )
+        """Query the report. Once the window is closed, first read the checkout while it lasts.
+
+        The checkout finds the payment of a buyer who closed the browser, even if the merchant
+        has no access to the report.
+        """
+        if not payment.is_window_closed or payment.age >= CHECKOUT_LIFETIME:
+            return self._query_report(payment)
+        checkout = self._fetch_checkout(payment)
+        result = self._parse_attempt(checkout, payment)
+        if result.state != PaymentState.UNKNOWN:
+            return result
+        try:
+            return self._query_report(payment)
+        except ProviderError:
+            # After the browser's return, NO_SESSION can also mean that a success was already read.
+            if read_text(checkout, "result", "code") == NO_SESSION and not payment.is_submitted:
+                return PaymentResult(PaymentState.NOT_FOUND)
+            raise
 
     def delete_card(self, token: str) -> None:
         response = self._send("DELETE", f"/v1/registrations/{quote(token, safe='')}")
@@ -116,13 +125,40 @@ class CardProvider(PaymentProvider):
         self, method: str, path: str, parameters: dict[str, str] | None = None
     ) -> ProviderResponse:
         fields = {"entityId": self.entity_id, **(parameters or {})}
-        return send_request(
+        response = send_request(
             method,
             self.build_url(path),
             data=fields if method == "POST" else None,
             params=None if method == "POST" else fields,
             headers={"Authorization": f"Bearer {self.access_token}"},
             timeout=self.timeout_seconds,
+        )
+        if read_text(response.body, "result", "code") == INVALID_CREDENTIALS:
+            raise CredentialsRejectedError(f"Result code {INVALID_CREDENTIALS}")
+        return response
+
+    def _fetch_checkout(self, payment: Payment) -> JsonObject:
+        checkout_id = quote(payment.session["checkout_id"], safe="")
+        return self._send("GET", f"/v1/checkouts/{checkout_id}/payment").body
+
+    def _query_report(self, payment: Payment) -> PaymentResult:
+        body = self._send("GET", self.query_path, {"merchantTransactionId": payment.reference}).body
+        if read_text(body, "result", "code") == NO_TRANSACTION:
+            return PaymentResult(PaymentState.NOT_FOUND)
+        # The top-level result code describes the query, not a payment.
+        # Version 1 of the report lists `payments`, and version 3 `records`.
+        attempts = body.get("payments", body.get("records"))
+        if not isinstance(attempts, list):
+            raise ProviderError("Response has no payments list")
+        results = [
+            self._parse_attempt(attempt, payment)
+            for attempt in attempts
+            if read_text(attempt, "paymentType") == DEBIT
+        ]
+        return min(
+            results,
+            key=lambda result: STATE_PRECEDENCE.index(result.state),
+            default=PaymentResult(PaymentState.NOT_FOUND),
         )
 
     def _build_checkout(self, payment: Payment) -> dict[str, str]:
@@ -150,7 +186,9 @@ class CardProvider(PaymentProvider):
         if state == PaymentState.FAILED:
             description = read_text(attempt, "result", "description")
             details = read_text(attempt, "resultDetails", "ExtendedDescription")
-            return build_failure(classify_reason(f"{details} {description}"))
+            return build_failure(
+                classify_reason(f"{details} {description}"), details or description
+            )
         if state != PaymentState.PAID:
             return PaymentResult(state)
         if read_text(attempt, "merchantTransactionId") != payment.reference:
@@ -160,6 +198,7 @@ class CardProvider(PaymentProvider):
             amount=parse_amount(read_text(attempt, "amount")),
             currency=parse_currency(read_text(attempt, "currency")),
             provider_ref=read_text(attempt, "id"),
+            is_flagged=result_code.startswith(MANUAL_REVIEW_PREFIXES),
             card=_parse_registration(attempt),
         )
 

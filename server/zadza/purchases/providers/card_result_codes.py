@@ -6,15 +6,18 @@ from zadza.purchases.providers.base import PaymentState
 
 RESULT_CODE_FORMAT = re.compile(r"\d{3}\.\d{3}\.\d{3}")
 TEST_MODE_PREFIX = "000.100.11"
+MANUAL_REVIEW_PREFIXES = ("000.400.0", "000.400.100")
+INVALID_CREDENTIALS = "800.900.300"
+NO_SESSION = "200.300.404"
 # The first matching prefix decides. A well-formed code that matches none is a decline.
 PREFIX_STATES = (
     (("000.400.03",), PaymentState.FAILED),
-    (("000.000.", "000.100.1", "000.3", "000.6", "000.400.0", "000.400.100"), PaymentState.PAID),
+    (("000.000.", "000.100.1", "000.3", "000.6", *MANUAL_REVIEW_PREFIXES), PaymentState.PAID),
     (("000.200", "800.400.5", "100.400.500"), PaymentState.PENDING),
     # 3-D Secure succeeded, but the debit is not confirmed.
     (("000.400.110", "000.400.120"), PaymentState.UNKNOWN),
     # No session (unpaid, expired or already read); throttled; communication error.
-    (("200.300.404", "800.120.100", "900."), PaymentState.UNKNOWN),
+    ((NO_SESSION, "800.120.100", "900.", INVALID_CREDENTIALS), PaymentState.UNKNOWN),
 )
 
 

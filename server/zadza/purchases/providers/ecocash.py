@@ -60,7 +60,7 @@ class EcoCashProvider(PaymentProvider):
     def start_payment(self, payment: Payment) -> PaymentResult:
         response = self._send("POST", self.charge_path, self._build_charge(payment))
         if failure_code := CHARGE_ERRORS.get(read_text(response.body, "statusCode")):
-            return build_failure(failure_code)
+            return build_failure(failure_code, read_text(response.body, "statusMessage"))
         return _parse_transaction(response, payment)
 
     def query_payment(self, payment: Payment) -> PaymentResult:
@@ -138,12 +138,18 @@ def _parse_transaction(response: ProviderResponse, payment: Payment) -> PaymentR
     if status in PENDING_STATUSES:
         return PaymentResult(PaymentState.PENDING)
     if status == "FAILED":
-        return build_failure(classify_reason(_read_first(body, "responseMessage", "statusMessage")))
+        reason = _read_first(body, "responseMessage", "statusMessage")
+        return build_failure(classify_reason(reason), reason)
     if status not in PAID_STATUSES:
         raise ProviderError(f"HTTP {response.status_code} with an unrecognised status")
     return PaymentResult(
         PaymentState.PAID,
-        amount=parse_amount(_read_first(body, "paymentAmount.totalAmountCharged", "amount")),
+        # `totalAmountCharged` can stay 0.0 after completion, so the echoed amount follows it.
+        amount=parse_amount(
+            read_text(body, "paymentAmount", "totalAmountCharged"),
+            read_text(body, "paymentAmount", "charginginformation", "amount"),
+            read_text(body, "amount"),
+        ),
         currency=parse_currency(
             _read_first(body, "paymentAmount.charginginformation.currency", "currency")
         ),

@@ -3,12 +3,17 @@
 import functools
 import logging
 from dataclasses import dataclass, field
-from decimal import Decimal, InvalidOperation
+from decimal import Decimal, DecimalException
+from http import HTTPStatus
 from typing import Any
 
 import httpx
 
-from zadza.purchases.providers.base import ProviderError, ProviderUnreachableError
+from zadza.purchases.providers.base import (
+    CredentialsRejectedError,
+    ProviderOutageError,
+    RequestNotProcessedError,
+)
 
 logger = logging.getLogger(__name__)
 # At INFO, httpx logs every URL, and these URLs contain wallet numbers and card tokens.
@@ -33,17 +38,19 @@ def get_client() -> httpx.Client:
 
 
 def send_request(method: str, url: str, **options: Any) -> ProviderResponse:
-    """Return a response below 500. Providers report declines in 4xx bodies, so those are parsed."""
+    """Raise ProviderOutageError, or return the response: a 4xx body can hold a decline."""
     try:
         response = get_client().request(method, url, **options)
-    except httpx.ConnectError:
-        raise ProviderUnreachableError("Connection failed") from None
+    except (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout) as error:
+        raise RequestNotProcessedError(f"Connection failed with {type(error).__name__}") from None
     except httpx.HTTPError as error:
-        raise ProviderError(f"Request failed with {type(error).__name__}") from None
+        raise ProviderOutageError(f"Request failed with {type(error).__name__}") from None
     if trace_id := response.headers.get("X-Trace-Id"):
         logger.info("Provider answered HTTP %d with X-Trace-Id %r", response.status_code, trace_id)
+    if response.status_code in {HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN}:
+        raise CredentialsRejectedError(f"HTTP {response.status_code}")
     if response.is_server_error:
-        raise ProviderError(f"HTTP {response.status_code}")
+        raise ProviderOutageError(f"HTTP {response.status_code}")
     return ProviderResponse(response.status_code, _parse_body(response))
 
 
@@ -56,7 +63,7 @@ def _parse_body(response: httpx.Response) -> JsonObject:
         return body
     if response.is_client_error:
         return {}
-    raise ProviderError(f"HTTP {response.status_code} body is not a JSON object")
+    raise ProviderOutageError(f"HTTP {response.status_code} body is not a JSON object")
 
 
 def read_text(body: Any, *keys: str) -> str:
@@ -67,19 +74,20 @@ def read_text(body: Any, *keys: str) -> str:
     return "" if value is None else str(value).strip()
 
 
-def parse_amount(text: str, *, units_per_dollar: int = 1) -> Decimal:
-    """Parse the amount of a completed payment, which must be a positive whole number of cents."""
+def parse_amount(*texts: str, units_per_dollar: int = 1) -> Decimal | None:
+    """Parse the first of `texts` that is neither empty nor zero.
+
+    Return None unless it is a positive whole number of cents below MAX_AMOUNT.
+    """
     try:
-        amount = Decimal(text) / units_per_dollar
+        amounts = (Decimal(text) / units_per_dollar for text in texts if text)
+        amount = next(filter(None, amounts), Decimal(0))
         is_valid = 0 < amount < MAX_AMOUNT and amount == round(amount, 2)
-    except InvalidOperation:
-        is_valid = False
-    if not is_valid:
-        raise ProviderError("Completed payment has no valid amount")
-    return round(amount, 2)
+    except DecimalException:
+        return None
+    return round(amount, 2) if is_valid else None
 
 
 def parse_currency(text: str) -> str:
-    if len(text) != len("USD"):
-        raise ProviderError("Completed payment has no valid currency")
-    return text.upper()
+    """Return the three-letter code, or "" if `text` is not one."""
+    return text.upper() if len(text) == len("USD") and text.isalpha() else ""

@@ -2,13 +2,13 @@
 
 import uuid
 from dataclasses import dataclass, field
-from http import HTTPStatus
 from typing import ClassVar
 from urllib.parse import urlencode
 
 from django.core.cache import cache
 
 from zadza.purchases.providers.base import (
+    CredentialsRejectedError,
     FailureCode,
     Payment,
     PaymentProvider,
@@ -40,6 +40,7 @@ class InnBucksProvider(PaymentProvider):
     username: str
     password: str = field(repr=False)
     app_scheme: str
+    query_path: str = "/api/code/inquiry"
 
     def start_payment(self, payment: Payment) -> PaymentResult:
         cents = int(payment.amount * CENTS_PER_DOLLAR)
@@ -58,9 +59,10 @@ class InnBucksProvider(PaymentProvider):
             raise ProviderError("Response has no numeric responseCode")
         code = read_text(body, "code")
         if int(response_code) != 0 or not code:
-            return build_failure(FailureCode.PROVIDER_UNAVAILABLE)
+            return build_failure(FailureCode.PROVIDER_UNAVAILABLE, read_text(body, "responseMsg"))
         session = {
             "code": code,
+            "echoed_cents": read_text(body, "amount"),
             "qr_image": read_text(body, "qrCode"),
             "auth_number": read_text(body, "authNumber"),
             "deep_link": f"{self.app_scheme}://purchase?{urlencode({'paymentToken': code})}",
@@ -68,23 +70,24 @@ class InnBucksProvider(PaymentProvider):
         return PaymentResult(PaymentState.PENDING, session=session)
 
     def query_payment(self, payment: Payment) -> PaymentResult:
-        code = payment.session.get("code")
-        if not code:
-            return PaymentResult(PaymentState.NOT_FOUND)
         body = self._post_authenticated(
-            "/api/code/inquiry", {"reference": uuid.uuid4().hex, "code": code}
+            self.query_path, {"reference": uuid.uuid4().hex, "code": payment.session["code"]}
         )
         # A valid status can come with HTTP 4xx and a non-zero responseCode.
-        match read_text(body, "status").replace(" ", "").lower():
+        status = read_text(body, "status")
+        match status.replace(" ", "").lower():
             case "new":
                 return PaymentResult(PaymentState.PENDING)
             case "expired" | "timedout":
-                return build_failure(FailureCode.TIMED_OUT)
+                return build_failure(FailureCode.TIMED_OUT, status)
             case "claimed" | "paid":
                 return PaymentResult(
                     PaymentState.PAID,
+                    # A claimed code can be reported without its amount.
                     amount=parse_amount(
-                        read_text(body, "amount"), units_per_dollar=CENTS_PER_DOLLAR
+                        read_text(body, "amount"),
+                        payment.session.get("echoed_cents", ""),
+                        units_per_dollar=CENTS_PER_DOLLAR,
                     ),
                     # A code is payable only in the currency that it was generated for.
                     currency=parse_currency(read_text(body, "currency") or payment.currency),
@@ -93,17 +96,20 @@ class InnBucksProvider(PaymentProvider):
         raise ProviderError("Response has an unrecognised status")
 
     def _post_authenticated(self, path: str, body: JsonObject) -> JsonObject:
-        response = self._post(path, body, cache.get(TOKEN_CACHE_KEY) or self._log_in())
-        if response.status_code == HTTPStatus.UNAUTHORIZED:
-            response = self._post(path, body, self._log_in())
-        return response.body
+        token = cache.get(TOKEN_CACHE_KEY) or self._log_in()
+        try:
+            return self._post(path, body, token).body
+        except CredentialsRejectedError:
+            return self._post(path, body, self._log_in()).body
 
     def _log_in(self) -> str:
         credentials = {"username": self.username, "password": self.password}
         response = self._post("/auth/third-party", credentials)
         token = read_text(response.body, "accessToken")
         if not token:
-            raise ProviderError(f"Login returned HTTP {response.status_code} and no accessToken")
+            raise CredentialsRejectedError(
+                f"Login returned HTTP {response.status_code} and no token"
+            )
         cache.set(TOKEN_CACHE_KEY, token, TOKEN_CACHE_SECONDS)
         return token
 

@@ -67,8 +67,6 @@ class OmariProvider(PaymentProvider):
         return build_failure(FailureCode.PROVIDER_UNAVAILABLE) if is_unregistered else result
 
     def query_payment(self, payment: Payment) -> PaymentResult:
-        if not payment.is_submitted:
-            return PaymentResult(PaymentState.NOT_FOUND)
         body = self._send("GET", f"/query/{payment.id}")
         if not _is_success(body):
             result = _parse_error(body)
@@ -77,11 +75,12 @@ class OmariProvider(PaymentProvider):
                 return PaymentResult(PaymentState.UNKNOWN)
             return result
         provider_ref = read_text(body, "paymentReference")
-        if read_text(body, "status").lower() != "success" or not provider_ref:
+        if read_text(body, "status").lower() != "success":
             raise ProviderError("Response has an unrecognised status")
         return PaymentResult(
             PaymentState.PAID,
-            amount=parse_amount(read_text(body, "amount")),
+            # The amount of a success without a payment reference is not evidence of a debit.
+            amount=parse_amount(read_text(body, "amount")) if provider_ref else None,
             currency=parse_currency(read_text(body, "currency")),
             provider_ref=provider_ref,
         )
@@ -108,4 +107,4 @@ def _parse_error(body: JsonObject) -> PaymentResult:
         return PaymentResult(PaymentState.NOT_FOUND)
     if response_code not in FAILURE_CODES:
         raise ProviderError(f"Response has the inconclusive responseCode {response_code[:3]!r}")
-    return build_failure(FAILURE_CODES[response_code])
+    return build_failure(FAILURE_CODES[response_code], read_text(body, "message"))

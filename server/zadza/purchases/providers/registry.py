@@ -4,7 +4,7 @@ from typing import Any
 
 from django.conf import settings
 
-from zadza.purchases.providers.base import PaymentProvider, ProviderUnreachableError
+from zadza.purchases.providers.base import PaymentProvider, RequestNotProcessedError
 from zadza.purchases.providers.card import CardProvider
 from zadza.purchases.providers.ecocash import EcoCashProvider
 from zadza.purchases.providers.innbucks import InnBucksProvider
@@ -36,5 +36,5 @@ def get_omari_provider() -> OmariProvider:
 
 def _get_options(method: str) -> dict[str, Any]:
     if method not in settings.PAYMENT_PROVIDERS:
-        raise ProviderUnreachableError(f"PAYMENT_PROVIDERS has no entry for {method!r}")
+        raise RequestNotProcessedError(f"PAYMENT_PROVIDERS has no entry for {method!r}")
     return dict(settings.PAYMENT_PROVIDERS[method])

@@ -1,5 +1,7 @@
 """Ends a pending purchase without a pass."""
 
+from datetime import timedelta
+
 from django.db import transaction
 from django.utils import timezone
 
@@ -7,10 +9,8 @@ from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.purchases.locks import lock_purchase
-from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
+from zadza.purchases.models import DECISION_TIMEOUT, PAYMENT_WINDOW, Purchase, PurchaseStatus
 from zadza.purchases.providers.base import FailureCode
-
-BATCH_SIZE = 200
 
 
 def fail_purchase(purchase: Purchase, failure_code: FailureCode) -> None:
@@ -19,11 +19,16 @@ def fail_purchase(purchase: Purchase, failure_code: FailureCode) -> None:
     _close_purchase(purchase, PurchaseStatus.FAILED)
 
 
+def expire_purchase(purchase: Purchase) -> None:
+    """The caller holds `lock_purchase` and has checked that the purchase is pending."""
+    _close_purchase(purchase, PurchaseStatus.EXPIRED)
+
+
 def lock_and_expire(purchase: Purchase) -> Purchase:
     """Lock the purchase, and expire it if its time is up, before the caller acts on it."""
     purchase = lock_purchase(purchase)
     if _is_overdue(purchase):
-        _close_purchase(purchase, PurchaseStatus.EXPIRED)
+        expire_purchase(purchase)
     return purchase
 
 
@@ -38,13 +43,16 @@ def expire_due_purchases() -> None:
     due_purchases = Purchase.objects.filter(
         status=PurchaseStatus.PENDING, created_at__lte=timezone.now() - PAYMENT_WINDOW
     ).order_by("created_at")
-    while batch := list(due_purchases[:BATCH_SIZE]):
-        for purchase in batch:
-            expire_if_overdue(purchase)
+    for purchase in due_purchases:
+        expire_if_overdue(purchase)
 
 
 def _is_overdue(purchase: Purchase) -> bool:
-    return purchase.is_pending and purchase.expires_at <= timezone.now()
+    """A purchase that may have been paid waits for the first query after its deadline."""
+    if not purchase.is_pending or purchase.needs_review:
+        return False
+    timeout = DECISION_TIMEOUT if purchase.is_chargeable else timedelta()
+    return purchase.expires_at + timeout <= timezone.now()
 
 
 def _close_purchase(purchase: Purchase, status: PurchaseStatus) -> None:

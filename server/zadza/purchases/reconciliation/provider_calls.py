@@ -1,20 +1,27 @@
-"""Requests to a purchase's provider. Never call these inside a transaction."""
+"""Requests to a purchase's provider.
+
+Callers hold a slot of `limit_concurrent_calls`, and no transaction.
+"""
 
 import logging
 from collections.abc import Callable
 
 from django.conf import settings
+from django.utils import timezone
 
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import (
+    CredentialsRejectedError,
     FailureCode,
     Payment,
     PaymentResult,
     PaymentState,
     ProviderError,
-    ProviderUnreachableError,
+    ProviderOutageError,
+    RequestNotProcessedError,
     build_failure,
 )
+from zadza.purchases.reconciliation.circuit_breaker import record_failure, record_success
 
 logger = logging.getLogger(__name__)
 
@@ -26,14 +33,19 @@ def call_provider(
     purchase: Purchase,
     operation: Callable[[Payment], PaymentResult],
     *,
-    if_unreachable: PaymentResult = UNKNOWN_RESULT,
+    if_not_processed: PaymentResult = UNKNOWN_RESULT,
 ) -> PaymentResult:
     """Return the operation's result. Without a usable response, the outcome is unknown."""
     try:
-        return operation(_build_payment(purchase))
+        result = operation(_build_payment(purchase))
     except ProviderError as error:
-        logger.warning("%s request for %s failed: %s", purchase.method, purchase.reference, error)
-        return if_unreachable if isinstance(error, ProviderUnreachableError) else UNKNOWN_RESULT
+        level = logging.ERROR if isinstance(error, CredentialsRejectedError) else logging.WARNING
+        logger.log(level, "%s request for %s failed: %s", purchase.method, purchase, error)
+        if isinstance(error, ProviderOutageError):
+            record_failure(purchase)
+        return if_not_processed if isinstance(error, RequestNotProcessedError) else UNKNOWN_RESULT
+    record_success(purchase.method)
+    return result
 
 
 def _build_payment(purchase: Purchase) -> Payment:
@@ -48,5 +60,7 @@ def _build_payment(purchase: Purchase) -> Payment:
         card_token=purchase.saved_card.card_token if purchase.saved_card else "",
         save_card=purchase.save_method,
         is_submitted=purchase.submitted_at is not None,
+        is_window_closed=purchase.is_past_deadline or not purchase.is_pending,
+        age=timezone.now() - purchase.created_at,
         session=purchase.provider_session,
     )

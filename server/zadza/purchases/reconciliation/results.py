@@ -1,34 +1,55 @@
 """Applies a provider's answer to a purchase. Answers can repeat and arrive in any order."""
 
-from django.db import transaction
+import logging
 
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.common.quantities import ZERO, round_money
 from zadza.notifications.events import EventType, publish_event
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
-from zadza.purchases.reconciliation.closing import fail_purchase, lock_and_expire
+from zadza.purchases.reconciliation.closing import expire_purchase, fail_purchase, lock_and_expire
 from zadza.purchases.reconciliation.completion import complete_purchase
-from zadza.purchases.reconciliation.unmatched_payments import record_unmatched_payment
+from zadza.purchases.reconciliation.schedule import is_finally_unpaid
+from zadza.purchases.reconciliation.unmatched_payments import (
+    hold_for_review,
+    record_unmatched_payment,
+)
 from zadza.purchases.saved_methods.services import save_purchase_method
+
+logger = logging.getLogger(__name__)
+
+MAX_REASON_LENGTH = 160
 
 
 @transaction.atomic
-def apply_result(purchase: Purchase, result: PaymentResult) -> Purchase:
+def apply_result(
+    purchase: Purchase, result: PaymentResult, *, is_after_deadline: bool = False
+) -> Purchase:
+    """`is_after_deadline` marks the answer to a query that was sent after `expires_at`."""
     purchase = lock_and_expire(purchase)
-    if purchase.received_amount is not None:
+    if purchase.is_payment_received:
         return purchase
     _record_state(purchase, result)
     if result.state == PaymentState.PAID:
         _record_payment(purchase, result)
-    elif result.failure_code and purchase.is_pending:
+        return purchase
+    if purchase.is_pending and result.failure_code:
+        purchase.provider_reason = _clean_reason(result.provider_reason)
         fail_purchase(purchase, result.failure_code)
-    else:
-        purchase.save()
+    elif purchase.is_pending and is_after_deadline and result.state != PaymentState.UNKNOWN:
+        expire_purchase(purchase)
+    if not purchase.is_pending and is_finally_unpaid(purchase, result.state):
+        purchase.next_check_at = None
+    purchase.save()
     return purchase
 
 
 def _record_state(purchase: Purchase, result: PaymentResult) -> None:
-    # An UNKNOWN result does not overwrite a FAILED state.
-    if (purchase.provider_state, result.state) != (PaymentState.FAILED, PaymentState.UNKNOWN):
+    # An UNKNOWN result does not overwrite an acknowledgement or a decline.
+    is_known = purchase.provider_state in {PaymentState.PENDING, PaymentState.FAILED}
+    if not (is_known and result.state == PaymentState.UNKNOWN):
         purchase.provider_state = result.state
     # The first session stays: the buyer may already be paying its code.
     if result.session and not purchase.provider_session:
@@ -37,20 +58,37 @@ def _record_state(purchase: Purchase, result: PaymentResult) -> None:
 
 
 def _record_payment(purchase: Purchase, result: PaymentResult) -> None:
+    purchase.received_at = timezone.now()
     purchase.received_amount = result.amount
     purchase.received_currency = result.currency
     purchase.provider_ref = result.provider_ref[:64]
     purchase.next_check_at = None
-    if purchase.save_method:
+    if result.currency == purchase.currency:
+        purchase.fee_amount = round_money((result.amount or ZERO) * purchase.fee_rate)
+    if purchase.save_method and not result.is_flagged:
         save_purchase_method(purchase, result.card)
 
-    if not purchase.is_pending:
-        record_unmatched_payment(purchase)
-    elif result.currency != purchase.currency:
-        fail_purchase(purchase, FailureCode.CURRENCY_MISMATCH)
-        record_unmatched_payment(purchase)
-    elif result.amount != purchase.charge_amount:
-        fail_purchase(purchase, FailureCode.AMOUNT_MISMATCH)
-        record_unmatched_payment(purchase)
-    else:
+    if result.amount is None or not result.currency:
+        logger.error("Payment %s is paid, but its amount or currency is unreadable", purchase)
+        hold_for_review(purchase)
+        return
+    if purchase.is_pending and (failure_code := _find_mismatch(purchase)):
+        fail_purchase(purchase, failure_code)
+    if result.is_flagged:
+        hold_for_review(purchase)
+    elif purchase.is_pending:
         complete_purchase(purchase)
+    else:
+        record_unmatched_payment(purchase)
+
+
+def _find_mismatch(purchase: Purchase) -> FailureCode | None:
+    if purchase.received_currency != purchase.currency:
+        return FailureCode.CURRENCY_MISMATCH
+    if purchase.received_amount != purchase.charge_amount:
+        return FailureCode.AMOUNT_MISMATCH
+    return None
+
+
+def _clean_reason(reason: str) -> str:
+    return "".join(filter(str.isprintable, " ".join(reason.split())))[:MAX_REASON_LENGTH]

@@ -1,4 +1,4 @@
-"""Money that arrived but bought no pass: it was late, or had the wrong amount or currency."""
+"""Money that arrived but bought no pass: it was late, did not match, or needs a review."""
 
 from decimal import Decimal
 
@@ -6,21 +6,24 @@ from django.db import transaction
 
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.common.errors import ConflictError, DomainError
-from zadza.common.quantities import format_money
+from zadza.common.localization import SmsText
+from zadza.common.quantities import format_money, round_money
 from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
-from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.notifications.sms import queue_sms
 from zadza.purchases.locks import lock_purchase
 from zadza.purchases.models import Purchase
+from zadza.purchases.providers.base import FailureCode
+from zadza.purchases.reconciliation.closing import fail_purchase
+from zadza.purchases.reconciliation.completion import complete_purchase
 
-CREDITED_SMS = SmsTemplate(
-    en="Zadza: your payment for order {reference} did not buy a pass, so we added {amount} "
-    "to your Credit. Spend it in Buy.",
-    sn="Zadza: mari yawabhadhara paodha {reference} haina kutenga pasi, saka taisa {amount} "
-    "muKiredhiti yako. Ishandise kutenga.",
-    nd="Zadza: imali oyibhadalele i-oda {reference} kayithenganga ipasi, ngakho sifake {amount} "
-    "kuKhredithi yakho. Isebenzise ukuthenga.",
+CREDITED_SMS = SmsText(
+    "Zadza: your payment for order {reference} did not buy a pass, so we added {amount} "
+    "to your Credit. Spend it in Buy."
+)
+APPROVED_SMS = SmsText(
+    "Zadza: we have checked your payment for order {reference}. Your fuel is in the app."
 )
 
 
@@ -29,25 +32,55 @@ def record_unmatched_payment(purchase: Purchase) -> None:
     is_dollars = purchase.received_currency == purchase.currency
     if purchase.received_amount and is_dollars and not purchase.user.is_deleted:
         _credit_buyer(purchase, purchase.received_amount)
+        purchase.save()
     else:
-        purchase.needs_review = True
+        hold_for_review(purchase)
+
+
+def hold_for_review(purchase: Purchase) -> None:
+    """Leave the payment to an operator. A pending purchase keeps its price and its credit."""
+    purchase.needs_review = True
     purchase.save()
+    publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)
+
+
+@transaction.atomic
+def approve_review(purchase: Purchase) -> Purchase:
+    """Create the pass of a pending purchase whose payment an operator has verified."""
+    purchase = _lock_review(purchase)
+    if not purchase.is_pending:
+        raise ConflictError("purchase_closed", "This order has ended. Credit the payment instead.")
+    purchase.received_amount = purchase.charge_amount
+    purchase.received_currency = purchase.currency
+    purchase.fee_amount = round_money(purchase.charge_amount * purchase.fee_rate)
+    complete_purchase(purchase)
+    text = APPROVED_SMS.render(purchase.user.language, reference=purchase.reference)
+    queue_sms(phone=purchase.user.phone, text=text)
+    return purchase
 
 
 @transaction.atomic
 def resolve_review(purchase: Purchase, *, credit_amount: Decimal) -> Purchase:
     """Close a review. `credit_amount` is in dollars, and is 0 if the money was returned."""
-    purchase = lock_purchase(purchase)
-    if not purchase.needs_review:
-        raise ConflictError("review_closed", "This payment doesn’t need a review.")
+    purchase = _lock_review(purchase)
     if credit_amount < 0:
         raise DomainError("invalid_input", "The credit can’t be negative.")
     if credit_amount and purchase.user.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t receive credit.")
+    if purchase.is_pending:
+        fail_purchase(purchase, FailureCode.NOT_APPROVED)
     if credit_amount:
         _credit_buyer(purchase, credit_amount)
-    purchase.needs_review = False
     purchase.save()
+    return purchase
+
+
+def _lock_review(purchase: Purchase) -> Purchase:
+    """Lock the purchase and clear `needs_review` on the returned instance."""
+    purchase = lock_purchase(purchase)
+    if not purchase.needs_review:
+        raise ConflictError("review_closed", "This payment doesn’t need a review.")
+    purchase.needs_review = False
     return purchase
 
 

@@ -8,9 +8,8 @@ from zadza.accounts.locks import lock_users
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
 from zadza.purchases.providers.base import UNPAID_STATES
-from zadza.purchases.saved_methods.services import set_default_method
+from zadza.purchases.saved_methods.tasks import delete_card_token
 from zadza.purchases.selectors import get_saved_method, list_saved_methods
-from zadza.purchases.tasks import delete_card_token
 
 
 @transaction.atomic
@@ -20,7 +19,8 @@ def remove_saved_method(*, user_id: UUID, saved_method_id: UUID) -> None:
     saved_method = get_saved_method(user_id, saved_method_id)
     _delete_saved_method(saved_method)
     if saved_method.is_default and (oldest := list_saved_methods(user_id).first()):
-        set_default_method(user_id=user_id, saved_method_id=oldest.id)
+        oldest.is_default = True
+        oldest.save(update_fields=["is_default"])
 
 
 def erase_payment_details(user_id: UUID) -> None:
@@ -28,7 +28,7 @@ def erase_payment_details(user_id: UUID) -> None:
     for saved_method in list_saved_methods(user_id):
         _delete_saved_method(saved_method)
     purchases = Purchase.objects.filter(user_id=user_id)
-    purchases.update(wallet_phone="", save_method=False)
+    purchases.update(wallet_phone="", provider_reason="", save_method=False)
     # An EcoCash query needs the wallet number, so an operator checks what could still be paid.
     unsettled_purchases = purchases.filter(
         method=PaymentMethod.ECOCASH, next_check_at__isnull=False

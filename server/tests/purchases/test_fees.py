@@ -1,0 +1,44 @@
+from decimal import Decimal
+
+import pytest
+
+from dev.fixtures import grant_credit
+from tests.back_office.helpers import create_operator_client
+from tests.helpers import reload_instance
+from zadza.back_office.access.roles import FINANCE
+from zadza.purchases.models import PaymentFee
+
+
+@pytest.fixture
+def purchase(buyer):
+    """The provider collects 20.00 of it, at a fee of 2.5%."""
+    form = {"method": "ecocash", "percent": "2,5 %"}
+    create_operator_client(FINANCE).post("/admin/purchases/paymentfee/add/", form)
+    grant_credit(buyer.user, Decimal(12))
+    return buyer.order(useCredit=True)
+
+
+def test_fee_is_the_orders_rate_on_what_the_provider_collected(buyer, purchase):
+    PaymentFee.objects.update(percent=9)
+    buyer.approve(purchase)
+
+    buyer.run_jobs_after(seconds=3)
+
+    assert reload_instance(purchase).fee_amount == Decimal("0.50")
+
+
+def test_late_payment_has_a_fee_too(buyer, purchase):
+    buyer.run_jobs_after(minutes=10)
+    buyer.approve(purchase)
+
+    buyer.run_jobs_after(minutes=2)
+
+    assert reload_instance(purchase).fee_amount == Decimal("0.50")
+
+
+def test_declined_payment_has_no_fee(buyer, purchase):
+    buyer.decline(purchase)
+
+    buyer.run_jobs_after(seconds=3)
+
+    assert reload_instance(purchase).fee_amount == 0

@@ -1,0 +1,90 @@
+"""Payments that an operator verifies before they become fuel."""
+
+from decimal import Decimal
+
+import pytest
+
+from dev.fake_services.card import FLAGGED_CARD
+from dev.fake_services.http import build_json
+from dev.fixtures import grant_credit
+from tests.back_office.helpers import create_operator_client, run_operation
+from tests.helpers import reload_instance
+from tests.purchases.drivers import QUERY_PATHS
+from tests.sms import list_sms
+from zadza.back_office.access.roles import FINANCE
+from zadza.common.errors import ConflictError
+from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
+
+
+@pytest.fixture
+def flagged_purchase(buyer):
+    grant_credit(buyer.user, Decimal(5))
+    purchase = buyer.order("card", useCredit=True)
+    buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
+    return reload_instance(purchase)
+
+
+def test_flagged_card_payment_issues_nothing_and_does_not_expire(buyer, flagged_purchase):
+    buyer.run_jobs_after(hours=5)
+
+    body = buyer.fetch(flagged_purchase)
+    assert (body["status"], body["needsReview"]) == ("pending", True)
+    assert buyer.get_holdings() == (0, "0.00")
+
+
+def test_buyer_cannot_cancel_a_payment_in_review(buyer, flagged_purchase):
+    assert buyer.post(f"/purchases/{flagged_purchase.id}/cancel").json()["status"] == "pending"
+
+
+def test_finance_issues_the_pass_and_the_buyer_is_told(buyer, flagged_purchase):
+    run_operation(create_operator_client(FINANCE), flagged_purchase, "issue_pass")
+
+    assert buyer.get_holdings() == (1, "0.00")
+    assert flagged_purchase.reference in list_sms(buyer.user.phone)[0]
+
+
+def test_pass_is_issued_once(buyer, flagged_purchase):
+    approve_review(flagged_purchase)
+
+    with pytest.raises(ConflictError):
+        approve_review(flagged_purchase)
+
+
+def test_rejection_releases_only_the_reserved_credit(buyer, flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(0))
+
+    assert buyer.fetch(flagged_purchase)["failureCode"] == "not_approved"
+    assert buyer.get_holdings() == (0, "5.00")
+
+
+def test_late_flagged_payment_is_not_credited(buyer):
+    purchase = buyer.order("card")
+    return_url = buyer.submit_card(purchase, FLAGGED_CARD)
+    buyer.advance_time(minutes=70)
+
+    buyer.open_page(return_url)
+
+    assert (reload_instance(purchase).needs_review, buyer.get_holdings()) == (True, (0, "0.00"))
+
+
+def test_unreadable_payment_goes_to_review_with_an_error_log(buyer, caplog):
+    purchase = buyer.order()
+    body = {"transactionOperationStatus": "COMPLETED"}
+    buyer.provider_server.replace_response(QUERY_PATHS["ecocash"], build_json(body))
+
+    buyer.run_jobs_after(seconds=3)
+
+    assert reload_instance(purchase).needs_review
+    assert [record.levelname for record in caplog.records] == ["ERROR"]
+
+
+def test_rejected_card_credentials_are_not_a_decline(buyer):
+    purchase = buyer.order("card")
+    return_url = buyer.submit_card(purchase)
+    body = {"result": {"code": "800.900.300"}}
+    buyer.provider_server.replace_response("/v1/checkouts/", build_json(body, 400))
+    buyer.open_page(return_url)
+
+    buyer.run_jobs_after(seconds=30)
+
+    assert buyer.get_holdings() == (1, "0.00")

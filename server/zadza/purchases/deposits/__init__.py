@@ -1,0 +1,1 @@
+"""Credit that is paid in by bank transfer."""
