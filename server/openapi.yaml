@@ -139,6 +139,15 @@ paths:
       operationId: attendant_leave_create
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - attendant
       security:
@@ -315,6 +324,15 @@ paths:
     put:
       operationId: attendant_stock_update
       description: Mark one grade in stock or out of stock at the attendant's station.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - attendant
       requestBody:

@@ -66,8 +66,9 @@ function Footer({ isRaised, bottomInset, children }) {
 }
 
 /**
- * The frame of every screen. `frame` is 'green', 'dark' (always dark) or 'none' (content runs
- * under the status bar). `back` is 'arrow', 'close' or 'none'. `action` is an IconButton's props.
+ * The frame of every screen. `frame` is 'green', 'dark' (always dark), 'plain' (the dark frame's
+ * layout in the enclosing theme) or 'none' (content runs under the status bar).
+ * `back` is 'arrow', 'close' or 'none'. `action` is an IconButton's props.
  * `footer` stays above the keyboard.
  */
 export function Screen({
@@ -94,7 +95,7 @@ export function Screen({
 
   return (
     <ThemeScope scheme={scheme}>
-      {isFocused && <StatusBar style={isGreen || scheme === 'light' ? 'dark' : 'light'} />}
+      {isFocused && <StatusBar style={isGreen || scheme !== 'dark' ? 'dark' : 'light'} />}
       <IsHiddenContext value={isHidden}>
         <KeyboardAvoidingView
           testID="screen"

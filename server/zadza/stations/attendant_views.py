@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.serializers import UserSerializer
 from zadza.common.choices import Grade
+from zadza.common.idempotency import idempotent
 from zadza.common.serializers import ApiSerializer
 from zadza.stations.attendants import link_attendant, remove_attendant
 from zadza.stations.permissions import AttendantApiView
@@ -34,6 +35,7 @@ class LinkAttendantView(UserApiView):
 
 class LeaveStationView(UserApiView):
     @extend_schema(request=None, responses=UserSerializer)
+    @idempotent
     def post(self, request: Request) -> Response:
         remove_attendant(self.user.id)
         self.user.refresh_from_db()
@@ -46,6 +48,7 @@ class StockView(AttendantApiView):
         return Response(StockSerializer(self.station).data)
 
     @extend_schema(request=StockChangeSerializer, responses=StockSerializer)
+    @idempotent
     def put(self, request: Request) -> Response:
         """Mark one grade in stock or out of stock at the attendant's station."""
         change = self.validate_body(StockChangeSerializer)

@@ -33,12 +33,16 @@ def create_invite(station: Station) -> Invite:
 
 
 def link_attendant(*, user_id: UUID, invite_code: str) -> User:
+    """Link the user to the invite's station. A repeat returns the same result."""
+    code = normalize_code(invite_code)
     LINK_ATTEMPT_LIMIT.consume(user_id)
     with transaction.atomic():
         user = lock_existing_user(user_id)
+        if _is_linked_by_invite(user, code):
+            return user
         if user.station_id:
             raise ConflictError("already_attendant", "Leave your current station first.")
-        invite = _lock_usable_invite(normalize_code(invite_code))
+        invite = _lock_usable_invite(code)
         invite.used_at = timezone.now()
         invite.save(update_fields=["used_at"])
         user.station = invite.station
@@ -53,6 +57,10 @@ def remove_attendant(user_id: UUID) -> None:
     User.objects.filter(id=user_id).update(station=None)
     current_assignment = AttendantAssignment.objects.filter(user_id=user_id, ended_at=None)
     current_assignment.update(ended_at=timezone.now())
+
+
+def _is_linked_by_invite(user: User, code: str) -> bool:
+    return Invite.objects.filter(code=code, station=user.station_id, used_at__isnull=False).exists()
 
 
 def _lock_usable_invite(code: str) -> Invite:

@@ -10,10 +10,10 @@ function createTheme(scheme) {
   return { scheme, colors, variables: vars(Object.fromEntries(variables)) };
 }
 
-const themes = { light: createTheme('light'), dark: createTheme('dark') };
+const themes = Object.fromEntries(Object.keys(palettes).map((name) => [name, createTheme(name)]));
 const ThemeContext = createContext(themes.light);
 
-/** Applies the 'light' or 'dark' palette to the colour classes and to useTheme() in `children`. */
+/** Applies the palette named `scheme` to the colour classes and to useTheme() in `children`. */
 export function ThemeScope({ scheme, className = 'flex-1', children }) {
   return (
     <ThemeContext value={themes[scheme]}>
@@ -24,7 +24,7 @@ export function ThemeScope({ scheme, className = 'flex-1', children }) {
   );
 }
 
-/** @returns {{scheme: 'light' | 'dark', colors: typeof palettes.light}} */
+/** @returns {{scheme: keyof typeof palettes, colors: typeof palettes.light}} */
 export function useTheme() {
   return useContext(ThemeContext);
 }
