@@ -4,6 +4,7 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path, re_path
 
+os.environ["IS_WEB_PROCESS"] = "true"
 # Under ASGI each request has its own thread, so a persistent connection would leak.
 os.environ["DATABASE_CONNECTION_MAX_AGE"] = "0"
 

@@ -3,6 +3,7 @@
 from config.settings.api import *
 from config.settings.back_office import *
 from config.settings.base import *
+from config.settings.database import *
 from config.settings.environment import *
 from config.settings.jobs import *
 from config.settings.logs import *

@@ -1,5 +1,3 @@
-from config.settings.environment import env
-
 INSTALLED_APPS = [
     # An earlier app's templates override a later one's.
     "zadza.back_office",
@@ -65,20 +63,6 @@ TEMPLATES = [
         },
     }
 ]
-
-DATABASES = {
-    "default": {
-        **env.db("DATABASE_URL"),
-        "CONN_MAX_AGE": env.int("DATABASE_CONNECTION_MAX_AGE", 600),
-        # Replaces a persistent connection that a restart of PostgreSQL has closed.
-        "CONN_HEALTH_CHECKS": True,
-    }
-}
-DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", 5)
-DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
-
-# Lets several deployments, or a test run, share one Redis server.
-REDIS_KEY_PREFIX = f"{DATABASES['default']['NAME']}:"
 
 TIME_ZONE = "Africa/Harare"
 USE_TZ = True

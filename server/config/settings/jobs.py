@@ -1,7 +1,8 @@
 from celery.schedules import crontab
 from kombu import Queue
 
-from config.settings.base import REDIS_KEY_PREFIX, TIME_ZONE
+from config.settings.base import TIME_ZONE
+from config.settings.database import REDIS_KEY_PREFIX
 from config.settings.environment import REDIS_URL
 
 CELERY_BROKER_URL = REDIS_URL

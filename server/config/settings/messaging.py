@@ -1,4 +1,4 @@
-from config.settings.base import REDIS_KEY_PREFIX
+from config.settings.database import REDIS_KEY_PREFIX
 from config.settings.environment import REDIS_URL, env
 
 SMS_SENDER = "zadza.notifications.kannel.KannelSender"

@@ -1,5 +1,7 @@
 from typing import Any
 
+from botocore.config import Config
+
 from config.settings.environment import BASE_DIR, env
 
 STATIC_URL = "/static/"
@@ -15,6 +17,14 @@ STORAGES: dict[str, Any] = {
             "bucket_name": env.str("S3_BUCKET"),
             "access_key": env.str("S3_ACCESS_KEY_ID"),
             "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
+            "client_config": Config(
+                # Some S3-compatible stores reject the checksums that botocore sends by default.
+                request_checksum_calculation="when_required",
+                response_checksum_validation="when_required",
+                connect_timeout=3,
+                read_timeout=10,
+                retries={"mode": "standard", "total_max_attempts": 2},
+            ),
         },
     },
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},

@@ -1,4 +1,6 @@
 import asyncio
+from contextlib import AsyncExitStack
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -6,13 +8,20 @@ from asgiref.sync import sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 from django.db import transaction
+from django.db.backends.utils import CursorWrapper
 
 from config.asgi import application
 from tests.activity.sockets import TIMEOUT_SECONDS, open_socket, publish
 from tests.factories import UserFactory
 from tests.helpers import post_redemption, transactional
 from zadza.accounts.models import Session
-from zadza.activity.consumers import SESSION_ENDED_CLOSE_CODE, SUBPROTOCOL
+from zadza.activity import consumers
+from zadza.activity.consumers import (
+    REPLACED_CLOSE_CODE,
+    SESSION_ENDED_CLOSE_CODE,
+    SUBPROTOCOL,
+    UNEXPECTED_MESSAGE_CLOSE_CODE,
+)
 from zadza.notifications.events import EventType, publish_event
 
 pytestmark = [transactional, pytest.mark.asyncio]
@@ -51,21 +60,45 @@ async def test_rolled_back_change_sends_no_event(user, token):
         assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
 
 
-async def test_revoked_session_is_closed_instead_of_receiving(user, token):
+async def test_socket_closes_when_its_session_ends(user, token):
     async with open_socket(token) as socket:
         await Session.objects.filter(user=user).adelete()
-        await publish(user.id, EventType.PASSES)
 
         output = await socket.receive_output(TIMEOUT_SECONDS)
         assert output == {"type": "websocket.close", "code": SESSION_ENDED_CLOSE_CODE}
 
 
-async def test_client_message_is_ignored(user, token):
+async def test_client_message_closes_the_socket(token):
     async with open_socket(token) as socket:
         await socket.send_to(text_data="not JSON")
+
+        output = await socket.receive_output(TIMEOUT_SECONDS)
+        assert output["code"] == UNEXPECTED_MESSAGE_CLOSE_CODE
+
+
+async def test_fourth_socket_of_a_session_closes_only_the_first(user, token):
+    async with AsyncExitStack() as stack:
+        first, *others = [await stack.enter_async_context(open_socket(token)) for _ in range(4)]
+        assert (await first.receive_output(TIMEOUT_SECONDS))["code"] == REPLACED_CLOSE_CODE
+
         await publish(user.id, EventType.PASSES)
 
-        assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+        for socket in others:
+            assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+
+
+async def test_event_reads_no_database(user, token):
+    async with open_socket(token) as socket:
+        with patch.object(CursorWrapper, "execute", side_effect=AssertionError):
+            await publish(user.id, EventType.PASSES)
+
+            assert await socket.receive_json_from(TIMEOUT_SECONDS) == {"type": "passes"}
+
+
+async def test_socket_closes_at_its_maximum_age(token, monkeypatch):
+    monkeypatch.setattr(consumers, "MAX_SOCKET_AGE_SECONDS", 0.5)
+    async with open_socket(token) as socket:
+        assert await socket.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close"}
 
 
 @pytest.mark.parametrize(

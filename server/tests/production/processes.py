@@ -34,7 +34,7 @@ def build_database_url(name):
 
 
 def build_environment(database_name, **overrides):
-    """Return only the required variables. Nothing in these tests calls Kannel, SMTP or S3."""
+    """Return only the required variables. Kannel, SMTP and S3 have no address by default."""
     inherited = {
         name: value for name, value in os.environ.items() if name.startswith(("PG", "PATH", "HOME"))
     }
@@ -67,7 +67,7 @@ def run_server(name, environment, log_path):
     port = find_free_port()
     arguments = {
         "gunicorn": ["--bind", f"127.0.0.1:{port}", "--workers", "1"],
-        "uvicorn": ["config.asgi:application", "--port", str(port)],
+        "uvicorn": ["config.asgi:application", "--port", str(port), "--ws-max-size", "1024"],
     }[name]
     with (
         log_path.open("w") as log_file,

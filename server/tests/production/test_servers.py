@@ -2,13 +2,14 @@ import re
 import time
 
 import pytest
-from django.db import connection
+from django.db import connection, transaction
 from websockets.sync.client import connect
 
 from dev import urls as development_urls
 from dev.demo_data.operators import DEMO_PASSWORD
-from tests.helpers import transactional
+from tests.helpers import get_error, transactional
 from tests.production.processes import run_management_command, run_server
+from zadza.accounts.models import User
 from zadza.accounts.sessions import start_session
 from zadza.activity.consumers import SUBPROTOCOL
 
@@ -120,6 +121,17 @@ def test_gunicorn_replaces_connections_that_postgresql_closed(servers):
     assert query_connections("pg_terminate_backend(pid, 5000)", server)
 
     assert {server.client.get("/ready").status_code for _ in range(8)} == {200}
+
+
+def test_a_request_for_a_locked_row_gets_a_503(server, fuel_pass):
+    headers = {"Authorization": f"Bearer {start_session(fuel_pass.owner)}"}
+    body = {"portions": ["10", "10"]}
+
+    with transaction.atomic():
+        User.objects.select_for_update().get(id=fuel_pass.owner_id)
+        response = server.client.post(f"/passes/{fuel_pass.id}/split", json=body, headers=headers)
+
+    assert get_error(response) == (503, "unavailable")
 
 
 def test_uvicorn_keeps_no_connection_after_requests(servers):

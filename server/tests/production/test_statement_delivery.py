@@ -18,6 +18,8 @@ class StandInHandler(BaseHTTPRequestHandler):
     protocol_version = "HTTP/1.1"
 
     def do_PUT(self):
+        # As some S3-compatible stores do.
+        assert not any("checksum" in name.lower() for name in self.headers)
         self.server.objects[self.path] = self.read_body()
         self.send_body(b"")
 

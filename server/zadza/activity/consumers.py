@@ -1,5 +1,7 @@
-"""The WebSocket that forwards a user's live events."""
+"""The WebSocket that forwards a user's live events. Only its handshake reads the database."""
 
+import asyncio
+import time
 from collections.abc import Callable
 from typing import Any
 
@@ -8,25 +10,58 @@ from channels.generic.websocket import AsyncJsonWebsocketConsumer, AsyncWebsocke
 
 from zadza.accounts.models import Session
 from zadza.accounts.sessions import find_session
-from zadza.notifications.events import get_group_name
+from zadza.notifications.events import get_session_group_name, get_user_group_name
 
 SUBPROTOCOL = "zadza.events"
+MAX_SOCKETS_PER_SESSION = 3
+# The app then reconnects, which checks a session whose end was not published.
+MAX_SOCKET_AGE_SECONDS = 3600
+
+UNEXPECTED_MESSAGE_CLOSE_CODE = 4400
 SESSION_ENDED_CLOSE_CODE = 4401
+REPLACED_CLOSE_CODE = 4429
 
 
 class EventConsumer(AsyncJsonWebsocketConsumer):
+    def __init__(self, session: Session) -> None:
+        super().__init__()
+        self.session_group = get_session_group_name(session.id)
+        self.groups = [get_user_group_name(session.user_id), self.session_group]
+        # The session's sockets that opened after this one, in any process.
+        self.newer_socket_count = 0
+        self.is_closed = False
+        self.expiry_task = asyncio.create_task(self.close_at_max_age())
+
     async def connect(self) -> None:
+        self.opened_at = time.time()
+        message = {"type": "count.socket", "opened_at": self.opened_at}
+        await self.channel_layer.group_send(self.session_group, message)
         await self.accept(SUBPROTOCOL)
 
+    async def close(self, code: int | None = None, reason: str | None = None) -> None:
+        if not self.is_closed:
+            self.is_closed = True
+            await super().close(code, reason)
+
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        """Ignore the client's messages: events flow one way."""
+        await self.close(UNEXPECTED_MESSAGE_CLOSE_CODE)
 
     async def forward_event(self, message: dict[str, Any]) -> None:
-        # The session may have been revoked since the socket opened.
-        if await _find_socket_session(self.scope):
+        if not self.is_closed:
             await self.send_json(message["event"])
-        else:
-            await self.close(SESSION_ENDED_CLOSE_CODE)
+
+    async def count_socket(self, message: dict[str, Any]) -> None:
+        if message["opened_at"] > self.opened_at:
+            self.newer_socket_count += 1
+        if self.newer_socket_count >= MAX_SOCKETS_PER_SESSION:
+            await self.close(REPLACED_CLOSE_CODE)
+
+    async def end_session(self, message: dict[str, Any]) -> None:
+        await self.close(SESSION_ENDED_CLOSE_CODE)
+
+    async def close_at_max_age(self) -> None:
+        await asyncio.sleep(MAX_SOCKET_AGE_SECONDS)
+        await self.close()
 
 
 class RefusingConsumer(AsyncWebsocketConsumer):
@@ -38,11 +73,13 @@ class RefusingConsumer(AsyncWebsocketConsumer):
 
 
 async def serve_event_socket(scope: dict[str, Any], receive: Callable, send: Callable) -> None:
-    """An ASGI application that joins a signed-in user's socket to their group."""
+    """An ASGI application that joins a signed-in user's socket to their groups."""
     if session := await _find_socket_session(scope):
-        consumer = EventConsumer()
-        consumer.groups = [get_group_name(session.user_id)]
-        await consumer(scope, receive, send)
+        consumer = EventConsumer(session)
+        try:
+            await consumer(scope, receive, send)
+        finally:
+            consumer.expiry_task.cancel()
     else:
         await RefusingConsumer()(scope, receive, send)
 
