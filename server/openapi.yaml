@@ -46,7 +46,7 @@ paths:
           minLength: 1
         description: 'Comma-separated: purchase, redeem, send, receive, return, assign,
           take_back, split, merge, refund, reversal, expiry, debt, debt_recovery,
-          debt_write_off, deposit, payout, chargeback.'
+          debt_write_off, deposit, payout, chargeback, recall.'
       tags:
       - activity
       security:
@@ -85,6 +85,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ActivityEntry'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /activity/savings:
+    get:
+      operationId: activity_savings_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - activity
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Savings'
           description: ''
         default:
           content:
@@ -2182,6 +2204,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /seller:
+    get:
+      operationId: seller_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - seller
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Seller'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /statements:
     post:
       operationId: statements_create
@@ -2682,6 +2726,7 @@ components:
           - deposit
           - payout
           - chargeback
+          - recall
           type: string
           description: |-
             * `purchase` - Purchase
@@ -2702,11 +2747,14 @@ components:
             * `deposit` - Deposit
             * `payout` - Payout
             * `chargeback` - Chargeback
-          x-spec-enum-id: 4dab580dcc4f94a4
+            * `recall` - Recall
+          x-spec-enum-id: dd1406571f70f44f
         refId:
           type: string
           format: uuid
         reference:
+          type: string
+        receiptNumber:
           type: string
         summary:
           type: string
@@ -2746,6 +2794,8 @@ components:
           - declined
           - cancelled
           - expired
+          - debt
+          - recipient_deleted
           - null
           type: string
           description: |-
@@ -2754,7 +2804,9 @@ components:
             * `declined` - declined
             * `cancelled` - cancelled
             * `expired` - expired
-          x-spec-enum-id: cca8c3886ec57878
+            * `debt` - debt
+            * `recipient_deleted` - recipient_deleted
+          x-spec-enum-id: e8fadd8d4833e1d6
           nullable: true
         details:
           type: object
@@ -2771,6 +2823,7 @@ components:
       - id
       - isReversed
       - litres
+      - receiptNumber
       - refId
       - reference
       - sendStatus
@@ -3461,10 +3514,29 @@ components:
     MonthTotals:
       type: object
       properties:
+        fillCount:
+          type: integer
+        pumpValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        saved:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: '`pumpValue` less `cost`: negative after a fall in price.'
         month:
           type: string
           pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
         spent:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        refunded:
           type: string
           format: decimal
           pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
@@ -3477,9 +3549,14 @@ components:
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
       required:
+      - cost
+      - fillCount
       - litresBought
       - litresUsed
       - month
+      - pumpValue
+      - refunded
+      - saved
       - spent
     MonthTotalsPage:
       type: object
@@ -4601,6 +4678,42 @@ components:
       required:
       - next
       - results
+    Savings:
+      type: object
+      properties:
+        fillCount:
+          type: integer
+        pumpValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        saved:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: '`pumpValue` less `cost`: negative after a fall in price.'
+      required:
+      - cost
+      - fillCount
+      - pumpValue
+      - saved
+    Seller:
+      type: object
+      properties:
+        name:
+          type: string
+        address:
+          type: string
+        taxNumber:
+          type: string
+      required:
+      - address
+      - name
+      - taxNumber
     SendBatchRequest:
       type: object
       properties:

@@ -5,9 +5,17 @@ import { getTimeAfter, HOUR_MS } from './fixtures';
 import { API_URL, respondWithError, respondWithPage } from './responses';
 
 export const STATEMENT_CSV = 'Time (Harare),Type\r\n2027-01-10 08:41:00,Fill\r\n';
+export const SELLER = { name: 'Zadza Fuel', address: '12 Samora Machel Ave', taxNumber: '2000001' };
 
 const PAGE_SIZE = 30;
-const NO_TOTALS = { spent: '0.00', litresBought: '0.0', litresUsed: '0.0' };
+const NO_SAVINGS = { fillCount: 0, pumpValue: '0.00', cost: '0.00', saved: '0.00' };
+const NO_TOTALS = {
+  ...NO_SAVINGS,
+  spent: '0.00',
+  refunded: '0.00',
+  litresBought: '0.0',
+  litresUsed: '0.0',
+};
 
 /** By default, a fill of 8 L an hour ago. */
 export function buildActivityEntry(overrides) {
@@ -16,6 +24,7 @@ export function buildActivityEntry(overrides) {
     type: 'redeem',
     refId: crypto.randomUUID(),
     reference: 'ZD-48213907',
+    receiptNumber: 'R-00001042',
     summary: 'Filled 8 L Unleaded at Avondale Service Station',
     grade: 'unleaded',
     litres: '8.0',
@@ -42,7 +51,7 @@ const readQuery = (request) => Object.fromEntries(new URL(request.url).searchPar
 
 /** `database.activity` is newest first; `database.monthTotals` is keyed by month. */
 export function createActivityHandlers(database) {
-  Object.assign(database, { activity: [], monthTotals: {} });
+  Object.assign(database, { activity: [], monthTotals: {}, savings: NO_SAVINGS });
 
   return [
     http.get(`${API_URL}/activity`, ({ request }) => {
@@ -56,6 +65,10 @@ export function createActivityHandlers(database) {
         .map((month) => ({ month, ...NO_TOTALS, ...database.monthTotals[month] }));
       return respondWithPage(request, rows);
     }),
+
+    http.get(`${API_URL}/activity/savings`, () => HttpResponse.json(database.savings)),
+
+    http.get(`${API_URL}/seller`, () => HttpResponse.json(SELLER)),
 
     http.get(`${API_URL}/activity/:entryId`, ({ params }) => {
       const entry = database.activity.find(({ id }) => id === params.entryId);

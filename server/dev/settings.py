@@ -75,6 +75,12 @@ if not PUBLIC_URL.startswith("https://"):
     PASSKEY_RP_ID = "localhost"
     PASSKEY_ORIGINS = [f"http://localhost:{os.environ.get('PREVIEW_PORT', '8082')}"]
 
+SELLER = {
+    "name": "Zadza Fuel (Pvt) Ltd",
+    "address": "12 Samora Machel Avenue, Harare",
+    "tax_number": "2000000001",
+}
+
 SUPPORT_CONTACTS = {
     "phone": "+263770000000",
     "email": "help@zadza.example",

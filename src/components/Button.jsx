@@ -10,6 +10,7 @@ import { Text } from './Text';
 
 const VARIANTS = {
   primary: { className: 'border-primary bg-primary', color: 'onPrimary' },
+  emphasis: { className: 'border-emphasis bg-emphasis', color: 'onEmphasis' },
   secondary: { className: 'border-border bg-surface', color: 'text' },
   muted: { className: 'border-surfaceMuted bg-surfaceMuted', color: 'text' },
   danger: { className: 'border-dangerSurface bg-dangerSurface', color: 'danger' },

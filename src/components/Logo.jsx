@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { LOGO_DROP_PATH, LOGO_LETTER_PATH } from '../constants/logo';
 import { useTheme } from '../features/Theme/ThemeScope';
 import { Text } from './Text';
 
@@ -12,12 +13,9 @@ export function Logo({ size = 40, hasName = false }) {
   return (
     <View className="flex-row items-center gap-2">
       <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Path d={LOGO_DROP_PATH} fill={colors.primary} />
         <Path
-          d="M47.5 4.2a3.3 3.3 0 0 1 5 0C62 15 84 41 84 63a34 34 0 0 1-68 0C16 41 38 15 47.5 4.2z"
-          fill={colors.primary}
-        />
-        <Path
-          d="M38 50h24L38 76h24"
+          d={LOGO_LETTER_PATH}
           fill="none"
           stroke={colors.onPrimary}
           strokeWidth={8}

@@ -12,9 +12,8 @@ import { Text } from './Text';
 const CARD_OVERLAP = 56;
 
 /** The animated check mark, with the success haptic. */
-function SuccessMark() {
+export function SuccessMark({ isSmall }) {
   const { haptics } = useDevice();
-  const isShort = useIsShortScreen();
   const scale = useSharedValue(0.4);
   const markStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -26,9 +25,9 @@ function SuccessMark() {
   return (
     <Animated.View style={markStyle}>
       <View
-        className={`items-center justify-center rounded-full bg-charcoal ${isShort ? 'h-14 w-14' : 'h-20 w-20'}`}
+        className={`items-center justify-center rounded-full bg-charcoal ${isSmall ? 'h-14 w-14' : 'h-20 w-20'}`}
       >
-        <Icon name="checkmark" size={isShort ? 32 : 44} color="primary" />
+        <Icon name="checkmark" size={isSmall ? 32 : 44} color="primary" />
       </View>
     </Animated.View>
   );
@@ -42,7 +41,7 @@ export function SuccessHeader({ title, message, children }) {
   return (
     <HeroHeader overlap={children ? CARD_OVERLAP : 0}>
       <View className={`items-center gap-2 ${isShort ? 'pb-1' : 'pb-6 pt-8'}`}>
-        <SuccessMark />
+        <SuccessMark isSmall={isShort} />
         <Text
           role="heading"
           variant={isShort ? 'title' : 'display'}

@@ -37,7 +37,7 @@ export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StaleDataBanner } from './StaleDataBanner';
 export { StandaloneScreen } from './StandaloneScreen';
-export { SuccessHeader } from './SuccessHeader';
+export { SuccessHeader, SuccessMark } from './SuccessHeader';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';

@@ -29,8 +29,11 @@ export const palettes = {
     warningSurface: '#FFF1CF',
     danger: '#A8231A',
     dangerSurface: '#FDE6E3',
+    emphasis: '#141B22',
+    onEmphasis: '#FFFFFF',
     tabBar: '#141B22',
     chartBar: '#C6EECB',
+    chartLossBar: '#FBDF9B',
     mapLand: '#E3EAE3',
   },
   // Attendant mode outdoors: every text has a contrast of at least 7.
@@ -68,8 +71,11 @@ export const palettes = {
     warningSurface: '#3A2F12',
     danger: '#FF9C92',
     dangerSurface: '#40201D',
+    emphasis: '#7FE08A',
+    onEmphasis: '#141B22',
     tabBar: '#0C1116',
     chartBar: '#2C5139',
+    chartLossBar: '#5C4919',
     mapLand: '#232D37',
   },
 };
@@ -84,12 +90,14 @@ export const tones = {
 };
 
 export const gradeColors = {
-  diesel: { gradient: ['#1B232C', '#364352'], accent: '#FFC94A' },
-  blend: { gradient: ['#0A4638', '#11735A'], accent: '#8FF0C0' },
-  unleaded: { gradient: ['#152C66', '#2450B0'], accent: '#9CCBFF' },
+  diesel: { gradient: ['#1B232C', '#364352'], accent: '#FFC94A', onLight: '#D99A00' },
+  blend: { gradient: ['#0A4638', '#11735A'], accent: '#8FF0C0', onLight: '#11735A' },
+  unleaded: { gradient: ['#152C66', '#2450B0'], accent: '#9CCBFF', onLight: '#2450B0' },
 };
 
 export const closedPassColors = { gradient: ['#3D4750', '#56626C'], accent: '#FFFFFF' };
+
+export const TYPEFACE = 'Plus Jakarta Sans';
 
 export const fontFamilies = {
   medium: 'PlusJakartaSans_500Medium',

@@ -22,6 +22,7 @@ const TOKEN_PAIRS = [
   ),
   ...Object.values(opaqueTones),
   { foreground: 'onPrimary', background: 'primary' },
+  { foreground: 'onEmphasis', background: 'emphasis' },
 ];
 
 test.each(Object.entries(palettes))('%s text meets WCAG AA contrast', (_scheme, colors) => {

@@ -3,6 +3,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { embedTypeface } from './pdfFonts';
 import { showSystemUi } from './systemUi';
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
@@ -28,7 +29,11 @@ export const sharing = {
 
   async sharePdf({ html, fileName }) {
     // In Expo Go on Android, the printed file is in a directory that the app may not access.
-    const { base64 } = await printToFileAsync({ html, base64: true, ...A4_SIZE_IN_POINTS });
+    const { base64 } = await printToFileAsync({
+      html: await embedTypeface(html),
+      base64: true,
+      ...A4_SIZE_IN_POINTS,
+    });
     const file = createSharedFile(fileName);
     file.write(base64, { encoding: 'base64' });
     await showSystemUi(() =>

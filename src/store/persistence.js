@@ -8,16 +8,15 @@ import { persistedQueries, persistedSlices } from './registry';
 // Android's AsyncStorage cannot read an entry above 2 MB, and holds 6 MB in total.
 const MAX_RECORD_LENGTH = 1_500_000;
 
-const storedSlices = persistedSlices.map(({ slice, version }) => ({
+const storedSlices = persistedSlices.map(({ slice, version, migrations }) => ({
   slice,
-  storage: createVersionedStorage(`state.${slice.name}`, version),
+  storage: createVersionedStorage(`state.${slice.name}`, version, migrations),
 }));
 
 const storedQueries = persistedQueries.map((query) => ({
   isStoredArg: () => true,
   toStoredValue: (data) => data,
-  fromStoredValue: (value) => value,
-  storage: createVersionedStorage(`cache.${query.endpoint.name}`, query.version),
+  storage: createVersionedStorage(`cache.${query.endpoint.name}`, query.version, query.migrations),
   ...query,
 }));
 
@@ -45,8 +44,7 @@ function selectResult(state, { endpoint, isStoredArg }) {
 async function restoreQuery({ dispatch, getState }, query) {
   const record = await loadValue(query.storage);
   if (record?.userId === selectUserId(getState()) && !selectResult(getState(), query)) {
-    const value = query.fromStoredValue(record.value);
-    const entry = { endpointName: query.endpoint.name, arg: record.arg, value };
+    const entry = { endpointName: query.endpoint.name, arg: record.arg, value: record.value };
     dispatch(api.util.upsertQueryEntries([entry]));
   }
 }

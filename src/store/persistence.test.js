@@ -57,6 +57,14 @@ describe('persisted queries', () => {
   });
 });
 
+test('a stored value of an earlier version is migrated', async () => {
+  await createVersionedStorage('litres', 1).save(12);
+
+  const storage = createVersionedStorage('litres', 2, { 1: (litres) => litres * 10 });
+
+  expect(await storage.load()).toBe(120);
+});
+
 describe('signing out', () => {
   test('erases the token and the cached passes while offline', async () => {
     const { store, device } = await cachePasses(1);

@@ -1,4 +1,5 @@
-// Each domain registers its state here. Increase a `version` when the stored shape changes.
+// Each domain registers its state here. When a stored shape changes, increase its `version`
+// and give `migrations` as for `createVersionedStorage`.
 import { attendantListeners } from '../features/Attendant/attendantListeners';
 import { attendantSlice } from '../features/Attendant/attendantSlice';
 import { redemptionLogSlice } from '../features/Attendant/redemptionLogSlice';
@@ -17,7 +18,7 @@ import { profileListeners } from '../features/Profile/profileListeners';
 import { purchasesSlice } from '../features/Purchases/purchasesSlice';
 import { transfersSlice } from '../features/Transfers/transfersSlice';
 import { userActionsListeners } from '../features/UserActions/userActionsListeners';
-import { activityApi } from '../services/Activity/activityApi';
+import { activityApi, migrateMonthTotals } from '../services/Activity/activityApi';
 import { attendantApi } from '../services/Attendant/attendantApi';
 import { authApi } from '../services/Auth/authApi';
 import { fleetsApi } from '../services/Fleets/fleetsApi';
@@ -54,7 +55,7 @@ export const persistedSlices = [
 /**
  * Queries whose latest result is kept in AsyncStorage for its user, and erased at sign-out.
  * `isStoredArg` limits that to the argument with which a screen starts.
- * `toStoredValue` and `fromStoredValue` convert the result.
+ * `toStoredValue` shortens the result. A migration converts the record `{userId, arg, value}`.
  * One with no permanent subscriber needs `keepUnusedDataFor: Infinity`.
  */
 export const persistedQueries = [
@@ -70,9 +71,12 @@ export const persistedQueries = [
   },
   {
     endpoint: activityApi.endpoints.getMonthTotals,
-    version: 1,
+    version: 2,
+    migrations: { 1: migrateMonthTotals },
     isStoredArg: ({ grade }) => !grade,
   },
+  { endpoint: activityApi.endpoints.getSavings, version: 1 },
+  { endpoint: activityApi.endpoints.getSeller, version: 1 },
   { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
   { endpoint: attendantApi.endpoints.getStock, version: 1 },
   { endpoint: fleetsApi.endpoints.getFleet, version: 1 },

@@ -22,6 +22,16 @@ export function formatMoney(cents) {
   return amountFormat.format(cents / 100);
 }
 
+/** At most five characters, for a chart: 363 -> '$3.63', 3250 -> '$33', 123400 -> '$1.2k' */
+export function formatCompactMoney(cents) {
+  const dollars = Math.abs(cents) / 100;
+  const sign = cents < 0 ? '\u2212' : '';
+  if (dollars >= 999.5) {
+    return `${sign}$${Number((dollars / 1000).toFixed(dollars < 10_000 ? 1 : 0))}k`;
+  }
+  return `${sign}$${dollars.toFixed(dollars > 0 && dollars < 10 ? 2 : 0)}`;
+}
+
 /** '1.6000' -> '$1.60', '1.5625' -> '$1.5625' */
 export function formatPrice(pricePerLitre) {
   return priceFormat.format(Number(pricePerLitre));

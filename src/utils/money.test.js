@@ -1,4 +1,4 @@
-import { calculateCostCents, formatMoney, formatPrice, toCents } from './money';
+import { calculateCostCents, formatCompactMoney, formatMoney, formatPrice, toCents } from './money';
 
 test.each([
   [200, '1.6000', 3200],
@@ -19,4 +19,16 @@ test('formatMoney shows two decimal places', () => {
 
 test('formatPrice shows two to four decimal places', () => {
   expect(['1.6000', '1.5625'].map(formatPrice)).toEqual(['$1.60', '$1.5625']);
+});
+
+test.each([
+  [0, '$0'],
+  [363, '$3.63'],
+  [3260, '$33'],
+  [-1240, '−$12'],
+  [99_960, '$1k'],
+  [123_400, '$1.2k'],
+  [4_560_000, '$46k'],
+])('%i cents read %s on a chart', (cents, expectedText) => {
+  expect(formatCompactMoney(cents)).toBe(expectedText);
 });

@@ -12,6 +12,7 @@ from config.settings.messaging import *
 from config.settings.payments import *
 from config.settings.phone_app import *
 from config.settings.security import *
+from config.settings.seller import *
 from config.settings.sign_in import *
 from config.settings.storage import *
 from config.settings.support import *

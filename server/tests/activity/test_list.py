@@ -45,9 +45,10 @@ def test_only_the_reversed_redemption_is_marked(client, fuel_pass, attendant):
 
 @pytest.mark.parametrize("activity_type", ActivityType.values)
 def test_every_type_has_a_summary(client, user, activity_type):
-    EntryFactory(user=user, type=activity_type)
+    EntryFactory(user=user, type=activity_type, amount=12)
 
-    assert "8 L Unleaded" in list_entries(client)[0]["summary"]
+    expected_quantity = "$12.00" if activity_type in ("deposit", "payout") else "8 L Unleaded"
+    assert expected_quantity in list_entries(client)[0]["summary"]
 
 
 def test_send_names_its_recipient(client, user):

@@ -26,9 +26,13 @@ def write_statement(client, django_capture_on_commit_callbacks):
     return request_and_run_job
 
 
+def download_sections(client, path):
+    """Return the text of the table and of the footer."""
+    return client.get(f"{path}/file").content.decode("utf-8-sig").split("\r\n\r\n")
+
+
 def download_rows(client, path):
-    text = client.get(f"{path}/file").content.decode("utf-8-sig")
-    return list(csv.DictReader(StringIO(text)))
+    return list(csv.DictReader(StringIO(download_sections(client, path)[0])))
 
 
 def test_job_makes_the_statement_ready(client, write_statement):
@@ -36,22 +40,77 @@ def test_job_makes_the_statement_ready(client, write_statement):
 
 
 def test_row_describes_a_redemption(client, user, write_statement):
-    entry = EntryFactory(user=user, at=MARCH_START)
+    details = {"stationName": "Avondale", "pumpValue": "13.60", "cost": "12.80", "passLabel": "Fit"}
+    entry = EntryFactory(user=user, details=details, at=MARCH_START)
 
     assert download_rows(client, write_statement()) == [
         {
             "Time (Harare)": "2025-03-01 00:00:00",
             "Type": "Fill",
-            "Description": "Filled 8 L Unleaded at Avondale Service Station",
-            "Station or person": "Avondale Service Station",
+            "Description": "Filled 8 L Unleaded at Avondale",
+            "Station or person": "Avondale",
             "Grade": "Unleaded",
             "Litres in": "",
             "Litres out": "8.0",
             "Paid (USD)": "",
             "To Credit (USD)": "",
             "Reference": entry.reference,
+            "From Credit (USD)": "",
+            "Pump value (USD)": "13.60",
+            "Cost (USD)": "12.80",
+            "Pass label": "Fit",
+            "Receipt number": entry.receipt_number,
         }
     ]
+
+
+def test_footer_names_both_parties(client, user, write_statement, settings):
+    settings.SELLER = {"name": "Zadza Fuel", "address": "", "tax_number": "T-1"}
+    user.company_name, user.company_address, user.tax_number = "Moyo Haulage", "1 Mutare Rd", "T-2"
+    user.save()
+
+    _, footer = download_sections(client, write_statement())
+
+    assert footer.splitlines() == [
+        f"Statement number,S-202503-{user.id.hex[:8].upper()}",
+        "Seller,Zadza Fuel",
+        "Seller's tax number,T-1",
+        "Customer,Moyo Haulage",
+        "Customer's address,1 Mutare Rd",
+        "Customer's tax number,T-2",
+        "This statement is not a fiscal tax invoice.",
+    ]
+
+
+def test_debt_paid_with_another_grade_moves_both_grades(client, user, write_statement):
+    details = {"source": "other_grade", "owedGrade": "diesel", "settledLitres": "8.4"}
+    EntryFactory(user=user, type="debt_recovery", details=details, at=MARCH_START)
+
+    rows = download_rows(client, write_statement())
+
+    assert [(row["Grade"], row["Litres in"], row["Litres out"]) for row in rows] == [
+        ("Unleaded", "", "8.0"),
+        ("Diesel", "8.4", ""),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("entry_type", "amount", "expected_cells"),
+    [
+        ("deposit", 50, ("50.00", "")),
+        ("deposit", -50, ("", "50.00")),
+        ("payout", 50, ("", "50.00")),
+        ("payout", -50, ("50.00", "")),
+    ],
+)
+def test_credit_moves_in_the_direction_of_its_entry(
+    client, user, write_statement, entry_type, amount, expected_cells
+):
+    EntryFactory(user=user, type=entry_type, litres=None, amount=amount, at=MARCH_START)
+
+    [row] = download_rows(client, write_statement())
+
+    assert (row["To Credit (USD)"], row["From Credit (USD)"]) == expected_cells
 
 
 def test_statement_omits_other_months_and_users(client, user, write_statement):

@@ -31,8 +31,9 @@ class ActivityType(models.TextChoices):
     DEBT_RECOVERY = "debt_recovery"
     DEBT_WRITE_OFF = "debt_write_off"  # redemption or purchase
     DEPOSIT = "deposit"  # bank deposit; reference
-    PAYOUT = "payout"  # payout; reference
-    CHARGEBACK = "chargeback"  # purchase; reference
+    PAYOUT = "payout"  # payout; method, reason
+    CHARGEBACK = "chargeback"  # purchase; reason, reference, owedLitres, returnedCredit
+    RECALL = "recall"  # stolen transfer
 
 
 class RefundReason(models.TextChoices):
@@ -73,6 +74,11 @@ class ActivityEntry(models.Model):
         """What a customer quotes to support: a purchase's own, or the start of `ref_id`."""
         return self.details.get("reference") or f"ZD-{self.ref_id.hex[:8].upper()}"
 
+    @property
+    def receipt_number(self) -> str:
+        """Unique, and ascending in the order of issue."""
+        return f"R-{self.id:08d}"
+
 
 class Statement(BaseModel):
     """A requested CSV of one month's entries. `file` is empty until the job has written it."""
@@ -83,6 +89,11 @@ class Statement(BaseModel):
 
     def __str__(self) -> str:
         return f"Statement for {self.month:%B %Y}"
+
+    @property
+    def number(self) -> str:
+        """The same for every copy of one account's month."""
+        return f"S-{self.month:%Y%m}-{self.user_id.hex[:8].upper()}"
 
     @property
     def is_ready(self) -> bool:

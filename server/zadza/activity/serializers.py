@@ -17,7 +17,15 @@ from zadza.common.serializers import (
     TimestampField,
 )
 
-SEND_STATUSES = ("pending", "claimed", "declined", "cancelled", "expired")
+SEND_STATUSES = (
+    "pending",
+    "claimed",
+    "declined",
+    "cancelled",
+    "expired",
+    "debt",
+    "recipient_deleted",
+)
 MONTH_PATTERN = r"^20[0-9]{2}-(0[1-9]|1[0-2])$"
 # Totals also cover the months before the one requested, so output allows any year.
 MONTH_SCHEMA = {"type": "string", "pattern": r"^[0-9]{4}-(0[1-9]|1[0-2])$"}
@@ -50,6 +58,7 @@ class ActivityEntrySerializer(ApiSerializer):
     type = serializers.ChoiceField(ActivityType.choices)
     ref_id = serializers.UUIDField()
     reference = serializers.CharField()
+    receipt_number = serializers.CharField()
     summary = serializers.SerializerMethodField()
     grade = serializers.ChoiceField(Grade.choices, allow_blank=True)
     litres = LitresField(allow_null=True)
@@ -72,14 +81,28 @@ class TotalsQuerySerializer(ApiSerializer):
     grade = serializers.ChoiceField(Grade.choices, required=False)
 
 
-class MonthTotalsSerializer(ApiSerializer):
+class SavingsSerializer(ApiSerializer):
+    fill_count = serializers.IntegerField()
+    pump_value = MoneyField()
+    cost = MoneyField()
+    saved = MoneyField(help_text="`pumpValue` less `cost`: negative after a fall in price.")
+
+
+class MonthTotalsSerializer(SavingsSerializer):
     month = MonthField()
     spent = MoneyField()
+    refunded = MoneyField()
     litres_bought = LitresField()
     litres_used = LitresField()
 
 
 MonthTotalsPageSerializer = build_page_serializer(MonthTotalsSerializer)
+
+
+class SellerSerializer(ApiSerializer):
+    name = serializers.CharField()
+    address = serializers.CharField(allow_blank=True)
+    tax_number = serializers.CharField(allow_blank=True)
 
 
 class ActivityStatementSerializer(ApiSerializer):

@@ -1,35 +1,54 @@
-"""Month totals, net of reversals and refunds."""
+"""Month totals and savings. Each entry counts in its own month, and a reversed fill in none."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Case, DateField, F, OuterRef, Q, Subquery, Sum, TextField, When
+from django.db.models import Aggregate, Count, DateField, DecimalField, Q, Sum
 from django.db.models.fields.json import KT
-from django.db.models.functions import Cast, Coalesce, TruncMonth
+from django.db.models.functions import Cast, TruncMonth
 
-from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
+from zadza.activity.models import ActivityType, RefundReason
 from zadza.activity.months import add_months, get_month_start
 from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
 from zadza.common.quantities import ZERO
 
 MONTH_COUNT = 6
-# Covers the period in which a buyer can refund, and bounds the search for the refund's purchase.
-REFUND_LOOKBACK = timedelta(days=2)
 
 _IS_PURCHASE = Q(type=ActivityType.PURCHASE)
-# A late payment never counted as spending, so crediting it must not reduce the total.
+# A late payment bought no fuel, so it is neither spending nor a refund.
 _IS_REFUND = Q(type=ActivityType.REFUND) & ~Q(details__reason=RefundReason.LATE_PAYMENT)
 _IS_STANDING_REDEMPTION = Q(type__in=REDEMPTION_TYPES, is_reversed=False)
+_HAS_KNOWN_COST = Q(type=ActivityType.REDEEM, is_reversed=False, details__has_key="cost")
 
 
-@dataclass(frozen=True)
-class MonthTotals:
+@dataclass(frozen=True, kw_only=True)
+class Savings:
+    """The fills whose receipt states a cost: their number, pump value and cost."""
+
+    fill_count: int = 0
+    pump_value: Decimal = ZERO
+    cost: Decimal = ZERO
+
+    @property
+    def saved(self) -> Decimal:
+        """Negative when prices fell after the purchases."""
+        return self.pump_value - self.cost
+
+
+@dataclass(frozen=True, kw_only=True)
+class MonthTotals(Savings):
     month: date
-    spent: Decimal
-    litres_bought: Decimal
-    litres_used: Decimal
+    spent: Decimal = ZERO
+    refunded: Decimal = ZERO
+    litres_bought: Decimal = ZERO
+    litres_used: Decimal = ZERO
+
+
+def calculate_savings(user_id: UUID) -> Savings:
+    entries = list_entries(user_id, types=[ActivityType.REDEEM])
+    return Savings(**entries.aggregate(**_build_savings_aggregates()))
 
 
 def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> list[MonthTotals]:
@@ -38,31 +57,28 @@ def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> lis
     end = get_month_start(add_months(last_month, 1))
     rows = (
         list_entries(user_id, grade=grade)
-        .filter(at__gte=get_month_start(months[0]), at__lt=end + REFUND_LOOKBACK)
-        .annotate(month=TruncMonth(_build_accounting_time(user_id), output_field=DateField()))
-        .values_list("month")
+        .filter(at__gte=get_month_start(months[0]), at__lt=end)
+        .values(month=TruncMonth("at", output_field=DateField()))
         .annotate(
-            spent=_sum_where("amount", _IS_PURCHASE) - _sum_where("amount", _IS_REFUND),
-            bought=_sum_where("litres", _IS_PURCHASE) - _sum_where("litres", _IS_REFUND),
-            used=_sum_where("litres", _IS_STANDING_REDEMPTION),
+            spent=Sum("amount", filter=_IS_PURCHASE, default=ZERO),
+            refunded=Sum("amount", filter=_IS_REFUND, default=ZERO),
+            litres_bought=Sum("litres", filter=_IS_PURCHASE, default=ZERO),
+            litres_used=Sum("litres", filter=_IS_STANDING_REDEMPTION, default=ZERO),
+            **_build_savings_aggregates(),
         )
     )
-    # A refund of fuel that was received, or bought long before, can exceed a month's purchases.
-    totals = {month: [max(value, ZERO) for value in values] for month, *values in rows}
-    return [MonthTotals(month, *totals.get(month, [ZERO, ZERO, ZERO])) for month in months]
+    totals_by_month = {row["month"]: MonthTotals(**row) for row in rows}
+    return [totals_by_month.get(month, MonthTotals(month=month)) for month in months]
 
 
-def _sum_where(field_name: str, condition: Q) -> Sum:
-    return Sum(field_name, filter=condition, default=ZERO)
+def _build_savings_aggregates() -> dict[str, Aggregate]:
+    return {
+        "fill_count": Count("id", filter=_HAS_KNOWN_COST),
+        "pump_value": _sum_detail("pumpValue"),
+        "cost": _sum_detail("cost"),
+    }
 
 
-def _build_accounting_time(user_id: UUID) -> Case:
-    """A refund soon after its purchase counts with that purchase, even across a month's end."""
-    purchases = ActivityEntry.objects.annotate(pass_id=KT("details__passId")).filter(
-        _IS_PURCHASE,
-        user_id=user_id,
-        at__range=(OuterRef("at") - REFUND_LOOKBACK, OuterRef("at")),
-        pass_id=Cast(OuterRef("ref_id"), TextField()),
-    )
-    purchase_time = Coalesce(Subquery(purchases.values("at")[:1]), F("at"))
-    return Case(When(type=ActivityType.REFUND, then=purchase_time), default=F("at"))
+def _sum_detail(key: str) -> Sum:
+    amount = Cast(KT(f"details__{key}"), DecimalField(max_digits=12, decimal_places=2))
+    return Sum(amount, filter=_HAS_KNOWN_COST, default=ZERO)

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.conf import settings
 from django.db.models import QuerySet
 from django.http import HttpResponse
 from django.utils.http import content_disposition_header
@@ -15,11 +16,13 @@ from zadza.activity.serializers import (
     ActivityQuerySerializer,
     ActivityStatementSerializer,
     MonthTotalsPageSerializer,
+    SavingsSerializer,
+    SellerSerializer,
     TotalsQuerySerializer,
 )
 from zadza.activity.statements import get_owned_statement, read_statement_file
 from zadza.activity.tasks import write_statement
-from zadza.activity.totals import calculate_totals
+from zadza.activity.totals import calculate_savings, calculate_totals
 from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
@@ -50,6 +53,18 @@ class TotalsView(UserApiView):
     def get(self, request: Request) -> Response:
         totals = calculate_totals(self.user.id, **self.validate_query(TotalsQuerySerializer))
         return Response(MonthTotalsPageSerializer(Page(totals)).data)
+
+
+class SavingsView(UserApiView):
+    @extend_schema(responses=SavingsSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(SavingsSerializer(calculate_savings(self.user.id)).data)
+
+
+class SellerView(UserApiView):
+    @extend_schema(responses=SellerSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(SellerSerializer(settings.SELLER).data)
 
 
 class StatementRequestView(UserApiView):

@@ -1,117 +1,110 @@
-// How an activity entry reads. Every `t` is that of the `activity` namespace.
-import { formatDateTime, formatTime } from '../../utils/dates';
+// How an activity entry reads in a list. Every `t` is that of the `activity` namespace.
+import { formatTime } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, formatPrice, toCents } from '../../utils/money';
+import { formatMoney, toCents } from '../../utils/money';
 
-const MINUS = '\u2212';
+export const MINUS = '\u2212';
 
-// A debt's litres leave once, with the fill, so its recovery has no sign.
+// `sign` is that of the litres. A debt's litres leave once, with the fill, and a driver's stay the
+// owner's, so neither a recovery nor an assignment has one. `creditSign` is that of the amount.
 const APPEARANCES = {
   purchase: { icon: 'add', sign: '+' },
   redeem: { icon: 'water-outline', sign: MINUS },
   send: { icon: 'paper-plane-outline', sign: MINUS },
   receive: { icon: 'gift-outline', sign: '+' },
   return: { icon: 'return-down-back-outline', sign: '+' },
-  split: { icon: 'git-branch-outline', sign: '' },
-  merge: { icon: 'git-merge-outline', sign: '' },
-  refund: { icon: 'wallet-outline', sign: MINUS },
+  assign: { icon: 'person-add-outline' },
+  take_back: { icon: 'person-remove-outline' },
+  split: { icon: 'git-branch-outline' },
+  merge: { icon: 'git-merge-outline' },
+  refund: { icon: 'wallet-outline', sign: MINUS, creditSign: 1 },
   reversal: { icon: 'arrow-undo-outline', sign: '+' },
   expiry: { icon: 'hourglass-outline', sign: MINUS, tone: 'neutral' },
   debt: { icon: 'alert-circle-outline', sign: MINUS, tone: 'warning' },
-  debt_recovery: { icon: 'checkmark-done-outline', sign: '' },
+  debt_recovery: { icon: 'checkmark-done-outline', creditSign: -1 },
+  debt_write_off: { icon: 'checkmark-done-outline', sign: '+' },
+  deposit: { icon: 'business-outline', creditSign: 1 },
+  payout: { icon: 'cash-outline', creditSign: -1 },
+  chargeback: { icon: 'card-outline', sign: MINUS, tone: 'warning' },
+  recall: { icon: 'shield-outline', sign: MINUS, tone: 'warning' },
 };
 
 // An installed app can be older than the server.
-const UNKNOWN_APPEARANCE = { icon: 'receipt-outline', sign: '', tone: 'neutral' };
+const UNKNOWN_APPEARANCE = { icon: 'receipt-outline', tone: 'neutral' };
 
-const toLitresText = (litres) => litres && formatLitres(toDecilitres(litres));
-const toMoneyText = (amount) => amount && formatMoney(toCents(amount));
+const getAppearance = (entry) => APPEARANCES[entry.type] ?? UNKNOWN_APPEARANCE;
 
-function getTextValues({ grade, litres, amount, counterpartyName, details }, t) {
+export const toLitresText = (litres) => litres && formatLitres(toDecilitres(litres));
+export const toMoneyText = (amount) => amount && formatMoney(Math.abs(toCents(amount)));
+
+/** The cents that `entry` added to the user's credit, which are negative if it took some. */
+export function getCreditCents(entry) {
+  return (getAppearance(entry).creditSign ?? 0) * toCents(entry.amount ?? 0);
+}
+
+/** The placeholders of an entry's texts. */
+export function getTextValues({ grade, litres, amount, counterpartyName, details }, t) {
   return {
-    grade: t(`grades.${grade}`),
+    grade: grade && t(`grades.${grade}`),
     litres: toLitresText(litres),
     amount: toMoneyText(amount),
     name: counterpartyName,
     station: details.stationName,
     portionCount: details.portions?.length,
+    owedGrade: t(`grades.${details.owedGrade ?? grade}`),
+    settledLitres: toLitresText(details.settledLitres),
   };
 }
 
+/** The suffix of the entry's title and explanation keys, where they have such a variant. */
+export function getVariant({ amount, sendStatus, details }) {
+  return Number(amount) < 0
+    ? 'undone'
+    : (sendStatus ?? details.reason ?? details.source ?? details.mode);
+}
+
 function getTitle(entry, t) {
-  const context = entry.counterpartyName ? 'named' : entry.details.reason;
+  const context = entry.counterpartyName ? 'named' : getVariant(entry);
   const values = getTextValues(entry, t);
   return t(`entries.${entry.type}.title`, { ...values, context, defaultValue: entry.summary });
 }
 
-function getStatus({ isReversed, sendStatus }, t) {
+function getStatus({ type, amount, isReversed, sendStatus, details }, t) {
   if (isReversed) {
     return t('statuses.reversed');
   }
-  return sendStatus && t(`statuses.${sendStatus}`);
+  if (type === 'payout' && Number(amount) > 0) {
+    return t(`statuses.${details.reason}`);
+  }
+  return sendStatus && t([`statuses.${sendStatus}`, 'statuses.cancelled']);
+}
+
+function getSubtitle(entry, status, t) {
+  const { method, passLabel, personName, stationName } = entry.details;
+  const methodName = method && t(`methods.${method}`, { defaultValue: '' });
+  const subject = methodName || getTextValues(entry, t).grade;
+  const vehicleOrPerson = stationName && (personName || passLabel);
+  return [subject, vehicleOrPerson, status ?? formatTime(entry.at)].filter(Boolean).join(' · ');
 }
 
 /** What a row and a receipt both show. */
 export function describeEntry(entry, t) {
-  const { icon, sign, tone = 'accent' } = APPEARANCES[entry.type] ?? UNKNOWN_APPEARANCE;
-  const { grade, litres, amount } = getTextValues(entry, t);
-  const { method } = entry.details;
+  const { icon, sign = '', tone = 'accent' } = getAppearance(entry);
+  const { litres, amount } = getTextValues(entry, t);
   const status = getStatus(entry, t);
+  const creditCents = getCreditCents(entry);
+  const signedAmount = creditCents ? `${creditCents > 0 ? '+' : MINUS}${amount}` : amount;
+  // Another grade's litres leave in addition to those of the fill.
+  const litresSign = entry.details.source === 'other_grade' ? MINUS : sign;
 
   return {
     icon,
     tone: entry.isReversed ? 'neutral' : tone,
     title: getTitle(entry, t),
-    subtitle: `${method ? t(`methods.${method}`) : grade} · ${status ?? formatTime(entry.at)}`,
+    subtitle: getSubtitle(entry, status, t),
     status,
-    value: litres ? `${sign}${litres}` : `+${amount}`,
-    valueCaption: litres && (entry.type === 'refund' ? `+${amount}` : amount),
-    isGain: sign === '+' || !litres,
-  };
-}
-
-function getExplanation(entry, t) {
-  const { mode, reason } = entry.details;
-  const values = getTextValues(entry, t);
-  if (entry.isReversed) {
-    return t('receipt.reversed', values);
-  }
-  const context = entry.sendStatus ?? reason ?? mode;
-  return t(`entries.${entry.type}.explanation`, { ...values, context, defaultValue: '' });
-}
-
-function listReceiptRows(entry, t) {
-  const { type, details } = entry;
-  const { grade, litres, amount } = getTextValues(entry, t);
-  const values = {
-    station: details.stationName,
-    [type === 'receive' ? 'sender' : 'recipient']: entry.counterpartyName,
-    fuel: litres && t('receipt.fuel', { litres, grade }),
-    portions: details.portions?.map(toLitresText).join(' + '),
-    balance: toLitresText(details.remainingLitres),
-    price:
-      details.pricePerLitre && t('receipt.price', { price: formatPrice(details.pricePerLitre) }),
-    method: details.method && t(`methods.${details.method}`),
-    credit: Number(details.creditAmount) > 0 && toMoneyText(details.creditAmount),
-    date: formatDateTime(entry.at),
-    reference: entry.reference,
-    [type === 'refund' ? 'credited' : 'total']: amount,
-  };
-  return Object.entries(values)
-    .filter(([, value]) => value)
-    .map(([name, value]) => ({
-      label: t(`receipt.rows.${name}`),
-      value,
-      isTotal: name === 'total' || name === 'credited',
-    }));
-}
-
-export function describeReceipt(entry, t) {
-  const { litres, amount } = getTextValues(entry, t);
-  return {
-    ...describeEntry(entry, t),
-    quantity: litres ?? amount,
-    explanation: getExplanation(entry, t),
-    rows: listReceiptRows(entry, t),
+    value: litres ? `${litresSign}${litres}` : signedAmount,
+    valueCaption: litres && signedAmount,
+    isGain: litres ? sign === '+' : creditCents > 0,
   };
 }

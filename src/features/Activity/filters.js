@@ -2,13 +2,14 @@
 export const TYPE_FILTERS = {
   purchases: 'purchase',
   fills: 'redeem,debt',
-  sent: 'send',
+  sent: 'send,assign',
   received: 'receive',
-  returns: 'return',
+  returns: 'return,take_back',
   splits: 'split',
   merges: 'merge',
   refunds: 'refund',
   reversals: 'reversal',
   expiries: 'expiry',
-  debts: 'debt,debt_recovery',
+  debts: 'debt,debt_recovery,debt_write_off,chargeback,recall',
+  credit: 'deposit,payout',
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { ListCard, ListRow, Text } from '../../components';
 import { describeEntry } from '../../features/Activity/entryText';
+import { formatMonth } from '../../features/Activity/months';
 import { formatRelativeDay } from '../../utils/dates';
 
 const EntryRow = memo(function EntryRow({ entry }) {
@@ -26,9 +27,21 @@ const EntryRow = memo(function EntryRow({ entry }) {
   );
 });
 
-export function ActivityDay({ entries, now }) {
+function MonthDivider({ month }) {
+  return (
+    <View className="flex-row items-center gap-3 pt-3">
+      <Text role="heading" variant="section" className="shrink">
+        {formatMonth(month)}
+      </Text>
+      <View className="h-px flex-1 bg-border" />
+    </View>
+  );
+}
+
+export function ActivityDay({ day: { month, startsMonth, entries }, now }) {
   return (
     <View className="gap-2">
+      {startsMonth && <MonthDivider month={month} />}
       <Text role="heading" variant="secondaryBold" color="textSecondary">
         {formatRelativeDay(entries[0].at, now)}
       </Text>

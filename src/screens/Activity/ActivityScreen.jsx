@@ -10,16 +10,17 @@ import {
   ScreenList,
   Skeleton,
   StaleDataBanner,
+  Text,
 } from '../../components';
 import { TYPE_FILTERS } from '../../features/Activity/filters';
-import { addMonths, getLastChartMonth, toMonth } from '../../features/Activity/months';
+import { toMonth } from '../../features/Activity/months';
+import { useMonthTotals } from '../../features/Activity/useMonthTotals';
 import { useServerTime } from '../../hooks/useServerTime';
-import {
-  useGetActivityInfiniteQuery,
-  useGetMonthTotalsQuery,
-} from '../../services/Activity/activityApi';
+import { useGetActivityInfiniteQuery } from '../../services/Activity/activityApi';
 import { flattenPages } from '../../services/pagination';
-import { toDayKey } from '../../utils/dates';
+import { isOnHarareTime, toDayKey } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatMoney, toCents } from '../../utils/money';
 import { ActivityDay } from './ActivityDay';
 import { ActivityFilters } from './ActivityFilters';
 import { MonthCard } from './MonthCard';
@@ -28,20 +29,32 @@ import { StatementSheet } from './StatementSheet';
 
 const NO_FILTERS = { monthsAgo: 0, type: undefined, grade: undefined };
 
-function groupByDay(entries) {
+const CHART_HEIGHT = 56;
+
+/** A day `startsMonth` when it is in another month than the day before it, or than `firstMonth`. */
+function groupByDay(entries, firstMonth) {
   const days = [];
   for (const entry of entries) {
     const key = toDayKey(entry.at);
     if (days.at(-1)?.key !== key) {
-      days.push({ key, entries: [] });
+      const month = toMonth(entry.at);
+      const startsMonth = month !== (days.at(-1)?.month ?? firstMonth);
+      days.push({ key, month, startsMonth, entries: [] });
     }
     days.at(-1).entries.push(entry);
   }
   return days;
 }
 
-// A query's `data` is the previous filter's result while the next loads.
-const withCurrentData = (query) => ({ ...query, data: query.currentData });
+function listFigures({ spent, litresBought, litresUsed, refunded }, t) {
+  const refunds = { label: t('totals.refunded'), value: formatMoney(toCents(refunded)) };
+  return [
+    { label: t('totals.spent'), value: formatMoney(toCents(spent)) },
+    { label: t('totals.bought'), value: formatLitres(toDecilitres(litresBought)) },
+    { label: t('totals.used'), value: formatLitres(toDecilitres(litresUsed)) },
+    ...(toCents(refunded) > 0 ? [refunds] : []),
+  ];
+}
 
 export function ActivityScreen() {
   const { t } = useTranslation('activity');
@@ -51,17 +64,15 @@ export function ActivityScreen() {
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });
 
   const { monthsAgo, type, grade } = filters;
-  const month = addMonths(toMonth(now), -monthsAgo);
-  const lastMonth = getLastChartMonth(toMonth(now), monthsAgo);
-  const totalsQuery = withCurrentData(useGetMonthTotalsQuery({ lastMonth, grade }));
-  const listQuery = withCurrentData(
+  const { month, lastMonth, query: totalsQuery } = useMonthTotals({ monthsAgo, grade });
+  const activityQuery = useGetActivityInfiniteQuery({
+    type: TYPE_FILTERS[type],
+    grade,
     // The current month's list continues into the earlier months.
-    useGetActivityInfiniteQuery({
-      type: TYPE_FILTERS[type],
-      grade,
-      month: monthsAgo > 0 ? month : undefined,
-    }),
-  );
+    month: monthsAgo > 0 ? month : undefined,
+  });
+  // A query's `data` is the previous filter's result while the next loads.
+  const listQuery = { ...activityQuery, data: activityQuery.currentData };
   const isFiltered = Boolean(monthsAgo || type || grade);
 
   return (
@@ -76,8 +87,8 @@ export function ActivityScreen() {
     >
       <ScreenList
         testID="activity-list"
-        data={groupByDay(flattenPages(listQuery.data))}
-        renderItem={({ item }) => <ActivityDay entries={item.entries} now={now} />}
+        data={groupByDay(flattenPages(listQuery.data), month)}
+        renderItem={({ item }) => <ActivityDay day={item} now={now} />}
         onRefresh={() => Promise.all([listQuery.refetch(), totalsQuery.refetch()])}
         onEndReached={() =>
           listQuery.hasNextPage && !listQuery.isError && listQuery.fetchNextPage()
@@ -90,9 +101,16 @@ export function ActivityScreen() {
               query={totalsQuery}
               month={month}
               monthsAgo={monthsAgo}
+              chart={{ label: t('totals.chart'), field: 'spent', height: CHART_HEIGHT }}
+              listFigures={(totals) => listFigures(totals, t)}
               onChange={(value) => updateFilters({ monthsAgo: value })}
             />
             <ActivityFilters filters={filters} onChange={updateFilters} />
+            {!isOnHarareTime() && (
+              <Text variant="secondary" color="textSecondary">
+                {t('dates.zoneNote')}
+              </Text>
+            )}
           </View>
         }
         ListEmptyComponent={

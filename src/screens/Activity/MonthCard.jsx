@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { Card, IconButton, Skeleton, Text, TextLink } from '../../components';
 import { formatMonth } from '../../features/Activity/months';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, toCents } from '../../utils/money';
-import { SpendingChart } from './SpendingChart';
+import { toCents } from '../../utils/money';
+import { MonthChart } from './MonthChart';
 
-const TOTALS_HEIGHT = 132;
+const TOTALS_HEIGHT = 150;
 
 function Total({ label, value }) {
   return (
@@ -21,7 +20,7 @@ function Total({ label, value }) {
   );
 }
 
-function Totals({ query, month, onMove }) {
+function Totals({ query, month, chart, listFigures, onMove }) {
   const { t } = useTranslation('activity');
   const isOnline = useIsOnline();
 
@@ -38,17 +37,21 @@ function Totals({ query, month, onMove }) {
     );
   }
   const selectedIndex = query.data.findIndex((totals) => totals.month === month);
-  const { spent, litresBought, litresUsed } = query.data[selectedIndex];
 
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
-        <Total label={t('totals.spent')} value={formatMoney(toCents(spent))} />
-        <Total label={t('totals.bought')} value={formatLitres(toDecilitres(litresBought))} />
-        <Total label={t('totals.used')} value={formatLitres(toDecilitres(litresUsed))} />
+        {listFigures(query.data[selectedIndex]).map((figure) => (
+          <Total key={figure.label} {...figure} />
+        ))}
       </View>
-      <SpendingChart
-        months={query.data}
+      <MonthChart
+        label={chart.label}
+        height={chart.height}
+        bars={query.data.map((totals) => ({
+          month: totals.month,
+          cents: toCents(totals[chart.field]),
+        }))}
         selectedIndex={selectedIndex}
         onSelect={(index) => onMove(index - selectedIndex)}
       />
@@ -56,8 +59,11 @@ function Totals({ query, month, onMove }) {
   );
 }
 
-/** `query` holds the six months of totals that include `month`. `onChange` gets a `monthsAgo`. */
-export function MonthCard({ query, month, monthsAgo, onChange }) {
+/**
+ * `query` holds the six months of totals that include `month`. `onChange` gets a `monthsAgo`.
+ * `chart` is `{label, field, height}`, and `listFigures(totals)` returns `{label, value}` pairs.
+ */
+export function MonthCard({ month, monthsAgo, onChange, ...totalsProps }) {
   const { t } = useTranslation('activity');
   const moveBy = (monthCount) => onChange(monthsAgo - monthCount);
 
@@ -81,7 +87,7 @@ export function MonthCard({ query, month, monthsAgo, onChange }) {
           onPress={() => moveBy(1)}
         />
       </View>
-      <Totals query={query} month={month} onMove={moveBy} />
+      <Totals {...totalsProps} month={month} onMove={moveBy} />
     </Card>
   );
 }

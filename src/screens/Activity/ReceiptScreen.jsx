@@ -8,16 +8,21 @@ import {
   Button,
   DetailRows,
   IconCircle,
+  PassCard,
   QueryState,
   Screen,
   Skeleton,
-  SuccessHeader,
   Text,
 } from '../../components';
-import { describeReceipt } from '../../features/Activity/entryText';
+import { describeReceipt } from '../../features/Activity/receiptText';
 import { useShareReceipt } from '../../features/Activity/useShareReceipt';
-import { useGoBack } from '../../hooks/useGoBack';
+import { usePass } from '../../features/Passes/usePass';
 import { selectListedEntry, useGetActivityEntryQuery } from '../../services/Activity/activityApi';
+import { NewFillHeader } from './NewFillHeader';
+import { SavingCard } from './SavingCard';
+
+// A new fill's header and pass card already show these.
+const NEW_FILL_OMITTED_ROWS = ['station', 'fuel', 'balance', 'passLabel', 'date'];
 
 function ReceiptHeading({ receipt }) {
   return (
@@ -32,28 +37,43 @@ function ReceiptHeading({ receipt }) {
   );
 }
 
-function ReceiptBody({ entry, isSuccess }) {
+function RemainingPass({ passId, remainingLitres }) {
+  const { t } = useTranslation('activity');
+  const { data: pass } = usePass(passId);
+
+  return (
+    pass && <PassCard pass={{ ...pass, remainingLitres }} statusLabel={t('receipt.rows.balance')} />
+  );
+}
+
+function ReceiptBody({ entry, isNewFill }) {
   const { t } = useTranslation('activity');
   const receipt = describeReceipt(entry, t);
-  const explanation = Boolean(receipt.explanation) && (
-    <Banner
-      tone={receipt.tone === 'warning' ? 'warning' : 'neutral'}
-      message={receipt.explanation}
-    />
+  const savingCard = receipt.saving && <SavingCard saving={receipt.saving} />;
+  const rows = receipt.rows.filter(
+    ({ name }) => !isNewFill || !NEW_FILL_OMITTED_ROWS.includes(name),
   );
 
-  return isSuccess ? (
+  return (
     <>
-      <SuccessHeader title={t('receipt.filled', { litres: receipt.quantity })}>
-        <DetailRows rows={receipt.rows} />
-      </SuccessHeader>
-      {explanation}
-    </>
-  ) : (
-    <>
-      <ReceiptHeading receipt={receipt} />
-      {explanation}
-      <DetailRows rows={receipt.rows} />
+      {isNewFill ? (
+        <>
+          <NewFillHeader entry={entry}>{savingCard}</NewFillHeader>
+          <RemainingPass {...entry.details} />
+        </>
+      ) : (
+        <>
+          <ReceiptHeading receipt={receipt} />
+          {savingCard}
+        </>
+      )}
+      {Boolean(receipt.explanation) && (
+        <Banner
+          tone={receipt.tone === 'warning' ? 'warning' : 'neutral'}
+          message={receipt.explanation}
+        />
+      )}
+      <DetailRows rows={rows} />
     </>
   );
 }
@@ -62,32 +82,28 @@ function ReceiptBody({ entry, isSuccess }) {
 export function ReceiptScreen({ route }) {
   const { isNewRedemption, ...entryKey } = route.params;
   const { t } = useTranslation('activity');
-  const goBack = useGoBack();
   const shareReceipt = useShareReceipt();
   const query = useGetActivityEntryQuery(entryKey);
   const listedEntry = useSelector((state) => selectListedEntry(state, entryKey));
   const entry = query.currentData ?? listedEntry;
-  const isSuccess = Boolean(isNewRedemption && entry && !entry.isReversed);
+  const isNewFill = Boolean(isNewRedemption && entry && !entry.isReversed);
 
   return (
     <Screen
-      title={isSuccess ? undefined : t('receipt.title')}
+      title={isNewFill ? undefined : t('receipt.title')}
       footer={
         entry && (
-          <>
-            {isSuccess && <Button label={t('actions.done')} onPress={goBack} />}
-            <Button
-              label={t('receipt.share')}
-              icon="share-outline"
-              variant={isSuccess ? 'secondary' : 'primary'}
-              onPress={() => shareReceipt(entry)}
-            />
-          </>
+          <Button
+            label={t('receipt.share')}
+            icon="share-outline"
+            variant={isNewFill ? 'secondary' : 'primary'}
+            onPress={() => shareReceipt(entry)}
+          />
         )
       }
     >
       <QueryState query={{ ...query, data: entry }} skeleton={<Skeleton count={2} height={180} />}>
-        {() => <ReceiptBody entry={entry} isSuccess={isSuccess} />}
+        {() => <ReceiptBody entry={entry} isNewFill={isNewFill} />}
       </QueryState>
     </Screen>
   );

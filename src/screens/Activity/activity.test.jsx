@@ -37,6 +37,18 @@ test('entries are grouped by day', async () => {
   expect(screen.getByRole('heading', { name: '21 Dec 2026' })).toBeOnTheScreen();
 });
 
+test('a divider starts each earlier month', async () => {
+  await openActivity();
+
+  expect(screen.getByRole('heading', { name: 'December 2026' })).toBeOnTheScreen();
+});
+
+test('refunds are their own figure', async () => {
+  await openActivity({ monthTotals: { '2027-01': { spent: '16.00', refunded: '1.06' } } });
+
+  expect(await screen.findByLabelText('Refunded $1.06')).toBeOnTheScreen();
+});
+
 test('the whole list shows offline after a restart with a filter on', async () => {
   const { user, device } = await openActivity();
   await user.press(screen.getByRole('button', { name: 'All grades' }));

@@ -4,6 +4,9 @@ import { buildActivityEntry } from '../../../dev/api/activityHandlers';
 import { buildPass, buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
+const findReceiptHeading = (options) =>
+  screen.findByRole('heading', { name: 'You filled 8 L Unleaded' }, options);
+
 /** Opens a pass's code, then records a fill on the server and returns the app's socket. */
 async function redeemShownPass({ redeemedAt }) {
   const pass = buildPass();
@@ -16,7 +19,12 @@ async function redeemShownPass({ redeemedAt }) {
   const redemption = buildRedemption({ passId: pass.id, redeemedAt });
   pass.remainingLitres = '12.0';
   database.redemptions.push(redemption);
-  database.activity.push(buildActivityEntry({ refId: redemption.id }));
+  database.activity.push(
+    buildActivityEntry({
+      refId: redemption.id,
+      details: { passId: pass.id, remainingLitres: '12.0' },
+    }),
+  );
   return { pass, socket: device.webSocket.sockets.at(-1) };
 }
 
@@ -25,7 +33,7 @@ test('the code turns into the receipt on a fill event', async () => {
 
   await act(async () => socket.receive({ type: 'redemption' }));
 
-  expect(await screen.findByText('You filled 8 L')).toBeOnTheScreen();
+  expect(await findReceiptHeading()).toBeOnTheScreen();
 });
 
 test('a fill that was missed while disconnected appears when the socket opens', async () => {
@@ -33,7 +41,7 @@ test('a fill that was missed while disconnected appears when the socket opens', 
 
   await act(async () => socket.accept());
 
-  expect(await screen.findByText('You filled 8 L')).toBeOnTheScreen();
+  expect(await findReceiptHeading()).toBeOnTheScreen();
 });
 
 test('an earlier offline fill that syncs leaves the code open', async () => {
@@ -44,6 +52,6 @@ test('an earlier offline fill that syncs leaves the code open', async () => {
     expect(apiServer.listRequests('GET', `/passes/${pass.id}/redemptions`)).toHaveLength(1),
   );
 
-  await expect(screen.findByText('You filled 8 L', {}, { timeout: 500 })).rejects.toThrow();
+  await expect(findReceiptHeading({ timeout: 500 })).rejects.toThrow();
   expect(screen.getByText(/Offline ready until/)).toBeOnTheScreen();
 });

@@ -3,27 +3,35 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import {
+  Card,
   OfflineBanner,
   QueryState,
   Screen,
   SectionHeader,
   Skeleton,
   StaleDataBanner,
+  Text,
   UserActionBanners,
 } from '../../components';
-import { listOpenPasses } from '../../features/Passes/passStatus';
+import { listHeldGrades } from '../../features/Passes/gradeBalances';
+import { isPassUsable, listOpenPasses } from '../../features/Passes/passStatus';
 import { useServerTime } from '../../hooks/useServerTime';
 import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
+import { useGetFleetQuery } from '../../services/Fleets/fleetsApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
+import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { FleetShortcut } from '../Fleets/FleetShortcut';
 import { LockOffer } from '../Lock/LockOffer';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
 import { DebtNotice } from './DebtNotice';
+import { FuelCard } from './FuelCard';
+import { GradePrices } from './GradeBalances';
 import { NoPasses } from './NoPasses';
 import { PASS_CARD_HEIGHT, PassList } from './PassList';
+import { SavingsShortcut } from './SavingsShortcut';
 import { WalletActions } from './WalletActions';
 import { WalletHeader } from './WalletHeader';
 
@@ -35,10 +43,27 @@ export function PassesScreen({ navigation }) {
   const passesQuery = useGetCurrentPassesQuery();
   const user = userQuery.data;
   const passes = passesQuery.data && listOpenPasses(passesQuery.data, now);
+  const { data: prices } = useGetPricesQuery();
+  const { data: fleet } = useGetFleetQuery();
+  const usablePasses = passes?.filter((pass) => isPassUsable(pass, now)) ?? [];
+  const balances = passes ? listHeldGrades(usablePasses, fleet?.balances) : [];
   const hasPasses = passes?.length > 0;
 
+  function renderHeaderCard() {
+    if (balances.length > 0) {
+      return <FuelCard balances={balances} prices={prices} passes={usablePasses} />;
+    }
+    return (
+      prices?.length > 0 && (
+        <Card>
+          <GradePrices prices={prices} />
+        </Card>
+      )
+    );
+  }
+
   function refreshWallet() {
-    dispatch(api.util.invalidateTags(['Transfer']));
+    dispatch(api.util.invalidateTags(['Activity', 'Price', 'Transfer']));
     return Promise.all([userQuery.refetch(), passesQuery.refetch()]);
   }
 
@@ -49,7 +74,8 @@ export function PassesScreen({ navigation }) {
         onRefresh={refreshWallet}
         ListHeaderComponent={
           <View className="gap-3">
-            <WalletHeader user={user} passes={passes} />
+            <WalletHeader user={user}>{renderHeaderCard()}</WalletHeader>
+            {hasPasses && <WalletActions />}
             {passes && <OfflineBanner />}
             <StaleDataBanner query={passesQuery} />
             <UserActionBanners />
@@ -57,10 +83,10 @@ export function PassesScreen({ navigation }) {
             <AttendantShortcut />
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
-            {hasPasses && <WalletActions passes={passes} />}
             <TransferNotices />
+            <SavingsShortcut />
             <FleetShortcut />
-            {hasPasses && (
+            {(hasPasses || balances.length > 0) && (
               <SectionHeader
                 title={t('home.yourPasses')}
                 actionLabel={t('past.title')}
@@ -75,7 +101,13 @@ export function PassesScreen({ navigation }) {
               query={passesQuery}
               skeleton={<Skeleton count={3} height={PASS_CARD_HEIGHT} />}
             >
-              {() => <NoPasses />}
+              {() =>
+                balances.length > 0 ? (
+                  <Text color="textSecondary">{t('home.allShared')}</Text>
+                ) : (
+                  <NoPasses />
+                )
+              }
             </QueryState>
           </View>
         }

@@ -7,13 +7,35 @@ import { apiServer, renderApp, setAppState } from '../../../dev/testing/renderAp
 const respondWithServerError = () => respondWithError(500, 'server_error');
 const findButton = (name) => screen.findByRole('button', { name });
 
-test('shows the credit and the litres on all passes', async () => {
-  const passes = [buildPass({ remainingLitres: '12.0' }), buildPass({ remainingLitres: '45.5' })];
+test("shows the credit, and each grade's litres with today's price", async () => {
+  const passes = [
+    buildPass({ remainingLitres: '12.0' }),
+    buildPass({ remainingLitres: '45.5' }),
+    buildPass({ grade: 'diesel' }),
+    buildPass({ grade: 'diesel', status: 'pending_transfer' }),
+  ];
 
   await renderApp({ data: { passes, user: buildUser({ creditBalance: '4.80' }) } });
 
-  expect(await screen.findByText('$4.80')).toBeVisible();
-  expect(await screen.findByText('57.5 L')).toBeVisible();
+  expect(await screen.findByLabelText('Credit: $4.80')).toBeVisible();
+  expect(await screen.findByLabelText('Unleaded: 57.5 L, Today $1.60 / L')).toBeVisible();
+  expect(screen.getByLabelText('Diesel: 20 L, Today $1.52 / L')).toBeVisible();
+});
+
+test("the empty state shows today's prices", async () => {
+  await renderApp();
+
+  expect(await screen.findByText('$1.52')).toBeVisible();
+  expect(await screen.findByText('No passes yet')).toBeVisible();
+});
+
+test('a loss from buying ahead opens its chart like a saving', async () => {
+  const savings = { fillCount: 2, pumpValue: '30.00', cost: '32.50', saved: '-2.50' };
+  const { user } = await renderApp({ data: { savings, monthTotals: { '2027-01': savings } } });
+
+  await user.press(await findButton('Buying ahead has cost you $2.50 more'));
+
+  expect(await screen.findByLabelText('Paid extra $2.50')).toBeVisible();
 });
 
 test("a card names the pass's grade, litres, status and expiry", async () => {
@@ -86,7 +108,7 @@ test('explains a debt', async () => {
 
   await user.press(await findButton('Why?'));
 
-  expect(screen.getByText(/gave you fuel while it had no connection/)).toBeVisible();
+  expect(screen.getByText(/filled up while it had no connection/)).toBeVisible();
 });
 
 test('Retry loads the passes after a server error', async () => {

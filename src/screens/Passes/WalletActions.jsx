@@ -1,54 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { Pressable, View } from 'react-native';
 
-import { QuickAction } from '../../components';
-import { selectLastShownPassId } from '../../features/Passes/passesSlice';
-import { choosePassToShow } from '../../features/Passes/passStatus';
+import { Icon, Text } from '../../components';
+import { shadows } from '../../constants/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useServerTime } from '../../hooks/useServerTime';
-import { showToast } from '../../utils/toast';
 
-export function WalletActions({ passes }) {
+/** It needs a connection. The screen's OfflineBanner explains a disabled one. */
+function ActionPill({ icon, label, onPress }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint={isOnline ? undefined : t('offline.title')}
+      disabled={!isOnline}
+      onPress={() => onPress()}
+      className="min-w-[30%] grow active:opacity-60"
+    >
+      <View
+        className="min-h-12 flex-row items-center justify-center gap-1.5 rounded-full bg-surface px-2 py-1"
+        style={shadows.card}
+      >
+        <Icon name={icon} size={18} color={isOnline ? 'accent' : 'textSecondary'} />
+        <Text variant="bodyBold" color={isOnline ? 'text' : 'textSecondary'}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function WalletActions() {
   const { t } = useTranslation('passes');
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const now = useServerTime();
-  const lastShownPassId = useSelector(selectLastShownPassId);
-
-  function showCode() {
-    const pass = choosePassToShow(passes, { lastShownPassId, now });
-    if (pass) {
-      navigation.navigate('PassCode', { passId: pass.id });
-    } else {
-      showToast({
-        type: 'info',
-        title: t('home.noUsablePass'),
-        message: t('home.noUsablePassHint'),
-      });
-    }
-  }
 
   return (
-    <View className="flex-row py-1">
-      <QuickAction icon="qr-code-outline" label={t('actions.fillUp')} onPress={showCode} />
-      <QuickAction
-        icon="add"
-        label={t('actions.buy')}
-        requiresConnection
-        onPress={() => openTab('Buy')}
-      />
-      <QuickAction
+    <View className="flex-row flex-wrap gap-2">
+      <ActionPill icon="add" label={t('actions.buy')} onPress={() => openTab('Buy')} />
+      <ActionPill
         icon="paper-plane-outline"
         label={t('actions.send')}
-        requiresConnection
         onPress={() => navigation.navigate('Send', {})}
       />
-      <QuickAction
+      <ActionPill
         icon="git-merge-outline"
         label={t('actions.merge')}
-        requiresConnection
         onPress={() => navigation.navigate('Merge', {})}
       />
     </View>

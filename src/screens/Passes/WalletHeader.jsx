@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Card, HeroHeader, Icon, IconButton, Text } from '../../components';
+import { HeroHeader, Icon, IconButton, Text } from '../../components';
+import { spacing } from '../../constants/theme';
 import {
   balanceVisibilityToggled,
   selectIsBalanceHidden,
@@ -10,113 +11,108 @@ import {
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServerTime } from '../../hooks/useServerTime';
 import { getDayPeriod } from '../../utils/dates';
-import { formatLitres, sumRemainingDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
 import { getFirstName, getInitials } from '../../utils/names';
 
-const BALANCE_CARD_OVERLAP = 36;
-// A longer value does not fit half of the card on a 320-wide phone.
-const MAX_LARGE_VALUE_LENGTH = 7;
+const HEADER_HEIGHT_BEHIND_CARD = 52;
+// On a narrower screen the greeting needs the avatar's room.
+const MIN_WIDTH_FOR_AVATAR = 375;
+const MAX_FONT_SCALE_FOR_ONE_ROW = 1.3;
 
-function Greeting({ displayName }) {
+function Avatar({ displayName }) {
   const { t } = useTranslation('passes');
   const openTab = useOpenTab();
-  const greeting = t(`home.greeting.${getDayPeriod(useServerTime())}`);
 
   return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={t('home.openProfile')}
-        onPress={() => openTab('Profile')}
-        className="h-12 w-12 items-center justify-center rounded-full bg-primaryTint active:opacity-60"
-      >
-        {displayName ? (
-          <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.2}>
-            {getInitials(displayName)}
-          </Text>
-        ) : (
-          <Icon name="person-outline" color="onPrimary" />
-        )}
-      </Pressable>
-      <View className="flex-1">
-        {Boolean(displayName) && (
-          <Text variant="secondary" color="onPrimary">
-            {greeting}
-          </Text>
-        )}
-        <Text
-          role="heading"
-          variant="heading"
-          color="onPrimary"
-          numberOfLines={displayName ? 1 : 2}
-        >
-          {displayName ? getFirstName(displayName) : greeting}
+    <Pressable
+      role="button"
+      aria-label={t('home.openProfile')}
+      onPress={() => openTab('Profile')}
+      className="h-12 w-12 items-center justify-center rounded-full bg-primaryTint active:opacity-60"
+    >
+      {displayName ? (
+        <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          {getInitials(displayName)}
         </Text>
-      </View>
-    </>
+      ) : (
+        <Icon name="person-outline" color="onPrimary" />
+      )}
+    </Pressable>
   );
 }
 
-function Balance({ label, value, isHidden }) {
+function Greeting({ displayName, className }) {
   const { t } = useTranslation('passes');
-  const visibleValue = value ?? t('home.unknownValue');
+  const greeting = t(`home.greeting.${getDayPeriod(useServerTime())}`);
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('home.balanceLabel', {
-        label,
-        value: isHidden ? t('home.hidden') : visibleValue,
-      })}
-      className="flex-1 justify-between"
-    >
-      <Text variant="secondary" color="textSecondary">
-        {label}
-      </Text>
+    <View className={className}>
+      {Boolean(displayName) && (
+        <Text variant="secondary" color="onPrimary" numberOfLines={1}>
+          {greeting}
+        </Text>
+      )}
       <Text
-        variant={visibleValue.length > MAX_LARGE_VALUE_LENGTH ? 'section' : 'title'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}
+        role="heading"
+        variant={displayName ? 'heading' : 'bodyBold'}
+        color="onPrimary"
+        numberOfLines={displayName ? 1 : 2}
       >
-        {isHidden ? t('home.maskedValue') : visibleValue}
+        {displayName ? getFirstName(displayName) : greeting}
       </Text>
     </View>
   );
 }
 
-/** The greeting and the balances. `user` and `passes` are undefined until they load. */
-export function WalletHeader({ user, passes }) {
+function CreditBalance({ user, isHidden, className }) {
+  const { t } = useTranslation('passes');
+  const amount = user ? formatMoney(toCents(user.creditBalance)) : t('home.unknownValue');
+  const label = t('home.credit');
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('home.balanceLabel', { label, value: isHidden ? t('home.hidden') : amount })}
+      className={`min-h-12 justify-center rounded-sheet bg-primaryTint px-3.5 ${className}`}
+    >
+      <Text variant="caption" color="onPrimary">
+        {label}
+      </Text>
+      <Text variant="bodyBold" color="onPrimary" className="-mt-0.5">
+        {isHidden ? t('home.maskedValue') : amount}
+      </Text>
+    </View>
+  );
+}
+
+/** The greeting and the credit, with one card of `children` over their lower edge. */
+export function WalletHeader({ user, children }) {
   const { t } = useTranslation('passes');
   const dispatch = useDispatch();
   const isHidden = useSelector(selectIsBalanceHidden);
+  const { width, fontScale } = useWindowDimensions();
+  const isOneRow = fontScale <= MAX_FONT_SCALE_FOR_ONE_ROW;
 
   return (
-    <HeroHeader overlap={BALANCE_CARD_OVERLAP}>
-      <View className="flex-row items-center gap-3">
-        <Greeting displayName={user?.displayName} />
-        <IconButton
-          icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
-          label={isHidden ? t('home.showBalances') : t('home.hideBalances')}
-          variant="onPrimary"
-          onPress={() => dispatch(balanceVisibilityToggled())}
-        />
-      </View>
-      <Card className="flex-row gap-4">
-        <Balance
-          label={t('home.credit')}
-          value={user && formatMoney(toCents(user.creditBalance))}
-          isHidden={isHidden}
-        />
-        <View className="w-px bg-divider" />
-        <Balance
-          label={t('home.fuel')}
-          value={passes && formatLitres(sumRemainingDecilitres(passes))}
-          isHidden={isHidden}
-        />
-      </Card>
-    </HeroHeader>
+    <View>
+      <HeroHeader>
+        <View
+          className="flex-row flex-wrap items-center gap-2"
+          style={{ paddingBottom: spacing.gap + (children ? HEADER_HEIGHT_BEHIND_CARD : 0) }}
+        >
+          {isOneRow && width >= MIN_WIDTH_FOR_AVATAR && <Avatar displayName={user?.displayName} />}
+          <Greeting displayName={user?.displayName} className={isOneRow ? 'flex-1' : 'w-full'} />
+          <CreditBalance user={user} isHidden={isHidden} className={isOneRow ? '' : 'flex-1'} />
+          <IconButton
+            icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
+            label={isHidden ? t('home.showBalances') : t('home.hideBalances')}
+            variant="onPrimary"
+            onPress={() => dispatch(balanceVisibilityToggled())}
+          />
+        </View>
+      </HeroHeader>
+      {children && <View style={{ marginTop: -HEADER_HEIGHT_BEHIND_CARD }}>{children}</View>}
+    </View>
   );
 }

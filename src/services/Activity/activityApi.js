@@ -1,6 +1,8 @@
 import { api } from '../api';
 import { cursorPagination, flattenPages } from '../pagination';
 
+/** @import { Mutation, PagedQuery, Query, QueryParams, Schemas } from '../endpointTypes' */
+
 const STATEMENT_POLL_INTERVAL_MS = 1000;
 const MAX_STATEMENT_POLL_COUNT = 30;
 const STATEMENT_TIMEOUT_ERROR = { code: 'statement_timeout' };
@@ -30,6 +32,7 @@ async function fetchStatement(month, baseQuery) {
 
 export const activityApi = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @type {PagedQuery<QueryParams<'/activity'>, Schemas['ActivityEntry']>} */
     getActivity: build.infiniteQuery({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg: filters, pageParam }) => ({
@@ -39,16 +42,27 @@ export const activityApi = api.injectEndpoints({
       providesTags: ['Activity'],
       keepUnusedDataFor: Infinity,
     }),
+    /** @type {Query<{activityId: string} | {refId: string, type: string}, Schemas['ActivityEntry']>} */
     getActivityEntry: build.query({
       queryFn: (key, _queryApi, _extraOptions, baseQuery) => fetchEntry(key, baseQuery),
       providesTags: ['Activity'],
     }),
+    /** @type {Query<QueryParams<'/activity/totals'>, Schemas['MonthTotals'][]>} */
     getMonthTotals: build.query({
       query: (params) => ({ url: '/activity/totals', params }),
       transformResponse: (response) => response.results,
       providesTags: ['Activity'],
       keepUnusedDataFor: Infinity,
     }),
+    /** @type {Query<void, Schemas['Savings']>} */
+    getSavings: build.query({
+      query: () => ({ url: '/activity/savings' }),
+      providesTags: ['Activity'],
+      keepUnusedDataFor: Infinity,
+    }),
+    /** @type {Query<void, Schemas['Seller']>} */
+    getSeller: build.query({ query: () => ({ url: '/seller' }), keepUnusedDataFor: Infinity }),
+    /** @type {Mutation<string, string>} */
     downloadStatement: build.mutation({
       queryFn: (month, _queryApi, _extraOptions, baseQuery) => fetchStatement(month, baseQuery),
     }),
@@ -64,9 +78,23 @@ export function selectListedEntry(state, { activityId, refId, type }) {
     .find((entry) => entry.id === activityId || (entry.refId === refId && entry.type === type));
 }
 
+/** Converts stored totals of version 1, which had no refunds or savings. */
+export function migrateMonthTotals(record) {
+  const figures = {
+    refunded: '0.00',
+    fillCount: 0,
+    pumpValue: '0.00',
+    cost: '0.00',
+    saved: '0.00',
+  };
+  return { ...record, value: record.value.map((totals) => ({ ...totals, ...figures })) };
+}
+
 export const {
   useGetActivityInfiniteQuery,
   useGetActivityEntryQuery,
   useGetMonthTotalsQuery,
+  useGetSavingsQuery,
+  useGetSellerQuery,
   useDownloadStatementMutation,
 } = activityApi;

@@ -1,0 +1,125 @@
+"""A month's entries as CSV. For each grade, litres in less litres out is litres held less owed."""
+
+from collections.abc import Iterator
+from decimal import Decimal
+from itertools import chain
+
+from django.conf import settings
+
+from zadza.activity.models import ActivityEntry, ActivityType, Statement
+from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
+from zadza.activity.summaries import build_summary, get_counterparty_name
+from zadza.common.choices import Grade
+from zadza.common.quantities import ZERO
+from zadza.common.spreadsheets import build_csv
+
+Row = dict[str, object]
+
+HEADER = (
+    "Time (Harare)",
+    "Type",
+    "Description",
+    "Station or person",
+    "Grade",
+    "Litres in",
+    "Litres out",
+    "Paid (USD)",
+    "To Credit (USD)",
+    "Reference",
+    "From Credit (USD)",
+    "Pump value (USD)",
+    "Cost (USD)",
+    "Pass label",
+    "Receipt number",
+)
+
+_INCOMING_TYPES = (
+    ActivityType.PURCHASE,
+    ActivityType.RECEIVE,
+    ActivityType.RETURN,
+    ActivityType.REVERSAL,
+    ActivityType.DEBT_WRITE_OFF,
+)
+# A debt's litres leave once, with the fill, and not again when the same grade repays them.
+_OUTGOING_TYPES = (
+    *REDEMPTION_TYPES,
+    ActivityType.SEND,
+    ActivityType.REFUND,
+    ActivityType.EXPIRY,
+    ActivityType.CHARGEBACK,
+    ActivityType.RECALL,
+)
+_CREDIT_SIGNS: dict[str, int] = {
+    ActivityType.REFUND: 1,
+    ActivityType.DEPOSIT: 1,
+    ActivityType.PAYOUT: -1,
+    ActivityType.DEBT_RECOVERY: -1,
+}
+
+
+def build_statement_csv(statement: Statement) -> bytes:
+    entries = list_entries(statement.user_id, month=statement.month).order_by("at", "id")
+    rows = chain.from_iterable(map(_build_rows, entries.iterator()))
+    table = ([row.get(column) for column in HEADER] for row in rows)
+    return build_csv(HEADER, chain(table, _build_footer(statement)))
+
+
+def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
+    """Yield the entry's row, and a second one for a debt that was settled by other means."""
+    details = entry.details
+    is_exchange = details.get("source") in ("credit", "other_grade")
+    credit_change = _calculate_credit_change(entry)
+    shared_cells: Row = {
+        "Time (Harare)": entry.at,
+        "Type": "Fill" if entry.type == ActivityType.REDEEM else entry.get_type_display(),
+        "Reference": entry.reference,
+        "Receipt number": entry.receipt_number,
+    }
+    yield shared_cells | {
+        "Description": build_summary(entry),
+        "Station or person": details.get("stationName") or get_counterparty_name(entry),
+        "Grade": entry.get_grade_display(),
+        "Litres in": entry.litres if entry.type in _INCOMING_TYPES else None,
+        "Litres out": entry.litres if entry.type in _OUTGOING_TYPES or is_exchange else None,
+        "Paid (USD)": entry.amount if entry.type == ActivityType.PURCHASE else None,
+        "To Credit (USD)": credit_change if credit_change > 0 else None,
+        "From Credit (USD)": -credit_change if credit_change < 0 else None,
+        "Pump value (USD)": _read_decimal(entry, "pumpValue"),
+        "Cost (USD)": _read_decimal(entry, "cost"),
+        "Pass label": details.get("passLabel"),
+    }
+    if is_exchange:
+        yield shared_cells | {
+            "Description": "Litres owed were settled",
+            "Grade": Grade(details["owedGrade"]).label,
+            "Litres in": _read_decimal(entry, "settledLitres"),
+        }
+
+
+def _calculate_credit_change(entry: ActivityEntry) -> Decimal:
+    if entry.type == ActivityType.PURCHASE:
+        return -(_read_decimal(entry, "creditAmount") or ZERO)
+    if entry.type == ActivityType.CHARGEBACK:
+        return _read_decimal(entry, "returnedCredit") or ZERO
+    return _CREDIT_SIGNS.get(entry.type, 0) * (entry.amount or ZERO)
+
+
+def _read_decimal(entry: ActivityEntry, key: str) -> Decimal | None:
+    text = entry.details.get(key)
+    return None if text is None else Decimal(text)
+
+
+def _build_footer(statement: Statement) -> list[tuple[str, ...]]:
+    """The parties follow the table, so that its header stays in the first row."""
+    user = statement.user
+    values = {
+        "Statement number": statement.number,
+        "Seller": settings.SELLER["name"],
+        "Seller's address": settings.SELLER["address"],
+        "Seller's tax number": settings.SELLER["tax_number"],
+        "Customer": user.company_name or user.display_name,
+        "Customer's address": user.company_address,
+        "Customer's tax number": user.tax_number,
+    }
+    rows = [(label, value) for label, value in values.items() if value]
+    return [(), *rows, ("This statement is not a fiscal tax invoice.",)]
