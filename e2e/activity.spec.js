@@ -10,7 +10,7 @@ test('a fill turns the open code screen into its receipt', async ({ openSignedIn
   await redeemPass(owner, 0, '8');
 
   await expect(page.getByRole('heading', { name: 'You filled 8 L' })).toBeVisible();
-  await expect(page.getByText('Left on pass').locator('..')).toContainText('12 L');
+  await expect(page.getByRole('group', { name: /12.L of 20.L, Left on pass/ })).toBeVisible();
 });
 
 test('the open Activity tab shows a fill and its totals with no refresh', async ({

@@ -100,7 +100,7 @@ test('a new fill', async ({ openSignedInApp }) => {
   await clickButton(page, 'Fill up');
   await expect(page.getByText(/Offline ready until/)).toBeVisible();
   await redeemPass(owner, 0, '8');
-  await captureWhenVisible(page, 'You filled 8 L', 'receipt-new-fill');
+  await captureWhenVisible(page, 'Left on pass', 'receipt-new-fill');
 });
 
 test('empty', async ({ openSignedInApp }) => {

@@ -52,8 +52,11 @@ export const palettes = {
     warningSurface: '#FFE29A',
     danger: '#7D120B',
     dangerSurface: '#FDD5D0',
+    emphasis: '#141B22',
+    onEmphasis: '#FFFFFF',
     tabBar: '#141B22',
     chartBar: '#C6EECB',
+    chartLossBar: '#FBDF9B',
     mapLand: '#E3EAE3',
   },
   dark: {
