@@ -683,6 +683,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /batches/preview:
+    post:
+      operationId: batches_preview_create
+      description: The expiry that each recipient's pass would have. It changes nothing.
+      tags:
+      - batches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BatchPlanRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BatchPreview'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /driver-passes/{pass_id}/resend-code:
     post:
       operationId: driver_passes_resend_code_create
@@ -722,6 +749,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: pass_id
         schema:
@@ -733,8 +768,12 @@ paths:
       security:
       - sessionToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TakeBack'
+          description: ''
         default:
           content:
             application/json:
@@ -2038,6 +2077,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: recipient_id
         schema:
@@ -2072,6 +2119,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: recipient_id
         schema:
@@ -2085,6 +2140,67 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /recipients/import:
+    post:
+      operationId: recipients_import_create
+      description: Save every row, or none if any has an error.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /recipients/import/preview:
+    post:
+      operationId: recipients_import_preview_create
+      description: What an import would save, with each row's error. It changes nothing.
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ImportSourceRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Import'
+          description: ''
         default:
           content:
             application/json:
@@ -2936,6 +3052,7 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         kind:
           enum:
           - driver_pass
@@ -2945,6 +3062,7 @@ components:
             * `driver_pass` - Driver Pass
             * `gift` - Gift
           x-spec-enum-id: 61c8902190dcd221
+          readOnly: true
         grade:
           enum:
           - diesel
@@ -2956,20 +3074,26 @@ components:
             * `blend` - Blend
             * `unleaded` - Unleaded
           x-spec-enum-id: c86168170025b88a
+          readOnly: true
         litres:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
         recipientCount:
           type: integer
+          readOnly: true
         sourcePassIds:
           type: array
           items:
             type: string
             format: uuid
+            title: Source pass ids
+          readOnly: true
         createdAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - createdAt
       - grade
@@ -3003,6 +3127,46 @@ components:
         next:
           type: string
           nullable: true
+    BatchPlanRequest:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        sourcePassId:
+          type: string
+          format: uuid
+          description: Without it, the earliest expiry of the grade is used first.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/BatchRowRequest'
+      required:
+      - grade
+      - rows
+    BatchPreview:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/RowPreview'
+        fractionLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: A remainder under 1 L, which becomes credit.
+      required:
+      - fractionLitres
+      - rows
     BatchRowRequest:
       type: object
       properties:
@@ -3225,6 +3389,7 @@ components:
       - stationId
     Driver:
       type: object
+      description: An update keeps each optional field that it omits, except `plate`.
       properties:
         id:
           type: string
@@ -3238,9 +3403,51 @@ components:
         plate:
           type: string
           default: ''
+        deliveryMethod:
+          enum:
+          - app
+          - code
+          type: string
+          description: |-
+            * `app` - App
+            * `code` - Code
+          x-spec-enum-id: 73c52b4294aeb45a
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          - ''
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          description: |-
+            Of their SMS. Blank: the owner’s.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+        isDriver:
+          type: boolean
+        fillLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        requiresOdometer:
+          type: boolean
         isRemoved:
           type: boolean
           readOnly: true
+        lastSend:
+          allOf:
+          - $ref: '#/components/schemas/LastSend'
+          readOnly: true
+          nullable: true
         assignedLitres:
           type: string
           format: decimal
@@ -3255,11 +3462,19 @@ components:
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
       required:
       - assignedLitres
+      - dailyLimitLitres
+      - deliveryMethod
+      - fillLimitLitres
       - id
+      - isDriver
       - isRemoved
+      - language
+      - lastSend
       - leftLitres
       - name
       - phone
+      - plate
+      - requiresOdometer
       - usedLitres
     DriverDetail:
       type: object
@@ -3270,9 +3485,16 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DriverPass'
+        usualLitresPer100Km:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+          description: The median of their fills.
       required:
       - driver
       - passes
+      - usualLitresPer100Km
     DriverPage:
       type: object
       required:
@@ -3313,6 +3535,9 @@ components:
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
         shortCode:
           type: string
+          nullable: true
+          description: Null for a restricted session.
+          readOnly: true
         expiresAt:
           type: string
           format: date-time
@@ -3346,13 +3571,44 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: What the owner paid for these litres.
+        plate:
+          type: string
+        odometerKm:
+          type: integer
+          nullable: true
+        litresPer100Km:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        anomaly:
+          enum:
+          - high_consumption
+          - odometer_not_advanced
+          - null
+          type: string
+          description: |-
+            * `high_consumption` - High Consumption
+            * `odometer_not_advanced` - Odometer Not Advanced
+          x-spec-enum-id: 88e697dbbdd0d7c0
+          nullable: true
         redeemedAt:
           type: string
           format: date-time
       required:
+      - anomaly
+      - cost
       - grade
       - id
       - litres
+      - litresPer100Km
+      - odometerKm
+      - plate
       - redeemedAt
       - stationName
     DriverRedemptionPage:
@@ -3398,10 +3654,37 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        balances:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradeBalance'
+          description: '`leftLitres` by grade.'
       required:
+      - balances
       - driverCount
       - leftLitres
       - recipientCount
+    GradeBalance:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - grade
+      - litres
     GradeLimit:
       type: object
       properties:
@@ -3431,6 +3714,82 @@ components:
           maxLength: 64
       required:
       - identityTicket
+    Import:
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRow'
+      required:
+      - rows
+    ImportRow:
+      type: object
+      properties:
+        lineNumber:
+          type: integer
+        name:
+          type: string
+          nullable: true
+        phone:
+          type: string
+        plate:
+          type: string
+          nullable: true
+        fillLimitLitres:
+          type: string
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          nullable: true
+        recipientId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Set if the row is an update.
+        error:
+          enum:
+          - name_invalid
+          - phone_invalid
+          - phone_rounded
+          - phone_repeated
+          - phone_own
+          - plate_invalid
+          - limit_invalid
+          - language_invalid
+          - null
+          type: string
+          description: |-
+            * `name_invalid` - Name Invalid
+            * `phone_invalid` - Phone Invalid
+            * `phone_rounded` - A spreadsheet rounded the number, as in 2.64E+11
+            * `phone_repeated` - Phone Repeated
+            * `phone_own` - Phone Own
+            * `plate_invalid` - Plate Invalid
+            * `limit_invalid` - Limit Invalid
+            * `language_invalid` - Language Invalid
+          x-spec-enum-id: 5184ae82267d549d
+          nullable: true
+      required:
+      - dailyLimitLitres
+      - error
+      - fillLimitLitres
+      - lineNumber
+      - name
+      - phone
+      - plate
+      - recipientId
+    ImportSourceRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          description: Rows pasted from a spreadsheet.
+        fileBase64:
+          type: string
+          minLength: 1
+          description: A CSV file, instead of `text`.
     LastPurchase:
       type: object
       properties:
@@ -3448,6 +3807,56 @@ components:
         litres:
           type: integer
       required:
+      - grade
+      - litres
+    LastSend:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - grade
+      - litres
+    LastSendRequest:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
       - grade
       - litres
     LinkAttendantRequest:
@@ -4337,6 +4746,7 @@ components:
           nullable: true
     Recipient:
       type: object
+      description: An update keeps each optional field that it omits, except `plate`.
       properties:
         id:
           type: string
@@ -4350,14 +4760,64 @@ components:
         plate:
           type: string
           default: ''
+        deliveryMethod:
+          enum:
+          - app
+          - code
+          type: string
+          description: |-
+            * `app` - App
+            * `code` - Code
+          x-spec-enum-id: 73c52b4294aeb45a
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          - ''
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          description: |-
+            Of their SMS. Blank: the owner’s.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+        isDriver:
+          type: boolean
+        fillLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        requiresOdometer:
+          type: boolean
         isRemoved:
           type: boolean
           readOnly: true
+        lastSend:
+          allOf:
+          - $ref: '#/components/schemas/LastSend'
+          readOnly: true
+          nullable: true
       required:
+      - dailyLimitLitres
+      - deliveryMethod
+      - fillLimitLitres
       - id
+      - isDriver
       - isRemoved
+      - language
+      - lastSend
       - name
       - phone
+      - plate
+      - requiresOdometer
     RecipientOutcome:
       type: object
       properties:
@@ -4396,7 +4856,12 @@ components:
         passId:
           type: string
           format: uuid
+        claimToken:
+          type: string
+          nullable: true
+          description: Null for a driver pass.
       required:
+      - claimToken
       - leftLitres
       - litres
       - passId
@@ -4417,6 +4882,7 @@ components:
           nullable: true
     RecipientRequest:
       type: object
+      description: An update keeps each optional field that it omits, except `plate`.
       properties:
         name:
           type: string
@@ -4428,6 +4894,43 @@ components:
         plate:
           type: string
           default: ''
+        deliveryMethod:
+          enum:
+          - app
+          - code
+          type: string
+          description: |-
+            * `app` - App
+            * `code` - Code
+          x-spec-enum-id: 73c52b4294aeb45a
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          - ''
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          description: |-
+            Of their SMS. Blank: the owner’s.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+        isDriver:
+          type: boolean
+        fillLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        requiresOdometer:
+          type: boolean
       required:
       - name
       - phone
@@ -4628,6 +5131,19 @@ components:
       - next
       - results
       - resumeCursor
+    RowPreview:
+      type: object
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+          description: The earliest expiry of the passes that supply the row.
+      required:
+      - expiresAt
+      - recipientId
     SavedMethod:
       type: object
       properties:
@@ -4717,15 +5233,6 @@ components:
     SendBatchRequest:
       type: object
       properties:
-        kind:
-          enum:
-          - driver_pass
-          - gift
-          type: string
-          description: |-
-            * `driver_pass` - Driver Pass
-            * `gift` - Gift
-          x-spec-enum-id: 61c8902190dcd221
         grade:
           enum:
           - diesel
@@ -4737,10 +5244,23 @@ components:
             * `blend` - Blend
             * `unleaded` - Unleaded
           x-spec-enum-id: c86168170025b88a
+        sourcePassId:
+          type: string
+          format: uuid
+          description: Without it, the earliest expiry of the grade is used first.
         rows:
           type: array
           items:
             $ref: '#/components/schemas/BatchRowRequest'
+        kind:
+          enum:
+          - driver_pass
+          - gift
+          type: string
+          description: |-
+            * `driver_pass` - Driver Pass
+            * `gift` - Gift
+          x-spec-enum-id: 61c8902190dcd221
       required:
       - grade
       - kind
@@ -4780,6 +5300,24 @@ components:
           nullable: true
           minLength: 1
           description: Without it, anyone with the link can claim.
+        toName:
+          type: string
+          minLength: 1
+          description: Shown to the sender only.
+          maxLength: 60
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          description: |-
+            Of the SMS, if the number has no account.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
       required:
       - litres
       - passId
@@ -5233,6 +5771,30 @@ components:
             $ref: '#/components/schemas/SyncResult'
       required:
       - results
+    TakeBack:
+      type: object
+      properties:
+        status:
+          enum:
+          - active
+          - consumed
+          - expired
+          - revoked
+          type: string
+          description: |-
+            * `active` - Active
+            * `consumed` - Consumed
+            * `expired` - Expired
+            * `revoked` - Revoked
+          x-spec-enum-id: f530a5c152966c76
+        returnedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: 0 if the pass was used up or had expired.
+      required:
+      - returnedLitres
+      - status
     Transfer:
       type: object
       properties:
@@ -5254,6 +5816,19 @@ components:
             * `cancelled` - Cancelled
             * `expired` - Expired
           x-spec-enum-id: 00d1bec26bfe640a
+        endReason:
+          enum:
+          - debt
+          - pass_expired
+          - recipient_deleted
+          - null
+          type: string
+          description: |-
+            * `debt` - Debt
+            * `pass_expired` - Pass Expired
+            * `recipient_deleted` - Recipient Deleted
+          x-spec-enum-id: 8e46fc9a84a99566
+          nullable: true
         channel:
           enum:
           - sms
@@ -5291,6 +5866,11 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        debtLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: The litres that paid, or would pay, the viewer’s debts.
         passId:
           type: string
           format: uuid
@@ -5304,6 +5884,9 @@ components:
           type: string
           nullable: true
         recipientPhone:
+          type: string
+          nullable: true
+        toName:
           type: string
           nullable: true
         toPhone:
@@ -5332,6 +5915,8 @@ components:
       - claimUrl
       - closedAt
       - createdAt
+      - debtLitres
+      - endReason
       - expiresAt
       - grade
       - id
@@ -5342,6 +5927,7 @@ components:
       - recipientPhone
       - senderName
       - status
+      - toName
       - toPhone
       - toPhoneEnding
       - viewerRole

@@ -1,9 +1,18 @@
 import { http, HttpResponse } from 'msw';
 
-import { buildPass, getTimeAfter } from './fixtures';
+import { buildPass, DAY_MS, getTimeAfter } from './fixtures';
 import { API_URL, respondWithPage } from './responses';
+import { CLAIM_TOKEN } from './transfersHandlers';
 
 export const DRIVER_STATEMENT_CSV = 'Driver,Litres\r\nFarai Chikore,8.0\r\n';
+
+const DRIVER_FILL_FIELDS = {
+  cost: '12.80',
+  plate: 'AFG 4821',
+  odometerKm: null,
+  litresPer100Km: null,
+  anomaly: null,
+};
 
 const sumLitres = (rows, key) => rows.reduce((sum, row) => sum + Number(row[key]), 0).toFixed(1);
 const respondWithNoContent = () => new HttpResponse(null, { status: 204 });
@@ -14,7 +23,14 @@ export function buildRecipient(overrides) {
     name: 'Farai Chikore',
     phone: '+263771234567',
     plate: 'AFG 4821',
+    deliveryMethod: 'code',
+    language: '',
+    isDriver: true,
+    fillLimitLitres: null,
+    dailyLimitLitres: null,
+    requiresOdometer: false,
     isRemoved: false,
+    lastSend: null,
     ...overrides,
   };
 }
@@ -25,6 +41,7 @@ export function buildDriverDetail(overrides) {
   return {
     driver: { ...buildRecipient(overrides), ...litres },
     passes: [buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' })],
+    usualLitresPer100Km: null,
   };
 }
 
@@ -47,6 +64,7 @@ export function buildBatchDetail({ kind = 'driver_pass', grade = 'diesel', rows 
       leftLitres: status === 'active' ? litres : '0.0',
       status,
       passId: crypto.randomUUID(),
+      claimToken: kind === 'gift' ? CLAIM_TOKEN : null,
     })),
   };
 }
@@ -82,6 +100,15 @@ function createRecipientHandlers(database) {
       return HttpResponse.json(detail.batch, { status: 201 });
     }),
 
+    http.post(`${API_URL}/batches/preview`, async ({ request }) => {
+      const { rows } = await request.json();
+      const expiresAt = getTimeAfter(365 * DAY_MS);
+      return HttpResponse.json({
+        rows: rows.map(({ recipientId }) => ({ recipientId, expiresAt })),
+        fractionLitres: '0.0',
+      });
+    }),
+
     http.get(`${API_URL}/batches`, ({ request }) =>
       respondWithPage(
         request,
@@ -95,6 +122,16 @@ function createRecipientHandlers(database) {
   ];
 }
 
+function listBalances(passes) {
+  return [...new Set(passes.map(({ grade }) => grade))].map((grade) => ({
+    grade,
+    litres: sumLitres(
+      passes.filter((pass) => pass.grade === grade),
+      'remainingLitres',
+    ),
+  }));
+}
+
 function createDriverHandlers(database) {
   const listDrivers = () => database.driverDetails.map(({ driver }) => driver);
 
@@ -104,6 +141,7 @@ function createDriverHandlers(database) {
         recipientCount: database.recipients.length,
         driverCount: listDrivers().filter(({ leftLitres }) => Number(leftLitres) > 0).length,
         leftLitres: sumLitres(listDrivers(), 'leftLitres'),
+        balances: listBalances(database.driverDetails.flatMap(({ passes }) => passes)),
       }),
     ),
 
@@ -119,7 +157,10 @@ function createDriverHandlers(database) {
     ),
 
     http.get(`${API_URL}/drivers/:id/redemptions`, ({ request }) =>
-      respondWithPage(request, database.redemptions),
+      respondWithPage(
+        request,
+        database.redemptions.map((row) => ({ ...DRIVER_FILL_FIELDS, ...row })),
+      ),
     ),
 
     http.post(`${API_URL}/driver-passes/:id/resend-code`, respondWithNoContent),
@@ -128,9 +169,10 @@ function createDriverHandlers(database) {
       const detail = database.driverDetails.find(({ passes }) =>
         passes.some(({ id }) => id === params.id),
       );
+      const { remainingLitres } = detail.passes.find(({ id }) => id === params.id);
       detail.passes = detail.passes.filter(({ id }) => id !== params.id);
       detail.driver.leftLitres = sumLitres(detail.passes, 'remainingLitres');
-      return respondWithNoContent();
+      return HttpResponse.json({ status: 'revoked', returnedLitres: remainingLitres });
     }),
   ];
 }

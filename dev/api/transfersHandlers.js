@@ -10,15 +10,18 @@ export function buildTransfer({ claimToken = CLAIM_TOKEN, ...overrides } = {}) {
   return {
     id: crypto.randomUUID(),
     status: 'pending',
+    endReason: null,
     channel: 'link',
     viewerRole: 'recipient',
     grade: 'diesel',
     litres: '5.0',
+    debtLitres: '0.0',
     passId: null,
     passExpiresAt: getTimeAfter(365 * DAY_MS),
     senderName: 'Farai Ncube',
     recipientName: null,
     recipientPhone: null,
+    toName: null,
     toPhone: null,
     toPhoneEnding: null,
     claimToken,
@@ -81,7 +84,7 @@ export function createTransfersHandlers(database) {
     ),
 
     http.post(`${API_URL}/transfers`, async ({ request }) => {
-      const { passId, litres, toPhone = null } = await request.json();
+      const { passId, litres, toName = null, toPhone = null } = await request.json();
       const { grade, remainingLitres } = findPass(passId);
       closePass(passId, 'split');
       if (Number(remainingLitres) > Number(litres)) {
@@ -93,6 +96,7 @@ export function createTransfersHandlers(database) {
         passId: addPass(grade, litres, { status: 'pending_transfer' }).id,
         grade,
         litres,
+        toName,
         toPhone,
       });
       database.transfers.unshift(transfer);

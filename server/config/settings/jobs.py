@@ -72,6 +72,7 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(minute=45),
     },
     "expire-messages": {"task": "zadza.notifications.tasks.expire_messages", "schedule": 60},
+    "collect-debts": {"task": "zadza.transfers.tasks.collect_outstanding_debts", "schedule": 300},
     "expire-passes": {"task": "zadza.passes.tasks.expire_passes", "schedule": 300},
     "expire-transfers": {"task": "zadza.transfers.tasks.expire_transfers", "schedule": 60},
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},

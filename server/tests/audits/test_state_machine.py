@@ -116,12 +116,13 @@ class WalletMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_every_cent_is_accounted_for(self):
-        spending_kinds = ["redemption", "reversal", "debt_recovery", "expiry"]
+        spending_kinds = ["redemption", "reversal", "debt_recovery", "debt_payment", "expiry"]
         assert self.dollars_received == (
             sum_column(FuelPass.objects, "remaining_cost")
             + sum_column(Credit.objects, "balance")
             + sum_column(Purchase.objects.filter(status="pending"), "credit_amount")
             - sum_column(LedgerEntry.objects.filter(kind__in=spending_kinds), "cost")
+            - sum_column(LedgerEntry.objects.filter(kind="debt_payment"), "credit")
         )
 
     @invariant()

@@ -24,9 +24,9 @@ from tests.helpers import (
     sum_usable_litres,
     transactional,
 )
-from tests.sms import outbox
 from zadza.fleets import driver_sms
 from zadza.fleets.models import Batch
+from zadza.notifications.models import OutboxMessage
 from zadza.passes.debts import create_debt
 from zadza.passes.models import FuelPass
 from zadza.transfers.models import Transfer
@@ -70,7 +70,7 @@ def test_earliest_expiry_is_used_first(client, user, recipient, clock):
     assert reload_instance(later_pass).remaining_litres == 30
 
 
-def test_sources_are_never_merged(client, user, recipient, clock):
+def test_row_from_two_sources_gets_one_pass_with_the_earlier_expiry(client, user, recipient, clock):
     sources = [buy_pass(user, 15)]
     clock.shift(timedelta(days=10))
     sources.append(buy_pass(user, 15))
@@ -79,9 +79,20 @@ def test_sources_are_never_merged(client, user, recipient, clock):
 
     passes = FuelPass.objects.filter(driver_phone=recipient.phone).order_by("expires_at")
     assert list(passes.values_list("remaining_litres", "expires_at")) == [
-        (15, sources[0].expires_at),
-        (5, sources[1].expires_at),
+        (20, sources[0].expires_at)
     ]
+
+
+def test_remainder_keeps_its_own_expiry(client, user, recipient, clock):
+    buy_pass(user, 15)
+    clock.shift(timedelta(days=10))
+    later_pass = buy_pass(user, 15)
+
+    send_batch(client, {recipient: 20})
+
+    remainder = user.passes.filter_usable().get(driver_phone="")
+    assert (remainder.remaining_litres, remainder.expires_at) == (10, later_pass.expires_at)
+    assert_ledger_balances()
 
 
 @pytest.mark.usefixtures("driver_pass")
@@ -103,18 +114,14 @@ def test_invalid_row_is_named_and_nothing_is_sent(client, user, recipient, kind)
     assert list_own_balances(client) == ["20.0"]
 
 
-@transactional
 def test_refusal_of_the_last_row_undoes_the_earlier_rows(client, user, fuel_pass, monkeypatch):
     monkeypatch.setattr(driver_sms, "MAX_CODES_PER_OWNER", 2)
 
     response = send_batch(client, create_rows(user, 3, 5))
 
     assert get_error(response) == (429, "driver_sms_limit")
-    assert (reload_instance(fuel_pass).remaining_litres, Batch.objects.count(), outbox) == (
-        20,
-        0,
-        [],
-    )
+    assert (reload_instance(fuel_pass).remaining_litres, Batch.objects.count()) == (20, 0)
+    assert not OutboxMessage.objects.exists()
 
 
 @pytest.mark.usefixtures("fuel_pass")
@@ -137,7 +144,7 @@ def test_another_owners_recipient_is_not_named(client):
 @pytest.mark.usefixtures("fuel_pass")
 def test_debt_blocks_a_batch(client, user, recipient, kind):
     with transaction.atomic():
-        create_debt(owner_id=user.id, redemption_id=uuid4(), grade="diesel", litres=Decimal(5))
+        create_debt(owner_id=user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(5))
 
     assert get_error(send_batch(client, {recipient: 5}, kind)) == (409, "debt_outstanding")
 
@@ -189,15 +196,6 @@ def test_driver_batch_shows_each_status(client, user, attendant):
 
     statuses = [status for _, status in list_outcomes(client, batch["id"])]
     assert statuses == ["consumed", "revoked", "active"]
-
-
-def test_recipient_of_two_passes_has_one_outcome(client, user, recipient):
-    buy_pass(user, 15)
-    buy_pass(user, 15)
-
-    batch = send_batch(client, {recipient: 20}).json()
-
-    assert list_outcomes(client, batch["id"]) == [("20.0", "active")]
 
 
 @pytest.mark.usefixtures("driver_pass")

@@ -71,7 +71,6 @@ def test_pass_cannot_be_split_merged_sent_or_refunded(client, user, driver_pass)
     assert set(map(get_error, responses)) == {(409, "pass_assigned")}
 
 
-@transactional
 @pytest.mark.usefixtures("driver_pass")
 def test_sms_alone_is_enough_to_redeem(recipient, attendant):
     response = post_redemption(attendant, read_newest_code(recipient.phone), 8)
@@ -79,7 +78,6 @@ def test_sms_alone_is_enough_to_redeem(recipient, attendant):
     assert response.json()["remainingLitres"] == "12.0"
 
 
-@transactional
 @pytest.mark.usefixtures("driver_pass")
 def test_sms_says_where_the_code_works(recipient):
     assert "Works only at connected Zadza stations" in list_sms(recipient.phone)[0]
@@ -128,7 +126,6 @@ def test_revocation_returns_the_remaining_litres(client, driver_pass, attendant)
     assert list_own_balances(client) == ["12.0", "30.0"]
 
 
-@transactional
 def test_driver_hears_of_the_revocation_once_and_of_no_later_redemption(
     client, recipient, driver_pass, attendant
 ):
@@ -161,7 +158,6 @@ def test_another_user_cannot_revoke_or_resend(driver_pass):
     assert resend_code(stranger, driver_pass).status_code == 404
 
 
-@transactional
 def test_resend_gives_the_code_that_a_suspension_replaced(
     client, user, recipient, driver_pass, attendant
 ):

@@ -10,8 +10,9 @@ from tests.factories import UserFactory
 from tests.fleets.helpers import RecipientFactory, count_queries, revoke_pass, send_batch
 from tests.helpers import create_client, post_redemption, reload_instance
 from zadza.activity.months import add_months, get_current_month, get_month_start
-from zadza.fleets.models import Recipient
-from zadza.passes.debts import create_debt, recover_debts
+from zadza.fleets.models import DriverFill
+from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.debts import create_debt
 from zadza.passes.expiry import expire_due_passes
 from zadza.passes.models import FuelPass
 from zadza.redemptions.reversals import reverse_redemption
@@ -31,7 +32,8 @@ def get_totals(client):
 
 def read_statement(client, month):
     content = client.get(f"/drivers/statement?month={month:%Y-%m}").content
-    return list(csv.DictReader(content.decode("utf-8-sig").splitlines()))
+    rows = csv.DictReader(content.decode("utf-8-sig").splitlines())
+    return [row for row in rows if row["Station"]]
 
 
 @pytest.mark.usefixtures("redemption")
@@ -74,8 +76,8 @@ def test_reversal_revives_no_code_of_a_removed_driver(client, recipient, driver_
 
 @pytest.mark.usefixtures("redemption")
 def test_debt_recovery_is_not_counted_as_used(client, user):
-    create_debt(owner_id=user.id, redemption_id=uuid4(), grade="unleaded", litres=Decimal(35))
-    recover_debts(user.id, "unleaded")
+    create_debt(owner_id=user.id, reference_id=uuid4(), grade="unleaded", litres=Decimal(35))
+    recover_debts(user.id)
 
     assert get_totals(client) == (20, 8, 7)
 
@@ -103,7 +105,12 @@ def test_summary_counts_litres_with_drivers(client, user):
 
     summary = client.get("/fleet").json()
 
-    assert summary == {"recipientCount": 2, "driverCount": 1, "leftLitres": "12.0"}
+    assert summary == {
+        "recipientCount": 2,
+        "driverCount": 1,
+        "leftLitres": "12.0",
+        "balances": [{"grade": "unleaded", "litres": "12.0"}],
+    }
 
 
 def test_detail_lists_the_current_code(client, recipient, driver_pass):
@@ -137,7 +144,7 @@ def test_statement_names_the_driver_and_vehicle(client):
 
 @pytest.mark.usefixtures("redemption")
 def test_statement_keeps_a_formula_as_text(client):
-    Recipient.objects.update(name="=1+1")
+    DriverFill.objects.update(driver_name="=1+1")
 
     assert read_statement(client, get_current_month())[0]["Driver"] == "'=1+1"
 

@@ -98,6 +98,14 @@ def test_drivers_keep_their_litres():
     }
 
 
+def test_drivers_keep_their_fills_and_last_send():
+    drivers = create_new_client(FLEET_OWNER_NUMBER).get("/drivers").json()["results"]
+
+    [driver] = [row for row in drivers if row["name"] == "Farai Chikore"]
+    assert (driver["usedLitres"], driver["isDriver"]) == ("32.5", True)
+    assert (driver["lastSend"]["grade"], driver["lastSend"]["litres"]) == ("diesel", "40.0")
+
+
 def test_printed_voucher_pays_for_a_fill():
     assert redeem_driver_pass(ISSUED["voucherText"]).json()["remainingLitres"] == "30.0"
 

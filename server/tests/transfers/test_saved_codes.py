@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.factories import buy_pass
+from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -83,20 +83,19 @@ def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, re
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
 
-    sync_redemptions(attendant, offline_redemption)
     post_action(recipient, transfer, "claim")
+    sync_redemptions(attendant, offline_redemption)
     sync_redemptions(attendant, offline_redemption)
 
     assert (sum_owed_litres(user), sum_usable_litres(recipient)) == (8, 20)
     assert_ledger_balances()
 
 
-def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
+def test_pending_send_is_cancelled_to_repay_the_senders_debt(user, attendant, fuel_pass):
     offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
-    transfer = create_transfer(fuel_pass)
-    sync_redemptions(attendant, offline_redemption)
+    create_transfer(fuel_pass)
 
-    post_action(user, transfer, "cancel")
+    sync_redemptions(attendant, offline_redemption)
 
     assert (sum_usable_litres(user), sum_owed_litres(user)) == (12, 0)
     assert_ledger_balances()
@@ -105,7 +104,7 @@ def test_returned_pass_repays_the_senders_debt(user, attendant, fuel_pass):
 def test_claimed_pass_repays_the_recipients_debt(attendant, recipient, link_transfer):
     recipients_pass = buy_pass(recipient)
     offline_redemption = build_sync_item(issue_token(recipients_pass), 8)
-    create_transfer(recipients_pass)
+    send_and_claim(recipients_pass, UserFactory())
     sync_redemptions(attendant, offline_redemption)
 
     post_action(recipient, link_transfer, "claim")

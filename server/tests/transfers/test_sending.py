@@ -1,4 +1,6 @@
 from datetime import timedelta
+from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
@@ -6,15 +8,13 @@ from django.utils import timezone
 from tests.factories import buy_pass
 from tests.helpers import (
     assert_ledger_balances,
-    build_sync_item,
     create_client,
     get_error,
-    issue_token,
     reload_instance,
     sum_usable_litres,
-    sync_redemptions,
 )
 from tests.transfers.helpers import create_transfer, post_action, post_transfer
+from zadza.passes.debts import create_debt
 from zadza.passes.models import FuelPass
 from zadza.transfers import sms_limits
 from zadza.transfers.models import Transfer
@@ -90,12 +90,10 @@ def test_driver_pass_cannot_be_sent(client, fuel_pass):
     assert get_error(post_transfer(client, fuel_pass, "20")) == (409, "pass_assigned")
 
 
-def test_owner_with_a_debt_cannot_send(client, user, attendant, fuel_pass):
-    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
-    create_transfer(fuel_pass)
-    sync_redemptions(attendant, offline_redemption)
+def test_owner_with_a_debt_cannot_send(client, user, fuel_pass):
+    create_debt(owner_id=user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(5))
 
-    response = post_transfer(client, buy_pass(user, grade="diesel"), "5")
+    response = post_transfer(client, fuel_pass, "5")
 
     assert get_error(response) == (409, "debt_outstanding")
 

@@ -33,6 +33,8 @@ MAX_DIFFERENCES_PER_COMPARISON = 20
 DISPENSING_KINDS = [EntryKind.REDEMPTION, EntryKind.REVERSAL]
 REFUND_KINDS = [EntryKind.REFUND, EntryKind.FRACTION_RETURN]
 RESERVATION_KINDS = [EntryKind.CREDIT_RESERVATION, EntryKind.CREDIT_RELEASE]
+# Credit or litres of another grade that settled a debt.
+IS_DEBT_PAYMENT = Q(kind=EntryKind.DEBT_PAYMENT)
 DISPENSED_LITRES = F("owed_litres") + F("written_off_litres") - F("litres")
 
 
@@ -68,7 +70,7 @@ def _compare_balances() -> Iterator[str]:
         "debt",
         Debt.objects.all(),
         F("outstanding_litres"),
-        _sum_entries("owed_litres", "reference_id", outer_field="redemption_id"),
+        _sum_entries("owed_litres", "reference_id", outer_field="reference_id"),
     )
 
 
@@ -110,18 +112,22 @@ def _check_litre_totals() -> Iterator[str]:
             sold=Sum("litres", filter=Q(kind=EntryKind.SALE), default=ZERO),
             owed=Sum("owed_litres"),
             written_off=Sum("written_off_litres"),
+            settled=Sum(-F("owed_litres"), filter=IS_DEBT_PAYMENT, default=ZERO),
+            exchanged=Sum(-F("litres"), filter=IS_DEBT_PAYMENT, default=ZERO),
             held=Sum("litres"),
             dispensed=Sum(DISPENSED_LITRES, filter=Q(kind__in=DISPENSING_KINDS), default=ZERO),
             expired=Sum(-F("litres"), filter=Q(kind=EntryKind.EXPIRY), default=ZERO),
             refunded=Sum(-F("litres"), filter=Q(kind__in=REFUND_KINDS), default=ZERO),
         )
     ):
-        inflow = row["sold"] + row["owed"] + row["written_off"]
-        outflow = row["held"] + row["dispensed"] + row["expired"] + row["refunded"]
+        inflow = row["sold"] + row["owed"] + row["written_off"] + row["settled"]
+        outflow = (
+            row["held"] + row["dispensed"] + row["expired"] + row["refunded"] + row["exchanged"]
+        )
         if inflow != outflow:
             yield (
-                f"{row['grade']}: sold + owed + written off is {inflow} L, "
-                f"but held + dispensed + expired + refunded is {outflow} L"
+                f"{row['grade']}: sold + owed + written off + settled is {inflow} L, "
+                f"but held + dispensed + expired + refunded + exchanged is {outflow} L"
             )
 
 

@@ -8,12 +8,13 @@ from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
+from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.errors import ConflictError
 from zadza.fleets.driver_sms import CodeSender, send_revocation_notice
 from zadza.fleets.models import Assignment, AssignmentStatus, Batch, Recipient
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.codes import replace_code
-from zadza.passes.guards import build_not_found_error, require_usable
+from zadza.passes.guards import build_not_found_error, require_unreserved, require_usable
 from zadza.passes.models import FuelPass, RevocationReason
 
 
@@ -27,16 +28,18 @@ def assign_pass(fuel_pass: FuelPass, recipient: Recipient, batch: Batch) -> None
         litres=fuel_pass.remaining_litres,
         plate=recipient.plate,
     )
+    _record_activity(ActivityType.ASSIGN, fuel_pass, recipient)
 
 
 @transaction.atomic
-def revoke_assignment(*, owner_id: UUID, pass_id: UUID) -> None:
+def revoke_assignment(*, owner_id: UUID, pass_id: UUID) -> Assignment:
     """Return a driver pass to its owner under a new code. Revoking it again changes nothing."""
     owner = lock_existing_user(owner_id)
     assignment = _lock_assignment(owner_id, pass_id)
     if assignment.ended_at is None:
         _end_assignment(owner, assignment)
         publish_event(owner_id, EventType.PASSES)
+    return assignment
 
 
 @transaction.atomic
@@ -46,7 +49,7 @@ def resend_code(*, owner_id: UUID, pass_id: UUID) -> None:
     if assignment.ended_at:
         raise ConflictError("assignment_revoked", "You have taken this pass back.")
     require_usable(assignment.fuel_pass)
-    CodeSender(owner).send_code(assignment.fuel_pass)
+    CodeSender(owner).send_code(assignment.fuel_pass, assignment.recipient)
 
 
 def end_assignments(owner: User, recipient: Recipient) -> None:
@@ -73,17 +76,20 @@ def _lock_assignment(owner_id: UUID, pass_id: UUID) -> Assignment:
 
 
 def _lock_passes(assignments: QuerySet[Assignment]) -> list[Assignment]:
-    rows = assignments.select_related("fuel_pass").order_by("fuel_pass_id")
+    rows = assignments.select_related("fuel_pass", "recipient").order_by("fuel_pass_id")
     return list(rows.select_for_update(no_key=True, of=["fuel_pass"]))
 
 
 def _end_assignment(owner: User, assignment: Assignment) -> None:
     fuel_pass = assignment.fuel_pass
     if fuel_pass.is_usable:
-        send_revocation_notice(owner, fuel_pass)
+        require_unreserved(fuel_pass)
+        send_revocation_notice(owner, fuel_pass, assignment.recipient)
+        _record_activity(ActivityType.TAKE_BACK, fuel_pass, assignment.recipient)
+        assignment.returned_litres = fuel_pass.remaining_litres
     assignment.final_status = AssignmentStatus.REVOKED if fuel_pass.is_usable else assignment.status
     assignment.ended_at = timezone.now()
-    assignment.save(update_fields=["final_status", "ended_at"])
+    assignment.save(update_fields=["final_status", "ended_at", "returned_litres"])
     replace_code(fuel_pass, RevocationReason.DRIVER_CHANGE)
     _set_driver(fuel_pass, phone="", plate="")
 
@@ -92,3 +98,20 @@ def _set_driver(fuel_pass: FuelPass, *, phone: str, plate: str) -> None:
     fuel_pass.driver_phone = phone
     fuel_pass.driver_plate = plate
     fuel_pass.save(update_fields=["driver_phone", "driver_plate"])
+
+
+def _record_activity(
+    activity_type: ActivityType, fuel_pass: FuelPass, recipient: Recipient
+) -> None:
+    ActivityEntry.objects.create(
+        user_id=fuel_pass.owner_id,
+        type=activity_type,
+        ref_id=fuel_pass.id,
+        grade=fuel_pass.grade,
+        litres=fuel_pass.remaining_litres,
+        details={
+            "passId": str(fuel_pass.id),
+            "personName": recipient.name,
+            "recipientId": str(recipient.id),
+        },
+    )

@@ -1,7 +1,7 @@
-from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -9,16 +9,16 @@ from django.db import transaction
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import consume_allowance
 from zadza.common.errors import DomainError
 from zadza.common.quantities import MIN_LITRES, ZERO
 from zadza.fleets.assignments import assign_pass
 from zadza.fleets.driver_sms import CodeSender
 from zadza.fleets.models import Batch, BatchKind, Gift, Recipient
-from zadza.fleets.planning import Portion, plan_portions
+from zadza.fleets.sourcing import create_row_passes, plan_sourcing
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.debts import require_no_debt
 from zadza.passes.models import FuelPass
-from zadza.passes.split_merge import divide_pass
 from zadza.transfers.sending import transfer_pass
 
 MAX_BATCH_ROW_COUNT = 100
@@ -30,35 +30,90 @@ class BatchRow:
     litres: Decimal
 
 
+@dataclass(frozen=True)
+class RowPreview:
+    recipient_id: UUID
+    expires_at: datetime
+
+
+@dataclass(frozen=True)
+class BatchPreview:
+    rows: list[RowPreview]
+    fraction_litres: Decimal
+
+
 @transaction.atomic
-def send_batch(*, owner_id: UUID, kind: str, grade: str, rows: Sequence[BatchRow]) -> Batch:
-    """Give every row its litres, or raise and give none."""
+def preview_batch(
+    *, owner_id: UUID, grade: str, rows: Sequence[BatchRow], source_pass_id: UUID | None = None
+) -> BatchPreview:
+    """Return what `send_batch` would make of the owner's passes, and change nothing."""
+    _load_recipients(lock_existing_user(owner_id), rows)
+    require_no_debt(owner_id)
+    plan = plan_sourcing(owner_id, grade, [row.litres for row in rows], source_pass_id)
+    return BatchPreview(
+        rows=[
+            RowPreview(row.recipient_id, plan.get_expiry(index)) for index, row in enumerate(rows)
+        ],
+        fraction_litres=plan.fraction_litres,
+    )
+
+
+@transaction.atomic
+def send_batch(
+    *,
+    owner_id: UUID,
+    kind: str,
+    grade: str,
+    rows: Sequence[BatchRow],
+    source_pass_id: UUID | None = None,
+    session_id: UUID | None = None,
+) -> Batch:
+    """Give every row one pass with its litres, or raise and give none."""
     owner = lock_existing_user(owner_id)
     require_no_debt(owner_id)
     recipients = _load_recipients(owner, rows)
-    sources = _lock_sources(owner, grade)
     amounts = [row.litres for row in rows]
-    portions = plan_portions([source.remaining_litres for source in sources], amounts)
+    plan = plan_sourcing(owner_id, grade, amounts, source_pass_id)
     batch = Batch.objects.create(
         owner=owner,
         kind=kind,
         grade=grade,
         litres=sum(amounts, ZERO),
         recipient_count=len(rows),
-        source_pass_ids=list({sources[portion.source_index].id for portion in portions}),
+        source_pass_ids=[source.id for source in plan.sources],
     )
+    if session_id:
+        consume_allowance(session_id, batch.litres)
     code_sender = CodeSender(owner)
-    for row_index, fuel_pass in _divide_sources(sources, portions):
+    for row_index, fuel_pass in enumerate(create_row_passes(plan)):
         recipient = recipients[row_index]
         with _attribute_errors(row_index, recipient):
             if kind == BatchKind.GIFT:
-                transfer = transfer_pass(owner, fuel_pass, to_phone=recipient.phone)
-                Gift.objects.create(batch=batch, recipient=recipient, transfer=transfer)
+                _send_gift(fuel_pass, recipient, batch)
             else:
                 assign_pass(fuel_pass, recipient, batch)
-                code_sender.send_code(fuel_pass)
+                code_sender.send_code(fuel_pass, recipient)
+        _record_last_send(recipient, fuel_pass)
     publish_event(owner_id, EventType.PASSES)
     return batch
+
+
+def _send_gift(fuel_pass: FuelPass, recipient: Recipient, batch: Batch) -> None:
+    transfer = transfer_pass(
+        batch.owner,
+        fuel_pass,
+        to_phone=recipient.phone,
+        to_name=recipient.name,
+        language=recipient.language,
+    )
+    Gift.objects.create(batch=batch, recipient=recipient, transfer=transfer)
+
+
+def _record_last_send(recipient: Recipient, fuel_pass: FuelPass) -> None:
+    recipient.last_grade = fuel_pass.grade
+    recipient.last_litres = fuel_pass.original_litres
+    recipient.last_sent_at = fuel_pass.created_at
+    recipient.save(update_fields=["last_grade", "last_litres", "last_sent_at"])
 
 
 def _load_recipients(owner: User, rows: Sequence[BatchRow]) -> list[Recipient]:
@@ -76,32 +131,6 @@ def _load_recipients(owner: User, rows: Sequence[BatchRow]) -> list[Recipient]:
                 raise DomainError("batch_row_too_small", "Give each recipient at least 1 L.")
         recipients.append(recipient)
     return recipients
-
-
-def _lock_sources(owner: User, grade: str) -> list[FuelPass]:
-    passes = FuelPass.objects.filter(owner=owner, grade=grade, driver_phone="").filter_usable()
-    return sorted(passes.lock_rows(), key=lambda row: (row.expires_at, row.created_at))
-
-
-def _divide_sources(
-    sources: Sequence[FuelPass], portions: Sequence[Portion]
-) -> Iterator[tuple[int, FuelPass]]:
-    """Yield the row index and a new pass for each portion.
-
-    A portion that equals its source also gets a new pass. Otherwise the reversal of one of the
-    owner's earlier redemptions would put the owner's litres on a driver's pass.
-    """
-    portions_by_source = defaultdict(list)
-    for portion in portions:
-        portions_by_source[portion.source_index].append(portion)
-    for source_index, source_portions in portions_by_source.items():
-        source = sources[source_index]
-        amounts = [portion.litres for portion in source_portions]
-        if remainder := source.remaining_litres - sum(amounts):
-            amounts.append(remainder)
-        row_indexes = [portion.row_index for portion in source_portions]
-        # The last child is the owner's remainder, if there is one.
-        yield from zip(row_indexes, divide_pass(source, amounts), strict=False)
 
 
 @contextmanager

@@ -1,4 +1,4 @@
-"""The SMS that drivers get, in the owner's language. Callers hold the owner's lock."""
+"""The SMS that drivers get, each in their own language. Callers hold the owner's lock."""
 
 from datetime import timedelta
 
@@ -9,10 +9,11 @@ from zadza.common.crockford import format_code
 from zadza.common.localization import SmsText
 from zadza.common.quantities import format_litres
 from zadza.common.rate_limits import require_window_capacity
-from zadza.fleets.models import CodeMessage
+from zadza.fleets.models import CodeMessage, Recipient
+from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms
 from zadza.passes.models import FuelPass
-from zadza.transfers.announcements import format_sms_name
+from zadza.transfers.notifications import format_sms_name
 
 WINDOW = timedelta(hours=24)
 MAX_CODES_PER_OWNER = 300
@@ -34,14 +35,14 @@ class CodeSender:
         messages.filter(created_at__lte=timezone.now() - WINDOW).delete()
         self.recent_messages = list(messages)
 
-    def send_code(self, fuel_pass: FuelPass) -> None:
+    def send_code(self, fuel_pass: FuelPass, recipient: Recipient) -> None:
         phone = fuel_pass.driver_phone
         require_window_capacity(
             (message.created_at for message in self.recent_messages),
             max_count=MAX_CODES_PER_OWNER,
             window=WINDOW,
             code="driver_sms_limit",
-            message=f"You can text drivers {MAX_CODES_PER_OWNER} codes a day. Try again tomorrow.",
+            message=f"You can text {MAX_CODES_PER_OWNER} codes a day. Try again tomorrow.",
         )
         require_window_capacity(
             (message.created_at for message in self.recent_messages if message.phone == phone),
@@ -51,17 +52,20 @@ class CodeSender:
             message=f"One number can get {MAX_CODES_PER_NUMBER} codes a day. Try again tomorrow.",
         )
         self.recent_messages.append(CodeMessage.objects.create(owner=self.owner, phone=phone))
-        queue_sms(phone=phone, text=_render_sms(CODE_SMS, self.owner, fuel_pass))
+        text = _render_sms(CODE_SMS, self.owner, fuel_pass, recipient)
+        queue_sms(phone=phone, text=text, priority=Priority.DRIVER_CODE)
 
 
-def send_revocation_notice(owner: User, fuel_pass: FuelPass) -> None:
+def send_revocation_notice(owner: User, fuel_pass: FuelPass, recipient: Recipient) -> None:
     """It needs no limit of its own: each notice follows one code that was counted."""
-    queue_sms(phone=fuel_pass.driver_phone, text=_render_sms(REVOCATION_SMS, owner, fuel_pass))
+    queue_sms(
+        phone=fuel_pass.driver_phone, text=_render_sms(REVOCATION_SMS, owner, fuel_pass, recipient)
+    )
 
 
-def _render_sms(template: SmsText, owner: User, fuel_pass: FuelPass) -> str:
+def _render_sms(template: SmsText, owner: User, fuel_pass: FuelPass, recipient: Recipient) -> str:
     return template.render(
-        owner.language,
+        recipient.sms_language,
         name=format_sms_name(owner),
         litres=format_litres(fuel_pass.remaining_litres),
         grade=fuel_pass.get_grade_display(),

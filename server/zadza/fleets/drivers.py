@@ -1,42 +1,32 @@
 """Each driver's litres and fills. Totals come from the passes and redemptions, so never drift."""
 
-from datetime import date
+from collections.abc import Collection
+from decimal import Decimal
+from statistics import median
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Exists, F, OuterRef, QuerySet, Subquery, Sum
+from django.db.models.expressions import Combinable
 from django.db.models.functions import Coalesce
 
-from zadza.activity.months import add_months, get_month_start
 from zadza.common.quantities import ZERO
-from zadza.common.spreadsheets import build_csv
-from zadza.fleets.models import Assignment, Recipient, build_active_filter
+from zadza.fleets.consumption import RATE_STEP, Consumption, Reading, calculate_consumption
+from zadza.fleets.models import Assignment, DriverFill, Recipient, build_active_filter
 from zadza.fleets.selectors import build_recipient_not_found_error
-from zadza.redemptions.models import Redemption, RedemptionStatus
-
-STATEMENT_COLUMNS = {
-    "Time (Harare)": "redeemed_at",
-    "Driver": "fuel_pass__assignment__recipient__name",
-    "Plate": "fuel_pass__assignment__plate",
-    "Station": "station__name",
-    "Grade": "grade",
-    "Litres": "litres",
-    "Litres left on pass": "remaining_litres",
-    "Price per litre (USD)": "price_per_litre",
-}
-
-_DRIVER_PATH = "fuel_pass__assignment__recipient"
+from zadza.ledger.models import LedgerEntry
 
 
 def list_drivers(owner_id: UUID) -> QuerySet[Recipient]:
-    """Return the recipients who ever had a driver pass, removed ones too, with their totals."""
+    """Return the recipients who ever had a code, removed ones too, with their totals."""
     assignments = Assignment.objects.filter(recipient=OuterRef("id"))
     active_assignments = assignments.filter(build_active_filter())
-    redemptions = _list_assigned_redemptions().filter(**{_DRIVER_PATH: OuterRef("id")})
-    return Recipient.objects.filter(Exists(assignments), owner_id=owner_id).annotate(
-        assigned_litres=_sum_litres(assignments.values("recipient"), "litres"),
-        used_litres=_sum_litres(redemptions.values(_DRIVER_PATH), "litres"),
-        left_litres=_sum_litres(
-            active_assignments.values("recipient"), "fuel_pass__remaining_litres"
+    fills = DriverFill.objects.filter_charged().filter(recipient=OuterRef("id"))
+    drivers = Recipient.objects.filter(Exists(assignments), owner_id=owner_id)
+    return drivers.annotate(
+        assigned_litres=_sum_rows(assignments.values("recipient"), F("litres")),
+        used_litres=_sum_rows(fills.values("recipient"), F("redemption__litres")),
+        left_litres=_sum_rows(
+            active_assignments.values("recipient"), F("fuel_pass__remaining_litres")
         ),
     )
 
@@ -53,26 +43,32 @@ def list_active_assignments(driver: Recipient) -> QuerySet[Assignment]:
     return assignments.order_by("fuel_pass__expires_at", "created_at")
 
 
-def list_driver_redemptions(driver: Recipient) -> QuerySet[Redemption]:
-    return _list_assigned_redemptions().filter(**{_DRIVER_PATH: driver}).select_related("station")
+def list_fills(owner_id: UUID) -> QuerySet[DriverFill]:
+    """Return the fills of the owner's drivers, with `redeemed_at` and `cost`.
 
-
-def build_statement(owner_id: UUID, month: date) -> bytes:
-    redemptions = _list_assigned_redemptions().filter(
-        fuel_pass__assignment__recipient__owner_id=owner_id,
-        redeemed_at__gte=get_month_start(month),
-        redeemed_at__lt=get_month_start(add_months(month, 1)),
+    `cost` is what the owner paid for the litres and credit that the fill took.
+    """
+    entries = LedgerEntry.objects.filter(reference_id=OuterRef("redemption_id"))
+    fills = DriverFill.objects.filter_charged().filter(recipient__owner_id=owner_id)
+    return fills.select_related("redemption__station").annotate(
+        redeemed_at=F("redemption__redeemed_at"),
+        cost=_sum_rows(entries.values("reference_id"), -F("cost") - F("credit")),
     )
-    rows = redemptions.order_by("redeemed_at").values_list(*STATEMENT_COLUMNS.values())
-    return build_csv(list(STATEMENT_COLUMNS), rows.iterator())
 
 
-def _list_assigned_redemptions() -> QuerySet[Redemption]:
-    """After an assignment ends, the redemptions on its pass are no longer the driver's."""
-    ended_at_path = "fuel_pass__assignment__ended_at"
-    is_during_assignment = Q(**{ended_at_path: None}) | Q(synced_at__lt=F(ended_at_path))
-    return Redemption.objects.filter(is_during_assignment, status=RedemptionStatus.ACCEPTED)
+def load_consumption(driver_id: UUID) -> dict[UUID, Consumption]:
+    """Return the figures of each of the driver's fills, by its redemption's id."""
+    fills = DriverFill.objects.filter_charged().filter(recipient=driver_id)
+    rows = fills.order_by("redemption__redeemed_at").values_list(
+        "redemption_id", "plate", "redemption__litres", "odometer_km"
+    )
+    return calculate_consumption([Reading(*row) for row in rows])
 
 
-def _sum_litres(grouped_rows: QuerySet, field_name: str) -> Coalesce:
-    return Coalesce(Subquery(grouped_rows.annotate(total=Sum(field_name)).values("total")), ZERO)
+def calculate_usual_rate(figures: Collection[Consumption]) -> Decimal | None:
+    rates = [row.litres_per_100_km for row in figures if row.litres_per_100_km is not None]
+    return median(rates).quantize(RATE_STEP) if rates else None
+
+
+def _sum_rows(grouped_rows: QuerySet, value: Combinable) -> Coalesce:
+    return Coalesce(Subquery(grouped_rows.annotate(total=Sum(value)).values("total")), ZERO)

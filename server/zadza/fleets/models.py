@@ -6,14 +6,21 @@ from django.db.models import Q
 from django.utils import timezone
 
 from zadza.accounts.models import User
-from zadza.common.choices import Grade
+from zadza.common.choices import Grade, Language
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
 from zadza.passes.models import FuelPass, PassStatus
-from zadza.transfers.models import Transfer
+from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
+from zadza.transfers.models import MAX_NAME_LENGTH, Transfer
 
-MAX_NAME_LENGTH = 60
 MAX_PLATE_LENGTH = 12
+
+
+class DeliveryMethod(models.TextChoices):
+    """`APP` is a transfer that the recipient claims. `CODE` is an SMS for any phone."""
+
+    APP = "app"
+    CODE = "code"
 
 
 class Recipient(BaseModel):
@@ -23,6 +30,20 @@ class Recipient(BaseModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     phone = models.CharField(max_length=16)
     plate = models.CharField(max_length=MAX_PLATE_LENGTH, blank=True)
+    delivery_method = models.CharField(
+        max_length=4, choices=DeliveryMethod, default=DeliveryMethod.CODE
+    )
+    language = models.CharField(
+        max_length=2, choices=Language, blank=True, help_text="Of their SMS. Blank: the owner’s."
+    )
+    is_driver = models.BooleanField(default=False)
+    fill_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    daily_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    requires_odometer = models.BooleanField(default=False)
+    # What the owner last gave them, which "Send again" repeats.
+    last_grade = models.CharField(max_length=8, choices=Grade, blank=True)
+    last_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    last_sent_at = models.DateTimeField(null=True)
     # A removed recipient is kept only if a batch refers to it.
     is_removed = models.BooleanField(default=False)
 
@@ -38,10 +59,26 @@ class Recipient(BaseModel):
     def __str__(self) -> str:
         return self.name
 
+    @property
+    def last_send(self) -> dict[str, object] | None:
+        if self.last_sent_at is None:
+            return None
+        return {"grade": self.last_grade, "litres": self.last_litres, "at": self.last_sent_at}
+
+    @property
+    def sms_language(self) -> str:
+        return self.language or self.owner.language
+
 
 class BatchKind(models.TextChoices):
     DRIVER_PASS = "driver_pass"
     GIFT = "gift"
+
+
+BATCH_KINDS_BY_METHOD: dict[str, BatchKind] = {
+    DeliveryMethod.APP: BatchKind.GIFT,
+    DeliveryMethod.CODE: BatchKind.DRIVER_PASS,
+}
 
 
 class Batch(BaseModel):
@@ -82,10 +119,11 @@ class Assignment(BaseModel):
     recipient = models.ForeignKey(Recipient, models.PROTECT, related_name="assignments")
     fuel_pass = models.OneToOneField(FuelPass, models.PROTECT, related_name="assignment")
     litres = models.DecimalField(max_digits=12, decimal_places=1)
-    # The statement needs the plate after the pass and the recipient have lost it.
+    # A fill that is reported after a take-back needs the plate that the pass has lost.
     plate = models.CharField(max_length=MAX_PLATE_LENGTH, blank=True)
     ended_at = models.DateTimeField(null=True)
     final_status = models.CharField(max_length=8, choices=AssignmentStatus, blank=True)
+    returned_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
 
     @property
     def status(self) -> AssignmentStatus:
@@ -107,6 +145,33 @@ def build_active_filter() -> Q:
         fuel_pass__status=PassStatus.ACTIVE,
         fuel_pass__expires_at__gt=timezone.now(),
     )
+
+
+class DriverFillQuerySet(models.QuerySet["DriverFill"]):
+    def filter_charged(self) -> "DriverFillQuerySet":
+        """Keep the fills that the owner pays for."""
+        is_charged_conflict = Q(
+            redemption__status=RedemptionStatus.REJECTED_CONFLICT,
+            redemption__resolution=Resolution.CHARGED,
+        )
+        return self.filter(Q(redemption__status=RedemptionStatus.ACCEPTED) | is_charged_conflict)
+
+
+class DriverFill(models.Model):
+    """A redemption made with a driver's code, with the name and plate of that time."""
+
+    redemption = models.OneToOneField(
+        Redemption, models.PROTECT, primary_key=True, related_name="driver_fill"
+    )
+    recipient = models.ForeignKey(Recipient, models.CASCADE, related_name="fills")
+    driver_name = models.CharField(max_length=MAX_NAME_LENGTH)
+    plate = models.CharField(max_length=MAX_PLATE_LENGTH, blank=True)
+    odometer_km = models.PositiveIntegerField(null=True)
+
+    objects = DriverFillQuerySet.as_manager()
+
+    def __str__(self) -> str:
+        return f"Fill by {self.driver_name}"
 
 
 class CodeMessage(BaseModel):

@@ -1,9 +1,11 @@
+from typing import Any
 from uuid import UUID
 
 from django.db import transaction
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import require_unrestricted_session
 from zadza.common.errors import ConflictError, DomainError
 from zadza.fleets.assignments import end_assignments, update_plate
 from zadza.fleets.models import Recipient, build_active_filter
@@ -12,33 +14,42 @@ from zadza.fleets.selectors import get_recipient, list_recipients
 MAX_RECIPIENT_COUNT = 1000
 
 
+def build_limit_error() -> ConflictError:
+    return ConflictError(
+        "recipient_limit", f"You can save {MAX_RECIPIENT_COUNT} recipients. Remove one first."
+    )
+
+
 @transaction.atomic
-def create_recipient(*, owner_id: UUID, name: str, phone: str, plate: str) -> Recipient:
+def create_recipient(*, owner_id: UUID, phone: str, **fields: Any) -> Recipient:
     """Save a recipient. The number of a removed recipient gets its history back."""
     owner = lock_existing_user(owner_id)
     _require_unused_number(owner, phone)
     if list_recipients(owner_id).count() >= MAX_RECIPIENT_COUNT:
-        raise ConflictError(
-            "recipient_limit", f"You can save {MAX_RECIPIENT_COUNT} recipients. Remove one first."
-        )
-    removed_recipient = owner.recipients.filter(phone=phone).order_by("created_at").last()
-    recipient = removed_recipient or Recipient(owner=owner, phone=phone)
-    recipient.name, recipient.plate, recipient.is_removed = name, plate, False
-    recipient.save()
+        raise build_limit_error()
+    recipient = Recipient(owner=owner, phone=phone, **fields)
+    if removed_recipient := owner.recipients.filter(phone=phone).order_by("created_at").last():
+        recipient.id = removed_recipient.id
+        recipient.save(force_update=True)
+    else:
+        recipient.save()
     return recipient
 
 
 @transaction.atomic
 def update_recipient(
-    *, owner_id: UUID, recipient_id: UUID, name: str, phone: str, plate: str
+    *, owner_id: UUID, recipient_id: UUID, phone: str, session_id: UUID | None = None, **fields: Any
 ) -> Recipient:
     owner = lock_existing_user(owner_id)
     recipient = get_recipient(owner_id, recipient_id)
     if phone != recipient.phone:
+        if session_id:
+            require_unrestricted_session(session_id)
         _require_unused_number(owner, phone)
         _require_no_active_pass(recipient)
         end_assignments(owner, recipient)
-    recipient.name, recipient.phone, recipient.plate = name, phone, plate
+    for name, value in {"phone": phone, **fields}.items():
+        setattr(recipient, name, value)
     recipient.save()
     update_plate(recipient)
     return recipient
@@ -70,5 +81,5 @@ def _require_unused_number(owner: User, phone: str) -> None:
 
 def _require_no_active_pass(recipient: Recipient) -> None:
     if recipient.assignments.filter(build_active_filter()).exists():
-        message = "The old number still has a code. Take back this driver’s passes first."
+        message = "The old number still has a code. Take back their fuel first."
         raise ConflictError("recipient_has_passes", message, fields={"phone": message})

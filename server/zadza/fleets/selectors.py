@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Count, QuerySet, Sum
+from django.db.models import Count, F, QuerySet, Sum
 
 from zadza.common.errors import NotFoundError
 from zadza.common.quantities import ZERO
@@ -25,6 +25,7 @@ class _PassOutcome:
     litres: Decimal
     left_litres: Decimal
     status: str
+    claim_token: str | None = None
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,7 @@ class RecipientOutcome:
     left_litres: Decimal
     status: str
     pass_id: UUID
+    claim_token: str | None
 
 
 def build_recipient_not_found_error() -> NotFoundError:
@@ -59,7 +61,15 @@ def summarize_fleet(owner_id: UUID) -> dict[str, object]:
         driver_count=Count("recipient", distinct=True),
         left_litres=Sum("fuel_pass__remaining_litres", default=ZERO),
     )
-    return {"recipient_count": list_recipients(owner_id).count(), **totals}
+    balances = assignments.values(grade=F("fuel_pass__grade")).order_by("grade")
+    return {
+        "recipient_count": list_recipients(owner_id).count(),
+        "balances": [
+            {"grade": row["grade"], "litres": row["total"]}
+            for row in balances.annotate(total=Sum("fuel_pass__remaining_litres"))
+        ],
+        **totals,
+    }
 
 
 def get_batch(owner_id: UUID, batch_id: UUID) -> Batch:
@@ -78,12 +88,19 @@ def list_outcomes(batch: Batch) -> list[RecipientOutcome]:
     for gift in batch.gifts.select_related("recipient", "transfer").order_by("created_at"):
         transfer = gift.transfer
         passes_by_recipient[gift.recipient].append(
-            _PassOutcome(transfer.fuel_pass_id, transfer.litres, ZERO, transfer.current_status)
+            _PassOutcome(
+                transfer.fuel_pass_id,
+                transfer.litres,
+                ZERO,
+                transfer.current_status,
+                transfer.claim_token,
+            )
         )
     return [_combine_passes(*entry) for entry in passes_by_recipient.items()]
 
 
 def _combine_passes(recipient: Recipient, passes: list[_PassOutcome]) -> RecipientOutcome:
+    """A stored batch can hold several passes for one recipient."""
     main_pass = max(passes, key=lambda row: (row.status in _OPEN_STATUSES, row.litres))
     return RecipientOutcome(
         recipient=recipient,
@@ -91,4 +108,5 @@ def _combine_passes(recipient: Recipient, passes: list[_PassOutcome]) -> Recipie
         left_litres=sum((row.left_litres for row in passes), ZERO),
         status=main_pass.status,
         pass_id=main_pass.pass_id,
+        claim_token=main_pass.claim_token,
     )

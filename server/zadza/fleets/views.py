@@ -8,15 +8,17 @@ from rest_framework.response import Response
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
 from zadza.common.views import ListApiView
-from zadza.fleets.batches import send_batch
+from zadza.fleets.batches import preview_batch, send_batch
 from zadza.fleets.models import Batch, Recipient
+from zadza.fleets.recipient_serializers import RecipientSerializer
 from zadza.fleets.recipients import create_recipient, remove_recipient, update_recipient
 from zadza.fleets.selectors import get_batch, list_outcomes, list_recipients, summarize_fleet
 from zadza.fleets.serializers import (
     BatchDetailSerializer,
+    BatchPlanSerializer,
+    BatchPreviewSerializer,
     BatchSerializer,
     FleetSerializer,
-    RecipientSerializer,
     SendBatchSerializer,
 )
 
@@ -44,12 +46,16 @@ class RecipientListView(UserApiView, ListApiView):
 
 class RecipientDetailView(UserApiView):
     @extend_schema(request=RecipientSerializer, responses=RecipientSerializer)
+    @idempotent
     def put(self, request: Request, recipient_id: UUID) -> Response:
         data = self.validate_body(RecipientSerializer)
-        recipient = update_recipient(owner_id=self.user.id, recipient_id=recipient_id, **data)
+        recipient = update_recipient(
+            owner_id=self.user.id, recipient_id=recipient_id, session_id=self.session.id, **data
+        )
         return Response(RecipientSerializer(recipient).data)
 
     @extend_schema(responses={204: None})
+    @idempotent
     def delete(self, request: Request, recipient_id: UUID) -> Response:
         remove_recipient(owner_id=self.user.id, recipient_id=recipient_id)
         return Response(status=204)
@@ -64,8 +70,18 @@ class BatchListView(UserApiView, ListApiView):
     @extend_schema(request=SendBatchSerializer, responses={201: BatchSerializer})
     @idempotent
     def post(self, request: Request) -> Response:
-        batch = send_batch(owner_id=self.user.id, **self.validate_body(SendBatchSerializer))
+        data = self.validate_body(SendBatchSerializer)
+        batch = send_batch(owner_id=self.user.id, session_id=self.session.id, **data)
         return Response(BatchSerializer(batch).data, status=201)
+
+
+class BatchPreviewView(UserApiView):
+    """The expiry that each recipient's pass would have. It changes nothing."""
+
+    @extend_schema(request=BatchPlanSerializer, responses=BatchPreviewSerializer)
+    def post(self, request: Request) -> Response:
+        preview = preview_batch(owner_id=self.user.id, **self.validate_body(BatchPlanSerializer))
+        return Response(BatchPreviewSerializer(preview).data)
 
 
 class BatchDetailView(UserApiView):

@@ -24,6 +24,7 @@ def create_pass(
     reference_id: UUID,
     parent_ids: Sequence[UUID] = (),
     refundable_until: datetime | None = None,
+    label: str = "",
 ) -> FuelPass:
     fuel_pass = FuelPass.objects.create(
         owner_id=owner_id,
@@ -34,6 +35,7 @@ def create_pass(
         expires_at=expires_at,
         parent_ids=list(parent_ids),
         refundable_until=refundable_until,
+        label=label,
     )
     _build_entry(fuel_pass, litres, cost, kind, reference_id).save()
     return fuel_pass

@@ -217,10 +217,11 @@ class RevocationListEntry(models.Model):
 
 
 class Debt(BaseModel):
-    """Litres dispensed offline that the owner's pass no longer held."""
+    """Litres that an owner used and had not paid for."""
 
     owner = models.ForeignKey(User, models.PROTECT, related_name="debts")
-    redemption_id = models.UUIDField(unique=True)
+    # The redemption or purchase that caused it.
+    reference_id = models.UUIDField(unique=True)
     grade = models.CharField(max_length=8, choices=Grade)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     outstanding_litres = models.DecimalField(max_digits=12, decimal_places=1)

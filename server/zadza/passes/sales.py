@@ -10,7 +10,8 @@ from zadza.common.errors import ConflictError
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import close_to_credit, create_pass
-from zadza.passes.debts import recover_debts, require_no_debt
+from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.debts import require_no_debt
 from zadza.passes.guards import lock_owned_pass, require_movable
 from zadza.passes.models import FuelPass, PassStatus
 
@@ -32,7 +33,7 @@ def sell_pass(
         kind=EntryKind.SALE,
         reference_id=purchase_id,
     )
-    recover_debts(owner_id, grade)
+    recover_debts(owner_id)
     fuel_pass.refresh_from_db()
     return fuel_pass
 

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from zadza.passes.balances import change_owner
 from zadza.passes.codes import replace_code
-from zadza.passes.debts import recover_debts
 from zadza.passes.guards import require_movable
 from zadza.passes.models import FuelPass, PassStatus, RevocationReason
 
@@ -24,5 +23,3 @@ def release_from_transfer(fuel_pass: FuelPass, *, owner_id: UUID, transfer_id: U
         change_owner(fuel_pass, owner_id, reference_id=transfer_id)
     fuel_pass.status = PassStatus.ACTIVE
     fuel_pass.save(update_fields=["status"])
-    recover_debts(owner_id, fuel_pass.grade)
-    fuel_pass.refresh_from_db()

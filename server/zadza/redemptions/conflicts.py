@@ -7,12 +7,13 @@ from zadza.activity.models import ActivityType
 from zadza.common.errors import ConflictError
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
-from zadza.passes.debts import create_debt, recover_debts
+from zadza.passes.debts import create_debt
 from zadza.redemptions.announcements import send_charge_sms
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.recording import build_activity_entry
 from zadza.stations.prices import PriceHistory
+from zadza.transfers.debt_collection import collect_debts
 
 
 def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
@@ -24,7 +25,7 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
     redemption.payable_litres = redemption.litres
     create_debt(
         owner_id=owner_id,
-        redemption_id=redemption.id,
+        reference_id=redemption.id,
         grade=redemption.grade,
         litres=redemption.litres,
     )
@@ -64,7 +65,7 @@ def _charge_after_review(redemption: Redemption) -> None:
     if owner.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t be charged.")
     charge_owner(redemption, owner.id)
-    recover_debts(owner.id, redemption.grade)
+    collect_debts(owner.id)
     publish_event(owner.id, EventType.PASSES)
     send_charge_sms(redemption, owner)
 

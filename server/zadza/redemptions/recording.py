@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from django.db import transaction
 
 from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.fleets.driver_fills import record_driver_fill
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import debit_pass
 from zadza.passes.models import FuelPass
@@ -42,6 +43,8 @@ class RedemptionWriter:
         if not self.redemptions:
             return
         Redemption.objects.bulk_create(self.redemptions)
+        for redemption in self.redemptions:
+            record_driver_fill(redemption)
         LedgerEntry.objects.bulk_create(self.ledger_entries)
         ActivityEntry.objects.bulk_create(self.activity_entries)
         transaction.on_commit(schedule_announcements)

@@ -14,7 +14,8 @@ from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import consume_if_spent, create_pass, restore_litres
 from zadza.passes.codes import replace_code
-from zadza.passes.debts import cancel_debt, recover_debts
+from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.debts import EXPIRED_PASS_GRACE_PERIOD, cancel_debt
 from zadza.passes.models import Debt, FuelPass, PassStatus, RevocationReason
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
@@ -22,8 +23,6 @@ from zadza.redemptions.recording import build_activity_entry
 from zadza.stations.attendants import get_attendant_station
 
 ATTENDANT_REVERSAL_PERIOD = timedelta(minutes=15)
-# Litres that come back after their pass has expired stay usable for this long.
-EXPIRED_PASS_GRACE_PERIOD = timedelta(days=30)
 
 
 def reverse_own_redemption(*, attendant: User, redemption_id: UUID) -> Redemption:
@@ -53,7 +52,7 @@ def reverse_redemption(redemption_id: UUID) -> Redemption:
     redemption.payable_litres = ZERO
     redemption.save()
 
-    if debt := Debt.objects.filter(redemption_id=redemption.id).first():
+    if debt := Debt.objects.filter(reference_id=redemption.id).first():
         cancel_debt(debt)
     totals = LedgerEntry.objects.filter(reference_id=redemption.id).aggregate(
         litres=Sum("litres", default=ZERO),
@@ -71,6 +70,7 @@ def reverse_redemption(redemption_id: UUID) -> Redemption:
         if totals["litres"]:
             _return_litres(redemption, redemption.owner, -totals["litres"], -totals["cost"])
         build_activity_entry(redemption, ActivityType.REVERSAL).save()
+        recover_debts(redemption.owner.id)
         publish_event(redemption.owner.id, EventType.PASSES)
     return redemption
 
@@ -102,7 +102,6 @@ def _return_litres(redemption: Redemption, owner: User, litres: Decimal, cost: D
         )
         if new_pass.is_usable:
             consume_if_spent(new_pass)
-    recover_debts(owner.id, redemption.grade)
 
 
 def _calculate_expiry(redemption: Redemption, owner: User) -> datetime:
@@ -111,5 +110,7 @@ def _calculate_expiry(redemption: Redemption, owner: User) -> datetime:
     if owner.is_deleted:
         return now
     pass_ids = LedgerEntry.objects.filter(reference_id=redemption.id).values("pass_id")
-    expires_at = FuelPass.objects.filter(id__in=pass_ids).aggregate(time=Max("expires_at"))["time"]
+    expires_at = FuelPass.objects.filter(id__in=pass_ids, grade=redemption.grade).aggregate(
+        time=Max("expires_at")
+    )["time"]
     return expires_at if expires_at > now else now + EXPIRED_PASS_GRACE_PERIOD

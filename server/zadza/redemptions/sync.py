@@ -10,7 +10,6 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.common.errors import DomainError, ForbiddenError
-from zadza.passes.debts import recover_debts
 from zadza.passes.expiry import expire_pass, reopen_expired_pass
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.passes.offline_tokens import TOKEN_LIFETIME
@@ -25,6 +24,7 @@ from zadza.redemptions.sync_codes import ResolvedCode, resolve_code
 from zadza.redemptions.sync_state import SyncState, lock_sync_state
 from zadza.stations.models import AttendantAssignment
 from zadza.stations.prices import PriceHistory
+from zadza.transfers.debt_collection import collect_debts
 
 MAX_BATCH_SIZE = 200
 
@@ -134,8 +134,8 @@ class _SyncBatch:
     def save(self) -> None:
         self.writer.save()
         # Recovery reloads passes, so it waits until this batch has finished with its own copies.
-        for owner_id, grade in sorted(self.new_debts):
-            recover_debts(owner_id, grade)
+        for owner_id in sorted({owner_id for owner_id, _ in self.new_debts}):
+            collect_debts(owner_id)
 
     def _find_assignment(self, item: SyncItem) -> AttendantAssignment:
         matches = (row for row in self.assignments if row.station_id == item.station_id)

@@ -8,10 +8,12 @@ from django.utils import timezone
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import User
 from zadza.common.errors import ConflictError, ForbiddenError
+from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.models import FuelPass
 from zadza.passes.transfer_states import release_from_transfer
-from zadza.transfers.announcements import announce_outcome
-from zadza.transfers.models import Transfer, TransferStatus
+from zadza.transfers.activity import record_outcome
+from zadza.transfers.models import EndReason, Transfer, TransferStatus
+from zadza.transfers.notifications import notify_outcome
 from zadza.transfers.selectors import build_not_found_error, get_transfer
 
 EXPIRY_BATCH_SIZE = 200
@@ -19,8 +21,8 @@ EXPIRY_BATCH_SIZE = 200
 _REFUSAL_MESSAGES = {
     TransferStatus.CLAIMED: "This fuel has already been claimed.",
     TransferStatus.DECLINED: "This fuel was declined and went back to the sender.",
-    TransferStatus.CANCELLED: "The sender cancelled this transfer.",
-    TransferStatus.EXPIRED: "This transfer has expired and the fuel went back to the sender.",
+    TransferStatus.CANCELLED: "This transfer was cancelled.",
+    TransferStatus.EXPIRED: "This transfer has expired.",
 }
 
 
@@ -54,6 +56,13 @@ def cancel_transfer(*, sender_id: UUID, claim_token: str) -> Transfer:
     status = TransferStatus.EXPIRED if is_overdue else TransferStatus.CANCELLED
     _close_transfer(transfer, status, owner_id=sender_id)
     return transfer
+
+
+def recall_transfer(transfer_id: UUID) -> None:
+    """Cancel a pending transfer of a locked sender, so that the caller can recover a debt."""
+    transfer = _lock_transfer(transfer_id)
+    transfer.end_reason = EndReason.DEBT
+    _release_pass(transfer, TransferStatus.CANCELLED, owner_id=transfer.sender_id)
 
 
 def expire_due_transfers() -> None:
@@ -103,10 +112,18 @@ def _build_closed_error(transfer: Transfer) -> ConflictError:
 
 
 def _close_transfer(transfer: Transfer, status: TransferStatus, *, owner_id: UUID) -> None:
+    _release_pass(transfer, status, owner_id=owner_id)
+    if debt_litres := recover_debts(owner_id).get(transfer.fuel_pass_id):
+        transfer.debt_litres = debt_litres
+        transfer.save(update_fields=["debt_litres"])
+        transfer.fuel_pass.refresh_from_db()
+
+
+def _release_pass(transfer: Transfer, status: TransferStatus, *, owner_id: UUID) -> None:
     [transfer.fuel_pass] = FuelPass.objects.filter(id=transfer.fuel_pass_id).lock_rows()
     transfer.status = status
     transfer.closed_at = timezone.now()
-    transfer.save(update_fields=["status", "closed_at", "recipient"])
-    # Announced first, so that Activity shows the litres arriving before a debt takes them.
-    announce_outcome(transfer)
+    transfer.save(update_fields=["status", "closed_at", "recipient", "end_reason"])
+    record_outcome(transfer)
+    notify_outcome(transfer)
     release_from_transfer(transfer.fuel_pass, owner_id=owner_id, transfer_id=transfer.id)

@@ -14,7 +14,6 @@ from zadza.common.quantities import format_litres
 from zadza.transfers import claim_page_texts
 from zadza.transfers.models import Transfer, TransferStatus
 from zadza.transfers.selectors import find_transfer
-from zadza.transfers.serializers import PresentedTransfer
 
 # The page's address is a secret, so nothing may pass it to another site or a search engine.
 CLAIM_PAGE_HEADERS = {
@@ -77,7 +76,7 @@ def _choose_language(request: HttpRequest, transfer: Transfer | None) -> str:
     requested_language = request.GET.get("language", "")
     if requested_language in Language.values:
         return requested_language
-    return transfer.sender.language if transfer else Language.ENGLISH
+    return (transfer.language or transfer.sender.language) if transfer else Language.ENGLISH
 
 
 def _build_transfer_context(transfer: Transfer | None, language: str) -> dict[str, Any]:
@@ -104,7 +103,7 @@ def _render_offer(transfer: Transfer, language: str) -> dict[str, Any]:
         "litres": format_litres(transfer.litres),
         "grade": transfer.fuel_pass.get_grade_display(),
         "deadline": f"{timezone.localtime(transfer.expires_at):%d/%m/%Y %H:%M}",
-        "phone_ending": PresentedTransfer(transfer, viewer=None).to_phone_ending,
+        "phone_ending": transfer.to_phone_ending,
     }
     steps = claim_page_texts.ADDRESSED_STEPS if transfer.to_phone else claim_page_texts.LINK_STEPS
     return {

@@ -5,6 +5,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import find_restriction
 from zadza.common.crockford import normalize_code
 from zadza.common.errors import NotFoundError
 from zadza.transfers.models import Transfer, TransferChannel, TransferStatus
@@ -42,6 +43,18 @@ def list_incoming_transfers(user: User) -> QuerySet[Transfer]:
 
 def list_outgoing_transfers(sender_id: UUID) -> QuerySet[Transfer]:
     return _list_claimable_transfers().filter(sender_id=sender_id)
+
+
+def exclude_withheld_links(transfers: QuerySet[Transfer], session_id: UUID) -> QuerySet[Transfer]:
+    """A restricted session must not read an earlier link: another account could claim it."""
+    restriction = find_restriction(session_id)
+    if restriction is None:
+        return transfers
+    return transfers.exclude(
+        channel=TransferChannel.LINK,
+        status=TransferStatus.PENDING,
+        created_at__lt=restriction.created_at,
+    )
 
 
 def list_outcomes(sender_id: UUID, *, period: timedelta) -> QuerySet[Transfer]:

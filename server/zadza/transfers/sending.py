@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import consume_allowance
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import MIN_LITRES, format_litres
 from zadza.passes.debts import require_no_debt
@@ -14,8 +15,9 @@ from zadza.passes.guards import lock_owned_pass, require_movable
 from zadza.passes.models import FuelPass
 from zadza.passes.split_merge import divide_pass
 from zadza.passes.transfer_states import hold_for_transfer
-from zadza.transfers.announcements import announce_transfer
+from zadza.transfers.activity import record_send
 from zadza.transfers.models import Transfer, TransferChannel
+from zadza.transfers.notifications import notify_send
 from zadza.transfers.sms_limits import require_sms_capacity
 
 TRANSFER_LIFETIME = timedelta(days=7)
@@ -23,15 +25,28 @@ TRANSFER_LIFETIME = timedelta(days=7)
 
 @transaction.atomic
 def send_fuel(
-    *, sender_id: UUID, pass_id: UUID, litres: Decimal, to_phone: str | None = None
+    *,
+    sender_id: UUID,
+    pass_id: UUID,
+    litres: Decimal,
+    to_phone: str | None = None,
+    to_name: str = "",
+    language: str = "",
+    session_id: UUID | None = None,
 ) -> Transfer:
     """Send all or part of a pass to `to_phone` or, without one, to whoever claims the link."""
     sender = lock_users(sender_id)[sender_id]
     fuel_pass = lock_owned_pass(sender_id, pass_id)
-    return transfer_pass(sender, _take_portion(fuel_pass, litres), to_phone=to_phone)
+    portion = _take_portion(fuel_pass, litres)
+    transfer = transfer_pass(sender, portion, to_phone=to_phone, to_name=to_name, language=language)
+    if session_id:
+        consume_allowance(session_id, litres)
+    return transfer
 
 
-def transfer_pass(sender: User, fuel_pass: FuelPass, *, to_phone: str | None) -> Transfer:
+def transfer_pass(
+    sender: User, fuel_pass: FuelPass, *, to_phone: str | None, to_name: str, language: str
+) -> Transfer:
     """Put a whole pass into transfer. The caller holds the locks of `sender` and `fuel_pass`."""
     require_no_debt(sender.id)
     if to_phone:
@@ -44,12 +59,15 @@ def transfer_pass(sender: User, fuel_pass: FuelPass, *, to_phone: str | None) ->
         sender=sender,
         channel=TransferChannel.SMS if to_phone else TransferChannel.LINK,
         to_phone=to_phone or "",
+        to_name=to_name if to_phone else "",
+        language=language,
         litres=fuel_pass.remaining_litres,
         created_at=now,
         # Nobody may claim a pass that has expired.
         expires_at=min(now + TRANSFER_LIFETIME, fuel_pass.expires_at),
     )
-    announce_transfer(transfer)
+    record_send(transfer)
+    notify_send(transfer)
     return transfer
 
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -9,11 +10,14 @@ from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import require_unrestricted_session
 from zadza.common.idempotency import idempotent
 from zadza.common.views import BaseApiView, ListApiView
 from zadza.transfers.closing import cancel_transfer, claim_transfer, decline_transfer
 from zadza.transfers.models import Transfer
+from zadza.transfers.presentation import present_transfers
 from zadza.transfers.selectors import (
+    exclude_withheld_links,
     get_newest_transfer,
     get_transfer,
     list_incoming_transfers,
@@ -22,10 +26,8 @@ from zadza.transfers.selectors import (
 )
 from zadza.transfers.sending import send_fuel
 from zadza.transfers.serializers import (
-    PresentedTransfer,
     SendSerializer,
     TransferSerializer,
-    serialize_transfer,
 )
 
 OUTCOME_PERIOD = timedelta(days=3)
@@ -33,11 +35,16 @@ OUTCOME_PERIOD = timedelta(days=3)
 document_action = extend_schema(request=None, responses=TransferSerializer)
 
 
+def serialize_transfer(transfer: Transfer, viewer: User | None) -> dict[str, Any]:
+    return TransferSerializer(present_transfers([transfer], viewer)[0]).data
+
+
 class SendView(UserApiView):
     @extend_schema(request=SendSerializer, responses={201: TransferSerializer})
     @idempotent
     def post(self, request: Request) -> Response:
-        transfer = send_fuel(sender_id=self.user.id, **self.validate_body(SendSerializer))
+        data = self.validate_body(SendSerializer)
+        transfer = send_fuel(sender_id=self.user.id, session_id=self.session.id, **data)
         return Response(serialize_transfer(transfer, self.user), status=201)
 
 
@@ -45,7 +52,7 @@ class TransferListView(UserApiView, ListApiView):
     serializer_class = TransferSerializer
 
     def list(self, request: Request) -> Response:
-        transfers = [PresentedTransfer(transfer, self.user) for transfer in self.load_page()]
+        transfers = present_transfers(self.load_page(), self.user)
         return self.get_paginated_response(TransferSerializer(transfers, many=True).data)
 
 
@@ -60,7 +67,7 @@ class OutgoingListView(TransferListView):
     """Pending transfers from the user."""
 
     def get_queryset(self) -> QuerySet[Transfer]:
-        return list_outgoing_transfers(self.user.id)
+        return exclude_withheld_links(list_outgoing_transfers(self.user.id), self.session.id)
 
 
 class OutcomeListView(TransferListView):
@@ -77,7 +84,10 @@ class PassTransferView(UserApiView):
 
     @extend_schema(responses=TransferSerializer)
     def get(self, request: Request, pass_id: UUID) -> Response:
-        return Response(serialize_transfer(get_newest_transfer(self.user.id, pass_id), self.user))
+        transfer = get_newest_transfer(self.user.id, pass_id)
+        if not exclude_withheld_links(Transfer.objects.filter(id=transfer.id), self.session.id):
+            require_unrestricted_session(self.session.id)
+        return Response(serialize_transfer(transfer, self.user))
 
 
 class TransferDetailView(BaseApiView):

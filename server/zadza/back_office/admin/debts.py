@@ -50,11 +50,11 @@ class DebtAdmin(ReadOnlyAdmin):
             "Status": _render_debt_status(debt),
             "Owner": render_link(debt.owner),
             "Still owed": format_volume(debt.outstanding_litres),
-            "Fill": render_link(Redemption.objects.get(id=debt.redemption_id)),
+            "Fill": render_link(Redemption.objects.get(id=debt.reference_id)),
         }
 
     def list_tables(self, request: Any, debt: Debt) -> list[Table]:
-        return [build_ledger_table(reference_id=debt.redemption_id)]
+        return [build_ledger_table(reference_id=debt.reference_id)]
 
     @Operation(
         title="Write off debt",

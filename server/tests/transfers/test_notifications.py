@@ -7,19 +7,12 @@ from tests.factories import UserFactory, buy_pass
 from tests.sms import list_sms
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.activity.models import ActivityEntry
-from zadza.transfers import announcements, sms_limits
+from zadza.transfers import notifications, sms_limits
 from zadza.transfers.closing import expire_due_transfers
 
 
-@pytest.fixture
-def commit(django_capture_on_commit_callbacks):
-    """A context in which the callbacks that wait for a commit are run."""
-    return lambda: django_capture_on_commit_callbacks(execute=True)
-
-
-def test_number_gets_one_sms_that_ends_with_the_link(fuel_pass, commit):
-    with commit():
-        transfer = create_transfer(fuel_pass, litres=5, to_phone="+263771234567")
+def test_number_gets_one_sms_that_ends_with_the_link(fuel_pass):
+    transfer = create_transfer(fuel_pass, litres=5, to_phone="+263771234567")
 
     [text] = list_sms("+263771234567")
     assert text.startswith("Zadza: Tariro Moyo sent you 5 L of Unleaded.")
@@ -27,56 +20,51 @@ def test_number_gets_one_sms_that_ends_with_the_link(fuel_pass, commit):
 
 
 @pytest.mark.parametrize(("language", "word"), [("sn", "akutumira"), ("nd", "ukuthumele")])
-def test_sms_is_in_the_recipients_language(fuel_pass, commit, language, word):
+def test_sms_is_in_the_recipients_language(fuel_pass, language, word):
     recipient = UserFactory(language=language)
 
-    with commit():
-        create_transfer(fuel_pass, to_phone=recipient.phone)
+    create_transfer(fuel_pass, to_phone=recipient.phone)
 
     assert word in list_sms(recipient.phone)[0]
 
 
 @pytest.mark.parametrize(("action", "verb"), [("claim", "claimed"), ("decline", "declined")])
-def test_sender_gets_an_sms_with_the_answer(user, recipient, link_transfer, commit, action, verb):
-    with commit():
-        post_action(recipient, link_transfer, action)
+def test_sender_gets_an_sms_with_the_answer(user, recipient, sms_transfer, action, verb):
+    post_action(recipient, sms_transfer, action)
 
     [text] = list_sms(user.phone)
     assert text.startswith(f"Zadza: Rudo Dube {verb}")
 
 
-def test_job_run_twice_sends_one_sms(user, link_transfer, clock, commit):
+def test_job_run_twice_sends_one_sms(user, link_transfer, clock):
     clock.shift(timedelta(days=7))
 
-    with commit():
-        expire_due_transfers()
-        expire_due_transfers()
+    expire_due_transfers()
+    expire_due_transfers()
 
     [text] = list_sms(user.phone)
     assert "nobody claimed" in text
 
 
-def test_cancel_sends_no_sms(user, link_transfer, commit):
-    with commit():
-        post_action(user, link_transfer, "cancel")
+def test_cancel_sends_no_sms(user, link_transfer):
+    post_action(user, link_transfer, "cancel")
 
     assert list_sms(user.phone) == []
 
 
-def test_outcome_sms_are_limited(user, recipient, commit, monkeypatch):
+def test_outcome_sms_are_limited(user, recipient, monkeypatch):
     monkeypatch.setattr(sms_limits, "MAX_OUTCOME_SMS", 2)
     transfers = [create_transfer(buy_pass(user)) for _ in range(3)]
 
-    with commit():
-        for transfer in transfers:
-            post_action(recipient, transfer, "claim")
+    for transfer in transfers:
+        post_action(recipient, transfer, "claim")
 
     assert len(list_sms(user.phone)) == 2
 
 
 def test_both_people_get_a_live_event(user, recipient, sms_transfer, monkeypatch):
     publish_event = Mock()
-    monkeypatch.setattr(announcements, "publish_event", publish_event)
+    monkeypatch.setattr(notifications, "publish_event", publish_event)
 
     post_action(user, sms_transfer, "cancel")
 
@@ -107,5 +95,5 @@ def test_decline_is_recorded_as_a_return(recipient, link_transfer):
 
     assert list_entries(link_transfer, "type", "counterparty", "details") == [
         ("send", None, {}),
-        ("return", recipient.id, {"reason": "declined"}),
+        ("return", None, {"reason": "declined"}),
     ]

@@ -1,0 +1,169 @@
+"""Diesel costs 1.52, Blend 1.56 and Unleaded 1.60."""
+
+from decimal import Decimal
+
+from dev.fixtures import record_fill
+from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    get_error,
+    issue_pass_code,
+    reload_instance,
+    sum_usable_litres,
+    sync_redemptions,
+)
+from tests.passes.reservations import reserve_pass
+from tests.sms import list_sms
+from tests.transfers.helpers import create_transfer, fetch_transfer, post_action
+from zadza.activity.models import ActivityEntry
+from zadza.credits.services import get_credit_balance
+from zadza.passes.debts import write_off_debt
+from zadza.passes.models import Debt, FuelPass
+from zadza.passes.sales import refund_pass
+from zadza.redemptions.reversals import reverse_redemption
+from zadza.transfers.debt_collection import collect_all_debts
+
+
+def prepare_double_spend(owner, litres, grade="diesel"):
+    """Return a function that syncs an offline fill of litres which the owner has since spent."""
+    fuel_pass = buy_pass(owner, litres, grade)
+    item = build_sync_item(issue_pass_code(fuel_pass), litres)
+    record_fill(create_attendant(), fuel_pass, litres)
+
+    def sync_fill():
+        sync_redemptions(create_attendant(), item)
+        return Debt.objects.get(reference_id=item["id"])
+
+    return sync_fill
+
+
+def add_credit(owner, unleaded_litres):
+    refund_pass(owner_id=owner.id, pass_id=buy_pass(owner, unleaded_litres).id)
+
+
+def list_recoveries(owner):
+    entries = ActivityEntry.objects.filter(user=owner, type="debt_recovery").order_by("id")
+    return [(row.details["source"], row.details["settledLitres"]) for row in entries]
+
+
+def test_refund_then_sync_is_paid_from_the_credit(user, attendant):
+    fuel_pass = buy_pass(user, 60, "diesel")
+    item = build_sync_item(issue_pass_code(fuel_pass), 60)
+    refund_pass(owner_id=user.id, pass_id=fuel_pass.id)
+
+    sync_redemptions(attendant, item)
+
+    assert (Debt.objects.get().outstanding_litres, get_credit_balance(user.id)) == (0, 0)
+    assert_ledger_balances()
+
+
+def test_sources_are_used_in_order(user):
+    sync_fill = prepare_double_spend(user, 40)
+    buy_pass(user, 5, "diesel")
+    create_transfer(buy_pass(user, 6, "diesel"))
+    add_credit(user, 10)
+    buy_pass(user, 50, "blend")
+
+    sync_fill()
+
+    assert list_recoveries(user) == [
+        ("pass", "5.0"),
+        ("pass", "6.0"),
+        ("credit", "10.5"),
+        ("other_grade", "18.5"),
+    ]
+    assert_ledger_balances()
+
+
+def test_credit_keeps_the_cents_that_buy_no_tenth_of_a_litre(user):
+    sync_fill = prepare_double_spend(user, 40)
+    add_credit(user, 10)
+
+    assert sync_fill().outstanding_litres == Decimal("29.5")
+    assert get_credit_balance(user.id) == Decimal("0.04")
+
+
+def test_other_grade_pays_at_todays_prices(user):
+    prepare_double_spend(user, 20)()
+
+    assert buy_pass(user, 30).remaining_litres == 11
+    assert_ledger_balances()
+
+
+def test_only_the_sends_that_are_needed_are_cancelled(user):
+    sync_fill = prepare_double_spend(user, 10)
+    transfers = [create_transfer(buy_pass(user, 15, "diesel")) for _ in range(2)]
+
+    sync_fill()
+
+    assert [reload_instance(row).status for row in transfers] == ["pending", "cancelled"]
+    assert sum_usable_litres(user) == 5
+
+
+def test_send_of_another_grade_is_the_last_source(user):
+    sync_fill = prepare_double_spend(user, 20)
+    transfer = create_transfer(buy_pass(user, 30))
+
+    assert sync_fill().outstanding_litres == 0
+    assert fetch_transfer(user, transfer)["endReason"] == "debt"
+    assert any("we cancelled the 30 L of Unleaded" in text for text in list_sms(user.phone))
+
+
+def test_link_does_not_tell_its_holder_of_the_senders_debt(user):
+    sync_fill = prepare_double_spend(user, 20)
+    transfer = create_transfer(buy_pass(user, 30))
+
+    sync_fill()
+
+    assert fetch_transfer(UserFactory(), transfer)["endReason"] is None
+
+
+def test_claim_says_before_and_after_that_it_pays_a_debt(user):
+    prepare_double_spend(user, 15)()
+    transfer = create_transfer(buy_pass(UserFactory(), 12, "diesel"))
+
+    assert fetch_transfer(user, transfer)["debtLitres"] == "12.0"
+    assert post_action(user, transfer, "claim").json()["debtLitres"] == "12.0"
+    assert fetch_transfer(transfer.sender, transfer)["debtLitres"] == "0.0"
+
+
+def test_reserved_pass_is_collected_only_after_its_reservation(user):
+    sync_fill = prepare_double_spend(user, 15)
+    reserve_pass(buy_pass(user, 20, "diesel"))
+    debt = sync_fill()
+    assert debt.outstanding_litres == 15
+
+    FuelPass.objects.update(reservation=None)
+    collect_all_debts()
+
+    assert reload_instance(debt).outstanding_litres == 0
+
+
+def test_debt_blocks_a_refund(user, client):
+    sync_fill = prepare_double_spend(user, 15)
+    fuel_pass = buy_pass(user)
+    reserve_pass(fuel_pass)
+    sync_fill()
+    FuelPass.objects.update(reservation=None)
+
+    assert get_error(client.post(f"/passes/{fuel_pass.id}/refund")) == (409, "debt_outstanding")
+
+
+def test_reversal_returns_the_credit_and_the_other_grade(user):
+    sync_fill = prepare_double_spend(user, 40)
+    add_credit(user, 10)
+    buy_pass(user, 20, "blend")
+
+    reverse_redemption(sync_fill().reference_id)
+
+    assert (get_credit_balance(user.id), sum_usable_litres(user)) == (16, 20)
+    assert Debt.objects.get().outstanding_litres == 0
+    assert_ledger_balances()
+
+
+def test_write_off_is_recorded_and_texted(user):
+    write_off_debt(prepare_double_spend(user, 15)().id)
+
+    assert user.activity.get(type="debt_write_off").litres == 15
+    assert any("we wrote off the 15 L of Diesel" in text for text in list_sms(user.phone))

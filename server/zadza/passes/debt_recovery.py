@@ -1,0 +1,168 @@
+"""Pays an owner's debts from their passes and credit. Callers hold the owner's lock.
+
+The functions load passes anew: refresh any instance that you already hold.
+"""
+
+from collections import defaultdict
+from decimal import ROUND_DOWN, ROUND_UP, Decimal
+from uuid import UUID
+
+from django.db import models
+from django.dispatch import Signal
+
+from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.common.quantities import ZERO, round_money
+from zadza.credits.services import change_credit, lock_credit
+from zadza.ledger.models import EntryKind
+from zadza.notifications.events import EventType, publish_event
+from zadza.passes.balances import debit_pass
+from zadza.passes.debts import change_debt, list_outstanding_debts
+from zadza.passes.models import Debt, FuelPass
+from zadza.stations.prices import list_current_prices
+
+LITRE_STEP = Decimal("0.1")
+
+# Sent with `debt` and the `litres` that were recovered, inside the recovering transaction.
+debt_reduced = Signal()
+
+
+class RecoverySource(models.TextChoices):
+    PASS = "pass"
+    CREDIT = "credit"
+    OTHER_GRADE = "other_grade"
+
+
+def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
+    """Pay debts from passes of their grade, then credit, then other grades at today's prices.
+
+    Return the litres taken from each pass, by its id.
+    """
+    recovery = DebtRecovery(owner_id)
+    if recovery.debts:
+        recovery.take_same_grade()
+        recovery.take_credit()
+        recovery.take_other_grades()
+    return recovery.litres_by_pass_id
+
+
+def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
+    """Return how many of `litres` of `grade` would go to the owner's debts if they got them."""
+    debts = list(list_outstanding_debts(owner_id))
+    prices = _load_prices() if debts else {}
+    owed_litres = [
+        _convert_litres(debt.outstanding_litres, prices[debt.grade], prices[grade], ROUND_UP)
+        for debt in debts
+    ]
+    return min(litres, sum(owed_litres, ZERO))
+
+
+class DebtRecovery:
+    """One owner's debts, oldest first, and their passes, earliest expiry first."""
+
+    def __init__(self, owner_id: UUID) -> None:
+        self.owner_id = owner_id
+        self.debts = list(list_outstanding_debts(owner_id).order_by("created_at"))
+        self.passes = _lock_passes(owner_id) if self.debts else []
+        self.prices = _load_prices() if self.debts else {}
+        self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
+
+    def take_same_grade(self) -> None:
+        for debt in self.debts:
+            for fuel_pass in self.passes:
+                litres = min(debt.outstanding_litres, fuel_pass.remaining_litres)
+                if litres and fuel_pass.grade == debt.grade:
+                    self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
+
+    def take_credit(self) -> None:
+        for debt in self.debts:
+            price = self.prices[debt.grade]
+            affordable_litres = lock_credit(self.owner_id).balance / price
+            litres = min(
+                debt.outstanding_litres, affordable_litres.quantize(LITRE_STEP, ROUND_DOWN)
+            )
+            if not litres:
+                continue
+            amount = round_money(litres * price)
+            kind = EntryKind.DEBT_PAYMENT
+            _settle_litres(debt, litres, kind)
+            _record_activity(debt, litres, RecoverySource.CREDIT, grade=debt.grade, amount=amount)
+            change_credit(
+                user_id=self.owner_id, amount=-amount, kind=kind, reference_id=debt.reference_id
+            )
+
+    def take_other_grades(self) -> None:
+        """Rounding to 0.1 L never settles more than the litres taken are worth."""
+        for debt in self.debts:
+            for fuel_pass in self.passes:
+                debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
+                settled_litres = min(
+                    debt.outstanding_litres,
+                    _convert_litres(fuel_pass.remaining_litres, pass_price, debt_price, ROUND_DOWN),
+                )
+                if settled_litres:
+                    litres = _convert_litres(settled_litres, debt_price, pass_price, ROUND_UP)
+                    self._take_litres(debt, fuel_pass, litres=litres, settled_litres=settled_litres)
+
+    def _take_litres(
+        self, debt: Debt, fuel_pass: FuelPass, *, litres: Decimal, settled_litres: Decimal
+    ) -> None:
+        is_same_grade = fuel_pass.grade == debt.grade
+        kind = EntryKind.DEBT_RECOVERY if is_same_grade else EntryKind.DEBT_PAYMENT
+        source = RecoverySource.PASS if is_same_grade else RecoverySource.OTHER_GRADE
+        _settle_litres(debt, settled_litres, kind)
+        # Recorded before the debit, which can add the entry of a returned fraction.
+        _record_activity(
+            debt, settled_litres, source, grade=fuel_pass.grade, litres=litres, pass_id=fuel_pass.id
+        )
+        debit_pass(fuel_pass, litres, kind=kind, reference_id=debt.reference_id).save()
+        self.litres_by_pass_id[fuel_pass.id] += litres
+
+
+def _lock_passes(owner_id: UUID) -> list[FuelPass]:
+    passes = FuelPass.objects.filter(owner_id=owner_id).filter_usable().lock_rows()
+    passes = [fuel_pass for fuel_pass in passes if not fuel_pass.current_reservation]
+    # The portions of one split share an expiry: the owner's own go before a driver's.
+    return sorted(passes, key=lambda row: (row.expires_at, row.is_assigned, row.created_at))
+
+
+def _load_prices() -> dict[str, Decimal]:
+    return {price.grade: price.price_per_litre for price in list_current_prices()}
+
+
+def _convert_litres(
+    litres: Decimal, from_price: Decimal, to_price: Decimal, rounding: str
+) -> Decimal:
+    return (litres * from_price / to_price).quantize(LITRE_STEP, rounding)
+
+
+def _settle_litres(debt: Debt, litres: Decimal, kind: EntryKind) -> None:
+    change_debt(debt, -litres, kind=kind)
+    debt_reduced.send(Debt, debt=debt, litres=litres)
+    publish_event(debt.owner_id, EventType.PASSES)
+
+
+def _record_activity(
+    debt: Debt,
+    settled_litres: Decimal,
+    source: RecoverySource,
+    *,
+    grade: str,
+    litres: Decimal | None = None,
+    amount: Decimal | None = None,
+    pass_id: UUID | None = None,
+) -> None:
+    ActivityEntry.objects.create(
+        user_id=debt.owner_id,
+        type=ActivityType.DEBT_RECOVERY,
+        ref_id=debt.reference_id,
+        grade=grade,
+        litres=litres,
+        amount=amount,
+        details={
+            "source": source,
+            "owedGrade": debt.grade,
+            "settledLitres": f"{settled_litres:.1f}",
+            "outstandingLitres": f"{debt.outstanding_litres:.1f}",
+            **({"passId": str(pass_id)} if pass_id else {}),
+        },
+    )

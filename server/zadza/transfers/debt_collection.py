@@ -1,0 +1,44 @@
+"""Extends the recovery of debts to the fuel that a debtor is sending."""
+
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import Exists, OuterRef, Q
+
+from zadza.accounts.locks import lock_users
+from zadza.passes.debt_recovery import DebtRecovery, recover_debts
+from zadza.passes.debts import has_debt, list_outstanding_debts
+from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
+from zadza.transfers.closing import recall_transfer
+from zadza.transfers.selectors import list_outgoing_transfers
+
+
+def collect_debts(owner_id: UUID) -> None:
+    """Pay a locked owner's debts from everything that they have.
+
+    The order is passes of the grade, sends of the grade, credit, passes of other grades, and
+    sends of other grades. The newest send is cancelled first, and only while litres are owed.
+    """
+    pending_transfers = list_outgoing_transfers(owner_id).order_by("-created_at")
+    DebtRecovery(owner_id).take_same_grade()
+    for transfer in pending_transfers.all():
+        if list_outstanding_debts(owner_id).filter(grade=transfer.fuel_pass.grade).exists():
+            recall_transfer(transfer.id)
+            DebtRecovery(owner_id).take_same_grade()
+    recover_debts(owner_id)
+    for transfer in pending_transfers.all():
+        if has_debt(owner_id):
+            recall_transfer(transfer.id)
+            recover_debts(owner_id)
+
+
+def collect_all_debts() -> None:
+    """Collect from debtors who hold value again, such as a pass whose reservation has ended."""
+    open_passes = FuelPass.objects.filter(owner=OuterRef("owner"), status__in=OPEN_STATUSES)
+    collectable_debts = Debt.objects.filter(
+        Exists(open_passes) | Q(owner__credit__balance__gt=0), outstanding_litres__gt=0
+    )
+    for owner_id in collectable_debts.values_list("owner_id", flat=True).distinct():
+        with transaction.atomic():
+            lock_users(owner_id)
+            collect_debts(owner_id)
