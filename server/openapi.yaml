@@ -2910,8 +2910,6 @@ components:
           - declined
           - cancelled
           - expired
-          - debt
-          - recipient_deleted
           - null
           type: string
           description: |-
@@ -2920,9 +2918,7 @@ components:
             * `declined` - declined
             * `cancelled` - cancelled
             * `expired` - expired
-            * `debt` - debt
-            * `recipient_deleted` - recipient_deleted
-          x-spec-enum-id: e8fadd8d4833e1d6
+          x-spec-enum-id: cca8c3886ec57878
           nullable: true
         details:
           type: object

@@ -18,7 +18,7 @@ class ActivityType(models.TextChoices):
     REDEEM = "redeem"
     SEND = "send"  # transfer
     RECEIVE = "receive"  # transfer
-    RETURN = "return"  # transfer; reason
+    RETURN = "return"  # transfer; reason, endReason
     ASSIGN = "assign"  # driver pass; passId, recipientId
     TAKE_BACK = "take_back"  # driver pass; passId, recipientId
     SPLIT = "split"  # parent pass; portions

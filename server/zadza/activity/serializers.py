@@ -17,15 +17,7 @@ from zadza.common.serializers import (
     TimestampField,
 )
 
-SEND_STATUSES = (
-    "pending",
-    "claimed",
-    "declined",
-    "cancelled",
-    "expired",
-    "debt",
-    "recipient_deleted",
-)
+SEND_STATUSES = ("pending", "claimed", "declined", "cancelled", "expired")
 MONTH_PATTERN = r"^20[0-9]{2}-(0[1-9]|1[0-2])$"
 # Totals also cover the months before the one requested, so output allows any year.
 MONTH_SCHEMA = {"type": "string", "pattern": r"^[0-9]{4}-(0[1-9]|1[0-2])$"}

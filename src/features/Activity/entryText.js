@@ -60,11 +60,12 @@ export function getTextValues({ grade, litres, amount, counterpartyName, details
 export function getVariant({ amount, sendStatus, details }) {
   return Number(amount) < 0
     ? 'undone'
-    : (sendStatus ?? details.reason ?? details.source ?? details.mode);
+    : (sendStatus ?? details.endReason ?? details.reason ?? details.source ?? details.mode);
 }
 
 function getTitle(entry, t) {
-  const context = entry.counterpartyName ? 'named' : getVariant(entry);
+  const variant = getVariant(entry);
+  const context = entry.counterpartyName && variant !== 'pass_expired' ? 'named' : variant;
   const values = getTextValues(entry, t);
   return t(`entries.${entry.type}.title`, { ...values, context, defaultValue: entry.summary });
 }
@@ -76,7 +77,7 @@ function getStatus({ type, amount, isReversed, sendStatus, details }, t) {
   if (type === 'payout' && Number(amount) > 0) {
     return t(`statuses.${details.reason}`);
   }
-  return sendStatus && t([`statuses.${sendStatus}`, 'statuses.cancelled']);
+  return sendStatus && t(`statuses.${sendStatus}`);
 }
 
 function getSubtitle(entry, status, t) {

@@ -12,6 +12,11 @@ test.each([
   [{ type: 'send', counterpartyName: 'Farai' }, 'Sent to Farai', '−8\u00a0L'],
   [{ type: 'receive', counterpartyName: 'Farai' }, 'Received from Farai', '+8\u00a0L'],
   [{ type: 'return', details: { reason: 'expired' } }, 'Fuel came back', '+8\u00a0L'],
+  [
+    { type: 'return', counterpartyName: 'Farai', details: { endReason: 'pass_expired' } },
+    'Sending ended',
+    '+8\u00a0L',
+  ],
   [{ type: 'split', details: { portions } }, 'Split into 2 passes', '8\u00a0L'],
   [{ type: 'merge', details: { portions } }, 'Merged 2 passes', '8\u00a0L'],
   [{ type: 'refund', details: { reason: 'buyer' } }, 'Refunded to credit', '−8\u00a0L'],

@@ -11,7 +11,8 @@ from redis import RedisError
 from dev.demo_data.accounts import create_accounts
 from dev.demo_data.fleet import create_fleet
 from dev.demo_data.operators import create_operators
-from dev.demo_data.stations import create_prices, create_stations
+from dev.demo_data.price_history import create_price_history
+from dev.demo_data.stations import create_stations
 from zadza.audits.services import run_audit
 from zadza.common.redis_client import get_redis_client
 from zadza.settlements.closing import close_finished_weeks
@@ -32,7 +33,7 @@ class Command(BaseCommand):
         call_command("migrate", verbosity=0)
         if not options["empty"] and not Station.objects.exists():
             with transaction.atomic():
-                create_prices()
+                create_price_history()
                 create_stations()
                 create_accounts()
                 create_fleet()
