@@ -5,15 +5,13 @@ The real services write 1,000 passes. PostgreSQL then copies their rows under ne
 
 import random
 from datetime import timedelta
-from decimal import Decimal
-from uuid import uuid4
 
 import time_machine
 from django.db import connection, models, transaction
 from django.utils import timezone
 
 from dev.demo_data.stations import create_prices, create_stations
-from dev.fixtures import assign_station, grant_pass
+from dev.fixtures import assign_station, grant_pass, record_fill
 from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry
 from zadza.common.choices import Grade
@@ -21,7 +19,6 @@ from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption
-from zadza.redemptions.online import redeem_online
 from zadza.stations.models import Station
 
 OWNER_COUNT = 100
@@ -60,12 +57,7 @@ def _create_history() -> None:
         for pass_index in range(PASSES_PER_OWNER):
             with time_machine.travel(now - timedelta(days=generator.uniform(1, HISTORY_DAYS))):
                 fuel_pass = grant_pass(owner, grade=Grade.values[pass_index % 3], litres=500)
-                redeem_online(
-                    attendant=generator.choice(attendants),
-                    id=uuid4(),
-                    pass_code=fuel_pass.short_code,
-                    litres=Decimal(20),
-                )
+                record_fill(generator.choice(attendants), fuel_pass, 20)
     Redemption.objects.update(is_announced=True)
 
 

@@ -42,6 +42,10 @@ def issue_pass_code(fuel_pass):
     return current_pass.short_code if current_pass.is_assigned else issue_token(current_pass)
 
 
+def issue_voucher(driver_pass):
+    return issue_token(driver_pass)
+
+
 def post_redemption(attendant, pass_code, litres, redemption_id=None):
     body = {"id": str(redemption_id or uuid4()), "passCode": pass_code, "litres": str(litres)}
     return create_client(attendant).post("/redemptions", body)

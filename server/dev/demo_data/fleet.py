@@ -1,14 +1,12 @@
 from decimal import Decimal
-from uuid import uuid4
 
 from dev.demo_data.accounts import ATTENDANT_PHONE
-from dev.fixtures import grant_pass
+from dev.fixtures import grant_pass, record_fill
 from zadza.accounts.models import User
 from zadza.fleets.batches import BatchRow, send_batch
 from zadza.fleets.models import BatchKind
 from zadza.fleets.recipients import create_recipient
 from zadza.purchases.models import PurchaseLimit
-from zadza.redemptions.online import redeem_online
 
 FLEET_OWNER_PHONE = "+263771000003"
 
@@ -35,8 +33,6 @@ def create_fleet() -> None:
     rows = [BatchRow(recipient.id, Decimal(40)) for recipient in recipients]
     send_batch(owner_id=owner.id, kind=BatchKind.DRIVER_PASS, grade="diesel", rows=rows)
     for _, phone, _, amounts in DRIVERS:
-        short_code = owner.passes.get(driver_phone=phone).short_code
+        fuel_pass = owner.passes.get(driver_phone=phone)
         for amount in amounts:
-            redeem_online(
-                attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(amount)
-            )
+            record_fill(attendant, fuel_pass, amount)

@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from tests.activity.factories import EntryFactory
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import get_error, post_redemption
+from tests.helpers import get_error, issue_pass_code, post_redemption
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.redemptions.reversals import reverse_redemption
 
@@ -19,7 +19,7 @@ def list_ids(client, **query):
 
 
 def test_purchase_and_redemption_are_listed_newest_first(client, fuel_pass, attendant):
-    post_redemption(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
 
     assert [entry["summary"] for entry in list_entries(client)] == [
         "Filled 8 L Unleaded at Avondale Service Station",
@@ -28,7 +28,7 @@ def test_purchase_and_redemption_are_listed_newest_first(client, fuel_pass, atte
 
 
 def test_redemption_receipt_names_the_station_litres_and_balance(client, fuel_pass, attendant):
-    redemption = post_redemption(attendant, fuel_pass.short_code, 8).json()
+    redemption = post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()
 
     [entry] = list_entries(client, refId=redemption["id"], type="redeem")
 
@@ -38,7 +38,7 @@ def test_redemption_receipt_names_the_station_litres_and_balance(client, fuel_pa
 
 
 def test_only_the_reversed_redemption_is_marked(client, fuel_pass, attendant):
-    reverse_redemption(post_redemption(attendant, fuel_pass.short_code, 8).json()["id"])
+    reverse_redemption(post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()["id"])
 
     assert [entry["type"] for entry in list_entries(client) if entry["isReversed"]] == ["redeem"]
 

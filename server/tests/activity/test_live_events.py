@@ -13,7 +13,7 @@ from django.db.backends.utils import CursorWrapper
 from config.asgi import application
 from tests.activity.sockets import TIMEOUT_SECONDS, open_socket, publish
 from tests.factories import UserFactory
-from tests.helpers import post_redemption, transactional
+from tests.helpers import issue_pass_code, post_redemption, transactional
 from zadza.accounts.models import Session
 from zadza.activity import consumers
 from zadza.activity.consumers import (
@@ -29,7 +29,7 @@ pytestmark = [transactional, pytest.mark.asyncio]
 
 async def test_owner_receives_a_redemption(token, fuel_pass, attendant):
     async with open_socket(token) as socket:
-        response = await sync_to_async(post_redemption)(attendant, fuel_pass.short_code, 8)
+        response = await sync_to_async(post_redemption)(attendant, issue_pass_code(fuel_pass), 8)
 
         assert await socket.receive_json_from(TIMEOUT_SECONDS) == {
             "type": "redemption",

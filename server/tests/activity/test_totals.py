@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 from tests.activity.factories import EntryFactory
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import build_sync_item, issue_token, post_redemption, sync_redemptions
+from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from zadza.passes.sales import refund_pass
 from zadza.redemptions.reversals import reverse_redemption
 
@@ -29,7 +29,7 @@ def test_six_months_end_with_the_requested_one(client):
 
 
 def test_current_month_sums_purchases_and_redemptions(client, fuel_pass, attendant):
-    post_redemption(attendant, fuel_pass.short_code, "8.5")
+    post_redemption(attendant, issue_pass_code(fuel_pass), "8.5")
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "8.5")
 
@@ -56,7 +56,7 @@ def test_month_starts_at_midnight_in_harare(client, user):
 
 
 def test_reversed_redemption_is_not_counted(client, fuel_pass, attendant):
-    reverse_redemption(post_redemption(attendant, fuel_pass.short_code, 8).json()["id"])
+    reverse_redemption(post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()["id"])
 
     assert list_totals(client)[-1] == ("32.00", "20.0", "0.0")
 
@@ -98,8 +98,8 @@ def test_late_payment_is_not_a_refund(client, user):
 
 
 def test_recovered_debt_counts_as_used_once(client, user, fuel_pass, attendant):
-    token = issue_token(fuel_pass)
-    post_redemption(attendant, fuel_pass.short_code, 20)
+    token = issue_pass_code(fuel_pass)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
     sync_redemptions(attendant, build_sync_item(token, 5))
     buy_pass(user, 10)
 

@@ -8,6 +8,7 @@ from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     get_error,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     sync_redemptions,
@@ -119,8 +120,9 @@ def test_only_a_charge_takes_a_conflicts_litres_from_the_owner(
 
 
 def test_resolving_a_refused_fill_shows_why_its_code_changed(finance, attendant, user, fuel_pass):
+    saved_code = issue_pass_code(fuel_pass)
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
-    sync_redemptions(attendant, build_sync_item(fuel_pass.short_code, "5", mode="online"))
+    sync_redemptions(attendant, build_sync_item(saved_code, "5", mode="online"))
 
     page = read_page(finance, build_operation_url(Redemption.objects.get(), "resolve"))
 
@@ -159,10 +161,11 @@ def test_a_suspension_signs_the_customer_out(support, user, client):
 
 
 def test_a_suspension_stops_saved_codes(support, fuel_pass, attendant):
+    saved_code = issue_pass_code(fuel_pass)
     run_operation(support, fuel_pass.owner, "suspend")
     run_operation(support, fuel_pass.owner, "reinstate")
 
-    assert post_redemption(attendant, fuel_pass.short_code, "5").status_code == 404
+    assert post_redemption(attendant, saved_code, "5").status_code == 409
 
 
 def test_a_reinstated_customer_is_no_longer_suspended(support, user):
@@ -176,7 +179,7 @@ def test_a_reinstated_customer_is_no_longer_suspended(support, user):
 def test_a_removed_attendant_cannot_redeem(support, attendant, fuel_pass):
     run_operation(support, attendant, "remove_from_station")
 
-    assert get_error(post_redemption(attendant, fuel_pass.short_code, "5")) == (
+    assert get_error(post_redemption(attendant, issue_pass_code(fuel_pass), "5")) == (
         403,
         "not_attendant",
     )

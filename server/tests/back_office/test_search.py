@@ -2,7 +2,7 @@ import pytest
 
 from tests.back_office.helpers import read_page
 from tests.factories import StationFactory, UserFactory
-from tests.helpers import post_redemption
+from tests.helpers import issue_pass_code, post_redemption
 from zadza.back_office.lineage import list_ancestors, list_children
 from zadza.back_office.presentation import build_record_url
 from zadza.passes.models import FuelPass
@@ -44,7 +44,7 @@ def test_our_reference_or_the_providers_finds_a_purchase(support, fuel_pass, que
 
 
 def test_receipt_reference_finds_its_redemption(support, client, attendant, fuel_pass):
-    post_redemption(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
 
     response = search(support, get_newest_reference(client).lower())
 

@@ -18,6 +18,7 @@ from tests.helpers import (
     assert_ledger_balances,
     create_client,
     get_error,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -191,7 +192,7 @@ def test_driver_batch_shows_each_status(client, user, attendant):
     batch = send_batch(client, create_rows(user, 3, 5)).json()
     passes = FuelPass.objects.exclude(driver_phone="").order_by("driver_phone")
 
-    post_redemption(attendant, passes[0].short_code, 5)
+    post_redemption(attendant, issue_pass_code(passes[0]), 5)
     revoke_pass(client, passes[1])
 
     statuses = [status for _, status in list_outcomes(client, batch["id"])]

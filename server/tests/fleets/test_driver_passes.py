@@ -11,7 +11,8 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     get_error,
-    issue_token,
+    issue_pass_code,
+    issue_voucher,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -37,18 +38,17 @@ def test_pass_stays_the_owners_but_leaves_their_list(client, user, driver_pass):
 
 
 def test_assigning_a_whole_pass_stops_its_earlier_code(client, recipient, fuel_pass, attendant):
-    token = issue_token(fuel_pass)
+    token = issue_pass_code(fuel_pass)
 
     send_batch(client, {recipient: 20})
 
-    assert post_redemption(attendant, fuel_pass.short_code, 5).status_code == 409
     assert post_redemption(attendant, token, 5).status_code == 409
 
 
 def test_reversal_of_the_owners_redemption_never_reaches_the_driver(
     client, recipient, fuel_pass, attendant
 ):
-    redemption = post_redemption(attendant, fuel_pass.short_code, 8).json()
+    redemption = post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()
     send_batch(client, {recipient: 12})
 
     reverse_redemption(redemption["id"])
@@ -107,7 +107,7 @@ def test_driver_gets_the_balance_even_if_the_owner_gets_no_receipts(
 
 
 def test_revocation_stops_the_code_and_the_voucher(client, driver_pass, attendant):
-    token = issue_token(driver_pass)
+    token = issue_voucher(driver_pass)
 
     revoke_pass(client, driver_pass)
 
@@ -131,7 +131,7 @@ def test_driver_hears_of_the_revocation_once_and_of_no_later_redemption(
 ):
     revoke_pass(client, driver_pass)
     revoke_pass(client, driver_pass)
-    post_redemption(attendant, reload_instance(driver_pass).short_code, 5)
+    post_redemption(attendant, issue_pass_code(driver_pass), 5)
 
     _, notice = list_sms(recipient.phone)
     assert notice.endswith(f"{driver_pass.short_code[5:]} no longer works.")
@@ -186,7 +186,7 @@ def test_one_number_gets_ten_codes_in_24_hours(client, driver_pass, clock):
 
 def test_account_deletion_erases_recipients_and_driver_fields(client, user, driver_pass, attendant):
     for fuel_pass in FuelPass.objects.filter_usable():
-        post_redemption(attendant, fuel_pass.short_code, fuel_pass.remaining_litres)
+        post_redemption(attendant, issue_pass_code(fuel_pass), fuel_pass.remaining_litres)
 
     assert client.delete("/me").status_code == 204
 
@@ -195,7 +195,7 @@ def test_account_deletion_erases_recipients_and_driver_fields(client, user, driv
 
 
 def test_debt_takes_the_owners_portion_before_the_drivers(user, client, attendant, recipient):
-    item = build_sync_item(issue_token(buy_pass(user, 50)), 15)
+    item = build_sync_item(issue_pass_code(buy_pass(user, 50)), 15)
     send_batch(client, {recipient: 20})
 
     sync_redemptions(attendant, item)
@@ -204,6 +204,6 @@ def test_debt_takes_the_owners_portion_before_the_drivers(user, client, attendan
 
 
 def test_voucher_used_offline_charges_nobody(attendant, driver_pass):
-    [result] = sync_redemptions(attendant, build_sync_item(issue_token(driver_pass), 5))
+    [result] = sync_redemptions(attendant, build_sync_item(issue_voucher(driver_pass), 5))
 
     assert (result["conflictReason"], result["resolution"]) == ("over_offline_cap", "")

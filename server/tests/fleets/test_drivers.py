@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from tests.factories import UserFactory
 from tests.fleets.helpers import RecipientFactory, count_queries, revoke_pass, send_batch
-from tests.helpers import create_client, post_redemption, reload_instance
+from tests.helpers import create_client, issue_pass_code, post_redemption
 from zadza.activity.months import add_months, get_current_month, get_month_start
 from zadza.fleets.models import DriverFill
 from zadza.passes.debt_recovery import recover_debts
@@ -47,7 +47,7 @@ def test_totals_add_up_passes_and_redemptions(client, recipient, driver_pass, at
 @pytest.mark.usefixtures("redemption")
 def test_redemption_after_revocation_is_not_the_drivers(client, driver_pass, attendant):
     revoke_pass(client, driver_pass)
-    post_redemption(attendant, reload_instance(driver_pass).short_code, 5)
+    post_redemption(attendant, issue_pass_code(driver_pass), 5)
 
     assert get_totals(client) == (20, 8, 0)
 

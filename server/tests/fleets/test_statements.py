@@ -4,7 +4,7 @@ from django.utils import timezone
 
 from dev.fixtures import record_fill
 from tests.fleets.helpers import RecipientFactory, send_batch
-from tests.helpers import build_sync_item, issue_token, sync_redemptions
+from tests.helpers import build_sync_item, issue_voucher, sync_redemptions
 from zadza.activity.months import get_current_month
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
@@ -56,7 +56,7 @@ def test_fill_keeps_the_name_and_plate_of_its_time(client, recipient, driver_pas
 
 
 def test_conflict_is_the_drivers_once_it_is_charged(client, driver_pass, attendant):
-    item = build_sync_item(issue_token(driver_pass), 5)
+    item = build_sync_item(issue_voucher(driver_pass), 5)
     sync_redemptions(attendant, item)
     assert read_columns(client, "Driver") == []
 

@@ -5,6 +5,7 @@ from tests.factories import buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     get_error,
+    issue_pass_code,
     post_redemption,
     run_concurrently,
     transactional,
@@ -40,7 +41,7 @@ def test_buyer_cannot_refund_after_24_hours(client, fuel_pass, clock):
 
 
 def test_buyer_cannot_refund_a_redeemed_pass(client, attendant, fuel_pass):
-    post_redemption(attendant, fuel_pass.short_code, 1)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 1)
 
     assert get_error(refund(client, fuel_pass.id)) == (409, "pass_not_refundable")
 
@@ -54,7 +55,7 @@ def test_buyer_cannot_refund_a_portion(client, fuel_pass):
 
 
 def test_operator_refunds_the_unused_litres(user, attendant, fuel_pass):
-    post_redemption(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
 
     refund_pass(owner_id=user.id, pass_id=fuel_pass.id, by_operator=True)
 
@@ -63,8 +64,10 @@ def test_operator_refunds_the_unused_litres(user, attendant, fuel_pass):
 
 @transactional
 def test_redemption_and_refund_exclude_each_other(client, attendant, fuel_pass):
+    pass_code = issue_pass_code(fuel_pass)
+
     responses = run_concurrently(
-        lambda: post_redemption(attendant, fuel_pass.short_code, 8),
+        lambda: post_redemption(attendant, pass_code, 8),
         lambda: refund(client, fuel_pass.id),
     )
 

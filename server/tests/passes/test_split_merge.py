@@ -8,6 +8,7 @@ from tests.helpers import (
     assert_ledger_balances,
     create_client,
     get_error,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -106,8 +107,10 @@ def test_another_users_pass_cannot_be_merged(client, fuel_pass):
 
 @transactional
 def test_redemption_and_split_exclude_each_other(user, client, attendant, fuel_pass):
+    pass_code = issue_pass_code(fuel_pass)
+
     redemption, split_response = run_concurrently(
-        lambda: post_redemption(attendant, fuel_pass.short_code, 8),
+        lambda: post_redemption(attendant, pass_code, 8),
         lambda: split(client, fuel_pass, 10, 10),
     )
 

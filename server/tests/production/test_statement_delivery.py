@@ -8,7 +8,7 @@ from threading import Thread
 import pytest
 from django.utils import timezone
 
-from tests.helpers import post_redemption, transactional
+from tests.helpers import issue_pass_code, post_redemption, transactional
 from tests.production.processes import run_management_command
 from zadza.settlements.closing import WEEK
 from zadza.settlements.models import StationStatement
@@ -52,7 +52,7 @@ def stand_in():
 def test_the_station_is_mailed_the_file_that_the_bucket_stores(
     environment, stand_in, attendant, fuel_pass
 ):
-    post_redemption(attendant, fuel_pass.short_code, "8")
+    post_redemption(attendant, issue_pass_code(fuel_pass), "8")
     attendant.station.redemptions.update(changed_at=timezone.now() - WEEK)
     url = f"http://127.0.0.1:{stand_in.server_port}/"
     services = {

@@ -5,7 +5,7 @@ import pytest
 from celery import Celery, Task
 
 from dev.fake_services.wallets import Outcome
-from tests.helpers import post_redemption, reload_instance, transactional
+from tests.helpers import issue_pass_code, post_redemption, reload_instance, transactional
 from zadza.common.redis_client import get_circuit_breaker, get_redis_client
 from zadza.purchases.reconciliation.checks import LOST_TASK_DELAY
 
@@ -46,7 +46,7 @@ def _disconnect_redis(settings, monkeypatch, closed_redis_url):
 
 
 def test_redemption_succeeds(fuel_pass, attendant):
-    response = post_redemption(attendant, fuel_pass.short_code, 8)
+    response = post_redemption(attendant, issue_pass_code(fuel_pass), 8)
 
     assert response.status_code == 201
     assert reload_instance(fuel_pass).remaining_litres == 12

@@ -18,7 +18,7 @@ from tests.helpers import (
 )
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.passes.codes import replace_code, request_new_code
-from zadza.redemptions import sync_redemptions as sync_module
+from zadza.redemptions import sync as sync_module
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.online import FAILED_LOOKUP_LIMIT

@@ -8,7 +8,7 @@ from django.db.models import Sum
 from tests.factories import create_attendant
 from tests.helpers import (
     build_sync_item,
-    issue_token,
+    issue_pass_code,
     run_concurrently,
     sync_redemptions,
     transactional,
@@ -106,7 +106,7 @@ def test_concurrent_runs_create_one_statement(record_redemption, time_machine):
 
 
 def test_a_late_sync_goes_into_the_next_statement(record_redemption, attendant, close_week):
-    item = build_sync_item(issue_token(record_redemption("10").fuel_pass), "5")
+    item = build_sync_item(issue_pass_code(record_redemption("10").fuel_pass), "5")
     close_week()
 
     sync_redemptions(attendant, item)

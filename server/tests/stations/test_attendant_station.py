@@ -5,7 +5,7 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     get_error,
-    issue_token,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -104,11 +104,14 @@ def test_attendant_can_leave_an_inactive_station(db):
 def test_attendant_who_left_cannot_redeem(attendant, fuel_pass):
     leave_station(attendant)
 
-    assert get_error(post_redemption(attendant, fuel_pass.short_code, 5)) == (403, "not_attendant")
+    assert get_error(post_redemption(attendant, issue_pass_code(fuel_pass), 5)) == (
+        403,
+        "not_attendant",
+    )
 
 
 def test_redemption_recorded_before_leaving_still_syncs(attendant, fuel_pass):
-    item = build_sync_item(issue_token(fuel_pass), 5)
+    item = build_sync_item(issue_pass_code(fuel_pass), 5)
     leave_station(attendant)
 
     assert sync_redemptions(attendant, item)[0]["status"] == "accepted"

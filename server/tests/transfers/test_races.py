@@ -8,6 +8,7 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     create_client,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -113,7 +114,7 @@ def test_two_users_can_claim_from_each_other_at_once(user, recipient, link_trans
 def test_litres_are_spent_once(user, attendant, fuel_pass, rival):
     rivals = {
         "send": partial(post_transfer, create_client(user), fuel_pass, "15"),
-        "redeem": partial(post_redemption, attendant, fuel_pass.short_code, 15),
+        "redeem": partial(post_redemption, attendant, issue_pass_code(fuel_pass), 15),
     }
 
     responses = run_concurrently(

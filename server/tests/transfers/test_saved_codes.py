@@ -6,9 +6,8 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
-    issue_token,
+    issue_pass_code,
     post_redemption,
-    reload_instance,
     sum_usable_litres,
     sync_redemptions,
 )
@@ -24,10 +23,11 @@ def send_and_claim(fuel_pass, recipient, litres=None):
     post_action(recipient, create_transfer(fuel_pass, litres=litres), "claim")
 
 
-def test_pass_in_transfer_cannot_be_redeemed(attendant, fuel_pass, link_transfer):
-    response = post_redemption(attendant, reload_instance(fuel_pass).short_code, 5)
+def test_pass_in_transfer_cannot_be_redeemed(attendant, fuel_pass):
+    saved_code = issue_pass_code(fuel_pass)
+    create_transfer(fuel_pass)
 
-    assert response.json()["code"] == "pass_pending_transfer"
+    assert post_redemption(attendant, saved_code, 5).status_code == 409
 
 
 def test_sender_cannot_read_the_new_code(client, fuel_pass, link_transfer):
@@ -36,12 +36,11 @@ def test_sender_cannot_read_the_new_code(client, fuel_pass, link_transfer):
     assert (body["shortCode"], body["offlineToken"]) == (None, None)
 
 
-@pytest.mark.parametrize("code_type", ["qr", "short"])
-def test_saved_code_fails_online_after_a_claim(attendant, recipient, fuel_pass, code_type):
-    saved_code = {"qr": issue_token(fuel_pass), "short": fuel_pass.short_code}[code_type]
+def test_saved_code_fails_online_after_a_claim(attendant, recipient, fuel_pass):
+    saved_code = issue_pass_code(fuel_pass)
     send_and_claim(fuel_pass, recipient)
 
-    assert post_redemption(attendant, saved_code, 5).status_code in (404, 409)
+    assert post_redemption(attendant, saved_code, 5).status_code == 409
     assert sum_usable_litres(recipient) == 20
 
 
@@ -49,7 +48,7 @@ def test_saved_code_fails_online_after_a_claim(attendant, recipient, fuel_pass, 
 def test_saved_code_never_debits_the_recipient_by_sync(
     user, attendant, recipient, fuel_pass, mode, expected_debt
 ):
-    saved_token = issue_token(fuel_pass)
+    saved_token = issue_pass_code(fuel_pass)
     send_and_claim(fuel_pass, recipient)
 
     [result] = sync_redemptions(attendant, build_sync_item(saved_token, 8, mode=mode))
@@ -62,13 +61,13 @@ def test_saved_code_never_debits_the_recipient_by_sync(
 def test_recipients_code_redeems(attendant, recipient, fuel_pass):
     send_and_claim(fuel_pass, recipient)
 
-    assert post_redemption(attendant, issue_token(fuel_pass), 5).status_code == 201
+    assert post_redemption(attendant, issue_pass_code(fuel_pass), 5).status_code == 201
 
 
 def test_offline_redemption_before_a_partial_send_is_charged_once(
     user, attendant, recipient, fuel_pass
 ):
-    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
+    offline_redemption = build_sync_item(issue_pass_code(fuel_pass), 8)
     send_and_claim(fuel_pass, recipient, litres=5)
 
     sync_redemptions(attendant, offline_redemption)
@@ -80,7 +79,7 @@ def test_offline_redemption_before_a_partial_send_is_charged_once(
 
 
 def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, recipient, fuel_pass):
-    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
+    offline_redemption = build_sync_item(issue_pass_code(fuel_pass), 8)
     transfer = create_transfer(fuel_pass)
 
     post_action(recipient, transfer, "claim")
@@ -92,7 +91,7 @@ def test_offline_redemption_before_a_whole_send_is_owed_once(user, attendant, re
 
 
 def test_pending_send_is_cancelled_to_repay_the_senders_debt(user, attendant, fuel_pass):
-    offline_redemption = build_sync_item(issue_token(fuel_pass), 8)
+    offline_redemption = build_sync_item(issue_pass_code(fuel_pass), 8)
     create_transfer(fuel_pass)
 
     sync_redemptions(attendant, offline_redemption)
@@ -103,7 +102,7 @@ def test_pending_send_is_cancelled_to_repay_the_senders_debt(user, attendant, fu
 
 def test_claimed_pass_repays_the_recipients_debt(attendant, recipient, link_transfer):
     recipients_pass = buy_pass(recipient)
-    offline_redemption = build_sync_item(issue_token(recipients_pass), 8)
+    offline_redemption = build_sync_item(issue_pass_code(recipients_pass), 8)
     send_and_claim(recipients_pass, UserFactory())
     sync_redemptions(attendant, offline_redemption)
 

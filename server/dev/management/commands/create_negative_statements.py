@@ -1,15 +1,13 @@
-from decimal import Decimal
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import time_machine
 from django.core.management.base import BaseCommand, CommandParser
 from django.db import transaction
 from django.utils import timezone
 
-from dev.fixtures import assign_station, generate_phone, grant_pass
+from dev.fixtures import assign_station, generate_phone, grant_pass, record_fill
 from zadza.accounts.models import User
-from zadza.redemptions.online import redeem_online
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.stations.models import Station
@@ -38,12 +36,10 @@ class Command(BaseCommand):
         owner = User.objects.create(phone=generate_phone())
 
         with time_machine.travel(timezone.now() - WEEK_COUNT * WEEK) as clock:
-            short_code = grant_pass(owner, grade="unleaded", litres=60).short_code
+            fuel_pass = grant_pass(owner, grade="unleaded", litres=60)
 
             def record_redemption(litres: int) -> UUID:
-                return redeem_online(
-                    attendant=attendant, id=uuid4(), pass_code=short_code, litres=Decimal(litres)
-                ).id
+                return record_fill(attendant, fuel_pass, litres).id
 
             def close_week() -> None:
                 clock.shift(WEEK)
