@@ -22,9 +22,25 @@ EMPTY_VALUE = "–"
 TABLE_ROW_LIMIT = 25
 
 _STATUS_VARIANTS = {
-    "success": {"Accepted", "Active", "Balanced", "In effect", "Paid"},
-    "warning": {"Owed", "Pending", "Scheduled", "Setup pending", "Unpaid", "Waiting to be claimed"},
-    "danger": {"Differs", "Failed", "Needs review", "Open conflict", "Overdue", "Suspended"},
+    "success": {"Accepted", "Active", "Balanced", "In effect", "New", "Paid"},
+    "warning": {
+        "Changed",
+        "Owed",
+        "Pending",
+        "Scheduled",
+        "Setup pending",
+        "Unpaid",
+        "Waiting to be claimed",
+    },
+    "danger": {
+        "Differs",
+        "Error",
+        "Failed",
+        "Needs review",
+        "Open conflict",
+        "Overdue",
+        "Suspended",
+    },
 }
 
 

@@ -4,6 +4,8 @@ from django.contrib import admin
 
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.export_columns import LEDGER_EXPORT
+from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_choice_filter, build_record_filter
 from zadza.back_office.admin.tables import LEDGER_QUANTITIES, format_ledger_quantities
 from zadza.back_office.labels import ENTRY_KIND_LABELS
@@ -31,7 +33,10 @@ def _render_audit_status(audit: LedgerAudit) -> str:
 
 
 @admin.register(LedgerEntry)
-class LedgerEntryAdmin(ReadOnlyAdmin):
+class LedgerEntryAdmin(ExportableAdmin):
+    date_field = "created_at"
+    date_label = "date"
+    export = LEDGER_EXPORT
     list_display = [
         build_column("Entry", lambda entry: ENTRY_KIND_LABELS[entry.kind]),
         build_column("Customer", lambda entry: render_link(entry.user)),

@@ -5,7 +5,9 @@ from django.contrib import admin
 from django.db import transaction
 from django.db.models import Q
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.base import Facts, build_column
+from zadza.back_office.admin.export_columns import PURCHASE_EXPORT
+from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.fields import DollarsField
 from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm, ReasonForm
@@ -42,7 +44,10 @@ def _format_method(purchase: Purchase) -> str:
 
 
 @admin.register(Purchase)
-class PurchaseAdmin(ReadOnlyAdmin):
+class PurchaseAdmin(ExportableAdmin):
+    date_field = "created_at"
+    date_label = "ordered"
+    export = PURCHASE_EXPORT
     list_display = [
         build_column("Reference", lambda purchase: purchase.reference),
         build_column("Buyer", lambda purchase: render_link(purchase.user)),

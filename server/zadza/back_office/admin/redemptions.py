@@ -5,7 +5,9 @@ from django.contrib import admin
 from django.db.models import Q
 from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.base import Facts, build_column
+from zadza.back_office.admin.export_columns import REDEMPTION_EXPORT
+from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
 from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
@@ -73,7 +75,10 @@ class ResolutionForm(ReasonForm):
 
 
 @admin.register(Redemption)
-class RedemptionAdmin(ReadOnlyAdmin):
+class RedemptionAdmin(ExportableAdmin):
+    date_field = "synced_at"
+    date_label = "recorded"
+    export = REDEMPTION_EXPORT
     list_display = [
         build_column("Fill", str),
         build_column("Station", lambda redemption: render_link(redemption.station)),

@@ -10,7 +10,9 @@ from django.utils.http import content_disposition_header
 from unfold.decorators import action
 from unfold.widgets import UnfoldAdminTextInputWidget
 
-from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.base import Facts, build_column
+from zadza.back_office.admin.export_columns import STATEMENT_EXPORT
+from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.statement_lines import build_line_table
@@ -72,7 +74,10 @@ def _render_payment_status(statement: StationStatement) -> str:
 
 
 @admin.register(StationStatement)
-class StatementAdmin(ReadOnlyAdmin):
+class StatementAdmin(ExportableAdmin):
+    date_field = "week_start"
+    date_label = "week of"
+    export = STATEMENT_EXPORT
     introduction = "Each Monday at 01:00, the week’s fills become one statement for each station."
     list_display = [
         build_column("Week", _format_week),

@@ -1,22 +1,18 @@
+from functools import partial
 from typing import Any
 
-from django import forms
 from django.contrib import admin
 from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest
+from django.urls import URLPattern, path
 from django.utils import timezone
 from django.utils.html import format_html
-from unfold.widgets import UnfoldAdminCheckboxSelectMultipleWidget
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
-from zadza.back_office.admin.fields import (
-    LitresField,
-    PositionField,
-    StationPhoneField,
-    TimeOfDayField,
-)
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
+from zadza.back_office.admin.station_form import StationForm
+from zadza.back_office.admin.station_import.views import import_stations
 from zadza.back_office.admin.tables import build_redemption_table
 from zadza.back_office.presentation import (
     Table,
@@ -37,42 +33,6 @@ from zadza.stations.models import Invite, Station
 from zadza.stations.positions import Position
 
 MANAGE_ATTENDANTS = "stations.manage_attendants"
-
-
-class StationForm(forms.ModelForm):
-    position = PositionField(help_text="Paste it from a maps app, such as -17.8292, 31.0522.")
-    phone = StationPhoneField(required=False, help_text="Shown to customers.")
-    opens_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
-    closes_at = TimeOfDayField(required=False, help_text="Leave empty for 24 hours.")
-    grades = forms.MultipleChoiceField(
-        label="Grades in stock",
-        choices=Grade.choices,
-        initial=Grade.values,
-        required=False,
-        widget=UnfoldAdminCheckboxSelectMultipleWidget,
-    )
-    max_unsynced_litres = LitresField(
-        label="Offline limit (litres)",
-        initial=Station._meta.get_field("max_unsynced_litres").default,
-        help_text="The most that one phone may dispense before it syncs. 0 forbids offline fills.",
-    )
-
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        super().__init__(*args, **kwargs)
-        if not self.instance._state.adding:
-            self.initial["position"] = Position(self.instance.lat, self.instance.lng)
-
-    def clean(self) -> dict[str, Any]:
-        super().clean()
-        values = self.cleaned_data
-        if self.errors:
-            return values
-        self.instance.lat, self.instance.lng = values["position"]
-        if values["opens_at"] == values["closes_at"]:
-            values["opens_at"] = values["closes_at"] = None
-        if set(values["grades"]) != set(self.instance.grades or []):
-            self.instance.grades_updated_at = timezone.now()
-        return values
 
 
 def _format_hours(station: Station) -> str:
@@ -96,6 +56,7 @@ def _list_open_invites(station: Station) -> QuerySet[Invite]:
 @admin.register(Station)
 class StationAdmin(BaseAdmin):
     add_label = "Add station"
+    can_import = True
     form = StationForm
     fieldsets = [
         (
@@ -124,6 +85,10 @@ class StationAdmin(BaseAdmin):
     search_fields = ["name", "town"]
     search_help_text = "Name or town"
     actions_detail = ["invite_attendant", "cancel_invites"]
+
+    def get_urls(self) -> list[URLPattern]:
+        view = self.admin_site.admin_view(partial(import_stations, self))
+        return [path("import/", view, name="stations_station_import"), *super().get_urls()]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Station]:
         return super().get_queryset(request).annotate(attendant_count=Count("attendants"))

@@ -1,17 +1,30 @@
 from typing import Any
+from urllib.parse import parse_qsl
 
 from django import template
 from django.contrib.admin.views.main import PAGE_VAR
+from django.template.loader import render_to_string
+
+from zadza.back_office.admin.date_filter import DateFilter
 
 register = template.Library()
 
 
-@register.inclusion_tag("back_office/parts/filter.html")
-def render_filter(changelist: Any, list_filter: Any) -> dict[str, Any]:
+@register.simple_tag
+def render_filter(changelist: Any, list_filter: Any) -> str:
     choices = list(list_filter.choices(changelist))
     # The first choice is "All".
     selection = next((choice["display"] for choice in choices[1:] if choice["selected"]), None)
-    return {"title": list_filter.title, "choices": choices, "selection": selection}
+    context = {"title": list_filter.title, "choices": choices, "selection": selection}
+    if not isinstance(list_filter, DateFilter):
+        return render_to_string("back_office/parts/filter.html", context)
+    other_query = changelist.get_query_string(remove=list_filter.expected_parameters())
+    context.update(
+        form=list_filter.form,
+        other_parameters=parse_qsl(other_query.removeprefix("?")),
+        selection=list_filter.describe_range(),
+    )
+    return render_to_string("back_office/parts/date_filter.html", context)
 
 
 @register.inclusion_tag("back_office/parts/pagination.html")

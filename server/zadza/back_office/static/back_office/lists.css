@@ -46,6 +46,37 @@
   top: calc(100% + 4px);
 }
 
+.filter .menu-items:has(.date-range) {
+  max-height: none;
+}
+
+.date-range {
+  padding: 6px 12px 12px;
+}
+
+.date-range .pill {
+  width: 100%;
+}
+
+.import-columns dt {
+  color: var(--text);
+  font-weight: 700;
+}
+
+.import-columns dd + dt {
+  margin-top: 12px;
+}
+
+.import-preview .records td {
+  padding-block: 10px;
+  vertical-align: top;
+}
+
+.import-preview .records :is([data-label="Station"], [data-label="Details"]) {
+  overflow-wrap: break-word;
+  white-space: normal;
+}
+
 /* Quantities, times and references stay on one line. Names and sentences wrap. */
 #result_list :is(th, td),
 .records table {

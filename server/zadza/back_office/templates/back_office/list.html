@@ -4,6 +4,12 @@
 {% block title %}{{ cl.opts.verbose_name_plural|capfirst }} | {{ site_title }}{% endblock %}
 
 {% block object-tools-items %}
+  {% if cl.model_admin.export and cl.result_count and perms.back_office.view_finances %}
+    <a class="pill pill-compact" href="{% url cl.opts|admin_urlname:'export' %}{{ cl.get_query_string }}">Export CSV</a>
+  {% endif %}
+  {% if cl.model_admin.can_import and has_add_permission %}
+    <a class="pill pill-compact" href="{% url cl.opts|admin_urlname:'import' %}">Import</a>
+  {% endif %}
   {% if has_add_permission %}
     <a class="pill pill-primary pill-compact" href="{% url cl.opts|admin_urlname:'add' %}">{{ cl.model_admin.add_label }}</a>
   {% endif %}

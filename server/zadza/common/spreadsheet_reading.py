@@ -1,0 +1,81 @@
+"""Reads the cells of a spreadsheet as text."""
+
+import csv
+import re
+from collections.abc import Iterable
+from datetime import time
+from io import BytesIO, StringIO
+from itertools import islice
+from typing import NamedTuple
+from zipfile import BadZipFile, ZipFile
+
+from charset_normalizer import from_bytes
+from openpyxl import load_workbook
+
+from zadza.common.errors import DomainError
+
+# The encodings of Excel's "CSV UTF-8", "Unicode text" and "CSV" formats.
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DELIMITERS = "\t;,|"
+MAX_UNPACKED_BYTES = 20 * 1024 * 1024
+MAX_WORKBOOK_COLUMNS = 100
+# Most of a formatted sheet's rows are empty.
+MAX_WORKBOOK_ROWS = 10_000
+
+
+class SheetRow(NamedTuple):
+    line_number: int
+    cells: list[str]
+
+
+def decode_file(content: bytes) -> str:
+    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    if match is None or "\0" in str(match):
+        raise _build_unreadable_error()
+    return str(match)
+
+
+def split_cells(text: str, delimiter: str) -> list[SheetRow]:
+    """Return each row of CSV `text` that has any text, with trimmed cells."""
+    reader = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
+    try:
+        return _list_rows_with_text((reader.line_num, row) for row in reader)
+    except csv.Error:
+        raise _build_unreadable_error() from None
+
+
+def read_workbook(content: bytes) -> list[SheetRow]:
+    """Return each row of an .xlsx file's first sheet that has any text, with trimmed cells."""
+    try:
+        if sum(file.file_size for file in ZipFile(BytesIO(content)).filelist) > MAX_UNPACKED_BYTES:
+            raise DomainError("import_unreadable", "That workbook is too large. Save it as CSV.")
+        sheet = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets[0]
+        # The stored dimensions can be wrong, and would then hide rows.
+        sheet.reset_dimensions()
+        rows = sheet.iter_rows(max_col=MAX_WORKBOOK_COLUMNS, values_only=True)
+        texts = [[_format_value(value) for value in row] for row in islice(rows, MAX_WORKBOOK_ROWS)]
+        if any(map(any, islice(rows, MAX_WORKBOOK_ROWS))):
+            raise DomainError("import_unreadable", "That workbook is too large. Save it as CSV.")
+    except (BadZipFile, LookupError, OSError, SyntaxError, ValueError):
+        raise _build_unreadable_error() from None
+    return _list_rows_with_text(enumerate(texts, start=1))
+
+
+def _format_value(value: object) -> str:
+    if isinstance(value, time):
+        return f"{value:%H:%M}"
+    return "" if value is None else str(value)
+
+
+def _list_rows_with_text(rows: Iterable[tuple[int, list[str]]]) -> list[SheetRow]:
+    trimmed_rows = (SheetRow(number, list(map(_trim_cell, cells))) for number, cells in rows)
+    return [row for row in trimmed_rows if any(row.cells)]
+
+
+def _trim_cell(cell: str) -> str:
+    """Also removes `="…"` and a leading `'`, which make a spreadsheet keep a number as text."""
+    return re.sub(r"""^="(.*)"$|^'""", r"\1", cell.strip().removeprefix("\ufeff"))
+
+
+def _build_unreadable_error() -> DomainError:
+    return DomainError("import_unreadable", "We can’t read that file. Save it as CSV first.")
