@@ -1,17 +1,11 @@
 """Reads people from a CSV file or from rows pasted out of a spreadsheet. It touches no database."""
 
-import csv
 import re
 from dataclasses import dataclass
-from io import StringIO
-
-from charset_normalizer import from_bytes
 
 from zadza.common.errors import DomainError
+from zadza.common.spreadsheet_reading import DELIMITERS, SheetRow, split_cells
 
-# The encodings of Excel's "CSV UTF-8", "Unicode text" and "CSV" formats.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-DELIMITERS = "\t;,|"
 # A heading belongs to the first field whose pattern it contains.
 HEADING_PATTERNS = {
     "plate": r"plate|\breg\b|registration",
@@ -32,20 +26,13 @@ class ParsedRow:
     cells: dict[str, str]
 
 
-def decode_file(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if match is None or "\0" in str(match):
-        raise DomainError("import_unreadable", "That isn’t a CSV file. Save it as CSV first.")
-    return str(match)
-
-
 def parse_rows(text: str) -> list[ParsedRow]:
     """Return each person's cells by field name.
 
     Headings say which column is which, and any title above them is skipped. Without headings,
     the columns are the name and the number in either order, then the plate.
     """
-    tables = [_split_cells(text, delimiter) for delimiter in DELIMITERS]
+    tables = [split_cells(text, delimiter) for delimiter in DELIMITERS]
     table = max(tables, key=_count_recognized_rows)
     for index, (_, cells) in enumerate(table):
         if fields := _match_headings(cells):
@@ -54,24 +41,7 @@ def parse_rows(text: str) -> list[ParsedRow]:
     return _name_cells(table, _guess_fields(table))
 
 
-def _split_cells(text: str, delimiter: str) -> list[tuple[int, list[str]]]:
-    """Return the line number and trimmed cells of each row that has any text."""
-    reader = csv.reader(StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True)
-    try:
-        rows = [(reader.line_num, [_trim_cell(cell) for cell in row]) for row in reader]
-    except csv.Error:
-        raise DomainError(
-            "import_unreadable", "That isn’t a CSV file. Save it as CSV first."
-        ) from None
-    return [(line_number, cells) for line_number, cells in rows if any(cells)]
-
-
-def _trim_cell(cell: str) -> str:
-    """Also removes `="…"` and a leading `'`, which make a spreadsheet keep a number as text."""
-    return re.sub(r"""^="(.*)"$|^'""", r"\1", cell.strip().removeprefix("\ufeff"))
-
-
-def _count_recognized_rows(table: list[tuple[int, list[str]]]) -> int:
+def _count_recognized_rows(table: list[SheetRow]) -> int:
     rows = [cells for _, cells in table if sum(map(bool, cells)) > 1]
     return sum(any(map(_is_phone, cells)) or bool(_match_headings(cells)) for cells in rows)
 
@@ -97,7 +67,7 @@ def _match_headings(cells: list[str]) -> dict[str, int] | None:
     return fields if is_heading_row else None
 
 
-def _guess_fields(table: list[tuple[int, list[str]]]) -> dict[str, int]:
+def _guess_fields(table: list[SheetRow]) -> dict[str, int]:
     for _, cells in table:
         match [_is_phone(cell) for cell in cells]:
             case [False, True] | [False, True, _]:
@@ -110,7 +80,7 @@ def _guess_fields(table: list[tuple[int, list[str]]]) -> dict[str, int]:
     )
 
 
-def _name_cells(table: list[tuple[int, list[str]]], fields: dict[str, int]) -> list[ParsedRow]:
+def _name_cells(table: list[SheetRow], fields: dict[str, int]) -> list[ParsedRow]:
     rows = []
     for line_number, cells in table:
         named_cells = {name: cells[index] for name, index in fields.items() if index < len(cells)}

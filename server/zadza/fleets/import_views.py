@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from zadza.accounts.base_views import UserApiView
 from zadza.common.idempotency import idempotent
 from zadza.common.serializers import ApiSerializer
-from zadza.fleets.import_parsing import decode_file
+from zadza.common.spreadsheet_reading import decode_file
 from zadza.fleets.imports import RowError, import_recipients, preview_import
 
 

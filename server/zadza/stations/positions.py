@@ -5,6 +5,8 @@ from itertools import pairwise
 from typing import NamedTuple
 from urllib.parse import unquote
 
+from zadza.common.typed_text import normalize_typed_text
+
 # A closed polygon of (latitude, longitude) that lies up to 60 km outside Zimbabwe's border.
 _BORDER = [
     (-17.65, 25.1),
@@ -72,7 +74,7 @@ def _extract_coordinates(text: str) -> str:
     for pattern in _LINK_PATTERNS:
         if match := pattern.search(unquote(visible_text)):
             return f"{match[1]}, {match[2]}"
-    return visible_text.translate(_ASCII_PUNCTUATION).strip()
+    return normalize_typed_text(visible_text.translate(_ASCII_PUNCTUATION))
 
 
 def _read_degrees(prefix: str, degrees: str, minutes: str, seconds: str, suffix: str) -> float:

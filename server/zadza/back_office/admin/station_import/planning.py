@@ -25,6 +25,7 @@ class ImportedStationForm(StationForm):
     active = forms.TypedChoiceField(
         choices=[(text, "Yes" if value else "No") for text, value in ACTIVE_VALUES.items()],
         coerce=ACTIVE_VALUES.__getitem__,
+        initial=True,
         error_messages={"invalid_choice": "Enter Yes or No."},
     )
 

@@ -67,9 +67,15 @@
   margin-top: 12px;
 }
 
-.import-preview .records td {
-  padding-block: 10px;
-  vertical-align: top;
+@media (width >= 640px) {
+  .import-preview .records td {
+    padding-block: 10px;
+    vertical-align: top;
+  }
+
+  .import-preview [data-label="Station"] {
+    width: 22%;
+  }
 }
 
 .import-preview .records :is([data-label="Station"], [data-label="Details"]) {

@@ -6,7 +6,7 @@
       <h2 class="page-title">{{ counts.Error }} row{{ counts.Error|pluralize:" has an error,s have errors" }}</h2>
       <p>Nothing was imported. Correct the file and choose it again.</p>
     {% elif counts.New or counts.Changed %}
-      <h2 class="page-title">{{ counts.New }} new, {{ counts.Changed }} changed, {{ counts.Unchanged }} unchanged</h2>
+      <h2 class="page-title">{{ counts.New }}&nbsp;new, {{ counts.Changed }}&nbsp;changed, {{ counts.Unchanged }}&nbsp;unchanged</h2>
       <p>Nothing is saved until you import them.</p>
     {% else %}
       <h2 class="page-title">Nothing to import</h2>

@@ -1,0 +1,49 @@
+import { PHONES, captureScreen, createAccount, test } from '../support';
+import { DESKTOP, openList, signInOperator } from '../support/backOffice';
+
+const HEADINGS = 'Name,Town,Address,Position,Opens,Closes,Contact email,Owner';
+const VALID_ROWS = [
+  'Kadoma Highway,Kadoma,1 Harare Rd,"-18.3333, 29.9153",6am,22:00,kadoma@fuel.example,Mary',
+  'Chinhoyi Caves,Chinhoyi,Kariba Rd,"-17.3567, 30.1311",,,caves@fuel.example,Tendai',
+];
+const INVALID_ROW = 'Rusape Central,Rusape,2 Main St,"18.5278, 32.1284",,,rusape,Farai';
+
+test.use({ viewport: DESKTOP.viewport, deviceScaleFactor: 1 });
+
+async function capturePage(page, name) {
+  await page.waitForLoadState();
+  await captureScreen(page, name, [PHONES.regular, DESKTOP]);
+}
+
+async function previewRows(page, rows) {
+  const buffer = Buffer.from([HEADINGS, ...rows].join('\n'));
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'stations.csv', mimeType: 'text/csv', buffer });
+  await page.getByRole('button', { name: 'Preview' }).click();
+}
+
+test('station import', async ({ page }) => {
+  await signInOperator(page, 'support');
+  await openList(page, 'Stations');
+  await capturePage(page, 'stations');
+  await page.getByRole('link', { name: 'Import', exact: true }).click();
+  await capturePage(page, 'import-upload');
+  await previewRows(page, [...VALID_ROWS, INVALID_ROW]);
+  await capturePage(page, 'import-errors');
+  await previewRows(page, VALID_ROWS);
+  await capturePage(page, 'import-preview');
+});
+
+test('date filter', async ({ page }) => {
+  await createAccount({ passes: [{ grade: 'diesel', litres: 20 }] });
+  await signInOperator(page, 'finance');
+  await openList(page, 'Purchases');
+  await page.getByText('Ordered: All').click();
+  await page.getByLabel('From').fill('31/02/2027');
+  await page.getByRole('button', { name: 'Show these days' }).click();
+  await capturePage(page, 'date-filter-error');
+  await page.getByLabel('From').fill('04/02/2026');
+  await page.getByRole('button', { name: 'Show these days' }).click();
+  await capturePage(page, 'date-filter');
+});
