@@ -1,14 +1,8 @@
-import {
-  API_URL,
-  PHONES,
-  callApi,
-  captureScreen,
-  createAccount,
-  runManagementCommand,
-  test,
-} from '../support';
+import { API_URL, callApi, createAccount, runManagementCommand, test } from '../support';
 import {
   DESKTOP,
+  capturePage,
+  followColorScheme,
   getFact,
   openFirstRow,
   openList,
@@ -20,19 +14,7 @@ import { WALLETS, clickButton } from '../support/payments';
 
 test.use({ viewport: DESKTOP.viewport, deviceScaleFactor: 1 });
 
-// Unfold reads the color scheme only when a page loads, and `captureScreen` switches it afterwards.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    window.matchMedia('(prefers-color-scheme: dark)').addEventListener('change', ({ matches }) => {
-      document.documentElement.classList.toggle('dark', matches);
-    });
-  }),
-);
-
-async function capturePage(page, name) {
-  await page.waitForLoadState();
-  await captureScreen(page, name, [PHONES.regular, DESKTOP]);
-}
+test.beforeEach(({ page }) => followColorScheme(page));
 
 /** Captures the confirmation of the open record's operation `title`, and leaves it open. */
 async function captureOperation(page, title, name) {

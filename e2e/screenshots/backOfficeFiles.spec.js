@@ -1,5 +1,11 @@
-import { PHONES, captureScreen, createAccount, test } from '../support';
-import { DESKTOP, openList, signInOperator } from '../support/backOffice';
+import { createAccount, test } from '../support';
+import {
+  DESKTOP,
+  capturePage,
+  followColorScheme,
+  openList,
+  signInOperator,
+} from '../support/backOffice';
 
 const HEADINGS = 'Name,Town,Address,Position,Opens,Closes,Contact email,Owner';
 const VALID_ROWS = [
@@ -10,10 +16,7 @@ const INVALID_ROW = 'Rusape Central,Rusape,2 Main St,"18.5278, 32.1284",,,rusape
 
 test.use({ viewport: DESKTOP.viewport, deviceScaleFactor: 1 });
 
-async function capturePage(page, name) {
-  await page.waitForLoadState();
-  await captureScreen(page, name, [PHONES.regular, DESKTOP]);
-}
+test.beforeEach(({ page }) => followColorScheme(page));
 
 async function previewRows(page, rows) {
   const buffer = Buffer.from([HEADINGS, ...rows].join('\n'));

@@ -1,9 +1,25 @@
 import { expect } from '@playwright/test';
 
 import { API_URL } from './environment';
+import { PHONES } from './phones';
+import { captureScreen } from './screenshots';
 import { callApi } from './server';
 
 export const DESKTOP = { viewport: { width: 1360, height: 900 }, insets: { top: 0, bottom: 0 } };
+
+/** Unfold reads the color scheme only when a page loads, and a capture switches it afterwards. */
+export function followColorScheme(page) {
+  return page.addInitScript(() => {
+    window.matchMedia('(prefers-color-scheme: dark)').addEventListener('change', ({ matches }) => {
+      document.documentElement.classList.toggle('dark', matches);
+    });
+  });
+}
+
+export async function capturePage(page, name) {
+  await page.waitForLoadState();
+  await captureScreen(page, name, [PHONES.regular, DESKTOP]);
+}
 
 /** Signs in to the back office as the demo `operator`, `support` or `finance`. */
 export async function signInOperator(page, username) {
