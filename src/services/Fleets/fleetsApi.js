@@ -1,6 +1,6 @@
 import { api, WALLET_TAGS } from '../api';
 import { cursorPagination, fetchAllPages } from '../pagination';
-import { updateCachedPasses } from '../Transfers/transfersApi';
+import { updateCachedPasses } from '../Passes/passesApi';
 
 // With 'Pass', every live event and every movement of litres refreshes a query.
 const FLEET_TAGS = ['Pass', 'Recipient'];

@@ -6,6 +6,28 @@ import { cursorPagination, fetchAllPages } from '../pagination';
 const CURRENT_STATUSES = 'active,pending_transfer';
 const PAST_STATUSES = 'consumed,merged,split,expired,void';
 
+/**
+ * An `onQueryStarted` that applies `describeChange(arg, response)`, which returns
+ * `{removedIds, addedPasses}`, to the cached passes. The removed passes' codes are already
+ * invalid, so the cache must not depend on the refetch succeeding.
+ */
+export function updateCachedPasses(describeChange) {
+  return async (arg, { dispatch, queryFulfilled }) => {
+    const result = await queryFulfilled.catch(() => null);
+    if (!result) {
+      return;
+    }
+    const { removedIds, addedPasses = [] } = describeChange(arg, result.data);
+    const staleIds = new Set([...removedIds, ...addedPasses.map((pass) => pass.id)]);
+    dispatch(
+      passesApi.util.updateQueryData('getCurrentPasses', undefined, (passes) => [
+        ...addedPasses,
+        ...passes.filter((pass) => !staleIds.has(pass.id)),
+      ]),
+    );
+  };
+}
+
 export const passesApi = api.injectEndpoints({
   endpoints: (build) => ({
     // Every page, so that every code is available offline.

@@ -1,32 +1,10 @@
 import { api, WALLET_TAGS } from '../api';
 import { fetchAllPages } from '../pagination';
-import { passesApi } from '../Passes/passesApi';
+import { updateCachedPasses } from '../Passes/passesApi';
 
 const TRANSFER_TAGS = [...WALLET_TAGS, 'Transfer'];
 
 const getTransferUrl = (token) => `/transfers/${encodeURIComponent(token)}`;
-
-/**
- * An `onQueryStarted` that applies `describeChange(arg, response)`, which returns
- * `{removedIds, addedPasses}`, to the cached passes. The removed passes' codes are already
- * invalid, so the cache must not depend on the refetch succeeding.
- */
-export function updateCachedPasses(describeChange) {
-  return async (arg, { dispatch, queryFulfilled }) => {
-    const result = await queryFulfilled.catch(() => null);
-    if (!result) {
-      return;
-    }
-    const { removedIds, addedPasses = [] } = describeChange(arg, result.data);
-    const staleIds = new Set([...removedIds, ...addedPasses.map((pass) => pass.id)]);
-    dispatch(
-      passesApi.util.updateQueryData('getCurrentPasses', undefined, (passes) => [
-        ...addedPasses,
-        ...passes.filter((pass) => !staleIds.has(pass.id)),
-      ]),
-    );
-  };
-}
 
 function defineTransferAction(action) {
   return {
