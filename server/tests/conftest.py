@@ -12,7 +12,7 @@ from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import create_client
 from zadza.common.redis_client import get_circuit_breaker
 
-pytest_plugins = ["tests.provider_server"]
+pytest_plugins = ["tests.database_flush", "tests.provider_server"]
 
 hypothesis_settings.register_profile(
     "seeded",
