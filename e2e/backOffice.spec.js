@@ -61,7 +61,8 @@ async function addStation(page) {
     Position: '-19.4543, 29.8149',
     'Contact email': 'gweru@stations.example',
   };
-  for (const [label, value] of Object.entries(values)) await page.getByLabel(label).fill(value);
+  for (const [label, value] of Object.entries(values))
+    await page.getByRole('textbox', { name: label }).fill(value);
   await page.getByRole('button', { name: 'Save' }).click();
 }
 

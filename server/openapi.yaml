@@ -710,6 +710,105 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /cases:
+    get:
+      operationId: cases_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: subjectId
+        schema:
+          type: string
+          format: uuid
+        description: The `refId` of a receipt.
+      tags:
+      - cases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CasePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: cases_create
+      description: Report a problem with a receipt.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProblemReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Case'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /cases/{case_id}:
+    get:
+      operationId: cases_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: case_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - cases
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Case'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /driver-passes/{pass_id}/resend-code:
     post:
       operationId: driver_passes_resend_code_create
@@ -1653,6 +1752,107 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/SavedMethod'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payouts:
+    get:
+      operationId: payouts_list
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - payouts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PayoutPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+    post:
+      operationId: payouts_create
+      description: Ask for credit to be paid to the wallet of the account's own number.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - payouts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /payouts/{payout_id}/cancel:
+    post:
+      operationId: payouts_cancel_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: payout_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - payouts
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payout'
           description: ''
         default:
           content:
@@ -3282,6 +3482,87 @@ components:
       - lastPurchase
       - limits
       - preferredMethod
+    Case:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - open
+          - in_progress
+          - answered
+          type: string
+          description: |-
+            * `open` - Open
+            * `in_progress` - In Progress
+            * `answered` - Answered
+          x-spec-enum-id: 47da6c11bacff713
+        topic:
+          enum:
+          - wrong_litres
+          - unrecognized
+          - payment
+          - other
+          - statement_line
+          type: string
+          description: |-
+            * `wrong_litres` - Wrong litres
+            * `unrecognized` - Not made by the customer
+            * `payment` - Payment problem
+            * `other` - Other problem
+            * `statement_line` - Statement query
+          x-spec-enum-id: dcbf1cd8689c53a9
+          readOnly: true
+        description:
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+          readOnly: true
+        activityId:
+          type: string
+          nullable: true
+        answer:
+          type: string
+        answeredAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - activityId
+      - answer
+      - answeredAt
+      - createdAt
+      - description
+      - id
+      - reference
+      - status
+      - subjectId
+      - topic
+    CasePage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Case'
+        next:
+          type: string
+          nullable: true
     CodeSent:
       type: object
       properties:
@@ -4396,6 +4677,107 @@ components:
             * `sn` - Shona
             * `nd` - Ndebele
           x-spec-enum-id: 68da6c7b011b4e46
+    Payout:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+          x-spec-enum-id: 32f7a5093cea53a9
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        walletPhone:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - waiting
+          - approved
+          - paid
+          - cancelled
+          - declined
+          type: string
+          description: |-
+            * `waiting` - Waiting
+            * `approved` - Approved
+            * `paid` - Paid
+            * `cancelled` - Cancelled
+            * `declined` - Declined
+          x-spec-enum-id: 886a21995929d244
+          readOnly: true
+        payableFrom:
+          type: string
+          format: date-time
+          readOnly: true
+        paymentReference:
+          type: string
+          readOnly: true
+        closedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amount
+      - closedAt
+      - createdAt
+      - id
+      - method
+      - payableFrom
+      - paymentReference
+      - status
+      - walletPhone
+    PayoutPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Payout'
+        next:
+          type: string
+          nullable: true
+    PayoutRequest:
+      type: object
+      properties:
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        method:
+          enum:
+          - ecocash
+          - innbucks
+          - omari
+          type: string
+          description: |-
+            * `ecocash` - EcoCash
+            * `innbucks` - InnBucks
+            * `omari` - O’Mari
+          x-spec-enum-id: 32f7a5093cea53a9
+      required:
+      - amount
+      - method
     PreferredMethod:
       type: object
       properties:
@@ -4464,6 +4846,33 @@ components:
       required:
       - next
       - results
+    ProblemReportRequest:
+      type: object
+      properties:
+        activityId:
+          type: integer
+          minimum: 1
+        topic:
+          enum:
+          - wrong_litres
+          - unrecognized
+          - payment
+          - other
+          type: string
+          description: |-
+            * `wrong_litres` - wrong_litres
+            * `unrecognized` - unrecognized
+            * `payment` - payment
+            * `other` - other
+          x-spec-enum-id: 72c4399e2dde5bf3
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - activityId
+      - description
+      - topic
     Profile:
       type: object
       properties:

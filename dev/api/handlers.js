@@ -6,6 +6,7 @@ import { createPassesHandlers } from './passesHandlers';
 import { createProfileHandlers } from './profileHandlers';
 import { createPurchasesHandlers } from './purchasesHandlers';
 import { createStationsHandlers } from './stationsHandlers';
+import { createSupportHandlers } from './supportHandlers';
 import { createTransfersHandlers } from './transfersHandlers';
 
 /** Each takes the database, may give its own collections defaults, and returns msw handlers. */
@@ -18,5 +19,6 @@ export const handlerFactories = [
   createProfileHandlers,
   createPurchasesHandlers,
   createStationsHandlers,
+  createSupportHandlers,
   createTransfersHandlers,
 ];

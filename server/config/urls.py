@@ -12,6 +12,7 @@ urlpatterns = [
     path("", include("zadza.purchases.urls")),
     path("", include("zadza.shifts.urls")),
     path("", include("zadza.stations.urls")),
+    path("", include("zadza.support.urls")),
     path("", include("zadza.transfers.urls")),
     path("", include("zadza.back_office.urls")),
     path("health", report_health),

@@ -5,7 +5,17 @@ import { baseQuery } from './baseQuery';
 /** The app's one API slice. Each domain adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Activity', 'Me', 'Pass', 'Price', 'Purchase', 'Redemption', 'Station', 'Transfer'],
+  tagTypes: [
+    'Activity',
+    'Me',
+    'Pass',
+    'Price',
+    'Purchase',
+    'Redemption',
+    'Station',
+    'Support',
+    'Transfer',
+  ],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,

@@ -31,6 +31,7 @@ INSTALLED_APPS = [
     "zadza.fleets",
     "zadza.profiles",
     "zadza.settlements",
+    "zadza.support",
 ]
 
 MIDDLEWARE = [

@@ -1,6 +1,8 @@
 from datetime import date
 from decimal import Decimal
 
+from django.utils import timezone
+
 from tests.factories import buy_pass
 from tests.helpers import post_redemption
 from zadza.accounts.models import Passkey, Session
@@ -21,7 +23,11 @@ def create_path_parameters(owner, attendant):
     buy_pass(owner, grade="diesel")
     rows = [BatchRow(recipient.id, Decimal(20))]
     batch = send_batch(owner_id=owner.id, kind="driver_pass", grade="diesel", rows=rows)
+    case = owner.cases.create(topic="other", subject_id=fuel_pass.id)
+    payout = owner.payouts.create(amount=1, method="ecocash", payable_from=timezone.now())
     return {
+        "case_id": case.id,
+        "payout_id": payout.id,
         "batch_id": batch.id,
         "recipient_id": recipient.id,
         "entry_id": owner.activity.first().id,

@@ -10,11 +10,13 @@ from django.core.cache import cache
 from django.db import transaction
 from django.db.models import Sum
 from django.utils import timezone
+from hypothesis import Phase
 from hypothesis import settings as hypothesis_settings
 from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
 
 from dev.fake_services.credentials import build_payment_providers
+from tests.audits.support_operations import SUPPORT_OPERATIONS, SupportOperations
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import assert_ledger_balances, issue_token
 from zadza.common.errors import DomainError
@@ -40,6 +42,7 @@ from zadza.redemptions.online import redeem_online
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.redemptions.sync import SyncItem, sync_redemptions
 from zadza.stations.models import Price
+from zadza.support.models import OPEN_PAYOUT_STATUSES, Payout
 from zadza.transfers.closing import (
     cancel_transfer,
     claim_transfer,
@@ -71,6 +74,7 @@ OPERATIONS = [
     "resolve_conflict",
     "write_off_debt",
     "advance_time",
+    *SUPPORT_OPERATIONS,
 ]
 
 
@@ -82,7 +86,7 @@ def sum_column(rows, column):
     return rows.aggregate(total=Sum(column, default=0))["total"]
 
 
-class WalletMachine(RuleBasedStateMachine):
+class WalletMachine(SupportOperations, RuleBasedStateMachine):
     def __init__(self):
         super().__init__()
         cache.clear()
@@ -116,13 +120,23 @@ class WalletMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_every_cent_is_accounted_for(self):
-        spending_kinds = ["redemption", "reversal", "debt_recovery", "debt_payment", "expiry"]
+        spending_kinds = [
+            "redemption",
+            "reversal",
+            "debt_recovery",
+            "debt_payment",
+            "expiry",
+            "chargeback",
+        ]
         assert self.dollars_received == (
             sum_column(FuelPass.objects, "remaining_cost")
             + sum_column(Credit.objects, "balance")
             + sum_column(Purchase.objects.filter(status="pending"), "credit_amount")
             - sum_column(LedgerEntry.objects.filter(kind__in=spending_kinds), "cost")
-            - sum_column(LedgerEntry.objects.filter(kind="debt_payment"), "credit")
+            + sum_column(Payout.objects.filter(status__in=OPEN_PAYOUT_STATUSES), "amount")
+            - sum_column(
+                LedgerEntry.objects.filter(kind__in=["debt_payment", "chargeback"]), "credit"
+            )
         )
 
     @invariant()
@@ -272,6 +286,10 @@ class WalletMachine(RuleBasedStateMachine):
 def test_ledger_balances_after_any_sequence_of_operations(db, settings):
     settings.PAYMENT_PROVIDERS = build_payment_providers("http://127.0.0.1:1")
 
+    # Shrinking a failure would take minutes, and cannot simplify the seeds of the generators.
     run_state_machine_as_test(
-        WalletMachine, settings=hypothesis_settings(max_examples=8, stateful_step_count=14)
+        WalletMachine,
+        settings=hypothesis_settings(
+            max_examples=8, stateful_step_count=14, phases=[Phase.generate]
+        ),
     )

@@ -18,6 +18,11 @@ from zadza.stations.models import SalesPause
         ("finance", "redemption", "reverse"),
         ("finance", "user", "suspend"),
         ("finance", "attendant", "remove_from_station"),
+        ("finance", "transfer", "return_stolen"),
+        ("support", "purchase", "charge_back"),
+        ("support", "payout", "approve"),
+        ("support", "payout", "mark_paid"),
+        ("support", "payout", "decline"),
         ("support", "conflict", "resolve"),
         ("support", "conflict", "reverse_conflict"),
         ("support", "statement", "mark_paid"),
@@ -77,6 +82,7 @@ def test_not_even_an_administrator_can_edit_a_balance(request, administrator, re
     assert run_operation(administrator, record, view, post="yes").status_code == 403
 
 
+@pytest.mark.usefixtures("case", "transfer", "payout")
 def test_every_list_and_record_page_renders(administrator, statement, conflict, user):
     resolve_conflict(conflict.id, Resolution.CHARGED)
     run_operation(administrator, user, "suspend")

@@ -51,10 +51,12 @@ def test_receipt_reference_finds_its_redemption(support, client, attendant, fuel
     assert response.url == build_record_url(Redemption.objects.get())
 
 
-def test_receipt_reference_of_a_transfer_finds_its_pass(support, client, fuel_pass):
+def test_receipt_reference_finds_its_transfer(support, client, fuel_pass):
     client.post("/transfers", {"passId": fuel_pass.id, "litres": "20"})
 
-    assert search(support, get_newest_reference(client)).url == build_record_url(fuel_pass)
+    assert search(support, get_newest_reference(client)).url == build_record_url(
+        fuel_pass.transfers.get()
+    )
 
 
 def test_several_matches_are_listed(support, fuel_pass, user):

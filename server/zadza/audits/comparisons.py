@@ -23,25 +23,27 @@ from django.db.models.functions import Coalesce
 from zadza.accounts.models import User
 from zadza.common.quantities import ZERO
 from zadza.credits.models import Credit
+from zadza.ledger.dispensing import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.redemptions.models import IS_DISPENSED, Redemption
+from zadza.support.models import Payout, PayoutStatus
 
 MAX_DIFFERENCES_PER_COMPARISON = 20
 
-DISPENSING_KINDS = [EntryKind.REDEMPTION, EntryKind.REVERSAL]
 REFUND_KINDS = [EntryKind.REFUND, EntryKind.FRACTION_RETURN]
 RESERVATION_KINDS = [EntryKind.CREDIT_RESERVATION, EntryKind.CREDIT_RELEASE]
 # Credit or litres of another grade that settled a debt.
 IS_DEBT_PAYMENT = Q(kind=EntryKind.DEBT_PAYMENT)
-DISPENSED_LITRES = F("owed_litres") + F("written_off_litres") - F("litres")
+IS_CHARGEBACK = Q(kind=EntryKind.CHARGEBACK)
 
 
 def find_differences() -> list[str]:
     return [
         *_compare_balances(),
         *_compare_sources(),
+        *_compare_support_records(),
         *_check_litre_totals(),
         *_check_cost_totals(),
     ]
@@ -104,6 +106,23 @@ def _compare_sources() -> Iterator[str]:
     )
 
 
+def _compare_support_records() -> Iterator[str]:
+    yield from _compare_rows(
+        "chargeback litres",
+        Purchase.objects.filter(chargeback__isnull=False),
+        F("litres"),
+        _sum_entries(F("owed_litres") - F("litres"), "reference_id", IS_CHARGEBACK),
+    )
+    is_returned = Q(status__in=[PayoutStatus.CANCELLED, PayoutStatus.DECLINED])
+    is_payout = Q(kind__in=[EntryKind.PAYOUT, EntryKind.PAYOUT_RELEASE])
+    yield from _compare_rows(
+        "payout",
+        Payout.objects.all(),
+        _select_when(~is_returned, "amount"),
+        _sum_entries(-F("credit"), "reference_id", is_payout),
+    )
+
+
 def _check_litre_totals() -> Iterator[str]:
     for row in (
         LedgerEntry.objects.exclude(grade="")
@@ -114,26 +133,35 @@ def _check_litre_totals() -> Iterator[str]:
             written_off=Sum("written_off_litres"),
             settled=Sum(-F("owed_litres"), filter=IS_DEBT_PAYMENT, default=ZERO),
             exchanged=Sum(-F("litres"), filter=IS_DEBT_PAYMENT, default=ZERO),
+            charged_back=Sum(F("owed_litres") - F("litres"), filter=IS_CHARGEBACK, default=ZERO),
             held=Sum("litres"),
             dispensed=Sum(DISPENSED_LITRES, filter=Q(kind__in=DISPENSING_KINDS), default=ZERO),
             expired=Sum(-F("litres"), filter=Q(kind=EntryKind.EXPIRY), default=ZERO),
             refunded=Sum(-F("litres"), filter=Q(kind__in=REFUND_KINDS), default=ZERO),
         )
     ):
-        inflow = row["sold"] + row["owed"] + row["written_off"] + row["settled"]
+        inflow = (
+            row["sold"] - row["charged_back"] + row["owed"] + row["written_off"] + row["settled"]
+        )
         outflow = (
             row["held"] + row["dispensed"] + row["expired"] + row["refunded"] + row["exchanged"]
         )
         if inflow != outflow:
             yield (
-                f"{row['grade']}: sold + owed + written off + settled is {inflow} L, "
-                f"but held + dispensed + expired + refunded + exchanged is {outflow} L"
+                f"{row['grade']}: sold - charged back + owed + written off + settled is "
+                f"{inflow} L, but held + dispensed + expired + refunded + exchanged is {outflow} L"
             )
 
 
 def _check_cost_totals() -> Iterator[str]:
     """Moving litres between passes, or cost into credit, neither creates nor destroys money."""
-    neutral_kinds = [EntryKind.SPLIT, EntryKind.MERGE, EntryKind.TRANSFER, *REFUND_KINDS]
+    neutral_kinds = [
+        EntryKind.SPLIT,
+        EntryKind.MERGE,
+        EntryKind.TRANSFER,
+        EntryKind.TRANSFER_RETURN,
+        *REFUND_KINDS,
+    ]
     totals = LedgerEntry.objects.filter(kind__in=neutral_kinds).values_list("kind")
     for kind, total in totals.annotate(total=Sum(F("cost") + F("credit"))):
         if total:

@@ -4,8 +4,9 @@ from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Count, Q, Sum
+from django.db.models import Count, Min, Q, Sum
 from django.utils import timezone
+from django.utils.timesince import timesince
 
 from zadza.audits.models import LedgerAudit
 from zadza.back_office import metrics
@@ -23,6 +24,7 @@ from zadza.common.quantities import ZERO
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption
 from zadza.settlements.models import AMOUNT_DUE, IS_AWAITING_PAYMENT, StationStatement
+from zadza.support.models import IS_UNANSWERED, Case, Payout
 
 GRADE_COLORS = {Grade.DIESEL: "#E5A712", Grade.BLEND: "#1F9D78", Grade.UNLEADED: "#4C7DE0"}
 COST_COLOR, VALUE_COLOR = "#8794A0", "#3DB85A"
@@ -39,17 +41,43 @@ class Indicator:
 
 
 def add_dashboard_context(request: Any, context: dict[str, Any]) -> dict[str, Any]:
-    indicators = [_build_conflict_indicator(), _build_payment_indicator()]
+    indicators = [_build_case_indicator(), _build_conflict_indicator(), _build_payment_indicator()]
     if not request.user.has_perm(VIEW_FINANCES):
         return {**context, "indicators": indicators}
     daily_sales = metrics.sum_daily_sales()
     return {
         **context,
-        "indicators": [*indicators, _build_statement_indicator(), _build_audit_indicator()],
+        "indicators": [
+            *indicators,
+            _build_payout_indicator(),
+            _build_statement_indicator(),
+            _build_audit_indicator(),
+        ],
         "sales_alert": describe_unusual_sales(daily_sales),
         "sales": _build_sales(daily_sales),
         "liabilities": _build_liabilities(),
     }
+
+
+def _build_case_indicator() -> Indicator:
+    totals = Case.objects.filter(IS_UNANSWERED).aggregate(count=Count("*"), time=Min("created_at"))
+    count = totals["count"]
+    detail = (
+        f"Oldest: {timesince(totals['time'], timezone.now(), depth=1)}"
+        if count
+        else "Nobody is waiting"
+    )
+    url = build_list_url(Case, state="unanswered")
+    return Indicator("Unanswered cases", count, detail, url, count > 0)
+
+
+def _build_payout_indicator() -> Indicator:
+    totals = Payout.objects.filter(metrics.build_due_payout_filter()).aggregate(
+        count=Count("*"), amount=Sum("amount", default=ZERO)
+    )
+    count = totals["count"]
+    detail = f"{format_amount(totals['amount'])} to send" if count else "Nothing to send"
+    return Indicator("Payouts due", count, detail, build_list_url(Payout, state="due"), count > 0)
 
 
 def _build_conflict_indicator() -> Indicator:

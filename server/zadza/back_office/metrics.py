@@ -13,6 +13,7 @@ from zadza.common.quantities import ZERO, round_money
 from zadza.passes.models import OPEN_STATUSES, FuelPass
 from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
 from zadza.stations.prices import list_current_prices
+from zadza.support.models import OPEN_PAYOUT_STATUSES
 
 SALES_DAY_COUNT = 30
 
@@ -63,3 +64,8 @@ def build_stuck_purchase_filter() -> Q:
     """Match a purchase that needs an operator, or that the expiry job should have closed."""
     is_overdue = Q(status=PurchaseStatus.PENDING, created_at__lt=timezone.now() - PAYMENT_WINDOW)
     return is_overdue | Q(needs_review=True)
+
+
+def build_due_payout_filter() -> Q:
+    """Match a payout that waits for Finance to approve or send it."""
+    return Q(status__in=OPEN_PAYOUT_STATUSES, payable_from__lte=timezone.now())

@@ -19,15 +19,22 @@ from zadza.purchases.models import (
 from zadza.redemptions.models import Redemption
 from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price, SalesPause, Station
+from zadza.support.models import Case, Payout
+from zadza.transfers.models import Transfer
 
 # Each item is a title, a Material Symbols icon and the model whose list it opens.
 SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
+    "Queues": [
+        ("Cases", "support_agent", Case),
+        ("Payouts", "payments", Payout),
+    ],
     "Wallets": [
         ("Customers", "person", Customer),
         ("Passes", "wallet", FuelPass),
         ("Purchases", "shopping_bag", Purchase),
         ("Bank deposits", "account_balance", BankDeposit),
         ("Fills", "water_drop", Redemption),
+        ("Transfers", "send", Transfer),
         ("Debts", "hourglass", Debt),
     ],
     "Network": [

@@ -22,9 +22,20 @@ EMPTY_VALUE = "–"
 TABLE_ROW_LIMIT = 25
 
 _STATUS_VARIANTS = {
-    "success": {"Accepted", "Active", "Balanced", "In effect", "New", "Paid"},
+    "success": {
+        "Accepted",
+        "Active",
+        "Answered",
+        "Balanced",
+        "Claimed",
+        "In effect",
+        "New",
+        "Paid",
+    },
     "warning": {
+        "Approved",
         "Changed",
+        "Open",
         "Owed",
         "Pending",
         "Scheduled",
@@ -33,6 +44,7 @@ _STATUS_VARIANTS = {
         "Waiting to be claimed",
     },
     "danger": {
+        "Charged back",
         "Differs",
         "Error",
         "Failed",
@@ -88,6 +100,10 @@ def render_link(record: Model | None, text: object = None) -> str:
 def render_status(label: object) -> SafeString:
     variant = next((name for name, labels in _STATUS_VARIANTS.items() if label in labels), "")
     return format_html('<span class="status status-{}">{}</span>', variant or "neutral", label)
+
+
+def render_message(text: str) -> SafeString:
+    return format_html('<span class="message">{}</span>', text)
 
 
 def format_record_name(record: Model) -> str:

@@ -23,10 +23,12 @@ from zadza.back_office.presentation import (
 from zadza.common.crockford import normalize_code
 from zadza.common.phones import parse_phone
 from zadza.passes.models import FuelPass
-from zadza.purchases.models import Purchase
+from zadza.purchases.models import BankDeposit, Purchase
 from zadza.purchases.providers.base import REFERENCE_PREFIX
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import Station
+from zadza.support.models import Payout
+from zadza.transfers.models import Transfer
 
 MAX_QUERY_LENGTH = 100
 APOSTROPHE_PATTERN = "['`’\u2018\u02bc]"
@@ -63,6 +65,10 @@ def find_records(query: str) -> list[Model]:
     ]
 
 
+def find_record_by_id(record_id: UUID) -> Model | None:
+    return next(iter(_list_id_range(record_id, record_id)), None)
+
+
 def build_text_filter(query: str, field_names: Sequence[str]) -> Q:
     """Match a row in which each word of `query` is part of one of the fields."""
     condition = Q()
@@ -85,12 +91,8 @@ def _find_by_receipt_reference(query: str) -> list[Model]:
 
 
 def _list_id_range(*id_range: UUID) -> list[Model]:
-    """A transfer has no page, so its id finds its pass."""
-    models: list[Any] = [Customer, FuelPass, Purchase, Redemption]
-    return [
-        *(record for model in models for record in model.objects.filter(id__range=id_range)),
-        *FuelPass.objects.filter(transfers__id__range=id_range),
-    ]
+    models: list[Any] = [Customer, FuelPass, Purchase, Redemption, Transfer, Payout, BankDeposit]
+    return [record for model in models for record in model.objects.filter(id__range=id_range)]
 
 
 def _find_by_phone(query: str) -> list[Model]:

@@ -19,6 +19,7 @@ class EventType(StrEnum):
     PASSES = "passes"
     PURCHASE = "purchase"
     REDEMPTION = "redemption"
+    SUPPORT = "support"
     TRANSFER = "transfer"
 
 

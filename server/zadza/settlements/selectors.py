@@ -3,8 +3,8 @@ from typing import Any
 from django.db.models import Count, F, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 
-from zadza.audits.comparisons import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.common.quantities import ZERO
+from zadza.ledger.dispensing import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.redemptions.models import Redemption
 from zadza.settlements.models import LineKind, StatementLine, StationStatement

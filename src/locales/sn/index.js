@@ -7,6 +7,7 @@ import passes from './passes.json';
 import profile from './profile.json';
 import purchases from './purchases.json';
 import stations from './stations.json';
+import support from './support.json';
 import transfers from './transfers.json';
 
 export const sn = {
@@ -19,5 +20,6 @@ export const sn = {
   profile,
   purchases,
   stations,
+  support,
   transfers,
 };

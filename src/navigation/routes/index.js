@@ -6,6 +6,7 @@ import { passesRoutes } from './passesRoutes';
 import { profileRoutes } from './profileRoutes';
 import { purchasesRoutes } from './purchasesRoutes';
 import { stationsRoutes } from './stationsRoutes';
+import { supportRoutes } from './supportRoutes';
 import { transfersRoutes } from './transfersRoutes';
 
 /**
@@ -28,5 +29,6 @@ export const routes = [
   ...profileRoutes,
   ...purchasesRoutes,
   ...stationsRoutes,
+  ...supportRoutes,
   ...transfersRoutes,
 ];

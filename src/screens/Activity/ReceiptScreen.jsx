@@ -18,6 +18,7 @@ import { describeReceipt } from '../../features/Activity/receiptText';
 import { useShareReceipt } from '../../features/Activity/useShareReceipt';
 import { usePass } from '../../features/Passes/usePass';
 import { selectListedEntry, useGetActivityEntryQuery } from '../../services/Activity/activityApi';
+import { ReceiptSupport } from '../Support/ReceiptSupport';
 import { NewFillHeader } from './NewFillHeader';
 import { SavingCard } from './SavingCard';
 
@@ -74,6 +75,7 @@ function ReceiptBody({ entry, isNewFill }) {
         />
       )}
       <DetailRows rows={rows} />
+      <ReceiptSupport entry={entry} />
     </>
   );
 }

@@ -21,6 +21,7 @@ export function ProfileScreen() {
       </QueryState>
       <ListCard>
         <LinkRow route="PaymentMethods" icon="card-outline" title={t('home.paymentMethods')} />
+        <LinkRow route="Payout" icon="cash-outline" title={t('support:payout.title')} />
         <LinkRow
           route="Fleet"
           icon="people-outline"
@@ -38,6 +39,7 @@ export function ProfileScreen() {
       <PreferenceSettings user={user} />
       <ListCard>
         <LinkRow route="Help" icon="help" title={t('help.title')} />
+        <LinkRow route="Cases" icon="flag-outline" title={t('support:cases.title')} />
         <SignOutRow />
         <LinkRow
           route="DeleteAccount"

@@ -19,6 +19,10 @@ _SHARED_PERMISSIONS = {
     "stations.view_price",
     "stations.view_salespause",
     "stations.view_station",
+    "support.change_case",
+    "support.view_case",
+    "support.view_payout",
+    "transfers.view_transfer",
 }
 
 ROLE_PERMISSIONS = {
@@ -30,6 +34,7 @@ ROLE_PERMISSIONS = {
         "stations.add_station",
         "stations.change_station",
         "stations.manage_attendants",
+        "transfers.return_transfer",
     },
     FINANCE: _SHARED_PERMISSIONS
     | {
@@ -45,6 +50,7 @@ ROLE_PERMISSIONS = {
         "purchases.add_purchaselimit",
         "purchases.change_paymentfee",
         "purchases.change_purchaselimit",
+        "purchases.charge_back_purchase",
         "purchases.delete_paymentmethodpause",
         "purchases.delete_purchaselimit",
         "purchases.review_purchase",
@@ -58,5 +64,6 @@ ROLE_PERMISSIONS = {
         "stations.change_price",
         "stations.delete_price",
         "stations.delete_salespause",
+        "support.change_payout",
     },
 }

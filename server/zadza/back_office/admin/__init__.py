@@ -1,5 +1,6 @@
 from zadza.back_office.admin import (
     bank_deposits,
+    cases,
     customers,
     debts,
     ledger,
@@ -8,6 +9,7 @@ from zadza.back_office.admin import (
     passes,
     pauses,
     payment_fees,
+    payouts,
     prices,
     purchase_limits,
     purchases,
@@ -16,10 +18,12 @@ from zadza.back_office.admin import (
     statements,
     station_terms,
     stations,
+    transfers,
 )
 
 __all__ = [
     "bank_deposits",
+    "cases",
     "customers",
     "debts",
     "ledger",
@@ -28,6 +32,7 @@ __all__ = [
     "passes",
     "pauses",
     "payment_fees",
+    "payouts",
     "prices",
     "purchase_limits",
     "purchases",
@@ -36,4 +41,5 @@ __all__ = [
     "statements",
     "station_terms",
     "stations",
+    "transfers",
 ]

@@ -5,32 +5,21 @@ from django.db.models import Q
 
 from zadza.accounts.sessions import set_suspension
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.customer_tables import list_customer_tables
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation
-from zadza.back_office.admin.tables import (
-    build_ledger_table,
-    build_pass_table,
-    format_order,
-    render_purchase_status,
-)
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
-    TABLE_ROW_LIMIT,
     Table,
-    build_list_url,
     format_amount,
     format_phone,
     format_time,
-    format_volume,
     render_link,
     render_status,
 )
 from zadza.common.quantities import ZERO
 from zadza.credits.models import Credit
 from zadza.passes.codes import replace_all_codes
-from zadza.passes.debts import list_outstanding_debts
-from zadza.passes.models import FuelPass
-from zadza.purchases.models import Purchase
 from zadza.stations.attendants import remove_attendant
 
 
@@ -82,16 +71,7 @@ class CustomerAdmin(ReadOnlyAdmin):
         }
 
     def list_tables(self, request: Any, customer: Customer) -> list[Table]:
-        passes = customer.passes.order_by("-created_at")[:TABLE_ROW_LIMIT]
-        pass_list_url = build_list_url(FuelPass, owner=customer.id)
-        return [
-            _build_debt_table(customer),
-            build_pass_table("Passes", passes, "No passes yet.", pass_list_url).omit_column(
-                "Owner"
-            ),
-            _build_purchase_table(customer),
-            build_ledger_table(user=customer.id),
-        ]
+        return list_customer_tables(customer)
 
     @Operation(
         title="Suspend account",
@@ -128,27 +108,3 @@ class CustomerAdmin(ReadOnlyAdmin):
     def remove_from_station(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
         remove_attendant(customer.id)
         return "The attendant is removed from the station."
-
-
-def _build_debt_table(customer: Customer) -> Table:
-    rows = [
-        [render_link(debt), format_volume(debt.litres), format_time(debt.created_at)]
-        for debt in list_outstanding_debts(customer.id)[:TABLE_ROW_LIMIT]
-    ]
-    return Table("Debts", ["Debt", "Owed at first", "Since"], rows)
-
-
-def _build_purchase_table(customer: Customer) -> Table:
-    rows = [
-        [
-            render_link(purchase),
-            format_order(purchase),
-            format_amount(purchase.amount),
-            render_purchase_status(purchase),
-            format_time(purchase.created_at),
-        ]
-        for purchase in customer.purchases.order_by("-created_at")[:TABLE_ROW_LIMIT]
-    ]
-    headers = ["Reference", "Fuel", "Amount", "Status", "Ordered"]
-    list_url = build_list_url(Purchase, user=customer.id)
-    return Table("Purchases", headers, rows, "No purchases yet.", list_url)

@@ -14,9 +14,9 @@ from zadza.back_office.presentation import (
     render_link,
     render_status,
 )
+from zadza.back_office.search import find_record_by_id
 from zadza.passes.debts import write_off_debt
 from zadza.passes.models import Debt
-from zadza.redemptions.models import Redemption
 
 
 def _render_debt_status(debt: Debt) -> str:
@@ -26,7 +26,7 @@ def _render_debt_status(debt: Debt) -> str:
 @admin.register(Debt)
 class DebtAdmin(ReadOnlyAdmin):
     empty_title = "No debts"
-    introduction = "A debt is a fill that no pass covered. The owner’s next fuel repays it."
+    introduction = "A debt is a fill that no pass covered, or fuel used before a chargeback."
     list_display = [
         build_column("Debt", str),
         build_column("Owner", lambda debt: render_link(debt.owner)),
@@ -50,7 +50,7 @@ class DebtAdmin(ReadOnlyAdmin):
             "Status": _render_debt_status(debt),
             "Owner": render_link(debt.owner),
             "Still owed": format_volume(debt.outstanding_litres),
-            "Fill": render_link(Redemption.objects.get(id=debt.reference_id)),
+            "Caused by": render_link(find_record_by_id(debt.reference_id)),
         }
 
     def list_tables(self, request: Any, debt: Debt) -> list[Table]:
@@ -60,7 +60,7 @@ class DebtAdmin(ReadOnlyAdmin):
         title="Write off debt",
         icon="money_off",
         permission="passes.write_off_debt",
-        explanation="Zadza bears the litres that are still owed. The station is paid either way.",
+        explanation="Zadza bears the litres that are still owed. Litres that are held stay held.",
         is_available=lambda debt: debt.outstanding_litres > 0,
     )
     def write_off(self, request: Any, debt: Debt, values: dict[str, Any]) -> str:

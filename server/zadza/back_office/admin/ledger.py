@@ -17,11 +17,13 @@ from zadza.back_office.presentation import (
     render_link,
     render_status,
 )
-from zadza.back_office.search import find_records
+from zadza.back_office.search import find_record_by_id
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption
+from zadza.support.models import Payout
+from zadza.transfers.models import Transfer
 
 
 def _build_quantity_column(heading: str) -> Any:
@@ -47,7 +49,7 @@ class LedgerEntryAdmin(ExportableAdmin):
     list_filter = [
         build_record_filter("customer", "user", Customer),
         build_record_filter("pass", "pass_id", FuelPass),
-        build_record_filter("caused by", "reference_id", Purchase, Redemption),
+        build_record_filter("caused by", "reference_id", Purchase, Redemption, Transfer, Payout),
         build_choice_filter("entry", "kind", ENTRY_KIND_LABELS),
         "grade",
     ]
@@ -61,7 +63,7 @@ class LedgerEntryAdmin(ExportableAdmin):
         return {
             "Customer": render_link(entry.user),
             "Pass": render_link(FuelPass.objects.filter(id__in=[entry.pass_id]).first()),
-            "Caused by": render_link(next(iter(find_records(str(entry.reference_id))), None)),
+            "Caused by": render_link(find_record_by_id(entry.reference_id)),
             "Grade": entry.get_grade_display() or EMPTY_VALUE,
             **format_ledger_quantities(entry),
             "Time": format_time(entry.created_at),

@@ -6,12 +6,19 @@ from django.db import transaction
 from django.db.models import Q
 
 from zadza.back_office.admin.base import Facts, build_column
+from zadza.back_office.admin.cases import build_subject_case_table
 from zadza.back_office.admin.export_columns import PURCHASE_EXPORT
 from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.fields import DollarsField
 from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm, ReasonForm
-from zadza.back_office.admin.tables import build_ledger_table, format_order, render_purchase_status
+from zadza.back_office.admin.tables import (
+    build_holding_table,
+    build_ledger_table,
+    format_order,
+    format_payment_method,
+    render_purchase_status,
+)
 from zadza.back_office.metrics import build_stuck_purchase_filter
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
@@ -21,12 +28,14 @@ from zadza.back_office.presentation import (
     format_phone,
     format_price,
     format_time,
+    format_volume,
     render_link,
 )
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.reconciliation.checks import query_payment_status
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
+from zadza.support.chargebacks import can_charge_back, get_purchase_origin, record_chargeback
 
 
 class ReviewForm(ReasonForm):
@@ -39,10 +48,6 @@ class ReviewForm(ReasonForm):
     field_order = ["credit_amount", "reason"]
 
 
-def _format_method(purchase: Purchase) -> str:
-    return purchase.get_method_display() or "Credit"
-
-
 @admin.register(Purchase)
 class PurchaseAdmin(ExportableAdmin):
     date_field = "created_at"
@@ -53,7 +58,7 @@ class PurchaseAdmin(ExportableAdmin):
         build_column("Buyer", lambda purchase: render_link(purchase.user)),
         build_column("Fuel", format_order),
         build_column("Amount", lambda purchase: format_amount(purchase.amount)),
-        build_column("Method", _format_method),
+        build_column("Method", format_payment_method),
         build_column("Status", render_purchase_status),
         build_column("Ordered", lambda purchase: format_time(purchase.created_at)),
     ]
@@ -65,9 +70,10 @@ class PurchaseAdmin(ExportableAdmin):
         ),
         "method",
     ]
-    list_prefetch_related = ["user"]
+    list_prefetch_related = ["user", "chargeback"]
+    logged_facts = ["Status", "Litres voided", "Litres made a debt"]
     ordering = ["-created_at"]
-    actions_detail = ["check_payment", "issue_pass", "close_review"]
+    actions_detail = ["check_payment", "issue_pass", "close_review", "charge_back"]
 
     def list_facts(self, purchase: Purchase) -> Facts:
         facts: Facts = {
@@ -75,7 +81,7 @@ class PurchaseAdmin(ExportableAdmin):
             "Buyer": render_link(purchase.user),
             "Fuel": f"{format_order(purchase)} at {format_price(purchase.price_per_litre)}",
             "Amount": format_amount(purchase.amount),
-            "Method": _format_method(purchase),
+            "Method": format_payment_method(purchase),
             "Wallet": format_phone(purchase.wallet_phone),
             "Paid from credit": format_amount(purchase.credit_amount),
             "Provider’s reference": purchase.provider_ref or EMPTY_VALUE,
@@ -93,10 +99,18 @@ class PurchaseAdmin(ExportableAdmin):
             facts["Provider collected"] = f"{purchase.received_currency} {purchase.received_amount}"
         if purchase.credited_amount:
             facts["Added to credit"] = format_amount(purchase.credited_amount)
+        if hasattr(purchase, "chargeback"):
+            facts["Litres voided"] = format_volume(purchase.chargeback.voided_litres)
+            facts["Litres made a debt"] = format_volume(purchase.chargeback.owed_litres)
         return facts
 
     def list_tables(self, request: Any, purchase: Purchase) -> list[Table]:
-        return [build_ledger_table(reference_id=purchase.id)]
+        is_chargeable = can_charge_back(purchase)
+        return [
+            *([build_holding_table(get_purchase_origin(purchase))] if is_chargeable else []),
+            build_subject_case_table(purchase),
+            build_ledger_table(reference_id=purchase.id),
+        ]
 
     @Operation(
         title="Check with provider",
@@ -135,3 +149,18 @@ class PurchaseAdmin(ExportableAdmin):
     def close_review(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
         resolve_review(purchase, credit_amount=values["credit_amount"])
         return "The review is closed."
+
+    @Operation(
+        title="Record chargeback",
+        icon="credit_card_off",
+        permission="purchases.charge_back_purchase",
+        explanation="Use this when the provider has taken the payment back. Its unused litres are "
+        "voided, whoever holds them, and the buyer owes the rest. This can’t be undone.",
+        is_available=can_charge_back,
+    )
+    def charge_back(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
+        chargeback = record_chargeback(purchase.id)
+        return (
+            f"{format_volume(chargeback.voided_litres)} are voided, and "
+            f"{format_volume(chargeback.owed_litres)} became the buyer’s debt."
+        )

@@ -6,11 +6,13 @@ from django.db.models import Q
 from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
 from zadza.back_office.admin.base import Facts, build_column
+from zadza.back_office.admin.cases import build_subject_case_table
 from zadza.back_office.admin.export_columns import REDEMPTION_EXPORT
 from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_record_filter, build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
 from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
+from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     Table,
     format_amount,
@@ -89,9 +91,12 @@ class RedemptionAdmin(ExportableAdmin):
     ]
     list_filter = [
         build_record_filter("station", "station", Station),
+        build_record_filter("owner", "owner", Customer),
+        build_record_filter("attendant", "attendant", Customer),
         build_record_filter("pass", "fuel_pass", FuelPass),
         build_state_filter(
             open_conflict=("Open conflict", lambda: IS_OPEN_CONFLICT),
+            conflict=("Any conflict", lambda: ~Q(conflict_reason="")),
             payable=("Payable to the station", lambda: IS_PAYABLE),
             reversed=("Reversed", lambda: Q(status=RedemptionStatus.REVERSED)),
         ),
@@ -124,6 +129,7 @@ class RedemptionAdmin(ExportableAdmin):
         can_view_statements = request.user.has_perm("settlements.view_stationstatement")
         return [
             *([_build_statement_table(redemption)] if can_view_statements else []),
+            build_subject_case_table(redemption),
             build_ledger_table(reference_id=redemption.id),
         ]
 

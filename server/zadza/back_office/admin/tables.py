@@ -5,6 +5,7 @@ from typing import Any
 
 from django.db.models import QuerySet
 
+from zadza.accounts.models import User
 from zadza.back_office.labels import ENTRY_KIND_LABELS, PASS_STATUS_LABELS
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
@@ -21,6 +22,7 @@ from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption, RedemptionStatus
+from zadza.support.tracing import Origin, trace_litres
 
 # A ledger entry's signed quantities: heading, field and formatter.
 LEDGER_QUANTITIES: list[tuple[str, str, Any]] = [
@@ -43,6 +45,8 @@ def render_redemption_status(redemption: Redemption) -> str:
 
 
 def render_purchase_status(purchase: Purchase) -> str:
+    if hasattr(purchase, "chargeback"):
+        return render_status("Charged back")
     if purchase.needs_review:
         return render_status("Needs review")
     if purchase.credited_amount:
@@ -52,6 +56,10 @@ def render_purchase_status(purchase: Purchase) -> str:
 
 def format_order(purchase: Purchase) -> str:
     return f"{purchase.litres} L {purchase.get_grade_display()}"
+
+
+def format_payment_method(purchase: Purchase) -> str:
+    return purchase.get_method_display() or "Credit"
 
 
 def format_ledger_quantities(entry: LedgerEntry) -> dict[str, str]:
@@ -92,6 +100,38 @@ def build_redemption_table(redemptions: QuerySet[Redemption], list_url: str) -> 
     ]
     headers = ["Fill", "Station", "Owner", "Mode", "Status", "Dispensed"]
     return Table("Fills", headers, rows, "No fills yet.", list_url)
+
+
+def build_purchase_table(buyer: User) -> Table:
+    purchases = buyer.purchases.select_related("chargeback").order_by("-created_at")
+    rows = [
+        [
+            render_link(purchase),
+            format_order(purchase),
+            format_amount(purchase.amount),
+            format_payment_method(purchase),
+            render_purchase_status(purchase),
+            format_time(purchase.created_at),
+        ]
+        for purchase in purchases[:TABLE_ROW_LIMIT]
+    ]
+    headers = ["Reference", "Fuel", "Amount", "Method", "Status", "Ordered"]
+    list_url = build_list_url(Purchase, user=buyer.id)
+    return Table("Purchases", headers, rows, "No purchases yet.", list_url)
+
+
+def build_holding_table(origin: Origin) -> Table:
+    rows = [
+        [
+            render_link(holding.fuel_pass),
+            render_link(holding.fuel_pass.owner),
+            format_volume(holding.litres),
+            render_pass_status(holding.fuel_pass),
+        ]
+        for holding in trace_litres(origin)
+    ]
+    headers = ["Pass", "Holder", "Litres", "Status"]
+    return Table("Where its unused litres are", headers, rows, "None of its litres are left.")
 
 
 def build_ledger_table(**filters: Any) -> Table:

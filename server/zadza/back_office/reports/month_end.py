@@ -4,13 +4,14 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
 
-from django.db.models import Case, Sum, Value, When
+from django.db.models import Case, Q, Sum, Value, When
 
 from zadza.activity.months import add_months, get_month_start
 from zadza.back_office.labels import ENTRY_KIND_LABELS
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import LedgerEntry
+from zadza.support.models import Payout
 
 OPENING = "opening"
 
@@ -66,3 +67,11 @@ def build_month_end_report(month: date) -> MonthEndReport:
         (report.opening if kind == OPENING else report.movements[kind]).add_entries(*quantities)
         report.closing.add_entries(*quantities)
     return report
+
+
+def sum_open_payouts(moment: datetime) -> Decimal:
+    """Return the credit that had left the balances by `moment`, and was not yet paid out."""
+    payouts = Payout.objects.filter(
+        Q(closed_at=None) | Q(closed_at__gte=moment), created_at__lt=moment
+    )
+    return payouts.aggregate(total=Sum("amount", default=ZERO))["total"]

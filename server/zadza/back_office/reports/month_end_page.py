@@ -22,7 +22,12 @@ from zadza.back_office.presentation import (
     format_volume,
     render_link,
 )
-from zadza.back_office.reports.month_end import MonthEndReport, Totals, build_month_end_report
+from zadza.back_office.reports.month_end import (
+    MonthEndReport,
+    Totals,
+    build_month_end_report,
+    sum_open_payouts,
+)
 from zadza.common.choices import Grade
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE, build_csv
 
@@ -66,6 +71,7 @@ def _list_facts(report: MonthEndReport) -> dict[str, object]:
     return {
         "Opening liability": format_amount(report.opening.cost + report.opening.credit),
         "Closing liability": format_amount(report.closing.cost + report.closing.credit),
+        "Payouts not yet paid, in addition": format_amount(sum_open_payouts(report.end_time)),
         "Last ledger audit": render_link(audit, audit_result),
     }
 

@@ -250,3 +250,15 @@
 .pill:hover {
   filter: brightness(0.95);
 }
+
+/* A fact that is a sentence or more takes a whole row. */
+.facts > div:has(.message) {
+  grid-column: 1 / -1;
+}
+
+.message {
+  display: block;
+  max-width: 70ch;
+  font-weight: 500;
+  white-space: pre-line;
+}

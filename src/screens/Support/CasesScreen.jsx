@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  NextPageState,
+  QueryState,
+  Screen,
+  ScreenList,
+  StaleDataBanner,
+} from '../../components';
+import { CASE_APPEARANCES } from '../../features/Support/cases';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { flattenPages } from '../../services/pagination';
+import { useGetCasesInfiniteQuery } from '../../services/Support/supportApi';
+import { formatDate } from '../../utils/dates';
+import { preventLineBreaks } from '../../utils/text';
+
+function NoCases() {
+  const { t } = useTranslation('support');
+  const openTab = useOpenTab();
+
+  return (
+    <EmptyState icon="flag-outline" title={t('cases.emptyTitle')} message={t('cases.emptyMessage')}>
+      <Button label={t('cases.openActivity')} onPress={() => openTab('Activity')} />
+    </EmptyState>
+  );
+}
+
+export function CasesScreen({ navigation }) {
+  const { t } = useTranslation('support');
+  const query = useGetCasesInfiniteQuery();
+
+  const renderCase = ({ item: { id, status, topic, createdAt } }) => (
+    <ListCard>
+      <ListRow
+        {...CASE_APPEARANCES[status]}
+        title={t(`topics.${topic}`)}
+        subtitle={`${t(`case.statuses.${status}`)} · ${preventLineBreaks(formatDate(createdAt))}`}
+        control="chevron"
+        onPress={() => navigation.navigate('Case', { caseId: id })}
+      />
+    </ListCard>
+  );
+
+  return (
+    <Screen title={t('cases.title')} isScrollable={false}>
+      <ScreenList
+        data={flattenPages(query.data)}
+        renderItem={renderCase}
+        onRefresh={query.refetch}
+        onEndReached={() => query.hasNextPage && !query.isError && query.fetchNextPage()}
+        ListHeaderComponent={query.isError ? <StaleDataBanner query={query} /> : null}
+        ListFooterComponent={<NextPageState query={query} />}
+        ListEmptyComponent={
+          <View className="grow gap-3">
+            <QueryState query={query}>{() => <NoCases />}</QueryState>
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
