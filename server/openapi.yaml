@@ -3936,10 +3936,16 @@ components:
           items:
             $ref: '#/components/schemas/GradeBalance'
           description: '`leftLitres` by grade.'
+        recentRecipients:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipient'
+          description: Last sent to, but no drivers.
       required:
       - balances
       - driverCount
       - leftLitres
+      - recentRecipients
       - recipientCount
     GradeBalance:
       type: object

@@ -6,6 +6,7 @@ import { CLAIM_TOKEN } from './transfersHandlers';
 
 export const DRIVER_STATEMENT_CSV = 'Driver,Litres\r\nFarai Chikore,8.0\r\n';
 
+const LAST_SEND = { grade: 'diesel', litres: '20.0', at: getTimeAfter(-DAY_MS) };
 const DRIVER_FILL_FIELDS = {
   cost: '12.80',
   plate: 'AFG 4821',
@@ -39,7 +40,7 @@ export function buildRecipient(overrides) {
 export function buildDriverDetail(overrides) {
   const litres = { assignedLitres: '20.0', usedLitres: '8.0', leftLitres: '12.0' };
   return {
-    driver: { ...buildRecipient(overrides), ...litres },
+    driver: { ...buildRecipient({ lastSend: LAST_SEND, ...overrides }), ...litres },
     passes: [buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' })],
     usualLitresPer100Km: null,
   };
@@ -69,6 +70,22 @@ export function buildBatchDetail({ kind = 'driver_pass', grade = 'diesel', rows 
   };
 }
 
+/** A row of the answer to an import or its preview. */
+export function buildImportRow(overrides) {
+  const { name, phone, plate } = buildRecipient();
+  const limits = { fillLimitLitres: null, dailyLimitLitres: null };
+  return {
+    lineNumber: 2,
+    name,
+    phone,
+    plate,
+    ...limits,
+    recipientId: null,
+    error: null,
+    ...overrides,
+  };
+}
+
 function createRecipientHandlers(database) {
   const findRecipient = (recipientId) => database.recipients.find(({ id }) => id === recipientId);
 
@@ -82,6 +99,14 @@ function createRecipientHandlers(database) {
       database.recipients.push(recipient);
       return HttpResponse.json(recipient, { status: 201 });
     }),
+
+    http.post(`${API_URL}/recipients/import/preview`, () =>
+      HttpResponse.json({ rows: database.importRows }),
+    ),
+
+    http.post(`${API_URL}/recipients/import`, () =>
+      HttpResponse.json({ rows: database.importRows }, { status: 201 }),
+    ),
 
     http.put(`${API_URL}/recipients/:id`, async ({ request, params }) =>
       HttpResponse.json(Object.assign(findRecipient(params.id), await request.json())),
@@ -141,6 +166,7 @@ function createDriverHandlers(database) {
         recipientCount: database.recipients.length,
         driverCount: listDrivers().filter(({ leftLitres }) => Number(leftLitres) > 0).length,
         leftLitres: sumLitres(listDrivers(), 'leftLitres'),
+        recentRecipients: database.recipients.filter((row) => row.lastSend && !row.isDriver),
         balances: listBalances(database.driverDetails.flatMap(({ passes }) => passes)),
       }),
     ),
@@ -181,6 +207,7 @@ export function createFleetsHandlers(database) {
   database.recipients ??= [];
   database.driverDetails ??= [];
   database.batchDetails ??= [];
+  database.importRows ??= [];
 
   return [...createRecipientHandlers(database), ...createDriverHandlers(database)];
 }

@@ -4,6 +4,7 @@ import { createFakeBrowser } from './browser';
 import { createFakeCamera } from './camera';
 import { createFakeContacts } from './contacts';
 import { createFakeCrashReporter } from './crashReporter';
+import { createFakeFiles } from './files';
 import { createFakeHaptics } from './haptics';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
@@ -25,6 +26,7 @@ export function createFakeDevice() {
     camera: createFakeCamera(),
     contacts: createFakeContacts(),
     crashReporter: createFakeCrashReporter(),
+    files: createFakeFiles(),
     haptics: createFakeHaptics(),
     location: createFakeLocation(),
     map: createFakeMap(),

@@ -4,6 +4,7 @@ import { browser } from './browser';
 import { camera } from './camera';
 import { contacts } from './contacts';
 import { crashReporter } from './crashReporter';
+import { files } from './files';
 import { haptics } from './haptics';
 import { location } from './location';
 import { map } from './map';
@@ -25,6 +26,7 @@ export const device = {
   camera,
   contacts,
   crashReporter,
+  files,
   haptics,
   location,
   map,

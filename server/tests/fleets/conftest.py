@@ -7,7 +7,7 @@ from zadza.passes.models import FuelPass
 
 @pytest.fixture
 def recipient(user):
-    return RecipientFactory(owner=user, name="Farai Chikore", plate="AFG 4821")
+    return RecipientFactory(owner=user, name="Farai Chikore", plate="AFG 4821", is_driver=True)
 
 
 @pytest.fixture

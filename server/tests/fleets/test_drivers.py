@@ -110,6 +110,7 @@ def test_summary_counts_litres_with_drivers(client, user):
         "driverCount": 1,
         "leftLitres": "12.0",
         "balances": [{"grade": "unleaded", "litres": "12.0"}],
+        "recentRecipients": [],
     }
 
 

@@ -16,6 +16,8 @@ from zadza.fleets.models import (
 )
 from zadza.transfers.models import TransferStatus
 
+RECENT_RECIPIENT_COUNT = 2
+
 _OPEN_STATUSES = (AssignmentStatus.ACTIVE, TransferStatus.PENDING)
 
 
@@ -68,8 +70,14 @@ def summarize_fleet(owner_id: UUID) -> dict[str, object]:
             {"grade": row["grade"], "litres": row["total"]}
             for row in balances.annotate(total=Sum("fuel_pass__remaining_litres"))
         ],
+        "recent_recipients": _list_recent_recipients(owner_id),
         **totals,
     }
+
+
+def _list_recent_recipients(owner_id: UUID) -> QuerySet[Recipient]:
+    recipients = list_recipients(owner_id).filter(is_driver=False).exclude(last_sent_at=None)
+    return recipients.order_by("-last_sent_at")[:RECENT_RECIPIENT_COUNT]
 
 
 def get_batch(owner_id: UUID, batch_id: UUID) -> Batch:

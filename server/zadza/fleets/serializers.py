@@ -27,6 +27,7 @@ class FleetSerializer(ApiSerializer):
     driver_count = serializers.IntegerField(help_text="Drivers who have litres left.")
     left_litres = LitresField()
     balances = GradeBalanceSerializer(many=True, help_text="`leftLitres` by grade.")
+    recent_recipients = RecipientSerializer(many=True, help_text="Last sent to, but no drivers.")
 
 
 class BatchRowSerializer(ApiSerializer):

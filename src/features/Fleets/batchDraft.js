@@ -1,10 +1,10 @@
 import { GRADES } from '../../constants/grades';
 import {
-  MIN_DECILITRES,
   parseOptionalLitres,
   sumRemainingDecilitres,
   toDecilitres,
   toLitresInput,
+  toLitresString,
 } from '../../utils/litres';
 
 export const MAX_RECIPIENT_COUNT = 100;
@@ -12,7 +12,7 @@ export const MAX_RECIPIENT_COUNT = 100;
 /** What the owner has chosen and typed. `litresTexts` is keyed by recipient id. */
 export const EMPTY_DRAFT = {
   recipientIds: [],
-  kind: 'driver_pass',
+  kind: null,
   grade: null,
   isEqual: true,
   equalText: '',
@@ -60,12 +60,30 @@ export function sumRowDecilitres(rows) {
 
 /** The translation key of the reason that `rows` cannot be sent, or undefined. */
 export function findBlockerKey(rows, availableDecilitres) {
-  const remainder = availableDecilitres - sumRowDecilitres(rows);
-  if (remainder < 0) {
+  if (sumRowDecilitres(rows) > availableDecilitres) {
     return 'litresStep.exceedsBalance';
   }
-  if (rows.some(({ decilitres }) => !decilitres)) {
-    return 'litresStep.incomplete';
-  }
-  return remainder > 0 && remainder < MIN_DECILITRES ? 'litresStep.remainderTooSmall' : undefined;
+  return rows.some(({ decilitres }) => !decilitres) ? 'litresStep.incomplete' : undefined;
+}
+
+/** The body of `POST /batches/preview`, and with `kind` that of `POST /batches`. */
+export function buildPlanBody({ grade, rows }) {
+  return {
+    grade,
+    rows: rows.map(({ recipient, decilitres }) => ({
+      recipientId: recipient.id,
+      litres: toLitresString(decilitres),
+    })),
+  };
+}
+
+/** The draft's own choices, or else what suits `recipients`: the grade that they all had last. */
+export function chooseKindAndGrade(draft, recipients, balances) {
+  const lastGrades = [...new Set(recipients.flatMap(({ lastSend }) => lastSend?.grade ?? []))];
+  const allUseApp = recipients.every(({ deliveryMethod }) => deliveryMethod === 'app');
+  return {
+    kind: draft.kind ?? (allUseApp ? 'gift' : 'driver_pass'),
+    grade:
+      draft.grade ?? (lastGrades.length === 1 ? lastGrades[0] : (balances[0]?.grade ?? GRADES[0])),
+  };
 }

@@ -8,7 +8,7 @@ test.each([
   ['20', 400, undefined],
   ['12,5', 400, undefined],
   ['19.5', 400, undefined],
-  ['19.8', 400, 'litresStep.remainderTooSmall'],
+  ['19.8', 400, undefined],
   ['20.1', 400, 'litresStep.exceedsBalance'],
   ['0.9', 400, 'litresStep.incomplete'],
   ['1,000', 40000, 'litresStep.incomplete'],

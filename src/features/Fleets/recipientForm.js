@@ -1,4 +1,10 @@
 import {
+  parseOptionalLitres,
+  toDecilitres,
+  toLitresInput,
+  toLitresString,
+} from '../../utils/litres';
+import {
   EMPTY_PHONE_INPUT,
   getPhoneErrorKey,
   parsePhoneInput,
@@ -7,24 +13,49 @@ import {
 
 export const MAX_PLATE_LENGTH = 12;
 
-export function toFormValues(recipient) {
+const LIMIT_NAMES = ['fillLimitLitres', 'dailyLimitLitres'];
+const NO_DRIVER_FIELDS = {
+  plate: '',
+  fillLimitLitres: null,
+  dailyLimitLitres: null,
+  requiresOdometer: false,
+};
+
+const toLimitText = (litres) => (litres ? toLitresInput(toDecilitres(litres)) : '');
+
+/** `recipient` can be partial. Nothing presets `deliveryMethod`: a basic phone opens no link. */
+export function toFormValues(recipient, defaultLanguage) {
   return {
-    name: recipient?.name ?? '',
-    phone: recipient ? toPhoneInput(recipient.phone) : EMPTY_PHONE_INPUT,
-    plate: recipient?.plate ?? '',
+    name: recipient.name ?? '',
+    phone: recipient.phone ? toPhoneInput(recipient.phone) : EMPTY_PHONE_INPUT,
+    deliveryMethod: recipient.deliveryMethod ?? null,
+    language: recipient.language || defaultLanguage,
+    isDriver: recipient.isDriver ?? Boolean(recipient.plate),
+    plate: recipient.plate ?? '',
+    fillLimitLitres: toLimitText(recipient.fillLimitLitres),
+    dailyLimitLitres: toLimitText(recipient.dailyLimitLitres),
+    requiresOdometer: recipient.requiresOdometer ?? false,
   };
 }
 
 /** Returns `{body}`, or `{errorKeys}` by field. The server normalizes and checks the plate. */
 export function parseRecipientForm(values) {
-  const body = {
-    name: values.name.trim(),
-    phone: parsePhoneInput(values.phone),
-    plate: values.plate,
-  };
+  const body = { ...values, name: values.name.trim(), phone: parsePhoneInput(values.phone) };
   const errorKeys = {
     ...(!body.name && { name: 'recipient.nameRequired' }),
     ...(!body.phone && { phone: getPhoneErrorKey(values.phone) }),
+    ...(!body.deliveryMethod && { deliveryMethod: 'delivery.required' }),
   };
+  if (values.isDriver) {
+    for (const name of LIMIT_NAMES) {
+      const { decilitres, errorKey } = parseOptionalLitres(values[name]);
+      body[name] = decilitres ? toLitresString(decilitres) : null;
+      if (errorKey) {
+        errorKeys[name] = errorKey;
+      }
+    }
+  } else {
+    Object.assign(body, NO_DRIVER_FIELDS);
+  }
   return Object.keys(errorKeys).length > 0 ? { errorKeys } : { body };
 }

@@ -11,7 +11,7 @@ import { buildVoucherPdf } from './voucherPdf';
 
 const showError = (error) => showToast({ type: 'error', title: getErrorText(error) });
 
-/** The actions on a driver pass that need no confirmation. Each reports its result in a toast. */
+/** Two actions on a driver pass. Each reports its result in a toast. */
 export function useDriverPassActions({ passId, driver }) {
   const { t } = useTranslation('fleets');
   const { sharing } = useDevice();
@@ -29,7 +29,7 @@ export function useDriverPassActions({ passId, driver }) {
 
   async function shareVoucher() {
     const { data: pass, error } = await downloadDriverPass(passId);
-    if (pass?.status !== 'active') {
+    if (!pass?.offlineToken) {
       showError(error ?? { code: 'voucher_unavailable' });
       return;
     }

@@ -4,7 +4,6 @@ import { palettes } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { html, renderPdfDocument } from '../../utils/pdfDocument';
-import { formatShortCode } from '../../utils/shortCode';
 
 const QR_MARGIN = 4;
 
@@ -16,7 +15,6 @@ const STYLES = `
   h1 { margin: 0; font-size: 40px; }
   p { margin: 6px 0; font-size: 17px; }
   svg { width: 300px; max-width: 100%; }
-  .code { font: 700 40px/1.3 ui-monospace, Menlo, monospace; letter-spacing: 4px; }
   .notice { margin: 20px 0 0; padding: 12px 16px; border-radius: 16px; font-weight: 700;
     color: ${colors.warning}; background: ${colors.warningSurface}; }
   li { margin: 8px 0; font-size: 17px; }
@@ -34,7 +32,7 @@ function renderQrCode(text) {
   </svg>`;
 }
 
-/** The argument of `sharing.sharePdf` for an active driver `pass`. */
+/** The argument of `sharing.sharePdf` for a driver `pass`. It has no short code: each fill replaces that. */
 export function buildVoucherPdf({ pass, driver }, t) {
   const fuel = t('fuel', {
     litres: formatLitres(toDecilitres(pass.remainingLitres)),
@@ -45,7 +43,6 @@ export function buildVoucherPdf({ pass, driver }, t) {
       <p><strong>${driver.name}</strong></p>
       <p>${driver.plate && t('voucher.plate', { plate: driver.plate })}</p>
       ${renderQrCode(pass.offlineToken)}
-      <p class="code">${formatShortCode(pass.shortCode)}</p>
       <p class="secondary">${t('passCard.expires', { date: formatDate(pass.expiresAt) })}</p>
       <p class="notice">${t('voucher.connectedOnly')}</p>
     </section>

@@ -5,7 +5,7 @@ import { Badge, GradeSurface, Icon, Quantity, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
 import { toDecilitres } from '../../utils/litres';
 
-export const KIND_ICONS = { driver_pass: 'car-outline', gift: 'gift-outline' };
+export const KIND_ICONS = { driver_pass: 'chatbubble-ellipses-outline', gift: 'gift-outline' };
 
 export function BatchCard({ batch: { kind, grade, litres, recipientCount } }) {
   const { t } = useTranslation('fleets');

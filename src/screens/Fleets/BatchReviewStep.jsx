@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
-import { sumRowDecilitres } from '../../features/Fleets/batchDraft';
+import { buildPlanBody, sumRowDecilitres } from '../../features/Fleets/batchDraft';
 import { useGetMeQuery } from '../../services/Auth/authApi';
-import { formatLitres, toLitresString } from '../../utils/litres';
+import { useGetBatchPreviewQuery } from '../../services/Fleets/fleetsApi';
+import { formatDate } from '../../utils/dates';
+import { formatLitres, toDecilitres, toLitresString } from '../../utils/litres';
 import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
 import { CardList } from './CardList';
-import { RecipientRow } from './RecipientRow';
+import { describeContact, RecipientRow } from './RecipientRow';
 
 function AddNameButton() {
   const { t } = useTranslation('fleets');
@@ -36,13 +38,22 @@ function BatchError({ error, name }) {
   );
 }
 
-export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
+export function BatchReviewStep({ order, error: sendError, onConfirm, onRemoveRow }) {
   const { t } = useTranslation('fleets');
   const { data: user } = useGetMeQuery();
   const { kind, grade, rows, keptDecilitres } = order;
   const totalDecilitres = sumRowDecilitres(rows);
   const litres = toLitresString(totalDecilitres);
+  const preview = useGetBatchPreviewQuery(buildPlanBody(order));
+  const fractionDecilitres = toDecilitres(preview.currentData?.fractionLitres ?? '0');
+  const error = sendError ?? preview.error;
   const refusedRow = rows[error?.details?.rowIndex];
+
+  function describeRow(recipient, index) {
+    const expiresAt = preview.currentData?.rows[index].expiresAt;
+    const expiry = expiresAt && t('passCard.expires', { date: formatDate(expiresAt) });
+    return [describeContact(recipient), expiry].filter(Boolean).join('\n');
+  }
 
   function renderAction() {
     if (user?.displayName === '') {
@@ -55,6 +66,7 @@ export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
         label={t('review.confirm', { litres: formatLitres(totalDecilitres) })}
         icon="paper-plane-outline"
         requiresConnection
+        isLoading={preview.isFetching}
         onPress={onConfirm}
       />
     );
@@ -74,6 +86,7 @@ export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
     >
       <CardList
         data={rows}
+        extraData={preview.currentData}
         keyExtractor={({ recipient }) => recipient.id}
         header={
           <>
@@ -81,7 +94,14 @@ export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
             <DetailRows
               rows={[
                 { label: t('review.source'), value: t('review.earliestExpiry') },
-                { label: t('review.youKeep'), value: formatLitres(keptDecilitres) },
+                {
+                  label: t('review.youKeep'),
+                  value: formatLitres(keptDecilitres - fractionDecilitres),
+                },
+                fractionDecilitres > 0 && {
+                  label: t('review.fraction'),
+                  value: formatLitres(fractionDecilitres),
+                },
               ]}
             >
               <Text variant="secondary" color="textSecondary" className="py-3">
@@ -90,8 +110,12 @@ export function BatchReviewStep({ order, error, onConfirm, onRemoveRow }) {
             </DetailRows>
           </>
         }
-        renderRow={({ recipient, decilitres }) => (
-          <RecipientRow recipient={recipient} value={formatLitres(decilitres)} />
+        renderRow={({ recipient, decilitres }, index) => (
+          <RecipientRow
+            recipient={recipient}
+            subtitle={describeRow(recipient, index)}
+            value={formatLitres(decilitres)}
+          />
         )}
       />
     </Screen>

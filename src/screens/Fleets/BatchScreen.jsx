@@ -12,15 +12,13 @@ import { RecipientRow } from './RecipientRow';
 
 const STATUS_COLORS = { active: 'accent', claimed: 'accent', pending: 'warning' };
 
-function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, passId } }) {
+function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, claimToken } }) {
   const { t } = useTranslation('fleets');
   const navigation = useNavigation();
-  const isGift = kind === 'gift';
-  const canOpen = !isGift || status === 'pending';
 
   function openOutcome() {
-    if (isGift) {
-      navigation.navigate('Transfer', { passId });
+    if (kind === 'gift') {
+      navigation.navigate('Transfer', { token: claimToken });
     } else {
       navigation.navigate('Driver', { recipientId: recipient.id });
     }
@@ -35,7 +33,7 @@ function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, pa
         </Text>
       }
       value={formatLitres(toDecilitres(litres))}
-      onPress={canOpen ? openOutcome : undefined}
+      onPress={openOutcome}
     />
   );
 }

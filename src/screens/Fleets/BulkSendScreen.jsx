@@ -2,27 +2,21 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { DiscardGuard } from '../../components';
-import { EMPTY_DRAFT, listGradeBalances } from '../../features/Fleets/batchDraft';
+import {
+  buildPlanBody,
+  chooseKindAndGrade,
+  EMPTY_DRAFT,
+  listGradeBalances,
+} from '../../features/Fleets/batchDraft';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecipientsQuery, useSendBatchMutation } from '../../services/Fleets/fleetsApi';
-import { toLitresString } from '../../utils/litres';
 import { BatchResult } from './BatchResult';
 import { BatchReviewStep } from './BatchReviewStep';
 import { CannotSendScreen } from './CannotSendScreen';
 import { LitresStep } from './LitresStep';
 import { SelectionStep } from './SelectionStep';
-
-function buildBody({ kind, grade, rows }) {
-  return {
-    kind,
-    grade,
-    rows: rows.map(({ recipient, decilitres }) => ({
-      recipientId: recipient.id,
-      litres: toLitresString(decilitres),
-    })),
-  };
-}
 
 /** `route.params.draft` fills every step in. Going back keeps what was chosen and typed. */
 export function BulkSendScreen({ route }) {
@@ -30,16 +24,17 @@ export function BulkSendScreen({ route }) {
   const passesQuery = useUsablePasses();
   const { data: user } = useGetMeQuery();
   const [sendBatch, { data: batch, error, isLoading, reset }] = useSendBatchMutation();
+  const isUnanswered = useHasUnansweredAction() && isLoading;
   const initialDraft = route.params?.draft ?? EMPTY_DRAFT;
   const [draft, setDraft] = useState(initialDraft);
   const [recipients, setRecipients] = useState(null);
-  // A copy that no refetch changes: after a lost response, the same request must be repeatable.
+  // A copy, so that a refetch never changes what the owner is confirming.
   const [order, setOrder] = useState(null);
   const balances = listGradeBalances(passesQuery.data ?? []);
   const debt = user?.debts[0];
   const updateDraft = (changes) => setDraft({ ...draft, ...changes });
 
-  usePreventRemove(Boolean(recipients) && !batch, () => {
+  usePreventRemove(Boolean(recipients) && !batch && !isUnanswered, () => {
     if (!order) {
       setRecipients(null);
     } else if (!isLoading) {
@@ -47,11 +42,6 @@ export function BulkSendScreen({ route }) {
       setOrder(null);
     }
   });
-
-  function confirmSelection(selection) {
-    updateDraft({ grade: draft.grade ?? balances[0].grade });
-    setRecipients(selection);
-  }
 
   function removeRow({ recipient, decilitres }) {
     const isOther = ({ id }) => id !== recipient.id;
@@ -74,7 +64,7 @@ export function BulkSendScreen({ route }) {
       <BatchReviewStep
         order={order}
         error={error}
-        onConfirm={() => sendBatch(buildBody(order))}
+        onConfirm={() => sendBatch({ kind: order.kind, ...buildPlanBody(order) })}
         onRemoveRow={removeRow}
       />
     );
@@ -82,7 +72,7 @@ export function BulkSendScreen({ route }) {
   if (recipients) {
     return (
       <LitresStep
-        draft={draft}
+        draft={{ ...draft, ...chooseKindAndGrade(draft, recipients, balances) }}
         recipients={recipients}
         balances={balances}
         onChange={updateDraft}
@@ -99,7 +89,7 @@ export function BulkSendScreen({ route }) {
         query={recipientsQuery}
         selectedIds={draft.recipientIds}
         onChange={(recipientIds) => updateDraft({ recipientIds })}
-        onContinue={confirmSelection}
+        onContinue={setRecipients}
       />
       <DiscardGuard hasInput={draft !== initialDraft && draft.recipientIds.length > 0} />
     </>

@@ -82,7 +82,7 @@ export function DriverList({ header }) {
       }
       renderRow={(driver) => <DriverRow driver={driver} />}
       emptyState={{
-        icon: 'car-outline',
+        icon: 'chatbubble-ellipses-outline',
         title: t('drivers.emptyTitle'),
         message: t('drivers.emptyMessage'),
       }}

@@ -32,12 +32,21 @@ function RevocationDialog({ pass, driver, onClose }) {
   const values = { name: driver.name, litres: formatLitres(toDecilitres(pass.remainingLitres)) };
 
   async function confirmRevocation() {
-    const result = await revokeDriverPass(pass.id);
-    if (!result.error) {
-      haptics.notifySuccess();
-      showToast({ type: 'success', title: t('revocation.done') });
-      onClose();
+    const { data } = await revokeDriverPass(pass.id);
+    if (!data) {
+      return;
     }
+    const decilitres = toDecilitres(data.returnedLitres);
+    if (decilitres > 0) {
+      haptics.notifySuccess();
+      showToast({
+        type: 'success',
+        title: t('revocation.done', { litres: formatLitres(decilitres) }),
+      });
+    } else {
+      showToast({ type: 'info', title: t('revocation.nothingLeft') });
+    }
+    onClose();
   }
 
   return (
@@ -61,6 +70,12 @@ export function DriverPass({ pass, driver }) {
   const { t } = useTranslation('fleets');
   const { resendCode, shareVoucher } = useDriverPassActions({ passId: pass.id, driver });
   const [isRevoking, setIsRevoking] = useState(false);
+  const [isPrinting, setIsPrinting] = useState(false);
+
+  async function confirmVoucher() {
+    await shareVoucher();
+    setIsPrinting(false);
+  }
 
   return (
     <>
@@ -69,14 +84,16 @@ export function DriverPass({ pass, driver }) {
         <ActionRow
           icon="chatbubble-outline"
           title={t('driver.resendCode')}
-          subtitle={formatShortCode(pass.shortCode)}
+          subtitle={
+            pass.shortCode && t('driver.codeHint', { code: formatShortCode(pass.shortCode) })
+          }
           onPress={resendCode}
         />
         <ActionRow
           icon="print-outline"
           title={t('driver.shareVoucher')}
           subtitle={t('driver.voucherHint')}
-          onPress={shareVoucher}
+          onPress={() => setIsPrinting(true)}
         />
         <ActionRow
           icon="arrow-undo-outline"
@@ -85,6 +102,16 @@ export function DriverPass({ pass, driver }) {
           onPress={() => setIsRevoking(true)}
         />
       </ListCard>
+      <ConfirmDialog
+        isVisible={isPrinting}
+        requiresConnection
+        icon="print-outline"
+        title={t('voucher.confirmTitle')}
+        message={t('voucher.confirmMessage')}
+        confirmLabel={t('voucher.confirm')}
+        onConfirm={confirmVoucher}
+        onCancel={() => setIsPrinting(false)}
+      />
       {isRevoking && (
         <RevocationDialog pass={pass} driver={driver} onClose={() => setIsRevoking(false)} />
       )}

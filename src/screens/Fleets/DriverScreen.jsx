@@ -4,108 +4,99 @@ import { useTranslation } from 'react-i18next';
 import {
   Banner,
   Button,
-  Card,
+  ListCard,
   ListRow,
-  NextPageState,
   OfflineBanner,
   QueryState,
   Screen,
-  SectionHeader,
-  Skeleton,
   StaleDataBanner,
-  Text,
 } from '../../components';
 import { EMPTY_DRAFT } from '../../features/Fleets/batchDraft';
-import { useServerTime } from '../../hooks/useServerTime';
-import {
-  useGetDriverQuery,
-  useGetDriverRedemptionsInfiniteQuery,
-} from '../../services/Fleets/fleetsApi';
-import { flattenPages } from '../../services/pagination';
-import { formatRelativeDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { CardList } from './CardList';
+import { buildSendAgainParams } from '../../features/Fleets/delivery';
+import { useOpenTab } from '../../hooks/useOpenTab';
+import { useGetDriverQuery } from '../../services/Fleets/fleetsApi';
+import { DriverFills, formatRate } from './DriverFills';
 import { DriverPass } from './DriverPass';
-import { describeContact } from './RecipientRow';
+import { describeContact, describeLimits } from './RecipientRow';
 import { TotalsCard } from './TotalsCard';
 
-function DriverRedemptions({ recipientId, header, onRefresh }) {
+function DriverControls({ detail: { driver, usualLitresPer100Km }, onEdit }) {
   const { t } = useTranslation('fleets');
-  const navigation = useNavigation();
-  const now = useServerTime();
-  const query = useGetDriverRedemptionsInfiniteQuery(recipientId);
 
   return (
-    <CardList
-      data={flattenPages(query.data)}
-      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      header={
-        <>
-          {header}
-          <SectionHeader title={t('driver.fills')} />
-        </>
-      }
-      renderRow={({ id, stationName, redeemedAt, litres, grade }) => (
+    <ListCard>
+      <ListRow
+        icon="options-outline"
+        title={t('limits.title')}
+        subtitle={describeLimits(driver, t) || t('limits.none')}
+        control="chevron"
+        onPress={onEdit}
+      />
+      {usualLitresPer100Km && (
         <ListRow
-          icon="water-outline"
-          title={stationName}
-          subtitle={formatRelativeDateTime(redeemedAt, now)}
-          value={formatLitres(toDecilitres(litres))}
-          valueCaption={t(`grades.${grade}`)}
-          onPress={() => navigation.navigate('Receipt', { refId: id, type: 'redeem' })}
+          icon="speedometer-outline"
+          title={formatRate(usualLitresPer100Km, t)}
+          subtitle={t('fills.usualRate')}
         />
       )}
-      empty={
-        <QueryState query={query} skeleton={<Skeleton />}>
-          {() => (
-            <Card>
-              <Text color="textSecondary">{t('driver.noFills')}</Text>
-            </Card>
-          )}
-        </QueryState>
-      }
-      ListFooterComponent={<NextPageState query={query} />}
+    </ListCard>
+  );
+}
+
+/** A driver gets more from the owner's passes. For anyone else, the last send is bought again. */
+function SendButton({ driver }) {
+  const { t } = useTranslation('fleets');
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const draft = {
+    ...EMPTY_DRAFT,
+    recipientIds: [driver.id],
+    kind: 'driver_pass',
+    grade: driver.lastSend.grade,
+  };
+
+  return driver.isDriver ? (
+    <Button
+      label={t('driver.sendMore')}
+      requiresConnection
+      onPress={() => navigation.navigate('BulkSend', { draft })}
+    />
+  ) : (
+    <Button
+      label={t('sendAgain')}
+      icon="repeat"
+      requiresConnection
+      onPress={() => openTab('Buy', buildSendAgainParams(driver))}
     />
   );
 }
 
+/** Anyone who has had a code by SMS, whether a driver or not. */
 export function DriverScreen({ navigation, route }) {
   const { t } = useTranslation('fleets');
   const query = useGetDriverQuery(route.params.recipientId);
 
   if (!query.data) {
     return (
-      <Screen title={t('driver.title')}>
+      <Screen title={t('title')}>
         <QueryState query={query} />
       </Screen>
     );
   }
   const { driver, passes } = query.data;
-  const draft = { ...EMPTY_DRAFT, recipientIds: [driver.id], grade: passes[0]?.grade ?? null };
-  const editAction = {
-    icon: 'pencil',
-    label: t('recipient.edit'),
-    onPress: () => navigation.navigate('Recipient', { recipient: driver }),
-  };
+  const openEditor = () => navigation.navigate('Recipient', { recipient: driver });
 
   return (
     <Screen
       overline={describeContact(driver)}
       title={driver.name}
       isScrollable={false}
-      action={driver.isRemoved ? undefined : editAction}
-      footer={
-        !driver.isRemoved && (
-          <Button
-            label={t('driver.sendMore')}
-            requiresConnection
-            onPress={() => navigation.navigate('BulkSend', { draft })}
-          />
-        )
+      action={
+        !driver.isRemoved && { icon: 'pencil', label: t('recipient.edit'), onPress: openEditor }
       }
+      footer={!driver.isRemoved && <SendButton driver={driver} />}
     >
-      <DriverRedemptions
+      <DriverFills
         recipientId={driver.id}
         onRefresh={query.refetch}
         header={
@@ -117,6 +108,9 @@ export function DriverScreen({ navigation, route }) {
             {passes.map((pass) => (
               <DriverPass key={pass.id} pass={pass} driver={driver} />
             ))}
+            {driver.isDriver && !driver.isRemoved && (
+              <DriverControls detail={query.data} onEdit={openEditor} />
+            )}
           </>
         }
       />

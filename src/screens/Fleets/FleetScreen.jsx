@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ChipGroup, OfflineBanner, Screen } from '../../components';
-import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
+import { useGetDriversQuery, useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { BatchList } from './BatchList';
 import { DriverList } from './DriverList';
 import { RecipientList } from './RecipientList';
@@ -12,7 +12,9 @@ const LISTS = { drivers: DriverList, recipients: RecipientList, batches: BatchLi
 export function FleetScreen({ navigation }) {
   const { t } = useTranslation('fleets');
   const { data: recipients } = useGetRecipientsQuery();
-  const [listName, setListName] = useState('drivers');
+  const { data: drivers } = useGetDriversQuery();
+  const [chosenListName, setListName] = useState(null);
+  const listName = chosenListName ?? (drivers?.length === 0 ? 'recipients' : 'drivers');
   const List = LISTS[listName];
 
   function addRecipient() {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Banner,
   Button,
   ChipGroup,
   FieldError,
@@ -19,8 +20,9 @@ import { CardList } from './CardList';
 
 const SUGGESTED_DECILITRES = [100, 200, 400, 600];
 
-function KindPicker({ kind, onChange }) {
+function KindPicker({ kind, recipients, onChange }) {
   const { t } = useTranslation('fleets');
+  const codeUserCount = recipients.filter(({ deliveryMethod }) => deliveryMethod === 'code').length;
 
   return (
     <View className="gap-2">
@@ -36,6 +38,9 @@ function KindPicker({ kind, onChange }) {
       <Text variant="secondary" color="textSecondary">
         {t(`kinds.${kind}.hint`)}
       </Text>
+      {kind === 'gift' && codeUserCount > 0 && (
+        <Banner message={t('litresStep.needsCode', { count: codeUserCount })} />
+      )}
     </View>
   );
 }
@@ -99,7 +104,6 @@ function StepFooter({ rows, isEqual, balance, onContinue }) {
   const values = {
     context: isEqual ? 'equal' : undefined,
     name: rows.find(({ decilitres }) => !decilitres)?.recipient.name,
-    available: formatLitres(balance.decilitres),
     excess: formatLitres(totalDecilitres - balance.decilitres),
     total: formatLitres(totalDecilitres),
   };
@@ -171,7 +175,11 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
         removeClippedSubviews={false}
         header={
           <>
-            <KindPicker kind={kind} onChange={(value) => onChange({ kind: value })} />
+            <KindPicker
+              kind={kind}
+              recipients={recipients}
+              onChange={(value) => onChange({ kind: value })}
+            />
             <ChipGroup
               label={t('litresStep.from')}
               options={gradeOptions}

@@ -17,8 +17,7 @@ export function RemoveRecipientRow({ recipient: { id, name }, onRemoved }) {
 
   async function confirmRemoval() {
     const result = await removeRecipient(id);
-    // After a lost response, the repeated request finds that the recipient is already gone.
-    if (!result.error || result.error.code === 'recipient_not_found') {
+    if (!result.error) {
       closeDialog();
       showToast({ type: 'success', title: t('removal.done', { name }) });
       onRemoved();

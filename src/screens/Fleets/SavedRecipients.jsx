@@ -1,35 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
-import { BottomSheet, Divider, ListCard, SectionHeader } from '../../components';
-import { searchRecipients } from '../../features/Fleets/recipientSearch';
+import { BottomSheet, ListCard, SectionHeader } from '../../components';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
-import { RecipientRow } from './RecipientRow';
-import { NoMatches, RecipientSearch } from './RecipientSearch';
+import { describeDelivery, RecipientRow } from './RecipientRow';
+import { RecipientChoices } from './RecipientSheet';
 
 const PREVIEW_COUNT = 3;
 
-/** Offers the saved recipients in Send. It renders only if there are some. */
+const getLastSendTime = ({ lastSend }) => (lastSend ? Date.parse(lastSend.at) : 0);
+
+/** Offers the saved recipients in Send, the latest first. It renders only if there are some. */
 export function SavedRecipients({ onPick }) {
   const { t } = useTranslation('fleets');
   const { data: recipients = [] } = useGetRecipientsQuery();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [search, setSearch] = useState('');
-
-  function renderRow(recipient) {
-    return (
-      <RecipientRow
-        key={recipient.id}
-        recipient={recipient}
-        control="chevron"
-        onPress={() => {
-          setIsSheetVisible(false);
-          onPick(recipient);
-        }}
-      />
-    );
-  }
+  const recentRecipients = [...recipients]
+    .sort((first, second) => getLastSendTime(second) - getLastSendTime(first))
+    .slice(0, PREVIEW_COUNT);
 
   if (recipients.length === 0) {
     return null;
@@ -41,21 +29,24 @@ export function SavedRecipients({ onPick }) {
         actionLabel={recipients.length > PREVIEW_COUNT ? t('saved.showAll') : undefined}
         onAction={() => setIsSheetVisible(true)}
       />
-      <ListCard>{recipients.slice(0, PREVIEW_COUNT).map(renderRow)}</ListCard>
+      <ListCard>
+        {recentRecipients.map((recipient) => (
+          <RecipientRow
+            key={recipient.id}
+            recipient={recipient}
+            subtitle={describeDelivery(recipient, t)}
+            control="chevron"
+            onPress={() => onPick(recipient)}
+          />
+        ))}
+      </ListCard>
       <BottomSheet
         hasList
         title={t('saved.title')}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <RecipientSearch recipientCount={recipients.length} value={search} onChange={setSearch} />
-        <FlatList
-          data={searchRecipients(recipients, search)}
-          renderItem={({ item }) => renderRow(item)}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={NoMatches}
-          keyboardShouldPersistTaps="handled"
-        />
+        <RecipientChoices onSelect={onPick} />
       </BottomSheet>
     </>
   );

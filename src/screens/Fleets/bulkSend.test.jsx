@@ -27,6 +27,7 @@ async function openLitresStep(data) {
 async function openReviewStep(data) {
   const app = await openLitresStep(data);
   await app.user.press(await findButton('Review'));
+  await screen.findAllByText(/Expires 10 Jan 2028/);
   return app;
 }
 
@@ -45,6 +46,7 @@ test('sends individual litres as gifts', async () => {
   await user.press(await findButton('Set per person'));
   await user.paste(screen.getByLabelText('Litres for Nomsa Dube'), '12,5');
   await user.press(await findButton('Review'));
+  await screen.findAllByText(/Expires/);
 
   await user.press(await findButton('Send 32.5 L'));
 
@@ -87,6 +89,7 @@ test('sends the other rows once the refused one is left out', async () => {
   await user.press(await findButton('Send 40 L'));
 
   await user.press(await findButton('Leave them out'));
+  await screen.findByText(/Expires/);
   await user.press(await findButton('Send 20 L'));
 
   await screen.findByText('Fuel sent');

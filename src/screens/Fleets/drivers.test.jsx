@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildPass } from '../../../dev/api/fixtures';
 import { buildDriverDetail, DRIVER_STATEMENT_CSV } from '../../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
@@ -17,16 +18,17 @@ async function shareVoucher(detail) {
   const { user, device } = await openDriver(detail);
   apiServer.override('GET', '/passes/:passId', () => Response.json(detail.passes[0]));
   await user.press(await findButton(/Share voucher/));
+  await user.press(await findButton('Make the voucher'));
   await waitFor(() => expect(device.sharing.sharedPdfs).toHaveLength(1));
   return device.sharing.sharedPdfs[0].html;
 }
 
-test('Passes shows the litres with drivers', async () => {
+test('Passes counts the people who hold a code', async () => {
   const detail = buildDriverDetail();
 
   await renderApp({ data: { recipients: [detail.driver], driverDetails: [detail] } });
 
-  expect(await screen.findByText('12 L with 1 driver')).toBeVisible();
+  expect(await screen.findByText('1 person has a fuel code')).toBeVisible();
 });
 
 test('the month is shared as a CSV file', async () => {
@@ -43,10 +45,10 @@ test('the month is shared as a CSV file', async () => {
   });
 });
 
-test('a voucher has the code and says where it works', async () => {
+test('a voucher says that it is reusable and where it works', async () => {
   const html = await shareVoucher(buildDriverDetail());
 
-  expect(html).toContain('7K4M9 Q2XHT');
+  expect(html).toContain('It is reusable');
   expect(html).toContain('Works only at connected Zadza stations');
 });
 
@@ -74,4 +76,33 @@ test('a pass that is taken back is no longer left with the driver', async () => 
   await user.press(await findButton('Yes, take back'));
 
   expect(await screen.findByText(/The other 12 L was taken back/)).toBeVisible();
+});
+
+test.each([
+  ['12.0', '12 L is back in your passes'],
+  ['0.0', 'Nothing was left to take back'],
+])('a take-back of %s L with a lost response says "%s"', async (returnedLitres, expected) => {
+  const detail = buildDriverDetail();
+  const { user } = await openDriver(detail);
+  const path = `/driver-passes/${detail.passes[0].id}/revoke`;
+  apiServer.override('POST', path, () => Response.json({ status: 'revoked', returnedLitres }));
+  apiServer.dropNextResponse('POST', path);
+  await user.press(await findButton(/Take back/));
+
+  await user.press(await findButton('Yes, take back'));
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('more fuel for a driver with no pass is of the grade that they last had', async () => {
+  const detail = { ...buildDriverDetail(), passes: [] };
+  const { user } = await renderApp({
+    data: { driverDetails: [detail], recipients: [detail.driver], passes: [buildPass()] },
+    route: ['Driver', { recipientId: detail.driver.id }],
+  });
+
+  await user.press(await findButton('Send more fuel'));
+  await user.press(await findButton('Continue with 1'));
+
+  expect(screen.getByRole('radio', { name: 'Diesel · 0 L' })).toBeChecked();
 });

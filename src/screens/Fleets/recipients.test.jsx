@@ -15,14 +15,16 @@ const findButton = (name) => screen.findByRole('button', { name });
 
 async function openFormWithContact() {
   const app = await renderApp({ route: ['Fleet'] });
-  await app.user.press(await findButton('Add your first recipient'));
+  await app.user.press(await findButton('Add your first person'));
   await app.user.press(await findButton(/Choose from contacts/));
   await screen.findByDisplayValue('Rudo Moyo');
+  await app.user.press(screen.getByRole('radio', { name: /They need a code/ }));
   return app;
 }
 
-test('a saved contact appears in the list', async () => {
+test('a saved contact appears in the list, even if the response is lost', async () => {
   const { user } = await openFormWithContact();
+  apiServer.dropNextResponse('POST', '/recipients');
 
   await user.press(await findButton('Save'));
 
@@ -32,7 +34,7 @@ test('a saved contact appears in the list', async () => {
 test('saved recipients show after a restart with no connection', async () => {
   const recipients = [buildRecipient({ name: 'Farai Dube' })];
   const { user, device } = await renderApp({ data: { recipients }, route: ['Fleet'] });
-  const openRecipients = () => user.press(screen.getByRole('radio', { name: 'Recipients' }));
+  const openRecipients = () => user.press(screen.getByRole('radio', { name: 'People' }));
   await openRecipients();
   await findButton(/Farai Dube/);
   await setIsOnline(device, false);
@@ -66,15 +68,17 @@ test('leaving an unsaved form asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
-test('a removed recipient leaves the list', async () => {
-  const { user } = await renderApp({ data: { recipients: [buildRecipient()] }, route: ['Fleet'] });
-  await user.press(await screen.findByRole('radio', { name: 'Recipients' }));
+test('a removed recipient leaves the list, even if the response is lost', async () => {
+  const recipient = buildRecipient();
+  const { user } = await renderApp({ data: { recipients: [recipient] }, route: ['Fleet'] });
+  await user.press(await screen.findByRole('radio', { name: 'People' }));
   await user.press(await findButton(/Farai Chikore/));
-  await user.press(await findButton(/Remove recipient/));
+  await user.press(await findButton(/Remove person/));
+  apiServer.dropNextResponse('DELETE', `/recipients/${recipient.id}`);
 
   await user.press(await findButton('Yes, remove'));
 
-  expect(await screen.findByText('No recipients yet')).toBeVisible();
+  expect(await screen.findByText('Nobody saved yet')).toBeVisible();
 });
 
 test('Send offers the saved recipients', async () => {
@@ -89,5 +93,5 @@ test('Send offers the saved recipients', async () => {
   await user.press(await findButton(/Farai Chikore/));
 
   expect(await findButton('Send 5 L')).toBeVisible();
-  expect(screen.getByText('077 123 4567')).toBeVisible();
+  expect(screen.getByText('Code by SMS · 077 123 4567')).toBeVisible();
 });

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryState, Screen, Skeleton } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetMeQuery } from '../../services/Auth/authApi';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatZonedTime } from '../../utils/dates';
 import { DebtState } from '../Passes/DebtState';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 
@@ -24,30 +25,57 @@ export function UnavailableState(props) {
   );
 }
 
-/** Renders `children(pass)`, a whole screen, while the pass is active; otherwise the reason. */
-export function ActivePassGuard({ title, passId, isBlockedByDebt = false, children }) {
+function BlockedState({ pass: { status, expiresAt, reservation }, debt }) {
   const { t } = useTranslation('transfers');
-  const query = usePass(passId);
-  const { data: user } = useGetMeQuery();
-  const hasBlockingDebt = isBlockedByDebt && user?.debts.length > 0;
 
-  if (query.data?.status === 'active' && !hasBlockingDebt) {
+  if (debt) {
+    return <DebtState debt={debt} />;
+  }
+  if (status === 'active') {
+    return (
+      <UnavailableState
+        icon="time-outline"
+        title={t('unavailable.inUseTitle', { stationName: reservation.stationName })}
+        message={t('unavailable.inUseMessage', { time: formatZonedTime(reservation.expiresAt) })}
+      />
+    );
+  }
+  return (
+    <UnavailableState
+      icon="wallet-outline"
+      title={t('unavailable.title')}
+      message={t(`passes:inactive.${status}`, { date: formatDate(expiresAt) })}
+    />
+  );
+}
+
+/**
+ * Renders `children(pass)`, a whole screen, while the pass can be moved; otherwise the reason.
+ * `submittedPass` keeps that screen while an action awaits its answer, which a refetch can precede.
+ */
+export function ActivePassGuard({
+  title,
+  passId,
+  submittedPass,
+  isBlockedByDebt = false,
+  children,
+}) {
+  const query = usePass(passId);
+  const now = useServerTime();
+  const { data: user } = useGetMeQuery();
+  const debt = isBlockedByDebt ? user?.debts[0] : undefined;
+  const isInUse = Date.parse(query.data?.reservation?.expiresAt) > now;
+
+  if (submittedPass) {
+    return children(submittedPass);
+  }
+  if (query.data?.status === 'active' && !debt && !isInUse) {
     return children(query.data);
   }
   return (
     <Screen title={title}>
       <QueryState query={query} skeleton={<Skeleton count={2} height={PASS_CARD_HEIGHT} />}>
-        {({ status, expiresAt }) =>
-          hasBlockingDebt ? (
-            <DebtState debt={user.debts[0]} />
-          ) : (
-            <UnavailableState
-              icon="wallet-outline"
-              title={t('unavailable.title')}
-              message={t(`passes:inactive.${status}`, { date: formatDate(expiresAt) })}
-            />
-          )
-        }
+        {(pass) => <BlockedState pass={pass} debt={debt} />}
       </QueryState>
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState } from '../../components';
 import { signOut } from '../../features/Auth/signOut';
-import { getFuelValues } from '../../features/Transfers/transferText';
+import { getDebtValues, getFuelValues } from '../../features/Transfers/transferText';
 import { useGoBack } from '../../hooks/useGoBack';
 
 const APPEARANCES = {
@@ -24,7 +24,11 @@ export function ClaimNotice({ state, transfer }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const goBack = useGoBack();
-  const values = transfer && { ...getFuelValues(transfer, t), digits: transfer.toPhoneEnding };
+  const values = transfer && {
+    ...getFuelValues(transfer, t),
+    ...getDebtValues(transfer),
+    digits: transfer.toPhoneEnding,
+  };
 
   return (
     <EmptyState
@@ -35,7 +39,7 @@ export function ClaimNotice({ state, transfer }) {
       {state === 'own' && (
         <Button
           label={t('passes:actions.viewTransfer')}
-          onPress={() => navigation.navigate('Transfer', { passId: transfer.passId })}
+          onPress={() => navigation.navigate('Transfer', { token: transfer.claimToken })}
         />
       )}
       {state === 'wrongNumber' && (

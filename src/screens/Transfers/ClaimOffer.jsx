@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Banner,
   Button,
   ConfirmDialog,
   DetailRows,
@@ -12,7 +13,7 @@ import {
   Text,
   TextLink,
 } from '../../components';
-import { getOfferValues } from '../../features/Transfers/transferText';
+import { getDebtValues, getOfferValues } from '../../features/Transfers/transferText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDateTime } from '../../utils/dates';
 import { TransferCard } from './TransferCard';
@@ -23,6 +24,7 @@ export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline,
   const [isDeclining, setIsDeclining] = useState(false);
   const isOnline = useIsOnline();
   const values = getOfferValues(transfer, t);
+  const { debt } = getDebtValues(transfer);
   const needsSignIn = transfer.viewerRole === 'anonymous';
   const digits = needsSignIn && transfer.toPhoneEnding;
 
@@ -55,11 +57,14 @@ export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline,
           <Text role="heading" variant="heading">
             {t('claim.offerTitle', values)}
           </Text>
-          <Text variant="secondary" color="textSecondary">
-            {t('claim.offerMessage')}
-          </Text>
+          {!debt && (
+            <Text variant="secondary" color="textSecondary">
+              {t('claim.offerMessage')}
+            </Text>
+          )}
         </View>
       </View>
+      {debt && <Banner message={t('claim.debtWarning', { debt })} />}
       <TransferCard transfer={transfer} statusLabel={t('claim.forYou')} />
       <DetailRows
         rows={[

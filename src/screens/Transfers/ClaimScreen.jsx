@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, Screen, Skeleton } from '../../components';
+import { DetailRows, QueryState, Screen, Skeleton } from '../../components';
 import { getClaimState } from '../../features/Transfers/claimState';
-import { getOfferValues } from '../../features/Transfers/transferText';
+import { getDebtValues, getOfferValues } from '../../features/Transfers/transferText';
 import { useOpenClaim } from '../../features/Transfers/useOpenClaim';
 import {
   useClaimTransferMutation,
   useDeclineTransferMutation,
   useGetTransferQuery,
 } from '../../services/Transfers/transfersApi';
+import { formatLitres, MIN_DECILITRES, toDecilitres } from '../../utils/litres';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { ClaimNotice } from './ClaimNotice';
 import { ClaimOffer } from './ClaimOffer';
@@ -20,11 +21,41 @@ import { TransferCard } from './TransferCard';
 // The states in which the fuel may still become this user's.
 const OPEN_STATES = ['loading', 'offer', 'wrongNumber'];
 
+function DebtPaymentResult({ transfer }) {
+  const { t } = useTranslation('transfers');
+  const values = { ...getOfferValues(transfer, t), ...getDebtValues(transfer) };
+  const restDecilitres = toDecilitres(transfer.litres) - toDecilitres(transfer.debtLitres);
+  const isRestCredit = restDecilitres > 0 && restDecilitres < MIN_DECILITRES;
+
+  return (
+    <ResultScreen
+      title={t('claim.debtTitle', values)}
+      message={t('claim.debtMessage', values)}
+      card={
+        <DetailRows
+          rows={[
+            { label: t('status.claimed'), value: t('fuel', values) },
+            { label: t('labels.paidDebt'), value: values.debt },
+            {
+              label: t(isRestCredit ? 'refund.amount' : 'claim.leftForYou'),
+              value: formatLitres(restDecilitres),
+              isTotal: true,
+            },
+          ]}
+        />
+      }
+    />
+  );
+}
+
 function ClaimResult({ transfer }) {
   const { t } = useTranslation('transfers');
   const navigation = useNavigation();
   const values = getOfferValues(transfer, t);
 
+  if (Number(transfer.debtLitres) > 0) {
+    return <DebtPaymentResult transfer={transfer} />;
+  }
   return (
     <ResultScreen
       title={t('claim.doneTitle', values)}

@@ -29,7 +29,7 @@ function PhoneChoice({ name, phones, onChoose }) {
 }
 
 /** "Choose from contacts" with all its states. It opens no modal, so it also fits in a sheet. */
-export function ContactPicker({ onPick }) {
+export function ContactPicker({ onPick, className }) {
   const { t } = useTranslation('transfers');
   const { system } = useDevice();
   const { state, openPicker, choosePhone } = useContactPicker(onPick);
@@ -38,7 +38,7 @@ export function ContactPicker({ onPick }) {
 
   return (
     <>
-      <ListCard>
+      <ListCard className={className}>
         <ListRow
           icon="people-outline"
           title={t('contacts.choose')}

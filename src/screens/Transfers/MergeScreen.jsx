@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PassCard, QueryState, Screen, Skeleton } from '../../components';
@@ -13,8 +14,15 @@ export function MergeScreen({ navigation, route }) {
   const passId = route.params?.passId;
   const { t } = useTranslation('transfers');
   const passesQuery = useUsablePasses();
-  const [mergePasses, { data: mergedPass, error }] = useMergePassesMutation();
-  const passes = listMergeablePasses(passesQuery.data ?? [], passId);
+  const [mergePasses, { data: mergedPass, error, isLoading }] = useMergePassesMutation();
+  // While the merge awaits its answer, a refetch can already remove the chosen passes.
+  const [submittedPasses, setSubmittedPasses] = useState([]);
+  const passes = isLoading ? submittedPasses : listMergeablePasses(passesQuery.data ?? [], passId);
+
+  function confirmMerge(passIds) {
+    setSubmittedPasses(passes);
+    return mergePasses(passIds);
+  }
 
   if (mergedPass) {
     return (
@@ -31,7 +39,9 @@ export function MergeScreen({ navigation, route }) {
     );
   }
   if (passes.length > 0) {
-    return <MergeForm passes={passes} firstPassId={passId} error={error} onConfirm={mergePasses} />;
+    return (
+      <MergeForm passes={passes} firstPassId={passId} error={error} onConfirm={confirmMerge} />
+    );
   }
   return (
     <Screen title={t('merge.title')}>

@@ -4,24 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, PhoneField, Screen } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
 import { useGetMeQuery } from '../../services/Auth/authApi';
+import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
+import { MAX_NAME_LENGTH } from '../../utils/names';
 import { getPhoneErrorKey, parsePhoneInput, toPhoneInput } from '../../utils/phone';
 import { SavedRecipients } from '../Fleets/SavedRecipients';
 import { ContactPicker } from './ContactPicker';
 
-/** `onSelect` gets `{name, phone}`. A link has neither, and a typed number has no name. */
-export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, onSelect }) {
+/**
+ * `onSelect` gets a saved recipient, or `{}` for a link. `onSelectNewPerson` gets `{name, phone}`,
+ * where a typed number has no name.
+ */
+export function RecipientStep({
+  pass,
+  litres,
+  phoneInput,
+  onChangePhoneInput,
+  onSelectNewPerson,
+  onSelect,
+}) {
   const { t } = useTranslation('transfers');
   const { data: user } = useGetMeQuery();
+  const { data: savedRecipients = [] } = useGetRecipientsQuery();
   const [errorKey, setErrorKey] = useState(null);
 
   function selectRecipient({ name, phone }) {
+    const savedRecipient = savedRecipients.find((recipient) => recipient.phone === phone);
     if (!phone) {
       setErrorKey(getPhoneErrorKey(phoneInput));
     } else if (phone === user?.phone) {
       onChangePhoneInput(toPhoneInput(phone));
       setErrorKey('send.ownNumber');
+    } else if (savedRecipient?.deliveryMethod) {
+      onSelect(savedRecipient);
     } else {
-      onSelect({ name, phone });
+      onSelectNewPerson(savedRecipient ?? { name: name?.slice(0, MAX_NAME_LENGTH), phone });
     }
   }
 
@@ -40,7 +56,6 @@ export function RecipientStep({ pass, litres, phoneInput, onChangePhoneInput, on
     >
       <PhoneField
         label={t('send.phone')}
-        hint={t('send.phoneHint')}
         error={errorKey && t(errorKey)}
         autoComplete="off"
         value={phoneInput}

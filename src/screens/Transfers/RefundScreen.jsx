@@ -76,13 +76,18 @@ function RefundResult({ pass }) {
 
 export function RefundScreen({ route }) {
   const { t } = useTranslation('transfers');
-  const [refundPass, { isSuccess, originalArgs, error }] = useRefundPassMutation();
+  const [refundPass, { isSuccess, isLoading, originalArgs, error }] = useRefundPassMutation();
 
   if (isSuccess) {
     return <RefundResult pass={originalArgs} />;
   }
   return (
-    <ActivePassGuard title={t('refund.title')} passId={route.params.passId} isBlockedByDebt>
+    <ActivePassGuard
+      title={t('refund.title')}
+      passId={route.params.passId}
+      submittedPass={isLoading && originalArgs}
+      isBlockedByDebt
+    >
       {(pass) => <RefundForm pass={pass} error={error} onConfirm={() => refundPass(pass)} />}
     </ActivePassGuard>
   );

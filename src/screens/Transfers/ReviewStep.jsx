@@ -1,26 +1,73 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DetailRows, ErrorBanner, Screen, Text, TextField } from '../../components';
+import {
+  Banner,
+  Button,
+  DetailRows,
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  Screen,
+  Text,
+  TextField,
+} from '../../components';
+import { DELIVERY_ICONS } from '../../features/Fleets/delivery';
+import { getClaimDeadline } from '../../features/Transfers/deadline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
+import { formatDateTime } from '../../utils/dates';
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { MAX_NAME_LENGTH } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
+import { describeDelivery, RecipientRow } from '../Fleets/RecipientRow';
 import { TransferCard } from './TransferCard';
 
-function listRecipientRows({ name, phone }, t) {
-  if (!phone) {
-    return [{ label: t('labels.to'), value: t('labels.anyoneWithLink') }];
+function RecipientCard({ recipient, onChangeDelivery }) {
+  const { t } = useTranslation('transfers');
+  const { name, phone, deliveryMethod } = recipient;
+  const changeProps = {
+    onPress: onChangeDelivery,
+    trailing: (
+      <Text variant="bodyBold" color="accent">
+        {t('send.change')}
+      </Text>
+    ),
+  };
+
+  function renderRow() {
+    if (!phone) {
+      return <ListRow icon="logo-whatsapp" title={t('labels.anyoneWithLink')} />;
+    }
+    return name ? (
+      <RecipientRow
+        recipient={recipient}
+        subtitle={describeDelivery(recipient, t)}
+        {...changeProps}
+      />
+    ) : (
+      <ListRow
+        icon={DELIVERY_ICONS[deliveryMethod]}
+        title={formatPhone(phone)}
+        subtitle={t(`fleets:delivery.${deliveryMethod}.label`)}
+        {...changeProps}
+      />
+    );
   }
-  return [
-    name && { label: t('labels.to'), value: name },
-    { label: t(name ? 'send.number' : 'labels.to'), value: formatPhone(phone) },
-  ];
+
+  return <ListCard>{renderRow()}</ListCard>;
+}
+
+function getNoteKey(isCode, deadline) {
+  if (isCode) {
+    return 'send.codeNote';
+  }
+  return deadline.isPassExpiry ? 'send.passExpiryNote' : 'send.returnNote';
 }
 
 /** The confirmation. It first saves a display name, if the sender has none. */
-export function ReviewStep({ pass, litres, recipient, error, onConfirm }) {
+export function ReviewStep({ pass, litres, recipient, error, onChangeDelivery, onConfirm }) {
   const { t } = useTranslation('transfers');
   const { data: user } = useGetMeQuery();
   const [updateMe] = useUpdateMeMutation();
@@ -29,6 +76,8 @@ export function ReviewStep({ pass, litres, recipient, error, onConfirm }) {
   const needsName = user?.displayName === '';
   const decilitres = toDecilitres(litres);
   const keptLitres = formatLitres(toDecilitres(pass.remainingLitres) - decilitres);
+  const deadline = getClaimDeadline(pass.expiresAt, useServerTime());
+  const isCode = recipient.deliveryMethod === 'code';
 
   async function saveName() {
     if (!name.trim()) {
@@ -80,16 +129,17 @@ export function ReviewStep({ pass, litres, recipient, error, onConfirm }) {
         transfer={{ grade: pass.grade, litres, passExpiresAt: pass.expiresAt }}
         statusLabel={t('send.toSend')}
       />
+      <RecipientCard recipient={recipient} onChangeDelivery={onChangeDelivery} />
       <DetailRows
         rows={[
-          ...listRecipientRows(recipient, t),
           user?.displayName && { label: t('send.from'), value: user.displayName },
+          !isCode && { label: t('labels.claimBy'), value: formatDateTime(deadline.time) },
           { label: t('send.youKeep'), value: keptLitres },
         ]}
       />
       {!recipient.phone && <Banner message={t('send.linkWarning')} />}
       <Text variant="secondary" color="textSecondary" className="text-center">
-        {t('send.returnNote')}
+        {t(getNoteKey(isCode, deadline))}
       </Text>
     </Screen>
   );

@@ -2,59 +2,85 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShareTransfer } from '../../features/Transfers/useShareTransfer';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
-import { useSendFuelMutation } from '../../services/Transfers/transfersApi';
+import { useSendFuel } from '../../features/Transfers/useSendFuel';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import { EMPTY_PHONE_INPUT } from '../../utils/phone';
 import { ActivePassGuard } from './ActivePassGuard';
 import { AmountStep } from './AmountStep';
+import { DeliveryStep } from './DeliveryStep';
 import { PassStep } from './PassStep';
 import { RecipientStep } from './RecipientStep';
 import { ReviewStep } from './ReviewStep';
-import { SendResult } from './SendResult';
+import { SavedPersonResult, SendResult } from './SendResult';
 
-/** Each step adds one value, and going back removes the newest. */
 export function SendScreen({ navigation, route }) {
   const { t } = useTranslation('transfers');
   const passesQuery = useUsablePasses();
-  const shareTransfer = useShareTransfer();
-  const [sendFuel, { data: transfer, error, isLoading, reset }] = useSendFuelMutation();
-  const [stepValues, setStepValues] = useState([]);
+  const { sendFuel, transfer, batch, error, isLoading, reset } = useSendFuel();
+  const isUnanswered = useHasUnansweredAction() && isLoading;
   const [litresText, setLitresText] = useState('');
   const [phoneInput, setPhoneInput] = useState(EMPTY_PHONE_INPUT);
-
+  // One value for each step, in order. `portion` is `{pass, litres}`.
+  const [chosenPassId, setChosenPassId] = useState(null);
+  const [portion, setPortion] = useState(null);
+  const [person, setPerson] = useState(null);
+  const [recipient, setRecipient] = useState(null);
   const onlyPassId = passesQuery.data?.length === 1 ? passesQuery.data[0].id : undefined;
-  // `portion` holds a copy of the pass: a send whose response was lost must still be repeatable.
-  const {
-    passId = route.params?.passId ?? onlyPassId,
-    portion,
-    recipient,
-  } = Object.assign({}, ...stepValues);
-  const completeStep = (value) => setStepValues([...stepValues, value]);
+  const passId = chosenPassId ?? route.params?.passId ?? onlyPassId;
 
-  usePreventRemove(stepValues.length > 0 && !transfer, ({ data: { action } }) => {
+  function undoStep() {
+    reset();
+    if (recipient) {
+      setRecipient(null);
+    } else if (person) {
+      setPerson(null);
+    } else if (portion) {
+      setPortion(null);
+    } else {
+      setChosenPassId(null);
+    }
+  }
+
+  const canUndoStep = Boolean(chosenPassId || portion) && !transfer && !batch && !isUnanswered;
+  usePreventRemove(canUndoStep, ({ data: { action } }) => {
     // A button that opens a tab is not a step back.
     if (action.type === 'POP_TO') {
       navigation.dispatch(action);
     } else if (!isLoading) {
-      reset();
-      setStepValues(stepValues.slice(0, -1));
+      undoStep();
     }
   });
 
-  async function confirmSend() {
-    const { pass, litres } = portion;
-    const { data } = await sendFuel({ passId: pass.id, litres, toPhone: recipient.phone });
-    if (data?.channel === 'link') {
-      await shareTransfer(data);
-    }
+  function changeDelivery() {
+    setPerson(recipient);
+    undoStep();
+  }
+
+  function confirmDelivery(confirmedRecipient) {
+    setPerson(confirmedRecipient);
+    setRecipient(confirmedRecipient);
   }
 
   if (transfer) {
-    return <SendResult sentTransfer={transfer} contactName={recipient.name} />;
+    return <SendResult sentTransfer={transfer} />;
+  }
+  if (batch) {
+    return <SavedPersonResult batch={batch} pass={portion.pass} recipient={recipient} />;
   }
   if (recipient) {
-    return <ReviewStep {...portion} recipient={recipient} error={error} onConfirm={confirmSend} />;
+    return (
+      <ReviewStep
+        {...portion}
+        recipient={recipient}
+        error={error}
+        onChangeDelivery={isLoading ? undefined : changeDelivery}
+        onConfirm={() => sendFuel({ ...portion, recipient })}
+      />
+    );
+  }
+  if (person) {
+    return <DeliveryStep person={person} onContinue={confirmDelivery} />;
   }
   if (portion) {
     return (
@@ -62,7 +88,8 @@ export function SendScreen({ navigation, route }) {
         {...portion}
         phoneInput={phoneInput}
         onChangePhoneInput={setPhoneInput}
-        onSelect={(selected) => completeStep({ recipient: selected })}
+        onSelectNewPerson={setPerson}
+        onSelect={setRecipient}
       />
     );
   }
@@ -74,11 +101,11 @@ export function SendScreen({ navigation, route }) {
             pass={pass}
             text={litresText}
             onChangeText={setLitresText}
-            onContinue={(litres) => completeStep({ portion: { pass, litres } })}
+            onContinue={(litres) => setPortion({ pass, litres })}
           />
         )}
       </ActivePassGuard>
     );
   }
-  return <PassStep query={passesQuery} onSelect={(pass) => completeStep({ passId: pass.id })} />;
+  return <PassStep query={passesQuery} onSelect={(pass) => setChosenPassId(pass.id)} />;
 }

@@ -11,7 +11,7 @@ import { SplitForm } from './SplitForm';
 export function SplitScreen({ navigation, route }) {
   const { passId } = route.params;
   const { t } = useTranslation('transfers');
-  const [splitPass, { data, error }] = useSplitPassMutation();
+  const [splitPass, { data, error, isLoading, originalArgs }] = useSplitPassMutation();
 
   if (data) {
     const openPass = (pass) => navigation.navigate('PassDetail', { passId: pass.id });
@@ -29,13 +29,17 @@ export function SplitScreen({ navigation, route }) {
     );
   }
   return (
-    <ActivePassGuard title={t('split.title')} passId={passId}>
+    <ActivePassGuard
+      title={t('split.title')}
+      passId={passId}
+      submittedPass={isLoading && originalArgs.pass}
+    >
       {(pass) =>
         getMaxPortionCount(toDecilitres(pass.remainingLitres)) >= MIN_PORTION_COUNT ? (
           <SplitForm
             pass={pass}
             error={error}
-            onConfirm={(portions) => splitPass({ passId, portions })}
+            onConfirm={(portions) => splitPass({ pass, portions })}
           />
         ) : (
           <Screen title={t('split.title')}>

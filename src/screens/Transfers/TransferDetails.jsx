@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner, DetailRows } from '../../components';
-import { getOutcomeValues } from '../../features/Transfers/transferText';
+import { getOutcomeName, getOutcomeValues } from '../../features/Transfers/transferText';
 import { formatDateTime } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatPhone } from '../../utils/phone';
 
 function StatusBanner({ transfer }) {
@@ -12,33 +13,43 @@ function StatusBanner({ transfer }) {
     return (
       <Banner
         tone={transfer.status === 'claimed' ? 'accent' : 'neutral'}
-        message={t(`transfer.outcome.${transfer.status}`, getOutcomeValues(transfer, t))}
+        message={t(`transfer.outcome.${getOutcomeName(transfer)}`, getOutcomeValues(transfer, t))}
       />
     );
   }
-  return transfer.channel === 'link' ? (
-    <Banner message={t('send.linkWarning')} />
-  ) : (
-    <Banner tone="neutral" message={t('transfer.numberNote')} />
+  if (transfer.channel === 'link') {
+    return <Banner message={t('send.linkWarning')} />;
+  }
+  const expiresWithPass = transfer.expiresAt === transfer.passExpiresAt;
+  return (
+    <Banner
+      tone="neutral"
+      message={t(expiresWithPass ? 'send.passExpiryNote' : 'transfer.numberNote')}
+    />
   );
 }
 
-/** Where a transfer stands, for its sender. `contactName` is the sender's name for the recipient. */
-export function TransferDetails({ transfer, contactName }) {
+/** Where a transfer stands, for its sender. */
+export function TransferDetails({ transfer }) {
   const { t } = useTranslation('transfers');
-  const { status, toPhone, createdAt, expiresAt, closedAt } = transfer;
+  const { status, toName, toPhone, createdAt, expiresAt, closedAt } = transfer;
+  const debtDecilitres = toDecilitres(transfer.debtLitres);
 
   return (
     <>
       <StatusBanner transfer={transfer} />
       <DetailRows
         rows={[
-          toPhone && { label: t('labels.to'), value: contactName || formatPhone(toPhone) },
-          contactName && { label: t('send.number'), value: formatPhone(toPhone) },
+          toPhone && { label: t('labels.to'), value: toName || formatPhone(toPhone) },
+          toPhone && toName && { label: t('send.number'), value: formatPhone(toPhone) },
           { label: t('labels.sent'), value: formatDateTime(createdAt) },
           {
             label: t(status === 'pending' ? 'labels.claimBy' : `status.${status}`),
             value: formatDateTime(closedAt ?? expiresAt),
+          },
+          debtDecilitres > 0 && {
+            label: t('labels.paidDebt'),
+            value: formatLitres(debtDecilitres),
           },
         ]}
       />

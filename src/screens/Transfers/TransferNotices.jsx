@@ -7,15 +7,18 @@ import {
   outcomesDismissed,
   selectOutcomesDismissedAt,
 } from '../../features/Transfers/transfersSlice';
-import { getOfferValues, getOutcomeValues } from '../../features/Transfers/transferText';
+import {
+  getOfferValues,
+  getOutcomeName,
+  getOutcomeValues,
+} from '../../features/Transfers/transferText';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
   useGetIncomingTransfersQuery,
   useGetTransferOutcomesQuery,
 } from '../../services/Transfers/transfersApi';
-import { formatDate, formatRelativeDateTime } from '../../utils/dates';
-import { preventLineBreaks } from '../../utils/text';
+import { formatDateTime, formatRelativeDateTime } from '../../utils/dates';
 
 const MAX_ROW_COUNT = 3;
 
@@ -37,7 +40,7 @@ function IncomingTransfers() {
             icon="gift-outline"
             title={t('notices.incomingRow', getOfferValues(transfer, t))}
             subtitle={t('notices.claimBy', {
-              date: preventLineBreaks(formatDate(transfer.expiresAt)),
+              date: formatDateTime(transfer.expiresAt),
             })}
             control="chevron"
             onPress={() => navigation.navigate('Claim', { token: transfer.claimToken })}
@@ -79,10 +82,10 @@ function TransferOutcomes() {
             key={transfer.id}
             icon={transfer.status === 'claimed' ? 'checkmark' : 'arrow-undo-outline'}
             tone={transfer.status === 'claimed' ? 'accent' : 'warning'}
-            title={t(`notices.outcome.${transfer.status}`, getOutcomeValues(transfer, t))}
+            title={t(`notices.outcome.${getOutcomeName(transfer)}`, getOutcomeValues(transfer, t))}
             subtitle={formatRelativeDateTime(transfer.closedAt, now)}
             control="chevron"
-            onPress={() => navigation.navigate('Transfer', { passId: transfer.passId })}
+            onPress={() => navigation.navigate('Transfer', { token: transfer.claimToken })}
           />
         ))}
         {transfers.length > MAX_ROW_COUNT && (

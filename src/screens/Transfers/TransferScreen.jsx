@@ -16,6 +16,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import {
   useCancelTransferMutation,
   useGetPassTransferQuery,
+  useGetTransferQuery,
 } from '../../services/Transfers/transfersApi';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { TransferCard } from './TransferCard';
@@ -56,10 +57,14 @@ function PendingActions({ transfer, cancelError, onCancel }) {
   );
 }
 
+/** `route.params` has the transfer's `token`, or a `passId` whose newest transfer to show. */
 export function TransferScreen({ route }) {
+  const { token, passId } = route.params;
   const { t } = useTranslation('transfers');
   const openTab = useOpenTab();
-  const query = useGetPassTransferQuery(route.params.passId);
+  const tokenQuery = useGetTransferQuery(token, { skip: !token });
+  const passQuery = useGetPassTransferQuery(passId, { skip: Boolean(token) });
+  const query = token ? tokenQuery : passQuery;
   const [cancelTransfer, cancellation] = useCancelTransferMutation();
   const transfer = cancellation.data ?? query.data;
 

@@ -129,3 +129,22 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
 });
+
+test('a claim that pays a debt says so before and after', async () => {
+  await openClaim({ litres: '12.0', debtLitres: '12.0' });
+  await screen.findByText(/If you accept, 12 L of this goes to pay it/);
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('12 L paid your debt')).toBeVisible();
+  expect(screen.queryByText(/ready to use/)).toBeNull();
+});
+
+test('a claim whose response was lost shows its result', async () => {
+  await openClaim();
+  apiServer.dropNextResponse('POST', `/transfers/${CLAIM_TOKEN}/claim`);
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('5 L is yours')).toBeVisible();
+});

@@ -47,6 +47,15 @@ describe('Split', () => {
     expect(request.body).toEqual({ portions: ['6.3', '6.2'] });
   });
 
+  test('shows its result after a lost response', async () => {
+    const { user } = await splitEvenly();
+    apiServer.dropNextResponse('POST', `/passes/${apiServer.database.passes[0].id}/split`);
+
+    await user.press(await findButton('Confirm'));
+
+    expect(await screen.findByText('Your pass is split')).toBeVisible();
+  });
+
   test('replaces the cached pass even if the refetch fails', async () => {
     const { user } = await splitEvenly();
     apiServer.override('GET', '/passes', () => HttpResponse.error());
@@ -112,6 +121,18 @@ describe('Merge', () => {
     expect(screen.getAllByRole('checkbox', { name: /Unleaded/, disabled: true })).toHaveLength(2);
   });
 
+  test('shows its result after a lost response', async () => {
+    const { user } = await openAction('Merge', buildPass(), [
+      buildPass({ remainingLitres: '7.0' }),
+    ]);
+    await user.press(await findCheckbox(/7 L of 7 L/));
+    apiServer.dropNextResponse('POST', '/passes/merge');
+
+    await user.press(await findButton('Confirm'));
+
+    expect(await screen.findByText('Your passes are merged')).toBeVisible();
+  });
+
   test('does not offer a pass that is in transfer', async () => {
     await openAction('Merge', buildPass(), [buildPass({ status: 'pending_transfer' })]);
 
@@ -120,11 +141,10 @@ describe('Merge', () => {
 });
 
 describe('Refund', () => {
-  test('reports the cost that went to credit', async () => {
-    const { user } = await openAction(
-      'Refund',
-      buildPass({ refundableUntil: getTimeAfter(HOUR_MS) }),
-    );
+  test('reports the cost that went to credit, even if the response is lost', async () => {
+    const pass = buildPass({ refundableUntil: getTimeAfter(HOUR_MS) });
+    const { user } = await openAction('Refund', pass);
+    apiServer.dropNextResponse('POST', `/passes/${pass.id}/refund`);
 
     await user.press(await findButton('Refund $32.00'));
 
@@ -136,4 +156,16 @@ describe('Refund', () => {
 
     expect(await screen.findByText("This pass can't be refunded")).toBeVisible();
   });
+});
+
+test.each(['Send', 'Split', 'Refund'])('%s says where a pass is in use', async (routeName) => {
+  const reservation = {
+    stationName: 'Avondale',
+    reservedAt: getTimeAfter(0),
+    expiresAt: getTimeAfter(HOUR_MS / 4),
+  };
+
+  await openAction(routeName, buildPass({ reservation }));
+
+  expect(await screen.findByText('In use at Avondale')).toBeVisible();
 });

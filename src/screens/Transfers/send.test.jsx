@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildPass, buildUser, getTimeAfter } from '../../../dev/api/fixtures';
+import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
 import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
 import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
@@ -21,6 +21,12 @@ async function openRecipientStep(data) {
 
 async function submitPhone(text) {
   fireEvent.changeText(await screen.findByLabelText('Their mobile number'), text);
+  await pressButton('Continue');
+}
+
+async function chooseAppUser(phoneText) {
+  await submitPhone(phoneText);
+  await userEvent.press(await screen.findByRole('radio', { name: /They use the app/ }));
   await pressButton('Continue');
 }
 
@@ -72,12 +78,39 @@ describe('the amount', () => {
 describe('the recipient', () => {
   test('can be a typed number', async () => {
     await openRecipientStep();
-    await submitPhone('077 123 4567');
+    await chooseAppUser('077 123 4567');
 
     await pressButton('Send 5 L');
 
     expect(await screen.findByText('5 L sent')).toBeVisible();
     expect(listSendRequests()[0].body).toMatchObject({ litres: '5.0', toPhone: '+263771234567' });
+  });
+
+  test('is not assumed to have the app', async () => {
+    await openRecipientStep();
+
+    await submitPhone('077 123 4567');
+
+    await screen.findByText('App or SMS code?');
+    expect(await findButton('Continue')).toBeDisabled();
+  });
+
+  test('can need a code by SMS, from the chosen pass and in their language', async () => {
+    const pass = buildPass();
+    await openRecipientStep({ passes: [pass] });
+    await pressButton(/Choose from contacts/);
+    await userEvent.press(await screen.findByRole('radio', { name: /They need a code/ }));
+    await userEvent.press(screen.getByRole('radio', { name: 'chiShona' }));
+    await pressButton('Continue');
+
+    await pressButton('Send 5 L');
+
+    expect(await screen.findByText(/texting Rudo Moyo a code/)).toBeVisible();
+    const [[person], [batch]] = ['/recipients', '/batches'].map((path) =>
+      apiServer.listRequests('POST', path),
+    );
+    expect(person.body).toMatchObject({ language: 'sn', isDriver: false });
+    expect(batch.body).toMatchObject({ kind: 'driver_pass', sourcePassId: pass.id });
   });
 
   test('cannot be the sender', async () => {
@@ -97,7 +130,7 @@ describe('the recipient', () => {
 
     expect(await screen.findAllByText('mobile')).toHaveLength(2);
     await pressButton(/071 234 5678/);
-    expect(await screen.findByText('Rudo Moyo')).toBeVisible();
+    expect(await screen.findByDisplayValue('Rudo Moyo')).toBeVisible();
   });
 
   test('is typed when contacts are denied', async () => {
@@ -122,9 +155,18 @@ describe('the recipient', () => {
 });
 
 describe('the confirmation', () => {
+  test('gives the real deadline of a pass that expires in 2 days', async () => {
+    await openRecipientStep({ passes: [buildPass({ expiresAt: getTimeAfter(2 * DAY_MS) })] });
+
+    await pressButton(/Share via WhatsApp/);
+
+    expect(await screen.findByText(/^12 Jan 2027, 09:41/)).toBeVisible();
+    expect(screen.getByText(/the fuel is lost/)).toBeVisible();
+  });
+
   test('requires a display name', async () => {
     await openRecipientStep({ user: buildUser({ displayName: '' }) });
-    await submitPhone('077 123 4567');
+    await chooseAppUser('077 123 4567');
 
     await pressButton('Send 5 L');
 
@@ -134,7 +176,7 @@ describe('the confirmation', () => {
 
   test('shows the result of a send whose response was lost', async () => {
     await openRecipientStep();
-    await submitPhone('077 123 4567');
+    await chooseAppUser('077 123 4567');
     apiServer.dropNextResponse('POST', '/transfers');
 
     await pressButton('Send 5 L');
@@ -158,8 +200,9 @@ describe('a sent transfer', () => {
     await waitFor(() => expect(device.sharing.sharedTexts).toHaveLength(1));
   });
 
-  test('can be cancelled', async () => {
+  test('can be cancelled, even if the response is lost', async () => {
     await openTransfer();
+    apiServer.dropNextResponse('POST', `/transfers/${CLAIM_TOKEN}/cancel`);
 
     await pressButton('Cancel transfer');
     await pressButton('Yes, cancel it');
@@ -167,8 +210,31 @@ describe('a sent transfer', () => {
     expect(await screen.findByText(/Your 5 L of Diesel came back to you/)).toBeVisible();
   });
 
+  test('opens from its own notice after its pass is sent again', async () => {
+    const outcome = { status: 'declined', claimToken: 'FIRST', closedAt: getTimeAfter(0) };
+    await renderApp({ data: { transfers: [buildSentTransfer(), buildSentTransfer(outcome)] } });
+
+    await pressButton(/Link declined/);
+
+    expect(await screen.findByText(/Your link was declined/)).toBeVisible();
+    expect(screen.queryByText('Cancel transfer')).toBeNull();
+  });
+
+  test('is not said to be back when its pass has expired', async () => {
+    const outcome = { status: 'expired', endReason: 'pass_expired', closedAt: getTimeAfter(0) };
+
+    await renderApp({ data: { transfers: [buildSentTransfer(outcome)] } });
+
+    expect(await screen.findByText('5 L Diesel expired unclaimed')).toBeVisible();
+  });
+
   test('shows its outcome on Passes until that is dismissed', async () => {
-    const outcome = { status: 'declined', recipientName: 'Rudo', closedAt: getTimeAfter(0) };
+    const outcome = {
+      status: 'declined',
+      channel: 'sms',
+      recipientName: 'Rudo',
+      closedAt: getTimeAfter(0),
+    };
     const incoming = buildTransfer({ channel: 'sms', claimToken: 'INCOMING' });
     const { device } = await renderApp({
       data: { transfers: [buildSentTransfer(outcome), incoming] },

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  ListRow,
+  NextPageState,
+  QueryState,
+  SectionHeader,
+  Skeleton,
+  Text,
+} from '../../components';
+import { useServerTime } from '../../hooks/useServerTime';
+import { useGetDriverRedemptionsInfiniteQuery } from '../../services/Fleets/fleetsApi';
+import { flattenPages } from '../../services/pagination';
+import { formatRelativeDateTime } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatMoney, toCents } from '../../utils/money';
+import { preventLineBreaks } from '../../utils/text';
+import { CardList } from './CardList';
+
+export function formatRate(litresPer100Km, t) {
+  return t('fleets:fills.rate', { litres: formatLitres(toDecilitres(litresPer100Km)) });
+}
+
+function describeDistance({ odometerKm, litresPer100Km }, t) {
+  const odometer = t('fills.odometer', { km: odometerKm.toLocaleString('en-US') });
+  const parts = litresPer100Km ? [odometer, formatRate(litresPer100Km, t)] : [odometer];
+  return parts.map(preventLineBreaks).join(' · ');
+}
+
+function FillRow({ fill }) {
+  const { t } = useTranslation('fleets');
+  const navigation = useNavigation();
+  const now = useServerTime();
+  const { id, stationName, redeemedAt, litres, grade, cost, odometerKm, anomaly } = fill;
+
+  return (
+    <ListRow
+      icon={anomaly ? 'warning-outline' : 'water-outline'}
+      tone={anomaly ? 'warning' : 'accent'}
+      title={stationName}
+      subtitle={
+        <>
+          {`${formatRelativeDateTime(redeemedAt, now)} · ${t(`grades.${grade}`)}`}
+          {odometerKm !== null && `\n${describeDistance(fill, t)}`}
+          {anomaly && (
+            <Text variant="secondaryBold" color="warning">
+              {`\n${t(`fills.anomalies.${anomaly}`)}`}
+            </Text>
+          )}
+        </>
+      }
+      value={formatLitres(toDecilitres(litres))}
+      valueCaption={formatMoney(toCents(cost))}
+      onPress={() => navigation.navigate('Receipt', { refId: id, type: 'redeem,debt' })}
+    />
+  );
+}
+
+/** One person's fills, below `header`. */
+export function DriverFills({ recipientId, header, onRefresh }) {
+  const { t } = useTranslation('fleets');
+  const query = useGetDriverRedemptionsInfiniteQuery(recipientId);
+
+  return (
+    <CardList
+      data={flattenPages(query.data)}
+      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      header={
+        <>
+          {header}
+          <SectionHeader title={t('driver.fills')} />
+        </>
+      }
+      renderRow={(fill) => <FillRow fill={fill} />}
+      empty={
+        <QueryState query={query} skeleton={<Skeleton />}>
+          {() => (
+            <Card>
+              <Text color="textSecondary">{t('driver.noFills')}</Text>
+            </Card>
+          )}
+        </QueryState>
+      }
+      ListFooterComponent={<NextPageState query={query} />}
+    />
+  );
+}
