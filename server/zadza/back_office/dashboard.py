@@ -18,6 +18,7 @@ from zadza.back_office.presentation import (
     format_time,
     format_volume,
 )
+from zadza.back_office.reports.margin import calculate_margin
 from zadza.back_office.reports.sales_alerts import describe_unusual_sales
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
@@ -55,6 +56,7 @@ def add_dashboard_context(request: Any, context: dict[str, Any]) -> dict[str, An
         ],
         "sales_alert": describe_unusual_sales(daily_sales),
         "sales": _build_sales(daily_sales),
+        "margin": _build_margin(),
         "liabilities": _build_liabilities(),
     }
 
@@ -136,6 +138,19 @@ def _build_sales(sales: metrics.DailySales) -> dict[str, str]:
         "month": format_amount(sum(daily_totals, ZERO)),
         **_build_chart([f"{day:%-d %b}" for day in sales], datasets, is_stacked=True),
     }
+
+
+def _build_margin() -> dict[str, str]:
+    margin = calculate_margin(metrics.get_period_start())
+    amounts = {
+        "Sales": margin.sales,
+        "Commission": margin.commission,
+        "Price changes": margin.price_gain,
+        "Conflicts": margin.conflict_gain,
+        "Payment fees": -margin.fees,
+        "Margin": margin.total,
+    }
+    return {label: format_amount(amount) for label, amount in amounts.items()}
 
 
 def _build_liabilities() -> dict[str, Any]:

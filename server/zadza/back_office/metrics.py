@@ -30,11 +30,16 @@ class Liability:
     value: Decimal | None
 
 
+def get_period_start() -> datetime:
+    """Return the midnight at which the last `SALES_DAY_COUNT` days began."""
+    first_day = timezone.localdate() - timedelta(days=SALES_DAY_COUNT - 1)
+    return timezone.make_aware(datetime.combine(first_day, time.min))
+
+
 def sum_daily_sales() -> DailySales:
     """Return the amount sold of each grade on each of the last `SALES_DAY_COUNT` days."""
-    first_day = timezone.localdate() - timedelta(days=SALES_DAY_COUNT - 1)
-    days = [first_day + timedelta(days=index) for index in range(SALES_DAY_COUNT)]
-    start_time = timezone.make_aware(datetime.combine(first_day, time.min))
+    start_time = get_period_start()
+    days = [start_time.date() + timedelta(days=index) for index in range(SALES_DAY_COUNT)]
     rows = (
         Purchase.objects.filter(status=PurchaseStatus.PAID, paid_at__gte=start_time)
         .values_list(TruncDate("paid_at"), "grade")

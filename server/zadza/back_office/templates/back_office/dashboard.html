@@ -28,6 +28,14 @@
       </div>
     </section>
 
+    <section class="panel" aria-label="Margin">
+      <h2 class="section-title">Margin of the last 30 days</h2>
+      <dl class="totals">
+        {% for label, amount in margin.items %}<div><dt>{{ label }}</dt><dd>{{ amount }}</dd></div>{% endfor %}
+      </dl>
+      <p>The margin is the sum of the four figures after Sales. Fuel gains or loses when it is dispensed: stations are paid that day’s price.</p>
+    </section>
+
     <div class="columns">
       {% include "back_office/parts/table.html" with table=liabilities.table %}
       <section class="panel">

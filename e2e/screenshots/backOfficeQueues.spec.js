@@ -1,0 +1,69 @@
+import { callApi, createAccount, redeemPass, test } from '../support';
+import {
+  DESKTOP,
+  capturePage,
+  followColorScheme,
+  openFirstRow,
+  openList,
+  searchBackOffice,
+  signInOperator,
+} from '../support/backOffice';
+
+test.use({ viewport: DESKTOP.viewport, deviceScaleFactor: 1 });
+
+test.beforeEach(({ page }) => followColorScheme(page));
+
+const createOwner = (displayName) =>
+  createAccount({ displayName, passes: [{ grade: 'diesel', litres: 60 }] });
+
+/** Sends all of `sender`'s pass to a new account, and returns the transfer. */
+async function sendPass(sender, passId, displayName) {
+  const recipient = await createAccount({ displayName });
+  const body = { passId, litres: '60' };
+  const transfer = await callApi('POST', '/transfers', { token: sender.token, body });
+  await callApi('POST', `/transfers/${transfer.claimToken}/claim`, recipient);
+  return { ...transfer, recipient };
+}
+
+test('support works a case and a stolen transfer', async ({ page }) => {
+  const owner = await createOwner('Rudo Ncube');
+  await redeemPass(owner, 0, '18');
+  const { results } = await callApi('GET', '/activity', owner);
+  const description = 'The pump showed 8 L, not 18 L.\nI have the pump’s slip.';
+  const body = { activityId: results[0].id, topic: 'wrong_litres', description };
+  await callApi('POST', '/cases', { token: owner.token, body });
+  const victim = await createOwner('Tapiwa Gumbo');
+  const transfer = await sendPass(victim, victim.passIds[0], 'Simba M');
+
+  await signInOperator(page, 'support');
+  await openList(page, 'Cases');
+  await capturePage(page, 'cases');
+  await openFirstRow(page);
+  await page.getByRole('link', { name: 'Send answer' }).click();
+  await capturePage(page, 'answer');
+  await searchBackOffice(page, owner.user.id);
+  await capturePage(page, 'customer');
+  await searchBackOffice(page, transfer.id);
+  await capturePage(page, 'transfer');
+});
+
+test('finance reads a payout, the terms and the month end', async ({ page }) => {
+  const { token, passIds } = await createOwner('Chipo Moyo');
+  await callApi('POST', `/passes/${passIds[0]}/refund`, { token });
+  const body = { amount: '50.00', method: 'ecocash' };
+  const payout = await callApi('POST', '/payouts', { token, body });
+
+  await signInOperator(page, 'finance');
+  await page.getByRole('region', { name: 'Margin' }).scrollIntoViewIfNeeded();
+  await capturePage(page, 'margin');
+  await searchBackOffice(page, payout.id);
+  await capturePage(page, 'payout');
+  await openList(page, 'Station terms');
+  await openFirstRow(page);
+  await capturePage(page, 'station-terms');
+  await openList(page, 'Month end');
+  await capturePage(page, 'month-end');
+  await openList(page, 'Statements');
+  await openFirstRow(page);
+  await capturePage(page, 'statement');
+});
