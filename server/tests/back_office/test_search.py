@@ -127,3 +127,9 @@ def test_a_wallet_number_finds_the_purchase_that_it_paid_for(support, fuel_pass)
     Purchase.objects.update(wallet_phone="+263771234567")
 
     assert search(support, "0771234567").url == build_record_url(fuel_pass.purchase)
+
+
+def test_a_receipt_number_finds_its_record(support, user, fuel_pass):
+    receipt_number = f"r-{user.activity.get().id:08d}"
+
+    assert search(support, receipt_number).url == build_record_url(fuel_pass.purchase)

@@ -11,6 +11,7 @@ from django.db.models import Model, Q
 from django.http import HttpResponse
 from django.shortcuts import redirect, render
 
+from zadza.activity.models import ActivityEntry
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
@@ -33,6 +34,7 @@ from zadza.transfers.models import Transfer
 MAX_QUERY_LENGTH = 100
 APOSTROPHE_PATTERN = "['`’\u2018\u02bc]"
 RECEIPT_REFERENCE_PATTERN = re.compile("ZD([0-9A-F]{8})")
+RECEIPT_NUMBER_PATTERN = re.compile("R([0-9]{8,15})")
 
 
 def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
@@ -61,6 +63,7 @@ def find_records(query: str) -> list[Model]:
         *FuelPass.objects.filter(short_code=normalize_code(query)),
         *_find_purchases(query),
         *_find_by_receipt_reference(query),
+        *_find_by_receipt_number(query),
         *_find_by_name(query),
     ]
 
@@ -88,6 +91,12 @@ def _find_by_receipt_reference(query: str) -> list[Model]:
     if match is None:
         return []
     return _list_id_range(UUID(match[1].ljust(32, "0")), UUID(match[1].ljust(32, "F")))
+
+
+def _find_by_receipt_number(query: str) -> list[Model]:
+    match = RECEIPT_NUMBER_PATTERN.fullmatch(normalize_code(query))
+    entry = match and ActivityEntry.objects.filter(id=int(match[1])).first()
+    return _list_id_range(entry.ref_id, entry.ref_id) if entry else []
 
 
 def _list_id_range(*id_range: UUID) -> list[Model]:

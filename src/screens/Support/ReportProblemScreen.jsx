@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../components';
 import { describeEntry } from '../../features/Activity/entryText';
 import { listTopics, MAX_DESCRIPTION_LENGTH } from '../../features/Support/cases';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useOpenCaseMutation } from '../../services/Support/supportApi';
 import { formatDateTime } from '../../utils/dates';
 
@@ -41,6 +42,14 @@ export function ReportProblemScreen({ navigation, route }) {
   const [description, setDescription] = useState('');
   const [openCase, { data: openedCase, error, isLoading }] = useOpenCaseMutation();
   const hasDescription = description.trim() !== '';
+  const scrollRef = useRef(null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  useEffect(() => {
+    if (isKeyboardVisible) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [isKeyboardVisible]);
 
   useEffect(() => {
     if (openedCase) {
@@ -51,6 +60,7 @@ export function ReportProblemScreen({ navigation, route }) {
   return (
     <Screen
       title={t('report.title')}
+      scrollRef={scrollRef}
       footer={
         <>
           <ErrorBanner error={error} />

@@ -3,6 +3,15 @@ import { cursorPagination } from '../pagination';
 
 /** @import { Mutation, PagedQuery, Query, Schemas } from '../endpointTypes' */
 
+/** Shows the server's answer at once, also if the refetch fails. */
+async function cachePayout(_arg, { dispatch, queryFulfilled }) {
+  const { data: payout } = await queryFulfilled.catch(() => ({}));
+  if (payout) {
+    const insertPayout = (payouts) => [payout, ...payouts.filter(({ id }) => id !== payout.id)];
+    dispatch(api.util.updateQueryData('getRecentPayouts', undefined, insertPayout));
+  }
+}
+
 export const supportApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {PagedQuery<void, Schemas['Case']>} */
@@ -38,11 +47,13 @@ export const supportApi = api.injectEndpoints({
     requestPayout: build.mutation({
       query: (body) => ({ url: '/payouts', method: 'POST', body, isAction: true }),
       invalidatesTags: [...WALLET_TAGS, 'Support'],
+      onQueryStarted: cachePayout,
     }),
     /** @type {Mutation<string, Schemas['Payout']>} */
     cancelPayout: build.mutation({
       query: (payoutId) => ({ url: `/payouts/${payoutId}/cancel`, method: 'POST', isAction: true }),
       invalidatesTags: [...WALLET_TAGS, 'Support'],
+      onQueryStarted: cachePayout,
     }),
   }),
 });

@@ -12,10 +12,10 @@ from dev.demo_data.accounts import create_accounts
 from dev.demo_data.fleet import create_fleet
 from dev.demo_data.operators import create_operators
 from dev.demo_data.price_history import create_price_history
+from dev.demo_data.settlements import create_statements
 from dev.demo_data.stations import create_stations
 from zadza.audits.services import run_audit
 from zadza.common.redis_client import get_redis_client
-from zadza.settlements.closing import close_finished_weeks
 from zadza.stations.models import Station
 
 
@@ -38,7 +38,7 @@ class Command(BaseCommand):
                 create_accounts()
                 create_fleet()
                 create_operators()
-                close_finished_weeks()
+                create_statements()
                 run_audit()
 
 

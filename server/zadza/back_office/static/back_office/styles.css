@@ -84,7 +84,7 @@
 
 /* An indicator is never narrower than its longest word. */
 .indicator {
-  flex: 1 1 130px;
+  flex: 1 1 clamp(130px, 22%, 100%);
   gap: 4px;
   min-width: min-content;
   color: var(--text-secondary);
