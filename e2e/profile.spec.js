@@ -6,14 +6,14 @@ import {
   expect,
   goOffline,
   test,
-  waitForSmsCode,
 } from './support';
 import {
-  addVirtualAuthenticator,
+  addPasskey,
   chooseNewIdentity,
   clickButton,
   failBiometricsAtLaunch,
   openProfile,
+  signInBySms,
 } from './support/profile';
 
 const PASSES = [{ grade: 'diesel', litres: 20 }];
@@ -29,9 +29,7 @@ test('a first Google sign-in verifies a number, and the next needs none', async 
   await chooseNewIdentity(page);
   await clickButton(page, 'Continue with Google');
   await expect(page.getByText('One more step.')).toBeVisible();
-  await page.getByLabel('Mobile number').fill(phone);
-  await clickButton(page, 'Send code');
-  await page.getByLabel('6-digit code').fill(await waitForSmsCode(phone));
+  await signInBySms(page, phone);
   await expect(page.getByText('Google is linked')).toBeVisible();
   await signOut(page);
 
@@ -58,11 +56,7 @@ for (const provider of ['Apple', 'Facebook']) {
 
 test('a passkey added in Profile signs in', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ passes: PASSES });
-  await addVirtualAuthenticator(page);
-  await openProfile(page, /Passkeys/);
-  await clickButton(page, 'Add a passkey');
-  await expect(page.getByText('Pixel 8')).toBeVisible();
-  await clickButton(page, 'Back');
+  await addPasskey(page);
   await signOut(page);
 
   await clickButton(page, 'Sign in with a passkey');
@@ -92,7 +86,7 @@ test('a revoked device loses its session', async ({ openSignedInApp }) => {
   const { token } = await createAccount({ phone: user.phone });
   await openProfile(page, /Signed-in devices/);
 
-  await clickButton(page, 'Sign out Unnamed phone');
+  await page.getByRole('button', { name: /^Sign out Phone/ }).click();
   await clickButton(page, 'Yes, sign out');
 
   await expect(page.getByText('That phone is signed out')).toBeVisible();

@@ -378,6 +378,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /auth/freeze:
+    post:
+      operationId: auth_freeze_create
+      description: Freeze with a token whose 401 has the reason `revoked_by_new_phone`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RevokedTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/otp/deliveries/{code_id}:
+    get:
+      operationId: auth_otp_deliveries_retrieve
+      description: Whether the SMS gateway has accepted a code's message.
+      parameters:
+      - in: path
+        name: code_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CodeDelivery'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /auth/otp/request:
     post:
       operationId: auth_otp_request_create
@@ -408,7 +459,8 @@ paths:
   /auth/otp/verify:
     post:
       operationId: auth_otp_verify_create
-      description: A route that needs no session, and ignores any token.
+      description: Repeating the request with the same `installationId` returns the
+        same session.
       tags:
       - auth
       requestBody:
@@ -1049,6 +1101,15 @@ paths:
       operationId: me_partial_update
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - me
       requestBody:
@@ -1073,8 +1134,7 @@ paths:
           description: ''
     delete:
       operationId: me_destroy
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: A repeat gets a 401 whose `details.reason` is `account_deleted`.
       parameters:
       - in: query
         name: confirmedCredit
@@ -1119,6 +1179,33 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /me/freeze:
+    post:
+      operationId: me_freeze_create
+      description: End every session and refuse sign-in until support reopens the
+        account.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me/identities:
     post:
       operationId: me_identities_create
@@ -1153,6 +1240,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: provider
         schema:
@@ -1176,6 +1271,15 @@ paths:
       operationId: me_identity_tickets_create
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - me
       requestBody:
@@ -1193,6 +1297,126 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/lost-phone:
+    post:
+      operationId: me_lost_phone_create
+      description: Sign out `sessionIds`, and block the account's passkeys and linked
+        identities.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LostPhoneRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/number:
+    post:
+      operationId: me_number_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/number/codes:
+    post:
+      operationId: me_number_codes_create
+      description: Send one of the codes that `POST /me/number` needs.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NumberCodeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CodeSent'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/passkey-approval:
+    post:
+      operationId: me_passkey_approval_create
+      description: Lift this session's restriction. The options come from `/auth/passkeys/options`.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyAssertionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -1225,6 +1449,15 @@ paths:
       operationId: me_passkeys_create
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - me
       requestBody:
@@ -1254,6 +1487,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: passkey_id
         schema:
@@ -1287,6 +1528,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: passkey_id
         schema:
@@ -1328,6 +1577,39 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /me/scheduled-changes/{change_id}/object:
+    post:
+      operationId: me_scheduled_changes_object_create
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: change_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me/sessions:
     get:
       operationId: me_sessions_list
@@ -1363,6 +1645,46 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: session_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /me/sessions/{session_id}/approve:
+    post:
+      operationId: me_sessions_approve_create
+      description: Confirm another device's sign-in, which lifts its restriction.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: session_id
         schema:
@@ -3563,12 +3885,33 @@ components:
         next:
           type: string
           nullable: true
+    CodeDelivery:
+      type: object
+      properties:
+        status:
+          enum:
+          - sending
+          - sent
+          - failed
+          type: string
+          description: |-
+            * `sending` - Sending
+            * `sent` - Sent
+            * `failed` - Failed
+          x-spec-enum-id: 7df291210d30f7b2
+      required:
+      - status
     CodeSent:
       type: object
       properties:
+        codeId:
+          type: string
+          format: uuid
         resendAfterSeconds:
           type: integer
+          readOnly: true
       required:
+      - codeId
       - resendAfterSeconds
     ConfirmationRequest:
       type: object
@@ -3615,6 +3958,16 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Blocker'
+        incomingTransfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/WaitingFuel'
+          description: They return to the senders.
+        unsettledPurchases:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsettledPurchase'
+          description: Closed orders whose payment can still arrive.
         creditBalance:
           type: string
           format: decimal
@@ -3622,6 +3975,8 @@ components:
       required:
       - blockers
       - creditBalance
+      - incomingTransfers
+      - unsettledPurchases
     DeviceShift:
       type: object
       properties:
@@ -4193,6 +4548,17 @@ components:
       - ownerHash
       - passId
       - remainingLitres
+    LostPhoneRequest:
+      type: object
+      properties:
+        sessionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - sessionIds
     MergeRequest:
       type: object
       properties:
@@ -4328,6 +4694,34 @@ components:
           type: string
       required:
       - nonce
+    NumberChangeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+        newNumberCode:
+          type: string
+          minLength: 1
+        oldNumberCode:
+          type: string
+          minLength: 1
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A passkey's assertion, in place of `oldNumberCode`.
+      required:
+      - newNumberCode
+      - phone
+    NumberCodeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          description: The account's number, or the new one.
+      required:
+      - phone
     OfferedMethod:
       type: object
       properties:
@@ -4569,20 +4963,37 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         label:
           type: string
+          readOnly: true
+        isBlocked:
+          type: boolean
+          readOnly: true
         createdAt:
           type: string
           format: date-time
+          readOnly: true
         lastUsedAt:
           type: string
           format: date-time
+          readOnly: true
           nullable: true
       required:
       - createdAt
       - id
+      - isBlocked
       - label
       - lastUsedAt
+    PasskeyAssertionRequest:
+      type: object
+      properties:
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn AuthenticationResponseJSON.
+      required:
+      - credential
     PasskeyOptions:
       type: object
       properties:
@@ -4607,11 +5018,17 @@ components:
       - results
     PasskeySignInRequest:
       type: object
+      description: Its validated data has one `device` in place of these two fields.
       properties:
         deviceName:
           type: string
           default: ''
           maxLength: 80
+        installationId:
+          type: string
+          format: uuid
+          description: A random secret that the app keeps. A sign-in replaces the
+            session that has it.
         credential:
           type: object
           additionalProperties: {}
@@ -4670,6 +5087,15 @@ components:
           type: string
           minLength: 1
           maxLength: 60
+        companyName:
+          type: string
+          maxLength: 100
+        companyAddress:
+          type: string
+          maxLength: 200
+        taxNumber:
+          type: string
+          maxLength: 30
         smsReceipts:
           type: boolean
         language:
@@ -4885,14 +5311,32 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         phone:
           type: string
         displayName:
           type: string
+          readOnly: true
+        smsReceipts:
+          type: boolean
+          readOnly: true
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+          readOnly: true
         authProviders:
           type: array
           items:
             type: string
+          description: The methods that can sign in now.
           readOnly: true
         role:
           enum:
@@ -4910,22 +5354,19 @@ components:
         stationName:
           type: string
           nullable: true
-        smsReceipts:
-          type: boolean
-        language:
-          enum:
-          - en
-          - sn
-          - nd
-          type: string
-          description: |-
-            * `en` - English
-            * `sn` - Shona
-            * `nd` - Ndebele
-          x-spec-enum-id: 68da6c7b011b4e46
         createdAt:
           type: string
           format: date-time
+          readOnly: true
+        companyName:
+          type: string
+          readOnly: true
+        companyAddress:
+          type: string
+          readOnly: true
+        taxNumber:
+          type: string
+          readOnly: true
         creditBalance:
           type: string
           format: decimal
@@ -4936,8 +5377,14 @@ components:
           items:
             $ref: '#/components/schemas/Debt'
           readOnly: true
+        security:
+          allOf:
+          - $ref: '#/components/schemas/SecurityStatus'
+          readOnly: true
       required:
       - authProviders
+      - companyAddress
+      - companyName
       - createdAt
       - creditBalance
       - debts
@@ -4946,9 +5393,11 @@ components:
       - language
       - phone
       - role
+      - security
       - smsReceipts
       - stationId
       - stationName
+      - taxNumber
     Providers:
       type: object
       properties:
@@ -5510,6 +5959,34 @@ components:
         next:
           type: string
           nullable: true
+    Restriction:
+      type: object
+      properties:
+        reason:
+          enum:
+          - other_session
+          - passkey
+          - dormant
+          - recent_sign_in
+          type: string
+          description: |-
+            * `other_session` - Other Session
+            * `passkey` - Passkey
+            * `dormant` - Dormant
+            * `recent_sign_in` - Recent Sign In
+          x-spec-enum-id: 4ab201eae020d904
+        endsAt:
+          type: string
+          format: date-time
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+      required:
+      - endsAt
+      - reason
+      - remainingLitres
     Revocation:
       type: object
       properties:
@@ -5542,6 +6019,15 @@ components:
       - next
       - results
       - resumeCursor
+    RevokedTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+      required:
+      - token
     RowPreview:
       type: object
       properties:
@@ -5628,6 +6114,67 @@ components:
       - fillCount
       - pumpValue
       - saved
+    ScheduledChange:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - number
+          - deletion
+          type: string
+          description: |-
+            * `number` - Number change
+            * `deletion` - Deletion
+          x-spec-enum-id: ef41b94ac1223267
+        newPhoneEnding:
+          type: string
+          readOnly: true
+        dueAt:
+          type: string
+          format: date-time
+      required:
+      - dueAt
+      - id
+      - kind
+      - newPhoneEnding
+    SecurityStatus:
+      type: object
+      properties:
+        restriction:
+          allOf:
+          - $ref: '#/components/schemas/Restriction'
+          nullable: true
+          description: Of the request's session.
+        unreviewedSessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Session'
+        scheduledChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduledChange'
+        blockedProviders:
+          type: array
+          items:
+            enum:
+            - google
+            - apple
+            - facebook
+            type: string
+            description: |-
+              * `google` - Google
+              * `apple` - Apple
+              * `facebook` - Facebook
+            x-spec-enum-id: 90dfa90c19da84e5
+      required:
+      - blockedProviders
+      - restriction
+      - scheduledChanges
+      - unreviewedSessions
     Seller:
       type: object
       properties:
@@ -5738,14 +6285,41 @@ components:
         id:
           type: string
           format: uuid
+          readOnly: true
         deviceName:
           type: string
+          readOnly: true
+        signInMethod:
+          enum:
+          - phone
+          - passkey
+          - google
+          - apple
+          - facebook
+          type: string
+          description: |-
+            * `phone` - Phone
+            * `passkey` - Passkey
+            * `google` - Google
+            * `apple` - Apple
+            * `facebook` - Facebook
+          x-spec-enum-id: d6491c4f3698194f
+          readOnly: true
+        needsReview:
+          type: boolean
+          readOnly: true
         isCurrent:
           type: boolean
+          readOnly: true
+        restrictedUntil:
+          type: string
+          format: date-time
+          nullable: true
           readOnly: true
         createdAt:
           type: string
           format: date-time
+          readOnly: true
         renewedAt:
           type: string
           format: date-time
@@ -5755,7 +6329,10 @@ components:
       - deviceName
       - id
       - isCurrent
+      - needsReview
       - renewedAt
+      - restrictedUntil
+      - signInMethod
     SessionPage:
       type: object
       required:
@@ -5831,6 +6408,7 @@ components:
       - provider
     SocialSignInRequest:
       type: object
+      description: Its validated data has one `device` in place of these two fields.
       properties:
         provider:
           enum:
@@ -5861,6 +6439,11 @@ components:
           type: string
           default: ''
           maxLength: 80
+        installationId:
+          type: string
+          format: uuid
+          description: A random secret that the app keeps. A sign-in replaces the
+            session that has it.
       required:
       - provider
     SocialSignInResult:
@@ -6035,10 +6618,13 @@ components:
           type: string
         privacyPolicyUrl:
           type: string
+        termsUrl:
+          type: string
       required:
       - email
       - phone
       - privacyPolicyUrl
+      - termsUrl
     SyncItemRequest:
       type: object
       properties:
@@ -6355,20 +6941,63 @@ components:
         next:
           type: string
           nullable: true
+    UnsettledPurchase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - grade
+      - id
+      - litres
     User:
       type: object
       properties:
         id:
           type: string
           format: uuid
+          readOnly: true
         phone:
           type: string
         displayName:
           type: string
+          readOnly: true
+        smsReceipts:
+          type: boolean
+          readOnly: true
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          description: |-
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+          x-spec-enum-id: 68da6c7b011b4e46
+          readOnly: true
         authProviders:
           type: array
           items:
             type: string
+          description: The methods that can sign in now.
           readOnly: true
         role:
           enum:
@@ -6386,22 +7015,10 @@ components:
         stationName:
           type: string
           nullable: true
-        smsReceipts:
-          type: boolean
-        language:
-          enum:
-          - en
-          - sn
-          - nd
-          type: string
-          description: |-
-            * `en` - English
-            * `sn` - Shona
-            * `nd` - Ndebele
-          x-spec-enum-id: 68da6c7b011b4e46
         createdAt:
           type: string
           format: date-time
+          readOnly: true
       required:
       - authProviders
       - createdAt
@@ -6415,20 +7032,64 @@ components:
       - stationName
     VerifyCodeRequest:
       type: object
+      description: Its validated data has one `device` in place of these two fields.
       properties:
         deviceName:
           type: string
           default: ''
           maxLength: 80
+        installationId:
+          type: string
+          format: uuid
+          description: A random secret that the app keeps. A sign-in replaces the
+            session that has it.
         phone:
           type: string
           minLength: 1
         code:
           type: string
           minLength: 1
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          default: en
+          description: |-
+            For a new account.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
       required:
       - code
       - phone
+    WaitingFuel:
+      type: object
+      properties:
+        claimToken:
+          type: string
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - claimToken
+      - grade
+      - litres
     WalletRequest:
       type: object
       properties:

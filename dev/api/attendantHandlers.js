@@ -1,4 +1,5 @@
 import { http, HttpResponse } from 'msw';
+import { buildSignInBody } from './authHandlers';
 
 import { GRADES } from '../../src/constants/grades';
 import { decodeToken } from '../../src/features/Attendant/tokenFormat';
@@ -24,8 +25,8 @@ function createStationHandlers(database) {
   const respondWithStock = () => HttpResponse.json({ grades: database.gradesInStock });
 
   function updateUser(changes) {
-    const { creditBalance, debts, ...user } = Object.assign(database.user, changes);
-    return HttpResponse.json(user);
+    Object.assign(database.user, changes);
+    return HttpResponse.json(buildSignInBody(database).user);
   }
 
   return [

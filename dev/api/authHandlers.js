@@ -4,17 +4,34 @@ import { API_URL, respondWithError } from './responses';
 
 export const OTP_CODE = '482913';
 
+export const respondWithCodeSent = () =>
+  HttpResponse.json({ codeId: crypto.randomUUID(), resendAfterSeconds: 30 });
+
+export const respondWithWrongCode = (fields) =>
+  respondWithError(400, 'otp_incorrect', { fields, details: { attemptsLeft: 4 } });
+
+/** The body of a successful sign-in. Its user lacks the fields that only `/me` has. */
+export function buildSignInBody(database) {
+  const { companyName, companyAddress, taxNumber, creditBalance, debts, security, ...user } =
+    database.user;
+  return { token: database.token, user };
+}
+
 export function createAuthHandlers(database) {
+  database.codeDeliveryStatus = 'sent';
+
   return [
-    http.post(`${API_URL}/auth/otp/request`, () => HttpResponse.json({ resendAfterSeconds: 30 })),
+    http.post(`${API_URL}/auth/otp/request`, respondWithCodeSent),
+
+    http.get(`${API_URL}/auth/otp/deliveries/:id`, () =>
+      HttpResponse.json({ status: database.codeDeliveryStatus }),
+    ),
 
     http.post(`${API_URL}/auth/otp/verify`, async ({ request }) => {
       const { code } = await request.json();
-      if (code !== OTP_CODE) {
-        return respondWithError(400, 'otp_incorrect', { details: { attemptsLeft: 4 } });
-      }
-      const { creditBalance, debts, ...user } = database.user;
-      return HttpResponse.json({ token: database.token, user });
+      return code === OTP_CODE
+        ? HttpResponse.json(buildSignInBody(database))
+        : respondWithWrongCode({});
     }),
 
     http.post(`${API_URL}/auth/sign-out`, () => new HttpResponse(null, { status: 204 })),

@@ -11,6 +11,16 @@ export function getTimeAfter(offsetMs) {
   return new Date(FIXED_TIME + offsetMs).toISOString();
 }
 
+export function buildSecurityStatus(overrides) {
+  return {
+    restriction: null,
+    unreviewedSessions: [],
+    scheduledChanges: [],
+    blockedProviders: [],
+    ...overrides,
+  };
+}
+
 export function buildUser(overrides) {
   return {
     id: crypto.randomUUID(),
@@ -25,6 +35,10 @@ export function buildUser(overrides) {
     createdAt: getTimeAfter(-30 * DAY_MS),
     creditBalance: '0.00',
     debts: [],
+    companyName: '',
+    companyAddress: '',
+    taxNumber: '',
+    security: buildSecurityStatus(),
     ...overrides,
   };
 }

@@ -1,5 +1,11 @@
 import { http, HttpResponse } from 'msw';
 
+import {
+  buildSignInBody,
+  OTP_CODE,
+  respondWithCodeSent,
+  respondWithWrongCode,
+} from './authHandlers';
 import { getTimeAfter } from './fixtures';
 import { API_URL, respondWithPage } from './responses';
 
@@ -8,14 +14,24 @@ export const IDENTITY_TICKET = 'identity-ticket';
 
 export function buildPasskey(overrides) {
   const id = crypto.randomUUID();
-  return { id, label: 'Pixel 8', createdAt: getTimeAfter(0), lastUsedAt: null, ...overrides };
+  return {
+    id,
+    label: 'Pixel 8',
+    isBlocked: false,
+    createdAt: getTimeAfter(0),
+    lastUsedAt: null,
+    ...overrides,
+  };
 }
 
 export function buildSession(overrides) {
   return {
     id: crypto.randomUUID(),
     deviceName: 'Pixel 8',
+    signInMethod: 'phone',
+    needsReview: false,
     isCurrent: false,
+    restrictedUntil: null,
     createdAt: getTimeAfter(0),
     renewedAt: getTimeAfter(0),
     ...overrides,
@@ -25,15 +41,10 @@ export function buildSession(overrides) {
 const respondWithNoContent = () => new HttpResponse(null, { status: 204 });
 const respondWithOptions = () => HttpResponse.json({ options: { challenge: 'challenge' } });
 
-function getSignInBody(database) {
-  const { creditBalance, debts, ...user } = database.user;
-  return { token: database.token, user };
-}
-
 function createSocialHandlers(database) {
   function linkProvider(provider) {
     database.user.authProviders.push(provider);
-    return HttpResponse.json(getSignInBody(database).user);
+    return HttpResponse.json(buildSignInBody(database).user);
   }
 
   return [
@@ -46,7 +57,7 @@ function createSocialHandlers(database) {
     http.post(`${API_URL}/auth/social/verify`, async ({ request }) => {
       const { provider } = await request.json();
       if (database.user.authProviders.includes(provider)) {
-        return HttpResponse.json({ session: getSignInBody(database), identityTicket: null });
+        return HttpResponse.json({ session: buildSignInBody(database), identityTicket: null });
       }
       database.ticketProvider = provider;
       return HttpResponse.json({ session: null, identityTicket: IDENTITY_TICKET });
@@ -69,7 +80,9 @@ function createSocialHandlers(database) {
 function createPasskeyHandlers(database) {
   return [
     http.post(`${API_URL}/auth/passkeys/options`, respondWithOptions),
-    http.post(`${API_URL}/auth/passkeys/verify`, () => HttpResponse.json(getSignInBody(database))),
+    http.post(`${API_URL}/auth/passkeys/verify`, () =>
+      HttpResponse.json(buildSignInBody(database)),
+    ),
     http.post(`${API_URL}/me/passkeys/options`, respondWithOptions),
     http.get(`${API_URL}/me/passkeys`, ({ request }) =>
       respondWithPage(request, database.passkeys),
@@ -93,31 +106,83 @@ function createPasskeyHandlers(database) {
   ];
 }
 
+function createSecurityHandlers(database) {
+  function closeAlerts(sessionIds) {
+    const { security } = database.user;
+    security.unreviewedSessions = security.unreviewedSessions.filter(
+      ({ id }) => !sessionIds.includes(id),
+    );
+    return respondWithNoContent();
+  }
+
+  function revokeSessions(sessionIds) {
+    database.sessions = database.sessions.filter(({ id }) => !sessionIds.includes(id));
+    return closeAlerts(sessionIds);
+  }
+
+  return [
+    http.delete(`${API_URL}/me/sessions/:id`, ({ params }) => revokeSessions([params.id])),
+    http.post(`${API_URL}/me/sessions/:id/approve`, ({ params }) => closeAlerts([params.id])),
+    http.post(`${API_URL}/me/freeze`, respondWithNoContent),
+    http.post(`${API_URL}/auth/freeze`, respondWithNoContent),
+    http.post(`${API_URL}/me/number/codes`, respondWithCodeSent),
+
+    http.post(`${API_URL}/me/lost-phone`, async ({ request }) =>
+      revokeSessions((await request.json()).sessionIds),
+    ),
+
+    http.post(`${API_URL}/me/passkey-approval`, () => {
+      database.user.security.restriction = null;
+      return respondWithNoContent();
+    }),
+
+    http.post(`${API_URL}/me/scheduled-changes/:id/object`, () => {
+      database.user.security.scheduledChanges = [];
+      return respondWithNoContent();
+    }),
+
+    http.post(`${API_URL}/me/number`, async ({ request }) => {
+      const body = await request.json();
+      const wrongField = ['newNumberCode', 'oldNumberCode'].find(
+        (field) => field in body && body[field] !== OTP_CODE,
+      );
+      if (wrongField) {
+        return respondWithWrongCode({ [wrongField]: 'That code isn’t right.' });
+      }
+      database.user.phone = body.phone;
+      return HttpResponse.json(buildSignInBody(database).user);
+    }),
+  ];
+}
+
 export function createProfileHandlers(database) {
   Object.assign(database, {
     socialProviders: ['google', 'apple', 'facebook'],
     passkeys: [],
     sessions: [buildSession({ isCurrent: true })],
     deletionBlockers: [],
-    supportContacts: { phone: '+263770000000', email: 'help@zadza.example', privacyPolicyUrl: '' },
+    deletionWarnings: { incomingTransfers: [], unsettledPurchases: [] },
+    supportContacts: {
+      phone: '+263770000000',
+      email: 'help@zadza.example',
+      privacyPolicyUrl: 'https://zadza.example/privacy',
+      termsUrl: 'https://zadza.example/terms',
+    },
   });
 
   return [
     ...createSocialHandlers(database),
     ...createPasskeyHandlers(database),
+    ...createSecurityHandlers(database),
 
     http.get(`${API_URL}/me/sessions`, ({ request }) =>
       respondWithPage(request, database.sessions),
     ),
 
-    http.delete(`${API_URL}/me/sessions/:id`, ({ params }) => {
-      database.sessions = database.sessions.filter(({ id }) => id !== params.id);
-      return respondWithNoContent();
-    }),
-
     http.get(`${API_URL}/me/deletion-check`, () =>
       HttpResponse.json({
         blockers: database.deletionBlockers,
+        ...database.deletionWarnings,
         creditBalance: database.user.creditBalance,
       }),
     ),

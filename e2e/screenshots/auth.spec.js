@@ -38,4 +38,9 @@ test('sign-in', async ({ openApp }) => {
   await codeField.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByText(/Tries left/)).toBeVisible();
   await captureScreen(page, 'code-incorrect');
+
+  await codeField.fill(code);
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await expect(page.getByText('Add your name')).toBeVisible();
+  await captureScreen(page, 'name-offer');
 });

@@ -3,7 +3,6 @@ import {
   captureScreen,
   captureWhenVisible,
   controlDevice,
-  createAccount,
   editResponses,
   expect,
   goOffline,
@@ -39,6 +38,12 @@ test('profile', async ({ openSignedInApp }) => {
   await clickButton(page, 'Edit name');
   await captureWhenVisible(page, 'Your name', 'name');
   await clickButton(page, 'Close');
+  await page.getByRole('button', { name: /Company details/ }).click();
+  await page.getByLabel('Company name').fill('Moyo Haulage (Pvt) Ltd');
+  await captureScreen(page, 'company');
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('status')).toBeVisible();
+  await expect(page.getByRole('status')).toBeHidden();
   await page.getByRole('button', { name: /Delete account/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'profile-end');
   await page.getByRole('button', { name: /Sign out/ }).click();
@@ -49,18 +54,12 @@ test('profile', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Call us', 'help');
 });
 
-test('sign-in methods and devices', async ({ openSignedInApp }) => {
-  const { page, user } = await openSignedInApp(ACCOUNT);
-  await createAccount({ phone: user.phone });
+test('sign-in methods', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp(ACCOUNT);
   await chooseNewIdentity(page);
   await openProfile(page, /Sign-in methods/);
   await clickButton(page, 'Link Google');
   await captureWhenVisible(page, 'Unlink', 'sign-in-methods');
-  await clickButton(page, 'Back');
-  await page.getByRole('button', { name: /Signed-in devices/ }).click();
-  await captureWhenVisible(page, 'In use now', 'devices');
-  await clickButton(page, 'Sign out Unnamed phone');
-  await captureWhenVisible(page, 'Yes, sign out', 'device-sign-out');
 });
 
 test('passkeys', async ({ openSignedInApp }) => {
@@ -106,7 +105,9 @@ test('account deletion', async ({ openSignedInApp }) => {
   await openProfile(blockedPage, /Delete account/);
   await captureWhenVisible(blockedPage, 'Use it or send it to someone', 'deletion-blocked');
 
-  const { page } = await openSignedInApp({ credit: '4.80' });
+  const { page, user } = await openSignedInApp({ credit: '4.80' });
+  const body = { passId: passIds[0], litres: '12', toPhone: user.phone };
+  await callApi('POST', '/transfers', { token, body });
   await openProfile(page, /Delete account/);
   await captureWhenVisible(page, 'Sales records are kept', 'deletion');
   await page.getByRole('checkbox').click();

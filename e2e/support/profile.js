@@ -1,5 +1,8 @@
+import { expect } from '@playwright/test';
+
 import { controlDevice } from './device';
 import { getDevToolsSession } from './devTools';
+import { waitForSmsCode } from './server';
 
 export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
@@ -40,4 +43,25 @@ export function failBiometricsAtLaunch(page) {
       biometrics.result = 'failed';
     };
   });
+}
+
+/** Signs in on Welcome with the code that `phone` gets. */
+export async function signInBySms(page, phone) {
+  await page.getByLabel('Mobile number').fill(phone);
+  await clickButton(page, 'Send code');
+  await enterSmsCode(page, phone);
+}
+
+/** Types the newest code that was sent to `phone`, once the app says that it was sent. */
+export async function enterSmsCode(page, phone) {
+  await expect(page.getByText(/We sent a 6-digit code/)).toBeVisible();
+  await page.getByLabel('6-digit code').fill(await waitForSmsCode(phone));
+}
+
+export async function addPasskey(page) {
+  await addVirtualAuthenticator(page);
+  await openProfile(page, /Passkeys/);
+  await clickButton(page, 'Add a passkey');
+  await expect(page.getByText('Pixel 8')).toBeVisible();
+  await clickButton(page, 'Back');
 }

@@ -2,22 +2,16 @@ import logging
 import re
 import secrets
 import time
-from typing import Any
 
 from django.http import HttpRequest, HttpResponse
-from rest_framework.throttling import BaseThrottle
 
 from config.log_format import current_request_id
 from zadza.common.middleware import Handler
+from zadza.common.rate_limits import get_client_address
 
 logger = logging.getLogger("zadza.requests")
 
 _REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{8,64}")
-
-
-def get_client_address(request: Any) -> str | None:
-    """Return the address that the rate limits use, which honours `TRUSTED_PROXY_COUNT`."""
-    return BaseThrottle().get_ident(request)
 
 
 def log_request(get_response: Handler) -> Handler:

@@ -85,4 +85,5 @@ SUPPORT_CONTACTS = {
     "phone": "+263770000000",
     "email": "help@zadza.example",
     "privacy_policy_url": "https://zadza.example/privacy",
+    "terms_url": "https://zadza.example/terms",
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 
 import { useTheme } from '../features/Theme/ThemeScope';
+import { SignInAlertHost } from '../screens/Security/SignInAlerts';
 import { selectIsSignedIn } from '../state/sessionSlice';
 import { linking } from './linking';
 import { MotoristTabs } from './MotoristTabs';
@@ -29,11 +30,14 @@ function RootStack() {
   const isSignedIn = useSelector(selectIsSignedIn);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {(isSignedIn ? signedInRoutes : signedOutRoutes).map(({ name, component, options }) => (
-        <Stack.Screen key={name} name={name} component={component} options={options} />
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {(isSignedIn ? signedInRoutes : signedOutRoutes).map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+      {isSignedIn && <SignInAlertHost />}
+    </>
   );
 }
 

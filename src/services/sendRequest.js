@@ -17,7 +17,7 @@ function updateSession(response, requestToken, { dispatch, getState }) {
     return;
   }
   if (response.status === 401) {
-    dispatch(signedOut({ hasExpired: true }));
+    dispatch(signedOut({ endReason: response.data?.details?.reason ?? 'expired' }));
   } else if (response.headers['renewed-token']) {
     dispatch(tokenRenewed(response.headers['renewed-token']));
   }

@@ -1,6 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = { token: null, userId: null, hasExpired: false };
+const initialState = {
+  token: null,
+  userId: null,
+  // Why the previous session ended, unless the user signed out by choice.
+  endReason: null,
+  // After a restricted session signed this phone out, its token can still freeze the account.
+  revokedToken: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -12,8 +19,12 @@ export const sessionSlice = createSlice({
       token,
       userId: user.id,
     }),
-    /** `payload.hasExpired` is true when the server rejected the token. */
-    signedOut: (_state, { payload }) => ({ ...initialState, ...payload }),
+    /** `payload.endReason` is the `reason` of the server's 401, 'expired' or 'lock_fallback'. */
+    signedOut: (state, { payload }) => ({
+      ...initialState,
+      ...payload,
+      revokedToken: payload?.endReason === 'revoked_by_new_phone' ? state.token : null,
+    }),
     tokenRenewed(state, { payload }) {
       state.token = payload;
     },
@@ -22,10 +33,11 @@ export const sessionSlice = createSlice({
     selectToken: (state) => state.token,
     selectUserId: (state) => state.userId,
     selectIsSignedIn: (state) => state.token !== null,
-    selectHasSessionExpired: (state) => state.hasExpired,
+    selectEndReason: (state) => state.endReason,
+    selectRevokedToken: (state) => state.revokedToken,
   },
 });
 
 export const { signedIn, signedOut, tokenRenewed } = sessionSlice.actions;
-export const { selectToken, selectUserId, selectIsSignedIn, selectHasSessionExpired } =
+export const { selectToken, selectUserId, selectIsSignedIn, selectEndReason, selectRevokedToken } =
   sessionSlice.selectors;

@@ -8,7 +8,6 @@ MAX_JSON_DEPTH = 10
 # generous because a mobile network puts many subscribers behind one address.
 ADDRESS_RATE_LIMITS = {
     "anonymous_requests": (3000, 60),
-    "one_time_codes": (100, 3600),
 }
 USER_REQUESTS_PER_MINUTE = env.int("USER_REQUESTS_PER_MINUTE", 600)
 

@@ -33,7 +33,7 @@ AXES_COOLOFF_TIME = timedelta(minutes=15)
 AXES_LOCKOUT_PARAMETERS = [["username", "ip_address"]]
 AXES_RESET_ON_SUCCESS = True
 AXES_RESET_COOL_OFF_ON_FAILURE_DURING_LOCKOUT = False
-AXES_CLIENT_IP_CALLABLE = "config.request_logging.get_client_address"
+AXES_CLIENT_IP_CALLABLE = "zadza.common.rate_limits.get_client_address"
 AXES_LOCKOUT_CALLABLE = "zadza.back_office.access.views.render_lockout"
 AXES_SENSITIVE_PARAMETERS = ["username", "ip_address", "otp_token"]
 AXES_ENABLE_ADMIN = False

@@ -34,6 +34,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.redemptions.tasks.announce_redemptions",
         "schedule": 60,
     },
+    "apply-scheduled-changes": {
+        "task": "zadza.profiles.tasks.apply_scheduled_changes",
+        "schedule": 300,
+    },
     "audit-ledger": {
         "task": "zadza.audits.tasks.audit_ledger",
         "schedule": crontab(hour=2, minute=0),

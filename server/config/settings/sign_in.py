@@ -1,10 +1,30 @@
-"""Sign-in provider credentials and passkeys. A provider is offered only if its id is set."""
+"""One-time codes, passkeys and providers. A provider is offered only if its id is set."""
 
 from base64 import urlsafe_b64encode
+from decimal import Decimal
 from urllib.parse import urlsplit
 
 from config.settings.environment import PUBLIC_URL, env
 from config.settings.phone_app import ANDROID_CERTIFICATE_FINGERPRINTS, APPLE_TEAM_ID, IOS_BUNDLE_ID
+
+# ISO 3166 codes: Zimbabwe, its neighbours, and the countries from which relatives pay.
+CODE_COUNTRIES = env.list(
+    "CODE_COUNTRIES",
+    default=["ZW", "ZA", "BW", "ZM", "MZ", "MW", "NA", "GB", "IE", "US", "CA", "AU", "NZ", "AE"],
+)
+# A mobile network puts many subscribers behind one address.
+CODES_PER_ADDRESS_PER_HOUR = env.int("CODES_PER_ADDRESS_PER_HOUR", default=1000)
+# In dollars. Foreign numbers have their own cap, so that abuse of them stops no local sign-in.
+CODE_BUDGETS = {
+    "local": {
+        "price": Decimal(env.str("LOCAL_CODE_PRICE", default="0.03")),
+        "daily_cap": Decimal(env.str("LOCAL_CODE_DAILY_CAP", default="300")),
+    },
+    "foreign": {
+        "price": Decimal(env.str("FOREIGN_CODE_PRICE", default="0.15")),
+        "daily_cap": Decimal(env.str("FOREIGN_CODE_DAILY_CAP", default="20")),
+    },
+}
 
 # Each provider's keys are the setting names of its social-auth backend, and its addresses.
 SIGN_IN_PROVIDERS: dict[str, dict[str, str]] = {}

@@ -10,6 +10,8 @@ from cryptography.hazmat.primitives.asymmetric import ec
 from django.conf import settings
 from webauthn.helpers import bytes_to_base64url
 
+from tests.helpers import create_client
+
 USER_PRESENT = 0x01
 USER_VERIFIED = 0x04
 HAS_CREDENTIAL_DATA = 0x40
@@ -74,3 +76,8 @@ def create_registration(client, authenticator, label="Pixel 8"):
 
 def register_passkey(client, authenticator, label="Pixel 8"):
     return client.post("/me/passkeys", create_registration(client, authenticator, label))
+
+
+def create_assertion(authenticator):
+    options = create_client().post("/auth/passkeys/options").json()["options"]
+    return authenticator.get_assertion(options)

@@ -1,9 +1,18 @@
 import pytest
 
 from dev.fake_services.identity_credentials import build_sign_in_providers
+from tests.accounts.authenticator import Authenticator, register_passkey
 
 
 @pytest.fixture
 def identity_provider(db, provider_server, settings):
     settings.SIGN_IN_PROVIDERS = build_sign_in_providers(provider_server.url)
     return provider_server.services.identity
+
+
+@pytest.fixture
+def authenticator(client):
+    """An authenticator whose passkey belongs to `user`."""
+    authenticator = Authenticator()
+    assert register_passkey(client, authenticator).status_code == 201
+    return authenticator

@@ -1,3 +1,16 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.accounts import social
+from tests.accounts.authenticator import create_assertion
+from tests.accounts.helpers import (
+    create_restricted_client,
+    get_end_reason,
+    get_security_status,
+    get_session_id,
+    sign_in_by_sms,
+)
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
 
@@ -26,3 +39,73 @@ def test_session_of_another_user_is_not_found(client):
     [session] = list_sessions(create_client(UserFactory()))
 
     assert client.delete(f"/me/sessions/{session['id']}").status_code == 404
+
+
+def test_revoked_session_is_told_why(user, client):
+    create_client(user).delete(f"/me/sessions/{get_session_id(client)}")
+
+    assert get_end_reason(client) == "revoked"
+
+
+def test_repeated_revocation_reports_its_success(user, client):
+    path = f"/me/sessions/{get_session_id(create_client(user))}"
+    headers = {"Idempotency-Key": str(uuid4())}
+
+    assert [client.delete(path, headers=headers).status_code for _ in range(2)] == [204, 204]
+
+
+def test_earlier_phone_is_alerted_to_a_sign_in(user, client):
+    sign_in_by_sms(user, deviceName="itel A70")
+
+    [session] = get_security_status(client)["unreviewedSessions"]
+
+    assert (session["deviceName"], session["signInMethod"]) == ("itel A70", "phone")
+
+
+def test_new_phone_is_not_alerted_to_earlier_ones(user, client):
+    sign_in_by_sms(user)
+
+    assert get_security_status(sign_in_by_sms(user))["unreviewedSessions"] == []
+
+
+def test_approval_ends_the_alert(user, client):
+    client.post(f"/me/sessions/{get_session_id(sign_in_by_sms(user))}/approve")
+
+    assert get_security_status(client)["unreviewedSessions"] == []
+
+
+class TestLostPhone:
+    @pytest.fixture
+    def new_client(self, user, client, authenticator, identity_provider):
+        """A restricted session that has reported `client`'s phone lost."""
+        social.link(client, identity_provider, "google")
+        new_client = create_restricted_client(user)
+        response = new_client.post("/me/lost-phone", {"sessionIds": [get_session_id(client)]})
+        assert response.status_code == 204
+        return new_client
+
+    def test_phone_is_signed_out(self, client, new_client):
+        assert get_end_reason(client) == "revoked_by_new_phone"
+
+    def test_passkey_cannot_sign_in(self, new_client, authenticator):
+        body = {"credential": create_assertion(authenticator)}
+
+        response = create_client().post("/auth/passkeys/verify", body)
+
+        assert get_error(response) == (403, "passkey_blocked")
+
+    def test_identity_cannot_sign_in(self, new_client, identity_provider):
+        response = social.sign_in(social.get_credential(identity_provider, "google"))
+
+        assert get_error(response) == (403, "identity_blocked")
+
+    def test_profile_lists_the_blocked_methods_apart(self, new_client):
+        profile = new_client.get("/me").json()
+
+        assert profile["authProviders"] == ["phone"]
+        assert profile["security"]["blockedProviders"] == ["google"]
+
+    def test_linking_again_unblocks_the_identity(self, user, new_client, identity_provider):
+        social.link(create_client(user), identity_provider, "google")
+
+        assert social.sign_in(social.get_credential(identity_provider, "google")).status_code == 200

@@ -102,3 +102,12 @@ def test_failed_apple_code_exchange_does_not_block_linking(
     provider_server.replace_response("/auth/token", Response("", 503))
 
     assert link(client, identity_provider, "apple").json()["authProviders"] == ["phone", "apple"]
+
+
+def test_repeated_link_reports_its_success(client, identity_provider):
+    credential = get_credential(identity_provider, "google")
+    headers = {"Idempotency-Key": "link-1"}
+
+    responses = [client.post("/me/identities", credential, headers=headers) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 200]

@@ -1,53 +1,61 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
-from tests.helpers import create_client, get_error, run_concurrently, transactional
-from tests.sms import list_sms
-from zadza.accounts.models import OneTimeCode
+from tests.accounts.helpers import (
+    create_token_client,
+    get_session_id,
+    get_wrong_code,
+    receive_code,
+    request_code,
+    verify_code,
+)
+from tests.helpers import get_error, run_concurrently, transactional
+from zadza.accounts.models import SmsCode
 
 PHONE = "+263771234567"
+EXPIRED = (400, "otp_expired")
 
 pytestmark = pytest.mark.django_db
 
 
-def request_code(phone=PHONE):
-    return create_client().post("/auth/otp/request", {"phone": phone})
-
-
-def verify_code(code, phone=PHONE):
-    return create_client().post("/auth/otp/verify", {"phone": phone, "code": code})
-
-
-def receive_code(phone=PHONE):
-    request_code(phone)
-    return list_sms(phone)[-1][:6]
-
-
-def get_wrong_code(code):
-    return "000000" if code != "000000" else "111111"
-
-
 def test_correct_code_signs_a_new_user_in():
-    token = verify_code(receive_code()).json()["token"]
+    token = verify_code(PHONE, receive_code(PHONE)).json()["token"]
 
-    response = create_client().get("/me", headers={"Authorization": f"Bearer {token}"})
-
-    assert response.json()["phone"] == PHONE
+    assert create_token_client(token).get("/me").json()["phone"] == PHONE
 
 
 def test_returning_user_gets_the_same_account(user):
-    assert verify_code(receive_code(user.phone), user.phone).json()["user"]["id"] == str(user.id)
+    assert verify_code(user.phone, receive_code(user.phone)).json()["user"]["id"] == str(user.id)
 
 
-def test_code_and_number_are_read_as_people_type_them():
-    code = receive_code()
+def test_new_account_gets_the_phones_language():
+    assert verify_code(PHONE, receive_code(PHONE), language="nd").json()["user"]["language"] == "nd"
 
-    assert verify_code(f"{code[:3]} {code[3:]}", "077 123 4567").status_code == 200
+
+def test_existing_account_keeps_its_language(user):
+    response = verify_code(user.phone, receive_code(user.phone), language="nd")
+
+    assert response.json()["user"]["language"] == "en"
+
+
+@pytest.mark.parametrize(
+    "format_code",
+    [
+        lambda code: f"{code[:3]} {code[3:]}",
+        lambda code: f"{code}.",
+        lambda code: "".join(chr(ord("\N{FULLWIDTH DIGIT ZERO}") + int(digit)) for digit in code),
+    ],
+)
+def test_code_and_number_are_read_as_people_type_them(format_code):
+    assert verify_code("077 123 4567", format_code(receive_code(PHONE))).status_code == 200
 
 
 def test_response_does_not_reveal_an_account(user):
-    assert request_code(user.phone).json() == request_code(PHONE).json()
+    first_body, second_body = request_code(user.phone).json(), request_code(PHONE).json()
+
+    assert first_body | {"codeId": None} == second_body | {"codeId": None}
 
 
 def test_invalid_number_is_named():
@@ -55,74 +63,71 @@ def test_invalid_number_is_named():
 
 
 def test_code_is_stored_hashed():
-    assert receive_code() not in OneTimeCode.objects.get().code_hash
+    assert receive_code(PHONE) not in SmsCode.objects.get().code_hash
 
 
 def test_wrong_code_reports_the_tries_left():
-    body = verify_code(get_wrong_code(receive_code())).json()
+    body = verify_code(PHONE, get_wrong_code(receive_code(PHONE))).json()
 
     assert (body["code"], body["details"]) == ("otp_incorrect", {"attemptsLeft": 4})
 
 
-def test_code_works_only_once():
-    code = receive_code()
-    verify_code(code)
+@pytest.mark.parametrize("second_fields", [{}, {"installationId": uuid4()}])
+def test_used_code_signs_no_other_phone_in(second_fields):
+    code = receive_code(PHONE)
+    verify_code(PHONE, code, installationId=uuid4())
 
-    assert get_error(verify_code(code)) == (400, "otp_expired")
+    assert get_error(verify_code(PHONE, code, **second_fields)) == EXPIRED
+
+
+def test_repeated_sign_in_returns_the_same_session():
+    code, installation_id = receive_code(PHONE), uuid4()
+
+    first_client, second_client = (
+        create_token_client(
+            verify_code(PHONE, code, installationId=installation_id).json()["token"]
+        )
+        for _ in range(2)
+    )
+
+    assert get_session_id(first_client) == get_session_id(second_client)
+
+
+def test_used_code_does_not_restore_an_ended_session():
+    code, installation_id = receive_code(PHONE), uuid4()
+    token = verify_code(PHONE, code, installationId=installation_id).json()["token"]
+    create_token_client(token).post("/auth/sign-out")
+
+    assert get_error(verify_code(PHONE, code, installationId=installation_id)) == EXPIRED
 
 
 def test_code_expires_after_5_minutes(clock):
-    code = receive_code()
+    code = receive_code(PHONE)
     clock.shift(timedelta(minutes=5))
 
-    assert get_error(verify_code(code)) == (400, "otp_expired")
+    assert get_error(verify_code(PHONE, code)) == EXPIRED
 
 
 def test_correct_code_is_refused_after_5_wrong_ones():
-    code = receive_code()
+    code = receive_code(PHONE)
     for _ in range(5):
-        verify_code(get_wrong_code(code))
+        verify_code(PHONE, get_wrong_code(code))
 
-    assert get_error(verify_code(code)) == (400, "otp_attempts_exceeded")
+    assert get_error(verify_code(PHONE, code)) == (400, "otp_attempts_exceeded")
 
 
 @transactional
 def test_concurrent_guesses_cannot_exceed_5_tries():
-    wrong_code = get_wrong_code(receive_code())
+    wrong_code = get_wrong_code(receive_code(PHONE))
 
-    responses = run_concurrently(*[lambda: verify_code(wrong_code)] * 10)
+    responses = run_concurrently(*[lambda: verify_code(PHONE, wrong_code)] * 10)
 
     assert [response.json()["code"] for response in responses].count("otp_incorrect") == 5
 
 
-def test_resend_is_refused_within_30_seconds():
-    request_code()
-
-    assert get_error(request_code()) == (429, "otp_resend_too_soon")
-
-
-def test_resend_invalidates_the_previous_code(clock):
-    first_code = receive_code()
+def test_code_that_a_resend_replaced_says_so(clock):
+    first_code = receive_code(PHONE)
     clock.shift(timedelta(seconds=30))
-    request_code()
+    request_code(PHONE)
 
-    assert get_error(verify_code(first_code)) == (400, "otp_incorrect")
-
-
-@pytest.mark.parametrize(
-    ("interval", "max_count"), [(timedelta(minutes=1), 5), (timedelta(hours=1), 15)]
-)
-def test_codes_are_limited_by_hour_and_by_day(clock, interval, max_count):
-    for _ in range(max_count):
-        receive_code()
-        clock.shift(interval)
-
-    assert get_error(request_code()) == (429, "otp_request_limit")
-    assert len(list_sms(PHONE)) == max_count
-
-
-def test_codes_are_limited_by_address(settings):
-    settings.ADDRESS_RATE_LIMITS = {"one_time_codes": (1, 10**9)}
-    request_code("+263771234568")
-
-    assert get_error(request_code()) == (429, "rate_limited")
+    assert get_error(verify_code(PHONE, first_code)) == (400, "otp_replaced")

@@ -4,6 +4,7 @@ from config.settings.sign_in import build_android_origin
 from tests.accounts.authenticator import (
     USER_PRESENT,
     Authenticator,
+    create_assertion,
     create_registration,
     register_passkey,
 )
@@ -15,19 +16,6 @@ REJECTED = (400, "passkey_rejected")
 EXPIRED = (400, "challenge_expired")
 
 
-@pytest.fixture
-def authenticator(client):
-    """An authenticator whose passkey belongs to `user`."""
-    authenticator = Authenticator()
-    assert register_passkey(client, authenticator).status_code == 201
-    return authenticator
-
-
-def get_assertion(authenticator):
-    options = create_client().post("/auth/passkeys/options").json()["options"]
-    return authenticator.get_assertion(options)
-
-
 def sign_in(credential):
     return create_client().post("/auth/passkeys/verify", {"credential": credential})
 
@@ -37,14 +25,14 @@ def list_passkeys(client):
 
 
 def test_passkey_signs_in_to_its_account(user, authenticator):
-    body = sign_in(get_assertion(authenticator)).json()
+    body = sign_in(create_assertion(authenticator)).json()
 
     assert find_session(body["token"]).user == user
     assert body["user"]["authProviders"] == ["phone", "passkey"]
 
 
 def test_replayed_sign_in_challenge_is_refused(authenticator):
-    assertion = get_assertion(authenticator)
+    assertion = create_assertion(authenticator)
     assert sign_in(assertion).status_code == 200
 
     assert get_error(sign_in(assertion)) == EXPIRED
@@ -72,32 +60,32 @@ def test_credential_id_cannot_move_to_another_account(authenticator):
 def test_signature_from_another_key_is_refused(authenticator):
     authenticator.private_key = Authenticator().private_key
 
-    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
 
 
 def test_assertion_without_user_verification_is_refused(authenticator):
     authenticator.flags = USER_PRESENT
 
-    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
 
 
 def test_unlisted_origin_is_refused(authenticator):
     authenticator.origin = "https://zadza.example"
 
-    assert get_error(sign_in(get_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
 
 
 def test_android_origin_of_a_listed_certificate_is_accepted(authenticator, settings):
     settings.PASSKEY_ORIGINS = [build_android_origin(":".join(["FF"] * 32))]
     authenticator.origin = f"android:apk-key-hash:{'_' * 42}8"
 
-    assert sign_in(get_assertion(authenticator)).status_code == 200
+    assert sign_in(create_assertion(authenticator)).status_code == 200
 
 
 @pytest.mark.parametrize("field", ["clientDataJSON", "authenticatorData", "signature"])
 @pytest.mark.parametrize("value", [None, 7, "é", "W10", "AAAA"])
 def test_malformed_assertion_is_refused(authenticator, field, value):
-    assertion = get_assertion(authenticator)
+    assertion = create_assertion(authenticator)
     assertion["response"][field] = value
 
     assert get_error(sign_in(assertion)) == REJECTED
@@ -114,7 +102,7 @@ def test_malformed_attestation_is_refused(client, value):
 def test_removed_passkey_no_longer_signs_in(client, authenticator):
     client.delete(f"/me/passkeys/{list_passkeys(client)[0]['id']}")
 
-    assert get_error(sign_in(get_assertion(authenticator))) == (400, "passkey_unknown")
+    assert get_error(sign_in(create_assertion(authenticator))) == (400, "passkey_unknown")
 
 
 def test_passkey_can_be_relabelled(client, authenticator):

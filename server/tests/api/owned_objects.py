@@ -6,8 +6,10 @@ from django.utils import timezone
 from tests.factories import buy_pass
 from tests.helpers import post_redemption
 from zadza.accounts.models import Passkey, Session
+from zadza.accounts.one_time_codes import send_code
 from zadza.activity.models import Statement
 from zadza.fleets.batches import BatchRow, send_batch
+from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import SavedPaymentMethod
 from zadza.transfers.sending import send_fuel
 
@@ -30,6 +32,8 @@ def create_path_parameters(owner, attendant):
         "payout_id": payout.id,
         "batch_id": batch.id,
         "recipient_id": recipient.id,
+        "change_id": schedule_number_change(owner.id, "+263777777777").id,
+        "code_id": send_code("sign_in", owner.phone, language="en", client_address="").id,
         "entry_id": owner.activity.first().id,
         "pass_id": fuel_pass.id,
         "passkey_id": passkey.id,

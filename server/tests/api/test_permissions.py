@@ -16,12 +16,14 @@ PATHS = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())["paths"
 OPERATIONS = [f"{method.upper()} {path}" for path in PATHS for method in PATHS[path]]
 
 PUBLIC_OPERATIONS = {
+    "GET /auth/otp/deliveries/{code_id}",
     "GET /auth/social/providers",
     "GET /prices",
     "GET /stations",
     "GET /stations/changes",
     "GET /support",
     "GET /transfers/{token}",
+    "POST /auth/freeze",
     "POST /auth/otp/request",
     "POST /auth/otp/verify",
     "POST /auth/passkeys/options",

@@ -4,6 +4,7 @@ from django.contrib import admin
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from zadza.audits.services import run_audit
 from zadza.back_office.presentation import build_list_url, build_record_url
+from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import BankDeposit, PaymentFee, PaymentMethodPause
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
@@ -90,6 +91,7 @@ def test_every_list_and_record_page_renders(administrator, statement, conflict, 
     PaymentMethodPause.objects.create(method="card")
     PaymentFee.objects.create(method="card", percent=2)
     BankDeposit.objects.create(user=user, amount=5, bank_reference="FT01", received_on="2027-01-04")
+    schedule_number_change(user.id, "+263712345678")
     run_audit()
 
     for model in admin.site._registry:

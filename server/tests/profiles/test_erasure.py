@@ -19,6 +19,7 @@ from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.accounts.sessions import start_session
 from zadza.activity.models import Statement
 from zadza.passes.models import FuelPass
+from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.transfers.closing import expire_due_transfers
 from zadza.transfers.models import Transfer
 
@@ -62,6 +63,8 @@ def user(prices):
 def sign_in_history(user, client, provider_server, settings):
     settings.SIGN_IN_PROVIDERS = build_sign_in_providers(provider_server.url)
     client.post("/auth/otp/request", {"phone": PHONE})
+    client.patch("/me", dict.fromkeys(["companyName", "companyAddress", "taxNumber"], NAME))
+    schedule_number_change(user.id, "+263712345678")
     start_session(user, device_name=f"{NAME}'s phone")
     register_passkey(client, Authenticator(), label=f"{NAME}'s key")
     link(client, provider_server.services.identity, "apple")
@@ -85,7 +88,8 @@ def wallet_history(user, attendant, provider_server, clock):
 @pytest.mark.usefixtures("sign_in_history", "wallet_history")
 def test_no_table_keeps_the_phone_name_or_subject(client):
     assert find_columns_containing(NATIONAL_NUMBER) >= {
-        "accounts.OneTimeCode.phone",
+        "accounts.SmsCode.phone",
+        "profiles.ScheduledChange.old_phone",
         "common.IdempotencyRecord.response_body",
         "purchases.SavedPaymentMethod.wallet_phone",
         "transfers.Transfer.to_phone",

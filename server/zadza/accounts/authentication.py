@@ -2,11 +2,11 @@ from typing import Any
 
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import BaseAuthentication
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
 from zadza.accounts.models import Session, User
-from zadza.accounts.sessions import find_session
+from zadza.accounts.sessions import find_ended_session, find_session
+from zadza.common.errors import UnauthorizedError
 
 
 class SessionTokenAuthentication(BaseAuthentication):
@@ -16,7 +16,9 @@ class SessionTokenAuthentication(BaseAuthentication):
             return None
         session = find_session(token)
         if session is None:
-            raise AuthenticationFailed("Sign in again.", "session_expired")
+            ended_session = find_ended_session(token)
+            details = {"reason": ended_session.reason} if ended_session else None
+            raise UnauthorizedError("session_expired", "Sign in again.", details=details)
         return session.user, session
 
     def authenticate_header(self, request: Request) -> str:

@@ -10,13 +10,15 @@ from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import ChallengePurpose, LinkedIdentity, User
 from zadza.accounts.social_providers import VerifiedIdentity
 from zadza.accounts.tasks import send_apple_revocation
-from zadza.common.errors import ConflictError
+from zadza.common.errors import ConflictError, ForbiddenError
 from zadza.common.task_queue import enqueue_after_commit
 
 
 def find_linked_user(identity: VerifiedIdentity) -> User | None:
     """Return the account of `identity`, and store its new refresh token if it has one."""
     links = LinkedIdentity.objects.filter(provider=identity.provider, subject=identity.subject)
+    if links.filter(is_blocked=True).exists():
+        raise ForbiddenError("identity_blocked", "That account is blocked. Sign in with a code.")
     if identity.refresh_token:
         links.update(refresh_token=identity.refresh_token)
     return User.objects.filter(identities__in=links).first()
@@ -32,9 +34,14 @@ def redeem_identity_ticket(ticket: str) -> VerifiedIdentity:
 
 
 @transaction.atomic
-def link_identity(user: User, identity: VerifiedIdentity) -> None:
+def link_identity(user: User, identity: VerifiedIdentity, *, idempotency_key: str = "") -> None:
+    """Linking a blocked identity again unblocks it."""
     lock_existing_user(user.id)
-    if user.identities.filter(provider=identity.provider).exclude(subject=identity.subject):
+    other_links = user.identities.filter(provider=identity.provider).exclude(
+        subject=identity.subject
+    )
+    unlink_identities(other_links.filter(is_blocked=True))
+    if other_links.exists():
         raise ConflictError(
             "provider_already_linked", "Another account from that service is linked already."
         )
@@ -45,6 +52,9 @@ def link_identity(user: User, identity: VerifiedIdentity) -> None:
     )
     if link.user_id != user.id:
         raise ConflictError("identity_in_use", "That account is linked to another Zadza number.")
+    link.is_blocked = False
+    link.idempotency_key = idempotency_key
+    link.save(update_fields=["is_blocked", "idempotency_key"])
 
 
 @transaction.atomic

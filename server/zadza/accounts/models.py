@@ -1,9 +1,9 @@
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
 from zadza.common.choices import Language
 from zadza.common.models import BaseModel
+from zadza.notifications.models import OutboxMessage
 
 
 class Role(models.TextChoices):
@@ -27,6 +27,8 @@ class User(BaseModel):
         "stations.Station", models.PROTECT, null=True, blank=True, related_name="attendants"
     )
     is_suspended = models.BooleanField(default=False)
+    # Set with `is_suspended` when the customer, and not an operator, suspended the account.
+    frozen_at = models.DateTimeField(null=True, blank=True)
 
     is_authenticated = True
 
@@ -50,15 +52,48 @@ class User(BaseModel):
         return Role.ATTENDANT if self.station_id else Role.MOTORIST
 
 
+class SignInMethod(models.TextChoices):
+    PHONE = "phone"
+    PASSKEY = "passkey"
+    GOOGLE = "google"
+    APPLE = "apple"
+    FACEBOOK = "facebook"
+
+
 class Session(BaseModel):
     """One signed-in device. Deleting the row revokes its token."""
 
     user = models.ForeignKey(User, models.CASCADE, related_name="sessions")
     device_name = models.CharField(max_length=80, blank=True)
+    # A random secret of one installation of the app. No response contains it.
+    installation_id = models.UUIDField(null=True, blank=True)
+    sign_in_method = models.CharField(max_length=8, choices=SignInMethod, blank=True)
+    # True until another session confirms that this sign-in was the owner's.
+    needs_review = models.BooleanField(default=False)
     renewed_at = models.DateTimeField(default=timezone.now)
 
     def __str__(self) -> str:
         return self.device_name
+
+
+class SessionEndReason(models.TextChoices):
+    SIGNED_OUT = "signed_out"
+    REVOKED = "revoked"
+    REVOKED_BY_NEW_PHONE = "revoked_by_new_phone"
+    ACCOUNT_FROZEN = "account_frozen"
+    ACCOUNT_SUSPENDED = "account_suspended"
+    ACCOUNT_DELETED = "account_deleted"
+
+
+class EndedSession(BaseModel):
+    """Tells a device why its token is refused. `id` is that of the deleted session."""
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="ended_sessions")
+    reason = models.CharField(max_length=20, choices=SessionEndReason)
+    renewed_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return self.get_reason_display()
 
 
 class RestrictionReason(models.TextChoices):
@@ -91,18 +126,57 @@ class Restriction(BaseModel):
         return self.get_reason_display()
 
 
-class OneTimeCode(models.Model):
-    """The newest code sent to a number, and when the number asked for codes in the last day."""
+class CodePurpose(models.TextChoices):
+    SIGN_IN = "sign_in"
+    NEW_NUMBER = "new_number"
+    OLD_NUMBER = "old_number"
+    DELETION = "deletion"
 
-    phone = models.CharField(max_length=16, primary_key=True)
-    # Empty once the code is used.
-    code_hash = models.CharField(max_length=64, blank=True)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    sent_at = models.DateTimeField(default=timezone.now)
-    request_times = ArrayField(models.DateTimeField(), default=list)
+
+class Destination(models.TextChoices):
+    LOCAL = "local"
+    FOREIGN = "foreign"
+
+
+class SmsCode(BaseModel):
+    """A one-time code. Only a number's newest code for a purpose is accepted."""
+
+    phone = models.CharField(max_length=16)
+    destination = models.CharField(max_length=7, choices=Destination)
+    purpose = models.CharField(max_length=10, choices=CodePurpose)
+    code_hash = models.CharField(max_length=64)
+    client_address = models.TextField()
+    # Null once the outbox has deleted the message.
+    message = models.ForeignKey(OutboxMessage, models.SET_NULL, null=True, related_name="+")
+    wrong_attempt_count = models.PositiveSmallIntegerField(default=0)
+    is_used = models.BooleanField(default=False)
+    # The session that the code started.
+    session = models.ForeignKey(Session, models.SET_NULL, null=True, related_name="+")
+
+    class Meta:
+        indexes = [
+            models.Index(fields=["phone", "created_at"], name="sms_codes_by_phone"),
+            models.Index(fields=["client_address", "created_at"], name="sms_codes_by_address"),
+        ]
 
     def __str__(self) -> str:
-        return f"Code sent at {self.sent_at}"
+        return f"Code sent at {self.created_at}"
+
+
+class CodeBudget(models.Model):
+    """One Harare day's codes to one destination. Locking the row orders the requests for them."""
+
+    day = models.DateField()
+    destination = models.CharField(max_length=7, choices=Destination)
+    is_alert_sent = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["day", "destination"], name="one_code_budget_per_day")
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.destination} codes on {self.day}"
 
 
 class Provider(models.TextChoices):
@@ -117,6 +191,10 @@ class LinkedIdentity(BaseModel):
     subject = models.CharField(max_length=255)
     # Apple only: Apple requires its revocation when the account is deleted.
     refresh_token = models.TextField(blank=True)
+    # Set when a phone that could use it is reported lost.
+    is_blocked = models.BooleanField(default=False)
+    # Of the request that linked it. A repeat of that request has an already used nonce.
+    idempotency_key = models.CharField(max_length=128, blank=True, default="")
 
     class Meta:
         verbose_name_plural = "linked identities"
@@ -136,6 +214,8 @@ class Passkey(BaseModel):
     public_key = models.BinaryField()
     sign_count = models.PositiveBigIntegerField()
     last_used_at = models.DateTimeField(null=True)
+    # Set when a phone that could use it is reported lost.
+    is_blocked = models.BooleanField(default=False)
 
     def __str__(self) -> str:
         return self.label

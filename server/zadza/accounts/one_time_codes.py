@@ -1,91 +1,132 @@
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet, TextChoices
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
-from zadza.accounts.models import OneTimeCode
+from zadza.accounts.code_limits import get_destination, require_code_capacity
+from zadza.accounts.models import CodePurpose, Session, SmsCode
 from zadza.common.errors import DomainError
-from zadza.common.rate_limits import require_window_capacity
-from zadza.notifications.models import Priority
-from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.common.localization import SmsText
+from zadza.notifications.models import MessageStatus, Priority
+from zadza.notifications.outbox import withdraw_message
+from zadza.notifications.sms import queue_sms
 
 CODE_LENGTH = 6
-CODE_LIFETIME_MINUTES = 5
+CODE_LIFETIME = timedelta(minutes=5)
 MAX_ATTEMPTS = 5
-RESEND_INTERVAL = timedelta(seconds=30)
-REQUEST_LIMITS = {timedelta(hours=1): 5, timedelta(days=1): 15}
+# How long after a code was sent its device can repeat the sign-in whose response was lost.
+REPLAY_PERIOD = timedelta(hours=1)
 
-CODE_SMS = SmsTemplate(
-    en="{code} is your Zadza code. It lasts {minutes} minutes. Never share it.",
-    sn="{code} ndiyo kodhi yako yeZadza. Inoshanda kwemaminitsi {minutes}. Usaipa mumwe munhu.",
-    nd="{code} yikhodi yakho yeZadza. Isebenza imizuzu engu-{minutes}. Ungayiphi muntu.",
-)
+CODE_TEXTS = {
+    CodePurpose.SIGN_IN: SmsText(
+        "{code} is your Zadza code. It lasts {minutes} minutes. Never share it."
+    ),
+    CodePurpose.NEW_NUMBER: SmsText(
+        "{code} moves a Zadza account to this number. It lasts {minutes} minutes. Never share it."
+    ),
+    CodePurpose.OLD_NUMBER: SmsText(
+        "{code} moves your Zadza account and its fuel to another number. It lasts {minutes} "
+        "minutes. Never share it."
+    ),
+    CodePurpose.DELETION: SmsText(
+        "{code} deletes your Zadza account. It lasts {minutes} minutes. Never share it."
+    ),
+}
+
+
+class DeliveryStatus(TextChoices):
+    SENDING = "sending"
+    SENT = "sent"
+    FAILED = "failed"
 
 
 @transaction.atomic
-def send_one_time_code(*, phone: str, language: str) -> None:
-    """Replace the number's code, and queue its SMS."""
+def send_code(purpose: CodePurpose, phone: str, *, language: str, client_address: str) -> SmsCode:
+    """Replace the number's code for `purpose`, and queue its SMS."""
+    require_code_capacity(phone=phone, purpose=purpose, client_address=client_address)
+    replaced_code = _list_codes(purpose, phone).order_by("created_at").last()
+    if replaced_code and replaced_code.message:
+        withdraw_message(replaced_code.message)
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    _store_code(phone, _hash_code(phone, code))
-    queue_sms(
+    text = CODE_TEXTS[purpose].render(language, code=code, minutes=CODE_LIFETIME.seconds // 60)
+    return SmsCode.objects.create(
         phone=phone,
-        text=CODE_SMS.render(language, code=code, minutes=CODE_LIFETIME_MINUTES),
-        priority=Priority.SIGN_IN,
-        lifetime=timedelta(minutes=CODE_LIFETIME_MINUTES),
+        destination=get_destination(phone),
+        purpose=purpose,
+        code_hash=_hash_code(phone, code),
+        client_address=client_address,
+        message=queue_sms(
+            phone=phone, text=text, priority=Priority.SIGN_IN, lifetime=CODE_LIFETIME
+        ),
     )
 
 
-def verify_one_time_code(*, phone: str, code: str) -> None:
-    """Consume the number's code, or raise. Call it outside a transaction, so attempts persist."""
+def get_delivery_status(sms_code: SmsCode) -> DeliveryStatus:
+    """`SENT` means that the SMS gateway accepted the message."""
+    status = sms_code.message.status if sms_code.message else None
+    if status == MessageStatus.SENT:
+        return DeliveryStatus.SENT
+    if status == MessageStatus.PENDING and not _has_expired(sms_code):
+        return DeliveryStatus.SENDING
+    return DeliveryStatus.FAILED
+
+
+def check_code(purpose: CodePurpose, phone: str, code: str) -> SmsCode:
+    """Return the row of a correct code, for `consume_code`, or raise.
+
+    Call it outside a transaction: a rollback would erase the count of wrong attempts.
+    """
+    code_hash = _hash_code(phone, code)
+    codes = _list_codes(purpose, phone)
     with transaction.atomic():
-        record = OneTimeCode.objects.select_for_update().filter(phone=phone).first()
-        oldest_valid_time = timezone.now() - timedelta(minutes=CODE_LIFETIME_MINUTES)
-        if record is None or not record.code_hash or record.sent_at <= oldest_valid_time:
-            raise DomainError("otp_expired", "That code has expired. Ask for a new one.")
-        if record.attempt_count >= MAX_ATTEMPTS:
+        sms_code = codes.select_for_update().order_by("created_at").last()
+        if not sms_code or sms_code.is_used or _has_expired(sms_code):
+            raise _build_expired_error()
+        if sms_code.wrong_attempt_count >= MAX_ATTEMPTS:
             raise DomainError("otp_attempts_exceeded", "Too many wrong codes. Ask for a new one.")
-        is_correct = constant_time_compare(record.code_hash, _hash_code(phone, code))
-        record.attempt_count += 1
-        if is_correct:
-            record.code_hash = ""
-        record.save()
-    if not is_correct:
-        details = {"attemptsLeft": MAX_ATTEMPTS - record.attempt_count}
-        raise DomainError("otp_incorrect", "That code isn’t right.", details=details)
+        if constant_time_compare(sms_code.code_hash, code_hash):
+            return sms_code
+        if codes.filter(code_hash=code_hash).exists():
+            raise DomainError("otp_replaced", "We sent a newer code. Use the one in the last SMS.")
+        sms_code.wrong_attempt_count += 1
+        sms_code.save(update_fields=["wrong_attempt_count"])
+    details = {"attemptsLeft": MAX_ATTEMPTS - sms_code.wrong_attempt_count}
+    raise DomainError("otp_incorrect", "That code isn’t right.", details=details)
 
 
-@transaction.atomic
-def _store_code(phone: str, code_hash: str) -> None:
-    record, _ = OneTimeCode.objects.select_for_update().get_or_create(phone=phone)
-    _check_request_limits(record)
-    now = timezone.now()
-    recent_times = [time for time in record.request_times if now - time < max(REQUEST_LIMITS)]
-    record.request_times = [*recent_times, now]
-    record.code_hash = code_hash
-    record.attempt_count = 0
-    record.sent_at = now
-    record.save()
+def consume_code(sms_code: SmsCode, *, session: Session | None = None) -> None:
+    """Mark a checked code as used, in the transaction of the action that it allows."""
+    unused_code = SmsCode.objects.filter(id=sms_code.id, is_used=False)
+    if not unused_code.update(is_used=True, session=session):
+        raise _build_expired_error()
 
 
-def _check_request_limits(record: OneTimeCode) -> None:
-    for window, max_count in REQUEST_LIMITS.items():
-        require_window_capacity(
-            record.request_times,
-            max_count=max_count,
-            window=window,
-            code="otp_request_limit",
-            message="You’ve asked for too many codes. Try again later.",
-        )
-    if record.code_hash:
-        require_window_capacity(
-            [record.sent_at],
-            max_count=1,
-            window=RESEND_INTERVAL,
-            code="otp_resend_too_soon",
-            message="We’ve just sent you a code. Wait a moment before asking again.",
-        )
+def find_code_session(phone: str, code: str, installation_id: UUID | None) -> Session | None:
+    """Return the session that this installation already started with `code`."""
+    if installation_id is None:
+        return None
+    used_codes = _list_codes(CodePurpose.SIGN_IN, phone).filter(
+        code_hash=_hash_code(phone, code),
+        session__installation_id=installation_id,
+        created_at__gt=timezone.now() - REPLAY_PERIOD,
+    )
+    return Session.objects.filter(id__in=used_codes.values("session")).first()
+
+
+def _list_codes(purpose: CodePurpose, phone: str) -> QuerySet[SmsCode]:
+    return SmsCode.objects.filter(phone=phone, purpose=purpose)
+
+
+def _has_expired(sms_code: SmsCode) -> bool:
+    return timezone.now() >= sms_code.created_at + CODE_LIFETIME
+
+
+def _build_expired_error() -> DomainError:
+    return DomainError("otp_expired", "That code has expired. Ask for a new one.")
 
 
 def _hash_code(phone: str, code: str) -> str:

@@ -8,18 +8,20 @@ from rest_framework.response import Response
 
 from zadza.accounts import passkeys
 from zadza.accounts.base_views import UserApiView
-from zadza.accounts.serializers import DeviceNameSerializer, SignInSerializer
-from zadza.accounts.sessions import start_session
+from zadza.accounts.models import Passkey, SignInMethod
+from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
+from zadza.accounts.serializers import DeviceSerializer, SignInSerializer, build_sign_in_result
+from zadza.accounts.sign_in import sign_in
+from zadza.common.idempotency import idempotent
 from zadza.common.pagination import Page, build_page_serializer
-from zadza.common.serializers import ApiSerializer, SingleLineField, TimestampField
+from zadza.common.serializers import ApiModelSerializer, ApiSerializer, SingleLineField
 from zadza.common.views import PublicApiView
 
 
-class PasskeySerializer(ApiSerializer):
-    id = serializers.UUIDField()
-    label = serializers.CharField()  # type: ignore[assignment]
-    created_at = TimestampField()
-    last_used_at = TimestampField(allow_null=True)
+class PasskeySerializer(ApiModelSerializer):
+    class Meta:
+        model = Passkey
+        fields = read_only_fields = ["id", "label", "is_blocked", "created_at", "last_used_at"]
 
 
 class PasskeyOptionsSerializer(ApiSerializer):
@@ -34,7 +36,7 @@ class NewPasskeySerializer(PasskeyLabelSerializer):
     credential = serializers.DictField(help_text="A WebAuthn RegistrationResponseJSON.")
 
 
-class PasskeySignInSerializer(DeviceNameSerializer):
+class PasskeySignInSerializer(DeviceSerializer):
     credential = serializers.DictField(help_text="A WebAuthn AuthenticationResponseJSON.")
 
 
@@ -52,30 +54,38 @@ class PasskeySignInView(PublicApiView):
     def post(self, request: Request) -> Response:
         data = self.validate_body(PasskeySignInSerializer)
         user = passkeys.authenticate_passkey(data["credential"])
-        token = start_session(user, device_name=data["device_name"])
-        return Response(SignInSerializer({"token": token, "user": user}).data)
+        session = sign_in(user.id, SignInMethod.PASSKEY, data["device"])
+        return Response(SignInSerializer(build_sign_in_result(session)).data)
 
 
 class RegistrationOptionsView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(request=None, responses=PasskeyOptionsSerializer)
     def post(self, request: Request) -> Response:
         return Response({"options": passkeys.create_registration_options(self.user)})
 
 
 class PasskeysView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(responses=PasskeyPageSerializer)
     def get(self, request: Request) -> Response:
         page = Page(list(self.user.passkeys.order_by("-created_at")))
         return Response(PasskeyPageSerializer(page).data)
 
     @extend_schema(request=NewPasskeySerializer, responses={201: PasskeySerializer})
+    @idempotent
     def post(self, request: Request) -> Response:
         passkey = passkeys.register_passkey(self.user, **self.validate_body(NewPasskeySerializer))
         return Response(PasskeySerializer(passkey).data, status=201)
 
 
 class PasskeyView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(request=PasskeyLabelSerializer, responses=PasskeySerializer)
+    @idempotent
     def patch(self, request: Request, passkey_id: UUID) -> Response:
         passkey = get_object_or_404(self.user.passkeys.all(), id=passkey_id)
         passkey.label = self.validate_body(PasskeyLabelSerializer)["label"]
@@ -83,6 +93,7 @@ class PasskeyView(UserApiView):
         return Response(PasskeySerializer(passkey).data)
 
     @extend_schema(responses={204: None})
+    @idempotent
     def delete(self, request: Request, passkey_id: UUID) -> Response:
         get_object_or_404(self.user.passkeys.all(), id=passkey_id).delete()
         return Response(status=204)

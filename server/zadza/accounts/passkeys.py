@@ -18,7 +18,7 @@ from webauthn.helpers.structs import (
 from zadza.accounts.challenges import consume_challenge, issue_challenge
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import ChallengePurpose, Passkey, User
-from zadza.common.errors import ConflictError, DomainError
+from zadza.common.errors import ConflictError, DomainError, ForbiddenError
 
 MAX_PASSKEY_COUNT = 10
 
@@ -39,7 +39,7 @@ def create_registration_options(user: User) -> dict[str, Any]:
         ),
         exclude_credentials=[
             PublicKeyCredentialDescriptor(id=bytes(passkey.credential_id))
-            for passkey in user.passkeys.all()
+            for passkey in user.passkeys.filter(is_blocked=False)
         ],
     )
     return helpers.options_to_json_dict(options)
@@ -95,8 +95,15 @@ def authenticate_passkey(credential: dict[str, Any]) -> User:
             credential_current_sign_count=passkey.sign_count,
             **expectations,
         )
+    if passkey.is_blocked:
+        raise ForbiddenError("passkey_blocked", "That passkey is blocked. Sign in with a code.")
     passkeys.update(sign_count=result.new_sign_count, last_used_at=timezone.now())
     return passkey.user
+
+
+def require_own_passkey(user: User, credential: dict[str, Any]) -> None:
+    if authenticate_passkey(credential) != user:
+        raise ForbiddenError("passkey_of_other_account", "That passkey is for another account.")
 
 
 def _consume_expectations(

@@ -1,6 +1,6 @@
 from typing import cast
 
-from rest_framework.permissions import SAFE_METHODS, BasePermission
+from rest_framework.permissions import SAFE_METHODS, BasePermission, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.views import APIView
 
@@ -15,3 +15,6 @@ class IsUnrestrictedOrReadOnly(BasePermission):
         if request.method not in SAFE_METHODS:
             require_unrestricted_session(cast(Session, request.auth).id)
         return True
+
+
+UNRESTRICTED_PERMISSIONS = [IsAuthenticated, IsUnrestrictedOrReadOnly]

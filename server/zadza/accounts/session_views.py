@@ -8,31 +8,71 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
+from zadza.accounts.devices import approve_session, report_lost_phone, revoke_sessions
 from zadza.accounts.models import Session
-from zadza.common.serializers import ApiSerializer, TimestampField
+from zadza.accounts.passkeys import require_own_passkey
+from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
+from zadza.accounts.serializers import SessionSerializer
+from zadza.accounts.sessions import list_live_sessions
+from zadza.common.idempotency import idempotent
+from zadza.common.serializers import ApiSerializer
 from zadza.common.views import ListApiView
 
+MAX_LOST_SESSION_COUNT = 100
 
-class SessionSerializer(ApiSerializer):
-    id = serializers.UUIDField()
-    device_name = serializers.CharField(allow_blank=True)
-    is_current = serializers.SerializerMethodField()
-    created_at = TimestampField()
-    renewed_at = TimestampField(help_text="At most one day before the session's latest use.")
 
-    def get_is_current(self, session: Session) -> bool:
-        return session == self.context["request"].auth
+class PasskeyAssertionSerializer(ApiSerializer):
+    credential = serializers.DictField(help_text="A WebAuthn AuthenticationResponseJSON.")
+
+
+class LostPhoneSerializer(ApiSerializer):
+    session_ids = serializers.ListField(
+        child=serializers.UUIDField(), max_length=MAX_LOST_SESSION_COUNT
+    )
 
 
 class SessionsView(UserApiView, ListApiView):
     serializer_class = SessionSerializer
 
     def get_queryset(self) -> QuerySet[Session]:
-        return self.user.sessions.all()
+        return list_live_sessions(self.user).select_related("restriction")
 
 
 class SessionView(UserApiView):
     @extend_schema(responses={204: None})
+    @idempotent
     def delete(self, request: Request, session_id: UUID) -> Response:
-        get_object_or_404(self.user.sessions.all(), id=session_id).delete()
+        session = get_object_or_404(self.user.sessions.all(), id=session_id)
+        revoke_sessions(self.session, [session.id])
+        return Response(status=204)
+
+
+class SessionApprovalView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
+    @extend_schema(request=None, responses={204: None})
+    @idempotent
+    def post(self, request: Request, session_id: UUID) -> Response:
+        """Confirm another device's sign-in, which lifts its restriction."""
+        other_sessions = self.user.sessions.exclude(id=self.session.id)
+        approve_session(get_object_or_404(other_sessions, id=session_id))
+        return Response(status=204)
+
+
+class PasskeyApprovalView(UserApiView):
+    @extend_schema(request=PasskeyAssertionSerializer, responses={204: None})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        """Lift this session's restriction. The options come from `/auth/passkeys/options`."""
+        require_own_passkey(self.user, **self.validate_body(PasskeyAssertionSerializer))
+        approve_session(self.session)
+        return Response(status=204)
+
+
+class LostPhoneView(UserApiView):
+    @extend_schema(request=LostPhoneSerializer, responses={204: None})
+    @idempotent
+    def post(self, request: Request) -> Response:
+        """Sign out `sessionIds`, and block the account's passkeys and linked identities."""
+        report_lost_phone(self.session, **self.validate_body(LostPhoneSerializer))
         return Response(status=204)

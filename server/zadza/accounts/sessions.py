@@ -7,8 +7,9 @@ from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
-from zadza.accounts.models import Session, User
-from zadza.common.errors import ForbiddenError
+from zadza.accounts.locks import lock_users
+from zadza.accounts.models import EndedSession, Session, SessionEndReason, User
+from zadza.notifications.events import EventType, publish_event
 
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
@@ -20,20 +21,34 @@ class SessionToken(Token):
 
 
 def start_session(user: User, *, device_name: str = "") -> str:
-    """Sign `user` in on one device and return the session token."""
-    if user.is_suspended:
-        raise ForbiddenError("account_suspended", "This account is suspended. Contact support.")
-    return _issue_token(Session.objects.create(user=user, device_name=device_name))
+    """Create a session and return its token. The routes use `sign_in.py`, which has the rules."""
+    return issue_token(Session.objects.create(user=user, device_name=device_name))
+
+
+def issue_token(session: Session) -> str:
+    token = SessionToken()
+    token["sid"] = str(session.id)
+    return str(token)
 
 
 def find_session(token: str) -> Session | None:
     """Return the session of a valid token, with its user and the user's station."""
     try:
-        session_id = SessionToken(token)["sid"]  # type: ignore[arg-type]
-        session = Session.objects.select_related("user__station").get(id=session_id)
+        session = Session.objects.select_related("user__station").get(id=_read_session_id(token))
     except (TokenError, Session.DoesNotExist):
         return None
     return None if session.user.is_suspended or session.user.is_deleted else session
+
+
+def find_ended_session(token: str) -> EndedSession | None:
+    try:
+        return EndedSession.objects.get(id=_read_session_id(token))
+    except (TokenError, EndedSession.DoesNotExist):
+        return None
+
+
+def list_live_sessions(user: User) -> QuerySet[Session]:
+    return user.sessions.filter(renewed_at__gt=timezone.now() - SESSION_LIFETIME)
 
 
 def renew_session(session: Session) -> str | None:
@@ -42,22 +57,30 @@ def renew_session(session: Session) -> str | None:
     if now - session.renewed_at < RENEWAL_INTERVAL:
         return None
     Session.objects.filter(id=session.id).update(renewed_at=now)
-    return _issue_token(session)
+    return issue_token(session)
 
 
-def end_sessions(sessions: QuerySet[Session]) -> None:
-    """Revoke the tokens of `sessions`. Django sends `pre_delete` for each one."""
-    sessions.delete()
+@transaction.atomic
+def end_sessions(user_id: UUID, reason: SessionEndReason, **filters: object) -> None:
+    """Revoke the user's sessions that match `filters`. Django sends `pre_delete` for each."""
+    lock_users(user_id)
+    sessions = Session.objects.filter(user_id=user_id, **filters)
+    ended_sessions = EndedSession.objects.bulk_create(
+        EndedSession(id=session.id, user_id=user_id, reason=reason, renewed_at=session.renewed_at)
+        for session in sessions
+    )
+    if ended_sessions:
+        sessions.delete()
+        publish_event(user_id, EventType.SESSIONS)
 
 
 @transaction.atomic
 def set_suspension(user_id: UUID, *, is_suspended: bool) -> None:
-    User.objects.filter(id=user_id).update(is_suspended=is_suspended)
+    """An operator's decision, which replaces the customer's own freeze."""
+    User.objects.filter(id=user_id).update(is_suspended=is_suspended, frozen_at=None)
     if is_suspended:
-        end_sessions(Session.objects.filter(user_id=user_id))
+        end_sessions(user_id, SessionEndReason.ACCOUNT_SUSPENDED)
 
 
-def _issue_token(session: Session) -> str:
-    token = SessionToken()
-    token["sid"] = str(session.id)
-    return str(token)
+def _read_session_id(token: str) -> str:
+    return SessionToken(token)["sid"]  # type: ignore[arg-type]

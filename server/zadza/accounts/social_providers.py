@@ -17,6 +17,7 @@ from social_django.strategy import DjangoStrategy
 from zadza.accounts.challenges import consume_challenge
 from zadza.accounts.models import ChallengePurpose, Provider
 from zadza.common.errors import DomainError, UnavailableError
+from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 
 logger = logging.getLogger(__name__)
 
@@ -88,11 +89,12 @@ def verify_credential(
     if provider not in settings.SIGN_IN_PROVIDERS:
         raise DomainError("provider_not_offered", "That way of signing in isn’t available.")
     try:
-        if provider == Provider.FACEBOOK and not id_token:
-            subject = _introspect_facebook_token(access_token)
-        else:
-            subject = _verify_id_token(Provider(provider), id_token)
-    except AuthProviderError as error:
+        with limit_concurrent_calls(provider):
+            if provider == Provider.FACEBOOK and not id_token:
+                subject = _introspect_facebook_token(access_token)
+            else:
+                subject = _verify_id_token(Provider(provider), id_token)
+    except (AuthProviderError, ServiceBusyError) as error:
         logger.warning("Sign-in provider %s failed with %s", provider, error.code)
         raise UnavailableError(
             "provider_unavailable", "We couldn’t reach that service. Sign in with a code instead."
@@ -133,8 +135,9 @@ def _exchange_apple_code(code: str) -> str:
     """Return the refresh token, or "": only revocation needs it, so sign-in must not fail."""
     backend = AppleBackend(ProviderStrategy(Provider.APPLE))
     try:
-        response = backend.post_form("/auth/token", grant_type="authorization_code", code=code)
-    except SocialAuthBaseException as error:
+        with limit_concurrent_calls(Provider.APPLE):
+            response = backend.post_form("/auth/token", grant_type="authorization_code", code=code)
+    except (SocialAuthBaseException, ServiceBusyError) as error:
         logger.warning("Apple's authorization code exchange failed with %s", error.code)
         return ""
     return response.json()["refresh_token"]

@@ -10,9 +10,16 @@ from zadza.accounts import identities
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.challenges import issue_challenge
 from zadza.accounts.models import ChallengePurpose, Provider
-from zadza.accounts.serializers import DeviceNameSerializer, SignInSerializer, UserSerializer
-from zadza.accounts.sessions import start_session
+from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
+from zadza.accounts.serializers import (
+    DeviceSerializer,
+    SignInSerializer,
+    UserSerializer,
+    build_sign_in_result,
+)
+from zadza.accounts.sign_in import sign_in
 from zadza.accounts.social_providers import verify_credential
+from zadza.common.idempotency import check_action_deadline, get_idempotency_key, idempotent
 from zadza.common.serializers import ApiSerializer
 from zadza.common.views import PublicApiView
 
@@ -44,7 +51,7 @@ class SocialCredentialSerializer(ApiSerializer):
         return attrs
 
 
-class SocialSignInSerializer(SocialCredentialSerializer, DeviceNameSerializer):
+class SocialSignInSerializer(SocialCredentialSerializer, DeviceSerializer):
     pass
 
 
@@ -75,27 +82,36 @@ class SocialSignInView(PublicApiView):
     @extend_schema(request=SocialSignInSerializer, responses=SocialSignInResultSerializer)
     def post(self, request: Request) -> Response:
         data = self.validate_body(SocialSignInSerializer)
-        device_name = data.pop("device_name")
+        device = data.pop("device")
         identity = verify_credential(**data)
         result: dict[str, Any]
         if user := identities.find_linked_user(identity):
-            token = start_session(user, device_name=device_name)
-            result = {"session": {"token": token, "user": user}}
+            session = sign_in(user.id, identity.provider, device)
+            result = {"session": build_sign_in_result(session)}
         else:
             result = {"identity_ticket": identities.issue_identity_ticket(identity)}
         return Response(SocialSignInResultSerializer(result).data)
 
 
 class IdentitiesView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(request=SocialCredentialSerializer, responses=UserSerializer)
     def post(self, request: Request) -> Response:
-        identity = verify_credential(**self.validate_body(SocialCredentialSerializer))
-        identities.link_identity(self.user, identity)
+        # `@idempotent` would hold a transaction open during the call to the provider.
+        key = get_idempotency_key(request)
+        if not (key and self.user.identities.filter(idempotency_key=key).exists()):
+            check_action_deadline(request)
+            identity = verify_credential(**self.validate_body(SocialCredentialSerializer))
+            identities.link_identity(self.user, identity, idempotency_key=key)
         return Response(UserSerializer(self.user).data)
 
 
 class IdentityTicketView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(request=IdentityTicketSerializer, responses=UserSerializer)
+    @idempotent
     def post(self, request: Request) -> Response:
         ticket = self.validate_body(IdentityTicketSerializer)["identity_ticket"]
         identities.link_identity(self.user, identities.redeem_identity_ticket(ticket))
@@ -103,7 +119,10 @@ class IdentityTicketView(UserApiView):
 
 
 class IdentityView(UserApiView):
+    permission_classes = UNRESTRICTED_PERMISSIONS
+
     @extend_schema(responses={204: None})
+    @idempotent
     def delete(self, request: Request, provider: str) -> Response:
         identities.unlink_identities(self.user.identities.filter(provider=provider))
         return Response(status=204)

@@ -3,8 +3,8 @@ from django.utils import timezone
 from social_core.exceptions import AuthProviderError
 
 from zadza.accounts.challenges import CHALLENGE_LIFETIME
-from zadza.accounts.models import Challenge, OneTimeCode, Session
-from zadza.accounts.one_time_codes import REQUEST_LIMITS
+from zadza.accounts.code_limits import PHONE_LIMITS
+from zadza.accounts.models import Challenge, EndedSession, Restriction, Session, SmsCode
 from zadza.accounts.sessions import SESSION_LIFETIME
 from zadza.accounts.social_providers import revoke_apple_token
 
@@ -12,7 +12,9 @@ from zadza.accounts.social_providers import revoke_apple_token
 @shared_task
 def delete_expired_sign_in_records() -> None:
     now = timezone.now()
-    OneTimeCode.objects.filter(sent_at__lt=now - max(REQUEST_LIMITS)).delete()
+    SmsCode.objects.filter(created_at__lt=now - max(PHONE_LIMITS)).delete()
+    Restriction.objects.filter(ends_at__lt=now).delete()
+    EndedSession.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
     Session.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
     Challenge.objects.filter(created_at__lt=now - CHALLENGE_LIFETIME).delete()
 

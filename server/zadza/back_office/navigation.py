@@ -9,6 +9,7 @@ from zadza.back_office.models import Customer, Operator, StationTerms
 from zadza.back_office.presentation import build_list_url
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import Debt, FuelPass
+from zadza.profiles.models import ScheduledChange
 from zadza.purchases.models import (
     BankDeposit,
     PaymentFee,
@@ -30,6 +31,7 @@ SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
     ],
     "Wallets": [
         ("Customers", "person", Customer),
+        ("Account changes", "sim_card", ScheduledChange),
         ("Passes", "wallet", FuelPass),
         ("Purchases", "shopping_bag", Purchase),
         ("Bank deposits", "account_balance", BankDeposit),

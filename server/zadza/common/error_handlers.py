@@ -10,7 +10,7 @@ from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
-from zadza.common.errors import DomainError, RateLimitError, UnavailableError
+from zadza.common.errors import DomainError, RateLimitError, UnauthorizedError, UnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -29,6 +29,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
         response = Response(body, status=exception.status_code)
         if isinstance(exception, RateLimitError):
             response["Retry-After"] = str(exception.retry_after_seconds)
+        if isinstance(exception, UnauthorizedError):
+            response["WWW-Authenticate"] = "Bearer"
         return response
     if isinstance(exception, APIException):
         body = _build_body(str(exception.get_codes()), str(exception.detail))

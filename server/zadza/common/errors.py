@@ -25,6 +25,10 @@ class DomainError(Exception):
         self.details = details or {}
 
 
+class UnauthorizedError(DomainError):
+    status_code = 401
+
+
 class ForbiddenError(DomainError):
     status_code = 403
 

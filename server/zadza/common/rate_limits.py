@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
-from typing import TYPE_CHECKING
+from typing import TYPE_CHECKING, Any
 
 from django.conf import settings
 from django.db import transaction
@@ -89,11 +89,16 @@ def require_window_capacity(
         raise RateLimitError(code, message, retry_after_seconds=ceil(delay.total_seconds()))
 
 
+def get_client_address(request: Any) -> str:
+    """Return the address that the rate limits use, which honours `TRUSTED_PROXY_COUNT`."""
+    return BaseThrottle().get_ident(request) or ""
+
+
 def consume_address_limit(name: str, request: Request) -> None:
     """Count `request` against `settings.ADDRESS_RATE_LIMITS[name]`, if that is set."""
     if name in settings.ADDRESS_RATE_LIMITS:
         limit = RateLimit(name, *settings.ADDRESS_RATE_LIMITS[name])
-        limit.consume(BaseThrottle().get_ident(request))
+        limit.consume(get_client_address(request))
 
 
 class RequestThrottle(BaseThrottle):

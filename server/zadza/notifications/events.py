@@ -20,6 +20,7 @@ class EventType(StrEnum):
     PURCHASE = "purchase"
     REDEMPTION = "redemption"
     SUPPORT = "support"
+    SESSIONS = "sessions"
     TRANSFER = "transfer"
 
 

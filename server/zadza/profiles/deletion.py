@@ -3,6 +3,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import models, transaction
+from django.db.models import QuerySet
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.common.errors import ConflictError
@@ -11,8 +12,10 @@ from zadza.passes.debts import list_outstanding_debts
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.profiles.erasure import ERASE_FUNCTIONS
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.providers.base import UNPAID_STATES
 from zadza.purchases.reconciliation.closing import expire_if_overdue
 from zadza.purchases.selectors import list_pending_purchases
+from zadza.support.payouts import require_no_open_payout
 
 
 class BlockerType(models.TextChoices):
@@ -49,6 +52,15 @@ def list_blockers(user_id: UUID) -> list[Blocker]:
     ]
 
 
+def list_unsettled_purchases(user_id: UUID) -> QuerySet[Purchase]:
+    """Return the closed orders whose payment can still arrive. They do not block a deletion."""
+    return Purchase.objects.filter(
+        user_id=user_id,
+        status__in=[PurchaseStatus.FAILED, PurchaseStatus.EXPIRED],
+        next_check_at__isnull=False,
+    ).exclude(provider_state__in=UNPAID_STATES)
+
+
 def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
     """Erase the user's personal data. `confirmed_credit` must equal the credit that is lost."""
     expire_overdue_purchases(user_id)
@@ -59,6 +71,7 @@ def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
             raise ConflictError(
                 "deletion_blocked", "You still have fuel, a payment or a debt on this account."
             )
+        require_no_open_payout(user_id)
         _require_confirmed_credit(user_id, confirmed_credit)
         forfeit_credit(user_id=user_id, reference_id=user_id)
         for erase_data in ERASE_FUNCTIONS:

@@ -7,22 +7,34 @@ from django.db.models import JSONField, TextField, Value
 from django.db.models.functions import Cast, Replace
 
 from zadza.accounts.identities import unlink_identities
-from zadza.accounts.models import OneTimeCode, User
+from zadza.accounts.models import SessionEndReason, SmsCode, User
+from zadza.accounts.sessions import end_sessions
 from zadza.activity.tasks import delete_user_statements
 from zadza.common.models import IdempotencyRecord
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.fleets.erasure import erase_fleet_data
+from zadza.notifications.delivery import finish_messages, list_pending_messages
+from zadza.notifications.models import MessageStatus, Priority
 from zadza.purchases.saved_methods.erasure import erase_payment_details
 from zadza.stations.attendants import remove_attendant
+from zadza.support.erasure import erase_support_data
 from zadza.transfers.erasure import erase_transfer_data
 
 
 def erase_sign_in_data(user: User) -> None:
-    user.sessions.all().delete()
+    user.ended_sessions.update(reason=SessionEndReason.ACCOUNT_DELETED)
+    end_sessions(user.id, SessionEndReason.ACCOUNT_DELETED)
+    user.scheduled_changes.all().delete()
     user.passkeys.all().delete()
     user.challenges.all().delete()
     unlink_identities(user.identities.all())
-    OneTimeCode.objects.filter(phone=user.phone).delete()
+    SmsCode.objects.filter(phone=user.phone).delete()
+
+
+def erase_unsent_messages(user: User) -> None:
+    """A driver's code stays in the outbox: it is for another user's fuel."""
+    messages = list_pending_messages().filter(recipient=user.phone)
+    finish_messages(messages.exclude(priority=Priority.DRIVER_CODE), MessageStatus.WITHDRAWN)
 
 
 def erase_stored_responses(user: User) -> None:
@@ -40,7 +52,9 @@ def erase_statement_files(user: User) -> None:
 
 
 def erase_profile(user: User) -> None:
-    User.objects.filter(id=user.id).update(phone=None, display_name="")
+    User.objects.filter(id=user.id).update(
+        phone=None, display_name="", company_name="", company_address="", tax_number=""
+    )
 
 
 def _replace_in_stored_responses(old_json: str, new_json: str) -> None:
@@ -56,8 +70,10 @@ ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     lambda user: erase_payment_details(user.id),
     erase_transfer_data,
     erase_fleet_data,
+    erase_support_data,
     erase_stored_responses,
     erase_statement_files,
     erase_sign_in_data,
+    erase_unsent_messages,
     erase_profile,
 ]

@@ -1,18 +1,23 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../services/api';
+import { authApi } from '../../services/Auth/authApi';
+import { profileApi } from '../../services/Profile/profileApi';
+import { securityApi } from '../../services/Profile/securityApi';
+import { updatesResumed } from '../../state/connectivitySlice';
+import { appForegrounded, appStarted } from '../../state/lifecycleActions';
 import { signedIn, signedOut, tokenRenewed } from '../../state/sessionSlice';
-import { deleteSession, saveSession } from './sessionStorage';
+import { matchAppliedAction } from '../../state/userActionsSlice';
+import { saveSession } from './sessionStorage';
+import { sendPendingSignOut } from './signOut';
+
+const { freezeAccount, freezeWithRevokedToken } = securityApi.endpoints;
 
 export const sessionListeners = [
   {
-    matcher: isAnyOf(signedIn, tokenRenewed),
+    matcher: isAnyOf(signedIn, signedOut, tokenRenewed),
     effect: (_action, { extra, getState }) =>
       saveSession(extra.device.secureStore, getState().session),
-  },
-  {
-    actionCreator: signedOut,
-    effect: (_action, { extra }) => deleteSession(extra.device.secureStore),
   },
   {
     actionCreator: signedOut,
@@ -21,5 +26,22 @@ export const sessionListeners = [
   {
     matcher: isAnyOf(signedIn, signedOut),
     effect: (_action, { dispatch }) => dispatch(api.util.resetApiState()),
+  },
+  {
+    matcher: isAnyOf(appStarted, appForegrounded, updatesResumed),
+    effect: (_action, { dispatch }) => dispatch(sendPendingSignOut()),
+  },
+  // The answer to each of these actions can come after a restart, when its screen is gone.
+  {
+    matcher: matchAppliedAction(authApi.endpoints.verifyOtp),
+    effect: ({ payload }, { dispatch }) => dispatch(signedIn(payload.data)),
+  },
+  {
+    matcher: matchAppliedAction(profileApi.endpoints.deleteAccount),
+    effect: (_action, { dispatch }) => dispatch(signedOut({ endReason: 'account_deleted' })),
+  },
+  {
+    matcher: isAnyOf(matchAppliedAction(freezeAccount), matchAppliedAction(freezeWithRevokedToken)),
+    effect: (_action, { dispatch }) => dispatch(signedOut({ endReason: 'account_frozen' })),
   },
 ];

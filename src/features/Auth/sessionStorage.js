@@ -8,10 +8,9 @@ export async function loadSession(secureStore) {
   return { ...sessionSlice.getInitialState(), ...JSON.parse(storedSession) };
 }
 
-export function saveSession(secureStore, { token, userId }) {
-  return secureStore.setItem(SESSION_KEY, JSON.stringify({ token, userId }));
-}
-
-export function deleteSession(secureStore) {
-  return secureStore.deleteItem(SESSION_KEY);
+/** Stores the session slice's state if it has a token of either kind, and otherwise erases it. */
+export function saveSession(secureStore, session) {
+  return session.token || session.revokedToken
+    ? secureStore.setItem(SESSION_KEY, JSON.stringify(session))
+    : secureStore.deleteItem(SESSION_KEY);
 }

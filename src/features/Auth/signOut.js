@@ -1,11 +1,30 @@
 import { createAuthorizationHeader } from '../../services/httpClient';
 import { selectToken, signedOut } from '../../state/sessionSlice';
 
-/** A thunk that signs out at once. Revoking the server's session is best effort, so it works offline. */
-export const signOut =
+const SIGNED_OUT_TOKEN_KEY = 'signedOutToken';
+
+/** A thunk that ends the server's session of an earlier sign-out, if that is still to do. */
+export const sendPendingSignOut =
   () =>
-  (dispatch, getState, { httpClient }) => {
-    const headers = createAuthorizationHeader(selectToken(getState()));
-    dispatch(signedOut());
-    return httpClient.post('/auth/sign-out', undefined, { headers }).catch(() => null);
+  async (_dispatch, _getState, { device: { secureStore }, httpClient }) => {
+    const token = await secureStore.getItem(SIGNED_OUT_TOKEN_KEY).catch(() => null);
+    if (!token) return;
+    const response = await httpClient
+      .post('/auth/sign-out', undefined, { headers: createAuthorizationHeader(token) })
+      .catch(() => null);
+    if ([204, 401].includes(response?.status)) {
+      await secureStore.deleteItem(SIGNED_OUT_TOKEN_KEY);
+    }
+  };
+
+/** A thunk that signs out at once, also offline. `endReason` is that of `signedOut`. */
+export const signOut =
+  (endReason = null) =>
+  async (dispatch, getState, { device }) => {
+    const token = selectToken(getState());
+    dispatch(signedOut({ endReason }));
+    if (token) {
+      await device.secureStore.setItem(SIGNED_OUT_TOKEN_KEY, token);
+      await dispatch(sendPendingSignOut());
+    }
   };

@@ -4,7 +4,7 @@ import { signedIn, signedOut } from '../../state/sessionSlice';
 
 const initialState = { isEnabled: false, isLocked: false, isOffered: false };
 
-/** Biometric unlock. It belongs to the stored session, so every sign-in starts with it off. */
+/** Biometric unlock. It stays on for the next session, unless the user signed out by choice. */
 export const lockSlice = createSlice({
   name: 'lock',
   initialState,
@@ -20,8 +20,11 @@ export const lockSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(signedIn, () => ({ ...initialState, isOffered: true }))
-      .addCase(signedOut, () => initialState),
+      .addCase(signedIn, ({ isEnabled }) => ({ isEnabled, isLocked: false, isOffered: !isEnabled }))
+      .addCase(signedOut, ({ isEnabled }, { payload }) => ({
+        ...initialState,
+        isEnabled: isEnabled && Boolean(payload?.endReason),
+      })),
   selectors: {
     selectIsLockEnabled: (state) => state.isEnabled,
     selectIsLocked: (state) => state.isLocked,

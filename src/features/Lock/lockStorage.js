@@ -7,8 +7,12 @@ const LOCK_KEY = 'isLockEnabled';
 /** Returns the lock slice's state at launch. An unreadable setting counts as on. */
 export async function loadLock(secureStore, session) {
   const storedValue = await secureStore.getItem(LOCK_KEY).catch(() => 'true');
-  const isEnabled = session.token !== null && storedValue === 'true';
-  return { ...lockSlice.getInitialState(), isEnabled, isLocked: isEnabled };
+  const isEnabled = storedValue === 'true';
+  return {
+    ...lockSlice.getInitialState(),
+    isEnabled,
+    isLocked: isEnabled && session.token !== null,
+  };
 }
 
 export function saveLock(secureStore, isEnabled) {

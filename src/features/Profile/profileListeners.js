@@ -2,24 +2,28 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { i18n } from '../../locales/i18n';
 import { authApi } from '../../services/Auth/authApi';
-import { connectionRestored } from '../../state/connectivitySlice';
+import { updatesResumed } from '../../state/connectivitySlice';
+import { appStarted } from '../../state/lifecycleActions';
 import { selectIsSignedIn, signedIn } from '../../state/sessionSlice';
 import { getErrorText } from '../../utils/errorText';
 import { showToast } from '../../utils/toast';
-import { languageChanged, selectLanguage } from '../Preferences/preferencesSlice';
+import {
+  languageChanged,
+  languageSaved,
+  selectIsLanguageUnsaved,
+  selectLanguage,
+} from '../Preferences/preferencesSlice';
 import { selectPendingIdentity } from './pendingIdentitySlice';
 import { linkPendingIdentity } from './signInFlows';
 
-const { getMe, updateMe } = authApi.endpoints;
-
-/** The account's language decides the language of its SMS messages, and follows the app's. */
-function saveLanguage(action, { dispatch, getState }) {
+/** Saves a language that the user chose on this phone. The account's SMS messages follow it. */
+async function saveLanguage(_action, { dispatch, getState }) {
   const state = getState();
-  const user = signedIn.match(action) ? action.payload.user : getMe.select()(state).data;
+  if (!selectIsSignedIn(state) || !selectIsLanguageUnsaved(state)) return;
   const language = selectLanguage(state);
-  const isDifferent = user ? user.language !== language : languageChanged.match(action);
-  if (selectIsSignedIn(state) && isDifferent) {
-    dispatch(updateMe.initiate({ language }, { track: false }));
+  const request = authApi.endpoints.saveLanguage.initiate(language, { track: false });
+  if ((await dispatch(request)).data) {
+    dispatch(languageSaved(language));
   }
 }
 
@@ -36,6 +40,6 @@ async function linkIdentityAfterSignIn(_action, { dispatch, getOriginalState }) 
 }
 
 export const profileListeners = [
-  { matcher: isAnyOf(signedIn, languageChanged, connectionRestored), effect: saveLanguage },
+  { matcher: isAnyOf(appStarted, signedIn, languageChanged, updatesResumed), effect: saveLanguage },
   { actionCreator: signedIn, effect: linkIdentityAfterSignIn },
 ];

@@ -6,6 +6,7 @@ import fleets from './fleets.json';
 import passes from './passes.json';
 import profile from './profile.json';
 import purchases from './purchases.json';
+import security from './security.json';
 import stations from './stations.json';
 import support from './support.json';
 import transfers from './transfers.json';
@@ -19,6 +20,7 @@ export const nd = {
   passes,
   profile,
   purchases,
+  security,
   stations,
   support,
   transfers,

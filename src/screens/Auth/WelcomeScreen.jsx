@@ -3,26 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Banner, IconButton, Logo, OfflineBanner, Screen, Text } from '../../components';
+import { IconButton, Logo, OfflineBanner, Screen, Text, TextLink } from '../../components';
 import { selectPendingIdentity } from '../../features/Profile/pendingIdentitySlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { selectHasSessionExpired } from '../../state/sessionSlice';
 import { LanguageButton } from '../Profile/LanguageButton';
 import { OtherSignInMethods, PendingIdentityBanner } from '../Profile/OtherSignInMethods';
 import { PhoneSignInForm } from './PhoneSignInForm';
+import { LegalLinks } from '../Profile/LegalLinks';
+import { SessionEndNotice, useHasSessionEndNotice } from './SessionEndNotice';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
-const MIN_HEIGHT_FOR_ARTWORK = 700;
+const MIN_HEIGHT_FOR_ARTWORK = 780;
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation('auth');
-  const hasSessionExpired = useSelector(selectHasSessionExpired);
+  const hasNotice = useHasSessionEndNotice();
   const hasPendingIdentity = Boolean(useSelector(selectPendingIdentity));
   const isOpenedFromLink = useNavigationState((state) => state.routes[0].name !== 'Welcome');
   const { height, fontScale } = useWindowDimensions();
   // The introduction gives way so that the field and its button stay above the keyboard.
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasArtwork = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_ARTWORK;
+  const hasArtwork =
+    !isKeyboardVisible && !hasNotice && height / fontScale >= MIN_HEIGHT_FOR_ARTWORK;
 
   return (
     <Screen frame="dark">
@@ -45,12 +47,20 @@ export function WelcomeScreen({ navigation }) {
           {t('welcome.title')}
         </Text>
       )}
+      <SessionEndNotice />
       {!hasPendingIdentity && <Text color="textSecondary">{t('welcome.instructions')}</Text>}
-      {hasSessionExpired && <Banner tone="neutral" message={t('welcome.sessionExpired')} />}
       <OfflineBanner message={t('welcome.offline')} />
       <PendingIdentityBanner />
       <PhoneSignInForm />
       <OtherSignInMethods />
+      <View className="-mb-4 mt-auto items-center">
+        <TextLink
+          icon="location-outline"
+          label={t('welcome.stations')}
+          onPress={() => navigation.navigate('PublicStations')}
+        />
+        <LegalLinks className="-mt-2" />
+      </View>
     </Screen>
   );
 }

@@ -51,19 +51,30 @@ describe('Welcome', () => {
     expect(listRequestedPhones()).toEqual(['+27821234567']);
   });
 
-  test('shows a refused code request beside the field', async () => {
+  test('states the wait of a limit and offers support', async () => {
     apiServer.override('POST', '/auth/otp/request', () =>
-      respondWithError(429, 'otp_request_limit'),
+      respondWithError(429, 'otp_request_limit', { details: { retryAfterSeconds: 2500 } }),
     );
 
     await submitPhone('0771000001');
 
-    expect(await screen.findByText(/asked for too many codes/)).toBeVisible();
+    expect(await screen.findByText(/too many codes. Try again in 42 minutes/)).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Contact support' })).toBeVisible();
+  });
+
+  test('opens the terms', async () => {
+    const { user, device } = await renderApp({ isSignedIn: false });
+
+    await user.press(await screen.findByRole('link', { name: 'Terms of use' }));
+
+    expect(device.system.openedUrls).toEqual(['https://zadza.example/terms']);
   });
 
   test('continues to the code screen when a code was sent moments ago', async () => {
     apiServer.override('POST', '/auth/otp/request', () =>
-      respondWithError(429, 'otp_resend_too_soon', { details: { retryAfterSeconds: 19 } }),
+      respondWithError(429, 'otp_resend_too_soon', {
+        details: { retryAfterSeconds: 19, codeId: crypto.randomUUID() },
+      }),
     );
 
     await submitPhone('0771000001');
@@ -99,7 +110,7 @@ describe('VerifyCode', () => {
   });
 
   test.each([
-    [400, 'otp_expired', /has expired/],
+    [400, 'otp_replaced', /sent a newer code/],
     [400, 'otp_attempts_exceeded', /Too many wrong tries/],
     [403, 'account_suspended', /is suspended/],
   ])('explains %i %s', async (status, code, expectedText) => {
@@ -110,20 +121,48 @@ describe('VerifyCode', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
-  test('keeps the code when the server does not respond', async () => {
-    apiServer.override('POST', '/auth/otp/verify', () => HttpResponse.error());
+  test('signs in although the first response is lost', async () => {
+    apiServer.dropNextResponse('POST', '/auth/otp/verify');
 
     await submitCode(OTP_CODE);
 
-    await screen.findByText(/couldn't reach Zadza/);
-    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(OTP_CODE);
+    await screen.findByText('No passes yet');
+    const [first, second] = apiServer.listRequests('POST', '/auth/otp/verify');
+    expect(second.body.installationId).toBe(first.body.installationId);
+  });
+
+  test('says that the SMS failed, and allows a resend at once', async () => {
+    apiServer.database.codeDeliveryStatus = 'failed';
+
+    await submitPhone('0771000001');
+
+    await screen.findByText(/couldn't send the text message/);
+    expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+  });
+
+  test("adopts the account's language", async () => {
+    apiServer.database.user.language = 'sn';
+
+    await submitCode(OTP_CODE);
+
+    expect(await screen.findByRole('tab', { name: /Akaundi/ })).toBeVisible();
+    expect(apiServer.listRequests('PATCH', '/me')).toEqual([]);
+  });
+
+  test('offers to set a name after the lock', async () => {
+    apiServer.database.user.displayName = '';
+    const { user } = await submitCode(OTP_CODE);
+
+    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+
+    expect(await screen.findByRole('button', { name: /Add your name/ })).toBeVisible();
   });
 
   test('resends the code once the countdown has ended', async () => {
     apiServer.override(
       'POST',
       '/auth/otp/request',
-      () => HttpResponse.json({ resendAfterSeconds: 1 }),
+      () => HttpResponse.json({ codeId: crypto.randomUUID(), resendAfterSeconds: 1 }),
       { once: true },
     );
     const { user } = await submitPhone('0771000001');

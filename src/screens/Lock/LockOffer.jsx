@@ -6,12 +6,17 @@ import { Button, Card, IconCircle, Text } from '../../components';
 import { lockSettingChanged, selectIsLockOffered } from '../../features/Lock/lockSlice';
 import { useBiometrics } from '../../features/Lock/useBiometrics';
 
-function OfferCard() {
+/**
+ * The prompt after a sign-in. It is a card, not a dialog, so it delays no claim or pass code.
+ * `fallback` is rendered when there is nothing to offer.
+ */
+export function LockOffer({ fallback }) {
   const { t } = useTranslation('profile');
   const dispatch = useDispatch();
+  const isOffered = useSelector(selectIsLockOffered);
   const { kind, icon, enableLock } = useBiometrics();
 
-  if (!kind) return null;
+  if (!isOffered || !kind) return fallback;
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -36,9 +41,4 @@ function OfferCard() {
       </View>
     </Card>
   );
-}
-
-/** The prompt after a sign-in. It is a card, not a dialog, so it delays no claim or pass code. */
-export function LockOffer() {
-  return useSelector(selectIsLockOffered) ? <OfferCard /> : null;
 }

@@ -49,7 +49,7 @@ export function LockScreen() {
         label={t('lock.useCode')}
         variant="secondary"
         requiresConnection
-        onPress={() => dispatch(signOut())}
+        onPress={() => dispatch(signOut('lock_fallback'))}
       />
     </StandaloneScreen>
   );

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { OTP_CODE } from '../../../dev/api/authHandlers';
 import { buildPass } from '../../../dev/api/fixtures';
 import { createFakeDevice } from '../../../dev/device';
 import { buildStationData } from '../../../dev/testing/attendant';
@@ -90,6 +91,27 @@ describe('at launch', () => {
     await user.press(await findButton('Sign in with a code'));
 
     expect(await findButton('Send code')).toBeVisible();
+  });
+
+  test('the lock stays on after a sign-in by code', async () => {
+    const { user, device } = await renderWithLock('failed');
+    await user.press(await findButton('Sign in with a code'));
+    fireEvent.changeText(await screen.findByLabelText('Mobile number'), '0771000001');
+    await user.press(await findButton('Send code'));
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), OTP_CODE);
+    await findButton('Fill up');
+
+    await restartApp(device);
+
+    expect(await screen.findByText('Zadza is locked')).toBeVisible();
+  });
+
+  test('the lock blanks the app switcher', async () => {
+    const { device } = await renderWithLock('cancelled');
+
+    await screen.findByText('Zadza is locked');
+
+    expect(device.screenCapture.getIsHiddenInAppSwitcher()).toBe(true);
   });
 
   test('biometrics do not replace the first sign-in', async () => {

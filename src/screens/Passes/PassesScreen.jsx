@@ -23,7 +23,7 @@ import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
 import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { FleetShortcut } from '../Fleets/FleetShortcut';
-import { LockOffer } from '../Lock/LockOffer';
+import { AccountNotices } from '../Profile/AccountNotices';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
 import { DebtNotice } from './DebtNotice';
@@ -79,7 +79,7 @@ export function PassesScreen({ navigation }) {
             {passes && <OfflineBanner />}
             <StaleDataBanner query={passesQuery} />
             <UserActionBanners />
-            <LockOffer />
+            <AccountNotices />
             <AttendantShortcut />
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}

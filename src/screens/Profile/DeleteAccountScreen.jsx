@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { Button, ListCard, ListRow, QueryState, Screen, Text } from '../../components';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
@@ -8,9 +7,12 @@ import {
   useDeleteAccountMutation,
   useGetDeletionCheckQuery,
 } from '../../services/Profile/profileApi';
-import { signedOut } from '../../state/sessionSlice';
 import { formatMoney, toCents } from '../../utils/money';
 import { DeletionBlockers } from './DeletionBlockers';
+import { ConsequenceList } from '../Security/ConsequenceList';
+import { DeletionWarnings } from './DeletionWarnings';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 import { RemovalDialog } from './RemovalDialog';
 
 const NO_CREDIT = '0.00';
@@ -20,12 +22,14 @@ const CONSEQUENCE_ICONS = {
   kept: 'receipt-outline',
 };
 
-function Consequences({ creditBalance, isCreditConfirmed, onToggleCredit }) {
+function Consequences({ check, isCreditConfirmed, onToggleCredit }) {
   const { t } = useTranslation('profile');
+  const { creditBalance } = check;
 
   return (
     <>
       <Text color="textSecondary">{t('deletion.introduction')}</Text>
+      <DeletionWarnings check={check} />
       {creditBalance !== NO_CREDIT && (
         <ListCard>
           <ListRow
@@ -39,34 +43,15 @@ function Consequences({ creditBalance, isCreditConfirmed, onToggleCredit }) {
           />
         </ListCard>
       )}
-      <ListCard>
-        {Object.entries(CONSEQUENCE_ICONS).map(([name, icon]) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            tone="neutral"
-            title={t(`deletion.consequences.${name}.title`)}
-            subtitle={t(`deletion.consequences.${name}.hint`)}
-          />
-        ))}
-      </ListCard>
+      <ConsequenceList keyPrefix="profile:deletion.consequences" icons={CONSEQUENCE_ICONS} />
     </>
   );
 }
 
 function DeleteButton({ confirmedCredit, disabledReason }) {
   const { t } = useTranslation('profile');
-  const dispatch = useDispatch();
   const [deleteAccount] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function deleteAndSignOut() {
-    const result = await deleteAccount(confirmedCredit);
-    if (!result.error) {
-      dispatch(signedOut());
-    }
-    return result;
-  }
 
   return (
     <>
@@ -84,8 +69,7 @@ function DeleteButton({ confirmedCredit, disabledReason }) {
           message={t('deletion.confirmMessage')}
           confirmLabel={t('deletion.confirm')}
           cancelLabel={t('deletion.cancel')}
-          successMessage={t('deletion.done')}
-          onRemove={deleteAndSignOut}
+          onRemove={() => deleteAccount(confirmedCredit)}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -96,6 +80,7 @@ function DeleteButton({ confirmedCredit, disabledReason }) {
 export function DeleteAccountScreen() {
   const { t } = useTranslation('profile');
   const checkQuery = useGetDeletionCheckQuery();
+  const { restriction } = useSecurityStatus();
   const unsyncedCount = useUnsyncedRedemptionCount();
   // The amount, not a flag, so that a changed balance needs a new confirmation.
   const [confirmedCredit, setConfirmedCredit] = useState(NO_CREDIT);
@@ -104,6 +89,7 @@ export function DeleteAccountScreen() {
   const isCreditConfirmed = [NO_CREDIT, confirmedCredit].includes(check?.creditBalance);
 
   function getDisabledReason() {
+    if (restriction) return t('security:restriction.disabledReason');
     if (isBlocked) return t('deletion.blockedReason');
     return isCreditConfirmed ? null : t('deletion.creditReason');
   }
@@ -121,13 +107,14 @@ export function DeleteAccountScreen() {
         )
       }
     >
+      <RestrictionBanner isForSettings />
       <QueryState query={checkQuery}>
         {({ blockers, creditBalance }) =>
           isBlocked ? (
             <DeletionBlockers blockers={blockers} unsyncedCount={unsyncedCount} />
           ) : (
             <Consequences
-              creditBalance={creditBalance}
+              check={check}
               isCreditConfirmed={isCreditConfirmed}
               onToggleCredit={() =>
                 setConfirmedCredit(isCreditConfirmed ? NO_CREDIT : creditBalance)

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, ListCard, ListRow, Screen, SectionHeader, Text } from '../../components';
-import { useDevice } from '../../device/DeviceContext';
-import { useGetSupportContactsQuery } from '../../services/Profile/profileApi';
-import { formatPhone } from '../../utils/phone';
-import { showToast } from '../../utils/toast';
+import { LegalLinks } from './LegalLinks';
+import { useSupportRows } from './SupportContacts';
 
-const TOPICS = ['fill', 'offline', 'price', 'payment', 'refund', 'send', 'lostPhone'];
+const TOPICS = ['fill', 'offline', 'price', 'payment', 'refund', 'send', 'lostPhone', 'newNumber'];
 
 function Topic({ name }) {
   const { t } = useTranslation('profile');
@@ -33,53 +31,9 @@ function Topic({ name }) {
   );
 }
 
-function ContactRow({ url, ...props }) {
-  const { t } = useTranslation('profile');
-  const { system } = useDevice();
-  const openContact = () =>
-    system.openUrl(url).catch(() => showToast({ type: 'error', title: t('help.noApp') }));
-
-  return <ListRow control="chevron" onPress={openContact} {...props} />;
-}
-
-function Contacts({ contacts: { phone, email, privacyPolicyUrl } }) {
-  const { t } = useTranslation('profile');
-  const rows = [
-    phone && {
-      url: `tel:${phone}`,
-      icon: 'call-outline',
-      title: t('help.call'),
-      subtitle: formatPhone(phone),
-    },
-    email && {
-      url: `mailto:${email}`,
-      icon: 'mail-outline',
-      title: t('help.email'),
-      subtitle: email,
-    },
-    privacyPolicyUrl && {
-      url: privacyPolicyUrl,
-      icon: 'shield-checkmark-outline',
-      title: t('help.privacy'),
-    },
-  ].filter(Boolean);
-
-  if (rows.length === 0) return null;
-  return (
-    <>
-      <SectionHeader title={t('help.contact')} />
-      <ListCard>
-        {rows.map((row) => (
-          <ContactRow key={row.url} {...row} />
-        ))}
-      </ListCard>
-    </>
-  );
-}
-
 export function HelpScreen() {
   const { t } = useTranslation('profile');
-  const { data: contacts } = useGetSupportContactsQuery();
+  const supportRows = useSupportRows();
 
   return (
     <Screen title={t('help.title')}>
@@ -88,7 +42,17 @@ export function HelpScreen() {
           <Topic key={name} name={name} />
         ))}
       </ListCard>
-      {contacts && <Contacts contacts={contacts} />}
+      {supportRows.length > 0 && (
+        <>
+          <SectionHeader title={t('help.contact')} />
+          <ListCard>
+            {supportRows.map((row) => (
+              <ListRow key={row.icon} control="chevron" {...row} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ import { signInWithPasskey, signInWithProvider } from '../../features/Profile/si
 import { useIsPasskeySupported } from '../../features/Profile/useIsPasskeySupported';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useSocialProviders } from '../../features/Profile/useSocialProviders';
+import { needsSupport } from '../../features/Auth/refusals';
 import { ProviderLogo } from './ProviderLogo';
+import { SupportLink } from './SupportContacts';
 
 function ProviderButton({ provider, isLoading, onPress }) {
   const { t } = useTranslation('profile');
@@ -57,8 +59,9 @@ export function OtherSignInMethods() {
 
   if (pendingIdentity) return null;
   return (
-    <View className="mt-auto gap-2.5 pt-2">
+    <View className="gap-2.5 pt-1">
       <ErrorBanner error={error} />
+      {needsSupport(error) && <SupportLink className="-my-2" />}
       <View className="flex-row gap-2.5">
         {providers.map((provider) => (
           <ProviderButton

@@ -24,37 +24,42 @@ import {
 } from '../../services/Profile/signInMethodsApi';
 import { formatDate } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 import { RemovalDialog } from './RemovalDialog';
 import { TextEntrySheet } from './TextEntrySheet';
 
-function PasskeyRow({ passkey: { id, label, createdAt, lastUsedAt } }) {
+function PasskeyRow({ passkey: { id, label, isBlocked, createdAt, lastUsedAt } }) {
+  const isRestricted = Boolean(useSecurityStatus().restriction);
   const { t } = useTranslation('profile');
   const [renamePasskey] = useRenamePasskeyMutation();
   const [removePasskey] = useRemovePasskeyMutation();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
+  const usageText = lastUsedAt
+    ? t('lastUsed', { date: preventLineBreaks(formatDate(lastUsedAt)) })
+    : t('passkeys.addedOn', { date: preventLineBreaks(formatDate(createdAt)) });
 
   return (
     <>
       <ListRow
         icon="key-outline"
         title={label}
-        subtitle={
-          lastUsedAt
-            ? t('lastUsed', { date: preventLineBreaks(formatDate(lastUsedAt)) })
-            : t('passkeys.addedOn', { date: preventLineBreaks(formatDate(createdAt)) })
-        }
+        tone={isBlocked ? 'warning' : 'accent'}
+        subtitle={isBlocked ? t('blocked') : usageText}
         trailing={
           <View className="-mx-3 flex-row">
             <IconButton
               icon="pencil-outline"
               variant="plain"
+              disabled={isRestricted}
               label={t('passkeys.renameLabel', { label })}
               onPress={() => setOpenDialog('rename')}
             />
             <IconButton
               icon="trash-outline"
               variant="plain"
+              disabled={isRestricted}
               label={t('passkeys.removeLabel', { label })}
               onPress={() => setOpenDialog('remove')}
             />
@@ -109,6 +114,7 @@ function PasskeyList({ passkeys }) {
 export function PasskeysScreen() {
   const { t } = useTranslation('profile');
   const isPasskeySupported = useIsPasskeySupported();
+  const { restriction } = useSecurityStatus();
   const passkeysQuery = useGetPasskeysQuery();
   const { runFlow, error } = useSignInFlow('passkey_prompt_failed');
 
@@ -121,11 +127,13 @@ export function PasskeysScreen() {
           label={t('passkeys.add')}
           icon="add"
           requiresConnection
+          disabled={Boolean(restriction)}
           disabledReason={isPasskeySupported === false ? t('passkeys.unsupported') : null}
           onPress={() => runFlow('passkey', addPasskey())}
         />
       }
     >
+      <RestrictionBanner isForSettings />
       <ErrorBanner error={error} />
       <StaleDataBanner query={passkeysQuery} />
       <QueryState query={passkeysQuery}>

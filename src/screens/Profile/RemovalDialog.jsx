@@ -10,8 +10,9 @@ export function RemovalDialog({ successMessage, onRemove, onClose, ...props }) {
   async function confirmRemoval() {
     const result = await onRemove();
     setError(result.error);
-    if (!result.error) {
-      onClose();
+    if (result.error) return;
+    onClose();
+    if (successMessage) {
       showToast({ title: successMessage });
     }
   }

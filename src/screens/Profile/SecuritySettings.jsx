@@ -5,6 +5,7 @@ import { ListCard, ListRow, SectionHeader } from '../../components';
 import { lockSettingChanged, selectIsLockEnabled } from '../../features/Lock/lockSlice';
 import { useBiometrics } from '../../features/Lock/useBiometrics';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { FreezeRow, LostPhoneRow } from '../Security/SecurityLinks';
 import { LinkRow } from './LinkRow';
 
 function BiometricUnlockRow() {
@@ -46,7 +47,13 @@ export function SecuritySettings({ user }) {
           subtitle={methodNames?.join(' · ')}
         />
         <LinkRow route="Passkeys" icon="key-outline" title={t('passkeys.title')} />
-        <LinkRow route="Devices" icon="phone-portrait-outline" title={t('devices.title')} />
+        <LinkRow
+          route="Devices"
+          icon="phone-portrait-outline"
+          title={t('security:devices.title')}
+        />
+        <LostPhoneRow />
+        <FreezeRow />
       </ListCard>
     </>
   );

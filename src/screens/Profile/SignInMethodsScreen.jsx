@@ -21,9 +21,12 @@ import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useUnlinkIdentityMutation } from '../../services/Profile/signInMethodsApi';
 import { formatPhone } from '../../utils/phone';
 import { ProviderLogo } from './ProviderLogo';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 import { RemovalDialog } from './RemovalDialog';
 
 function ProviderRow({ provider, isLinked, isLinking, onLink }) {
+  const { restriction, blockedProviders } = useSecurityStatus();
   const { t } = useTranslation('profile');
   const isOnline = useIsOnline();
   const [unlinkIdentity] = useUnlinkIdentityMutation();
@@ -34,7 +37,9 @@ function ProviderRow({ provider, isLinked, isLinking, onLink }) {
     <>
       <ListRow
         title={names.provider}
-        subtitle={isLinked && t('methods.linked')}
+        subtitle={
+          isLinked ? t('methods.linked') : blockedProviders.includes(provider) && t('blocked')
+        }
         leading={
           <ProviderLogo
             provider={provider}
@@ -48,7 +53,7 @@ function ProviderRow({ provider, isLinked, isLinking, onLink }) {
             aria-label={isLinked ? t('methods.unlinkLabel', names) : t('methods.linkLabel', names)}
             color={isLinked ? 'danger' : 'accent'}
             className="justify-end"
-            disabled={!isOnline}
+            disabled={!isOnline || Boolean(restriction)}
             onPress={isLinked ? () => setIsUnlinking(true) : onLink}
           />
         }
@@ -80,6 +85,7 @@ function MethodList({ user: { phone, authProviders } }) {
   return (
     <>
       <Text color="textSecondary">{t('methods.introduction')}</Text>
+      <RestrictionBanner isForSettings />
       <OfflineBanner message={t('changesNeedConnection')} />
       <ErrorBanner error={error} />
       <ListCard>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
@@ -68,4 +69,25 @@ test('a changed balance needs a new confirmation', async () => {
   await user.press(await findButton('Keep my account'));
 
   expect(await screen.findByRole('checkbox', { name: /\$36.80/ })).not.toBeChecked();
+});
+
+test('a deletion whose response is lost is reported as done', async () => {
+  const { user } = await openDeletion({ user: buildUser({ creditBalance: '4.80' }) });
+  apiServer.override('DELETE', '/me', () =>
+    respondWithError(401, 'session_expired', { details: { reason: 'account_deleted' } }),
+  );
+  apiServer.override('DELETE', '/me', () => HttpResponse.error(), { once: true });
+
+  await confirmCreditAndDelete(user);
+
+  expect(await screen.findByText(/Your account is deleted/)).toBeVisible();
+});
+
+test('fuel that waits to be claimed is a warning, not a blocker', async () => {
+  const incomingTransfers = [{ claimToken: 'TOKEN', grade: 'blend', litres: '12.0' }];
+
+  await openDeletion({ deletionWarnings: { incomingTransfers, unsettledPurchases: [] } });
+
+  expect(await findButton(/Blend is waiting for you/)).toBeVisible();
+  expect(await findButton('Delete my account')).toBeEnabled();
 });

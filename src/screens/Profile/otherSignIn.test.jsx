@@ -44,7 +44,12 @@ test("a linked identity signs in with a token for the server's nonce", async () 
 
   await screen.findByText('No passes yet');
   expect(listBodies('POST', '/auth/social/verify')).toEqual([
-    { provider: 'apple', idToken: `demo-subject.${NONCE}`, deviceName: 'Pixel 8' },
+    {
+      provider: 'apple',
+      idToken: `demo-subject.${NONCE}`,
+      deviceName: 'Pixel 8',
+      installationId: expect.any(String),
+    },
   ]);
 });
 

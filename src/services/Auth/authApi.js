@@ -1,23 +1,38 @@
 import { api } from '../api';
 
+/** @import { Mutation, Query, Schemas } from '../endpointTypes' */
+
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @type {Mutation<Schemas['SendCodeRequest'], Schemas['CodeSent']>} */
     requestOtp: build.mutation({
       query: (body) => ({ url: '/auth/otp/request', method: 'POST', body }),
     }),
-    verifyOtp: build.mutation({
-      query: (body) => ({ url: '/auth/otp/verify', method: 'POST', body }),
+    /** @type {Query<string, Schemas['CodeDelivery']>} */
+    getOtpDelivery: build.query({
+      query: (codeId) => ({ url: `/auth/otp/deliveries/${codeId}` }),
     }),
+    /** @type {Mutation<Schemas['VerifyCodeRequest'], Schemas['SignIn']>} */
+    verifyOtp: build.mutation({
+      query: (body) => ({ url: '/auth/otp/verify', method: 'POST', body, isAction: true }),
+    }),
+    /** @type {Query<void, Schemas['Profile']>} */
     getMe: build.query({
       query: () => ({ url: '/me' }),
       providesTags: ['Me'],
     }),
+    /** @type {Mutation<Schemas['PatchedUpdateProfileRequest'], Schemas['Profile']>} */
     updateMe: build.mutation({
-      query: (body) => ({ url: '/me', method: 'PATCH', body }),
+      query: (body) => ({ url: '/me', method: 'PATCH', body, isAction: true }),
       invalidatesTags: ['Me'],
+    }),
+    // Not an action: it runs in the background, and the preferences record that it is unsaved.
+    /** @type {Mutation<Schemas['Profile']['language'], Schemas['Profile']>} */
+    saveLanguage: build.mutation({
+      query: (language) => ({ url: '/me', method: 'PATCH', body: { language } }),
     }),
   }),
 });
 
-export const { useRequestOtpMutation, useVerifyOtpMutation, useGetMeQuery, useUpdateMeMutation } =
+export const { useRequestOtpMutation, useGetOtpDeliveryQuery, useGetMeQuery, useUpdateMeMutation } =
   authApi;

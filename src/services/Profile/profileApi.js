@@ -1,34 +1,29 @@
 import { api } from '../api';
-import { fetchAllPages } from '../pagination';
 
-export const profileApi = api.enhanceEndpoints({ addTagTypes: ['Session'] }).injectEndpoints({
+/** @import { Mutation, Query, Schemas } from '../endpointTypes' */
+
+export const profileApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getSessions: build.query({
-      queryFn: (_arg, _queryApi, _options, baseQuery) =>
-        fetchAllPages(baseQuery, { url: '/me/sessions' }),
-      providesTags: ['Session'],
-    }),
-    revokeSession: build.mutation({
-      query: (id) => ({ url: `/me/sessions/${id}`, method: 'DELETE' }),
-      invalidatesTags: ['Session'],
-    }),
+    /** @type {Query<void, Schemas['DeletionCheck']>} */
     getDeletionCheck: build.query({
       query: () => ({ url: '/me/deletion-check' }),
       providesTags: ['Me', 'Pass', 'Purchase'],
     }),
+    /** @type {Mutation<string, void>} */
     deleteAccount: build.mutation({
-      query: (confirmedCredit) => ({ url: '/me', method: 'DELETE', params: { confirmedCredit } }),
+      query: (confirmedCredit) => ({
+        url: '/me',
+        method: 'DELETE',
+        params: { confirmedCredit },
+        isAction: true,
+      }),
       // After a success the session is gone, so there is nothing to fetch.
       invalidatesTags: (_result, error) => (error ? ['Me'] : []),
     }),
+    /** @type {Query<void, Schemas['SupportContacts']>} */
     getSupportContacts: build.query({ query: () => ({ url: '/support' }) }),
   }),
 });
 
-export const {
-  useGetSessionsQuery,
-  useRevokeSessionMutation,
-  useGetDeletionCheckQuery,
-  useDeleteAccountMutation,
-  useGetSupportContactsQuery,
-} = profileApi;
+export const { useGetDeletionCheckQuery, useDeleteAccountMutation, useGetSupportContactsQuery } =
+  profileApi;

@@ -30,6 +30,8 @@ ROLE_PERMISSIONS = {
     | {
         "back_office.suspend_customer",
         "passes.refund_fuelpass",
+        "profiles.add_scheduledchange",
+        "profiles.view_scheduledchange",
         "redemptions.reverse_redemption",
         "stations.add_station",
         "stations.change_station",

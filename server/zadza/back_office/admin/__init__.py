@@ -1,4 +1,5 @@
 from zadza.back_office.admin import (
+    account_changes,
     bank_deposits,
     cases,
     customers,
@@ -22,6 +23,7 @@ from zadza.back_office.admin import (
 )
 
 __all__ = [
+    "account_changes",
     "bank_deposits",
     "cases",
     "customers",

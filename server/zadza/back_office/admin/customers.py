@@ -4,6 +4,7 @@ from django.contrib import admin
 from django.db.models import Q
 
 from zadza.accounts.sessions import set_suspension
+from zadza.back_office.admin.account_changes import NumberChangeMixin
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.customer_tables import list_customer_tables
 from zadza.back_office.admin.filters import build_state_filter
@@ -30,11 +31,13 @@ def _format_name(customer: Customer) -> str:
 def _render_account_status(customer: Customer) -> str:
     if customer.is_deleted:
         return render_status("Deleted")
+    if customer.frozen_at:
+        return render_status("Frozen by the customer")
     return render_status("Suspended" if customer.is_suspended else "Active")
 
 
 @admin.register(Customer)
-class CustomerAdmin(ReadOnlyAdmin):
+class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
     list_display = [
         build_column("Customer", _format_name),
         build_column("Phone", lambda customer: format_phone(customer.phone)),
@@ -51,7 +54,7 @@ class CustomerAdmin(ReadOnlyAdmin):
     list_prefetch_related = ["station"]
     ordering = ["-created_at"]
     logged_facts = ["Status", "Attendant at"]
-    actions_detail = ["remove_from_station", "suspend", "reinstate"]
+    actions_detail = ["change_number", "remove_from_station", "suspend", "reinstate"]
 
     def get_log_name(self, customer: Customer) -> str:
         """The log outlives an account, so it holds no name or number."""

@@ -1,0 +1,90 @@
+import {
+  captureScreen,
+  captureWhenVisible,
+  createAccount,
+  createPhoneNumber,
+  editResponses,
+  test,
+  waitForSms,
+  waitForSmsCode,
+} from '../support';
+import { API_URL } from '../support/environment';
+import {
+  addPasskey,
+  clickButton,
+  enterSmsCode,
+  openProfile,
+  signInBySms,
+} from '../support/profile';
+
+const ACCOUNT = { displayName: 'Tariro Moyo', passes: [{ grade: 'diesel', litres: 200 }] };
+
+test('a new phone', async ({ openApp, openSignedInApp }) => {
+  const { page: firstPage, user } = await openSignedInApp(ACCOUNT);
+  await addPasskey(firstPage);
+  const page = await openApp();
+  await signInBySms(page, user.phone);
+  await clickButton(page, 'Not now');
+  await captureWhenVisible(page, 'This phone is new.', 'restriction-banner');
+  await clickButton(page, 'Why?');
+  await captureWhenVisible(page, "We're protecting your fuel", 'restriction');
+  await captureWhenVisible(firstPage, 'Was this you?', 'alert');
+  await clickButton(firstPage, 'Close');
+  await openProfile(firstPage, /Signed-in devices/);
+  await captureWhenVisible(firstPage, 'Limited', 'devices');
+  await firstPage.goto('/');
+  await clickButton(firstPage, 'Sign it out');
+  await captureWhenVisible(firstPage, 'They could sign in again', 'alert-advice');
+  await clickButton(firstPage, 'Freeze account');
+  await captureWhenVisible(firstPage, 'Stop everything now', 'freeze');
+});
+
+test('a lost phone', async ({ openApp, openSignedInApp }) => {
+  const { page: lostPage, user } = await openSignedInApp(ACCOUNT);
+  const page = await openApp();
+  await signInBySms(page, user.phone);
+  await openProfile(page, /I lost my phone/);
+  await captureWhenVisible(page, 'Phones to sign out', 'lost-phone');
+  await clickButton(page, 'Secure my account');
+  await captureWhenVisible(page, 'What to do next', 'lost-phone-result');
+  await captureWhenVisible(lostPage, 'A new phone signed this one out.', 'welcome-revoked');
+});
+
+test('a number change', async ({ openSignedInApp }) => {
+  const { page, user } = await openSignedInApp(ACCOUNT);
+  const newPhone = createPhoneNumber();
+  await openProfile(page, /Change number/);
+  await page.getByLabel('New mobile number').fill(newPhone);
+  await captureScreen(page, 'number');
+  await clickButton(page, 'Send code');
+  await captureWhenVisible(page, 'Confirm your new number', 'number-code');
+  await enterSmsCode(page, newPhone);
+  await captureWhenVisible(page, "Confirm that it's you", 'number-proof');
+  await clickButton(page, 'Text my old number');
+  await enterSmsCode(page, user.phone);
+  await captureWhenVisible(page, 'Your number is changed', 'number-result');
+});
+
+test('a failed SMS', async ({ openApp }) => {
+  const page = await openApp();
+  await editResponses(page, '**/auth/otp/deliveries/*', () => ({ status: 'failed' }));
+  await page.getByLabel('Mobile number').fill(createPhoneNumber());
+  await clickButton(page, 'Send code');
+  await captureWhenVisible(page, /couldn't send/, 'code-not-sent');
+});
+
+test('deletion on the web', async ({ page, openApp }) => {
+  const account = await createAccount();
+  const { phone } = account.user;
+  await page.goto(`${API_URL}/delete-account`);
+  await captureScreen(page, 'web-deletion');
+  await page.getByLabel('Mobile number').fill(phone);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel(/6-digit code/).fill(await waitForSmsCode(phone));
+  await captureScreen(page, 'web-deletion-code');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await captureWhenVisible(page, 'We have your request', 'web-deletion-scheduled');
+  await page.goto((await waitForSms(phone, /stop it/)).match(/http\S+/)[0]);
+  await captureScreen(page, 'web-objection');
+  await captureWhenVisible(await openApp({ account }), 'Did you ask for this?', 'scheduled-change');
+});

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { LinkRow } from './LinkRow';
+
+/** What a deletion would lose without being blocked by it. */
+export function DeletionWarnings({ check: { incomingTransfers, unsettledPurchases } }) {
+  const { t } = useTranslation('profile');
+  const getTexts = (type, { grade, litres }) => ({
+    title: t(`deletion.warnings.${type}.title`, {
+      litres: formatLitres(toDecilitres(litres)),
+      grade: t(`grades.${grade}`),
+    }),
+    subtitle: t(`deletion.warnings.${type}.hint`),
+  });
+  const rows = [
+    ...incomingTransfers.map((transfer) => (
+      <LinkRow
+        key={transfer.claimToken}
+        route="Claim"
+        params={{ token: transfer.claimToken }}
+        icon="gift-outline"
+        tone="warning"
+        {...getTexts('transfer', transfer)}
+      />
+    )),
+    ...unsettledPurchases.map((purchase) => (
+      <LinkRow
+        key={purchase.id}
+        route="Payment"
+        params={{ purchaseId: purchase.id }}
+        icon="time-outline"
+        tone="warning"
+        {...getTexts('purchase', purchase)}
+      />
+    )),
+  ];
+
+  return rows.length > 0 && <ListCard>{rows}</ListCard>;
+}

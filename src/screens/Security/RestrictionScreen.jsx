@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  DetailRows,
+  EmptyState,
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+} from '../../components';
+import { liftRestrictionWithPasskey } from '../../features/Profile/signInFlows';
+import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { useSignInFlow } from '../../features/Profile/useSignInFlow';
+import { formatDateTime } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { Introduction } from './Introduction';
+import { LostPhoneRow } from './SecurityLinks';
+
+function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } }) {
+  const { t } = useTranslation('security');
+  const canUsePasskey = useCanUsePasskey();
+  const { runFlow, error } = useSignInFlow();
+  const rows = [
+    {
+      label: t('restriction.remaining'),
+      value: formatLitres(toDecilitres(remainingLitres)),
+      isTotal: true,
+    },
+    { label: t('restriction.until'), value: formatDateTime(endsAt) },
+  ];
+
+  return (
+    <Screen
+      title={t('restriction.title')}
+      footer={
+        canUsePasskey && (
+          <>
+            <ErrorBanner error={error} />
+            <Button
+              label={t('usePasskey')}
+              icon="key-outline"
+              requiresConnection
+              onPress={() => runFlow('passkey', liftRestrictionWithPasskey())}
+            />
+          </>
+        )
+      }
+    >
+      <Introduction
+        icon="shield-checkmark-outline"
+        title={t('restriction.heading')}
+        message={`${t(`restriction.reasons.${reason}`)} ${t('restriction.rule')}`}
+      />
+      <DetailRows rows={rows} />
+      {reason === 'other_session' && (
+        <>
+          <SectionHeader title={t('restriction.otherPhone')} />
+          <ListCard>
+            <ListRow
+              icon="phone-portrait-outline"
+              title={t('restriction.approve')}
+              subtitle={t('restriction.approveHint')}
+            />
+            <LostPhoneRow />
+          </ListCard>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function RestrictionScreen({ navigation }) {
+  const { t } = useTranslation('security');
+  const { restriction } = useSecurityStatus();
+
+  if (restriction) return <ActiveRestriction restriction={restriction} />;
+  return (
+    <Screen
+      title={t('restriction.title')}
+      footer={<Button label={t('actions.done')} onPress={() => navigation.goBack()} />}
+    >
+      <EmptyState
+        icon="shield-checkmark-outline"
+        title={t('restriction.liftedTitle')}
+        message={t('restriction.liftedMessage')}
+      />
+    </Screen>
+  );
+}

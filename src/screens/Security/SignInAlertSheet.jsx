@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, DetailRows, ErrorBanner, Text } from '../../components';
+import { formatSessionName, formatSignInMethod } from '../../features/Profile/sessionText';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import {
+  useApproveSessionMutation,
+  useRevokeSessionMutation,
+} from '../../services/Profile/securityApi';
+import { formatDateTime } from '../../utils/dates';
+import { showToast } from '../../utils/toast';
+import { Introduction } from './Introduction';
+
+function SignInDetails({ session }) {
+  const { t } = useTranslation('security');
+  const rows = [
+    { label: t('alert.phone'), value: formatSessionName(session) },
+    { label: t('alert.time'), value: formatDateTime(session.createdAt) },
+    { label: t('alert.method'), value: formatSignInMethod(session) },
+  ];
+
+  return (
+    <>
+      <Text color="textSecondary">
+        {t(session.restrictedUntil ? 'alert.restrictedMessage' : 'alert.message')}
+      </Text>
+      <DetailRows isOutlined rows={rows} />
+    </>
+  );
+}
+
+/** Asks about another phone's sign-in. Mount it only while it is open. */
+export function SignInAlertSheet({ session, onClose }) {
+  const { t } = useTranslation('security');
+  const navigation = useNavigation();
+  const { restriction } = useSecurityStatus();
+  const [approveSession] = useApproveSessionMutation();
+  const [revokeSession, { isSuccess: isRevoked }] = useRevokeSessionMutation();
+  const [error, setError] = useState(null);
+
+  async function confirmSignIn() {
+    const result = await approveSession(session.id);
+    setError(result.error);
+    if (!result.error) {
+      onClose();
+      showToast({ title: t('alert.approved') });
+    }
+  }
+
+  function openFreeze() {
+    onClose();
+    navigation.navigate('Freeze');
+  }
+
+  const answerButtons = (
+    <>
+      <ErrorBanner error={error} />
+      <Button
+        label={t('alert.revoke')}
+        variant="danger"
+        requiresConnection
+        onPress={async () => setError((await revokeSession(session.id)).error)}
+      />
+      {!restriction && (
+        <Button
+          label={t('alert.approve')}
+          variant="secondary"
+          requiresConnection
+          onPress={confirmSignIn}
+        />
+      )}
+    </>
+  );
+  const followUpButtons = (
+    <>
+      <Button label={t('freeze.title')} variant="danger" onPress={openFreeze} />
+      <Button label={t('actions.done')} variant="secondary" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t(isRevoked ? 'alert.revokedTitle' : 'alert.title')}
+      footer={isRevoked ? followUpButtons : answerButtons}
+      onClose={onClose}
+    >
+      {isRevoked ? (
+        <Introduction
+          icon="warning-outline"
+          tone="warning"
+          title={t('alert.adviceTitle')}
+          message={t(session.signInMethod === 'phone' ? 'alert.smsAdvice' : 'alert.methodAdvice', {
+            method: formatSignInMethod(session),
+          })}
+        />
+      ) : (
+        <SignInDetails session={session} />
+      )}
+    </BottomSheet>
+  );
+}

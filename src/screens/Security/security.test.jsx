@@ -1,0 +1,123 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { OTP_CODE } from '../../../dev/api/authHandlers';
+import { buildSecurityStatus, buildUser, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { buildSession } from '../../../dev/api/profileHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
+
+const RESTRICTION = { reason: 'passkey', endsAt: getTimeAfter(HOUR_MS), remainingLitres: '45.5' };
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+function renderWithSecurity(security, route) {
+  const user = buildUser({
+    authProviders: ['phone', 'passkey'],
+    security: buildSecurityStatus(security),
+  });
+  return renderApp({ data: { user }, route });
+}
+
+describe('a restricted phone', () => {
+  test('states its litres and its end time', async () => {
+    await renderWithSecurity({ restriction: RESTRICTION });
+
+    expect(await screen.findByText(/use or send 45.5\sL until 10 Jan 2027, 10:41/)).toBeVisible();
+  });
+
+  test('loses its limit with a passkey, although the response is lost', async () => {
+    const { user } = await renderWithSecurity({ restriction: RESTRICTION }, ['Restriction']);
+    apiServer.dropNextResponse('POST', '/me/passkey-approval');
+
+    await user.press(await findButton('Use my passkey'));
+
+    expect(await screen.findByText('This phone has no limit')).toBeVisible();
+  });
+});
+
+describe("another phone's sign-in", () => {
+  const session = buildSession({ needsReview: true, restrictedUntil: RESTRICTION.endsAt });
+
+  test.each([
+    ['That was me', 'POST', `/me/sessions/${session.id}/approve`, 'That phone is approved'],
+    ['Sign it out', 'DELETE', `/me/sessions/${session.id}`, 'They could sign in again'],
+  ])('"%s" succeeds although the response is lost', async (label, method, path, expectedText) => {
+    const { user } = await renderWithSecurity({ unreviewedSessions: [session] }, ['Profile']);
+    apiServer.dropNextResponse(method, path);
+
+    await user.press(await findButton(label));
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test('keeps a banner after its sheet is closed', async () => {
+    const { user } = await renderWithSecurity({ unreviewedSessions: [session] });
+
+    await user.press(await findButton('Close'));
+
+    expect(await findButton('Review')).toBeVisible();
+  });
+});
+
+test('a scheduled number change can be stopped', async () => {
+  const dueAt = getTimeAfter(48 * HOUR_MS);
+  const change = { id: crypto.randomUUID(), kind: 'number', newPhoneEnding: '678', dueAt };
+  const { user } = await renderWithSecurity({ scheduledChanges: [change] });
+
+  await user.press(await findButton('No, stop it'));
+
+  await waitFor(() => expect(screen.queryByText(/number ending in 678/)).toBeNull());
+});
+
+test('a phone that a new one signed out can freeze the account after a restart', async () => {
+  apiServer.override('GET', '/me', () =>
+    respondWithError(401, 'session_expired', { details: { reason: 'revoked_by_new_phone' } }),
+  );
+  const { user, device, database } = await renderApp();
+  await findButton('Freeze account');
+  await restartApp(device);
+
+  await user.press(await findButton('Freeze account'));
+  await user.press(await findButton('Yes, freeze it'));
+
+  await screen.findByText(/Your account is frozen/);
+  expect(apiServer.listRequests('POST', '/auth/freeze')[0].body).toEqual({ token: database.token });
+});
+
+test('a lost phone report leaves out a phone that the user deselects', async () => {
+  const [lostSession, keptSession] = [buildSession(), buildSession({ deviceName: 'iPhone 15' })];
+  const sessions = [buildSession({ isCurrent: true }), lostSession, keptSession];
+  const { user } = await renderApp({ data: { sessions }, route: ['LostPhone'] });
+
+  await user.press(await screen.findByRole('checkbox', { name: /iPhone 15/ }));
+  await user.press(await findButton('Secure my account'));
+
+  await screen.findByText('That phone is signed out');
+  const [{ body }] = apiServer.listRequests('POST', '/me/lost-phone');
+  expect(body).toEqual({ sessionIds: [lostSession.id] });
+});
+
+describe('a number change with a passkey', () => {
+  async function changeNumber(newNumberCode) {
+    const { user } = await renderWithSecurity({}, ['ChangeNumber']);
+    fireEvent.changeText(await screen.findByLabelText('New mobile number'), '0712345678');
+    await user.press(await findButton('Send code'));
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), newNumberCode);
+    await user.press(await findButton('Use my passkey'));
+  }
+
+  test('succeeds although the response is lost', async () => {
+    apiServer.dropNextResponse('POST', '/me/number');
+
+    await changeNumber(OTP_CODE);
+
+    expect(await screen.findByText('Your number is changed')).toBeVisible();
+  });
+
+  test("returns to the new number's code if that is wrong", async () => {
+    await changeNumber('000000');
+
+    await screen.findByText(/That code isn't right/);
+    expect(screen.getByText('Confirm your new number')).toBeVisible();
+  });
+});
