@@ -1,5 +1,13 @@
 import { emulatePhone, expect, FAKE_SERVICES_URL, PHONES, test } from './support';
-import { clickButton, payByWallet, readOmariCode, startPayment, WALLETS } from './support/payments';
+import {
+  clickButton,
+  payByWallet,
+  readOmariCode,
+  selectMethod,
+  startPayment,
+  WALLETS,
+} from './support/payments';
+import { startCountingTaps } from './support/taps';
 
 const SUCCESS_TITLE = 'Your pass is ready';
 const PASS_LABEL = /Unleaded pass, 20 L of 20 L, Active/;
@@ -71,8 +79,9 @@ test('a card that paid on the bank form is preselected for the next purchase', a
 }) => {
   const { page } = await openSignedInApp();
   await clickButton(page, 'Buy fuel');
-  await page.getByRole('radio', { name: 'Bank card' }).click();
+  await selectMethod(page, 'Bank card');
   await page.getByRole('switch', { name: /Save this card/ }).click();
+  await clickButton(page, 'Pay this way');
   await clickButton(page, 'Pay $32.00');
 
   const popupOpened = page.waitForEvent('popup');
@@ -85,7 +94,7 @@ test('a card that paid on the bank form is preselected for the next purchase', a
   await expect(page.getByText('You paid $32.00 by card')).toBeVisible();
   await page.goto('/');
   await page.getByRole('tab', { name: 'Buy' }).click();
-  await expect(page.getByRole('radio', { name: 'Visa ending 1111' })).toBeChecked();
+  await expect(page.getByRole('button', { name: /Visa ending 1111/ })).toBeVisible();
 });
 
 test("on a small phone, Buy's footer leads to the payment methods", async ({ openSignedInApp }) => {
@@ -96,4 +105,34 @@ test("on a small phone, Buy's footer leads to the payment methods", async ({ ope
   await clickButton(page, 'Show all ways to pay');
 
   await expect(page.getByRole('radio', { name: /InnBucks/ })).toBeInViewport();
+});
+
+test('a repeat purchase is two taps from launch', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await page.getByRole('radio', { name: /^Diesel/ }).click();
+  await page.getByRole('radio', { name: 'Buy in dollars' }).click();
+  await page.getByRole('radio', { name: '$20' }).click();
+  await payByWallet(page, 'EcoCash', WALLETS.approves);
+  await expect(page.getByRole('heading', { name: SUCCESS_TITLE })).toBeVisible();
+  await page.goto('/');
+  const getTapCount = await startCountingTaps(page);
+
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await clickButton(page, 'Pay $19.76');
+
+  await expect(page.getByText('You paid $19.76 with EcoCash')).toBeVisible();
+  await expect(page.getByRole('group', { name: /Diesel pass, 13 L/ })).toBeVisible();
+  expect(await getTapCount()).toBe(2);
+});
+
+test('the whole of Buy fits above its footer at 390 x 844', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ credit: '4.80' });
+  await emulatePhone(page, PHONES.regular);
+
+  await page.getByRole('tab', { name: 'Buy' }).click();
+
+  const lastRow = await page.getByRole('button', { name: /^Change how to pay/ }).boundingBox();
+  const footer = await page.getByTestId('screen-footer').filter({ visible: true }).boundingBox();
+  expect(lastRow.y + lastRow.height).toBeLessThan(footer.y);
 });

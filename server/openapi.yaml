@@ -2004,6 +2004,15 @@ paths:
       operationId: payment_methods_create
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       tags:
       - payment-methods
       requestBody:
@@ -2033,6 +2042,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: saved_method_id
         schema:
@@ -2058,6 +2075,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: saved_method_id
         schema:
@@ -3800,10 +3825,13 @@ components:
           allOf:
           - $ref: '#/components/schemas/PreferredMethod'
           nullable: true
+        takesBankTransfers:
+          type: boolean
       required:
       - lastPurchase
       - limits
       - preferredMethod
+      - takesBankTransfers
     Case:
       type: object
       properties:
@@ -3977,6 +4005,46 @@ components:
       - creditBalance
       - incomingTransfers
       - unsettledPurchases
+    Delivery:
+      type: object
+      description: Where a purchase's pass goes. If a paid one's delivery failed,
+        the buyer has the pass.
+      properties:
+        recipientId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        method:
+          enum:
+          - app
+          - code
+          type: string
+          description: |-
+            * `app` - App
+            * `code` - Code
+          x-spec-enum-id: 73c52b4294aeb45a
+        status:
+          enum:
+          - pending
+          - sent
+          - failed
+          type: string
+          description: |-
+            * `pending` - Pending
+            * `sent` - Sent
+            * `failed` - Failed
+          x-spec-enum-id: 5bbd878ebde59ad9
+        batchId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - batchId
+      - method
+      - name
+      - recipientId
+      - status
     DeviceShift:
       type: object
       properties:
@@ -4839,6 +4907,10 @@ components:
           type: boolean
         useCredit:
           type: boolean
+        recipientId:
+          type: string
+          format: uuid
+          description: Send the pass to this person.
       required:
       - grade
       - litres
@@ -5550,6 +5622,11 @@ components:
           - $ref: '#/components/schemas/NextAction'
           nullable: true
           readOnly: true
+        delivery:
+          allOf:
+          - $ref: '#/components/schemas/Delivery'
+          nullable: true
+          readOnly: true
         creditedAmount:
           type: string
           format: decimal
@@ -5574,6 +5651,7 @@ components:
       - creditAmount
       - creditedAmount
       - currency
+      - delivery
       - expiresAt
       - failureCode
       - failureReason

@@ -29,6 +29,17 @@ const NEXT_ACTIONS = {
     returnUrl: 'zadza://payments/id',
   },
 };
+const BANK_TRANSFER = {
+  account: {
+    bankName: 'Example Bank',
+    accountName: 'Zadza',
+    accountNumber: '0012345678901',
+    branch: null,
+    swiftCode: null,
+  },
+  reference: '7K4M-Q2XH',
+  recentDeposits: [],
+};
 
 export function buildPrices(overridesByGrade = {}) {
   return Object.entries(PRICES).map(([grade, pricePerLitre]) => ({
@@ -44,8 +55,19 @@ export function buildOfferedMethods(pausedMethods = []) {
   return Object.keys(NEXT_ACTIONS).map((method) => ({
     method,
     isPaused: pausedMethods.includes(method),
+    isFailing: pausedMethods.includes(method),
     canBeSaved: true,
   }));
+}
+
+export function buildBuyerDefaults({ availableLitres = 2000, ...overrides } = {}) {
+  return {
+    limits: Object.keys(PRICES).map((grade) => ({ grade, availableLitres })),
+    lastPurchase: null,
+    preferredMethod: null,
+    takesBankTransfers: true,
+    ...overrides,
+  };
 }
 
 export function buildSavedMethod(overrides) {
@@ -78,7 +100,9 @@ export function buildPurchase({ method = 'ecocash', status = 'pending', ...overr
     passId: null,
     failureCode: null,
     failureReason: null,
+    providerReason: null,
     nextAction: status === 'pending' ? { ...NO_ACTION_FIELDS, ...NEXT_ACTIONS[method] } : null,
+    delivery: null,
     creditedAmount: '0.00',
     needsReview: false,
     createdAt: getTimeAfter(0),
@@ -130,6 +154,13 @@ function createOrderHandlers(database) {
         }),
       );
     }),
+    http.post(`${API_URL}/purchases/bulk`, async ({ request }) => {
+      const { grade, litres } = await request.json();
+      const purchases = Array.from({ length: litres / 1000 }, () =>
+        completePurchase(database, buildPurchase({ grade, litres: 1000, amount: '1600.00' })),
+      );
+      return HttpResponse.json({ purchases }, { status: 201 });
+    }),
     http.get(`${API_URL}/purchases/pending`, ({ request }) =>
       respondWithPage(
         request,
@@ -147,6 +178,10 @@ function createOrderHandlers(database) {
           ? HttpResponse.json(completePurchase(database, purchase))
           : respondWithError(400, 'payment_code_incorrect', { details: { attemptsLeft: 2 } }),
       ),
+    ),
+    http.post(
+      `${API_URL}/purchases/:purchaseId/check`,
+      withPurchase((purchase) => HttpResponse.json(purchase)),
     ),
     http.post(
       `${API_URL}/purchases/:purchaseId/cancel`,
@@ -184,6 +219,7 @@ export function createPurchasesHandlers(database) {
   Object.assign(database, {
     prices: buildPrices(),
     offeredMethods: buildOfferedMethods(),
+    buyerDefaults: buildBuyerDefaults(),
     savedMethods: [],
     purchases: [],
   });
@@ -193,6 +229,11 @@ export function createPurchasesHandlers(database) {
     http.get(`${API_URL}/purchases/methods`, ({ request }) =>
       respondWithPage(request, database.offeredMethods),
     ),
+    http.get(`${API_URL}/prices/history`, ({ request }) =>
+      respondWithPage(request, database.prices),
+    ),
+    http.get(`${API_URL}/purchases/defaults`, () => HttpResponse.json(database.buyerDefaults)),
+    http.get(`${API_URL}/bank-transfer`, () => HttpResponse.json(BANK_TRANSFER)),
     ...createOrderHandlers(database),
     ...createSavedMethodHandlers(database),
   ];

@@ -8,6 +8,7 @@ import {
   goOffline,
   test,
 } from '../support';
+import { capturePage, DESKTOP, followColorScheme, signInOperator } from '../support/backOffice';
 import { clickButton, payByWallet, startPayment, WALLETS } from '../support/payments';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
@@ -21,23 +22,74 @@ function editRows(page, path, editRow) {
   }));
 }
 
+const DAY_MS = 24 * 60 * 60 * 1000;
+const PAST_PRICES = { 170: '1.4500', 130: '1.4800', 90: '1.4700', 40: '1.6000' };
+
+function editDefaults(page, availableLitres, changes) {
+  return editResponses(page, `${API_URL}/purchases/defaults`, (body) => ({
+    ...body,
+    limits: body.limits.map((limit) => ({ ...limit, availableLitres })),
+    ...changes,
+  }));
+}
+
 test('buy', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ phone: '+263770000001' });
+  const results = Object.entries(PAST_PRICES).map(([dayCount, pricePerLitre]) => ({
+    grade: 'unleaded',
+    pricePerLitre,
+    effectiveFrom: new Date(Date.now() - dayCount * DAY_MS).toISOString(),
+  }));
+  await editResponses(page, `${API_URL}/prices/history`, () => ({ results: results.reverse() }));
   await openBuy(page);
   await captureWhenVisible(page, 'Total $32.00', 'buy');
 
-  await clickButton(page, /Change wallet number/);
-  await page.getByLabel('Mobile number').fill('077 12');
-  await clickButton(page, 'Use this number');
-  await captureWhenVisible(page, /isn't a valid/, 'buy-wallet-number');
+  await page.getByRole('radio', { name: 'Buy in dollars' }).click();
+  await page.getByRole('radio', { name: '$20' }).click();
+  await captureWhenVisible(page, /^Buys 12/, 'buy-dollars');
+
+  await clickButton(page, /Unleaded price/);
+  await captureWhenVisible(page, /keeps its litres/, 'buy-price-history');
   await clickButton(page.getByRole('dialog'), 'Close');
 
-  await page.getByRole('textbox', { name: 'Litres' }).fill('1001');
-  await captureWhenVisible(page, /at most 1000/, 'buy-invalid-litres');
+  await clickButton(page, /^Change how to pay/);
+  await captureWhenVisible(page, 'Pay this way', 'buy-methods');
+  await clickButton(page.getByRole('dialog'), 'Close');
 
-  await page.getByRole('radio', { name: '40 L' }).click();
+  await page.getByRole('textbox', { name: 'Dollars' }).fill('7.50');
+  await captureWhenVisible(page, /Spend at least/, 'buy-invalid-amount');
+
+  await page.getByRole('radio', { name: '$50' }).click();
   await goOffline(page);
   await captureWhenVisible(page, /Connect to buy/, 'buy-offline');
+});
+
+test('buy at a limit, with a failing method', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await editDefaults(page, 15, { preferredMethod: { method: 'ecocash' } });
+  const isEcoCash = ({ method }) => method === 'ecocash';
+  await editRows(page, '/purchases/methods', (row) => ({
+    isPaused: isEcoCash(row),
+    isFailing: isEcoCash(row),
+  }));
+  await openBuy(page);
+  await captureWhenVisible(page, 'Ask for more', 'buy-limit-and-outage');
+});
+
+test('a large order', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ credit: '2500.00' });
+  await openBuy(page);
+  await page.getByRole('textbox', { name: 'Litres' }).fill('2000');
+  await captureWhenVisible(page, /paid from credit/, 'buy-bulk');
+
+  await clickButton(page, 'Add credit');
+  await captureWhenVisible(page, 'Your reference', 'add-credit');
+  await clickButton(page, 'Back');
+
+  await page.getByRole('textbox', { name: 'Litres' }).fill('1500');
+  await clickButton(page, 'Pay with credit');
+  await clickButton(page, 'Buy now');
+  await captureWhenVisible(page, /^You bought/, 'bulk-success');
 });
 
 test('buy with credit', async ({ openSignedInApp }) => {
@@ -93,6 +145,8 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ passes: [{ grade: 'unleaded', litres: 20 }] });
   await startPayment(page, 'EcoCash', WALLETS.hangs);
   await captureWhenVisible(page, 'Approve on your phone', 'payment-prompt');
+  await clickButton(page, "I've paid");
+  await captureWhenVisible(page, /Not confirmed yet/, 'payment-not-confirmed');
 
   await clickButton(page, 'Cancel payment');
   await captureWhenVisible(page, 'Cancel this payment?', 'payment-cancel');
@@ -101,11 +155,15 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
   await page.goto('/');
   await captureWhenVisible(page, /Waiting for payment/, 'passes-pending-banner');
 
+  await startPayment(page, 'InnBucks');
+  await captureWhenVisible(page, 'Pay again?', 'buy-earlier-payment');
+
   const expired = { status: 'expired', nextAction: null };
   for (const [name, title, changes] of [
     ['expired', 'Payment expired', expired],
     ['credited', /added to your credit/, { ...expired, creditedAmount: '32.00' }],
     ['review', /checking your payment/, { ...expired, needsReview: true }],
+    ['sending', 'Sending your request', { nextAction: { type: 'sending' } }],
     ['wait', 'Waiting for EcoCash', { nextAction: { type: 'wait' } }],
   ]) {
     await editResponses(page, PURCHASE_URL, (body) => ({ ...body, ...changes }));
@@ -131,15 +189,17 @@ test('success', async ({ openSignedInApp }) => {
   await captureScreen(page, 'payment-success');
 });
 
-test('payment methods in view', async ({ openSignedInApp }) => {
-  const { page } = await openSignedInApp();
+test('for someone else', async ({ openSignedInApp }) => {
+  const { page, token } = await openSignedInApp({ credit: '4.80' });
+  await callApi('POST', '/recipients', { token, body: { name: 'Gogo', phone: '0778888888' } });
+  await page.goto('/');
   await openBuy(page);
-  await page.getByRole('radio', { name: /Bank card/ }).waitFor();
-  // Each variant has another layout, so the page scrolls after every change of it.
-  await page.getByRole('radio', { name: /EcoCash/ }).evaluate((row) => {
-    new ResizeObserver(() => row.scrollIntoView()).observe(row);
-  });
-  await captureScreen(page, 'buy-methods');
+  await clickButton(page, /^Change who/);
+  await page.getByRole('dialog').getByText('Gogo').click();
+  await captureWhenVisible(page, 'Gets a code by SMS', 'buy-for-someone');
+
+  await payByWallet(page, 'EcoCash', WALLETS.approves);
+  await captureWhenVisible(page, 'Fuel sent to Gogo', 'payment-success-sent');
 });
 
 test('with a debt', async ({ openSignedInApp }) => {
@@ -152,7 +212,7 @@ test('with a debt', async ({ openSignedInApp }) => {
   }));
   await page.goto('/');
   await openBuy(page);
-  await captureWhenVisible(page, 'Repays fuel you owe', 'buy-debt');
+  await captureWhenVisible(page, /This order repays it/, 'buy-debt');
   await payByWallet(page, 'EcoCash', WALLETS.approves);
   await captureWhenVisible(page, /repaid the fuel/, 'payment-success-debt');
 });
@@ -163,6 +223,13 @@ test('failed', async ({ openSignedInApp }) => {
   await page.getByRole('switch', { name: /Use my credit/ }).click();
   await payByWallet(page, 'EcoCash', WALLETS.declines);
   await captureWhenVisible(page, /enough money/, 'payment-failed');
+
+  const details = { amount: '34.00', creditAmount: '4.80', pricePerLitre: '1.7000' };
+  await page.route(`${API_URL}/purchases/*/retry`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'price_changed', details } }),
+  );
+  await clickButton(page, 'Retry');
+  await captureWhenVisible(page, 'The price has changed', 'payment-new-total');
 });
 
 test('InnBucks', async ({ openSignedInApp }) => {
@@ -208,4 +275,17 @@ test('card and saved methods', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Visa ending 1111', 'methods');
   await clickButton(page, /O'Mari/);
   await captureWhenVisible(page, 'Make default', 'methods-menu');
+});
+
+test("Finance's forms", async ({ page }) => {
+  await page.setViewportSize(DESKTOP.viewport);
+  await followColorScheme(page);
+  await signInOperator(page, 'finance');
+
+  for (const model of ['purchaselimit', 'bankdeposit', 'paymentfee']) {
+    await page.goto(`${API_URL}/admin/purchases/${model}/`);
+    await capturePage(page, `admin-${model}-list`);
+    await page.goto(`${API_URL}/admin/purchases/${model}/add/`);
+    await capturePage(page, `admin-${model}-form`);
+  }
 });

@@ -6,14 +6,19 @@ export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Opens Buy's payment sheet and selects a method. `Pay this way` then applies the choice. */
+export async function selectMethod(page, methodName) {
+  await clickButton(page, /^Change how to pay/);
+  await page.getByRole('radio', { name: methodName }).click();
+}
+
 /** Pays the order on the Buy screen. Without `phone`, the preselected number pays. */
 export async function payByWallet(page, walletName, phone) {
-  await page.getByRole('radio', { name: walletName }).click();
+  await selectMethod(page, walletName);
   if (phone) {
-    await clickButton(page, /Change wallet number/);
-    await page.getByLabel('Mobile number').fill(phone);
-    await clickButton(page, 'Use this number');
+    await page.getByLabel(`${walletName} number`).fill(phone);
   }
+  await clickButton(page, 'Pay this way');
   await clickButton(page, /^Pay \$/);
 }
 

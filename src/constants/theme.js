@@ -98,6 +98,13 @@ export const gradeColors = {
   unleaded: { gradient: ['#152C66', '#2450B0'], accent: '#9CCBFF', onLight: '#2450B0' },
 };
 
+export const paymentMethodColors = {
+  ecocash: { background: '#0B57B7', accent: '#FF8A80' },
+  innbucks: { background: '#4A2394', accent: '#FFC94A' },
+  omari: { background: '#00795C', accent: '#C9F76F' },
+  card: { background: '#B3471B', accent: '#FFD9A0' },
+};
+
 export const closedPassColors = { gradient: ['#3D4750', '#56626C'], accent: '#FFFFFF' };
 
 export const TYPEFACE = 'Plus Jakarta Sans';

@@ -98,9 +98,7 @@ def test_refusal_gives_the_litres_and_nothing_about_the_price(buyer):
 
 def test_debt_can_be_paid_at_the_limit(buyer):
     PurchaseLimit.objects.create(max_daily_litres=0)
-    create_debt(
-        owner_id=buyer.user.id, redemption_id=uuid4(), grade="diesel", litres=Decimal("7.5")
-    )
+    create_debt(owner_id=buyer.user.id, reference_id=uuid4(), grade="diesel", litres=Decimal("7.5"))
 
     assert get_available_litres(buyer, "diesel") == 8
 

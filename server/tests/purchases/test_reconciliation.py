@@ -1,5 +1,6 @@
 from decimal import Decimal
 from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -8,6 +9,7 @@ from dev.fixtures import grant_credit
 from tests.helpers import reload_instance, run_concurrently, transactional
 from tests.purchases.drivers import QUERY_PATHS, build_order
 from zadza.common.errors import ConflictError
+from zadza.passes.debts import create_debt, has_debt
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState, build_failure
 from zadza.purchases.reconciliation.closing import expire_due_purchases
@@ -190,3 +192,13 @@ class TestRaces:
         )
 
         assert buyer.get_holdings() == (0, "32.00")
+
+
+def test_released_credit_pays_a_debt(buyer):
+    grant_credit(buyer.user, Decimal(10))
+    buyer.decline(buyer.order(useCredit=True))
+    create_debt(owner_id=buyer.user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(5))
+
+    buyer.run_jobs_after(seconds=30)
+
+    assert not has_debt(buyer.user.id)

@@ -40,6 +40,15 @@ def test_repeated_retry_returns_the_same_purchase(buyer, declined_purchase):
     assert first_id == second_id
 
 
+def test_retry_that_arrives_after_its_action_deadline_starts_nothing(buyer, declined_purchase):
+    deadline = str(int(timezone.now().timestamp() - 1) * 1000)
+
+    path = f"/purchases/{declined_purchase.id}/retry"
+    response = buyer.post(path, headers={"Action-Deadline": deadline})
+
+    assert get_error(response) == (409, "action_expired")
+
+
 def test_retry_finds_that_the_earlier_attempt_was_paid(buyer, expired_purchase):
     buyer.approve(expired_purchase)
 

@@ -134,3 +134,12 @@ def test_erasure_sends_an_unsettled_ecocash_payment_to_an_operator(
     erase_payment_details(buyer.user.id)
 
     assert reload_instance(purchase).needs_review == expected_review
+
+
+def test_repeated_removal_gives_the_first_result(buyer):
+    wallet = {"method": "omari", "walletPhone": "+263770000001"}
+    path = f"/payment-methods/{buyer.post('/payment-methods', wallet).json()['id']}"
+
+    responses = [buyer.client.delete(path, headers={"Idempotency-Key": "key"}) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [204, 204]

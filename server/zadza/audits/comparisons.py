@@ -26,7 +26,7 @@ from zadza.credits.models import Credit
 from zadza.ledger.dispensing import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
-from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.models import BankDeposit, Purchase, PurchaseStatus
 from zadza.redemptions.models import IS_DISPENSED, Redemption
 from zadza.support.models import Payout, PayoutStatus
 
@@ -96,6 +96,12 @@ def _compare_sources() -> Iterator[str]:
         yield from _compare_rows(
             name, purchases, actual, _sum_entries(ledger_value, "reference_id", entry_filter)
         )
+    yield from _compare_rows(
+        "bank deposit",
+        BankDeposit.objects.all(),
+        _select_when(Q(reversed_at=None), "amount"),
+        _sum_entries("credit", "reference_id", Q(kind=EntryKind.BANK_DEPOSIT)),
+    )
     late_credit = _sum_entries("credit", "reference_id", Q(kind=EntryKind.LATE_PAYMENT))
     yield from _compare_rows("purchase late payment", purchases, F("credited_amount"), late_credit)
     yield from _compare_rows(

@@ -46,6 +46,12 @@ class PurchaseStatus(models.TextChoices):
     EXPIRED = "expired"
 
 
+class DeliveryStatus(models.TextChoices):
+    PENDING = "pending"
+    SENT = "sent"
+    FAILED = "failed"
+
+
 class PaymentMethodPause(models.Model):
     """While this row exists, no new purchase uses the method. Started ones are still settled."""
 
@@ -181,6 +187,8 @@ class Purchase(BaseModel):
     recipient_id = models.UUIDField(null=True)
     recipient_name = models.CharField(max_length=80, blank=True)
     delivery_method = models.CharField(max_length=8, blank=True)
+    # The session whose sending allowance the order uses until it fails.
+    sender_session_id = models.UUIDField(null=True)
     # Null if the pass has not been sent. A paid purchase then left it with the buyer.
     delivery_batch_id = models.UUIDField(null=True)
 
@@ -270,6 +278,12 @@ class Purchase(BaseModel):
     @property
     def is_pending(self) -> bool:
         return self.status == PurchaseStatus.PENDING
+
+    @property
+    def delivery_status(self) -> DeliveryStatus:
+        if self.delivery_batch_id:
+            return DeliveryStatus.SENT
+        return DeliveryStatus.PENDING if self.is_pending else DeliveryStatus.FAILED
 
     @property
     def is_past_deadline(self) -> bool:

@@ -1,28 +1,17 @@
 import { i18n } from '../../locales/i18n';
-import { formatLitres, parseLitres, toDecilitres } from '../../utils/litres';
-import { calculateCostCents, toAmountString, toCents } from '../../utils/money';
-import { isWallet, listPaymentOptions, selectPaymentOption } from './paymentMethods';
+import { formatLitres } from '../../utils/litres';
+import { toAmountString, toCents } from '../../utils/money';
+import {
+  calculateTotalCents,
+  MAX_PURCHASE_LITRES,
+  MIN_LITRES,
+  parseOrderAmount,
+  toLitreAmount,
+} from './orderAmount';
+import { isWallet, listPaymentOptions, selectPayment } from './paymentMethods';
 
-export const MIN_LITRES = 5;
-export const MAX_LITRES = 1000;
 const DEFAULT_LITRES = 20;
 const DEFAULT_GRADE = 'unleaded';
-
-/** @returns {{litres: number} | {errorKey: string}} `errorKey` is a translation key. */
-export function parsePurchaseLitres(text) {
-  const { decilitres, errorKey } = parseLitres(text);
-  if (errorKey === 'litres.errors.required') {
-    return { errorKey };
-  }
-  if (errorKey || decilitres % 10 !== 0) {
-    return { errorKey: 'purchases:buy.errors.notWhole' };
-  }
-  const litres = decilitres / 10;
-  if (litres < MIN_LITRES) {
-    return { errorKey: 'purchases:buy.errors.tooFew' };
-  }
-  return litres > MAX_LITRES ? { errorKey: 'purchases:buy.errors.tooMany' } : { litres };
-}
 
 /** '20 L Unleaded' */
 export function describeFuel({ grade, litres }) {
@@ -32,21 +21,30 @@ export function describeFuel({ grade, litres }) {
   });
 }
 
-/** The Buy form's state. `params` are the route's, with which another screen fills the form in. */
-export function createDraft({ grade, litres, method, walletPhone, useCredit, saveMethod } = {}) {
+/**
+ * What the buyer has chosen in Buy. The last order supplies whatever is undefined.
+ * `params` are the route's, with which another screen fills the form in.
+ */
+export function createDraft({ grade, litres, recipientId, useCredit, ...params } = {}) {
+  const { method, walletPhone, saveMethod } = params;
   return {
     grade,
-    litresText: String(litres ?? DEFAULT_LITRES),
-    optionKey: method,
-    walletPhones: walletPhone ? { [method]: walletPhone } : {},
+    amount: litres && toLitreAmount(litres),
+    recipientId,
+    payment: method && { method, walletPhone, saveMethod },
     useCredit: Boolean(useCredit),
-    saveMethod: Boolean(saveMethod),
   };
 }
 
 /** The Buy route's params that repeat `purchase`. */
-export function toBuyParams({ grade, litres, method, walletPhone, creditAmount }) {
-  return { grade, litres, method, walletPhone, useCredit: toCents(creditAmount) > 0 };
+export function toBuyParams({ grade, litres, method, walletPhone, creditAmount, delivery }) {
+  const useCredit = toCents(creditAmount) > 0;
+  return { grade, litres, method, walletPhone, useCredit, recipientId: delivery?.recipientId };
+}
+
+/** The smallest order that pays `debt`, as changes to the draft. */
+export function toDebtDraft({ grade, litres }) {
+  return { grade, amount: toLitreAmount(Math.max(Math.ceil(Number(litres)), MIN_LITRES)) };
 }
 
 function selectPrice(prices, preferredGrades) {
@@ -57,60 +55,89 @@ function selectPrice(prices, preferredGrades) {
   return preferredPrices.find(Boolean) ?? pricesOnSale[0];
 }
 
-/** Combines the draft with the server's data. At least one grade must be on sale. */
-export function resolveOrder(draft, { prices, offeredMethods, savedMethods, user, latestGrade }) {
+/** The last order's litres, or the dollars that this phone ordered them with. */
+function selectLastAmount(lastPurchase, lastOrder) {
+  if (!lastPurchase) {
+    return toLitreAmount(DEFAULT_LITRES);
+  }
+  const isSameOrder = lastOrder?.litres === lastPurchase.litres;
+  return isSameOrder ? lastOrder.amount : toLitreAmount(lastPurchase.litres);
+}
+
+/** Combines the draft with the result of `useOrderData`. At least one grade must be on sale. */
+export function resolveOrder(draft, data) {
+  const { prices, offeredMethods, savedMethods, user, latestGrade, lastOrder } = data;
+  const { limits, lastPurchase, preferredMethod } = data.defaults ?? {};
   // A chosen grade stays selected when its sales pause, so that no other grade is bought instead.
   const price =
     prices.find(({ grade }) => grade === draft.grade) ??
-    selectPrice(prices, [latestGrade, DEFAULT_GRADE]);
-  const { litres, errorKey: litresErrorKey } = parsePurchaseLitres(draft.litresText);
-  const totalCents = litres ? calculateCostCents(litres * 10, price.pricePerLitre) : 0;
-  const creditCents = draft.useCredit ? Math.min(toCents(user.creditBalance), totalCents) : 0;
-  const debt = user.debts.find(({ grade }) => grade === price.grade);
+    selectPrice(prices, [lastPurchase?.grade, latestGrade, DEFAULT_GRADE]);
+  const amount = draft.amount ?? selectLastAmount(lastPurchase, lastOrder);
+  const { litres = 0, error: amountError } = parseOrderAmount(amount, price.pricePerLitre);
+  const isBulk = litres > MAX_PURCHASE_LITRES;
+  const totalCents = calculateTotalCents(litres, price.pricePerLitre);
+  const useCredit = draft.useCredit || isBulk;
+  const creditCents = useCredit ? Math.min(toCents(user.creditBalance), totalCents) : 0;
   const options = listPaymentOptions({ offeredMethods, savedMethods, userPhone: user.phone });
-  const option = selectPaymentOption(options, draft.optionKey);
-  const walletPhone = option && (draft.walletPhones[option.method] ?? option.walletPhone);
-  const canSaveMethod = Boolean(option?.canBeSaved) && !option.savedPhones?.includes(walletPhone);
 
   return {
     ...price,
+    ...selectPayment(options, draft.payment ?? preferredMethod),
+    options,
+    amount,
+    amountError,
+    recipientId: draft.recipientId,
+    recipient: data.recipients?.find(({ id }) => id === draft.recipientId),
     litres,
-    litresErrorKey,
-    repaidDecilitres: debt && litres ? Math.min(toDecilitres(debt.litres), litres * 10) : 0,
+    isBulk,
+    availableLitres:
+      limits?.find(({ grade }) => grade === price.grade)?.availableLitres ?? Infinity,
     totalCents,
+    useCredit,
     creditCents,
     chargeCents: totalCents - creditCents,
     isCoveredByCredit: totalCents > 0 && creditCents === totalCents,
-    options,
-    option,
-    walletPhone,
-    canSaveMethod,
-    saveMethod: canSaveMethod && draft.saveMethod,
   };
 }
 
-/** The translation key of the reason that `order` cannot be paid, or null. */
+function findPaymentBlocker({ isBulk, option, walletPhone }) {
+  if (isBulk) {
+    return 'credit';
+  }
+  if (!option) {
+    return 'method';
+  }
+  if (option.isPaused) {
+    return 'pausedMethod';
+  }
+  return isWallet(option.method) && !walletPhone ? 'walletPhone' : null;
+}
+
+/** Why `order` cannot be paid, as a key of `buy.blockers`, or null. */
 export function findOrderBlocker(order) {
   if (!order.onSale) {
-    return 'purchases:buy.blockers.grade';
+    return 'grade';
   }
   if (!order.litres) {
-    return 'purchases:buy.blockers.litres';
+    return 'amount';
   }
-  if (order.isCoveredByCredit) {
-    return null;
+  if (order.recipientId && !order.recipient) {
+    return 'recipient';
   }
-  if (!order.option) {
-    return 'purchases:buy.blockers.method';
+  if (order.recipientId && order.isBulk) {
+    return 'bulkRecipient';
   }
-  const needsPhone = isWallet(order.option.method) && !order.walletPhone;
-  return needsPhone ? 'purchases:buy.blockers.walletPhone' : null;
+  if (order.litres > order.availableLitres) {
+    return 'limit';
+  }
+  return order.isCoveredByCredit ? null : findPaymentBlocker(order);
 }
 
 export function toPurchaseRequest(order) {
   return {
     grade: order.grade,
     litres: order.litres,
+    recipientId: order.recipientId,
     useCredit: order.creditCents > 0,
     expectedAmount: toAmountString(order.totalCents),
     expectedCreditAmount: toAmountString(order.creditCents),

@@ -3,6 +3,7 @@ import { toCents } from '../../utils/money';
 const APPEARANCES = {
   pending: { icon: 'time-outline', tone: 'warning' },
   paid: { icon: 'checkmark-circle', tone: 'accent' },
+  sent: { icon: 'paper-plane-outline', tone: 'accent' },
   failed: { icon: 'close-circle-outline', tone: 'danger' },
   expired: { icon: 'hourglass-outline', tone: 'warning' },
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
@@ -10,9 +11,12 @@ const APPEARANCES = {
   inReview: { icon: 'search-outline', tone: 'warning' },
 };
 
-function getOutcomeName({ status, failureCode, creditedAmount, needsReview }) {
+function getOutcomeName({ status, failureCode, creditedAmount, needsReview, delivery }) {
   if (needsReview) {
     return 'inReview';
+  }
+  if (delivery?.status === 'sent') {
+    return 'sent';
   }
   if (toCents(creditedAmount) > 0) {
     return 'credited';

@@ -6,13 +6,6 @@ const WALLET_CALLING_CODE = '+263';
 const ECONET_NUMBER = /^\+263(77|78|79[01])/;
 const CARD_BRAND_NAMES = { MASTER: 'Mastercard', PRIVATE_LABEL: 'Zimswitch', VISA: 'Visa' };
 
-export const METHOD_ICONS = {
-  ecocash: 'phone-portrait-outline',
-  innbucks: 'qr-code-outline',
-  omari: 'chatbubble-ellipses-outline',
-  card: 'card-outline',
-};
-
 export function isWallet(method) {
   return method !== 'card';
 }
@@ -74,12 +67,21 @@ export function listPaymentOptions({ offeredMethods, savedMethods, userPhone }) 
   });
 }
 
-/** The option with `key`, otherwise the default, otherwise the first. Never a paused one. */
-export function selectPaymentOption(options, key) {
+export function canSavePayment(option, walletPhone) {
+  return Boolean(option?.canBeSaved) && !option.savedPhones?.includes(walletPhone);
+}
+
+/**
+ * Resolves `choice` (`{method, savedCardId, walletPhone, saveMethod}`) against `options`.
+ * A chosen method stays selected while it is paused, so that Pay never uses another unasked.
+ * Without a choice, the default or else the first available option is selected.
+ */
+export function selectPayment(options, choice) {
+  const chosenOption = options.find(({ key }) => key === (choice?.savedCardId ?? choice?.method));
   const available = options.filter(({ isPaused }) => !isPaused);
-  return (
-    available.find((option) => option.key === key) ??
-    available.find(({ isDefault }) => isDefault) ??
-    available[0]
-  );
+  const option = chosenOption ?? available.find(({ isDefault }) => isDefault) ?? available[0];
+  const walletPhone = (chosenOption && choice.walletPhone) ?? option?.walletPhone;
+  const saveMethod = Boolean(chosenOption && choice.saveMethod);
+
+  return { option, walletPhone, saveMethod: saveMethod && canSavePayment(option, walletPhone) };
 }

@@ -8,7 +8,7 @@ const { createPurchase, getPendingPurchases, retryPurchase } = purchasesApi.endp
 
 const SEEN_ID_COUNT = 10;
 
-const initialState = { trackedIds: [], seenIds: [] };
+const initialState = { trackedIds: [], seenIds: [], lastOrder: null };
 
 function trackPurchases(state, purchases) {
   const knownIds = [...state.trackedIds, ...state.seenIds];
@@ -16,11 +16,14 @@ function trackPurchases(state, purchases) {
   state.trackedIds.unshift(...newIds);
 }
 
-/** The purchases whose outcome the user has not seen yet. It is persisted across restarts. */
+/** The purchases whose outcome the user has not seen, and the last order's `{amount, litres}`. */
 export const purchasesSlice = createSlice({
   name: 'purchases',
   initialState,
   reducers: {
+    orderPlaced(state, { payload: { amount, litres } }) {
+      state.lastOrder = { amount, litres };
+    },
     outcomeSeen(state, { payload: purchaseId }) {
       state.trackedIds = state.trackedIds.filter((id) => id !== purchaseId);
       state.seenIds = [...new Set([purchaseId, ...state.seenIds])].slice(0, SEEN_ID_COUNT);
@@ -35,13 +38,14 @@ export const purchasesSlice = createSlice({
       .addMatcher(matchAppliedAction(createPurchase), (state, { payload }) =>
         trackPurchases(state, [payload.data]),
       )
-      .addMatcher(retryPurchase.matchFulfilled, (state, { payload }) =>
-        trackPurchases(state, [payload]),
+      .addMatcher(matchAppliedAction(retryPurchase), (state, { payload }) =>
+        trackPurchases(state, [payload.data]),
       ),
   selectors: {
+    selectLastOrder: (state) => state.lastOrder,
     selectTrackedPurchaseIds: (state) => state.trackedIds,
   },
 });
 
-export const { outcomeSeen } = purchasesSlice.actions;
-export const { selectTrackedPurchaseIds } = purchasesSlice.selectors;
+export const { orderPlaced, outcomeSeen } = purchasesSlice.actions;
+export const { selectLastOrder, selectTrackedPurchaseIds } = purchasesSlice.selectors;

@@ -1,66 +1,118 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, ConfirmDialog, ErrorBanner } from '../../components';
+import { Button, ConfirmDialog, ErrorBanner, Text, TextLink } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { describeFuel, findOrderBlocker, toPurchaseRequest } from '../../features/Purchases/order';
-import { useCreatePurchaseMutation } from '../../services/Purchases/purchasesApi';
+import { formatWalletPhone } from '../../features/Purchases/paymentMethods';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import {
+  useCreateBulkOrderMutation,
+  useCreatePurchaseMutation,
+} from '../../services/Purchases/purchasesApi';
 import { formatMoney } from '../../utils/money';
-import { OrderSummary } from './OrderSummary';
+import { isUnconfirmedPayment, UnconfirmedPaymentDialog } from './UnconfirmedPaymentDialog';
+
+// A taller footer would leave too little of the form in view.
+const MAX_FONT_SCALE = 1.4;
 
 function getPayLabel(order, t) {
   if (!order.litres) {
     return t('buy.pay');
   }
-  return order.isCoveredByCredit
+  return order.isCoveredByCredit || order.isBulk
     ? t('buy.payWithCredit')
     : t('buy.payAmount', { amount: formatMoney(order.chargeCents) });
 }
 
-export function BuyFooter({ order, onChangeMethod, onSubmit }) {
+/** On a short screen, the order's choices can be scrolled out of view. */
+function SelectedMethod({ order, onChange }) {
+  const { t } = useTranslation('purchases');
+
+  return (
+    <View className="-my-3 flex-row items-center justify-between gap-x-3">
+      <Text variant="secondaryBold" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
+        {order.recipient && `${t('delivery.forName', { name: order.recipient.name })} · `}
+        {order.option.name}
+        {Boolean(order.walletPhone) && ` · ${formatWalletPhone(order)}`}
+      </Text>
+      <TextLink
+        label={t('buy.change')}
+        aria-label={t('buy.showMethods')}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onPress={onChange}
+      />
+    </View>
+  );
+}
+
+export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
+  const isShortScreen = useIsShortScreen();
   const [createPurchase] = useCreatePurchaseMutation();
+  const [createBulkOrder] = useCreateBulkOrderMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [refusal, setRefusal] = useState(null);
-  const blockerKey = findOrderBlocker(order);
-  const fuel = order.litres && describeFuel(order);
+  const blocker = findOrderBlocker(order);
+  const orderKey = JSON.stringify([
+    order.grade,
+    order.amount,
+    order.option?.key,
+    order.recipientId,
+  ]);
+  const error = refusal?.orderKey === orderKey ? refusal.error : null;
+  const isMethodUsed = order.option && !order.isCoveredByCredit && !order.isBulk;
 
-  async function submitOrder() {
+  async function submitOrder(options) {
     onSubmit();
-    setRefusal(null);
-    const { data: purchase, error } = await createPurchase(toPurchaseRequest(order));
+    const createOrder = order.isBulk ? createBulkOrder : createPurchase;
+    const result = await createOrder({ ...toPurchaseRequest(order), ...options });
     setIsConfirming(false);
-    if (error) {
+    setRefusal(result.error && { error: result.error, orderKey });
+    if (result.error) {
       haptics.notifyError();
-      setRefusal({ error, fuel });
       return;
     }
-    navigation.navigate('Payment', { purchaseId: purchase.id });
+    onPlaced();
+    if (order.isBulk) {
+      navigation.navigate('BulkOrder', { purchases: result.data.purchases });
+    } else {
+      navigation.navigate('Payment', { purchaseId: result.data.id });
+    }
   }
 
   return (
     <>
-      <ErrorBanner error={refusal && refusal.fuel === fuel ? refusal.error : null} />
-      {order.litres && <OrderSummary order={order} onChangeMethod={onChangeMethod} />}
+      <ErrorBanner error={blocker || isUnconfirmedPayment(error) ? null : error} />
+      {isShortScreen && isMethodUsed && <SelectedMethod order={order} onChange={onChangeMethod} />}
       <Button
         label={getPayLabel(order, t)}
         requiresConnection
-        disabledReason={blockerKey && t(blockerKey)}
+        disabledReason={blocker && t(`buy.blockers.${blocker}`)}
         // A provider asks for its own approval, but credit is spent at once.
-        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : submitOrder}
+        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : () => submitOrder()}
       />
       <ConfirmDialog
         isVisible={isConfirming}
         icon="wallet-outline"
-        title={t('buy.confirmCredit.title', { fuel })}
-        message={t('buy.confirmCredit.message', { amount: formatMoney(order.totalCents) })}
+        title={t('buy.confirmCredit.title', { fuel: describeFuel(order) })}
+        message={t(order.recipient ? 'delivery.confirmCredit' : 'buy.confirmCredit.message', {
+          amount: formatMoney(order.totalCents),
+          name: order.recipient?.name,
+        })}
         confirmLabel={t('buy.confirmCredit.confirm')}
         requiresConnection
-        onConfirm={submitOrder}
+        onConfirm={() => submitOrder()}
         onCancel={() => setIsConfirming(false)}
+      />
+      <UnconfirmedPaymentDialog
+        error={blocker ? null : error}
+        onConfirm={() => submitOrder({ acceptUnconfirmed: true })}
+        onCancel={() => setRefusal(null)}
       />
     </>
   );

@@ -1,57 +1,162 @@
-import { useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
+import { orderPlaced } from '../../features/Purchases/purchasesSlice';
 import { useOrderData } from '../../features/Purchases/useOrderData';
+import { toCents } from '../../utils/money';
+import { RecipientSheet } from '../Fleets/RecipientSheet';
+import { LegalLinks } from '../Profile/LegalLinks';
+import { AmountCard } from './AmountCard';
 import { BuyFooter } from './BuyFooter';
 import { GradePicker } from './GradePicker';
-import { LitresPicker } from './LitresPicker';
-import { PaymentOptions } from './PaymentOptions';
+import { OrderChoices } from './OrderChoices';
+import { DebtBanner, LimitBanner, PaymentBanner } from './OrderNotices';
+import { PaymentSheet } from './PaymentSheet';
+import { PriceHistoryCard } from './PriceHistoryCard';
 import { PurchaseBanners } from './PurchaseBanners';
+
+const NO_RECIPIENT_DRAFT = { recipientId: undefined, grade: undefined, amount: undefined };
 
 /** Returns `[draft, changeDraft]`. New `params` replace the draft. */
 function useDraft(params) {
   const [state, setState] = useState({ params, draft: createDraft(params) });
-  const draft = params && params !== state.params ? createDraft(params) : state.draft;
-  return [draft, (changes) => setState({ params, draft: { ...draft, ...changes } })];
+  const getDraft = (current) =>
+    params && params !== current.params ? createDraft(params) : current.draft;
+  const changeDraft = (changes) =>
+    setState((current) => ({ params, draft: { ...getDraft(current), ...changes } }));
+
+  return [getDraft(state), changeDraft];
 }
 
 function BuySkeleton() {
   return (
     <>
       <Skeleton height={64} />
-      <Skeleton height={136} />
-      <Skeleton height={224} />
+      <Skeleton height={160} />
+      <Skeleton height={120} />
+      <Skeleton height={92} />
     </>
   );
 }
 
-export function BuyScreen({ route }) {
+function SalesPaused({ onRefresh }) {
   const { t } = useTranslation('purchases');
+
+  return (
+    <EmptyState
+      icon="pause-outline"
+      tone="warning"
+      title={t('buy.paused.title')}
+      message={t('buy.paused.message')}
+    >
+      <Button
+        label={t('buy.paused.refresh')}
+        variant="secondary"
+        requiresConnection
+        onPress={onRefresh}
+      />
+    </EmptyState>
+  );
+}
+
+function OrderForm({ order, prices, user, onChange, onChangeMethod, onAddCredit }) {
+  const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
+
+  function chooseRecipient(recipient) {
+    onChange({ recipientId: recipient?.id });
+    setIsChoosingRecipient(false);
+  }
+
+  return (
+    <>
+      {user.debts.map((debt) => (
+        <DebtBanner key={debt.grade} debt={debt} order={order} onChange={onChange} />
+      ))}
+      <GradePicker
+        prices={prices}
+        selectedGrade={order.grade}
+        onSelect={(grade) => onChange({ grade })}
+      />
+      <AmountCard order={order} onChange={(amount) => onChange({ amount })} />
+      <LimitBanner order={order} />
+      <PaymentBanner order={order} onAddCredit={onAddCredit} />
+      <OrderChoices
+        order={order}
+        balanceCents={toCents(user.creditBalance)}
+        onChange={onChange}
+        onChangeRecipient={() => setIsChoosingRecipient(true)}
+        onChangeMethod={onChangeMethod}
+      />
+      <PriceHistoryCard grade={order.grade} />
+      <LegalLinks className="-my-3" />
+      {isChoosingRecipient && (
+        <RecipientSheet
+          selectedId={order.recipientId}
+          onSelect={chooseRecipient}
+          onClose={() => setIsChoosingRecipient(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function BuyScreen({ navigation, route }) {
+  const { t } = useTranslation('purchases');
+  const dispatch = useDispatch();
   const query = useOrderData();
   const [draft, changeDraft] = useDraft(route.params);
+  const [isChoosingMethod, setIsChoosingMethod] = useState(false);
   const { data } = query;
-  const isOnSale = data?.prices.some(({ onSale }) => onSale);
-  const order = isOnSale ? resolveOrder(draft, data) : null;
-  const scrollRef = useRef(null);
-  const paymentOptionsTopRef = useRef(0);
+  const order = data?.prices.some(({ onSale }) => onSale) ? resolveOrder(draft, data) : null;
 
-  // Once an order is sent, a refetch after its refusal must not select another grade.
-  const keepGrade = () => changeDraft({ grade: order.grade });
+  // An abandoned order for someone else must not become the next order that Pay repeats.
+  useEffect(() =>
+    navigation.addListener('blur', () => {
+      const { index, routes } = navigation.getState();
+      if (draft.recipientId && routes[index].key !== route.key) {
+        changeDraft(NO_RECIPIENT_DRAFT);
+      }
+    }),
+  );
+
+  function openAddCredit() {
+    setIsChoosingMethod(false);
+    navigation.navigate('AddCredit');
+  }
+
+  function choosePayment(payment) {
+    changeDraft({ payment });
+    setIsChoosingMethod(false);
+  }
+
+  function finishOrder() {
+    if (order.recipientId) {
+      changeDraft(NO_RECIPIENT_DRAFT);
+    } else {
+      dispatch(orderPlaced({ amount: order.amount, litres: order.litres }));
+    }
+    // Saving was asked for this order only. Once it is paid, its method is the preferred one.
+    changeDraft({ payment: order.saveMethod ? undefined : draft.payment });
+  }
+
+  const onAddCredit = data?.defaults?.takesBankTransfers ? openAddCredit : undefined;
+  const onChangeMethod = () => setIsChoosingMethod(true);
 
   return (
     <Screen
       title={t('buy.title')}
-      scrollRef={scrollRef}
       onRefresh={query.refetch}
       footer={
         order && (
           <BuyFooter
             order={order}
-            onChangeMethod={() => scrollRef.current.scrollTo({ y: paymentOptionsTopRef.current })}
-            onSubmit={keepGrade}
+            onChangeMethod={onChangeMethod}
+            // Once an order is sent, a refetch after its refusal must not change what it buys.
+            onSubmit={() => changeDraft({ grade: order.grade, amount: order.amount })}
+            onPlaced={finishOrder}
           />
         )
       }
@@ -62,49 +167,28 @@ export function BuyScreen({ route }) {
             <OfflineBanner message={t('buy.offline')} />
             <PurchaseBanners />
             {order ? (
-              <>
-                <GradePicker
-                  prices={prices}
-                  selectedGrade={order.grade}
-                  onSelect={(grade) => changeDraft({ grade })}
-                />
-                <LitresPicker
-                  text={draft.litresText}
-                  errorKey={order.litresErrorKey}
-                  onChange={(litresText) => changeDraft({ litresText })}
-                />
-                <View
-                  className="gap-3"
-                  onLayout={({ nativeEvent }) =>
-                    (paymentOptionsTopRef.current = nativeEvent.layout.y)
-                  }
-                >
-                  <PaymentOptions
-                    order={order}
-                    draft={draft}
-                    creditBalance={user.creditBalance}
-                    onChange={changeDraft}
-                  />
-                </View>
-              </>
+              <OrderForm
+                order={order}
+                prices={prices}
+                user={user}
+                onChange={changeDraft}
+                onChangeMethod={onChangeMethod}
+                onAddCredit={onAddCredit}
+              />
             ) : (
-              <EmptyState
-                icon="pause-outline"
-                tone="warning"
-                title={t('buy.paused.title')}
-                message={t('buy.paused.message')}
-              >
-                <Button
-                  label={t('buy.paused.refresh')}
-                  variant="secondary"
-                  requiresConnection
-                  onPress={query.refetch}
-                />
-              </EmptyState>
+              <SalesPaused onRefresh={query.refetch} />
             )}
           </>
         )}
       </QueryState>
+      {isChoosingMethod && order?.option && (
+        <PaymentSheet
+          order={order}
+          onSubmit={choosePayment}
+          onAddCredit={onAddCredit}
+          onClose={() => setIsChoosingMethod(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Button, Card, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { useIsShortWindow } from '../../hooks/useIsShortScreen';
 import { showToast } from '../../utils/toast';
+import { PaidButton } from './PaidButton';
 import { PendingPayment } from './PendingPayment';
 
 const QR_SIZE = 176;
@@ -51,6 +52,7 @@ export function CodeStep({ purchase }) {
           </View>
         )}
       </Card>
+      <PaidButton purchase={purchase} />
     </PendingPayment>
   );
 }

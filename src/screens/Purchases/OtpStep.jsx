@@ -41,7 +41,9 @@ export function OtpStep({ purchase }) {
     <PendingPayment
       purchase={purchase}
       title={t('otp.title')}
-      message={t('otp.message', { phone: formatWalletPhone(purchase) })}
+      message={t(otpReference ? 'otp.message' : 'otp.unacknowledgedMessage', {
+        phone: formatWalletPhone(purchase),
+      })}
       footer={
         <Button
           label={t('buy.payAmount', { amount: formatMoney(toCents(purchase.chargeAmount)) })}

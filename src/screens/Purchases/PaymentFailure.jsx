@@ -7,6 +7,7 @@ import { Banner, Button, IconCircle, Screen, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { toBuyParams } from '../../features/Purchases/order';
 import { getOutcome } from '../../features/Purchases/outcome';
+import { getMethodName } from '../../features/Purchases/paymentMethods';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatMoney, toCents } from '../../utils/money';
@@ -78,6 +79,14 @@ export function PaymentFailure({ purchase }) {
         <Text color="textSecondary" className="text-center">
           {message}
         </Text>
+        {name === 'failed' && purchase.providerReason && (
+          <Text variant="secondary" color="textSecondary" className="text-center">
+            {t('failure.providerReason', {
+              method: getMethodName(purchase.method),
+              reason: purchase.providerReason,
+            })}
+          </Text>
+        )}
       </View>
       {!isReceived && (
         <Banner

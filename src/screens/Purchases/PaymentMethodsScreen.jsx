@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,48 +13,17 @@ import {
   QueryState,
   Screen,
 } from '../../components';
-import {
-  getSavedMethodName,
-  isWallet,
-  METHOD_ICONS,
-  parseWalletPhone,
-} from '../../features/Purchases/paymentMethods';
+import { getSavedMethodName, isWallet } from '../../features/Purchases/paymentMethods';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useGetMeQuery } from '../../services/Auth/authApi';
 import {
-  useAddWalletMutation,
+  useGetBuyerDefaultsQuery,
   useGetOfferedMethodsQuery,
   useGetSavedMethodsQuery,
 } from '../../services/Purchases/purchasesApi';
 import { formatPhone } from '../../utils/phone';
-import { showToast } from '../../utils/toast';
+import { AddWalletSheet } from './AddWalletSheet';
+import { MethodMark } from './MethodMark';
 import { SavedMethodSheet } from './SavedMethodSheet';
-import { WalletSheet } from './WalletSheet';
-
-function AddWalletSheet({ methods, onClose }) {
-  const { t } = useTranslation('purchases');
-  const { data: user } = useGetMeQuery();
-  const [addWallet, { error }] = useAddWalletMutation();
-
-  async function saveWallet(wallet) {
-    if ((await addWallet(wallet)).data) {
-      onClose();
-      showToast({ title: t('saved.added') });
-    }
-  }
-
-  return (
-    <WalletSheet
-      title={t('saved.addWallet')}
-      methods={methods}
-      initialPhone={user && parseWalletPhone(user.phone).phone}
-      submitLabel={t('saved.save')}
-      error={error}
-      onSubmit={saveWallet}
-      onClose={onClose}
-    />
-  );
-}
 
 function SavedMethodList({ savedMethods }) {
   const { t } = useTranslation('purchases');
@@ -75,7 +45,7 @@ function SavedMethodList({ savedMethods }) {
         {savedMethods.map((savedMethod) => (
           <ListRow
             key={savedMethod.id}
-            icon={METHOD_ICONS[savedMethod.method]}
+            leading={<MethodMark method={savedMethod.method} />}
             title={getSavedMethodName(savedMethod)}
             subtitle={savedMethod.walletPhone && formatPhone(savedMethod.walletPhone)}
             trailing={savedMethod.isDefault && <Badge label={t('saved.default')} />}
@@ -94,6 +64,8 @@ function SavedMethodList({ savedMethods }) {
 export function PaymentMethodsScreen() {
   const { t } = useTranslation('purchases');
   const openTab = useOpenTab();
+  const navigation = useNavigation();
+  const { data: defaults } = useGetBuyerDefaultsQuery();
   const query = useGetSavedMethodsQuery();
   const { data: offeredMethods = [], refetch: refetchOffers } = useGetOfferedMethodsQuery();
   const [isAdding, setIsAdding] = useState(false);
@@ -120,6 +92,17 @@ export function PaymentMethodsScreen() {
           <>
             <OfflineBanner />
             <SavedMethodList savedMethods={savedMethods} />
+            {defaults?.takesBankTransfers && (
+              <ListCard>
+                <ListRow
+                  icon="business-outline"
+                  title={t('deposit.link')}
+                  subtitle={t('deposit.hint')}
+                  control="chevron"
+                  onPress={() => navigation.navigate('AddCredit')}
+                />
+              </ListCard>
+            )}
             {canSaveCard && (
               <Banner
                 tone="neutral"

@@ -10,11 +10,12 @@ import { CodeStep } from './CodeStep';
 import { OtpStep } from './OtpStep';
 import { PaymentFailure } from './PaymentFailure';
 import { PaymentSuccess } from './PaymentSuccess';
-import { PromptStep, WaitStep } from './WaitingSteps';
+import { PromptStep, SendingStep, WaitStep } from './WaitingSteps';
 
 const POLLING_INTERVAL_MS = 1500;
 
 const STEPS = {
+  sending: SendingStep,
   approve_prompt: PromptStep,
   pay_code: CodeStep,
   enter_otp: OtpStep,
@@ -45,7 +46,7 @@ export function PaymentScreen({ route }) {
   if (purchase.status === 'paid') {
     return <PaymentSuccess purchase={purchase} />;
   }
-  if (hasOutcome) {
+  if (hasOutcome || purchase.needsReview) {
     return <PaymentFailure purchase={purchase} />;
   }
   const Step = STEPS[purchase.nextAction.type] ?? WaitStep;

@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Banner,
   Button,
   DetailRows,
+  ListCard,
+  ListRow,
   PassCard,
   Screen,
   Skeleton,
@@ -11,20 +14,71 @@ import {
   TextLink,
 } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
+import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { RepaymentBanner } from './RepaymentBanner';
 
-export function PaymentSuccess({ purchase }) {
+function describePayment({ method, chargeAmount, creditAmount }, t) {
+  const amount = formatMoney(toCents(method ? chargeAmount : creditAmount));
+  return t(`success.paid.${method ?? 'credit'}`, { amount });
+}
+
+function ReceiptRows({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const navigation = useNavigation();
+  const creditCents = toCents(purchase.creditAmount);
+
+  return (
+    <DetailRows
+      rows={[
+        purchase.method &&
+          creditCents > 0 && { label: t('details.credit'), value: formatMoney(creditCents) },
+        { label: t('details.date'), value: formatDateTime(purchase.paidAt) },
+        { label: t('details.reference'), value: purchase.reference },
+      ]}
+    >
+      <TextLink
+        label={t('success.shareReceipt')}
+        icon="share-outline"
+        onPress={() => navigation.navigate('Receipt', { refId: purchase.id, type: 'purchase' })}
+      />
+    </DetailRows>
+  );
+}
+
+function DeliverySuccess({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { name, method, batchId } = purchase.delivery;
+
+  return (
+    <Screen footer={<Button label={t('actions.done')} onPress={() => openTab('Passes')} />}>
+      <SuccessHeader title={t('delivery.sent', { name })} message={describePayment(purchase, t)}>
+        <ListCard>
+          <ListRow
+            icon={method === 'code' ? 'chatbubble-outline' : 'paper-plane-outline'}
+            title={describeFuel(purchase)}
+            subtitle={t(`delivery.nextSteps.${method}`)}
+            control="chevron"
+            onPress={() => navigation.navigate('Batch', { batchId })}
+          />
+        </ListCard>
+      </SuccessHeader>
+      <ReceiptRows purchase={purchase} />
+    </Screen>
+  );
+}
+
+function PassSuccess({ purchase }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { data: pass } = usePass(purchase.passId);
-  const creditCents = toCents(purchase.creditAmount);
-  const paidCents = purchase.method ? toCents(purchase.chargeAmount) : creditCents;
-  const hasCode = !pass || pass.status === 'active';
+  const isActive = !pass || pass.status === 'active';
 
   function showCode() {
     openTab('Passes');
@@ -35,7 +89,7 @@ export function PaymentSuccess({ purchase }) {
     <Screen
       footer={
         <>
-          {hasCode && (
+          {isActive && (
             <Button label={t('success.showCode')} icon="qr-code-outline" onPress={showCode} />
           )}
           <Button label={t('actions.done')} variant="secondary" onPress={() => openTab('Passes')} />
@@ -43,28 +97,21 @@ export function PaymentSuccess({ purchase }) {
       }
     >
       <SuccessHeader
-        title={t('success.title')}
-        message={t(`success.paid.${purchase.method ?? 'credit'}`, {
-          amount: formatMoney(paidCents),
-        })}
+        title={t(isActive ? 'success.title' : 'success.paidTitle')}
+        message={describePayment(purchase, t)}
       >
         {pass ? <PassCard pass={pass} /> : <Skeleton height={PASS_CARD_HEIGHT} />}
       </SuccessHeader>
+      {purchase.delivery && (
+        <Banner message={t('delivery.failed', { name: purchase.delivery.name })} />
+      )}
       {pass && <RepaymentBanner pass={pass} />}
-      <DetailRows
-        rows={[
-          purchase.method &&
-            creditCents > 0 && { label: t('details.credit'), value: formatMoney(creditCents) },
-          { label: t('details.date'), value: formatDateTime(purchase.paidAt) },
-          { label: t('details.reference'), value: purchase.reference },
-        ]}
-      >
-        <TextLink
-          label={t('success.shareReceipt')}
-          icon="share-outline"
-          onPress={() => navigation.navigate('Receipt', { refId: purchase.id, type: 'purchase' })}
-        />
-      </DetailRows>
+      <ReceiptRows purchase={purchase} />
     </Screen>
   );
+}
+
+export function PaymentSuccess({ purchase }) {
+  const Success = purchase.delivery?.status === 'sent' ? DeliverySuccess : PassSuccess;
+  return <Success purchase={purchase} />;
 }

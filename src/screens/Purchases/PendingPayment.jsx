@@ -12,8 +12,11 @@ import { PurchaseDetails } from './PurchaseDetails';
 function Countdown({ purchase }) {
   const { t } = useTranslation('purchases');
   const now = Math.max(useServerTime(1000), Date.parse(purchase.createdAt));
-  const secondsLeft = Math.max(0, Math.floor((Date.parse(purchase.expiresAt) - now) / 1000));
+  const secondsLeft = Math.floor((Date.parse(purchase.expiresAt) - now) / 1000);
 
+  if (secondsLeft <= 0) {
+    return null;
+  }
   return (
     <Badge
       tone="warning"
@@ -77,7 +80,7 @@ export function PendingPayment({ purchase, illustration, title, message, footer,
         <CancelLink purchaseId={purchase.id} />
         {purchase.nextAction.type !== 'enter_otp' && (
           <Text variant="secondary" color="textSecondary" className="text-center">
-            {t('payment.canLeave')}
+            {t(purchase.delivery ? 'delivery.canLeave' : 'payment.canLeave')}
           </Text>
         )}
       </View>

@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Icon } from '../../components';
 import { useTheme } from '../../features/Theme/ThemeScope';
+import { MethodMark } from './MethodMark';
 
 const SIZE = 124;
 const STROKE_WIDTH = 7;
@@ -20,8 +20,8 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH };
 const ROTATION_DURATION_MS = 1600;
 
-/** A large spinner around `icon`. */
-export function ProgressRing({ icon }) {
+/** A large spinner around the mark of `method`. */
+export function ProgressRing({ method }) {
   const { t } = useTranslation('purchases');
   const { colors } = useTheme();
   const degrees = useSharedValue(0);
@@ -54,7 +54,7 @@ export function ProgressRing({ icon }) {
           />
         </Svg>
       </Animated.View>
-      <Icon name={icon} size={48} color="accent" />
+      <MethodMark method={method} size={84} />
     </View>
   );
 }

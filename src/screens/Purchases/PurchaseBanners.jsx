@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner } from '../../components';
+import { usePass } from '../../features/Passes/usePass';
 import { describeFuel } from '../../features/Purchases/order';
 import { getOutcome } from '../../features/Purchases/outcome';
-import { selectTrackedPurchaseIds } from '../../features/Purchases/purchasesSlice';
+import { outcomeSeen, selectTrackedPurchaseIds } from '../../features/Purchases/purchasesSlice';
 import { usePurchase } from '../../features/Purchases/usePurchase';
 import { useGetPendingPurchasesQuery } from '../../services/Purchases/purchasesApi';
 import { preventLineBreaks } from '../../utils/text';
@@ -13,26 +15,46 @@ import { preventLineBreaks } from '../../utils/text';
 const POLLING_INTERVAL_MS = 5000;
 const MAX_BANNER_COUNT = 3;
 
-function PurchaseBanner({ purchaseId }) {
+function OutcomeBanner({ purchase }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
-  const { data: purchase } = usePurchase(purchaseId, POLLING_INTERVAL_MS);
-
-  if (!purchase) {
-    return null;
-  }
   const { name, icon, tone } = getOutcome(purchase);
 
   return (
     <Banner
       icon={icon}
       tone={tone}
-      title={t(`banner.${name}`)}
+      title={t(`banner.${name}`, { name: purchase.delivery?.name })}
       message={preventLineBreaks(describeFuel(purchase))}
       actionLabel={t('banner.view')}
-      onAction={() => navigation.navigate('Payment', { purchaseId })}
+      onAction={() => navigation.navigate('Payment', { purchaseId: purchase.id })}
     />
   );
+}
+
+/** "Ready" is shown only while the pass is: a refund, merge or send ends the banner. */
+function ReadyBanner({ purchase }) {
+  const dispatch = useDispatch();
+  const { data: pass } = usePass(purchase.passId);
+  const isOutdated = pass !== undefined && pass.status !== 'active';
+
+  useEffect(() => {
+    if (isOutdated) {
+      dispatch(outcomeSeen(purchase.id));
+    }
+  }, [dispatch, isOutdated, purchase.id]);
+
+  return pass && !isOutdated ? <OutcomeBanner purchase={purchase} /> : null;
+}
+
+function PurchaseBanner({ purchaseId }) {
+  const { data: purchase } = usePurchase(purchaseId, POLLING_INTERVAL_MS);
+
+  if (!purchase) {
+    return null;
+  }
+  const isReady = getOutcome(purchase).name === 'paid';
+  return isReady ? <ReadyBanner purchase={purchase} /> : <OutcomeBanner purchase={purchase} />;
 }
 
 /** A banner for each payment that is pending, or whose outcome the user has not seen. */

@@ -15,6 +15,7 @@ export function PurchaseDetails({ purchase }) {
     <DetailRows
       rows={[
         { label: t('details.fuel'), value: describeFuel(purchase) },
+        purchase.delivery && { label: t('details.recipient'), value: purchase.delivery.name },
         { label: t('details.price'), value: price },
         { label: t('details.total'), value: formatAmount(purchase.amount) },
         usesCredit && { label: t('details.credit'), value: formatAmount(purchase.creditAmount) },
@@ -22,7 +23,7 @@ export function PurchaseDetails({ purchase }) {
           label: t('details.charge', { method: getMethodName(purchase.method) }),
           value: formatAmount(purchase.chargeAmount),
         },
-        purchase.status !== 'pending' && {
+        (purchase.status !== 'pending' || purchase.needsReview) && {
           label: t('details.reference'),
           value: purchase.reference,
         },

@@ -1,18 +1,43 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatWalletPhone, METHOD_ICONS } from '../../features/Purchases/paymentMethods';
+import { formatWalletPhone } from '../../features/Purchases/paymentMethods';
+import { useServerTime } from '../../hooks/useServerTime';
+import { PaidButton } from './PaidButton';
 import { PendingPayment } from './PendingPayment';
 import { ProgressRing } from './ProgressRing';
 
-export function WaitStep({ purchase }) {
-  const { t } = useTranslation('purchases');
-
+function WaitingStep({ purchase, ...props }) {
   return (
     <PendingPayment
       purchase={purchase}
-      illustration={<ProgressRing icon={METHOD_ICONS[purchase.method]} />}
+      illustration={<ProgressRing method={purchase.method} />}
+      {...props}
+    />
+  );
+}
+
+/** The provider has not acknowledged the request, which may or may not have reached it. */
+export function SendingStep({ purchase }) {
+  const { t } = useTranslation('purchases');
+
+  return (
+    <WaitingStep
+      purchase={purchase}
+      title={t('sending.title')}
+      message={t(purchase.method === 'ecocash' ? 'sending.promptMessage' : 'sending.message')}
+    />
+  );
+}
+
+export function WaitStep({ purchase }) {
+  const { t } = useTranslation('purchases');
+  const isPastDeadline = useServerTime(1000) >= Date.parse(purchase.expiresAt);
+
+  return (
+    <WaitingStep
+      purchase={purchase}
       title={t(`wait.title.${purchase.method}`)}
-      message={t('wait.message')}
+      message={t(isPastDeadline ? 'wait.deadlineMessage' : 'wait.message')}
     />
   );
 }
@@ -21,11 +46,11 @@ export function PromptStep({ purchase }) {
   const { t } = useTranslation('purchases');
 
   return (
-    <PendingPayment
+    <WaitingStep
       purchase={purchase}
-      illustration={<ProgressRing icon={METHOD_ICONS[purchase.method]} />}
       title={t('prompt.title')}
       message={t('prompt.message', { phone: formatWalletPhone(purchase) })}
+      footer={<PaidButton purchase={purchase} />}
     />
   );
 }

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../dev/api/fixtures';
-import { buildPrices, buildSavedMethod } from '../../../dev/api/purchasesHandlers';
+import {
+  buildBuyerDefaults,
+  buildOfferedMethods,
+  buildPrices,
+  buildSavedMethod,
+} from '../../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import {
   apiServer,
@@ -29,11 +34,106 @@ test('the total follows the grade and the litres', async () => {
   expect(screen.getByText('Total $60.80')).toBeVisible();
 });
 
-test('an order of the grade owed says how much repays the debt', async () => {
-  await renderBuy({ user: buildUser({ debts: [{ grade: 'unleaded', litres: '7.5' }] }) });
-  await screen.findByText('Repays fuel you owe');
+test('dollars buy whole litres, and Pay shows their exact total', async () => {
+  const { user } = await renderBuy();
 
-  expect(screen.getByText('7.5 L')).toBeVisible();
+  await user.press(await findRadio('Buy in dollars'));
+  await user.press(await findRadio('$20'));
+
+  expect(screen.getByText('Buys 12 L for $19.20')).toBeVisible();
+  expect(await findButton('Pay $19.20')).toBeEnabled();
+});
+
+test('Pay it now fills in the order that repays a debt', async () => {
+  const debts = [{ grade: 'diesel', litres: '7.5' }];
+  const { user } = await renderBuy({ user: buildUser({ debts }) });
+
+  await user.press(await findButton('Pay it now'));
+
+  expect(await findButton('Pay $12.16')).toBeEnabled();
+});
+
+test('an order over the limit says how much can be bought and disables Pay', async () => {
+  await renderBuy({ buyerDefaults: buildBuyerDefaults({ availableLitres: 15 }) });
+
+  expect(await screen.findByText(/up to 15 L more of Unleaded/)).toBeVisible();
+  expect(await findButton('Pay $32.00')).toBeDisabled();
+});
+
+test('a failing method says so, and can pay again once it resumes', async () => {
+  const preferredMethod = { method: 'ecocash', walletPhone: null, savedCardId: null };
+  const { database } = await renderBuy({
+    offeredMethods: buildOfferedMethods(['ecocash']),
+    buyerDefaults: buildBuyerDefaults({ preferredMethod }),
+  });
+  await screen.findByText(/EcoCash isn't responding/);
+
+  database.offeredMethods = buildOfferedMethods();
+  await navigateTo('Passes');
+  await navigateTo('Buy');
+
+  expect(await screen.findByRole('button', { name: 'Pay $32.00', disabled: false })).toBeVisible();
+});
+
+test('"Save this number" does not carry over to a card', async () => {
+  const { user } = await renderBuy();
+  await user.press(await findButton(/Change how to pay/));
+  await user.press(await screen.findByRole('switch', { name: /Save this number/ }));
+
+  await user.press(await findRadio(/Bank card/));
+
+  expect(screen.getByRole('switch', { name: /Save this card/ })).not.toBeChecked();
+});
+
+test('"Save this number" applies to one order', async () => {
+  const { user } = await renderBuy();
+  await user.press(await findButton(/Change how to pay/));
+  await user.press(await screen.findByRole('switch', { name: /Save this number/ }));
+  await user.press(await findButton('Pay this way'));
+  await user.press(await findButton('Pay $32.00'));
+  await user.press(await findButton('Back'));
+
+  await user.press(await findButton('Pay $32.00'));
+
+  await screen.findByText('Approve on your phone');
+  expect(listOrders().map(({ body }) => body.saveMethod)).toEqual([true, false]);
+});
+
+test('Pay asks first while an earlier payment can still go through', async () => {
+  const { user } = await renderBuy();
+  const refuse = () => respondWithError(409, 'earlier_payment_unconfirmed');
+  apiServer.override('POST', '/purchases', refuse, { once: true });
+
+  await user.press(await findButton('Pay $32.00'));
+  await user.press(await findButton('Pay again'));
+
+  await screen.findByText('Approve on your phone');
+  expect(listOrders().map(({ body }) => body.acceptUnconfirmed)).toEqual([undefined, true]);
+});
+
+test('an order over 1,000 L without the credit leads to the bank details', async () => {
+  const { user } = await renderBuy();
+  await replaceText(user, 'Litres', '3000');
+  await screen.findByText(/You need \$4,800.00 more/);
+
+  await user.press(await findButton('Add credit'));
+
+  expect(await screen.findByText('7K4M-Q2XH')).toBeVisible();
+});
+
+test('an order over 1,000 L whose response was lost is bought once', async () => {
+  const { user, database } = await renderBuy({
+    user: buildUser({ creditBalance: '5000.00' }),
+    buyerDefaults: buildBuyerDefaults({ availableLitres: 5000 }),
+  });
+  await replaceText(user, 'Litres', '3000');
+  await user.press(await findButton('Pay with credit'));
+  apiServer.dropNextResponse('POST', '/purchases/bulk');
+
+  await user.press(await findButton('Buy now'));
+
+  expect(await screen.findByText('You bought 3,000 L Unleaded')).toBeVisible();
+  expect(database.passes).toHaveLength(3);
 });
 
 test('too few litres show the minimum and disable Pay', async () => {
@@ -47,9 +147,9 @@ test('too few litres show the minimum and disable Pay', async () => {
 
 test('Pay sends the total that was shown and a pasted wallet number', async () => {
   const { user } = await renderBuy();
-  await user.press(await findButton(/Change wallet number/));
-  await replaceText(user, 'Mobile number', '+263 (77) 000-0001');
-  await user.press(await findButton('Use this number'));
+  await user.press(await findButton(/Change how to pay/));
+  await replaceText(user, 'EcoCash number', '+263 (77) 000-0001');
+  await user.press(await findButton('Pay this way'));
 
   await user.press(await findButton('Pay $32.00'));
 
@@ -78,7 +178,7 @@ test('a changed price is shown before anything is charged', async () => {
 
   await user.press(payButton);
 
-  expect(await screen.findByText(/The total is now \$34.00/)).toBeVisible();
+  expect(await screen.findByText(/The price has changed/)).toBeVisible();
   expect(await findButton('Pay $34.00')).toBeEnabled();
 });
 
@@ -120,8 +220,7 @@ test('the default wallet and its number are preselected', async () => {
 
   await renderBuy({ savedMethods: [buildSavedMethod(wallet)] });
 
-  expect(await findRadio("O'Mari")).toBeChecked();
-  expect(screen.getByText('078 123 4567')).toBeVisible();
+  expect(await findButton("Change how to pay: O'Mari 078 123 4567")).toBeVisible();
 });
 
 test('Pay is disabled offline', async () => {
@@ -132,4 +231,14 @@ test('Pay is disabled offline', async () => {
 
   expect(await findButton('Pay $32.00')).toBeDisabled();
   expect(screen.getByText("You're offline")).toBeVisible();
+});
+
+test('an abandoned order for someone else does not outlast a change of tab', async () => {
+  await renderApp({ route: ['Buy', { recipientId: crypto.randomUUID() }] });
+  await findButton(/Change who it's for: Choose/);
+
+  await navigateTo('Passes');
+  await navigateTo('Buy');
+
+  expect(await findButton("Change who it's for: For me")).toBeVisible();
 });

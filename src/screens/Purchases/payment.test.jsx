@@ -29,7 +29,7 @@ test('a new pass explains the litres that repaid a debt', async () => {
 });
 
 test('a payment under review leads to Help', async () => {
-  const { user } = await renderPayment({ status: 'expired', nextAction: null, needsReview: true });
+  const { user } = await renderPayment({ needsReview: true });
 
   await user.press(await findButton('Contact us'));
 
@@ -78,9 +78,72 @@ test('the card form opens in the in-app browser, and its result follows', async 
   expect(await screen.findByText('You paid $32.00 by card')).toBeVisible();
 });
 
-test('a decline shows its reason, and Retry starts a new payment', async () => {
-  const { user } = await renderPayment({ status: 'failed', failureCode: 'insufficient_funds' });
-  await screen.findByText("There isn't enough money in the account.");
+test("a decline shows our reason and the provider's own", async () => {
+  const reasons = { failureCode: 'insufficient_funds', providerReason: 'Insufficient balance' };
+
+  await renderPayment({ status: 'failed', ...reasons });
+
+  expect(await screen.findByText("There isn't enough money in the account.")).toBeVisible();
+  expect(screen.getByText('EcoCash: “Insufficient balance”')).toBeVisible();
+});
+
+test('an unacknowledged request does not claim that a prompt was sent', async () => {
+  await renderPayment({ nextAction: { ...buildPurchase().nextAction, type: 'sending' } });
+
+  expect(await screen.findByText('Sending your request')).toBeVisible();
+  expect(screen.queryByText(/We sent/)).toBeNull();
+});
+
+test(`"I've paid" says when the provider has not confirmed it`, async () => {
+  const { user } = await renderPayment();
+
+  await user.press(await findButton("I've paid"));
+
+  expect(await screen.findByText(/Not confirmed yet/)).toBeVisible();
+});
+
+test('Retry after a price change pays the new total once it is confirmed', async () => {
+  const { user, purchase } = await renderPayment({ status: 'failed', failureCode: 'declined' });
+  const details = { amount: '34.00', creditAmount: '0.00', pricePerLitre: '1.7000' };
+  const refuse = () => respondWithError(409, 'price_changed', { details });
+  apiServer.override('POST', RETRY_PATH, refuse, { once: true });
+
+  await user.press(await findButton('Retry'));
+  await user.press(await findButton('Pay $34.00'));
+
+  await screen.findByText('Approve on your phone');
+  const requests = apiServer.listRequests('POST', `/purchases/${purchase.id}/retry`);
+  expect(requests.at(-1).body.expectedAmount).toBe('34.00');
+});
+
+test('the "ready" banner ends when its pass is refunded', async () => {
+  const purchase = buildPurchase();
+  const { device, database } = await renderApp({ data: { purchases: [purchase] } });
+  await screen.findByText(/Waiting for payment/);
+  completePurchase(database, purchase);
+  await restartApp(device);
+  await screen.findByText(/Your pass is ready/);
+
+  database.passes[0].status = 'void';
+  await restartApp(device);
+
+  await screen.findByText('No passes yet');
+  expect(screen.queryByText(/Your pass is ready/)).toBeNull();
+});
+
+test("an O'Mari code whose response was lost ends in the pass", async () => {
+  const { user, purchase } = await renderPayment({ method: 'omari' });
+  await user.paste(await screen.findByLabelText("O'Mari code"), PAYMENT_CODE);
+  apiServer.dropNextResponse('POST', `/purchases/${purchase.id}/otp`);
+
+  await user.press(await findButton('Pay $32.00'));
+
+  expect(await screen.findByText('Your pass is ready')).toBeVisible();
+});
+
+test('a Retry whose response was lost opens the new payment', async () => {
+  const { user, purchase } = await renderPayment({ status: 'failed', failureCode: 'declined' });
+  apiServer.dropNextResponse('POST', `/purchases/${purchase.id}/retry`);
 
   await user.press(await findButton('Retry'));
 
@@ -118,11 +181,12 @@ test('Pay another way opens Buy with the same order', async () => {
 
   await user.press(await findButton('Pay another way'));
 
-  expect(await screen.findByText('35 L Diesel at $1.52')).toBeVisible();
+  expect(await findButton('Pay $53.20')).toBeVisible();
 });
 
-test('a pending payment can be cancelled', async () => {
-  const { user } = await renderPayment();
+test('a payment is shown as cancelled although the response was lost', async () => {
+  const { user, purchase } = await renderPayment();
+  apiServer.dropNextResponse('POST', `/purchases/${purchase.id}/cancel`);
 
   await user.press(await findButton('Cancel payment'));
   await user.press(await findButton('Yes, cancel it'));

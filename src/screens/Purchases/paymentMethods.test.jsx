@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSavedMethod } from '../../../dev/api/purchasesHandlers';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const renderMethods = (savedMethods) =>
@@ -16,8 +16,9 @@ async function addWallet(user, phone) {
   await user.press(await findButton('Save wallet'));
 }
 
-test('an added wallet is listed', async () => {
+test('an added wallet is listed once although the response was lost', async () => {
   const { user } = await renderMethods([]);
+  apiServer.dropNextResponse('POST', '/payment-methods');
 
   await addWallet(user, '0781234567');
 
@@ -32,8 +33,10 @@ test('a foreign number is refused', async () => {
   expect(screen.getByText('A wallet needs a Zimbabwean mobile number.')).toBeVisible();
 });
 
-test('a method can be made the default', async () => {
-  const { user } = await renderMethods([buildCard()]);
+test('a method becomes the default although the response was lost', async () => {
+  const card = buildCard();
+  const { user } = await renderMethods([card]);
+  apiServer.dropNextResponse('POST', `/payment-methods/${card.id}/default`);
 
   await user.press(await findButton(/Visa ending 1111/));
   await user.press(await findButton('Make default'));
@@ -41,12 +44,15 @@ test('a method can be made the default', async () => {
   expect(await findButton('Default')).toHaveTextContent(/Visa ending 1111/);
 });
 
-test('a method is removed after a confirmation', async () => {
-  const { user } = await renderMethods([buildCard()]);
+test('a method is reported removed although the response was lost', async () => {
+  const card = buildCard();
+  const { user } = await renderMethods([card]);
+  apiServer.dropNextResponse('DELETE', `/payment-methods/${card.id}`);
 
   await user.press(await findButton(/Visa ending 1111/));
   await user.press(await findButton('Remove'));
   await user.press(await findButton('Yes, remove it'));
 
+  expect(await screen.findByText('Payment method removed')).toBeVisible();
   expect(await screen.findByText('Nothing saved yet')).toBeVisible();
 });

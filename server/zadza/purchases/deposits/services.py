@@ -17,6 +17,7 @@ from zadza.credits.services import change_credit, lock_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
+from zadza.passes.debt_recovery import recover_debts
 from zadza.purchases.models import BankDeposit, DepositReference
 
 CONFIRMED_SMS = SmsText("Zadza: we received your bank transfer and added {amount} to your Credit.")
@@ -64,6 +65,7 @@ def confirm_deposit(deposit: BankDeposit) -> BankDeposit:
     )
     deposit.save(force_insert=True)
     _post_deposit(deposit, deposit.amount, CONFIRMED_SMS)
+    recover_debts(deposit.user_id)
     return deposit
 
 

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from django.conf import settings
+
 from zadza.common.choices import Grade
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.ordering.limits import calculate_available_litres
@@ -27,6 +29,7 @@ class BuyerDefaults:
     limits: list[GradeLimit]
     last_purchase: Purchase | None
     preferred_method: PreferredMethod | None
+    takes_bank_transfers: bool
 
 
 def get_buyer_defaults(user_id: UUID) -> BuyerDefaults:
@@ -34,8 +37,9 @@ def get_buyer_defaults(user_id: UUID) -> BuyerDefaults:
     paid_purchases = paid_purchases.order_by("-created_at")
     return BuyerDefaults(
         limits=[GradeLimit(grade, calculate_available_litres(user_id, grade)) for grade in Grade],
-        last_purchase=paid_purchases.first(),
+        last_purchase=paid_purchases.filter(recipient_id=None).first(),
         preferred_method=_find_preferred_method(user_id, paid_purchases.exclude(method="").first()),
+        takes_bank_transfers=settings.DEPOSIT_ACCOUNT is not None,
     )
 
 

@@ -12,6 +12,7 @@ from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import ZERO, format_money, round_money
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.credits.services import change_credit, get_credit_balance
+from zadza.fleets.deliveries import reserve_delivery
 from zadza.ledger.models import EntryKind
 from zadza.purchases.models import PaymentFee, PaymentMethod, Purchase, PurchaseStatus
 from zadza.purchases.ordering.limits import MIN_ORDER_LITRES, require_within_limits
@@ -37,6 +38,9 @@ class Order:
     saved_card_id: UUID | None = None
     save_method: bool = False
     use_credit: bool = False
+    recipient_id: UUID | None = None
+    # A restricted session can send only its allowance to a recipient.
+    session_id: UUID | None = None
     expected_amount: Decimal | None = None
     expected_credit_amount: Decimal | None = None
     # The buyer was warned that an earlier payment can still go through.
@@ -55,6 +59,8 @@ def create_purchase(*, user_id: UUID, order: Order, retry_of: Purchase | None = 
         _assign_method(purchase, order)
     if not order.accept_unconfirmed:
         _require_no_unconfirmed_payment(user_id, retry_of)
+    if order.recipient_id:
+        _assign_recipient(purchase, order.recipient_id, order.session_id)
     _submit_purchase(purchase)
     return purchase
 
@@ -175,6 +181,19 @@ def _assign_method(purchase: Purchase, order: Order) -> None:
         purchase.wallet_phone = order.wallet_phone
     elif order.saved_card_id:
         purchase.saved_card = get_saved_method(purchase.user_id, order.saved_card_id)
+
+
+def _assign_recipient(purchase: Purchase, recipient_id: UUID, session_id: UUID | None) -> None:
+    recipient = reserve_delivery(
+        owner_id=purchase.user_id,
+        recipient_id=recipient_id,
+        litres=Decimal(purchase.litres),
+        session_id=session_id,
+    )
+    purchase.recipient_id = recipient.id
+    purchase.recipient_name = recipient.name
+    purchase.delivery_method = recipient.delivery_method
+    purchase.sender_session_id = session_id
 
 
 def _build_field_error(field_name: str, message: str) -> DomainError:

@@ -1,6 +1,7 @@
 """Cancelling and retrying. Both first ask the provider what became of the payment."""
 
 from decimal import Decimal
+from uuid import UUID
 
 from django.db import transaction
 
@@ -22,9 +23,14 @@ def cancel_purchase(purchase: Purchase) -> Purchase:
     return purchase
 
 
+def find_retry(purchase: Purchase) -> Purchase | None:
+    return Purchase.objects.filter(retry_of=purchase).first()
+
+
 def retry_purchase(
     purchase: Purchase,
     *,
+    session_id: UUID,
     accept_unconfirmed: bool,
     expected_amount: Decimal | None = None,
     expected_credit_amount: Decimal | None = None,
@@ -36,7 +42,7 @@ def retry_purchase(
     query_payment_status(purchase)
     with transaction.atomic():
         purchase = lock_and_expire(purchase)
-        if existing_retry := Purchase.objects.filter(retry_of=purchase).first():
+        if existing_retry := find_retry(purchase):
             return existing_retry
         _require_unpaid(purchase)
         order = Order(
@@ -47,6 +53,8 @@ def retry_purchase(
             saved_card_id=purchase.saved_card_id,
             save_method=purchase.save_method,
             use_credit=purchase.credit_amount > 0,
+            recipient_id=purchase.recipient_id,
+            session_id=session_id,
             expected_amount=purchase.amount if expected_amount is None else expected_amount,
             expected_credit_amount=(
                 purchase.credit_amount if expected_credit_amount is None else expected_credit_amount

@@ -13,8 +13,9 @@ from zadza.common.serializers import (
     TimestampField,
 )
 from zadza.common.typed_text import normalize_digit_code
+from zadza.fleets.models import DeliveryMethod
 from zadza.purchases.fields import EmptyAsNullChoiceField, EmptyAsNullField, WalletPhoneField
-from zadza.purchases.models import PaymentMethod, Purchase, PurchaseStatus
+from zadza.purchases.models import DeliveryStatus, PaymentMethod, Purchase, PurchaseStatus
 from zadza.purchases.ordering.limits import MIN_ORDER_LITRES
 from zadza.purchases.ordering.next_actions import ActionType, get_next_action
 from zadza.purchases.ordering.orders import MAX_BULK_ORDER_LITRES, MAX_ORDER_LITRES
@@ -68,6 +69,7 @@ class OrderSerializer(ConfirmationSerializer):
     saved_card_id = serializers.UUIDField(required=False)
     save_method = serializers.BooleanField(required=False)
     use_credit = serializers.BooleanField(required=False)
+    recipient_id = serializers.UUIDField(required=False, help_text="Send the pass to this person.")
 
 
 class OtpSerializer(ApiSerializer):
@@ -89,6 +91,16 @@ class NextActionSerializer(ApiSerializer):
     return_url = serializers.CharField(allow_null=True)
 
 
+class DeliverySerializer(ApiSerializer):
+    """Where a purchase's pass goes. If a paid one's delivery failed, the buyer has the pass."""
+
+    recipient_id = serializers.UUIDField()
+    name = serializers.CharField(source="recipient_name")
+    method = serializers.ChoiceField(DeliveryMethod.choices, source="delivery_method")
+    status = serializers.ChoiceField(DeliveryStatus.choices, source="delivery_status")
+    batch_id = serializers.UUIDField(source="delivery_batch_id", allow_null=True)
+
+
 class PurchaseSerializer(ApiSerializer):
     id = serializers.UUIDField()
     reference = serializers.CharField()
@@ -108,6 +120,7 @@ class PurchaseSerializer(ApiSerializer):
     failure_reason = serializers.SerializerMethodField()
     provider_reason = EmptyAsNullField()
     next_action = serializers.SerializerMethodField()
+    delivery = serializers.SerializerMethodField()
     credited_amount = MoneyField(help_text="A payment that bought no pass and went to credit.")
     needs_review = serializers.BooleanField()
     created_at = TimestampField()
@@ -117,6 +130,10 @@ class PurchaseSerializer(ApiSerializer):
     def get_failure_reason(self, purchase: Purchase) -> str | None:
         failure_reason = find_failure_reason(purchase)
         return failure_reason.english if failure_reason else None
+
+    @extend_schema_field(DeliverySerializer(allow_null=True))
+    def get_delivery(self, purchase: Purchase) -> Any:
+        return DeliverySerializer(purchase).data if purchase.recipient_id else None
 
     @extend_schema_field(NextActionSerializer(allow_null=True))
     def get_next_action(self, purchase: Purchase) -> Any:
@@ -151,6 +168,7 @@ class BuyerDefaultsSerializer(ApiSerializer):
     limits = GradeLimitSerializer(many=True)
     last_purchase = LastPurchaseSerializer(allow_null=True)
     preferred_method = PreferredMethodSerializer(allow_null=True)
+    takes_bank_transfers = serializers.BooleanField()
 
 
 class BulkOrderResultSerializer(ApiSerializer):

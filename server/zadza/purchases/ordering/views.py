@@ -6,7 +6,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
-from zadza.common.idempotency import idempotent
+from zadza.common.idempotency import check_action_deadline, idempotent
 from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.views import ListApiView
@@ -14,7 +14,7 @@ from zadza.purchases.models import Purchase
 from zadza.purchases.ordering.buyer_defaults import get_buyer_defaults
 from zadza.purchases.ordering.orders import Order, create_bulk_order, create_purchase
 from zadza.purchases.ordering.otp import submit_otp
-from zadza.purchases.ordering.retries import cancel_purchase, retry_purchase
+from zadza.purchases.ordering.retries import cancel_purchase, find_retry, retry_purchase
 from zadza.purchases.ordering.serializers import (
     BulkOrderResultSerializer,
     BulkOrderSerializer,
@@ -48,7 +48,7 @@ class PurchaseCreateView(UserApiView):
     @extend_schema(request=OrderSerializer, responses={201: PurchaseSerializer})
     @idempotent
     def post(self, request: Request) -> Response:
-        order = Order(**self.validate_body(OrderSerializer))
+        order = Order(session_id=self.session.id, **self.validate_body(OrderSerializer))
         if order.method:
             PAYMENT_LIMIT.consume(self.user.id)
         purchase = create_purchase(user_id=self.user.id, order=order)
@@ -115,7 +115,10 @@ class CheckView(UserApiView):
 class CancelView(UserApiView):
     @extend_schema(request=None, responses=PurchaseSerializer)
     def post(self, request: Request, purchase_id: UUID) -> Response:
-        purchase = cancel_purchase(get_owned_purchase(self.user.id, purchase_id))
+        purchase = get_owned_purchase(self.user.id, purchase_id)
+        if purchase.is_pending:
+            check_action_deadline(request)
+            purchase = cancel_purchase(purchase)
         return Response(PurchaseSerializer(purchase).data)
 
 
@@ -123,6 +126,10 @@ class RetryView(UserApiView):
     @extend_schema(request=ConfirmationSerializer, responses={201: PurchaseSerializer})
     def post(self, request: Request, purchase_id: UUID) -> Response:
         data = self.validate_body(ConfirmationSerializer)
-        PAYMENT_LIMIT.consume(self.user.id)
-        purchase = retry_purchase(get_owned_purchase(self.user.id, purchase_id), **data)
-        return Response(PurchaseSerializer(purchase).data, status=201)
+        purchase = get_owned_purchase(self.user.id, purchase_id)
+        retry = find_retry(purchase)
+        if retry is None:
+            check_action_deadline(request)
+            PAYMENT_LIMIT.consume(self.user.id)
+            retry = retry_purchase(purchase, session_id=self.session.id, **data)
+        return Response(PurchaseSerializer(retry).data, status=201)

@@ -1,13 +1,16 @@
 """Ends a pending purchase without a pass."""
 
 from datetime import timedelta
+from decimal import Decimal
 
 from django.db import transaction
 from django.utils import timezone
 
+from zadza.accounts.restrictions import adjust_allowance_usage
 from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
+from zadza.passes.debt_recovery import recover_debts
 from zadza.purchases.locks import lock_purchase
 from zadza.purchases.models import DECISION_TIMEOUT, PAYMENT_WINDOW, Purchase, PurchaseStatus
 from zadza.purchases.providers.base import FailureCode
@@ -66,4 +69,8 @@ def _close_purchase(purchase: Purchase, status: PurchaseStatus) -> None:
         kind=EntryKind.CREDIT_RELEASE,
         reference_id=purchase.id,
     )
+    if purchase.credit_amount:
+        recover_debts(purchase.user_id)
+    if purchase.sender_session_id:
+        adjust_allowance_usage(purchase.sender_session_id, -Decimal(purchase.litres))
     publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)

@@ -1,8 +1,13 @@
+from contextlib import suppress
 from decimal import Decimal
+from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.common.errors import DomainError
+from zadza.fleets.deliveries import send_pass_to_recipient
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.models import FuelPass
 from zadza.passes.sales import sell_pass
@@ -37,5 +42,15 @@ def complete_purchase(purchase: Purchase) -> FuelPass:
         },
         at=purchase.paid_at,
     )
+    if purchase.recipient_id:
+        _deliver_pass(purchase, fuel_pass, purchase.recipient_id)
     publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)
     return fuel_pass
+
+
+def _deliver_pass(purchase: Purchase, fuel_pass: FuelPass, recipient_id: UUID) -> None:
+    """If the send is refused, for example because the recipient was removed, the buyer keeps it."""
+    with suppress(DomainError), transaction.atomic():
+        batch = send_pass_to_recipient(fuel_pass=fuel_pass, recipient_id=recipient_id)
+        purchase.delivery_batch_id = batch.id
+        purchase.save(update_fields=["delivery_batch_id"])

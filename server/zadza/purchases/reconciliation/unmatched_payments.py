@@ -12,6 +12,7 @@ from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
+from zadza.passes.debt_recovery import recover_debts
 from zadza.purchases.locks import lock_purchase
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode
@@ -98,6 +99,7 @@ def _credit_buyer(purchase: Purchase, amount: Decimal) -> None:
         amount=amount,
         details={"reason": RefundReason.LATE_PAYMENT},
     )
+    recover_debts(buyer.id)
     text = CREDITED_SMS.render(
         buyer.language, reference=purchase.reference, amount=format_money(amount)
     )

@@ -28,7 +28,7 @@ def erase_payment_details(user_id: UUID) -> None:
     for saved_method in list_saved_methods(user_id):
         _delete_saved_method(saved_method)
     purchases = Purchase.objects.filter(user_id=user_id)
-    purchases.update(wallet_phone="", provider_reason="", save_method=False)
+    purchases.update(wallet_phone="", provider_reason="", recipient_name="", save_method=False)
     # An EcoCash query needs the wallet number, so an operator checks what could still be paid.
     unsettled_purchases = purchases.filter(
         method=PaymentMethod.ECOCASH, next_check_at__isnull=False

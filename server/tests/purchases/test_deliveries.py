@@ -1,0 +1,84 @@
+"""Fuel that is bought for a saved person."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.accounts.helpers import create_restricted_client
+from tests.helpers import get_error
+from tests.purchases.drivers import build_order
+from tests.sms import list_sms
+from zadza.passes.models import FuelPass
+from zadza.transfers.models import Transfer
+
+
+@pytest.fixture
+def recipient(user):
+    return user.recipients.create(name="Gogo", phone="+263778888888")
+
+
+def pay_order(buyer, purchase):
+    buyer.approve(purchase)
+    buyer.run_jobs_after(seconds=30)
+    return buyer.fetch(purchase)
+
+
+def test_paid_order_texts_the_recipient_a_code(buyer, recipient):
+    body = pay_order(buyer, buyer.order(recipientId=recipient.id))
+
+    assert (body["delivery"]["name"], body["delivery"]["status"]) == ("Gogo", "sent")
+    assert "20 L" in list_sms(recipient.phone)[0]
+
+
+def test_recipient_with_the_app_gets_a_transfer(buyer, recipient):
+    buyer.user.recipients.update(delivery_method="app")
+
+    pay_order(buyer, buyer.order(recipientId=recipient.id))
+
+    assert Transfer.objects.get().to_phone == recipient.phone
+
+
+def test_nothing_is_sent_before_payment(buyer, recipient):
+    purchase = buyer.order(recipientId=recipient.id)
+
+    assert buyer.fetch(purchase)["delivery"]["status"] == "pending"
+    assert list_sms(recipient.phone) == []
+
+
+def test_buyer_keeps_the_pass_if_the_recipient_was_removed(buyer, recipient):
+    purchase = buyer.order(recipientId=recipient.id)
+    recipient.delete()
+
+    body = pay_order(buyer, purchase)
+
+    assert (body["status"], body["delivery"]["status"]) == ("paid", "failed")
+    assert FuelPass.objects.get().driver_phone == ""
+
+
+def test_retry_is_for_the_same_recipient(buyer, recipient):
+    purchase = buyer.order(recipientId=recipient.id)
+    buyer.decline(purchase)
+    buyer.run_jobs_after(seconds=30)
+
+    assert buyer.retry(purchase).json()["delivery"]["recipientId"] == str(recipient.id)
+
+
+def test_unknown_recipient_is_refused(buyer):
+    assert buyer.post("/purchases", build_order(recipientId=uuid4())).status_code == 404
+
+
+def test_restricted_session_cannot_send_beyond_its_allowance(buyer, recipient):
+    buyer.client = create_restricted_client(buyer.user)
+
+    response = buyer.post("/purchases", build_order(litres=61, recipientId=recipient.id))
+
+    assert get_error(response) == (403, "restricted_allowance_exceeded")
+
+
+def test_declined_order_returns_its_allowance(buyer, recipient):
+    buyer.client = create_restricted_client(buyer.user)
+    purchase = buyer.order(litres=60, recipientId=recipient.id)
+    buyer.decline(purchase)
+    buyer.run_jobs_after(seconds=30)
+
+    assert buyer.retry(purchase).status_code == 201
