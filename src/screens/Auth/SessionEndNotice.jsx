@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { Banner } from '../../components';
+import { Banner, Button } from '../../components';
 import { useFreezeWithRevokedTokenMutation } from '../../services/Profile/securityApi';
 import { selectEndReason, selectRevokedToken } from '../../state/sessionSlice';
 import { SupportLink } from '../Profile/SupportContacts';
@@ -38,10 +38,16 @@ export function SessionEndNotice() {
         icon={notice.icon}
         title={t(`sessionEnd.${endReason}.title`)}
         message={t(`sessionEnd.${endReason}.message`)}
-        actionLabel={revokedToken && t('security:freeze.title')}
-        onAction={() => setIsFreezing(true)}
       />
-      {notice.hasSupport && <SupportLink className="-my-2" />}
+      {revokedToken && (
+        <Button
+          label={t('security:freeze.title')}
+          variant="danger"
+          icon="snow-outline"
+          onPress={() => setIsFreezing(true)}
+        />
+      )}
+      {notice.hasSupport && <SupportLink className="-my-2 self-center" />}
       {isFreezing && revokedToken && (
         <FreezeDialog
           onFreeze={() => freezeWithRevokedToken({ token: revokedToken })}

@@ -31,7 +31,7 @@ function ArtworkCard({ grade, decilitres, fraction, className }) {
 /** Two decorative, overlapping pass cards. */
 export function WelcomeArtwork() {
   return (
-    <View aria-hidden className="pb-2 pt-9">
+    <View aria-hidden className="mt-2 pb-2 pt-9">
       <ArtworkCard grade="unleaded" fraction={1} className="absolute right-1 top-0 rotate-[5deg]" />
       <ArtworkCard grade="blend" decilitres={320} fraction={0.8} className="ml-1 rotate-[-4deg]" />
     </View>

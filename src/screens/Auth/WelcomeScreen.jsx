@@ -59,7 +59,7 @@ export function WelcomeScreen({ navigation }) {
           label={t('welcome.stations')}
           onPress={() => navigation.navigate('PublicStations')}
         />
-        <LegalLinks className="-mt-2" />
+        <LegalLinks />
       </View>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useOpenUrl } from '../../features/Profile/useOpenUrl';
 import { useGetSupportContactsQuery } from '../../services/Profile/profileApi';
 
 /** The operator's terms and privacy policy. */
-export function LegalLinks({ className = '' }) {
+export function LegalLinks() {
   const { t } = useTranslation('profile');
   const openUrl = useOpenUrl();
   const { termsUrl, privacyPolicyUrl } = useGetSupportContactsQuery().data ?? {};
@@ -16,7 +16,7 @@ export function LegalLinks({ className = '' }) {
   ].filter(({ url }) => url);
 
   return (
-    <View className={`min-h-12 flex-row flex-wrap justify-center gap-x-6 ${className}`}>
+    <View className="min-h-12 flex-row flex-wrap justify-center gap-x-6">
       {links.map(({ label, url }) => (
         <Pressable
           key={label}

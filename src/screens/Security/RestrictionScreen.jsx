@@ -64,6 +64,8 @@ function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } })
               title={t('restriction.approve')}
               subtitle={t('restriction.approveHint')}
             />
+          </ListCard>
+          <ListCard>
             <LostPhoneRow />
           </ListCard>
         </>

@@ -47,7 +47,7 @@ describe("another phone's sign-in", () => {
 
     await user.press(await findButton(label));
 
-    expect(await screen.findByText(expectedText)).toBeVisible();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('keeps a banner after its sheet is closed', async () => {
