@@ -218,8 +218,7 @@ paths:
   /attendant/offline-settings:
     get:
       operationId: attendant_offline_settings_retrieve
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: An attendant's route that counts as a contact of their device.
       tags:
       - attendant
       security:
@@ -237,10 +236,60 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /attendant/pump-codes:
+    post:
+      operationId: attendant_pump_codes_create
+      description: Create a code that a customer can scan to offer a pass.
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnPumpCode'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /attendant/pump-codes/{pump_code_id}:
+    get:
+      operationId: attendant_pump_codes_retrieve
+      description: An attendant's route that counts as a contact of their device.
+      parameters:
+      - in: path
+        name: pump_code_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attendant
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnPumpCode'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /attendant/redemptions:
     get:
       operationId: attendant_redemptions_list
-      description: This attendant's redemptions of today and conflicts of 7 days.
+      description: This attendant's fills that changed in the last 48 hours, and conflicts
+        of 7 days.
       parameters:
       - name: cursor
         required: false
@@ -268,8 +317,7 @@ paths:
   /attendant/revocations:
     get:
       operationId: attendant_revocations_retrieve
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: An attendant's route that counts as a contact of their device.
       parameters:
       - in: query
         name: cursor
@@ -371,6 +419,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Stock'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /auth/device-key:
+    put:
+      operationId: auth_device_key_update
+      description: Register the key with which this session's phone signs codes, revoking
+        any other.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceKeyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShortCodeSecret'
           description: ''
         default:
           content:
@@ -1717,6 +1793,12 @@ paths:
         schema:
           type: string
       - in: query
+        name: ids
+        schema:
+          type: string
+          maxLength: 100
+        description: Comma-separated.
+      - in: query
         name: status
         schema:
           type: string
@@ -1769,6 +1851,82 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+    patch:
+      operationId: passes_partial_update
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLabelRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pass'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/{pass_id}/movements:
+    get:
+      operationId: passes_movements_list
+      description: Every change to the pass's litres, newest first. They add up to
+        its balance.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: pass_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MovementPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /passes/{pass_id}/redemptions:
     get:
       operationId: passes_redemptions_list
@@ -1796,7 +1954,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/RedemptionPage'
+                $ref: '#/components/schemas/OwnerRedemptionPage'
           description: ''
         default:
           content:
@@ -1847,6 +2005,14 @@ paths:
       description: A route for a signed-in user. It sends `Renewed-Token` when the
         session is renewed.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: pass_id
         schema:
@@ -1934,6 +2100,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /passes/changes:
+    get:
+      operationId: passes_changes_retrieve
+      description: The passes that changed since `cursor`, and the next one to use
+        of each grade.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - passes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PassChanges'
           description: ''
         default:
           content:
@@ -2243,6 +2437,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PastPricePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /pump-codes/{pump_code_id}:
+    get:
+      operationId: pump_codes_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      parameters:
+      - in: path
+        name: pump_code_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pump-codes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PumpCode'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /pump-codes/{pump_code_id}/offer:
+    post:
+      operationId: pump_codes_offer_create
+      description: Give the attendant the QR text of one of the caller's passes.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: pump_code_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - pump-codes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PassCodeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PumpCode'
           description: ''
         default:
           content:
@@ -2757,8 +3022,7 @@ paths:
   /redemptions:
     post:
       operationId: redemptions_create
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: An attendant's route that counts as a contact of their device.
       tags:
       - redemptions
       requestBody:
@@ -2782,12 +3046,61 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /redemptions/{redemption_id}/correct:
+    post:
+      operationId: redemptions_correct_create
+      description: An attendant's route that counts as a contact of their device.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: redemption_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - redemptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Redemption'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /redemptions/{redemption_id}/reverse:
     post:
       operationId: redemptions_reverse_create
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: An attendant's route that counts as a contact of their device.
       parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
       - in: path
         name: redemption_id
         schema:
@@ -2814,8 +3127,7 @@ paths:
   /redemptions/lookup:
     post:
       operationId: redemptions_lookup_create
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: Verify a code, and reserve its pass for 15 minutes.
       tags:
       - redemptions
       requestBody:
@@ -2842,8 +3154,8 @@ paths:
   /redemptions/sync:
     post:
       operationId: redemptions_sync_create
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: Send the oldest fill first. An attendant who was removed can still
+        sync.
       tags:
       - redemptions
       requestBody:
@@ -2861,6 +3173,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/SyncResults'
           description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /reservations/{redemption_id}:
+    delete:
+      operationId: reservations_destroy
+      description: Release the pass that the caller's look-up reserved under this
+        id, if any.
+      parameters:
+      - in: path
+        name: redemption_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reservations
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           content:
             application/json:
@@ -3958,6 +4295,15 @@ components:
           type: boolean
           default: false
           description: Order although an earlier payment can still go through.
+    CorrectionRequest:
+      type: object
+      properties:
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - litres
     Debt:
       type: object
       properties:
@@ -4045,6 +4391,15 @@ components:
       - name
       - recipientId
       - status
+    DeviceKeyRequest:
+      type: object
+      properties:
+        publicKey:
+          type: string
+          minLength: 1
+          description: An Ed25519 key in hexadecimal.
+      required:
+      - publicKey
     DeviceShift:
       type: object
       properties:
@@ -4324,6 +4679,37 @@ components:
         next:
           type: string
           nullable: true
+    DriverTerms:
+      type: object
+      properties:
+        fillLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        remainingDailyLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        maxLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        requiresOdometer:
+          type: boolean
+      required:
+      - dailyLimitLitres
+      - fillLimitLitres
+      - maxLitres
+      - remainingDailyLitres
+      - requiresOdometer
     Error:
       type: object
       properties:
@@ -4582,6 +4968,15 @@ components:
           minLength: 1
           description: The QR text or the short code.
           maxLength: 1000
+        id:
+          type: string
+          format: uuid
+          description: The id that the fill will have. It names the reservation.
+        queuedRedemptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncItemRequest'
+          description: They are synced first, so that the balance includes them.
       required:
       - passCode
     LookupResult:
@@ -4602,8 +4997,40 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        availableLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: The most that this fill can be.
+        limitedBy:
+          enum:
+          - balance
+          - owner_cap
+          - driver_limit
+          - restricted_session
+          type: string
+          description: |-
+            * `balance` - Balance
+            * `owner_cap` - Owner Cap
+            * `driver_limit` - Driver Limit
+            * `restricted_session` - Restricted Session
+          x-spec-enum-id: c2a8f89b5b5a0523
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          nullable: true
+        reservedUntil:
+          type: string
+          format: date-time
         driverPlate:
           type: string
+        driverTerms:
+          allOf:
+          - $ref: '#/components/schemas/DriverTerms'
+          nullable: true
+        requiresOdometer:
+          type: boolean
         passId:
           type: string
           format: uuid
@@ -4611,11 +5038,17 @@ components:
           type: string
           readOnly: true
       required:
+      - availableLitres
       - driverPlate
+      - driverTerms
       - grade
+      - limitedBy
       - ownerHash
       - passId
+      - pricePerLitre
       - remainingLitres
+      - requiresOdometer
+      - reservedUntil
     LostPhoneRequest:
       type: object
       properties:
@@ -4697,6 +5130,89 @@ components:
       required:
       - next
       - results
+    Movement:
+      type: object
+      properties:
+        id:
+          type: string
+        type:
+          enum:
+          - sale
+          - redemption
+          - reversal
+          - split
+          - merge
+          - transfer
+          - expiry
+          - refund
+          - fraction_return
+          - debt_recovery
+          - debt_payment
+          - debt_write_off
+          - credit_reservation
+          - credit_release
+          - late_payment
+          - credit_forfeit
+          - bank_deposit
+          - chargeback
+          - transfer_return
+          - payout
+          - payout_release
+          type: string
+          description: |-
+            * `sale` - Sale
+            * `redemption` - Redemption
+            * `reversal` - Reversal
+            * `split` - Split
+            * `merge` - Merge
+            * `transfer` - Transfer
+            * `expiry` - Expiry
+            * `refund` - Refund
+            * `fraction_return` - Fraction Return
+            * `debt_recovery` - Debt Recovery
+            * `debt_payment` - Debt Payment
+            * `debt_write_off` - Debt Write Off
+            * `credit_reservation` - Credit Reservation
+            * `credit_release` - Credit Release
+            * `late_payment` - Late Payment
+            * `credit_forfeit` - Credit Forfeit
+            * `bank_deposit` - Bank Deposit
+            * `chargeback` - Chargeback
+            * `transfer_return` - Transfer Return
+            * `payout` - Payout
+            * `payout_release` - Payout Release
+          x-spec-enum-id: 229f1ed31b422093
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: The signed change to the balance.
+        at:
+          type: string
+          format: date-time
+        redemption:
+          allOf:
+          - $ref: '#/components/schemas/OwnerRedemption'
+          nullable: true
+      required:
+      - at
+      - id
+      - litres
+      - redemption
+      - type
+    MovementPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Movement'
+        next:
+          type: string
+          nullable: true
     NewPasskeyRequest:
       type: object
       properties:
@@ -4845,9 +5361,14 @@ components:
         attendantHash:
           type: string
           description: The `ownerHash` of the attendant's passes.
+        prices:
+          type: array
+          items:
+            $ref: '#/components/schemas/PumpPrice'
       required:
       - attendantHash
       - maxUnsyncedLitres
+      - prices
       - publicKeys
     OrderRequest:
       type: object
@@ -4923,6 +5444,216 @@ components:
           maxLength: 20
       required:
       - code
+    OwnPumpCode:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+        passCode:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null until a customer offers one.
+      required:
+      - expiresAt
+      - id
+      - passCode
+    OwnerRedemption:
+      type: object
+      properties:
+        id:
+          type: string
+        reference:
+          type: string
+        status:
+          enum:
+          - accepted
+          - rejected_conflict
+          - reversed
+          type: string
+          description: |-
+            * `accepted` - Accepted
+            * `rejected_conflict` - Conflict
+            * `reversed` - Reversed
+          x-spec-enum-id: 2d04cb5277286bda
+        conflictReason:
+          enum:
+          - invalid_item
+          - invalid_token
+          - outside_validity
+          - attendant_removed
+          - station_inactive
+          - late_report
+          - code_used
+          - code_stale
+          - device_signed_out
+          - code_replaced
+          - owner_suspended
+          - own_pass
+          - over_offline_cap
+          - over_limit
+          - refused_online
+          - litres_unavailable
+          - ''
+          type: string
+          description: |-
+            * `invalid_item` - The device sent an unreadable record
+            * `invalid_token` - The code was not a valid Zadza code
+            * `outside_validity` - The code was not valid offline at that time
+            * `attendant_removed` - The attendant was not linked to the station
+            * `station_inactive` - Zadza had deactivated the station
+            * `late_report` - The device had already reported later fills
+            * `code_used` - The code had already paid for a fill
+            * `code_stale` - The code was more than 10 minutes old
+            * `device_signed_out` - The phone that showed the code was signed out
+            * `code_replaced` - The owner had replaced the code
+            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `own_pass` - The pass belongs to the attendant
+            * `over_offline_cap` - The fill was over the offline limit
+            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `refused_online` - The pass could not cover a fill that was started online
+            * `litres_unavailable` - The pass no longer had the litres
+          x-spec-enum-id: 532f6b9e6a12356a
+        resolution:
+          enum:
+          - charged
+          - written_off
+          - declined
+          - ''
+          type: string
+          description: |-
+            * `charged` - Charged to the owner
+            * `written_off` - Written off
+            * `declined` - Not paid
+          x-spec-enum-id: a56199113a046dd5
+        passId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerHash:
+          type: string
+          nullable: true
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          nullable: true
+        syncedAt:
+          type: string
+          format: date-time
+        stationId:
+          type: string
+          format: uuid
+        stationName:
+          type: string
+        attendantId:
+          type: string
+          format: uuid
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          - ''
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        mode:
+          enum:
+          - online
+          - offline
+          type: string
+          description: |-
+            * `online` - Online
+            * `offline` - Offline
+          x-spec-enum-id: 18dd9c052fc1ec43
+        redeemedAt:
+          type: string
+          format: date-time
+        correctedAt:
+          type: string
+          format: date-time
+          nullable: true
+        passLabel:
+          type: string
+        cost:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+          description: What the litres cost. Null for a conflict.
+        pumpValue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        owedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - attendantId
+      - conflictReason
+      - correctedAt
+      - cost
+      - grade
+      - id
+      - litres
+      - mode
+      - owedLitres
+      - ownerHash
+      - passId
+      - passLabel
+      - pricePerLitre
+      - pumpValue
+      - redeemedAt
+      - reference
+      - remainingLitres
+      - resolution
+      - stationId
+      - stationName
+      - status
+      - syncedAt
+    OwnerRedemptionPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnerRedemption'
+        next:
+          type: string
+          nullable: true
+    OwnerRevocation:
+      type: object
+      properties:
+        ownerHash:
+          type: string
+        revokedAt:
+          type: string
+          format: date-time
+          description: The owner's tokens issued until then are refused.
+      required:
+      - ownerHash
+      - revokedAt
     Pass:
       type: object
       properties:
@@ -4979,9 +5710,15 @@ components:
         shortCode:
           type: string
           nullable: true
+          description: It pays for one fill.
+        shortCodeMinute:
+          type: integer
+          nullable: true
+          description: The epoch minute of `shortCode`. Earlier ones may be spent.
         offlineToken:
           type: string
           nullable: true
+          description: Null until the session has a device key.
         offlineCapLitres:
           type: string
           format: decimal
@@ -4990,6 +5727,10 @@ components:
         offlineValidUntil:
           type: string
           format: date-time
+          nullable: true
+        reservation:
+          allOf:
+          - $ref: '#/components/schemas/Reservation'
           nullable: true
         refundableUntil:
           type: string
@@ -5001,11 +5742,14 @@ components:
         createdAt:
           type: string
           format: date-time
+        label:
+          type: string
       required:
       - createdAt
       - expiresAt
       - grade
       - id
+      - label
       - offlineCapLitres
       - offlineToken
       - offlineValidUntil
@@ -5014,8 +5758,43 @@ components:
       - refundableUntil
       - remainingCost
       - remainingLitres
+      - reservation
       - shortCode
+      - shortCodeMinute
       - status
+    PassChanges:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pass'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        cursor:
+          type: string
+          format: date-time
+        isComplete:
+          type: boolean
+          description: If false, download the whole list again.
+      required:
+      - cursor
+      - isComplete
+      - removedIds
+      - results
+    PassCodeRequest:
+      type: object
+      properties:
+        passCode:
+          type: string
+          minLength: 1
+          description: The QR text or the short code.
+          maxLength: 1000
+      required:
+      - passCode
     PassPage:
       type: object
       required:
@@ -5145,6 +5924,12 @@ components:
       required:
       - next
       - results
+    PatchedLabelRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          maxLength: 30
     PatchedPasskeyLabelRequest:
       type: object
       properties:
@@ -5500,6 +6285,42 @@ components:
       required:
       - id
       - publicKey
+    PumpCode:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        stationName:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - stationName
+    PumpPrice:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+      required:
+      - grade
+      - pricePerLitre
     Purchase:
       type: object
       properties:
@@ -5880,13 +6701,18 @@ components:
           minLength: 1
           description: The QR text or the short code.
           maxLength: 1000
-        id:
-          type: string
-          format: uuid
         litres:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        id:
+          type: string
+          format: uuid
+        odometerKm:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+          nullable: true
       required:
       - id
       - litres
@@ -5895,6 +6721,8 @@ components:
       type: object
       properties:
         id:
+          type: string
+        reference:
           type: string
         status:
           enum:
@@ -5907,9 +6735,6 @@ components:
             * `rejected_conflict` - Conflict
             * `reversed` - Reversed
           x-spec-enum-id: 2d04cb5277286bda
-        syncedAt:
-          type: string
-          format: date-time
         conflictReason:
           enum:
           - invalid_item
@@ -5948,7 +6773,6 @@ components:
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
           x-spec-enum-id: 532f6b9e6a12356a
-          default: ''
         resolution:
           enum:
           - charged
@@ -5961,7 +6785,6 @@ components:
             * `written_off` - Written off
             * `declined` - Not paid
           x-spec-enum-id: a56199113a046dd5
-          default: ''
         passId:
           type: string
           format: uuid
@@ -5969,6 +6792,19 @@ components:
         ownerHash:
           type: string
           nullable: true
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          nullable: true
+        syncedAt:
+          type: string
+          format: date-time
         stationId:
           type: string
           format: uuid
@@ -5993,11 +6829,6 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
-        remainingLitres:
-          type: string
-          format: decimal
-          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
-          nullable: true
         mode:
           enum:
           - online
@@ -6010,16 +6841,37 @@ components:
         redeemedAt:
           type: string
           format: date-time
+        correctedAt:
+          type: string
+          format: date-time
+          nullable: true
+        payableLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: What the station is paid for.
+        heldLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: What waits for the customer's payment or for Finance.
       required:
       - attendantId
+      - conflictReason
+      - correctedAt
       - grade
+      - heldLitres
       - id
       - litres
       - mode
       - ownerHash
       - passId
+      - payableLitres
+      - pricePerLitre
       - redeemedAt
+      - reference
       - remainingLitres
+      - resolution
       - stationId
       - stationName
       - status
@@ -6037,6 +6889,21 @@ components:
         next:
           type: string
           nullable: true
+    Reservation:
+      type: object
+      properties:
+        stationName:
+          type: string
+        reservedAt:
+          type: string
+          format: date-time
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - reservedAt
+      - stationName
     Restriction:
       type: object
       properties:
@@ -6065,28 +6932,29 @@ components:
       - endsAt
       - reason
       - remainingLitres
-    Revocation:
+    RevocationHour:
       type: object
       properties:
-        passId:
-          type: string
-          format: uuid
-        codeVersion:
-          type: integer
-        revokedAt:
+        startsAt:
           type: string
           format: date-time
+        fingerprints:
+          type: string
+          description: 6 characters for each code or device key.
       required:
-      - codeVersion
-      - passId
-      - revokedAt
+      - fingerprints
+      - startsAt
     RevocationPage:
       type: object
       properties:
-        results:
+        hours:
           type: array
           items:
-            $ref: '#/components/schemas/Revocation'
+            $ref: '#/components/schemas/RevocationHour'
+        owners:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnerRevocation'
         next:
           type: string
           nullable: true
@@ -6094,8 +6962,9 @@ components:
           type: string
           description: The cursor from which to ask for changes.
       required:
+      - hours
       - next
-      - results
+      - owners
       - resumeCursor
     RevokedTokenRequest:
       type: object
@@ -6444,6 +7313,14 @@ components:
           maxItems: 100
       required:
       - shifts
+    ShortCodeSecret:
+      type: object
+      properties:
+        shortCodeSecret:
+          type: string
+          description: 32 bytes in hexadecimal.
+      required:
+      - shortCodeSecret
     SignIn:
       type: object
       properties:
@@ -6711,13 +7588,18 @@ components:
           minLength: 1
           description: The QR text or the short code.
           maxLength: 1000
-        id:
-          type: string
-          format: uuid
         litres:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        id:
+          type: string
+          format: uuid
+        odometerKm:
+          type: integer
+          maximum: 9999999
+          minimum: 0
+          nullable: true
         redeemedAt:
           type: string
           format: date-time
@@ -6734,6 +7616,20 @@ components:
           type: string
           format: uuid
           nullable: true
+        attendantId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Who recorded it, if a colleague sends it.
+        scannedAt:
+          type: string
+          format: date-time
+          nullable: true
+        correctedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When `litres` was last changed.
         reversedAt:
           type: string
           format: date-time
@@ -6750,13 +7646,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SyncItemRequest'
-          maxItems: 200
       required:
       - redemptions
     SyncResult:
       type: object
       properties:
         id:
+          type: string
+        reference:
           type: string
         status:
           enum:
@@ -6769,9 +7666,6 @@ components:
             * `rejected_conflict` - Conflict
             * `reversed` - Reversed
           x-spec-enum-id: 2d04cb5277286bda
-        syncedAt:
-          type: string
-          format: date-time
         conflictReason:
           enum:
           - invalid_item
@@ -6810,7 +7704,6 @@ components:
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
           x-spec-enum-id: 532f6b9e6a12356a
-          default: ''
         resolution:
           enum:
           - charged
@@ -6823,7 +7716,6 @@ components:
             * `written_off` - Written off
             * `declined` - Not paid
           x-spec-enum-id: a56199113a046dd5
-          default: ''
         passId:
           type: string
           format: uuid
@@ -6831,10 +7723,51 @@ components:
         ownerHash:
           type: string
           nullable: true
+        remainingLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          nullable: true
+        syncedAt:
+          type: string
+          format: date-time
+        payableLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: What the station is paid for.
+        heldLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          description: What waits for the customer's payment or for Finance.
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+          description: Null for an `invalid_item`.
+        changeRefusal:
+          type: string
+          description: The code that refused the item's reversal or correction.
       required:
+      - changeRefusal
+      - conflictReason
+      - heldLitres
       - id
+      - litres
       - ownerHash
       - passId
+      - payableLitres
+      - pricePerLitre
+      - reference
+      - remainingLitres
+      - resolution
       - status
       - syncedAt
     SyncResults:

@@ -37,9 +37,10 @@ async function createConflict() {
     passes: [{ grade: 'diesel', litres: 20 }],
   });
   const { token } = await createAccount({ displayName: 'Nomsa Sibanda', attendant: true });
-  const { offlineToken } = await callApi('GET', `/passes/${owner.passIds[0]}`, owner);
+  const body = { passId: owner.passIds[0] };
+  const { passCode } = await callApi('POST', '/dev/pass-codes', { token: owner.token, body });
   const redeemedAt = new Date().toISOString();
-  const fill = { id: crypto.randomUUID(), passCode: offlineToken, litres: '25', redeemedAt };
+  const fill = { id: crypto.randomUUID(), passCode, litres: '25', redeemedAt };
   await callApi('POST', '/redemptions/sync', { token, body: { redemptions: [fill] } });
 }
 

@@ -31,7 +31,8 @@ SHARED_COLUMNS = {"attendant_id", "station_id"}
 UNIQUE_TEXT_EXPRESSIONS = {
     "phone": f"'+' || (phone::bigint + copy_index * {OWNER_COUNT})",
     "reference": "left(reference, 12) || 'U' || lpad(copy_index::text, 3, '0')",
-    "short_code": "left(short_code, 6) || 'U' || lpad(copy_index::text, 3, '0')",
+    "short_code": "'U' || lpad(copy_index::text, 3, '0') || left(short_code, 6)",
+    "code_key": "md5(code_key || copy_index)",
 }
 
 
@@ -58,7 +59,6 @@ def _create_history() -> None:
             with time_machine.travel(now - timedelta(days=generator.uniform(1, HISTORY_DAYS))):
                 fuel_pass = grant_pass(owner, grade=Grade.values[pass_index % 3], litres=500)
                 record_fill(generator.choice(attendants), fuel_pass, 20)
-    Redemption.objects.update(is_announced=True)
 
 
 def _copy_rows(model: type[models.Model], *, copy_count: int) -> None:

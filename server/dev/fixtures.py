@@ -2,20 +2,24 @@
 
 import secrets
 from decimal import Decimal
+from typing import cast
 from uuid import uuid4
 
 from django.db import transaction
 
+from dev.pass_codes import issue_live_code
 from zadza.accounts.locks import lock_users
-from zadza.accounts.models import User
+from zadza.accounts.models import Session, User
 from zadza.common.quantities import round_money
 from zadza.credits.services import change_credit
 from zadza.ledger.models import EntryKind
 from zadza.passes.models import FuelPass
+from zadza.passes.offline_tokens import issue_voucher_token
 from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.online import redeem_online
+from zadza.redemptions.pumps import Pump
 from zadza.stations.models import AttendantAssignment, Station
 from zadza.stations.prices import get_sale_price
 
@@ -45,10 +49,18 @@ def grant_credit(user: User, amount: Decimal) -> None:
 
 
 def record_fill(attendant: User, fuel_pass: FuelPass, litres: Decimal | int | str) -> Redemption:
-    fuel_pass = FuelPass.objects.get(id=fuel_pass.id)
-    return redeem_online(
-        attendant=attendant, id=uuid4(), pass_code=fuel_pass.short_code, litres=Decimal(litres)
-    )
+    """Fill from a driver's voucher, or from a phone that is signed in only for this fill."""
+    pump = Pump(attendant, cast(Station, attendant.station))
+    current_pass = FuelPass.objects.get(id=fuel_pass.id)
+    session = Session.objects.create(user_id=current_pass.owner_id)
+    try:
+        if current_pass.is_assigned:
+            pass_code = issue_voucher_token(current_pass).text
+        else:
+            pass_code = issue_live_code(session, current_pass)
+        return redeem_online(pump, id=uuid4(), pass_code=pass_code, litres=Decimal(litres))
+    finally:
+        session.delete()
 
 
 def assign_station(user: User, station: Station) -> User:

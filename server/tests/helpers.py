@@ -7,10 +7,12 @@ from django.db import connection
 from django.utils import timezone
 from rest_framework.test import APIClient
 
+from dev.pass_codes import issue_live_code
+from zadza.accounts.models import Session
 from zadza.accounts.sessions import start_session
 from zadza.audits.comparisons import find_differences
 from zadza.passes.models import FuelPass
-from zadza.passes.offline_tokens import issue_offline_tokens
+from zadza.passes.offline_tokens import issue_voucher_token
 
 
 def create_client(user=None):
@@ -30,20 +32,21 @@ def reload_instance(instance):
     return type(instance).objects.get(pk=instance.pk)
 
 
-def issue_token(fuel_pass):
-    """Return the QR text that the pass's owner would see now."""
+def issue_pass_code(fuel_pass, limit=None):
+    """Return a new QR text from a phone of the owner, or a driver's current short code."""
     current_pass = reload_instance(fuel_pass)
-    return issue_offline_tokens(current_pass.owner_id, [current_pass])[fuel_pass.id].text
-
-
-def issue_pass_code(fuel_pass):
-    """Return a new QR text from the owner's phone, or a driver's current short code."""
-    current_pass = reload_instance(fuel_pass)
-    return current_pass.short_code if current_pass.is_assigned else issue_token(current_pass)
+    if current_pass.is_assigned:
+        return current_pass.short_code
+    session = Session.objects.create(user_id=current_pass.owner_id)
+    return issue_live_code(session, current_pass, limit=limit)
 
 
 def issue_voucher(driver_pass):
-    return issue_token(driver_pass)
+    return issue_voucher_token(reload_instance(driver_pass)).text
+
+
+def post_lookup(attendant, pass_code, **fields):
+    return create_client(attendant).post("/redemptions/lookup", {"passCode": pass_code, **fields})
 
 
 def post_redemption(attendant, pass_code, litres, redemption_id=None):

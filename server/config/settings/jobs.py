@@ -30,10 +30,6 @@ MAX_JOB_CALLS_PER_SERVICE = 4
 
 CELERY_BEAT_SCHEDULER = "django_celery_beat.schedulers:DatabaseScheduler"
 CELERY_BEAT_SCHEDULE = {
-    "announce-redemptions": {
-        "task": "zadza.redemptions.tasks.announce_redemptions",
-        "schedule": 60,
-    },
     "apply-scheduled-changes": {
         "task": "zadza.profiles.tasks.apply_scheduled_changes",
         "schedule": 300,
@@ -59,6 +55,14 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": 5,
     },
     "deliver-statements": {"task": "zadza.settlements.tasks.deliver_statements", "schedule": 600},
+    "delete-expired-code-records": {
+        "task": "zadza.passes.tasks.delete_expired_code_records",
+        "schedule": crontab(hour=3, minute=5),
+    },
+    "delete-expired-fill-records": {
+        "task": "zadza.redemptions.tasks.delete_expired_records",
+        "schedule": crontab(hour=3, minute=10),
+    },
     "delete-expired-operator-sessions": {
         "task": "zadza.back_office.tasks.delete_expired_sessions",
         "schedule": crontab(hour=3, minute=30),
@@ -81,6 +85,7 @@ CELERY_BEAT_SCHEDULE = {
     "expire-transfers": {"task": "zadza.transfers.tasks.expire_transfers", "schedule": 60},
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},
     "reconcile-purchases": {"task": "zadza.purchases.tasks.reconcile_purchases", "schedule": 15},
+    "release-reservations": {"task": "zadza.passes.tasks.release_reservations", "schedule": 60},
     "send-expiry-reminders": {
         "task": "zadza.passes.tasks.send_expiry_reminders",
         "schedule": crontab(hour=9, minute=0),

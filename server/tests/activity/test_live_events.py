@@ -28,8 +28,9 @@ pytestmark = [transactional, pytest.mark.asyncio]
 
 
 async def test_owner_receives_a_redemption(token, fuel_pass, attendant):
+    pass_code = await sync_to_async(issue_pass_code)(fuel_pass)
     async with open_socket(token) as socket:
-        response = await sync_to_async(post_redemption)(attendant, issue_pass_code(fuel_pass), 8)
+        response = await sync_to_async(post_redemption)(attendant, pass_code, 8)
 
         assert await socket.receive_json_from(TIMEOUT_SECONDS) == {
             "type": "redemption",

@@ -4,13 +4,15 @@ from decimal import Decimal
 from django.utils import timezone
 
 from tests.factories import buy_pass
-from tests.helpers import post_redemption
+from tests.helpers import issue_pass_code, post_redemption
 from zadza.accounts.models import Passkey, Session
 from zadza.accounts.one_time_codes import send_code
 from zadza.activity.models import Statement
 from zadza.fleets.batches import BatchRow, send_batch
 from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import SavedPaymentMethod
+from zadza.redemptions.pump_codes import create_pump_code
+from zadza.redemptions.pumps import Pump
 from zadza.transfers.sending import send_fuel
 
 
@@ -38,8 +40,9 @@ def create_path_parameters(owner, attendant):
         "pass_id": fuel_pass.id,
         "passkey_id": passkey.id,
         "provider": "google",
+        "pump_code_id": create_pump_code(Pump(attendant, attendant.station)).id,
         "purchase_id": fuel_pass.purchase.id,
-        "redemption_id": post_redemption(attendant, fuel_pass.short_code, 1).json()["id"],
+        "redemption_id": post_redemption(attendant, issue_pass_code(fuel_pass), 1).json()["id"],
         "saved_method_id": SavedPaymentMethod.objects.create(user=owner, method="ecocash").id,
         "session_id": Session.objects.create(user=owner).id,
         "statement_id": Statement.objects.create(user=owner, month=date(2027, 1, 1)).id,

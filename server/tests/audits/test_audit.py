@@ -2,7 +2,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from dev.fixtures import grant_credit
-from tests.helpers import post_redemption
+from tests.helpers import issue_pass_code, post_redemption
 from zadza.accounts.models import User
 from zadza.audits.models import LedgerAudit
 from zadza.credits.models import Credit
@@ -31,7 +31,7 @@ def test_clean_audit_is_recorded(fuel_pass):
     ],
 )
 def test_edited_row_fails_the_audit(user, attendant, fuel_pass, model, change, expected_message):
-    post_redemption(attendant, fuel_pass.short_code, 8)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
     grant_credit(user, 5)
     model.objects.update(**change)
 

@@ -3,7 +3,6 @@
 from contextlib import ExitStack, suppress
 from datetime import timedelta
 from decimal import Decimal
-from uuid import uuid4
 
 import time_machine
 from django.core.cache import cache
@@ -16,9 +15,10 @@ from hypothesis import strategies as st
 from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_state_machine_as_test
 
 from dev.fake_services.credentials import build_payment_providers
+from tests.audits.fill_operations import FILL_OPERATIONS, FillOperations
 from tests.audits.support_operations import SUPPORT_OPERATIONS, SupportOperations
 from tests.factories import UserFactory, buy_pass, create_attendant
-from tests.helpers import assert_ledger_balances, issue_token
+from tests.helpers import assert_ledger_balances
 from zadza.common.errors import DomainError
 from zadza.credits.models import Credit
 from zadza.fleets.assignments import revoke_assignment
@@ -36,11 +36,6 @@ from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
 from zadza.purchases.reconciliation.closing import expire_due_purchases
 from zadza.purchases.reconciliation.results import apply_result
-from zadza.redemptions.conflicts import resolve_conflict
-from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption, Resolution
-from zadza.redemptions.online import redeem_online
-from zadza.redemptions.reversals import reverse_redemption
-from zadza.redemptions.sync import SyncItem, sync_redemptions
 from zadza.stations.models import Price
 from zadza.support.models import OPEN_PAYOUT_STATUSES, Payout
 from zadza.transfers.closing import (
@@ -52,16 +47,13 @@ from zadza.transfers.closing import (
 from zadza.transfers.models import Transfer
 from zadza.transfers.sending import send_fuel
 
+PRICE = Decimal("1.5237")
 OPERATIONS = [
     "buy",
     "deposit",
     "reverse_deposit",
     "answer_purchase",
     "answer_purchase",
-    "redeem",
-    "redeem_offline",
-    "redeem_twice",
-    "sync",
     "split",
     "merge",
     "send",
@@ -70,10 +62,9 @@ OPERATIONS = [
     "revoke_assignment",
     "refund",
     "replace_code",
-    "reverse",
-    "resolve_conflict",
     "write_off_debt",
     "advance_time",
+    *FILL_OPERATIONS,
     *SUPPORT_OPERATIONS,
 ]
 
@@ -86,21 +77,24 @@ def sum_column(rows, column):
     return rows.aggregate(total=Sum(column, default=0))["total"]
 
 
-class WalletMachine(SupportOperations, RuleBasedStateMachine):
+class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
+    operations = OPERATIONS
+    initial_litres = (7, 30, 45, 90, 400)
+
     def __init__(self):
         super().__init__()
         cache.clear()
         self.cleanup = ExitStack()
         self.cleanup.enter_context(transaction.atomic())
         self.clock = self.cleanup.enter_context(time_machine.travel(timezone.now()))
-        Price.objects.create(grade="diesel", price_per_litre="1.5237")
+        Price.objects.create(grade="diesel", price_per_litre=PRICE)
         self.users = [UserFactory(), UserFactory()]
         self.attendants = [create_attendant(), create_attendant()]
         self.offline_queue = []
         self.dollars_received = sum(
             buy_pass(user, litres, "diesel").remaining_cost
             for user in self.users
-            for litres in (7, 30, 45, 90, 400)
+            for litres in self.initial_litres
         )
 
     def teardown(self):
@@ -110,7 +104,7 @@ class WalletMachine(SupportOperations, RuleBasedStateMachine):
     @rule(generator=st.randoms(use_true_random=True))
     def run_operations(self, generator):
         self.random = generator
-        for name in generator.choices(OPERATIONS, k=5):
+        for name in generator.choices(self.operations, k=5):
             with suppress(DomainError, NoCandidateError):
                 getattr(self, name)()
 
@@ -142,7 +136,12 @@ class WalletMachine(SupportOperations, RuleBasedStateMachine):
     @invariant()
     def check_no_debtor_holds_usable_fuel(self):
         debtor_ids = Debt.objects.filter(outstanding_litres__gt=0).values("owner_id")
-        assert not FuelPass.objects.filter_usable().filter(owner_id__in=debtor_ids).exists()
+        assert (
+            not FuelPass.objects.filter_usable()
+            .filter_unreserved()
+            .filter(owner_id__in=debtor_ids)
+            .exists()
+        )
 
     def choose_row(self, rows, order_by="created_at"):
         if not (candidates := list(rows.order_by(order_by))):
@@ -197,31 +196,6 @@ class WalletMachine(SupportOperations, RuleBasedStateMachine):
         apply_result(purchase, result)
         apply_result(purchase, result)
 
-    def redeem(self, fuel_pass=None):
-        fuel_pass = fuel_pass or self.choose_pass()
-        redeem_online(
-            attendant=self.attendants[0],
-            id=uuid4(),
-            pass_code=fuel_pass.short_code,
-            litres=self.choose_litres(fuel_pass),
-        )
-
-    def redeem_twice(self):
-        """Spend the same litres offline and online, which usually makes a debt."""
-        fuel_pass = self.choose_pass()
-        self.redeem_offline(fuel_pass)
-        self.redeem(fuel_pass)
-        self.sync()
-
-    def redeem_offline(self, fuel_pass=None):
-        fuel_pass = fuel_pass or self.choose_pass()
-        token, litres = issue_token(fuel_pass), self.choose_litres(fuel_pass)
-        self.offline_queue.append(SyncItem(uuid4(), token, litres, timezone.now()))
-
-    def sync(self):
-        """The queue is never emptied, so each sync also repeats every earlier item."""
-        sync_redemptions(attendant_id=self.attendants[1].id, items=self.offline_queue)
-
     def split(self):
         fuel_pass = self.choose_pass()
         litres = self.choose_litres(fuel_pass)
@@ -264,13 +238,6 @@ class WalletMachine(SupportOperations, RuleBasedStateMachine):
     def replace_code(self):
         fuel_pass = self.choose_pass()
         request_new_code(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id)
-
-    def reverse(self):
-        reverse_redemption(self.choose_row(Redemption.objects, "redeemed_at").id)
-
-    def resolve_conflict(self):
-        conflict = self.choose_row(Redemption.objects.filter(IS_OPEN_CONFLICT), "redeemed_at")
-        resolve_conflict(conflict.id, self.random.choice(list(Resolution)))
 
     def write_off_debt(self):
         write_off_debt(self.choose_row(Debt.objects).id)

@@ -6,7 +6,7 @@ from django.utils import timezone
 
 from tests.back_office.helpers import create_operator_client
 from tests.factories import buy_pass
-from tests.helpers import build_sync_item, issue_token, post_redemption, sync_redemptions
+from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from tests.support.helpers import transfer_to_new_user
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.passes.sales import refund_pass
@@ -36,14 +36,14 @@ def administrator(db):
 def redemption(attendant, fuel_pass):
     """8 L of Unleaded from `fuel_pass`."""
     return Redemption.objects.get(
-        id=post_redemption(attendant, fuel_pass.short_code, "8").json()["id"]
+        id=post_redemption(attendant, issue_pass_code(fuel_pass), "8").json()["id"]
     )
 
 
 @pytest.fixture
 def conflict(attendant, fuel_pass):
     """An open conflict of 25 L on `fuel_pass`, which is over its offline cap."""
-    [result] = sync_redemptions(attendant, build_sync_item(issue_token(fuel_pass), "25"))
+    [result] = sync_redemptions(attendant, build_sync_item(issue_pass_code(fuel_pass), "25"))
     return Redemption.objects.get(id=result["id"])
 
 

@@ -101,7 +101,7 @@ def test_driver_gets_the_balance_even_if_the_owner_gets_no_receipts(
 
     post_redemption(attendant, driver_pass.short_code, 8)
 
-    assert list_sms(recipient.phone)[-1] == (
+    assert list_sms(recipient.phone)[-1].startswith(
         "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass."
     )
 
@@ -112,8 +112,8 @@ def test_revocation_stops_the_code_and_the_voucher(client, driver_pass, attendan
     revoke_pass(client, driver_pass)
 
     assert get_error(post_redemption(attendant, driver_pass.short_code, 5)) == (
-        404,
-        "pass_code_unknown",
+        409,
+        "pass_code_replaced",
     )
     assert get_error(post_redemption(attendant, token, 5)) == (409, "pass_code_replaced")
 

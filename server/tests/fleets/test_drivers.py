@@ -38,7 +38,7 @@ def read_statement(client, month):
 
 @pytest.mark.usefixtures("redemption")
 def test_totals_add_up_passes_and_redemptions(client, recipient, driver_pass, attendant):
-    post_redemption(attendant, driver_pass.short_code, 2)
+    post_redemption(attendant, issue_pass_code(driver_pass), 2)
     send_batch(client, {recipient: 20})
 
     assert get_totals(client) == (40, 10, 30)
@@ -153,9 +153,9 @@ def test_statement_keeps_a_formula_as_text(client):
 def test_statement_month_ends_at_midnight_in_harare(client, driver_pass, attendant, clock):
     next_month = add_months(get_current_month(), 1)
     clock.move_to(get_month_start(next_month) - timedelta(minutes=1))
-    post_redemption(attendant, driver_pass.short_code, 3)
+    post_redemption(attendant, issue_pass_code(driver_pass), 3)
     clock.shift(timedelta(minutes=2))
-    post_redemption(attendant, driver_pass.short_code, 4)
+    post_redemption(attendant, issue_pass_code(driver_pass), 4)
 
     assert [row["Litres"] for row in read_statement(client, next_month)] == ["4.0"]
 
@@ -169,6 +169,6 @@ def test_query_count_is_constant(client, user, recipient, driver_pass, attendant
 
     others = RecipientFactory.create_batch(5, owner=user)
     send_batch(client, dict.fromkeys([recipient, *others], 2))
-    post_redemption(attendant, driver_pass.short_code, 1)
+    post_redemption(attendant, issue_pass_code(driver_pass), 1)
 
     assert count_queries(client, path.format(id=recipient.id)) == expected_count

@@ -91,8 +91,8 @@ def test_removal_takes_back_the_drivers_passes(client, recipient, driver_pass, a
 
     assert list_own_balances(client) == ["20.0", "30.0"]
     assert get_error(post_redemption(attendant, driver_pass.short_code, 5)) == (
-        404,
-        "pass_code_unknown",
+        409,
+        "pass_code_replaced",
     )
 
 

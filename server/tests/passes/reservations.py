@@ -1,18 +1,6 @@
-from datetime import timedelta
-
-from django.utils import timezone
-
 from tests.factories import create_attendant
-from zadza.passes.models import FuelPass, Reservation
+from tests.helpers import issue_pass_code, post_lookup
 
 
 def reserve_pass(fuel_pass):
-    attendant = create_attendant()
-    reservation = Reservation.objects.create(
-        fuel_pass=fuel_pass,
-        attendant=attendant,
-        station=attendant.station,
-        expires_at=timezone.now() + timedelta(minutes=15),
-        code_version=fuel_pass.code_version,
-    )
-    FuelPass.objects.filter(id=fuel_pass.id).update(reservation=reservation)
+    assert post_lookup(create_attendant(), issue_pass_code(fuel_pass)).status_code == 200

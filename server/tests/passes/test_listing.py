@@ -2,25 +2,26 @@ from datetime import UTC, datetime, timedelta
 
 from django.utils import timezone
 
+from dev.pass_codes import SimulatedPhone
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, get_error, issue_token, post_redemption
+from tests.helpers import create_client, get_error, issue_pass_code, post_redemption
+from tests.redemptions.helpers import read_claims
 from zadza.passes import views
-from zadza.passes.token_format import decode_token
 
 
 def list_ids(client, **query):
     return [row["id"] for row in client.get("/passes", query).json()["results"]]
 
 
-def test_pass_lasts_twelve_months(user, clock):
+def test_pass_lasts_until_the_harare_day_ends_twelve_months_later(user, clock):
     clock.move_to(datetime(2028, 2, 29, 10, tzinfo=UTC), tick=False)
 
-    assert buy_pass(user).expires_at == datetime(2029, 2, 28, 10, tzinfo=UTC)
+    assert buy_pass(user).expires_at == datetime(2029, 2, 28, 21, 59, 59, tzinfo=UTC)
 
 
 def test_status_filter_separates_current_and_past_passes(user, client, attendant, fuel_pass):
     active_pass = buy_pass(user)
-    post_redemption(attendant, fuel_pass.short_code, 20)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
 
     assert list_ids(client, status="active,pending_transfer") == [str(active_pass.id)]
     assert list_ids(client, status="consumed") == [str(fuel_pass.id)]
@@ -55,6 +56,7 @@ def test_another_users_pass_is_not_found(client):
 
 
 def test_pass_cap_is_the_lesser_of_the_balance_and_60(user, client, fuel_pass):
+    SimulatedPhone(user.sessions.get())
     buy_pass(user, litres=61)
 
     rows = client.get("/passes").json()["results"]
@@ -66,15 +68,15 @@ def test_owner_cap_sums_the_active_litres_of_the_grade(user, fuel_pass):
     buy_pass(user, litres=100)
     buy_pass(user, litres=50, grade="diesel")
 
-    assert decode_token(issue_token(fuel_pass)).claims.owner_cap == 120
+    assert read_claims(fuel_pass).owner_cap == 120
 
 
 def test_owner_cap_is_at_most_600(user):
-    assert decode_token(issue_token(buy_pass(user, litres=1000))).claims.owner_cap == 600
+    assert read_claims(buy_pass(user, litres=1000)).owner_cap == 600
 
 
 def test_token_lasts_72_hours(fuel_pass):
-    claims = decode_token(issue_token(fuel_pass)).claims
+    claims = read_claims(fuel_pass)
 
     assert claims.expires_at == (claims.issued_at + timedelta(hours=72)).replace(microsecond=0)
 
@@ -82,6 +84,6 @@ def test_token_lasts_72_hours(fuel_pass):
 def test_token_expires_with_its_pass(fuel_pass, clock):
     clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
 
-    claims = decode_token(issue_token(fuel_pass)).claims
+    claims = read_claims(fuel_pass)
 
     assert claims.expires_at == fuel_pass.expires_at.replace(microsecond=0)

@@ -11,7 +11,7 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     get_error,
-    issue_token,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     run_concurrently,
@@ -66,9 +66,9 @@ def test_pending_purchase_blocks_deletion(client, provider_server):
 
 
 def test_debt_blocks_deletion(client, fuel_pass, attendant):
-    token = issue_token(fuel_pass)
-    post_redemption(attendant, token, 20)
-    sync_redemptions(attendant, build_sync_item(token, 5))
+    offline_item = build_sync_item(issue_pass_code(fuel_pass), 5)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
+    sync_redemptions(attendant, offline_item)
 
     assert list_blockers(client) == [("debt", None, "5.0")]
     assert get_error(client.delete("/me")) == BLOCKED

@@ -14,7 +14,7 @@ from dev.fake_services.identity_credentials import build_sign_in_providers
 from tests.accounts.authenticator import Authenticator, register_passkey
 from tests.accounts.social import SUBJECT, link
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, issue_token, post_redemption, sum_usable_litres
+from tests.helpers import create_client, issue_pass_code, post_redemption, sum_usable_litres
 from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.accounts.sessions import start_session
 from zadza.activity.models import Statement
@@ -82,7 +82,7 @@ def wallet_history(user, attendant, provider_server, clock):
         post_with_key(recipient, f"/transfers/{transfer['claimToken']}/claim")
     send_pass(relative, PHONE)
     for fuel_pass in FuelPass.objects.filter(owner=user).filter_usable():
-        post_redemption(attendant, issue_token(fuel_pass), 20)
+        post_redemption(attendant, issue_pass_code(fuel_pass), 20)
 
 
 @pytest.mark.usefixtures("sign_in_history", "wallet_history")

@@ -13,7 +13,8 @@ from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     get_error,
-    issue_token,
+    issue_pass_code,
+    issue_voucher,
     post_redemption,
     reload_instance,
     sum_usable_litres,
@@ -41,8 +42,8 @@ def suspend_account(user):
 @pytest.fixture
 def deleted_owner_conflict(client, attendant, fuel_pass):
     """15 L dispensed offline, and synced after the owner emptied the pass and left."""
-    item = build_sync_item(issue_token(fuel_pass), 15)
-    post_redemption(create_attendant(), fuel_pass.short_code, 20)
+    item = build_sync_item(issue_pass_code(fuel_pass), 15)
+    post_redemption(create_attendant(), issue_pass_code(fuel_pass), 20)
     client.delete("/me")
     sync_redemptions(attendant, item)
     return Redemption.objects.get(id=item["id"])
@@ -59,7 +60,7 @@ def test_operator_cannot_charge_a_deleted_owner(deleted_owner_conflict):
 
 
 def test_reversal_gives_a_deleted_owner_no_usable_pass(user, client, attendant, fuel_pass):
-    redemption_id = post_redemption(attendant, fuel_pass.short_code, 20).json()["id"]
+    redemption_id = post_redemption(attendant, issue_pass_code(fuel_pass), 20).json()["id"]
     client.delete("/me")
 
     reverse_redemption(redemption_id)
@@ -74,7 +75,7 @@ def test_fraction_of_a_deleted_owner_is_forfeited_in_the_ledger(
     user, attendant, fuel_pass, clock, has_expiry_job_run
 ):
     clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
-    item = build_sync_item(issue_token(fuel_pass), "19.5")
+    item = build_sync_item(issue_pass_code(fuel_pass), "19.5")
     clock.shift(timedelta(hours=2))
     if has_expiry_job_run:
         expire_due_passes()
@@ -101,11 +102,11 @@ def test_migration_forfeits_credit_that_a_deleted_account_holds(user, attendant)
 
 
 def test_suspension_protects_the_owner_from_later_offline_redemptions(user, attendant, fuel_pass):
-    token = issue_token(fuel_pass)
-    earlier_item = build_sync_item(token, 5)
+    code = issue_pass_code(fuel_pass)
+    earlier_item = build_sync_item(issue_pass_code(fuel_pass), 5)
     suspend_account(user)
 
-    results = sync_redemptions(attendant, earlier_item, build_sync_item(token, 5))
+    results = sync_redemptions(attendant, earlier_item, build_sync_item(code, 5))
 
     assert [result["conflictReason"] for result in results] == ["", "owner_suspended"]
     assert reload_instance(fuel_pass).remaining_litres == 15
@@ -114,21 +115,21 @@ def test_suspension_protects_the_owner_from_later_offline_redemptions(user, atte
 def test_code_that_the_owner_replaced_before_a_suspension_keeps_its_reason(
     user, attendant, fuel_pass
 ):
-    token = issue_token(fuel_pass)
+    code = issue_pass_code(fuel_pass)
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
     suspend_account(user)
 
-    [result] = sync_redemptions(attendant, build_sync_item(token, 5))
+    [result] = sync_redemptions(attendant, build_sync_item(code, 5))
 
     assert result["conflictReason"] == "code_replaced"
 
 
 def test_migration_relabels_only_the_conflicts_of_a_suspension(user, attendant, fuel_pass):
-    replaced_token, suspended_token = issue_token(fuel_pass), issue_token(buy_pass(user))
+    replaced_code, suspended_code = issue_pass_code(fuel_pass), issue_pass_code(buy_pass(user))
     request_new_code(owner_id=user.id, pass_id=fuel_pass.id)
     suspend_account(user)
     sync_redemptions(
-        attendant, build_sync_item(replaced_token, 5), build_sync_item(suspended_token, 6)
+        attendant, build_sync_item(replaced_code, 5), build_sync_item(suspended_code, 6)
     )
     Redemption.objects.update(conflict_reason="code_replaced")
     migration = import_module("zadza.redemptions.migrations.0003_owner_suspended_reason")
@@ -139,14 +140,11 @@ def test_migration_relabels_only_the_conflicts_of_a_suspension(user, attendant, 
     assert reasons == {5: "code_replaced", 6: "owner_suspended"}
 
 
-def test_reversal_does_not_restore_a_suspended_owners_code(user, attendant, fuel_pass):
-    redemption_id = post_redemption(attendant, fuel_pass.short_code, 20).json()["id"]
+def test_reversal_does_not_restore_a_suspended_owners_voucher(user, attendant, driver_pass):
+    voucher = issue_voucher(driver_pass)
+    redemption_id = post_redemption(attendant, voucher, 20).json()["id"]
     suspend_account(user)
 
     reverse_redemption(redemption_id)
 
-    assert get_error(post_redemption(attendant, fuel_pass.short_code, 5)) == (
-        404,
-        "pass_code_unknown",
-    )
-    assert reload_instance(fuel_pass).remaining_litres == 20
+    assert get_error(post_redemption(attendant, voucher, 5)) == (409, "owner_suspended")

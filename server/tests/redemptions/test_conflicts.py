@@ -7,7 +7,7 @@ from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     create_client,
-    issue_token,
+    issue_pass_code,
     reload_instance,
     sync_redemptions,
     transactional,
@@ -21,7 +21,7 @@ from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
 @pytest.fixture
 def conflict(client, attendant, fuel_pass):
     """5 L dispensed against a code that its owner had replaced."""
-    token = issue_token(fuel_pass)
+    token = issue_pass_code(fuel_pass)
     client.post(f"/passes/{fuel_pass.id}/replace-code")
     sync_redemptions(attendant, build_sync_item(token, 5))
     return Redemption.objects.get()
@@ -57,7 +57,7 @@ def test_shift_lists_the_resolution_of_a_recent_conflict(
 ):
     resolve_conflict(conflict.id, Resolution.WRITTEN_OFF)
     time = conflict.synced_at - timedelta(days=age_days)
-    Redemption.objects.update(redeemed_at=time, synced_at=time)
+    Redemption.objects.update(redeemed_at=time, synced_at=time, changed_at=time)
 
     results = create_client(attendant).get("/attendant/redemptions").json()["results"]
 

@@ -6,12 +6,13 @@ from tests.factories import buy_pass, create_attendant
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
-    issue_token,
+    issue_pass_code,
     post_redemption,
     reload_instance,
     sum_usable_litres,
     sync_redemptions,
 )
+from tests.redemptions.helpers import build_offline_item
 from zadza.activity.models import ActivityEntry
 from zadza.passes.debts import write_off_debt
 from zadza.passes.models import Debt
@@ -20,13 +21,13 @@ from zadza.passes.models import Debt
 @pytest.fixture
 def queued_redemption(fuel_pass):
     """15 L dispensed offline from the 20 L pass, and not yet synced."""
-    return build_sync_item(issue_token(fuel_pass), 15)
+    return build_sync_item(issue_pass_code(fuel_pass), 15)
 
 
 @pytest.fixture
 def debt(attendant, fuel_pass, queued_redemption):
     """The owner has no fuel left and owes 15 L of Unleaded."""
-    post_redemption(create_attendant(), fuel_pass.short_code, 20)
+    post_redemption(create_attendant(), issue_pass_code(fuel_pass), 20)
     sync_redemptions(attendant, queued_redemption)
     return Debt.objects.get()
 
@@ -59,7 +60,7 @@ def test_activity_explains_the_debt_and_its_recovery(user, debt):
 def test_debt_is_recovered_from_the_earliest_expiry_first(
     user, attendant, fuel_pass, queued_redemption, clock
 ):
-    post_redemption(create_attendant(), fuel_pass.short_code, 20)
+    post_redemption(create_attendant(), issue_pass_code(fuel_pass), 20)
     earlier_pass = buy_pass(user, litres=10)
     clock.shift(timedelta(days=1))
     later_pass = buy_pass(user, litres=10)
@@ -109,10 +110,10 @@ def test_refund_before_sync_charges_the_owner_once(
 
 
 def test_redemption_after_a_debt_in_the_same_batch_loses_no_litres(user, attendant, fuel_pass):
-    token = issue_token(fuel_pass)
-    post_redemption(create_attendant(), fuel_pass.short_code, 10)
+    items = [build_offline_item(fuel_pass, 15), build_offline_item(fuel_pass, 5)]
+    post_redemption(create_attendant(), issue_pass_code(fuel_pass), 10)
 
-    sync_redemptions(attendant, build_sync_item(token, 15), build_sync_item(token, 5))
+    sync_redemptions(attendant, *items)
 
     assert (sum_usable_litres(user), Debt.objects.get().outstanding_litres) == (0, 10)
     assert_ledger_balances()

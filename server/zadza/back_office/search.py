@@ -23,7 +23,8 @@ from zadza.back_office.presentation import (
 )
 from zadza.common.crockford import normalize_code
 from zadza.common.phones import parse_phone
-from zadza.passes.models import FuelPass
+from zadza.passes.models import SHORT_CODE_LENGTH, FuelPass
+from zadza.passes.short_code_format import PREFIX_LENGTH
 from zadza.purchases.models import BankDeposit, Purchase
 from zadza.purchases.providers.base import REFERENCE_PREFIX
 from zadza.redemptions.models import Redemption
@@ -60,7 +61,7 @@ def find_records(query: str) -> list[Model]:
         return _find_by_id(UUID(query))
     return [
         *_find_by_phone(query),
-        *FuelPass.objects.filter(short_code=normalize_code(query)),
+        *_find_by_short_code(query),
         *_find_purchases(query),
         *_find_by_receipt_reference(query),
         *_find_by_receipt_number(query),
@@ -102,6 +103,14 @@ def _find_by_receipt_number(query: str) -> list[Model]:
 def _list_id_range(*id_range: UUID) -> list[Model]:
     models: list[Any] = [Customer, FuelPass, Purchase, Redemption, Transfer, Payout, BankDeposit]
     return [record for model in models for record in model.objects.filter(id__range=id_range)]
+
+
+def _find_by_short_code(query: str) -> list[FuelPass]:
+    """Only the first half of an owner's code is constant."""
+    code = normalize_code(query)
+    if len(code) != SHORT_CODE_LENGTH:
+        return []
+    return list(FuelPass.objects.filter(short_code__startswith=code[:PREFIX_LENGTH]))
 
 
 def _find_by_phone(query: str) -> list[Model]:

@@ -8,8 +8,7 @@ from uuid import UUID
 from django.db.models import Sum
 from django.utils import timezone
 
-from zadza.common.errors import ConflictError
-from zadza.common.quantities import ZERO, format_litres
+from zadza.common.quantities import ZERO
 from zadza.fleets.models import Assignment, DriverFill, Recipient
 from zadza.passes.models import FuelPass
 from zadza.redemptions.models import Redemption
@@ -55,28 +54,6 @@ def find_driver_terms(
         remaining_daily_litres=remaining_daily_litres,
         requires_odometer=driver.requires_odometer,
     )
-
-
-def require_driver_terms(
-    fuel_pass: FuelPass,
-    *,
-    litres: Decimal,
-    odometer_km: int | None,
-    at: datetime,
-    exclude_redemption_id: UUID | None = None,
-) -> None:
-    terms = find_driver_terms(fuel_pass, at=at, exclude_redemption_id=exclude_redemption_id)
-    if terms is None:
-        return
-    if terms.max_litres is not None and litres > terms.max_litres:
-        is_daily_limit = terms.max_litres == terms.remaining_daily_litres
-        raise ConflictError(
-            "driver_daily_limit" if is_daily_limit else "driver_fill_limit",
-            f"The owner’s limit allows {format_litres(terms.max_litres)} on this code now.",
-            details={"maxLitres": f"{terms.max_litres:.1f}"},
-        )
-    if terms.requires_odometer and odometer_km is None:
-        raise ConflictError("odometer_required", "Enter the vehicle’s odometer reading.")
 
 
 def record_driver_fill(

@@ -5,12 +5,14 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
+from django.db.models import Sum
+
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
-from zadza.common.quantities import MIN_LITRES, calculate_cost_share
-from zadza.credits.services import change_credit, forfeit_credit
+from zadza.common.quantities import MIN_LITRES, ZERO, calculate_cost_share
+from zadza.credits.services import change_credit, forfeit_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.passes.codes import revoke_code
-from zadza.passes.models import FuelPass, PassStatus, RevocationReason
+from zadza.passes.models import FuelPass, PassStatus
+from zadza.passes.revocation_list import add_revoked_code
 
 
 def create_pass(
@@ -44,10 +46,16 @@ def create_pass(
 def debit_pass(
     fuel_pass: FuelPass, litres: Decimal, *, kind: EntryKind, reference_id: UUID
 ) -> LedgerEntry:
-    """Take `litres` and their cost, and consume the pass if less than 1 litre remains.
+    """Take `litres` and their cost, and consume the pass if less than 1 litre remains."""
+    entry = debit_pass_with_unsaved_entry(fuel_pass, litres, kind=kind, reference_id=reference_id)
+    entry.save()
+    return entry
 
-    The caller saves the returned entry, which lets a batch insert its entries together.
-    """
+
+def debit_pass_with_unsaved_entry(
+    fuel_pass: FuelPass, litres: Decimal, *, kind: EntryKind, reference_id: UUID
+) -> LedgerEntry:
+    """Do `debit_pass` for a batch, which inserts the returned entries in one statement."""
     cost = calculate_cost_share(
         fuel_pass.remaining_cost, litres=litres, total_litres=fuel_pass.remaining_litres
     )
@@ -69,14 +77,16 @@ def restore_litres(
 def close_pass(
     fuel_pass: FuelPass, status: PassStatus, *, kind: EntryKind, reference_id: UUID
 ) -> tuple[Decimal, Decimal]:
-    """Empty the pass, revoke its code, and return the litres and cost that it held."""
+    """Empty the pass, and return the litres and cost that it held."""
     litres, cost = fuel_pass.remaining_litres, fuel_pass.remaining_cost
     if litres:
         _change_balance(fuel_pass, -litres, -cost)
         _build_entry(fuel_pass, -litres, -cost, kind, reference_id).save()
     fuel_pass.status = status
     fuel_pass.save(update_fields=["status"])
-    revoke_code(fuel_pass, RevocationReason.CLOSED)
+    # A reversal or a late sync can reopen a pass in these states, with the same code.
+    if status not in (PassStatus.CONSUMED, PassStatus.EXPIRED):
+        add_revoked_code(fuel_pass)
     return litres, cost
 
 
@@ -114,12 +124,28 @@ def consume_if_spent(fuel_pass: FuelPass) -> None:
         )
 
 
+def restore_fraction(fuel_pass: FuelPass) -> None:
+    """Undo `consume_if_spent`, unless the owner has already spent that credit."""
+    kind = EntryKind.FRACTION_RETURN
+    owner_id = fuel_pass.owner_id
+    entries = LedgerEntry.objects.filter(pass_id=fuel_pass.id, user_id=owner_id, kind=kind)
+    totals = entries.aggregate(litres=Sum("litres", default=ZERO), cost=Sum("cost", default=ZERO))
+    litres, cost = -totals["litres"], -totals["cost"]
+    if not litres or lock_credit(owner_id).balance < cost:
+        return
+    change_credit(user_id=owner_id, amount=-cost, kind=kind, reference_id=fuel_pass.id)
+    restore_litres(fuel_pass, litres, cost, kind=kind, reference_id=fuel_pass.id)
+    refund_entries = ActivityEntry.objects.filter(type=ActivityType.REFUND, ref_id=fuel_pass.id)
+    refund_entries.filter(user_id=owner_id).delete()
+
+
 def change_owner(fuel_pass: FuelPass, new_owner_id: UUID, *, reference_id: UUID) -> None:
     litres, cost = fuel_pass.remaining_litres, fuel_pass.remaining_cost
     _build_entry(fuel_pass, -litres, -cost, EntryKind.TRANSFER, reference_id).save()
     fuel_pass.owner_id = new_owner_id
     fuel_pass.reminder_days = None
-    fuel_pass.save(update_fields=["owner", "reminder_days"])
+    fuel_pass.label = ""
+    fuel_pass.save(update_fields=["owner", "reminder_days", "label"])
     _build_entry(fuel_pass, litres, cost, EntryKind.TRANSFER, reference_id).save()
 
 

@@ -7,6 +7,7 @@ from zadza.common.rate_limits import RateLimit
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.guards import lock_owned_pass, require_movable
 from zadza.passes.models import CodeRevocation, FuelPass, RevocationReason, generate_short_code
+from zadza.passes.revocation_list import add_revoked_code, add_revoked_owner
 
 # Every replaced code is downloaded by every attendant's device.
 NEW_CODE_LIMIT = RateLimit("new_codes", max_count=20, window_seconds=3600)
@@ -25,19 +26,13 @@ def request_new_code(*, owner_id: UUID, pass_id: UUID) -> FuelPass:
 def replace_all_codes(owner_id: UUID) -> None:
     """Stop every code that a suspended owner has saved or shared."""
     lock_users(owner_id)
+    add_revoked_owner(owner_id)
     for fuel_pass in FuelPass.objects.filter(owner_id=owner_id).filter_usable().lock_rows():
         replace_code(fuel_pass, RevocationReason.SUSPENSION)
 
 
 def replace_code(fuel_pass: FuelPass, reason: RevocationReason) -> None:
     """Give a locked pass a new short code and code version. Earlier codes then fail online."""
-    revoke_code(fuel_pass, reason)
-    fuel_pass.short_code = generate_short_code()
-    fuel_pass.code_version += 1
-    fuel_pass.save(update_fields=["short_code", "code_version"])
-
-
-def revoke_code(fuel_pass: FuelPass, reason: RevocationReason) -> None:
     CodeRevocation.objects.create(
         fuel_pass=fuel_pass,
         code_version=fuel_pass.code_version,
@@ -45,3 +40,17 @@ def revoke_code(fuel_pass: FuelPass, reason: RevocationReason) -> None:
         owner_id=fuel_pass.owner_id,
         reason=reason,
     )
+    add_revoked_code(fuel_pass)
+    fuel_pass.short_code = generate_short_code()
+    fuel_pass.code_version += 1
+    fuel_pass.save(update_fields=["short_code", "code_version"])
+
+
+def advance_short_code(fuel_pass: FuelPass, *, spent_minute: int | None) -> None:
+    """Move on after a fill. The code version stays, so a driver's voucher still works."""
+    if fuel_pass.is_assigned:
+        fuel_pass.short_code = generate_short_code()
+        fuel_pass.save(update_fields=["short_code"])
+    elif spent_minute:
+        fuel_pass.last_code_minute = max(fuel_pass.last_code_minute, spent_minute)
+        fuel_pass.save(update_fields=["last_code_minute"])

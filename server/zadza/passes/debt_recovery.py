@@ -114,7 +114,7 @@ class DebtRecovery:
         _record_activity(
             debt, settled_litres, source, grade=fuel_pass.grade, litres=litres, pass_id=fuel_pass.id
         )
-        debit_pass(fuel_pass, litres, kind=kind, reference_id=debt.reference_id).save()
+        debit_pass(fuel_pass, litres, kind=kind, reference_id=debt.reference_id)
         self.litres_by_pass_id[fuel_pass.id] += litres
 
 

@@ -10,26 +10,23 @@ from django.utils import timezone
 from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.batches import process_in_batches
-from zadza.common.quantities import format_litres
+from zadza.common.localization import SmsText
+from zadza.common.quantities import ZERO, format_litres
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.models import Priority
-from zadza.notifications.sms import SmsTemplate, queue_sms
+from zadza.notifications.sms import queue_sms
 from zadza.passes.balances import close_pass, restore_litres
 from zadza.passes.models import FuelPass, PassStatus
 
 REMINDER_DAYS = [7, 30]
 
-REMINDER_SMS = SmsTemplate(
-    en="Zadza: {litres} of your {grade} expires on {date}. Use it before then.",
-    sn="Zadza: {litres} ye{grade} yako inopera musi wa{date}. Ishandise isati yapera.",
-    nd="Zadza: {litres} ye{grade} yakho iphela mhlaka {date}. Isebenzise ingakapheli.",
-)
+REMINDER_SMS = SmsText("Zadza: {litres} of your {grade} expires on {date}. Use it before then.")
 
 
 def expire_due_passes() -> None:
     due_passes = FuelPass.objects.filter(status=PassStatus.ACTIVE, expires_at__lte=timezone.now())
-    process_in_batches(due_passes.order_by("expires_at"), _expire_batch)
+    process_in_batches(due_passes.filter_unreserved().order_by("expires_at"), _expire_batch)
 
 
 def _expire_batch(passes: Sequence[FuelPass]) -> None:
@@ -52,18 +49,17 @@ def expire_pass(fuel_pass: FuelPass) -> None:
     publish_event(fuel_pass.owner_id, EventType.PASSES)
 
 
+def sum_expired_balance(fuel_pass: FuelPass) -> tuple[Decimal, Decimal]:
+    """Return the litres and cost that the pass held when it expired."""
+    entries = LedgerEntry.objects.filter(pass_id=fuel_pass.id, kind=EntryKind.EXPIRY)
+    totals = entries.aggregate(litres=Sum("litres", default=ZERO), cost=Sum("cost", default=ZERO))
+    return -totals["litres"], -totals["cost"]
+
+
 def reopen_expired_pass(fuel_pass: FuelPass) -> None:
     """Undo `expire_pass`, for an offline redemption from before the expiry."""
-    expired = LedgerEntry.objects.filter(pass_id=fuel_pass.id, kind=EntryKind.EXPIRY).aggregate(
-        litres=Sum("litres"), cost=Sum("cost")
-    )
-    restore_litres(
-        fuel_pass,
-        -expired["litres"],
-        -expired["cost"],
-        kind=EntryKind.EXPIRY,
-        reference_id=fuel_pass.id,
-    )
+    litres, cost = sum_expired_balance(fuel_pass)
+    restore_litres(fuel_pass, litres, cost, kind=EntryKind.EXPIRY, reference_id=fuel_pass.id)
     ActivityEntry.objects.filter(type=ActivityType.EXPIRY, ref_id=fuel_pass.id).delete()
 
 

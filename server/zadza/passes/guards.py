@@ -9,7 +9,7 @@ from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError, NotFoundError
 from zadza.passes.models import FuelPass, PassStatus, Reservation
 
-_REFUSAL_MESSAGES = {
+_REFUSAL_MESSAGES: dict[str, str] = {
     PassStatus.PENDING_TRANSFER: "This pass has been sent and is waiting to be claimed.",
     PassStatus.CONSUMED: "This pass has no litres left.",
     PassStatus.MERGED: "This pass was merged into another one.",
@@ -35,11 +35,14 @@ def lock_owned_pass(owner_id: UUID, pass_id: UUID) -> FuelPass:
     return lock_owned_passes(owner_id, [pass_id])[0]
 
 
+def build_status_error(status: str) -> ConflictError:
+    return ConflictError(f"pass_{status}", _REFUSAL_MESSAGES[status])
+
+
 def require_usable(fuel_pass: FuelPass) -> None:
     """Raise `pass_<status>` unless the pass is active and has not expired."""
-    status = PassStatus(fuel_pass.current_status)
-    if status != PassStatus.ACTIVE:
-        raise ConflictError(f"pass_{status}", _REFUSAL_MESSAGES[status])
+    if not fuel_pass.is_usable:
+        raise build_status_error(fuel_pass.current_status)
 
 
 def build_in_use_error(reservation: Reservation) -> ConflictError:

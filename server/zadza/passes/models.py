@@ -1,3 +1,4 @@
+from datetime import datetime, timedelta
 from typing import Any
 
 from django.contrib.postgres.fields import ArrayField
@@ -14,6 +15,7 @@ from zadza.stations.models import Station
 
 SHORT_CODE_LENGTH = 10
 MAX_LABEL_LENGTH = 30
+TOKEN_LIFETIME = timedelta(hours=72)
 
 
 def generate_short_code() -> str:
@@ -131,6 +133,10 @@ class FuelPass(BaseModel):
         return self.refundable_until is not None and timezone.now() < self.refundable_until
 
     @property
+    def refund_deadline(self) -> datetime | None:
+        return self.refundable_until if self.is_refundable else None
+
+    @property
     def is_assigned(self) -> bool:
         return bool(self.driver_phone)
 
@@ -151,10 +157,9 @@ class Reservation(BaseModel):
     attendant = models.ForeignKey(User, models.PROTECT, related_name="+")
     station = models.ForeignKey(Station, models.PROTECT, related_name="+", db_index=False)
     expires_at = models.DateTimeField()
-    # The code's text is never stored. The other fields are those of its `PassCode`.
-    text_hash = models.CharField(max_length=32)
+    # The rest are the fields of its `PassCode`.
+    code_key = models.CharField(max_length=32)
     code_version = models.PositiveIntegerField()
-    code_key = models.CharField(max_length=32, blank=True)
     shown_at = models.DateTimeField(null=True)
     limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
     minute = models.PositiveIntegerField(null=True)
@@ -185,7 +190,7 @@ class RevocationReason(models.TextChoices):
 
 
 class CodeRevocation(models.Model):
-    """A code that was replaced or closed. It also records whose code it was."""
+    """A code that was replaced, and whose code it was."""
 
     fuel_pass = models.ForeignKey(FuelPass, models.PROTECT, related_name="revocations")
     code_version = models.PositiveIntegerField()
@@ -196,7 +201,13 @@ class CodeRevocation(models.Model):
     revoked_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     class Meta:
-        indexes = [models.Index(fields=["short_code"], name="revocations_by_short_code")]
+        indexes = [
+            models.Index(
+                fields=["short_code"],
+                opclasses=["varchar_pattern_ops"],
+                name="revocations_by_code_prefix",
+            )
+        ]
 
     def __str__(self) -> str:
         return f"Code {self.code_version} of pass {self.fuel_pass_id}"

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -28,7 +28,7 @@ def sell_pass(
         grade=grade,
         litres=litres,
         cost=cost,
-        expires_at=_add_twelve_months(timezone.localtime(now)),
+        expires_at=_calculate_expiry(timezone.localdate(now)),
         refundable_until=now + BUYER_REFUND_PERIOD,
         kind=EntryKind.SALE,
         reference_id=purchase_id,
@@ -54,6 +54,10 @@ def refund_pass(*, owner_id: UUID, pass_id: UUID, by_operator: bool = False) -> 
     return fuel_pass
 
 
-def _add_twelve_months(time: datetime) -> datetime:
-    is_leap_day = (time.month, time.day) == (2, 29)
-    return time.replace(year=time.year + 1, day=28 if is_leap_day else time.day)
+def _calculate_expiry(sale_date: date) -> datetime:
+    """Return the last second of the same day in Harare, twelve months later."""
+    is_leap_day = (sale_date.month, sale_date.day) == (2, 29)
+    expiry_date = sale_date.replace(
+        year=sale_date.year + 1, day=28 if is_leap_day else sale_date.day
+    )
+    return timezone.make_aware(datetime.combine(expiry_date, time(23, 59, 59)))

@@ -22,3 +22,9 @@ def list_passes(owner_id: UUID, statuses: Collection[str]) -> FuelPassQuerySet:
     if PassStatus.EXPIRED in statuses:
         return passes.filter(Q(status__in=statuses) | is_overdue)
     return passes.filter(status__in=statuses).exclude(is_overdue)
+
+
+def list_spendable_passes(owner_id: UUID) -> FuelPassQuerySet:
+    """Return the passes that the owner's phone can show, in the order of use."""
+    passes = FuelPass.objects.filter(owner_id=owner_id, driver_phone="").filter_usable()
+    return passes.order_by("expires_at", "created_at", "id")

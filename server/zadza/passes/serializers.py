@@ -1,9 +1,6 @@
-from collections.abc import Sequence
-from dataclasses import dataclass
-from datetime import datetime
-from typing import Any
-from uuid import UUID
+import re
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from zadza.common.choices import Grade
@@ -12,56 +9,74 @@ from zadza.common.serializers import (
     ChoiceListField,
     LitresField,
     MoneyField,
+    SingleLineField,
     TimestampField,
 )
-from zadza.passes.models import FuelPass, PassStatus
-from zadza.passes.offline_tokens import OfflineToken, issue_offline_tokens
+from zadza.passes.models import MAX_LABEL_LENGTH, PassStatus
+from zadza.passes.token_format import is_valid_device_key
+
+PAGE_SIZE = 100
 
 
-@dataclass(frozen=True)
-class PresentedPass:
-    """A pass as its owner sees it. Only a usable pass shows its codes."""
-
-    row: FuelPass
-    token: OfflineToken | None
-
-    @property
-    def short_code(self) -> str | None:
-        return self.row.short_code if self.token else None
-
-    @property
-    def refundable_until(self) -> datetime | None:
-        return self.row.refundable_until if self.row.is_refundable else None
-
-
-def present_passes(owner_id: UUID, passes: Sequence[FuelPass]) -> list[PresentedPass]:
-    tokens = issue_offline_tokens(owner_id, passes)
-    return [PresentedPass(fuel_pass, tokens.get(fuel_pass.id)) for fuel_pass in passes]
-
-
-def serialize_pass(fuel_pass: FuelPass) -> dict[str, Any]:
-    return PassSerializer(present_passes(fuel_pass.owner_id, [fuel_pass])[0]).data
+class ReservationSerializer(ApiSerializer):
+    station_name = serializers.CharField(source="station.name")
+    reserved_at = TimestampField(source="created_at")
+    expires_at = TimestampField()
 
 
 class PassSerializer(ApiSerializer):
-    id = serializers.UUIDField(source="row.id")
-    grade = serializers.ChoiceField(Grade.choices, source="row.grade")
-    status = serializers.ChoiceField(PassStatus.choices, source="row.current_status")
-    original_litres = LitresField(source="row.original_litres")
-    remaining_litres = LitresField(source="row.remaining_litres")
-    remaining_cost = MoneyField(source="row.remaining_cost")
-    parent_ids = serializers.ListField(child=serializers.UUIDField(), source="row.parent_ids")
-    short_code = serializers.CharField(allow_null=True)
-    offline_token = serializers.CharField(source="token.text", allow_null=True)
+    # It renders a `PassWithCodes`.
+    id = serializers.UUIDField(source="fuel_pass.id")
+    grade = serializers.ChoiceField(Grade.choices, source="fuel_pass.grade")
+    status = serializers.ChoiceField(PassStatus.choices, source="fuel_pass.current_status")
+    original_litres = LitresField(source="fuel_pass.original_litres")
+    remaining_litres = LitresField(source="fuel_pass.remaining_litres")
+    remaining_cost = MoneyField(source="fuel_pass.remaining_cost")
+    parent_ids = serializers.ListField(child=serializers.UUIDField(), source="fuel_pass.parent_ids")
+    short_code = serializers.CharField(allow_null=True, help_text="It pays for one fill.")
+    short_code_minute = serializers.IntegerField(
+        allow_null=True, help_text="The epoch minute of `shortCode`. Earlier ones may be spent."
+    )
+    offline_token = serializers.CharField(
+        source="token.text", allow_null=True, help_text="Null until the session has a device key."
+    )
     offline_cap_litres = LitresField(source="token.cap_litres", allow_null=True)
     offline_valid_until = TimestampField(source="token.valid_until", allow_null=True)
-    refundable_until = TimestampField(allow_null=True)
-    expires_at = TimestampField(source="row.expires_at")
-    created_at = TimestampField(source="row.created_at")
+    reservation = ReservationSerializer(source="fuel_pass.current_reservation", allow_null=True)
+    refundable_until = TimestampField(source="fuel_pass.refund_deadline", allow_null=True)
+    expires_at = TimestampField(source="fuel_pass.expires_at")
+    created_at = TimestampField(source="fuel_pass.created_at")
+    label = serializers.CharField(source="fuel_pass.label", allow_blank=True)  # type: ignore[assignment]
+
+
+@extend_schema_field(str)
+class IdListField(serializers.ListField):
+    """A query parameter with comma-separated ids."""
+
+    child = serializers.UUIDField()
+
+    def to_internal_value(self, data: str) -> list:  # type: ignore[override]
+        return super().to_internal_value(data.split(","))
 
 
 class PassQuerySerializer(ApiSerializer):
     status = ChoiceListField(PassStatus.values, required=False)
+    ids = IdListField(required=False, max_length=PAGE_SIZE, help_text="Comma-separated.")
+
+
+class PassChangesQuerySerializer(ApiSerializer):
+    cursor = TimestampField(required=False)
+
+
+class PassChangesSerializer(ApiSerializer):
+    results = PassSerializer(many=True)
+    removed_ids = serializers.ListField(child=serializers.UUIDField())
+    cursor = TimestampField()
+    is_complete = serializers.BooleanField(help_text="If false, download the whole list again.")
+
+
+class LabelSerializer(ApiSerializer):
+    label = SingleLineField(max_length=MAX_LABEL_LENGTH, allow_blank=True)  # type: ignore[assignment]
 
 
 class SplitSerializer(ApiSerializer):
@@ -74,3 +89,18 @@ class SplitResultSerializer(ApiSerializer):
 
 class MergeSerializer(ApiSerializer):
     pass_ids = serializers.ListField(child=serializers.UUIDField())
+
+
+def validate_device_key(text: str) -> None:
+    if not re.fullmatch("[0-9a-fA-F]{64}", text) or not is_valid_device_key(bytes.fromhex(text)):
+        raise serializers.ValidationError("Send an Ed25519 public key as 64 hexadecimal digits.")
+
+
+class DeviceKeySerializer(ApiSerializer):
+    public_key = serializers.CharField(
+        validators=[validate_device_key], help_text="An Ed25519 key in hexadecimal."
+    )
+
+
+class ShortCodeSecretSerializer(ApiSerializer):
+    short_code_secret = serializers.CharField(help_text="32 bytes in hexadecimal.")

@@ -52,6 +52,7 @@ def divide_pass(parent: FuelPass, portions: Sequence[Decimal]) -> list[FuelPass]
             cost=cost_share,
             expires_at=parent.expires_at,
             parent_ids=[parent.id],
+            label=parent.label,
             kind=EntryKind.SPLIT,
             reference_id=parent.id,
         )
@@ -72,6 +73,7 @@ def merge_passes(*, owner_id: UUID, pass_ids: Sequence[UUID]) -> FuelPass:
         raise DomainError("mixed_grades", "Only passes of the same grade can be merged.")
 
     portions = [source.remaining_litres for source in sources]
+    labels_by_id = {source.id: source.label for source in sources}
     merged_pass = create_pass(
         owner_id=owner_id,
         grade=sources[0].grade,
@@ -79,6 +81,7 @@ def merge_passes(*, owner_id: UUID, pass_ids: Sequence[UUID]) -> FuelPass:
         cost=sum((source.remaining_cost for source in sources), ZERO),
         expires_at=min(source.expires_at for source in sources),
         parent_ids=pass_ids,
+        label=next(filter(None, (labels_by_id[pass_id] for pass_id in pass_ids)), ""),
         kind=EntryKind.MERGE,
         reference_id=sources[0].id,
     )

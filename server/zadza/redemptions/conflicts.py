@@ -3,33 +3,16 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from zadza.activity.models import ActivityType
 from zadza.common.errors import ConflictError
-from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.fleets.models import DriverFill
 from zadza.notifications.events import EventType, publish_event
-from zadza.passes.debts import create_debt
-from zadza.redemptions.announcements import send_charge_sms
+from zadza.redemptions.activity import build_fill_entry
+from zadza.redemptions.charges import charge_owner, write_off_litres
+from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.locks import lock_redemption
-from zadza.redemptions.models import Redemption, Resolution
-from zadza.redemptions.recording import build_activity_entry
+from zadza.redemptions.models import HoldDecision, Redemption, Resolution
+from zadza.redemptions.notifications import notify_of_charge
 from zadza.stations.prices import PriceHistory
-from zadza.transfers.debt_collection import collect_debts
-
-
-def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
-    """Make a conflict's litres a debt of its locked owner.
-
-    The caller saves the redemption and recovers the debt.
-    """
-    redemption.resolution = Resolution.CHARGED
-    redemption.payable_litres = redemption.litres
-    create_debt(
-        owner_id=owner_id,
-        reference_id=redemption.id,
-        grade=redemption.grade,
-        litres=redemption.litres,
-    )
-    build_activity_entry(redemption, ActivityType.DEBT).save()
 
 
 @transaction.atomic
@@ -38,24 +21,25 @@ def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str 
     redemption = lock_redemption(redemption_id)
     if not redemption.is_open_conflict:
         raise ConflictError("conflict_not_open", "This fill is not an open conflict.")
-    if resolution != Resolution.DECLINED and not redemption.grade:
-        _assign_grade(redemption, grade)
-
-    if resolution == Resolution.CHARGED:
-        _charge_after_review(redemption)
-    elif resolution == Resolution.WRITTEN_OFF:
-        redemption.payable_litres = redemption.litres
-        LedgerEntry.objects.create(
-            kind=EntryKind.REDEMPTION,
-            reference_id=redemption.id,
-            grade=redemption.grade,
-            written_off_litres=redemption.litres,
-        )
-    redemption.resolution = resolution
-    redemption.changed_at = timezone.now()
-    redemption.save()
+    if resolution == Resolution.DECLINED:
+        redemption.resolution = resolution
+        redemption.changed_at = timezone.now()
+        redemption.save()
+    else:
+        _pay_station(redemption, resolution, grade)
     publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
     return redemption
+
+
+def _pay_station(redemption: Redemption, resolution: Resolution, grade: str) -> None:
+    if not redemption.grade:
+        _assign_grade(redemption, grade)
+    redemption.hold_decision = HoldDecision.PAID
+    if resolution == Resolution.CHARGED:
+        _charge_after_review(redemption)
+    else:
+        write_off_litres(redemption)
+        update_payout(redemption)
 
 
 def _charge_after_review(redemption: Redemption) -> None:
@@ -65,9 +49,11 @@ def _charge_after_review(redemption: Redemption) -> None:
     if owner.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t be charged.")
     charge_owner(redemption, owner.id)
-    collect_debts(owner.id)
-    publish_event(owner.id, EventType.PASSES)
-    send_charge_sms(redemption, owner)
+    redemption.save()
+    driver_fill = DriverFill.objects.filter(redemption=redemption).first()
+    build_fill_entry(redemption, person_name=driver_fill.driver_name if driver_fill else "").save()
+    collect_and_pay([owner.id], [redemption])
+    notify_of_charge(redemption, owner)
 
 
 def _assign_grade(redemption: Redemption, grade: str) -> None:

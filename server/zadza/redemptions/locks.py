@@ -1,7 +1,8 @@
 from uuid import UUID
 
 from zadza.accounts.locks import lock_users
-from zadza.redemptions.models import Redemption
+from zadza.common.errors import ConflictError
+from zadza.redemptions.models import Redemption, RedemptionStatus
 
 
 def lock_redemption(redemption_id: UUID) -> Redemption:
@@ -9,3 +10,10 @@ def lock_redemption(redemption_id: UUID) -> Redemption:
     if owner_id := Redemption.objects.get(id=redemption_id).owner_id:
         lock_users(owner_id)
     return Redemption.objects.select_for_update(no_key=True).get(id=redemption_id)
+
+
+def lock_standing_redemption(redemption_id: UUID) -> Redemption:
+    redemption = lock_redemption(redemption_id)
+    if redemption.status == RedemptionStatus.REVERSED:
+        raise ConflictError("already_reversed", "This fill is already reversed.")
+    return redemption

@@ -63,7 +63,6 @@ IS_DISPENSED = Q(status=RedemptionStatus.ACCEPTED) | Q(
 IS_PAYABLE = Q(payable_litres__gt=0)
 IS_HELD = Q(held_litres__gt=0)
 IS_OPEN_CONFLICT = Q(status=RedemptionStatus.REJECTED_CONFLICT, resolution="")
-HOLDS_CODE = ~Q(code_key="") & ~Q(status=RedemptionStatus.REVERSED)
 IS_AWAITING_REVIEW = ~Q(error="") & Q(reviewed_at=None)
 
 
@@ -85,8 +84,9 @@ class Redemption(models.Model):
     # What the owner had paid for the litres of an accepted redemption.
     cost = models.DecimalField(max_digits=12, decimal_places=2, null=True)
     pass_label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)
-    # Identifies the single-use code that paid. It is empty for a reusable one.
+    # `PassCode.key`, and whether this redemption used that code up.
     code_key = models.CharField(max_length=32, blank=True)
+    is_code_spent = models.BooleanField(default=False)
     # The most that the owner's code allowed, which also bounds a correction.
     limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
     # The most that the token allowed, if the redemption was verified offline.
@@ -97,7 +97,7 @@ class Redemption(models.Model):
     status = models.CharField(max_length=20, choices=RedemptionStatus)
     conflict_reason = models.CharField(max_length=20, choices=ConflictReason, blank=True)
     resolution = models.CharField(max_length=12, choices=Resolution, blank=True)
-    # What the station is paid for now. `payouts.py` sets this and the next three fields.
+    # What the station is paid for now. `holds.py` sets this and the next three fields.
     payable_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
     # The part of `payable_litres` that is unrecovered, and uses the station's weekly allowance.
     allowance_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
@@ -110,8 +110,6 @@ class Redemption(models.Model):
     synced_at = models.DateTimeField()
     # When it was last recorded, corrected, resolved or reversed, or its payment changed.
     changed_at = models.DateTimeField()
-    # False until its SMS, mail and live events are queued.
-    is_announced = models.BooleanField(default=False)
 
     class Meta:
         verbose_name = "fill"
@@ -129,11 +127,7 @@ class Redemption(models.Model):
                 condition=Q(allowance_litres__gt=0),
                 name="redemptions_within_allowance",
             ),
-            models.Index(
-                fields=["synced_at"],
-                condition=Q(is_announced=False),
-                name="unannounced_redemptions",
-            ),
+            models.Index(fields=["station", "redeemed_at"], name="redemptions_by_fill_time"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -144,7 +138,9 @@ class Redemption(models.Model):
                 name="payable_litres_are_in_range",
             ),
             models.UniqueConstraint(
-                fields=["code_key"], condition=HOLDS_CODE, name="code_pays_for_one_redemption"
+                fields=["code_key"],
+                condition=Q(is_code_spent=True),
+                name="code_pays_for_one_redemption",
             ),
         ]
 
@@ -154,6 +150,17 @@ class Redemption(models.Model):
     @property
     def is_open_conflict(self) -> bool:
         return self.status == RedemptionStatus.REJECTED_CONFLICT and not self.resolution
+
+    @property
+    def is_decided(self) -> bool:
+        """Whether an operator has decided what its station is paid."""
+        return bool(self.hold_decision) or self.resolution == Resolution.DECLINED
+
+    @property
+    def charged_owner(self) -> User | None:
+        """The owner, if their pass or a debt pays for it."""
+        is_debt = self.resolution == Resolution.CHARGED and self.status != RedemptionStatus.REVERSED
+        return self.owner if is_debt or self.status == RedemptionStatus.ACCEPTED else None
 
     @property
     def owner_hash(self) -> str | None:
@@ -212,18 +219,6 @@ class DeviceContact(models.Model):
 
     def __str__(self) -> str:
         return f"Contact at {self.contacted_at}"
-
-
-class FailedLookup(models.Model):
-    """A short code that matched no pass."""
-
-    attendant = models.ForeignKey(User, models.PROTECT, related_name="+")
-    prefix = models.CharField(max_length=5, db_index=True)
-    is_from_sync = models.BooleanField()
-    created_at = models.DateTimeField(default=timezone.now)
-
-    def __str__(self) -> str:
-        return f"Failed look-up at {self.created_at}"
 
 
 class PumpCode(BaseModel):

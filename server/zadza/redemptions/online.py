@@ -1,129 +1,129 @@
+"""A connected station's look-up, and a fill that is recorded at once."""
+
+from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 from django.utils import timezone
 
-from zadza.accounts.models import User
-from zadza.common.errors import ConflictError, DomainError, ForbiddenError, NotFoundError
-from zadza.common.quantities import format_litres
-from zadza.common.rate_limits import RateLimit
-from zadza.passes.guards import require_usable
-from zadza.passes.models import FuelPass, FuelPassQuerySet
+from zadza.common.errors import ConflictError
+from zadza.common.quantities import MIN_LITRES
+from zadza.fleets.driver_fills import DriverTerms
+from zadza.passes.models import FuelPass, Reservation
+from zadza.passes.reservations import RESERVATION_LIFETIME, delete_reservation, set_reservation
+from zadza.redemptions.code_facts import CodeFacts, lock_code_facts
+from zadza.redemptions.code_reader import normalize_pass_code, read_pass_code
+from zadza.redemptions.limits import LimitSource
 from zadza.redemptions.models import Redemption, RedemptionMode
-from zadza.redemptions.pass_codes import PassCode, parse_pass_code
-from zadza.redemptions.recording import RedemptionWriter
-from zadza.stations.attendants import get_attendant_station
+from zadza.redemptions.online_rules import find_online_refusal
+from zadza.redemptions.pass_codes import hash_code_text
+from zadza.redemptions.pumps import Pump
+from zadza.redemptions.recording import RedemptionWriter, build_redemption
 from zadza.stations.prices import find_price
 
-FAILED_LOOKUP_LIMIT = RateLimit(
-    "failed_lookups",
-    max_count=10,
-    window_seconds=600,
-    code="too_many_lookups",
-    message="Too many unknown codes. Scan the QR code, or wait a few minutes.",
-)
 
-# Each selected column adds to the cost of a redemption, so this selects only those that it reads.
-_PASSES_TO_DEBIT = FuelPass.objects.select_for_update(no_key=True).only(
-    "owner",
-    "grade",
-    "status",
-    "remaining_litres",
-    "remaining_cost",
-    "short_code",
-    "code_version",
-    "expires_at",
-)
+@dataclass(frozen=True)
+class Lookup:
+    fuel_pass: FuelPass
+    available_litres: Decimal
+    limited_by: LimitSource
+    driver_terms: DriverTerms | None
+    price_per_litre: Decimal | None
+    reserved_until: datetime
+
+    @property
+    def requires_odometer(self) -> bool:
+        return self.driver_terms is not None and self.driver_terms.requires_odometer
 
 
-def look_up_pass(*, attendant: User, pass_code: str) -> FuelPass:
-    get_attendant_station(attendant)
-    code = parse_pass_code(pass_code)
-    fuel_pass = _get_code_pass(FuelPass.objects.all(), code, attendant.id)
-    require_redeemable(fuel_pass, code.code_version, attendant.id)
-    return fuel_pass
-
-
-def redeem_online(*, attendant: User, id: UUID, pass_code: str, litres: Decimal) -> Redemption:
-    """Record a redemption, or return the one that already has this `id`."""
-    try:
-        return _create_redemption(attendant, id, parse_pass_code(pass_code), litres)
-    except (DomainError, IntegrityError):
-        # Looking for a repeat only now saves a query on every first request.
-        stored = Redemption.objects.select_related("fuel_pass", "station").filter(id=id).first()
-        if stored is None:
-            raise
-    if not _is_same_request(stored, attendant, pass_code, litres):
-        raise ConflictError("redemption_id_reused", "This id belongs to another fill.")
-    return stored
-
-
-def require_redeemable(fuel_pass: FuelPass, code_version: int | None, attendant_id: UUID) -> None:
-    """`code_version` is None if `fuel_pass` was selected by its current short code."""
-    if code_version not in (None, fuel_pass.code_version):
-        raise ConflictError(
-            "pass_code_replaced", "This code was replaced. Ask the customer to refresh their pass."
-        )
-    require_usable(fuel_pass)
-    if fuel_pass.owner_id == attendant_id:
-        raise ForbiddenError("own_pass", "You can’t record a fill on your own pass.")
-
-
-def require_litres(fuel_pass: FuelPass, litres: Decimal) -> None:
-    if litres > fuel_pass.remaining_litres:
-        raise ConflictError(
-            "insufficient_litres",
-            f"This pass has only {format_litres(fuel_pass.remaining_litres)} left.",
-            details={"remainingLitres": str(fuel_pass.remaining_litres)},
-        )
-
-
-@transaction.atomic
-def _create_redemption(
-    attendant: User, redemption_id: UUID, code: PassCode, litres: Decimal
-) -> Redemption:
-    station = get_attendant_station(attendant)
-    fuel_pass = _get_code_pass(_PASSES_TO_DEBIT, code, attendant.id)
-    require_redeemable(fuel_pass, code.code_version, attendant.id)
-    require_litres(fuel_pass, litres)
-    now = timezone.now()
-    redemption = Redemption(
-        id=redemption_id,
-        fuel_pass=fuel_pass,
-        owner_id=fuel_pass.owner_id,
-        grade=fuel_pass.grade,
-        price_per_litre=find_price(fuel_pass.grade, now),
-        station=station,
-        attendant=attendant,
-        litres=litres,
-        mode=RedemptionMode.ONLINE,
-        redeemed_at=now,
-        synced_at=now,
-        changed_at=now,
+def look_up_pass(pump: Pump, *, pass_code: str, redemption_id: UUID | None = None) -> Lookup:
+    """Verify a code, and reserve its pass for the attendant."""
+    code = read_pass_code(pass_code, pump.attendant_id)
+    with transaction.atomic():
+        facts = lock_code_facts(code, pump.attendant_id, at=timezone.now())
+        require_fillable(facts, pump)
+        reservation = _reserve_pass(facts, pump, redemption_id)
+    balance_limit = (facts.fuel_pass.remaining_litres, LimitSource.BALANCE)
+    available_litres, limited_by = min([balance_limit, *facts.limits.list_limits()])
+    return Lookup(
+        fuel_pass=facts.fuel_pass,
+        available_litres=available_litres,
+        limited_by=limited_by,
+        driver_terms=facts.limits.driver_terms,
+        price_per_litre=find_price(facts.fuel_pass.grade, reservation.created_at),
+        reserved_until=reservation.expires_at,
     )
-    writer = RedemptionWriter()
-    writer.accept(redemption, fuel_pass)
-    writer.save()
+
+
+def require_fillable(facts: CodeFacts, pump: Pump) -> None:
+    now = timezone.now()
+    if refusal := find_online_refusal(facts, pump, litres=MIN_LITRES, filled_at=None, now=now):
+        raise refusal
+
+
+def redeem_online(
+    pump: Pump, *, id: UUID, pass_code: str, litres: Decimal, odometer_km: int | None = None
+) -> Redemption:
+    """Record a redemption, or return the one that already has this `id`."""
+    if stored := _find_repeated_redemption(pump, id, pass_code, litres):
+        return stored
+    code = read_pass_code(pass_code, pump.attendant_id)
+    with transaction.atomic():
+        facts = lock_code_facts(code, pump.attendant_id, at=timezone.now())
+        # A simultaneous repeat can have committed while this request waited for the locks.
+        if stored := _find_repeated_redemption(pump, id, pass_code, litres):
+            return stored
+        now = timezone.now()
+        if refusal := find_online_refusal(facts, pump, litres=litres, filled_at=now, now=now):
+            raise refusal
+        driver_terms = facts.limits.driver_terms
+        if driver_terms and driver_terms.requires_odometer and odometer_km is None:
+            raise ConflictError("odometer_required", "Enter the vehicle’s odometer reading.")
+
+        redemption = build_redemption(
+            pump, facts, id=id, litres=litres, mode=RedemptionMode.ONLINE, redeemed_at=now, now=now
+        )
+        redemption.price_per_litre = find_price(redemption.grade, now)
+        writer = RedemptionWriter()
+        writer.accept(redemption, facts, odometer_km=odometer_km)
+        writer.finish()
     return redemption
 
 
-def _get_code_pass(passes: FuelPassQuerySet, code: PassCode, attendant_id: UUID) -> FuelPass:
-    """A signed token cannot be guessed, so only short codes are throttled."""
-    if code.short_code:
-        FAILED_LOOKUP_LIMIT.require_capacity(attendant_id)
-    try:
-        return passes.get(code.build_pass_filter())
-    except FuelPass.DoesNotExist:
-        FAILED_LOOKUP_LIMIT.consume(attendant_id)
-        raise NotFoundError("pass_code_unknown", "No pass has that code.") from None
+def _reserve_pass(facts: CodeFacts, pump: Pump, redemption_id: UUID | None) -> Reservation:
+    if facts.reservation:
+        delete_reservation(facts.reservation, facts.fuel_pass)
+    code = facts.code
+    reservation = Reservation.objects.create(
+        redemption_id=redemption_id,
+        fuel_pass=facts.fuel_pass,
+        attendant=pump.attendant,
+        station=pump.station,
+        expires_at=timezone.now() + RESERVATION_LIFETIME,
+        code_key=code.key,
+        code_version=code.code_version,
+        shown_at=code.shown_at,
+        limit_litres=code.limit_litres,
+        minute=code.minute,
+        session_id=facts.session_id,
+    )
+    set_reservation(facts.fuel_pass, reservation)
+    return reservation
 
 
-def _is_same_request(stored: Redemption, attendant: User, pass_code: str, litres: Decimal) -> bool:
-    code = parse_pass_code(pass_code)
-    # A short code that matches no pass any more was replaced after the first request.
-    other_passes = FuelPass.objects.filter(code.build_pass_filter())
-    if stored.fuel_pass_id:
-        other_passes = other_passes.exclude(id=stored.fuel_pass_id)
-    is_same_redemption = stored.attendant_id == attendant.id and stored.litres == litres
-    return is_same_redemption and not other_passes.exists()
+def _find_repeated_redemption(
+    pump: Pump, redemption_id: UUID, pass_code: str, litres: Decimal
+) -> Redemption | None:
+    stored = Redemption.objects.select_related("station").filter(id=redemption_id).first()
+    if stored is None:
+        return None
+    is_same_request = (
+        stored.attendant_id == pump.attendant_id
+        and stored.code_key in ("", hash_code_text(normalize_pass_code(pass_code)))
+        and (stored.litres == litres or stored.corrected_at is not None)
+    )
+    if not is_same_request:
+        raise ConflictError("redemption_id_reused", "This id belongs to another fill.")
+    return stored

@@ -1,39 +1,86 @@
-"""Reads what an attendant scanned or typed."""
+"""What an attendant scanned or typed, once it is known to be genuine."""
 
+import hashlib
 from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
 
-from django.db.models import Q
-
-from zadza.common.crockford import normalize_code
 from zadza.common.errors import DomainError
-from zadza.passes.models import SHORT_CODE_LENGTH
+from zadza.passes.live_code_format import CLOCK_TOLERANCE, CODE_LIFETIME, decode_live_code
 from zadza.passes.signing_keys import has_valid_signature
-from zadza.passes.token_format import MalformedTokenError, TokenClaims, decode_token
+from zadza.passes.token_format import MalformedTokenError, SignedToken, TokenClaims, decode_token
 
 
 @dataclass(frozen=True)
 class PassCode:
-    """Either a short code or the claims of a token whose signature is valid."""
-
-    short_code: str | None = None
+    pass_id: UUID
+    code_version: int
+    # The hash of its text. Each code has exactly one text.
+    key: str
+    is_single_use: bool = True
+    # When an owner's phone showed it. A driver's code and a version 1 token have no such time.
+    shown_at: datetime | None = None
+    # The owner's cap on this fill.
+    limit_litres: Decimal | None = None
+    # Set for a QR code.
     claims: TokenClaims | None = None
+    # Set for a rotating short code.
+    minute: int | None = None
+    session_id: UUID | None = None
 
-    @property
-    def code_version(self) -> int | None:
-        return self.claims.code_version if self.claims else None
-
-    def build_pass_filter(self) -> Q:
-        return Q(id=self.claims.pass_id) if self.claims else Q(short_code=self.short_code)
+    def is_stale_at(self, scanned_at: datetime) -> bool:
+        if self.shown_at is None:
+            return False
+        return not -CLOCK_TOLERANCE <= scanned_at - self.shown_at <= CODE_LIFETIME
 
 
-def parse_pass_code(text: str) -> PassCode:
+def hash_code_text(text: str) -> str:
+    return hashlib.blake2b(text.encode(), digest_size=16).hexdigest()
+
+
+def read_qr_code(text: str) -> PassCode:
+    """Verify a phone's code or a version 1 token, or raise DomainError."""
     try:
-        token = decode_token(text)
+        return _read_live_code(text) if ":" in text else _read_version_1_token(text)
     except MalformedTokenError:
-        short_code = normalize_code(text)
-        if len(short_code) != SHORT_CODE_LENGTH:
-            raise DomainError("pass_code_invalid", "That isn’t a Zadza code.") from None
-        return PassCode(short_code=short_code)
+        raise DomainError("pass_code_invalid", "That isn’t a Zadza code.") from None
+
+
+def _read_live_code(text: str) -> PassCode:
+    live_code = decode_live_code(text)
+    if not live_code.is_signed_by_device():
+        raise _build_signature_error()
+    claims = _verify_claims(live_code.token)
+    return PassCode(
+        pass_id=claims.pass_id,
+        code_version=claims.code_version,
+        key=hash_code_text(text),
+        shown_at=live_code.shown_at,
+        limit_litres=live_code.limit,
+        claims=claims,
+    )
+
+
+def _read_version_1_token(text: str) -> PassCode:
+    token = decode_token(text)
+    if token.claims.device_key:
+        raise MalformedTokenError("A version 2 token is no code without its device's signature.")
+    claims = _verify_claims(token)
+    return PassCode(
+        pass_id=claims.pass_id,
+        code_version=claims.code_version,
+        key=hash_code_text(text),
+        is_single_use=False,
+        claims=claims,
+    )
+
+
+def _verify_claims(token: SignedToken) -> TokenClaims:
     if not has_valid_signature(token):
-        raise DomainError("pass_code_bad_signature", "That code wasn’t issued by Zadza.")
-    return PassCode(claims=token.claims)
+        raise _build_signature_error()
+    return token.claims
+
+
+def _build_signature_error() -> DomainError:
+    return DomainError("pass_code_bad_signature", "That code wasn’t issued by Zadza.")

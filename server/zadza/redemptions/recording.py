@@ -1,69 +1,152 @@
-from dataclasses import dataclass, field
+"""Writes new redemptions and all that follows from them, in the caller's transaction."""
 
-from django.db import transaction
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
 
-from zadza.activity.models import ActivityEntry, ActivityType
-from zadza.fleets.driver_fills import record_driver_fill
-from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.passes.balances import debit_pass
-from zadza.passes.models import FuelPass
-from zadza.redemptions.models import Redemption, RedemptionStatus
-from zadza.redemptions.tasks import schedule_announcements
-
-
-@dataclass
-class RedemptionWriter:
-    """Collects the rows of new redemptions, and inserts each table's rows in one statement."""
-
-    redemptions: list[Redemption] = field(default_factory=list)
-    ledger_entries: list[LedgerEntry] = field(default_factory=list)
-    activity_entries: list[ActivityEntry] = field(default_factory=list)
-
-    def accept(self, redemption: Redemption, fuel_pass: FuelPass) -> None:
-        """Debit the locked pass, which has the litres."""
-        entry = debit_pass(
-            fuel_pass, redemption.litres, kind=EntryKind.REDEMPTION, reference_id=redemption.id
-        )
-        redemption.status = RedemptionStatus.ACCEPTED
-        redemption.payable_litres = redemption.litres
-        redemption.cost = -entry.cost
-        redemption.remaining_litres = fuel_pass.remaining_litres
-        self.redemptions.append(redemption)
-        self.ledger_entries.append(entry)
-        self.activity_entries.append(
-            build_activity_entry(
-                redemption,
-                ActivityType.REDEEM,
-                remainingLitres=f"{fuel_pass.remaining_litres:.1f}",
-                mode=redemption.mode,
-            )
-        )
-
-    def save(self) -> None:
-        if not self.redemptions:
-            return
-        Redemption.objects.bulk_create(self.redemptions)
-        for redemption in self.redemptions:
-            record_driver_fill(redemption)
-        LedgerEntry.objects.bulk_create(self.ledger_entries)
-        ActivityEntry.objects.bulk_create(self.activity_entries)
-        transaction.on_commit(schedule_announcements)
+from zadza.accounts.restrictions import adjust_allowance_usage
+from zadza.activity.models import ActivityEntry
+from zadza.fleets.driver_fills import find_code_holder, record_driver_fill
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.codes import advance_short_code
+from zadza.passes.expiry import expire_pass, reopen_expired_pass
+from zadza.passes.models import PassStatus
+from zadza.passes.reservations import delete_reservation, set_reservation
+from zadza.redemptions.activity import build_fill_entry
+from zadza.redemptions.charges import charge_owner, charge_pass
+from zadza.redemptions.code_facts import CodeFacts
+from zadza.redemptions.holds import collect_and_pay
+from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
+from zadza.redemptions.notifications import notify_of_new_redemptions
+from zadza.redemptions.pumps import Pump
 
 
-def build_activity_entry(
-    redemption: Redemption, activity_type: ActivityType, **details: str
-) -> ActivityEntry:
-    is_reversal = activity_type == ActivityType.REVERSAL
-    return ActivityEntry(
-        user_id=redemption.owner_id,  # type: ignore[misc]
-        type=activity_type,
-        ref_id=redemption.id,
-        grade=redemption.grade,
-        litres=redemption.litres,
-        details={
-            "stationName": redemption.station.name,
-            "passId": str(redemption.fuel_pass_id),
-            **details,
-        },
-        at=redemption.changed_at if is_reversal else redemption.redeemed_at,
+def build_redemption(
+    pump: Pump,
+    facts: CodeFacts | None,
+    *,
+    id: UUID,
+    litres: Decimal,
+    mode: str,
+    redeemed_at: datetime,
+    now: datetime,
+) -> Redemption:
+    """`facts` is None if the code was unreadable."""
+    redemption = Redemption(
+        id=id,
+        station=pump.station,
+        attendant=pump.attendant,
+        litres=litres,
+        mode=mode,
+        redeemed_at=redeemed_at,
+        synced_at=now,
+        changed_at=now,
     )
+    if facts:
+        redemption.fuel_pass = facts.fuel_pass
+        redemption.owner = facts.owner
+        redemption.grade = facts.fuel_pass.grade
+        redemption.code_key = facts.code.key
+        redemption.limit_litres = facts.code.limit_litres
+        redemption.session_id = facts.session_id
+        if facts.fuel_pass.owner_id == facts.owner.id:
+            redemption.pass_label = facts.fuel_pass.label
+    return redemption
+
+
+class RedemptionWriter:
+    """Collects rows, so that a batch inserts each table's in one statement. End with `finish`."""
+
+    def __init__(self) -> None:
+        self._redemptions: list[Redemption] = []
+        self._unsaved_redemptions: list[Redemption] = []
+        self._ledger_entries: list[LedgerEntry] = []
+        self._activity_entries: list[ActivityEntry] = []
+        # Owners who have a new debt, or a released pass from which an earlier one can be paid.
+        self._debtor_ids: set[UUID] = set()
+
+    def accept(self, redemption: Redemption, facts: CodeFacts, *, odometer_km: int | None) -> None:
+        """Debit the pass, which has the litres or had them when it expired."""
+        fuel_pass = facts.fuel_pass
+        was_expired = fuel_pass.status == PassStatus.EXPIRED
+        if was_expired:
+            reopen_expired_pass(fuel_pass)
+        self._ledger_entries.append(charge_pass(redemption, fuel_pass))
+        if was_expired and fuel_pass.status == PassStatus.ACTIVE:
+            expire_pass(fuel_pass)
+        advance_short_code(fuel_pass, spent_minute=facts.code.minute)
+        self._add_charged(redemption, facts, odometer_km)
+
+    def charge_debt(
+        self, redemption: Redemption, facts: CodeFacts, *, odometer_km: int | None
+    ) -> None:
+        redemption.conflict_reason = ConflictReason.LITRES_UNAVAILABLE
+        charge_owner(redemption, facts.owner.id)
+        self._debtor_ids.add(facts.owner.id)
+        self._add_charged(redemption, facts, odometer_km)
+
+    def reject(
+        self,
+        redemption: Redemption,
+        facts: CodeFacts | None,
+        reason: ConflictReason,
+        *,
+        odometer_km: int | None,
+    ) -> None:
+        """Leave the redemption for an operator, with nobody charged."""
+        redemption.status = RedemptionStatus.REJECTED_CONFLICT
+        redemption.conflict_reason = reason
+        self._add(redemption, facts, odometer_km)
+
+    def add_reversed(self, redemption: Redemption, facts: CodeFacts | None) -> None:
+        redemption.status = RedemptionStatus.REVERSED
+        self._add(redemption, facts, None)
+
+    def finish(self) -> None:
+        self._insert_rows()
+        # Collection reloads passes, so it waits until the batch has finished with its own copies.
+        collect_and_pay(self._debtor_ids, [row for row in self._redemptions if row.resolution])
+        notify_of_new_redemptions(self._redemptions)
+
+    def _add_charged(
+        self, redemption: Redemption, facts: CodeFacts, odometer_km: int | None
+    ) -> None:
+        if facts.session_id and facts.limits.restriction:
+            adjust_allowance_usage(facts.session_id, redemption.litres)
+        holder = find_code_holder(facts.fuel_pass)
+        entry = build_fill_entry(redemption, person_name=holder.name if holder else "")
+        self._activity_entries.append(entry)
+        self._add(redemption, facts, odometer_km)
+
+    def _add(
+        self, redemption: Redemption, facts: CodeFacts | None, odometer_km: int | None
+    ) -> None:
+        self._redemptions.append(redemption)
+        self._unsaved_redemptions.append(redemption)
+        if facts is None:
+            return
+        is_reversed = redemption.status == RedemptionStatus.REVERSED
+        redemption.is_code_spent = facts.code.is_single_use and not (facts.is_spent or is_reversed)
+        self._end_reservation(redemption, facts)
+        if facts.is_driver_code:
+            # The driver's next fill in this batch reads this one for the daily limit.
+            self._insert_rows()
+            record_driver_fill(redemption, odometer_km=odometer_km, used_driver_code=True)
+
+    def _end_reservation(self, redemption: Redemption, facts: CodeFacts) -> None:
+        """An online fill without its own look-up takes over the reservation that it met."""
+        fuel_pass = facts.fuel_pass
+        is_accepted = redemption.status == RedemptionStatus.ACCEPTED
+        if facts.reservation:
+            delete_reservation(facts.reservation, fuel_pass)
+        elif fuel_pass.reservation and is_accepted and redemption.mode == RedemptionMode.ONLINE:
+            set_reservation(fuel_pass, None)
+        else:
+            return
+        self._debtor_ids.add(facts.owner.id)
+
+    def _insert_rows(self) -> None:
+        Redemption.objects.bulk_create(self._unsaved_redemptions)
+        LedgerEntry.objects.bulk_create(self._ledger_entries)
+        ActivityEntry.objects.bulk_create(self._activity_entries)
+        self._unsaved_redemptions, self._ledger_entries, self._activity_entries = [], [], []

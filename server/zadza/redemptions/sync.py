@@ -1,236 +1,118 @@
-"""Applies a device's queue in order. Every item gets a final result."""
+"""Syncs a device's queue: store each raw item, classify it, apply it. Each gets a final result."""
 
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
 from datetime import datetime
-from decimal import Decimal
 from uuid import UUID
 
-from django.db import transaction
-from django.utils import timezone
-
+from zadza.accounts.models import Session
 from zadza.common.errors import DomainError, ForbiddenError
-from zadza.passes.expiry import expire_pass, reopen_expired_pass
-from zadza.passes.models import FuelPass, PassStatus
-from zadza.passes.offline_tokens import TOKEN_LIFETIME
-from zadza.passes.token_format import TokenClaims
-from zadza.redemptions.conflicts import charge_owner
-from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
-from zadza.redemptions.offline_rules import find_offline_fault
-from zadza.redemptions.online import require_litres, require_redeemable
-from zadza.redemptions.recording import RedemptionWriter
-from zadza.redemptions.reversals import ATTENDANT_REVERSAL_PERIOD, reverse_redemption
-from zadza.redemptions.sync_codes import ResolvedCode, resolve_code
-from zadza.redemptions.sync_state import SyncState, lock_sync_state
-from zadza.stations.models import AttendantAssignment
-from zadza.stations.prices import PriceHistory
-from zadza.transfers.debt_collection import collect_debts
+from zadza.redemptions.attendant_changes import (
+    correct_own_redemption,
+    reverse_own_redemption,
+)
+from zadza.redemptions.contacts import record_contact, record_synced_time
+from zadza.redemptions.models import Redemption
+from zadza.redemptions.pumps import Pump, list_pumps
+from zadza.redemptions.sync_batch import QueuedFill, list_stored_ids, record_new_fills
+from zadza.redemptions.sync_items import (
+    ReceivedItem,
+    SyncItem,
+    SyncResult,
+    build_invalid_result,
+    build_result,
+)
+from zadza.redemptions.sync_records import flag_for_review, store_payloads
 
 MAX_BATCH_SIZE = 200
+NOT_OWN_ITEM_ERROR = "The id, attendant or station is not one for which this account can sync."
 
 
-@dataclass(frozen=True)
-class SyncItem:
-    id: UUID
-    pass_code: str
-    litres: Decimal
-    redeemed_at: datetime
-    mode: str = RedemptionMode.OFFLINE
-    station_id: UUID | None = None
-    reversed_at: datetime | None = None
-
-    @property
-    def is_reversed(self) -> bool:
-        if self.reversed_at is None:
-            return False
-        return self.reversed_at - self.redeemed_at <= ATTENDANT_REVERSAL_PERIOD
-
-
-def sync_redemptions(*, attendant_id: UUID, items: Sequence[SyncItem]) -> dict[UUID, Redemption]:
-    """Return each item's redemption by id. An id that another attendant used is left out."""
-    assignments = list(
-        AttendantAssignment.objects.filter(user_id=attendant_id)
-        .select_related("station")
-        .order_by("-created_at")
+def sync_redemptions(
+    session: Session, received_items: Sequence[ReceivedItem], *, is_in_queue_order: bool = True
+) -> list[SyncResult]:
+    """`is_in_queue_order` is false if older items can still be waiting on the device."""
+    items = [received.item for received in received_items if received.item]
+    pumps = list_pumps(
+        {session.user_id, *(item.attendant_id for item in items if item.attendant_id)}
     )
-    if not assignments:
+    uploader = next((pump for pump in pumps if pump.attendant_id == session.user_id), None)
+    if uploader is None:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
+    digests = store_payloads(uploader, [received.payload for received in received_items])
 
-    results: dict[UUID, Redemption] = {}
-    for batch_items in _split_after_reversals(items):
-        results |= _apply_items(attendant_id, assignments, batch_items)
-        last_item = batch_items[-1]
-        if last_item.id in results and _needs_late_reversal(last_item, results[last_item.id]):
-            results[last_item.id] = reverse_redemption(last_item.id)
+    # If an id is repeated, its last item is the device's newest state.
+    fills_by_id = {
+        item.id: QueuedFill(item, pump)
+        for item in items
+        if (pump := _find_pump(item, uploader, pumps))
+    }
+    redemptions, refusals = _apply_fills(session, list(fills_by_id.values()))
+    if is_in_queue_order and redemptions:
+        newest_time = max(min(row.redeemed_at, row.synced_at) for row in redemptions.values())
+        record_synced_time(session.id, newest_time)
+
+    results, errors_by_digest = [], {}
+    for received, digest in zip(received_items, digests, strict=True):
+        if redemption := redemptions.get(received.item.id) if received.item else None:
+            results.append(build_result(redemption, refusals.get(redemption.id, "")))
+        else:
+            results.append(build_invalid_result(received.payload))
+            errors_by_digest[digest] = received.error or NOT_OWN_ITEM_ERROR
+    flag_for_review(uploader.station, errors_by_digest)
     return results
 
 
-def _split_after_reversals(items: Sequence[SyncItem]) -> Iterator[list[SyncItem]]:
-    """End a batch at each reversed item, because the next item can need its litres."""
-    batch_items = []
-    for item in items:
-        batch_items.append(item)
-        if item.is_reversed:
-            yield batch_items
-            batch_items = []
-    if batch_items:
-        yield batch_items
+def _find_pump(item: SyncItem, uploader: Pump, pumps: Sequence[Pump]) -> Pump | None:
+    """An attendant syncs for any station where they worked, and a colleague's for their own."""
+    attendant_id = item.attendant_id or uploader.attendant_id
+    station_id = item.station_id or uploader.station.id
+    is_current_station = uploader.ended_at is None and uploader.station.id == station_id
+    if attendant_id != uploader.attendant_id and not is_current_station:
+        return None
+    matches = (
+        pump for pump in pumps if (pump.attendant_id, pump.station.id) == (attendant_id, station_id)
+    )
+    return next(matches, None)
 
 
-def _apply_items(
-    attendant_id: UUID, assignments: list[AttendantAssignment], items: Sequence[SyncItem]
-) -> dict[UUID, Redemption]:
-    codes = [
-        resolve_code(
-            item.pass_code, attendant_id, include_replaced=item.mode == RedemptionMode.ONLINE
+def _apply_fills(
+    session: Session, fills: Sequence[QueuedFill]
+) -> tuple[dict[UUID, Redemption], dict[UUID, str]]:
+    """Return the redemptions that belong to the fills' attendants, and the refusals, by id."""
+    bounds = record_contact(session.id)
+    stored_ids = list_stored_ids(fills)
+    stored_fills = [fill for fill in fills if fill.item.id in stored_ids]
+    new_fills = [fill for fill in fills if fill.item.id not in stored_ids]
+
+    # Changes go first, because a new fill can need the litres that they return.
+    refusals = _apply_changes(stored_fills, bounds.earliest_change_time)
+    if new_fills:
+        record_new_fills(
+            new_fills, uploader_id=session.user_id, earliest_fill_time=bounds.earliest_fill_time
         )
-        for item in items
-    ]
-    with transaction.atomic():
-        batch = _SyncBatch(attendant_id, assignments, lock_sync_state(attendant_id, codes))
-        results = Redemption.objects.in_bulk([item.id for item in items])
-        for item, code in zip(items, codes, strict=True):
-            if item.id not in results:
-                results[item.id] = batch.apply_item(item, code)
-        batch.save()
-    return {id_: row for id_, row in results.items() if row.attendant_id == attendant_id}
+    # An earlier request that was still running can have recorded a fill without its change.
+    refusals |= _apply_changes(new_fills, bounds.earliest_change_time)
+
+    attendant_ids = {fill.item.id: fill.pump.attendant_id for fill in fills}
+    redemptions = Redemption.objects.filter(id__in=attendant_ids)
+    own_redemptions = (row for row in redemptions if row.attendant_id == attendant_ids[row.id])
+    return {row.id: row for row in own_redemptions}, refusals
 
 
-def _needs_late_reversal(item: SyncItem, stored: Redemption) -> bool:
-    """The device reversed a queued item that the server had recorded, unknown to the device."""
-    is_recent = timezone.now() - stored.synced_at <= TOKEN_LIFETIME
-    return item.is_reversed and is_recent and stored.status != RedemptionStatus.REVERSED
-
-
-class _SyncBatch:
-    def __init__(
-        self, attendant_id: UUID, assignments: list[AttendantAssignment], state: SyncState
-    ) -> None:
-        self.attendant_id = attendant_id
-        self.assignments = assignments
-        self.state = state
-        self.prices = PriceHistory()
-        self.writer = RedemptionWriter()
-        self.now = timezone.now()
-        self.new_debts: set[tuple[UUID, str]] = set()
-
-    def apply_item(self, item: SyncItem, code: ResolvedCode | None) -> Redemption:
-        assignment = self._find_assignment(item)
-        fuel_pass = self.state.find_pass(code)
-        redemption = self._build_redemption(item, code, fuel_pass, assignment)
-        if item.is_reversed:
-            redemption.status = RedemptionStatus.REVERSED
-            self.writer.redemptions.append(redemption)
-        elif item.station_id not in (None, assignment.station_id):
-            self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
-        elif item.mode == RedemptionMode.ONLINE:
-            self._apply_online_rules(redemption, code, fuel_pass, assignment)
-        elif code and code.claims and fuel_pass:
-            self._apply_offline_rules(redemption, code.claims, fuel_pass, assignment)
-        else:
-            self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
-        return redemption
-
-    def save(self) -> None:
-        self.writer.save()
-        # Recovery reloads passes, so it waits until this batch has finished with its own copies.
-        for owner_id in sorted({owner_id for owner_id, _ in self.new_debts}):
-            collect_debts(owner_id)
-
-    def _find_assignment(self, item: SyncItem) -> AttendantAssignment:
-        matches = (row for row in self.assignments if row.station_id == item.station_id)
-        return next(matches, self.assignments[0])
-
-    def _build_redemption(
-        self,
-        item: SyncItem,
-        code: ResolvedCode | None,
-        fuel_pass: FuelPass | None,
-        assignment: AttendantAssignment,
-    ) -> Redemption:
-        redemption = Redemption(
-            id=item.id,
-            station=assignment.station,
-            attendant_id=self.attendant_id,
-            litres=item.litres,
-            mode=item.mode,
-            redeemed_at=item.redeemed_at,
-            synced_at=self.now,
-            changed_at=self.now,
-        )
-        if item.mode == RedemptionMode.ONLINE:
-            # No token bounds this time, and it selects the price that the station is paid.
-            redemption.redeemed_at = min(max(item.redeemed_at, self.now - TOKEN_LIFETIME), self.now)
-        if code and fuel_pass:
-            redemption.fuel_pass = fuel_pass
-            redemption.owner_id = self.state.get_code_owner_id(fuel_pass, code)
-            redemption.grade = fuel_pass.grade
-            redemption.price_per_litre = self.prices.find_redemption_price(
-                fuel_pass.grade, redemption.redeemed_at
-            )
-        return redemption
-
-    def _apply_online_rules(
-        self,
-        redemption: Redemption,
-        code: ResolvedCode | None,
-        fuel_pass: FuelPass | None,
-        assignment: AttendantAssignment,
-    ) -> None:
-        if assignment.ended_at or not assignment.station.active:
-            return self._record_conflict(redemption, ConflictReason.ATTENDANT_REMOVED)
-        if code is None or fuel_pass is None:
-            return self._record_conflict(redemption, ConflictReason.INVALID_TOKEN)
+def _apply_changes(fills: Sequence[QueuedFill], earliest_time: datetime) -> dict[UUID, str]:
+    refusals = {}
+    for fill in fills:
         try:
-            require_redeemable(fuel_pass, code.code_version, self.attendant_id)
-            require_litres(fuel_pass, redemption.litres)
-        except DomainError:
-            return self._record_conflict(redemption, ConflictReason.REFUSED_ONLINE)
-        return self.writer.accept(redemption, fuel_pass)
+            _apply_change(fill.item, fill.pump, earliest_time)
+        except DomainError as error:
+            refusals[fill.item.id] = error.code
+    return refusals
 
-    def _apply_offline_rules(
-        self,
-        redemption: Redemption,
-        claims: TokenClaims,
-        fuel_pass: FuelPass,
-        assignment: AttendantAssignment,
-    ) -> None:
-        counted_redemptions = self.state.counted_by_owner[redemption.owner_id]
-        fault = find_offline_fault(
-            redemption,
-            claims,
-            assignment=assignment,
-            revocations=self.state.revocations_by_pass[fuel_pass.id],
-            counted_redemptions=counted_redemptions,
+
+def _apply_change(item: SyncItem, pump: Pump, earliest_time: datetime) -> None:
+    if item.reversed_at:
+        reverse_own_redemption(pump, item.id, at=item.reversed_at, earliest_time=earliest_time)
+    elif item.corrected_at:
+        correct_own_redemption(
+            pump, item.id, item.litres, at=item.corrected_at, earliest_time=earliest_time
         )
-        if fault:
-            self._record_conflict(redemption, fault)
-            return
-        counted_redemptions.append(redemption)
-        if self._debit_token_pass(redemption, fuel_pass):
-            return
-        self._record_conflict(redemption, ConflictReason.LITRES_UNAVAILABLE)
-        # A deleted account can never repay a debt, so its conflict stays open for an operator.
-        if redemption.owner_id and redemption.owner_id not in self.state.deleted_user_ids:
-            charge_owner(redemption, redemption.owner_id)
-            self.new_debts.add((redemption.owner_id, redemption.grade))
-
-    def _debit_token_pass(self, redemption: Redemption, fuel_pass: FuelPass) -> bool:
-        """Accept the redemption if the token's owner has, or had at expiry, the litres."""
-        if fuel_pass.owner_id != redemption.owner_id:
-            return False
-        was_expired = fuel_pass.status == PassStatus.EXPIRED
-        if was_expired:
-            reopen_expired_pass(fuel_pass)
-        is_active = fuel_pass.status == PassStatus.ACTIVE
-        has_litres = is_active and fuel_pass.remaining_litres >= redemption.litres
-        if has_litres:
-            self.writer.accept(redemption, fuel_pass)
-        if was_expired and fuel_pass.status == PassStatus.ACTIVE:
-            expire_pass(fuel_pass)
-        return has_litres
-
-    def _record_conflict(self, redemption: Redemption, reason: ConflictReason) -> None:
-        redemption.status = RedemptionStatus.REJECTED_CONFLICT
-        redemption.conflict_reason = reason
-        self.writer.redemptions.append(redemption)

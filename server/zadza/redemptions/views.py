@@ -8,88 +8,96 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
+from zadza.common.idempotency import idempotent
 from zadza.common.views import ListApiView
-from zadza.passes.selectors import get_owned_pass
-from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus
+from zadza.passes.reservations import cancel_reservation
+from zadza.redemptions.attendant_changes import correct_own_redemption, reverse_own_redemption
+from zadza.redemptions.contacts import record_contact
+from zadza.redemptions.models import Redemption
 from zadza.redemptions.online import look_up_pass, redeem_online
-from zadza.redemptions.reversals import reverse_own_redemption
-from zadza.redemptions.selectors import list_owner_redemptions, list_shift_redemptions
+from zadza.redemptions.pumps import Pump
+from zadza.redemptions.selectors import list_attendant_redemptions
 from zadza.redemptions.serializers import (
+    CorrectionSerializer,
     LookupResultSerializer,
     LookupSerializer,
     RedeemSerializer,
     RedemptionSerializer,
-    SyncItemSerializer,
     SyncResultsSerializer,
     SyncSerializer,
 )
-from zadza.redemptions.sync import SyncItem, sync_redemptions
+from zadza.redemptions.sync import sync_redemptions
+from zadza.stations.permissions import AttendantApiView
 
 
-class LookupView(UserApiView):
+class PumpApiView(AttendantApiView):
+    """An attendant's route that counts as a contact of their device."""
+
+    pump: Pump
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        self.pump = Pump(self.user, self.station)
+        record_contact(self.session.id)
+
+
+class LookupView(PumpApiView):
     @extend_schema(request=LookupSerializer, responses=LookupResultSerializer)
     def post(self, request: Request) -> Response:
-        fuel_pass = look_up_pass(attendant=self.user, **self.validate_body(LookupSerializer))
-        return Response(LookupResultSerializer(fuel_pass).data)
+        """Verify a code, and reserve its pass for 15 minutes."""
+        data = self.validate_body(LookupSerializer)
+        if queued_items := data.get("queued_redemptions"):
+            sync_redemptions(self.session, queued_items, is_in_queue_order=False)
+        lookup = look_up_pass(self.pump, pass_code=data["pass_code"], redemption_id=data.get("id"))
+        return Response(LookupResultSerializer(lookup).data)
 
 
-class RedeemView(UserApiView):
+class ReservationView(UserApiView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, redemption_id: UUID) -> Response:
+        """Release the pass that the caller's look-up reserved under this id, if any."""
+        cancel_reservation(attendant_id=self.user.id, redemption_id=redemption_id)
+        return Response(status=204)
+
+
+class RedeemView(PumpApiView):
     @extend_schema(request=RedeemSerializer, responses={201: RedemptionSerializer})
     def post(self, request: Request) -> Response:
-        redemption = redeem_online(attendant=self.user, **self.validate_body(RedeemSerializer))
+        redemption = redeem_online(self.pump, **self.validate_body(RedeemSerializer))
         return Response(RedemptionSerializer(redemption).data, status=201)
 
 
 class SyncView(UserApiView):
     @extend_schema(request=SyncSerializer, responses=SyncResultsSerializer)
     def post(self, request: Request) -> Response:
-        raw_items = self.validate_body(SyncSerializer)["redemptions"]
-        items = [_validate_item(raw_item) for raw_item in raw_items]
-        redemptions = sync_redemptions(
-            attendant_id=self.user.id, items=[item for item in items if item]
-        )
-        results = [
-            (item and redemptions.get(item.id)) or _build_invalid_result(raw_item)
-            for item, raw_item in zip(items, raw_items, strict=True)
-        ]
+        """Send the oldest fill first. An attendant who was removed can still sync."""
+        results = sync_redemptions(self.session, self.validate_body(SyncSerializer)["redemptions"])
         return Response(SyncResultsSerializer({"results": results}).data)
 
 
-class ReverseView(UserApiView):
+class ReverseView(PumpApiView):
     @extend_schema(request=None, responses=RedemptionSerializer)
+    @idempotent
     def post(self, request: Request, redemption_id: UUID) -> Response:
-        redemption = reverse_own_redemption(attendant=self.user, redemption_id=redemption_id)
+        redemption = reverse_own_redemption(self.pump, redemption_id, at=timezone.now())
         return Response(RedemptionSerializer(redemption).data)
 
 
-class PassRedemptionListView(UserApiView, ListApiView):
-    serializer_class = RedemptionSerializer
-    ordering = "-redeemed_at"
+class CorrectView(PumpApiView):
+    @extend_schema(request=CorrectionSerializer, responses=RedemptionSerializer)
+    @idempotent
+    def post(self, request: Request, redemption_id: UUID) -> Response:
+        litres = self.validate_body(CorrectionSerializer)["litres"]
+        redemption = correct_own_redemption(self.pump, redemption_id, litres, at=timezone.now())
+        return Response(RedemptionSerializer(redemption).data)
 
-    def get_queryset(self) -> QuerySet[Redemption]:
-        return list_owner_redemptions(get_owned_pass(self.user.id, self.kwargs["pass_id"]))
 
-
-class ShiftRedemptionListView(UserApiView, ListApiView):
-    """This attendant's redemptions of today and conflicts of 7 days."""
+class AttendantRedemptionListView(PumpApiView, ListApiView):
+    """This attendant's fills that changed in the last 48 hours, and conflicts of 7 days."""
 
     serializer_class = RedemptionSerializer
     ordering = "-synced_at"
     page_size = 200
 
     def get_queryset(self) -> QuerySet[Redemption]:
-        return list_shift_redemptions(self.user)
-
-
-def _validate_item(raw_item: dict[str, Any]) -> SyncItem | None:
-    serializer = SyncItemSerializer(data=raw_item)
-    return SyncItem(**serializer.validated_data) if serializer.is_valid() else None
-
-
-def _build_invalid_result(raw_item: dict[str, Any]) -> dict[str, Any]:
-    return {
-        "id": str(raw_item.get("id", "")).encode(errors="replace").decode(),
-        "status": RedemptionStatus.REJECTED_CONFLICT,
-        "conflict_reason": ConflictReason.INVALID_ITEM,
-        "synced_at": timezone.now(),
-    }
+        return list_attendant_redemptions(self.pump)

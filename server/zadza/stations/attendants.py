@@ -7,21 +7,13 @@ from django.utils import timezone
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import User
 from zadza.common.crockford import generate_code, normalize_code
-from zadza.common.errors import ConflictError, DomainError, ForbiddenError
+from zadza.common.errors import ConflictError, DomainError
 from zadza.common.rate_limits import DurableRateLimit
 from zadza.stations.models import AttendantAssignment, Invite, Station
 
 INVITE_CODE_LENGTH = 10
 INVITE_LIFETIME = timedelta(days=7)
 LINK_ATTEMPT_LIMIT = DurableRateLimit("link_attempts", max_count=10, window_seconds=3600)
-
-
-def get_attendant_station(user: User) -> Station:
-    if user.station is None:
-        raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
-    if not user.station.active:
-        raise ForbiddenError("station_inactive", "This station isn’t accepting Zadza passes.")
-    return user.station
 
 
 def create_invite(station: Station) -> Invite:

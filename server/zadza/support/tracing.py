@@ -82,7 +82,6 @@ def remove_holding(holding: Holding, *, kind: EntryKind, reference_id: UUID) -> 
     fuel_pass = holding.fuel_pass
     if holding.litres < fuel_pass.remaining_litres:
         entry = debit_pass(fuel_pass, holding.litres, kind=kind, reference_id=reference_id)
-        entry.save()
         return -entry.cost
     _, cost = close_pass(fuel_pass, PassStatus.VOID, kind=kind, reference_id=reference_id)
     return cost

@@ -111,7 +111,10 @@ class RedemptionAdmin(ExportableAdmin):
         facts: Facts = {"Status": render_redemption_status(redemption)}
         if redemption.conflict_reason:
             facts["Conflict"] = redemption.get_conflict_reason_display()
-        if redemption.conflict_reason == ConflictReason.REFUSED_ONLINE:
+        if redemption.conflict_reason in (
+            ConflictReason.REFUSED_ONLINE,
+            ConflictReason.CODE_REPLACED,
+        ):
             facts |= _list_revocation_facts(redemption)
         return {
             **facts,

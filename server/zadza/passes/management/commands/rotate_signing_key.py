@@ -3,7 +3,7 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandParser
 from django.utils import timezone
 
-from zadza.passes.offline_tokens import TOKEN_LIFETIME
+from zadza.passes.models import TOKEN_LIFETIME
 from zadza.passes.signing_keys import create_signing_key, replace_compromised_keys
 
 

@@ -1,0 +1,252 @@
+from datetime import timedelta
+from decimal import Decimal
+from uuid import uuid4
+
+import pytest
+
+from dev.fixtures import record_fill
+from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    get_error,
+    issue_pass_code,
+    post_lookup,
+    post_redemption,
+    reload_instance,
+    sum_usable_litres,
+    sync_redemptions,
+)
+from tests.redemptions.helpers import (
+    build_correction,
+    build_offline_item,
+    build_reversal,
+    send_pass,
+    sync_outcomes,
+)
+from tests.sms import list_sms
+from zadza.common.errors import ConflictError
+from zadza.credits.services import change_credit, get_credit_balance
+from zadza.passes.debts import has_debt, write_off_debt
+from zadza.passes.models import Debt
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.corrections import correct_redemption
+from zadza.redemptions.models import Redemption, Resolution
+from zadza.redemptions.reversals import reverse_redemption
+
+
+def record_offline_fill(attendant, fuel_pass, litres):
+    item = build_offline_item(fuel_pass, litres)
+    sync_redemptions(attendant, item)
+    return item
+
+
+def post_correction(device, redemption, litres):
+    return device.post(f"/redemptions/{redemption.id}/correct", {"litres": str(litres)})
+
+
+def get_balance(fuel_pass):
+    current_pass = reload_instance(fuel_pass)
+    return current_pass.status, current_pass.remaining_litres, current_pass.remaining_cost
+
+
+@pytest.mark.parametrize(
+    ("typed_litres", "actual_litres"), [(20, 8), (8, 20), ("19.5", 8), (8, "19.5")]
+)
+def test_pass_and_credit_end_as_if_the_right_figure_was_typed(
+    user, attendant, device, fuel_pass, typed_litres, actual_litres
+):
+    control_pass = buy_pass(UserFactory())
+    record_fill(attendant, control_pass, actual_litres)
+
+    post_correction(device, record_fill(attendant, fuel_pass, typed_litres), actual_litres)
+
+    assert get_balance(fuel_pass) == get_balance(control_pass)
+    assert get_credit_balance(user.id) == get_credit_balance(control_pass.owner_id)
+    assert_ledger_balances()
+
+
+def test_activity_has_the_corrected_fill_and_no_refund(user, attendant, device, fuel_pass):
+    post_correction(device, record_fill(attendant, fuel_pass, "19.5"), 8)
+
+    [entry] = user.activity.exclude(type="purchase")
+
+    assert (entry.type, entry.litres, entry.details["correctedFrom"]) == ("redeem", 8, "19.5")
+
+
+def test_fraction_whose_credit_is_spent_stays_returned(client, attendant, device, fuel_pass):
+    redemption = record_fill(attendant, fuel_pass, "19.5")
+    change_credit(
+        user_id=fuel_pass.owner_id, amount=Decimal("-0.80"), kind="payout", reference_id=uuid4()
+    )
+
+    post_correction(device, redemption, 8)
+
+    assert reload_instance(fuel_pass).remaining_litres == Decimal("11.5")
+
+
+def test_fill_can_be_corrected_twice_and_then_reversed(attendant, device, fuel_pass):
+    redemption = record_fill(attendant, fuel_pass, 18)
+    post_correction(device, redemption, 5)
+    post_correction(device, redemption, 8)
+
+    reverse_redemption(redemption.id)
+
+    assert get_balance(fuel_pass) == ("active", 20, 32)
+    assert_ledger_balances()
+
+
+def test_litres_of_a_sent_pass_return_to_the_sender(user, attendant, device, fuel_pass):
+    redemption = record_fill(attendant, fuel_pass, 18)
+    recipient = send_pass(fuel_pass)
+
+    post_correction(device, redemption, 8)
+
+    assert (sum_usable_litres(user), sum_usable_litres(recipient)) == (10, 2)
+    assert_ledger_balances()
+
+
+def test_station_is_paid_for_the_corrected_litres(attendant, device, fuel_pass):
+    response = post_correction(device, record_fill(attendant, fuel_pass, 18), 8)
+
+    assert response.json()["payableLitres"] == "8.0"
+
+
+def test_owner_gets_a_correcting_sms(user, attendant, device, fuel_pass):
+    post_correction(device, record_fill(attendant, fuel_pass, 18), 8)
+
+    assert list_sms(user.phone)[-1] == (
+        "Zadza: the Unleaded fill at Avondale Service Station was corrected from 18 L to 8 L."
+    )
+
+
+def test_online_correction_cannot_exceed_the_balance(attendant, device, fuel_pass):
+    response = post_correction(device, record_fill(attendant, fuel_pass, 8), 21)
+
+    assert get_error(response) == (409, "insufficient_litres")
+    assert reload_instance(fuel_pass).remaining_litres == 12
+
+
+def test_correction_cannot_exceed_the_owners_cap(attendant, device, fuel_pass):
+    post_redemption(attendant, issue_pass_code(fuel_pass, limit=10), 8)
+
+    response = post_correction(device, Redemption.objects.get(), 11)
+
+    assert get_error(response) == (409, "over_owner_cap")
+
+
+def test_correction_cannot_take_litres_that_another_station_reserved(attendant, device, fuel_pass):
+    redemption = record_fill(attendant, fuel_pass, 8)
+    post_lookup(create_attendant(), issue_pass_code(fuel_pass))
+
+    assert get_error(post_correction(device, redemption, 9)) == (409, "pass_in_use")
+
+
+def test_attendant_cannot_correct_after_15_minutes(attendant, device, fuel_pass, clock):
+    redemption = record_fill(attendant, fuel_pass, 8)
+    clock.shift(timedelta(minutes=16))
+
+    assert get_error(post_correction(device, redemption, 5)) == (409, "change_period_over")
+
+
+def test_queued_correction_applies_once(user, attendant, fuel_pass):
+    correction = build_correction(record_offline_fill(attendant, fuel_pass, 18), 8)
+
+    sync_redemptions(attendant, correction)
+    [result] = sync_redemptions(attendant, correction)
+
+    assert (result["litres"], result["remainingLitres"]) == ("8.0", "12.0")
+    assert len(list_sms(user.phone)) == 2
+
+
+def test_delayed_request_does_not_undo_a_later_correction(attendant, fuel_pass):
+    item = record_offline_fill(attendant, fuel_pass, 18)
+    first_correction = build_correction(item, 5)
+    sync_redemptions(attendant, build_correction(item, 8))
+
+    results = sync_redemptions(attendant, item) + sync_redemptions(attendant, first_correction)
+
+    assert [result["litres"] for result in results] == ["8.0", "8.0"]
+
+
+def test_queued_correction_cannot_exceed_the_offline_cap(user, attendant):
+    item = record_offline_fill(attendant, buy_pass(user, 200), 8)
+
+    [result] = sync_redemptions(attendant, build_correction(item, 61))
+
+    assert (result["changeRefusal"], result["litres"]) == ("over_offline_cap", "8.0")
+
+
+def test_offline_correction_beyond_the_balance_becomes_a_debt(attendant, fuel_pass):
+    item = record_offline_fill(attendant, fuel_pass, 5)
+    record_fill(create_attendant(), fuel_pass, 15)
+
+    sync_redemptions(attendant, build_correction(item, 12))
+
+    assert Debt.objects.get().outstanding_litres == 7
+    assert_ledger_balances()
+
+
+def test_correction_removes_the_debt_of_a_mistyped_fill(user, attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 18)
+    record_fill(create_attendant(), fuel_pass, 10)
+    sync_redemptions(attendant, item)
+
+    outcomes = sync_outcomes(attendant, build_correction(item, 8))
+
+    assert (outcomes, has_debt(user.id)) == (["accepted"], False)
+    assert get_balance(fuel_pass) == ("active", 2, Decimal("3.20"))
+    assert_ledger_balances()
+
+
+def test_lookup_applies_queued_changes_first(attendant, fuel_pass):
+    next_code = issue_pass_code(fuel_pass)
+    item = record_offline_fill(attendant, fuel_pass, 20)
+
+    response = post_lookup(attendant, next_code, queuedRedemptions=[build_reversal(item)])
+
+    assert response.json()["availableLitres"] == "20.0"
+
+
+def test_lookup_does_not_count_a_recorded_fill_twice(attendant, fuel_pass):
+    item = record_offline_fill(attendant, fuel_pass, 12)
+
+    response = post_lookup(attendant, issue_pass_code(fuel_pass), queuedRedemptions=[item])
+
+    assert response.json()["availableLitres"] == "8.0"
+
+
+def test_operator_can_correct_days_later_and_beyond_the_balance(attendant, fuel_pass, clock):
+    redemption = record_fill(attendant, fuel_pass, 8)
+    clock.shift(timedelta(days=9))
+
+    correct_redemption(redemption.id, Decimal(25))
+
+    assert Debt.objects.get().outstanding_litres == 5
+    assert_ledger_balances()
+
+
+@pytest.mark.parametrize(
+    ("resolution", "expected_balance", "expected_payable"),
+    [(Resolution.CHARGED, 12, 8), (Resolution.WRITTEN_OFF, 20, 8), (Resolution.DECLINED, 20, 0)],
+)
+def test_operators_correction_keeps_a_conflicts_resolution(
+    attendant, fuel_pass, resolution, expected_balance, expected_payable
+):
+    item = record_offline_fill(attendant, fuel_pass, 80)
+    resolve_conflict(item["id"], resolution)
+
+    redemption = correct_redemption(item["id"], Decimal(8))
+
+    assert (sum_usable_litres(fuel_pass.owner), redemption.payable_litres) == (
+        expected_balance,
+        expected_payable,
+    )
+    assert_ledger_balances()
+
+
+def test_correction_cannot_revive_a_written_off_debt(attendant, fuel_pass):
+    redemption = correct_redemption(record_fill(attendant, fuel_pass, 8).id, Decimal(25))
+    write_off_debt(Debt.objects.get().id)
+
+    with pytest.raises(ConflictError, match="written off"):
+        correct_redemption(redemption.id, Decimal(24))

@@ -1,0 +1,66 @@
+"""Tells a phone which of its passes changed, so that it need not download them all."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.accounts.locks import lock_users
+from zadza.accounts.models import Session
+from zadza.common.choices import Grade
+from zadza.ledger.models import LedgerEntry
+from zadza.passes.models import FuelPass
+from zadza.passes.owner_codes import PassWithCodes, issue_codes
+from zadza.passes.selectors import list_spendable_passes
+
+MAX_CHANGE_COUNT = 100
+
+
+@dataclass(frozen=True)
+class PassChanges:
+    results: list[PassWithCodes]
+    removed_ids: list[UUID]
+    cursor: datetime
+    is_complete: bool
+
+
+def load_pass_changes(session: Session, since: datetime | None) -> PassChanges:
+    """Return the passes that changed, and always the first of each grade with a new token."""
+    owner_id = session.user_id
+    cursor = _read_cursor(owner_id)
+    changed_passes = _list_changed_passes(owner_id, since) if since else []
+    is_complete = since is not None and len(changed_passes) <= MAX_CHANGE_COUNT
+    if not is_complete:
+        changed_passes = []
+
+    listed_passes = {row.id: row for row in _list_first_passes(owner_id)}
+    removed_ids = []
+    for fuel_pass in changed_passes:
+        if fuel_pass.owner_id == owner_id and not fuel_pass.is_assigned:
+            listed_passes[fuel_pass.id] = fuel_pass
+        else:
+            removed_ids.append(fuel_pass.id)
+    results = issue_codes(session, list(listed_passes.values()))
+    return PassChanges(results, removed_ids, cursor, is_complete)
+
+
+@transaction.atomic
+def _read_cursor(owner_id: UUID) -> datetime:
+    """The owner's lock waits for a change in progress, so none can commit behind the cursor."""
+    lock_users(owner_id)
+    return timezone.now()
+
+
+def _list_changed_passes(owner_id: UUID, since: datetime) -> list[FuelPass]:
+    """A pass that left the owner is found by the ledger entry of its move."""
+    own_passes = FuelPass.objects.filter(owner_id=owner_id, changed_at__gte=since)
+    entries = LedgerEntry.objects.filter(user_id=owner_id, created_at__gte=since)
+    moved_passes = FuelPass.objects.filter(id__in=entries.values("pass_id"))
+    return list(own_passes.union(moved_passes)[: MAX_CHANGE_COUNT + 1])
+
+
+def _list_first_passes(owner_id: UUID) -> list[FuelPass]:
+    passes = list_spendable_passes(owner_id)
+    return [first for grade in Grade.values if (first := passes.filter(grade=grade).first())]

@@ -1,0 +1,87 @@
+"""The limits within which an attendant can reverse or correct their own redemption."""
+
+from dataclasses import replace
+from datetime import datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+
+from zadza.accounts.restrictions import find_restriction
+from zadza.common.errors import ConflictError, NotFoundError
+from zadza.common.quantities import format_litres
+from zadza.redemptions.corrections import correct_redemption
+from zadza.redemptions.limits import load_fill_limits
+from zadza.redemptions.locks import lock_redemption
+from zadza.redemptions.models import Redemption, RedemptionMode, RedemptionStatus
+from zadza.redemptions.pumps import Pump
+from zadza.redemptions.reversals import reverse_redemption
+
+CHANGE_PERIOD = timedelta(minutes=15)
+
+
+@transaction.atomic
+def reverse_own_redemption(
+    pump: Pump, redemption_id: UUID, *, at: datetime, earliest_time: datetime | None = None
+) -> Redemption:
+    """Reversing it again changes nothing. `earliest_time` bounds an `at` that a device claims."""
+    redemption = _lock_own_redemption(pump, redemption_id)
+    if redemption.status == RedemptionStatus.REVERSED:
+        return redemption
+    if _is_late(redemption, at, earliest_time):
+        raise ConflictError(
+            "reversal_period_over", "After 15 minutes, only Zadza support can reverse a fill."
+        )
+    return reverse_redemption(redemption_id)
+
+
+@transaction.atomic
+def correct_own_redemption(
+    pump: Pump,
+    redemption_id: UUID,
+    litres: Decimal,
+    *,
+    at: datetime,
+    earliest_time: datetime | None = None,
+) -> Redemption:
+    """A repeated correction, or one that is older than the last, changes nothing."""
+    redemption = _lock_own_redemption(pump, redemption_id)
+    is_outdated = redemption.corrected_at is not None and at <= redemption.corrected_at
+    if is_outdated or litres == redemption.litres:
+        return redemption
+    if _is_late(redemption, at, earliest_time) or redemption.is_decided:
+        raise ConflictError("change_period_over", "Only Zadza support can change this fill now.")
+    if litres > redemption.litres:
+        _require_within_limits(redemption, litres)
+    is_offline = redemption.mode == RedemptionMode.OFFLINE
+    return correct_redemption(redemption_id, litres, corrected_at=at, can_create_debt=is_offline)
+
+
+def _is_late(redemption: Redemption, at: datetime, earliest_time: datetime | None) -> bool:
+    return max(at, earliest_time or at) - redemption.redeemed_at > CHANGE_PERIOD
+
+
+def _lock_own_redemption(pump: Pump, redemption_id: UUID) -> Redemption:
+    own_redemptions = Redemption.objects.filter(attendant=pump.attendant, station=pump.station)
+    if not own_redemptions.filter(id=redemption_id).exists():
+        raise NotFoundError("redemption_not_found", "We couldn’t find that fill.")
+    return lock_redemption(redemption_id)
+
+
+def _require_within_limits(redemption: Redemption, litres: Decimal) -> None:
+    cap = redemption.offline_cap_litres
+    if cap is not None and litres > cap:
+        raise ConflictError("over_offline_cap", f"The offline limit was {format_litres(cap)}.")
+    if redemption.fuel_pass is None:
+        return
+    limits = load_fill_limits(
+        redemption.fuel_pass,
+        owner_cap=redemption.limit_litres,
+        restriction=find_restriction(redemption.session_id) if redemption.session_id else None,
+        at=redemption.redeemed_at,
+        exclude_redemption_id=redemption.id,
+    )
+    if limits.session_allowance is not None:
+        limits = replace(limits, session_allowance=limits.session_allowance + redemption.litres)
+    if refusal := limits.find_refusal(litres):
+        raise refusal

@@ -1,0 +1,43 @@
+"""The three ways to pay for a redemption's litres. Callers hold the locks and save it."""
+
+from uuid import UUID
+
+from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.passes.balances import debit_pass_with_unsaved_entry
+from zadza.passes.debts import create_debt
+from zadza.passes.models import FuelPass
+from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
+
+
+def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
+    """Debit a pass that has the litres, and return the ledger entry for the caller to save."""
+    entry = debit_pass_with_unsaved_entry(
+        fuel_pass, redemption.litres, kind=EntryKind.REDEMPTION, reference_id=redemption.id
+    )
+    redemption.status = RedemptionStatus.ACCEPTED
+    redemption.remaining_litres = fuel_pass.remaining_litres
+    redemption.cost = -entry.cost
+    redemption.payable_litres = redemption.litres
+    return entry
+
+
+def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
+    """Make the litres a debt, which the caller collects."""
+    redemption.status = RedemptionStatus.REJECTED_CONFLICT
+    redemption.resolution = Resolution.CHARGED
+    create_debt(
+        owner_id=owner_id,
+        reference_id=redemption.id,
+        grade=redemption.grade,
+        litres=redemption.litres,
+    )
+
+
+def write_off_litres(redemption: Redemption) -> None:
+    redemption.resolution = Resolution.WRITTEN_OFF
+    LedgerEntry.objects.create(
+        kind=EntryKind.REDEMPTION,
+        reference_id=redemption.id,
+        grade=redemption.grade,
+        written_off_litres=redemption.litres,
+    )

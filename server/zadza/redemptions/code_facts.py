@@ -1,0 +1,114 @@
+"""Locks and loads all that the rules need to know about codes, in a fixed number of queries."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import prefetch_related_objects
+
+from zadza.accounts.locks import lock_users
+from zadza.accounts.models import Restriction, User
+from zadza.passes.models import CodeRevocation, DeviceKey, FuelPass, Reservation, RevocationReason
+from zadza.redemptions.limits import FillLimits, load_fill_limits
+from zadza.redemptions.models import Redemption
+from zadza.redemptions.pass_codes import PassCode
+
+
+@dataclass(frozen=True)
+class CodeFacts:
+    code: PassCode
+    fuel_pass: FuelPass
+    # Whose code it is. After a transfer, that is not the pass's owner.
+    owner: User
+    # The replacements of this code and of the owner's later ones, oldest first.
+    revocations: list[CodeRevocation]
+    # The session whose phone showed the code, and when that phone was signed out.
+    session_id: UUID | None
+    signed_out_at: datetime | None
+    is_spent: bool
+    # The attendant's look-up that accepted this code.
+    reservation: Reservation | None
+    limits: FillLimits
+
+    def is_reserved_at(self, time: datetime) -> bool:
+        return self.reservation is not None and time <= self.reservation.expires_at
+
+    @property
+    def is_driver_code(self) -> bool:
+        was_taken_back = any(
+            row.reason == RevocationReason.DRIVER_CHANGE for row in self.revocations
+        )
+        return self.fuel_pass.is_assigned or was_taken_back
+
+
+class LockedCodes:
+    """Locks the attendants and the owners, and then the passes. Create it in a transaction."""
+
+    def __init__(self, codes: Sequence[PassCode], attendant_ids: Collection[UUID]) -> None:
+        passes = FuelPass.objects.filter(id__in=[code.pass_id for code in codes])
+        owner_rows = passes.values_list("owner_id", "revocations__owner_id")
+        owner_ids = {owner_id for row in owner_rows for owner_id in row if owner_id}
+        self.users_by_id = lock_users(*attendant_ids, *owner_ids)
+        self.passes_by_id = {fuel_pass.id: fuel_pass for fuel_pass in passes.lock_rows()}
+        prefetch_related_objects(list(self.passes_by_id.values()), "reservation__station")
+
+        self._revocations_by_pass = defaultdict(list)
+        revocations = CodeRevocation.objects.filter(fuel_pass_id__in=self.passes_by_id)
+        for revocation in revocations.order_by("id"):
+            self._revocations_by_pass[revocation.fuel_pass_id].append(revocation)
+
+        public_keys = [code.claims.device_key for code in codes if code.claims]
+        device_keys = DeviceKey.objects.filter(public_key__in=filter(None, public_keys))
+        self._device_keys = {bytes(key.public_key): key for key in device_keys}
+        restrictions = Restriction.objects.filter_active().filter(user_id__in=owner_ids)
+        self._restrictions_by_session = {row.session_id: row for row in restrictions}
+
+        keys = [code.key for code in codes]
+        spending_redemptions = Redemption.objects.filter(code_key__in=keys, is_code_spent=True)
+        self._spent_keys = set(spending_redemptions.values_list("code_key", flat=True))
+        reservations = Reservation.objects.filter(attendant_id__in=attendant_ids, code_key__in=keys)
+        self._reservations = {(row.attendant_id, row.code_key): row for row in reservations}
+
+    def find_reservation(self, code: PassCode, attendant_id: UUID) -> Reservation | None:
+        return self._reservations.get((attendant_id, code.key))
+
+    def load_facts(self, code: PassCode, attendant_id: UUID, *, at: datetime) -> CodeFacts:
+        fuel_pass = self.passes_by_id[code.pass_id]
+        later_revocations = [
+            revocation
+            for revocation in self._revocations_by_pass[fuel_pass.id]
+            if revocation.code_version >= code.code_version
+        ]
+        # A pass changes its code before it changes its owner, so a code has one owner.
+        owner_id = later_revocations[0].owner_id if later_revocations else fuel_pass.owner_id
+        public_key = code.claims and code.claims.device_key
+        device_key = self._device_keys[public_key] if public_key else None
+        session_id = device_key.session_id if device_key else code.session_id
+        return CodeFacts(
+            code=code,
+            fuel_pass=fuel_pass,
+            owner=self.users_by_id[owner_id],
+            revocations=[row for row in later_revocations if row.owner_id == owner_id],
+            session_id=session_id,
+            signed_out_at=device_key.revoked_at if device_key else None,
+            is_spent=code.key in self._spent_keys,
+            reservation=self.find_reservation(code, attendant_id),
+            limits=load_fill_limits(
+                fuel_pass,
+                owner_cap=code.limit_litres,
+                restriction=self._restrictions_by_session.get(session_id) if session_id else None,
+                at=at,
+            ),
+        )
+
+    def mark_recorded(self, redemption: Redemption) -> None:
+        """Make the facts of later codes reflect `redemption`."""
+        self._reservations.pop((redemption.attendant_id, redemption.code_key), None)
+        if redemption.is_code_spent:
+            self._spent_keys.add(redemption.code_key)
+
+
+def lock_code_facts(code: PassCode, attendant_id: UUID, *, at: datetime) -> CodeFacts:
+    return LockedCodes([code], [attendant_id]).load_facts(code, attendant_id, at=at)

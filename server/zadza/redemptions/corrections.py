@@ -1,0 +1,111 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.accounts.models import User
+from zadza.accounts.restrictions import adjust_allowance_usage
+from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.common.errors import ConflictError, DomainError
+from zadza.common.quantities import MIN_LITRES
+from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.guards import build_in_use_error
+from zadza.passes.models import FuelPass, PassStatus
+from zadza.redemptions.activity import rewrite_fill_entry
+from zadza.redemptions.charges import charge_owner, charge_pass, write_off_litres
+from zadza.redemptions.holds import collect_and_pay, update_payout
+from zadza.redemptions.locks import lock_standing_redemption
+from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus, Resolution
+from zadza.redemptions.notifications import notify_of_correction
+from zadza.redemptions.online_rules import find_balance_refusal, find_other_reservation
+from zadza.redemptions.undo import undo_charges
+
+
+@transaction.atomic
+def correct_redemption(
+    redemption_id: UUID,
+    litres: Decimal,
+    *,
+    corrected_at: datetime | None = None,
+    can_create_debt: bool = True,
+) -> Redemption:
+    """Undo the redemption's charges and make them again, as if `litres` had been typed."""
+    redemption = lock_standing_redemption(redemption_id)
+    if litres < MIN_LITRES:
+        raise DomainError("invalid_litres", "A fill must be at least 1 L.")
+    if redemption.charged_owner and _has_debt_write_off(redemption):
+        raise ConflictError("debt_written_off", "This fill’s debt was written off.")
+    previous_litres = redemption.litres
+    if litres == previous_litres:
+        return redemption
+
+    was_accepted = redemption.status == RedemptionStatus.ACCEPTED
+    returned_passes = undo_charges(redemption)
+    redemption.litres = litres
+    redemption.changed_at = timezone.now()
+    redemption.corrected_at = corrected_at or redemption.changed_at
+    if owner := redemption.charged_owner:
+        recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
+        recovery_entries.filter(ref_id=redemption.id).delete()
+        fuel_pass = returned_passes[0] if was_accepted else _lock_own_pass(redemption)
+        _charge_again(redemption, owner, fuel_pass, previous_litres, can_create_debt)
+        if redemption.session_id:
+            adjust_allowance_usage(redemption.session_id, litres - previous_litres)
+        rewrite_fill_entry(redemption, previous_litres=previous_litres)
+    elif redemption.resolution == Resolution.WRITTEN_OFF:
+        write_off_litres(redemption)
+        update_payout(redemption)
+    else:
+        redemption.save()
+    notify_of_correction(redemption, previous_litres, was_accepted=was_accepted)
+    return redemption
+
+
+def _lock_own_pass(redemption: Redemption) -> FuelPass:
+    return FuelPass.objects.filter(id__in=[redemption.fuel_pass_id]).lock_rows()[0]
+
+
+def _charge_again(
+    redemption: Redemption,
+    owner: User,
+    fuel_pass: FuelPass,
+    previous_litres: Decimal,
+    can_create_debt: bool,
+) -> None:
+    """A conflict that an operator charged stays a debt. Any other tries its pass first."""
+    is_reviewed = redemption.conflict_reason not in ("", ConflictReason.LITRES_UNAVAILABLE)
+    refusal = _find_debit_refusal(redemption, fuel_pass, previous_litres)
+    if refusal is None and not is_reviewed:
+        redemption.conflict_reason = redemption.resolution = ""
+        charge_pass(redemption, fuel_pass).save()
+        redemption.save()
+        recover_debts(owner.id)
+        return
+    if refusal and (owner.is_deleted or not can_create_debt):
+        raise refusal
+    redemption.conflict_reason = redemption.conflict_reason or ConflictReason.LITRES_UNAVAILABLE
+    redemption.remaining_litres = redemption.cost = None
+    charge_owner(redemption, owner.id)
+    redemption.save()
+    collect_and_pay([owner.id], [redemption])
+
+
+def _find_debit_refusal(
+    redemption: Redemption, fuel_pass: FuelPass, previous_litres: Decimal
+) -> DomainError | None:
+    if fuel_pass.owner_id != redemption.owner_id or fuel_pass.status != PassStatus.ACTIVE:
+        return ConflictError("insufficient_litres", "This pass no longer has those litres.")
+    # A reservation covers the litres that were on the pass, which excludes those just returned.
+    returned_litres = previous_litres if redemption.status == RedemptionStatus.ACCEPTED else 0
+    reservation = find_other_reservation(fuel_pass, redemption.attendant_id, timezone.now())
+    if reservation and redemption.litres > returned_litres:
+        return build_in_use_error(reservation)
+    return find_balance_refusal(fuel_pass, redemption.litres)
+
+
+def _has_debt_write_off(redemption: Redemption) -> bool:
+    entries = LedgerEntry.objects.filter(reference_id=redemption.id)
+    return entries.filter(kind=EntryKind.DEBT_WRITE_OFF).exists()

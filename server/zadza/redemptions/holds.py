@@ -1,0 +1,107 @@
+"""Decides how much of a redemption its station is paid for. Callers hold the owner's lock.
+
+Litres that an owner has paid for are always payable. The others are payable only within the
+station's weekly allowance, or by an operator's decision.
+"""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime, time, timedelta
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import F, Sum
+from django.dispatch import Signal, receiver
+from django.utils import timezone
+
+from zadza.common.errors import ConflictError
+from zadza.common.quantities import ZERO
+from zadza.ledger.models import LedgerEntry
+from zadza.notifications.events import EventType, publish_event
+from zadza.passes.debt_recovery import debt_reduced
+from zadza.passes.debts import has_debt
+from zadza.passes.models import Debt
+from zadza.passes.revocation_list import add_revoked_owner
+from zadza.redemptions.locks import lock_redemption
+from zadza.redemptions.models import HoldDecision, Redemption
+from zadza.stations.models import Station
+from zadza.transfers.debt_collection import collect_debts
+
+# Sent with the `redemptions` that now wait for Finance, inside the recording transaction.
+fills_held = Signal()
+
+
+def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemption]) -> None:
+    """Collect the owners' debts, and then set what is payable of their charged `redemptions`."""
+    debtor_ids = [owner_id for owner_id in sorted(owner_ids) if has_debt(owner_id)]
+    for owner_id in debtor_ids:
+        collect_debts(owner_id)
+    for owner_id in {row.owner_id for row in redemptions if row.owner_id in debtor_ids}:
+        if has_debt(owner_id):
+            add_revoked_owner(owner_id)
+
+    # The lock makes simultaneous syncs at one station share its allowance.
+    stations = Station.objects.filter(id__in=[row.station_id for row in redemptions])
+    list(stations.order_by("id").select_for_update(no_key=True))
+    for redemption in redemptions:
+        update_payout(redemption, extra_allowance=_calculate_unused_allowance(redemption))
+    if held_redemptions := [row for row in redemptions if row.held_litres]:
+        fills_held.send(Redemption, redemptions=held_redemptions)
+
+
+def update_payout(redemption: Redemption, *, extra_allowance: Decimal = ZERO) -> None:
+    """Set and save the payout of a saved redemption whose litres are in the ledger."""
+    is_approved = redemption.hold_decision == HoldDecision.PAID
+    unrecovered_litres = ZERO if is_approved else _sum_unrecovered_litres(redemption)
+    allowance_litres = min(unrecovered_litres, redemption.allowance_litres + extra_allowance)
+    unpaid_litres = unrecovered_litres - allowance_litres
+    redemption.allowance_litres = allowance_litres
+    redemption.payable_litres = redemption.litres - unpaid_litres
+    redemption.held_litres = ZERO if redemption.hold_decision else unpaid_litres
+    redemption.changed_at = timezone.now()
+    redemption.save()
+
+
+def clear_payout(redemption: Redemption) -> None:
+    redemption.payable_litres = redemption.allowance_litres = redemption.held_litres = ZERO
+
+
+@transaction.atomic
+def decide_hold(redemption_id: UUID, decision: HoldDecision) -> Redemption:
+    """Apply Finance's decision. Declined litres are still paid if they are recovered later."""
+    redemption = lock_redemption(redemption_id)
+    if not redemption.held_litres:
+        raise ConflictError("fill_not_held", "No litres of this fill are waiting for a decision.")
+    redemption.hold_decision = decision
+    update_payout(redemption)
+    publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
+    return redemption
+
+
+@receiver(debt_reduced)
+def pay_recovered_litres(debt: Debt, **kwargs: Any) -> None:
+    if redemption := Redemption.objects.filter(id=debt.reference_id).first():
+        update_payout(redemption)
+        publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
+
+
+def _sum_unrecovered_litres(redemption: Redemption) -> Decimal:
+    entries = LedgerEntry.objects.filter(reference_id=redemption.id)
+    total = Sum(F("owed_litres") + F("written_off_litres"), default=ZERO)
+    return entries.aggregate(litres=total)["litres"]
+
+
+def _calculate_unused_allowance(redemption: Redemption) -> Decimal:
+    """The week is that of the sync, which a device cannot choose."""
+    station = redemption.station
+    day = timezone.localdate(redemption.synced_at)
+    week_start = timezone.make_aware(datetime.combine(day - timedelta(day.weekday()), time.min))
+    week_redemptions = station.redemptions.filter(
+        allowance_litres__gt=0,
+        synced_at__gte=week_start,
+        synced_at__lt=week_start + timedelta(weeks=1),
+    )
+    used_litres = week_redemptions.aggregate(litres=Sum("allowance_litres", default=ZERO))["litres"]
+    allowance = min(station.weekly_allowance_litres, station.max_unsynced_litres)
+    return max(allowance - used_litres, ZERO)

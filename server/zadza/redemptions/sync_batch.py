@@ -1,0 +1,172 @@
+"""Records the new fills of one sync, in order and in one transaction."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from zadza.common.errors import DomainError
+from zadza.common.quantities import ZERO
+from zadza.passes.expiry import sum_expired_balance
+from zadza.passes.live_code_format import CODE_LIFETIME
+from zadza.passes.models import TOKEN_LIFETIME, PassStatus
+from zadza.redemptions.classification import ItemFacts, calculate_offline_cap, classify_item
+from zadza.redemptions.code_facts import CodeFacts, LockedCodes
+from zadza.redemptions.code_reader import read_pass_code
+from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, RedemptionMode
+from zadza.redemptions.pass_codes import PassCode, read_qr_code
+from zadza.redemptions.pumps import Pump
+from zadza.redemptions.recording import RedemptionWriter, build_redemption
+from zadza.redemptions.sync_items import SyncItem
+from zadza.stations.prices import PriceHistory
+
+
+@dataclass(frozen=True)
+class QueuedFill:
+    item: SyncItem
+    pump: Pump
+
+
+def record_new_fills(
+    fills: Sequence[QueuedFill], *, uploader_id: UUID, earliest_fill_time: datetime | None
+) -> None:
+    codes = [_read_code(fill) for fill in fills]
+    with transaction.atomic():
+        batch = _SyncBatch(fills, list(filter(None, codes)), uploader_id, earliest_fill_time)
+        # A simultaneous repeat can have committed while this request waited for the locks.
+        stored_ids = list_stored_ids(fills)
+        for fill, code in zip(fills, codes, strict=True):
+            if fill.item.id not in stored_ids:
+                batch.record_fill(fill, code)
+        batch.writer.finish()
+
+
+def list_stored_ids(fills: Sequence[QueuedFill]) -> set[UUID]:
+    redemptions = Redemption.objects.filter(id__in=[fill.item.id for fill in fills])
+    return set(redemptions.values_list("id", flat=True))
+
+
+def _read_code(fill: QueuedFill) -> PassCode | None:
+    item = fill.item
+    try:
+        if item.mode == RedemptionMode.OFFLINE:
+            return read_qr_code(item.pass_code)
+        return read_pass_code(item.pass_code, fill.pump.attendant_id, queued_at=item.redeemed_at)
+    except DomainError:
+        return None
+
+
+class _SyncBatch:
+    def __init__(
+        self,
+        fills: Sequence[QueuedFill],
+        codes: Sequence[PassCode],
+        uploader_id: UUID,
+        earliest_fill_time: datetime | None,
+    ) -> None:
+        attendant_ids = {fill.pump.attendant_id for fill in fills}
+        self.uploader_id = uploader_id
+        self.earliest_fill_time = earliest_fill_time
+        self.locked_codes = LockedCodes(codes, attendant_ids)
+        self.now = timezone.now()
+        self.prices = PriceHistory()
+        self.writer = RedemptionWriter()
+        # The fills that count against offline caps, by attendant id and owner id.
+        self.offline_fills: dict[tuple[UUID, UUID | None], list[Redemption]] = defaultdict(list)
+        issue_times = [code.claims.issued_at for code in codes if code.claims]
+        for redemption in Redemption.objects.filter(
+            IS_DISPENSED,
+            attendant_id__in=attendant_ids,
+            owner_id__in=self.locked_codes.users_by_id,
+            mode=RedemptionMode.OFFLINE,
+            synced_at__gte=min(issue_times, default=self.now),
+        ):
+            self.offline_fills[redemption.attendant_id, redemption.owner_id].append(redemption)
+
+    def record_fill(self, fill: QueuedFill, code: PassCode | None) -> None:
+        item = replace(fill.item, redeemed_at=self._bound_fill_time(fill, code))
+        facts = self._load_facts(item, fill.pump, code)
+        code_facts = facts.code_facts
+        redemption = self._build_redemption(item, facts)
+        reason = classify_item(item, facts)
+
+        if fill.item.is_reversed:
+            self.writer.add_reversed(redemption, code_facts)
+        elif code_facts and reason is None:
+            self.writer.accept(redemption, code_facts, odometer_km=item.odometer_km)
+        elif code_facts and _is_chargeable(reason, code_facts):
+            self.writer.charge_debt(redemption, code_facts, odometer_km=item.odometer_km)
+        elif reason:
+            self.writer.reject(redemption, code_facts, reason, odometer_km=item.odometer_km)
+
+        self.locked_codes.mark_recorded(redemption)
+        if item.mode == RedemptionMode.OFFLINE and redemption.charged_owner:
+            self.offline_fills[redemption.attendant_id, redemption.owner_id].append(redemption)
+
+    def _load_facts(self, item: SyncItem, pump: Pump, code: PassCode | None) -> ItemFacts:
+        attendant_id = pump.attendant_id
+        code_facts = offline_cap = None
+        if code:
+            code_facts = self.locked_codes.load_facts(code, attendant_id, at=item.redeemed_at)
+            if code.claims and item.mode == RedemptionMode.OFFLINE:
+                earlier_fills = self.offline_fills[attendant_id, code_facts.owner.id]
+                offline_cap = calculate_offline_cap(code.claims, earlier_fills)
+        return ItemFacts(
+            pump=pump,
+            uploader_id=self.uploader_id,
+            code_facts=code_facts,
+            offline_cap=offline_cap,
+            pass_litres=_load_pass_litres(code_facts) if code_facts else ZERO,
+            earliest_fill_time=self.earliest_fill_time,
+            now=self.now,
+        )
+
+    def _build_redemption(self, item: SyncItem, facts: ItemFacts) -> Redemption:
+        redemption = build_redemption(
+            facts.pump,
+            facts.code_facts,
+            id=item.id,
+            litres=item.litres,
+            mode=item.mode,
+            redeemed_at=item.redeemed_at,
+            now=self.now,
+        )
+        redemption.corrected_at = item.corrected_at
+        redemption.offline_cap_litres = facts.offline_cap
+        redemption.price_per_litre = self.prices.find_redemption_price(
+            redemption.grade, redemption.redeemed_at
+        )
+        return redemption
+
+    def _bound_fill_time(self, fill: QueuedFill, code: PassCode | None) -> datetime:
+        """No token bounds an online fill's time, which selects its price and a driver's day."""
+        if fill.item.mode == RedemptionMode.OFFLINE:
+            return fill.item.redeemed_at
+        earliest_time = self.now - TOKEN_LIFETIME
+        if code and (
+            reservation := self.locked_codes.find_reservation(code, fill.pump.attendant_id)
+        ):
+            earliest_time = reservation.created_at
+        elif code and (code.shown_at or self.locked_codes.passes_by_id[code.pass_id].is_assigned):
+            earliest_time = self.now - CODE_LIFETIME
+        return min(max(fill.item.redeemed_at, earliest_time), self.now)
+
+
+def _is_chargeable(reason: ConflictReason | None, facts: CodeFacts) -> bool:
+    """A deleted account can never repay a debt, so its conflict stays open for an operator."""
+    return reason == ConflictReason.LITRES_UNAVAILABLE and not facts.owner.is_deleted
+
+
+def _load_pass_litres(facts: CodeFacts) -> Decimal:
+    fuel_pass = facts.fuel_pass
+    if fuel_pass.owner_id != facts.owner.id:
+        return ZERO
+    if fuel_pass.status == PassStatus.EXPIRED:
+        litres, _ = sum_expired_balance(fuel_pass)
+        return litres
+    return fuel_pass.remaining_litres if fuel_pass.status == PassStatus.ACTIVE else ZERO

@@ -1,0 +1,64 @@
+"""Keeps every item that a device sends, so that none is lost whatever its fault."""
+
+import json
+from collections.abc import Mapping, Sequence
+from datetime import timedelta
+from typing import Any
+
+from django.db import transaction
+from django.template.loader import render_to_string
+from django.utils import timezone
+
+from zadza.common.errors import ConflictError
+from zadza.notifications.mail import queue_mail
+from zadza.redemptions.models import IS_AWAITING_REVIEW, SyncRecord
+from zadza.redemptions.pass_codes import hash_code_text
+from zadza.redemptions.pumps import Pump
+from zadza.stations.models import Station
+
+RETENTION_PERIOD = timedelta(days=90)
+
+
+def store_payloads(uploader: Pump, payloads: Sequence[Any]) -> list[str]:
+    """Store the payloads that are new, and return the digest of each."""
+    records = []
+    for payload in payloads:
+        text = json.dumps(payload)
+        records.append(
+            SyncRecord(
+                uploaded_by=uploader.attendant,
+                station=uploader.station,
+                payload=text,
+                digest=hash_code_text(f"{uploader.attendant_id}:{text}"),
+            )
+        )
+    SyncRecord.objects.bulk_create(records, ignore_conflicts=True)
+    return [record.digest for record in records]
+
+
+@transaction.atomic
+def flag_for_review(station: Station, errors_by_digest: Mapping[str, str]) -> None:
+    """Mail the station about the records that were not flagged before."""
+    new_count = sum(
+        SyncRecord.objects.filter(digest=digest, error="").update(error=error)
+        for digest, error in sorted(errors_by_digest.items())
+    )
+    if new_count:
+        queue_mail(
+            to=station.contact_email,
+            subject=f"Zadza: unreadable fills at {station.name}",
+            body=render_to_string(
+                "redemptions/invalid_item_mail.txt", {"station": station, "count": new_count}
+            ),
+        )
+
+
+def mark_reviewed(record_id: int) -> None:
+    records = SyncRecord.objects.filter(IS_AWAITING_REVIEW, id=record_id)
+    if not records.update(reviewed_at=timezone.now()):
+        raise ConflictError("record_not_open", "This record is not waiting for a review.")
+
+
+def delete_old_records() -> None:
+    old_records = SyncRecord.objects.filter(received_at__lt=timezone.now() - RETENTION_PERIOD)
+    old_records.exclude(IS_AWAITING_REVIEW).delete()
