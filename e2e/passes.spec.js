@@ -22,7 +22,7 @@ test('acceptance 12: in airplane mode a pass shows its QR code and Buy is disabl
 }) => {
   const { page } = await openSignedInApp({ passes });
   const passCard = page.getByRole('button', { name: /Unleaded pass/ });
-  await expect(passCard).toBeVisible();
+  await page.waitForFunction(() => localStorage['cache.getCurrentPasses']?.includes('"ZD'));
 
   await goOffline(page);
   await page.goto('/');
@@ -34,7 +34,7 @@ test('acceptance 12: in airplane mode a pass shows its QR code and Buy is disabl
   expect(await lookUpPass(await decodeQrCode(page))).toMatchObject({ remainingLitres: '20.0' });
 });
 
-test('the QR code is at most version 7 and decodes on a 320-wide phone in dark mode', async ({
+test('the QR code is at most version 11 and decodes from a blurred 320-point screenshot', async ({
   openSignedInApp,
 }) => {
   const { page } = await openSignedInApp({ passes });
@@ -42,9 +42,10 @@ test('the QR code is at most version 7 and decodes on a 320-wide phone in dark m
   await page.emulateMedia({ colorScheme: 'dark' });
 
   await page.getByRole('button', { name: 'Fill up' }).click();
+  await page.addStyleTag({ content: 'body { filter: blur(1px); }' });
 
   const { data, version } = await readQrCode(page);
-  expect(version).toBeLessThanOrEqual(7);
+  expect(version).toBeLessThanOrEqual(11);
   expect(await lookUpPass(data)).toMatchObject({ grade: 'unleaded' });
 });
 

@@ -47,6 +47,7 @@ export function buildUser(overrides) {
 export function buildPassCode({ shortCode = '7K4M9Q2XHT', remainingLitres }) {
   return {
     shortCode,
+    shortCodeMinute: FIXED_TIME / 60_000,
     offlineToken: shortCode.padEnd(OFFLINE_TOKEN_LENGTH, 'Z'),
     offlineCapLitres: Math.min(Number(remainingLitres), 60).toFixed(1),
     offlineValidUntil: getTimeAfter(72 * HOUR_MS),
@@ -55,6 +56,7 @@ export function buildPassCode({ shortCode = '7K4M9Q2XHT', remainingLitres }) {
 
 const NO_PASS_CODE = {
   shortCode: null,
+  shortCodeMinute: null,
   offlineToken: null,
   offlineCapLitres: null,
   offlineValidUntil: null,
@@ -75,6 +77,8 @@ export function buildPass({
     remainingCost: (Number(remainingLitres) * 1.6).toFixed(2),
     parentIds: [],
     ...(status === 'active' ? buildPassCode({ shortCode, remainingLitres }) : NO_PASS_CODE),
+    label: '',
+    reservation: null,
     refundableUntil: null,
     expiresAt: getTimeAfter(365 * DAY_MS),
     createdAt: getTimeAfter(0),
@@ -82,19 +86,30 @@ export function buildPass({
   };
 }
 
-export function buildRedemption(overrides) {
+export function buildRedemption({ id = crypto.randomUUID(), litres = '8.0', ...overrides } = {}) {
   return {
-    id: crypto.randomUUID(),
+    id,
+    reference: `ZD-${id.slice(0, 8).toUpperCase()}`,
     passId: crypto.randomUUID(),
     stationId: crypto.randomUUID(),
     stationName: 'Avondale Service Station',
     attendantId: crypto.randomUUID(),
     ownerHash: '0123456789abcdef',
     grade: 'unleaded',
-    litres: '8.0',
+    litres,
+    pricePerLitre: '1.6000',
+    payableLitres: litres,
+    heldLitres: '0.0',
+    owedLitres: '0.0',
+    cost: (litres * 1.6).toFixed(2),
+    pumpValue: (litres * 1.6).toFixed(2),
+    passLabel: '',
     remainingLitres: '12.0',
     mode: 'online',
     status: 'accepted',
+    conflictReason: '',
+    resolution: '',
+    correctedAt: null,
     redeemedAt: getTimeAfter(-HOUR_MS),
     syncedAt: getTimeAfter(-HOUR_MS),
     ...overrides,

@@ -1,10 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildStationData, TOKEN } from './attendant';
+import { buildStationData, PASS_CODE } from './attendant';
 import { apiServer, renderApp, setIsOnline } from './renderApp';
 
-export const pressButton = async (name) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function pressKeys(keys) {
+  for (const key of keys) {
+    await pressButton(key === '.' ? 'Decimal point' : key);
+  }
+}
+
 const waitForRequest = (method, path) =>
   waitFor(() => expect(apiServer.listRequests(method, path)).not.toEqual([]));
 
@@ -20,8 +29,8 @@ export async function scanFrames({ camera }, ...frames) {
   await act(async () => frames.forEach(camera.scanText));
 }
 
-async function confirmEightLitres(device) {
-  await scanFrames(device, TOKEN);
+export async function confirmEightLitres(device) {
+  await scanFrames(device, PASS_CODE);
   await pressButton('8');
   await pressButton('Confirm 8 L');
 }

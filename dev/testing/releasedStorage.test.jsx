@@ -6,6 +6,7 @@ import { HttpResponse } from 'msw';
 import attendantPhone from '../../server/tests/release/3d7c914/attendant_phone.json';
 import { capturedAt } from '../../server/tests/release/3d7c914/issued.json';
 import motoristPhone from '../../server/tests/release/3d7c914/motorist_phone.json';
+import { buildRedemption } from '../api/fixtures';
 import { createFakeDevice } from '../device';
 import { apiServer, renderApp, setIsOnline } from './renderApp';
 
@@ -78,9 +79,12 @@ function listSyncedItems() {
   return listSyncRequests().flatMap(({ body }) => body.redemptions);
 }
 
-function buildSyncResult({ id, reversedAt }, queue) {
+function buildSyncResult({ id, litres, reversedAt }, queue) {
   const { passId, ownerHash } = queue.find((record) => record.id === id);
   const status = reversedAt ? 'reversed' : 'accepted';
   const syncedAt = new Date(UPGRADE_TIME).toISOString();
-  return { id, status, syncedAt, conflictReason: '', resolution: '', passId, ownerHash };
+  return {
+    ...buildRedemption({ id, litres, status, syncedAt, passId, ownerHash }),
+    changeRefusal: '',
+  };
 }

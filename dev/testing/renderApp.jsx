@@ -2,11 +2,11 @@ import { act, configure, render, screen, userEvent, waitFor } from '@testing-lib
 import { AppState } from 'react-native';
 
 import App from '../../src/App';
-import { saveSession } from '../../src/features/Auth/sessionStorage';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { API_URL } from '../api/responses';
 import { createFakeDevice } from '../device';
 import { apiServer } from './apiServer';
+import { storeSignIn } from './storeSignIn';
 
 export { apiServer };
 
@@ -38,7 +38,7 @@ export async function renderApp({
 } = {}) {
   const database = Object.assign(apiServer.database, data);
   if (isSignedIn) {
-    await saveSession(device.secureStore, { token: database.token, userId: database.user.id });
+    await storeSignIn(device, database);
   }
   await mountApp(device);
   if (route) {

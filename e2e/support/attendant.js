@@ -3,6 +3,12 @@ import { expect } from '@playwright/test';
 import { scanQrCode } from './device';
 import { callApi, createAccount } from './server';
 
+/** Returns a new QR text for the customer's pass, as their phone would show it now. */
+export async function showPassCode({ token, pass }, options) {
+  const body = { passId: pass.id, ...options };
+  return (await callApi('POST', '/dev/pass-codes', { token, body })).passCode;
+}
+
 /** Creates a motorist with one pass, and returns `{token, pass}`. */
 export async function createCustomer({ grade = 'unleaded', litres = 20 } = {}) {
   const { token, passIds } = await createAccount({ passes: [{ grade, litres }] });
@@ -28,5 +34,5 @@ export async function submitRedemption(page, passCode, litres) {
   await scanQrCode(page, passCode);
   await enterLitres(page, litres);
   await page.getByRole('button', { name: `Confirm ${litres} L` }).click();
-  await expect(page.getByRole('button', { name: 'Next customer' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Next customer' })).toBeEnabled();
 }

@@ -1,15 +1,19 @@
 // Each domain registers its state here. When a stored shape changes, increase its `version`
 // and give `migrations` as for `createVersionedStorage`.
+import { activeFillSlice } from '../features/Attendant/activeFillSlice';
 import { attendantListeners } from '../features/Attendant/attendantListeners';
 import { attendantSlice } from '../features/Attendant/attendantSlice';
 import { redemptionLogSlice } from '../features/Attendant/redemptionLogSlice';
-import { revocationsSlice } from '../features/Attendant/revocationsSlice';
+import { revocationsMigrations, revocationsSlice } from '../features/Attendant/revocationsSlice';
+import { shiftsSlice } from '../features/Attendant/shiftsSlice';
 import { sessionListeners } from '../features/Auth/sessionListeners';
 import { connectivityListeners } from '../features/Connectivity/connectivityListeners';
 import { liveUpdatesListeners } from '../features/LiveUpdates/liveUpdatesListeners';
 import { liveUpdatesSlice } from '../features/LiveUpdates/liveUpdatesSlice';
 import { lockListeners } from '../features/Lock/lockListeners';
 import { lockSlice } from '../features/Lock/lockSlice';
+import { deviceKeyListeners } from '../features/PassCodes/deviceKey';
+import { deviceKeySlice } from '../features/PassCodes/deviceKeySlice';
 import { passesSlice } from '../features/Passes/passesSlice';
 import { preferencesListeners } from '../features/Preferences/preferencesListeners';
 import { preferencesSlice } from '../features/Preferences/preferencesSlice';
@@ -32,6 +36,7 @@ import { userActionsSlice } from '../state/userActionsSlice';
 
 /** Slices that start from their initial state at each launch. */
 export const slices = [
+  deviceKeySlice,
   lockSlice,
   pendingIdentitySlice,
   redemptionLogSlice,
@@ -44,7 +49,9 @@ export const slices = [
 /** Slices kept in AsyncStorage. They survive sign-out unless they handle `signedOut`. */
 export const persistedSlices = [
   { slice: attendantSlice, version: 1 },
-  { slice: revocationsSlice, version: 1 },
+  { slice: activeFillSlice, version: 1 },
+  { slice: revocationsSlice, version: 2, migrations: revocationsMigrations },
+  { slice: shiftsSlice, version: 1 },
   { slice: clockSlice, version: 1 },
   { slice: passesSlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
@@ -88,6 +95,7 @@ export const persistedQueries = [
 export const listeners = [
   ...attendantListeners,
   ...connectivityListeners,
+  ...deviceKeyListeners,
   ...preferencesListeners,
   ...sessionListeners,
   ...liveUpdatesListeners,

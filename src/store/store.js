@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { loadSession } from '../features/Auth/sessionStorage';
 import { loadLock } from '../features/Lock/lockStorage';
+import { loadDeviceKey } from '../features/PassCodes/deviceKey';
 import { api } from '../services/api';
 import { createHttpClient } from '../services/httpClient';
 import { reportConnectivity } from '../state/connectivitySlice';
@@ -26,10 +27,11 @@ export async function createStore({ device, apiUrl }) {
   }
   const session = await loadSession(device.secureStore);
   const lock = await loadLock(device.secureStore, session);
+  const deviceKey = await loadDeviceKey(device.secureStore);
 
   const store = configureStore({
     reducer: combineSlices(api, ...slices, ...persistedSlices.map(({ slice }) => slice)),
-    preloadedState: { ...(await loadPersistedSlices()), session, lock },
+    preloadedState: { ...(await loadPersistedSlices()), session, lock, deviceKey },
     middleware: (getDefaultMiddleware) =>
       // The two development checks traverse the whole query cache on every action.
       getDefaultMiddleware({

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { i18n } from '../../locales/i18n';
+import { attendantApi } from '../../services/Attendant/attendantApi';
 import { authApi } from '../../services/Auth/authApi';
 import { connectionRestored, selectIsOnline } from '../../state/connectivitySlice';
 import {
@@ -10,15 +11,25 @@ import {
   appStopped,
 } from '../../state/lifecycleActions';
 import { showToast } from '../../utils/toast';
-import { offlineAccessDenied, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
+import { closeFinishedFill } from './activeFill';
+import { accessRefused, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { refreshOfflineData } from './offlineData';
-import { loadRecords } from './redemptionLog';
-import { syncFinished, syncStarted } from './redemptionLogSlice';
+import { loadRecords, updateRecords } from './redemptionLog';
+import {
+  selectIsSyncing,
+  selectUnseenProblemCount,
+  syncFinished,
+  syncStarted,
+} from './redemptionLogSlice';
+import { mergeServerRecords } from './serverRecords';
+import { syncShifts } from './shifts';
+import { shiftClosed, shiftOpened } from './shiftsSlice';
 import { redemptionQueued, syncQueue } from './syncQueue';
 
 const SYNC_RETRY_DELAY_MS = 30_000;
 
+const { getRecentRedemptions } = attendantApi.endpoints;
 // The user is fetched at launch, sign-in, foreground and reconnection, and after linking.
 const isUserFetched = authApi.endpoints.getMe.matchFulfilled;
 
@@ -28,8 +39,9 @@ function syncIfOnline(_action, { dispatch, getState }) {
   }
 }
 
-async function loadAndSync(action, listenerApi) {
+async function resumeAfterLaunch(action, listenerApi) {
   await listenerApi.dispatch(loadRecords());
+  listenerApi.dispatch(closeFinishedFill());
   syncIfOnline(action, listenerApi);
 }
 
@@ -39,27 +51,50 @@ async function retrySync(action, listenerApi) {
   }
 }
 
+function refreshStationData({ payload: user }, { dispatch, getState }) {
+  if (user.stationId) {
+    dispatch(refreshOfflineData());
+    dispatch(syncShifts());
+  } else if (selectOfflineSettings(getState())) {
+    dispatch(accessRefused('not_attendant'));
+  }
+}
+
+async function storeServerRecords({ meta: { requestId } }, { dispatch, take }) {
+  const response = take((action) => action.meta?.requestId === requestId);
+  const { records: recordsAtRequest = [] } = await dispatch(loadRecords());
+  const [action] = await response;
+  if (getRecentRedemptions.matchFulfilled(action)) {
+    const download = { redemptions: action.payload, recordsAtRequest };
+    dispatch(updateRecords((records) => mergeServerRecords(records, download)));
+  }
+}
+
 export const attendantListeners = [
-  { actionCreator: appStarted, effect: loadAndSync },
+  { actionCreator: appStarted, effect: resumeAfterLaunch },
   {
     matcher: isAnyOf(redemptionQueued, connectionRestored, appForegrounded, isUserFetched),
     effect: syncIfOnline,
   },
   { predicate: (action) => syncFinished.match(action) && action.payload.error, effect: retrySync },
   {
-    // Attendant mode shows conflicts in its own banner.
-    predicate: (action, state) =>
-      syncFinished.match(action) && action.payload.conflictCount > 0 && !selectIsModeOpen(state),
-    effect: ({ payload: { conflictCount } }) =>
+    // Attendant mode shows problems in its own banner.
+    predicate: (_action, state, previousState) =>
+      selectIsSyncing(state) &&
+      !selectIsModeOpen(state) &&
+      selectUnseenProblemCount(state) > selectUnseenProblemCount(previousState),
+    effect: (_action, { getState }) =>
       showToast({
         type: 'error',
-        title: i18n.t('attendant:queue.conflicts', { count: conflictCount }),
+        title: i18n.t('attendant:queue.conflicts', { count: selectUnseenProblemCount(getState()) }),
       }),
   },
+  { matcher: isUserFetched, effect: refreshStationData },
+  { matcher: getRecentRedemptions.matchPending, effect: storeServerRecords },
   {
-    matcher: isUserFetched,
-    effect: ({ payload: user }, { dispatch }) =>
-      dispatch(user.stationId ? refreshOfflineData() : offlineAccessDenied()),
+    predicate: (action, state) =>
+      isAnyOf(shiftOpened, shiftClosed)(action) && selectIsOnline(state),
+    effect: (_action, { dispatch }) => dispatch(syncShifts()),
   },
   {
     predicate: (action, state) =>

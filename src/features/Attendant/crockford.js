@@ -6,7 +6,7 @@ const CODE_PATTERN = /^[0-9A-HJKMNP-TV-Z]{10}$/;
 export function parseCrockfordCode(text) {
   const code = normalizeTypedText(text)
     .toUpperCase()
-    .replace(/[ -]/g, '')
+    .replace(/[ .,:;"'()-]/g, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   return CODE_PATTERN.test(code) ? code : null;

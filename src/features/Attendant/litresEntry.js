@@ -1,26 +1,32 @@
-import { MIN_DECILITRES, parseLitres } from '../../utils/litres';
+import { MIN_DECILITRES } from '../../utils/litres';
 
 export const DELETE_KEY = 'delete';
 
-const ENTRY_PATTERN = /^\d{1,4}(\.\d?)?$/;
+// A pump shows up to three decimal places.
+const LITRES_PATTERN = /^\d{1,4}(\.\d{0,3})?$/;
+const ODOMETER_PATTERN = /^\d{1,7}$/;
 
-/** Returns `text` after a keypad `key`, or unchanged if the key would make it invalid. */
-export function applyKey(text, key) {
+function applyKey(text, key, pattern) {
   if (key === DELETE_KEY) {
     return text.slice(0, -1);
   }
   const nextText = `0${text}${key}`.replace(/^0+(?=\d)/, '');
-  return ENTRY_PATTERN.test(nextText) ? nextText : text;
+  return pattern.test(nextText) ? nextText : text;
 }
 
-/** Returns the `decilitres` of keypad `text`, and the `problem` that prevents a redemption, if any. */
-export function validateEntry(text, { mode, availableDecilitres }) {
-  const { decilitres = 0 } = parseLitres(text);
-  if (decilitres < MIN_DECILITRES) {
-    return { decilitres, problem: decilitres === 0 ? 'empty' : 'tooFew' };
+/** Each returns `text` after a keypad `key`, or unchanged if the key would make it invalid. */
+export const applyLitresKey = (text, key) => applyKey(text, key, LITRES_PATTERN);
+export const applyOdometerKey = (text, key) => applyKey(text, key, ODOMETER_PATTERN);
+
+/**
+ * Reads keypad `text` as decilitres, rounded half up.
+ * @returns {{decilitres: number, isRounded: boolean, problem?: 'empty' | 'tooFew' | 'tooMany'}}
+ */
+export function readLitresEntry(text, maxDecilitres) {
+  const millilitres = Math.round(Number(text) * 1000);
+  const entry = { decilitres: Math.round(millilitres / 100), isRounded: millilitres % 100 !== 0 };
+  if (entry.decilitres < MIN_DECILITRES) {
+    return { ...entry, problem: millilitres === 0 ? 'empty' : 'tooFew' };
   }
-  if (decilitres > availableDecilitres) {
-    return { decilitres, problem: mode === 'offline' ? 'overOfflineLimit' : 'overBalance' };
-  }
-  return { decilitres };
+  return entry.decilitres > maxDecilitres ? { ...entry, problem: 'tooMany' } : entry;
 }

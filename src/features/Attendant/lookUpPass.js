@@ -2,84 +2,73 @@ import { isOutcomeUnknown } from '../../services/apiError';
 import { attendantApi } from '../../services/Attendant/attendantApi';
 import { selectIsOnline } from '../../state/connectivitySlice';
 import { MIN_DECILITRES, toDecilitres } from '../../utils/litres';
-import { selectOfflineSettings, timeObserved } from './attendantSlice';
-import { parseCrockfordCode } from './crockford';
-import { readDeviceTime } from './deviceTime';
-import { checkTokenOffline } from './offlineCheck';
-import { loadRecords } from './redemptionLog';
-import { isQueued, sumDispensedDecilitres } from './redemptionRecords';
-import { selectRevocationIndex } from './revocationsSlice';
-import { decodeToken } from './tokenFormat';
+import { accessRefused, isAccessRefusal } from './attendantSlice';
+import { selectRecords, selectSendableQueue } from './redemptionLogSlice';
+import { isQueued, sumDispensedDecilitres, toSyncItem } from './redemptionRecords';
 
-/**
- * A pass that may be redeemed.
- * @typedef {object} VerifiedPass
- * @property {'online' | 'offline'} mode
- * @property {string} passCode
- * @property {string} passId
- * @property {string} ownerHash
- * @property {string} grade
- * @property {number} availableDecilitres
- * @property {string} [driverPlate]
- * @property {number} [expiresAt] The expiry of a token that was checked offline.
- */
+// The most queued fills that the server applies before a look-up.
+const MAX_ATTACHED_COUNT = 20;
 
-const refuse = (code) => ({ error: { code } });
-
-function toOnlinePass(passCode, { remainingLitres, ...lookup }, records) {
-  // The server's balance does not yet include this device's queue.
-  const queued = records.filter((record) => isQueued(record) && record.passId === lookup.passId);
-  const availableDecilitres = toDecilitres(remainingLitres) - sumDispensedDecilitres(queued);
-  if (availableDecilitres < MIN_DECILITRES) {
-    return refuse('pass_used_by_queue');
-  }
-  return { pass: { ...lookup, mode: 'online', passCode, availableDecilitres } };
+/** The oldest queued fills, if the pass may have one. A typed code has no `passId`. */
+function selectAttachedRecords(state, passId) {
+  const queue = selectSendableQueue(state);
+  const isNeeded = !passId || queue.some((record) => record.passId === passId);
+  return isNeeded ? queue.slice(0, MAX_ATTACHED_COUNT) : [];
 }
 
-const lookUpOffline = (passCode, records) => (dispatch, getState) => {
-  const { refusal, claims, availableDecilitres } = checkTokenOffline(passCode, {
-    settings: selectOfflineSettings(getState()),
-    revocationIndex: selectRevocationIndex(getState()),
-    records,
-    now: dispatch(readDeviceTime()),
-  });
-  if (claims) {
-    // A signed issue time proves that the real time is no earlier.
-    dispatch(timeObserved(claims.issuedAt));
+/** `unreportedRecords` are the queued fills that the server's balance does not include. */
+function readLookup(lookup, unreportedRecords) {
+  const { passId, ownerHash, grade, limitedBy, pricePerLitre, driverPlate, driverTerms } = lookup;
+  const queuedDecilitres = sumDispensedDecilitres(
+    unreportedRecords.filter((record) => record.passId === passId),
+  );
+  const availableDecilitres = toDecilitres(lookup.availableLitres) - queuedDecilitres;
+  if (availableDecilitres < MIN_DECILITRES) {
+    return { refusal: { code: 'pass_used_by_queue' } };
   }
-  if (refusal) {
-    return refuse(refusal);
-  }
-  const { passId, ownerHash, grade, expiresAt } = claims;
-  return {
-    pass: { mode: 'offline', passCode, passId, ownerHash, grade, expiresAt, availableDecilitres },
+  const pass = {
+    passId,
+    ownerHash,
+    grade,
+    availableDecilitres,
+    limitedBy,
+    balanceDecilitres: toDecilitres(lookup.remainingLitres) - queuedDecilitres,
+    pricePerLitre,
+    driverPlate,
+    driverTerms,
+    requiresOdometer: lookup.requiresOdometer,
   };
-};
+  return { pass };
+}
 
 /**
- * A thunk that verifies scanned or typed `text` with the server or, if that is unreachable, on the
- * device. It resolves to `{pass}` (a VerifiedPass) or `{error}`.
+ * A thunk that asks the server to check `passCode` and reserve its pass under the fill's `id`.
+ * It resolves to `{pass}`, to `{refusal}`, or to `{error}` if the server did not judge the code.
  */
-export const lookUpPass = (text) => async (dispatch, getState) => {
-  const isToken = decodeToken(text) !== null;
-  const passCode = isToken ? text.trim() : parseCrockfordCode(text);
-  if (!passCode) {
-    return refuse('pass_code_invalid');
-  }
-  const { records, error: storageError } = await dispatch(loadRecords());
-  if (storageError) {
-    return { error: storageError };
-  }
-  if (selectIsOnline(getState())) {
+export const lookUpPass =
+  ({ id, passCode, passId }) =>
+  async (dispatch, getState) => {
+    const attachedRecords = selectAttachedRecords(getState(), passId);
+    const unreportedRecords = selectRecords(getState()).filter(
+      (record) => isQueued(record) && !record.syncedAt && !attachedRecords.includes(record),
+    );
+    const body = { id, passCode, queuedRedemptions: attachedRecords.map(toSyncItem) };
     const { data, error } = await dispatch(
-      attendantApi.endpoints.lookUpPass.initiate({ passCode }, { track: false }),
+      attendantApi.endpoints.lookUpPass.initiate(body, { track: false }),
     );
     if (data) {
-      return toOnlinePass(passCode, data, records);
+      return readLookup(data, unreportedRecords);
     }
-    if (!isOutcomeUnknown(error)) {
-      return { error };
+    if (isAccessRefusal(error)) {
+      dispatch(accessRefused(error.code));
     }
+    const isUnjudged = isOutcomeUnknown(error) || [401, 429].includes(error.status);
+    return isUnjudged ? { error } : { refusal: error };
+  };
+
+/** A thunk that frees the pass of a fill that will not be recorded. Otherwise it takes 15 minutes. */
+export const cancelReservation = (id) => (dispatch, getState) => {
+  if (selectIsOnline(getState())) {
+    dispatch(attendantApi.endpoints.cancelReservation.initiate(id, { track: false }));
   }
-  return isToken ? dispatch(lookUpOffline(passCode, records)) : refuse('offline_short_code');
 };

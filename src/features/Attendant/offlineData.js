@@ -1,7 +1,7 @@
 import { attendantApi } from '../../services/Attendant/attendantApi';
 import { selectLastContactAt } from '../../state/clockSlice';
 import { selectUserId } from '../../state/sessionSlice';
-import { offlineAccessDenied, offlineSettingsReceived } from './attendantSlice';
+import { accessRefused, isAccessRefusal, offlineSettingsReceived } from './attendantSlice';
 import { revocationPageReceived, selectRevocationCursor } from './revocationsSlice';
 
 const { getOfflineSettings, getRevocationPage } = attendantApi.endpoints;
@@ -21,7 +21,7 @@ const downloadRevocations = () => async (dispatch, getState) => {
   }
 };
 
-/** A thunk that updates the public keys, the station's limit and the revocation list. */
+/** A thunk that updates the public keys, the station's limit, the prices and the revocation list. */
 export const refreshOfflineData = () => async (dispatch, getState) => {
   const userId = selectUserId(getState());
   const { data, error, isSuccess } = await dispatch(
@@ -33,7 +33,7 @@ export const refreshOfflineData = () => async (dispatch, getState) => {
   if (isSuccess) {
     dispatch(offlineSettingsReceived(data));
     await dispatch(downloadRevocations());
-  } else if (error?.status === 403) {
-    dispatch(offlineAccessDenied());
+  } else if (isAccessRefusal(error)) {
+    dispatch(accessRefused(error.code));
   }
 };

@@ -6,7 +6,7 @@ export const MAX_QUEUE_LENGTH = 1000;
 /**
  * Returns the decilitres that this device may still dispense offline on a token, and the limit
  * that decides it. `records` holds the redemptions of every attendant who used the device.
- * @param {{claims: import('./tokenFormat').TokenClaims, maxUnsyncedDecilitres: number,
+ * @param {{claims: import('../PassCodes/tokenFormat').TokenClaims, maxUnsyncedDecilitres: number,
  *   records: import('./redemptionRecords').RedemptionRecord[]}} input
  * @returns {{decilitres: number, limitedBy: 'token' | 'device'}}
  */

@@ -1,75 +1,55 @@
-import { isOutcomeUnknown } from '../../services/apiError';
-import { attendantApi } from '../../services/Attendant/attendantApi';
-import { selectUserId } from '../../state/sessionSlice';
-import { toDecilitres, toLitresString } from '../../utils/litres';
+import { selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
-import { updateRecord, updateRecords } from './redemptionLog';
-import { sendingFinished, sendingStarted } from './redemptionLogSlice';
-import { applyResult } from './redemptionRecords';
+import { updateRecords } from './redemptionLog';
+import { openShift } from './shifts';
 import { redemptionQueued } from './syncQueue';
 
-const omitRecord = (records, id) => records.filter((record) => record.id !== id);
+// The server accepts a code only for a fill that is dated this soon after its scan.
+const MAX_FILL_DURATION_MS = 15 * 60 * 1000;
 
-const saveRecord = (record) =>
-  updateRecords((records) => [...omitRecord(records, record.id), record]);
-
-const saveAndSend = (record) => async (dispatch) => {
-  const { id, passCode, decilitres } = record;
-  const { error: storageError } = await dispatch(saveRecord(record));
-  if (storageError) {
-    return { error: storageError };
-  }
-  const body = { id, passCode, litres: toLitresString(decilitres) };
-  const { data, error } = await dispatch(
-    attendantApi.endpoints.createRedemption.initiate(body, { track: false }),
-  );
-  if (data) {
-    await dispatch(updateRecord(id, (stored) => applyResult(stored, data)));
-    return { remainingDecilitres: toDecilitres(data.remainingLitres) };
-  }
-  // The fuel has been dispensed, so only the server's own refusal removes the record.
-  const isRefused = error.status >= 400 && error.status !== 401 && !isOutcomeUnknown(error);
-  if (!isRefused) {
-    return {};
-  }
-  await dispatch(updateRecords((records) => omitRecord(records, id)));
-  return { refusal: error };
-};
-
-const recordOnline = (record) => async (dispatch) => {
-  dispatch(sendingStarted(record.id));
-  const result = await dispatch(saveAndSend(record));
-  dispatch(sendingFinished());
-  return result;
-};
+/** A form can be confirmed long after the pump ran, and a token can expire while it runs. */
+function getRedemptionTime({ status, scannedAt, expiresAt }, now) {
+  const time = Math.min(now, scannedAt + MAX_FILL_DURATION_MS);
+  return status === 'online' ? time : Math.min(time, expiresAt);
+}
 
 /**
- * A thunk that stores a redemption of `pass` (a VerifiedPass) and, if that was verified online,
- * sends it. It resolves to a storage `{error}`, the server's `{refusal}`, or on success to
- * `{remainingDecilitres}` if that is known. With `wasRefused` it only queues the redemption, which
- * the sync then records as a conflict for an operator.
+ * A thunk that stores the active fill in the queue, which then sends it. It waits for no request,
+ * and resolves to `{error}` if the storage failed.
+ * @param {import('./activeFillSlice').ActiveFill} fill
+ * @param {{decilitres: number, odometerKm?: number}} entry
  */
 export const recordRedemption =
-  ({ id, pass, decilitres, stationId, wasRefused = false }) =>
+  (fill, { decilitres, odometerKm }) =>
   async (dispatch, getState) => {
-    const { mode, passCode, passId, ownerHash, grade, expiresAt = Infinity } = pass;
+    const { id, attendantId, stationId, passCode, scannedAt, shownAt, pass } = fill;
+    const pricesByGrade = selectOfflineSettings(getState())?.pricesByGrade;
     const record = {
       id,
-      attendantId: selectUserId(getState()),
+      attendantId,
       stationId,
       passCode,
-      passId,
-      ownerHash,
-      grade,
+      scannedAt,
+      shownAt,
+      passId: pass.passId,
+      ownerHash: pass.ownerHash,
+      grade: pass.grade,
+      pricePerLitre: pass.pricePerLitre ?? pricesByGrade?.[pass.grade],
+      maxDecilitres: pass.availableDecilitres,
       decilitres,
-      mode,
+      odometerKm,
+      mode: fill.status === 'online' ? 'online' : 'offline',
       status: 'queued',
-      // A token that was valid at the scan can expire while the pump runs.
-      redeemedAt: Math.min(dispatch(readDeviceTime()), expiresAt),
+      redeemedAt: getRedemptionTime(fill, dispatch(readDeviceTime())),
     };
-    const { error, refusal, remainingDecilitres } = await dispatch(
-      mode === 'online' && !wasRefused ? recordOnline(record) : saveRecord(record),
+    const { error } = await dispatch(
+      updateRecords((records) =>
+        records.some((stored) => stored.id === id) ? records : [...records, record],
+      ),
     );
-    dispatch(redemptionQueued());
-    return { error, refusal, remainingDecilitres };
+    if (!error) {
+      dispatch(openShift({ stationId, openedAt: record.redeemedAt }));
+      dispatch(redemptionQueued());
+    }
+    return { error };
   };

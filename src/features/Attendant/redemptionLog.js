@@ -5,7 +5,7 @@ import { selectLastContactAt } from '../../state/clockSlice';
 import { selectUserId } from '../../state/sessionSlice';
 import { createVersionedStorage } from '../../utils/versionedStorage';
 import { recordsChanged, selectIsLogLoaded, selectRecords } from './redemptionLogSlice';
-import { isConflict, pruneRecords } from './redemptionRecords';
+import { hasProblem, pruneRecords } from './redemptionRecords';
 
 const VERSION = 1;
 // The version is also in the key, so that one format never overwrites the queue of another.
@@ -43,10 +43,10 @@ export const updateRecords = (update) => (dispatch, getState) =>
 export const updateRecord = (id, update) =>
   updateRecords((records) => records.map((record) => (record.id === id ? update(record) : record)));
 
-export const markConflictsSeen = () => (dispatch, getState) => {
+export const markProblemsSeen = () => (dispatch, getState) => {
   const userId = selectUserId(getState());
   const markSeen = (record) =>
-    record.attendantId === userId && isConflict(record)
+    record.attendantId === userId && hasProblem(record)
       ? { ...record, isConflictSeen: true }
       : record;
   return dispatch(updateRecords((records) => records.map(markSeen)));

@@ -1,7 +1,7 @@
 import { toDecilitres, toLitresString } from '../../utils/litres';
-import { TOKEN_LIFETIME_MS } from './tokenFormat';
+import { TOKEN_LIFETIME_MS } from '../PassCodes/tokenFormat';
 
-const REVERSAL_PERIOD_MS = 15 * 60 * 1000;
+const CHANGE_PERIOD_MS = 15 * 60 * 1000;
 const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
 /**
@@ -10,7 +10,6 @@ const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
  * @property {string} id
  * @property {string} attendantId
  * @property {string} stationId
- * @property {string} [passCode] Kept only while the record can still be sent.
  * @property {string} passId
  * @property {string} ownerHash
  * @property {string} grade
@@ -18,58 +17,107 @@ const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
  * @property {'online' | 'offline'} mode
  * @property {'queued' | 'accepted' | 'rejected_conflict' | 'reversed'} status
  * @property {number} redeemedAt
- * @property {number} [reversedAt] Set from a reversal on this device until the server has it.
+ * @property {string} [pricePerLitre]
+ *
+ * Only on the device that recorded it:
+ * @property {string} [passCode] Kept only while the record can still be sent.
+ * @property {number} [scannedAt]
+ * @property {number} [shownAt] With `passId`, it identifies the QR code that the fill used up.
+ * @property {number} [maxDecilitres] The limit at the scan, which also bounds a correction.
+ * @property {number} [odometerKm]
+ * @property {number} [reversedAt] Set from a reversal until the server has answered it.
+ * @property {number} [correctedAt] Set from a correction until the server has answered it.
+ *
+ * From the server:
  * @property {number} [syncedAt]
+ * @property {number} [remainingDecilitres] The pass's balance after the fill.
+ * @property {number} [payableDecilitres]
+ * @property {number} [heldDecilitres] What waits for Finance's decision.
  * @property {string} [conflictReason]
  * @property {string} [resolution]
- * @property {boolean} [isConflictSeen]
+ * @property {string} [changeRefusal] The error code that refused a reversal or correction.
+ * @property {boolean} [isConflictSeen] The attendant has seen the current outcome.
  */
 
 export const isQueued = (record) => record.status === 'queued';
 export const isConflict = (record) => record.status === 'rejected_conflict';
 export const isReversed = (record) => record.status === 'reversed' || Boolean(record.reversedAt);
+export const hasProblem = (record) => isConflict(record) || Boolean(record.changeRefusal);
 
-export function isReversible(record, now) {
-  return !isReversed(record) && now - record.redeemedAt <= REVERSAL_PERIOD_MS;
+/** True while the attendant can still correct or reverse the fill. */
+export function isChangeable(record, now) {
+  return !isReversed(record) && now - record.redeemedAt <= CHANGE_PERIOD_MS;
 }
 
 export function sumDispensedDecilitres(records) {
   return records.reduce((total, record) => total + (isReversed(record) ? 0 : record.decilitres), 0);
 }
 
+/**
+ * Whether the station is paid for a conflict.
+ * @returns {'open' | 'held' | 'charged' | 'written_off' | 'partly_paid' | 'declined'}
+ */
+export function getConflictOutcome({ resolution, decilitres, payableDecilitres, heldDecilitres }) {
+  if (heldDecilitres > 0) {
+    return 'held';
+  }
+  if (resolution && payableDecilitres < decilitres) {
+    return payableDecilitres > 0 ? 'partly_paid' : 'declined';
+  }
+  return resolution || 'open';
+}
+
+/** The same text as on the customer's receipt. */
+export const formatReference = ({ id }) => `ZD-${id.slice(0, 8).toUpperCase()}`;
+
+const readDecilitres = (litres) => (litres ? toDecilitres(litres) : undefined);
+
 /** Merges the server's `result` for a redemption into its record. */
-export function applyResult(record, { status, syncedAt, conflictReason, resolution }) {
-  return {
+export function applyResult(record, result) {
+  const updatedRecord = {
     ...record,
-    status,
-    syncedAt: Date.parse(syncedAt),
-    conflictReason,
-    resolution,
+    status: result.status,
+    syncedAt: Date.parse(result.syncedAt),
+    // An item that the server stored for review has no figures.
+    decilitres: readDecilitres(result.litres) ?? record.decilitres,
+    pricePerLitre: result.pricePerLitre ?? record.pricePerLitre,
+    remainingDecilitres: readDecilitres(result.remainingLitres),
+    payableDecilitres: readDecilitres(result.payableLitres),
+    heldDecilitres: readDecilitres(result.heldLitres),
+    conflictReason: result.conflictReason,
+    resolution: result.resolution,
+    changeRefusal: result.changeRefusal || record.changeRefusal,
     reversedAt: undefined,
+    correctedAt: undefined,
   };
+  const isOutcomeUnchanged = getConflictOutcome(updatedRecord) === getConflictOutcome(record);
+  return { ...updatedRecord, isConflictSeen: record.isConflictSeen && isOutcomeUnchanged };
 }
 
 /** Converts one of the API's redemptions. */
 export function toRecord(redemption) {
-  const { id, grade, litres, redeemedAt } = redemption;
-  const record = {
-    id,
-    grade,
-    decilitres: toDecilitres(litres),
-    redeemedAt: Date.parse(redeemedAt),
-  };
+  const { id, attendantId, stationId, passId, ownerHash, grade, mode } = redemption;
+  const redeemedAt = Date.parse(redemption.redeemedAt);
+  const record = { id, attendantId, stationId, passId, ownerHash, grade, mode, redeemedAt };
   return applyResult(record, redemption);
 }
 
-export function toSyncItem({ id, passCode, decilitres, mode, stationId, redeemedAt, reversedAt }) {
+const toTimestamp = (time) => (time ? new Date(time).toISOString() : undefined);
+
+export function toSyncItem(record) {
+  const { id, attendantId, stationId, passCode, mode, odometerKm } = record;
   return {
     id,
-    passCode,
-    litres: toLitresString(decilitres),
-    mode,
+    attendantId,
     stationId,
-    redeemedAt: new Date(redeemedAt).toISOString(),
-    reversedAt: reversedAt ? new Date(reversedAt).toISOString() : null,
+    passCode,
+    litres: toLitresString(record.decilitres),
+    mode,
+    odometerKm,
+    scannedAt: toTimestamp(record.scannedAt),
+    redeemedAt: toTimestamp(record.redeemedAt),
+    reversedAt: toTimestamp(record.reversedAt),
+    correctedAt: toTimestamp(record.correctedAt),
   };
 }
 
@@ -84,7 +132,7 @@ export function pruneRecords(records, serverTime) {
   return records
     .filter((record) => isRetained(record, serverTime))
     .map((record) =>
-      isQueued(record) || isReversible(record, serverTime)
+      isQueued(record) || isChangeable(record, serverTime)
         ? record
         : { ...record, passCode: undefined },
     );

@@ -1,27 +1,65 @@
-// A revocation index maps `<passId>:<codeVersion>` to the time of its latest revocation.
-import { TOKEN_LIFETIME_MS } from './tokenFormat';
+import {
+  fingerprintCode,
+  fingerprintDeviceKey,
+  hasFingerprint,
+  mergeFingerprints,
+} from '../PassCodes/revocationFormat';
+import { TOKEN_LIFETIME_MS } from '../PassCodes/tokenFormat';
 
-/** 1.7 MB as JSON. Android's AsyncStorage cannot read an entry above 2 MB. */
-export const MAX_REVOCATION_COUNT = 30_000;
+/**
+ * Times are epoch milliseconds.
+ * @typedef {object} Revocations
+ * @property {Record<number, string>} fingerprintsByHour Replaced codes and signed-out device keys.
+ * @property {Record<string, number>} timesByOwnerHash When an owner was suspended or got a debt.
+ */
 
-const buildKey = ({ passId, codeVersion }) => `${passId}:${codeVersion}`;
+const HOUR_MS = 60 * 60 * 1000;
 
-/** A reversal reopens a pass under the same code version, so a later token is valid again. */
-export function isRevoked(index, claims) {
-  const revokedAt = index[buildKey(claims)];
-  return revokedAt !== undefined && claims.issuedAt <= revokedAt;
+/** @type {Revocations} */
+export const NO_REVOCATIONS = { fingerprintsByHour: {}, timesByOwnerHash: {} };
+
+const isListed = ({ fingerprintsByHour }, fingerprint) =>
+  Object.values(fingerprintsByHour).some((list) => hasFingerprint(list, fingerprint));
+
+export const isCodeRevoked = (revocations, claims) =>
+  isListed(revocations, fingerprintCode(claims));
+
+export const isDeviceKeyRevoked = (revocations, claims) =>
+  isListed(revocations, fingerprintDeviceKey(claims));
+
+/** A later token has caps that already reflect the suspension or the debt. */
+export const isOwnerRevoked = ({ timesByOwnerHash }, { ownerHash, issuedAt }) =>
+  issuedAt <= (timesByOwnerHash[ownerHash] ?? 0);
+
+const filterEntries = (object, predicate) =>
+  Object.fromEntries(Object.entries(object).filter(predicate));
+
+/** Adds a page of the API's list, and drops what no token that is valid at `serverTime` needs. */
+export function addRevocations(revocations, { hours, owners }, serverTime) {
+  const fingerprintsByHour = { ...revocations.fingerprintsByHour };
+  for (const { startsAt, fingerprints } of hours) {
+    const hour = Date.parse(startsAt);
+    fingerprintsByHour[hour] = mergeFingerprints(fingerprintsByHour[hour] ?? '', fingerprints);
+  }
+  const timesByOwnerHash = { ...revocations.timesByOwnerHash };
+  for (const { ownerHash, revokedAt } of owners) {
+    timesByOwnerHash[ownerHash] = Math.max(timesByOwnerHash[ownerHash] ?? 0, Date.parse(revokedAt));
+  }
+  const oldestTime = serverTime - TOKEN_LIFETIME_MS;
+  return {
+    fingerprintsByHour: filterEntries(fingerprintsByHour, ([hour]) => hour > oldestTime - HOUR_MS),
+    timesByOwnerHash: filterEntries(timesByOwnerHash, ([, time]) => time >= oldestTime),
+  };
 }
 
-/** Adds the API's `revocations` and drops expired entries. Returns `index` itself if it has them all. */
-export function addRevocations(index, revocations, serverTime) {
-  const newEntries = revocations
-    .map((revocation) => [buildKey(revocation), Date.parse(revocation.revokedAt)])
-    .filter(([key, revokedAt]) => revokedAt > (index[key] ?? 0));
-  if (newEntries.length === 0) {
-    return index;
+/** Converts version 1 of the stored list, which mapped `<passId>:<codeVersion>` to a time. */
+export function convertRevocationIndex(index) {
+  const fingerprintsByHour = {};
+  for (const [key, revokedAt] of Object.entries(index)) {
+    const [passId, codeVersion] = key.split(':');
+    const hour = revokedAt - (revokedAt % HOUR_MS);
+    fingerprintsByHour[hour] =
+      (fingerprintsByHour[hour] ?? '') + fingerprintCode({ passId, codeVersion });
   }
-  const entries = [...Object.entries(index), ...newEntries]
-    .filter(([, revokedAt]) => serverTime - revokedAt <= TOKEN_LIFETIME_MS)
-    .sort(([, firstTime], [, secondTime]) => firstTime - secondTime);
-  return Object.fromEntries(entries.slice(-MAX_REVOCATION_COUNT));
+  return { ...NO_REVOCATIONS, fingerprintsByHour };
 }

@@ -1,23 +1,27 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-import { addRevocations } from './revocations';
+import { addRevocations, convertRevocationIndex, NO_REVOCATIONS } from './revocations';
 
-/** The index and its cursor are stored as one value, so they never disagree. */
+/** The list and its cursor are stored as one value, so they never disagree. */
 export const revocationsSlice = createSlice({
   name: 'revocations',
-  initialState: { index: {}, cursor: null },
+  initialState: { list: NO_REVOCATIONS, cursor: null },
   reducers: {
     revocationPageReceived(state, { payload: { page, serverTime } }) {
-      // `original` avoids a draft proxy over tens of thousands of entries.
-      state.index = addRevocations(original(state).index, page.results, serverTime);
+      state.list = addRevocations(original(state).list, page, serverTime);
       state.cursor = page.next ?? page.resumeCursor;
     },
   },
   selectors: {
-    selectRevocationIndex: (state) => state.index,
+    selectRevocations: (state) => state.list,
     selectRevocationCursor: (state) => state.cursor,
   },
 });
 
+/** By stored version. The null cursor downloads the entries that version 1 did not have. */
+export const revocationsMigrations = {
+  1: ({ index }) => ({ list: convertRevocationIndex(index), cursor: null }),
+};
+
 export const { revocationPageReceived } = revocationsSlice.actions;
-export const { selectRevocationIndex, selectRevocationCursor } = revocationsSlice.selectors;
+export const { selectRevocations, selectRevocationCursor } = revocationsSlice.selectors;

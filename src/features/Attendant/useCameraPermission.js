@@ -8,6 +8,8 @@ async function resolvePermission(camera) {
   return permission.status === 'undetermined' ? camera.requestPermission() : permission;
 }
 
+export const isCameraOff = (permission) => permission !== null && permission.status !== 'granted';
+
 /**
  * Returns `[permission, enableCamera]`; `permission` is null until it is known. It prompts on first
  * use and notices a change in Settings. `enableCamera` prompts again if it can, or opens Settings.

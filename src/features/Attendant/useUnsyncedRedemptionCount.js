@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { selectOwnQueue } from './redemptionLogSlice';
+import { selectSendableQueue } from './redemptionLogSlice';
 
-/** The number of the signed-in user's redemptions that only this device has. */
+/** The number of queued redemptions that the signed-in user can send. */
 export function useUnsyncedRedemptionCount() {
-  return useSelector(selectOwnQueue).length;
+  return useSelector(selectSendableQueue).length;
 }

@@ -3,6 +3,7 @@ import attendant from './attendant.json';
 import auth from './auth.json';
 import common from './common.json';
 import fleets from './fleets.json';
+import passCodes from './passCodes.json';
 import passes from './passes.json';
 import profile from './profile.json';
 import purchases from './purchases.json';
@@ -17,6 +18,7 @@ export const nd = {
   auth,
   common,
   fleets,
+  passCodes,
   passes,
   profile,
   purchases,

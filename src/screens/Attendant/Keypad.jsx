@@ -12,7 +12,7 @@ const ROWS = [
   ['.', '0', DELETE_KEY],
 ];
 
-export function Keypad({ onKeyPress }) {
+export function Keypad({ hasDecimalPoint = true, onKeyPress }) {
   const { t } = useTranslation('attendant');
   const isShortWindow = useIsShortWindow();
   const labels = { '.': t('record.decimalPoint'), [DELETE_KEY]: t('record.delete') };
@@ -22,21 +22,25 @@ export function Keypad({ onKeyPress }) {
     <View className={gapClass}>
       {ROWS.map((row) => (
         <View key={row[0]} className={`flex-row ${gapClass}`}>
-          {row.map((key) => (
-            <Pressable
-              key={key}
-              role="button"
-              aria-label={labels[key] ?? key}
-              onPress={() => onKeyPress(key)}
-              className={`flex-1 items-center justify-center rounded-field bg-surfaceMuted active:opacity-60 ${isShortWindow ? 'h-12' : 'h-[58px]'}`}
-            >
-              {key === DELETE_KEY ? (
-                <Icon name="backspace-outline" />
-              ) : (
-                <Text variant="title">{key}</Text>
-              )}
-            </Pressable>
-          ))}
+          {row.map((key) =>
+            key === '.' && !hasDecimalPoint ? (
+              <View key={key} className="flex-1" />
+            ) : (
+              <Pressable
+                key={key}
+                role="button"
+                aria-label={labels[key] ?? key}
+                onPress={() => onKeyPress(key)}
+                className={`flex-1 items-center justify-center rounded-field bg-surfaceMuted active:opacity-60 ${isShortWindow ? 'h-12' : 'h-[58px]'}`}
+              >
+                {key === DELETE_KEY ? (
+                  <Icon name="backspace-outline" />
+                ) : (
+                  <Text variant="title">{key}</Text>
+                )}
+              </Pressable>
+            ),
+          )}
         </View>
       ))}
     </View>

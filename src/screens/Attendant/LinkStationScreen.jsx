@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { Button, IconCircle, Screen, Text } from '../../components';
+import { Banner, Button, IconCircle, Screen, Text } from '../../components';
+import { selectAccessRefusalCode } from '../../features/Attendant/attendantSlice';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLinkAttendantMutation } from '../../services/Attendant/attendantApi';
 import { authApi } from '../../services/Auth/authApi';
@@ -12,6 +14,7 @@ import { useCodeForm } from './useCodeForm';
 export function LinkStationScreen() {
   const { t } = useTranslation('attendant');
   const isShortScreen = useIsShortScreen();
+  const wasRemoved = useSelector(selectAccessRefusalCode) !== null;
   const [linkAttendant, { isSuccess }] = useLinkAttendantMutation();
   const { fieldProps, buttonProps } = useCodeForm({
     invalidMessage: t('link.invalid'),
@@ -23,7 +26,7 @@ export function LinkStationScreen() {
 
   return (
     <Screen
-      frame="dark"
+      frame="plain"
       title={t('mode')}
       footer={
         <Button
@@ -34,6 +37,7 @@ export function LinkStationScreen() {
         />
       }
     >
+      {wasRemoved && <Banner tone="danger" message={t('link.removed')} />}
       <QueueBanner />
       <View className="items-center gap-2 pb-3 pt-2">
         {!isShortScreen && <IconCircle name="storefront-outline" size={72} />}

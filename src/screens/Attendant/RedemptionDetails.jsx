@@ -2,24 +2,32 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, DetailRows } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
-import { isConflict } from '../../features/Attendant/redemptionRecords';
+import {
+  formatReference,
+  getConflictOutcome,
+  isConflict,
+} from '../../features/Attendant/redemptionRecords';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
-import { describeGrade, describeStatus, getConflictTone } from './redemptionText';
+import { describeGrade, describeStatus, getProblemTone } from './redemptionText';
 
-export function RedemptionDetails({ record, remainingDecilitres, isOutlined }) {
+const LATE_CHANGE_CODES = ['change_period_over', 'reversal_period_over'];
+
+export function RedemptionDetails({ record, isOutlined }) {
   const { t } = useTranslation('attendant');
   const now = useDeviceTime();
+  const isBalanceKnown = record.status === 'accepted' && record.remainingDecilitres !== undefined;
 
   return (
     <DetailRows
       isOutlined={isOutlined}
       rows={[
         { label: describeGrade(t, record), value: formatLitres(record.decilitres), isTotal: true },
-        remainingDecilitres !== undefined && {
+        isBalanceKnown && {
           label: t('fill.remaining'),
-          value: formatLitres(remainingDecilitres),
+          value: formatLitres(record.remainingDecilitres),
         },
+        { label: t('fill.reference'), value: formatReference(record) },
         { label: t('fill.time'), value: formatRelativeDateTime(record.redeemedAt, now) },
         { label: t('fill.status'), value: describeStatus(t, record) },
       ]}
@@ -27,15 +35,33 @@ export function RedemptionDetails({ record, remainingDecilitres, isOutlined }) {
   );
 }
 
-/** Explains a conflict and its outcome. It renders nothing for any other record. */
-export function ConflictNotice({ record }) {
+/** Explains a refused change, and a conflict with its outcome. It is empty for any other record. */
+export function ProblemNotices({ record }) {
   const { t } = useTranslation('attendant');
+  const { changeRefusal, conflictReason, heldDecilitres = 0, payableDecilitres = 0 } = record;
 
-  return isConflict(record) ? (
-    <Banner
-      tone={getConflictTone(record)}
-      title={t(`fill.conflictReasons.${record.conflictReason}`)}
-      message={t(`fill.resolutions.${record.resolution || 'open'}`)}
-    />
-  ) : null;
+  return (
+    <>
+      {Boolean(changeRefusal) && (
+        <Banner
+          title={t('fill.changeRefused', { litres: formatLitres(record.decilitres) })}
+          message={t(
+            LATE_CHANGE_CODES.includes(changeRefusal)
+              ? 'fill.changeTooLate'
+              : 'fill.changeNotCovered',
+          )}
+        />
+      )}
+      {isConflict(record) && (
+        <Banner
+          tone={getProblemTone(record)}
+          title={t(`fill.conflictReasons.${conflictReason}`)}
+          message={t(`fill.resolutions.${getConflictOutcome(record)}`, {
+            heldLitres: formatLitres(heldDecilitres),
+            paidLitres: formatLitres(payableDecilitres),
+          })}
+        />
+      )}
+    </>
+  );
 }

@@ -1,65 +1,90 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { View } from 'react-native';
 
 import { BottomSheet, Button, Screen, SuccessHeader, TextLink } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
-import { selectRecords } from '../../features/Attendant/redemptionLogSlice';
-import { isConflict, isQueued, isReversible } from '../../features/Attendant/redemptionRecords';
-import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
-import { describeReversal } from './redemptionText';
+import { hasProblem, isChangeable, isQueued } from '../../features/Attendant/redemptionRecords';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ProblemNotices, RedemptionDetails } from './RedemptionDetails';
+import { describeProblem, describeReversal } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
 
-export function RedemptionResult({ id, remainingDecilitres, onDone }) {
+// "Next customer" appears under the finger that pressed Confirm, which may tap twice.
+const SECOND_TAP_PERIOD_MS = 700;
+
+function NextButton({ onPress }) {
   const { t } = useTranslation('attendant');
-  const now = useDeviceTime();
-  const record = useSelector((state) => selectRecords(state).find((row) => row.id === id));
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsEnabled(true), SECOND_TAP_PERIOD_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return <Button label={t('result.next')} icon="scan" disabled={!isEnabled} onPress={onPress} />;
+}
+
+function ChangeLinks({ record, onReversed }) {
+  const { t } = useTranslation('attendant');
+  const navigation = useNavigation();
   const [isReversing, setIsReversing] = useState(false);
   const cancelReversal = () => setIsReversing(false);
 
-  // The log drops a record three days after its sync, even if this screen was left open.
-  if (!record) {
-    return <Screen frame="dark" footer={<Button label={t('result.next')} onPress={onDone} />} />;
-  }
-  const messages = { queued: t('result.savedMessage'), accepted: t('result.recordedMessage') };
-  const conflictTitle = t(record.resolution ? 'result.conflict' : 'result.underReview');
-  const details = <RedemptionDetails record={record} remainingDecilitres={remainingDecilitres} />;
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-5">
+      <TextLink
+        label={t('correction.action')}
+        icon="create-outline"
+        onPress={() => navigation.navigate('Correction', { id: record.id })}
+      />
+      <TextLink
+        label={t('reversal.action')}
+        icon="arrow-undo-outline"
+        onPress={() => setIsReversing(true)}
+      />
+      <BottomSheet
+        title={describeReversal(t, record)}
+        isVisible={isReversing}
+        onClose={cancelReversal}
+      >
+        <ReversalPrompt record={record} onReversed={onReversed} onCancel={cancelReversal} />
+      </BottomSheet>
+    </View>
+  );
+}
+
+export function RedemptionResult({ record, onDone }) {
+  const { t } = useTranslation('attendant');
+  const now = useDeviceTime();
+  const isOnline = useIsOnline();
+  const messages = {
+    queued: t(isOnline ? 'result.sendingMessage' : 'result.savedMessage'),
+    accepted: t('result.recordedMessage'),
+  };
 
   return (
     <Screen
-      frame={isConflict(record) ? 'dark' : 'green'}
-      title={isConflict(record) ? conflictTitle : undefined}
+      frame={hasProblem(record) ? 'plain' : 'green'}
+      title={hasProblem(record) ? describeProblem(t, record) : undefined}
       back="none"
-      footer={<Button label={t('result.next')} icon="scan" onPress={onDone} />}
+      footer={<NextButton onPress={onDone} />}
     >
-      {isConflict(record) ? (
+      {hasProblem(record) ? (
         <>
-          <ConflictNotice record={record} />
-          {details}
+          <ProblemNotices record={record} />
+          <RedemptionDetails record={record} />
         </>
       ) : (
         <SuccessHeader
           title={t(isQueued(record) ? 'result.saved' : 'result.recorded')}
           message={messages[record.status]}
         >
-          {details}
+          <RedemptionDetails record={record} />
         </SuccessHeader>
       )}
-      {isReversible(record, now) && (
-        <TextLink
-          label={t('reversal.action')}
-          icon="arrow-undo-outline"
-          className="self-center"
-          onPress={() => setIsReversing(true)}
-        />
-      )}
-      <BottomSheet
-        title={describeReversal(t, record)}
-        isVisible={isReversing}
-        onClose={cancelReversal}
-      >
-        <ReversalPrompt record={record} onReversed={onDone} onCancel={cancelReversal} />
-      </BottomSheet>
+      {isChangeable(record, now) && <ChangeLinks record={record} onReversed={onDone} />}
     </Screen>
   );
 }

@@ -1,17 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
-import { isReversed, isReversible } from '../../features/Attendant/redemptionRecords';
-import { ConflictNotice, RedemptionDetails } from './RedemptionDetails';
+import { isChangeable, isReversed } from '../../features/Attendant/redemptionRecords';
+import { ProblemNotices, RedemptionDetails } from './RedemptionDetails';
 import { describeReversal } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
 
+function ChangeButtons({ record, onCorrect, onReverse }) {
+  const { t } = useTranslation('attendant');
+  const isTooLate = !isChangeable(record, useDeviceTime());
+
+  return (
+    <>
+      <Button
+        label={t('correction.action')}
+        icon="create-outline"
+        variant="secondary"
+        disabled={isTooLate}
+        onPress={onCorrect}
+      />
+      <Button
+        label={t('reversal.action')}
+        icon="arrow-undo-outline"
+        variant="secondary"
+        disabledReason={isTooLate ? t('errors.change_period_over') : null}
+        onPress={onReverse}
+      />
+    </>
+  );
+}
+
 export function RedemptionSheet({ record, onClose }) {
   const { t } = useTranslation('attendant');
-  const now = useDeviceTime();
+  const navigation = useNavigation();
   const [isReversing, setIsReversing] = useState(false);
+
+  function openCorrection() {
+    onClose();
+    navigation.navigate('Correction', { id: record.id });
+  }
 
   return (
     <BottomSheet
@@ -27,15 +57,13 @@ export function RedemptionSheet({ record, onClose }) {
         />
       ) : (
         <>
-          <ConflictNotice record={record} />
+          <ProblemNotices record={record} />
           <RedemptionDetails record={record} isOutlined />
           {!isReversed(record) && (
-            <Button
-              label={t('reversal.action')}
-              icon="arrow-undo-outline"
-              variant="secondary"
-              disabledReason={isReversible(record, now) ? null : t('errors.reversal_period_over')}
-              onPress={() => setIsReversing(true)}
+            <ChangeButtons
+              record={record}
+              onCorrect={openCorrection}
+              onReverse={() => setIsReversing(true)}
             />
           )}
         </>

@@ -7,12 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../utils/errorText';
 
 // These refusals are about the connection, and say nothing against the pass.
-const CONNECTION_CODES = [
-  'offline_key_unknown',
-  'offline_not_allowed',
-  'offline_queue_full',
-  'offline_short_code',
-];
+const CONNECTION_CODES = ['offline_key_unknown', 'offline_not_allowed', 'offline_queue_full'];
 
 export function Refusal({ error, onDone }) {
   const { t } = useTranslation('attendant');
@@ -27,7 +22,7 @@ export function Refusal({ error, onDone }) {
 
   return (
     <Screen
-      frame="dark"
+      frame="plain"
       footer={<Button label={t('refusal.scanAgain')} icon="scan" onPress={onDone} />}
     >
       <EmptyState

@@ -5,8 +5,8 @@ import { useDispatch } from 'react-redux';
 
 import { Button, ErrorBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { reverseRedemption } from '../../features/Attendant/changeRedemption';
 import { isConflict } from '../../features/Attendant/redemptionRecords';
-import { reverseRedemption } from '../../features/Attendant/reverseRedemption';
 import { showToast } from '../../utils/toast';
 
 /** The confirmation of a reversal, as the content of a BottomSheet. */
@@ -18,11 +18,11 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
   const isUncharged = isConflict(record) && record.resolution !== 'charged';
 
   async function confirmReversal() {
-    const result = await dispatch(reverseRedemption(record.id));
+    const result = await dispatch(reverseRedemption(record));
     setError(result.error);
     if (!result.error) {
       haptics.notifySuccess();
-      showToast({ title: t('reversal.done') });
+      showToast({ title: t(record.passCode ? 'reversal.saved' : 'reversal.done') });
       onReversed();
     }
   }

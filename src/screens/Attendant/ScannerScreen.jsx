@@ -1,14 +1,18 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner, Button, Icon, Screen, Text } from '../../components';
+import { Banner, Button, Icon, IconButton, Screen, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { selectOfflineSettings } from '../../features/Attendant/attendantSlice';
-import { lookUpPass } from '../../features/Attendant/lookUpPass';
-import { selectUnseenConflictCount } from '../../features/Attendant/redemptionLogSlice';
-import { useCameraPermission } from '../../features/Attendant/useCameraPermission';
+import { startScannedFill } from '../../features/Attendant/activeFill';
+import {
+  selectAccessRefusalCode,
+  selectOfflineSettings,
+} from '../../features/Attendant/attendantSlice';
+import { useDeviceTime } from '../../features/Attendant/deviceTime';
+import { selectUnseenProblemCount } from '../../features/Attendant/redemptionLogSlice';
+import { isCameraOff, useCameraPermission } from '../../features/Attendant/useCameraPermission';
 import { useShift } from '../../features/Attendant/useShift';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
@@ -18,8 +22,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { formatLitres } from '../../utils/litres';
+import { AccessNotice } from './AccessNotice';
 import { CameraDenied } from './CameraDenied';
 import { QueueBanner } from './QueueBanner';
+import { describePeriod } from './shiftText';
 import { Viewfinder } from './Viewfinder';
 
 function OfflineStatus({ canScan }) {
@@ -49,7 +55,9 @@ function OfflineStatus({ canScan }) {
 
 function ShiftSummary({ onPress }) {
   const { t } = useTranslation('attendant');
-  const { redemptionCount, totalDecilitres } = useShift().shift;
+  const { period, summary } = useShift();
+  const { count, decilitres } = summary.total;
+  const periodText = describePeriod(t, period, useDeviceTime());
 
   return (
     <Pressable
@@ -59,10 +67,10 @@ function ShiftSummary({ onPress }) {
     >
       <View className="flex-1">
         <Text variant="secondary" color="textSecondary">
-          {t('shift.today')}
+          {period.isOpen ? periodText : `${periodText} · ${t('shift.noneOpen')}`}
         </Text>
         <Text variant="section">
-          {t('shift.summary', { count: redemptionCount, litres: formatLitres(totalDecilitres) })}
+          {t('shift.summary', { count, litres: formatLitres(decilitres) })}
         </Text>
       </View>
       <Icon name="chevron-forward" />
@@ -70,33 +78,74 @@ function ShiftSummary({ onPress }) {
   );
 }
 
-export function ScannerScreen({ navigation }) {
+function ScanArea({ permission, onEnableCamera, ...torchProps }) {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const { haptics } = useDevice();
-  const { stationName } = useStation();
-  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isLocked = useSelector(selectIsLocked);
-  const conflictCount = useSelector(selectUnseenConflictCount);
-  const [permission, enableCamera] = useCameraPermission();
-  const isCameraOff = permission !== null && permission.status !== 'granted';
-  // A short screen fits the viewfinder with a banner or with the summary, which the menu repeats.
-  const isSummaryHidden = useIsShortScreen() && (!isOnline || conflictCount > 0);
-  const openShift = () => navigation.navigate('Shift');
 
-  // The camera reports every frame: those during a check, or after it has navigated, are dropped.
-  const [checkCode, isChecking] = useAsyncAction(async (text) => {
+  // The camera reports every frame: those after the first are dropped.
+  const [openFill] = useAsyncAction(async (text) => {
     haptics.notifySelection();
-    const { pass, error } = await dispatch(lookUpPass(text));
-    if (navigation.isFocused()) {
-      navigation.navigate(...(pass ? ['RecordRedemption', { pass }] : ['Refusal', { error }]));
+    const { error } = await dispatch(startScannedFill(text));
+    if (error) {
+      navigation.navigate('Refusal', { error });
     }
   });
 
+  return isCameraOff(permission) ? (
+    <CameraDenied canAskAgain={permission.canAskAgain} onEnable={onEnableCamera} />
+  ) : (
+    <Viewfinder
+      instruction={t('scanner.instruction')}
+      isActive={isFocused && !isLocked && permission !== null}
+      onScan={(text) => navigation.isFocused() && openFill(text)}
+      {...torchProps}
+    />
+  );
+}
+
+/** The two ways to start a fill without the camera. Each screen explains that it needs a connection. */
+function OtherCodeButtons({ isPrimary }) {
+  const { t } = useTranslation('attendant');
+  const navigation = useNavigation();
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Button
+        label={t('scanner.typeCode')}
+        icon="keypad-outline"
+        variant={isPrimary ? 'primary' : 'muted'}
+        className="flex-1"
+        onPress={() => navigation.navigate('ShortCode')}
+      />
+      <IconButton
+        icon="qr-code-outline"
+        label={t('pumpCode.title')}
+        variant="muted"
+        onPress={() => navigation.navigate('PumpCode')}
+      />
+    </View>
+  );
+}
+
+export function ScannerScreen(torchProps) {
+  const { t } = useTranslation('attendant');
+  const navigation = useNavigation();
+  const { stationName } = useStation();
+  const isOnline = useIsOnline();
+  const problemCount = useSelector(selectUnseenProblemCount);
+  const accessRefusalCode = useSelector(selectAccessRefusalCode);
+  const [permission, enableCamera] = useCameraPermission();
+  // A short screen fits the viewfinder with a banner or with the summary, which the menu repeats.
+  const isSummaryHidden = useIsShortScreen() && (!isOnline || problemCount > 0);
+  const showShift = () => navigation.navigate('Shift');
+
   return (
     <Screen
-      frame="dark"
+      frame="plain"
       overline={t('mode')}
       title={stationName ?? ''}
       back="none"
@@ -106,33 +155,24 @@ export function ScannerScreen({ navigation }) {
         onPress: () => navigation.navigate('StationMenu'),
       }}
       footer={
-        <Button
-          label={t('scanner.typeCode')}
-          icon="keypad-outline"
-          variant={permission?.status === 'denied' && isOnline ? 'primary' : 'muted'}
-          onPress={() => navigation.navigate('ShortCode')}
-        />
+        !accessRefusalCode && <OtherCodeButtons isPrimary={isCameraOff(permission) && isOnline} />
       }
     >
-      {isOnline ? <QueueBanner /> : <OfflineStatus canScan={!isCameraOff} />}
-      {conflictCount > 0 && (
+      {isOnline ? <QueueBanner /> : <OfflineStatus canScan={!isCameraOff(permission)} />}
+      {problemCount > 0 && (
         <Banner
           tone="danger"
-          title={t('queue.conflicts', { count: conflictCount })}
+          title={t('queue.conflicts', { count: problemCount })}
           actionLabel={t('queue.review')}
-          onAction={openShift}
+          onAction={showShift}
         />
       )}
-      {isCameraOff ? (
-        <CameraDenied canAskAgain={permission.canAskAgain} onEnable={enableCamera} />
+      {accessRefusalCode ? (
+        <AccessNotice code={accessRefusalCode} />
       ) : (
-        <Viewfinder
-          isActive={isFocused && !isLocked && permission !== null}
-          isChecking={isChecking}
-          onScan={(text) => navigation.isFocused() && checkCode(text)}
-        />
+        <ScanArea permission={permission} onEnableCamera={enableCamera} {...torchProps} />
       )}
-      {!isSummaryHidden && <ShiftSummary onPress={openShift} />}
+      {!isSummaryHidden && <ShiftSummary onPress={showShift} />}
     </Screen>
   );
 }

@@ -5,69 +5,40 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import {
   Banner,
+  Button,
+  ChipGroup,
   EmptyState,
-  ListCard,
-  ListRow,
   OfflineBanner,
   QueryState,
   Screen,
   ScreenList,
-  SectionHeader,
   StaleDataBanner,
 } from '../../components';
+import { useDevice } from '../../device/DeviceContext';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
-import { markConflictsSeen } from '../../features/Attendant/redemptionLog';
+import { markProblemsSeen } from '../../features/Attendant/redemptionLog';
 import {
-  selectOtherQueueLength,
-  selectUnseenConflictCount,
+  selectUnseenProblemCount,
+  selectUnsendableCount,
 } from '../../features/Attendant/redemptionLogSlice';
-import { isConflict, isReversed } from '../../features/Attendant/redemptionRecords';
 import { syncQueue } from '../../features/Attendant/syncQueue';
 import { useShift } from '../../features/Attendant/useShift';
+import { useStation } from '../../features/Attendant/useStation';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatRelativeDay, formatTime, toDayKey } from '../../utils/dates';
-import { formatLitres } from '../../utils/litres';
+import { useGetRecentRedemptionsQuery } from '../../services/Attendant/attendantApi';
+import { authApi } from '../../services/Auth/authApi';
 import { QueueBanner } from './QueueBanner';
+import { RedemptionRow } from './RedemptionRow';
 import { RedemptionSheet } from './RedemptionSheet';
-import { describeGrade, describeStatus, getConflictTone } from './redemptionText';
+import { ShiftButton } from './ShiftButton';
+import { buildSummaryText, describePeriod } from './shiftText';
 import { ShiftTotals } from './ShiftTotals';
 
-const SECTIONS = ['conflicts', 'queued', 'synced'];
-const STATUS_ICONS = {
-  queued: { icon: 'time-outline', tone: 'warning' },
-  accepted: { icon: 'checkmark', tone: 'accent' },
-  reversed: { icon: 'arrow-undo-outline', tone: 'neutral' },
-};
+const SECTIONS = ['problems', 'queued', 'synced'];
 
-function listRows(shift) {
+function listRows(summary) {
   return SECTIONS.flatMap((section) =>
-    shift[section].map((record, index) => ({ record, section: index === 0 ? section : null })),
-  );
-}
-
-function RedemptionRow({ row: { record, section }, now, onPress }) {
-  const { t } = useTranslation('attendant');
-  const isToday = toDayKey(record.redeemedAt) === toDayKey(now);
-
-  return (
-    <View className="gap-2">
-      {section && <SectionHeader title={t(`shift.sections.${section}`)} />}
-      <ListCard>
-        <ListRow
-          {...(isConflict(record)
-            ? { icon: 'alert', tone: getConflictTone(record) }
-            : STATUS_ICONS[record.status])}
-          title={describeGrade(t, record)}
-          subtitle={describeStatus(t, record)}
-          value={formatLitres(record.decilitres)}
-          valueColor={isReversed(record) ? 'textSecondary' : 'text'}
-          valueCaption={
-            isToday ? formatTime(record.redeemedAt) : formatRelativeDay(record.redeemedAt, now)
-          }
-          onPress={onPress}
-        />
-      </ListCard>
-    </View>
+    summary[section].map((record, index) => ({ record, section: index === 0 ? section : null })),
   );
 }
 
@@ -84,41 +55,90 @@ function EmptyShift({ query }) {
   return isOnline ? <QueryState query={query}>{() => emptyState}</QueryState> : emptyState;
 }
 
+function ShiftNotices({ query }) {
+  const { t } = useTranslation('attendant');
+  const isOnline = useIsOnline();
+  const unsendableCount = useSelector(selectUnsendableCount);
+
+  return (
+    <>
+      {isOnline ? <QueueBanner /> : <OfflineBanner message={t('shift.offline')} />}
+      <StaleDataBanner query={query} />
+      {unsendableCount > 0 && (
+        <Banner tone="neutral" message={t('queue.others', { count: unsendableCount })} />
+      )}
+    </>
+  );
+}
+
+function ShareButton({ period, summary, now }) {
+  const { t } = useTranslation('attendant');
+  const { sharing } = useDevice();
+  const { data: user } = authApi.endpoints.getMe.useQueryState();
+
+  return (
+    <Button
+      label={t('shift.share.action')}
+      icon="share-social-outline"
+      variant="secondary"
+      onPress={() => sharing.shareText(buildSummaryText(t, { user, period, summary, now }))}
+    />
+  );
+}
+
 export function ShiftScreen() {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
   const now = useDeviceTime();
-  const isOnline = useIsOnline();
-  const { shift, query } = useShift();
-  const otherQueueLength = useSelector(selectOtherQueueLength);
-  const hasUnseenConflicts = useSelector(selectUnseenConflictCount) > 0;
+  const query = useGetRecentRedemptionsQuery(useStation().stationId);
+  const [periodId, setPeriodId] = useState(null);
+  const { periods, period, openPeriod, summary } = useShift(periodId);
+  const hasUnseenProblems = useSelector(selectUnseenProblemCount) > 0;
   const [selectedId, setSelectedId] = useState(null);
-  const rows = listRows(shift);
+  const rows = listRows(summary);
   const selectedRecord = rows.find(({ record }) => record.id === selectedId)?.record;
 
   useEffect(() => {
-    if (hasUnseenConflicts) {
-      dispatch(markConflictsSeen());
+    if (hasUnseenProblems) {
+      dispatch(markProblemsSeen());
     }
-  }, [dispatch, hasUnseenConflicts]);
+  }, [dispatch, hasUnseenProblems]);
 
   return (
-    <Screen frame="dark" title={t('shift.title')} isScrollable={false}>
+    <Screen
+      frame="plain"
+      title={t('shift.title')}
+      isScrollable={false}
+      footer={<ShiftButton openPeriod={openPeriod} onChanged={setPeriodId} />}
+    >
       <ScreenList
         data={rows}
         keyExtractor={({ record }) => record.id}
         renderItem={({ item }) => (
-          <RedemptionRow row={item} now={now} onPress={() => setSelectedId(item.record.id)} />
+          <RedemptionRow {...item} now={now} onPress={() => setSelectedId(item.record.id)} />
         )}
         onRefresh={() => dispatch(syncQueue()).then(query.refetch)}
         ListHeaderComponent={
           <View className="gap-3">
-            {isOnline ? <QueueBanner /> : <OfflineBanner message={t('shift.offline')} />}
-            <StaleDataBanner query={query} />
-            {otherQueueLength > 0 && (
-              <Banner tone="neutral" message={t('queue.others', { count: otherQueueLength })} />
+            {periods.length > 1 && (
+              <ChipGroup
+                label={t('shift.period')}
+                options={periods.map((option) => ({
+                  value: option.id,
+                  label: describePeriod(t, option, now),
+                }))}
+                value={period.id}
+                isSingleRow
+                onChange={setPeriodId}
+              />
             )}
-            {rows.length > 0 && <ShiftTotals shift={shift} />}
+            <ShiftNotices query={query} />
+            {summary.total.count > 0 && (
+              <>
+                <ShiftTotals summary={summary} />
+                <ShareButton period={period} summary={summary} now={now} />
+              </>
+            )}
           </View>
         }
         ListEmptyComponent={<EmptyShift query={query} />}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button, OfflineBanner, Screen } from '../../components';
-import { lookUpPass } from '../../features/Attendant/lookUpPass';
+import { startTypedFill } from '../../features/Attendant/activeFill';
 import { CodeField } from './CodeField';
 import { useCodeForm } from './useCodeForm';
 
@@ -10,24 +10,27 @@ export function ShortCodeScreen({ navigation }) {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
 
-  async function openPass(code) {
-    const { pass, error } = await dispatch(lookUpPass(code));
-    if (pass && navigation.isFocused()) {
-      navigation.replace('RecordRedemption', { pass });
-    }
-    return { error };
-  }
-
   const { fieldProps, buttonProps } = useCodeForm({
     invalidMessage: t('typeCode.invalid'),
-    submitCode: openPass,
+    submitCode: (code) => dispatch(startTypedFill(code, () => !navigation.isFocused())),
   });
 
   return (
     <Screen
-      frame="dark"
+      frame="plain"
       title={t('typeCode.title')}
-      footer={<Button label={t('typeCode.submit')} requiresConnection {...buttonProps} />}
+      footer={
+        <>
+          <Button
+            label={t(buttonProps.isLoading ? 'scanner.checking' : 'typeCode.submit')}
+            requiresConnection
+            {...buttonProps}
+          />
+          {buttonProps.isLoading && (
+            <Button label={t('actions.cancel')} variant="secondary" onPress={navigation.goBack} />
+          )}
+        </>
+      }
     >
       <OfflineBanner message={t('typeCode.offline')} />
       <CodeField label={t('typeCode.label')} hint={t('typeCode.hint')} autoFocus {...fieldProps} />

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, ConfirmDialog, ListCard, ListRow, Screen, SectionHeader } from '../../components';
+import { selectIsSunlightOn, sunlightToggled } from '../../features/Attendant/attendantSlice';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { useLeaveStationMutation } from '../../services/Attendant/attendantApi';
@@ -54,11 +56,13 @@ function LeaveStation({ onLeft }) {
 export function StationMenuScreen({ navigation }) {
   const { t } = useTranslation('attendant');
   const { stationName } = useStation();
+  const dispatch = useDispatch();
+  const isSunlightOn = useSelector(selectIsSunlightOn);
   const queueLength = useUnsyncedRedemptionCount();
   const closeMode = () => navigation.getParent().popTo('Tabs', { screen: 'Passes' });
 
   return (
-    <Screen frame="dark" overline={t('mode')} title={stationName ?? ''}>
+    <Screen frame="plain" overline={t('mode')} title={stationName ?? ''}>
       <ListCard>
         <ListRow
           icon="list-outline"
@@ -66,6 +70,14 @@ export function StationMenuScreen({ navigation }) {
           trailing={<QueueBadge count={queueLength} />}
           control="chevron"
           onPress={() => navigation.navigate('Shift')}
+        />
+        <ListRow
+          icon="sunny-outline"
+          title={t('station.sunlight')}
+          subtitle={t('station.sunlightHint')}
+          control="switch"
+          isChecked={isSunlightOn}
+          onPress={() => dispatch(sunlightToggled())}
         />
         <ListRow
           icon="wallet-outline"

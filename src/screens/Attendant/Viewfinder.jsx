@@ -1,25 +1,24 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { IconButton, Spinner, Text } from '../../components';
+import { IconButton, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
-import { useTheme } from '../../features/Theme/ThemeScope';
+import { ThemeScope, useTheme } from '../../features/Theme/ThemeScope';
 
 const CORNERS_PATH =
   'M2 20V12A10 10 0 0 1 12 2H20M80 2H88A10 10 0 0 1 98 12V20' +
   'M98 80V88A10 10 0 0 1 88 98H80M20 98H12A10 10 0 0 1 2 88V80';
 
 /** The camera's preview. The camera runs only while `isActive`. */
-export function Viewfinder({ isActive, isChecking, onScan }) {
+export function Viewfinder({ instruction, isActive, isTorchOn, onTorchChange, onScan }) {
   const { t } = useTranslation('attendant');
   const { QrScanner } = useDevice().camera;
   const { colors } = useTheme();
-  const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-sheet bg-surfaceMuted">
+    <ThemeScope scheme="dark" className="min-h-52 grow overflow-hidden rounded-sheet">
+      <View className="absolute inset-0 bg-surfaceMuted" />
       {isActive && (
         <QrScanner onScan={onScan} isTorchOn={isTorchOn} style={StyleSheet.absoluteFill} />
       )}
@@ -35,19 +34,18 @@ export function Viewfinder({ isActive, isChecking, onScan }) {
             />
           </Svg>
         </View>
-        {isChecking && <Spinner size="large" color="primary" />}
       </View>
       <View className="flex-row items-center gap-3 bg-backdrop py-2 pl-4 pr-2">
-        <Text aria-live="polite" maxFontSizeMultiplier={1.3} className="flex-1">
-          {t(isChecking ? 'scanner.checking' : 'scanner.instruction')}
+        <Text maxFontSizeMultiplier={1.3} className="flex-1">
+          {instruction}
         </Text>
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           variant={isTorchOn ? 'onPrimary' : 'muted'}
           label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
+          onPress={() => onTorchChange(!isTorchOn)}
         />
       </View>
-    </View>
+    </ThemeScope>
   );
 }

@@ -1,95 +1,76 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWithError } from '../../../dev/api/responses';
-import { buildStationData, TOKEN } from '../../../dev/testing/attendant';
-import { openScanner, pressButton, scanFrames } from '../../../dev/testing/attendantScreens';
-import { apiServer } from '../../../dev/testing/renderApp';
+import { buildStationData, PASS_CODE } from '../../../dev/testing/attendant';
+import {
+  confirmEightLitres,
+  openScanner,
+  pressButton,
+  pressKeys,
+  scanFrames,
+} from '../../../dev/testing/attendantScreens';
+import { holdNextLookup } from '../../../dev/testing/attendantStore';
+import { apiServer, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
-test('a second tap on Confirm records nothing more', async () => {
-  const { device } = await openScanner();
-  await scanFrames(device, TOKEN);
-  await pressButton('8');
-
-  const button = screen.getByRole('button', { name: 'Confirm 8 L' });
-  fireEvent.press(button);
-  fireEvent.press(button);
-
-  expect(await screen.findByText('Fill recorded')).toBeVisible();
-  expect(apiServer.listRequests('POST', '/redemptions')).toHaveLength(1);
-});
-
-async function confirmAfterPassChanged() {
-  const app = await openScanner();
-  await scanFrames(app.device, TOKEN);
-  await pressButton('8');
-  app.database.customerPasses[0].remainingLitres = '0.0';
-  apiServer.override('POST', '/redemptions', () => respondWithError(409, 'pass_code_replaced'));
-  await pressButton('Confirm 8 L');
+async function openForm(pass) {
+  const app = await openScanner({ data: buildStationData({ pass }) });
+  await scanFrames(app.device, PASS_CODE);
+  await screen.findByText('Valid pass');
   return app;
 }
 
-test("a refusal before dispensing ends the form with the server's reason", async () => {
-  await confirmAfterPassChanged();
-
-  await pressButton('No, nothing dispensed');
-
-  await screen.findByText("Don't dispense");
-  expect(screen.getByText(/This code was replaced/)).toBeVisible();
-});
-
-test("Android's back button does not answer whether a refused fill was dispensed", async () => {
-  await confirmAfterPassChanged();
-  const reportButton = await screen.findByRole('button', { name: 'Yes, report it' });
-
-  fireEvent(reportButton, 'requestClose');
-
-  expect(screen.getByRole('button', { name: 'Yes, report it' })).toBeVisible();
-});
-
-test('a refused fill that was dispensed reaches the server as a conflict', async () => {
-  const { database } = await confirmAfterPassChanged();
-
-  await pressButton('Yes, report it');
-
-  expect(await screen.findByText('Fill sent for review')).toBeVisible();
-  expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0', mode: 'online' }]);
-});
-
-test('reversing a fill under review warns that it will not be paid', async () => {
-  await confirmAfterPassChanged();
-  await pressButton('Yes, report it');
-  await screen.findByText('Under review');
-
-  await pressButton('Reverse this fill');
-
-  expect(await screen.findByText(/your station won't be paid for it/)).toBeVisible();
-});
-
-test('closing the form with litres over the balance asks first', async () => {
+test('the form opens before the server answers, and cannot be confirmed yet', async () => {
   const { device } = await openScanner();
-  await scanFrames(device, TOKEN);
-  await pressButton('8');
-  await pressButton('5');
+  const releaseLookup = holdNextLookup();
 
-  await pressButton('Close');
+  await scanFrames(device, PASS_CODE);
 
-  expect(await screen.findByText('Leave without recording?')).toBeVisible();
+  expect(await screen.findByText('Checking the pass…')).toBeVisible();
+  expect(screen.queryByText('Valid pass')).toBeNull();
+  await act(async () => releaseLookup());
+  await screen.findByText('20 L available');
 });
 
-test('closing the form with litres typed asks first', async () => {
-  const { device } = await openScanner();
-  await scanFrames(device, TOKEN);
+test('a second tap where Confirm was does not skip the result', async () => {
+  await openForm();
   await pressButton('8');
 
-  await pressButton('Close');
+  await pressButton('Confirm 8 L');
 
-  expect(await screen.findByText('Leave without recording?')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Next customer' })).toBeDisabled();
+  await screen.findByText('Fill recorded');
 });
 
-test('leaving the form returns to the scanner', async () => {
-  const { device } = await openScanner();
-  await scanFrames(device, TOKEN);
+test("the result shows the receipt's reference", async () => {
+  const { device, database } = await openScanner();
+
+  await confirmEightLitres(device);
+
+  await screen.findByText('Fill recorded');
+  const { id } = database.shiftRedemptions[0];
+  expect(screen.getByText(`ZD-${id.slice(0, 8).toUpperCase()}`)).toBeVisible();
+});
+
+test("the pump's 12.87 is shown and confirmed as 12.9", async () => {
+  await openForm();
+
+  await pressKeys('12.87');
+
+  expect(screen.getByText('Recorded as 12.9 L')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Confirm 12.9 L' })).toBeEnabled();
+});
+
+test('a remainder under 1 L is shown as credit', async () => {
+  await openForm({ remainingLitres: '8.5' });
+
   await pressButton('8');
+
+  expect(screen.getByText(/0.5 L becomes credit/)).toBeVisible();
+});
+
+test('closing the form with litres typed asks before it returns to the scanner', async () => {
+  const { device } = await openForm();
+  await pressKeys('85');
   await pressButton('Close');
 
   await pressButton('Leave');
@@ -97,13 +78,88 @@ test('leaving the form returns to the scanner', async () => {
   await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
 });
 
-test('a remainder under 1 L is shown as credit', async () => {
-  const { device } = await openScanner({
-    data: buildStationData({ pass: { remainingLitres: '8.5' } }),
-  });
-  await scanFrames(device, TOKEN);
+test('80 L is corrected to 8 L offline, with no second scan', async () => {
+  const { device, database } = await openForm({ remainingLitres: '80.0' });
+  await pressKeys('80');
+  await pressButton('Confirm 80 L');
+  await screen.findByText('Fill recorded');
+  await setIsOnline(device, false);
 
+  await pressButton('Correct the litres');
   await pressButton('8');
+  await pressButton('Change to 8 L');
+  await screen.findByText('Corrected, waiting to sync');
+  await setIsOnline(device, true);
 
-  expect(await screen.findByText(/0.5 L becomes credit/)).toBeVisible();
+  expect(await screen.findByText('72 L')).toBeVisible();
+  expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0' }]);
+});
+
+describe("a driver's pass", () => {
+  const driverTerms = {
+    fillLimitLitres: '15.0',
+    dailyLimitLitres: '30.0',
+    remainingDailyLitres: '12.0',
+    maxLitres: '12.0',
+    requiresOdometer: true,
+  };
+  const lookup = {
+    availableLitres: '12.0',
+    limitedBy: 'driver_limit',
+    driverPlate: 'AEZ 4821',
+    driverTerms,
+    requiresOdometer: true,
+  };
+
+  test('shows the plate and the limits, and refuses more', async () => {
+    await openForm({ lookup });
+
+    await pressKeys('13');
+
+    expect(screen.getByText('Vehicle AEZ 4821 · 15 L a fill · 12 L left today')).toBeVisible();
+    expect(screen.getByText('This driver may take only 12 L now.')).toBeVisible();
+  });
+
+  test('sends the odometer that its owner requires', async () => {
+    await openForm({ lookup });
+    await pressButton('8');
+    await pressButton('Continue with 8 L');
+
+    await pressKeys('4200');
+    await pressButton('Confirm 8 L');
+
+    await screen.findByText('Fill recorded');
+    const [{ body }] = apiServer.listRequests('POST', '/redemptions/sync');
+    expect(body.redemptions).toMatchObject([{ odometerKm: 4200 }]);
+  });
+});
+
+describe('a refusal that arrives after the offline limit applied', () => {
+  async function interruptFill() {
+    const app = await openScanner();
+    const releaseLookup = holdNextLookup();
+    await scanFrames(app.device, PASS_CODE);
+    await screen.findByText('Up to 20 L offline');
+    await act(async () => releaseLookup(respondWithError(409, 'pass_sent')));
+    await screen.findByText('This pass was sent to someone else.');
+    return app;
+  }
+
+  test('asks again after the app is killed', async () => {
+    const { device } = await interruptFill();
+
+    await restartApp(device);
+
+    expect(await screen.findByText('How much was dispensed?')).toBeVisible();
+  });
+
+  test('sends what was dispensed under the offline rules', async () => {
+    const { database } = await interruptFill();
+
+    fireEvent.press(screen.getByRole('button', { name: '8' }));
+    await pressButton('Report 8 L');
+
+    await screen.findByText('Fill recorded');
+    expect(database.shiftRedemptions).toMatchObject([{ litres: '8.0', mode: 'offline' }]);
+  });
 });

@@ -1,4 +1,8 @@
-import { isConflict, isQueued } from '../../features/Attendant/redemptionRecords';
+import {
+  getConflictOutcome,
+  isConflict,
+  isQueued,
+} from '../../features/Attendant/redemptionRecords';
 import { formatTime } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 
@@ -6,14 +10,28 @@ export function describeGrade(t, { grade }) {
   return t(grade ? `grades.${grade}` : 'fill.unknownGrade');
 }
 
+function describeQueuedStatus(t, { reversedAt, correctedAt }) {
+  if (reversedAt) {
+    return t('fill.statuses.reversalQueued');
+  }
+  return t(correctedAt ? 'fill.statuses.correctionQueued' : 'fill.statuses.queued');
+}
+
 export function describeStatus(t, record) {
   if (isQueued(record)) {
-    return t(record.reversedAt ? 'fill.statuses.reversalQueued' : 'fill.statuses.queued');
+    return describeQueuedStatus(t, record);
   }
   if (isConflict(record)) {
-    return t(`fill.conflictStatuses.${record.resolution || 'open'}`);
+    return t(`fill.conflictStatuses.${getConflictOutcome(record)}`);
   }
-  return t(`fill.statuses.${record.status}`, { time: formatTime(record.syncedAt) });
+  return record.changeRefusal
+    ? t('fill.statuses.changeRefused')
+    : t(`fill.statuses.${record.status}`, { time: formatTime(record.syncedAt) });
+}
+
+export function describeProblem(t, record) {
+  const isUnderReview = isConflict(record) && ['open', 'held'].includes(getConflictOutcome(record));
+  return t(isUnderReview ? 'result.underReview' : 'result.conflict');
 }
 
 export function describeReversal(t, record) {
@@ -21,7 +39,7 @@ export function describeReversal(t, record) {
   return t('reversal.title', { litres, grade: describeGrade(t, record) });
 }
 
-/** Only a conflict that the station is not paid for is a danger. */
-export function getConflictTone({ resolution }) {
-  return resolution === 'declined' ? 'danger' : 'warning';
+/** Only litres that the station is not paid for are a danger. */
+export function getProblemTone(record) {
+  return ['declined', 'partly_paid'].includes(getConflictOutcome(record)) ? 'danger' : 'warning';
 }

@@ -1,15 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Button, QueryState, Screen, Skeleton, Text } from '../../components';
+import { QueryState, QuickAction, Screen, Skeleton, Text } from '../../components';
 import { useReceiptOnRedemption } from '../../features/Activity/useReceiptOnRedemption';
+import { getTokenDeviceKey } from '../../features/PassCodes/ownerCodes';
+import { FILL_LIMITS } from '../../features/PassCodes/shortCodeFormat';
 import { passCodeShown } from '../../features/Passes/passesSlice';
 import { useMaximumBrightness } from '../../features/Passes/useMaximumBrightness';
 import { usePass } from '../../features/Passes/usePass';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { toDecilitres } from '../../utils/litres';
+import { FillLimitSheet } from './FillLimitSheet';
 import { InactivePass } from './InactivePass';
 import { PassSwitcher } from './PassSwitcher';
 import { PassTicket, TICKET_HEIGHT } from './PassTicket';
@@ -17,10 +22,48 @@ import { PassTicket, TICKET_HEIGHT } from './PassTicket';
 // The largest share of the window's height that still leaves the short code in view.
 const QR_HEIGHT_RATIO = 0.45;
 
-function ActiveCode({ pass }) {
+/** The limit and the scan, which only a live code supports. */
+function LiveCodeActions({ pass, limit, onLimitChange }) {
+  const { t } = useTranslation('passCodes');
+  const navigation = useNavigation();
+  const [isChoosingLimit, setIsChoosingLimit] = useState(false);
+  const remainingDecilitres = toDecilitres(pass.remainingLitres);
+
+  function selectLimit(value) {
+    setIsChoosingLimit(false);
+    onLimitChange(value);
+  }
+
+  return (
+    <>
+      {remainingDecilitres > FILL_LIMITS[0] && (
+        <QuickAction
+          icon="speedometer-outline"
+          label={t('limit.action')}
+          onPress={() => setIsChoosingLimit(true)}
+        />
+      )}
+      <QuickAction
+        icon="scan-outline"
+        label={t('scan.action')}
+        onPress={() => navigation.navigate('PumpScan', { passId: pass.id, limit })}
+      />
+      <FillLimitSheet
+        limit={limit}
+        remainingDecilitres={remainingDecilitres}
+        isVisible={isChoosingLimit}
+        onChange={selectLimit}
+        onClose={() => setIsChoosingLimit(false)}
+      />
+    </>
+  );
+}
+
+function ActiveCode({ pass, switchAction }) {
   const { t } = useTranslation('passes');
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
+  const [limit, setLimit] = useState(null);
   useMaximumBrightness();
 
   useEffect(() => {
@@ -29,10 +72,16 @@ function ActiveCode({ pass }) {
 
   return (
     <>
-      <PassTicket pass={pass} maxQrSize={Math.round(height * QR_HEIGHT_RATIO)} />
+      <PassTicket pass={pass} limit={limit} maxQrSize={Math.round(height * QR_HEIGHT_RATIO)} />
       <Text color="textSecondary" className="px-4 text-center">
         {t('code.instructions')}
       </Text>
+      <View className="mt-auto flex-row">
+        {Boolean(getTokenDeviceKey(pass)) && (
+          <LiveCodeActions pass={pass} limit={limit} onLimitChange={setLimit} />
+        )}
+        {switchAction && <QuickAction {...switchAction} />}
+      </View>
     </>
   );
 }
@@ -44,8 +93,9 @@ export function PassCodeScreen({ navigation, route }) {
   const pass = passQuery.data;
   const { data: usablePasses = [] } = useUsablePasses();
   const [isSwitching, setIsSwitching] = useState(false);
-  // On a short screen the code fills the body, so this action moves to the header.
+  // On a short screen the code fills the body, so the switch moves to the header.
   const isShortScreen = useIsShortScreen();
+  const isSwitchInHeader = isShortScreen || pass?.status !== 'active';
   const switchAction = usablePasses.some(({ id }) => id !== passId) && {
     icon: 'swap-horizontal',
     label: t('code.switchPass'),
@@ -62,17 +112,23 @@ export function PassCodeScreen({ navigation, route }) {
     <Screen
       frame="dark"
       back="close"
-      action={isShortScreen && switchAction}
+      overline={pass?.label}
+      action={isSwitchInHeader && switchAction}
       title={pass ? t('code.title', { grade: t(`grades.${pass.grade}`) }) : t('actions.fillUp')}
     >
       <QueryState query={passQuery} skeleton={<Skeleton height={TICKET_HEIGHT} />}>
         {() =>
-          pass.status === 'active' ? <ActiveCode pass={pass} /> : <InactivePass pass={pass} />
+          pass.status === 'active' ? (
+            <ActiveCode
+              key={pass.id}
+              pass={pass}
+              switchAction={!isSwitchInHeader && switchAction}
+            />
+          ) : (
+            <InactivePass pass={pass} />
+          )
         }
       </QueryState>
-      {!isShortScreen && switchAction && (
-        <Button variant="muted" className="mt-auto" {...switchAction} />
-      )}
       <PassSwitcher
         passes={usablePasses}
         passId={passId}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, FuelGauge, GradeSurface, QrCode, Quantity, Text } from '../../components';
+import { Banner, Card, FuelGauge, GradeSurface, Quantity, Text } from '../../components';
 import { gradeColors, spacing } from '../../constants/theme';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatShortCode } from '../../utils/shortCode';
 import { preventLineBreaks } from '../../utils/text';
-import { OfflineStatus } from './OfflineStatus';
+import { PassCodes } from './PassCodes';
 
 export const TICKET_HEIGHT = 460;
 
@@ -40,36 +40,38 @@ function TicketHeader({ pass }) {
   );
 }
 
-/** An active pass with its QR code, at most `maxQrSize` points wide, and its short code. */
-export function PassTicket({ pass, maxQrSize }) {
-  const { t } = useTranslation('passes');
+/** Says where an attendant has reserved `pass`. */
+function ReservationBanner({ pass: { reservation } }) {
+  const { t } = useTranslation('passCodes');
+  const now = useServerTime();
+
+  return reservation && Date.parse(reservation.expiresAt) > now ? (
+    <Banner
+      tone="accent"
+      icon="water"
+      title={t('fillingAt', { station: reservation.stationName })}
+    />
+  ) : null;
+}
+
+/** An active pass with its codes. The QR code is at most `maxQrSize` points wide. */
+export function PassTicket({ pass, limit = null, maxQrSize }) {
   const { width } = useWindowDimensions();
 
   return (
-    // Light in both themes, so that the white around the QR code has no edge for a scanner to find.
-    <ThemeScope scheme="light" className="w-full">
-      <Card isPadded={false}>
-        <TicketHeader pass={pass} />
-        <QrCode
-          value={pass.offlineToken}
-          size={Math.min(maxQrSize, width - 2 * spacing.page)}
-          label={t('code.qrLabel')}
-        />
-        <View className="gap-2 px-3 pb-4">
-          <Text
-            variant="title"
-            selectable
-            accessibilityLabel={t('code.shortCodeLabel', {
-              characters: [...pass.shortCode].join(' '),
-            })}
-            className="text-center"
-            style={{ letterSpacing: 2 }}
-          >
-            {formatShortCode(pass.shortCode)}
-          </Text>
-          <OfflineStatus pass={pass} />
-        </View>
-      </Card>
-    </ThemeScope>
+    <>
+      <ReservationBanner pass={pass} />
+      {/* Light in both themes, so that the white around the QR code has no edge for a scanner. */}
+      <ThemeScope scheme="light" className="w-full">
+        <Card isPadded={false}>
+          <TicketHeader pass={pass} />
+          <PassCodes
+            pass={pass}
+            limit={limit}
+            size={Math.min(maxQrSize, width - 2 * spacing.page)}
+          />
+        </Card>
+      </ThemeScope>
+    </>
   );
 }

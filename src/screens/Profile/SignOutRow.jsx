@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Banner, ConfirmDialog, ListRow } from '../../components';
+import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { signOut } from '../../features/Auth/signOut';
+import { useIsOnline } from '../../hooks/useIsOnline';
 
 export function SignOutRow() {
   const { t } = useTranslation('profile');
   const dispatch = useDispatch();
   const unsyncedCount = useUnsyncedRedemptionCount();
+  const isAttendant = Boolean(useStation().stationId);
+  const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -29,6 +33,9 @@ export function SignOutRow() {
         onConfirm={() => dispatch(signOut())}
         onCancel={() => setIsConfirming(false)}
       >
+        {isAttendant && !isOnline && (
+          <Banner tone="danger" message={t('attendant:station.signOutOffline')} />
+        )}
         {unsyncedCount > 0 && <Banner message={t('signOut.unsynced', { count: unsyncedCount })} />}
       </ConfirmDialog>
     </>

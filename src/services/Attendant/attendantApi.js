@@ -1,32 +1,35 @@
 import { api } from '../api';
 import { fetchAllPages } from '../pagination';
 
-// A customer is waiting, and both requests have an offline alternative.
-const FORECOURT_TIMEOUT_MS = 6_000;
+/** @import { Mutation, Query, Schemas } from '../endpointTypes' */
 
-const buildPost = (url, body, timeout) => ({ url, method: 'POST', body, timeout });
+const buildPost = (url, body) => ({ url, method: 'POST', body });
+const buildAction = (url, body) => ({ ...buildPost(url, body), isAction: true });
 
 export const attendantApi = api.injectEndpoints({
   endpoints: (build) => ({
+    /** @type {Mutation<Schemas['LinkAttendant'], Schemas['User']>} */
     linkAttendant: build.mutation({
-      query: (body) => buildPost('/attendant/link', body),
+      query: (body) => buildAction('/attendant/link', body),
       invalidatesTags: ['Me'],
     }),
+    /** @type {Mutation<void, Schemas['User']>} */
     leaveStation: build.mutation({
-      query: () => buildPost('/attendant/leave'),
+      query: () => buildAction('/attendant/leave'),
       invalidatesTags: ['Me'],
     }),
     // Its argument, the station's id, is only the cache key.
+    /** @type {Query<string, Schemas['Stock']>} */
     getStock: build.query({
       query: () => ({ url: '/attendant/stock' }),
       providesTags: ['Station'],
       keepUnusedDataFor: Infinity,
     }),
+    /** @type {Mutation<Schemas['StockChange'] & {stationId: string}, Schemas['Stock']>} */
     updateStock: build.mutation({
       query: ({ grade, inStock }) => ({
-        url: '/attendant/stock',
+        ...buildAction('/attendant/stock', { grade, inStock }),
         method: 'PUT',
-        body: { grade, inStock },
       }),
       invalidatesTags: ['Station'],
       onQueryStarted({ stationId, grade, inStock }, { dispatch, queryFulfilled }) {
@@ -38,30 +41,54 @@ export const attendantApi = api.injectEndpoints({
         queryFulfilled.catch(optimisticUpdate.undo);
       },
     }),
+    /** @type {Query<void, Schemas['OfflineSettings']>} */
     getOfflineSettings: build.query({
       query: () => ({ url: '/attendant/offline-settings' }),
     }),
+    /** @type {Query<string | null, Schemas['RevocationPage']>} */
     getRevocationPage: build.query({
       query: (cursor) => ({ url: '/attendant/revocations', params: { cursor } }),
     }),
-    getShiftRedemptions: build.query({
-      // The argument is the station's id, which only separates the cache entries.
+    // Its argument, the station's id, is only the cache key.
+    /** @type {Query<string, Schemas['Redemption'][]>} */
+    getRecentRedemptions: build.query({
       queryFn: (_stationId, _queryApi, _options, baseQuery) =>
         fetchAllPages(baseQuery, { url: '/attendant/redemptions' }),
       providesTags: ['Redemption'],
     }),
+    /** @type {Mutation<Schemas['Lookup'], Schemas['LookupResult']>} */
     lookUpPass: build.mutation({
-      query: (body) => buildPost('/redemptions/lookup', body, FORECOURT_TIMEOUT_MS),
+      query: (body) => buildPost('/redemptions/lookup', body),
     }),
-    createRedemption: build.mutation({
-      query: (body) => buildPost('/redemptions', body, FORECOURT_TIMEOUT_MS),
+    /** @type {Mutation<string, void>} */
+    cancelReservation: build.mutation({
+      query: (id) => ({ url: `/reservations/${id}`, method: 'DELETE' }),
     }),
+    /** @type {Mutation<Schemas['Sync'], Schemas['SyncResults']>} */
     syncRedemptions: build.mutation({
       query: (body) => buildPost('/redemptions/sync', body),
     }),
+    /** @type {Mutation<{id: string, litres: string}, Schemas['Redemption']>} */
+    correctRedemption: build.mutation({
+      query: ({ id, litres }) => buildAction(`/redemptions/${id}/correct`, { litres }),
+    }),
+    /** @type {Mutation<{id: string}, Schemas['Redemption']>} */
     reverseRedemption: build.mutation({
-      query: (id) => buildPost(`/redemptions/${id}/reverse`),
-      invalidatesTags: ['Redemption'],
+      query: ({ id }) => buildAction(`/redemptions/${id}/reverse`),
+    }),
+    /** @type {Mutation<Schemas['ShiftSync'], Schemas['ShiftSync']>} */
+    syncShifts: build.mutation({
+      query: (body) => buildPost('/attendant/shifts/sync', body),
+    }),
+    /** @type {Mutation<void, Schemas['OwnPumpCode']>} */
+    createPumpCode: build.mutation({
+      query: () => buildPost('/attendant/pump-codes'),
+    }),
+    // The server's `offer` event invalidates this tag.
+    /** @type {Query<string, Schemas['OwnPumpCode']>} */
+    getPumpCodeOffer: build.query({
+      query: (id) => ({ url: `/attendant/pump-codes/${id}` }),
+      providesTags: ['Redemption'],
     }),
   }),
 });
@@ -71,5 +98,7 @@ export const {
   useLeaveStationMutation,
   useGetStockQuery,
   useUpdateStockMutation,
-  useGetShiftRedemptionsQuery,
+  useGetRecentRedemptionsQuery,
+  useCreatePumpCodeMutation,
+  useGetPumpCodeOfferQuery,
 } = attendantApi;

@@ -1,0 +1,58 @@
+// A fill that this device recorded is changed through the queue, so it needs no connection.
+// One from another phone has no pass code here, and is changed by a request of its own.
+import { attendantApi } from '../../services/Attendant/attendantApi';
+import { toLitresString } from '../../utils/litres';
+import { readDeviceTime } from './deviceTime';
+import { updateRecord } from './redemptionLog';
+import { applyResult, isChangeable, sumDispensedDecilitres } from './redemptionRecords';
+import { redemptionQueued } from './syncQueue';
+
+const { endpoints } = attendantApi;
+
+const queueChange = (record, buildChange) => async (dispatch) => {
+  const now = dispatch(readDeviceTime());
+  if (!isChangeable(record, now)) {
+    return { error: { code: 'change_period_over' } };
+  }
+  const { error } = await dispatch(
+    updateRecord(record.id, (stored) => ({
+      ...stored,
+      ...buildChange(now),
+      status: 'queued',
+      remainingDecilitres: undefined,
+      changeRefusal: undefined,
+      isConflictSeen: false,
+    })),
+  );
+  dispatch(redemptionQueued());
+  return { error };
+};
+
+const sendChange = (endpoint, body) => async (dispatch) => {
+  const { data, error } = await dispatch(endpoint.initiate(body, { track: false }));
+  return error ? { error } : dispatch(updateRecord(body.id, (stored) => applyResult(stored, data)));
+};
+
+/** A thunk that replaces the litres of `record`, and resolves to `{error}`. */
+export const correctRedemption = (record, decilitres) =>
+  record.passCode
+    ? queueChange(record, (now) => ({ decilitres, correctedAt: now }))
+    : sendChange(endpoints.correctRedemption, {
+        id: record.id,
+        litres: toLitresString(decilitres),
+      });
+
+/** A thunk that withdraws `record`, and resolves to `{error}`. */
+export const reverseRedemption = (record) =>
+  record.passCode
+    ? queueChange(record, (now) => ({ reversedAt: now }))
+    : sendChange(endpoints.reverseRedemption, { id: record.id });
+
+/** The most that `record` can become: its limit at the scan, less the pass's later fills. */
+export function calculateCorrectionLimit(record, records) {
+  const laterRecords = records.filter(
+    ({ passId, redeemedAt }) => passId === record.passId && redeemedAt > record.redeemedAt,
+  );
+  const limit = (record.maxDecilitres ?? Infinity) - sumDispensedDecilitres(laterRecords);
+  return Math.max(limit, record.decilitres);
+}

@@ -1,0 +1,89 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { buildPass, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { DEVICE_KEY } from '../../../dev/api/offlineTokens';
+import { PUMP_CODE_ID } from '../../../dev/api/passCodeHandlers';
+import { CLAIMS, TOKEN } from '../../../dev/testing/attendant';
+import { pressButton, scanFrames } from '../../../dev/testing/attendantScreens';
+import {
+  apiServer,
+  renderApp,
+  restartApp,
+  setAppState,
+  setIsOnline,
+} from '../../../dev/testing/renderApp';
+import { decodeLiveCode } from '../../features/PassCodes/liveCodeFormat';
+import { encodePumpCode } from '../../features/PassCodes/pumpCodeFormat';
+import { hasValidSignature } from '../../features/PassCodes/signatures';
+
+const readProof = () => decodeLiveCode(screen.UNSAFE_getByType(QRCode).props.value).proof;
+
+async function openCode(overrides) {
+  const pass = buildPass({ id: CLAIMS.passId, offlineToken: TOKEN, ...overrides });
+  const app = await renderApp({ data: { passes: [pass] } });
+  await pressButton('Fill up');
+  await screen.findByLabelText('Pass QR code');
+  return app;
+}
+
+test('one tap after an offline launch shows a code that this phone signed', async () => {
+  const { device } = await openCode();
+  await setIsOnline(device, false);
+  await restartApp(device);
+
+  await pressButton('Fill up');
+
+  await screen.findByLabelText('Pass QR code');
+  expect(hasValidSignature(readProof(), DEVICE_KEY.publicKey)).toBe(true);
+});
+
+test('the code is redrawn on return to the app', async () => {
+  await openCode();
+  const { signature } = readProof();
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(readProof().signature).not.toEqual(signature);
+});
+
+test('a limit is signed into the code', async () => {
+  await openCode();
+
+  await pressButton('Set a limit');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Up to 10 L' }));
+
+  await waitFor(() => expect(readProof().limit).toBe(100));
+});
+
+test('screenshots are blocked only while the code is on screen', async () => {
+  const { device } = await openCode();
+  const wasPrevented = device.screenCapture.getIsPrevented();
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(device.screenCapture.getIsPrevented()).toBe(false));
+  expect(wasPrevented).toBe(true);
+});
+
+test('a reserved pass says where it is filling', async () => {
+  const times = { reservedAt: getTimeAfter(0), expiresAt: getTimeAfter(HOUR_MS / 4) };
+
+  await openCode({ reservation: { stationName: 'Avondale', ...times } });
+
+  expect(screen.getByText('Filling at Avondale')).toBeVisible();
+});
+
+test("scanning an attendant's code offers the pass after a confirmation", async () => {
+  const { device, database } = await openCode();
+  await pressButton('Scan a code');
+  await scanFrames(device, encodePumpCode(PUMP_CODE_ID));
+  await screen.findByText('Fill up at Avondale Service Station?');
+  apiServer.dropNextResponse('POST', `/pump-codes/${PUMP_CODE_ID}/offer`);
+
+  await pressButton('Use this pass');
+
+  await screen.findByText('Pass offered to Avondale Service Station');
+  expect(decodeLiveCode(database.offeredPassCode).token.claims.passId).toBe(CLAIMS.passId);
+});
