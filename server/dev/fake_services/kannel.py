@@ -9,6 +9,7 @@ from dev.fake_services.http import Request, Response, Route, build_json
 class FakeKannel:
     def __init__(self) -> None:
         self.messages: list[dict[str, str]] = []
+        self.prints_messages = True
         self.routes = [
             Route("POST", "/kannel/cgi-bin/sendsms", self.accept_message),
             Route("GET", "/kannel/messages", self.list_messages),
@@ -25,7 +26,8 @@ class FakeKannel:
 
     def deliver_message(self, phone: str, text: str) -> None:
         self.messages.append({"phone": phone, "text": text})
-        print(f"SMS to {phone}: {text}", flush=True)
+        if self.prints_messages:
+            print(f"SMS to {phone}: {text}", flush=True)
 
     def list_messages(self, request: Request) -> Response:
         """Return the messages for `?phone=`, or all of them, newest first."""
