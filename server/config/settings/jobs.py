@@ -11,9 +11,11 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 0.5,
     "socket_timeout": 1.5,
     "max_retries": 0,
+    # With it, Celery 5.7's worker exits if Redis stops while a task is unacknowledged. Scheduled
+    # jobs find the work of a lost task in the database.
+    "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_IGNORE_RESULT = True
 # A request must not wait for the broker: scheduled jobs find the work that matters.
 CELERY_TASK_PUBLISH_RETRY = False
