@@ -2,6 +2,7 @@ from decimal import Decimal
 
 import pytest
 import time_machine
+from django.db.models import Q
 from django.utils import timezone
 
 from tests.back_office.helpers import create_operator_client
@@ -10,7 +11,7 @@ from tests.helpers import build_sync_item, issue_pass_code, post_redemption, syn
 from tests.support.helpers import transfer_to_new_user
 from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.passes.sales import refund_pass
-from zadza.redemptions.models import Redemption
+from zadza.redemptions.models import Redemption, SyncRecord
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.models import StationStatement
 from zadza.support.cases import open_receipt_case
@@ -78,3 +79,9 @@ def payout(user):
     """15.20 that waits for the offline tokens of `user` to expire."""
     refund_pass(owner_id=user.id, pass_id=buy_pass(user, 10, "diesel").id)
     return request_payout(user_id=user.id, amount=Decimal("15.20"), method="ecocash")
+
+
+@pytest.fixture
+def invalid_record(attendant):
+    sync_redemptions(attendant, build_sync_item("SECRETCODE", "many"))
+    return SyncRecord.objects.get(~Q(error=""))

@@ -102,7 +102,7 @@ def test_support_cannot_overturn_a_decision_by_reversing_it(support, conflict):
 def test_finance_can_reverse_a_conflict_that_it_charged(finance, conflict):
     resolve_conflict(conflict.id, Resolution.CHARGED)
 
-    run_operation(finance, conflict, "reverse_conflict")
+    run_operation(finance, conflict, "reverse")
 
     assert reload_instance(conflict).status == "reversed"
 

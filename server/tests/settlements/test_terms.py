@@ -6,11 +6,13 @@ from django.contrib.auth.models import User as Operator
 
 from tests.helpers import reload_instance
 from zadza.notifications.models import OutboxMessage
+from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.delivery import queue_statement_mails
-from zadza.settlements.models import StationStatement
+from zadza.settlements.models import StatementLine, StationStatement
 from zadza.settlements.payments import mark_statement_paid
+from zadza.settlements.selectors import matches_ledger
 from zadza.stations.models import Station
 
 
@@ -56,3 +58,23 @@ def test_a_payment_keeps_the_payout_details_of_its_time(statement):
     Station.objects.update(bank_account_number="34")
 
     assert reload_instance(statement).paid_to == "Avondale, CBZ, 12"
+
+
+def test_a_correction_after_the_statement_is_an_adjustment(statement, close_week):
+    correct_redemption(Redemption.objects.get().id, Decimal("8.3"))
+
+    close_week()
+
+    line = StatementLine.objects.latest("id")
+    assert (line.kind, line.litres, line.amount, line.commission) == (
+        "adjustment",
+        Decimal("-4.2"),
+        Decimal("-6.72"),
+        Decimal("-0.15"),
+    )
+
+
+def test_a_statement_still_matches_the_ledger_after_a_correction(statement):
+    correct_redemption(Redemption.objects.get().id, Decimal("8.3"))
+
+    assert matches_ledger(statement)

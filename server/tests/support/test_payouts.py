@@ -141,3 +141,7 @@ def test_a_paid_payout_cannot_be_declined(due_payout):
 
     with pytest.raises(ConflictError, match="already paid"):
         decline_payout(due_payout.id)
+
+
+def test_an_open_payout_blocks_account_deletion(client, payout):
+    assert get_error(client.delete("/me")) == (409, "payout_in_progress")

@@ -11,6 +11,8 @@ class BackOfficeConfig(AppConfig):
 
     def ready(self) -> None:
         import_module("zadza.back_office.admin")
+        # It connects the alert on held fills.
+        import_module("zadza.back_office.reports.unrecovered_litres")
 
 
 class BackOfficeAdminConfig(SimpleAdminConfig):

@@ -17,7 +17,7 @@ from zadza.purchases.models import (
     Purchase,
     PurchaseLimit,
 )
-from zadza.redemptions.models import Redemption
+from zadza.redemptions.models import Redemption, SyncRecord
 from zadza.settlements.models import StationStatement
 from zadza.stations.models import Price, SalesPause, Station
 from zadza.support.models import Case, Payout
@@ -27,6 +27,7 @@ from zadza.transfers.models import Transfer
 SECTIONS: dict[str, list[tuple[str, str, Any]]] = {
     "Queues": [
         ("Cases", "support_agent", Case),
+        ("Invalid fills", "sync_problem", SyncRecord),
         ("Payouts", "payments", Payout),
     ],
     "Wallets": [

@@ -48,6 +48,7 @@ _STATUS_VARIANTS = {
         "Differs",
         "Error",
         "Failed",
+        "Held",
         "Needs review",
         "Open conflict",
         "Overdue",

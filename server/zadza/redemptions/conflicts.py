@@ -12,6 +12,7 @@ from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import HoldDecision, Redemption, Resolution
 from zadza.redemptions.notifications import notify_of_charge
+from zadza.redemptions.station_outcomes import mail_outcome
 from zadza.stations.prices import PriceHistory
 
 
@@ -27,6 +28,7 @@ def resolve_conflict(redemption_id: UUID, resolution: Resolution, *, grade: str 
         redemption.save()
     else:
         _pay_station(redemption, resolution, grade)
+    mail_outcome(redemption)
     publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
     return redemption
 

@@ -25,6 +25,7 @@ from zadza.passes.models import Debt
 from zadza.passes.revocation_list import add_revoked_owner
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import HoldDecision, Redemption
+from zadza.redemptions.station_outcomes import mail_outcome
 from zadza.stations.models import Station
 from zadza.transfers.debt_collection import collect_debts
 
@@ -75,6 +76,7 @@ def decide_hold(redemption_id: UUID, decision: HoldDecision) -> Redemption:
         raise ConflictError("fill_not_held", "No litres of this fill are waiting for a decision.")
     redemption.hold_decision = decision
     update_payout(redemption)
+    mail_outcome(redemption)
     publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
     return redemption
 
@@ -82,7 +84,11 @@ def decide_hold(redemption_id: UUID, decision: HoldDecision) -> Redemption:
 @receiver(debt_reduced)
 def pay_recovered_litres(debt: Debt, **kwargs: Any) -> None:
     if redemption := Redemption.objects.filter(id=debt.reference_id).first():
+        previous_litres = redemption.payable_litres
+        was_withheld = redemption.held_litres or redemption.hold_decision == HoldDecision.DECLINED
         update_payout(redemption)
+        if was_withheld and previous_litres < redemption.payable_litres == redemption.litres:
+            mail_outcome(redemption)
         publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
 
 

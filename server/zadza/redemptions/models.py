@@ -115,6 +115,7 @@ class Redemption(models.Model):
         verbose_name = "fill"
         indexes = [
             models.Index(fields=["attendant", "synced_at"], name="redemptions_by_attendant"),
+            models.Index(fields=["owner", "synced_at"], name="redemptions_by_owner"),
             models.Index(fields=["station", "changed_at"], name="redemptions_by_station"),
             models.Index(fields=["synced_at"], name="redemptions_by_sync_time"),
             models.Index(

@@ -69,6 +69,8 @@ class Transfer(BaseModel):
         indexes = [
             models.Index(fields=["sender", "-created_at"], name="transfers_by_sender"),
             models.Index(fields=["sender", "-closed_at"], name="transfer_outcomes_by_sender"),
+            models.Index(fields=["recipient", "-created_at"], name="transfers_by_recipient"),
+            models.Index(fields=["created_at"], name="transfers_by_creation_time"),
             models.Index(fields=["to_phone", "status"], name="transfers_by_phone"),
             models.Index(
                 fields=["expires_at"],

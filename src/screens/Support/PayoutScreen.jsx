@@ -26,6 +26,7 @@ import {
   PayoutRequestDialog,
 } from './PayoutDialogs';
 import { ProgressSteps } from './ProgressSteps';
+import { MethodMark } from '../Purchases/MethodMark';
 
 const METHODS = ['ecocash', 'innbucks', 'omari'];
 const MIN_PAYOUT_CENTS = 100;
@@ -78,6 +79,7 @@ function PayoutForm({ user, method, onChangeMethod }) {
           <ListRow
             key={name}
             title={t(`activity:methods.${name}`)}
+            leading={<MethodMark method={name} />}
             control="radio"
             isChecked={name === method}
             onPress={() => onChangeMethod(name)}

@@ -16,6 +16,7 @@ _SHARED_PERMISSIONS = {
     "purchases.view_purchase",
     "purchases.view_purchaselimit",
     "redemptions.view_redemption",
+    "redemptions.view_syncrecord",
     "stations.view_price",
     "stations.view_salespause",
     "stations.view_station",

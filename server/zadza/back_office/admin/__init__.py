@@ -19,6 +19,7 @@ from zadza.back_office.admin import (
     statements,
     station_terms,
     stations,
+    sync_records,
     transfers,
 )
 
@@ -43,5 +44,6 @@ __all__ = [
     "statements",
     "station_terms",
     "stations",
+    "sync_records",
     "transfers",
 ]

@@ -47,7 +47,8 @@ class Operation:
 
     title: str
     icon: str
-    permission: str
+    # A function chooses the permission for each record.
+    permission: str | Callable[[Any], str]
     explanation: str
     form_class: type[OperationForm] = ReasonForm
     # Hides the button and refuses the form. The service still validates under its lock.
@@ -63,14 +64,18 @@ class Operation:
         return view
 
     def is_offered(self, request: Any, record: Any) -> bool:
-        return request.user.has_perm(self.permission) and self.is_available(record)
+        return self._is_permitted(request, record) and self.is_available(record)
+
+    def _is_permitted(self, request: Any, record: Any) -> bool:
+        permission = self.permission(record) if callable(self.permission) else self.permission
+        return request.user.has_perm(permission)
 
     def _handle_request(
         self, handler: Handler, model_admin: Any, request: Any, object_id: str
     ) -> HttpResponse:
-        if not request.user.has_perm(self.permission):
-            raise PermissionDenied
         record = model_admin.get_object_or_404(request, object_id)
+        if not self._is_permitted(request, record):
+            raise PermissionDenied
         form = self.form_class(request.POST if request.method == "POST" else None, record=record)
         if form.is_valid():
             try:

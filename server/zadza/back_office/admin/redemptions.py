@@ -1,16 +1,20 @@
-from typing import Any, cast
+from typing import Any
 
-from django import forms
 from django.contrib import admin
 from django.db.models import Q
-from unfold.widgets import UnfoldAdminRadioSelectWidget, UnfoldAdminSelectWidget
 
 from zadza.back_office.admin.base import Facts, build_column
 from zadza.back_office.admin.cases import build_subject_case_table
 from zadza.back_office.admin.export_columns import REDEMPTION_EXPORT
 from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_record_filter, build_state_filter
-from zadza.back_office.admin.operations import Operation, ReasonForm
+from zadza.back_office.admin.held_fills import list_review_tables
+from zadza.back_office.admin.operations import Operation
+from zadza.back_office.admin.redemption_forms import (
+    CorrectionForm,
+    HoldDecisionForm,
+    ResolutionForm,
+)
 from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
@@ -21,29 +25,25 @@ from zadza.back_office.presentation import (
     format_volume,
     render_link,
 )
-from zadza.common.choices import Grade
 from zadza.passes.models import CodeRevocation, FuelPass, RevocationReason
 from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.corrections import correct_redemption
+from zadza.redemptions.holds import decide_hold
 from zadza.redemptions.models import (
+    IS_HELD,
     IS_OPEN_CONFLICT,
     IS_PAYABLE,
     ConflictReason,
+    HoldDecision,
     Redemption,
     RedemptionStatus,
     Resolution,
 )
 from zadza.redemptions.reversals import reverse_redemption
+from zadza.redemptions.station_outcomes import mail_outcome
 from zadza.stations.models import Station
 
-CHARGE_CHOICE = (Resolution.CHARGED, "Charge the owner and pay the station")
-UNCHARGED_CHOICES = [
-    (Resolution.WRITTEN_OFF, "Write it off and pay the station"),
-    (Resolution.DECLINED, "Decline to pay the station"),
-]
-REVERSAL_EXPLANATION = (
-    "The owner gets back any litres that they were charged, and the station isn’t paid. If a "
-    "statement already lists the fill, the next one deducts it."
-)
+RESOLVE_REDEMPTION = "redemptions.resolve_redemption"
 REVOCATION_LABELS: dict[str, str] = {
     RevocationReason.CLOSED: "The pass was closed",
     RevocationReason.DRIVER_CHANGE: "Its driver changed",
@@ -53,27 +53,13 @@ REVOCATION_LABELS: dict[str, str] = {
 }
 
 
-class ResolutionForm(ReasonForm):
-    resolution = forms.ChoiceField(
-        label="Decision",
-        choices=[CHARGE_CHOICE, *UNCHARGED_CHOICES],
-        widget=UnfoldAdminRadioSelectWidget,
-    )
-    grade = forms.ChoiceField(
-        label="Grade dispensed",
-        choices=[("", "Choose a grade"), *Grade.choices],
-        required=False,
-        help_text="The code was unreadable, so paying the station needs the grade.",
-        widget=UnfoldAdminSelectWidget,
-    )
-    field_order = ["resolution", "grade", "reason"]
+def _get_change_permission(redemption: Redemption) -> str:
+    """Changing a conflict would end or overturn a decision, so it needs the same role."""
+    return RESOLVE_REDEMPTION if redemption.conflict_reason else "redemptions.reverse_redemption"
 
-    def __init__(self, *args: Any, **kwargs: Any) -> None:
-        super().__init__(*args, **kwargs)
-        if self.record.grade:
-            del self.fields["grade"]
-        if self.record.owner is None or self.record.owner.is_deleted:
-            cast(forms.ChoiceField, self.fields["resolution"]).choices = UNCHARGED_CHOICES
+
+def _is_standing(redemption: Redemption) -> bool:
+    return redemption.status != RedemptionStatus.REVERSED
 
 
 @admin.register(Redemption)
@@ -96,6 +82,7 @@ class RedemptionAdmin(ExportableAdmin):
         build_record_filter("pass", "fuel_pass", FuelPass),
         build_state_filter(
             open_conflict=("Open conflict", lambda: IS_OPEN_CONFLICT),
+            held=("Held", lambda: IS_HELD),
             conflict=("Any conflict", lambda: ~Q(conflict_reason="")),
             payable=("Payable to the station", lambda: IS_PAYABLE),
             reversed=("Reversed", lambda: Q(status=RedemptionStatus.REVERSED)),
@@ -105,7 +92,8 @@ class RedemptionAdmin(ExportableAdmin):
     ]
     list_prefetch_related = ["station", "owner"]
     ordering = ["-synced_at"]
-    actions_detail = ["resolve", "reverse", "reverse_conflict"]
+    logged_facts = ["Status", "Fuel", "Payable to the station"]
+    actions_detail = ["resolve", "decide", "correct", "reverse"]
 
     def list_facts(self, redemption: Redemption) -> Facts:
         facts: Facts = {"Status": render_redemption_status(redemption)}
@@ -119,6 +107,9 @@ class RedemptionAdmin(ExportableAdmin):
         return {
             **facts,
             "Fuel": str(redemption),
+            "Payable to the station": format_volume(redemption.payable_litres),
+            **({"Held": format_volume(redemption.held_litres)} if redemption.held_litres else {}),
+            "Reference": redemption.reference,
             "Station": render_link(redemption.station),
             "Attendant": render_link(redemption.attendant),
             "Owner": render_link(redemption.owner),
@@ -130,7 +121,9 @@ class RedemptionAdmin(ExportableAdmin):
 
     def list_tables(self, request: Any, redemption: Redemption) -> list[Table]:
         can_view_statements = request.user.has_perm("settlements.view_stationstatement")
+        needs_decision = redemption.is_open_conflict or redemption.held_litres
         return [
+            *(list_review_tables(redemption) if needs_decision else []),
             *([_build_statement_table(redemption)] if can_view_statements else []),
             build_subject_case_table(redemption),
             build_ledger_table(reference_id=redemption.id),
@@ -139,9 +132,9 @@ class RedemptionAdmin(ExportableAdmin):
     @Operation(
         title="Resolve conflict",
         icon="gavel",
-        permission="redemptions.resolve_redemption",
-        explanation="Charging takes the litres from the owner’s passes, now or when they next get "
-        "fuel. If you pay the station, the fill goes on its next statement.",
+        permission=RESOLVE_REDEMPTION,
+        explanation="Charging takes the litres from what the owner has, now or when they next get "
+        "any. If you pay the station, the fill goes on its next statement.",
         form_class=ResolutionForm,
         is_available=lambda redemption: redemption.is_open_conflict,
     )
@@ -152,25 +145,42 @@ class RedemptionAdmin(ExportableAdmin):
         return "The conflict is resolved."
 
     @Operation(
-        title="Reverse fill",
-        icon="undo",
-        permission="redemptions.reverse_redemption",
-        explanation=REVERSAL_EXPLANATION,
-        is_available=lambda redemption: redemption.status == RedemptionStatus.ACCEPTED,
+        title="Decide on held litres",
+        icon="gavel",
+        permission=RESOLVE_REDEMPTION,
+        explanation="The owner still owes these litres, and the station’s weekly allowance is used "
+        "up. Without a decision, they are paid as they are recovered. The station is told.",
+        form_class=HoldDecisionForm,
+        is_available=lambda redemption: redemption.held_litres > 0,
     )
-    def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
-        reverse_redemption(redemption.id)
-        return "The fill is reversed."
+    def decide(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        redemption = decide_hold(redemption.id, HoldDecision(values["decision"]))
+        return f"The station is paid for {format_volume(redemption.payable_litres)} of this fill."
 
     @Operation(
-        title="Reverse conflict",
-        icon="undo",
-        permission="redemptions.resolve_redemption",
-        explanation=REVERSAL_EXPLANATION,
-        is_available=lambda redemption: redemption.status == RedemptionStatus.REJECTED_CONFLICT,
+        title="Correct litres",
+        icon="edit",
+        permission=_get_change_permission,
+        explanation="The owner is charged and the station is paid for the new litres instead, and "
+        "both are told. Litres that the pass can’t cover become the owner’s debt.",
+        form_class=CorrectionForm,
+        is_available=_is_standing,
     )
-    def reverse_conflict(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
-        reverse_redemption(redemption.id)
+    def correct(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        redemption = correct_redemption(redemption.id, values["litres"])
+        mail_outcome(redemption)
+        return f"The fill is now {format_volume(redemption.litres)}."
+
+    @Operation(
+        title="Reverse fill",
+        icon="undo",
+        permission=_get_change_permission,
+        explanation="The owner gets back any litres that they were charged, and the station isn’t "
+        "paid. If a statement already lists the fill, the next one deducts it.",
+        is_available=_is_standing,
+    )
+    def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+        mail_outcome(reverse_redemption(redemption.id))
         return "The fill is reversed."
 
 

@@ -41,6 +41,8 @@ def render_pass_status(fuel_pass: FuelPass) -> str:
 def render_redemption_status(redemption: Redemption) -> str:
     if redemption.status != RedemptionStatus.REJECTED_CONFLICT:
         return render_status(redemption.get_status_display())
+    if redemption.held_litres:
+        return render_status("Held")
     return render_status(redemption.get_resolution_display() or "Open conflict")
 
 
@@ -85,7 +87,9 @@ def build_pass_table(
     return Table(title, ["Pass", "Owner", "Left", "Status", "Created"], rows, empty_text, list_url)
 
 
-def build_redemption_table(redemptions: QuerySet[Redemption], list_url: str) -> Table:
+def build_redemption_table(
+    redemptions: QuerySet[Redemption], list_url: str, *, title: str = "Fills"
+) -> Table:
     newest_first = redemptions.select_related("station", "owner").order_by("-changed_at")
     rows = [
         [
@@ -99,7 +103,7 @@ def build_redemption_table(redemptions: QuerySet[Redemption], list_url: str) -> 
         for redemption in newest_first[:TABLE_ROW_LIMIT]
     ]
     headers = ["Fill", "Station", "Owner", "Mode", "Status", "Dispensed"]
-    return Table("Fills", headers, rows, "No fills yet.", list_url)
+    return Table(title, headers, rows, "No fills yet.", list_url)
 
 
 def build_purchase_table(buyer: User) -> Table:

@@ -16,6 +16,8 @@
   </div>
 
   {% if sales %}
+    {% include "back_office/parts/table.html" with table=unrecovered_table %}
+
     <section class="panel">
       <h2 class="section-title">Sales</h2>
       <dl class="totals">

@@ -1,0 +1,126 @@
+import pytest
+
+from tests.back_office.helpers import get_form_errors, read_page, run_operation
+from tests.factories import buy_pass
+from tests.helpers import reload_instance, sync_redemptions
+from tests.redemptions.helpers import build_offline_item, load_redemption, send_pass
+from zadza.back_office.presentation import build_record_url
+from zadza.notifications.models import OutboxMessage
+from zadza.settlements.closing import WEEK, close_finished_weeks
+from zadza.settlements.models import StatementLine
+from zadza.settlements.selectors import matches_ledger
+from zadza.stations.models import Station
+
+
+@pytest.fixture
+def held_fill(settings, attendant, fuel_pass):
+    """20 L of a pass that was sent on twice, at a station with an allowance of 5 L."""
+    settings.ALERT_EMAILS = ["finance@zadza.example"]
+    Station.objects.update(weekly_allowance_litres=5)
+    item = build_offline_item(fuel_pass, 20)
+    send_pass(fuel_pass)
+    send_pass(fuel_pass)
+    sync_redemptions(attendant, item)
+    return load_redemption(item)
+
+
+def get_tables(client, url):
+    return {table.title: table for table in client.get(url).context["tables"]}
+
+
+def read_latest_station_mail():
+    mails = OutboxMessage.objects.filter(recipient="avondale@stations.example")
+    return mails.latest("created_at").text
+
+
+def test_finance_is_alerted_to_held_litres(held_fill):
+    alert = OutboxMessage.objects.get(recipient="finance@zadza.example")
+
+    assert alert.subject == "Zadza alert: 15.0 L held at Avondale Service Station"
+
+
+def test_the_dashboard_groups_unrecovered_litres_by_station_and_attendant(finance, held_fill):
+    [row] = finance.get("/admin/").context["unrecovered_table"].rows
+
+    assert build_record_url(held_fill.station) in row[0]
+    assert build_record_url(held_fill.attendant) in row[1]
+    assert row[3:] == ["20.0 L", "15.0 L"]
+
+
+def test_the_page_shows_the_linked_accounts_transfers_and_attendant(finance, held_fill):
+    tables = get_tables(finance, build_record_url(held_fill))
+
+    assert [row[1] for row in tables["Linked accounts"].rows] == [
+        "Attendant",
+        "Owner",
+        "Linked by a transfer",
+        "Linked by a transfer",
+    ]
+    assert len(tables["Transfers between them"].rows) == 2
+
+
+@pytest.mark.parametrize(
+    ("decision", "expected_text"),
+    [("paid", "You are paid for all 20.0 L."), ("declined", "You are paid for 5.0 L of it.")],
+)
+def test_the_station_is_told_the_decision_on_held_litres(
+    finance, held_fill, decision, expected_text
+):
+    run_operation(finance, held_fill, "decide", decision=decision)
+
+    assert expected_text in read_latest_station_mail()
+
+
+def test_the_station_is_told_when_held_litres_are_recovered(held_fill):
+    buy_pass(held_fill.owner)
+
+    assert "You are paid for all 20.0 L." in read_latest_station_mail()
+
+
+@pytest.mark.parametrize(
+    ("resolution", "expected_text"),
+    [("written_off", "You are paid for all 25.0 L."), ("declined", "It is not paid.")],
+)
+def test_the_station_is_told_a_conflicts_outcome(finance, conflict, resolution, expected_text):
+    run_operation(finance, conflict, "resolve", resolution=resolution)
+
+    assert expected_text in read_latest_station_mail()
+
+
+def test_held_litres_are_listed_in_the_week_of_their_release(held_fill, clock):
+    clock.shift(WEEK)
+    close_finished_weeks()
+
+    buy_pass(held_fill.owner)
+    clock.shift(WEEK)
+    close_finished_weeks()
+
+    lines = StatementLine.objects.order_by("id")
+    assert list(lines.values_list("kind", "litres")) == [("fill", 5), ("adjustment", 15)]
+    assert all(matches_ledger(line.statement) for line in lines)
+
+
+def test_support_corrects_a_fills_litres(support, fuel_pass, redemption):
+    run_operation(support, redemption, "correct", litres="5,5")
+
+    assert reload_instance(fuel_pass).remaining_litres == 14.5
+
+
+@pytest.mark.parametrize("litres", ["8", "0.5", "8000"])
+def test_an_unchanged_or_implausible_correction_is_refused(support, redemption, litres):
+    response = run_operation(support, redemption, "correct", litres=litres)
+
+    assert list(get_form_errors(response)) == ["litres"]
+
+
+def test_an_invalid_fill_is_shown_without_its_code(finance, invalid_record):
+    page = read_page(finance, build_record_url(invalid_record))
+
+    assert "many" in page
+    assert "SECRETCODE" not in page
+
+
+def test_finance_marks_an_invalid_fill_as_reviewed(finance, invalid_record):
+    run_operation(finance, invalid_record, "review")
+
+    assert reload_instance(invalid_record).reviewed_at is not None

@@ -1,0 +1,61 @@
+from typing import Any
+
+from django.contrib import admin
+from django.db.models import QuerySet
+from django.http import HttpRequest
+
+from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
+from zadza.back_office.admin.filters import build_state_filter
+from zadza.back_office.admin.operations import Operation
+from zadza.back_office.presentation import format_time, render_link, render_message, render_status
+from zadza.redemptions.models import IS_AWAITING_REVIEW, SyncRecord
+from zadza.redemptions.sync_records import mark_reviewed
+
+
+def _render_review_status(record: SyncRecord) -> str:
+    return render_status("Reviewed" if record.reviewed_at else "Needs review")
+
+
+@admin.register(SyncRecord)
+class SyncRecordAdmin(ReadOnlyAdmin):
+    empty_title = "No phone has sent an invalid fill"
+    introduction = "An attendant’s phone sent these, and none could be recorded as a fill."
+    list_display = [
+        build_column("Received", lambda record: format_time(record.received_at)),
+        build_column("Station", lambda record: render_link(record.station)),
+        build_column("Attendant", lambda record: render_link(record.uploaded_by)),
+        build_column("Problem", lambda record: record.error),
+        build_column("Status", _render_review_status),
+    ]
+    list_filter = [build_state_filter(unreviewed=("Needs review", lambda: IS_AWAITING_REVIEW))]
+    list_prefetch_related = ["station", "uploaded_by"]
+    ordering = ["-received_at"]
+    actions_detail = ["review"]
+
+    def get_queryset(self, request: HttpRequest) -> QuerySet[SyncRecord]:
+        return super().get_queryset(request).exclude(error="")
+
+    def get_record_title(self, record: SyncRecord) -> str:
+        return f"Invalid fill at {record.station}"
+
+    def list_facts(self, record: SyncRecord) -> Facts:
+        return {
+            "Status": _render_review_status(record),
+            "Station": render_link(record.station),
+            "Attendant": render_link(record.uploaded_by),
+            "Received": format_time(record.received_at),
+            "Problem": render_message(record.error),
+            "What the phone sent, without the pass’s code": render_message(record.masked_payload),
+        }
+
+    @Operation(
+        title="Mark as reviewed",
+        icon="task_alt",
+        permission="redemptions.resolve_redemption",
+        explanation="This charges and pays nobody. Ask the station whether fuel was dispensed, and "
+        "give what you agreed as the reason.",
+        is_available=lambda record: record.reviewed_at is None,
+    )
+    def review(self, request: Any, record: SyncRecord, values: dict[str, Any]) -> str:
+        mark_reviewed(record.id)
+        return "The record is marked as reviewed."
