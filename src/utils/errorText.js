@@ -15,13 +15,23 @@ function formatWait({ retryAfterSeconds = 60 } = {}) {
     : i18n.t('auth:wait.hours', { count: Math.ceil(minutes / 60) });
 }
 
+/** The server explains an invalid field in English only, so other languages get the app's text. */
+function getInvalidInputText({ fields = {}, message }) {
+  const [fieldName = '', fieldMessage = message] = Object.entries(fields)[0] ?? [];
+  if (i18n.language === 'en') {
+    return fieldMessage;
+  }
+  return i18n.t(/phone$/i.test(fieldName) ? 'phone.invalid' : 'refusals:invalidInput');
+}
+
 /**
  * The text to show for an ApiError: `errors.<code>` from any namespace, interpolated with the
- * error's `details` and, for a limit, its `wait`;
- * otherwise the server's message for the first invalid field or for the request.
+ * error's `details` and, for a limit, its `wait`; otherwise the server's message.
  */
 export function getErrorText(error) {
-  const serverMessage = Object.values(error.fields ?? {})[0] ?? error.message;
+  if (error.code === 'invalid_input') {
+    return getInvalidInputText(error);
+  }
   const key = `errors.${error.code}`;
   if (i18n.exists(key, { ns: NAMESPACES })) {
     return i18n.t(key, {
@@ -29,5 +39,5 @@ export function getErrorText(error) {
       replace: { wait: formatWait(error.details), ...error.details },
     });
   }
-  return serverMessage || i18n.t('errors.server_error');
+  return error.message || i18n.t('errors.server_error');
 }

@@ -69,8 +69,12 @@ CELERY_BEAT_SCHEDULE = {
         "task": "zadza.back_office.tasks.delete_expired_sessions",
         "schedule": crontab(hour=3, minute=30),
     },
-    "delete-expired-idempotency-records": {
-        "task": "zadza.common.tasks.delete_expired_idempotency_records",
+    "delete-expired-code-messages": {
+        "task": "zadza.fleets.tasks.delete_expired_code_messages",
+        "schedule": crontab(hour=3, minute=20),
+    },
+    "delete-expired-request-records": {
+        "task": "zadza.common.tasks.delete_expired_request_records",
         "schedule": crontab(hour=3, minute=0),
     },
     "delete-expired-sign-in-records": {

@@ -2,10 +2,11 @@ from celery import shared_task
 from django.utils import timezone
 
 from zadza.common.idempotency import RECORD_LIFETIME
-from zadza.common.models import IdempotencyRecord
+from zadza.common.models import IdempotencyRecord, RateLimitCounter
 
 
 @shared_task
-def delete_expired_idempotency_records() -> None:
-    cutoff = timezone.now() - RECORD_LIFETIME
-    IdempotencyRecord.objects.filter(created_at__lt=cutoff).delete()
+def delete_expired_request_records() -> None:
+    now = timezone.now()
+    IdempotencyRecord.objects.filter(created_at__lt=now - RECORD_LIFETIME).delete()
+    RateLimitCounter.objects.filter(expires_at__lt=now).delete()

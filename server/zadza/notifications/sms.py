@@ -3,16 +3,11 @@ from datetime import timedelta
 
 from django.utils import timezone
 
-from zadza.common.translations import TranslatedText
 from zadza.notifications.gsm_alphabet import convert_to_gsm
 from zadza.notifications.models import Channel, OutboxMessage, Priority
 from zadza.notifications.outbox import queue_messages
 
 DEFAULT_LIFETIME = timedelta(days=2)
-
-
-class SmsTemplate(TranslatedText):
-    """Keep to ASCII: one other character cuts an SMS from 160 characters to 70."""
 
 
 def queue_sms(

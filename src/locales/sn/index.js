@@ -7,6 +7,7 @@ import passCodes from './passCodes.json';
 import passes from './passes.json';
 import profile from './profile.json';
 import purchases from './purchases.json';
+import refusals from './refusals.json';
 import security from './security.json';
 import stations from './stations.json';
 import support from './support.json';
@@ -22,6 +23,7 @@ export const sn = {
   passes,
   profile,
   purchases,
+  refusals,
   security,
   stations,
   support,
