@@ -1151,6 +1151,490 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+  /managed-stations:
+    get:
+      operationId: managed_stations_retrieve
+      description: A route for a signed-in user. It sends `Renewed-Token` when the
+        session is renewed.
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStationPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/attendants/{attendant_id}:
+    delete:
+      operationId: managed_stations_attendants_destroy
+      description: Remove an attendant. The fills that they have already recorded
+        still sync.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: attendant_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/held-fills:
+    get:
+      operationId: managed_stations_held_fills_list
+      description: The station's conflicts, each with what Zadza has decided so far.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: statementId
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeldFillPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/hours:
+    put:
+      operationId: managed_stations_hours_update
+      description: Set the hours in Harare time. Two nulls mean 24 hours.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HoursRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStation'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/invites:
+    post:
+      operationId: managed_stations_invites_create
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/invites/{invite_id}:
+    delete:
+      operationId: managed_stations_invites_destroy
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: invite_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/sales:
+    get:
+      operationId: managed_stations_sales_retrieve
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: query
+        name: day
+        schema:
+          type: string
+          format: date
+        description: A day in Harare.
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DaySales'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/staff:
+    get:
+      operationId: managed_stations_staff_retrieve
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/statement-lines/{line_id}/cases:
+    post:
+      operationId: managed_stations_statement_lines_cases_create
+      description: Query a statement line, which opens a support case.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: line_id
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LineCaseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Case'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/statements:
+    get:
+      operationId: managed_stations_statements_list
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationStatementPage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/statements/{statement_id}:
+    get:
+      operationId: managed_stations_statements_retrieve
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: path
+        name: statement_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StationStatementDetail'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/statements/{statement_id}/lines:
+    get:
+      operationId: managed_stations_statements_lines_list
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: statement_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StatementLinePage'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /managed-stations/{station_id}/stock:
+    put:
+      operationId: managed_stations_stock_update
+      description: A route about `self.station`, which is a 404 for anyone but its
+        managers.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: station_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - managed-stations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StockChangeRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ManagedStation'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /me:
     get:
       operationId: me_retrieve
@@ -3863,6 +4347,31 @@ components:
           pattern: ^[0-9]{4}-(0[1-9]|1[0-2])$
       required:
       - month
+    AttendantDevice:
+      type: object
+      properties:
+        name:
+          type: string
+        syncedAt:
+          type: string
+          format: date-time
+      required:
+      - name
+      - syncedAt
+    AttendantSales:
+      type: object
+      properties:
+        attendantId:
+          type: string
+          format: uuid
+        attendantName:
+          type: string
+        total:
+          $ref: '#/components/schemas/SalesTotal'
+      required:
+      - attendantId
+      - attendantName
+      - total
     BankAccount:
       type: object
       properties:
@@ -4304,6 +4813,32 @@ components:
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
       required:
       - litres
+    DaySales:
+      type: object
+      properties:
+        day:
+          type: string
+          format: date
+        total:
+          $ref: '#/components/schemas/SalesTotal'
+        grades:
+          type: array
+          items:
+            $ref: '#/components/schemas/GradeSales'
+        attendants:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendantSales'
+        shifts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShiftSales'
+      required:
+      - attendants
+      - day
+      - grades
+      - shifts
+      - total
     Debt:
       type: object
       properties:
@@ -4797,6 +5332,160 @@ components:
       required:
       - availableLitres
       - grade
+    GradeSales:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        total:
+          $ref: '#/components/schemas/SalesTotal'
+      required:
+      - grade
+      - total
+    HeldFill:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          - ''
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          readOnly: true
+          nullable: true
+        attendantName:
+          type: string
+        redeemedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        conflictReason:
+          enum:
+          - invalid_item
+          - invalid_token
+          - outside_validity
+          - attendant_removed
+          - station_inactive
+          - late_report
+          - code_used
+          - code_stale
+          - device_signed_out
+          - code_replaced
+          - owner_suspended
+          - own_pass
+          - over_offline_cap
+          - over_limit
+          - refused_online
+          - litres_unavailable
+          type: string
+          description: |-
+            * `invalid_item` - The device sent an unreadable record
+            * `invalid_token` - The code was not a valid Zadza code
+            * `outside_validity` - The code was not valid offline at that time
+            * `attendant_removed` - The attendant was not linked to the station
+            * `station_inactive` - Zadza had deactivated the station
+            * `late_report` - The device had already reported later fills
+            * `code_used` - The code had already paid for a fill
+            * `code_stale` - The code was more than 10 minutes old
+            * `device_signed_out` - The phone that showed the code was signed out
+            * `code_replaced` - The owner had replaced the code
+            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `own_pass` - The pass belongs to the attendant
+            * `over_offline_cap` - The fill was over the offline limit
+            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `refused_online` - The pass could not cover a fill that was started online
+            * `litres_unavailable` - The pass no longer had the litres
+          x-spec-enum-id: 532f6b9e6a12356a
+          readOnly: true
+        payableLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+        outcome:
+          enum:
+          - waiting
+          - approved
+          - partly_approved
+          - declined
+          - reversed
+          type: string
+          description: |-
+            * `waiting` - Waiting
+            * `approved` - Approved
+            * `partly_approved` - Partly Approved
+            * `declined` - Declined
+            * `reversed` - Reversed
+          x-spec-enum-id: 0311cfed174d4751
+          readOnly: true
+      required:
+      - attendantName
+      - conflictReason
+      - grade
+      - id
+      - litres
+      - outcome
+      - payableLitres
+      - pricePerLitre
+      - redeemedAt
+      - reference
+    HeldFillPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HeldFill'
+        next:
+          type: string
+          nullable: true
+    HoursRequest:
+      type: object
+      properties:
+        opensAt:
+          type: string
+          format: time
+          nullable: true
+        closesAt:
+          type: string
+          format: time
+          nullable: true
+      required:
+      - closesAt
+      - opensAt
     IdentityTicketRequest:
       type: object
       properties:
@@ -4882,6 +5571,23 @@ components:
           type: string
           minLength: 1
           description: A CSV file, instead of `text`.
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          maxLength: 10
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
+      - id
     LastPurchase:
       type: object
       properties:
@@ -4951,6 +5657,15 @@ components:
       - at
       - grade
       - litres
+    LineCaseRequest:
+      type: object
+      properties:
+        description:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - description
     LinkAttendantRequest:
       type: object
       properties:
@@ -5060,6 +5775,81 @@ components:
           maxItems: 100
       required:
       - sessionIds
+    ManagedStation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        brand:
+          type: string
+        town:
+          type: string
+        address:
+          type: string
+        phone:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distanceKm:
+          type: number
+          format: double
+          nullable: true
+        grades:
+          type: array
+          items:
+            enum:
+            - diesel
+            - blend
+            - unleaded
+            type: string
+            description: |-
+              * `diesel` - Diesel
+              * `blend` - Blend
+              * `unleaded` - Unleaded
+            x-spec-enum-id: c86168170025b88a
+        gradesUpdatedAt:
+          type: string
+          format: date-time
+        hours:
+          type: string
+          readOnly: true
+          description: '`24 hours`, or `06:00-22:00` in Harare.'
+        active:
+          type: boolean
+      required:
+      - active
+      - address
+      - brand
+      - distanceKm
+      - grades
+      - gradesUpdatedAt
+      - hours
+      - id
+      - lat
+      - lng
+      - name
+      - phone
+      - town
+    ManagedStationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ManagedStation'
+        next:
+          type: string
+          nullable: true
+      required:
+      - next
+      - results
     MergeRequest:
       type: object
       properties:
@@ -6234,6 +7024,9 @@ components:
           items:
             $ref: '#/components/schemas/Debt'
           readOnly: true
+        isManager:
+          type: boolean
+          readOnly: true
         security:
           allOf:
           - $ref: '#/components/schemas/SecurityStatus'
@@ -6247,6 +7040,7 @@ components:
       - debts
       - displayName
       - id
+      - isManager
       - language
       - phone
       - role
@@ -6988,6 +7782,24 @@ components:
       required:
       - expiresAt
       - recipientId
+    SalesTotal:
+      type: object
+      properties:
+        fillCount:
+          type: integer
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          description: At the pump price.
+      required:
+      - amount
+      - fillCount
+      - litres
     SavedMethod:
       type: object
       properties:
@@ -7293,6 +8105,31 @@ components:
         next:
           type: string
           nullable: true
+    ShiftSales:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        attendantName:
+          type: string
+        openedAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        isOpen:
+          type: boolean
+        total:
+          $ref: '#/components/schemas/SalesTotal'
+      required:
+      - attendantName
+      - endsAt
+      - id
+      - isOpen
+      - openedAt
+      - total
     ShiftSync:
       type: object
       properties:
@@ -7436,6 +8273,107 @@ components:
             $ref: '#/components/schemas/Pass'
       required:
       - passes
+    Staff:
+      type: object
+      properties:
+        attendants:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        invites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        asOf:
+          type: string
+          format: date-time
+      required:
+      - asOf
+      - attendants
+      - invites
+    StaffMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        phone:
+          type: string
+        hasOpenShift:
+          type: boolean
+        devices:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendantDevice'
+      required:
+      - devices
+      - hasOpenShift
+      - id
+      - name
+      - phone
+    StatementLine:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        kind:
+          enum:
+          - fill
+          - adjustment
+          - reversal
+          type: string
+          description: |-
+            * `fill` - Fill
+            * `adjustment` - Adjustment
+            * `reversal` - Reversal
+          x-spec-enum-id: 2a470d9063c2adc2
+          readOnly: true
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        commission:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        fill:
+          $ref: '#/components/schemas/StationFill'
+        caseId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The manager's latest query.
+      required:
+      - amount
+      - caseId
+      - commission
+      - fill
+      - id
+      - kind
+      - litres
+    StatementLinePage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatementLine'
+        next:
+          type: string
+          nullable: true
     Station:
       type: object
       properties:
@@ -7514,6 +8452,52 @@ components:
       - asOf
       - removedIds
       - stations
+    StationFill:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        reference:
+          type: string
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          - ''
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+        pricePerLitre:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,4}(?:\.\d{0,4})?$
+          readOnly: true
+          nullable: true
+        attendantName:
+          type: string
+        redeemedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - attendantName
+      - grade
+      - id
+      - litres
+      - pricePerLitre
+      - redeemedAt
+      - reference
     StationPage:
       type: object
       properties:
@@ -7527,6 +8511,175 @@ components:
       required:
       - next
       - results
+    StationStatement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        weekStart:
+          type: string
+          format: date
+          readOnly: true
+        lastDay:
+          type: string
+          format: date
+        state:
+          enum:
+          - due
+          - paid
+          - carried
+          type: string
+          description: |-
+            * `due` - Due
+            * `paid` - Paid
+            * `carried` - Carried
+          x-spec-enum-id: 8564711e8c4112c7
+          readOnly: true
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,13}(?:\.\d{0,1})?$
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        commission:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        broughtForwardAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        amountDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        dueOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        paymentReference:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - amountDue
+      - broughtForwardAmount
+      - commission
+      - dueOn
+      - id
+      - lastDay
+      - litres
+      - paidAt
+      - paymentReference
+      - state
+      - weekStart
+    StationStatementDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        weekStart:
+          type: string
+          format: date
+          readOnly: true
+        lastDay:
+          type: string
+          format: date
+        state:
+          enum:
+          - due
+          - paid
+          - carried
+          type: string
+          description: |-
+            * `due` - Due
+            * `paid` - Paid
+            * `carried` - Carried
+          x-spec-enum-id: 8564711e8c4112c7
+          readOnly: true
+        litres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,13}(?:\.\d{0,1})?$
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        commission:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        broughtForwardAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,12}(?:\.\d{0,2})?$
+          readOnly: true
+        amountDue:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        dueOn:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        paidAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        paymentReference:
+          type: string
+          readOnly: true
+        heldFillCount:
+          type: integer
+          readOnly: true
+      required:
+      - amount
+      - amountDue
+      - broughtForwardAmount
+      - commission
+      - dueOn
+      - heldFillCount
+      - id
+      - lastDay
+      - litres
+      - paidAt
+      - paymentReference
+      - state
+      - weekStart
+    StationStatementPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StationStatement'
+        next:
+          type: string
+          nullable: true
     Stock:
       type: object
       properties:

@@ -12,8 +12,16 @@ export const respondWithWrongCode = (fields) =>
 
 /** The body of a successful sign-in. Its user lacks the fields that only `/me` has. */
 export function buildSignInBody(database) {
-  const { companyName, companyAddress, taxNumber, creditBalance, debts, security, ...user } =
-    database.user;
+  const {
+    companyName,
+    companyAddress,
+    taxNumber,
+    creditBalance,
+    debts,
+    isManager,
+    security,
+    ...user
+  } = database.user;
   return { token: database.token, user };
 }
 

@@ -34,6 +34,7 @@ export function buildUser(overrides) {
     language: 'en',
     createdAt: getTimeAfter(-30 * DAY_MS),
     creditBalance: '0.00',
+    isManager: false,
     debts: [],
     companyName: '',
     companyAddress: '',

@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("zadza.accounts.urls")),
     path("", include("zadza.activity.urls")),
     path("", include("zadza.fleets.urls")),
+    path("", include("zadza.managers.urls")),
     path("", include("zadza.profiles.urls")),
     path("", include("zadza.purchases.urls")),
     path("", include("zadza.shifts.urls")),

@@ -33,6 +33,7 @@ export { QueryState } from './QueryState';
 export { QuickAction } from './QuickAction';
 export { Screen, ScreenList } from './Screen';
 export { SectionHeader } from './SectionHeader';
+export { SelectionMark } from './SelectionMark';
 export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StaleDataBanner } from './StaleDataBanner';

@@ -13,6 +13,8 @@ from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import SavedPaymentMethod
 from zadza.redemptions.pump_codes import create_pump_code
 from zadza.redemptions.pumps import Pump
+from zadza.stations.attendants import create_invite
+from zadza.stations.managers import add_manager
 from zadza.transfers.sending import send_fuel
 
 
@@ -29,7 +31,12 @@ def create_path_parameters(owner, attendant):
     batch = send_batch(owner_id=owner.id, kind="driver_pass", grade="diesel", rows=rows)
     case = owner.cases.create(topic="other", subject_id=fuel_pass.id)
     payout = owner.payouts.create(amount=1, method="ecocash", payable_from=timezone.now())
+    add_manager(station_id=attendant.station_id, user_id=owner.id)
     return {
+        "attendant_id": attendant.id,
+        "invite_id": create_invite(attendant.station).id,
+        "line_id": 1,
+        "station_id": attendant.station_id,
         "case_id": case.id,
         "payout_id": payout.id,
         "batch_id": batch.id,

@@ -8,9 +8,10 @@ import yaml
 from django.conf import settings
 
 from tests.api.owned_objects import create_path_parameters
-from tests.factories import UserFactory, create_attendant
+from tests.factories import StationFactory, UserFactory, create_attendant
 from tests.helpers import create_client
 from zadza.stations.attendants import remove_attendant
+from zadza.stations.managers import add_manager
 
 PATHS = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())["paths"]
 OPERATIONS = [f"{method.upper()} {path}" for path in PATHS for method in PATHS[path]]
@@ -103,6 +104,18 @@ def test_motorist_reaches_no_attendant_operation(path_parameters):
     responses = send_requests(UserFactory(), ATTENDANT_OPERATIONS, path_parameters)
 
     assert {name for name, response in responses.items() if response.status_code != 403} == set()
+
+
+@pytest.mark.parametrize("role", ["attendant", "other_manager"])
+def test_only_its_manager_reaches_a_station(role, attendant, path_parameters):
+    other_manager = UserFactory()
+    add_manager(station_id=StationFactory().id, user_id=other_manager.id)
+    user = {"attendant": attendant, "other_manager": other_manager}[role]
+    operations = [operation for operation in OPERATIONS if "/managed-stations/" in operation]
+
+    responses = send_requests(user, operations, path_parameters)
+
+    assert {response.status_code for response in responses.values()} == {404}
 
 
 def test_removed_attendant_can_only_sync(attendant, path_parameters):

@@ -37,6 +37,10 @@ def erase_unsent_messages(user: User) -> None:
     finish_messages(messages.exclude(priority=Priority.DRIVER_CODE), MessageStatus.WITHDRAWN)
 
 
+def erase_manager_assignments(user: User) -> None:
+    user.manager_assignments.all().delete()
+
+
 def erase_stored_responses(user: User) -> None:
     """Delete the user's idempotency records. Other users' records must still replay: edit them."""
     IdempotencyRecord.objects.filter(user_id=user.id).delete()
@@ -67,6 +71,7 @@ def _replace_in_stored_responses(old_json: str, new_json: str) -> None:
 # Each runs under the user's lock, and gets the user with `phone` and `display_name` still set.
 ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     lambda user: remove_attendant(user.id),
+    erase_manager_assignments,
     lambda user: erase_payment_details(user.id),
     erase_transfer_data,
     erase_fleet_data,

@@ -23,6 +23,7 @@ class DebtSerializer(ApiSerializer):
 class ProfileSerializer(UserSerializer):
     credit_balance = serializers.SerializerMethodField()
     debts = serializers.SerializerMethodField()
+    is_manager = serializers.BooleanField(source="manager_assignments.exists", read_only=True)
     security = serializers.SerializerMethodField()
 
     class Meta(UserSerializer.Meta):
@@ -33,6 +34,7 @@ class ProfileSerializer(UserSerializer):
             *company_fields,
             "credit_balance",
             "debts",
+            "is_manager",
             "security",
         ]
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user
@@ -22,6 +23,10 @@ def create_invite(station: Station) -> Invite:
         code=generate_code(INVITE_CODE_LENGTH),
         expires_at=timezone.now() + INVITE_LIFETIME,
     )
+
+
+def list_open_invites(station_id: UUID) -> QuerySet[Invite]:
+    return Invite.objects.filter(station_id=station_id, used_at=None, expires_at__gt=timezone.now())
 
 
 def link_attendant(*, user_id: UUID, invite_code: str) -> User:

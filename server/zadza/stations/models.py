@@ -137,3 +137,20 @@ class AttendantAssignment(BaseModel):
 
     def __str__(self) -> str:
         return f"{self.user} at {self.station}"
+
+
+class ManagerAssignment(BaseModel):
+    """While this row exists, the user manages the station in the app."""
+
+    user = models.ForeignKey(
+        User, models.PROTECT, related_name="manager_assignments", db_index=False
+    )
+    station = models.ForeignKey(Station, models.PROTECT, related_name="manager_assignments")
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["user", "station"], name="one_manager_assignment")
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.user} manages {self.station}"

@@ -4,6 +4,7 @@ import auth from './auth.json';
 import common from './common.json';
 import fleets from './fleets.json';
 import passCodes from './passCodes.json';
+import manager from './manager.json';
 import passes from './passes.json';
 import profile from './profile.json';
 import purchases from './purchases.json';
@@ -20,6 +21,7 @@ export const sn = {
   common,
   fleets,
   passCodes,
+  manager,
   passes,
   profile,
   purchases,

@@ -2,6 +2,7 @@ import { activityRoutes } from './activityRoutes';
 import { attendantRoutes } from './attendantRoutes';
 import { authRoutes } from './authRoutes';
 import { fleetsRoutes } from './fleetsRoutes';
+import { managerRoutes } from './managerRoutes';
 import { passesRoutes } from './passesRoutes';
 import { profileRoutes } from './profileRoutes';
 import { purchasesRoutes } from './purchasesRoutes';
@@ -25,6 +26,7 @@ export const routes = [
   ...activityRoutes,
   ...attendantRoutes,
   ...fleetsRoutes,
+  ...managerRoutes,
   ...passesRoutes,
   ...profileRoutes,
   ...purchasesRoutes,

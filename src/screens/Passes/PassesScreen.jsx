@@ -24,6 +24,7 @@ import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { FleetShortcut } from '../Fleets/FleetShortcut';
 import { AccountNotices } from '../Profile/AccountNotices';
+import { ManagerShortcut } from '../Manager/ManagerShortcut';
 import { PurchaseBanners } from '../Purchases/PurchaseBanners';
 import { TransferNotices } from '../Transfers/TransferNotices';
 import { DebtNotice } from './DebtNotice';
@@ -81,6 +82,7 @@ export function PassesScreen({ navigation }) {
             <UserActionBanners />
             <AccountNotices />
             <AttendantShortcut />
+            <ManagerShortcut />
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             <TransferNotices />

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, View } from 'react-native';
 
-import { ChipGroup, Icon, IconButton, Text } from '../../components';
-import { SelectionMark } from '../../components/SelectionMark';
+import { ChipGroup, Icon, IconButton, SelectionMark, Text } from '../../components';
 import { GRADES } from '../../constants/grades';
 import { shadows } from '../../constants/theme';
 import { useTheme } from '../../features/Theme/ThemeScope';

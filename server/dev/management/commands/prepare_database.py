@@ -13,6 +13,7 @@ from dev.demo_data.fleet import create_fleet
 from dev.demo_data.operators import create_operators
 from dev.demo_data.price_history import create_price_history
 from dev.demo_data.settlements import create_statements
+from dev.demo_data.station_trade import create_station_trade
 from dev.demo_data.stations import create_stations
 from zadza.audits.services import run_audit
 from zadza.common.redis_client import get_redis_client
@@ -37,6 +38,7 @@ class Command(BaseCommand):
                 create_stations()
                 create_accounts()
                 create_fleet()
+                create_station_trade()
                 create_operators()
                 create_statements()
                 run_audit()

@@ -13,6 +13,11 @@ from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.station_form import StationForm
 from zadza.back_office.admin.station_import.views import import_stations
+from zadza.back_office.admin.station_managers import (
+    MANAGE_ATTENDANTS,
+    StationManagerOperations,
+    build_manager_table,
+)
 from zadza.back_office.admin.tables import build_redemption_table
 from zadza.back_office.presentation import (
     Table,
@@ -28,11 +33,9 @@ from zadza.back_office.presentation import (
 from zadza.common.choices import Grade
 from zadza.common.crockford import format_code
 from zadza.redemptions.models import Redemption
-from zadza.stations.attendants import create_invite
-from zadza.stations.models import Invite, Station
+from zadza.stations.attendants import create_invite, list_open_invites
+from zadza.stations.models import Station
 from zadza.stations.positions import Position
-
-MANAGE_ATTENDANTS = "stations.manage_attendants"
 
 
 def _format_hours(station: Station) -> str:
@@ -49,12 +52,8 @@ def _render_station_status(station: Station) -> str:
     return render_status("Active" if station.active else "Inactive")
 
 
-def _list_open_invites(station: Station) -> QuerySet[Invite]:
-    return station.invites.filter(used_at=None, expires_at__gt=timezone.now())
-
-
 @admin.register(Station)
-class StationAdmin(BaseAdmin):
+class StationAdmin(StationManagerOperations, BaseAdmin):
     add_label = "Add station"
     can_import = True
     form = StationForm
@@ -84,7 +83,12 @@ class StationAdmin(BaseAdmin):
     ordering = ["name"]
     search_fields = ["name", "town"]
     search_help_text = "Name or town"
-    actions_detail = ["invite_attendant", "cancel_invites"]
+    actions_detail = [
+        "invite_attendant",
+        "cancel_invites",
+        "add_station_manager",
+        "remove_station_manager",
+    ]
 
     def get_urls(self) -> list[URLPattern]:
         view = self.admin_site.admin_view(partial(import_stations, self))
@@ -108,6 +112,7 @@ class StationAdmin(BaseAdmin):
     def list_tables(self, request: Any, station: Station) -> list[Table]:
         can_manage = request.user.has_perm(MANAGE_ATTENDANTS)
         return [
+            build_manager_table(station),
             _build_attendant_table(station, can_manage=can_manage),
             *([_build_invite_table(station)] if can_manage else []),
             build_redemption_table(
@@ -132,10 +137,10 @@ class StationAdmin(BaseAdmin):
         icon="cancel",
         permission=MANAGE_ATTENDANTS,
         explanation="Every unused invite code of this station stops working.",
-        is_available=lambda station: _list_open_invites(station).exists(),
+        is_available=lambda station: list_open_invites(station.id).exists(),
     )
     def cancel_invites(self, request: Any, station: Station, values: dict[str, Any]) -> str:
-        _list_open_invites(station).update(expires_at=timezone.now())
+        list_open_invites(station.id).update(expires_at=timezone.now())
         return "The unused invite codes are cancelled."
 
 
@@ -160,6 +165,6 @@ def _build_invite_table(station: Station) -> Table:
             format_html('<code class="invite-code">{}</code>', format_code(invite.code)),
             format_time(invite.expires_at),
         ]
-        for invite in _list_open_invites(station).order_by("-created_at")
+        for invite in list_open_invites(station.id).order_by("-created_at")
     ]
     return Table("Unused invite codes", ["Code", "Expires"], rows)

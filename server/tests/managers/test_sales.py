@@ -1,0 +1,85 @@
+from datetime import datetime
+from uuid import uuid4
+
+import pytest
+
+from dev.fixtures import record_fill
+from tests.factories import buy_pass, create_attendant
+from tests.helpers import create_client, get_error
+from zadza.shifts.models import Shift
+
+EVENING = datetime.fromisoformat("2027-03-01T22:00+02:00")
+BEFORE_MIDNIGHT = datetime.fromisoformat("2027-03-01T23:57+02:00")
+AFTER_MIDNIGHT = datetime.fromisoformat("2027-03-02T00:02+02:00")
+
+
+@pytest.fixture(autouse=True)
+def _start_before_midnight(clock):
+    clock.move_to(BEFORE_MIDNIGHT)
+
+
+@pytest.fixture
+def get_sales(call_station):
+    return lambda day="2027-03-01": call_station("get", "sales", {"day": day}).json()
+
+
+def test_total_rounds_each_fill_as_its_statement_line_does(get_sales, attendant, user):
+    fuel_pass = buy_pass(user, grade="blend")
+    record_fill(attendant, fuel_pass, "1.1")
+    record_fill(attendant, fuel_pass, "1.1")
+
+    assert get_sales()["total"] == {"fillCount": 2, "litres": "2.2", "amount": "3.44"}
+
+
+def test_sales_are_split_by_grade(get_sales, attendant, user):
+    record_fill(attendant, buy_pass(user, grade="unleaded"), 5)
+    record_fill(attendant, buy_pass(user, grade="diesel"), 10)
+
+    assert [(row["grade"], row["total"]["amount"]) for row in get_sales()["grades"]] == [
+        ("diesel", "15.20"),
+        ("unleaded", "8.00"),
+    ]
+
+
+def test_sales_are_split_by_attendant(get_sales, station, attendant, fuel_pass):
+    colleague = create_attendant(station)
+    record_fill(attendant, fuel_pass, 5)
+    record_fill(colleague, fuel_pass, 7)
+
+    assert {row["attendantId"]: row["total"]["litres"] for row in get_sales()["attendants"]} == {
+        str(attendant.id): "5.0",
+        str(colleague.id): "7.0",
+    }
+
+
+def test_reversed_fill_is_left_out(get_sales, attendant, fuel_pass):
+    redemption = record_fill(attendant, fuel_pass, 5)
+    create_client(attendant).post(f"/redemptions/{redemption.id}/reverse")
+
+    assert get_sales()["total"]["fillCount"] == 0
+
+
+def test_another_stations_fill_is_left_out(get_sales, fuel_pass):
+    record_fill(create_attendant(), fuel_pass, 5)
+
+    assert get_sales()["total"]["fillCount"] == 0
+
+
+@pytest.mark.parametrize(("day", "day_litres"), [("2027-03-01", "5.0"), ("2027-03-02", "7.0")])
+def test_shift_across_midnight_is_whole_on_both_days(
+    get_sales, station, attendant, fuel_pass, clock, day, day_litres
+):
+    Shift.objects.create(id=uuid4(), attendant=attendant, station=station, opened_at=EVENING)
+    record_fill(attendant, fuel_pass, 5)
+    clock.move_to(AFTER_MIDNIGHT)
+    record_fill(attendant, fuel_pass, 7)
+
+    sales = get_sales(day)
+
+    assert sales["total"]["litres"] == day_litres
+    assert [shift["total"]["litres"] for shift in sales["shifts"]] == ["12.0"]
+
+
+@pytest.mark.parametrize("day", ["9999-12-31", "01/03/2027"])
+def test_invalid_day_is_refused(call_station, day):
+    assert get_error(call_station("get", "sales", {"day": day})) == (400, "invalid_input")

@@ -1,0 +1,30 @@
+import { i18n } from '../../locales/i18n';
+import { formatDate, formatWeekdayDate } from '../../utils/dates';
+import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatMoney, toCents } from '../../utils/money';
+
+const translate = (key, values) => i18n.t(key, { ns: 'manager', ...values });
+
+export const formatVolume = (litres) => formatLitres(toDecilitres(litres));
+
+export const formatAmount = (amount) => formatMoney(toCents(amount));
+
+/** An attendant need not have set a name. */
+export const formatAttendantName = (name) => name || translate('unnamedAttendant');
+
+export function formatWeek({ weekStart, lastDay }) {
+  return translate('payouts.week', { first: formatDate(weekStart), last: formatDate(lastDay) });
+}
+
+/** 'Due Wed 13 Jan', 'Paid 13 Jan 2027', or that a negative total is carried forward. */
+export function formatPayoutState({ state, dueOn, paidAt }) {
+  if (state === 'due' && dueOn) {
+    return translate('payouts.states.dueOn', { date: formatWeekdayDate(dueOn) });
+  }
+  return translate(`payouts.states.${state}`, { date: paidAt && formatDate(paidAt) });
+}
+
+/** The grade is empty when the fill's code was unreadable. */
+export function formatFillTitle(litres, grade) {
+  return [formatVolume(litres), grade && translate(`grades.${grade}`)].filter(Boolean).join(' ');
+}

@@ -1,0 +1,13 @@
+const HOUR_MS = 60 * 60 * 1000;
+
+/** The attendants on shift whose phones have all been silent for an hour, with the whole hours. */
+export function listUnsyncedAttendants({ attendants, asOf }) {
+  return attendants
+    .filter(({ hasOpenShift, devices }) => hasOpenShift && devices.length > 0)
+    .map(({ id, name, devices }) => ({
+      id,
+      name,
+      hourCount: Math.floor((Date.parse(asOf) - Date.parse(devices[0].syncedAt)) / HOUR_MS),
+    }))
+    .filter(({ hourCount }) => hourCount >= 1);
+}

@@ -1,0 +1,23 @@
+import { EmptyState, NextPageState, QueryState, StaleDataBanner } from '../../components';
+import { flattenPages } from '../../services/pagination';
+import { CardList } from '../Fleets/CardList';
+
+/** A CardList of an infinite `query`, with its states. `emptyState` is an EmptyState's props. */
+export function PagedCardList({ query, header, renderRow, emptyState }) {
+  return (
+    <CardList
+      data={flattenPages(query.data)}
+      onRefresh={query.refetch}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      header={
+        <>
+          {header}
+          <StaleDataBanner query={query} />
+        </>
+      }
+      renderRow={renderRow}
+      empty={<QueryState query={query}>{() => <EmptyState {...emptyState} />}</QueryState>}
+      ListFooterComponent={<NextPageState query={query} />}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet, Button, ErrorBanner, TextField } from '../../components';
+import { formatAmount, formatFillTitle } from '../../features/Manager/managerText';
+import { useOpenLineCaseMutation } from '../../services/Manager/managerApi';
+import { FillDetails } from './FillDetails';
+
+const MAX_DESCRIPTION_LENGTH = 1000;
+
+export function StatementLineSheet({ stationId, line, onClose }) {
+  const { t } = useTranslation('manager');
+  const navigation = useNavigation();
+  const [isQuerying, setIsQuerying] = useState(false);
+  const [description, setDescription] = useState('');
+  const [openLineCase, { error }] = useOpenLineCaseMutation();
+
+  function showCase(caseId) {
+    onClose();
+    navigation.navigate('Case', { caseId });
+  }
+
+  async function sendQuery() {
+    const { data } = await openLineCase({ stationId, lineId: line.id, description });
+    if (data) {
+      showCase(data.id);
+    }
+  }
+
+  const footer = isQuerying ? (
+    <Button
+      label={t('query.send')}
+      requiresConnection
+      disabled={description.trim() === ''}
+      disabledReason={t('query.required')}
+      onPress={sendQuery}
+    />
+  ) : (
+    <>
+      {line.caseId && <Button label={t('query.open')} onPress={() => showCase(line.caseId)} />}
+      <Button
+        icon="flag-outline"
+        variant="secondary"
+        label={t('query.start')}
+        onPress={() => setIsQuerying(true)}
+      />
+    </>
+  );
+
+  return (
+    <BottomSheet
+      isVisible
+      title={formatFillTitle(line.litres, line.fill.grade)}
+      onClose={onClose}
+      footer={footer}
+    >
+      {isQuerying ? (
+        <TextField
+          autoFocus
+          multiline
+          label={t('query.label')}
+          maxLength={MAX_DESCRIPTION_LENGTH}
+          value={description}
+          onChangeText={setDescription}
+        />
+      ) : (
+        <FillDetails
+          fill={line.fill}
+          rows={[
+            { label: t('statement.pumpValue'), value: formatAmount(line.amount) },
+            { label: t('statement.commission'), value: formatAmount(line.commission) },
+          ]}
+        />
+      )}
+      <ErrorBanner error={error} />
+    </BottomSheet>
+  );
+}
