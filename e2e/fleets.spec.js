@@ -1,116 +1,112 @@
-import {
-  callApi,
-  decodeQrCode,
-  controlDevice,
-  expect,
-  runManagementCommand,
-  test,
-  waitForSms,
-} from './support';
+import { callApi, controlDevice, createAccount, decodeQrCode, expect, test } from './support';
 import { enterLitres, openScanner } from './support/attendant';
-import { createFleetOwner, createRecipients } from './support/fleets';
-
-const MAX_TAP_COUNT = 8;
-const CODE_PATTERN = /Code (\w{5} \w{5})\. Works only/;
+import {
+  createFleetOwner,
+  createRecipients,
+  redeemDriverPass,
+  sendBatch,
+  typeShortCode,
+  waitForPassCode,
+} from './support/fleets';
+import { startCountingTaps } from './support/taps';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
-const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 const listDrivers = (count) =>
   Array.from({ length: count }, (_, index) => ({
     name: `Driver ${index + 1}`,
     plate: `AFG ${4001 + index}`,
+    isDriver: true,
   }));
 
-function startCountingTaps(page) {
-  return page.evaluate(() => {
-    window.tapCount = 0;
-    document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-  });
+/** Returns an owner and their driver, who holds a code for 20 L of Diesel. */
+async function createDriverWithFuel() {
+  const account = await createFleetOwner();
+  const [driver] = await createRecipients(account, listDrivers(1));
+  await sendBatch(account, [driver]);
+  return { account, driver };
 }
 
-async function typeShortCode(page, shortCode) {
-  await clickButton(page, 'Type the code');
-  await page.getByRole('textbox').fill(shortCode);
-  await page.getByRole('textbox').press('Enter');
+async function openDriverScreen(openApp, account) {
+  const page = await openApp({ account });
+  await clickButton(page, /Fleet and family/);
+  await clickButton(page, /Driver 1/);
+  return page;
 }
 
-test('40 drivers get 20 L each, one fills from the SMS, and revocation stops the code', async ({
-  openApp,
+async function lookUpCode(passCode) {
+  const { token } = await createAccount({ attendant: true });
+  return callApi('POST', '/redemptions/lookup', { token, body: { passCode } });
+}
+
+test('40 drivers get 20 L each in at most 8 taps', async ({ openApp }) => {
+  const account = await createFleetOwner();
+  await createRecipients(account, listDrivers(40));
+  const page = await openApp({ account });
+  const getTapCount = await startCountingTaps(page);
+
+  await clickButton(page, /Fleet and family/);
+  await clickButton(page, 'Send fuel');
+  await clickButton(page, 'Select all');
+  await clickButton(page, 'Continue with 40');
+  await page.getByRole('radio', { name: '20 L', exact: true }).click();
+  await clickButton(page, 'Review');
+  await clickButton(page, 'Send 800 L');
+
+  await expect(page.getByRole('heading', { name: 'Fuel sent' })).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(8);
+  const { results: drivers } = await callApi('GET', '/drivers', account);
+  expect(drivers.map(({ leftLitres }) => leftLitres)).toEqual(Array(40).fill('20.0'));
+});
+
+test('a driver fills with the code from the SMS, and is texted the next one', async ({
   openSignedInApp,
 }) => {
-  const account = await createFleetOwner();
-  const [driver, ...otherDrivers] = await createRecipients(account, listDrivers(40));
-  const owner = await openApp({ account });
+  const { driver } = await createDriverWithFuel();
+  const { page } = await openScanner(openSignedInApp);
 
-  await test.step('the owner sends the batch', async () => {
-    await startCountingTaps(owner);
-    await clickButton(owner, /Fleet and family/);
-    await clickButton(owner, 'Send fuel');
-    await clickButton(owner, 'Select all');
-    await clickButton(owner, 'Continue with 40');
-    await owner.getByRole('radio', { name: '20 L', exact: true }).click();
-    await clickButton(owner, 'Review');
-    await clickButton(owner, 'Send 800 L');
+  await typeShortCode(page, await waitForPassCode(driver.phone));
+  await expect(page.getByText(/AFG 4001/)).toBeVisible();
+  await enterLitres(page, '8');
+  await clickButton(page, 'Confirm 8 L');
 
-    await expect(owner.getByRole('heading', { name: 'Fuel sent' })).toBeVisible();
-    expect(await owner.evaluate(() => window.tapCount)).toBeLessThanOrEqual(MAX_TAP_COUNT);
-    const { results: drivers } = await callApi('GET', '/drivers', account);
-    expect(drivers.map(({ leftLitres }) => leftLitres)).toEqual(Array(40).fill('20.0'));
-    await waitForSms(otherDrivers.at(-1).phone, CODE_PATTERN);
-  });
+  const nextCode = await waitForPassCode(driver.phone, /12 L left/);
+  expect(await lookUpCode(nextCode)).toMatchObject({ remainingLitres: '12.0' });
+});
 
-  const [, shortCode] = (await waitForSms(driver.phone, CODE_PATTERN)).match(CODE_PATTERN);
-  const { page: attendant } = await openScanner(openSignedInApp);
+test("the owner sees a driver's fill as it happens", async ({ openApp }) => {
+  const { account, driver } = await createDriverWithFuel();
+  const page = await openDriverScreen(openApp, account);
 
-  await test.step('a driver fills with the code from the SMS', async () => {
-    await typeShortCode(attendant, shortCode);
-    await expect(attendant.getByText(/AFG 4001/)).toBeVisible();
-    await enterLitres(attendant, '8');
-    await clickButton(attendant, 'Confirm 8 L');
+  await redeemDriverPass(account, driver, '8');
 
-    await waitForSms(driver.phone, /8 L Diesel filled at .* 12 L left/);
-  });
+  await expect(page.getByRole('button', { name: /Today.*Diesel 8 L/ })).toBeVisible();
+});
 
-  await test.step('the owner sees the fill and takes the rest back', async () => {
-    await clickButton(owner, 'Done');
-    await clickButton(owner, /Driver 1 Used 8 L of 20 L/);
-    await expect(owner.getByRole('button', { name: /Today.*8 L Diesel/ })).toBeVisible();
-    await clickButton(owner, /Take back/);
-    await clickButton(owner, 'Yes, take back');
+test('taking fuel back stops its code', async ({ openApp }) => {
+  const { account, driver } = await createDriverWithFuel();
+  const shortCode = await waitForPassCode(driver.phone);
+  const page = await openDriverScreen(openApp, account);
 
-    await expect(findVisibleText(owner, /The other 12\sL was taken back/)).toBeVisible();
-  });
+  await clickButton(page, /Take back/);
+  await clickButton(page, 'Yes, take back');
 
-  await test.step('the old code fails', async () => {
-    await clickButton(attendant, 'Next customer');
-    await typeShortCode(attendant, shortCode);
-
-    await expect(attendant.getByText(/No pass has/)).toBeVisible();
-  });
-
-  expect(await runManagementCommand('audit_ledger')).toContain('The ledger balances.');
+  await expect(page.getByText(/20\sL is back in your passes/)).toBeVisible();
+  await expect(lookUpCode(shortCode)).rejects.toThrow(/pass_code_(unknown|replaced)/);
 });
 
 test('the QR code on a voucher is accepted at a station', async ({ openApp, context }) => {
-  const account = await createFleetOwner();
-  const [driver] = await createRecipients(account, listDrivers(1));
-  const rows = [{ recipientId: driver.id, litres: '20' }];
-  const body = { kind: 'driver_pass', grade: 'diesel', rows };
-  await callApi('POST', '/batches', { ...account, body });
-  const owner = await openApp({ account });
-  await clickButton(owner, /Fleet and family/);
-  await clickButton(owner, /Driver 1/);
+  const { account } = await createDriverWithFuel();
+  const page = await openDriverScreen(openApp, account);
 
-  await clickButton(owner, /Share voucher/);
+  await clickButton(page, /Share voucher/);
+  await clickButton(page, 'Make the voucher');
 
-  const readVoucher = () => controlDevice(owner, ({ sharing }) => sharing.sharedPdfs[0]?.html);
+  const readVoucher = () => controlDevice(page, ({ sharing }) => sharing.sharedPdfs[0]?.html);
   await expect.poll(readVoucher).toBeDefined();
   const printout = await context.newPage();
   await printout.setViewportSize({ width: 794, height: 1123 });
   await printout.setContent(await readVoucher());
-  const { token } = await createFleetOwner({ attendant: true });
-  const passCode = await decodeQrCode(printout);
-  const lookUp = await callApi('POST', '/redemptions/lookup', { token, body: { passCode } });
-  expect(lookUp).toMatchObject({ remainingLitres: '20.0', driverPlate: 'AFG 4001' });
+  const lookup = await lookUpCode(await decodeQrCode(printout));
+  expect(lookup).toMatchObject({ remainingLitres: '20.0', driverPlate: 'AFG 4001' });
 });

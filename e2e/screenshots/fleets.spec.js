@@ -3,44 +3,26 @@ import {
   API_URL,
   callApi,
   captureScreen,
+  captureWhenVisible,
   controlDevice,
-  createAccount,
-  expect,
   goOffline,
   test,
 } from '../support';
-import { createFleetOwner, createRecipients } from '../support/fleets';
+import { createFleetOwner, createRecipients, redeemDriverPass, sendBatch } from '../support/fleets';
 
 const PEOPLE = [
-  { name: 'Farai Chikore', plate: 'AFG 4821' },
+  { name: 'Farai Chikore', plate: 'AFG 4821', fillLimitLitres: '60', requiresOdometer: true },
   { name: 'Chipo Banda', plate: 'ADX 2207' },
   { name: 'Nomsa Dube', plate: 'AEZ 1093' },
   { name: 'Simba Mutasa', plate: 'AGB 7754' },
-  { name: 'Tendai Gumbo' },
+  { name: 'Tendai Gumbo', deliveryMethod: 'app' },
   { name: 'Themba Nkomo', plate: 'AFK 3310' },
-  { name: 'Gogo Marufu' },
+  { name: 'Gogo Marufu', language: 'sn' },
   { name: 'Nokuthula-Tinotendaishe Mukwazhe-Sibanda', plate: 'ACJ 9046' },
-];
+].map((person) => ({ ...person, isDriver: Boolean(person.plate) }));
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const clickRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name);
-}
-
-function sendBatch(account, kind, recipients) {
-  const rows = recipients.map(({ id }) => ({ recipientId: id, litres: '40' }));
-  return callApi('POST', '/batches', { ...account, body: { kind, grade: 'diesel', rows } });
-}
-
-async function redeemDriverPass(account, driver, litres) {
-  const { token } = await createAccount({ attendant: true });
-  const { passes } = await callApi('GET', `/drivers/${driver.id}`, account);
-  const body = { id: crypto.randomUUID(), passCode: passes[0].shortCode, litres };
-  await callApi('POST', '/redemptions', { token, body });
-}
 
 async function openFleetFromProfile(page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -50,31 +32,42 @@ async function openFleetFromProfile(page) {
 test('drivers and batches', async ({ openApp }) => {
   const account = await createFleetOwner();
   const recipients = await createRecipients(account, PEOPLE);
-  await sendBatch(account, 'driver_pass', recipients.slice(0, 4));
-  await sendBatch(account, 'gift', recipients.slice(5));
-  await redeemDriverPass(account, recipients[0], '22.5');
-  await redeemDriverPass(account, recipients[1], '40');
+  await sendBatch(account, recipients.slice(0, 4), { litres: '150' });
+  await sendBatch(account, recipients.slice(4, 7), { kind: 'gift' });
+  await sendBatch(account, [recipients[6]]);
+  for (const odometerKm of [81_000, 81_250, 81_510, 81_600]) {
+    await redeemDriverPass(account, recipients[0], '22.5', odometerKm);
+  }
+  await redeemDriverPass(account, recipients[1], '150');
   const page = await openApp({ account });
-  await captureWhenVisible(page, /with 3 drivers/, 'passes-shortcut');
+  await captureWhenVisible(page, /have fuel codes/, 'passes-shortcut');
 
   await clickButton(page, /Fleet and family/);
-  await captureWhenVisible(page, 'Assigned', 'drivers');
+  await captureWhenVisible(page, 'Given', 'drivers');
   await clickButton(page, 'Download fills');
   await captureScreen(page, 'drivers-statement');
   await clickButton(page, /^Close$/);
-  await clickRadio(page, 'Recipients');
+  await clickRadio(page, 'People');
   await captureWhenVisible(page, 'Gogo Marufu', 'recipients');
   await clickRadio(page, 'Batches');
   await captureWhenVisible(page, '3 gifts', 'batches');
   await clickButton(page, /3 gifts/);
   await captureWhenVisible(page, 'Waiting to be claimed', 'batch-gifts');
   await clickButton(page, /^Back$/);
-  await clickButton(page, /4 drivers/);
+  await clickButton(page, /4 codes/);
   await captureWhenVisible(page, 'Used up', 'batch-drivers');
 
   await clickButton(page, /Farai Chikore/);
   await captureWhenVisible(page, 'Share voucher', 'driver');
+  await page.getByRole('button', { name: /81,250/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'driver-fills');
+  await clickButton(page, /^Limits/);
+  await page.getByRole('switch', { name: /Require the odometer/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'driver-limits');
+  await clickButton(page, /^Back$/);
   await clickButton(page, /Share voucher/);
+  await captureScreen(page, 'driver-voucher');
+  await clickButton(page, 'Make the voucher');
   await clickButton(page, /Take back/);
   await captureScreen(page, 'driver-revoke');
   await clickButton(page, 'Yes, take back');
@@ -107,7 +100,7 @@ test('bulk send', async ({ openApp }) => {
   await captureScreen(page, 'send-individual');
   await page.getByLabel('Litres for Farai Chikore').fill('35,5');
   await clickButton(page, 'Review');
-  await captureScreen(page, 'send-review');
+  await captureWhenVisible(page, /Expires/, 'send-review');
 
   await callApi('DELETE', `/recipients/${removedRecipient.id}`, account);
   await clickButton(page, 'Send 175.5 L');
@@ -124,31 +117,56 @@ test('bulk send', async ({ openApp }) => {
   await clickButton(page, /Send$/);
   await clickRadio(page, '20 L');
   await clickButton(page, 'Continue');
-  await captureWhenVisible(page, 'Saved recipients', 'single-send');
+  await captureWhenVisible(page, 'Saved people', 'single-send');
   await clickButton(page, 'See all');
   await captureScreen(page, 'single-send-all');
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await clickButton(page, /^Change who it's for/);
+  await captureWhenVisible(page, 'Someone new', 'buy-for');
+  await clickButton(page, /Someone new/);
+  await captureScreen(page, 'buy-for-new');
 });
 
 test('first use', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   await openFleetFromProfile(page);
-  await captureWhenVisible(page, 'No drivers yet', 'empty');
-  await clickButton(page, 'Add your first recipient');
+  await captureWhenVisible(page, 'Nobody saved yet', 'empty');
+  await clickButton(page, 'Add your first person');
   await controlDevice(page, ({ contacts }) => contacts.denyPermission({ canAskAgain: false }));
   await clickButton(page, /Choose from contacts/);
   await clickButton(page, /^Save$/);
   await captureWhenVisible(page, 'Enter their name.', 'recipient-invalid');
   await page.getByLabel('Name', { exact: true }).fill('Farai Chikore');
   await page.getByLabel('Mobile number').fill('077 123 4567');
+  await page.getByRole('radio', { name: /They need a code/ }).click();
   await clickButton(page, /^Save$/);
-  await clickButton(page, /Farai Chikore 077/);
+  await clickButton(page, /Farai Chikore Code/);
   await captureScreen(page, 'recipient-edit');
-  await clickButton(page, /Remove recipient/);
+  await clickButton(page, /Remove person/);
   await captureScreen(page, 'recipient-remove');
   await clickButton(page, 'Cancel');
   await clickButton(page, /^Back$/);
   await clickButton(page, 'Send fuel');
   await captureWhenVisible(page, 'No fuel to send', 'send-no-fuel');
+});
+
+test('import', async ({ openSignedInApp }) => {
+  const { page, token } = await openSignedInApp();
+  await callApi('POST', '/recipients', { token, body: { name: 'Nomsa', phone: '0712345678' } });
+  await openFleetFromProfile(page);
+  await clickButton(page, /Import drivers/);
+  await captureWhenVisible(page, 'Choose a CSV file', 'import');
+  await page
+    .getByLabel(/paste the rows/)
+    .fill('Farai Chikore\t771234567\tAFG 4821\nSimba Mutasa\t2.64E+11\nChipo Banda\t0771234567');
+  await clickButton(page, 'Check the rows');
+  await captureWhenVisible(page, /need fixing/, 'import-errors');
+  await clickButton(page, 'Go back and fix');
+  await clickButton(page, /Choose a CSV file/);
+  await captureWhenVisible(page, /Every row is right/, 'import-preview');
+  await clickButton(page, 'Save 2 drivers');
+  await captureWhenVisible(page, '2 drivers saved', 'import-done');
 });
 
 test('loading and failure', async ({ openSignedInApp }) => {

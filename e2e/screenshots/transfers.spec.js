@@ -1,5 +1,6 @@
 import {
   API_URL,
+  callApi,
   captureWhenVisible,
   controlDevice,
   createAccount,
@@ -84,6 +85,9 @@ test('send to a contact', async ({ openSignedInApp }) => {
   await clickButton(page, /Choose from contacts/);
   await captureWhenVisible(page, /Which number/, 'send-contact-numbers');
   await clickButton(page, /071 234 5678/);
+  await page.getByRole('radio', { name: /They need a code/ }).click();
+  await captureWhenVisible(page, 'App or SMS code?', 'send-delivery');
+  await clickButton(page, 'Continue');
   await captureWhenVisible(page, 'Check and send', 'send-review');
   await clickButton(page, 'Send 10 L');
   await captureWhenVisible(page, '10 L sent', 'send-done');
@@ -150,6 +154,9 @@ test('link page', async ({ openApp }) => {
   const { transfer } = await createTransfer();
   const page = await openApp({ path: `${API_URL}${getClaimPath(transfer)}` });
   await captureWhenVisible(page, /sent you fuel/, 'link-page');
+  await page.getByRole('link', { name: 'isiNdebele' }).click();
+  await captureWhenVisible(page, /ukuthumele amafutha/, 'link-page-ndebele');
+  await page.getByRole('link', { name: 'English' }).click();
   await closeTransfer(transfer, 'claim', await createAccount());
   await page.reload();
   await captureWhenVisible(page, /has been claimed/, 'link-page-claimed');
@@ -179,6 +186,29 @@ test('debt', async ({ openSignedInApp }) => {
   await page.reload();
   await clickButton(page, 'Send');
   await captureWhenVisible(page, /^You owe .* of /, 'send-debt');
+});
+
+test('a claim that pays a debt', async ({ openApp }) => {
+  const { transfer } = await createTransfer();
+  const page = await openApp({ account: await createAccount() });
+  await editResponses(page, `${API_URL}/transfers/${transfer.claimToken}{,/claim}`, (body) => ({
+    ...body,
+    debtLitres: '3.5',
+  }));
+  await page.goto(getClaimPath(transfer));
+  await captureWhenVisible(page, /You owe fuel/, 'claim-debt');
+  await clickButton(page, 'Accept');
+  await captureWhenVisible(page, /paid your debt/, 'claim-debt-done');
+});
+
+test('a pass in use', async ({ openSignedInApp }) => {
+  const { page, token, passIds } = await openSignedInApp(OWNER);
+  const attendant = await createAccount({ attendant: true });
+  const body = await callApi('POST', '/dev/pass-codes', { token, body: { passId: passIds[0] } });
+  await callApi('POST', '/redemptions/lookup', { token: attendant.token, body });
+  await clickButton(page, 'Send');
+  await clickButton(page, /Blend pass/);
+  await captureWhenVisible(page, /This pass is held for a fill/, 'send-in-use');
 });
 
 test('long names and large values', async ({ openApp }) => {

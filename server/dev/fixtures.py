@@ -48,7 +48,12 @@ def grant_credit(user: User, amount: Decimal) -> None:
     change_credit(user_id=user.id, amount=amount, kind=EntryKind.LATE_PAYMENT, reference_id=user.id)
 
 
-def record_fill(attendant: User, fuel_pass: FuelPass, litres: Decimal | int | str) -> Redemption:
+def record_fill(
+    attendant: User,
+    fuel_pass: FuelPass,
+    litres: Decimal | int | str,
+    odometer_km: int | None = None,
+) -> Redemption:
     """Fill from a driver's voucher, or from a phone that is signed in only for this fill."""
     pump = Pump(attendant, cast(Station, attendant.station))
     current_pass = FuelPass.objects.get(id=fuel_pass.id)
@@ -58,7 +63,9 @@ def record_fill(attendant: User, fuel_pass: FuelPass, litres: Decimal | int | st
             pass_code = issue_voucher_token(current_pass).text
         else:
             pass_code = issue_live_code(session, current_pass)
-        return redeem_online(pump, id=uuid4(), pass_code=pass_code, litres=Decimal(litres))
+        return redeem_online(
+            pump, id=uuid4(), pass_code=pass_code, litres=Decimal(litres), odometer_km=odometer_km
+        )
     finally:
         session.delete()
 

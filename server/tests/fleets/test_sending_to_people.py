@@ -136,3 +136,20 @@ def test_update_keeps_the_fields_that_it_omits(client, user):
 
     recipient = reload_instance(recipient)
     assert (recipient.language, recipient.fill_limit_litres) == ("sn", 30)
+
+
+@pytest.mark.usefixtures("driver_pass")
+def test_person_who_is_saved_again_keeps_their_last_send(client, recipient):
+    client.delete(f"/recipients/{recipient.id}")
+
+    person = client.post("/recipients", {"name": "Farai", "phone": recipient.phone}).json()
+
+    assert person["lastSend"]["litres"] == "20.0"
+
+
+def test_fleet_offers_to_send_again_to_relatives_only(client, user, driver_pass):
+    send_batch(client, {RecipientFactory(owner=user, name="Gogo"): 5})
+
+    recent_recipients = client.get("/fleet").json()["recentRecipients"]
+
+    assert [person["name"] for person in recent_recipients] == ["Gogo"]

@@ -89,13 +89,15 @@ def preview_import(owner: User, text: str) -> list[ImportRow]:
 
 @transaction.atomic
 def import_recipients(*, owner_id: UUID, text: str) -> list[ImportRow]:
-    """Add the new numbers as drivers. A saved number takes the cells that are not empty."""
+    """Save each row as a driver. A saved number takes the cells that are not empty."""
     rows = preview_import(lock_existing_user(owner_id), text)
     if any(row.error for row in rows):
         raise ConflictError("import_has_errors", "Some rows have errors, so nobody was added.")
     for row in rows:
         if row.recipient_id:
-            update_recipient(owner_id=owner_id, recipient_id=row.recipient_id, **row.values)
+            update_recipient(
+                owner_id=owner_id, recipient_id=row.recipient_id, is_driver=True, **row.values
+            )
         else:
             create_recipient(
                 owner_id=owner_id, is_driver=True, delivery_method=DeliveryMethod.CODE, **row.values

@@ -13,6 +13,8 @@ from zadza.fleets.selectors import get_recipient, list_recipients
 
 MAX_RECIPIENT_COUNT = 1000
 
+_HISTORY_FIELDS = ["id", "created_at", "last_grade", "last_litres", "last_sent_at"]
+
 
 def build_limit_error() -> ConflictError:
     return ConflictError(
@@ -29,10 +31,9 @@ def create_recipient(*, owner_id: UUID, phone: str, **fields: Any) -> Recipient:
         raise build_limit_error()
     recipient = Recipient(owner=owner, phone=phone, **fields)
     if removed_recipient := owner.recipients.filter(phone=phone).order_by("created_at").last():
-        recipient.id = removed_recipient.id
-        recipient.save(force_update=True)
-    else:
-        recipient.save()
+        for name in _HISTORY_FIELDS:
+            setattr(recipient, name, getattr(removed_recipient, name))
+    recipient.save(force_update=removed_recipient is not None)
     return recipient
 
 

@@ -11,13 +11,13 @@ import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatShortCode } from '../../utils/shortCode';
 import { showToast } from '../../utils/toast';
 
-function ActionRow({ onPress, ...props }) {
+function ActionRow({ disabled = false, onPress, ...props }) {
   const isOnline = useIsOnline();
   const [handlePress, isPending] = useAsyncAction(onPress);
 
   return (
     <ListRow
-      disabled={!isOnline}
+      disabled={disabled || !isOnline}
       trailing={isPending && <Spinner />}
       onPress={handlePress}
       {...props}
@@ -71,6 +71,8 @@ export function DriverPass({ pass, driver }) {
   const { resendCode, shareVoucher } = useDriverPassActions({ passId: pass.id, driver });
   const [isRevoking, setIsRevoking] = useState(false);
   const [isPrinting, setIsPrinting] = useState(false);
+  // The session is restricted, which the screen's banner explains.
+  const isCodeWithheld = pass.shortCode === null;
 
   async function confirmVoucher() {
     await shareVoucher();
@@ -87,12 +89,14 @@ export function DriverPass({ pass, driver }) {
           subtitle={
             pass.shortCode && t('driver.codeHint', { code: formatShortCode(pass.shortCode) })
           }
+          disabled={isCodeWithheld}
           onPress={resendCode}
         />
         <ActionRow
           icon="print-outline"
           title={t('driver.shareVoucher')}
           subtitle={t('driver.voucherHint')}
+          disabled={isCodeWithheld}
           onPress={() => setIsPrinting(true)}
         />
         <ActionRow

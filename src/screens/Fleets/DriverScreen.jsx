@@ -15,6 +15,7 @@ import { EMPTY_DRAFT } from '../../features/Fleets/batchDraft';
 import { buildSendAgainParams } from '../../features/Fleets/delivery';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useGetDriverQuery } from '../../services/Fleets/fleetsApi';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 import { DriverFills, formatRate } from './DriverFills';
 import { DriverPass } from './DriverPass';
 import { describeContact, describeLimits } from './RecipientRow';
@@ -102,6 +103,7 @@ export function DriverScreen({ navigation, route }) {
         header={
           <>
             <OfflineBanner />
+            <RestrictionBanner />
             <StaleDataBanner query={query} />
             {driver.isRemoved && <Banner tone="neutral" message={t('driver.removed')} />}
             <TotalsCard drivers={[driver]} />

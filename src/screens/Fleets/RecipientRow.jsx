@@ -14,7 +14,9 @@ export function describeContact({ phone, plate }) {
 export function describeDelivery({ deliveryMethod, phone }, t) {
   const number = preventLineBreaks(formatPhone(phone));
   // A list that an earlier version cached has no `deliveryMethod` until it is fetched again.
-  return deliveryMethod ? `${t(`fleets:delivery.${deliveryMethod}.label`)} · ${number}` : number;
+  return deliveryMethod
+    ? `${t(`fleets:delivery.${deliveryMethod}.label`)}\u00a0· ${number}`
+    : number;
 }
 
 /** Empty for a driver without limits. */
