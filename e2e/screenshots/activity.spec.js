@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+
 import {
   A4_PAGE,
   API_URL,
   captureScreen,
   captureWhenVisible,
   controlDevice,
+  DEMO_MOTORIST_PHONE,
   editResponses,
   expect,
   goOffline,
@@ -27,7 +30,9 @@ const EARLIER_ENTRIES = [
   { type: 'return', details: { reason: 'expired' } },
   { type: 'merge', litres: '25.0', details: { portions: ['10.0', '15.0'] } },
   { type: 'debt_recovery' },
-  { type: 'debt', details: STATION },
+  { type: 'debt', details: { ...STATION, reason: 'code_replaced' } },
+  { type: 'assign', counterpartyName: 'Gogo' },
+  { type: 'deposit', grade: '', litres: null, amount: '2500.00' },
   { type: 'reversal', details: STATION },
   { type: 'redeem', isReversed: true, details: STATION },
   { type: 'refund', litres: '0.5', amount: '0.76', details: { reason: 'fraction' } },
@@ -46,6 +51,17 @@ const EARLIER_ENTRIES = [
 
 const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 const openTab = (page) => page.getByRole('tab', { name: 'Activity' }).click();
+
+/** On a phone, the sharing adapter embeds the typeface in a PDF. */
+function buildFontFaces() {
+  return ['500Medium', '700Bold', '800ExtraBold']
+    .map((name) => {
+      const path = `@expo-google-fonts/plus-jakarta-sans/${name}/PlusJakartaSans_${name}.ttf`;
+      const source = `url(data:font/ttf;base64,${readFileSync(require.resolve(path), 'base64')})`;
+      return `@font-face { font-family: 'Plus Jakarta Sans'; font-weight: ${parseInt(name)}; src: ${source} }`;
+    })
+    .join('');
+}
 
 /** Adds months of history to the real responses. */
 async function addHistory(page) {
@@ -89,18 +105,51 @@ test('receipts', async ({ openSignedInApp }) => {
   await clickButton(page, /^Back$/);
   await clickButton(page, 'Bought Unleaded');
   await captureWhenVisible(page, 'Share receipt', 'receipt-purchase');
+});
+
+test('the demo motorist', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ phone: DEMO_MOTORIST_PHONE });
+  await clickButton(page, /Buying ahead/);
+  await captureWhenVisible(page, 'At the pump', 'savings');
+
+  await page.goto('/');
+  await openTab(page);
+  await captureWhenVisible(page, 'Refunded', 'list-demo');
+  await clickButton(page, /Hilux/);
+  await captureWhenVisible(page, 'Share receipt', 'receipt-fill');
 
   await clickButton(page, 'Share receipt');
   await page.setContent(await controlDevice(page, ({ sharing }) => sharing.sharedPdfs[0].html));
+  await page.addStyleTag({ content: buildFontFaces() });
   await captureScreen(page, 'receipt-pdf', [A4_PAGE]);
 });
 
 test('a new fill', async ({ openSignedInApp }) => {
-  const { page, ...owner } = await openSignedInApp({ passes: [OWNER.passes[1]] });
+  const { page, ...owner } = await openSignedInApp({ passes: [OWNER.passes[0]] });
+  await editResponses(page, `${API_URL}/activity?*`, ({ results }) => ({
+    results: results.map((entry) => ({
+      ...entry,
+      details: { ...entry.details, pumpValue: '25.67' },
+    })),
+    next: null,
+  }));
   await clickButton(page, 'Fill up');
   await expect(page.getByText(/Offline ready until/)).toBeVisible();
-  await redeemPass(owner, 0, '8');
+  await redeemPass(owner, 0, '14.5');
   await captureWhenVisible(page, 'Left on pass', 'receipt-new-fill');
+});
+
+test('savings after a fall in price', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp(OWNER);
+  const loss = { fillCount: 6, pumpValue: '180.00', cost: '192.40', saved: '-12.40' };
+  const savedByMonth = ['0.00', '3.10', '1.20', '-4.30', '0.00', '-12.40'];
+  await editResponses(page, `${API_URL}/activity/savings`, () => loss);
+  await editResponses(page, `${API_URL}/activity/totals?*`, ({ results }) => ({
+    results: results.map((row, index) => ({ ...row, ...loss, saved: savedByMonth[index] })),
+  }));
+  await page.goto('/');
+  await clickButton(page, /Buying ahead/);
+  await captureWhenVisible(page, 'Paid extra', 'savings-loss');
 });
 
 test('empty', async ({ openSignedInApp }) => {

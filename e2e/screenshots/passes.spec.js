@@ -4,6 +4,7 @@ import {
   captureScreen,
   createAccount,
   captureWhenVisible,
+  DEMO_MOTORIST_PHONE,
   editResponses,
   expect,
   redeemPass,
@@ -20,7 +21,7 @@ const OWNER = {
     { grade: 'unleaded', litres: 20 },
   ],
 };
-const PASS_LIST_URL = `${API_URL}/passes?*`;
+const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -36,7 +37,7 @@ test('passes and their codes', async ({ openApp }) => {
   await redeemPass(account, 1, '14.5');
   await redeemPass(account, 2, '8');
   const page = await openApp({ account });
-  await captureWhenVisible(page, '77.5 L', 'passes');
+  await captureWhenVisible(page, 'Your passes', 'passes-three-grades');
 
   await clickButton(page, 'Fill up');
   await captureWhenVisible(page, /Offline ready/, 'code');
@@ -51,6 +52,10 @@ test('passes and their codes', async ({ openApp }) => {
   await clickButton(page, /Blend pass/);
   await clickButton(page, 'Pass options');
   await captureScreen(page, 'detail-menu');
+  await clickButton(page, /Label this pass/);
+  await captureScreen(page, 'detail-label');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Pass options');
   await clickButton(page, /Get a new code/);
   await captureScreen(page, 'detail-replace-code');
   await clickButton(page, 'Replace code');
@@ -61,6 +66,39 @@ test('passes and their codes', async ({ openApp }) => {
   await captureWhenVisible(page, "You're offline", 'passes-offline');
   await clickButton(page, /Diesel pass/);
   await captureWhenVisible(page, /Offline ready/, 'detail-offline');
+});
+
+test('the demo motorist', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ phone: DEMO_MOTORIST_PHONE });
+  await captureWhenVisible(page, /Buying ahead/, 'passes');
+
+  await clickButton(page, /Diesel pass/);
+  await page.getByText('Merged from other passes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'detail-history');
+});
+
+test('several passes of a grade', async ({ openSignedInApp }) => {
+  const passes = [5, 13].map((litres) => ({ grade: 'diesel', litres }));
+  const { page } = await openSignedInApp({ displayName: 'Tariro Moyo', passes });
+  await captureWhenVisible(page, 'Your passes', 'passes-one-grade');
+
+  await clickButton(page, 'Fill up');
+  await page.getByRole('button', { name: /Merge into/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'code-merge-offer');
+});
+
+test('only driver passes', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ displayName: 'Rudo Marufu' });
+  const balances = [{ grade: 'diesel', litres: '72.5' }];
+  await editResponses(page, `${API_URL}/fleet`, (fleet) => ({
+    ...fleet,
+    recipientCount: 4,
+    driverCount: 3,
+    leftLitres: '72.5',
+    balances,
+  }));
+  await page.goto('/');
+  await captureWhenVisible(page, /with others/, 'passes-only-shared');
 });
 
 test('no passes', async ({ openSignedInApp }) => {

@@ -6,6 +6,9 @@ import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/environment';
 import { API_URL, environment } from './environment';
 
+/** The demo account with half a year of fills. */
+export const DEMO_MOTORIST_PHONE = '+263771000001';
+
 /** Calls the real API and returns the JSON body. Throws unless the status is 2xx. */
 export async function callApi(method, path, { token, body, baseUrl = API_URL } = {}) {
   const response = await fetch(`${baseUrl}${path}`, {

@@ -45,9 +45,16 @@ function CardFace({ pass, texts, isSelected }) {
     >
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Icon name="water" size={18} style={{ color: accent }} />
-        <Text variant="section" className="grow" style={{ color: accent }}>
-          {texts.grade}
-        </Text>
+        <View className="shrink grow basis-[40%] flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="section" style={{ color: accent }}>
+            {texts.grade}
+          </Text>
+          {Boolean(pass.label) && (
+            <Text variant="secondaryBold" color="onCharcoal" className="shrink">
+              {pass.label}
+            </Text>
+          )}
+        </View>
         {isSelected === undefined ? (
           <Badge tone="onCard" label={texts.status} />
         ) : (
@@ -82,7 +89,7 @@ function CardFace({ pass, texts, isSelected }) {
 export function PassCard({ pass, statusLabel, isSelected, role, disabled = false, onPress }) {
   const { t } = useTranslation();
   const texts = describePass(pass, statusLabel, t);
-  const label = t('passCard.label', texts);
+  const label = [t('passCard.label', texts), pass.label].filter(Boolean).join(', ');
   const face = <CardFace pass={pass} texts={texts} isSelected={isSelected} />;
 
   if (!onPress) {

@@ -62,10 +62,10 @@ describe('session', () => {
 describe('connectivity', () => {
   test('a route with no response is not refetched each time another responds', async () => {
     const { store } = await startTestStore();
-    const countRequests = () => apiServer.listRequests('GET', '/passes').length;
+    const countRequests = () => apiServer.listRequests('GET', '/passes/changes').length;
     const waitUntilOffline = () =>
       waitFor(() => expect(selectIsOnline(store.getState())).toBe(false));
-    apiServer.override('GET', '/passes', () => HttpResponse.error());
+    apiServer.override('GET', '/passes/changes', () => HttpResponse.error());
     await store.dispatch(passesApi.endpoints.getCurrentPasses.initiate());
     await sendPost(store);
     await waitUntilOffline();

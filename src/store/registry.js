@@ -27,6 +27,7 @@ import { attendantApi } from '../services/Attendant/attendantApi';
 import { authApi } from '../services/Auth/authApi';
 import { fleetsApi } from '../services/Fleets/fleetsApi';
 import { passesApi } from '../services/Passes/passesApi';
+import { migratePassList, toStoredPassList } from '../services/Passes/passList';
 import { purchasesApi } from '../services/Purchases/purchasesApi';
 import { stationsApi } from '../services/Stations/stationsApi';
 import { clockSlice } from '../state/clockSlice';
@@ -67,7 +68,12 @@ export const persistedSlices = [
  */
 export const persistedQueries = [
   { endpoint: authApi.endpoints.getMe, version: 1 },
-  { endpoint: passesApi.endpoints.getCurrentPasses, version: 1 },
+  {
+    endpoint: passesApi.endpoints.getCurrentPasses,
+    version: 2,
+    migrations: { 1: migratePassList },
+    toStoredValue: toStoredPassList,
+  },
   { endpoint: purchasesApi.endpoints.getOfferedMethods, version: 1 },
   { endpoint: purchasesApi.endpoints.getPrices, version: 1 },
   { endpoint: purchasesApi.endpoints.getSavedMethods, version: 1 },

@@ -17,7 +17,7 @@ test.each([
 ])('litres that cost $22.04 and are worth %s read "%s"', (pumpValue, title) => {
   expect(describeEntryWith({ details: { pumpValue, cost: '22.04' } }).saving).toMatchObject({
     title,
-    message: `$${pumpValue} at the pump. These litres cost $22.04.`,
+    message: `$${pumpValue} at the pump.\nThese litres cost $22.04.`,
   });
 });
 

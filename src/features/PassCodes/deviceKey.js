@@ -1,9 +1,9 @@
 import { hex } from '@scure/base';
 import nacl from 'tweetnacl';
 
-import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
 import { passCodesApi } from '../../services/PassCodes/passCodesApi';
+import { reloadPasses } from '../../services/Passes/passesApi';
 import { deviceKeyCreated, deviceKeyRegistered, selectDeviceKey } from './deviceKeySlice';
 
 const STORAGE_KEY = 'deviceKey';
@@ -44,7 +44,7 @@ export const registerDeviceKey = () => async (dispatch, getState) => {
     await dispatch(registerDeviceKey());
   } else if (data) {
     dispatch(deviceKeyRegistered(data.shortCodeSecret));
-    dispatch(api.util.invalidateTags(['Pass']));
+    dispatch(reloadPasses());
   }
 };
 

@@ -15,7 +15,7 @@ function BarLabel({ isSelected, children }) {
       maxFontSizeMultiplier={1.2}
       numberOfLines={1}
       adjustsFontSizeToFit
-      className="-mx-1 text-center"
+      className="text-center"
     >
       {children}
     </Text>
@@ -33,7 +33,7 @@ function getBarClass(cents, isSelected) {
 function Bar({ month, cents, height, lossHeight, isSelected, onPress }) {
   const { t } = useTranslation('activity');
   const bar = (
-    <View className={`rounded-md ${getBarClass(cents, isSelected)}`} style={{ height }} />
+    <View className={`mx-1 rounded-md ${getBarClass(cents, isSelected)}`} style={{ height }} />
   );
 
   return (
@@ -42,7 +42,7 @@ function Bar({ month, cents, height, lossHeight, isSelected, onPress }) {
       aria-checked={isSelected}
       aria-label={t('totals.bar', { month: formatMonth(month), amount: formatMoney(cents) })}
       onPress={onPress}
-      className="min-h-12 flex-1 justify-end gap-0.5 px-1 active:opacity-60"
+      className="min-h-12 flex-1 justify-end gap-0.5 active:opacity-60"
     >
       <BarLabel isSelected={isSelected}>{formatCompactMoney(cents)}</BarLabel>
       {cents >= 0 && bar}

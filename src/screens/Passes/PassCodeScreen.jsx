@@ -16,6 +16,7 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { toDecilitres } from '../../utils/litres';
 import { FillLimitSheet } from './FillLimitSheet';
 import { InactivePass } from './InactivePass';
+import { MergeOffer } from './MergeOffer';
 import { PassSwitcher } from './PassSwitcher';
 import { PassTicket, TICKET_HEIGHT } from './PassTicket';
 
@@ -59,7 +60,7 @@ function LiveCodeActions({ pass, limit, onLimitChange }) {
   );
 }
 
-function ActiveCode({ pass, switchAction }) {
+function ActiveCode({ pass, switchAction, onMerged }) {
   const { t } = useTranslation('passes');
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
@@ -76,6 +77,7 @@ function ActiveCode({ pass, switchAction }) {
       <Text color="textSecondary" className="px-4 text-center">
         {t('code.instructions')}
       </Text>
+      <MergeOffer passId={pass.id} onMerged={onMerged} />
       <View className="mt-auto flex-row">
         {Boolean(getTokenDeviceKey(pass)) && (
           <LiveCodeActions pass={pass} limit={limit} onLimitChange={setLimit} />
@@ -123,6 +125,7 @@ export function PassCodeScreen({ navigation, route }) {
               key={pass.id}
               pass={pass}
               switchAction={!isSwitchInHeader && switchAction}
+              onMerged={selectPass}
             />
           ) : (
             <InactivePass pass={pass} />

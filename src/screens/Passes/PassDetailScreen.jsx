@@ -5,10 +5,11 @@ import { View } from 'react-native';
 
 import { OfflineBanner, QueryState, QuickAction, Screen, Skeleton } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
-import { useGetPassRedemptionsInfiniteQuery } from '../../services/Passes/passesApi';
+import { useGetPassMovementsInfiniteQuery } from '../../services/Passes/passesApi';
+import { TransferScreen } from '../Transfers/TransferScreen';
 import { InactivePass } from './InactivePass';
 import { PassMenu } from './PassMenu';
-import { PassRedemptions } from './PassRedemptions';
+import { PassMovements } from './PassMovements';
 import { PassTicket, TICKET_HEIGHT } from './PassTicket';
 
 const MAX_QR_SIZE = 270;
@@ -54,13 +55,18 @@ export function PassDetailScreen({ route }) {
   const { passId } = route.params;
   const { t } = useTranslation('passes');
   const passQuery = usePass(passId);
-  const redemptionsQuery = useGetPassRedemptionsInfiniteQuery(passId);
+  const movementsQuery = useGetPassMovementsInfiniteQuery(passId);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const pass = passQuery.data;
   const isActive = pass?.status === 'active';
 
+  // A pass that someone claimed is no longer the user's, but its transfer still is.
+  if (passQuery.error?.status === 404) {
+    return <TransferScreen route={route} />;
+  }
   return (
     <Screen
+      overline={pass?.label}
       title={
         pass ? t('detail.title', { grade: t(`grades.${pass.grade}`) }) : t('detail.genericTitle')
       }
@@ -71,14 +77,14 @@ export function PassDetailScreen({ route }) {
           onPress: () => setIsMenuVisible(true),
         }
       }
-      onRefresh={() => Promise.all([passQuery.refetch(), redemptionsQuery.refetch()])}
+      onRefresh={() => Promise.all([passQuery.refetch(), movementsQuery.refetch()])}
     >
       <QueryState query={passQuery} skeleton={<Skeleton height={TICKET_HEIGHT} />}>
         {() => (
           <>
             {isActive ? <ActivePass pass={pass} /> : <InactivePass pass={pass} />}
             <OfflineBanner message={isActive ? t('detail.offline') : undefined} />
-            <PassRedemptions query={redemptionsQuery} />
+            <PassMovements query={movementsQuery} />
           </>
         )}
       </QueryState>

@@ -25,7 +25,7 @@ test('a pass with an offline cap of zero works at connected stations only', asyn
   expect(await screen.findByText('Connected stations only')).toBeVisible();
 });
 
-test('lists the fills of the pass', async () => {
+test('lists the movements that explain the balance', async () => {
   const pass = buildPass();
   apiServer.database.redemptions = [buildRedemption({ passId: pass.id })];
 
@@ -33,6 +33,34 @@ test('lists the fills of the pass', async () => {
 
   expect(await screen.findByText('Avondale Service Station')).toBeVisible();
   expect(screen.getByText('−8 L')).toBeVisible();
+  expect(screen.getByText('+20 L')).toBeVisible();
+});
+
+test('a label is saved although its response was lost', async () => {
+  const pass = buildPass();
+  const { user } = await openPass(pass);
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Label this pass/));
+  await user.paste(screen.getByLabelText('Label'), ' Honda Fit ');
+  apiServer.dropNextResponse('PATCH', `/passes/${pass.id}`);
+
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('Honda Fit')).toBeVisible();
+});
+
+test('opening a pass renews its expired token', async () => {
+  const passes = Array.from({ length: 25 }, () => buildPass());
+  const lastPass = passes.at(-1);
+  const { offlineValidUntil } = lastPass;
+  lastPass.offlineValidUntil = getTimeAfter(-HOUR_MS);
+  await renderApp({ data: { passes } });
+  await findButton('Fill up');
+  lastPass.offlineValidUntil = offlineValidUntil;
+
+  await navigateTo('PassDetail', { passId: lastPass.id });
+
+  expect(await screen.findByText(/Offline ready until/)).toBeVisible();
 });
 
 test.each([
@@ -59,7 +87,7 @@ test('shows the new code even when the refetch fails', async () => {
   const { user } = await openPass(buildPass());
   await user.press(await findButton('Pass options'));
   await user.press(await findButton(/Get a new code/));
-  apiServer.override('GET', '/passes', () => HttpResponse.error());
+  apiServer.override('GET', '/passes/changes', () => HttpResponse.error());
 
   await user.press(await findButton('Replace code'));
 

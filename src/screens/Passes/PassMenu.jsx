@@ -11,8 +11,9 @@ import { useReplacePassCodeMutation } from '../../services/Passes/passesApi';
 import { formatDateTime } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
 import { showToast } from '../../utils/toast';
+import { PassLabelForm } from './PassLabelForm';
 
-function MenuOptions({ pass, onReplaceCode, onClose }) {
+function MenuOptions({ pass, onOpenStep, onClose }) {
   const { t } = useTranslation('passes');
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -27,12 +28,20 @@ function MenuOptions({ pass, onReplaceCode, onClose }) {
     <>
       <OfflineBanner message={t('menu.offline')} />
       <ListRow
+        icon="pricetag-outline"
+        title={t('label.title')}
+        subtitle={pass.label || t('label.placeholder')}
+        control="chevron"
+        disabled={!isOnline}
+        onPress={() => onOpenStep('label')}
+      />
+      <ListRow
         icon="refresh"
         title={t('menu.replaceCode')}
         subtitle={t('menu.replaceCodeHint')}
         control="chevron"
         disabled={!isOnline}
-        onPress={onReplaceCode}
+        onPress={() => onOpenStep('replaceCode')}
       />
       {isPassRefundable(pass, now) && (
         <ListRow
@@ -74,27 +83,21 @@ function ReplaceCodeConfirmation({ passId, onClose }) {
   );
 }
 
-// The confirmation is a second step of the same sheet: iOS cannot present a modal while another closes.
+// Each option is a second step of the same sheet: iOS cannot present a modal while another closes.
 export function PassMenu({ pass, isVisible, onClose }) {
   const { t } = useTranslation('passes');
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [step, setStep] = useState('menu');
 
   function closeMenu() {
     onClose();
-    setIsConfirming(false);
+    setStep('menu');
   }
 
   return (
-    <BottomSheet
-      title={isConfirming ? t('replaceCode.title') : t('menu.title')}
-      isVisible={isVisible}
-      onClose={closeMenu}
-    >
-      {isConfirming ? (
-        <ReplaceCodeConfirmation passId={pass.id} onClose={closeMenu} />
-      ) : (
-        <MenuOptions pass={pass} onReplaceCode={() => setIsConfirming(true)} onClose={closeMenu} />
-      )}
+    <BottomSheet title={t(`${step}.title`)} isVisible={isVisible} onClose={closeMenu}>
+      {step === 'menu' && <MenuOptions pass={pass} onOpenStep={setStep} onClose={closeMenu} />}
+      {step === 'label' && <PassLabelForm pass={pass} onSaved={closeMenu} />}
+      {step === 'replaceCode' && <ReplaceCodeConfirmation passId={pass.id} onClose={closeMenu} />}
     </BottomSheet>
   );
 }

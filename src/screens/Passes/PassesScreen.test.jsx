@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
@@ -27,6 +28,23 @@ test("the empty state shows today's prices", async () => {
 
   expect(await screen.findByText('$1.52')).toBeVisible();
   expect(await screen.findByText('No passes yet')).toBeVisible();
+});
+
+test("litres on drivers' passes count as the owner's", async () => {
+  const balances = [{ grade: 'diesel', litres: '40.0' }];
+  const fleet = {
+    recipientCount: 1,
+    driverCount: 1,
+    leftLitres: '40.0',
+    balances,
+    recentRecipients: [],
+  };
+  apiServer.override('GET', '/fleet', () => HttpResponse.json(fleet));
+
+  await renderApp();
+
+  expect(await screen.findByLabelText(/^Diesel: 40\sL.*40\sL with others/)).toBeVisible();
+  expect(screen.queryByText('No passes yet')).toBeNull();
 });
 
 test('a loss from buying ahead opens its chart like a saving', async () => {
@@ -113,7 +131,9 @@ test('explains a debt', async () => {
 
 test('Retry loads the passes after a server error', async () => {
   let isFailing = true;
-  apiServer.override('GET', '/passes', () => (isFailing ? respondWithServerError() : undefined));
+  apiServer.override('GET', '/passes/changes', () =>
+    isFailing ? respondWithServerError() : undefined,
+  );
   const { user } = await renderApp();
   const retryButton = await findButton('Retry');
   isFailing = false;
@@ -126,7 +146,7 @@ test('Retry loads the passes after a server error', async () => {
 test('a failed refresh keeps the passes and says that they may be stale', async () => {
   await renderApp({ data: { passes: [buildPass()] } });
   await findButton(/Unleaded pass/);
-  apiServer.override('GET', '/passes', respondWithServerError);
+  apiServer.override('GET', '/passes/changes', respondWithServerError);
 
   await setAppState('active');
 

@@ -113,7 +113,7 @@ test('with nothing cached, Passes does not claim that there are no passes', asyn
 test('a cold start shows cached passes when the socket opens and no request is answered', async () => {
   const { device } = await renderApp({ data: { passes: [buildPass()] } });
   await screen.findByRole('button', { name: 'Fill up' });
-  apiServer.override('GET', '/passes', () => new Promise(() => {}));
+  apiServer.override('GET', '/passes/changes', () => new Promise(() => {}));
   const createSocket = device.webSocket.create;
   device.webSocket.create = (...args) => {
     const socket = createSocket(...args);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -18,6 +19,7 @@ import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
+import { MergeOffer } from '../Passes/MergeOffer';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { RepaymentBanner } from './RepaymentBanner';
 
@@ -77,12 +79,14 @@ function PassSuccess({ purchase }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const { data: pass } = usePass(purchase.passId);
+  const [mergedPassId, setMergedPassId] = useState(null);
+  const passId = mergedPassId ?? purchase.passId;
+  const { data: pass } = usePass(passId);
   const isActive = !pass || pass.status === 'active';
 
   function showCode() {
     openTab('Passes');
-    navigation.navigate('PassCode', { passId: purchase.passId });
+    navigation.navigate('PassCode', { passId });
   }
 
   return (
@@ -105,7 +109,8 @@ function PassSuccess({ purchase }) {
       {purchase.delivery && (
         <Banner message={t('delivery.failed', { name: purchase.delivery.name })} />
       )}
-      {pass && <RepaymentBanner pass={pass} />}
+      {pass && !mergedPassId && <RepaymentBanner pass={pass} />}
+      <MergeOffer passId={passId} onMerged={({ id }) => setMergedPassId(id)} />
       <ReceiptRows purchase={purchase} />
     </Screen>
   );

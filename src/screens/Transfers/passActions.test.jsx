@@ -58,7 +58,7 @@ describe('Split', () => {
 
   test('replaces the cached pass even if the refetch fails', async () => {
     const { user } = await splitEvenly();
-    apiServer.override('GET', '/passes', () => HttpResponse.error());
+    apiServer.override('GET', '/passes/changes', () => HttpResponse.error());
 
     await user.press(await findButton('Confirm'));
     await user.press(await findButton('Done'));

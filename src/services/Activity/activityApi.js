@@ -69,13 +69,16 @@ export const activityApi = api.injectEndpoints({
   }),
 });
 
-/** The entry for `{activityId}` or `{refId, type}` from any cached list, if there is one. */
+/** The entry for `{activityId}`, or for `{refId}` and comma-separated `type`s, from any cached list. */
 export function selectListedEntry(state, { activityId, refId, type }) {
   const { getActivity } = activityApi.endpoints;
   return activityApi.util
     .selectCachedArgsForQuery(state, getActivity.name)
     .flatMap((filters) => flattenPages(getActivity.select(filters)(state).data))
-    .find((entry) => entry.id === activityId || (entry.refId === refId && entry.type === type));
+    .find(
+      (entry) =>
+        entry.id === activityId || (entry.refId === refId && type.split(',').includes(entry.type)),
+    );
 }
 
 /** Converts stored totals of version 1, which had no refunds or savings. */

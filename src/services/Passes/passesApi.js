@@ -1,40 +1,51 @@
+import { original } from '@reduxjs/toolkit';
+
 import { api } from '../api';
-import { cursorPagination, fetchAllPages } from '../pagination';
+import { cursorPagination } from '../pagination';
+import { applyPassChanges, fetchPassList } from './passList';
 
 /** @import { Mutation, PagedQuery, Query, Schemas } from '../endpointTypes' */
 
-const CURRENT_STATUSES = 'active,pending_transfer';
 const PAST_STATUSES = 'consumed,merged,split,expired,void';
 
 /**
  * An `onQueryStarted` that applies `describeChange(arg, response)`, which returns
- * `{removedIds, addedPasses}`, to the cached passes. The removed passes' codes are already
- * invalid, so the cache must not depend on the refetch succeeding.
+ * `{removedIds, addedPasses}`, to the cached passes. The replaced codes are already invalid, so the
+ * cache must not depend on the refetch succeeding.
  */
 export function updateCachedPasses(describeChange) {
   return async (arg, { dispatch, queryFulfilled }) => {
     const result = await queryFulfilled.catch(() => null);
-    if (!result) {
-      return;
+    if (result) {
+      const { removedIds, addedPasses: changedPasses } = describeChange(arg, result.data);
+      dispatch(
+        api.util.updateQueryData('getCurrentPasses', undefined, (list) => {
+          list.passes = applyPassChanges(original(list).passes, { changedPasses, removedIds });
+        }),
+      );
     }
-    const { removedIds, addedPasses = [] } = describeChange(arg, result.data);
-    const staleIds = new Set([...removedIds, ...addedPasses.map((pass) => pass.id)]);
-    dispatch(
-      passesApi.util.updateQueryData('getCurrentPasses', undefined, (passes) => [
-        ...addedPasses,
-        ...passes.filter((pass) => !staleIds.has(pass.id)),
-      ]),
-    );
+  };
+}
+
+const cachePass = updateCachedPasses((_arg, pass) => ({ addedPasses: [pass] }));
+
+function definePassHistory(path) {
+  return {
+    infiniteQueryOptions: cursorPagination,
+    query: ({ queryArg: passId, pageParam }) => ({
+      url: `/passes/${passId}/${path}`,
+      params: { cursor: pageParam },
+    }),
+    providesTags: ['Redemption'],
   };
 }
 
 export const passesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    // Every page, so that every code is available offline.
-    /** @type {Query<void, Schemas['Pass'][]>} */
+    /** @type {Query<void, import('./passList').PassList>} */
     getCurrentPasses: build.query({
-      queryFn: (_arg, _queryApi, _extraOptions, baseQuery) =>
-        fetchAllPages(baseQuery, { url: '/passes', params: { status: CURRENT_STATUSES } }),
+      queryFn: (_arg, { getState }, _extraOptions, baseQuery) =>
+        fetchPassList(() => selectPassList(getState()).data, baseQuery),
       providesTags: ['Pass'],
     }),
     /** @type {PagedQuery<void, Schemas['Pass']>} */
@@ -51,36 +62,63 @@ export const passesApi = api.injectEndpoints({
       query: (passId) => ({ url: `/passes/${passId}` }),
       providesTags: ['Pass'],
     }),
-    /** @type {PagedQuery<string, Schemas['Redemption']>} */
-    getPassRedemptions: build.infiniteQuery({
-      infiniteQueryOptions: cursorPagination,
-      query: ({ queryArg: passId, pageParam }) => ({
-        url: `/passes/${passId}/redemptions`,
-        params: { cursor: pageParam },
-      }),
-      providesTags: ['Redemption'],
+    /** @type {Mutation<string, Schemas['Pass']>} */
+    renewPassToken: build.mutation({
+      query: (passId) => ({ url: `/passes/${passId}` }),
+      onQueryStarted: cachePass,
     }),
+    /** @type {PagedQuery<string, Schemas['OwnerRedemption']>} */
+    getPassRedemptions: build.infiniteQuery(definePassHistory('redemptions')),
+    /** @type {PagedQuery<string, Schemas['Movement']>} */
+    getPassMovements: build.infiniteQuery(definePassHistory('movements')),
     /** @type {Mutation<string, Schemas['Pass']>} */
     replacePassCode: build.mutation({
-      query: (passId) => ({ url: `/passes/${passId}/replace-code`, method: 'POST' }),
+      query: (passId) => ({
+        url: `/passes/${passId}/replace-code`,
+        method: 'POST',
+        isAction: true,
+      }),
       invalidatesTags: ['Pass'],
-      // The old code is already invalid, so the cache must not depend on the refetch succeeding.
-      async onQueryStarted(passId, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (result) {
-          const replacePass = (passes) =>
-            passes.map((pass) => (pass.id === passId ? result.data : pass));
-          dispatch(passesApi.util.updateQueryData('getCurrentPasses', undefined, replacePass));
-        }
-      },
+      onQueryStarted: cachePass,
+    }),
+    /** @type {Mutation<{passId: string, label: string}, Schemas['Pass']>} */
+    setPassLabel: build.mutation({
+      query: ({ passId, ...body }) => ({
+        url: `/passes/${passId}`,
+        method: 'PATCH',
+        body,
+        isAction: true,
+      }),
+      invalidatesTags: ['Pass'],
+      onQueryStarted: cachePass,
     }),
   }),
 });
 
+const selectPassList = passesApi.endpoints.getCurrentPasses.select();
+
+/** A thunk that downloads every pass again, because all of their tokens are outdated. */
+export const reloadPasses = () => (dispatch) => {
+  dispatch(
+    api.util.updateQueryData('getCurrentPasses', undefined, (list) => {
+      list.cursor = null;
+    }),
+  );
+  dispatch(api.util.invalidateTags(['Pass']));
+};
+
+/** The query result whose `data` is the array of the user's active and sent passes. */
+export function useGetCurrentPassesQuery() {
+  const query = passesApi.useGetCurrentPassesQuery();
+  return { ...query, data: query.data?.passes };
+}
+
 export const {
-  useGetCurrentPassesQuery,
   useGetPastPassesInfiniteQuery,
+  useGetPassMovementsInfiniteQuery,
   useGetPassQuery,
   useGetPassRedemptionsInfiniteQuery,
+  useRenewPassTokenMutation,
   useReplacePassCodeMutation,
+  useSetPassLabelMutation,
 } = passesApi;
