@@ -19,7 +19,7 @@ from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption
-from zadza.stations.models import Station
+from zadza.stations.models import ManagerAssignment, Station
 
 OWNER_COUNT = 100
 PASSES_PER_OWNER = 10
@@ -51,6 +51,9 @@ def _create_history() -> None:
         assign_station(User.objects.create(phone=f"+26371{2_000_000 + index}"), station)
         for index, station in enumerate(Station.objects.all())
     ]
+    ManagerAssignment.objects.create(
+        user=attendants[0], station=attendants[0].assignments.get().station
+    )
     generator = random.Random(1)
     now = timezone.now()
     for index in range(OWNER_COUNT):
