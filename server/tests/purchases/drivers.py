@@ -1,4 +1,4 @@
-"""Plays the buyer: through the API on one side, and at the fake provider on the other."""
+"""A test driver for the buyer's requests to the API and their actions at the fake providers."""
 
 import re
 from datetime import timedelta

@@ -13,7 +13,7 @@ from zadza.passes.models import FuelPass, PassStatus
 from zadza.profiles.erasure import ERASE_FUNCTIONS
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.providers.base import UNPAID_STATES
-from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.closing import expire_overdue_purchase
 from zadza.purchases.selectors import list_pending_purchases
 from zadza.support.payouts import require_no_open_payout
 
@@ -81,7 +81,7 @@ def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
 def expire_overdue_purchases(user_id: UUID) -> None:
     """Release the credit that they reserve, so that it is part of the amount to confirm."""
     for purchase in Purchase.objects.filter(user_id=user_id, status=PurchaseStatus.PENDING):
-        expire_if_overdue(purchase)
+        expire_overdue_purchase(purchase)
 
 
 def _require_confirmed_credit(user_id: UUID, confirmed_credit: Decimal) -> None:

@@ -44,7 +44,8 @@ export function toBuyParams({ grade, litres, method, walletPhone, creditAmount, 
 
 /** The smallest order that pays `debt`, as changes to the draft. */
 export function toDebtDraft({ grade, litres }) {
-  return { grade, amount: toLitreAmount(Math.max(Math.ceil(Number(litres)), MIN_LITRES)) };
+  const amount = toLitreAmount(Math.max(Math.ceil(Number(litres)), MIN_LITRES));
+  return { grade, amount, recipientId: undefined };
 }
 
 function selectPrice(prices, preferredGrades) {

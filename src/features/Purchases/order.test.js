@@ -7,7 +7,7 @@ import {
 } from '../../../dev/api/purchasesHandlers';
 import { createDraft, findOrderBlocker, resolveOrder, toPurchaseRequest } from './order';
 
-function resolve(params, data) {
+function buildOrder(params, data) {
   return resolveOrder(createDraft(params), {
     prices: buildPrices(),
     offeredMethods: buildOfferedMethods(),
@@ -20,27 +20,27 @@ function resolve(params, data) {
 test('the total is rounded half up, as on the server', () => {
   const prices = buildPrices({ unleaded: { pricePerLitre: '1.6010' } });
 
-  expect(resolve({ litres: 5 }, { prices }).totalCents).toBe(801);
+  expect(buildOrder({ litres: 5 }, { prices }).totalCents).toBe(801);
 });
 
 test("the grade of the user's latest pass is preselected", () => {
-  expect(resolve({}, { latestGrade: 'diesel' }).grade).toBe('diesel');
+  expect(buildOrder({}, { latestGrade: 'diesel' }).grade).toBe('diesel');
 });
 
 test('a chosen grade that is no longer on sale blocks the order', () => {
   const prices = buildPrices({ diesel: { onSale: false } });
 
-  expect(findOrderBlocker(resolve({ grade: 'diesel' }, { prices }))).toBe('grade');
+  expect(findOrderBlocker(buildOrder({ grade: 'diesel' }, { prices }))).toBe('grade');
 });
 
 test('credit pays its part and the wallet the remainder', () => {
-  const order = resolve({ useCredit: true }, { user: buildUser({ creditBalance: '4.80' }) });
+  const order = buildOrder({ useCredit: true }, { user: buildUser({ creditBalance: '4.80' }) });
 
   expect(order).toMatchObject({ totalCents: 3200, creditCents: 480, chargeCents: 2720 });
 });
 
 test('an order that credit covers names no method', () => {
-  const order = resolve({ useCredit: true }, { user: buildUser({ creditBalance: '50.00' }) });
+  const order = buildOrder({ useCredit: true }, { user: buildUser({ creditBalance: '50.00' }) });
 
   expect(toPurchaseRequest(order)).toEqual({
     grade: 'unleaded',
@@ -54,7 +54,7 @@ test('an order that credit covers names no method', () => {
 test('a default card is preselected', () => {
   const card = buildSavedMethod({ method: 'card', isDefault: true });
 
-  const request = toPurchaseRequest(resolve({}, { savedMethods: [card] }));
+  const request = toPurchaseRequest(buildOrder({}, { savedMethods: [card] }));
 
   expect(request).toMatchObject({ method: 'card', savedCardId: card.id, walletPhone: undefined });
 });
@@ -62,13 +62,15 @@ test('a default card is preselected', () => {
 test('a paused method is not preselected', () => {
   const offeredMethods = buildOfferedMethods(['ecocash']);
 
-  expect(resolve({}, { offeredMethods }).option.method).toBe('innbucks');
+  expect(buildOrder({}, { offeredMethods }).option.method).toBe('innbucks');
 });
 
 test('a chosen method that pauses blocks the order', () => {
   const offeredMethods = buildOfferedMethods(['ecocash']);
 
-  expect(findOrderBlocker(resolve({ method: 'ecocash' }, { offeredMethods }))).toBe('pausedMethod');
+  expect(findOrderBlocker(buildOrder({ method: 'ecocash' }, { offeredMethods }))).toBe(
+    'pausedMethod',
+  );
 });
 
 describe('the last order', () => {
@@ -83,7 +85,7 @@ describe('the last order', () => {
   const amount = { unit: 'dollars', text: '20' };
 
   test('supplies the grade, litres and method', () => {
-    expect(toPurchaseRequest(resolve({}, data))).toMatchObject({
+    expect(toPurchaseRequest(buildOrder({}, data))).toMatchObject({
       grade: 'diesel',
       litres: 13,
       savedCardId: card.id,
@@ -91,20 +93,20 @@ describe('the last order', () => {
   });
 
   test('is repeated in dollars if this phone placed it so', () => {
-    expect(resolve({}, { ...data, lastOrder: { amount, litres: 13 } }).amount).toEqual(amount);
+    expect(buildOrder({}, { ...data, lastOrder: { amount, litres: 13 } }).amount).toEqual(amount);
   });
 
   test('is repeated in litres if another phone placed it', () => {
-    expect(resolve({}, { ...data, lastOrder: { amount, litres: 12 } }).amount.text).toBe('13');
+    expect(buildOrder({}, { ...data, lastOrder: { amount, litres: 12 } }).amount.text).toBe('13');
   });
 });
 
 test('a user with a foreign number must enter a wallet number', () => {
-  const order = resolve({}, { user: buildUser({ phone: '+27821234567' }) });
+  const order = buildOrder({}, { user: buildUser({ phone: '+27821234567' }) });
 
   expect(findOrderBlocker(order)).toBe('walletPhone');
 });
 
 test('an order for a recipient who was removed is not bought for the buyer', () => {
-  expect(findOrderBlocker(resolve({ recipientId: 'id' }, { recipients: [] }))).toBe('recipient');
+  expect(findOrderBlocker(buildOrder({ recipientId: 'id' }, { recipients: [] }))).toBe('recipient');
 });

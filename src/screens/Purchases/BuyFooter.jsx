@@ -32,7 +32,7 @@ function SelectedMethod({ order, onChange }) {
   const { t } = useTranslation('purchases');
 
   return (
-    <View className="-my-3 flex-row items-center justify-between gap-x-3">
+    <View className="flex-row items-center justify-between gap-x-3">
       <Text variant="secondaryBold" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
         {order.recipient && `${t('delivery.forName', { name: order.recipient.name })} · `}
         {order.option.name}
@@ -42,6 +42,7 @@ function SelectedMethod({ order, onChange }) {
         label={t('buy.change')}
         aria-label={t('buy.showMethods')}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="-my-3"
         onPress={onChange}
       />
     </View>

@@ -11,7 +11,8 @@ import { formatMoney } from '../../utils/money';
 export function DebtBanner({ debt, order, onChange }) {
   const { t } = useTranslation('purchases');
   const debtDraft = toDebtDraft(debt);
-  const isRepaid = order.grade === debt.grade && order.litres >= Number(debt.litres);
+  const isRepaid =
+    !order.recipientId && order.grade === debt.grade && order.litres >= Number(debt.litres);
 
   return (
     <Banner

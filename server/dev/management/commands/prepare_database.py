@@ -11,6 +11,7 @@ from redis import RedisError
 from dev.demo_data.accounts import create_accounts
 from dev.demo_data.fleet import create_fleet
 from dev.demo_data.operators import create_operators
+from dev.demo_data.payment_fees import create_payment_fees
 from dev.demo_data.price_history import create_price_history
 from dev.demo_data.settlements import create_statements
 from dev.demo_data.station_trade import create_station_trade
@@ -41,6 +42,7 @@ class Command(BaseCommand):
                 create_station_trade()
                 create_operators()
                 create_statements()
+                create_payment_fees()
                 run_audit()
 
 

@@ -11,7 +11,7 @@ from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
 from zadza.purchases.reconciliation.checks import request_query
-from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.closing import expire_overdue_purchase
 from zadza.purchases.reconciliation.provider_calls import call_provider
 from zadza.purchases.reconciliation.results import apply_result
 
@@ -37,7 +37,7 @@ def find_card_purchase(token: str) -> Purchase | None:
         return None
     purchases = Purchase.objects.filter(id=purchase_id, provider_session__has_key="checkout_id")
     purchase = purchases.first()
-    return expire_if_overdue(purchase) if purchase else None
+    return expire_overdue_purchase(purchase) if purchase else None
 
 
 def finish_checkout(purchase: Purchase) -> Purchase:

@@ -54,7 +54,7 @@ class Notice:
 PAID_NOTICE = Notice(
     "check",
     LocalizedText("Payment received"),
-    LocalizedText("Your pass is ready in the app."),
+    LocalizedText("Your order is complete. See it in the app."),
 )
 CREDITED_NOTICE = Notice(
     "check",

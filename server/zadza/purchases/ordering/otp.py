@@ -10,7 +10,7 @@ from zadza.common.service_calls import limit_concurrent_calls
 from zadza.purchases.models import PAYMENT_WINDOW, PaymentMethod, Purchase, PurchaseStatus
 from zadza.purchases.providers.base import FailureCode, PaymentState
 from zadza.purchases.providers.registry import get_omari_provider, list_configured_methods
-from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.closing import expire_overdue_purchase
 from zadza.purchases.reconciliation.provider_calls import NOT_SENT_RESULT, call_provider
 from zadza.purchases.reconciliation.results import apply_result
 
@@ -27,7 +27,7 @@ def submit_otp(purchase: Purchase, otp: str) -> Purchase:
 
 
 def _debit_wallet(purchase: Purchase, otp: str) -> Purchase:
-    is_claimed = _claim_submission(expire_if_overdue(purchase))
+    is_claimed = _claim_submission(expire_overdue_purchase(purchase))
     purchase.refresh_from_db()
     if not is_claimed:
         return purchase

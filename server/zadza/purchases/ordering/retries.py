@@ -10,14 +10,14 @@ from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.checks import query_payment_status
-from zadza.purchases.reconciliation.closing import fail_purchase, lock_and_expire
+from zadza.purchases.reconciliation.closing import fail_purchase, lock_current_purchase
 
 
 def cancel_purchase(purchase: Purchase) -> Purchase:
     """Fail the purchase and release its credit, unless it turns out to be paid."""
     query_payment_status(purchase)
     with transaction.atomic():
-        purchase = lock_and_expire(purchase)
+        purchase = lock_current_purchase(purchase)
         if purchase.is_pending and not purchase.is_payment_received:
             fail_purchase(purchase, FailureCode.CANCELLED)
     return purchase
@@ -41,7 +41,7 @@ def retry_purchase(
     """
     query_payment_status(purchase)
     with transaction.atomic():
-        purchase = lock_and_expire(purchase)
+        purchase = lock_current_purchase(purchase)
         if existing_retry := find_retry(purchase):
             return existing_retry
         _require_unpaid(purchase)

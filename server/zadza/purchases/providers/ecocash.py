@@ -125,7 +125,7 @@ def _get_correlator(payment: Payment) -> str:
     return payment.reference.removeprefix(REFERENCE_PREFIX)
 
 
-def _read_first(body: JsonObject, *paths: str) -> str:
+def _read_first_value(body: JsonObject, *paths: str) -> str:
     """Return the first value present: the gateway and the portal name their fields differently."""
     return next(filter(None, (read_text(body, *path.split(".")) for path in paths)), "")
 
@@ -134,11 +134,13 @@ def _parse_transaction(response: ProviderResponse, payment: Payment) -> PaymentR
     body = response.body
     if read_text(body, "clientCorrelator") not in {"", _get_correlator(payment)}:
         raise ProviderError("Response has the clientCorrelator of another transaction")
-    status = _read_first(body, "transactionOperationStatus", "status", "transactionStatus").upper()
+    status = _read_first_value(
+        body, "transactionOperationStatus", "status", "transactionStatus"
+    ).upper()
     if status in PENDING_STATUSES:
         return PaymentResult(PaymentState.PENDING)
     if status == "FAILED":
-        reason = _read_first(body, "responseMessage", "statusMessage")
+        reason = _read_first_value(body, "responseMessage", "statusMessage")
         return build_failure(classify_reason(reason), reason)
     if status not in PAID_STATUSES:
         raise ProviderError(f"HTTP {response.status_code} with an unrecognised status")
@@ -151,7 +153,7 @@ def _parse_transaction(response: ProviderResponse, payment: Payment) -> PaymentR
             read_text(body, "amount"),
         ),
         currency=parse_currency(
-            _read_first(body, "paymentAmount.charginginformation.currency", "currency")
+            _read_first_value(body, "paymentAmount.charginginformation.currency", "currency")
         ),
-        provider_ref=_read_first(body, "ecocashReference", "transactionId"),
+        provider_ref=_read_first_value(body, "ecocashReference", "transactionId"),
     )

@@ -15,7 +15,7 @@ from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import PaymentProvider, PaymentResult, PaymentState
 from zadza.purchases.providers.registry import get_provider, list_configured_methods
-from zadza.purchases.reconciliation.closing import expire_if_overdue
+from zadza.purchases.reconciliation.closing import expire_overdue_purchase
 from zadza.purchases.reconciliation.provider_calls import NOT_SENT_RESULT, call_provider
 from zadza.purchases.reconciliation.query_budget import list_due_purchases, reserve_query
 from zadza.purchases.reconciliation.results import apply_result
@@ -72,12 +72,12 @@ def query_payment_status(purchase: Purchase) -> Purchase:
     """Return the purchase after a query. A query that has to wait is left to the jobs."""
     if request_query(purchase):
         run_due_check(Purchase.objects.get(id=purchase.id))
-    return expire_if_overdue(Purchase.objects.get(id=purchase.id))
+    return expire_overdue_purchase(Purchase.objects.get(id=purchase.id))
 
 
 def run_overdue_check(purchase: Purchase) -> Purchase:
     """Do the expiry or check that the jobs are late with, so buying works without the broker."""
-    purchase = expire_if_overdue(purchase)
+    purchase = expire_overdue_purchase(purchase)
     lost_before = timezone.now() - LOST_TASK_DELAY
     if purchase.is_pending and purchase.next_check_at and purchase.next_check_at < lost_before:
         return run_due_check(purchase) or purchase
@@ -85,7 +85,7 @@ def run_overdue_check(purchase: Purchase) -> Purchase:
 
 
 def _check_purchase(purchase: Purchase) -> Purchase | None:
-    purchase = expire_if_overdue(purchase)
+    purchase = expire_overdue_purchase(purchase)
     is_due = purchase.next_check_at and purchase.next_check_at <= timezone.now()
     if not is_due or purchase.method not in list_configured_methods():
         return None

@@ -27,19 +27,19 @@ def expire_purchase(purchase: Purchase) -> None:
     _close_purchase(purchase, PurchaseStatus.EXPIRED)
 
 
-def lock_and_expire(purchase: Purchase) -> Purchase:
-    """Lock the purchase, and expire it if its time is up, before the caller acts on it."""
+def lock_current_purchase(purchase: Purchase) -> Purchase:
+    """Lock the purchase, and first expire it if it is overdue, so that its status is current."""
     purchase = lock_purchase(purchase)
     if _is_overdue(purchase):
         expire_purchase(purchase)
     return purchase
 
 
-def expire_if_overdue(purchase: Purchase) -> Purchase:
+def expire_overdue_purchase(purchase: Purchase) -> Purchase:
     if not _is_overdue(purchase):
         return purchase
     with transaction.atomic():
-        return lock_and_expire(purchase)
+        return lock_current_purchase(purchase)
 
 
 def expire_due_purchases() -> None:
@@ -47,7 +47,7 @@ def expire_due_purchases() -> None:
         status=PurchaseStatus.PENDING, created_at__lte=timezone.now() - PAYMENT_WINDOW
     ).order_by("created_at")
     for purchase in due_purchases:
-        expire_if_overdue(purchase)
+        expire_overdue_purchase(purchase)
 
 
 def _is_overdue(purchase: Purchase) -> bool:

@@ -9,7 +9,11 @@ from zadza.common.quantities import ZERO, round_money
 from zadza.notifications.events import EventType, publish_event
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
-from zadza.purchases.reconciliation.closing import expire_purchase, fail_purchase, lock_and_expire
+from zadza.purchases.reconciliation.closing import (
+    expire_purchase,
+    fail_purchase,
+    lock_current_purchase,
+)
 from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.purchases.reconciliation.schedule import is_finally_unpaid
 from zadza.purchases.reconciliation.unmatched_payments import (
@@ -28,7 +32,7 @@ def apply_result(
     purchase: Purchase, result: PaymentResult, *, is_after_deadline: bool = False
 ) -> Purchase:
     """`is_after_deadline` marks the answer to a query that was sent after `expires_at`."""
-    purchase = lock_and_expire(purchase)
+    purchase = lock_current_purchase(purchase)
     if purchase.is_payment_received:
         return purchase
     _record_state(purchase, result)

@@ -8,35 +8,20 @@ from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
-from zadza.common.crockford import generate_code
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
 from zadza.passes.models import FuelPass
+from zadza.purchases.models.methods import PaymentMethod, SavedPaymentMethod
 from zadza.purchases.providers.base import REFERENCE_PREFIX, UNPAID_STATES, PaymentState
 
 PAYMENT_WINDOW = timedelta(minutes=10)
 # How long after its deadline a purchase waits for the provider's answer before it expires.
 DECISION_TIMEOUT = timedelta(hours=1)
-DEPOSIT_REFERENCE_LENGTH = 8
 
 
 def generate_reference() -> str:
     # No leading zero: EcoCash receives the digits as its correlator and may treat them as a number.
     return f"{REFERENCE_PREFIX}{10**11 + secrets.randbelow(9 * 10**11)}"
-
-
-def generate_deposit_code() -> str:
-    return generate_code(DEPOSIT_REFERENCE_LENGTH)
-
-
-class PaymentMethod(models.TextChoices):
-    ECOCASH = "ecocash", "EcoCash"
-    INNBUCKS = "innbucks", "InnBucks"
-    OMARI = "omari", "O’Mari"
-    CARD = "card", "Bank card"
-
-
-WALLET_METHODS = [PaymentMethod.ECOCASH, PaymentMethod.INNBUCKS, PaymentMethod.OMARI]
 
 
 class PurchaseStatus(models.TextChoices):
@@ -50,125 +35,6 @@ class DeliveryStatus(models.TextChoices):
     PENDING = "pending"
     SENT = "sent"
     FAILED = "failed"
-
-
-class PaymentMethodPause(models.Model):
-    """While this row exists, no new purchase uses the method. Started ones are still settled."""
-
-    method = models.CharField(max_length=8, choices=PaymentMethod, unique=True)
-    created_at = models.DateTimeField(auto_now_add=True)
-
-    def __str__(self) -> str:
-        return f"{self.get_method_display()} is paused"
-
-
-class PaymentFee(models.Model):
-    """What a provider charges Zadza. A method without a row has no fee."""
-
-    method = models.CharField(max_length=8, choices=PaymentMethod, unique=True)
-    percent = models.DecimalField(max_digits=4, decimal_places=2)
-
-    def __str__(self) -> str:
-        return f"{self.get_method_display()} fee"
-
-
-class ProviderStatus(models.Model):
-    """The query budget and circuit breaker of one method, shared by every process."""
-
-    method = models.CharField(max_length=8, choices=PaymentMethod, primary_key=True)
-    window_started_at = models.DateTimeField(default=timezone.now)
-    query_count = models.PositiveIntegerField(default=0)
-    consecutive_failure_count = models.PositiveIntegerField(default=0)
-    last_failed_reference = models.CharField(max_length=16, blank=True)
-    paused_until = models.DateTimeField(null=True)
-    next_probe_at = models.DateTimeField(null=True)
-
-    def __str__(self) -> str:
-        return f"{self.get_method_display()} status"
-
-
-class PurchaseLimit(models.Model):
-    """The row without a user applies to everyone. A user's row can only raise its values."""
-
-    user = models.OneToOneField(User, models.CASCADE, null=True, related_name="+")
-    max_held_litres = models.PositiveIntegerField(default=2000)
-    max_daily_litres = models.PositiveIntegerField(default=2000)
-    max_pre_rise_litres = models.PositiveIntegerField(default=200)
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                ExpressionWrapper(Q(user__isnull=True), models.BooleanField()),
-                condition=Q(user__isnull=True),
-                name="one_default_purchase_limit",
-            )
-        ]
-
-    def __str__(self) -> str:
-        return f"Buying limits for {self.user or 'everyone'}"
-
-
-class DepositReference(models.Model):
-    """The code that a user quotes on a bank transfer."""
-
-    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
-    code = models.CharField(
-        max_length=DEPOSIT_REFERENCE_LENGTH, unique=True, default=generate_deposit_code
-    )
-
-    def __str__(self) -> str:
-        return f"{self.code[:4]}-{self.code[4:]}"
-
-
-class BankDeposit(BaseModel):
-    """A bank transfer that Finance found on the bank statement and added to a user's credit."""
-
-    user = models.ForeignKey(User, models.PROTECT, related_name="bank_deposits")
-    amount = models.DecimalField(max_digits=12, decimal_places=2)
-    # The bank's id of the transaction, in upper-case letters and digits.
-    bank_reference = models.CharField(max_length=64)
-    received_on = models.DateField()
-    reversed_at = models.DateTimeField(null=True)
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["bank_reference"],
-                condition=Q(reversed_at__isnull=True),
-                name="deposit_is_confirmed_once",
-            ),
-            models.CheckConstraint(condition=Q(amount__gt=0), name="deposit_is_positive"),
-        ]
-
-    def __str__(self) -> str:
-        return f"Deposit {self.bank_reference}"
-
-
-class SavedPaymentMethod(BaseModel):
-    """A wallet number, or the gateway's token for a card."""
-
-    user = models.ForeignKey(User, models.CASCADE, related_name="saved_payment_methods")
-    method = models.CharField(max_length=8, choices=PaymentMethod)
-    wallet_phone = models.CharField(max_length=16, blank=True)
-    card_token = models.CharField(max_length=128, blank=True)
-    card_brand = models.CharField(max_length=32, blank=True)
-    card_last_digits = models.CharField(max_length=4, blank=True)
-    is_default = models.BooleanField(default=False)
-    made_default_at = models.DateTimeField(null=True)
-
-    class Meta:
-        constraints = [
-            models.UniqueConstraint(
-                fields=["user", "method", "wallet_phone", "card_token"],
-                name="saved_method_is_unique",
-            ),
-            models.UniqueConstraint(
-                fields=["user"], condition=Q(is_default=True), name="one_default_method_per_user"
-            ),
-        ]
-
-    def __str__(self) -> str:
-        return self.get_method_display()
 
 
 class Purchase(BaseModel):
@@ -308,3 +174,24 @@ class Purchase(BaseModel):
         if self.status == PurchaseStatus.PAID or self.is_payment_received:
             return False
         return self.is_pending or (self.is_chargeable and self.provider_state not in UNPAID_STATES)
+
+
+class PurchaseLimit(models.Model):
+    """The row without a user applies to everyone. A user's row can only raise its values."""
+
+    user = models.OneToOneField(User, models.CASCADE, null=True, related_name="+")
+    max_held_litres = models.PositiveIntegerField(default=2000)
+    max_daily_litres = models.PositiveIntegerField(default=2000)
+    max_pre_rise_litres = models.PositiveIntegerField(default=200)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                ExpressionWrapper(Q(user__isnull=True), models.BooleanField()),
+                condition=Q(user__isnull=True),
+                name="one_default_purchase_limit",
+            )
+        ]
+
+    def __str__(self) -> str:
+        return f"Buying limits for {self.user or 'everyone'}"
