@@ -53,9 +53,12 @@ def test_response_matches_the_schema_and_is_no_server_error(
     if case.path_parameters and case.meta.generation.mode.is_positive:
         # A generated id would only ever find nothing.
         case.path_parameters = {name: str(path_parameters[name]) for name in case.path_parameters}
-    with transaction.atomic():
+    # An atomic block here would make every durable rate limit raise.
+    savepoint_id = transaction.savepoint()
+    try:
         case.call_and_validate(
             headers={"Authorization": f"Bearer {session_token}", "Accept-Encoding": "identity"},
             checks=[not_a_server_error, content_type_conformance, response_schema_conformance],
         )
-        transaction.set_rollback(True)
+    finally:
+        transaction.savepoint_rollback(savepoint_id)

@@ -8,6 +8,7 @@ from django.utils import timezone
 from nacl.signing import SigningKey
 
 from tests.factories import buy_pass, create_attendant
+from tests.helpers import create_client
 from tests.helpers import build_sync_item, get_error, post_lookup, post_redemption, sync_redemptions
 from tests.redemptions.helpers import get_short_code, load_redemption, send_pass, sync_outcomes
 from tests.transfers.helpers import create_transfer
@@ -43,6 +44,13 @@ def test_code_pays_for_one_fill(attendant, short_code):
     post_redemption(attendant, short_code, 8)
 
     assert get_error(post_redemption(attendant, short_code, 8)) == (409, "pass_code_used")
+
+
+def test_fill_uses_up_the_other_codes_of_its_minute(user, attendant, fuel_pass, stopped_clock):
+    first_code, second_code = (get_short_code(create_client(user), fuel_pass) for _ in range(2))
+    post_redemption(attendant, first_code, 8)
+
+    assert get_error(post_redemption(attendant, second_code, 8)) == (409, "pass_code_used")
 
 
 def test_second_fill_in_one_minute_has_its_own_code(client, attendant, fuel_pass, stopped_clock):

@@ -71,7 +71,10 @@ def _find_status_refusal(
 
 
 def _find_reuse_refusal(facts: CodeFacts) -> DomainError | None:
-    if not facts.is_spent:
+    """A fill also uses up the short codes of its minute that carry another cap."""
+    minute = None if facts.reservation else facts.code.minute
+    is_minute_spent = minute is not None and minute <= facts.fuel_pass.last_code_minute
+    if not facts.is_spent and not is_minute_spent:
         return None
     return ConflictError("pass_code_used", "This code has paid for a fill. Ask for a new one.")
 
