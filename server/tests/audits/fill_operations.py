@@ -17,13 +17,13 @@ from zadza.redemptions.models import IS_HELD, IS_OPEN_CONFLICT, HoldDecision, Re
 from zadza.redemptions.reversals import reverse_redemption
 
 FILL_OPERATIONS = [
-    "look_up",
-    "redeem",
+    "look_up_pass",
+    "redeem_online",
     "redeem_offline",
     "redeem_twice",
     "sync_queue",
-    "reverse",
-    "correct",
+    "reverse_redemption",
+    "correct_redemption",
     "resolve_conflict",
     "decide_hold",
 ]
@@ -37,10 +37,10 @@ class FillOperations:
     def choose_redemption(self, rows=Redemption.objects):
         return self.choose_row(rows, "redeemed_at")
 
-    def look_up(self):
+    def look_up_pass(self):
         post_lookup(self.attendants[0], issue_qr_code(self.choose_pass()))
 
-    def redeem(self, fuel_pass=None):
+    def redeem_online(self, fuel_pass=None):
         fuel_pass = fuel_pass or self.choose_pass()
         record_fill(self.attendants[0], fuel_pass, self.choose_litres(fuel_pass))
 
@@ -53,17 +53,17 @@ class FillOperations:
         """Spend the same litres offline and online, which usually makes a debt."""
         fuel_pass = self.choose_pass()
         self.redeem_offline(fuel_pass)
-        self.redeem(fuel_pass)
+        self.redeem_online(fuel_pass)
         self.sync_queue()
 
     def sync_queue(self):
         """The queue is never emptied, so each sync also repeats every earlier item."""
         sync_redemptions(self.attendants[1], *self.offline_queue)
 
-    def reverse(self):
+    def reverse_redemption(self):
         reverse_redemption(self.choose_redemption().id)
 
-    def correct(self):
+    def correct_redemption(self):
         correct_redemption(self.choose_redemption().id, Decimal(self.random.randint(10, 700)) / 10)
 
     def resolve_conflict(self):

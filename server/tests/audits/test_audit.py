@@ -28,6 +28,7 @@ def test_clean_audit_is_recorded(fuel_pass):
         (Purchase, {"status": "failed"}, "purchase litres"),
         (Purchase, {"credited_amount": "1.00"}, "purchase late payment"),
         (Redemption, {"litres": "8.1"}, "redemption litres"),
+        (Redemption, {"payable_litres": "7.9"}, "payable litres"),
     ],
 )
 def test_edited_row_fails_the_audit(user, attendant, fuel_pass, model, change, expected_message):

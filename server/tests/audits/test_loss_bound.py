@@ -25,7 +25,7 @@ ALLOWANCE_LITRES = 30
 # Covers the rounding of each purchase and each debt payment to a cent.
 ROUNDING_DOLLARS = Decimal("0.25")
 # By these, an operator or a bank knowingly takes money out of the bound.
-OPERATOR_PAYMENTS = {"resolve_conflict", "decide_hold", "record_chargeback", "reverse_deposit"}
+OPERATOR_PAYMENTS = {"resolve_conflict", "decide_hold", "charge_back", "reverse_deposit"}
 CHEATS = ["pass_through_accounts", "show_at_every_pump", "tamper_with_fill", "forge_fill"]
 
 

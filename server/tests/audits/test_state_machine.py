@@ -49,18 +49,18 @@ from zadza.transfers.sending import send_fuel
 
 PRICE = Decimal("1.5237")
 OPERATIONS = [
-    "buy",
-    "deposit",
+    "place_order",
+    "confirm_deposit",
     "reverse_deposit",
     "answer_purchase",
     "answer_purchase",
-    "split",
-    "merge",
-    "send",
+    "split_pass",
+    "merge_passes",
+    "send_fuel",
     "close_transfer",
     "send_batch",
     "revoke_assignment",
-    "refund",
+    "refund_pass",
     "replace_code",
     "write_off_debt",
     "advance_time",
@@ -159,7 +159,7 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         )
         return Decimal(max(choice, 10)) / 10
 
-    def buy(self):
+    def place_order(self):
         user = self.random.choice(self.users)
         order = Order(
             grade="diesel",
@@ -171,7 +171,7 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         )
         create_purchase(user_id=user.id, order=order)
 
-    def deposit(self):
+    def confirm_deposit(self):
         deposit = BankDeposit(
             user=self.random.choice(self.users),
             amount=self.random.randint(1, 80),
@@ -196,18 +196,18 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         apply_result(purchase, result)
         apply_result(purchase, result)
 
-    def split(self):
+    def split_pass(self):
         fuel_pass = self.choose_pass()
         litres = self.choose_litres(fuel_pass)
         portions = [litres, fuel_pass.remaining_litres - litres]
         split_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, portions=portions)
 
-    def merge(self):
+    def merge_passes(self):
         first = self.choose_pass()
         second = self.choose_row(first.owner.passes.filter_usable())
         merge_passes(owner_id=first.owner_id, pass_ids=[first.id, second.id])
 
-    def send(self):
+    def send_fuel(self):
         fuel_pass = self.choose_pass()
         litres = self.choose_litres(fuel_pass)
         send_fuel(sender_id=fuel_pass.owner_id, pass_id=fuel_pass.id, litres=litres)
@@ -231,7 +231,7 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         driver_pass = self.choose_row(FuelPass.objects.exclude(driver_phone=""))
         revoke_assignment(owner_id=driver_pass.owner_id, pass_id=driver_pass.id)
 
-    def refund(self):
+    def refund_pass(self):
         fuel_pass = self.choose_pass()
         refund_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, by_operator=True)
 

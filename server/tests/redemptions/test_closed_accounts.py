@@ -148,3 +148,21 @@ def test_reversal_does_not_restore_a_suspended_owners_voucher(user, attendant, d
     reverse_redemption(redemption_id)
 
     assert get_error(post_redemption(attendant, voucher, 5)) == (409, "owner_suspended")
+
+
+def test_deletion_erases_the_owners_labels(user, client, attendant, fuel_pass):
+    client.patch(f"/passes/{fuel_pass.id}", {"label": "Hilux"})
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
+
+    delete_account(user.id, confirmed_credit=0)
+
+    assert (user.passes.get().label, Redemption.objects.get().pass_label) == ("", "")
+    assert "passLabel" not in user.activity.get(type="redeem").details
+
+
+def test_deletion_erases_an_attendants_name_from_receipts(user, attendant, fuel_pass):
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
+
+    delete_account(attendant.id, confirmed_credit=0)
+
+    assert "attendantName" not in user.activity.get(type="redeem").details

@@ -24,6 +24,7 @@ from tests.redemptions.helpers import (
 )
 from tests.transfers.helpers import create_transfer
 from zadza.passes.live_code_format import encode_live_code
+from zadza.passes.tasks import delete_expired_code_records
 
 
 def test_code_pays_for_one_fill(user, attendant):
@@ -214,3 +215,14 @@ def test_development_route_gives_a_new_code_each_time(client, attendant, fuel_pa
     fills = [post_redemption(attendant, row.json()["passCode"], 5) for row in responses]
 
     assert [fill.status_code for fill in fills] == [201, 201]
+
+
+def test_code_of_a_pruned_key_is_unknown(attendant, phone, fuel_pass, clock):
+    token = phone.fetch_token(fuel_pass)
+    phone.session.delete()
+    clock.shift(timedelta(days=91))
+    delete_expired_code_records()
+    pass_code = phone.show_code(token)
+
+    assert get_error(post_lookup(attendant, pass_code)) == (404, "pass_code_unknown")
+    assert sync_outcomes(attendant, build_sync_item(pass_code, 5)) == ["invalid_token"]

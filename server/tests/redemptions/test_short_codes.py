@@ -8,8 +8,14 @@ from django.utils import timezone
 from nacl.signing import SigningKey
 
 from tests.factories import buy_pass, create_attendant
-from tests.helpers import create_client
-from tests.helpers import build_sync_item, get_error, post_lookup, post_redemption, sync_redemptions
+from tests.helpers import (
+    build_sync_item,
+    create_client,
+    get_error,
+    post_lookup,
+    post_redemption,
+    sync_redemptions,
+)
 from tests.redemptions.helpers import get_short_code, load_redemption, send_pass, sync_outcomes
 from tests.transfers.helpers import create_transfer
 from zadza.passes.models import FuelPass

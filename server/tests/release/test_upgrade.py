@@ -2,6 +2,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 from django.db.models import Count, Sum
+from django.utils import timezone
 
 from tests.helpers import assert_ledger_balances, create_client, sum_usable_litres
 from tests.release.stored_data import (
@@ -14,6 +15,8 @@ from tests.release.stored_data import (
 )
 from zadza.accounts.models import User
 from zadza.ledger.models import LedgerEntry
+from zadza.passes.models import Debt, FuelPass
+from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.models import StationStatement
 
 FLEET_OWNER_NUMBER = "+263771000003"
@@ -139,4 +142,28 @@ def test_queued_fills_are_debited_once():
     sync_stored_queue()
 
     assert sum_usable_litres(User.objects.get(phone=CUSTOMER_NUMBER)) == 36 - 15
+    assert_ledger_balances()
+
+
+def test_open_passes_last_until_their_harare_day_ends():
+    expiry_times = FuelPass.objects.filter(status="active").values_list("expires_at", flat=True)
+
+    assert {f"{timezone.localtime(time):%H:%M:%S}" for time in expiry_times} == {"23:59:59"}
+
+
+def test_listed_movements_explain_each_balance():
+    client = create_stored_client(MOTORIST_PHONE)
+
+    for fuel_pass in client.get("/passes").json()["results"]:
+        movements = client.get(f"/passes/{fuel_pass['id']}/movements").json()["results"]
+        total_litres = sum(Decimal(movement["litres"]) for movement in movements)
+        assert total_litres == Decimal(fuel_pass["remainingLitres"])
+
+
+def test_released_debt_can_be_reversed():
+    debt = Debt.objects.get(owner__phone=DEBTOR_NUMBER)
+
+    reverse_redemption(debt.reference_id)
+
+    assert create_new_client(DEBTOR_NUMBER).get("/me").json()["debts"] == []
     assert_ledger_balances()

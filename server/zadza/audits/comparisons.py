@@ -27,7 +27,7 @@ from zadza.ledger.dispensing import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import BankDeposit, Purchase, PurchaseStatus
-from zadza.redemptions.models import IS_DISPENSED, Redemption
+from zadza.redemptions.models import IS_DISPENSED, HoldDecision, Redemption
 from zadza.support.models import Payout, PayoutStatus
 
 MAX_DIFFERENCES_PER_COMPARISON = 20
@@ -43,6 +43,7 @@ def find_differences() -> list[str]:
     return [
         *_compare_balances(),
         *_compare_sources(),
+        *_compare_payouts(),
         *_compare_support_records(),
         *_check_litre_totals(),
         *_check_cost_totals(),
@@ -126,6 +127,21 @@ def _compare_support_records() -> Iterator[str]:
         Payout.objects.all(),
         _select_when(~is_returned, "amount"),
         _sum_entries(-F("credit"), "reference_id", is_payout),
+    )
+
+
+def _compare_payouts() -> Iterator[str]:
+    """Beyond its allowance and Finance's approvals, a station is paid only for recovered litres."""
+    unrecovered_litres = _sum_entries(F("owed_litres") + F("written_off_litres"), "reference_id")
+    expected_litres = Case(
+        When(~IS_DISPENSED, then=ZERO),
+        When(hold_decision=HoldDecision.PAID, then="litres"),
+        default=F("litres") - unrecovered_litres,
+        output_field=DecimalField(),
+    )
+    paid_litres = F("payable_litres") - F("allowance_litres")
+    yield from _compare_rows(
+        "payable litres", Redemption.objects.all(), paid_litres, expected_litres
     )
 
 

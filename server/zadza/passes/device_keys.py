@@ -1,5 +1,6 @@
 """The two secrets that bind a pass's codes to one signed-in phone."""
 
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -19,6 +20,8 @@ from zadza.passes.revocation_list import add_revoked_key
 
 # Every replaced key is downloaded by every attendant's device.
 KEY_REGISTRATION_LIMIT = RateLimit("device_keys", max_count=20, window_seconds=3600)
+# A fill from before a sign-out can sync for this long.
+REVOKED_KEY_RETENTION_PERIOD = timedelta(days=90)
 
 
 def derive_short_code_secret(session_id: UUID) -> bytes:
@@ -48,6 +51,10 @@ def register_device_key(session: Session, public_key: bytes) -> None:
 def revoke_session_keys(instance: Session, **kwargs: Any) -> None:
     _lock_session(instance.id)
     _revoke_keys(instance.device_keys.all())
+
+
+def delete_old_revoked_keys() -> None:
+    DeviceKey.objects.filter(revoked_at__lt=timezone.now() - REVOKED_KEY_RETENTION_PERIOD).delete()
 
 
 def _lock_session(session_id: UUID) -> Session | None:

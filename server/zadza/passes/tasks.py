@@ -1,5 +1,6 @@
 from celery import shared_task
 
+from zadza.passes.device_keys import delete_old_revoked_keys
 from zadza.passes.expiry import expire_due_passes, send_due_reminders
 from zadza.passes.reservations import delete_old_reservations, release_lapsed_reservations
 from zadza.passes.revocation_list import delete_expired_entries
@@ -23,4 +24,5 @@ def release_reservations() -> None:
 @shared_task
 def delete_expired_code_records() -> None:
     delete_old_reservations()
+    delete_old_revoked_keys()
     delete_expired_entries()

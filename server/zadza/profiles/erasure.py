@@ -16,6 +16,7 @@ from zadza.fleets.erasure import erase_fleet_data
 from zadza.notifications.delivery import finish_messages, list_pending_messages
 from zadza.notifications.models import MessageStatus, Priority
 from zadza.purchases.saved_methods.erasure import erase_payment_details
+from zadza.redemptions.erasure import erase_fill_data
 from zadza.stations.attendants import remove_attendant
 from zadza.support.erasure import erase_support_data
 from zadza.transfers.erasure import erase_transfer_data
@@ -74,6 +75,7 @@ ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     erase_manager_assignments,
     lambda user: erase_payment_details(user.id),
     erase_transfer_data,
+    erase_fill_data,
     erase_fleet_data,
     erase_support_data,
     erase_stored_responses,

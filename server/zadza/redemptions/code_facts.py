@@ -10,6 +10,7 @@ from django.db.models import prefetch_related_objects
 
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import Restriction, User
+from zadza.common.errors import NotFoundError
 from zadza.passes.models import CodeRevocation, DeviceKey, FuelPass, Reservation, RevocationReason
 from zadza.redemptions.limits import FillLimits, load_fill_limits
 from zadza.redemptions.models import Redemption
@@ -71,6 +72,12 @@ class LockedCodes:
         reservations = Reservation.objects.filter(attendant_id__in=attendant_ids, code_key__in=keys)
         self._reservations = {(row.attendant_id, row.code_key): row for row in reservations}
 
+    def is_known(self, code: PassCode) -> bool:
+        """A genuine code is unknown if its key was pruned, or a restored backup predates it."""
+        public_key = code.claims and code.claims.device_key
+        has_key = not public_key or public_key in self._device_keys
+        return has_key and code.pass_id in self.passes_by_id
+
     def find_reservation(self, code: PassCode, attendant_id: UUID) -> Reservation | None:
         return self._reservations.get((attendant_id, code.key))
 
@@ -111,4 +118,7 @@ class LockedCodes:
 
 
 def lock_code_facts(code: PassCode, attendant_id: UUID, *, at: datetime) -> CodeFacts:
-    return LockedCodes([code], [attendant_id]).load_facts(code, attendant_id, at=at)
+    locked_codes = LockedCodes([code], [attendant_id])
+    if not locked_codes.is_known(code):
+        raise NotFoundError("pass_code_unknown", "No pass has that code.")
+    return locked_codes.load_facts(code, attendant_id, at=at)

@@ -89,6 +89,8 @@ class _SyncBatch:
             self.offline_fills[redemption.attendant_id, redemption.owner_id].append(redemption)
 
     def record_fill(self, fill: QueuedFill, code: PassCode | None) -> None:
+        if code and not self.locked_codes.is_known(code):
+            code = None
         item = replace(fill.item, redeemed_at=self._bound_fill_time(fill, code))
         facts = self._load_facts(item, fill.pump, code)
         code_facts = facts.code_facts
