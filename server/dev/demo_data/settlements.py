@@ -1,5 +1,8 @@
+from datetime import date
 from decimal import Decimal
+from typing import cast
 
+import time_machine
 from django.contrib.auth.models import User
 from django.utils import timezone
 
@@ -23,4 +26,7 @@ def create_statements() -> None:
         IS_AWAITING_PAYMENT, due_on__lt=timezone.localdate()
     )
     for index, statement in enumerate(due_statements.order_by("week_start")):
-        mark_statement_paid(statement.id, reference=f"RTGS-{2000 + index}", operator_id=operator.pk)
+        with time_machine.travel(cast(date, statement.due_on)):
+            mark_statement_paid(
+                statement.id, reference=f"RTGS-{2000 + index}", operator_id=operator.pk
+            )

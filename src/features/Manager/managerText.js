@@ -12,8 +12,11 @@ export const formatAmount = (amount) => formatMoney(toCents(amount));
 /** An attendant need not have set a name. */
 export const formatAttendantName = (name) => name || translate('unnamedAttendant');
 
+/** '4 to 10 Jan 2027', or '28 Dec 2026 to 3 Jan 2027' across two months. */
 export function formatWeek({ weekStart, lastDay }) {
-  return translate('payouts.week', { first: formatDate(weekStart), last: formatDate(lastDay) });
+  const isOneMonth = weekStart.slice(0, 7) === lastDay.slice(0, 7);
+  const first = isOneMonth ? Number(weekStart.slice(8)) : formatDate(weekStart);
+  return translate('payouts.week', { first, last: formatDate(lastDay) });
 }
 
 /** 'Due Wed 13 Jan', 'Paid 13 Jan 2027', or that a negative total is carried forward. */

@@ -9,11 +9,11 @@ import { FillDetails } from './FillDetails';
 
 const MAX_DESCRIPTION_LENGTH = 1000;
 
-export function StatementLineSheet({ stationId, line, onClose }) {
+/** The caller keeps `description`, so that closing the sheet loses no typed text. */
+export function StatementLineSheet({ stationId, line, description, onChangeDescription, onClose }) {
   const { t } = useTranslation('manager');
   const navigation = useNavigation();
-  const [isQuerying, setIsQuerying] = useState(false);
-  const [description, setDescription] = useState('');
+  const [isQuerying, setIsQuerying] = useState(description !== '');
   const [openLineCase, { error }] = useOpenLineCaseMutation();
 
   function showCase(caseId) {
@@ -24,6 +24,7 @@ export function StatementLineSheet({ stationId, line, onClose }) {
   async function sendQuery() {
     const { data } = await openLineCase({ stationId, lineId: line.id, description });
     if (data) {
+      onChangeDescription('');
       showCase(data.id);
     }
   }
@@ -32,8 +33,7 @@ export function StatementLineSheet({ stationId, line, onClose }) {
     <Button
       label={t('query.send')}
       requiresConnection
-      disabled={description.trim() === ''}
-      disabledReason={t('query.required')}
+      disabledReason={description.trim() === '' && t('query.required')}
       onPress={sendQuery}
     />
   ) : (
@@ -59,10 +59,12 @@ export function StatementLineSheet({ stationId, line, onClose }) {
         <TextField
           autoFocus
           multiline
+          textAlignVertical="top"
+          inputClassName="!min-h-28 !py-3.5 font-jakarta-medium"
           label={t('query.label')}
           maxLength={MAX_DESCRIPTION_LENGTH}
           value={description}
-          onChangeText={setDescription}
+          onChangeText={onChangeDescription}
         />
       ) : (
         <FillDetails

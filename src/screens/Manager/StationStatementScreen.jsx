@@ -94,6 +94,7 @@ export function StationStatementScreen({ route }) {
   const statementQuery = useGetStationStatementQuery(route.params);
   const linesQuery = useGetStatementLinesInfiniteQuery(route.params);
   const [openLine, setOpenLine] = useState(null);
+  const [drafts, setDrafts] = useState({});
 
   return (
     <Screen title={t('statement.title')} isScrollable={!statementQuery.data}>
@@ -116,6 +117,8 @@ export function StationStatementScreen({ route }) {
         <StatementLineSheet
           stationId={stationId}
           line={openLine}
+          description={drafts[openLine.id] ?? ''}
+          onChangeDescription={(text) => setDrafts({ ...drafts, [openLine.id]: text })}
           onClose={() => setOpenLine(null)}
         />
       )}
