@@ -34,6 +34,13 @@ import { formatLitres } from '../../utils/litres';
  * @property {{code: string, details?: object}} [refusal]
  */
 
+/** The reservation's length. The server accepts a code only for a fill dated within it. */
+export const MAX_FILL_DURATION_MS = 15 * 60 * 1000;
+
+/** True if no more fuel may be dispensed on an allowed `fill`. */
+export const isFillStopped = ({ status, scannedAt }, now) =>
+  status === 'interrupted' || now - scannedAt > MAX_FILL_DURATION_MS;
+
 /** True if the pump may have run, so the fill must be recorded or dismissed by the attendant. */
 export const mayHaveDispensed = ({ status }) => status !== 'checking' && status !== 'refused';
 

@@ -1,11 +1,9 @@
+import { MAX_FILL_DURATION_MS } from './activeFillSlice';
 import { selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { updateRecords } from './redemptionLog';
 import { openShift } from './shifts';
 import { redemptionQueued } from './syncQueue';
-
-// The server accepts a code only for a fill that is dated this soon after its scan.
-const MAX_FILL_DURATION_MS = 15 * 60 * 1000;
 
 /** A form can be confirmed long after the pump ran, and a token can expire while it runs. */
 function getRedemptionTime({ status, scannedAt, expiresAt }, now) {

@@ -6,6 +6,8 @@ import { useDispatch } from 'react-redux';
 import { ConfirmDialog } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { closeFill } from '../../features/Attendant/activeFill';
+import { isFillStopped } from '../../features/Attendant/activeFillSlice';
+import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { readLitresEntry } from '../../features/Attendant/litresEntry';
 import { recordRedemption } from '../../features/Attendant/recordRedemption';
 import { InterruptionStep } from './InterruptionStep';
@@ -17,6 +19,7 @@ export function FillForm({ fill }) {
   const { t } = useTranslation('attendant');
   const dispatch = useDispatch();
   const { haptics } = useDevice();
+  const isStopped = isFillStopped(fill, useDeviceTime());
   const [text, setText] = useState('');
   const [error, setError] = useState(null);
   const [isAskingOdometer, setIsAskingOdometer] = useState(false);
@@ -41,7 +44,7 @@ export function FillForm({ fill }) {
   function goBack() {
     if (isAskingOdometer) {
       setIsAskingOdometer(false);
-    } else if (entry.problem !== 'empty' || fill.status === 'interrupted') {
+    } else if (entry.problem !== 'empty' || isStopped) {
       setIsConfirmingExit(true);
     } else {
       dispatch(closeFill());
@@ -60,7 +63,7 @@ export function FillForm({ fill }) {
       />
     );
   }
-  const Step = fill.status === 'interrupted' ? InterruptionStep : LitresStep;
+  const Step = isStopped ? InterruptionStep : LitresStep;
   return (
     <>
       <Step

@@ -10,23 +10,26 @@ import { formatLitres, toDecilitres } from '../../utils/litres';
 // A taller card would push the typed litres behind the keypad.
 const MAX_FONT_SCALE = 1.2;
 
-function listDriverFacts(t, { driverPlate, driverTerms }) {
+function describeDriverLimits(t, { driverTerms }) {
   const describeLimit = (key, litres) =>
     litres && t(key, { litres: formatLitres(toDecilitres(litres)) });
   return [
-    driverPlate && t('record.plate', { plate: driverPlate }),
     describeLimit('record.fillLimit', driverTerms?.fillLimitLitres),
     describeLimit('record.dailyLimit', driverTerms?.remainingDailyLitres),
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function FillPassCard({ pass, isChecking = false }) {
   const { t } = useTranslation('attendant');
   const isShortWindow = useIsShortWindow();
-  const driverFacts = listDriverFacts(t, pass);
+  const driverLimits = describeDriverLimits(t, pass);
   const limitText = isChecking
     ? t('scanner.checking')
     : t(`record.available.${pass.limitedBy}`, { litres: formatLitres(pass.availableDecilitres) });
+  // A short window has room for one line: the driver's limits if they decide.
+  const shortText = pass.limitedBy === 'driver_limit' ? driverLimits : limitText;
   useAnnouncement(limitText);
 
   return (
@@ -59,15 +62,11 @@ export function FillPassCard({ pass, isChecking = false }) {
         color="onCharcoal"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {limitText}
+        {isShortWindow ? shortText : limitText}
       </Text>
-      {driverFacts.length > 0 && (
-        <Text
-          variant={isShortWindow ? 'captionBold' : 'bodyBold'}
-          color="onCharcoal"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {driverFacts.join(' · ')}
+      {!isShortWindow && driverLimits !== '' && (
+        <Text variant="bodyBold" color="onCharcoal" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {driverLimits}
         </Text>
       )}
     </GradeSurface>

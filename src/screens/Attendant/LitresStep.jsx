@@ -6,6 +6,7 @@ import { formatLitres, MIN_DECILITRES, toLitresInput } from '../../utils/litres'
 import { FillPassCard } from './FillPassCard';
 import { Keypad } from './Keypad';
 import { DisplayHint, LitresDisplay, MAX_DISPLAY_FONT_SCALE } from './KeypadDisplay';
+import { describeVehicle } from './redemptionText';
 
 /** What the fill leaves on the pass, if the server has given its balance, and "Use all". */
 function BalanceHint({ pass: { balanceDecilitres, availableDecilitres }, decilitres, onUseAll }) {
@@ -39,6 +40,7 @@ export function LitresStep({ fill, entry, error, onChangeText, onBack, onConfirm
   return (
     <Screen
       frame="plain"
+      overline={describeVehicle(t, pass)}
       title={t('record.title')}
       back="close"
       onBack={onBack}

@@ -5,9 +5,9 @@ import { Button, Screen } from '../../components';
 import { applyOdometerKey } from '../../features/Attendant/litresEntry';
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres } from '../../utils/litres';
-import { FillPassCard } from './FillPassCard';
 import { Keypad } from './Keypad';
 import { DisplayHint, KeypadDisplay } from './KeypadDisplay';
+import { describeVehicle } from './redemptionText';
 
 export function OdometerStep({ fill, decilitres, error, onBack, onConfirm }) {
   const { t } = useTranslation('attendant');
@@ -17,6 +17,7 @@ export function OdometerStep({ fill, decilitres, error, onBack, onConfirm }) {
   return (
     <Screen
       frame="plain"
+      overline={describeVehicle(t, fill.pass)}
       title={t('odometer.title')}
       onBack={onBack}
       footer={
@@ -33,7 +34,6 @@ export function OdometerStep({ fill, decilitres, error, onBack, onConfirm }) {
         </>
       }
     >
-      <FillPassCard pass={fill.pass} />
       <KeypadDisplay
         label={t('odometer.label')}
         text={text}

@@ -72,6 +72,13 @@ export function StationMenuScreen({ navigation }) {
           onPress={() => navigation.navigate('Shift')}
         />
         <ListRow
+          icon="qr-code-outline"
+          title={t('pumpCode.title')}
+          subtitle={t('pumpCode.hint')}
+          control="chevron"
+          onPress={() => navigation.navigate('PumpCode')}
+        />
+        <ListRow
           icon="sunny-outline"
           title={t('station.sunlight')}
           subtitle={t('station.sunlightHint')}

@@ -11,6 +11,7 @@ import {
 } from '../../../dev/testing/attendantScreens';
 import { holdNextLookup } from '../../../dev/testing/attendantStore';
 import { apiServer, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
+import { navigationRef } from '../../navigation/navigationRef';
 
 async function openForm(pass) {
   const app = await openScanner({ data: buildStationData({ pass }) });
@@ -78,6 +79,24 @@ test('closing the form with litres typed asks before it returns to the scanner',
   await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
 });
 
+test('going back from the form stays in Attendant mode, and frees the pass', async () => {
+  const { device } = await openForm();
+
+  await act(async () => navigationRef.goBack());
+
+  await waitFor(() => expect(device.camera.getIsScanning()).toBe(true));
+  expect(apiServer.requests.map(({ method }) => method)).toContain('DELETE');
+});
+
+test('a form that reopens after its reservation asks what was dispensed', async () => {
+  const { device, database } = await openForm();
+  database.now += 16 * 60_000;
+
+  await restartApp(device);
+
+  expect(await screen.findByText(/scanned over 15 minutes ago/)).toBeVisible();
+});
+
 test('80 L is corrected to 8 L offline, with no second scan', async () => {
   const { device, database } = await openForm({ remainingLitres: '80.0' });
   await pressKeys('80');
@@ -116,7 +135,8 @@ describe("a driver's pass", () => {
 
     await pressKeys('13');
 
-    expect(screen.getByText('Vehicle AEZ 4821 · 15 L a fill · 12 L left today')).toBeVisible();
+    expect(screen.getByText('Vehicle AEZ 4821')).toBeVisible();
+    expect(screen.getByText('15 L a fill · 12 L left today')).toBeVisible();
     expect(screen.getByText('This driver may take only 12 L now.')).toBeVisible();
   });
 
@@ -151,6 +171,14 @@ describe('a refusal that arrives after the offline limit applied', () => {
     await restartApp(device);
 
     expect(await screen.findByText('How much was dispensed?')).toBeVisible();
+  });
+
+  test('going back does not answer the question', async () => {
+    await interruptFill();
+
+    await act(async () => navigationRef.goBack());
+
+    expect(await screen.findByText('Leave without recording?')).toBeVisible();
   });
 
   test('sends what was dispensed under the offline rules', async () => {

@@ -10,6 +10,10 @@ export function describeGrade(t, { grade }) {
   return t(grade ? `grades.${grade}` : 'fill.unknownGrade');
 }
 
+export function describeVehicle(t, { driverPlate }) {
+  return driverPlate && t('record.plate', { plate: driverPlate });
+}
+
 function describeQueuedStatus(t, { reversedAt, correctedAt }) {
   if (reversedAt) {
     return t('fill.statuses.reversalQueued');

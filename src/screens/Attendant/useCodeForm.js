@@ -12,6 +12,7 @@ export function useCodeForm({ invalidMessage, submitCode }) {
   const [errorText, setErrorText] = useState(null);
 
   const [submit, isSubmitting] = useAsyncAction(async () => {
+    setErrorText(null);
     const code = parseCrockfordCode(text);
     const { error } = code ? await submitCode(code) : { error: { message: invalidMessage } };
     if (error) {

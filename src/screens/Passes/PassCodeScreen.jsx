@@ -22,6 +22,8 @@ import { PassTicket, TICKET_HEIGHT } from './PassTicket';
 
 // The largest share of the window's height that still leaves the short code in view.
 const QR_HEIGHT_RATIO = 0.45;
+// A larger code would push the actions off a regular phone.
+const MAX_QR_SIZE = 290;
 
 /** The limit and the scan, which only a live code supports. */
 function LiveCodeActions({ pass, limit, onLimitChange }) {
@@ -73,7 +75,11 @@ function ActiveCode({ pass, switchAction, onMerged }) {
 
   return (
     <>
-      <PassTicket pass={pass} limit={limit} maxQrSize={Math.round(height * QR_HEIGHT_RATIO)} />
+      <PassTicket
+        pass={pass}
+        limit={limit}
+        maxQrSize={Math.min(Math.round(height * QR_HEIGHT_RATIO), MAX_QR_SIZE)}
+      />
       <Text color="textSecondary" className="px-4 text-center">
         {t('code.instructions')}
       </Text>

@@ -77,7 +77,7 @@ export function PumpScanScreen({ navigation, route }) {
   });
 
   return (
-    <Screen frame="dark" title={t('scan.title')}>
+    <Screen frame="dark" title={t('scan.action')}>
       <OfflineBanner message={t('scan.offline')} />
       {isOnline && scan?.error && (
         <Banner
