@@ -1,5 +1,5 @@
 import { callApi, createPhoneNumber, expect, test, waitForSms } from './support';
-import { runOperation, searchBackOffice, signInOperator } from './support/backOffice';
+import { DESKTOP, runOperation, searchBackOffice, signInOperator } from './support/backOffice';
 import { addPasskey, clickButton, enterSmsCode, openProfile, signInBySms } from './support/profile';
 
 const PASSES = [{ grade: 'diesel', litres: 200 }];
@@ -79,11 +79,11 @@ test('after a number change, the new number has the fuel', async ({ openApp, ope
 });
 
 test("the old number stops support's number change", async ({ page, openSignedInApp }) => {
-  const { page: appPage, user } = await openSignedInApp({ displayName: 'Tariro Moyo' });
+  const { page: appPage, user } = await openSignedInApp();
   const newPhone = createPhoneNumber();
+  await page.setViewportSize(DESKTOP.viewport);
   await signInOperator(page, 'support');
   await searchBackOffice(page, user.phone);
-  await page.getByRole('link', { name: 'Tariro Moyo' }).first().click();
   await runOperation(page, 'Change number', {
     'New number': newPhone,
     'Repeat the number': newPhone,

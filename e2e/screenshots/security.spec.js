@@ -8,6 +8,14 @@ import {
   waitForSms,
   waitForSmsCode,
 } from '../support';
+import {
+  capturePage,
+  DESKTOP,
+  openList,
+  runOperation,
+  searchBackOffice,
+  signInOperator,
+} from '../support/backOffice';
 import { API_URL } from '../support/environment';
 import {
   addPasskey,
@@ -87,4 +95,24 @@ test('deletion on the web', async ({ page, openApp }) => {
   await page.goto((await waitForSms(phone, /stop it/)).match(/http\S+/)[0]);
   await captureScreen(page, 'web-objection');
   await captureWhenVisible(await openApp({ account }), 'Did you ask for this?', 'scheduled-change');
+});
+
+test("support's number change", async ({ page }) => {
+  const { user } = await createAccount(ACCOUNT);
+  const newPhone = createPhoneNumber();
+  await page.setViewportSize(DESKTOP.viewport);
+  await signInOperator(page, 'support');
+  await searchBackOffice(page, user.phone);
+  const values = {
+    'New number': newPhone,
+    'Repeat the number': '077 123 4567',
+    Reason: 'Lost SIM',
+  };
+  await runOperation(page, 'Change number', values);
+  await capturePage(page, 'office-number-change');
+  await page.getByLabel('Repeat the number').fill(newPhone);
+  await page.getByRole('button', { name: 'Change number' }).click();
+  await capturePage(page, 'office-customer');
+  await openList(page, 'Account changes');
+  await capturePage(page, 'office-account-changes');
 });

@@ -16,8 +16,10 @@ from tests.accounts.social import SUBJECT, link
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import create_client, issue_pass_code, post_redemption, sum_usable_litres
 from tests.purchases.drivers import Buyer, run_commit_hooks
+from tests.sms import list_sms
 from zadza.accounts.sessions import start_session
 from zadza.activity.models import Statement
+from zadza.notifications.delivery import deliver_due_messages
 from zadza.passes.models import FuelPass
 from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.transfers.closing import expire_due_transfers
@@ -96,9 +98,19 @@ def test_no_table_keeps_the_phone_name_or_subject(client):
     }
 
     assert client.delete("/me").status_code == 204
+    # An SMS to another user names the sender until it is sent.
+    deliver_due_messages("sms")
 
     for text in [NATIONAL_NUMBER, NAME, SUBJECT]:
         assert find_columns_containing(text) == set()
+
+
+def test_unsent_sms_to_the_number_is_withdrawn(client):
+    client.post("/auth/otp/request", {"phone": PHONE})
+
+    client.delete("/me")
+
+    assert list_sms(PHONE) == []
 
 
 @pytest.mark.usefixtures("wallet_history")

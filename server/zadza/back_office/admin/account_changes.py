@@ -9,7 +9,14 @@ from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
 from zadza.back_office.models import Customer
-from zadza.back_office.presentation import format_phone, format_time, render_link, render_status
+from zadza.back_office.presentation import (
+    TABLE_ROW_LIMIT,
+    Table,
+    format_phone,
+    format_time,
+    render_link,
+    render_status,
+)
 from zadza.common.phones import parse_phone
 from zadza.profiles.models import ChangeStatus, ScheduledChange
 from zadza.profiles.scheduled_changes import schedule_number_change, stop_change
@@ -63,6 +70,14 @@ class NumberChangeMixin:
 
 def _render_change_status(change: ScheduledChange) -> str:
     return render_status(change.get_status_display())
+
+
+def build_change_table(customer: Customer) -> Table:
+    rows = [
+        [render_link(change), _render_change_status(change), format_time(change.due_at)]
+        for change in customer.scheduled_changes.order_by("-created_at")[:TABLE_ROW_LIMIT]
+    ]
+    return Table("Account changes", ["Change", "Status", "Due"], rows)
 
 
 @admin.register(ScheduledChange)

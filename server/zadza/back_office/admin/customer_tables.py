@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from zadza.back_office.admin.account_changes import build_change_table
 from zadza.back_office.admin.cases import build_case_table
 from zadza.back_office.admin.tables import (
     build_ledger_table,
@@ -33,6 +34,7 @@ def list_customer_tables(customer: Customer) -> list[Table]:
     pass_list_url = build_list_url(FuelPass, owner=customer.id)
     return [
         build_case_table(cases, build_list_url(Case, user=customer.id)),
+        build_change_table(customer),
         _build_debt_table(customer),
         build_pass_table("Passes", passes, "No passes yet.", pass_list_url).omit_column("Owner"),
         *_list_fill_tables(customer),
@@ -93,9 +95,12 @@ def _build_device_table(customer: Customer) -> Table:
     rows = [
         [
             session.device_name or "Unnamed phone",
+            session.get_sign_in_method_display(),
             format_time(session.created_at),
             format_time(session.renewed_at),
         ]
         for session in customer.sessions.order_by("-created_at")[:TABLE_ROW_LIMIT]
     ]
-    return Table("Devices", ["Device", "Signed in", "Last used"], rows, "No phone is signed in.")
+    return Table(
+        "Devices", ["Device", "Method", "Signed in", "Last used"], rows, "No phone is signed in."
+    )
