@@ -92,28 +92,6 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
-  /activity/savings:
-    get:
-      operationId: activity_savings_retrieve
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
-      tags:
-      - activity
-      security:
-      - sessionToken: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Savings'
-          description: ''
-        default:
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-          description: ''
   /activity/totals:
     get:
       operationId: activity_totals_retrieve
@@ -7027,6 +7005,10 @@ components:
         isManager:
           type: boolean
           readOnly: true
+        savings:
+          allOf:
+          - $ref: '#/components/schemas/Savings'
+          readOnly: true
         security:
           allOf:
           - $ref: '#/components/schemas/SecurityStatus'
@@ -7044,6 +7026,7 @@ components:
       - language
       - phone
       - role
+      - savings
       - security
       - smsReceipts
       - stationId

@@ -1,14 +1,13 @@
 import { http, HttpResponse } from 'msw';
 
 import { addMonths, toMonth } from '../../src/features/Activity/months';
-import { getTimeAfter, HOUR_MS } from './fixtures';
+import { getTimeAfter, HOUR_MS, NO_SAVINGS } from './fixtures';
 import { API_URL, respondWithError, respondWithPage } from './responses';
 
 export const STATEMENT_CSV = 'Time (Harare),Type\r\n2027-01-10 08:41:00,Fill\r\n';
 export const SELLER = { name: 'Zadza Fuel', address: '12 Samora Machel Ave', taxNumber: '2000001' };
 
 const PAGE_SIZE = 30;
-const NO_SAVINGS = { fillCount: 0, pumpValue: '0.00', cost: '0.00', saved: '0.00' };
 const NO_TOTALS = {
   ...NO_SAVINGS,
   spent: '0.00',
@@ -51,7 +50,7 @@ const readQuery = (request) => Object.fromEntries(new URL(request.url).searchPar
 
 /** `database.activity` is newest first; `database.monthTotals` is keyed by month. */
 export function createActivityHandlers(database) {
-  Object.assign(database, { activity: [], monthTotals: {}, savings: NO_SAVINGS });
+  Object.assign(database, { activity: [], monthTotals: {} });
 
   return [
     http.get(`${API_URL}/activity`, ({ request }) => {
@@ -65,8 +64,6 @@ export function createActivityHandlers(database) {
         .map((month) => ({ month, ...NO_TOTALS, ...database.monthTotals[month] }));
       return respondWithPage(request, rows);
     }),
-
-    http.get(`${API_URL}/activity/savings`, () => HttpResponse.json(database.savings)),
 
     http.get(`${API_URL}/seller`, () => HttpResponse.json(SELLER)),
 

@@ -19,6 +19,7 @@ export function buildSignInBody(database) {
     creditBalance,
     debts,
     isManager,
+    savings,
     security,
     ...user
   } = database.user;

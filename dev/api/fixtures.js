@@ -21,6 +21,8 @@ export function buildSecurityStatus(overrides) {
   };
 }
 
+export const NO_SAVINGS = { fillCount: 0, pumpValue: '0.00', cost: '0.00', saved: '0.00' };
+
 export function buildUser(overrides) {
   return {
     id: crypto.randomUUID(),
@@ -39,6 +41,7 @@ export function buildUser(overrides) {
     companyName: '',
     companyAddress: '',
     taxNumber: '',
+    savings: NO_SAVINGS,
     security: buildSecurityStatus(),
     ...overrides,
   };

@@ -143,7 +143,7 @@ test('savings after a fall in price', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp(OWNER);
   const loss = { fillCount: 6, pumpValue: '180.00', cost: '192.40', saved: '-12.40' };
   const savedByMonth = ['0.00', '3.10', '1.20', '-4.30', '0.00', '-12.40'];
-  await editResponses(page, `${API_URL}/activity/savings`, () => loss);
+  await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, savings: loss }));
   await editResponses(page, `${API_URL}/activity/totals?*`, ({ results }) => ({
     results: results.map((row, index) => ({ ...row, ...loss, saved: savedByMonth[index] })),
   }));

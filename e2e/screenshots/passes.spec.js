@@ -83,8 +83,7 @@ test('several passes of a grade', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, 'Your passes', 'passes-one-grade');
 
   await clickButton(page, 'Fill up');
-  await page.getByRole('button', { name: /Merge into/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'code-merge-offer');
+  await captureWhenVisible(page, /Offline ready/, 'code-merge-offer');
 });
 
 test('only driver passes', async ({ openSignedInApp }) => {

@@ -88,7 +88,6 @@ export const persistedQueries = [
     migrations: { 1: migrateMonthTotals },
     isStoredArg: ({ grade }) => !grade,
   },
-  { endpoint: activityApi.endpoints.getSavings, version: 1 },
   { endpoint: activityApi.endpoints.getSeller, version: 1 },
   { endpoint: stationsApi.endpoints.getStationDirectory, version: 1 },
   { endpoint: attendantApi.endpoints.getStock, version: 1 },

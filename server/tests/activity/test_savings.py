@@ -9,7 +9,7 @@ def create_fill(user, *, pump_value, cost, **attributes):
 
 
 def get_savings(client):
-    return client.get("/activity/savings").json()
+    return client.get("/me").json()["savings"]
 
 
 def test_total_is_the_pump_value_less_the_cost(client, user):

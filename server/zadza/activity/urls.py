@@ -4,7 +4,6 @@ from zadza.activity import views
 
 urlpatterns = [
     path("activity", views.ActivityListView.as_view()),
-    path("activity/savings", views.SavingsView.as_view()),
     path("activity/totals", views.TotalsView.as_view()),
     path("activity/<int:entry_id>", views.ActivityDetailView.as_view()),
     path("seller", views.SellerView.as_view()),

@@ -16,13 +16,12 @@ from zadza.activity.serializers import (
     ActivityQuerySerializer,
     ActivityStatementSerializer,
     MonthTotalsPageSerializer,
-    SavingsSerializer,
     SellerSerializer,
     TotalsQuerySerializer,
 )
 from zadza.activity.statements import get_owned_statement, read_statement_file
 from zadza.activity.tasks import write_statement
-from zadza.activity.totals import calculate_savings, calculate_totals
+from zadza.activity.totals import calculate_totals
 from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
@@ -53,12 +52,6 @@ class TotalsView(UserApiView):
     def get(self, request: Request) -> Response:
         totals = calculate_totals(self.user.id, **self.validate_query(TotalsQuerySerializer))
         return Response(MonthTotalsPageSerializer(Page(totals)).data)
-
-
-class SavingsView(UserApiView):
-    @extend_schema(responses=SavingsSerializer)
-    def get(self, request: Request) -> Response:
-        return Response(SavingsSerializer(calculate_savings(self.user.id)).data)
 
 
 class SellerView(UserApiView):

@@ -5,6 +5,8 @@ from rest_framework import serializers
 
 from zadza.accounts.models import User
 from zadza.accounts.serializers import UserSerializer
+from zadza.activity.serializers import SavingsSerializer
+from zadza.activity.totals import calculate_savings
 from zadza.common.choices import Grade, Language
 from zadza.common.quantities import ZERO
 from zadza.common.serializers import ApiSerializer, LitresField, MoneyField, SingleLineField
@@ -24,6 +26,7 @@ class ProfileSerializer(UserSerializer):
     credit_balance = serializers.SerializerMethodField()
     debts = serializers.SerializerMethodField()
     is_manager = serializers.BooleanField(source="manager_assignments.exists", read_only=True)
+    savings = serializers.SerializerMethodField()
     security = serializers.SerializerMethodField()
 
     class Meta(UserSerializer.Meta):
@@ -35,12 +38,17 @@ class ProfileSerializer(UserSerializer):
             "credit_balance",
             "debts",
             "is_manager",
+            "savings",
             "security",
         ]
 
     @extend_schema_field(MoneyField())
     def get_credit_balance(self, user: User) -> str:
         return f"{get_credit_balance(user.id):.2f}"
+
+    @extend_schema_field(SavingsSerializer)
+    def get_savings(self, user: User) -> dict[str, Any]:
+        return SavingsSerializer(calculate_savings(user.id)).data
 
     @extend_schema_field(DebtSerializer(many=True))
     def get_debts(self, user: User) -> Any:

@@ -82,8 +82,7 @@ function getStatus({ type, amount, isReversed, sendStatus, details }, t) {
 
 function getSubtitle(entry, status, t) {
   const { method, passLabel, personName, stationName } = entry.details;
-  const methodName = method && t(`methods.${method}`, { defaultValue: '' });
-  const subject = methodName || getTextValues(entry, t).grade;
+  const subject = method ? t(`methods.${method}`) : getTextValues(entry, t).grade;
   const vehicleOrPerson = stationName && (personName || passLabel);
   return [subject, vehicleOrPerson, status ?? formatTime(entry.at)].filter(Boolean).join(' · ');
 }

@@ -58,7 +58,7 @@ function listReceiptRows(entry, t) {
     owed: describeOwedFuel(toLitresText(details.outstandingLitres ?? details.owedLitres)),
     price:
       details.pricePerLitre && t('receipt.price', { price: formatPrice(details.pricePerLitre) }),
-    method: details.method && t(`methods.${details.method}`, { defaultValue: '' }),
+    method: details.method && t(`methods.${details.method}`),
     credit: Number(details.creditAmount) > 0 && toMoneyText(details.creditAmount),
     returnedCredit: Number(details.returnedCredit) > 0 && toMoneyText(details.returnedCredit),
     attendant: details.attendantName,

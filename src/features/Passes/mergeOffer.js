@@ -27,7 +27,6 @@ export function planMerge(usablePasses, passId, now) {
   const laterPasses = passes.filter((other) => Date.parse(other.expiresAt) > expiresAt);
   return {
     passIds: passes.map(({ id }) => id),
-    grade: pass.grade,
     decilitres: sumRemainingDecilitres(passes),
     shortenedDecilitres: sumRemainingDecilitres(laterPasses),
     expiresAt,

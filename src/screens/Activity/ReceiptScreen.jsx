@@ -22,8 +22,8 @@ import { ReceiptSupport } from '../Support/ReceiptSupport';
 import { NewFillHeader } from './NewFillHeader';
 import { SavingCard } from './SavingCard';
 
-// A new fill's header and pass card already show these.
-const NEW_FILL_OMITTED_ROWS = ['station', 'fuel', 'balance', 'passLabel', 'date'];
+// A new fill's header and pass card show these, and its PDF has the number.
+const NEW_FILL_OMITTED_ROWS = ['station', 'fuel', 'balance', 'passLabel', 'date', 'number'];
 
 function ReceiptHeading({ receipt }) {
   return (

@@ -16,7 +16,7 @@ import {
 import { describeSaving } from '../../features/Activity/savingText';
 import { useMonthTotals } from '../../features/Activity/useMonthTotals';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useGetSavingsQuery } from '../../services/Activity/activityApi';
+import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatMoney, toCents } from '../../utils/money';
 import { MonthCard } from './MonthCard';
 
@@ -76,18 +76,18 @@ function NoSavings() {
 
 export function SavingsScreen() {
   const { t } = useTranslation('activity');
-  const savingsQuery = useGetSavingsQuery();
+  const userQuery = useGetMeQuery();
   const [monthsAgo, setMonthsAgo] = useState(0);
   const { month, query: totalsQuery } = useMonthTotals({ monthsAgo });
 
   return (
     <Screen
       title={t('savings.title')}
-      onRefresh={() => Promise.all([savingsQuery.refetch(), totalsQuery.refetch()])}
+      onRefresh={() => Promise.all([userQuery.refetch(), totalsQuery.refetch()])}
     >
-      <QueryState query={savingsQuery} skeleton={<Skeleton count={2} height={180} />}>
-        {(savings) =>
-          savings.fillCount === 0 ? (
+      <QueryState query={userQuery} skeleton={<Skeleton count={2} height={180} />}>
+        {({ savings }) =>
+          !savings?.fillCount ? (
             <NoSavings />
           ) : (
             <>

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button, Card, ErrorBanner, Text } from '../../components';
+import { Banner } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { planMerge } from '../../features/Passes/mergeOffer';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
 import { formatDate } from '../../utils/dates';
+import { getErrorText } from '../../utils/errorText';
 import { formatLitres } from '../../utils/litres';
 import { preventLineBreaks } from '../../utils/text';
 
@@ -15,17 +17,21 @@ import { preventLineBreaks } from '../../utils/text';
 export function MergeOffer({ passId, onMerged }) {
   const { t } = useTranslation('passes');
   const { haptics } = useDevice();
+  const isOnline = useIsOnline();
+  const isUnanswered = useHasUnansweredAction();
   const now = useServerTime();
   const { data: usablePasses = [] } = useUsablePasses();
-  const [mergePasses, { error }] = useMergePassesMutation();
+  const [mergePasses, { error, isLoading }] = useMergePassesMutation();
   const plan = planMerge(usablePasses, passId, now);
 
-  if (!plan) {
+  if (isLoading && isUnanswered) {
+    return <Banner icon="hourglass-outline" message={t('userActions.unanswered')} />;
+  }
+  if (!plan || !isOnline || isUnanswered) {
     return null;
   }
   const values = {
     passCount: plan.passIds.length,
-    grade: t(`grades.${plan.grade}`),
     litres: formatLitres(plan.decilitres),
     shortenedLitres: formatLitres(plan.shortenedDecilitres),
     date: preventLineBreaks(formatDate(plan.expiresAt)),
@@ -39,25 +45,16 @@ export function MergeOffer({ passId, onMerged }) {
     }
   }
 
+  const expiryKey = plan.shortenedDecilitres > 0 ? 'mergeOffer.shorterExpiry' : 'mergeOffer.expiry';
+
   return (
-    <Card className="gap-3">
-      <View>
-        <Text variant="bodyBold">{t('mergeOffer.title', values)}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {t(
-            plan.shortenedDecilitres > 0 ? 'mergeOffer.shorterExpiry' : 'mergeOffer.expiry',
-            values,
-          )}
-        </Text>
-      </View>
-      <ErrorBanner error={error} />
-      <Button
-        label={t('mergeOffer.confirm', values)}
-        icon="git-merge-outline"
-        variant="secondary"
-        requiresConnection
-        onPress={confirmMerge}
-      />
-    </Card>
+    <Banner
+      tone={error ? 'danger' : 'accent'}
+      icon="git-merge-outline"
+      title={t('mergeOffer.title', values)}
+      message={error ? getErrorText(error) : t(expiryKey, values)}
+      actionLabel={t('actions.merge')}
+      onAction={confirmMerge}
+    />
   );
 }

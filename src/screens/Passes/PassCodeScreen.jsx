@@ -75,6 +75,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
 
   return (
     <>
+      <MergeOffer passId={pass.id} onMerged={onMerged} />
       <PassTicket
         pass={pass}
         limit={limit}
@@ -83,7 +84,6 @@ function ActiveCode({ pass, switchAction, onMerged }) {
       <Text color="textSecondary" className="px-4 text-center">
         {t('code.instructions')}
       </Text>
-      <MergeOffer passId={pass.id} onMerged={onMerged} />
       <View className="mt-auto flex-row">
         {Boolean(getTokenDeviceKey(pass)) && (
           <LiveCodeActions pass={pass} limit={limit} onLimitChange={setLimit} />

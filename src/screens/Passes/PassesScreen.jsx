@@ -64,7 +64,7 @@ export function PassesScreen({ navigation }) {
   }
 
   function refreshWallet() {
-    dispatch(api.util.invalidateTags(['Activity', 'Price', 'Transfer']));
+    dispatch(api.util.invalidateTags(['Price', 'Transfer']));
     return Promise.all([userQuery.refetch(), passesQuery.refetch()]);
   }
 
@@ -86,7 +86,7 @@ export function PassesScreen({ navigation }) {
             <PurchaseBanners />
             {user?.debts.length > 0 && <DebtNotice debts={user.debts} />}
             <TransferNotices />
-            <SavingsShortcut />
+            <SavingsShortcut savings={user?.savings} />
             <FleetShortcut />
             {(hasPasses || balances.length > 0) && (
               <SectionHeader

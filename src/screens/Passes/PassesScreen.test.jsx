@@ -49,7 +49,9 @@ test("litres on drivers' passes count as the owner's", async () => {
 
 test('a loss from buying ahead opens its chart like a saving', async () => {
   const savings = { fillCount: 2, pumpValue: '30.00', cost: '32.50', saved: '-2.50' };
-  const { user } = await renderApp({ data: { savings, monthTotals: { '2027-01': savings } } });
+  const { user } = await renderApp({
+    data: { user: buildUser({ savings }), monthTotals: { '2027-01': savings } },
+  });
 
   await user.press(await findButton('Buying ahead has cost you $2.50 more'));
 

@@ -8,16 +8,14 @@ import { tones } from '../../constants/theme';
 import { describeSaving } from '../../features/Activity/savingText';
 import { selectIsBalanceHidden } from '../../features/Preferences/preferencesSlice';
 import { useTheme } from '../../features/Theme/ThemeScope';
-import { useGetSavingsQuery } from '../../services/Activity/activityApi';
 import { toCents } from '../../utils/money';
 
 /** The running total, which opens Savings. It renders from the first fill. */
-export function SavingsShortcut() {
+export function SavingsShortcut({ savings }) {
   const { t } = useTranslation('activity');
   const navigation = useNavigation();
   const { colors } = useTheme();
   const isHidden = useSelector(selectIsBalanceHidden);
-  const { data: savings } = useGetSavingsQuery();
 
   if (!savings?.fillCount) {
     return null;

@@ -54,12 +54,6 @@ export const activityApi = api.injectEndpoints({
       providesTags: ['Activity'],
       keepUnusedDataFor: Infinity,
     }),
-    /** @type {Query<void, Schemas['Savings']>} */
-    getSavings: build.query({
-      query: () => ({ url: '/activity/savings' }),
-      providesTags: ['Activity'],
-      keepUnusedDataFor: Infinity,
-    }),
     /** @type {Query<void, Schemas['Seller']>} */
     getSeller: build.query({ query: () => ({ url: '/seller' }), keepUnusedDataFor: Infinity }),
     /** @type {Mutation<string, string>} */
@@ -97,7 +91,6 @@ export const {
   useGetActivityInfiniteQuery,
   useGetActivityEntryQuery,
   useGetMonthTotalsQuery,
-  useGetSavingsQuery,
   useGetSellerQuery,
   useDownloadStatementMutation,
 } = activityApi;

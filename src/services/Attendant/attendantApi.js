@@ -8,7 +8,7 @@ const buildAction = (url, body) => ({ ...buildPost(url, body), isAction: true })
 
 export const attendantApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Mutation<Schemas['LinkAttendant'], Schemas['User']>} */
+    /** @type {Mutation<Schemas['LinkAttendantRequest'], Schemas['User']>} */
     linkAttendant: build.mutation({
       query: (body) => buildAction('/attendant/link', body),
       invalidatesTags: ['Me'],
@@ -25,7 +25,7 @@ export const attendantApi = api.injectEndpoints({
       providesTags: ['Station'],
       keepUnusedDataFor: Infinity,
     }),
-    /** @type {Mutation<Schemas['StockChange'] & {stationId: string}, Schemas['Stock']>} */
+    /** @type {Mutation<Schemas['StockChangeRequest'] & {stationId: string}, Schemas['Stock']>} */
     updateStock: build.mutation({
       query: ({ grade, inStock }) => ({
         ...buildAction('/attendant/stock', { grade, inStock }),
@@ -56,7 +56,7 @@ export const attendantApi = api.injectEndpoints({
         fetchAllPages(baseQuery, { url: '/attendant/redemptions' }),
       providesTags: ['Redemption'],
     }),
-    /** @type {Mutation<Schemas['Lookup'], Schemas['LookupResult']>} */
+    /** @type {Mutation<Schemas['LookupRequest'], Schemas['LookupResult']>} */
     lookUpPass: build.mutation({
       query: (body) => buildPost('/redemptions/lookup', body),
     }),
@@ -64,7 +64,7 @@ export const attendantApi = api.injectEndpoints({
     cancelReservation: build.mutation({
       query: (id) => ({ url: `/reservations/${id}`, method: 'DELETE' }),
     }),
-    /** @type {Mutation<Schemas['Sync'], Schemas['SyncResults']>} */
+    /** @type {Mutation<Schemas['SyncRequest'], Schemas['SyncResults']>} */
     syncRedemptions: build.mutation({
       query: (body) => buildPost('/redemptions/sync', body),
     }),

@@ -4,7 +4,7 @@ import { api } from '../api';
 
 export const passCodesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** @type {Mutation<Schemas['DeviceKey'], Schemas['ShortCodeSecret']>} */
+    /** @type {Mutation<Schemas['DeviceKeyRequest'], Schemas['ShortCodeSecret']>} */
     registerDeviceKey: build.mutation({
       query: (body) => ({ url: '/auth/device-key', method: 'PUT', body }),
     }),
