@@ -134,9 +134,11 @@ test('support helps a customer', async ({ page }) => {
   await goBack(page);
   await page.getByRole('region', { name: 'Passes' }).getByText('See all').click();
   await capturePage(page, 'customer-passes');
-  await page.getByRole('link', { name: '20.0 L Unleaded' }).first().click();
+  await openFirstRow(page);
   await capturePage(page, 'pass');
-  await page.getByRole('link', { name: '8.0 L Unleaded' }).click();
+  await page.getByRole('region', { name: 'Fills' }).getByRole('cell').first().getByRole('link').click();
+  await captureOperation(page, 'Correct litres', 'correct-litres');
+  await goBack(page);
   await captureOperation(page, 'Reverse fill', 'reverse-fill');
 });
 

@@ -5,6 +5,7 @@ import {
   followColorScheme,
   openFirstRow,
   openList,
+  runOperation,
   searchBackOffice,
   signInOperator,
 } from '../support/backOffice';
@@ -66,4 +67,60 @@ test('finance reads a payout, the terms and the month end', async ({ page }) => 
   await openList(page, 'Statements');
   await openFirstRow(page);
   await capturePage(page, 'statement');
+});
+
+/** Returns an attendant of a new station, so that no other test loses its allowance. */
+async function createStationAttendant(page) {
+  const name = `Norton Fuels ${Date.now() % 10000}`;
+  await openList(page, 'Stations');
+  await page.getByRole('link', { name: 'Add station' }).click();
+  const values = {
+    Name: name,
+    Town: 'Norton',
+    Address: 'Bulawayo Rd',
+    Position: '17.8833, 30.7',
+    'Contact email': 'norton@stations.example',
+  };
+  for (const [label, value] of Object.entries(values))
+    await page.getByRole('textbox', { name: label }).fill(value);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await capturePage(page, 'station-form-error');
+  await page.getByRole('textbox', { name: 'Position' }).fill('17.8833 S, 30.7 E');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await searchBackOffice(page, name);
+  await runOperation(page, 'Create invite code');
+  const invites = page.getByRole('region', { name: 'Unused invite codes' });
+  const body = { inviteCode: await invites.getByRole('cell').first().innerText() };
+  const attendant = await createAccount({ displayName: 'Nomsa Sibanda' });
+  await callApi('POST', '/attendant/link', { token: attendant.token, body });
+  return attendant;
+}
+
+test('finance reviews held and invalid fills', async ({ page }) => {
+  await signInOperator(page, 'operator');
+  const { token } = await createStationAttendant(page);
+  let holder = await createOwner('Tendai Zhou');
+  const [passId] = holder.passIds;
+  const redemptions = [];
+  for (const name of ['T Zhou', 'Tendai Z', 'Farai Zhou']) {
+    const options = { token: holder.token, body: { passId } };
+    const { passCode } = await callApi('POST', '/dev/pass-codes', options);
+    const redeemedAt = new Date().toISOString();
+    redemptions.push({ id: crypto.randomUUID(), passCode, litres: '60', redeemedAt });
+    holder = (await sendPass(holder, passId, name)).recipient;
+  }
+  const invalidItem = { ...redemptions[0], id: crypto.randomUUID(), litres: '0' };
+  const body = { redemptions: [...redemptions, invalidItem] };
+  await callApi('POST', '/redemptions/sync', { token, body });
+
+  await openList(page, 'Dashboard');
+  await capturePage(page, 'dashboard-held');
+  await page.getByRole('link', { name: 'Held fills' }).click();
+  await openFirstRow(page);
+  await capturePage(page, 'held-fill');
+  await page.getByRole('link', { name: 'Decide on held litres' }).click();
+  await capturePage(page, 'hold-decision');
+  await openList(page, 'Invalid fills');
+  await openFirstRow(page);
+  await capturePage(page, 'invalid-fill');
 });

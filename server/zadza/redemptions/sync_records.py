@@ -3,7 +3,9 @@
 import json
 from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from decimal import Decimal
 from typing import Any
+from uuid import UUID, uuid4
 
 from django.db import transaction
 from django.template.loader import render_to_string
@@ -11,7 +13,14 @@ from django.utils import timezone
 
 from zadza.common.errors import ConflictError
 from zadza.notifications.mail import queue_mail
-from zadza.redemptions.models import IS_AWAITING_REVIEW, SyncRecord
+from zadza.redemptions.models import (
+    IS_AWAITING_REVIEW,
+    ConflictReason,
+    Redemption,
+    RedemptionMode,
+    RedemptionStatus,
+    SyncRecord,
+)
 from zadza.redemptions.pass_codes import hash_code_text
 from zadza.redemptions.pumps import Pump
 from zadza.stations.models import Station
@@ -57,6 +66,40 @@ def mark_reviewed(record_id: int) -> None:
     records = SyncRecord.objects.filter(IS_AWAITING_REVIEW, id=record_id)
     if not records.update(reviewed_at=timezone.now()):
         raise ConflictError("record_not_open", "This record is not waiting for a review.")
+
+
+@transaction.atomic
+def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
+    """Make an open conflict of an invalid item whose fuel was dispensed.
+
+    It takes the item's id, so that the device cannot record the same fill again.
+    """
+    mark_reviewed(record_id)
+    record = SyncRecord.objects.get(id=record_id)
+    redemption, is_new = Redemption.objects.get_or_create(
+        id=_read_item_id(record) or uuid4(),
+        defaults={
+            "station_id": record.station_id,
+            "attendant_id": record.uploaded_by_id,
+            "litres": litres,
+            "mode": RedemptionMode.OFFLINE,
+            "status": RedemptionStatus.REJECTED_CONFLICT,
+            "conflict_reason": ConflictReason.INVALID_ITEM,
+            "redeemed_at": record.received_at,
+            "synced_at": timezone.now(),
+            "changed_at": timezone.now(),
+        },
+    )
+    if not is_new:
+        raise ConflictError("record_not_open", f"Fill {redemption.reference} already records this.")
+    return redemption
+
+
+def _read_item_id(record: SyncRecord) -> UUID | None:
+    try:
+        return UUID(str(json.loads(record.payload)["id"]))
+    except (KeyError, TypeError, ValueError):
+        return None
 
 
 def delete_old_records() -> None:

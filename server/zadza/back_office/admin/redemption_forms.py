@@ -9,8 +9,8 @@ from zadza.common.choices import Grade
 from zadza.common.quantities import MIN_LITRES
 from zadza.redemptions.models import HoldDecision, Resolution
 
-# A larger correction is a misplaced decimal point.
-MAX_CORRECTED_LITRES = 1000
+# A larger fill is a misplaced decimal point.
+MAX_FILL_LITRES = 1000
 
 CHARGE_CHOICE = (Resolution.CHARGED, "Charge the owner and pay the station")
 UNCHARGED_CHOICES = [
@@ -53,12 +53,12 @@ class HoldDecisionForm(ReasonForm):
     field_order = ["decision", "reason"]
 
 
-class CorrectionForm(ReasonForm):
-    litres = LitresField(
-        label="Litres dispensed", min_value=MIN_LITRES, max_value=MAX_CORRECTED_LITRES
-    )
+class DispensedLitresForm(ReasonForm):
+    litres = LitresField(label="Litres dispensed", min_value=MIN_LITRES, max_value=MAX_FILL_LITRES)
     field_order = ["litres", "reason"]
 
+
+class CorrectionForm(DispensedLitresForm):
     def clean_litres(self) -> Any:
         if self.cleaned_data["litres"] == self.record.litres:
             raise forms.ValidationError("The fill already has those litres.")

@@ -1,0 +1,44 @@
+import json
+
+from tests.back_office.helpers import get_form_errors, read_page, run_operation
+from tests.helpers import assert_ledger_balances, build_sync_item, reload_instance, sync_redemptions
+from zadza.back_office.presentation import build_record_url
+from zadza.redemptions.models import IS_AWAITING_REVIEW, Redemption, SyncRecord
+
+
+def test_an_invalid_fill_is_shown_without_its_code(finance, invalid_record):
+    page = read_page(finance, build_record_url(invalid_record))
+
+    assert "litres: many" in page
+    assert "SECRETCODE" not in page
+
+
+def test_an_item_with_a_lone_surrogate_is_shown(finance, invalid_record):
+    SyncRecord.objects.update(payload=json.dumps({"litres": "\ud800"}))
+
+    assert "litres: ?" in read_page(finance, build_record_url(invalid_record))
+
+
+def test_finance_dismisses_an_invalid_fill(finance, invalid_record):
+    run_operation(finance, invalid_record, "dismiss")
+
+    assert reload_instance(invalid_record).reviewed_at is not None
+
+
+def test_an_invalid_fill_can_be_paid_through_a_conflict(finance, invalid_record):
+    run_operation(finance, invalid_record, "record_conflict", litres="12")
+
+    conflict = Redemption.objects.get()
+    run_operation(finance, conflict, "resolve", resolution="written_off", grade="diesel")
+
+    assert reload_instance(conflict).payable_litres == 12
+    assert_ledger_balances()
+
+
+def test_an_item_whose_fill_exists_is_not_recorded_again(finance, attendant, redemption):
+    sync_redemptions(attendant, build_sync_item("CODE", "many", id=str(redemption.id)))
+    record = SyncRecord.objects.get(IS_AWAITING_REVIEW)
+
+    response = run_operation(finance, record, "record_conflict", litres="8")
+
+    assert "already records this" in get_form_errors(response)["__all__"]
