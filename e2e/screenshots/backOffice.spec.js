@@ -136,7 +136,12 @@ test('support helps a customer', async ({ page }) => {
   await capturePage(page, 'customer-passes');
   await openFirstRow(page);
   await capturePage(page, 'pass');
-  await page.getByRole('region', { name: 'Fills' }).getByRole('cell').first().getByRole('link').click();
+  await page
+    .getByRole('region', { name: 'Fills' })
+    .getByRole('cell')
+    .first()
+    .getByRole('link')
+    .click();
   await captureOperation(page, 'Correct litres', 'correct-litres');
   await goBack(page);
   await captureOperation(page, 'Reverse fill', 'reverse-fill');
