@@ -200,8 +200,8 @@ def test_closing_a_review_credits_the_buyer(finance, user):
 
 def test_support_asks_the_provider_about_a_payment(support, user, provider_server, clock):
     buyer = Buyer(user, provider_server, clock)
-    purchase = buyer.order()
-    buyer.approve(purchase)
+    purchase = buyer.place_order()
+    buyer.approve_charge(purchase)
     buyer.advance_time(minutes=1)
 
     with run_commit_hooks():

@@ -76,7 +76,7 @@ def sign_in_history(user, client, provider_server, settings):
 def wallet_history(user, attendant, provider_server, clock):
     """A purchase, transfers in both directions and fills, which leave `user` with no fuel."""
     buyer = Buyer(user, provider_server, clock)
-    buyer.approve(buyer.order(walletPhone=PHONE, saveMethod=True))
+    buyer.approve_charge(buyer.place_order(walletPhone=PHONE, saveMethod=True))
     buyer.run_jobs_after(seconds=30)
     relative = UserFactory()
     for sender, recipient in [(user, relative), (relative, user)]:

@@ -57,19 +57,19 @@ class Buyer:
         with run_commit_hooks():
             return self.client.post(path, body, **options)
 
-    def order(self, method="ecocash", **overrides):
+    def place_order(self, method="ecocash", **overrides):
         response = self.post("/purchases", build_order(method=method, **overrides))
         assert response.status_code == 201, response.json()
         return Purchase.objects.get(id=response.json()["id"])
 
-    def fetch(self, purchase):
+    def fetch_purchase(self, purchase):
         with run_commit_hooks():
             return self.client.get(f"/purchases/{purchase.id}").json()
 
-    def retry(self, purchase, **body):
+    def retry_purchase(self, purchase, **body):
         return self.post(f"/purchases/{purchase.id}/retry", body)
 
-    def check(self, purchase):
+    def check_purchase(self, purchase):
         return self.post(f"/purchases/{purchase.id}/check")
 
     def read_otp(self):
@@ -80,7 +80,7 @@ class Buyer:
 
     def submit_card(self, purchase, card_number=APPROVING_CARD):
         """Post the gateway's form, and return the address that it redirects the browser to."""
-        page = self.client.get(self.fetch(purchase)["nextAction"]["url"]).content.decode()
+        page = self.client.get(self.fetch_purchase(purchase)["nextAction"]["url"]).content.decode()
         checkout_id = re.search(r'checkoutId=([^"]+)', page).group(1)
         return_url = re.search(r'action="([^"]+)', page).group(1)
         response = get_client().post(
@@ -100,7 +100,7 @@ class Buyer:
 
     def start_charge(self, method, **overrides):
         """Return a purchase whose charge waits for the provider's decision."""
-        purchase = self.order(method, **overrides)
+        purchase = self.place_order(method, **overrides)
         if method == "omari":
             self.submit_otp(purchase)
         return purchase
@@ -108,10 +108,10 @@ class Buyer:
     def get_charge(self, purchase):
         return list(getattr(self.services, purchase.method).charges.values())[-1]
 
-    def approve(self, purchase):
+    def approve_charge(self, purchase):
         self.get_charge(purchase).settle(Outcome.APPROVED)
 
-    def decline(self, purchase):
+    def decline_charge(self, purchase):
         self.get_charge(purchase).settle(Outcome.DECLINED)
 
     def advance_time(self, **duration):

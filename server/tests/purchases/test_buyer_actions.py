@@ -8,7 +8,7 @@ from tests.helpers import get_error, reload_instance
 
 
 def test_innbucks_action_has_the_code_its_image_and_a_deep_link(buyer):
-    action = buyer.fetch(buyer.order("innbucks"))["nextAction"]
+    action = buyer.fetch_purchase(buyer.place_order("innbucks"))["nextAction"]
 
     [code] = buyer.services.innbucks.charges
     assert (action["type"], action["code"]) == ("pay_code", code)
@@ -19,10 +19,10 @@ def test_innbucks_action_has_the_code_its_image_and_a_deep_link(buyer):
 class TestOmari:
     @pytest.fixture
     def purchase(self, buyer):
-        return buyer.order("omari", walletPhone=APPROVING_WALLET)
+        return buyer.place_order("omari", walletPhone=APPROVING_WALLET)
 
     def test_action_has_the_reference_from_the_sms(self, buyer, purchase):
-        action = buyer.fetch(purchase)["nextAction"]
+        action = buyer.fetch_purchase(purchase)["nextAction"]
 
         assert action["type"] == "enter_otp"
         assert f"Ref {action['otpReference']}" in buyer.services.kannel.messages[0]["text"]
@@ -53,7 +53,7 @@ class TestOmari:
         buyer.provider_server.stop()
 
         assert get_error(buyer.submit_otp(purchase)) == (503, "provider_unavailable")
-        assert buyer.fetch(purchase)["nextAction"]["type"] == "enter_otp"
+        assert buyer.fetch_purchase(purchase)["nextAction"]["type"] == "enter_otp"
 
     def test_code_after_expiry_debits_nothing(self, buyer, purchase):
         buyer.advance_time(minutes=10)
@@ -62,7 +62,7 @@ class TestOmari:
         assert buyer.count_requests("/omari/request") == 0
 
     def test_code_for_another_method_is_refused(self, buyer):
-        response = buyer.submit_otp(buyer.order("ecocash"), "123456")
+        response = buyer.submit_otp(buyer.place_order("ecocash"), "123456")
 
         assert get_error(response) == (409, "payment_code_not_expected")
 
@@ -70,7 +70,7 @@ class TestOmari:
 class TestCard:
     @pytest.fixture
     def purchase(self, buyer):
-        return buyer.order("card")
+        return buyer.place_order("card")
 
     def test_return_completes_the_purchase_and_links_to_the_app(self, buyer, purchase):
         page = buyer.pay_by_card(purchase)
@@ -104,7 +104,7 @@ class TestCard:
         assert reload_instance(purchase).status == "paid"
 
     def test_expired_purchase_has_no_form(self, buyer, purchase):
-        form_url = buyer.fetch(purchase)["nextAction"]["url"]
+        form_url = buyer.fetch_purchase(purchase)["nextAction"]["url"]
         buyer.advance_time(minutes=10)
 
         assert b"paymentWidgets" not in buyer.open_page(form_url).content

@@ -6,7 +6,7 @@ def fetch_defaults(buyer):
 
 
 def pay_by_card(buyer):
-    buyer.pay_by_card(buyer.order("card", saveMethod=True))
+    buyer.pay_by_card(buyer.place_order("card", saveMethod=True))
 
 
 def add_wallet(buyer):
@@ -21,9 +21,9 @@ def test_new_buyer_has_no_last_order(buyer):
 
 
 def test_last_paid_order_is_remembered(buyer):
-    buyer.approve(buyer.order(grade="diesel", litres=35))
+    buyer.approve_charge(buyer.place_order(grade="diesel", litres=35))
     buyer.run_jobs_after(seconds=3)
-    buyer.order("innbucks")
+    buyer.place_order("innbucks")
 
     defaults = fetch_defaults(buyer)
 

@@ -42,8 +42,8 @@ def send_callback(purchase, *, claims_success=True, webhook_key=CARD_WEBHOOK_KEY
 
 @for_each_method
 def test_duplicate_callbacks_create_one_pass(buyer, method):
-    purchase = buyer.order(method)
-    buyer.approve(purchase)
+    purchase = buyer.place_order(method)
+    buyer.approve_charge(purchase)
 
     statuses = [send_callback(purchase).status_code for _ in range(2)]
 
@@ -54,8 +54,8 @@ def test_duplicate_callbacks_create_one_pass(buyer, method):
 @for_each_method
 @pytest.mark.parametrize("claims", [(True, False), (False, True)])
 def test_callbacks_in_either_order_leave_a_payment_paid(buyer, method, claims):
-    purchase = buyer.order(method)
-    buyer.approve(purchase)
+    purchase = buyer.place_order(method)
+    buyer.approve_charge(purchase)
 
     for claims_success in claims:
         send_callback(purchase, claims_success=claims_success)
@@ -66,7 +66,7 @@ def test_callbacks_in_either_order_leave_a_payment_paid(buyer, method, claims):
 @for_each_method
 @pytest.mark.parametrize("claims_success", [True, False])
 def test_forged_status_changes_nothing(buyer, method, claims_success):
-    purchase = buyer.order(method)
+    purchase = buyer.place_order(method)
 
     send_callback(purchase, claims_success=claims_success)
 
@@ -75,7 +75,7 @@ def test_forged_status_changes_nothing(buyer, method, claims_success):
 
 @for_each_method
 def test_missing_callback_is_covered_by_the_schedule(buyer, method):
-    buyer.approve(buyer.order(method))
+    buyer.approve_charge(buyer.place_order(method))
 
     buyer.run_jobs_after(seconds=30)
 
@@ -84,7 +84,7 @@ def test_missing_callback_is_covered_by_the_schedule(buyer, method):
 
 @for_each_method
 def test_repeated_callbacks_do_not_exceed_the_query_rate(buyer, method):
-    purchase = buyer.order(method)
+    purchase = buyer.place_order(method)
 
     for _ in range(5):
         send_callback(purchase)
@@ -93,10 +93,10 @@ def test_repeated_callbacks_do_not_exceed_the_query_rate(buyer, method):
 
 
 def test_callback_credits_a_payment_after_the_queries_stopped(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     buyer.run_jobs_after(hours=49)
     buyer.advance_time(days=1)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     send_callback(purchase)
 
@@ -104,7 +104,7 @@ def test_callback_credits_a_payment_after_the_queries_stopped(buyer):
 
 
 def test_card_callback_under_another_key_is_refused(buyer):
-    assert send_callback(buyer.order("card"), webhook_key="00" * 32).status_code == 400
+    assert send_callback(buyer.place_order("card"), webhook_key="00" * 32).status_code == 400
 
 
 @pytest.mark.parametrize("method", ["ecocash", "card", "innbucks"])

@@ -9,7 +9,7 @@ from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
 
 @pytest.fixture
 def purchase(buyer):
-    return buyer.order("card")
+    return buyer.place_order("card")
 
 
 def set_language(buyer, language):
@@ -18,7 +18,7 @@ def set_language(buyer, language):
 
 
 def read_form(buyer, purchase):
-    return buyer.open_page(buyer.fetch(purchase)["nextAction"]["url"]).text
+    return buyer.open_page(buyer.fetch_purchase(purchase)["nextAction"]["url"]).text
 
 
 @pytest.mark.parametrize(

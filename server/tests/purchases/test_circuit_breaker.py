@@ -20,7 +20,7 @@ def break_ecocash(buyer):
 
 @pytest.fixture
 def failing_purchases(buyer):
-    purchases = [buyer.order() for _ in range(FAILURE_THRESHOLD + 3)]
+    purchases = [buyer.place_order() for _ in range(FAILURE_THRESHOLD + 3)]
     break_ecocash(buyer)
     buyer.run_jobs_after(seconds=3)
     return purchases
@@ -39,7 +39,7 @@ def test_failing_method_gets_one_query_at_a_time(buyer, failing_purchases):
 
     buyer.run_jobs_after(seconds=15)
     for purchase in failing_purchases:
-        buyer.fetch(purchase)
+        buyer.fetch_purchase(purchase)
 
     assert buyer.count_requests(QUERY_PATHS["ecocash"]) == 1
 
@@ -62,7 +62,7 @@ def test_method_resumes_at_the_first_answer(buyer, failing_purchases):
 def test_pause_lapses_when_no_purchase_is_left_to_probe_with(buyer):
     buyer.provider_server.stop()
     for _ in range(FAILURE_THRESHOLD):
-        buyer.order()
+        buyer.place_order()
     assert list_failing_methods(buyer) == ["ecocash"]
 
     buyer.advance_time(seconds=90)
@@ -71,7 +71,7 @@ def test_pause_lapses_when_no_purchase_is_left_to_probe_with(buyer):
 
 
 def test_one_failing_purchase_pauses_nothing(buyer):
-    buyer.order()
+    buyer.place_order()
     break_ecocash(buyer)
 
     for _ in range(FAILURE_THRESHOLD + 1):
@@ -81,12 +81,12 @@ def test_one_failing_purchase_pauses_nothing(buyer):
 
 
 def test_poll_does_not_wait_for_a_provider_that_holds_its_share_of_threads(buyer, settings):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     buyer.advance_time(seconds=30)
 
     with ExitStack() as stack:
         for _ in range(settings.MAX_WEB_CALLS_PER_SERVICE):
             stack.enter_context(limit_concurrent_calls("ecocash"))
-        status = buyer.fetch(purchase)["status"]
+        status = buyer.fetch_purchase(purchase)["status"]
 
     assert (status, buyer.count_requests(QUERY_PATHS["ecocash"])) == ("pending", 0)

@@ -6,8 +6,8 @@ from tests.purchases.drivers import QUERY_PATHS
 
 
 def test_unanswered_query_does_not_decide(buyer):
-    purchase = buyer.order()
-    buyer.approve(purchase)
+    purchase = buyer.place_order()
+    buyer.approve_charge(purchase)
     buyer.provider_server.replace_response(QUERY_PATHS["ecocash"], Response("", 502))
     buyer.run_jobs_after(minutes=10)
     buyer.provider_server.restore_responses()
@@ -18,16 +18,16 @@ def test_unanswered_query_does_not_decide(buyer):
 
 
 def test_buyer_is_not_asked_to_pay_while_the_decision_is_awaited(buyer):
-    purchase = buyer.order("innbucks")
+    purchase = buyer.place_order("innbucks")
     buyer.provider_server.replace_response(QUERY_PATHS["innbucks"], Response("", 502))
 
     buyer.run_jobs_after(minutes=10)
 
-    assert buyer.fetch(purchase)["nextAction"]["type"] == "wait"
+    assert buyer.fetch_purchase(purchase)["nextAction"]["type"] == "wait"
 
 
 def test_purchase_expires_an_hour_after_its_deadline_without_any_answer(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     buyer.provider_server.stop()
 
     buyer.run_jobs_after(minutes=70)
@@ -37,7 +37,7 @@ def test_purchase_expires_an_hour_after_its_deadline_without_any_answer(buyer):
 
 def test_card_payment_is_read_from_the_checkout_when_the_report_is_disabled(buyer):
     buyer.provider_server.replace_response(QUERY_PATHS["card"], Response("", 404))
-    buyer.submit_card(buyer.order("card"))
+    buyer.submit_card(buyer.place_order("card"))
 
     buyer.run_jobs_after(minutes=10)
 
@@ -45,7 +45,7 @@ def test_card_payment_is_read_from_the_checkout_when_the_report_is_disabled(buye
 
 
 def test_unpaid_card_expires_when_the_report_is_disabled(buyer):
-    purchase = buyer.order("card")
+    purchase = buyer.place_order("card")
     buyer.provider_server.replace_response(QUERY_PATHS["card"], Response("", 404))
     [checkout] = buyer.services.card.checkouts.values()
     checkout.is_readable = False

@@ -18,13 +18,13 @@ def recipient(user):
 
 
 def pay_order(buyer, purchase):
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     buyer.run_jobs_after(seconds=30)
-    return buyer.fetch(purchase)
+    return buyer.fetch_purchase(purchase)
 
 
 def test_paid_order_texts_the_recipient_a_code(buyer, recipient):
-    body = pay_order(buyer, buyer.order(recipientId=recipient.id))
+    body = pay_order(buyer, buyer.place_order(recipientId=recipient.id))
 
     assert (body["delivery"]["name"], body["delivery"]["status"]) == ("Gogo", "sent")
     assert "20 L" in list_sms(recipient.phone)[0]
@@ -33,20 +33,20 @@ def test_paid_order_texts_the_recipient_a_code(buyer, recipient):
 def test_recipient_with_the_app_gets_a_transfer(buyer, recipient):
     buyer.user.recipients.update(delivery_method="app")
 
-    pay_order(buyer, buyer.order(recipientId=recipient.id))
+    pay_order(buyer, buyer.place_order(recipientId=recipient.id))
 
     assert Transfer.objects.get().to_phone == recipient.phone
 
 
 def test_nothing_is_sent_before_payment(buyer, recipient):
-    purchase = buyer.order(recipientId=recipient.id)
+    purchase = buyer.place_order(recipientId=recipient.id)
 
-    assert buyer.fetch(purchase)["delivery"]["status"] == "pending"
+    assert buyer.fetch_purchase(purchase)["delivery"]["status"] == "pending"
     assert list_sms(recipient.phone) == []
 
 
 def test_buyer_keeps_the_pass_if_the_recipient_was_removed(buyer, recipient):
-    purchase = buyer.order(recipientId=recipient.id)
+    purchase = buyer.place_order(recipientId=recipient.id)
     recipient.delete()
 
     body = pay_order(buyer, purchase)
@@ -56,11 +56,11 @@ def test_buyer_keeps_the_pass_if_the_recipient_was_removed(buyer, recipient):
 
 
 def test_retry_is_for_the_same_recipient(buyer, recipient):
-    purchase = buyer.order(recipientId=recipient.id)
-    buyer.decline(purchase)
+    purchase = buyer.place_order(recipientId=recipient.id)
+    buyer.decline_charge(purchase)
     buyer.run_jobs_after(seconds=30)
 
-    assert buyer.retry(purchase).json()["delivery"]["recipientId"] == str(recipient.id)
+    assert buyer.retry_purchase(purchase).json()["delivery"]["recipientId"] == str(recipient.id)
 
 
 def test_unknown_recipient_is_refused(buyer):
@@ -77,8 +77,8 @@ def test_restricted_session_cannot_send_beyond_its_allowance(buyer, recipient):
 
 def test_declined_order_returns_its_allowance(buyer, recipient):
     buyer.client = create_restricted_client(buyer.user)
-    purchase = buyer.order(litres=60, recipientId=recipient.id)
-    buyer.decline(purchase)
+    purchase = buyer.place_order(litres=60, recipientId=recipient.id)
+    buyer.decline_charge(purchase)
     buyer.run_jobs_after(seconds=30)
 
-    assert buyer.retry(purchase).status_code == 201
+    assert buyer.retry_purchase(purchase).status_code == 201

@@ -83,7 +83,7 @@ def test_reversed_deposit_can_be_confirmed_with_the_right_amount(finance, buyer)
 
 def test_spent_deposit_cannot_be_reversed(finance, buyer):
     post_deposit(finance, buyer)
-    buyer.order(useCredit=True)
+    buyer.place_order(useCredit=True)
 
     response = run_operation(finance, BankDeposit.objects.get(), "reverse")
 

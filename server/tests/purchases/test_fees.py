@@ -15,12 +15,12 @@ def purchase(buyer):
     form = {"method": "ecocash", "percent": "2,5 %"}
     create_operator_client(FINANCE).post("/admin/purchases/paymentfee/add/", form)
     grant_credit(buyer.user, Decimal(12))
-    return buyer.order(useCredit=True)
+    return buyer.place_order(useCredit=True)
 
 
 def test_fee_is_the_orders_rate_on_what_the_provider_collected(buyer, purchase):
     PaymentFee.objects.update(percent=9)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=3)
 
@@ -29,7 +29,7 @@ def test_fee_is_the_orders_rate_on_what_the_provider_collected(buyer, purchase):
 
 def test_late_payment_has_a_fee_too(buyer, purchase):
     buyer.run_jobs_after(minutes=10)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(minutes=2)
 
@@ -37,7 +37,7 @@ def test_late_payment_has_a_fee_too(buyer, purchase):
 
 
 def test_declined_payment_has_no_fee(buyer, purchase):
-    buyer.decline(purchase)
+    buyer.decline_charge(purchase)
 
     buyer.run_jobs_after(seconds=3)
 

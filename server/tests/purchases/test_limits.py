@@ -50,13 +50,13 @@ def test_own_sent_and_driver_passes_count_as_held(buyer, changes):
 
 def test_pending_order_counts_as_held(buyer):
     PurchaseLimit.objects.create(max_held_litres=500)
-    buyer.order(litres=400)
+    buyer.place_order(litres=400)
 
     assert get_available_litres(buyer) == 100
 
 
 def test_declined_order_does_not_count(buyer):
-    buyer.decline(buyer.order(litres=1000))
+    buyer.decline_charge(buyer.place_order(litres=1000))
 
     buyer.run_jobs_after(seconds=3)
 

@@ -17,7 +17,7 @@ def set_unleaded_price(price):
 
 
 def test_order_is_pending_without_a_pass(buyer):
-    body = buyer.fetch(buyer.order(expectedAmount="32.00"))
+    body = buyer.fetch_purchase(buyer.place_order(expectedAmount="32.00"))
 
     assert (body["status"], body["amount"], body["passId"]) == ("pending", "32.00", None)
     assert body["nextAction"]["type"] == "approve_prompt"
@@ -26,22 +26,25 @@ def test_order_is_pending_without_a_pass(buyer):
 def test_amount_is_rounded_half_up(buyer):
     set_unleaded_price("1.6010")
 
-    assert buyer.order(litres=5).amount == Decimal("8.01")
+    assert buyer.place_order(litres=5).amount == Decimal("8.01")
 
 
 def test_amount_is_fixed_at_order_time(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     set_unleaded_price("2.00")
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
-    assert (buyer.fetch(purchase)["status"], buyer.fetch(purchase)["amount"]) == ("paid", "32.00")
+    assert (buyer.fetch_purchase(purchase)["status"], buyer.fetch_purchase(purchase)["amount"]) == (
+        "paid",
+        "32.00",
+    )
 
 
 def test_paid_purchase_is_logged_in_activity(buyer):
-    purchase = buyer.order()
-    buyer.approve(purchase)
+    purchase = buyer.place_order()
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
@@ -93,7 +96,7 @@ def test_invalid_field_is_named_and_changes_nothing(buyer, field_name, value, ex
 
 
 def test_wallet_number_is_normalised(buyer):
-    assert buyer.order(walletPhone="(077) 000-0003").wallet_phone == "+263770000003"
+    assert buyer.place_order(walletPhone="(077) 000-0003").wallet_phone == "+263770000003"
 
 
 def test_repeated_request_charges_once(buyer):
@@ -115,19 +118,21 @@ def test_31st_payment_in_an_hour_is_refused(buyer):
 
 @pytest.mark.parametrize("action", ["cancel", "retry", "otp"])
 def test_another_user_cannot_act_on_a_purchase(buyer, action):
-    path = f"/purchases/{buyer.order('omari').id}/{action}"
+    path = f"/purchases/{buyer.place_order('omari').id}/{action}"
 
     assert create_client(UserFactory()).post(path, {"code": "123456"}).status_code == 404
 
 
 def test_another_user_cannot_read_a_purchase(buyer):
-    assert create_client(UserFactory()).get(f"/purchases/{buyer.order().id}").status_code == 404
+    assert (
+        create_client(UserFactory()).get(f"/purchases/{buyer.place_order().id}").status_code == 404
+    )
 
 
 def test_pending_list_omits_an_overdue_purchase_before_the_job_expires_it(buyer):
-    buyer.order()
+    buyer.place_order()
     buyer.advance_time(minutes=70)
-    recent_purchase = buyer.order()
+    recent_purchase = buyer.place_order()
 
     results = buyer.client.get("/purchases/pending").json()["results"]
 
@@ -156,7 +161,7 @@ class TestMethods:
         assert get_error(response) == (409, "method_unavailable")
 
     def test_started_payment_completes_after_its_method_is_paused(self, buyer):
-        buyer.approve(buyer.order())
+        buyer.approve_charge(buyer.place_order())
         PaymentMethodPause.objects.create(method="ecocash")
 
         buyer.run_jobs_after(seconds=30)
@@ -168,7 +173,7 @@ class TestCredit:
     def test_order_that_credit_covers_calls_no_provider(self, buyer):
         grant_credit(buyer.user, Decimal(40))
 
-        purchase = buyer.order(useCredit=True)
+        purchase = buyer.place_order(useCredit=True)
 
         assert (purchase.status, purchase.method) == ("paid", "")
         assert buyer.get_holdings() == (1, "8.00")
@@ -176,8 +181,8 @@ class TestCredit:
 
     def test_provider_collects_only_the_remainder(self, buyer):
         grant_credit(buyer.user, Decimal("4.80"))
-        purchase = buyer.order(useCredit=True)
-        buyer.approve(purchase)
+        purchase = buyer.place_order(useCredit=True)
+        buyer.approve_charge(purchase)
 
         buyer.run_jobs_after(seconds=30)
 
@@ -187,20 +192,20 @@ class TestCredit:
     def test_credit_is_unused_unless_requested(self, buyer):
         grant_credit(buyer.user, Decimal(40))
 
-        buyer.order()
+        buyer.place_order()
 
         assert buyer.get_holdings() == (0, "40.00")
 
     def test_credit_is_reserved_while_pending(self, buyer):
         grant_credit(buyer.user, Decimal(5))
 
-        buyer.order(useCredit=True)
+        buyer.place_order(useCredit=True)
 
         assert buyer.get_holdings() == (0, "0.00")
 
     def test_credit_is_released_on_failure(self, buyer):
         grant_credit(buyer.user, Decimal(5))
-        buyer.decline(buyer.order(useCredit=True))
+        buyer.decline_charge(buyer.place_order(useCredit=True))
 
         buyer.run_jobs_after(seconds=30)
 
@@ -208,7 +213,7 @@ class TestCredit:
 
     def test_credit_is_released_once_on_expiry(self, buyer):
         grant_credit(buyer.user, Decimal(5))
-        buyer.order(useCredit=True)
+        buyer.place_order(useCredit=True)
 
         buyer.run_jobs_after(minutes=10)
         buyer.run_jobs_after(minutes=1)

@@ -33,12 +33,12 @@ pytestmark = pytest.mark.parametrize("method", METHODS)
 
 def test_approval_creates_exactly_one_pass(buyer, method):
     purchase = buyer.start_charge(method)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
     buyer.run_jobs_after(minutes=20)
 
-    body = buyer.fetch(purchase)
+    body = buyer.fetch_purchase(purchase)
     assert (body["status"], body["providerRef"]) == (
         "paid",
         buyer.get_charge(purchase).provider_ref,
@@ -48,11 +48,11 @@ def test_approval_creates_exactly_one_pass(buyer, method):
 
 def test_decline_fails_with_a_sentence_and_no_pass(buyer, method):
     purchase = buyer.start_charge(method)
-    buyer.decline(purchase)
+    buyer.decline_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
-    body = buyer.fetch(purchase)
+    body = buyer.fetch_purchase(purchase)
     assert body["status"] == "failed"
     assert body["failureReason"] == (
         "The payment wasn’t approved in time."
@@ -66,34 +66,34 @@ def test_no_answer_expires_after_10_minutes(buyer, method):
     purchase = buyer.start_charge(method)
 
     buyer.run_jobs_after(seconds=570)
-    assert buyer.fetch(purchase)["status"] == "pending"
+    assert buyer.fetch_purchase(purchase)["status"] == "pending"
 
     buyer.run_jobs_after(seconds=30)
-    assert buyer.fetch(purchase)["status"] == "expired"
+    assert buyer.fetch_purchase(purchase)["status"] == "expired"
 
 
 def test_timeout_after_the_charge_is_settled_by_a_query(buyer, method, settings):
     """The request that would have reported the charge is processed, but its response is lost."""
     server = buyer.provider_server
-    purchase = None if method == "ecocash" else buyer.order(method)
+    purchase = None if method == "ecocash" else buyer.place_order(method)
     return_url = buyer.submit_card(purchase) if method == "card" else None
     options = settings.PAYMENT_PROVIDERS[method]
     options["timeout_seconds"] = 0.2
     server.withhold_response(f"/{method}/")
     if method == "ecocash":
-        purchase = buyer.order(method)
+        purchase = buyer.place_order(method)
     elif method == "innbucks":
-        buyer.approve(purchase)
+        buyer.approve_charge(purchase)
         buyer.run_jobs_after(seconds=30)
     elif method == "omari":
         buyer.submit_otp(purchase)
     else:
         buyer.open_page(return_url)
     server.withheld.wait(10)
-    assert buyer.fetch(purchase)["status"] == "pending"
+    assert buyer.fetch_purchase(purchase)["status"] == "pending"
     del options["timeout_seconds"]
     server.restore_responses()
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
@@ -106,11 +106,11 @@ def test_timeout_after_the_charge_is_settled_by_a_query(buyer, method, settings)
 )
 def test_unusable_response_delays_the_result_without_failing(buyer, method, response):
     purchase = buyer.start_charge(method)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     buyer.provider_server.replace_response(QUERY_PATHS[method], response)
 
     buyer.run_jobs_after(seconds=30)
-    assert buyer.fetch(purchase)["status"] == "pending"
+    assert buyer.fetch_purchase(purchase)["status"] == "pending"
 
     buyer.provider_server.restore_responses()
     buyer.run_jobs_after(seconds=30)
@@ -120,7 +120,7 @@ def test_unusable_response_delays_the_result_without_failing(buyer, method, resp
 @pytest.mark.parametrize("response", [SERVER_ERROR, FIREWALL_PAGE], ids=["5xx", "html"])
 def test_only_a_start_that_moves_no_money_is_repeated(buyer, method, response):
     buyer.provider_server.replace_response(START_PATHS[method], response)
-    purchase = buyer.order(method)
+    purchase = buyer.place_order(method)
     buyer.provider_server.restore_responses()
 
     buyer.run_jobs_after(seconds=30)
@@ -128,30 +128,30 @@ def test_only_a_start_that_moves_no_money_is_repeated(buyer, method, response):
 
     expected_count = 2 if method in {"innbucks", "card"} else 1
     assert buyer.count_requests(START_PATHS[method], "POST") == expected_count
-    assert buyer.fetch(purchase)["status"] == "pending"
+    assert buyer.fetch_purchase(purchase)["status"] == "pending"
 
 
 def test_refused_connection_fails_at_once(buyer, method):
     buyer.provider_server.stop()
 
-    assert buyer.fetch(buyer.order(method))["failureCode"] == "provider_unavailable"
+    assert buyer.fetch_purchase(buyer.place_order(method))["failureCode"] == "provider_unavailable"
 
 
 def test_wrong_amount_goes_to_credit(buyer, method):
     purchase = buyer.start_charge(method)
     buyer.get_charge(purchase).amount = Decimal("31.99")
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
-    assert buyer.fetch(purchase)["failureCode"] == "amount_mismatch"
+    assert buyer.fetch_purchase(purchase)["failureCode"] == "amount_mismatch"
     assert buyer.get_holdings() == (0, "31.99")
 
 
 def test_payment_after_expiry_goes_to_credit_once_with_an_sms(buyer, method):
     purchase = buyer.start_charge(method)
     buyer.run_jobs_after(minutes=10)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(minutes=5)
     buyer.run_jobs_after(hours=2)
@@ -169,7 +169,7 @@ def test_logs_hold_no_pin_key_code_or_number(buyer, method, caplog):
     )
     buyer.run_jobs_after(seconds=30)
     buyer.provider_server.restore_responses()
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     buyer.run_jobs_after(seconds=30)
 
     secrets = [credentials.MERCHANT_PIN, credentials.PASSWORD, credentials.API_KEY]
@@ -181,7 +181,7 @@ def test_logs_hold_no_pin_key_code_or_number(buyer, method, caplog):
 
 def test_decline_keeps_the_providers_own_reason(buyer, method):
     purchase = buyer.start_charge(method)
-    buyer.decline(purchase)
+    buyer.decline_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
@@ -191,13 +191,13 @@ def test_decline_keeps_the_providers_own_reason(buyer, method):
         "omari": "Insufficient funds",
         "card": "insufficient funds",
     }
-    assert buyer.fetch(purchase)["providerReason"] == expected_reasons[method]
+    assert buyer.fetch_purchase(purchase)["providerReason"] == expected_reasons[method]
 
 
 def test_unacknowledged_request_is_shown_as_sending(buyer, method):
     buyer.provider_server.replace_response(START_PATHS[method], SERVER_ERROR)
 
-    next_action = buyer.fetch(buyer.order(method))["nextAction"]
+    next_action = buyer.fetch_purchase(buyer.place_order(method))["nextAction"]
 
     # O'Mari may have sent its code, so the buyer can still enter one.
     assert next_action["type"] == ("enter_otp" if method == "omari" else "sending")
@@ -207,23 +207,23 @@ def test_unacknowledged_request_is_shown_as_sending(buyer, method):
 def test_rejected_credentials_fail_at_once(buyer, method, status):
     buyer.provider_server.replace_response(START_PATHS[method], Response("", status))
 
-    assert buyer.fetch(buyer.order(method))["failureCode"] == "provider_unavailable"
+    assert buyer.fetch_purchase(buyer.place_order(method))["failureCode"] == "provider_unavailable"
 
 
 @pytest.mark.parametrize("error_class", [httpx.ConnectTimeout, httpx.PoolTimeout])
 def test_timeout_before_sending_fails_at_once(buyer, method, error_class, monkeypatch):
     monkeypatch.setattr(get_client(), "request", Mock(side_effect=error_class("")))
 
-    assert buyer.fetch(buyer.order(method))["failureCode"] == "provider_unavailable"
+    assert buyer.fetch_purchase(buyer.place_order(method))["failureCode"] == "provider_unavailable"
 
 
 def test_payment_with_20_seconds_left_buys_the_pass_at_the_orders_price(buyer, method):
     purchase = buyer.start_charge(method)
     buyer.run_jobs_after(minutes=9, seconds=39)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     Price.objects.create(grade="unleaded", price_per_litre="2.00", effective_from=timezone.now())
 
     buyer.run_jobs_after(seconds=31)
 
-    body = buyer.fetch(purchase)
+    body = buyer.fetch_purchase(purchase)
     assert (body["status"], body["amount"]) == ("paid", "32.00")

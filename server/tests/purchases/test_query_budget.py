@@ -15,7 +15,7 @@ def set_budget(settings, query_count, method="ecocash"):
 def test_polling_uses_three_quarters_of_the_budget(buyer, settings):
     set_budget(settings, 4)
     for _ in range(5):
-        buyer.order()
+        buyer.place_order()
 
     buyer.run_jobs_after(seconds=3)
 
@@ -24,21 +24,21 @@ def test_polling_uses_three_quarters_of_the_budget(buyer, settings):
 
 def test_buyer_who_says_they_paid_gets_the_rest_of_the_budget(buyer, settings):
     set_budget(settings, 4)
-    *_, purchase = (buyer.order() for _ in range(5))
+    *_, purchase = (buyer.place_order() for _ in range(5))
     buyer.run_jobs_after(seconds=3)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     buyer.advance_time(seconds=3)
 
-    assert buyer.check(purchase).json()["status"] == "paid"
+    assert buyer.check_purchase(purchase).json()["status"] == "paid"
 
 
 def test_request_that_had_to_wait_goes_first_in_the_next_minute(buyer, settings):
     set_budget(settings, 1)
-    *_, purchase = (buyer.order() for _ in range(3))
+    *_, purchase = (buyer.place_order() for _ in range(3))
     buyer.run_jobs_after(seconds=3)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
     buyer.advance_time(seconds=3)
-    buyer.check(purchase)
+    buyer.check_purchase(purchase)
 
     buyer.run_jobs_after(minutes=1)
 
@@ -47,20 +47,20 @@ def test_request_that_had_to_wait_goes_first_in_the_next_minute(buyer, settings)
 
 def test_polling_by_the_app_yields_to_a_purchase_at_its_deadline(buyer, settings):
     set_budget(settings, 1)
-    buyer.order()
+    buyer.place_order()
     buyer.advance_time(minutes=9)
-    recent_purchase = buyer.order()
+    recent_purchase = buyer.place_order()
     buyer.advance_time(minutes=1)
 
-    buyer.fetch(recent_purchase)
+    buyer.fetch_purchase(recent_purchase)
 
     assert buyer.count_requests(QUERY_PATHS["ecocash"]) == 0
 
 
 def test_one_buyer_can_request_six_queries_a_minute(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
 
-    statuses = [buyer.check(purchase).status_code for _ in range(7)]
+    statuses = [buyer.check_purchase(purchase).status_code for _ in range(7)]
 
     assert statuses == [200] * 6 + [429]
 
@@ -68,7 +68,7 @@ def test_one_buyer_can_request_six_queries_a_minute(buyer):
 @pytest.mark.parametrize("method", ["ecocash", "innbucks", "omari"])
 def test_final_decline_is_not_queried_again(buyer, method):
     purchase = buyer.start_charge(method)
-    buyer.decline(purchase)
+    buyer.decline_charge(purchase)
 
     buyer.run_jobs_after(seconds=30)
 
@@ -76,7 +76,7 @@ def test_final_decline_is_not_queried_again(buyer, method):
 
 
 def test_declined_card_is_not_queried_once_its_checkout_has_lapsed(buyer):
-    purchase = buyer.order("card")
+    purchase = buyer.place_order("card")
     buyer.pay_by_card(purchase, is_declined=True)
 
     buyer.run_jobs_after(hours=1)
@@ -90,7 +90,7 @@ def test_buyers_beyond_the_budget_all_get_their_pass(buyer, settings, time_machi
     for _ in range(15):
         other_buyer = Buyer(UserFactory(), buyer.provider_server, time_machine)
         for _ in range(5):
-            other_buyer.approve(other_buyer.order("innbucks"))
+            other_buyer.approve_charge(other_buyer.place_order("innbucks"))
         buyer.run_jobs_after(minutes=1)
 
     for _ in range(10):

@@ -29,7 +29,7 @@ def order_without_task(buyer):
     ("wallet", "expected_status"), [(APPROVING_WALLET, "paid"), (DECLINING_WALLET, "failed")]
 )
 def test_demo_wallet_settles_by_itself(buyer, wallet, expected_status):
-    purchase = buyer.order(walletPhone=wallet)
+    purchase = buyer.place_order(walletPhone=wallet)
 
     buyer.run_jobs_after(seconds=3)
 
@@ -37,7 +37,7 @@ def test_demo_wallet_settles_by_itself(buyer, wallet, expected_status):
 
 
 def test_late_demo_wallet_pays_after_expiry(buyer):
-    buyer.order(walletPhone=LATE_WALLET)
+    buyer.place_order(walletPhone=LATE_WALLET)
 
     buyer.run_jobs_after(minutes=10)
     buyer.run_jobs_after(minutes=2)
@@ -56,11 +56,11 @@ def test_purchase_whose_task_was_lost_is_started_by_the_next_run(buyer):
 def test_polling_completes_a_purchase_while_no_job_runs(buyer):
     purchase = order_without_task(buyer)
     buyer.advance_time(seconds=6)
-    buyer.fetch(purchase)
-    buyer.approve(purchase)
+    buyer.fetch_purchase(purchase)
+    buyer.approve_charge(purchase)
     buyer.advance_time(seconds=10)
 
-    assert buyer.fetch(purchase)["status"] == "paid"
+    assert buyer.fetch_purchase(purchase)["status"] == "paid"
 
 
 def test_expired_purchase_is_never_started(buyer):
@@ -72,25 +72,25 @@ def test_expired_purchase_is_never_started(buyer):
 
 
 def test_innbucks_code_is_queried_every_30_seconds_however_often_the_app_polls(buyer):
-    purchase = buyer.order("innbucks")
+    purchase = buyer.place_order("innbucks")
 
     for _ in range(13):
         buyer.run_jobs_after(seconds=5)
-        buyer.fetch(purchase)
+        buyer.fetch_purchase(purchase)
 
     assert buyer.count_requests(QUERY_PATHS["innbucks"]) == 2
 
 
 def test_expiry_is_enforced_on_reading_without_the_job(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
 
     buyer.advance_time(minutes=10)
 
-    assert buyer.fetch(purchase)["status"] == "expired"
+    assert buyer.fetch_purchase(purchase)["status"] == "expired"
 
 
 def test_expiry_is_enforced_on_payment_without_the_job(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     buyer.advance_time(minutes=70)
 
     apply_result(purchase, PAID_RESULT)
@@ -99,9 +99,9 @@ def test_expiry_is_enforced_on_payment_without_the_job(buyer):
 
 
 def test_expired_purchase_is_queried_for_48_hours(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     buyer.run_jobs_after(hours=47)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(hours=1)
 
@@ -109,7 +109,7 @@ def test_expired_purchase_is_queried_for_48_hours(buyer):
 
 
 def test_queries_stop_48_hours_after_expiry(buyer):
-    buyer.order()
+    buyer.place_order()
     buyer.run_jobs_after(hours=48, minutes=10)
 
     buyer.run_jobs_after(hours=2)
@@ -118,10 +118,10 @@ def test_queries_stop_48_hours_after_expiry(buyer):
 
 
 def test_card_payment_after_a_decline_goes_to_credit(buyer):
-    purchase = buyer.order("card")
-    buyer.decline(purchase)
+    purchase = buyer.place_order("card")
+    buyer.decline_charge(purchase)
     buyer.run_jobs_after(seconds=30)
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(minutes=1)
 
@@ -130,7 +130,7 @@ def test_card_payment_after_a_decline_goes_to_credit(buyer):
 
 def test_late_payment_and_reserved_credit_both_return(buyer):
     grant_credit(buyer.user, Decimal("4.80"))
-    buyer.order(walletPhone=LATE_WALLET, useCredit=True)
+    buyer.place_order(walletPhone=LATE_WALLET, useCredit=True)
 
     buyer.run_jobs_after(minutes=10)
     buyer.run_jobs_after(minutes=2)
@@ -139,7 +139,7 @@ def test_late_payment_and_reserved_credit_both_return(buyer):
 
 
 def test_late_failure_does_not_undo_a_payment(buyer):
-    purchase = apply_result(buyer.order(), PAID_RESULT)
+    purchase = apply_result(buyer.place_order(), PAID_RESULT)
 
     assert apply_result(purchase, build_failure(FailureCode.DECLINED)).status == "paid"
 
@@ -147,9 +147,9 @@ def test_late_failure_does_not_undo_a_payment(buyer):
 class TestAnotherCurrency:
     @pytest.fixture
     def purchase(self, buyer):
-        purchase = buyer.order()
+        purchase = buyer.place_order()
         buyer.get_charge(purchase).currency = "ZWG"
-        buyer.approve(purchase)
+        buyer.approve_charge(purchase)
         buyer.run_jobs_after(seconds=30)
         return reload_instance(purchase)
 
@@ -168,7 +168,7 @@ class TestAnotherCurrency:
 @transactional
 class TestRaces:
     def test_concurrent_tasks_send_one_charge(self, buyer):
-        purchase = buyer.order()
+        purchase = buyer.place_order()
         Purchase.objects.update(started_at=None, next_check_at=purchase.created_at)
         buyer.provider_server.requests.clear()
 
@@ -177,13 +177,13 @@ class TestRaces:
         assert len(buyer.provider_server.requests) == 1
 
     def test_concurrent_results_create_one_pass(self, buyer):
-        run_concurrently(*[partial(apply_result, buyer.order(), PAID_RESULT)] * 3)
+        run_concurrently(*[partial(apply_result, buyer.place_order(), PAID_RESULT)] * 3)
 
         assert buyer.get_holdings() == (1, "0.00")
 
     def test_late_result_and_two_expiry_jobs_return_each_cent_once(self, buyer):
         grant_credit(buyer.user, Decimal(5))
-        purchase = buyer.order(useCredit=True)
+        purchase = buyer.place_order(useCredit=True)
         result = PaymentResult(PaymentState.PAID, amount=Decimal(27), currency="USD")
         buyer.advance_time(minutes=70)
 
@@ -196,7 +196,7 @@ class TestRaces:
 
 def test_released_credit_pays_a_debt(buyer):
     grant_credit(buyer.user, Decimal(10))
-    buyer.decline(buyer.order(useCredit=True))
+    buyer.decline_charge(buyer.place_order(useCredit=True))
     create_debt(owner_id=buyer.user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(5))
 
     buyer.run_jobs_after(seconds=30)

@@ -54,12 +54,12 @@ def test_redemption_succeeds(fuel_pass, attendant):
 
 
 def test_wallet_purchase_succeeds(buyer):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     # With no job to send the charge, the app's poll sends it.
     buyer.time_machine.shift(LOST_TASK_DELAY + timedelta(seconds=1))
-    buyer.fetch(purchase)
+    buyer.fetch_purchase(purchase)
     buyer.get_charge(purchase).settle(Outcome.APPROVED)
     buyer.time_machine.shift(timedelta(seconds=30))
 
-    assert buyer.fetch(purchase)["status"] == "paid"
+    assert buyer.fetch_purchase(purchase)["status"] == "paid"
     assert get_circuit_breaker().is_open

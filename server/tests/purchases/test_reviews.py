@@ -19,7 +19,7 @@ from zadza.purchases.reconciliation.unmatched_payments import approve_review, re
 @pytest.fixture
 def flagged_purchase(buyer):
     grant_credit(buyer.user, Decimal(5))
-    purchase = buyer.order("card", useCredit=True)
+    purchase = buyer.place_order("card", useCredit=True)
     buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
     return reload_instance(purchase)
 
@@ -27,7 +27,7 @@ def flagged_purchase(buyer):
 def test_flagged_card_payment_issues_nothing_and_does_not_expire(buyer, flagged_purchase):
     buyer.run_jobs_after(hours=5)
 
-    body = buyer.fetch(flagged_purchase)
+    body = buyer.fetch_purchase(flagged_purchase)
     assert (body["status"], body["needsReview"]) == ("pending", True)
     assert buyer.get_holdings() == (0, "0.00")
 
@@ -53,12 +53,12 @@ def test_pass_is_issued_once(buyer, flagged_purchase):
 def test_rejection_releases_only_the_reserved_credit(buyer, flagged_purchase):
     resolve_review(flagged_purchase, credit_amount=Decimal(0))
 
-    assert buyer.fetch(flagged_purchase)["failureCode"] == "not_approved"
+    assert buyer.fetch_purchase(flagged_purchase)["failureCode"] == "not_approved"
     assert buyer.get_holdings() == (0, "5.00")
 
 
 def test_late_flagged_payment_is_not_credited(buyer):
-    purchase = buyer.order("card")
+    purchase = buyer.place_order("card")
     return_url = buyer.submit_card(purchase, FLAGGED_CARD)
     buyer.advance_time(minutes=70)
 
@@ -68,7 +68,7 @@ def test_late_flagged_payment_is_not_credited(buyer):
 
 
 def test_unreadable_payment_goes_to_review_with_an_error_log(buyer, caplog):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     body = {"transactionOperationStatus": "COMPLETED"}
     buyer.provider_server.replace_response(QUERY_PATHS["ecocash"], build_json(body))
 
@@ -79,7 +79,7 @@ def test_unreadable_payment_goes_to_review_with_an_error_log(buyer, caplog):
 
 
 def test_rejected_card_credentials_are_not_a_decline(buyer):
-    purchase = buyer.order("card")
+    purchase = buyer.place_order("card")
     return_url = buyer.submit_card(purchase)
     body = {"result": {"code": "800.900.300"}}
     buyer.provider_server.replace_response("/v1/checkouts/", build_json(body, 400))

@@ -25,7 +25,7 @@ def wallet_ids(buyer):
 
 @pytest.fixture
 def card(buyer):
-    buyer.pay_by_card(buyer.order("card", saveMethod=True))
+    buyer.pay_by_card(buyer.place_order("card", saveMethod=True))
     return list_methods(buyer)[0]
 
 
@@ -66,7 +66,7 @@ def test_another_user_cannot_remove_a_method(buyer, wallet_ids):
 
 @pytest.mark.parametrize(("save_method", "expected_count"), [(True, 1), (False, 0)])
 def test_wallet_that_paid_is_saved_on_request(buyer, save_method, expected_count):
-    buyer.approve(buyer.order(saveMethod=save_method))
+    buyer.approve_charge(buyer.place_order(saveMethod=save_method))
 
     buyer.run_jobs_after(seconds=30)
 
@@ -81,7 +81,7 @@ def test_saved_card_shows_its_last_digits_but_not_its_token(buyer, card):
 
 
 def test_checkout_offers_the_saved_card(buyer, card):
-    buyer.order("card", savedCardId=card["id"])
+    buyer.place_order("card", savedCardId=card["id"])
 
     fields = buyer.provider_server.requests[-1].parse_form()
     assert fields["registrations[0].id"] in buyer.services.card.registered_cards
@@ -101,7 +101,7 @@ def test_removed_card_is_deleted_at_the_gateway(buyer, card):
 
 
 def test_erasure_leaves_no_wallet_number_or_card(buyer, card, wallet_ids):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
 
     with run_commit_hooks():
         erase_payment_details(buyer.user.id)
@@ -111,11 +111,11 @@ def test_erasure_leaves_no_wallet_number_or_card(buyer, card, wallet_ids):
 
 
 def test_late_payment_for_a_deleted_account_goes_to_an_operator(buyer):
-    purchase = buyer.order("innbucks")
+    purchase = buyer.place_order("innbucks")
     buyer.run_jobs_after(minutes=10)
     buyer.user.phone = None
     buyer.user.save()
-    buyer.approve(purchase)
+    buyer.approve_charge(purchase)
 
     buyer.run_jobs_after(minutes=5)
 
@@ -126,9 +126,9 @@ def test_late_payment_for_a_deleted_account_goes_to_an_operator(buyer):
 def test_erasure_sends_an_unsettled_ecocash_payment_to_an_operator(
     buyer, is_declined, expected_review
 ):
-    purchase = buyer.order()
+    purchase = buyer.place_order()
     if is_declined:
-        buyer.decline(purchase)
+        buyer.decline_charge(purchase)
     buyer.run_jobs_after(minutes=10)
 
     erase_payment_details(buyer.user.id)
