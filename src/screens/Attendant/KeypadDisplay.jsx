@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsShortWindow } from '../../hooks/useIsShortScreen';
+import { useIsShortScreen, useIsShortWindow } from '../../hooks/useIsShortScreen';
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres } from '../../utils/litres';
 
@@ -27,12 +27,13 @@ export function DisplayHint({ children }) {
 /** The number typed on a Keypad, above `errorText` or else `children`. */
 export function KeypadDisplay({ label, text, unit, errorText, children }) {
   const isShortWindow = useIsShortWindow();
-  const isLarge = !isShortWindow && text.length <= MAX_LARGE_DIGIT_COUNT;
+  const isShortScreen = useIsShortScreen();
+  const isLarge = !isShortScreen && text.length <= MAX_LARGE_DIGIT_COUNT;
   useAnnouncement(errorText || (text && `${text} ${unit}`));
 
   return (
     <View className={`grow items-center justify-center ${isShortWindow ? '-my-3' : ''}`}>
-      {!isShortWindow && <DisplayHint>{label}</DisplayHint>}
+      {!isShortScreen && <DisplayHint>{label}</DisplayHint>}
       <Text
         variant="quantity"
         color={text ? 'text' : 'textSecondary'}
