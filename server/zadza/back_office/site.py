@@ -4,7 +4,7 @@ from typing import Any
 
 from django.contrib import messages
 from django.core.exceptions import PermissionDenied
-from django.db import transaction
+from django.db import OperationalError, transaction
 from django.http import Http404, HttpRequest, HttpResponseRedirect
 from django.shortcuts import redirect
 from django.template.response import TemplateResponse
@@ -16,6 +16,7 @@ from zadza.back_office.log import log_sign_in_change
 from zadza.back_office.reports.month_end_page import render_month_end
 from zadza.back_office.search import render_search
 from zadza.back_office.submissions import handle_submission_once
+from zadza.common.service_calls import ServiceBusyError
 
 
 class BackOfficeSite(UnfoldAdminSite):
@@ -67,6 +68,9 @@ class BackOfficeSite(UnfoldAdminSite):
             except Http404:
                 text = "Check the address, or search for the record."
                 return self._render_refusal(request, 404, "We couldn’t find that page", text)
+            except (OperationalError, ServiceBusyError):
+                text = "Another change or a slow service held this up. Go back and try again."
+                return self._render_refusal(request, 503, "Zadza is busy", text)
 
         return super().admin_view(handle_request, cacheable)
 

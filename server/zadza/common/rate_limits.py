@@ -36,11 +36,6 @@ class RateLimit:
         if self._increment(subject, count) > self.max_count:
             raise self._build_error()
 
-    def require_capacity(self, subject: object) -> None:
-        """Raise RateLimitError if `subject` has reached the limit, without counting an event."""
-        if self._increment(subject, 0) >= self.max_count:
-            raise self._build_error()
-
     def release(self, subject: object) -> None:
         """Take back one event, such as a guess that was correct."""
         self._increment(subject, -1)

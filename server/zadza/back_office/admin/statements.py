@@ -27,6 +27,7 @@ from zadza.back_office.presentation import (
     render_status,
 )
 from zadza.common.choices import Grade
+from zadza.common.service_calls import limit_concurrent_calls
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.settlements.delivery import request_redelivery
@@ -137,7 +138,8 @@ class StatementAdmin(ExportableAdmin):
         statement = self.get_object_or_404(request, object_id)
         disposition = content_disposition_header(True, get_file_name(statement))
         headers = {"Content-Type": CSV_CONTENT_TYPE, "Content-Disposition": disposition}
-        return HttpResponse(load_statement_csv(statement), headers=headers)
+        with limit_concurrent_calls("storage"):
+            return HttpResponse(load_statement_csv(statement), headers=headers)
 
     @Operation(
         title="Mail statement",
