@@ -136,6 +136,7 @@ test('support helps a customer', async ({ page }) => {
   await capturePage(page, 'customer-passes');
   await openFirstRow(page);
   await capturePage(page, 'pass');
+  await searchBackOffice(page, '077 100 0001');
   await page
     .getByRole('region', { name: 'Fills' })
     .getByRole('cell')
