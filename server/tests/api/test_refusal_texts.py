@@ -31,6 +31,7 @@ PROTOCOL_CODES = {
 HANDLED_CODES = {"device_key_unusable", "invalid_input"}
 # Only the back office, which is in English, calls the services that raise these.
 OPERATOR_CODES = {
+    "already_manager",
     "case_answered",
     "chargeback_refused",
     "conflict_not_open",
