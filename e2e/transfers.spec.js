@@ -1,6 +1,7 @@
 import {
   callApi,
   controlDevice,
+  createAccount,
   createPhoneNumber,
   expect,
   runManagementCommand,
@@ -8,7 +9,7 @@ import {
   waitForSms,
   waitForSmsCode,
 } from './support';
-import { createTransfer } from './support/transfers';
+import { closeTransfer, createTransfer } from './support/transfers';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPassCard = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) });
@@ -101,4 +102,15 @@ test('a refund puts the cost of a new pass in credit', async ({ openSignedInApp 
 
   await expect(page.getByText('$32.00 added to your credit')).toBeVisible();
   expect(await callApi('GET', '/me', { token })).toMatchObject({ creditBalance: '32.00' });
+});
+
+test('a sent pass that is claimed while it is open says who claimed it', async ({ openApp }) => {
+  const { sender, transfer } = await createTransfer();
+  const page = await openApp({ account: sender });
+  await getPassCard(page, 'Diesel pass.*Waiting to be claimed').click();
+  await expect(getButton(page, 'View transfer')).toBeVisible();
+
+  await closeTransfer(transfer, 'claim', await createAccount({ displayName: 'Rudo Dube' }));
+
+  await expect(page.getByText(/Rudo Dube claimed your 5\sL/)).toBeVisible();
 });

@@ -62,8 +62,7 @@ test('drivers and batches', async ({ openApp }) => {
   await page.getByRole('button', { name: /81,250/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'driver-fills');
   await clickButton(page, /^Limits/);
-  await page.getByRole('switch', { name: /Require the odometer/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'driver-limits');
+  await captureWhenVisible(page, 'Require the odometer', 'driver-limits');
   await clickButton(page, /^Back$/);
   await clickButton(page, /Share voucher/);
   await captureScreen(page, 'driver-voucher');

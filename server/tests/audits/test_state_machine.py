@@ -44,6 +44,7 @@ from zadza.transfers.closing import (
     decline_transfer,
     expire_due_transfers,
 )
+from zadza.transfers.debt_collection import collect_all_debts
 from zadza.transfers.models import Transfer
 from zadza.transfers.sending import send_fuel
 
@@ -62,6 +63,7 @@ OPERATIONS = [
     "revoke_assignment",
     "refund_pass",
     "replace_code",
+    "collect_debts",
     "write_off_debt",
     "advance_time",
     *FILL_OPERATIONS,
@@ -238,6 +240,9 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
     def replace_code(self):
         fuel_pass = self.choose_pass()
         request_new_code(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id)
+
+    def collect_debts(self):
+        collect_all_debts()
 
     def write_off_debt(self):
         write_off_debt(self.choose_row(Debt.objects).id)

@@ -10,14 +10,14 @@ const QR_MARGIN = 4;
 const colors = palettes.light;
 
 const STYLES = `
-  section { padding: 32px; border: 2px dashed ${colors.textSecondary}; border-radius: 24px;
+  section { padding: 20px; border: 2px dashed ${colors.textSecondary}; border-radius: 24px;
     text-align: center; }
-  h1 { margin: 0; font-size: 40px; }
-  p { margin: 6px 0; font-size: 17px; }
-  svg { width: 300px; max-width: 100%; }
-  .notice { margin: 20px 0 0; padding: 12px 16px; border-radius: 16px; font-weight: 700;
+  h1 { margin: 0; font-size: 32px; }
+  p { margin: 4px 0; font-size: 14px; }
+  svg { width: 230px; max-width: 100%; }
+  .notice { margin: 12px 0 0; padding: 12px 16px; border-radius: 16px; font-weight: 700;
     color: ${colors.warning}; background: ${colors.warningSurface}; }
-  li { margin: 8px 0; font-size: 17px; }
+  li { margin: 4px 0; font-size: 14px; }
 `;
 
 function renderQrCode(text) {

@@ -21,8 +21,9 @@ import { DriverPass } from './DriverPass';
 import { describeContact, describeLimits } from './RecipientRow';
 import { TotalsCard } from './TotalsCard';
 
-function DriverControls({ detail: { driver, usualLitresPer100Km }, onEdit }) {
+function DriverControls({ detail: { driver, usualLitresPer100Km } }) {
   const { t } = useTranslation('fleets');
+  const navigation = useNavigation();
 
   return (
     <ListCard>
@@ -31,7 +32,7 @@ function DriverControls({ detail: { driver, usualLitresPer100Km }, onEdit }) {
         title={t('limits.title')}
         subtitle={describeLimits(driver, t) || t('limits.none')}
         control="chevron"
-        onPress={onEdit}
+        onPress={() => navigation.navigate('Recipient', { recipient: driver, isForLimits: true })}
       />
       {usualLitresPer100Km && (
         <ListRow
@@ -110,9 +111,7 @@ export function DriverScreen({ navigation, route }) {
             {passes.map((pass) => (
               <DriverPass key={pass.id} pass={pass} driver={driver} />
             ))}
-            {driver.isDriver && !driver.isRemoved && (
-              <DriverControls detail={query.data} onEdit={openEditor} />
-            )}
+            {driver.isDriver && !driver.isRemoved && <DriverControls detail={query.data} />}
           </>
         }
       />

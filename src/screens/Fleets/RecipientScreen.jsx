@@ -8,10 +8,11 @@ import { ContactPicker } from '../Transfers/ContactPicker';
 import { DriverFields, FormError, PersonFields } from './RecipientFields';
 import { RemoveRecipientRow } from './RemoveRecipientRow';
 
-/** Adds a recipient, or edits `route.params.recipient`. */
+/** Adds a recipient, or edits `route.params.recipient`: with `isForLimits`, only as a driver. */
 export function RecipientScreen({ navigation, route }) {
   const { t } = useTranslation('fleets');
-  const recipient = route.params?.recipient;
+  const { recipient, isForLimits = false } = route.params ?? {};
+  const editTitleKey = isForLimits ? 'limits.title' : 'recipient.edit';
   const form = useRecipientForm(recipient);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -32,7 +33,8 @@ export function RecipientScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={t(recipient ? 'recipient.edit' : 'recipient.add')}
+      overline={isForLimits ? recipient.name : undefined}
+      title={t(recipient ? editTitleKey : 'recipient.add')}
       footer={
         <>
           <FormError form={form} />
@@ -41,9 +43,9 @@ export function RecipientScreen({ navigation, route }) {
       }
     >
       {!recipient && <ContactPicker onPick={form.applyContact} />}
-      <PersonFields form={form} />
+      {!isForLimits && <PersonFields form={form} />}
       <DriverFields form={form} />
-      {recipient && (
+      {recipient && !isForLimits && (
         <RemoveRecipientRow recipient={recipient} onRemoved={() => setIsFinished(true)} />
       )}
       <DiscardGuard hasInput={form.hasChanges && !isFinished} isSaving={form.isSaving} />
