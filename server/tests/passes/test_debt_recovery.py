@@ -2,6 +2,8 @@
 
 from decimal import Decimal
 
+import pytest
+
 from dev.fixtures import record_fill
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import (
@@ -140,14 +142,19 @@ def test_reserved_pass_is_collected_only_after_its_reservation(user):
     assert reload_instance(debt).outstanding_litres == 0
 
 
-def test_debt_blocks_a_refund(user, client):
+@pytest.mark.parametrize("path", ["{id}/refund", "{id}/split", "merge"])
+def test_debt_blocks_a_pass_that_recovery_has_not_reached(user, client, path):
     sync_fill = prepare_double_spend(user, 15)
+    emptied_pass = user.passes.get()
     fuel_pass = buy_pass(user)
     reserve_pass(fuel_pass)
     sync_fill()
     FuelPass.objects.update(reservation=None)
+    body = {"portions": ["10", "10"], "passIds": [fuel_pass.id, emptied_pass.id]}
 
-    assert get_error(client.post(f"/passes/{fuel_pass.id}/refund")) == (409, "debt_outstanding")
+    response = client.post(f"/passes/{path.format(id=fuel_pass.id)}", body)
+
+    assert get_error(response) == (409, "debt_outstanding")
 
 
 def test_reversal_returns_the_credit_and_the_other_grade(user):

@@ -10,6 +10,7 @@ from zadza.common.quantities import MIN_LITRES, ZERO, allocate_cost, format_litr
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import close_pass, create_pass
+from zadza.passes.debts import require_no_debt
 from zadza.passes.guards import lock_owned_pass, lock_owned_passes, require_movable
 from zadza.passes.models import FuelPass, PassStatus
 
@@ -26,6 +27,7 @@ def split_pass(*, owner_id: UUID, pass_id: UUID, portions: Sequence[Decimal]) ->
             f"Split a pass into {MIN_PORTION_COUNT} to {MAX_PORTION_COUNT} portions.",
         )
     parent = lock_owned_pass(owner_id, pass_id)
+    require_no_debt(owner_id)
     children = divide_pass(parent, portions)
     _record_activity(ActivityType.SPLIT, parent, portions)
     publish_event(owner_id, EventType.PASSES)
@@ -67,6 +69,7 @@ def merge_passes(*, owner_id: UUID, pass_ids: Sequence[UUID]) -> FuelPass:
             "invalid_merge_count", f"Choose 2 to {MAX_MERGE_COUNT} different passes to merge."
         )
     sources = lock_owned_passes(owner_id, pass_ids)
+    require_no_debt(owner_id)
     for source in sources:
         require_movable(source)
     if len({source.grade for source in sources}) > 1:
