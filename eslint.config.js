@@ -34,7 +34,16 @@ function restrictLayerImports(layer, index) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'android/', 'ios/', '**/dist/', '**/.expo/', '**/*.d.ts']),
+  globalIgnores([
+    'server/',
+    'screenshots/',
+    'test-results/',
+    'android/',
+    'ios/',
+    '**/dist/',
+    '**/.expo/',
+    '**/*.d.ts',
+  ]),
   expoConfig,
   {
     rules: {
