@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from zadza.passes.live_code_format import CLOCK_TOLERANCE
 from zadza.passes.models import RevocationReason
 from zadza.passes.token_format import TokenClaims
 from zadza.redemptions.code_facts import CodeFacts
-from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode
+from zadza.redemptions.models import ConflictReason, RedemptionMode
 from zadza.redemptions.online_rules import find_online_refusal, find_other_reservation
 from zadza.redemptions.pumps import Pump
 from zadza.redemptions.sync_items import SyncItem
@@ -48,6 +49,15 @@ class ItemFacts:
     now: datetime
 
 
+class OfflineFill(NamedTuple):
+    """A fill that counts against the caps of the tokens that were issued before it synced."""
+
+    fuel_pass_id: UUID | None
+    grade: str
+    litres: Decimal
+    synced_at: datetime
+
+
 def classify_item(item: SyncItem, facts: ItemFacts) -> ConflictReason | None:
     """Return the first reason that applies, or None if the pass pays for the fill."""
     code_facts = facts.code_facts
@@ -69,7 +79,7 @@ def classify_item(item: SyncItem, facts: ItemFacts) -> ConflictReason | None:
     )
 
 
-def calculate_offline_cap(claims: TokenClaims, earlier_fills: Sequence[Redemption]) -> Decimal:
+def calculate_offline_cap(claims: TokenClaims, earlier_fills: Sequence[OfflineFill]) -> Decimal:
     """`earlier_fills` are one attendant's offline fills for the token's owner."""
     owner_cap, pass_cap = claims.owner_cap, claims.pass_cap
     for fill in earlier_fills:

@@ -1,7 +1,7 @@
 """Records the new fills of one sync, in order and in one transaction."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
@@ -15,7 +15,7 @@ from zadza.common.quantities import ZERO
 from zadza.passes.expiry import sum_expired_balance
 from zadza.passes.live_code_format import CODE_LIFETIME
 from zadza.passes.models import TOKEN_LIFETIME, PassStatus
-from zadza.redemptions.classification import ItemFacts, calculate_offline_cap, classify_item
+from zadza.redemptions.classification import ItemFacts, OfflineFill, calculate_offline_cap, classify_item
 from zadza.redemptions.code_facts import CodeFacts, LockedCodes
 from zadza.redemptions.code_reader import read_pass_code
 from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, RedemptionMode
@@ -76,17 +76,10 @@ class _SyncBatch:
         self.now = timezone.now()
         self.prices = PriceHistory()
         self.writer = RedemptionWriter()
-        # The fills that count against offline caps, by attendant id and owner id.
-        self.offline_fills: dict[tuple[UUID, UUID | None], list[Redemption]] = defaultdict(list)
         issue_times = [code.claims.issued_at for code in codes if code.claims]
-        for redemption in Redemption.objects.filter(
-            IS_DISPENSED,
-            attendant_id__in=attendant_ids,
-            owner_id__in=self.locked_codes.users_by_id,
-            mode=RedemptionMode.OFFLINE,
-            synced_at__gte=min(issue_times, default=self.now),
-        ):
-            self.offline_fills[redemption.attendant_id, redemption.owner_id].append(redemption)
+        self.offline_fills = _load_offline_fills(
+            attendant_ids, self.locked_codes.users_by_id, since=min(issue_times, default=self.now)
+        )
 
     def record_fill(self, fill: QueuedFill, code: PassCode | None) -> None:
         if code and not self.locked_codes.is_known(code):
@@ -108,7 +101,9 @@ class _SyncBatch:
 
         self.locked_codes.mark_recorded(redemption)
         if item.mode == RedemptionMode.OFFLINE and redemption.charged_owner:
-            self.offline_fills[redemption.attendant_id, redemption.owner_id].append(redemption)
+            self.offline_fills[redemption.attendant_id, redemption.owner_id].append(
+                OfflineFill(redemption.fuel_pass_id, redemption.grade, item.litres, self.now)
+            )
 
     def _load_facts(self, item: SyncItem, pump: Pump, code: PassCode | None) -> ItemFacts:
         attendant_id = pump.attendant_id
@@ -157,6 +152,23 @@ class _SyncBatch:
         elif code and (code.shown_at or self.locked_codes.passes_by_id[code.pass_id].is_assigned):
             earliest_time = self.now - CODE_LIFETIME
         return min(max(fill.item.redeemed_at, earliest_time), self.now)
+
+
+def _load_offline_fills(
+    attendant_ids: Collection[UUID], owner_ids: Collection[UUID], *, since: datetime
+) -> dict[tuple[UUID, UUID | None], list[OfflineFill]]:
+    """Return them by attendant id and owner id."""
+    rows = Redemption.objects.filter(
+        IS_DISPENSED,
+        attendant_id__in=attendant_ids,
+        owner_id__in=owner_ids,
+        mode=RedemptionMode.OFFLINE,
+        synced_at__gte=since,
+    ).values_list("attendant_id", "owner_id", *OfflineFill._fields)
+    fills = defaultdict(list)
+    for attendant_id, owner_id, *values in rows:
+        fills[attendant_id, owner_id].append(OfflineFill(*values))
+    return fills
 
 
 def _is_chargeable(reason: ConflictReason | None, facts: CodeFacts) -> bool:
