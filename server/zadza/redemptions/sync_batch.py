@@ -15,7 +15,12 @@ from zadza.common.quantities import ZERO
 from zadza.passes.expiry import sum_expired_balance
 from zadza.passes.live_code_format import CODE_LIFETIME
 from zadza.passes.models import TOKEN_LIFETIME, PassStatus
-from zadza.redemptions.classification import ItemFacts, OfflineFill, calculate_offline_cap, classify_item
+from zadza.redemptions.classification import (
+    ItemFacts,
+    OfflineFill,
+    calculate_offline_cap,
+    classify_item,
+)
 from zadza.redemptions.code_facts import CodeFacts, LockedCodes
 from zadza.redemptions.code_reader import read_pass_code
 from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, RedemptionMode
