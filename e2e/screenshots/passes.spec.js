@@ -11,6 +11,7 @@ import {
   goOffline,
   test,
 } from '../support';
+import { payByWallet, WALLETS } from '../support/payments';
 
 const OWNER = {
   displayName: 'Tariro Moyo',
@@ -86,6 +87,22 @@ test('several passes of a grade', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, /Offline ready/, 'code-merge-offer');
 });
 
+test('a merge offer after a purchase, and its lost response', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ passes: [OWNER.passes[2]] });
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await payByWallet(page, 'EcoCash', WALLETS.approves);
+  await captureWhenVisible(page, /on 2 passes/, 'purchase-merge-offer');
+
+  await page.route(`${API_URL}/passes/merge`, (route) => route.abort());
+  await clickButton(page, 'Merge');
+  await clickButton(page, 'Done');
+  await captureWhenVisible(page, /Merging your passes/, 'passes-unanswered');
+
+  await page.unroute(`${API_URL}/passes/merge`);
+  await page.goto('/');
+  await captureWhenVisible(page, /It went through/, 'passes-late-answer');
+});
+
 test('only driver passes', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ displayName: 'Rudo Marufu' });
   const balances = [{ grade: 'diesel', litres: '72.5' }];
@@ -136,6 +153,8 @@ test('closed passes', async ({ openApp }) => {
 test('limited offline use', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp(OWNER);
   await editPasses(page, { offlineValidUntil: '2020-01-01T00:00:00Z' });
+  // Opening the pass would renew its token.
+  await page.route(/\/passes\/[0-9a-f-]{36}$/, () => {});
   await page.goto('/');
   await clickButton(page, 'Fill up');
   await captureWhenVisible(page, 'Offline use has run out', 'code-token-expired');
