@@ -56,6 +56,14 @@ def test_litres_that_the_thief_is_sending_return_too(user, transfer, stolen_pass
     assert sum_usable_litres(user) == 20
 
 
+def test_returned_litres_do_not_go_back_to_the_thief(transfer, stolen_pass):
+    later_transfer = transfer_to_new_user(stolen_pass, 15)
+    return_stolen_transfer(transfer.id)
+
+    with pytest.raises(ConflictError, match="Nobody else holds"):
+        return_stolen_transfer(later_transfer.id)
+
+
 def test_both_parties_get_an_sms(user, transfer):
     return_stolen_transfer(transfer.id)
 

@@ -9,7 +9,7 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 
 from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError
@@ -92,8 +92,13 @@ def _list_movements(
 ) -> list[tuple[tuple[int, UUID], Decimal]]:
     """Return the key of each child made since `start_time`, and the litres that it took."""
     is_movement = Q(kind__in=MOVEMENT_KINDS, created_at__gte=start_time)
+    # The return of an earlier transfer took litres that belong to that transfer's sender.
+    is_earlier_return = Exists(
+        Transfer.objects.filter(id=OuterRef("reference_id"), created_at__lt=start_time)
+    ) & Q(kind=EntryKind.TRANSFER_RETURN)
+    debits = LedgerEntry.objects.filter(is_movement, pass_id=parent.id, litres__lt=0)
     movements = []
-    for debit in LedgerEntry.objects.filter(is_movement, pass_id=parent.id, litres__lt=0):
+    for debit in debits.exclude(is_earlier_return):
         credits = LedgerEntry.objects.filter(
             kind=debit.kind, reference_id=debit.reference_id, litres__gt=0
         )
