@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.accounts.helpers import create_restricted_client
+from tests.accounts.helpers import create_restricted_client, get_security_status
 from tests.helpers import get_error
 from tests.purchases.drivers import build_order
 from tests.sms import list_sms
@@ -82,3 +82,11 @@ def test_declined_order_returns_its_allowance(buyer, recipient):
     buyer.run_jobs_after(seconds=30)
 
     assert buyer.retry_purchase(purchase).status_code == 201
+
+
+def test_delivered_order_is_counted_once(buyer, recipient):
+    buyer.client = create_restricted_client(buyer.user)
+
+    pay_order(buyer, buyer.place_order(litres=40, recipientId=recipient.id))
+
+    assert get_security_status(buyer.client)["restriction"]["remainingLitres"] == "20.0"

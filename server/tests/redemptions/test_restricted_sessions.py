@@ -6,6 +6,7 @@ from decimal import Decimal
 import pytest
 from django.utils import timezone
 
+from tests.accounts.helpers import create_restricted_client, get_security_status
 from tests.factories import buy_pass, create_attendant
 from tests.helpers import (
     build_sync_item,
@@ -16,8 +17,11 @@ from tests.helpers import (
     sync_redemptions,
 )
 from tests.redemptions.helpers import get_short_code, show_code, sync_outcomes
+from zadza.accounts.devices import approve_session
 from zadza.accounts.models import Restriction
 from zadza.accounts.restrictions import get_remaining_allowance
+from zadza.accounts.sessions import end_sessions
+from zadza.accounts.tasks import delete_expired_sign_in_records
 from zadza.redemptions.reversals import reverse_redemption
 
 
@@ -87,3 +91,40 @@ def test_driver_codes_are_withheld(client, driver_pass):
     body = client.get(f"/passes/{driver_pass.id}").json()
 
     assert (body["shortCode"], body["offlineToken"]) == (None, None)
+
+
+def test_fill_after_a_sign_out_counts_against_the_next_session(user, attendant, phone, large_pass):
+    code = show_code(phone, large_pass)
+    post_lookup(attendant, code)
+    end_sessions(user.id, "signed_out")
+    post_redemption(attendant, code, 45)
+
+    restriction = get_security_status(create_restricted_client(user))["restriction"]
+
+    assert restriction["remainingLitres"] == "15.0"
+
+
+class TestLateSync:
+    """The phone showed its codes for two offline fills of 40 L while it was restricted."""
+
+    @pytest.fixture
+    def second_item(self, attendant, phone, large_pass):
+        items = [build_sync_item(show_code(phone, large_pass), 40) for _ in range(2)]
+        sync_redemptions(attendant, items[0])
+        return items[1]
+
+    def test_limit_holds_after_a_sign_out(self, user, second_item):
+        end_sessions(user.id, "signed_out")
+
+        assert sync_outcomes(create_attendant(), second_item) == ["over_limit"]
+
+    def test_limit_holds_after_the_restriction_ends(self, second_item, clock):
+        clock.shift(timedelta(hours=25))
+        delete_expired_sign_in_records()
+
+        assert sync_outcomes(create_attendant(), second_item) == ["over_limit"]
+
+    def test_approval_lifts_the_limit(self, phone, second_item):
+        approve_session(phone.session)
+
+        assert sync_outcomes(create_attendant(), second_item) == ["accepted"]

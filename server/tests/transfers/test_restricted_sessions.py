@@ -1,10 +1,14 @@
+from decimal import Decimal
+
 import pytest
 
-from tests.accounts.helpers import create_restricted_client
-from tests.factories import buy_pass
+from tests.accounts.helpers import create_restricted_client, get_security_status, get_session_id
+from tests.factories import UserFactory, buy_pass
 from tests.fleets.helpers import RecipientFactory, resend_code, send_batch
-from tests.helpers import get_error
+from tests.helpers import create_client, get_error
 from tests.transfers.helpers import post_transfer
+from zadza.common.errors import ForbiddenError
+from zadza.transfers.sending import send_fuel
 
 
 @pytest.mark.parametrize("kind", ["driver_pass", "gift"])
@@ -22,6 +26,38 @@ def test_send_over_60_litres_is_refused(user):
     response = post_transfer(create_restricted_client(user), buy_pass(user, 100), "60.1")
 
     assert get_error(response) == (403, "restricted_allowance_exceeded")
+
+
+def test_sign_out_during_a_send_does_not_lift_the_limit(user):
+    client = create_restricted_client(user)
+    session_id = get_session_id(client)
+    pass_id = buy_pass(user, 100).id
+    client.post("/auth/sign-out")
+
+    with pytest.raises(ForbiddenError, match="only 60 L"):
+        send_fuel(sender_id=user.id, pass_id=pass_id, litres=Decimal(100), session_id=session_id)
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_litres"), [("cancel", "60.0"), ("decline", "60.0"), ("claim", "20.0")]
+)
+def test_only_a_claimed_send_stays_counted(user, action, expected_litres):
+    client = create_restricted_client(user)
+    token = post_transfer(client, buy_pass(user, 40), "40").json()["claimToken"]
+    acting_client = client if action == "cancel" else create_client(UserFactory())
+
+    assert acting_client.post(f"/transfers/{token}/{action}").status_code == 200
+    assert get_security_status(client)["restriction"]["remainingLitres"] == expected_litres
+
+
+def test_owners_later_link_is_withheld(user, client):
+    restricted_client = create_restricted_client(user)
+    post_transfer(client, buy_pass(user, 200), "200")
+    post_transfer(restricted_client, buy_pass(user, 20), "20")
+
+    transfers = restricted_client.get("/transfers/outgoing").json()["results"]
+
+    assert [transfer["litres"] for transfer in transfers] == ["20.0"]
 
 
 def test_earlier_link_is_withheld(user, link_transfer):

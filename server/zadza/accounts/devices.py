@@ -4,7 +4,6 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import Restriction, Session, SessionEndReason
@@ -25,7 +24,7 @@ def list_unreviewed_sessions(actor: Session) -> QuerySet[Session]:
 def approve_session(session: Session) -> None:
     """Record that the owner made the sign-in, and lift its restriction."""
     Session.objects.filter(id=session.id).update(needs_review=False)
-    Restriction.objects.filter_active().filter(session=session).update(ends_at=timezone.now())
+    Restriction.objects.filter(session=session).delete()
     publish_event(session.user_id, EventType.SESSIONS)
 
 

@@ -111,11 +111,14 @@ class RestrictionQuerySet(models.QuerySet["Restriction"]):
 class Restriction(BaseModel):
     """Limits a session that signed in by SMS alone.
 
-    The row outlives its session, so that signing in again does not reset `used_litres`.
+    The row and its `session_id` outlive the session. A sign-out therefore resets no `used_litres`,
+    and frees no request in progress and no fill that is recorded later.
     """
 
     user = models.ForeignKey(User, models.CASCADE, related_name="restrictions")
-    session = models.OneToOneField(Session, models.SET_NULL, null=True, related_name="restriction")
+    session = models.OneToOneField(
+        Session, models.DO_NOTHING, null=True, db_constraint=False, related_name="restriction"
+    )
     reason = models.CharField(max_length=16, choices=RestrictionReason)
     ends_at = models.DateTimeField()
     used_litres = models.DecimalField(max_digits=12, decimal_places=1, default=0)

@@ -13,7 +13,8 @@ from zadza.accounts.social_providers import revoke_apple_token
 def delete_expired_sign_in_records() -> None:
     now = timezone.now()
     SmsCode.objects.filter(created_at__lt=now - max(PHONE_LIMITS)).delete()
-    Restriction.objects.filter(ends_at__lt=now).delete()
+    # An offline fill can sync long after its session's restriction has ended.
+    Restriction.objects.filter(ends_at__lt=now - SESSION_LIFETIME).delete()
     EndedSession.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
     Session.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
     Challenge.objects.filter(created_at__lt=now - CHALLENGE_LIFETIME).delete()

@@ -89,7 +89,7 @@ def send_batch(
         recipient = recipients[row_index]
         with _attribute_errors(row_index, recipient):
             if kind == BatchKind.GIFT:
-                _send_gift(fuel_pass, recipient, batch)
+                _send_gift(fuel_pass, recipient, batch, session_id)
             else:
                 assign_pass(fuel_pass, recipient, batch)
                 code_sender.send_code(fuel_pass, recipient)
@@ -98,13 +98,16 @@ def send_batch(
     return batch
 
 
-def _send_gift(fuel_pass: FuelPass, recipient: Recipient, batch: Batch) -> None:
+def _send_gift(
+    fuel_pass: FuelPass, recipient: Recipient, batch: Batch, session_id: UUID | None
+) -> None:
     transfer = transfer_pass(
         batch.owner,
         fuel_pass,
         to_phone=recipient.phone,
         to_name=recipient.name,
         language=recipient.language,
+        session_id=session_id,
     )
     Gift.objects.create(batch=batch, recipient=recipient, transfer=transfer)
 

@@ -22,7 +22,9 @@ def reserve_delivery(
     return recipient
 
 
-def send_pass_to_recipient(*, fuel_pass: FuelPass, recipient_id: UUID) -> Batch:
+def send_pass_to_recipient(
+    *, fuel_pass: FuelPass, recipient_id: UUID, session_id: UUID | None = None
+) -> Batch:
     """Send the whole pass in the way that the recipient gets fuel, or raise `DomainError`."""
     recipient = get_recipient(fuel_pass.owner_id, recipient_id)
     return send_batch(
@@ -31,4 +33,5 @@ def send_pass_to_recipient(*, fuel_pass: FuelPass, recipient_id: UUID) -> Batch:
         grade=fuel_pass.grade,
         rows=[BatchRow(recipient_id, fuel_pass.original_litres)],
         source_pass_id=fuel_pass.id,
+        session_id=session_id,
     )

@@ -173,7 +173,10 @@ class DeviceKey(BaseModel):
     """The Ed25519 key with which one signed-in phone signs its codes."""
 
     owner = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
-    session = models.ForeignKey(Session, models.SET_NULL, null=True, related_name="device_keys")
+    # `session_id` stays after a sign-out, so that a fill which syncs later finds its restriction.
+    session = models.ForeignKey(
+        Session, models.DO_NOTHING, null=True, db_constraint=False, related_name="device_keys"
+    )
     public_key = models.BinaryField(unique=True)
     revoked_at = models.DateTimeField(null=True)
 

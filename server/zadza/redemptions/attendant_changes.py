@@ -7,7 +7,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from zadza.accounts.restrictions import find_restriction
+from zadza.accounts.models import Restriction
 from zadza.common.errors import ConflictError, NotFoundError
 from zadza.common.quantities import format_litres
 from zadza.redemptions.corrections import correct_redemption
@@ -74,10 +74,11 @@ def _require_within_limits(redemption: Redemption, litres: Decimal) -> None:
         raise ConflictError("over_offline_cap", f"The offline limit was {format_litres(cap)}.")
     if redemption.fuel_pass is None:
         return
+    session_id = redemption.session_id
     limits = load_fill_limits(
         redemption.fuel_pass,
         owner_cap=redemption.limit_litres,
-        restriction=find_restriction(redemption.session_id) if redemption.session_id else None,
+        restriction=Restriction.objects.filter(session=session_id).first() if session_id else None,
         at=redemption.redeemed_at,
         exclude_redemption_id=redemption.id,
     )

@@ -63,7 +63,7 @@ class LockedCodes:
         public_keys = [code.claims.device_key for code in codes if code.claims]
         device_keys = DeviceKey.objects.filter(public_key__in=filter(None, public_keys))
         self._device_keys = {bytes(key.public_key): key for key in device_keys}
-        restrictions = Restriction.objects.filter_active().filter(user_id__in=owner_ids)
+        restrictions = Restriction.objects.filter(user_id__in=owner_ids)
         self._restrictions_by_session = {row.session_id: row for row in restrictions}
 
         keys = [code.key for code in codes]

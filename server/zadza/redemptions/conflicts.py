@@ -9,6 +9,7 @@ from zadza.notifications.events import EventType, publish_event
 from zadza.redemptions.activity import build_fill_entry
 from zadza.redemptions.charges import charge_owner, write_off_litres
 from zadza.redemptions.holds import collect_and_pay, update_payout
+from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import HoldDecision, Redemption, Resolution
 from zadza.redemptions.notifications import notify_of_charge
@@ -51,6 +52,7 @@ def _charge_after_review(redemption: Redemption) -> None:
     if owner.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t be charged.")
     charge_owner(redemption, owner.id)
+    adjust_session_usage(redemption, redemption.litres)
     redemption.save()
     driver_fill = DriverFill.objects.filter(redemption=redemption).first()
     build_fill_entry(redemption, person_name=driver_fill.driver_name if driver_fill else "").save()

@@ -6,7 +6,6 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.accounts.models import User
-from zadza.accounts.restrictions import adjust_allowance_usage
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import MIN_LITRES
@@ -17,6 +16,7 @@ from zadza.passes.models import FuelPass, PassStatus
 from zadza.redemptions.activity import rewrite_fill_entry
 from zadza.redemptions.charges import charge_owner, charge_pass, write_off_litres
 from zadza.redemptions.holds import collect_and_pay, update_payout
+from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_standing_redemption
 from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus, Resolution
 from zadza.redemptions.notifications import notify_of_correction
@@ -52,8 +52,7 @@ def correct_redemption(
         recovery_entries.filter(ref_id=redemption.id).delete()
         fuel_pass = returned_passes[0] if was_accepted else _lock_own_pass(redemption)
         _charge_again(redemption, owner, fuel_pass, previous_litres, can_create_debt)
-        if redemption.session_id:
-            adjust_allowance_usage(redemption.session_id, litres - previous_litres)
+        adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
     elif redemption.resolution == Resolution.WRITTEN_OFF:
         write_off_litres(redemption)

@@ -8,11 +8,12 @@ from uuid import UUID
 from django.db import models
 
 from zadza.accounts.models import Restriction
-from zadza.accounts.restrictions import get_remaining_allowance
+from zadza.accounts.restrictions import adjust_allowance_usage, calculate_allowance
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
 from zadza.common.quantities import format_litres
 from zadza.fleets.driver_fills import DriverTerms, find_driver_terms
 from zadza.passes.models import FuelPass
+from zadza.redemptions.models import Redemption
 
 
 class LimitSource(models.TextChoices):
@@ -74,12 +75,18 @@ def load_fill_limits(
     exclude_redemption_id: UUID | None = None,
 ) -> FillLimits:
     """The caller holds the owner's lock, which makes the daily and session figures exact."""
-    session_id = restriction.session_id if restriction else None
+    if restriction and restriction.ends_at <= at:
+        restriction = None
     return FillLimits(
         owner_cap=owner_cap,
         driver_terms=find_driver_terms(
             fuel_pass, at=at, exclude_redemption_id=exclude_redemption_id
         ),
         restriction=restriction,
-        session_allowance=get_remaining_allowance(session_id) if session_id else None,
+        session_allowance=calculate_allowance(restriction, at=at) if restriction else None,
     )
+
+
+def adjust_session_usage(redemption: Redemption, litres: Decimal) -> None:
+    """Count a change of the litres charged for `redemption` against its session's allowance."""
+    adjust_allowance_usage(redemption.session_id, litres, used_at=redemption.redeemed_at)

@@ -4,7 +4,6 @@ from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from zadza.accounts.restrictions import adjust_allowance_usage
 from zadza.activity.models import ActivityEntry
 from zadza.fleets.driver_fills import find_code_holder, record_driver_fill
 from zadza.ledger.models import LedgerEntry
@@ -16,6 +15,7 @@ from zadza.redemptions.activity import build_fill_entry
 from zadza.redemptions.charges import charge_owner, charge_pass
 from zadza.redemptions.code_facts import CodeFacts
 from zadza.redemptions.holds import collect_and_pay
+from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.notifications import notify_of_new_redemptions
 from zadza.redemptions.pumps import Pump
@@ -111,8 +111,8 @@ class RedemptionWriter:
     def _add_charged(
         self, redemption: Redemption, facts: CodeFacts, odometer_km: int | None
     ) -> None:
-        if facts.session_id and facts.limits.restriction:
-            adjust_allowance_usage(facts.session_id, redemption.litres)
+        if facts.limits.restriction:
+            adjust_session_usage(redemption, redemption.litres)
         holder = find_code_holder(facts.fuel_pass)
         entry = build_fill_entry(redemption, person_name=holder.name if holder else "")
         self._activity_entries.append(entry)

@@ -3,9 +3,9 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from zadza.accounts.restrictions import adjust_allowance_usage
 from zadza.passes.debt_recovery import recover_debts
 from zadza.redemptions.activity import build_reversal_entry
+from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_standing_redemption
 from zadza.redemptions.models import Redemption, RedemptionStatus
 from zadza.redemptions.notifications import notify_of_reversal
@@ -24,8 +24,7 @@ def reverse_redemption(redemption_id: UUID) -> Redemption:
     redemption.changed_at = timezone.now()
     redemption.save()
     if charged_owner:
-        if redemption.session_id:
-            adjust_allowance_usage(redemption.session_id, -redemption.litres)
+        adjust_session_usage(redemption, -redemption.litres)
         build_reversal_entry(redemption).save()
         recover_debts(charged_owner.id)
     notify_of_reversal(redemption, charged_owner, was_accepted=was_accepted)

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import User
+from zadza.accounts.restrictions import adjust_allowance_usage
 from zadza.common.errors import ConflictError, ForbiddenError
 from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.models import FuelPass
@@ -124,6 +125,10 @@ def _release_pass(transfer: Transfer, status: TransferStatus, *, owner_id: UUID)
     transfer.status = status
     transfer.closed_at = timezone.now()
     transfer.save(update_fields=["status", "closed_at", "recipient", "end_reason"])
+    if status != TransferStatus.CLAIMED:
+        adjust_allowance_usage(
+            transfer.sender_session_id, -transfer.litres, used_at=transfer.created_at
+        )
     record_outcome(transfer)
     notify_outcome(transfer)
     release_from_transfer(transfer.fuel_pass, owner_id=owner_id, transfer_id=transfer.id)

@@ -46,6 +46,8 @@ class EndReason(models.TextChoices):
 class Transfer(BaseModel):
     fuel_pass = models.ForeignKey(FuelPass, models.PROTECT, related_name="transfers")
     sender = models.ForeignKey(User, models.PROTECT, related_name="sent_transfers", db_index=False)
+    # The session that sent it, which may since have ended.
+    sender_session_id = models.UUIDField(null=True)
     # Whoever claimed or declined. It stays null until then, even if `to_phone` has an account.
     recipient = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     channel = models.CharField(max_length=4, choices=TransferChannel)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from zadza.accounts.models import User
@@ -46,15 +46,11 @@ def list_outgoing_transfers(sender_id: UUID) -> QuerySet[Transfer]:
 
 
 def exclude_withheld_links(transfers: QuerySet[Transfer], session_id: UUID) -> QuerySet[Transfer]:
-    """A restricted session must not read an earlier link: another account could claim it."""
-    restriction = find_restriction(session_id)
-    if restriction is None:
+    """A restricted session reads only its own open links, because any account can claim one."""
+    if find_restriction(session_id) is None:
         return transfers
-    return transfers.exclude(
-        channel=TransferChannel.LINK,
-        status=TransferStatus.PENDING,
-        created_at__lt=restriction.created_at,
-    )
+    is_open_link = Q(channel=TransferChannel.LINK, status=TransferStatus.PENDING)
+    return transfers.filter(~is_open_link | Q(sender_session_id=session_id))
 
 
 def list_outcomes(sender_id: UUID, *, period: timedelta) -> QuerySet[Transfer]:

@@ -38,16 +38,32 @@ def send_fuel(
     sender = lock_users(sender_id)[sender_id]
     fuel_pass = lock_owned_pass(sender_id, pass_id)
     portion = _take_portion(fuel_pass, litres)
-    transfer = transfer_pass(sender, portion, to_phone=to_phone, to_name=to_name, language=language)
+    transfer = transfer_pass(
+        sender,
+        portion,
+        to_phone=to_phone,
+        to_name=to_name,
+        language=language,
+        session_id=session_id,
+    )
     if session_id:
         consume_allowance(session_id, litres)
     return transfer
 
 
 def transfer_pass(
-    sender: User, fuel_pass: FuelPass, *, to_phone: str | None, to_name: str, language: str
+    sender: User,
+    fuel_pass: FuelPass,
+    *,
+    to_phone: str | None,
+    to_name: str,
+    language: str,
+    session_id: UUID | None,
 ) -> Transfer:
-    """Put a whole pass into transfer. The caller holds the locks of `sender` and `fuel_pass`."""
+    """Put a whole pass into transfer.
+
+    The caller holds the locks of `sender` and `fuel_pass`, and consumes the session's allowance.
+    """
     require_no_debt(sender.id)
     if to_phone:
         _require_other_number(sender, to_phone)
@@ -57,6 +73,7 @@ def transfer_pass(
     transfer = Transfer.objects.create(
         fuel_pass=fuel_pass,
         sender=sender,
+        sender_session_id=session_id,
         channel=TransferChannel.SMS if to_phone else TransferChannel.LINK,
         to_phone=to_phone or "",
         to_name=to_name if to_phone else "",

@@ -50,6 +50,13 @@ def expire_due_purchases() -> None:
         expire_overdue_purchase(purchase)
 
 
+def release_allowance(purchase: Purchase) -> None:
+    """Undo what `reserve_delivery` took from a restricted session's allowance."""
+    adjust_allowance_usage(
+        purchase.sender_session_id, -Decimal(purchase.litres), used_at=purchase.created_at
+    )
+
+
 def _is_overdue(purchase: Purchase) -> bool:
     """A purchase that may have been paid waits for the first query after its deadline."""
     if not purchase.is_pending or purchase.needs_review:
@@ -71,6 +78,5 @@ def _close_purchase(purchase: Purchase, status: PurchaseStatus) -> None:
     )
     if purchase.credit_amount:
         recover_debts(purchase.user_id)
-    if purchase.sender_session_id:
-        adjust_allowance_usage(purchase.sender_session_id, -Decimal(purchase.litres))
+    release_allowance(purchase)
     publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)

@@ -12,6 +12,7 @@ from zadza.notifications.events import EventType, publish_event
 from zadza.passes.models import FuelPass
 from zadza.passes.sales import sell_pass
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.reconciliation.closing import release_allowance
 
 
 def complete_purchase(purchase: Purchase) -> FuelPass:
@@ -50,7 +51,10 @@ def complete_purchase(purchase: Purchase) -> FuelPass:
 
 def _deliver_pass(purchase: Purchase, fuel_pass: FuelPass, recipient_id: UUID) -> None:
     """If the send is refused, for example because the recipient was removed, the buyer keeps it."""
+    release_allowance(purchase)
     with suppress(DomainError), transaction.atomic():
-        batch = send_pass_to_recipient(fuel_pass=fuel_pass, recipient_id=recipient_id)
+        batch = send_pass_to_recipient(
+            fuel_pass=fuel_pass, recipient_id=recipient_id, session_id=purchase.sender_session_id
+        )
         purchase.delivery_batch_id = batch.id
         purchase.save(update_fields=["delivery_batch_id"])
