@@ -5,6 +5,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from tests.factories import buy_pass
 from tests.helpers import (
     build_sync_item,
     issue_pass_code,
@@ -67,6 +68,15 @@ def test_change_cannot_predate_an_earlier_contact(device, synced_item, clock, bu
     assert (result["status"], result["litres"]) == ("accepted", "8.0")
 
 
+def test_new_session_cannot_backdate_a_change(attendant, device, fuel_pass, synced_item, clock):
+    reversal = build_reversal(synced_item)
+    clock.shift(timedelta(hours=1))
+    sync_from(device, build_offline_item(fuel_pass, 5))
+    clock.shift(timedelta(hours=1))
+
+    assert sync_outcomes(attendant, reversal) == ["accepted"]
+
+
 def test_change_cannot_be_older_than_72_hours(attendant, synced_item, clock):
     reversal = build_reversal(synced_item)
     clock.shift(timedelta(hours=73))
@@ -94,16 +104,26 @@ def test_fill_sent_with_a_lookup_does_not_outdate_the_queue(device, fuel_pass, c
     assert get_outcome(sync_from(device, earlier_item)) == "accepted"
 
 
+def test_redated_online_fill_does_not_outdate_the_next_batch(device, driver_pass, fuel_pass, clock):
+    online_item = build_offline_item(driver_pass, 5, mode="online")
+    offline_item = build_offline_item(buy_pass(fuel_pass.owner, 20), 5)
+    clock.shift(timedelta(hours=1))
+    sync_from(device, online_item)
+
+    assert get_outcome(sync_from(device, offline_item)) == "accepted"
+
+
 @pytest.mark.parametrize(
-    ("contact_hours", "expected_outcome"), [(23, "accepted"), (25, "late_report")]
+    ("outage_hours", "upload_hours", "expected_outcome"),
+    [(60, 0.1, "accepted"), (60, 23, "accepted"), (23, 25, "accepted"), (25, 25, "late_report")],
 )
-def test_fill_must_arrive_within_a_day_of_contact(
-    device, fuel_pass, clock, contact_hours, expected_outcome
+def test_backlog_must_arrive_within_a_day_of_contact(
+    device, fuel_pass, clock, outage_hours, upload_hours, expected_outcome
 ):
     item = build_offline_item(fuel_pass, 5)
-    clock.shift(timedelta(hours=contact_hours))
+    clock.shift(timedelta(hours=outage_hours))
     contact_server(device)
-    clock.shift(timedelta(hours=1))
+    clock.shift(timedelta(hours=upload_hours))
 
     assert get_outcome(sync_from(device, item)) == expected_outcome
 

@@ -1,6 +1,6 @@
 """The limits within which an attendant can reverse or correct their own redemption."""
 
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -8,7 +8,7 @@ from uuid import UUID
 from django.db import transaction
 
 from zadza.accounts.models import Restriction
-from zadza.common.errors import ConflictError, NotFoundError
+from zadza.common.errors import ConflictError, ForbiddenError, NotFoundError
 from zadza.common.quantities import format_litres
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.limits import load_fill_limits
@@ -20,15 +20,24 @@ from zadza.redemptions.reversals import reverse_redemption
 CHANGE_PERIOD = timedelta(minutes=15)
 
 
+@dataclass(frozen=True)
+class Upload:
+    """How a queued change arrived. `earliest_time` bounds the time that its device claims."""
+
+    uploader_id: UUID
+    earliest_time: datetime
+
+
 @transaction.atomic
 def reverse_own_redemption(
-    pump: Pump, redemption_id: UUID, *, at: datetime, earliest_time: datetime | None = None
+    pump: Pump, redemption_id: UUID, *, at: datetime, upload: Upload | None = None
 ) -> Redemption:
-    """Reversing it again changes nothing. `earliest_time` bounds an `at` that a device claims."""
+    """Reversing it again changes nothing."""
     redemption = _lock_own_redemption(pump, redemption_id)
     if redemption.status == RedemptionStatus.REVERSED:
         return redemption
-    if _is_late(redemption, at, earliest_time):
+    _require_other_owner(redemption, upload)
+    if _is_late(redemption, at, upload):
         raise ConflictError(
             "reversal_period_over", "After 15 minutes, only Zadza support can reverse a fill."
         )
@@ -42,14 +51,15 @@ def correct_own_redemption(
     litres: Decimal,
     *,
     at: datetime,
-    earliest_time: datetime | None = None,
+    upload: Upload | None = None,
 ) -> Redemption:
     """A repeated correction, or one that is older than the last, changes nothing."""
     redemption = _lock_own_redemption(pump, redemption_id)
     is_outdated = redemption.corrected_at is not None and at <= redemption.corrected_at
     if is_outdated or litres == redemption.litres:
         return redemption
-    if _is_late(redemption, at, earliest_time) or redemption.is_decided:
+    _require_other_owner(redemption, upload)
+    if _is_late(redemption, at, upload) or redemption.is_decided:
         raise ConflictError("change_period_over", "Only Zadza support can change this fill now.")
     if litres > redemption.litres:
         _require_within_limits(redemption, litres)
@@ -57,8 +67,15 @@ def correct_own_redemption(
     return correct_redemption(redemption_id, litres, corrected_at=at, can_create_debt=is_offline)
 
 
-def _is_late(redemption: Redemption, at: datetime, earliest_time: datetime | None) -> bool:
-    return max(at, earliest_time or at) - redemption.redeemed_at > CHANGE_PERIOD
+def _is_late(redemption: Redemption, at: datetime, upload: Upload | None) -> bool:
+    changed_at = max(at, upload.earliest_time) if upload else at
+    return changed_at - redemption.redeemed_at > CHANGE_PERIOD
+
+
+def _require_other_owner(redemption: Redemption, upload: Upload | None) -> None:
+    """An attendant can upload in a colleague's name, and the colleague can have served them."""
+    if upload and upload.uploader_id == redemption.owner_id:
+        raise ForbiddenError("own_pass", "You can’t change a fill on your own pass.")
 
 
 def _lock_own_redemption(pump: Pump, redemption_id: UUID) -> Redemption:

@@ -56,7 +56,8 @@ class LockedCodes:
         prefetch_related_objects(list(self.passes_by_id.values()), "reservation__station")
 
         self._revocations_by_pass = defaultdict(list)
-        revocations = CodeRevocation.objects.filter(fuel_pass_id__in=self.passes_by_id)
+        replaced_pass_ids = [code.pass_id for code in codes if self._is_replaced(code)]
+        revocations = CodeRevocation.objects.filter(fuel_pass_id__in=replaced_pass_ids)
         for revocation in revocations.order_by("id"):
             self._revocations_by_pass[revocation.fuel_pass_id].append(revocation)
 
@@ -115,6 +116,10 @@ class LockedCodes:
         self._reservations.pop((redemption.attendant_id, redemption.code_key), None)
         if redemption.is_code_spent:
             self._spent_keys.add(redemption.code_key)
+
+    def _is_replaced(self, code: PassCode) -> bool:
+        fuel_pass = self.passes_by_id.get(code.pass_id)
+        return fuel_pass is not None and code.code_version < fuel_pass.code_version
 
 
 def lock_code_facts(code: PassCode, attendant_id: UUID, *, at: datetime) -> CodeFacts:

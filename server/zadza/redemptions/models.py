@@ -215,6 +215,9 @@ class DeviceContact(models.Model):
     session = models.OneToOneField(Session, models.CASCADE, primary_key=True, related_name="+")
     contacted_at = models.DateTimeField(default=timezone.now)
     previous_contact_at = models.DateTimeField(null=True)
+    # The same two times, counting at most one contact in 24 hours.
+    daily_contact_at = models.DateTimeField(default=timezone.now)
+    previous_daily_contact_at = models.DateTimeField(null=True)
     # The time of the newest fill that it has synced. A device sends its oldest fill first.
     synced_until = models.DateTimeField(null=True)
 

@@ -21,6 +21,7 @@ from zadza.redemptions.online_rules import find_online_refusal
 from zadza.redemptions.pass_codes import hash_code_text
 from zadza.redemptions.pumps import Pump
 from zadza.redemptions.recording import RedemptionWriter, build_redemption
+from zadza.redemptions.selectors import list_used_ids
 from zadza.stations.prices import find_price
 
 
@@ -67,14 +68,14 @@ def redeem_online(
     pump: Pump, *, id: UUID, pass_code: str, litres: Decimal, odometer_km: int | None = None
 ) -> Redemption:
     """Record a redemption, or return the one that already has this `id`."""
-    if stored := _find_repeated_redemption(pump, id, pass_code, litres):
-        return stored
+    if list_used_ids([id]):
+        return _get_repeated_redemption(pump, id, pass_code, litres)
     code = read_pass_code(pass_code, pump.attendant_id)
     with transaction.atomic():
         facts = lock_code_facts(code, pump.attendant_id, at=timezone.now())
         # A simultaneous repeat can have committed while this request waited for the locks.
-        if stored := _find_repeated_redemption(pump, id, pass_code, litres):
-            return stored
+        if list_used_ids([id]):
+            return _get_repeated_redemption(pump, id, pass_code, litres)
         now = timezone.now()
         if refusal := find_online_refusal(facts, pump, litres=litres, filled_at=now, now=now):
             raise refusal
@@ -113,17 +114,15 @@ def _reserve_pass(facts: CodeFacts, pump: Pump, redemption_id: UUID | None) -> R
     return reservation
 
 
-def _find_repeated_redemption(
+def _get_repeated_redemption(
     pump: Pump, redemption_id: UUID, pass_code: str, litres: Decimal
-) -> Redemption | None:
+) -> Redemption:
     stored = Redemption.objects.select_related("station").filter(id=redemption_id).first()
-    if stored is None:
-        return None
-    is_same_request = (
-        stored.attendant_id == pump.attendant_id
+    if (
+        stored
+        and stored.attendant_id == pump.attendant_id
         and stored.code_key in ("", hash_code_text(normalize_pass_code(pass_code)))
         and (stored.litres == litres or stored.corrected_at is not None)
-    )
-    if not is_same_request:
-        raise ConflictError("redemption_id_reused", "This id belongs to another fill.")
-    return stored
+    ):
+        return stored
+    raise ConflictError("redemption_id_reused", "This id belongs to another fill.")

@@ -1,4 +1,6 @@
+from collections.abc import Collection
 from datetime import timedelta
+from uuid import UUID
 
 from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
@@ -6,12 +8,23 @@ from django.utils import timezone
 
 from zadza.common.quantities import ZERO
 from zadza.passes.models import Debt, FuelPass
+from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.pumps import Pump
 
 CHANGE_LISTING_PERIOD = timedelta(hours=48)
 # As long as a device shows a conflict.
 CONFLICT_LISTING_PERIOD = timedelta(days=7)
+
+
+def list_used_ids(ids: Collection[UUID]) -> set[UUID]:
+    """Return those of `ids` that a new redemption cannot have.
+
+    Devices choose the id, and `Debt.reference_id` is the id of a redemption or of a purchase.
+    """
+    redemption_ids = Redemption.objects.filter(id__in=ids).values_list("id", flat=True)
+    purchase_ids = Purchase.objects.filter(id__in=ids).values_list("id", flat=True)
+    return set(redemption_ids.union(purchase_ids))
 
 
 def list_with_owed_litres() -> QuerySet[Redemption]:

@@ -1,19 +1,25 @@
 """Syncs a device's queue: store each raw item, classify it, apply it. Each gets a final result."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from zadza.accounts.models import Session
 from zadza.common.errors import DomainError, ForbiddenError
 from zadza.redemptions.attendant_changes import (
+    Upload,
     correct_own_redemption,
     reverse_own_redemption,
 )
-from zadza.redemptions.contacts import record_contact, record_synced_time
+from zadza.redemptions.contacts import (
+    TimeBounds,
+    calculate_earliest_change_time,
+    record_contact,
+    record_synced_time,
+)
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.pumps import Pump, list_pumps
-from zadza.redemptions.sync_batch import QueuedFill, list_stored_ids, record_new_fills
+from zadza.redemptions.selectors import list_used_ids
+from zadza.redemptions.sync_batch import QueuedFill, record_new_fills
 from zadza.redemptions.sync_items import (
     ReceivedItem,
     SyncItem,
@@ -48,7 +54,10 @@ def sync_redemptions(
     }
     redemptions, refusals = _apply_fills(session, list(fills_by_id.values()))
     if is_in_queue_order and redemptions:
-        newest_time = max(min(row.redeemed_at, row.synced_at) for row in redemptions.values())
+        # The queue is ordered by the device's times, and `Redemption.redeemed_at` can be later.
+        newest_time = max(
+            min(fills_by_id[row.id].item.redeemed_at, row.synced_at) for row in redemptions.values()
+        )
         record_synced_time(session.id, newest_time)
 
     results, errors_by_digest = [], {}
@@ -80,18 +89,18 @@ def _apply_fills(
 ) -> tuple[dict[UUID, Redemption], dict[UUID, str]]:
     """Return the redemptions that belong to the fills' attendants, and the refusals, by id."""
     bounds = record_contact(session.id)
-    stored_ids = list_stored_ids(fills)
-    stored_fills = [fill for fill in fills if fill.item.id in stored_ids]
-    new_fills = [fill for fill in fills if fill.item.id not in stored_ids]
+    used_ids = list_used_ids([fill.item.id for fill in fills])
+    stored_fills = [fill for fill in fills if fill.item.id in used_ids]
+    new_fills = [fill for fill in fills if fill.item.id not in used_ids]
 
     # Changes go first, because a new fill can need the litres that they return.
-    refusals = _apply_changes(stored_fills, bounds.earliest_change_time)
+    refusals = _apply_changes(stored_fills, session.user_id, bounds)
     if new_fills:
         record_new_fills(
             new_fills, uploader_id=session.user_id, earliest_fill_time=bounds.earliest_fill_time
         )
     # An earlier request that was still running can have recorded a fill without its change.
-    refusals |= _apply_changes(new_fills, bounds.earliest_change_time)
+    refusals |= _apply_changes(new_fills, session.user_id, bounds)
 
     attendant_ids = {fill.item.id: fill.pump.attendant_id for fill in fills}
     redemptions = Redemption.objects.filter(id__in=attendant_ids)
@@ -99,20 +108,23 @@ def _apply_fills(
     return {row.id: row for row in own_redemptions}, refusals
 
 
-def _apply_changes(fills: Sequence[QueuedFill], earliest_time: datetime) -> dict[UUID, str]:
+def _apply_changes(
+    fills: Sequence[QueuedFill], uploader_id: UUID, bounds: TimeBounds
+) -> dict[UUID, str]:
     refusals = {}
     for fill in fills:
+        if not (fill.item.reversed_at or fill.item.corrected_at):
+            continue
+        earliest_time = calculate_earliest_change_time(bounds, fill.pump.attendant_id)
         try:
-            _apply_change(fill.item, fill.pump, earliest_time)
+            _apply_change(fill.item, fill.pump, Upload(uploader_id, earliest_time))
         except DomainError as error:
             refusals[fill.item.id] = error.code
     return refusals
 
 
-def _apply_change(item: SyncItem, pump: Pump, earliest_time: datetime) -> None:
+def _apply_change(item: SyncItem, pump: Pump, upload: Upload) -> None:
     if item.reversed_at:
-        reverse_own_redemption(pump, item.id, at=item.reversed_at, earliest_time=earliest_time)
+        reverse_own_redemption(pump, item.id, at=item.reversed_at, upload=upload)
     elif item.corrected_at:
-        correct_own_redemption(
-            pump, item.id, item.litres, at=item.corrected_at, earliest_time=earliest_time
-        )
+        correct_own_redemption(pump, item.id, item.litres, at=item.corrected_at, upload=upload)

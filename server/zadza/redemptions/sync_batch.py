@@ -27,6 +27,7 @@ from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, R
 from zadza.redemptions.pass_codes import PassCode, read_qr_code
 from zadza.redemptions.pumps import Pump
 from zadza.redemptions.recording import RedemptionWriter, build_redemption
+from zadza.redemptions.selectors import list_used_ids
 from zadza.redemptions.sync_items import SyncItem
 from zadza.stations.prices import PriceHistory
 
@@ -44,16 +45,11 @@ def record_new_fills(
     with transaction.atomic():
         batch = _SyncBatch(fills, list(filter(None, codes)), uploader_id, earliest_fill_time)
         # A simultaneous repeat can have committed while this request waited for the locks.
-        stored_ids = list_stored_ids(fills)
+        used_ids = list_used_ids([fill.item.id for fill in fills])
         for fill, code in zip(fills, codes, strict=True):
-            if fill.item.id not in stored_ids:
+            if fill.item.id not in used_ids:
                 batch.record_fill(fill, code)
         batch.writer.finish()
-
-
-def list_stored_ids(fills: Sequence[QueuedFill]) -> set[UUID]:
-    redemptions = Redemption.objects.filter(id__in=[fill.item.id for fill in fills])
-    return set(redemptions.values_list("id", flat=True))
 
 
 def _read_code(fill: QueuedFill) -> PassCode | None:

@@ -23,6 +23,7 @@ from zadza.redemptions.models import (
 )
 from zadza.redemptions.pass_codes import hash_code_text
 from zadza.redemptions.pumps import Pump
+from zadza.redemptions.selectors import list_used_ids
 from zadza.stations.models import Station
 
 RETENTION_PERIOD = timedelta(days=90)
@@ -76,22 +77,21 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
     """
     mark_reviewed(record_id)
     record = SyncRecord.objects.get(id=record_id)
-    redemption, is_new = Redemption.objects.get_or_create(
+    redemption = Redemption(
         id=_read_item_id(record) or uuid4(),
-        defaults={
-            "station_id": record.station_id,
-            "attendant_id": record.uploaded_by_id,
-            "litres": litres,
-            "mode": RedemptionMode.OFFLINE,
-            "status": RedemptionStatus.REJECTED_CONFLICT,
-            "conflict_reason": ConflictReason.INVALID_ITEM,
-            "redeemed_at": record.received_at,
-            "synced_at": timezone.now(),
-            "changed_at": timezone.now(),
-        },
+        station_id=record.station_id,
+        attendant_id=record.uploaded_by_id,
+        litres=litres,
+        mode=RedemptionMode.OFFLINE,
+        status=RedemptionStatus.REJECTED_CONFLICT,
+        conflict_reason=ConflictReason.INVALID_ITEM,
+        redeemed_at=record.received_at,
+        synced_at=timezone.now(),
+        changed_at=timezone.now(),
     )
-    if not is_new:
+    if list_used_ids([redemption.id]):
         raise ConflictError("record_not_open", f"Fill {redemption.reference} already records this.")
+    redemption.save()
     return redemption
 
 
