@@ -5,7 +5,8 @@ import pytest
 from celery import Celery, Task
 
 from dev.fake_services.wallets import Outcome
-from tests.helpers import issue_pass_code, post_redemption, reload_instance, transactional
+from tests.helpers import get_error, issue_pass_code, post_redemption, reload_instance, transactional
+from tests.purchases.drivers import build_order
 from zadza.common.redis_client import get_circuit_breaker, get_redis_client
 from zadza.purchases.reconciliation.checks import LOST_TASK_DELAY
 
@@ -63,3 +64,10 @@ def test_wallet_purchase_succeeds(buyer):
 
     assert buyer.fetch_purchase(purchase)["status"] == "paid"
     assert get_circuit_breaker().is_open
+
+
+def test_payment_limit_holds(buyer):
+    for _ in range(30):
+        buyer.place_order()
+
+    assert get_error(buyer.post("/purchases", build_order())) == (429, "payment_limit")

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from zadza.common.errors import ConflictError
 from zadza.common.quantities import ZERO
+from zadza.common.rate_limits import require_window_capacity
 from zadza.passes.debts import list_outstanding_debts
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.purchases.models import Purchase, PurchaseLimit, PurchaseStatus
@@ -16,6 +17,9 @@ from zadza.stations.prices import find_next_rise
 
 MIN_ORDER_LITRES = 5
 PRE_RISE_PERIOD = timedelta(hours=48)
+# A payment can put a prompt or an SMS on any phone that the buyer names.
+MAX_PAYMENT_COUNT = 30
+PAYMENT_COUNT_WINDOW = timedelta(hours=1)
 LIMIT_FIELDS = ["max_held_litres", "max_daily_litres", "max_pre_rise_litres"]
 
 
@@ -60,6 +64,20 @@ def require_within_limits(user_id: UUID, *, grade: str, litres: int) -> None:
             f"You can buy up to {available_litres} L more for now. Contact us if you need more.",
             details={"availableLitres": available_litres},
         )
+
+
+def require_payment_capacity(user_id: UUID) -> None:
+    """Refuse another request to a provider after MAX_PAYMENT_COUNT. The caller holds the lock."""
+    payments = Purchase.objects.filter(
+        user_id=user_id, created_at__gt=timezone.now() - PAYMENT_COUNT_WINDOW
+    ).exclude(method="")
+    require_window_capacity(
+        payments.values_list("created_at", flat=True),
+        max_count=MAX_PAYMENT_COUNT,
+        window=PAYMENT_COUNT_WINDOW,
+        code="payment_limit",
+        message="You’ve started many payments in the last hour. Try again later.",
+    )
 
 
 def _sum_litres(purchases: QuerySet[Purchase]) -> int:

@@ -15,7 +15,7 @@ from zadza.credits.services import change_credit, get_credit_balance
 from zadza.fleets.deliveries import reserve_delivery
 from zadza.ledger.models import EntryKind
 from zadza.purchases.models import PaymentFee, PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.ordering.limits import MIN_ORDER_LITRES, require_within_limits
+from zadza.purchases.ordering.limits import MIN_ORDER_LITRES, require_payment_capacity, require_within_limits
 from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.purchases.selectors import get_saved_method, list_offered_methods
 from zadza.purchases.tasks import check_purchase
@@ -56,6 +56,7 @@ def create_purchase(*, user_id: UUID, order: Order, retry_of: Purchase | None = 
     _require_expected_amounts(purchase, order)
     require_within_limits(user_id, grade=order.grade, litres=order.litres)
     if purchase.charge_amount:
+        require_payment_capacity(user_id)
         _assign_method(purchase, order)
     if not order.accept_unconfirmed:
         _require_no_unconfirmed_payment(user_id, retry_of)

@@ -32,14 +32,6 @@ from zadza.purchases.selectors import (
     list_pending_purchases,
 )
 
-# A payment can put a prompt or an SMS on any phone that the buyer names.
-PAYMENT_LIMIT = RateLimit(
-    "payments",
-    max_count=30,
-    window_seconds=3600,
-    code="payment_limit",
-    message="You’ve started many payments in the last hour. Try again later.",
-)
 # Keeps one buyer from using up a provider's query budget.
 CHECK_LIMIT = RateLimit("payment_checks", max_count=6, window_seconds=60)
 
@@ -49,8 +41,6 @@ class PurchaseCreateView(UserApiView):
     @idempotent
     def post(self, request: Request) -> Response:
         order = Order(session_id=self.session.id, **self.validate_body(OrderSerializer))
-        if order.method:
-            PAYMENT_LIMIT.consume(self.user.id)
         purchase = create_purchase(user_id=self.user.id, order=order)
         return Response(PurchaseSerializer(purchase).data, status=201)
 
@@ -130,6 +120,5 @@ class RetryView(UserApiView):
         retry = find_retry(purchase)
         if retry is None:
             check_action_deadline(request)
-            PAYMENT_LIMIT.consume(self.user.id)
             retry = retry_purchase(purchase, session_id=self.session.id, **data)
         return Response(PurchaseSerializer(retry).data, status=201)
