@@ -35,6 +35,16 @@ def test_purchase_expires_an_hour_after_its_deadline_without_any_answer(buyer):
     assert reload_instance(purchase).status == "expired"
 
 
+def test_operators_are_alerted_when_the_queries_end_without_any_answer(buyer, caplog):
+    purchase = buyer.place_order()
+    buyer.provider_server.stop()
+
+    for _ in range(4):
+        buyer.run_jobs_after(hours=25)
+
+    assert caplog.text.count(f"Payment {purchase.reference} has no confirmed outcome") == 1
+
+
 def test_card_payment_is_read_from_the_checkout_when_the_report_is_disabled(buyer):
     buyer.provider_server.replace_response(QUERY_PATHS["card"], Response("", 404))
     buyer.submit_card(buyer.place_order("card"))

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from zadza.common.quantities import ZERO, round_money
 from zadza.notifications.events import EventType, publish_event
+from zadza.notifications.mail import alert_operators
 from zadza.purchases.models import Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
 from zadza.purchases.reconciliation.closing import (
@@ -46,8 +47,20 @@ def apply_result(
         expire_purchase(purchase)
     if not purchase.is_pending and is_finally_unpaid(purchase, result.state):
         purchase.next_check_at = None
+    if result.state == PaymentState.UNKNOWN and purchase.next_check_at is None:
+        _alert_if_unsettled(purchase)
     purchase.save()
     return purchase
+
+
+def _alert_if_unsettled(purchase: Purchase) -> None:
+    """The last scheduled query was inconclusive, so only the provider's own records can tell."""
+    if purchase.can_still_be_paid:
+        alert_operators(
+            subject=f"Payment {purchase} has no confirmed outcome",
+            body=f"{purchase.get_method_display()} did not say whether {purchase} was paid, and it "
+            "is no longer queried. Look it up in the provider's records.",
+        )
 
 
 def _record_state(purchase: Purchase, result: PaymentResult) -> None:
