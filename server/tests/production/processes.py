@@ -46,6 +46,8 @@ def build_environment(database_name, **overrides):
         "TRUSTED_PROXY_COUNT": "1",
         "SECRET_KEY": settings.SECRET_KEY,
         "OFFLINE_SIGNING_SECRET": settings.OFFLINE_SIGNING_SECRET,
+        "SELLER_ADDRESS": "1 Samora Machel Avenue, Harare",
+        "SELLER_TAX_NUMBER": "2000000001",
         "SUPPORT_EMAIL": "help@zadza.example",
         "PRIVACY_POLICY_URL": "https://zadza.example/privacy",
         "TERMS_URL": "https://zadza.example/terms",
