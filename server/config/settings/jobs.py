@@ -1,3 +1,5 @@
+import ssl
+
 from celery.schedules import crontab
 from kombu import Queue
 
@@ -6,6 +8,9 @@ from config.settings.database import REDIS_KEY_PREFIX
 from config.settings.environment import REDIS_URL
 
 CELERY_BROKER_URL = REDIS_URL
+# Unlike the other Redis clients, Celery does not verify the server's certificate by default.
+if REDIS_URL.startswith("rediss:"):
+    CELERY_BROKER_USE_SSL = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
     "socket_connect_timeout": 0.5,
@@ -20,6 +25,8 @@ CELERY_TASK_IGNORE_RESULT = True
 # A request must not wait for the broker: scheduled jobs find the work that matters.
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_TIMEZONE = TIME_ZONE
+# Autodiscovery finds only each app's own `tasks` module.
+CELERY_IMPORTS = ["zadza.common.durable_tasks", "zadza.purchases.saved_methods.tasks"]
 
 # A worker that is started without `--queues` takes all three.
 CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ("celery", "messages", "payments")]
@@ -92,6 +99,10 @@ CELERY_BEAT_SCHEDULE = {
     "expire-purchases": {"task": "zadza.purchases.tasks.expire_purchases", "schedule": 30},
     "reconcile-purchases": {"task": "zadza.purchases.tasks.reconcile_purchases", "schedule": 15},
     "release-reservations": {"task": "zadza.passes.tasks.release_reservations", "schedule": 60},
+    "retry-durable-tasks": {
+        "task": "zadza.common.durable_tasks.retry_durable_tasks",
+        "schedule": 30,
+    },
     "send-expiry-reminders": {
         "task": "zadza.passes.tasks.send_expiry_reminders",
         "schedule": crontab(hour=9, minute=0),

@@ -15,6 +15,21 @@ def test_the_deployment_check_is_clean(environment):
     assert result.returncode == 0, result.stderr
 
 
+def test_the_deployment_check_asks_for_the_seller(environment):
+    result = run_management_command({**environment, "SELLER_TAX_NUMBER": ""}, "check", "--deploy")
+
+    assert "Set SELLER_TAX_NUMBER" in result.stderr
+
+
+def test_the_broker_verifies_the_certificate_of_redis(environment):
+    script = "from config.celery import app; print(app.connection().ssl['ssl_cert_reqs'].name)"
+    environment = {**environment, "REDIS_URL": "rediss://127.0.0.1:6379/0"}
+
+    result = run_management_command(environment, "shell", "--no-imports", "--command", script)
+
+    assert result.stdout.strip() == "CERT_REQUIRED", result.stderr
+
+
 @pytest.mark.parametrize("name", ["SECRET_KEY", "OFFLINE_SIGNING_SECRET"])
 def test_the_server_does_not_start_without_a_secret(environment, name):
     environment = {key: value for key, value in environment.items() if key != name}

@@ -5,7 +5,13 @@ import pytest
 from celery import Celery, Task
 
 from dev.fake_services.wallets import Outcome
-from tests.helpers import get_error, issue_pass_code, post_redemption, reload_instance, transactional
+from tests.helpers import (
+    get_error,
+    issue_pass_code,
+    post_redemption,
+    reload_instance,
+    transactional,
+)
 from tests.purchases.drivers import build_order
 from zadza.common.redis_client import get_circuit_breaker, get_redis_client
 from zadza.purchases.reconciliation.checks import LOST_TASK_DELAY

@@ -10,8 +10,8 @@ from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import ChallengePurpose, LinkedIdentity, User
 from zadza.accounts.social_providers import VerifiedIdentity
 from zadza.accounts.tasks import send_apple_revocation
+from zadza.common.durable_tasks import enqueue_durable_task
 from zadza.common.errors import ConflictError, ForbiddenError
-from zadza.common.task_queue import enqueue_after_commit
 
 
 def find_linked_user(identity: VerifiedIdentity) -> User | None:
@@ -60,5 +60,5 @@ def link_identity(user: User, identity: VerifiedIdentity, *, idempotency_key: st
 @transaction.atomic
 def unlink_identities(links: QuerySet[LinkedIdentity]) -> None:
     for link in links.exclude(refresh_token=""):
-        enqueue_after_commit(send_apple_revocation, link.refresh_token)
+        enqueue_durable_task(send_apple_revocation, link.refresh_token)
     links.delete()

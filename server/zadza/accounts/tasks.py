@@ -1,6 +1,5 @@
 from celery import shared_task
 from django.utils import timezone
-from social_core.exceptions import AuthProviderError
 
 from zadza.accounts.challenges import CHALLENGE_LIFETIME
 from zadza.accounts.code_limits import PHONE_LIMITS
@@ -20,6 +19,6 @@ def delete_expired_sign_in_records() -> None:
     Challenge.objects.filter(created_at__lt=now - CHALLENGE_LIFETIME).delete()
 
 
-@shared_task(autoretry_for=[AuthProviderError], retry_backoff=30, max_retries=10)
+@shared_task
 def send_apple_revocation(refresh_token: str) -> None:
     revoke_apple_token(refresh_token)

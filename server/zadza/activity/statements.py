@@ -32,7 +32,7 @@ def write_statement_file(statement: Statement) -> None:
     """Write the CSV to the default storage. A repeated call changes nothing."""
     if statement.is_ready:
         return
-    statement.file.save(f"{statement.id}.csv", ContentFile(build_statement_csv(statement)))
+    statement.file.save(_get_file_name(statement), ContentFile(build_statement_csv(statement)))
 
 
 def delete_old_statements() -> None:
@@ -41,5 +41,13 @@ def delete_old_statements() -> None:
 
 def delete_statements(statements: QuerySet[Statement]) -> None:
     for statement in statements:
-        statement.file.delete(save=False)
+        # `file` is still empty if a worker was killed just after the upload.
+        file = statement.file
+        file.storage.delete(
+            file.name or file.field.generate_filename(statement, _get_file_name(statement))
+        )
         statement.delete()
+
+
+def _get_file_name(statement: Statement) -> str:
+    return f"{statement.id}.csv"

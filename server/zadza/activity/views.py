@@ -22,10 +22,10 @@ from zadza.activity.serializers import (
 from zadza.activity.statements import get_owned_statement, read_statement_file
 from zadza.activity.tasks import write_statement
 from zadza.activity.totals import calculate_totals
+from zadza.common.durable_tasks import enqueue_durable_task
 from zadza.common.pagination import Page
 from zadza.common.rate_limits import RateLimit
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
-from zadza.common.task_queue import enqueue_after_commit
 from zadza.common.views import ListApiView
 
 STATEMENT_LIMIT = RateLimit("statements", max_count=30, window_seconds=3600)
@@ -68,7 +68,7 @@ class StatementRequestView(UserApiView):
         data = self.validate_body(ActivityStatementSerializer)
         STATEMENT_LIMIT.consume(self.user.id)
         statement = Statement.objects.create(user=self.user, **data)
-        enqueue_after_commit(write_statement, str(statement.id))
+        enqueue_durable_task(write_statement, str(statement.id))
         return Response(ActivityStatementSerializer(statement).data, status=202)
 
 

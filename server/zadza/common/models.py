@@ -37,3 +37,15 @@ class RateLimitCounter(models.Model):
 
     def __str__(self) -> str:
         return self.key
+
+
+class DurableTask(BaseModel):
+    """A call of the Celery task `name` that has not succeeded yet."""
+
+    name = models.CharField(max_length=200)
+    args = models.JSONField()
+    attempt_count = models.PositiveIntegerField(default=0)
+    next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return self.name

@@ -15,7 +15,11 @@ from zadza.credits.services import change_credit, get_credit_balance
 from zadza.fleets.deliveries import reserve_delivery
 from zadza.ledger.models import EntryKind
 from zadza.purchases.models import PaymentFee, PaymentMethod, Purchase, PurchaseStatus
-from zadza.purchases.ordering.limits import MIN_ORDER_LITRES, require_payment_capacity, require_within_limits
+from zadza.purchases.ordering.limits import (
+    MIN_ORDER_LITRES,
+    require_payment_capacity,
+    require_within_limits,
+)
 from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.purchases.selectors import get_saved_method, list_offered_methods
 from zadza.purchases.tasks import check_purchase

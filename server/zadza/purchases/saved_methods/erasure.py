@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db import transaction
 
 from zadza.accounts.locks import lock_users
-from zadza.common.task_queue import enqueue_after_commit
+from zadza.common.durable_tasks import enqueue_durable_task
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
 from zadza.purchases.providers.base import UNPAID_STATES
 from zadza.purchases.saved_methods.tasks import delete_card_token
@@ -39,5 +39,5 @@ def erase_payment_details(user_id: UUID) -> None:
 
 def _delete_saved_method(saved_method: SavedPaymentMethod) -> None:
     if saved_method.card_token:
-        enqueue_after_commit(delete_card_token, saved_method.card_token)
+        enqueue_durable_task(delete_card_token, saved_method.card_token)
     saved_method.delete()

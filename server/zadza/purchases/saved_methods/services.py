@@ -4,8 +4,8 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user, lock_users
+from zadza.common.durable_tasks import enqueue_durable_task
 from zadza.common.errors import ConflictError
-from zadza.common.task_queue import enqueue_after_commit
 from zadza.purchases.models import PaymentMethod, Purchase, SavedPaymentMethod
 from zadza.purchases.providers.base import RegisteredCard
 from zadza.purchases.saved_methods.tasks import delete_card_token
@@ -52,7 +52,7 @@ def _save_card(user_id: UUID, card: RegisteredCard) -> SavedPaymentMethod:
     if same_card is None:
         return _save_method(user_id, method=PaymentMethod.CARD, card_token=card.token, **fields)
     if same_card.card_token != card.token:
-        enqueue_after_commit(delete_card_token, same_card.card_token)
+        enqueue_durable_task(delete_card_token, same_card.card_token)
         same_card.card_token = card.token
         same_card.save(update_fields=["card_token"])
     return same_card
