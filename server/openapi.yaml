@@ -2180,8 +2180,8 @@ paths:
   /me/sessions/{session_id}:
     delete:
       operationId: me_sessions_destroy
-      description: A route for a signed-in user. It sends `Renewed-Token` when the
-        session is renewed.
+      description: Sign a device out, or close the alert of one that has already signed
+        out.
       parameters:
       - in: header
         name: Action-Deadline
@@ -4745,12 +4745,14 @@ components:
           - sending
           - sent
           - failed
+          - customers_only
           type: string
           description: |-
             * `sending` - Sending
             * `sent` - Sent
             * `failed` - Failed
-          x-spec-enum-id: 7df291210d30f7b2
+            * `customers_only` - Sent only if the number has an account
+          x-spec-enum-id: b4e15d2929179de5
       required:
       - status
     CodeSent:
@@ -7894,7 +7896,7 @@ components:
         unreviewedSessions:
           type: array
           items:
-            $ref: '#/components/schemas/Session'
+            $ref: '#/components/schemas/SignInAlert'
         scheduledChanges:
           type: array
           items:
@@ -8038,18 +8040,17 @@ components:
           - google
           - apple
           - facebook
+          - ''
           type: string
+          x-spec-enum-id: d6491c4f3698194f
           description: |-
+            Empty if it was not recorded.
+
             * `phone` - Phone
             * `passkey` - Passkey
             * `google` - Google
             * `apple` - Apple
             * `facebook` - Facebook
-          x-spec-enum-id: d6491c4f3698194f
-          readOnly: true
-        needsReview:
-          type: boolean
-          readOnly: true
         isCurrent:
           type: boolean
           readOnly: true
@@ -8071,7 +8072,6 @@ components:
       - deviceName
       - id
       - isCurrent
-      - needsReview
       - renewedAt
       - restrictedUntil
       - signInMethod
@@ -8151,6 +8151,50 @@ components:
       required:
       - token
       - user
+    SignInAlert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        deviceName:
+          type: string
+          readOnly: true
+        signInMethod:
+          enum:
+          - phone
+          - passkey
+          - google
+          - apple
+          - facebook
+          type: string
+          description: |-
+            * `phone` - Phone
+            * `passkey` - Passkey
+            * `google` - Google
+            * `apple` - Apple
+            * `facebook` - Facebook
+          x-spec-enum-id: d6491c4f3698194f
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        hasEnded:
+          type: boolean
+          description: The session has signed out.
+        restrictedUntil:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - deviceName
+      - hasEnded
+      - id
+      - restrictedUntil
+      - signInMethod
     SocialCredentialRequest:
       type: object
       properties:

@@ -29,11 +29,23 @@ export function buildSession(overrides) {
     id: crypto.randomUUID(),
     deviceName: 'Pixel 8',
     signInMethod: 'phone',
-    needsReview: false,
     isCurrent: false,
     restrictedUntil: null,
     createdAt: getTimeAfter(0),
     renewedAt: getTimeAfter(0),
+    ...overrides,
+  };
+}
+
+export function buildSignInAlert(overrides) {
+  const { id, deviceName, signInMethod, createdAt, restrictedUntil } = buildSession();
+  return {
+    id,
+    deviceName,
+    signInMethod,
+    createdAt,
+    restrictedUntil,
+    hasEnded: false,
     ...overrides,
   };
 }

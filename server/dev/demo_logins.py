@@ -13,5 +13,5 @@ DEMO_PHONES = {f"+26377100000{digit}" for digit in range(1, 10)}
 
 @receiver(post_save, sender=Restriction)
 def lift_demo_restriction(instance: Restriction, created: bool, **kwargs: Any) -> None:
-    if created and instance.session and instance.user.phone in DEMO_PHONES:
-        approve_session(instance.session)
+    if created and instance.session_id and instance.user.phone in DEMO_PHONES:
+        approve_session(instance.user_id, instance.session_id)

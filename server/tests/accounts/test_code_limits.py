@@ -4,7 +4,13 @@ from decimal import Decimal
 import pytest
 
 from config.settings import sign_in as production_settings
-from tests.accounts.helpers import receive_code, request_code, verify_code
+from tests.accounts.helpers import (
+    get_wrong_code,
+    read_code,
+    receive_code,
+    request_code,
+    verify_code,
+)
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
 from tests.sms import RecordingSmsSender, list_sms
@@ -13,7 +19,7 @@ from zadza.notifications.models import OutboxMessage
 
 PHONE = "+263771234567"
 BRITISH_PHONES = [f"+44740012345{digit}" for digit in range(10)]
-INDONESIAN_PHONE = "+62812345678"
+INDONESIAN_PHONES = ["+62812345678", "+62812345679"]
 SATELLITE_PHONE = "+881612345678"
 
 pytestmark = pytest.mark.django_db
@@ -130,28 +136,49 @@ def test_address_limit_counts_only_accepted_requests(settings):
     assert get_error(responses[4]) == (429, "otp_address_limit")
 
 
-@pytest.mark.parametrize("phone", [INDONESIAN_PHONE, SATELLITE_PHONE])
+@pytest.mark.parametrize("phone", [INDONESIAN_PHONES[0], SATELLITE_PHONE])
 def test_country_outside_the_list_gets_no_code(phone):
     assert get_error(request_code(phone)) == (400, "country_not_supported")
 
 
-def test_existing_customer_outside_the_list_gets_a_code():
-    UserFactory(phone=INDONESIAN_PHONE)
+class TestCountryOutsideTheListWithACustomer:
+    """Each test compares the customer's number with one that has no account."""
 
-    assert request_code(INDONESIAN_PHONE).status_code == 200
+    @pytest.fixture
+    def responses(self):
+        UserFactory(phone=INDONESIAN_PHONES[0])
+        return [request_code(phone) for phone in INDONESIAN_PHONES]
+
+    def test_only_the_customer_gets_an_sms(self, responses):
+        assert [len(list_sms(phone)) for phone in INDONESIAN_PHONES] == [1, 0]
+
+    def test_delivery_status_is_the_same(self, responses):
+        assert [get_delivery_status(response) for response in responses] == ["customers_only"] * 2
+
+    def test_wrong_code_gets_the_same_refusal(self, responses):
+        code = get_wrong_code(read_code(INDONESIAN_PHONES[0]))
+
+        errors = [get_error(verify_code(phone, code)) for phone in INDONESIAN_PHONES]
+
+        assert errors == [(400, "otp_incorrect")] * 2
 
 
 @pytest.mark.usefixtures("foreign_budget")
 class TestDailyCap:
-    def test_new_number_waits_until_midnight(self):
-        body = request_code(BRITISH_PHONES[4]).json()
+    def test_customers_get_the_rest_of_the_cap(self):
+        phones = [BRITISH_PHONES[4], UserFactory(phone=BRITISH_PHONES[5]).phone]
+
+        statuses = [get_delivery_status(request_code(phone)) for phone in phones]
+
+        assert statuses == ["customers_only"] * 2
+        assert [len(list_sms(phone)) for phone in phones] == [0, 1]
+
+    def test_every_number_waits_until_midnight_at_the_cap(self):
+        request_code(UserFactory(phone=BRITISH_PHONES[4]).phone)
+
+        body = request_code(UserFactory(phone=BRITISH_PHONES[5]).phone).json()
 
         assert (body["code"], body["details"]["retryAfterSeconds"]) == ("otp_daily_cap", 7200)
-
-    def test_customers_use_the_rest_of_the_cap(self):
-        customers = [UserFactory(phone=phone) for phone in BRITISH_PHONES[4:6]]
-
-        assert [request_code(user.phone).status_code for user in customers] == [200, 429]
 
     def test_local_numbers_have_their_own_cap(self):
         assert request_code(PHONE).status_code == 200

@@ -74,6 +74,29 @@ def test_approval_ends_the_alert(user, client):
     assert get_security_status(client)["unreviewedSessions"] == []
 
 
+class TestSignInThatSignedOut:
+    @pytest.fixture
+    def session_id(self, user, client):
+        new_client = sign_in_by_sms(user)
+        session_id = get_session_id(new_client)
+        new_client.post("/auth/sign-out")
+        return session_id
+
+    def test_earlier_phone_is_still_alerted(self, client, session_id):
+        [session] = get_security_status(client)["unreviewedSessions"]
+
+        assert (session["id"], session["hasEnded"]) == (session_id, True)
+
+    @pytest.mark.parametrize(("method", "suffix"), [("delete", ""), ("post", "/approve")])
+    def test_either_answer_ends_the_alert(self, client, session_id, method, suffix):
+        getattr(client, method)(f"/me/sessions/{session_id}{suffix}")
+
+        assert get_security_status(client)["unreviewedSessions"] == []
+
+    def test_later_phone_cannot_end_the_alert(self, user, session_id):
+        assert sign_in_by_sms(user).delete(f"/me/sessions/{session_id}").status_code == 404
+
+
 class TestLostPhone:
     @pytest.fixture
     def new_client(self, user, client, authenticator, identity_provider):

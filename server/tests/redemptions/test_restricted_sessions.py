@@ -124,7 +124,7 @@ class TestLateSync:
 
         assert sync_outcomes(create_attendant(), second_item) == ["over_limit"]
 
-    def test_approval_lifts_the_limit(self, phone, second_item):
-        approve_session(phone.session)
+    def test_approval_lifts_the_limit(self, user, phone, second_item):
+        approve_session(user.id, phone.session.id)
 
         assert sync_outcomes(create_attendant(), second_item) == ["accepted"]

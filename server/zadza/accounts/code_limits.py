@@ -1,4 +1,7 @@
-"""Limits on sending one-time codes. A refused request or a failed SMS counts against none."""
+"""Limits on sending one-time codes. A refused request or a failed SMS counts against none.
+
+No result here depends on whether the number has an account, so that no response reveals that.
+"""
 
 from datetime import datetime, timedelta
 from decimal import Decimal
@@ -8,7 +11,7 @@ from django.conf import settings
 from django.db.models import Q, QuerySet
 from django.utils import timezone
 
-from zadza.accounts.models import CodeBudget, Destination, SmsCode, User
+from zadza.accounts.models import CodeBudget, CodePurpose, Destination, SmsCode, User
 from zadza.common.errors import DomainError, RateLimitError
 from zadza.common.phones import DEFAULT_REGION
 from zadza.common.rate_limits import require_window_capacity
@@ -29,10 +32,14 @@ def get_destination(phone: str) -> Destination:
     return Destination.LOCAL if _get_country(phone) == DEFAULT_REGION else Destination.FOREIGN
 
 
-def require_code_capacity(*, phone: str, purpose: str, client_address: str) -> None:
-    """Raise if a limit refuses another code. Call it in the transaction that stores the code."""
-    has_account = User.objects.filter(phone=phone).exists()
-    if _get_country(phone) not in settings.CODE_COUNTRIES and not has_account:
+def check_code_limits(*, phone: str, purpose: str, client_address: str) -> bool:
+    """Raise if a limit refuses another code. Return whether a number with no account can get it.
+
+    Call it in the transaction that stores the code.
+    """
+    is_new_number = purpose == CodePurpose.NEW_NUMBER
+    is_listed = _get_country(phone) in settings.CODE_COUNTRIES
+    if not is_listed and (is_new_number or not _has_customer_with_calling_code(phone)):
         raise DomainError("country_not_supported", "We can’t send codes to that country.")
     budget, _ = CodeBudget.objects.select_for_update().get_or_create(
         day=timezone.localdate(), destination=get_destination(phone)
@@ -44,7 +51,13 @@ def require_code_capacity(*, phone: str, purpose: str, client_address: str) -> N
         window=ADDRESS_WINDOW,
         error_code="otp_address_limit",
     )
-    _require_budget(budget, has_account=has_account)
+    has_open_budget = _check_budget(budget, is_new_number=is_new_number)
+    return is_listed and has_open_budget
+
+
+def _has_customer_with_calling_code(phone: str) -> bool:
+    prefix = f"+{phonenumbers.parse(phone).country_code}"
+    return User.objects.filter(phone__startswith=prefix).exists()
 
 
 def _get_country(phone: str) -> str | None:
@@ -85,14 +98,15 @@ def _require_capacity(
     )
 
 
-def _require_budget(budget: CodeBudget, *, has_account: bool) -> None:
+def _check_budget(budget: CodeBudget, *, is_new_number: bool) -> bool:
+    """Raise at the daily cap. Return whether the share of numbers with no account has room."""
     price = settings.CODE_BUDGETS[budget.destination]["price"]
     daily_cap = settings.CODE_BUDGETS[budget.destination]["daily_cap"]
     new_number_cap = daily_cap * NEW_NUMBER_SHARE
     day_start = _get_day_start()
     codes = _list_unfailed_codes().filter(destination=budget.destination, created_at__gte=day_start)
-    spending = (codes.count() + 1) * price
-    if spending > (daily_cap if has_account else new_number_cap):
+    spending = (codes.exclude(code_hash="").count() + 1) * price
+    if spending > (new_number_cap if is_new_number else daily_cap):
         delay = day_start + timedelta(days=1) - timezone.now()
         raise RateLimitError(
             "otp_daily_cap", "We can’t send more codes today.", retry_after_seconds=delay.seconds
@@ -105,6 +119,7 @@ def _require_budget(budget: CodeBudget, *, has_account: bool) -> None:
             body=f"They cost ${spending:.2f} of ${daily_cap:.2f} today. Until midnight, only "
             "numbers that have an account get a code.",
         )
+    return spending <= new_number_cap
 
 
 def _get_day_start() -> datetime:

@@ -3,34 +3,43 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 
 from zadza.accounts.locks import lock_users
-from zadza.accounts.models import Restriction, Session, SessionEndReason
+from zadza.accounts.models import Restriction, Session, SessionEndReason, SignInAlert
 from zadza.accounts.restrictions import find_restriction
-from zadza.accounts.sessions import end_sessions, list_live_sessions
+from zadza.accounts.sessions import end_sessions
 from zadza.notifications.events import EventType, publish_event
 
 
-def list_unreviewed_sessions(actor: Session) -> QuerySet[Session]:
-    """Return the sign-ins to alert `actor` to. A restricted session gets only later ones."""
-    sessions = list_live_sessions(actor.user).filter(needs_review=True).exclude(id=actor.id)
-    if find_restriction(actor.id):
-        sessions = sessions.filter(created_at__gt=actor.created_at)
-    return sessions.select_related("restriction").order_by("created_at")
+def list_sign_in_alerts(actor: Session) -> QuerySet[SignInAlert]:
+    """Return the later sign-ins, and for an unrestricted `actor` also the earlier live ones."""
+    restrictions = Restriction.objects.filter_active().filter(session_id=OuterRef("id"))
+    alerts = actor.user.sign_in_alerts.exclude(id=actor.id).annotate(
+        has_ended=~Exists(Session.objects.filter(id=OuterRef("id"))),
+        restricted_until=Subquery(restrictions.values("ends_at")),
+    )
+    is_listed = Q(created_at__gt=actor.created_at)
+    if find_restriction(actor.id) is None:
+        is_listed |= Q(has_ended=False)
+    return alerts.filter(is_listed).order_by("created_at")
 
 
 @transaction.atomic
-def approve_session(session: Session) -> None:
+def approve_session(user_id: UUID, session_id: UUID) -> None:
     """Record that the owner made the sign-in, and lift its restriction."""
-    Session.objects.filter(id=session.id).update(needs_review=False)
-    Restriction.objects.filter(session=session).delete()
-    publish_event(session.user_id, EventType.SESSIONS)
+    SignInAlert.objects.filter(id=session_id).delete()
+    Restriction.objects.filter(session_id=session_id).delete()
+    publish_event(user_id, EventType.SESSIONS)
 
 
+@transaction.atomic
 def revoke_sessions(actor: Session, session_ids: list[UUID]) -> None:
+    """Also closes the alerts that `actor` has for these sessions."""
+    lock_users(actor.user_id)
     is_restricted = find_restriction(actor.id) is not None
     reason = SessionEndReason.REVOKED_BY_NEW_PHONE if is_restricted else SessionEndReason.REVOKED
+    list_sign_in_alerts(actor).filter(id__in=session_ids).delete()
     end_sessions(actor.user_id, reason, id__in=session_ids)
 
 

@@ -68,9 +68,21 @@ class Session(BaseModel):
     # A random secret of one installation of the app. No response contains it.
     installation_id = models.UUIDField(null=True, blank=True)
     sign_in_method = models.CharField(max_length=8, choices=SignInMethod, blank=True)
-    # True until another session confirms that this sign-in was the owner's.
-    needs_review = models.BooleanField(default=False)
     renewed_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return self.device_name
+
+
+class SignInAlert(BaseModel):
+    """A sign-in that no other device has approved or revoked. `id` is that of its session.
+
+    The row outlives the session, so that signing out does not hide the sign-in from the owner.
+    """
+
+    user = models.ForeignKey(User, models.CASCADE, related_name="sign_in_alerts")
+    device_name = models.CharField(max_length=80, blank=True)
+    sign_in_method = models.CharField(max_length=8, choices=SignInMethod)
 
     def __str__(self) -> str:
         return self.device_name
@@ -147,7 +159,9 @@ class SmsCode(BaseModel):
     phone = models.CharField(max_length=16)
     destination = models.CharField(max_length=7, choices=Destination)
     purpose = models.CharField(max_length=10, choices=CodePurpose)
+    # Empty if no SMS was sent because `is_for_customers_only` is set and the number has no account.
     code_hash = models.CharField(max_length=64)
+    is_for_customers_only = models.BooleanField(default=False)
     client_address = models.TextField()
     # Null once the outbox has deleted the message.
     message = models.ForeignKey(OutboxMessage, models.SET_NULL, null=True, related_name="+")

@@ -7,8 +7,8 @@ from django.db.models import QuerySet, TextChoices
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
-from zadza.accounts.code_limits import get_destination, require_code_capacity
-from zadza.accounts.models import CodePurpose, Session, SmsCode
+from zadza.accounts.code_limits import check_code_limits, get_destination
+from zadza.accounts.models import CodePurpose, Session, SmsCode, User
 from zadza.common.errors import DomainError
 from zadza.common.localization import SmsText
 from zadza.notifications.models import MessageStatus, Priority
@@ -42,31 +42,41 @@ class DeliveryStatus(TextChoices):
     SENDING = "sending"
     SENT = "sent"
     FAILED = "failed"
+    CUSTOMERS_ONLY = "customers_only", "Sent only if the number has an account"
 
 
 @transaction.atomic
 def send_code(purpose: CodePurpose, phone: str, *, language: str, client_address: str) -> SmsCode:
-    """Replace the number's code for `purpose`, and queue its SMS."""
-    require_code_capacity(phone=phone, purpose=purpose, client_address=client_address)
+    """Replace the number's code for `purpose`, and queue its SMS.
+
+    If only customers can get one, any other number gets a row that no code matches, and no SMS.
+    """
+    is_open_to_all = check_code_limits(phone=phone, purpose=purpose, client_address=client_address)
     replaced_code = _list_codes(purpose, phone).order_by("created_at").last()
     if replaced_code and replaced_code.message:
         withdraw_message(replaced_code.message)
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    text = CODE_TEXTS[purpose].render(language, code=code, minutes=CODE_LIFETIME.seconds // 60)
-    return SmsCode.objects.create(
+    sms_code = SmsCode(
         phone=phone,
         destination=get_destination(phone),
         purpose=purpose,
-        code_hash=_hash_code(phone, code),
         client_address=client_address,
-        message=queue_sms(
-            phone=phone, text=text, priority=Priority.SIGN_IN, lifetime=CODE_LIFETIME
-        ),
+        is_for_customers_only=not is_open_to_all and purpose != CodePurpose.OLD_NUMBER,
     )
+    if is_open_to_all or User.objects.filter(phone=phone).exists():
+        code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+        text = CODE_TEXTS[purpose].render(language, code=code, minutes=CODE_LIFETIME.seconds // 60)
+        sms_code.code_hash = _hash_code(phone, code)
+        sms_code.message = queue_sms(
+            phone=phone, text=text, priority=Priority.SIGN_IN, lifetime=CODE_LIFETIME
+        )
+    sms_code.save()
+    return sms_code
 
 
 def get_delivery_status(sms_code: SmsCode) -> DeliveryStatus:
     """`SENT` means that the SMS gateway accepted the message."""
+    if sms_code.is_for_customers_only:
+        return DeliveryStatus.CUSTOMERS_ONLY
     status = sms_code.message.status if sms_code.message else None
     if status == MessageStatus.SENT:
         return DeliveryStatus.SENT

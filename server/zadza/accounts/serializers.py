@@ -7,7 +7,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from zadza.accounts.code_limits import RESEND_INTERVAL
-from zadza.accounts.models import Role, Session, SmsCode, User
+from zadza.accounts.models import Role, Session, SignInAlert, SignInMethod, SmsCode, User
 from zadza.accounts.one_time_codes import CODE_LENGTH, DeliveryStatus
 from zadza.accounts.sessions import issue_token
 from zadza.accounts.sign_in import Device
@@ -117,16 +117,20 @@ def build_sign_in_result(session: Session) -> dict[str, Any]:
 
 
 class SessionSerializer(ApiModelSerializer):
+    sign_in_method = serializers.ChoiceField(
+        SignInMethod.choices, allow_blank=True, help_text="Empty if it was not recorded."
+    )
     is_current = serializers.SerializerMethodField()
     restricted_until = serializers.SerializerMethodField()
     renewed_at = TimestampField(help_text="At most one day before the session's latest use.")
 
     class Meta:
         model = Session
-        read_only_fields = ["device_name", "sign_in_method", "needs_review"]
+        read_only_fields = ["device_name"]
         fields = [
             "id",
             *read_only_fields,
+            "sign_in_method",
             "is_current",
             "restricted_until",
             "created_at",
@@ -140,3 +144,13 @@ class SessionSerializer(ApiModelSerializer):
     def get_restricted_until(self, session: Session) -> datetime | None:
         restriction = getattr(session, "restriction", None)
         return restriction.ends_at if restriction and restriction.ends_at > timezone.now() else None
+
+
+class SignInAlertSerializer(ApiModelSerializer):
+    has_ended = serializers.BooleanField(help_text="The session has signed out.")
+    restricted_until = TimestampField(allow_null=True)
+
+    class Meta:
+        model = SignInAlert
+        read_only_fields = ["id", "device_name", "sign_in_method", "created_at"]
+        fields = [*read_only_fields, "has_ended", "restricted_until"]

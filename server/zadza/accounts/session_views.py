@@ -4,11 +4,17 @@ from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
-from zadza.accounts.devices import approve_session, report_lost_phone, revoke_sessions
+from zadza.accounts.devices import (
+    approve_session,
+    list_sign_in_alerts,
+    report_lost_phone,
+    revoke_sessions,
+)
 from zadza.accounts.models import Session
 from zadza.accounts.passkeys import require_own_passkey
 from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
@@ -42,8 +48,9 @@ class SessionView(UserApiView):
     @extend_schema(responses={204: None})
     @idempotent
     def delete(self, request: Request, session_id: UUID) -> Response:
-        session = get_object_or_404(self.user.sessions.all(), id=session_id)
-        revoke_sessions(self.session, [session.id])
+        """Sign a device out, or close the alert of one that has already signed out."""
+        _require_known_session(self.session, session_id)
+        revoke_sessions(self.session, [session_id])
         return Response(status=204)
 
 
@@ -54,8 +61,10 @@ class SessionApprovalView(UserApiView):
     @idempotent
     def post(self, request: Request, session_id: UUID) -> Response:
         """Confirm another device's sign-in, which lifts its restriction."""
-        other_sessions = self.user.sessions.exclude(id=self.session.id)
-        approve_session(get_object_or_404(other_sessions, id=session_id))
+        if session_id == self.session.id:
+            raise NotFound
+        _require_known_session(self.session, session_id)
+        approve_session(self.user.id, session_id)
         return Response(status=204)
 
 
@@ -65,7 +74,7 @@ class PasskeyApprovalView(UserApiView):
     def post(self, request: Request) -> Response:
         """Lift this session's restriction. The options come from `/auth/passkeys/options`."""
         require_own_passkey(self.user, **self.validate_body(PasskeyAssertionSerializer))
-        approve_session(self.session)
+        approve_session(self.user.id, self.session.id)
         return Response(status=204)
 
 
@@ -76,3 +85,8 @@ class LostPhoneView(UserApiView):
         """Sign out `sessionIds`, and block the account's passkeys and linked identities."""
         report_lost_phone(self.session, **self.validate_body(LostPhoneSerializer))
         return Response(status=204)
+
+
+def _require_known_session(actor: Session, session_id: UUID) -> None:
+    if not actor.user.sessions.filter(id=session_id).exists():
+        get_object_or_404(list_sign_in_alerts(actor), id=session_id)

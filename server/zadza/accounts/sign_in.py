@@ -64,13 +64,16 @@ def sign_in(user_id: UUID, method: str, device: Device) -> Session:
         # The device lost this session's token, or signed out with no connection.
         end_sessions(user.id, SessionEndReason.SIGNED_OUT, installation_id=device.installation_id)
     publish_event(user.id, EventType.SESSIONS)
-    return Session.objects.create(
+    has_other_session = list_live_sessions(user).exists()
+    session = Session.objects.create(
         user=user,
         device_name=device.name,
         installation_id=device.installation_id,
         sign_in_method=method,
-        needs_review=list_live_sessions(user).exists(),
     )
+    if has_other_session:
+        _create_alert(session)
+    return session
 
 
 def require_active_account(user: User) -> None:
@@ -105,10 +108,15 @@ def _holds_value(user: User) -> bool:
     return User.objects.filter(has_fuel | Q(credit__balance__gt=0), id=user.id).exists()
 
 
+def _create_alert(session: Session) -> None:
+    session.user.sign_in_alerts.get_or_create(
+        id=session.id, device_name=session.device_name, sign_in_method=session.sign_in_method
+    )
+
+
 def _restrict_session(session: Session, reason: RestrictionReason) -> None:
     user = session.user
-    session.needs_review = True
-    session.save(update_fields=["needs_review"])
+    _create_alert(session)
     Restriction.objects.create(
         user=user, session=session, reason=reason, ends_at=timezone.now() + RESTRICTION_DURATION
     )

@@ -25,6 +25,7 @@ from zadza.transfers.erasure import erase_transfer_data
 def erase_sign_in_data(user: User) -> None:
     user.ended_sessions.update(reason=SessionEndReason.ACCOUNT_DELETED)
     end_sessions(user.id, SessionEndReason.ACCOUNT_DELETED)
+    user.sign_in_alerts.all().delete()
     user.scheduled_changes.all().delete()
     user.passkeys.all().delete()
     user.challenges.all().delete()

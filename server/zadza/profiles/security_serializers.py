@@ -5,7 +5,7 @@ from rest_framework import serializers
 
 from zadza.accounts.models import Provider, Restriction
 from zadza.accounts.restrictions import get_remaining_allowance
-from zadza.accounts.serializers import OneTimeCodeField, SessionSerializer
+from zadza.accounts.serializers import OneTimeCodeField, SignInAlertSerializer
 from zadza.common.serializers import ApiModelSerializer, ApiSerializer, LitresField, PhoneField
 from zadza.profiles.models import ScheduledChange
 from zadza.profiles.number_changes import PHONE_ENDING_LENGTH
@@ -38,7 +38,7 @@ class ScheduledChangeSerializer(ApiModelSerializer):
 
 class SecurityStatusSerializer(ApiSerializer):
     restriction = RestrictionSerializer(allow_null=True, help_text="Of the request's session.")
-    unreviewed_sessions = SessionSerializer(many=True)
+    unreviewed_sessions = SignInAlertSerializer(many=True)
     scheduled_changes = ScheduledChangeSerializer(many=True)
     blocked_providers = serializers.ListField(child=serializers.ChoiceField(Provider.choices))
 

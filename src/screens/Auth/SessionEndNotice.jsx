@@ -10,7 +10,7 @@ import { FreezeDialog } from '../Security/FreezeDialog';
 
 const NOTICES = {
   expired: { tone: 'neutral' },
-  revoked: { tone: 'neutral' },
+  revoked: { tone: 'neutral', hasSupport: true },
   revoked_by_new_phone: { tone: 'warning', hasSupport: true },
   account_frozen: { tone: 'neutral', icon: 'snow-outline', hasSupport: true },
   account_suspended: { tone: 'warning', hasSupport: true },

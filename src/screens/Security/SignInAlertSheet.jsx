@@ -13,6 +13,11 @@ import { formatDateTime } from '../../utils/dates';
 import { showToast } from '../../utils/toast';
 import { Introduction } from './Introduction';
 
+function getMessageKey({ hasEnded, restrictedUntil }) {
+  if (hasEnded) return 'alert.endedMessage';
+  return restrictedUntil ? 'alert.restrictedMessage' : 'alert.message';
+}
+
 function SignInDetails({ session }) {
   const { t } = useTranslation('security');
   const rows = [
@@ -23,9 +28,7 @@ function SignInDetails({ session }) {
 
   return (
     <>
-      <Text color="textSecondary">
-        {t(session.restrictedUntil ? 'alert.restrictedMessage' : 'alert.message')}
-      </Text>
+      <Text color="textSecondary">{t(getMessageKey(session))}</Text>
       <DetailRows isOutlined rows={rows} />
     </>
   );
@@ -58,7 +61,7 @@ export function SignInAlertSheet({ session, onClose }) {
     <>
       <ErrorBanner error={error} />
       <Button
-        label={t('alert.revoke')}
+        label={t(session.hasEnded ? 'alert.deny' : 'alert.revoke')}
         variant="danger"
         requiresConnection
         onPress={async () => setError((await revokeSession(session.id)).error)}

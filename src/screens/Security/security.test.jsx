@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OTP_CODE } from '../../../dev/api/authHandlers';
 import { buildSecurityStatus, buildUser, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
-import { buildSession } from '../../../dev/api/profileHandlers';
+import { buildSession, buildSignInAlert } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
@@ -36,7 +36,7 @@ describe('a restricted phone', () => {
 });
 
 describe("another phone's sign-in", () => {
-  const session = buildSession({ needsReview: true, restrictedUntil: RESTRICTION.endsAt });
+  const session = buildSignInAlert({ restrictedUntil: RESTRICTION.endsAt });
 
   test.each([
     ['That was me', 'POST', `/me/sessions/${session.id}/approve`, 'That phone is approved'],
@@ -48,6 +48,15 @@ describe("another phone's sign-in", () => {
     await user.press(await findButton(label));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('can be denied after that phone has signed out', async () => {
+    const endedSession = buildSignInAlert({ hasEnded: true });
+    const { user } = await renderWithSecurity({ unreviewedSessions: [endedSession] }, ['Profile']);
+
+    await user.press(await findButton("That wasn't me"));
+
+    expect(await findButton('Freeze account')).toBeOnTheScreen();
   });
 
   test('keeps a banner after its sheet is closed', async () => {
