@@ -10,6 +10,7 @@ import { buildUnusedCode, CLAIMS, PASS_CODE, SHORT_CODE } from '../../../dev/tes
 import { holdNextLookup, startLinkedPhone, startPhone } from '../../../dev/testing/attendantStore';
 import { fingerprintCode } from '../PassCodes/revocationFormat';
 import { closeFill, startTypedFill } from './activeFill';
+import { isFillStopped } from './activeFillSlice';
 import { timeObserved } from './attendantSlice';
 import { refreshOfflineData } from './offlineData';
 
@@ -255,6 +256,14 @@ describe('device time', () => {
     phone.setIsOnline(false);
 
     expect((await phone.scanCode()).status).toBe('offline');
+  });
+
+  test('a clock an hour slow at the scan does not stop a reserved fill', async () => {
+    const phone = await startLinkedPhone({
+      pass: { lookup: { reservedUntil: getTimeAfter(1.25 * HOUR_MS) } },
+    });
+
+    expect(isFillStopped(await phone.scanCode(), FIXED_TIME + HOUR_MS)).toBe(false);
   });
 
   test('a form confirmed an hour after its scan is dated within the reservation', async () => {

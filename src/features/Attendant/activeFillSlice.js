@@ -12,6 +12,7 @@ import { formatLitres } from '../../utils/litres';
  * @property {number} [availableDecilitres] The most that this fill may take, once it is checked.
  * @property {'balance' | 'offline' | 'owner_cap' | 'driver_limit' | 'restricted_session'} [limitedBy]
  * @property {number} [balanceDecilitres] This and the rest come only from the server.
+ * @property {number} [reservedUntil] Epoch milliseconds.
  * @property {string} [pricePerLitre]
  * @property {string} [driverPlate]
  * @property {import('../../services/endpointTypes').Schemas['DriverTerms']} [driverTerms]
@@ -35,11 +36,15 @@ import { formatLitres } from '../../utils/litres';
  */
 
 /** The reservation's length. The server accepts a code only for a fill dated within it. */
-export const MAX_FILL_DURATION_MS = 15 * 60 * 1000;
+const MAX_FILL_DURATION_MS = 15 * 60 * 1000;
+
+/** The server's time has priority: `scannedAt` is wrong if the clock changed since the last contact. */
+export const getFillDeadline = ({ pass, scannedAt }) =>
+  pass.reservedUntil ?? scannedAt + MAX_FILL_DURATION_MS;
 
 /** True if no more fuel may be dispensed on an allowed `fill`. */
-export const isFillStopped = ({ status, scannedAt }, now) =>
-  status === 'interrupted' || now - scannedAt > MAX_FILL_DURATION_MS;
+export const isFillStopped = (fill, now) =>
+  fill.status === 'interrupted' || now > getFillDeadline(fill);
 
 /** True if the pump may have run, so the fill must be recorded or dismissed by the attendant. */
 export const mayHaveDispensed = ({ status }) => status !== 'checking' && status !== 'refused';

@@ -33,6 +33,7 @@ function readLookup(lookup, unreportedRecords) {
     availableDecilitres,
     limitedBy,
     balanceDecilitres: toDecilitres(lookup.remainingLitres) - queuedDecilitres,
+    reservedUntil: Date.parse(lookup.reservedUntil),
     pricePerLitre,
     driverPlate,
     driverTerms,

@@ -1,4 +1,4 @@
-import { MAX_FILL_DURATION_MS } from './activeFillSlice';
+import { getFillDeadline } from './activeFillSlice';
 import { selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { updateRecords } from './redemptionLog';
@@ -6,9 +6,9 @@ import { openShift } from './shifts';
 import { redemptionQueued } from './syncQueue';
 
 /** A form can be confirmed long after the pump ran, and a token can expire while it runs. */
-function getRedemptionTime({ status, scannedAt, expiresAt }, now) {
-  const time = Math.min(now, scannedAt + MAX_FILL_DURATION_MS);
-  return status === 'online' ? time : Math.min(time, expiresAt);
+function getRedemptionTime(fill, now) {
+  const time = Math.min(now, getFillDeadline(fill));
+  return fill.status === 'online' ? time : Math.min(time, fill.expiresAt);
 }
 
 /**
