@@ -12,6 +12,7 @@ from tests.helpers import (
     build_sync_item,
     create_client,
     get_error,
+    issue_pass_code,
     post_lookup,
     post_redemption,
     sync_redemptions,
@@ -57,6 +58,12 @@ def test_fill_uses_up_the_other_codes_of_its_minute(user, attendant, fuel_pass, 
     post_redemption(attendant, first_code, 8)
 
     assert get_error(post_redemption(attendant, second_code, 8)) == (409, "pass_code_used")
+
+
+def test_fill_by_qr_code_uses_up_the_short_code_beside_it(attendant, fuel_pass, short_code):
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
+
+    assert get_error(post_redemption(attendant, short_code, 12)) == (409, "pass_code_used")
 
 
 def test_second_fill_in_one_minute_has_its_own_code(client, attendant, fuel_pass, stopped_clock):

@@ -11,6 +11,7 @@ from zadza.passes.codes import advance_short_code
 from zadza.passes.expiry import expire_pass, reopen_expired_pass
 from zadza.passes.models import PassStatus
 from zadza.passes.reservations import delete_reservation, set_reservation
+from zadza.passes.short_code_format import get_minute
 from zadza.redemptions.activity import build_fill_entry
 from zadza.redemptions.charges import charge_owner, charge_pass
 from zadza.redemptions.code_facts import CodeFacts
@@ -74,7 +75,7 @@ class RedemptionWriter:
         self._ledger_entries.append(charge_pass(redemption, fuel_pass))
         if was_expired and fuel_pass.status == PassStatus.ACTIVE:
             expire_pass(fuel_pass)
-        advance_short_code(fuel_pass, spent_minute=facts.code.minute)
+        advance_short_code(fuel_pass, spent_minute=_get_spent_minute(redemption, facts))
         self._add_charged(redemption, facts, odometer_km)
 
     def charge_debt(
@@ -150,3 +151,10 @@ class RedemptionWriter:
         LedgerEntry.objects.bulk_create(self._ledger_entries)
         ActivityEntry.objects.bulk_create(self._activity_entries)
         self._unsaved_redemptions, self._ledger_entries, self._activity_entries = [], [], []
+
+
+def _get_spent_minute(redemption: Redemption, facts: CodeFacts) -> int | None:
+    """The attendant can read each short code that the owner's screen shows during the fill."""
+    if redemption.mode == RedemptionMode.OFFLINE:
+        return None
+    return max(get_minute(redemption.redeemed_at), facts.code.minute or 0)
