@@ -50,6 +50,15 @@ test('a cached pass shows its code with no network', async () => {
   expect(await screen.findByLabelText(/QR code/)).toBeOnTheScreen();
 });
 
+test('a cached pass does not show its static short code, which no station accepts', async () => {
+  const { user } = await openPhone(motoristPhone);
+
+  await user.press(await screen.findByRole('button', { name: 'Fill up' }));
+
+  await screen.findByLabelText(/QR code/);
+  expect(screen.queryByText(/^[0-9A-Z]{5} [0-9A-Z]{5}$/)).toBeNull();
+});
+
 test('the queued fills sync under the stored session when the network returns', async () => {
   const queue = readStoredValue(attendantPhone, 'redemptionLog.v1').filter(
     ({ status }) => status === 'queued',

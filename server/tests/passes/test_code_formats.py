@@ -8,7 +8,7 @@ import pytest
 from nacl.signing import SigningKey
 
 from tests.passes.test_token_vectors import EPOCH, VECTORS, build_claims, parametrize_vectors
-from zadza.passes.live_code_format import decode_live_code, encode_live_code
+from zadza.passes.live_code_format import decode_live_code, encode_live_code, is_code_fresh
 from zadza.passes.revocation_format import (
     RevocationHour,
     fingerprint_code,
@@ -82,9 +82,10 @@ def test_rejects_malformed_live_code(vector):
     ("age_seconds", "is_fresh"), [(-301, False), (-300, True), (600, True), (601, False)]
 )
 def test_live_code_is_fresh_for_ten_minutes(age_seconds, is_fresh):
-    code = decode_live_code(VECTORS["liveCodes"][0]["text"])
+    shown_at = decode_live_code(VECTORS["liveCodes"][0]["text"]).shown_at
+    scanned_at = shown_at + timedelta(seconds=age_seconds)
 
-    assert code.is_fresh_at(code.shown_at + timedelta(seconds=age_seconds)) == is_fresh
+    assert is_code_fresh(shown_at=shown_at, scanned_at=scanned_at) == is_fresh
 
 
 @pytest.mark.parametrize(

@@ -44,8 +44,9 @@ class LiveCode:
         device_key = self.token.claims.device_key
         return device_key is not None and verify_signature(self.message, self.signature, device_key)
 
-    def is_fresh_at(self, scanned_at: datetime) -> bool:
-        return -CLOCK_TOLERANCE <= scanned_at - self.shown_at <= CODE_LIFETIME
+
+def is_code_fresh(*, shown_at: datetime, scanned_at: datetime) -> bool:
+    return -CLOCK_TOLERANCE <= scanned_at - shown_at <= CODE_LIFETIME
 
 
 def encode_live_code(

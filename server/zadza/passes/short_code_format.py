@@ -13,7 +13,7 @@ from zadza.common.crockford import ALPHABET
 PREFIX_LENGTH = 5
 SECRET_LENGTH = 32
 # The code has no room for a limit, so the server tries each one that the app offers.
-FILL_LIMITS = [Decimal(litres) for litres in (10, 20, 30, 40, 50)]
+FILL_LIMITS = [Decimal(litres) for litres in (5, 10, 15, 20, 25, 30, 40, 50, 60, 100, 200)]
 
 _SUFFIX_LENGTH = 5
 # A phone moves on to a later minute's code after a fill. The whole range is 10 minutes long.

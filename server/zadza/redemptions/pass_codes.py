@@ -7,7 +7,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from zadza.common.errors import DomainError
-from zadza.passes.live_code_format import CLOCK_TOLERANCE, CODE_LIFETIME, decode_live_code
+from zadza.passes.live_code_format import decode_live_code, is_code_fresh
 from zadza.passes.signing_keys import has_valid_signature
 from zadza.passes.token_format import MalformedTokenError, SignedToken, TokenClaims, decode_token
 
@@ -32,7 +32,7 @@ class PassCode:
     def is_stale_at(self, scanned_at: datetime) -> bool:
         if self.shown_at is None:
             return False
-        return not -CLOCK_TOLERANCE <= scanned_at - self.shown_at <= CODE_LIFETIME
+        return not is_code_fresh(shown_at=self.shown_at, scanned_at=scanned_at)
 
 
 def hash_code_text(text: str) -> str:

@@ -42,7 +42,8 @@ def offer_pass(*, owner_id: UUID, pump_code_id: UUID, pass_code: str) -> PumpCod
     facts = lock_code_facts(read_qr_code(pass_code), pump_code.attendant_id, at=timezone.now())
     if facts.owner.id != owner_id:
         raise build_not_found_error()
-    pump_code = _get_unexpired(PumpCode.objects.all(), pump_code_id)
+    # Another offer can have committed while this request waited for the attendant's lock.
+    pump_code = get_pump_code(pump_code_id)
     if pump_code.pass_code == pass_code:
         return pump_code
     if pump_code.pass_code:

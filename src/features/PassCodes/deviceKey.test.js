@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { buildPass, FIXED_TIME } from '../../../dev/api/fixtures';
-import { DEVICE_KEY } from '../../../dev/api/offlineTokens';
+import { buildClaims, DEVICE_KEY, signToken } from '../../../dev/api/offlineTokens';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer } from '../../../dev/testing/apiServer';
 import { TOKEN } from '../../../dev/testing/attendant';
@@ -66,6 +66,12 @@ describe("the owner's codes", () => {
     expect(buildCodes({ shortCodeMinute: minute + 1 }).shortCode).toBe(
       buildCodes({}, { now: FIXED_TIME + 60_000 }).shortCode,
     );
+  });
+
+  test('an expired version 1 token gives no code', () => {
+    const offlineToken = signToken(buildClaims({ deviceKey: undefined }));
+
+    expect(buildCodes({ offlineToken }, { now: Date.parse(pass.offlineValidUntil) })).toBeNull();
   });
 
   test("a token that names another phone's key gives no code", () => {

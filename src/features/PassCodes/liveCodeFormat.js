@@ -1,4 +1,4 @@
-// The QR text that an owner's phone shows. docs/offline.md describes the format.
+// The QR text that an owner's phone shows. docs/formats.md describes the format.
 import { base32nopad, hex } from '@scure/base';
 import nacl from 'tweetnacl';
 

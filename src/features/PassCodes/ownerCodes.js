@@ -6,33 +6,40 @@ import { decodeToken } from './tokenFormat';
 
 const MINUTE_MS = 60_000;
 
-/** The public key that the pass's token names. A version 1 token has none. */
-export const getTokenDeviceKey = ({ offlineToken }) =>
-  decodeToken(offlineToken ?? '')?.claims.deviceKey;
+/**
+ * Which codes this phone can show for an active `pass` at `now`. A 'static' one is a version 1
+ * token: a voucher's, or one that was cached before the upgrade.
+ * @returns {'live' | 'static' | null} Null until the phone has a token that names its key.
+ */
+export function getCodeKind({ offlineToken, offlineValidUntil }, { deviceKey, now }) {
+  if (!offlineToken) {
+    return null;
+  }
+  const tokenKey = decodeToken(offlineToken)?.claims.deviceKey;
+  if (!tokenKey) {
+    return Date.parse(offlineValidUntil) > now ? 'static' : null;
+  }
+  return tokenKey === deviceKey?.publicKey && deviceKey.shortCodeSecret ? 'live' : null;
+}
 
 /**
  * The codes that this phone shows for an active `pass` at `now`, with at most `limit` decilitres.
  * @param {import('../../services/endpointTypes').Schemas['Pass']} pass
  * @param {{deviceKey: import('./deviceKeySlice').DeviceKey | null, limit: number | null,
  *   now: number}} options
- * @returns {{qrText: string, shortCode: string, isLive: boolean} | null} Null until the phone has
- *   a token that names its key.
+ * @returns {{qrText: string, shortCode: string | null, isLive: boolean} | null}
  */
 export function buildOwnerCodes(pass, { deviceKey, limit, now }) {
   const { id: passId, offlineToken, shortCode, shortCodeMinute } = pass;
-  if (!offlineToken) {
+  const kind = getCodeKind(pass, { deviceKey, now });
+  if (kind === null) {
     return null;
   }
-  const tokenKey = getTokenDeviceKey(pass);
-  if (!tokenKey) {
-    // A version 1 token is the whole QR text: a voucher's, or one cached before the upgrade.
+  if (kind === 'static') {
     return { qrText: offlineToken, shortCode, isLive: false };
   }
-  if (tokenKey !== deviceKey?.publicKey || !deviceKey.shortCodeSecret) {
-    return null;
-  }
   const { secretKey, shortCodeSecret: secret } = deviceKey;
-  // A fill by short code uses up its minute, and the server then names a later one.
+  // A fill uses up the short codes of its minute, and the server then names a later minute.
   const minute = Math.max(Math.floor(now / MINUTE_MS), shortCodeMinute);
   return {
     qrText: encodeLiveCode(offlineToken, { shownAt: now, limit, secretKey }),

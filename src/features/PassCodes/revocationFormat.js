@@ -1,4 +1,4 @@
-// The revocation list's entries. docs/offline.md describes the format.
+// The revocation list's entries. docs/formats.md describes the format.
 import { base64 } from '@scure/base';
 import nacl from 'tweetnacl';
 

@@ -1,11 +1,11 @@
-// The code that an owner reads aloud. docs/offline.md describes the format.
+// The code that an owner reads aloud. docs/formats.md describes the format.
 import { hex } from '@scure/base';
 import nacl from 'tweetnacl';
 
 import { concatBytes, encodeInteger, encodeUuid } from './bytes';
 
 /** The limits, in decilitres, that an owner can put on one fill. The server tries each of them. */
-export const FILL_LIMITS = [100, 200, 300, 400, 500];
+export const FILL_LIMITS = [50, 100, 150, 200, 250, 300, 400, 500, 600, 1000, 2000];
 
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const PREFIX_LENGTH = 5;

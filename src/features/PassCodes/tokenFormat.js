@@ -1,4 +1,4 @@
-// Reads a pass's token. docs/offline.md describes the format.
+// Reads a pass's token. docs/formats.md describes the format.
 import { hex } from '@scure/base';
 
 import { decodeBase32, decodeInteger, decodeUuid } from './bytes';

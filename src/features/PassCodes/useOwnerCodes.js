@@ -3,10 +3,15 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useServerTime } from '../../hooks/useServerTime';
 import { selectDeviceKey } from './deviceKeySlice';
-import { createOwnerCodes } from './ownerCodes';
+import { createOwnerCodes, getCodeKind } from './ownerCodes';
 
 export const REDRAW_INTERVAL_MS = 10_000;
+
+export function useCodeKind(pass) {
+  return getCodeKind(pass, { deviceKey: useSelector(selectDeviceKey), now: useServerTime() });
+}
 
 /**
  * The codes of `pass`, redrawn every 10 seconds and whenever the pass changes. Signing blocks a

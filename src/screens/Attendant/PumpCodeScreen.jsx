@@ -9,6 +9,7 @@ import { Button, EmptyState, QrCode, Screen, Skeleton, Spinner, Text } from '../
 import { spacing } from '../../constants/theme';
 import { startScannedFill } from '../../features/Attendant/activeFill';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
+import { useStation } from '../../features/Attendant/useStation';
 import { encodePumpCode } from '../../features/PassCodes/pumpCodeFormat';
 import { useMaximumBrightness } from '../../features/Passes/useMaximumBrightness';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -71,6 +72,7 @@ export function PumpCodeScreen() {
   const { t } = useTranslation('attendant');
   const isOnline = useIsOnline();
   const now = useDeviceTime();
+  const { stationName } = useStation();
   const [createPumpCode, { data: pumpCode, error }] = useCreatePumpCodeMutation();
   const isExpired = pumpCode && Date.parse(pumpCode.expiresAt) <= now;
 
@@ -105,7 +107,7 @@ export function PumpCodeScreen() {
   }
 
   return (
-    <Screen frame="plain" title={t('pumpCode.title')}>
+    <Screen frame="plain" overline={stationName} title={t('pumpCode.title')}>
       {renderBody()}
     </Screen>
   );

@@ -3,12 +3,22 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet, Button, Screen, SuccessHeader, TextLink } from '../../components';
+import {
+  BottomSheet,
+  Button,
+  IconCircle,
+  Screen,
+  SuccessHeader,
+  Text,
+  TextLink,
+} from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
 import { hasProblem, isChangeable, isQueued } from '../../features/Attendant/redemptionRecords';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { ProblemNotices, RedemptionDetails } from './RedemptionDetails';
-import { describeProblem, describeReversal } from './redemptionText';
+import { describeProblem, describeReversal, getProblemTone } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
 
 // "Next customer" appears under the finger that pressed Confirm, which may tap twice.
@@ -24,6 +34,22 @@ function NextButton({ onPress }) {
   }, []);
 
   return <Button label={t('result.next')} icon="scan" disabled={!isEnabled} onPress={onPress} />;
+}
+
+function ProblemHeader({ record }) {
+  const { t } = useTranslation('attendant');
+  const isShortScreen = useIsShortScreen();
+  const title = describeProblem(t, record);
+  useAnnouncement(title);
+
+  return (
+    <View className={`items-center gap-3 ${isShortScreen ? '' : 'pb-3 pt-8'}`}>
+      {!isShortScreen && <IconCircle name="alert" tone={getProblemTone(record)} size={80} />}
+      <Text role="heading" variant="title" className="text-center">
+        {title}
+      </Text>
+    </View>
+  );
 }
 
 function ChangeLinks({ record, onReversed }) {
@@ -67,12 +93,12 @@ export function RedemptionResult({ record, onDone }) {
   return (
     <Screen
       frame={hasProblem(record) ? 'plain' : 'green'}
-      title={hasProblem(record) ? describeProblem(t, record) : undefined}
       back="none"
       footer={<NextButton onPress={onDone} />}
     >
       {hasProblem(record) ? (
         <>
+          <ProblemHeader record={record} />
           <ProblemNotices record={record} />
           <RedemptionDetails record={record} />
         </>

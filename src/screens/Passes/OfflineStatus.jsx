@@ -8,14 +8,14 @@ import { formatTime, formatWeekdayDate } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 
 /** Says whether, until when and for how many litres a station with no connection accepts `pass`. */
-export function OfflineStatus({ pass }) {
+export function OfflineStatus({ pass, limit }) {
   const { t } = useTranslation('passes');
   const status = getOfflineStatus(pass, useServerTime());
   const isReady = status === 'ready';
   const values = {
     day: formatWeekdayDate(pass.offlineValidUntil),
     time: formatTime(pass.offlineValidUntil),
-    litres: formatLitres(toDecilitres(pass.offlineCapLitres)),
+    litres: formatLitres(Math.min(toDecilitres(pass.offlineCapLitres), limit ?? Infinity)),
   };
 
   return (

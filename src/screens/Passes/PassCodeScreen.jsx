@@ -6,8 +6,8 @@ import { useDispatch } from 'react-redux';
 
 import { QueryState, QuickAction, Screen, Skeleton, Text } from '../../components';
 import { useReceiptOnRedemption } from '../../features/Activity/useReceiptOnRedemption';
-import { getTokenDeviceKey } from '../../features/PassCodes/ownerCodes';
 import { FILL_LIMITS } from '../../features/PassCodes/shortCodeFormat';
+import { useCodeKind } from '../../features/PassCodes/useOwnerCodes';
 import { passCodeShown } from '../../features/Passes/passesSlice';
 import { useMaximumBrightness } from '../../features/Passes/useMaximumBrightness';
 import { usePass } from '../../features/Passes/usePass';
@@ -67,6 +67,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
   const [limit, setLimit] = useState(null);
+  const codeKind = useCodeKind(pass);
   useMaximumBrightness();
 
   useEffect(() => {
@@ -81,11 +82,13 @@ function ActiveCode({ pass, switchAction, onMerged }) {
         limit={limit}
         maxQrSize={Math.min(Math.round(height * QR_HEIGHT_RATIO), MAX_QR_SIZE)}
       />
-      <Text color="textSecondary" className="px-4 text-center">
-        {t('code.instructions')}
-      </Text>
+      {codeKind !== null && (
+        <Text color="textSecondary" className="px-4 text-center">
+          {t('code.instructions')}
+        </Text>
+      )}
       <View className="mt-auto flex-row">
-        {Boolean(getTokenDeviceKey(pass)) && (
+        {codeKind === 'live' && (
           <LiveCodeActions pass={pass} limit={limit} onLimitChange={setLimit} />
         )}
         {switchAction && <QuickAction {...switchAction} />}

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { Badge, Button, IconCircle, QrCode, Spinner, Text } from '../../components';
+import { Button, IconCircle, QrCode, Spinner, Text } from '../../components';
 import { registerDeviceKey } from '../../features/PassCodes/deviceKey';
 import { REDRAW_INTERVAL_MS, useOwnerCodes } from '../../features/PassCodes/useOwnerCodes';
 import { useScreenCaptureBlock } from '../../features/PassCodes/useScreenCaptureBlock';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { formatLitres } from '../../utils/litres';
 import { formatShortCode } from '../../utils/shortCode';
 import { OfflineStatus } from './OfflineStatus';
 
@@ -25,6 +24,27 @@ function RedrawCountdown() {
       <Text variant="captionBold" color="accent" className="shrink">
         {t('live', { seconds: Math.max(secondsLeft, 1) })}
       </Text>
+    </View>
+  );
+}
+
+/** `codes` is undefined until they are signed, and the text keeps its height meanwhile. */
+function ShortCode({ codes }) {
+  const { t } = useTranslation('passes');
+
+  return (
+    <View className="gap-0.5">
+      <Text
+        variant="title"
+        accessibilityLabel={
+          codes && t('code.shortCodeLabel', { characters: [...codes.shortCode].join(' ') })
+        }
+        className="text-center"
+        style={{ letterSpacing: 2 }}
+      >
+        {codes ? formatShortCode(codes.shortCode) : ' '}
+      </Text>
+      {codes?.isLive !== false && <RedrawCountdown key={codes?.qrText} />}
     </View>
   );
 }
@@ -73,29 +93,9 @@ export function PassCodes({ pass, limit, size }) {
           />
         )}
       </View>
-      <View className="gap-2 px-3 pb-4">
-        <View>
-          <Text
-            variant="title"
-            accessibilityLabel={
-              codes && t('code.shortCodeLabel', { characters: [...codes.shortCode].join(' ') })
-            }
-            className="text-center"
-            style={{ letterSpacing: 2 }}
-          >
-            {codes ? formatShortCode(codes.shortCode) : ' '}
-          </Text>
-          {codes?.isLive !== false && <RedrawCountdown key={codes?.qrText} />}
-        </View>
-        {codes?.isLive && limit !== null && (
-          <Badge
-            tone="warning"
-            icon="speedometer-outline"
-            label={t('passCodes:limit.upTo', { litres: formatLitres(limit) })}
-            className="self-center"
-          />
-        )}
-        {pass.offlineValidUntil && <OfflineStatus pass={pass} />}
+      <View className="gap-3 px-3 pb-4">
+        {codes?.shortCode !== null && <ShortCode codes={codes} />}
+        {pass.offlineValidUntil && <OfflineStatus pass={pass} limit={limit} />}
       </View>
     </>
   );

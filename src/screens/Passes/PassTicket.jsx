@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Card, FuelGauge, GradeSurface, Quantity, Text } from '../../components';
+import { Badge, Banner, Card, FuelGauge, GradeSurface, Quantity, Text } from '../../components';
 import { gradeColors, spacing } from '../../constants/theme';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -12,7 +12,7 @@ import { PassCodes } from './PassCodes';
 
 export const TICKET_HEIGHT = 460;
 
-function TicketHeader({ pass }) {
+function TicketHeader({ pass, limit }) {
   const { t } = useTranslation('passes');
   const remainingDecilitres = toDecilitres(pass.remainingLitres);
   const originalDecilitres = toDecilitres(pass.originalLitres);
@@ -25,12 +25,21 @@ function TicketHeader({ pass }) {
           unit={t('detail.litresLeft')}
           color="onCharcoal"
         />
-        <Text variant="secondary" color="onCharcoal">
-          {t('detail.summary', {
-            litres: formatLitres(originalDecilitres),
-            date: preventLineBreaks(formatDate(pass.expiresAt)),
-          })}
-        </Text>
+        {limit === null ? (
+          <Text variant="secondary" color="onCharcoal">
+            {t('detail.summary', {
+              litres: formatLitres(originalDecilitres),
+              date: preventLineBreaks(formatDate(pass.expiresAt)),
+            })}
+          </Text>
+        ) : (
+          <Badge
+            tone="warning"
+            icon="speedometer-outline"
+            label={t('passCodes:limit.upTo', { litres: formatLitres(limit) })}
+            className="self-center"
+          />
+        )}
       </View>
       <FuelGauge
         fraction={remainingDecilitres / originalDecilitres}
@@ -64,7 +73,7 @@ export function PassTicket({ pass, limit = null, maxQrSize }) {
       {/* Light in both themes, so that the white around the QR code has no edge for a scanner. */}
       <ThemeScope scheme="light" className="w-full">
         <Card isPadded={false}>
-          <TicketHeader pass={pass} />
+          <TicketHeader pass={pass} limit={limit} />
           <PassCodes
             pass={pass}
             limit={limit}

@@ -113,7 +113,8 @@ export function toStoredPassList({ passes, cursor }) {
   };
 }
 
-/** Converts a stored list of version 1, which was an array. */
+/** Converts a stored list of version 1: an array, whose static short codes the server refuses. */
 export function migratePassList(record) {
-  return { ...record, value: { passes: record.value, cursor: null } };
+  const passes = record.value.map((pass) => ({ ...pass, shortCode: null }));
+  return { ...record, value: { passes, cursor: null } };
 }
