@@ -1,6 +1,7 @@
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { buildPass, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { CLAIMS, TOKEN } from '../../../dev/testing/attendant';
 import {
   apiServer,
   renderApp,
@@ -61,7 +62,7 @@ test('Pass detail disables Send, Split and Merge', async () => {
 });
 
 test('an expired token says that the code still works at a connected station', async () => {
-  const { device, user } = await loadPass();
+  const { device, user } = await loadPass(buildPass({ id: CLAIMS.passId, offlineToken: TOKEN }));
   await restartOffline(device, 73 * HOUR_MS);
 
   await user.press(await findButton('Fill up'));
