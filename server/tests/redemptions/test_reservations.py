@@ -106,6 +106,19 @@ def test_earlier_queued_fill_keeps_the_newer_reservation(attendant, fuel_pass, f
     assert reload_instance(fuel_pass).current_reservation
 
 
+def test_cancelling_a_delayed_lookup_keeps_the_newer_reservation(
+    attendant, device, fuel_pass, clock
+):
+    delayed_id, older_code = str(uuid4()), issue_pass_code(fuel_pass)
+    clock.shift(timedelta(seconds=10))
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+    post_lookup(attendant, older_code, id=delayed_id)
+
+    device.delete(f"/reservations/{delayed_id}")
+
+    assert reload_instance(fuel_pass).current_reservation
+
+
 def test_cancelling_ends_the_reservation(client, device, fuel_pass, fill):
     device.delete(f"/reservations/{fill['id']}")
 

@@ -62,9 +62,10 @@ def classify_item(item: SyncItem, facts: ItemFacts) -> ConflictReason | None:
     """Return the first reason that applies, or None if the pass pays for the fill."""
     code_facts = facts.code_facts
     is_online = item.mode == RedemptionMode.ONLINE
-    # Only a look-up or an offline token vouches for the device's time.
-    is_unvouched = is_online and not (code_facts and code_facts.is_reserved_at(item.redeemed_at))
-    if reason := _find_pump_fault(facts.pump, facts.now if is_unvouched else item.redeemed_at):
+    is_reserved = code_facts is not None and code_facts.is_reserved_at(item.redeemed_at)
+    # The device's time is trusted only if a reservation or an offline token bounds it.
+    trusted_time = item.redeemed_at if is_reserved or not is_online else facts.now
+    if reason := _find_pump_fault(facts.pump, trusted_time):
         return reason
     if code_facts is None:
         return ConflictReason.INVALID_TOKEN

@@ -110,13 +110,23 @@ def _reserve_pass(facts: CodeFacts, pump: Pump, redemption_id: UUID | None) -> R
         minute=code.minute,
         session_id=facts.session_id,
     )
-    set_reservation(facts.fuel_pass, reservation)
+    if not _is_reserved_for_newer_code(facts):
+        set_reservation(facts.fuel_pass, reservation)
     return reservation
+
+
+def _is_reserved_for_newer_code(facts: CodeFacts) -> bool:
+    """A delayed look-up can arrive after the attendant's next one, and is then cancelled."""
+    reservation, shown_at = facts.fuel_pass.current_reservation, facts.code.shown_at
+    if reservation is None or reservation.shown_at is None or shown_at is None:
+        return False
+    return reservation.shown_at > shown_at
 
 
 def _get_repeated_redemption(
     pump: Pump, redemption_id: UUID, pass_code: str, litres: Decimal
 ) -> Redemption:
+    """A redemption from before codes were single-use has an empty `code_key`."""
     stored = Redemption.objects.select_related("station").filter(id=redemption_id).first()
     if (
         stored

@@ -71,12 +71,16 @@ def _find_status_refusal(
 
 
 def _find_reuse_refusal(facts: CodeFacts) -> DomainError | None:
-    """A fill also uses up the short codes of its minute that carry another cap."""
-    minute = None if facts.reservation else facts.code.minute
-    is_minute_spent = minute is not None and minute <= facts.fuel_pass.last_code_minute
-    if not facts.is_spent and not is_minute_spent:
-        return None
-    return ConflictError("pass_code_used", "This code has paid for a fill. Ask for a new one.")
+    if facts.is_spent or _is_minute_spent(facts):
+        return ConflictError("pass_code_used", "This code has paid for a fill. Ask for a new one.")
+    return None
+
+
+def _is_minute_spent(facts: CodeFacts) -> bool:
+    """A fill uses up every short code until its minute, except one that a look-up has accepted."""
+    if facts.code.minute is None or facts.reservation:
+        return False
+    return facts.code.minute <= facts.fuel_pass.last_code_minute
 
 
 def _find_code_refusal(facts: CodeFacts, filled_at: datetime, now: datetime) -> DomainError | None:

@@ -128,23 +128,12 @@ class RedemptionWriter:
             return
         is_reversed = redemption.status == RedemptionStatus.REVERSED
         redemption.is_code_spent = facts.code.is_single_use and not (facts.is_spent or is_reversed)
-        self._end_reservation(redemption, facts)
+        if _end_reservation(redemption, facts):
+            self._debtor_ids.add(facts.owner.id)
         if facts.is_driver_code:
             # The driver's next fill in this batch reads this one for the daily limit.
             self._insert_rows()
             record_driver_fill(redemption, odometer_km=odometer_km, used_driver_code=True)
-
-    def _end_reservation(self, redemption: Redemption, facts: CodeFacts) -> None:
-        """An online fill without its own look-up takes over the reservation that it met."""
-        fuel_pass = facts.fuel_pass
-        is_accepted = redemption.status == RedemptionStatus.ACCEPTED
-        if facts.reservation:
-            delete_reservation(facts.reservation, fuel_pass)
-        elif fuel_pass.reservation and is_accepted and redemption.mode == RedemptionMode.ONLINE:
-            set_reservation(fuel_pass, None)
-        else:
-            return
-        self._debtor_ids.add(facts.owner.id)
 
     def _insert_rows(self) -> None:
         Redemption.objects.bulk_create(self._unsaved_redemptions)
@@ -158,3 +147,15 @@ def _get_spent_minute(redemption: Redemption, facts: CodeFacts) -> int | None:
     if redemption.mode == RedemptionMode.OFFLINE:
         return None
     return max(get_minute(redemption.redeemed_at), facts.code.minute or 0)
+
+
+def _end_reservation(redemption: Redemption, facts: CodeFacts) -> bool:
+    """Return whether one ended. An online fill with no look-up ends the one that holds its pass."""
+    if facts.reservation:
+        delete_reservation(facts.reservation, facts.fuel_pass)
+        return True
+    is_accepted = redemption.status == RedemptionStatus.ACCEPTED
+    if facts.fuel_pass.reservation and is_accepted and redemption.mode == RedemptionMode.ONLINE:
+        set_reservation(facts.fuel_pass, None)
+        return True
+    return False

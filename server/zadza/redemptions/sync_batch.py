@@ -145,14 +145,18 @@ class _SyncBatch:
         """No token bounds an online fill's time, which selects its price and a driver's day."""
         if fill.item.mode == RedemptionMode.OFFLINE:
             return fill.item.redeemed_at
-        earliest_time = self.now - TOKEN_LIFETIME
-        if code and (
-            reservation := self.locked_codes.find_reservation(code, fill.pump.attendant_id)
-        ):
-            earliest_time = reservation.created_at
-        elif code and (code.shown_at or self.locked_codes.passes_by_id[code.pass_id].is_assigned):
-            earliest_time = self.now - CODE_LIFETIME
+        earliest_time = self._get_earliest_online_time(code, fill.pump)
         return min(max(fill.item.redeemed_at, earliest_time), self.now)
+
+    def _get_earliest_online_time(self, code: PassCode | None, pump: Pump) -> datetime:
+        if code is None:
+            return self.now - TOKEN_LIFETIME
+        if reservation := self.locked_codes.find_reservation(code, pump.attendant_id):
+            return reservation.created_at
+        # An owner's static code was queued before the upgrade, and so has no reservation.
+        is_driver_code = self.locked_codes.passes_by_id[code.pass_id].is_assigned
+        is_static_code = code.shown_at is None and not is_driver_code
+        return self.now - (TOKEN_LIFETIME if is_static_code else CODE_LIFETIME)
 
 
 def _load_offline_fills(
