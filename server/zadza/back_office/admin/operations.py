@@ -1,5 +1,6 @@
 """An operation is a button on a record's page that opens a form, calls a service and is logged."""
 
+import json
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import wraps
@@ -21,6 +22,8 @@ from zadza.common.errors import ConflictError, DomainError
 
 # Takes the admin, the request, the record and the form's values, and returns a success message.
 Handler = Callable[[Any, Any, Any, dict[str, Any]], str]
+# The hidden input that holds the record's logged facts from when the form was shown.
+OPENED_FACTS_INPUT = "opened-facts"
 
 
 class OperationForm(forms.Form):
@@ -93,6 +96,7 @@ class Operation:
             "explanation": self.explanation,
             "facts": model_admin.list_facts(record),
             "form": form,
+            "opened_facts": json.dumps(model_admin.format_logged_facts(record)),
             "cancel_url": build_record_url(record),
         }
         return render(request, "back_office/operation.html", context)
@@ -108,6 +112,12 @@ class Operation:
                 f"Nothing was done: “{self.title}” no longer applies to this record.",
             )
         old_facts = model_admin.format_logged_facts(record)
+        if request.POST.get(OPENED_FACTS_INPUT) not in (None, json.dumps(old_facts)):
+            raise ConflictError(
+                "record_changed",
+                "Nothing was done: this record changed while you had the form open. Check its "
+                "details, and submit again if that is still right.",
+            )
         message = handler(model_admin, request, record, form.cleaned_data)
         new_facts = model_admin.format_logged_facts(model_admin.get_object(request, record.pk))
         parts = [f"{self.title}.", form.describe_values(), describe_changes(old_facts, new_facts)]
