@@ -1,6 +1,7 @@
 import re
 from datetime import timedelta
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 
@@ -24,6 +25,8 @@ from zadza.accounts.models import Language, User
 from zadza.fleets.driver_sms import CODE_SMS, MAX_CODES_PER_NUMBER
 from zadza.fleets.models import CodeMessage, Recipient
 from zadza.passes.codes import replace_all_codes
+from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.debts import create_debt
 from zadza.passes.models import FuelPass
 from zadza.redemptions.reversals import reverse_redemption
 
@@ -207,3 +210,14 @@ def test_voucher_used_offline_charges_nobody(attendant, driver_pass):
     [result] = sync_redemptions(attendant, build_sync_item(issue_voucher(driver_pass), 5))
 
     assert (result["conflictReason"], result["resolution"]) == ("over_offline_cap", "")
+
+
+def test_holder_is_told_what_the_owners_debt_took(user, recipient, driver_pass):
+    create_debt(owner_id=user.id, reference_id=uuid4(), grade="unleaded", litres=Decimal(38))
+
+    recover_debts(user.id)
+
+    assert list_sms(recipient.phone)[-1] == (
+        "Zadza: 8 L Unleaded was taken off your code from Tariro Moyo, for a charge on their "
+        "account. 12 L left."
+    )

@@ -1,7 +1,10 @@
 """The SMS that drivers get, each in their own language. Callers hold the owner's lock."""
 
 from datetime import timedelta
+from decimal import Decimal
+from typing import Any
 
+from django.dispatch import receiver
 from django.utils import timezone
 
 from zadza.accounts.models import User
@@ -12,6 +15,7 @@ from zadza.common.rate_limits import require_window_capacity
 from zadza.fleets.models import CodeMessage, Recipient
 from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms
+from zadza.passes.debt_recovery import driver_pass_debited
 from zadza.passes.models import FuelPass
 from zadza.transfers.notifications import format_sms_name
 
@@ -24,6 +28,10 @@ CODE_SMS = SmsText(
     "stations, until {date}. Keep it private."
 )
 REVOCATION_SMS = SmsText("Zadza: {name} took back {litres} {grade}. Code {code} no longer works.")
+DEBIT_SMS = SmsText(
+    "Zadza: {taken} {grade} was taken off your code from {name}, for a charge on their account. "
+    "{litres} left."
+)
 
 
 class CodeSender:
@@ -63,7 +71,17 @@ def send_revocation_notice(owner: User, fuel_pass: FuelPass, recipient: Recipien
     )
 
 
-def _render_sms(template: SmsText, owner: User, fuel_pass: FuelPass, recipient: Recipient) -> str:
+@receiver(driver_pass_debited)
+def send_debit_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
+    """A holder has no app, and would otherwise learn of the lower balance at the pump."""
+    recipient = Recipient.objects.get(assignments__fuel_pass=fuel_pass)
+    text = _render_sms(DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres))
+    queue_sms(phone=fuel_pass.driver_phone, text=text)
+
+
+def _render_sms(
+    template: SmsText, owner: User, fuel_pass: FuelPass, recipient: Recipient, **values: str
+) -> str:
     return template.render(
         recipient.sms_language,
         name=format_sms_name(owner),
@@ -71,4 +89,5 @@ def _render_sms(template: SmsText, owner: User, fuel_pass: FuelPass, recipient: 
         grade=fuel_pass.get_grade_display(),
         code=format_code(fuel_pass.short_code),
         date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
+        **values,
     )

@@ -24,6 +24,8 @@ LITRE_STEP = Decimal("0.1")
 
 # Sent with `debt` and the `litres` that were recovered, inside the recovering transaction.
 debt_reduced = Signal()
+# Sent with an assigned `fuel_pass` and the `litres` that a debt took from it.
+driver_pass_debited = Signal()
 
 
 class RecoverySource(models.TextChoices):
@@ -116,6 +118,8 @@ class DebtRecovery:
         )
         debit_pass(fuel_pass, litres, kind=kind, reference_id=debt.reference_id)
         self.litres_by_pass_id[fuel_pass.id] += litres
+        if fuel_pass.is_assigned:
+            driver_pass_debited.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
 
 
 def _lock_passes(owner_id: UUID) -> list[FuelPass]:
