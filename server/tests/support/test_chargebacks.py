@@ -69,6 +69,14 @@ def test_a_pending_transfer_of_the_litres_is_cancelled(fuel_pass):
     assert reload_instance(transfer).status == "cancelled"
 
 
+def test_a_cancelled_transfer_is_not_attributed_to_its_sender(fuel_pass):
+    transfer = start_transfer(fuel_pass, 12)
+
+    charge_back(fuel_pass)
+
+    assert reload_instance(transfer).end_reason == "support"
+
+
 def test_a_driver_pass_is_taken_back_from_its_driver(user, fuel_pass):
     rows = [BatchRow(user.recipients.create(name="Farai", phone="+263778888888").id, Decimal(20))]
     send_batch(owner_id=user.id, kind="driver_pass", grade="unleaded", rows=rows)

@@ -6,6 +6,7 @@ from tests.factories import UserFactory
 from tests.helpers import create_client
 from tests.sms import list_sms
 from tests.transfers.helpers import create_transfer, fetch_transfer, post_action, post_transfer
+from zadza.accounts.models import User
 from zadza.passes.models import FuelPass
 from zadza.transfers.closing import expire_due_transfers
 from zadza.transfers.erasure import erase_transfer_data
@@ -64,3 +65,20 @@ def test_deletion_erases_the_number_from_the_senders_activity(user, recipient, s
     erase_transfer_data(recipient)
 
     assert user.activity.get(type="send").details == {}
+
+
+def test_receipts_keep_the_names_of_the_claim(user, recipient, link_transfer):
+    post_action(recipient, link_transfer, "claim")
+
+    User.objects.update(display_name="Renamed")
+
+    entries = [create_client(row).get("/activity").json()["results"][0] for row in (user, recipient)]
+    assert [entry["counterpartyName"] for entry in entries] == ["Rudo Dube", "Tariro Moyo"]
+
+
+def test_deletion_erases_the_senders_name_from_the_receipt(user, recipient, link_transfer):
+    post_action(recipient, link_transfer, "claim")
+
+    erase_transfer_data(user)
+
+    assert recipient.activity.get(type="receive").details == {}

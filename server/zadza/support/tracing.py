@@ -20,7 +20,7 @@ from zadza.passes.balances import close_pass, debit_pass
 from zadza.passes.guards import require_unreserved
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.transfers.closing import cancel_transfer
-from zadza.transfers.models import Transfer, TransferStatus
+from zadza.transfers.models import EndReason, Transfer, TransferStatus
 
 # The kinds of entry that move litres from a pass to its children.
 MOVEMENT_KINDS = [EntryKind.SPLIT, EntryKind.MERGE, EntryKind.TRANSFER_RETURN]
@@ -68,7 +68,7 @@ def lock_holdings(origin: Origin, user_id: UUID) -> list[Holding]:
     if any(fuel_pass.owner_id not in users for fuel_pass in passes):
         raise ConflictError("fuel_moved", "The fuel changed hands just now. Try again.")
     for transfer in Transfer.objects.filter(fuel_pass__in=passes, status=TransferStatus.PENDING):
-        cancel_transfer(sender_id=transfer.sender_id, claim_token=transfer.claim_token)
+        cancel_transfer(sender_id=transfer.sender_id, claim_token=transfer.claim_token, end_reason=EndReason.SUPPORT)
     for fuel_pass in passes:
         if fuel_pass.is_assigned:
             revoke_assignment(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id)

@@ -11,21 +11,34 @@ def record_send(transfer: Transfer) -> None:
 
 
 def record_outcome(transfer: Transfer) -> None:
-    sender, recipient = transfer.sender, transfer.disclosed_recipient
+    recipient = transfer.disclosed_recipient
     if recipient and transfer.status == TransferStatus.CLAIMED:
-        _create_entry(transfer, recipient, ActivityType.RECEIVE, counterparty=sender)
-        send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
-        send_entry.update(counterparty=recipient)
+        _record_claim(transfer, recipient)
         return
     _create_entry(
         transfer,
-        sender,
+        transfer.sender,
         ActivityType.RETURN,
         counterparty=recipient,
         reason=transfer.status,
         endReason=transfer.current_end_reason,
-        personName=transfer.addressee_name,
+        personName=transfer.addressee_name or (recipient.display_name if recipient else ""),
     )
+
+
+def _record_claim(transfer: Transfer, recipient: User) -> None:
+    """Each entry keeps the other person's name of this time."""
+    sender = transfer.sender
+    _create_entry(
+        transfer,
+        recipient,
+        ActivityType.RECEIVE,
+        counterparty=sender,
+        personName=sender.display_name,
+    )
+    name = transfer.addressee_name or recipient.display_name
+    send_entry = ActivityEntry.objects.filter(type=ActivityType.SEND, ref_id=transfer.id)
+    send_entry.update(counterparty=recipient, details={"personName": name} if name else {})
 
 
 def _create_entry(

@@ -44,8 +44,11 @@ def decline_transfer(*, user_id: UUID, claim_token: str) -> Transfer:
 
 
 @transaction.atomic
-def cancel_transfer(*, sender_id: UUID, claim_token: str) -> Transfer:
-    """Return the pass to its sender. An overdue transfer ends as expired, ahead of the job."""
+def cancel_transfer(*, sender_id: UUID, claim_token: str, end_reason: str = "") -> Transfer:
+    """Return the pass to its sender. An overdue transfer ends as expired, ahead of the job.
+
+    `end_reason` is empty when the sender cancels.
+    """
     transfer = get_transfer(claim_token)
     if transfer.sender_id != sender_id:
         raise build_not_found_error()
@@ -53,9 +56,11 @@ def cancel_transfer(*, sender_id: UUID, claim_token: str) -> Transfer:
     transfer = _lock_transfer(transfer.id)
     if transfer.status != TransferStatus.PENDING:
         raise _build_closed_error(transfer)
-    is_overdue = transfer.current_status == TransferStatus.EXPIRED
-    status = TransferStatus.EXPIRED if is_overdue else TransferStatus.CANCELLED
-    _close_transfer(transfer, status, owner_id=sender_id)
+    if transfer.current_status == TransferStatus.EXPIRED:
+        _close_transfer(transfer, TransferStatus.EXPIRED, owner_id=sender_id)
+    else:
+        transfer.end_reason = end_reason
+        _close_transfer(transfer, TransferStatus.CANCELLED, owner_id=sender_id)
     return transfer
 
 

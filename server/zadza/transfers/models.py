@@ -41,6 +41,7 @@ class EndReason(models.TextChoices):
     DEBT = "debt"
     PASS_EXPIRED = "pass_expired"
     RECIPIENT_DELETED = "recipient_deleted"
+    SUPPORT = "support"
 
 
 class Transfer(BaseModel):

@@ -37,6 +37,10 @@ SMS_BY_END_REASON: dict[str, SmsText] = {
         "Zadza: the person you sent {litres} of {grade} to has closed their account. It is "
         "back in your passes."
     ),
+    EndReason.SUPPORT: SmsText(
+        "Zadza: support cancelled the {litres} of {grade} that you were sending. See Activity in "
+        "the app."
+    ),
 }
 LINK_DECLINED_SMS = SmsText(
     "Zadza: your link for {litres} of {grade} was declined. It is back in your passes."
