@@ -43,3 +43,8 @@ export function isNetworkError(error) {
 export function isOutcomeUnknown(error) {
   return isNetworkError(error) || error?.status >= 500;
 }
+
+/** True when the session began or ended during the request: the reset of the API aborts it. */
+export function isAbortError(error) {
+  return error?.name === 'AbortError';
+}

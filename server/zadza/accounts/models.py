@@ -243,6 +243,8 @@ class ChallengePurpose(models.TextChoices):
     NONCE = "nonce"
     PASSKEY_REGISTRATION = "passkey_registration"
     PASSKEY_SIGN_IN = "passkey_sign_in"
+    # Not random: the hash of a request, which `sign_in_results.py` answers until it expires.
+    SIGN_IN_RESULT = "sign_in_result"
 
 
 class Challenge(models.Model):

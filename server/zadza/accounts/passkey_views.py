@@ -12,6 +12,7 @@ from zadza.accounts.models import Passkey, SignInMethod
 from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
 from zadza.accounts.serializers import DeviceSerializer, SignInSerializer, build_sign_in_result
 from zadza.accounts.sign_in import sign_in
+from zadza.accounts.sign_in_results import SignInResult, sign_in_once
 from zadza.common.idempotency import idempotent
 from zadza.common.pagination import Page, build_page_serializer
 from zadza.common.serializers import ApiModelSerializer, ApiSerializer, SingleLineField
@@ -52,10 +53,15 @@ class AuthenticationOptionsView(PublicApiView):
 class PasskeySignInView(PublicApiView):
     @extend_schema(request=PasskeySignInSerializer, responses=SignInSerializer)
     def post(self, request: Request) -> Response:
+        """Repeating the request with the same `Idempotency-Key` returns the same session."""
+        session = sign_in_once(request, self._sign_in_with_passkey).session
+        assert session, "a passkey sign-in must have a session"
+        return Response(SignInSerializer(build_sign_in_result(session)).data)
+
+    def _sign_in_with_passkey(self) -> SignInResult:
         data = self.validate_body(PasskeySignInSerializer)
         user = passkeys.authenticate_passkey(data["credential"])
-        session = sign_in(user.id, SignInMethod.PASSKEY, data["device"])
-        return Response(SignInSerializer(build_sign_in_result(session)).data)
+        return SignInResult(session=sign_in(user.id, SignInMethod.PASSKEY, data["device"]))
 
 
 class RegistrationOptionsView(UserApiView):

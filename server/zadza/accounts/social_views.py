@@ -18,6 +18,7 @@ from zadza.accounts.serializers import (
     build_sign_in_result,
 )
 from zadza.accounts.sign_in import sign_in
+from zadza.accounts.sign_in_results import SignInResult, sign_in_once
 from zadza.accounts.social_providers import verify_credential
 from zadza.common.idempotency import check_action_deadline, get_idempotency_key, idempotent
 from zadza.common.serializers import ApiSerializer
@@ -81,16 +82,21 @@ class NonceView(PublicApiView):
 class SocialSignInView(PublicApiView):
     @extend_schema(request=SocialSignInSerializer, responses=SocialSignInResultSerializer)
     def post(self, request: Request) -> Response:
+        """Repeating the request with the same `Idempotency-Key` returns the same result."""
+        result = sign_in_once(request, self._sign_in_with_identity)
+        body = {
+            "session": result.session and build_sign_in_result(result.session),
+            "identity_ticket": result.identity_ticket,
+        }
+        return Response(SocialSignInResultSerializer(body).data)
+
+    def _sign_in_with_identity(self) -> SignInResult:
         data = self.validate_body(SocialSignInSerializer)
         device = data.pop("device")
         identity = verify_credential(**data)
-        result: dict[str, Any]
         if user := identities.find_linked_user(identity):
-            session = sign_in(user.id, identity.provider, device)
-            result = {"session": build_sign_in_result(session)}
-        else:
-            result = {"identity_ticket": identities.issue_identity_ticket(identity)}
-        return Response(SocialSignInResultSerializer(result).data)
+            return SignInResult(session=sign_in(user.id, identity.provider, device))
+        return SignInResult(identity_ticket=identities.issue_identity_ticket(identity))
 
 
 class IdentitiesView(UserApiView):

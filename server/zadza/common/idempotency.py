@@ -33,7 +33,7 @@ def idempotent(handler: Callable[..., Response]) -> Callable[..., Response]:
         key = get_idempotency_key(request)
         if not key:
             return handler(view, request, **kwargs)
-        request_hash = _hash_request(request)
+        request_hash = hash_request(request)
         with transaction.atomic():
             record, is_new = IdempotencyRecord.objects.get_or_create(
                 user_id=request.user.pk, key=key, defaults={"request_hash": request_hash}
@@ -84,6 +84,6 @@ def check_action_deadline(request: Request) -> None:
         raise ConflictError("action_expired", "This request arrived too late and was not applied.")
 
 
-def _hash_request(request: Request) -> str:
+def hash_request(request: Request) -> str:
     content = json.dumps([request.method, request.path, request.data], sort_keys=True)
     return hashlib.sha256(content.encode()).hexdigest()

@@ -4,6 +4,7 @@ import { api } from '../../services/api';
 import { authApi } from '../../services/Auth/authApi';
 import { profileApi } from '../../services/Profile/profileApi';
 import { securityApi } from '../../services/Profile/securityApi';
+import { signInMethodsApi } from '../../services/Profile/signInMethodsApi';
 import { updatesResumed } from '../../state/connectivitySlice';
 import { appForegrounded, appStarted } from '../../state/lifecycleActions';
 import { signedIn, signedOut, tokenRenewed } from '../../state/sessionSlice';
@@ -12,6 +13,7 @@ import { saveSession } from './sessionStorage';
 import { sendPendingSignOut } from './signOut';
 
 const { freezeAccount, freezeWithRevokedToken } = securityApi.endpoints;
+const { verifyPasskey, verifySocialCredential } = signInMethodsApi.endpoints;
 
 export const sessionListeners = [
   {
@@ -33,8 +35,13 @@ export const sessionListeners = [
   },
   // The answer to each of these actions can come after a restart, when its screen is gone.
   {
-    matcher: matchAppliedAction(authApi.endpoints.verifyOtp),
+    matcher: isAnyOf(...[authApi.endpoints.verifyOtp, verifyPasskey].map(matchAppliedAction)),
     effect: ({ payload }, { dispatch }) => dispatch(signedIn(payload.data)),
+  },
+  {
+    matcher: matchAppliedAction(verifySocialCredential),
+    effect: ({ payload: { data } }, { dispatch }) =>
+      data.session && dispatch(signedIn(data.session)),
   },
   {
     matcher: matchAppliedAction(profileApi.endpoints.deleteAccount),

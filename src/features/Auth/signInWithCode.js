@@ -1,3 +1,4 @@
+import { isAbortError } from '../../services/apiError';
 import { authApi } from '../../services/Auth/authApi';
 import { selectLanguage } from '../Preferences/preferencesSlice';
 import { describeDevice } from './describeDevice';
@@ -9,5 +10,5 @@ export const signInWithCode =
     const language = selectLanguage(getState());
     const body = { phone, code, language, ...(await describeDevice(device)) };
     const { error } = await dispatch(authApi.endpoints.verifyOtp.initiate(body, { track: false }));
-    return { error };
+    return isAbortError(error) ? {} : { error };
   };

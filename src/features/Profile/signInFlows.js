@@ -1,8 +1,8 @@
 // Thunks that combine the server's challenge with a system prompt. Run them with `useSignInFlow`.
+// `sessionListeners` starts the session of a sign-in.
 import { i18n } from '../../locales/i18n';
 import { securityApi } from '../../services/Profile/securityApi';
 import { signInMethodsApi } from '../../services/Profile/signInMethodsApi';
-import { signedIn } from '../../state/sessionSlice';
 import { showToast } from '../../utils/toast';
 import { describeDevice } from '../Auth/describeDevice';
 import { identityVerified } from './pendingIdentitySlice';
@@ -27,10 +27,12 @@ export const signInWithProvider =
     const credential = await dispatch(requestSocialCredential(provider));
     if (!credential) return;
     const body = { ...credential, ...(await describeDevice(device)) };
-    const { session, identityTicket } = await dispatch(
+    const { identityTicket } = await dispatch(
       callEndpoint(endpoints.verifySocialCredential, body),
     );
-    dispatch(session ? signedIn(session) : identityVerified({ provider, identityTicket }));
+    if (identityTicket) {
+      dispatch(identityVerified({ provider, identityTicket }));
+    }
   };
 
 export const linkProvider = (provider) => async (dispatch) => {
@@ -65,7 +67,7 @@ export const signInWithPasskey =
       return;
     }
     const body = { credential, ...(await describeDevice(device)) };
-    dispatch(signedIn(await dispatch(callEndpoint(endpoints.verifyPasskey, body))));
+    await dispatch(callEndpoint(endpoints.verifyPasskey, body));
   };
 
 export const liftRestrictionWithPasskey = () => async (dispatch) => {

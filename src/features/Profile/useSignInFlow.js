@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { useDevice } from '../../device/DeviceContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { isAbortError } from '../../services/apiError';
 
 /**
  * `runFlow(name, thunk)` runs one thunk of signInFlows at a time; `pendingName` is its `name`.
@@ -20,8 +21,9 @@ export function useSignInFlow(promptErrorCode = 'sign_in_prompt_failed') {
     try {
       await dispatch(thunk);
     } catch (flowError) {
-      haptics.notifyError();
       const isPromptError = flowError instanceof Error;
+      if (!isPromptError && isAbortError(flowError)) return;
+      haptics.notifyError();
       if (isPromptError) crashReporter.reportError(flowError);
       setError(isPromptError ? { code: promptErrorCode } : flowError);
     }

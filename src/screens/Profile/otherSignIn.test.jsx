@@ -53,6 +53,31 @@ test("a linked identity signs in with a token for the server's nonce", async () 
   ]);
 });
 
+test('a linked identity signs in with one tap although the response was lost', async () => {
+  const data = { user: buildUser({ authProviders: ['phone', 'apple'] }) };
+  const { user } = await renderApp({ isSignedIn: false, data });
+  apiServer.dropNextResponse('POST', '/auth/social/verify');
+
+  await user.press(await findButton('Continue with Apple'));
+
+  expect(await screen.findByText('No passes yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a code', signInWithCode],
+  ['an identity', async (user) => user.press(await findButton('Continue with Apple'))],
+])('a sign-in with %s signals no error', async (_title, signIn) => {
+  const device = createFakeDevice();
+  const notifyError = jest.spyOn(device.haptics, 'notifyError');
+  const data = { user: buildUser({ authProviders: ['phone', 'apple'] }) };
+  const { user } = await renderApp({ isSignedIn: false, device, data });
+
+  await signIn(user);
+
+  await screen.findByText('No passes yet');
+  expect(notifyError).not.toHaveBeenCalled();
+});
+
 test('a new identity is linked once the number is verified', async () => {
   await signInWithCode(await startFirstGoogleSignIn());
 

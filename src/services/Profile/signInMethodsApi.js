@@ -5,8 +5,6 @@ import { api } from '../api';
 const buildPost = (url) => (body) => ({ url, method: 'POST', body });
 const buildAction = (url) => (body) => ({ url, method: 'POST', body, isAction: true });
 
-// A social or passkey sign-in is not an action. Its credential is accepted once, and the next
-// attempt replaces a session whose token was lost.
 export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] }).injectEndpoints({
   endpoints: (build) => ({
     /** @type {Query<void, Schemas['Providers']['providers']>} */
@@ -17,7 +15,7 @@ export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] 
     /** @type {Mutation<void, Schemas['Nonce']>} */
     createNonce: build.mutation({ query: buildPost('/auth/social/nonce') }),
     /** @type {Mutation<Schemas['SocialSignInRequest'], Schemas['SocialSignInResult']>} */
-    verifySocialCredential: build.mutation({ query: buildPost('/auth/social/verify') }),
+    verifySocialCredential: build.mutation({ query: buildAction('/auth/social/verify') }),
     /** @type {Mutation<Schemas['SocialCredentialRequest'], Schemas['User']>} */
     linkIdentity: build.mutation({ query: buildAction('/me/identities'), invalidatesTags: ['Me'] }),
     /** @type {Mutation<Schemas['IdentityTicketRequest'], Schemas['User']>} */
@@ -38,7 +36,7 @@ export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] 
     /** @type {Mutation<void, Schemas['PasskeyOptions']>} */
     createPasskeySignInOptions: build.mutation({ query: buildPost('/auth/passkeys/options') }),
     /** @type {Mutation<Schemas['PasskeySignInRequest'], Schemas['SignIn']>} */
-    verifyPasskey: build.mutation({ query: buildPost('/auth/passkeys/verify') }),
+    verifyPasskey: build.mutation({ query: buildAction('/auth/passkeys/verify') }),
     /** @type {Mutation<void, Schemas['PasskeyOptions']>} */
     createPasskeyOptions: build.mutation({ query: buildPost('/me/passkeys/options') }),
     /** @type {Query<void, Schemas['Passkey'][]>} */
