@@ -562,7 +562,8 @@ paths:
   /auth/passkeys/verify:
     post:
       operationId: auth_passkeys_verify_create
-      description: A route that needs no session, and ignores any token.
+      description: Repeating the request with the same `Idempotency-Key` returns the
+        same session.
       tags:
       - auth
       requestBody:
@@ -649,7 +650,8 @@ paths:
   /auth/social/verify:
     post:
       operationId: auth_social_verify_create
-      description: A route that needs no session, and ignores any token.
+      description: Repeating the request with the same `Idempotency-Key` returns the
+        same result.
       tags:
       - auth
       requestBody:
@@ -9009,13 +9011,15 @@ components:
           - debt
           - pass_expired
           - recipient_deleted
+          - support
           - null
           type: string
           description: |-
             * `debt` - Debt
             * `pass_expired` - Pass Expired
             * `recipient_deleted` - Recipient Deleted
-          x-spec-enum-id: 8e46fc9a84a99566
+            * `support` - Support
+          x-spec-enum-id: 684990becc8374ea
           nullable: true
         channel:
           enum:

@@ -10,32 +10,39 @@ import {
 import { getErrorText } from '../utils/errorText';
 import { Banner } from './Banner';
 
+const getTitle = (endpointName, t) =>
+  t([`actionNames.${endpointName}`, 'userActions.defaultName'], { ns: NAMESPACES });
+
+/** A banner for each user action whose response was lost, until its answer is known. */
+export function UnansweredActionBanners() {
+  const { t } = useTranslation();
+
+  return useSelector(selectPendingActions)
+    .filter((action) => action.isUnanswered)
+    .map(({ id, endpointName }) => (
+      <Banner
+        key={id}
+        icon="hourglass-outline"
+        title={getTitle(endpointName, t)}
+        message={t('userActions.unanswered')}
+      />
+    ));
+}
+
 /** A banner for each user action whose response was lost: first the wait, then the answer. */
 export function UserActionBanners() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const unansweredActions = useSelector(selectPendingActions).filter(
-    (action) => action.isUnanswered,
-  );
   const lateAnswers = useSelector(selectLateAnswers);
-  const getTitle = (endpointName) =>
-    t([`actionNames.${endpointName}`, 'userActions.defaultName'], { ns: NAMESPACES });
 
   return (
     <>
-      {unansweredActions.map(({ id, endpointName }) => (
-        <Banner
-          key={id}
-          icon="hourglass-outline"
-          title={getTitle(endpointName)}
-          message={t('userActions.unanswered')}
-        />
-      ))}
+      <UnansweredActionBanners />
       {lateAnswers.map(({ id, endpointName, error }) => (
         <Banner
           key={id}
           tone={error ? 'danger' : 'accent'}
-          title={getTitle(endpointName)}
+          title={getTitle(endpointName, t)}
           message={error ? getErrorText(error) : t('userActions.applied')}
           actionLabel={t('actions.close')}
           onAction={() => dispatch(lateAnswerDismissed(id))}

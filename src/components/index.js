@@ -43,4 +43,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './Toast';
-export { UserActionBanners } from './UserActionBanners';
+export { UnansweredActionBanners, UserActionBanners } from './UserActionBanners';

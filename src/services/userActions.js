@@ -28,17 +28,18 @@ const isPending = (state, action) => selectPendingActions(state).some(({ id }) =
 const savePendingActions = (state) =>
   actionStorage.save(selectPendingActions(state)).catch(() => null);
 
-/** False when `error` leaves open whether this attempt, or an earlier one, was applied. */
-function isAnswer(error, { isRepeat, isPastDeadline }) {
+/** Returns null when `result` leaves open whether this attempt, or an earlier one, was applied. */
+function findAnswer(result, { isRepeat, isPastDeadline }) {
+  const { error } = result;
   if (isNetworkError(error) || error?.code === 'unavailable') {
-    return false;
+    return null;
   }
   if (error?.code === 'server_error') {
     // A route that fails at every attempt must not block the app for ever.
-    return isPastDeadline && isRepeat;
+    return isPastDeadline && isRepeat ? { error: { ...error, code: 'action_unconfirmed' } } : null;
   }
   // The request limit precedes the look-up of the id.
-  return !(isRepeat && error?.status === 429);
+  return isRepeat && error?.status === 429 ? null : result;
 }
 
 /** Resolves after `delayMs`, or earlier when the connection returns or the app stops. */
@@ -68,11 +69,13 @@ async function resolveAction(action, storeApi, { isRestored }) {
     }
     const isRepeat = isRestored || repeatCount > 0;
     const isPastDeadline = getServerTime(getState()) > deadline;
-    if (isAnswer(result.error, { isRepeat, isPastDeadline })) {
-      const isLate = isRestored || repeatCount > 1;
-      dispatch(actionAnswered({ id, endpointName, isLate, ...result }));
+    const answer = findAnswer(result, { isRepeat, isPastDeadline });
+    if (answer) {
+      // The user can leave the screen once a response is lost, and must not miss a refusal.
+      const isLate = isRestored || repeatCount > (answer.error ? 0 : 1);
+      dispatch(actionAnswered({ id, endpointName, isLate, ...answer }));
       await savePendingActions(getState());
-      return result;
+      return answer;
     }
     dispatch(responseLost(id));
     const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** repeatCount, MAX_RETRY_DELAY_MS);

@@ -9,8 +9,10 @@ import { startTestStore } from '../../dev/testing/startTestStore';
 import { signOut } from '../features/Auth/signOut';
 import { selectTrackedPurchaseIds } from '../features/Purchases/purchasesSlice';
 import { appStopped } from '../state/lifecycleActions';
+import { selectEndReason } from '../state/sessionSlice';
 import { selectHasUnansweredAction, selectLateAnswers } from '../state/userActionsSlice';
 import { authApi } from './Auth/authApi';
+import { securityApi } from './Profile/securityApi';
 import { purchasesApi } from './Purchases/purchasesApi';
 import { actionStorage } from './userActions';
 
@@ -43,7 +45,7 @@ async function restartOnline(store) {
   store.dispatch(appStopped());
   apiServer.isReachable = true;
   const { store: newStore } = await startTestStore();
-  await waitFor(() => expect(selectLateAnswers(newStore.getState())).toHaveLength(1));
+  await waitFor(async () => expect(await actionStorage.load()).toEqual([]));
   return newStore;
 }
 
@@ -108,6 +110,36 @@ test('an applied action is resolved by its id after a restart', async () => {
   expect(selectTrackedPurchaseIds(newStore.getState())).toEqual(purchaseIds);
 });
 
+test('the late answer to an order does not say that its payment went through', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.dropNextResponse('POST', '/purchases', { staysUnreachable: true });
+  await placeUnansweredOrder(store);
+
+  const newStore = await restartOnline(store);
+
+  expect(selectLateAnswers(newStore.getState())).toEqual([]);
+});
+
+test('a refusal of the first repeat is kept for a user who has left the screen', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(409, 'price_changed'));
+  respondOnce(() => HttpResponse.error());
+
+  await placeOrder(store);
+
+  expect(selectLateAnswers(store.getState())).toMatchObject([{ error: { code: 'price_changed' } }]);
+});
+
+test('a 500 that outlasts the deadline is reported as unconfirmed, not as a failure', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.override('POST', '/purchases', () => {
+    apiServer.database.now += apiServer.listRequests('POST', '/purchases').length > 1 ? HOUR_MS : 0;
+    return respondWithError(500, 'server_error');
+  });
+
+  expect(await placeOrder(store)).toHaveProperty('error.code', 'action_unconfirmed');
+});
+
 test('an action that never arrived is not applied an hour later', async () => {
   const store = await startStoreWithServerTime();
   apiServer.isReachable = false;
@@ -123,6 +155,24 @@ test('an answered action is no longer stored', async () => {
   await placeOrder(await startStoreWithServerTime());
 
   expect(await actionStorage.load()).toEqual([]);
+});
+
+test('a freeze whose response was lost ends the session', async () => {
+  const store = await startStoreWithServerTime();
+  apiServer.dropNextResponse('POST', '/me/freeze');
+
+  await store.dispatch(securityApi.endpoints.freezeAccount.initiate());
+
+  expect(selectEndReason(store.getState())).toBe('account_frozen');
+});
+
+test('a 401 ends an action with its session', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(401, 'session_expired'));
+
+  await placeOrder(store);
+
+  expect(await actionStorage.load()).toBeUndefined();
 });
 
 test('signing out erases an unanswered action', async () => {

@@ -1,8 +1,8 @@
 import { i18n, NAMESPACES } from '../locales/i18n';
-import { formatTime } from './dates';
+import { formatZonedTime } from './dates';
 
-// `{{until, time}}` in an error's text shows a timestamp of its `details` as '09:41'.
-i18n.services.formatter.add('time', formatTime);
+// `{{until, time}}` in an error's text shows a timestamp of its `details` as a time of day.
+i18n.services.formatter.add('time', formatZonedTime);
 
 /** '40 seconds', '12 minutes' or '3 hours', rounded up. */
 function formatWait({ retryAfterSeconds = 60 } = {}) {

@@ -32,6 +32,15 @@ def test_line_shows_its_value_and_commission(call_station, statement):
     assert (line["litres"], line["amount"], line["commission"]) == ("8.0", "12.80", "0.40")
 
 
+def test_repeated_query_returns_its_case(call_station, statement):
+    request = ("post", f"statement-lines/{statement.lines.get().id}/cases", {"description": "18 L"})
+    headers = {"Idempotency-Key": "lost-response"}
+
+    case = call_station(*request, headers=headers).json()
+
+    assert call_station(*request, headers=headers).json()["id"] == case["id"]
+
+
 def test_queried_line_leads_to_its_case(call_station, statement):
     path = f"statement-lines/{statement.lines.get().id}/cases"
 

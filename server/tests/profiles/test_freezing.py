@@ -91,3 +91,9 @@ def test_phone_signed_out_by_a_trusted_one_cannot_freeze(user):
     create_client(user).delete(f"/me/sessions/{get_session_id(client)}")
 
     assert get_error(freeze_with_token(client.token)) == UNAVAILABLE
+
+
+def test_repeated_freeze_is_told_that_the_account_is_frozen(client):
+    client.post("/me/freeze")
+
+    assert client.post("/me/freeze").json()["details"] == {"reason": "account_frozen"}

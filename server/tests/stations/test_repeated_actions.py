@@ -1,8 +1,10 @@
 """An attendant's app repeats a request whose response was lost."""
 
+import time
+
 from tests.factories import StationFactory
-from tests.helpers import create_client, reload_instance
-from zadza.stations.attendants import create_invite, link_attendant
+from tests.helpers import create_client, get_error, reload_instance
+from zadza.stations.attendants import LINK_ATTEMPT_LIMIT, create_invite, link_attendant
 
 HEADERS = {"Idempotency-Key": "repeated-action"}
 
@@ -14,6 +16,23 @@ def test_repeated_link_returns_the_station(client):
     response = client.post("/attendant/link", {"inviteCode": invite.code})
 
     assert (response.status_code, response.json()["stationId"]) == (200, str(invite.station_id))
+
+
+def test_repeated_link_is_answered_past_the_attempt_limit(client):
+    body = {"inviteCode": create_invite(StationFactory()).code}
+    for _ in range(LINK_ATTEMPT_LIMIT.max_count):
+        client.post("/attendant/link", body)
+
+    assert client.post("/attendant/link", body).status_code == 200
+
+
+def test_link_is_not_started_after_its_deadline(client):
+    body = {"inviteCode": create_invite(StationFactory()).code}
+    headers = {"Action-Deadline": str(int(time.time() - 1) * 1000)}
+
+    response = client.post("/attendant/link", body, headers=headers)
+
+    assert get_error(response) == (409, "action_expired")
 
 
 def test_repeated_leave_does_not_end_a_later_assignment(attendant):

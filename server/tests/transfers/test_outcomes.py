@@ -72,7 +72,9 @@ def test_receipts_keep_the_names_of_the_claim(user, recipient, link_transfer):
 
     User.objects.update(display_name="Renamed")
 
-    entries = [create_client(row).get("/activity").json()["results"][0] for row in (user, recipient)]
+    entries = [
+        create_client(row).get("/activity").json()["results"][0] for row in (user, recipient)
+    ]
     assert [entry["counterpartyName"] for entry in entries] == ["Rudo Dube", "Tariro Moyo"]
 
 

@@ -75,7 +75,9 @@ def send_revocation_notice(owner: User, fuel_pass: FuelPass, recipient: Recipien
 def send_debit_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
     """A holder has no app, and would otherwise learn of the lower balance at the pump."""
     recipient = Recipient.objects.get(assignments__fuel_pass=fuel_pass)
-    text = _render_sms(DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres))
+    text = _render_sms(
+        DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres)
+    )
     queue_sms(phone=fuel_pass.driver_phone, text=text)
 
 

@@ -6,9 +6,9 @@ from rest_framework.response import Response
 from zadza.accounts.base_views import UserApiView
 from zadza.accounts.serializers import UserSerializer
 from zadza.common.choices import Grade
-from zadza.common.idempotency import idempotent
+from zadza.common.idempotency import check_action_deadline, idempotent
 from zadza.common.serializers import ApiSerializer
-from zadza.stations.attendants import link_attendant, remove_attendant
+from zadza.stations.attendants import is_linked_by_invite, link_attendant, remove_attendant
 from zadza.stations.permissions import AttendantApiView
 from zadza.stations.stock import update_stock
 
@@ -30,7 +30,12 @@ class LinkAttendantView(UserApiView):
     @extend_schema(request=LinkAttendantSerializer, responses=UserSerializer)
     def post(self, request: Request) -> Response:
         data = self.validate_body(LinkAttendantSerializer)
-        return Response(UserSerializer(link_attendant(user_id=self.user.id, **data)).data)
+        user = self.user
+        # `@idempotent` would roll back the count of wrong attempts.
+        if not is_linked_by_invite(user, **data):
+            check_action_deadline(request)
+            user = link_attendant(user_id=user.id, **data)
+        return Response(UserSerializer(user).data)
 
 
 class LeaveStationView(UserApiView):

@@ -35,7 +35,7 @@ def link_attendant(*, user_id: UUID, invite_code: str) -> User:
     LINK_ATTEMPT_LIMIT.consume(user_id)
     with transaction.atomic():
         user = lock_existing_user(user_id)
-        if _is_linked_by_invite(user, code):
+        if is_linked_by_invite(user, code):
             return user
         if user.station_id:
             raise ConflictError("already_attendant", "Leave your current station first.")
@@ -56,7 +56,8 @@ def remove_attendant(user_id: UUID) -> None:
     current_assignment.update(ended_at=timezone.now())
 
 
-def _is_linked_by_invite(user: User, code: str) -> bool:
+def is_linked_by_invite(user: User, invite_code: str) -> bool:
+    code = normalize_code(invite_code)
     return Invite.objects.filter(code=code, station=user.station_id, used_at__isnull=False).exists()
 
 

@@ -68,7 +68,11 @@ def lock_holdings(origin: Origin, user_id: UUID) -> list[Holding]:
     if any(fuel_pass.owner_id not in users for fuel_pass in passes):
         raise ConflictError("fuel_moved", "The fuel changed hands just now. Try again.")
     for transfer in Transfer.objects.filter(fuel_pass__in=passes, status=TransferStatus.PENDING):
-        cancel_transfer(sender_id=transfer.sender_id, claim_token=transfer.claim_token, end_reason=EndReason.SUPPORT)
+        cancel_transfer(
+            sender_id=transfer.sender_id,
+            claim_token=transfer.claim_token,
+            end_reason=EndReason.SUPPORT,
+        )
     for fuel_pass in passes:
         if fuel_pass.is_assigned:
             revoke_assignment(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id)

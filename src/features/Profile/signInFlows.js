@@ -27,9 +27,7 @@ export const signInWithProvider =
     const credential = await dispatch(requestSocialCredential(provider));
     if (!credential) return;
     const body = { ...credential, ...(await describeDevice(device)) };
-    const { identityTicket } = await dispatch(
-      callEndpoint(endpoints.verifySocialCredential, body),
-    );
+    const { identityTicket } = await dispatch(callEndpoint(endpoints.verifySocialCredential, body));
     if (identityTicket) {
       dispatch(identityVerified({ provider, identityTicket }));
     }

@@ -1,7 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Badge, Banner, Card, FuelGauge, GradeSurface, Quantity, Text } from '../../components';
+import {
+  Badge,
+  Banner,
+  Card,
+  FuelGauge,
+  GradeSurface,
+  Quantity,
+  Text,
+  UnansweredActionBanners,
+} from '../../components';
 import { gradeColors, spacing } from '../../constants/theme';
 import { ThemeScope } from '../../features/Theme/ThemeScope';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -69,6 +78,8 @@ export function PassTicket({ pass, limit = null, maxQrSize }) {
 
   return (
     <>
+      {/* An unanswered replacement, merge or send may already have ended this code. */}
+      <UnansweredActionBanners />
       <ReservationBanner pass={pass} />
       {/* Light in both themes, so that the white around the QR code has no edge for a scanner. */}
       <ThemeScope scheme="light" className="w-full">

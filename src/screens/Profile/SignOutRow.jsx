@@ -6,6 +6,7 @@ import { Banner, ConfirmDialog, ListRow } from '../../components';
 import { useStation } from '../../features/Attendant/useStation';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { signOut } from '../../features/Auth/signOut';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 export function SignOutRow() {
@@ -14,6 +15,7 @@ export function SignOutRow() {
   const unsyncedCount = useUnsyncedRedemptionCount();
   const isAttendant = Boolean(useStation().stationId);
   const isOnline = useIsOnline();
+  const hasUnansweredAction = useHasUnansweredAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -37,6 +39,7 @@ export function SignOutRow() {
           <Banner tone="danger" message={t('attendant:station.signOutOffline')} />
         )}
         {unsyncedCount > 0 && <Banner message={t('signOut.unsynced', { count: unsyncedCount })} />}
+        {hasUnansweredAction && <Banner message={t('userActions.signOutWarning')} />}
       </ConfirmDialog>
     </>
   );

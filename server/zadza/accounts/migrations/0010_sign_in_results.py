@@ -4,15 +4,23 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('accounts', '0009_sign_in_alerts'),
+        ("accounts", "0009_sign_in_alerts"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='challenge',
-            name='purpose',
-            field=models.CharField(choices=[('identity_ticket', 'Identity Ticket'), ('nonce', 'Nonce'), ('passkey_registration', 'Passkey Registration'), ('passkey_sign_in', 'Passkey Sign In'), ('sign_in_result', 'Sign In Result')], max_length=20),
+            model_name="challenge",
+            name="purpose",
+            field=models.CharField(
+                choices=[
+                    ("identity_ticket", "Identity Ticket"),
+                    ("nonce", "Nonce"),
+                    ("passkey_registration", "Passkey Registration"),
+                    ("passkey_sign_in", "Passkey Sign In"),
+                    ("sign_in_result", "Sign In Result"),
+                ],
+                max_length=20,
+            ),
         ),
     ]

@@ -4,15 +4,23 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('transfers', '0004_sender_session'),
+        ("transfers", "0004_sender_session"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='transfer',
-            name='end_reason',
-            field=models.CharField(blank=True, choices=[('debt', 'Debt'), ('pass_expired', 'Pass Expired'), ('recipient_deleted', 'Recipient Deleted'), ('support', 'Support')], max_length=17),
+            model_name="transfer",
+            name="end_reason",
+            field=models.CharField(
+                blank=True,
+                choices=[
+                    ("debt", "Debt"),
+                    ("pass_expired", "Pass Expired"),
+                    ("recipient_deleted", "Recipient Deleted"),
+                    ("support", "Support"),
+                ],
+                max_length=17,
+            ),
         ),
     ]

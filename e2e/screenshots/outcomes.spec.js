@@ -1,0 +1,55 @@
+// The rare outcomes of a transfer and a purchase, and a code whose replacement is unanswered.
+import { API_URL, captureWhenVisible, editResponses, test } from '../support';
+import { clickButton, startPayment, WALLETS } from '../support/payments';
+import { createTransfer } from '../support/transfers';
+
+const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
+
+test('a transfer that ended without its sender', async ({ openApp }) => {
+  const { sender, transfer } = await createTransfer();
+  const page = await openApp({ account: sender });
+
+  for (const [endReason, text, changes] of [
+    ['debt', /to pay litres that you owed/, { status: 'cancelled', debtLitres: '3.0' }],
+    ['support', /support cancelled/, { status: 'cancelled' }],
+    ['pass_expired', /the pass has expired/, { status: 'expired' }],
+    ['recipient_deleted', /closed their account/, { status: 'expired' }],
+  ]) {
+    const outcome = { endReason, closedAt: transfer.createdAt, ...changes };
+    await editResponses(page, `${API_URL}/passes/*/transfer`, (body) => ({ ...body, ...outcome }));
+    await page.goto('/');
+    await clickButton(page, /Waiting to be claimed/);
+    await clickButton(page, 'View transfer');
+    await captureWhenVisible(page, text, `transfer-${endReason.replace('_', '-')}`);
+  }
+});
+
+test('a payment past its deadline', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  await editResponses(page, PURCHASE_URL, (body) => ({
+    ...body,
+    expiresAt: body.createdAt,
+    nextAction: { type: 'wait' },
+  }));
+  await startPayment(page, 'EcoCash', WALLETS.hangs);
+  await captureWhenVisible(page, 'Waiting for EcoCash', 'payment-past-deadline');
+});
+
+test('a purchase that could not be sent on', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp();
+  const delivery = { name: 'Gogo', method: 'code', status: 'failed', batchId: null };
+  await editResponses(page, PURCHASE_URL, (body) => ({ ...body, delivery }));
+  await startPayment(page, 'EcoCash', WALLETS.approves);
+  await captureWhenVisible(page, /^You paid/, 'payment-delivery-failed');
+});
+
+test('an unanswered Replace code', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ passes: [{ grade: 'blend', litres: 20 }] });
+  await page.route(`${API_URL}/passes/*/replace-code`, (route) => route.abort());
+  await clickButton(page, /Blend pass/);
+  await clickButton(page, 'Pass options');
+  await clickButton(page, /Get a new code/);
+  await clickButton(page, 'Replace code');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  await captureWhenVisible(page, /Replacing your code/, 'code-unanswered');
+});
