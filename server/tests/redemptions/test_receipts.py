@@ -20,8 +20,8 @@ def set_price(price):
 @pytest.mark.parametrize(
     ("price", "expected_comparison"),
     [
-        ("1.70", "Pump $13.60, you paid $12.80: $0.80 saved."),
-        ("1.50", "Pump $12.00, you paid $12.80: $0.80 more."),
+        ("1.70", "Pump $13.60, cost $12.80: $0.80 saved."),
+        ("1.50", "Pump $12.00, cost $12.80: $0.80 more."),
     ],
 )
 def test_receipt_compares_the_pump_value_with_the_cost(

@@ -78,6 +78,12 @@ def test_activity_keeps_every_entry():
     assert len(entries) == 27
 
 
+def test_savings_include_released_fills():
+    savings = create_stored_client(MOTORIST_PHONE).get("/me").json()["savings"]
+
+    assert savings == {"fillCount": 10, "pumpValue": "321.32", "cost": "321.32", "saved": "0.00"}
+
+
 def test_pending_transfer_can_be_claimed():
     create_new_client(RECIPIENT_NUMBER).post(f"/transfers/{ISSUED['claimToken']}/claim")
 

@@ -22,8 +22,8 @@ from zadza.stations.models import Station
 
 RECEIPT_SMS = SmsText("Zadza: {litres} {grade} filled at {station}. {balance} left on this pass.")
 HOLDER_USE_SMS = SmsText("Zadza: {name} used {litres} {grade} at {station}. {balance} left.")
-SAVING_SMS = SmsText("Pump {value}, you paid {cost}: {difference} saved.")
-LOSS_SMS = SmsText("Pump {value}, you paid {cost}: {difference} more.")
+SAVING_SMS = SmsText("Pump {value}, cost {cost}: {difference} saved.")
+LOSS_SMS = SmsText("Pump {value}, cost {cost}: {difference} more.")
 NEXT_CODE_SMS = SmsText("Next code {code}.")
 SHORTFALL_SMS = SmsText("Zadza: your pass could not cover {litres} {grade} filled at {station}.")
 CHARGE_SMS = SmsText(
