@@ -82,10 +82,9 @@ test('a card that paid on the bank form is preselected for the next purchase', a
   await selectMethod(page, 'Bank card');
   await page.getByRole('switch', { name: /Save this card/ }).click();
   await clickButton(page, 'Pay this way');
+  const popupOpened = page.waitForEvent('popup');
   await clickButton(page, 'Pay $32.00');
 
-  const popupOpened = page.waitForEvent('popup');
-  await clickButton(page, 'Open card form');
   const popup = await popupOpened;
   await clickButton(popup, 'Pay now');
   await expect(popup.getByText('Payment received')).toBeVisible();
@@ -126,13 +125,31 @@ test('a repeat purchase is two taps from launch', async ({ openSignedInApp }) =>
   expect(await getTapCount()).toBe(2);
 });
 
+test('a repeat purchase with credit is two taps from launch', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ credit: '70.00' });
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await page.getByRole('switch', { name: /Use my credit/ }).click();
+  await clickButton(page, 'Pay with credit');
+  await clickButton(page, 'Buy now');
+  await expect(page.getByRole('heading', { name: SUCCESS_TITLE })).toBeVisible();
+  await page.goto('/');
+  const getTapCount = await startCountingTaps(page);
+
+  await page.getByRole('tab', { name: 'Buy' }).click();
+  await clickButton(page, 'Pay with credit');
+
+  await expect(page.getByText('You paid $32.00 from your credit')).toBeVisible();
+  expect(await getTapCount()).toBe(2);
+});
+
 test('the whole of Buy fits above its footer at 390 x 844', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ credit: '4.80' });
   await emulatePhone(page, PHONES.regular);
 
   await page.getByRole('tab', { name: 'Buy' }).click();
 
-  const lastRow = await page.getByRole('button', { name: /^Change how to pay/ }).boundingBox();
+  await expect(page.getByRole('button', { name: /^Price/ })).toBeVisible();
+  const lastRow = await page.getByRole('button', { name: /^Price/ }).boundingBox();
   const footer = await page.getByTestId('screen-footer').filter({ visible: true }).boundingBox();
   expect(lastRow.y + lastRow.height).toBeLessThan(footer.y);
 });

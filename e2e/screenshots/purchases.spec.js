@@ -258,11 +258,10 @@ test('card and saved methods', async ({ openSignedInApp }) => {
   const body = { method: 'omari', walletPhone: WALLETS.approves };
   await callApi('POST', '/payment-methods', { token, body });
   await clickButton(page, 'Buy fuel');
+  const popupOpened = page.waitForEvent('popup');
   await clickButton(page, 'Pay $32.00');
   await captureWhenVisible(page, 'Pay by card', 'payment-card');
 
-  const popupOpened = page.waitForEvent('popup');
-  await clickButton(page, 'Open card form');
   const popup = await popupOpened;
   await captureWhenVisible(popup, 'Pay now', 'card-form');
   await clickButton(popup, 'Pay now');

@@ -32,7 +32,7 @@ export function createDraft({ grade, litres, recipientId, useCredit, ...params }
     amount: litres && toLitreAmount(litres),
     recipientId,
     payment: method && { method, walletPhone, saveMethod },
-    useCredit: Boolean(useCredit),
+    useCredit,
   };
 }
 
@@ -56,13 +56,11 @@ function selectPrice(prices, preferredGrades) {
   return preferredPrices.find(Boolean) ?? pricesOnSale[0];
 }
 
-/** The last order's litres, or the dollars that this phone ordered them with. */
-function selectLastAmount(lastPurchase, lastOrder) {
-  if (!lastPurchase) {
-    return toLitreAmount(DEFAULT_LITRES);
-  }
-  const isSameOrder = lastOrder?.litres === lastPurchase.litres;
-  return isSameOrder ? lastOrder.amount : toLitreAmount(lastPurchase.litres);
+/** The last purchase's `{amount, useCredit}`. Only the phone that ordered it knows more than litres. */
+function selectLastChoices(lastPurchase, lastOrder) {
+  return lastPurchase && lastOrder?.litres === lastPurchase.litres
+    ? lastOrder
+    : { amount: toLitreAmount(lastPurchase?.litres ?? DEFAULT_LITRES) };
 }
 
 /** Combines the draft with the result of `useOrderData`. At least one grade must be on sale. */
@@ -73,11 +71,12 @@ export function resolveOrder(draft, data) {
   const price =
     prices.find(({ grade }) => grade === draft.grade) ??
     selectPrice(prices, [lastPurchase?.grade, latestGrade, DEFAULT_GRADE]);
-  const amount = draft.amount ?? selectLastAmount(lastPurchase, lastOrder);
+  const lastChoices = selectLastChoices(lastPurchase, lastOrder);
+  const amount = draft.amount ?? lastChoices.amount;
   const { litres = 0, error: amountError } = parseOrderAmount(amount, price.pricePerLitre);
   const isBulk = litres > MAX_PURCHASE_LITRES;
   const totalCents = calculateTotalCents(litres, price.pricePerLitre);
-  const useCredit = draft.useCredit || isBulk;
+  const useCredit = isBulk || Boolean(draft.useCredit ?? lastChoices.useCredit);
   const creditCents = useCredit ? Math.min(toCents(user.creditBalance), totalCents) : 0;
   const options = listPaymentOptions({ offeredMethods, savedMethods, userPhone: user.phone });
 
@@ -91,6 +90,11 @@ export function resolveOrder(draft, data) {
     recipient: data.recipients?.find(({ id }) => id === draft.recipientId),
     litres,
     isBulk,
+    repeatsCreditPurchase:
+      Boolean(lastChoices.useCredit) &&
+      !draft.recipientId &&
+      price.grade === lastPurchase.grade &&
+      litres === lastPurchase.litres,
     availableLitres:
       limits?.find(({ grade }) => grade === price.grade)?.availableLitres ?? Infinity,
     totalCents,

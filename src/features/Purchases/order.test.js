@@ -51,6 +51,29 @@ test('an order that credit covers names no method', () => {
   });
 });
 
+describe('after a purchase with credit', () => {
+  const data = {
+    user: buildUser({ creditBalance: '50.00' }),
+    defaults: buildBuyerDefaults({ lastPurchase: { grade: 'diesel', litres: 10 } }),
+    lastOrder: { amount: { unit: 'litres', text: '10' }, litres: 10, useCredit: true },
+  };
+
+  test('the next order repeats it', () => {
+    expect(buildOrder({}, data)).toMatchObject({ creditCents: 1520, repeatsCreditPurchase: true });
+  });
+
+  test('credit can be switched off', () => {
+    expect(buildOrder({ useCredit: false }, data).creditCents).toBe(0);
+  });
+
+  test.each([{ litres: 20 }, { grade: 'blend' }, { recipientId: 'relative' }])(
+    'an order with %j is not a repeat',
+    (params) => {
+      expect(buildOrder(params, data).repeatsCreditPurchase).toBe(false);
+    },
+  );
+});
+
 test('a default card is preselected', () => {
   const card = buildSavedMethod({ method: 'card', isDefault: true });
 

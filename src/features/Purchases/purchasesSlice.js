@@ -16,13 +16,13 @@ function trackPurchases(state, purchases) {
   state.trackedIds.unshift(...newIds);
 }
 
-/** The purchases whose outcome the user has not seen, and the last order's `{amount, litres}`. */
+/** The purchases whose outcome the user has not seen, and the choices of the last order. */
 export const purchasesSlice = createSlice({
   name: 'purchases',
   initialState,
   reducers: {
-    orderPlaced(state, { payload: { amount, litres } }) {
-      state.lastOrder = { amount, litres };
+    orderPlaced(state, { payload: { amount, litres, useCredit } }) {
+      state.lastOrder = { amount, litres, useCredit };
     },
     outcomeSeen(state, { payload: purchaseId }) {
       state.trackedIds = state.trackedIds.filter((id) => id !== purchaseId);

@@ -67,6 +67,8 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
   ]);
   const error = refusal?.orderKey === orderKey ? refusal.error : null;
   const isMethodUsed = order.option && !order.isCoveredByCredit && !order.isBulk;
+  // A provider asks for its own approval, but credit is spent at once.
+  const needsConfirmation = order.isCoveredByCredit && !order.repeatsCreditPurchase;
 
   async function submitOrder(options) {
     onSubmit();
@@ -82,7 +84,7 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
     if (order.isBulk) {
       navigation.navigate('BulkOrder', { purchases: result.data.purchases });
     } else {
-      navigation.navigate('Payment', { purchaseId: result.data.id });
+      navigation.navigate('Payment', { purchaseId: result.data.id, isNewOrder: true });
     }
   }
 
@@ -94,8 +96,7 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
         label={getPayLabel(order, t)}
         requiresConnection
         disabledReason={blocker && t(`buy.blockers.${blocker}`)}
-        // A provider asks for its own approval, but credit is spent at once.
-        onPress={order.isCoveredByCredit ? () => setIsConfirming(true) : () => submitOrder()}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : () => submitOrder()}
       />
       <ConfirmDialog
         isVisible={isConfirming}

@@ -6,16 +6,9 @@ import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from 
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
 import { orderPlaced } from '../../features/Purchases/purchasesSlice';
 import { useOrderData } from '../../features/Purchases/useOrderData';
-import { toCents } from '../../utils/money';
-import { RecipientSheet } from '../Fleets/RecipientSheet';
-import { LegalLinks } from '../Profile/LegalLinks';
-import { AmountCard } from './AmountCard';
 import { BuyFooter } from './BuyFooter';
-import { GradePicker } from './GradePicker';
-import { OrderChoices } from './OrderChoices';
-import { DebtBanner, LimitBanner, PaymentBanner } from './OrderNotices';
+import { OrderForm } from './OrderForm';
 import { PaymentSheet } from './PaymentSheet';
-import { PriceHistoryCard } from './PriceHistoryCard';
 import { PurchaseBanners } from './PurchaseBanners';
 
 const NO_RECIPIENT_DRAFT = { recipientId: undefined, grade: undefined, amount: undefined };
@@ -46,59 +39,22 @@ function SalesPaused({ onRefresh }) {
   const { t } = useTranslation('purchases');
 
   return (
-    <EmptyState
-      icon="pause-outline"
-      tone="warning"
-      title={t('buy.paused.title')}
-      message={t('buy.paused.message')}
-    >
-      <Button
-        label={t('buy.paused.refresh')}
-        variant="secondary"
-        requiresConnection
-        onPress={onRefresh}
-      />
-    </EmptyState>
-  );
-}
-
-function OrderForm({ order, prices, user, onChange, onChangeMethod, onAddCredit }) {
-  const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
-
-  function chooseRecipient(recipient) {
-    onChange({ recipientId: recipient?.id });
-    setIsChoosingRecipient(false);
-  }
-
-  return (
     <>
-      {user.debts.map((debt) => (
-        <DebtBanner key={debt.grade} debt={debt} order={order} onChange={onChange} />
-      ))}
-      <GradePicker
-        prices={prices}
-        selectedGrade={order.grade}
-        onSelect={(grade) => onChange({ grade })}
-      />
-      <AmountCard order={order} onChange={(amount) => onChange({ amount })} />
-      <LimitBanner order={order} />
-      <PaymentBanner order={order} onAddCredit={onAddCredit} />
-      <OrderChoices
-        order={order}
-        balanceCents={toCents(user.creditBalance)}
-        onChange={onChange}
-        onChangeRecipient={() => setIsChoosingRecipient(true)}
-        onChangeMethod={onChangeMethod}
-      />
-      <PriceHistoryCard grade={order.grade} />
-      <LegalLinks className="-my-3" />
-      {isChoosingRecipient && (
-        <RecipientSheet
-          selectedId={order.recipientId}
-          onSelect={chooseRecipient}
-          onClose={() => setIsChoosingRecipient(false)}
+      <OfflineBanner message={t('buy.offline')} />
+      <PurchaseBanners />
+      <EmptyState
+        icon="pause-outline"
+        tone="warning"
+        title={t('buy.paused.title')}
+        message={t('buy.paused.message')}
+      >
+        <Button
+          label={t('buy.paused.refresh')}
+          variant="secondary"
+          requiresConnection
+          onPress={onRefresh}
         />
-      )}
+      </EmptyState>
     </>
   );
 }
@@ -136,7 +92,8 @@ export function BuyScreen({ navigation, route }) {
     if (order.recipientId) {
       changeDraft(NO_RECIPIENT_DRAFT);
     } else {
-      dispatch(orderPlaced({ amount: order.amount, litres: order.litres }));
+      const { amount, litres, creditCents } = order;
+      dispatch(orderPlaced({ amount, litres, useCredit: creditCents > 0 }));
     }
     // Saving was asked for this order only. Once it is paid, its method is the preferred one.
     changeDraft({ payment: order.saveMethod ? undefined : draft.payment });
@@ -162,24 +119,20 @@ export function BuyScreen({ navigation, route }) {
       }
     >
       <QueryState query={query} skeleton={<BuySkeleton />}>
-        {({ prices, user }) => (
-          <>
-            <OfflineBanner message={t('buy.offline')} />
-            <PurchaseBanners />
-            {order ? (
-              <OrderForm
-                order={order}
-                prices={prices}
-                user={user}
-                onChange={changeDraft}
-                onChangeMethod={onChangeMethod}
-                onAddCredit={onAddCredit}
-              />
-            ) : (
-              <SalesPaused onRefresh={query.refetch} />
-            )}
-          </>
-        )}
+        {({ prices, user }) =>
+          order ? (
+            <OrderForm
+              order={order}
+              prices={prices}
+              user={user}
+              onChange={changeDraft}
+              onChangeMethod={onChangeMethod}
+              onAddCredit={onAddCredit}
+            />
+          ) : (
+            <SalesPaused onRefresh={query.refetch} />
+          )
+        }
       </QueryState>
       {isChoosingMethod && order?.option && (
         <PaymentSheet

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,18 +10,32 @@ import { MethodMark } from './MethodMark';
 import { PaidButton } from './PaidButton';
 import { PendingPayment } from './PendingPayment';
 
-export function CardStep({ purchase, onRefresh }) {
+/** With `isNewOrder`, the form opens once without a tap. */
+export function CardStep({ purchase, isNewOrder = false, onRefresh }) {
   const { t } = useTranslation('purchases');
   const { browser } = useDevice();
-  const [wasOpened, setWasOpened] = useState(false);
+  const isFocused = useIsFocused();
+  const [wasOpened, setWasOpened] = useState(isNewOrder);
+  const isOpenPending = useRef(isNewOrder);
   const { url, returnUrl } = purchase.nextAction;
 
-  function openCardForm() {
-    setWasOpened(true);
+  function openPage() {
     return browser
       .openPage(url, returnUrl)
       .then(onRefresh, () => showToast({ type: 'error', title: t('card.noBrowser') }));
   }
+
+  function openCardForm() {
+    setWasOpened(true);
+    return openPage();
+  }
+
+  useEffect(() => {
+    if (isOpenPending.current && isFocused) {
+      isOpenPending.current = false;
+      openPage();
+    }
+  });
 
   return (
     <PendingPayment

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components';
+import { Banner, OfflineBanner } from '../../components';
 import { describeFuel, toDebtDraft } from '../../features/Purchases/order';
 import { MAX_PURCHASE_LITRES, MIN_LITRES } from '../../features/Purchases/orderAmount';
 import { getMethodName, mayMissPrompt } from '../../features/Purchases/paymentMethods';
 import { formatLitres } from '../../utils/litres';
 import { formatMoney } from '../../utils/money';
+import { PurchaseBanners } from './PurchaseBanners';
 
-export function DebtBanner({ debt, order, onChange }) {
+function DebtBanner({ debt, order, onChange }) {
   const { t } = useTranslation('purchases');
   const debtDraft = toDebtDraft(debt);
   const isRepaid =
@@ -25,7 +26,7 @@ export function DebtBanner({ debt, order, onChange }) {
 }
 
 /** The litres that can still be bought, once they are fewer than one purchase can hold. */
-export function LimitBanner({ order: { grade, litres, availableLitres } }) {
+function LimitBanner({ order: { grade, litres, availableLitres } }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const isExceeded = litres > availableLitres;
@@ -47,7 +48,7 @@ export function LimitBanner({ order: { grade, litres, availableLitres } }) {
 }
 
 /** What stands in the way of paying the part of `order` that credit does not cover. */
-export function PaymentBanner({ order, onAddCredit }) {
+function PaymentBanner({ order, onAddCredit }) {
   const { t } = useTranslation('purchases');
   const { option } = order;
 
@@ -74,5 +75,22 @@ export function PaymentBanner({ order, onAddCredit }) {
   }
   return (
     mayMissPrompt(option.method, order.walletPhone) && <Banner message={t('wallet.notEconet')} />
+  );
+}
+
+/** Everything to know before paying for `order`, the most important first. */
+export function OrderNotices({ order, debts, onChange, onAddCredit }) {
+  const { t } = useTranslation('purchases');
+
+  return (
+    <>
+      {debts.map((debt) => (
+        <DebtBanner key={debt.grade} debt={debt} order={order} onChange={onChange} />
+      ))}
+      <PurchaseBanners />
+      <OfflineBanner message={t('buy.offline')} />
+      <LimitBanner order={order} />
+      <PaymentBanner order={order} onAddCredit={onAddCredit} />
+    </>
   );
 }

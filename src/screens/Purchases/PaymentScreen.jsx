@@ -23,7 +23,7 @@ const STEPS = {
 };
 
 export function PaymentScreen({ route }) {
-  const { purchaseId } = route.params;
+  const { purchaseId, isNewOrder } = route.params;
   const { t } = useTranslation('purchases');
   const dispatch = useDispatch();
   const query = usePurchase(purchaseId, POLLING_INTERVAL_MS);
@@ -50,5 +50,5 @@ export function PaymentScreen({ route }) {
     return <PaymentFailure purchase={purchase} />;
   }
   const Step = STEPS[purchase.nextAction.type] ?? WaitStep;
-  return <Step purchase={purchase} onRefresh={query.refetch} />;
+  return <Step purchase={purchase} isNewOrder={isNewOrder} onRefresh={query.refetch} />;
 }

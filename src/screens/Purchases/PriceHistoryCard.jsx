@@ -13,25 +13,26 @@ import { formatDate, formatDateTime, toDayKey } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
 
 const CHART_HEIGHT = 36;
+const COMPACT_CHART_HEIGHT = 26;
 const DOT_RADIUS = 4.5;
 
-function StepChart({ points, grade }) {
+function StepChart({ points, grade, height }) {
   const { scheme } = useTheme();
   const [width, setWidth] = useState(0);
   const { accent, gradient } = gradeColors[grade];
   const color = scheme === 'dark' ? accent : gradient[1];
   const toX = (x) => DOT_RADIUS + x * (width - 2 * DOT_RADIUS);
-  const toY = (y) => DOT_RADIUS + (1 - y) * (CHART_HEIGHT - 2 * DOT_RADIUS);
+  const toY = (y) => DOT_RADIUS + (1 - y) * (height - 2 * DOT_RADIUS);
   const steps = points.map(({ x, y }) => `H${toX(x)}V${toY(y)}`).join('');
 
   return (
     <View
       className="flex-1"
-      style={{ height: CHART_HEIGHT }}
+      style={{ height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg width={width} height={height}>
           <Path
             d={`M${toX(0)} ${toY(points[0].y)}${steps}H${toX(1)}`}
             fill="none"
@@ -70,8 +71,8 @@ function listPriceRows(prices) {
     .reverse();
 }
 
-/** The grade's price over six months. It renders nothing until the history has loaded. */
-export function PriceHistoryCard({ grade }) {
+/** The grade's price over six months, once it has loaded. `isCompact` fits it in one row. */
+export function PriceHistoryCard({ grade, isCompact }) {
   const { t } = useTranslation('purchases');
   const { data: history = [] } = useGetPriceHistoryQuery();
   const trend = buildPriceTrend(history, grade, useServerTime());
@@ -86,16 +87,24 @@ export function PriceHistoryCard({ grade }) {
   return (
     <>
       <Pressable role="button" onPress={() => setIsOpen(true)} className="active:opacity-70">
-        <Card isPadded={false} className="gap-1.5 px-4 py-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Text variant="bodyBold">{title}</Text>
-            <Badge label={label} tone={tone} />
-          </View>
-          <View className="flex-row items-center gap-2">
-            <StepChart points={trend.points} grade={grade} />
-            <Text variant="captionBold">{formatPrice(trend.prices.at(-1).pricePerLitre)}</Text>
-          </View>
-        </Card>
+        {isCompact ? (
+          <Card isPadded={false} className="min-h-12 flex-row items-center gap-2.5 px-4 py-1.5">
+            <Text variant="secondaryBold">{t('details.price')}</Text>
+            <StepChart points={trend.points} grade={grade} height={COMPACT_CHART_HEIGHT} />
+            <Badge label={label} tone={tone} className="shrink" />
+          </Card>
+        ) : (
+          <Card isPadded={false} className="gap-1.5 px-4 py-3">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+              <Text variant="bodyBold">{title}</Text>
+              <Badge label={label} tone={tone} />
+            </View>
+            <View className="flex-row items-center gap-2">
+              <StepChart points={trend.points} grade={grade} height={CHART_HEIGHT} />
+              <Text variant="captionBold">{formatPrice(trend.prices.at(-1).pricePerLitre)}</Text>
+            </View>
+          </Card>
+        )}
       </Pressable>
       <BottomSheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <Text color="textSecondary">{t('history.message')}</Text>

@@ -215,6 +215,16 @@ test('credit is spent only after a confirmation', async () => {
   expect(await screen.findByText('You paid $32.00 from your credit')).toBeVisible();
 });
 
+test('Pay opens the card form without another tap', async () => {
+  const card = buildSavedMethod({ method: 'card', isDefault: true });
+  const { user, device, database } = await renderBuy({ savedMethods: [card] });
+
+  await user.press(await findButton('Pay $32.00'));
+
+  await screen.findByText('Pay by card');
+  expect(device.browser.openedUrls).toEqual([database.purchases[0].nextAction.url]);
+});
+
 test('the default wallet and its number are preselected', async () => {
   const wallet = { method: 'omari', walletPhone: '+263781234567', isDefault: true };
 
