@@ -7,6 +7,7 @@ import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
 import { formatDate } from '../../utils/dates';
 import { getErrorText } from '../../utils/errorText';
@@ -21,13 +22,14 @@ export function MergeOffer({ passId, onMerged }) {
   const isUnanswered = useHasUnansweredAction();
   const now = useServerTime();
   const { data: usablePasses = [] } = useUsablePasses();
+  const hasDebt = useGetMeQuery().data?.debts.length > 0;
   const [mergePasses, { error, isLoading }] = useMergePassesMutation();
   const plan = planMerge(usablePasses, passId, now);
 
   if (isLoading && isUnanswered) {
     return <Banner icon="hourglass-outline" message={t('userActions.unanswered')} />;
   }
-  if (!plan || !isOnline || isUnanswered) {
+  if (!plan || hasDebt || !isOnline || isUnanswered) {
     return null;
   }
   const values = {

@@ -53,17 +53,11 @@ function BlockedState({ pass: { status, expiresAt, reservation }, debt }) {
  * Renders `children(pass)`, a whole screen, while the pass can be moved; otherwise the reason.
  * `submittedPass` keeps that screen while an action awaits its answer, which a refetch can precede.
  */
-export function ActivePassGuard({
-  title,
-  passId,
-  submittedPass,
-  isBlockedByDebt = false,
-  children,
-}) {
+export function ActivePassGuard({ title, passId, submittedPass, children }) {
   const query = usePass(passId);
   const now = useServerTime();
   const { data: user } = useGetMeQuery();
-  const debt = isBlockedByDebt ? user?.debts[0] : undefined;
+  const debt = user?.debts[0];
   const isInUse = Date.parse(query.data?.reservation?.expiresAt) > now;
 
   if (submittedPass) {

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { PassCard, QueryState, Screen, Skeleton } from '../../components';
 import { listMergeablePasses } from '../../features/Transfers/merging';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
+import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
+import { DebtState } from '../Passes/DebtState';
 import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { UnavailableState } from './ActivePassGuard';
 import { MergeForm } from './MergeForm';
@@ -14,6 +16,7 @@ export function MergeScreen({ navigation, route }) {
   const passId = route.params?.passId;
   const { t } = useTranslation('transfers');
   const passesQuery = useUsablePasses();
+  const debt = useGetMeQuery().data?.debts[0];
   const [mergePasses, { data: mergedPass, error, isLoading }] = useMergePassesMutation();
   // While the merge awaits its answer, a refetch can already remove the chosen passes.
   const [submittedPasses, setSubmittedPasses] = useState([]);
@@ -36,6 +39,13 @@ export function MergeScreen({ navigation, route }) {
           onPress: () => navigation.navigate('PassCode', { passId: mergedPass.id }),
         }}
       />
+    );
+  }
+  if (debt) {
+    return (
+      <Screen title={t('merge.title')}>
+        <DebtState debt={debt} />
+      </Screen>
     );
   }
   if (passes.length > 0) {

@@ -86,7 +86,6 @@ export function RefundScreen({ route }) {
       title={t('refund.title')}
       passId={route.params.passId}
       submittedPass={isLoading && originalArgs}
-      isBlockedByDebt
     >
       {(pass) => <RefundForm pass={pass} error={error} onConfirm={() => refundPass(pass)} />}
     </ActivePassGuard>

@@ -95,7 +95,7 @@ export function SendScreen({ navigation, route }) {
   }
   if (passId) {
     return (
-      <ActivePassGuard title={t('send.title')} passId={passId} isBlockedByDebt>
+      <ActivePassGuard title={t('send.title')} passId={passId}>
         {(pass) => (
           <AmountStep
             pass={pass}

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { buildPass, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import { buildPass, buildUser, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
 
@@ -12,6 +12,15 @@ function openAction(routeName, pass, otherPasses = []) {
   const data = { passes: [pass, ...otherPasses] };
   return renderApp({ data, route: [routeName, { passId: pass.id }] });
 }
+
+test.each(['Split', 'Merge'])('%s shows the debt that blocks it', async (routeName) => {
+  const passes = [buildPass(), buildPass()];
+  const user = buildUser({ debts: [{ grade: 'diesel', litres: '8.0' }] });
+
+  await renderApp({ data: { passes, user }, route: [routeName, { passId: passes[0].id }] });
+
+  expect(await screen.findByText(/Buy Diesel to settle it/)).toBeVisible();
+});
 
 describe('Split', () => {
   async function splitEvenly() {
