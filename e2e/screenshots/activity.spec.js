@@ -140,7 +140,7 @@ test('a new fill', async ({ openSignedInApp }) => {
 });
 
 test('savings after a fall in price', async ({ openSignedInApp }) => {
-  const { page } = await openSignedInApp(OWNER);
+  const { page, ...owner } = await openSignedInApp(OWNER);
   const loss = { fillCount: 6, pumpValue: '180.00', cost: '192.40', saved: '-12.40' };
   const savedByMonth = ['0.00', '3.10', '1.20', '-4.30', '0.00', '-12.40'];
   await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, savings: loss }));
@@ -150,12 +150,30 @@ test('savings after a fall in price', async ({ openSignedInApp }) => {
   await page.goto('/');
   await clickButton(page, /Buying ahead/);
   await captureWhenVisible(page, 'Paid extra', 'savings-loss');
+
+  await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, savings: { fillCount: 0 } }));
+  // The fill's live event refetches the profile.
+  await redeemPass(owner, 0, '8');
+  await captureWhenVisible(page, 'Buy fuel', 'savings-empty');
 });
 
 test('empty', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   await openTab(page);
   await captureWhenVisible(page, 'No activity yet', 'empty');
+});
+
+test.describe('abroad', () => {
+  test.use({ timezoneId: 'Europe/London' });
+
+  test('the time zone note and a month divider', async ({ openSignedInApp }) => {
+    const { page } = await openSignedInApp();
+    const at = new Date(Date.now() - 31 * DAY_MS).toISOString();
+    const results = [{ ...EARLIER_ENTRIES[0], at }];
+    await editResponses(page, `${API_URL}/activity`, () => ({ results, next: null }));
+    await openTab(page);
+    await captureWhenVisible(page, 'Sent to Farai', 'list-abroad');
+  });
 });
 
 test('loading and offline', async ({ openSignedInApp }) => {

@@ -74,6 +74,8 @@ export function ActivityScreen() {
   // A query's `data` is the previous filter's result while the next loads.
   const listQuery = { ...activityQuery, data: activityQuery.currentData };
   const isFiltered = Boolean(monthsAgo || type || grade);
+  const days = groupByDay(flattenPages(listQuery.data), month);
+  const hasNoHistory = Boolean(listQuery.data) && !isFiltered && days.length === 0;
 
   return (
     <Screen
@@ -87,7 +89,7 @@ export function ActivityScreen() {
     >
       <ScreenList
         testID="activity-list"
-        data={groupByDay(flattenPages(listQuery.data), month)}
+        data={days}
         renderItem={({ item }) => <ActivityDay day={item} now={now} />}
         onRefresh={() => Promise.all([listQuery.refetch(), totalsQuery.refetch()])}
         onEndReached={() =>
@@ -97,19 +99,23 @@ export function ActivityScreen() {
           <View className="gap-3">
             {listQuery.data && <OfflineBanner />}
             <StaleDataBanner query={listQuery} />
-            <MonthCard
-              query={totalsQuery}
-              month={month}
-              monthsAgo={monthsAgo}
-              chart={{ label: t('totals.chart'), field: 'spent', height: CHART_HEIGHT }}
-              listFigures={(totals) => listFigures(totals, t)}
-              onChange={(value) => updateFilters({ monthsAgo: value })}
-            />
-            <ActivityFilters filters={filters} onChange={updateFilters} />
-            {!isOnHarareTime() && (
-              <Text variant="secondary" color="textSecondary">
-                {t('dates.zoneNote')}
-              </Text>
+            {!hasNoHistory && (
+              <>
+                <MonthCard
+                  query={totalsQuery}
+                  month={month}
+                  monthsAgo={monthsAgo}
+                  chart={{ label: t('totals.chart'), field: 'spent', height: CHART_HEIGHT }}
+                  listFigures={(totals) => listFigures(totals, t)}
+                  onChange={(value) => updateFilters({ monthsAgo: value })}
+                />
+                <ActivityFilters filters={filters} onChange={updateFilters} />
+                {!isOnHarareTime() && (
+                  <Text variant="secondary" color="textSecondary">
+                    {t('dates.zoneNote')}
+                  </Text>
+                )}
+              </>
             )}
           </View>
         }

@@ -39,7 +39,7 @@ function Totals({ query, month, chart, listFigures, onMove }) {
   const selectedIndex = query.data.findIndex((totals) => totals.month === month);
 
   return (
-    <View className="gap-2">
+    <View className="gap-3.5">
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {listFigures(query.data[selectedIndex]).map((figure) => (
           <Total key={figure.label} {...figure} />

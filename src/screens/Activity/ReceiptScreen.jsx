@@ -51,8 +51,8 @@ function ReceiptBody({ entry, isNewFill }) {
   const { t } = useTranslation('activity');
   const receipt = describeReceipt(entry, t);
   const savingCard = receipt.saving && <SavingCard saving={receipt.saving} />;
-  const rows = receipt.rows.filter(
-    ({ name }) => !isNewFill || !NEW_FILL_OMITTED_ROWS.includes(name),
+  const rows = receipt.rows.filter(({ name, value }) =>
+    isNewFill ? !NEW_FILL_OMITTED_ROWS.includes(name) : value !== receipt.title,
   );
 
   return (

@@ -20,7 +20,7 @@ import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatMoney, toCents } from '../../utils/money';
 import { MonthCard } from './MonthCard';
 
-const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 180;
 
 const formatAmount = (amount) => formatMoney(Math.abs(toCents(amount)));
 

@@ -36,10 +36,17 @@ function Note({ children }) {
   );
 }
 
-function Balance({ balance, price, isHidden, isRow }) {
+function selectQuantityVariant(decilitres, { isRow, isOnlyGrade }) {
+  if (decilitres >= LONG_QUANTITY_DECILITRES) {
+    return isRow ? 'display' : 'title';
+  }
+  return isOnlyGrade ? 'quantity' : 'display';
+}
+
+function Balance({ balance, price, isHidden, isRow, isOnlyGrade }) {
   const { t } = useTranslation('passes');
   const { grade, decilitres, sharedDecilitres } = balance;
-  const variant = decilitres >= LONG_QUANTITY_DECILITRES && !isRow ? 'title' : 'display';
+  const variant = selectQuantityVariant(decilitres, { isRow, isOnlyGrade });
   const notes = [
     price && t('home.priceToday', { price: formatPrice(price) }),
     sharedDecilitres > 0 &&
@@ -89,6 +96,7 @@ export function GradeBalances({ balances, prices, isHidden }) {
             price={prices?.find(({ grade }) => grade === balance.grade)?.pricePerLitre}
             isHidden={isHidden}
             isRow={!hasColumns}
+            isOnlyGrade={balances.length === 1}
           />
         </Fragment>
       ))}
