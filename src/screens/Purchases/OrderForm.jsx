@@ -8,7 +8,7 @@ import { LegalLinks } from '../Profile/LegalLinks';
 import { AmountCard } from './AmountCard';
 import { GradePicker } from './GradePicker';
 import { OrderChoices } from './OrderChoices';
-import { OrderNotices } from './OrderNotices';
+import { BuyerNotices, LimitBanner, PaymentBanner } from './OrderNotices';
 import { PriceHistoryCard } from './PriceHistoryCard';
 
 // The header, the full price history, the legal links, the footer and the tab bar.
@@ -20,9 +20,7 @@ export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAdd
   const [orderHeight, setOrderHeight] = useState(0);
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
   // Notices follow the order so that it stays in view. A short screen scrolls anyway.
-  const notices = (
-    <OrderNotices order={order} debts={user.debts} onChange={onChange} onAddCredit={onAddCredit} />
-  );
+  const notices = <BuyerNotices order={order} debts={user.debts} onChange={onChange} />;
 
   function chooseRecipient(recipient) {
     onChange({ recipientId: recipient?.id });
@@ -49,6 +47,8 @@ export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAdd
           onChangeRecipient={() => setIsChoosingRecipient(true)}
           onChangeMethod={onChangeMethod}
         />
+        <LimitBanner order={order} />
+        <PaymentBanner order={order} onAddCredit={onAddCredit} />
         {!isShortScreen && notices}
       </View>
       <PriceHistoryCard

@@ -26,7 +26,7 @@ function DebtBanner({ debt, order, onChange }) {
 }
 
 /** The litres that can still be bought, once they are fewer than one purchase can hold. */
-function LimitBanner({ order: { grade, litres, availableLitres } }) {
+export function LimitBanner({ order: { grade, litres, availableLitres } }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const isExceeded = litres > availableLitres;
@@ -48,7 +48,7 @@ function LimitBanner({ order: { grade, litres, availableLitres } }) {
 }
 
 /** What stands in the way of paying the part of `order` that credit does not cover. */
-function PaymentBanner({ order, onAddCredit }) {
+export function PaymentBanner({ order, onAddCredit }) {
   const { t } = useTranslation('purchases');
   const { option } = order;
 
@@ -78,8 +78,8 @@ function PaymentBanner({ order, onAddCredit }) {
   );
 }
 
-/** Everything to know before paying for `order`, the most important first. */
-export function OrderNotices({ order, debts, onChange, onAddCredit }) {
+/** The notices that do not come and go as `order` is edited. */
+export function BuyerNotices({ order, debts, onChange }) {
   const { t } = useTranslation('purchases');
 
   return (
@@ -89,8 +89,6 @@ export function OrderNotices({ order, debts, onChange, onAddCredit }) {
       ))}
       <PurchaseBanners />
       <OfflineBanner message={t('buy.offline')} />
-      <LimitBanner order={order} />
-      <PaymentBanner order={order} onAddCredit={onAddCredit} />
     </>
   );
 }
