@@ -15,12 +15,14 @@ import {
 } from '../../components';
 import { describeSaving } from '../../features/Activity/savingText';
 import { useMonthTotals } from '../../features/Activity/useMonthTotals';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatMoney, toCents } from '../../utils/money';
 import { MonthCard } from './MonthCard';
 
 const CHART_HEIGHT = 180;
+const SHORT_CHART_HEIGHT = 110;
 
 const formatAmount = (amount) => formatMoney(Math.abs(toCents(amount)));
 
@@ -77,6 +79,7 @@ function NoSavings() {
 export function SavingsScreen() {
   const { t } = useTranslation('activity');
   const userQuery = useGetMeQuery();
+  const chartHeight = useIsShortScreen() ? SHORT_CHART_HEIGHT : CHART_HEIGHT;
   const [monthsAgo, setMonthsAgo] = useState(0);
   const { month, query: totalsQuery } = useMonthTotals({ monthsAgo });
 
@@ -97,7 +100,7 @@ export function SavingsScreen() {
                 query={totalsQuery}
                 month={month}
                 monthsAgo={monthsAgo}
-                chart={{ label: t('savings.chart'), field: 'saved', height: CHART_HEIGHT }}
+                chart={{ label: t('savings.chart'), field: 'saved', height: chartHeight }}
                 listFigures={(totals) => listFigures(totals, t)}
                 onChange={setMonthsAgo}
               />

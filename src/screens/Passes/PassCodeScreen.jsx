@@ -66,6 +66,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
   const { t } = useTranslation('passes');
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const [limit, setLimit] = useState(null);
   const codeKind = useCodeKind(pass);
   useMaximumBrightness();
@@ -81,6 +82,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
         pass={pass}
         limit={limit}
         maxQrSize={Math.min(Math.round(height * QR_HEIGHT_RATIO), MAX_QR_SIZE)}
+        isCompact={isShortScreen}
       />
       {codeKind !== null && (
         <Text color="textSecondary" className="px-4 text-center">

@@ -21,27 +21,31 @@ import { PassCodes } from './PassCodes';
 
 export const TICKET_HEIGHT = 460;
 
-function TicketHeader({ pass, limit }) {
+function TicketHeader({ pass, limit, isCompact }) {
   const { t } = useTranslation('passes');
   const remainingDecilitres = toDecilitres(pass.remainingLitres);
   const originalDecilitres = toDecilitres(pass.originalLitres);
 
   return (
-    <GradeSurface grade={pass.grade} className="rounded-t-card px-4 pb-3.5 pt-2">
+    <GradeSurface
+      grade={pass.grade}
+      className={`rounded-t-card px-4 ${isCompact ? 'pt-1' : 'pb-3.5 pt-2'}`}
+    >
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-2 pb-1">
         <Quantity
           decilitres={remainingDecilitres}
           unit={t('detail.litresLeft')}
           color="onCharcoal"
         />
-        {limit === null ? (
+        {limit === null && !isCompact && (
           <Text variant="secondary" color="onCharcoal">
             {t('detail.summary', {
               litres: formatLitres(originalDecilitres),
               date: preventLineBreaks(formatDate(pass.expiresAt)),
             })}
           </Text>
-        ) : (
+        )}
+        {limit !== null && (
           <Badge
             tone="warning"
             icon="speedometer-outline"
@@ -50,10 +54,12 @@ function TicketHeader({ pass, limit }) {
           />
         )}
       </View>
-      <FuelGauge
-        fraction={remainingDecilitres / originalDecilitres}
-        color={gradeColors[pass.grade].accent}
-      />
+      {!isCompact && (
+        <FuelGauge
+          fraction={remainingDecilitres / originalDecilitres}
+          color={gradeColors[pass.grade].accent}
+        />
+      )}
     </GradeSurface>
   );
 }
@@ -72,8 +78,11 @@ function ReservationBanner({ pass: { reservation } }) {
   ) : null;
 }
 
-/** An active pass with its codes. The QR code is at most `maxQrSize` points wide. */
-export function PassTicket({ pass, limit = null, maxQrSize }) {
+/**
+ * An active pass with its codes. The QR code is at most `maxQrSize` points wide.
+ * `isCompact` omits the expiry and the gauge.
+ */
+export function PassTicket({ pass, limit = null, maxQrSize, isCompact = false }) {
   const { width } = useWindowDimensions();
 
   return (
@@ -84,7 +93,7 @@ export function PassTicket({ pass, limit = null, maxQrSize }) {
       {/* Light in both themes, so that the white around the QR code has no edge for a scanner. */}
       <ThemeScope scheme="light" className="w-full">
         <Card isPadded={false}>
-          <TicketHeader pass={pass} limit={limit} />
+          <TicketHeader pass={pass} limit={limit} isCompact={isCompact} />
           <PassCodes
             pass={pass}
             limit={limit}

@@ -132,6 +132,7 @@ export function AmountCard({ order, onChange }) {
       </View>
       <ChipGroup
         label={t('buy.presetsLabel')}
+        isSingleRow
         options={PRESETS[amount.unit]}
         value={Number(amount.text)}
         onChange={changeText}

@@ -18,18 +18,22 @@ export function BulkOrderScreen({ navigation, route }) {
       <SuccessHeader
         title={t('bulk.title', { fuel: describeFuel({ grade: purchases[0].grade, litres }) })}
         message={t('success.paid.credit', { amount: formatMoney(cents) })}
-      />
-      <ListCard>
-        {purchases.map((purchase) => (
-          <ListRow
-            key={purchase.id}
-            title={`${describeFuel(purchase)} · ${formatMoney(toCents(purchase.amount))}`}
-            subtitle={purchase.reference}
-            control="chevron"
-            onPress={() => navigation.navigate('Receipt', { refId: purchase.id, type: 'purchase' })}
-          />
-        ))}
-      </ListCard>
+      >
+        <ListCard>
+          {purchases.map((purchase) => (
+            <ListRow
+              key={purchase.id}
+              title={describeFuel(purchase)}
+              subtitle={`${formatMoney(toCents(purchase.amount))} · ${purchase.reference}`}
+              icon="water-outline"
+              control="chevron"
+              onPress={() =>
+                navigation.navigate('Receipt', { refId: purchase.id, type: 'purchase' })
+              }
+            />
+          ))}
+        </ListCard>
+      </SuccessHeader>
     </Screen>
   );
 }

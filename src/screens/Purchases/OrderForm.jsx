@@ -30,7 +30,7 @@ export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAdd
   return (
     <>
       <View
-        className="gap-3"
+        className="gap-2"
         onLayout={({ nativeEvent }) => setOrderHeight(nativeEvent.layout.height)}
       >
         {isShortScreen && notices}
