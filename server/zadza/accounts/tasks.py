@@ -3,7 +3,14 @@ from django.utils import timezone
 
 from zadza.accounts.challenges import CHALLENGE_LIFETIME
 from zadza.accounts.code_limits import PHONE_LIMITS
-from zadza.accounts.models import Challenge, EndedSession, Restriction, Session, SmsCode
+from zadza.accounts.models import (
+    Challenge,
+    EndedSession,
+    Restriction,
+    Session,
+    SignInAlert,
+    SmsCode,
+)
 from zadza.accounts.sessions import SESSION_LIFETIME
 from zadza.accounts.social_providers import revoke_apple_token
 
@@ -16,6 +23,7 @@ def delete_expired_sign_in_records() -> None:
     Restriction.objects.filter(ends_at__lt=now - SESSION_LIFETIME).delete()
     EndedSession.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
     Session.objects.filter(renewed_at__lt=now - SESSION_LIFETIME).delete()
+    SignInAlert.objects.filter(created_at__lt=now - SESSION_LIFETIME).delete()
     Challenge.objects.filter(created_at__lt=now - CHALLENGE_LIFETIME).delete()
 
 
