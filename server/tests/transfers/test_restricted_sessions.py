@@ -79,3 +79,23 @@ def test_drivers_code_is_withheld(user, client):
     assert listed_pass["shortCode"] is None
     response = resend_code(restricted_client, recipient.assignments.get().fuel_pass)
     assert get_error(response) == (403, "session_restricted")
+
+
+class TestDriversLimit:
+    @pytest.fixture
+    def driver(self, user):
+        return RecipientFactory(owner=user, daily_limit_litres=20)
+
+    def test_it_cannot_be_edited(self, user, driver):
+        body = {"name": driver.name, "phone": driver.phone, "dailyLimitLitres": None}
+
+        response = create_restricted_client(user).put(f"/recipients/{driver.id}", body)
+
+        assert get_error(response) == (403, "session_restricted")
+
+    def test_it_cannot_be_imported(self, user, driver):
+        body = {"text": f"Name,Phone,Daily limit\n{driver.name},{driver.phone},500"}
+
+        response = create_restricted_client(user).post("/recipients/import", body)
+
+        assert get_error(response) == (403, "session_restricted")

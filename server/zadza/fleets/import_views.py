@@ -62,5 +62,5 @@ class ImportView(UserApiView):
     @idempotent
     def post(self, request: Request) -> Response:
         source = self.validate_body(ImportSourceSerializer)
-        rows = import_recipients(owner_id=self.user.id, **source)
+        rows = import_recipients(owner_id=self.user.id, session_id=self.session.id, **source)
         return Response(ImportSerializer({"rows": rows}).data, status=201)

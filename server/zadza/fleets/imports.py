@@ -88,7 +88,7 @@ def preview_import(owner: User, text: str) -> list[ImportRow]:
 
 
 @transaction.atomic
-def import_recipients(*, owner_id: UUID, text: str) -> list[ImportRow]:
+def import_recipients(*, owner_id: UUID, session_id: UUID, text: str) -> list[ImportRow]:
     """Save each row as a driver. A saved number takes the cells that are not empty."""
     rows = preview_import(lock_existing_user(owner_id), text)
     if any(row.error for row in rows):
@@ -96,7 +96,7 @@ def import_recipients(*, owner_id: UUID, text: str) -> list[ImportRow]:
     for row in rows:
         if row.recipient_id:
             update_recipient(
-                owner_id=owner_id, recipient_id=row.recipient_id, is_driver=True, **row.values
+                owner_id=owner_id, recipient_id=row.recipient_id, session_id=session_id, is_driver=True, **row.values
             )
         else:
             create_recipient(

@@ -14,6 +14,8 @@ from zadza.fleets.selectors import get_recipient, list_recipients
 MAX_RECIPIENT_COUNT = 1000
 
 _HISTORY_FIELDS = ["id", "created_at", "last_grade", "last_litres", "last_sent_at"]
+# Changing one of these could release more fuel than a restricted session's allowance.
+_PROTECTED_FIELDS = {"phone", "fill_limit_litres", "daily_limit_litres"}
 
 
 def build_limit_error() -> ConflictError:
@@ -43,13 +45,15 @@ def update_recipient(
 ) -> Recipient:
     owner = lock_existing_user(owner_id)
     recipient = get_recipient(owner_id, recipient_id)
+    values = {"phone": phone, **fields}
+    changed_fields = {name for name, value in values.items() if value != getattr(recipient, name)}
+    if session_id and changed_fields & _PROTECTED_FIELDS:
+        require_unrestricted_session(session_id)
     if phone != recipient.phone:
-        if session_id:
-            require_unrestricted_session(session_id)
         _require_unused_number(owner, phone)
         _require_no_active_pass(recipient)
         end_assignments(owner, recipient)
-    for name, value in {"phone": phone, **fields}.items():
+    for name, value in values.items():
         setattr(recipient, name, value)
     recipient.save()
     update_plate(recipient)
