@@ -93,7 +93,8 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         title="Reinstate account",
         icon="check_circle",
         permission="back_office.suspend_customer",
-        explanation="The customer can sign in and use their passes again.",
+        explanation="Whoever gets the number’s next SMS code can then sign in and use the passes. "
+        "After a freeze, first confirm who is asking, and that they hold the SIM.",
         is_available=lambda customer: customer.is_suspended,
     )
     def reinstate(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
