@@ -96,7 +96,11 @@ def import_recipients(*, owner_id: UUID, session_id: UUID, text: str) -> list[Im
     for row in rows:
         if row.recipient_id:
             update_recipient(
-                owner_id=owner_id, recipient_id=row.recipient_id, session_id=session_id, is_driver=True, **row.values
+                owner_id=owner_id,
+                recipient_id=row.recipient_id,
+                session_id=session_id,
+                is_driver=True,
+                **row.values,
             )
         else:
             create_recipient(

@@ -6,7 +6,7 @@ import { useOpenUrl } from '../../features/Profile/useOpenUrl';
 import { useGetSupportContactsQuery } from '../../services/Profile/profileApi';
 
 /** The operator's terms and privacy policy. */
-export function LegalLinks() {
+export function LegalLinks({ className = '' }) {
   const { t } = useTranslation('profile');
   const openUrl = useOpenUrl();
   const { termsUrl, privacyPolicyUrl } = useGetSupportContactsQuery().data ?? {};
@@ -16,7 +16,7 @@ export function LegalLinks() {
   ].filter(({ url }) => url);
 
   return (
-    <View className="min-h-12 flex-row flex-wrap justify-center gap-x-6">
+    <View className={`min-h-12 flex-row flex-wrap justify-center gap-x-6 ${className}`}>
       {links.map(({ label, url }) => (
         <Pressable
           key={label}
