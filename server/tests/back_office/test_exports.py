@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import pytest
 from django.contrib.admin.models import LogEntry
+from django.utils import timezone
 
 from tests.back_office.helpers import read_page
 from zadza.back_office.presentation import build_list_url
@@ -14,6 +15,7 @@ from zadza.ledger.models import LedgerEntry
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption
 from zadza.settlements.models import StationStatement
+from zadza.support.chargebacks import record_chargeback
 
 JANUARY = {"first_day": "01/01/2026", "last_day": "31/01/2026"}
 
@@ -51,6 +53,14 @@ def test_a_purchase_has_the_references_that_its_provider_knows(finance, fuel_pas
 
     assert row["Reference"] == Purchase.objects.get().reference
     assert (row["Provider’s reference"], row["Amount (USD)"]) == ("MP270110.1432.A12345", "32.00")
+
+
+def test_a_purchase_says_when_its_provider_took_the_payment_back(finance, fuel_pass):
+    chargeback = record_chargeback(Purchase.objects.get().id)
+
+    [row] = read_export(finance, Purchase)
+
+    assert row["Charged back"] == f"{timezone.localtime(chargeback.created_at):%Y-%m-%d %H:%M:%S}"
 
 
 def test_a_fill_has_the_reference_that_its_station_knows(finance, redemption):

@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from decimal import Decimal
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
@@ -10,9 +11,10 @@ from tests.factories import buy_pass
 from zadza.back_office.access.roles import FINANCE
 from zadza.back_office.labels import ENTRY_KIND_LABELS
 from zadza.back_office.reports.month_end import build_month_end_report
-from zadza.credits.services import get_credit_balance
+from zadza.credits.services import change_credit, get_credit_balance
 from zadza.ledger.models import EntryKind
 from zadza.passes.sales import refund_pass
+from zadza.purchases.ordering.orders import Order, create_purchase
 
 MARCH, APRIL = date(2037, 3, 1), date(2037, 4, 1)
 
@@ -58,6 +60,16 @@ def test_the_file_lists_each_movement_between_the_balances(april_pass):
         ["Refund", "-15.20", "15.20"],
         ["Closing", "19.20", "15.20"],
     ]
+
+
+def test_the_file_adds_the_credit_that_only_a_pending_order_holds(april_pass, user):
+    create_purchase(user_id=user.id, order=Order(grade="diesel", litres=5, use_credit=True))
+    kind = EntryKind.CREDIT_RESERVATION
+    change_credit(user_id=user.id, amount=Decimal(-3), kind=kind, reference_id=uuid4())
+
+    response = create_operator_client(FINANCE).get("/admin/month-end/?month=2037-04&csv")
+
+    assert response.text.splitlines()[-1] == '"Credit in pending orders, in addition",0,3.00'
 
 
 def test_the_page_shows_the_closing_liability(april_pass):

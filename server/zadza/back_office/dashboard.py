@@ -59,6 +59,7 @@ def _build_margin() -> dict[str, str]:
         "Commission": margin.commission,
         "Price changes": margin.price_gain,
         "Conflicts": margin.conflict_gain,
+        "Chargebacks": margin.chargeback_gain,
         "Payment fees": -margin.fees,
         "Margin": margin.total,
     }

@@ -1,9 +1,16 @@
 """The exported columns. A customer appears only by id, so that a file can be shared."""
 
+from datetime import datetime
 from operator import attrgetter
 
 from zadza.back_office.admin.exports import Export
 from zadza.back_office.labels import ENTRY_KIND_LABELS
+from zadza.purchases.models import Purchase
+
+
+def _get_chargeback_time(purchase: Purchase) -> datetime | None:
+    return purchase.chargeback.created_at if hasattr(purchase, "chargeback") else None
+
 
 PURCHASE_EXPORT = Export(
     "purchases",
@@ -23,10 +30,12 @@ PURCHASE_EXPORT = Export(
         "Received currency": attrgetter("received_currency"),
         "Fee (USD)": attrgetter("fee_amount"),
         "Added to credit (USD)": attrgetter("credited_amount"),
+        "Charged back": _get_chargeback_time,
         "Purchase id": attrgetter("id"),
         "Pass id": attrgetter("fuel_pass_id"),
         "Customer id": attrgetter("user_id"),
     },
+    related_fields=("chargeback",),
 )
 
 REDEMPTION_EXPORT = Export(

@@ -5,7 +5,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Q, Sum
+from django.db.models import F, Q, QuerySet, Sum
 from django.db.models.functions import Coalesce, Round
 
 from zadza.common.quantities import ZERO
@@ -13,13 +13,15 @@ from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.redemptions.models import Redemption, RedemptionStatus
 from zadza.settlements.selectors import LISTED_COMMISSION_RATE
+from zadza.support.models import Chargeback
 
-# The kinds of entry that take a conflict's value from its owner, or give it back.
+# The kinds of entry that take the value of a conflict or chargeback from a customer, or return it.
 RECOVERY_KINDS = [
     EntryKind.REDEMPTION,
     EntryKind.REVERSAL,
     EntryKind.DEBT_RECOVERY,
     EntryKind.DEBT_PAYMENT,
+    EntryKind.CHARGEBACK,
 ]
 
 
@@ -32,14 +34,17 @@ class Margin:
     price_gain: Decimal
     # What was recovered for conflicts, less what their stations are paid before commission.
     conflict_gain: Decimal
+    # What was recovered for chargebacks, less what their providers took back.
+    chargeback_gain: Decimal
 
     @property
     def total(self) -> Decimal:
-        return self.commission + self.price_gain + self.conflict_gain - self.fees
+        gains = self.price_gain + self.conflict_gain + self.chargeback_gain
+        return self.commission + gains - self.fees
 
 
 def calculate_margin(start_time: datetime) -> Margin:
-    """Cover the payments received and the fills recorded since `start_time`."""
+    """Cover the payments received, and the fills and chargebacks recorded, since `start_time`."""
     purchases = Purchase.objects.filter(status=PurchaseStatus.PAID, paid_at__gte=start_time)
     payments = Purchase.objects.filter(received_at__gte=start_time)
     redemptions = Redemption.objects.filter(synced_at__gte=start_time)
@@ -51,15 +56,26 @@ def calculate_margin(start_time: datetime) -> Margin:
         conflict_value=_build_sum(pump_value, Q(status=RedemptionStatus.REJECTED_CONFLICT)),
     )
     conflict_ids = redemptions.filter(status=RedemptionStatus.REJECTED_CONFLICT).values("id")
-    recoveries = LedgerEntry.objects.filter(kind__in=RECOVERY_KINDS, reference_id__in=conflict_ids)
-    recovered_value = recoveries.aggregate(total=_build_sum(-F("cost") - F("credit")))["total"]
     return Margin(
         sales=purchases.aggregate(total=_build_sum("amount"))["total"],
         fees=payments.aggregate(total=_build_sum("fee_amount"))["total"],
         commission=totals["commission"],
         price_gain=totals["price_gain"],
-        conflict_gain=recovered_value - totals["conflict_value"],
+        conflict_gain=_sum_recovered_value(conflict_ids) - totals["conflict_value"],
+        chargeback_gain=_calculate_chargeback_gain(start_time),
     )
+
+
+def _calculate_chargeback_gain(start_time: datetime) -> Decimal:
+    chargebacks = Chargeback.objects.filter(created_at__gte=start_time)
+    charge_amount = F("purchase__amount") - F("purchase__credit_amount")
+    returned_amount = chargebacks.aggregate(total=_build_sum(charge_amount))["total"]
+    return _sum_recovered_value(chargebacks.values("purchase_id")) - returned_amount
+
+
+def _sum_recovered_value(reference_ids: QuerySet[Any, Any]) -> Decimal:
+    entries = LedgerEntry.objects.filter(kind__in=RECOVERY_KINDS, reference_id__in=reference_ids)
+    return entries.aggregate(total=_build_sum(-F("cost") - F("credit")))["total"]
 
 
 def _build_sum(value: Any, condition: Q | None = None) -> Sum:

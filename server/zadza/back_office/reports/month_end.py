@@ -4,13 +4,13 @@ from dataclasses import dataclass, field
 from datetime import date, datetime
 from decimal import Decimal
 
-from django.db.models import Case, Q, Sum, Value, When
+from django.db.models import Case, Exists, OuterRef, Q, Sum, Value, When
 
 from zadza.activity.months import add_months, get_month_start
 from zadza.back_office.labels import ENTRY_KIND_LABELS
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
-from zadza.ledger.models import LedgerEntry
+from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.support.models import Payout
 
 OPENING = "opening"
@@ -75,3 +75,13 @@ def sum_open_payouts(moment: datetime) -> Decimal:
         Q(closed_at=None) | Q(closed_at__gte=moment), created_at__lt=moment
     )
     return payouts.aggregate(total=Sum("amount", default=ZERO))["total"]
+
+
+def sum_reserved_credit(moment: datetime) -> Decimal:
+    """Return the credit that pending purchases had taken from the balances at `moment`."""
+    entries = LedgerEntry.objects.filter(created_at__lt=moment)
+    sales = entries.filter(kind=EntryKind.SALE, reference_id=OuterRef("reference_id"))
+    reservations = entries.filter(
+        ~Exists(sales), kind__in=[EntryKind.CREDIT_RESERVATION, EntryKind.CREDIT_RELEASE]
+    )
+    return -reservations.aggregate(total=Sum("credit", default=ZERO))["total"]

@@ -27,8 +27,10 @@ from zadza.back_office.reports.month_end import (
     Totals,
     build_month_end_report,
     sum_open_payouts,
+    sum_reserved_credit,
 )
 from zadza.common.choices import Grade
+from zadza.common.quantities import ZERO
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE, build_csv
 
 FIRST_MONTH = date(2000, 1, 1)
@@ -71,9 +73,18 @@ def _list_facts(report: MonthEndReport) -> dict[str, object]:
     return {
         "Opening liability": format_amount(report.opening.cost + report.opening.credit),
         "Closing liability": format_amount(report.closing.cost + report.closing.credit),
-        "Payouts not yet paid, in addition": format_amount(sum_open_payouts(report.end_time)),
+        **{label: format_amount(amount) for label, amount in _list_additions(report)},
         "Last ledger audit": render_link(audit, audit_result),
     }
+
+
+def _list_additions(report: MonthEndReport) -> list[tuple[str, Decimal]]:
+    """Return the credit that is still owed, although it has left the closing balance."""
+    amounts = {
+        "Payouts not yet paid, in addition": sum_open_payouts(report.end_time),
+        "Credit in pending orders, in addition": sum_reserved_credit(report.end_time),
+    }
+    return [(label, amount) for label, amount in amounts.items() if amount]
 
 
 def _list_rows(
@@ -129,6 +140,7 @@ def _build_csv_response(report: MonthEndReport) -> HttpResponse:
     rows = _list_rows(
         report, lambda row: [row.cost, row.credit, *row.litres.values(), *row.owed_litres.values()]
     )
+    rows += [(label, [ZERO, amount]) for label, amount in _list_additions(report)]
     disposition = content_disposition_header(True, f"zadza-month-end-{report.month:%Y-%m}.csv")
     return HttpResponse(
         build_csv(header, ([label, *values] for label, values in rows)),
