@@ -134,7 +134,7 @@ test('support finds a pass by its short code and refunds it', async ({ page }) =
   await searchBackOffice(page, shortCode.toLowerCase());
   await runOperation(page, 'Refund pass', { Reason: 'Bought the wrong grade' });
 
-  await expect(getFact(page, 'Status')).toHaveText('Refunded');
+  await expect(getFact(page, 'Status')).toHaveText('Closed');
   expect(await callApi('GET', '/me', { token })).toMatchObject({ creditBalance: '32.00' });
 });
 

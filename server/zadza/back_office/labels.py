@@ -10,7 +10,7 @@ PASS_STATUS_LABELS: dict[str, str] = {
     PassStatus.MERGED: "Merged",
     PassStatus.SPLIT: "Split",
     PassStatus.EXPIRED: "Expired",
-    PassStatus.VOID: "Refunded",
+    PassStatus.VOID: "Closed",
 }
 
 ENTRY_KIND_LABELS: dict[str, str] = {
@@ -31,7 +31,6 @@ ENTRY_KIND_LABELS: dict[str, str] = {
     EntryKind.LATE_PAYMENT: "Payment credited",
     EntryKind.BANK_DEPOSIT: "Bank deposit",
     EntryKind.CREDIT_FORFEIT: "Credit forfeited",
-    EntryKind.BANK_DEPOSIT: "Bank transfer",
     EntryKind.CHARGEBACK: "Chargeback",
     EntryKind.TRANSFER_RETURN: "Stolen fuel returned",
     EntryKind.PAYOUT: "Payout",

@@ -17,8 +17,9 @@ from zadza.back_office.presentation import (
 from zadza.settlements.models import StatementLine, StationStatement
 
 COLUMNS: dict[str, Callable[[StatementLine], object]] = {
-    "Fill": lambda line: render_link(line.redemption),
+    "Fill": lambda line: render_link(line.redemption, line.redemption.reference),
     "Type": lambda line: line.get_kind_display(),
+    "Grade": lambda line: line.redemption.get_grade_display(),
     "Litres": lambda line: format_volume(line.litres),
     "Price": lambda line: format_price(line.redemption.price_per_litre),
     "Pump value": lambda line: format_amount(line.amount),
