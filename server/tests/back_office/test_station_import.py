@@ -55,6 +55,12 @@ def test_a_confirmed_row_becomes_a_station(msasa):
     assert_msasa_is_stored()
 
 
+def test_an_accent_that_macos_saved_separately_is_stored_composed(support):
+    confirm_preview(support, preview_rows(support, HEADINGS, f"Cafe\u0301 {GWERU}"))
+
+    assert Station.objects.get().name == "Caf\u00e9 Midlands"
+
+
 def test_empty_cells_of_a_new_station_get_the_defaults(support):
     confirm_preview(support, preview_rows(support, HEADINGS, GWERU))
 

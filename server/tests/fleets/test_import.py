@@ -59,6 +59,22 @@ def test_rows_as_people_save_them_give_the_same_people(client, source):
 
 
 @pytest.mark.parametrize(
+    ("heading", "expected_field"),
+    [
+        ("Fill limit (L)", "fillLimitLitres"),
+        ("Max fill", "fillLimitLitres"),
+        ("Daily fill limit", "dailyLimitLitres"),
+        ("Daily cap", "dailyLimitLitres"),
+        ("Litres per day", "dailyLimitLitres"),
+    ],
+)
+def test_a_limits_heading_selects_its_period(client, heading, expected_field):
+    [row] = post_preview(client, f"Name,Phone,{heading}\nFarai,0771234567,60").json()["rows"]
+
+    assert row[expected_field] == "60.0"
+
+
+@pytest.mark.parametrize(
     ("line", "expected_error"),
     [
         (",0773000001,", "name_invalid"),
@@ -118,6 +134,7 @@ def test_saved_number_is_updated_and_keeps_what_the_row_leaves_empty(client, use
     [
         (b"PK\x03\x04\x14\x00\x06\x00\x08\x00\x00\x00!\x00\x81\x8d\x90", "import_unreadable"),
         ("Farai\nNomsa", "import_columns_unknown"),
+        ("Name,Phone,Limit\nFarai,0771234567,60", "import_limit_unknown"),
         ("1,Farai,Sales,0771234567", "import_columns_unknown"),
         ("Name,Phone", "import_empty"),
     ],

@@ -2,6 +2,7 @@
 
 import csv
 import re
+import unicodedata
 from collections.abc import Iterable
 from datetime import time
 from io import BytesIO, StringIO
@@ -74,7 +75,8 @@ def _list_rows_with_text(rows: Iterable[tuple[int, list[str]]]) -> list[SheetRow
 
 def _trim_cell(cell: str) -> str:
     """Also removes `="…"` and a leading `'`, which make a spreadsheet keep a number as text."""
-    return re.sub(r"""^="(.*)"$|^'""", r"\1", cell.strip().removeprefix("\ufeff"))
+    text = unicodedata.normalize("NFC", cell).strip().removeprefix("\ufeff")
+    return re.sub(r"""^="(.*)"$|^'""", r"\1", text)
 
 
 def _build_unreadable_error() -> DomainError:

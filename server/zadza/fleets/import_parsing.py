@@ -6,15 +6,17 @@ from dataclasses import dataclass
 from zadza.common.errors import DomainError
 from zadza.common.spreadsheet_reading import DELIMITERS, SheetRow, split_cells
 
+_LIMIT = r"(?=.*(limit|\bmax|\bcap\b))"
 # A heading belongs to the first field whose pattern it contains.
 HEADING_PATTERNS = {
-    "plate": r"plate|\breg\b|registration",
+    "plate": r"plate|\breg\b|registration|vehicle n(o|umber)",
     "phone": r"phone|mobile|cell|\btel\b|whatsapp|^contact( n.*)?$",
     "number": r"^(number|no)$",
     "surname": r"surname|(last|family) ?name",
     "name": r"^(drivers? ?(s )?|full ?|first ?|employee )?names?$|^drivers?$",
-    "fill_limit_litres": r"fill.*limit|limit.*fill|per fill",
-    "daily_limit_litres": r"(daily|day).*limit|limit.*(daily|day)|per day",
+    "daily_limit_litres": rf"^{_LIMIT}.*(daily|day)|per day",
+    "fill_limit_litres": rf"^{_LIMIT}.*fill|per fill",
+    "unknown_limit": rf"^{_LIMIT}",
     "language": r"language",
 }
 _PHONE_PATTERN = re.compile(r"(\d\D{0,2}){9,}|\dE\+\d")
@@ -36,6 +38,7 @@ def parse_rows(text: str) -> list[ParsedRow]:
     table = max(tables, key=_count_recognized_rows)
     for index, (_, cells) in enumerate(table):
         if fields := _match_headings(cells):
+            _require_known_limits(fields, cells)
             rows = [row for row in table[index + 1 :] if row[1] != cells]
             return _name_cells(rows, fields)
     return _name_cells(table, _guess_fields(table))
@@ -65,6 +68,17 @@ def _match_headings(cells: list[str]) -> dict[str, int] | None:
         fields.setdefault("phone", fields.pop("number"))
     is_heading_row = {"name", "phone"} <= fields.keys() and not any(map(_is_phone, cells))
     return fields if is_heading_row else None
+
+
+def _require_known_limits(fields: dict[str, int], headings: list[str]) -> None:
+    """Ignoring such a column would leave drivers without the limit that their owner set."""
+    if "unknown_limit" in fields:
+        heading = headings[fields["unknown_limit"]]
+        raise DomainError(
+            "import_limit_unknown",
+            f"A limit is for one fill or one day. Rename “{heading}” to Fill limit or Daily limit, "
+            "or remove that column.",
+        )
 
 
 def _guess_fields(table: list[SheetRow]) -> dict[str, int]:
