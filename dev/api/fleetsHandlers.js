@@ -39,8 +39,9 @@ export function buildRecipient(overrides) {
 /** The body of `GET /drivers/:id`: a driver who has used 8 L of 20. */
 export function buildDriverDetail(overrides) {
   const litres = { assignedLitres: '20.0', usedLitres: '8.0', leftLitres: '12.0' };
+  const grades = [{ grade: 'diesel', ...litres }];
   return {
-    driver: { ...buildRecipient({ lastSend: LAST_SEND, ...overrides }), ...litres },
+    driver: { ...buildRecipient({ lastSend: LAST_SEND, ...overrides }), ...litres, grades },
     passes: [buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' })],
     usualLitresPer100Km: null,
   };
@@ -198,6 +199,7 @@ function createDriverHandlers(database) {
       const { remainingLitres } = detail.passes.find(({ id }) => id === params.id);
       detail.passes = detail.passes.filter(({ id }) => id !== params.id);
       detail.driver.leftLitres = sumLitres(detail.passes, 'remainingLitres');
+      detail.driver.grades[0].leftLitres = detail.driver.leftLitres;
       return HttpResponse.json({ status: 'revoked', returnedLitres: remainingLitres });
     }),
   ];

@@ -6,8 +6,8 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from tests.factories import UserFactory
-from tests.fleets.helpers import RecipientFactory, count_queries, revoke_pass, send_batch
+from tests.factories import UserFactory, buy_pass
+from tests.fleets.helpers import RecipientFactory, build_batch_body, count_queries, revoke_pass, send_batch
 from tests.helpers import create_client, issue_pass_code, post_redemption
 from zadza.activity.months import add_months, get_current_month, get_month_start
 from zadza.fleets.models import DriverFill
@@ -90,6 +90,19 @@ def test_expired_litres_are_not_left(client, has_job_run):
         expire_due_passes()
 
     assert get_totals(client) == (20, 8, 0)
+
+
+@pytest.mark.usefixtures("redemption")
+def test_each_grade_has_its_own_totals(client, user, recipient):
+    buy_pass(user, 30, "diesel")
+    client.post("/batches", build_batch_body({recipient: 30}) | {"grade": "diesel"})
+
+    [driver] = client.get("/drivers").json()["results"]
+
+    assert [tuple(row.values()) for row in driver["grades"]] == [
+        ("diesel", "30.0", "0.0", "30.0"),
+        ("unleaded", "20.0", "8.0", "12.0"),
+    ]
 
 
 @pytest.mark.usefixtures("redemption")

@@ -1,4 +1,5 @@
 import csv
+from itertools import takewhile
 
 from django.utils import timezone
 
@@ -11,10 +12,31 @@ from zadza.redemptions.models import Resolution
 from zadza.stations.models import Price
 
 
-def read_columns(client, *columns):
+def read_lines(client):
     content = client.get(f"/drivers/statement?month={get_current_month():%Y-%m}").content
-    rows = csv.DictReader(content.decode("utf-8-sig").splitlines())
+    return content.decode("utf-8-sig").splitlines()
+
+
+def read_columns(client, *columns):
+    rows = csv.DictReader(takewhile(bool, read_lines(client)))
     return [tuple(row[column] for column in columns) for row in rows]
+
+
+def test_statement_is_numbered_and_names_both_parties(client, user, settings):
+    settings.SELLER = {"name": "Zadza Ltd", "address": "1 Main St", "tax_number": "BP1"}
+    user.company_name, user.company_address, user.tax_number = "Marufu Haulage", "2 Rail Rd", "BP2"
+    user.save()
+
+    assert read_lines(client)[2:] == [
+        f"Statement number,D-{get_current_month():%Y%m}-{user.id.hex[:8].upper()}",
+        "Seller,Zadza Ltd",
+        "Seller's address,1 Main St",
+        "Seller's tax number,BP1",
+        "Customer,Marufu Haulage",
+        "Customer's address,2 Rail Rd",
+        "Customer's tax number,BP2",
+        "This statement is not a fiscal tax invoice.",
+    ]
 
 
 def test_fill_after_a_price_rise_has_the_cost_paid(client, driver_pass, attendant):

@@ -91,10 +91,5 @@ class Statement(BaseModel):
         return f"Statement for {self.month:%B %Y}"
 
     @property
-    def number(self) -> str:
-        """The same for every copy of one account's month."""
-        return f"S-{self.month:%Y%m}-{self.user_id.hex[:8].upper()}"
-
-    @property
     def is_ready(self) -> bool:
         return bool(self.file)

@@ -4,10 +4,9 @@ from collections.abc import Iterator
 from decimal import Decimal
 from itertools import chain
 
-from django.conf import settings
-
 from zadza.activity.models import ActivityEntry, ActivityType, Statement
 from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
+from zadza.activity.statement_footer import build_footer
 from zadza.activity.summaries import build_summary, get_counterparty_name
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
@@ -61,7 +60,8 @@ def build_statement_csv(statement: Statement) -> bytes:
     entries = list_entries(statement.user_id, month=statement.month).order_by("at", "id")
     rows = chain.from_iterable(map(_build_rows, entries.iterator()))
     table = ([row.get(column) for column in HEADER] for row in rows)
-    return build_csv(HEADER, chain(table, _build_footer(statement)))
+    footer = build_footer(statement.user, statement.month, series="S")
+    return build_csv(HEADER, chain(table, footer))
 
 
 def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
@@ -107,19 +107,3 @@ def _calculate_credit_change(entry: ActivityEntry) -> Decimal:
 def _read_decimal(entry: ActivityEntry, key: str) -> Decimal | None:
     text = entry.details.get(key)
     return None if text is None else Decimal(text)
-
-
-def _build_footer(statement: Statement) -> list[tuple[str, ...]]:
-    """The parties follow the table, so that its header stays in the first row."""
-    user = statement.user
-    values = {
-        "Statement number": statement.number,
-        "Seller": settings.SELLER["name"],
-        "Seller's address": settings.SELLER["address"],
-        "Seller's tax number": settings.SELLER["tax_number"],
-        "Customer": user.company_name or user.display_name,
-        "Customer's address": user.company_address,
-        "Customer's tax number": user.tax_number,
-    }
-    rows = [(label, value) for label, value in values.items() if value]
-    return [(), *rows, ("This statement is not a fiscal tax invoice.",)]

@@ -8,7 +8,15 @@ from zadza.fleets.models import Assignment, AssignmentStatus
 from zadza.fleets.recipient_serializers import RecipientSerializer
 
 
+class DriverGradeSerializer(ApiSerializer):
+    grade = serializers.ChoiceField(Grade.choices)
+    assigned_litres = LitresField()
+    used_litres = LitresField()
+    left_litres = LitresField()
+
+
 class DriverSerializer(RecipientSerializer):
+    grades = DriverGradeSerializer(many=True)
     assigned_litres = LitresField()
     used_litres = LitresField()
     left_litres = LitresField()
@@ -16,6 +24,7 @@ class DriverSerializer(RecipientSerializer):
     class Meta(RecipientSerializer.Meta):
         fields = [
             *RecipientSerializer.Meta.fields,
+            "grades",
             "assigned_litres",
             "used_litres",
             "left_litres",

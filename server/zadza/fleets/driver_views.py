@@ -21,6 +21,7 @@ from zadza.fleets.driver_serializers import (
     TakeBackSerializer,
 )
 from zadza.fleets.drivers import (
+    attach_totals,
     calculate_usual_rate,
     get_driver,
     list_active_assignments,
@@ -41,11 +42,17 @@ class DriverListView(UserApiView, ListApiView):
     def get_queryset(self) -> QuerySet[Recipient]:
         return list_drivers(self.user.id)
 
+    def list(self, request: Request) -> Response:
+        drivers = self.load_page()
+        attach_totals(drivers)
+        return self.get_paginated_response(DriverSerializer(drivers, many=True).data)
+
 
 class DriverDetailView(UserApiView):
     @extend_schema(responses=DriverDetailSerializer)
     def get(self, request: Request, recipient_id: UUID) -> Response:
         driver = get_driver(self.user.id, recipient_id)
+        attach_totals([driver])
         detail = {
             "driver": driver,
             "passes": list_active_assignments(driver),
@@ -76,7 +83,7 @@ class DriverStatementView(UserApiView):
         month = self.validate_query(DriverStatementQuerySerializer)["month"]
         STATEMENT_LIMIT.consume(self.user.id)
         return HttpResponse(
-            build_statement(self.user.id, month),
+            build_statement(self.user, month),
             content_type=CSV_CONTENT_TYPE,
             headers={
                 "Content-Disposition": f'attachment; filename="zadza-drivers-{month:%Y-%m}.csv"'

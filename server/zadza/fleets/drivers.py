@@ -1,14 +1,16 @@
 """Each driver's litres and fills. Totals come from the passes and redemptions, so never drift."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from decimal import Decimal
 from statistics import median
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Exists, F, OuterRef, QuerySet, Subquery, Sum
-from django.db.models.expressions import Combinable
 from django.db.models.functions import Coalesce
 
+from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.fleets.consumption import RATE_STEP, Consumption, Reading, calculate_consumption
 from zadza.fleets.models import Assignment, DriverFill, Recipient, build_active_filter
@@ -16,19 +18,48 @@ from zadza.fleets.selectors import build_recipient_not_found_error
 from zadza.ledger.models import LedgerEntry
 
 
+@dataclass
+class GradeTotals:
+    grade: str
+    assigned_litres: Decimal
+    left_litres: Decimal
+    used_litres: Decimal = ZERO
+
+
 def list_drivers(owner_id: UUID) -> QuerySet[Recipient]:
-    """Return the recipients who ever had a code, removed ones too, with their totals."""
+    """Return the recipients who ever had a code, removed ones too."""
     assignments = Assignment.objects.filter(recipient=OuterRef("id"))
-    active_assignments = assignments.filter(build_active_filter())
-    fills = DriverFill.objects.filter_charged().filter(recipient=OuterRef("id"))
-    drivers = Recipient.objects.filter(Exists(assignments), owner_id=owner_id)
-    return drivers.annotate(
-        assigned_litres=_sum_rows(assignments.values("recipient"), F("litres")),
-        used_litres=_sum_rows(fills.values("recipient"), F("redemption__litres")),
-        left_litres=_sum_rows(
-            active_assignments.values("recipient"), F("fuel_pass__remaining_litres")
-        ),
+    return Recipient.objects.filter(Exists(assignments), owner_id=owner_id)
+
+
+def attach_totals(drivers: Sequence[Any]) -> None:
+    """Set each driver's `grades`, a list of `GradeTotals`, and its three sums over all grades."""
+    totals = _load_grade_totals(drivers)
+    for driver in drivers:
+        driver.grades = [totals[driver.id, grade] for grade in Grade if (driver.id, grade) in totals]
+        driver.assigned_litres = sum(row.assigned_litres for row in driver.grades)
+        driver.used_litres = sum(row.used_litres for row in driver.grades)
+        driver.left_litres = sum(row.left_litres for row in driver.grades)
+
+
+def _load_grade_totals(drivers: Sequence[Recipient]) -> dict[tuple[UUID, str], GradeTotals]:
+    """Fills are read first, so that each one's assignment is found."""
+    fills = DriverFill.objects.filter_charged().filter(recipient__in=drivers)
+    used_rows = list(
+        fills.values_list("recipient", "redemption__grade").annotate(Sum("redemption__litres"))
     )
+    assignments = Assignment.objects.filter(recipient__in=drivers)
+    assigned_rows = assignments.values_list("recipient", "fuel_pass__grade").annotate(
+        assigned_litres=Sum("litres"),
+        left_litres=Sum("fuel_pass__remaining_litres", filter=build_active_filter(), default=ZERO),
+    )
+    totals = {
+        (driver_id, grade): GradeTotals(grade, assigned_litres, left_litres)
+        for driver_id, grade, assigned_litres, left_litres in assigned_rows
+    }
+    for driver_id, grade, used_litres in used_rows:
+        totals[driver_id, grade].used_litres = used_litres
+    return totals
 
 
 def get_driver(owner_id: UUID, recipient_id: UUID) -> Recipient:
@@ -49,10 +80,11 @@ def list_fills(owner_id: UUID) -> QuerySet[DriverFill]:
     `cost` is what the owner paid for the litres and credit that the fill took.
     """
     entries = LedgerEntry.objects.filter(reference_id=OuterRef("redemption_id"))
+    costs = entries.values("reference_id").annotate(total=Sum(-F("cost") - F("credit")))
     fills = DriverFill.objects.filter_charged().filter(recipient__owner_id=owner_id)
     return fills.select_related("redemption__station").annotate(
         redeemed_at=F("redemption__redeemed_at"),
-        cost=_sum_rows(entries.values("reference_id"), -F("cost") - F("credit")),
+        cost=Coalesce(Subquery(costs.values("total")), ZERO),
     )
 
 
@@ -68,7 +100,3 @@ def load_consumption(driver_id: UUID) -> dict[UUID, Consumption]:
 def calculate_usual_rate(figures: Collection[Consumption]) -> Decimal | None:
     rates = [row.litres_per_100_km for row in figures if row.litres_per_100_km is not None]
     return median(rates).quantize(RATE_STEP) if rates else None
-
-
-def _sum_rows(grouped_rows: QuerySet, value: Combinable) -> Coalesce:
-    return Coalesce(Subquery(grouped_rows.annotate(total=Sum(value)).values("total")), ZERO)

@@ -7,7 +7,9 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
+from zadza.accounts.models import User
 from zadza.activity.months import add_months, get_month_start
+from zadza.activity.statement_footer import build_footer
 from zadza.common.spreadsheets import build_csv
 from zadza.fleets.consumption import Consumption
 from zadza.fleets.drivers import list_fills, load_consumption
@@ -29,10 +31,10 @@ COLUMNS = [
 ]
 
 
-def build_statement(owner_id: UUID, month: date) -> bytes:
+def build_statement(owner: User, month: date) -> bytes:
     """List each fill, then a total for each driver and grade, then one for each grade."""
     fills = list(
-        list_fills(owner_id)
+        list_fills(owner.id)
         .filter(
             redemption__redeemed_at__gte=get_month_start(month),
             redemption__redeemed_at__lt=get_month_start(add_months(month, 1)),
@@ -44,7 +46,8 @@ def build_statement(owner_id: UUID, month: date) -> bytes:
         consumption |= load_consumption(driver_id)
     rows = [_build_fill_row(fill, consumption.get(fill.pk, Consumption())) for fill in fills]
     rows += _build_total_rows(fills)
-    return build_csv(COLUMNS, ([row.get(column) for column in COLUMNS] for row in rows))
+    table = [[row.get(column) for column in COLUMNS] for row in rows]
+    return build_csv(COLUMNS, [*table, *build_footer(owner, month, series="D")])
 
 
 def _build_fill_row(fill: Any, consumption: Consumption) -> dict[str, object]:

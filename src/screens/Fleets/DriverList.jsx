@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { TextLink } from '../../components';
 import { toMonth } from '../../features/Activity/months';
+import { sumByGrade } from '../../features/Fleets/driverTotals';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
   useDownloadDriverStatementMutation,
   useGetDriversQuery,
 } from '../../services/Fleets/fleetsApi';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatLitres } from '../../utils/litres';
 import { MonthlyCsvSheet } from '../Activity/MonthlyCsvSheet';
 import { RecipientRow } from './RecipientRow';
 import { SearchableList } from './SearchableList';
@@ -44,20 +45,32 @@ function StatementLink() {
   );
 }
 
+/** The row's texts. Litres of several grades are listed, because their sum means nothing. */
+function describeTotals(driver, t) {
+  const gradeTotals = sumByGrade([driver]);
+  if (gradeTotals.length > 1) {
+    const lines = gradeTotals.map(({ grade, left }) => {
+      const fuel = t('fuel', { litres: formatLitres(left), grade: t(`grades.${grade}`) });
+      return t('statuses.active', { litres: fuel });
+    });
+    return { subtitle: driver.isRemoved ? t('drivers.removed') : lines.join('\n') };
+  }
+  const [{ assigned, used, left }] = gradeTotals;
+  return {
+    subtitle: t('drivers.usage', { used: formatLitres(used), assigned: formatLitres(assigned) }),
+    value: formatLitres(left),
+    valueCaption: t(driver.isRemoved ? 'drivers.removed' : 'drivers.left'),
+  };
+}
+
 function DriverRow({ driver }) {
   const { t } = useTranslation('fleets');
   const navigation = useNavigation();
-  const usage = t('drivers.usage', {
-    used: formatLitres(toDecilitres(driver.usedLitres)),
-    assigned: formatLitres(toDecilitres(driver.assignedLitres)),
-  });
 
   return (
     <RecipientRow
       recipient={driver}
-      subtitle={usage}
-      value={formatLitres(toDecilitres(driver.leftLitres))}
-      valueCaption={t(driver.isRemoved ? 'drivers.removed' : 'drivers.left')}
+      {...describeTotals(driver, t)}
       onPress={() => navigation.navigate('Driver', { recipientId: driver.id })}
     />
   );

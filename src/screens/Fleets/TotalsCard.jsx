@@ -2,26 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, Text } from '../../components';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { sumByGrade, TOTAL_NAMES } from '../../features/Fleets/driverTotals';
+import { formatLitres } from '../../utils/litres';
 
-const TOTAL_NAMES = ['assigned', 'used', 'left'];
-
-/** The litres assigned to, used by and left with `drivers`. */
-export function TotalsCard({ drivers, children }) {
+function GradeTotals({ totals }) {
   const { t } = useTranslation('fleets');
-  const totals = Object.fromEntries(
-    TOTAL_NAMES.map((name) => [
-      name,
-      drivers.reduce((total, driver) => total + toDecilitres(driver[`${name}Litres`]), 0),
-    ]),
-  );
   const releasedDecilitres = totals.assigned - totals.used - totals.left;
 
   return (
-    <Card className="gap-3">
+    <View className="gap-2">
+      {totals.grade && <Text variant="bodyBold">{t(`grades.${totals.grade}`)}</Text>}
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {TOTAL_NAMES.map((name) => (
-          <View key={name} accessible className="grow">
+          <View key={name} accessible className="min-w-[28%] grow">
             <Text variant="secondary" color="textSecondary">
               {t(`totals.${name}`)}
             </Text>
@@ -42,6 +35,17 @@ export function TotalsCard({ drivers, children }) {
           {t('totals.released', { litres: formatLitres(releasedDecilitres) })}
         </Text>
       )}
+    </View>
+  );
+}
+
+/** The litres of each grade assigned to, used by and left with `drivers`. */
+export function TotalsCard({ drivers, children }) {
+  return (
+    <Card className="gap-4">
+      {sumByGrade(drivers).map((totals) => (
+        <GradeTotals key={String(totals.grade)} totals={totals} />
+      ))}
       {children}
     </Card>
   );
