@@ -2,6 +2,7 @@ import { createActivityHandlers } from './activityHandlers';
 import { createAttendantHandlers } from './attendantHandlers';
 import { createAuthHandlers } from './authHandlers';
 import { createFleetsHandlers } from './fleetsHandlers';
+import { createManagerHandlers } from './managerHandlers';
 import { createPassesHandlers } from './passesHandlers';
 import { createProfileHandlers } from './profileHandlers';
 import { createPurchasesHandlers } from './purchasesHandlers';
@@ -15,6 +16,7 @@ export const handlerFactories = [
   createAttendantHandlers,
   createAuthHandlers,
   createFleetsHandlers,
+  createManagerHandlers,
   createPassesHandlers,
   createProfileHandlers,
   createPurchasesHandlers,

@@ -1,3 +1,4 @@
+from tests.accounts.helpers import create_restricted_client
 from tests.factories import UserFactory, create_attendant
 from tests.helpers import create_client, get_error, reload_instance
 from zadza.managers.staff import MAX_OPEN_INVITE_COUNT
@@ -20,6 +21,14 @@ def test_repeated_invite_request_creates_one_code(call_station, station):
         call_station("post", "invites", headers={"Idempotency-Key": "invite"})
 
     assert station.invites.count() == 1
+
+
+def test_restricted_session_reads_no_invite_code(manager, station):
+    create_invite(station)
+
+    response = create_restricted_client(manager).get(f"/managed-stations/{station.id}/staff")
+
+    assert response.json()["invites"] == []
 
 
 def test_unused_invites_are_limited(call_station, station):

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -5,6 +6,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from zadza.accounts.restrictions import find_restriction
 from zadza.common.idempotency import idempotent
 from zadza.common.serializers import ApiModelSerializer, ApiSerializer, TimestampField
 from zadza.managers.base_views import ManagerApiView
@@ -45,7 +47,11 @@ class StaffSerializer(ApiSerializer):
 class StaffView(ManagerApiView):
     @extend_schema(responses=StaffSerializer)
     def get(self, request: Request, station_id: UUID) -> Response:
-        return Response(StaffSerializer(load_staff(self.station)).data)
+        """A restricted session gets no invites, whose codes would link an attendant."""
+        staff = load_staff(self.station)
+        if find_restriction(self.session.id):
+            staff = replace(staff, invites=[])
+        return Response(StaffSerializer(staff).data)
 
 
 class InviteListView(ManagerApiView):

@@ -10,8 +10,9 @@ import {
   ListRow,
   OfflineBanner,
   Screen,
+  Text,
 } from '../../components';
-import { formatFillTitle, formatVolume } from '../../features/Manager/managerText';
+import { formatAttendantName, formatFillTitle, formatVolume } from '../../features/Manager/managerText';
 import { useGetHeldFillsInfiniteQuery } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
 import { FillDetails } from './FillDetails';
@@ -71,11 +72,18 @@ export function HeldFillsScreen({ route }) {
     <Screen title={t('held.title')} isScrollable={false}>
       <PagedCardList
         query={query}
-        header={<OfflineBanner />}
+        header={
+          <>
+            <OfflineBanner />
+            <Text variant="secondary" color="textSecondary">
+              {t('held.explanation')}
+            </Text>
+          </>
+        }
         renderRow={(fill) => (
           <ListRow
             title={formatFillTitle(fill.litres, fill.grade)}
-            subtitle={formatDateTime(fill.redeemedAt)}
+            subtitle={`${formatDateTime(fill.redeemedAt)}\n${formatAttendantName(fill.attendantName)}`}
             trailing={
               <Badge
                 tone={OUTCOME_TONES[fill.outcome]}

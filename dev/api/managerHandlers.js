@@ -1,0 +1,76 @@
+import { http, HttpResponse } from 'msw';
+
+import { getTimeAfter } from './fixtures';
+import { API_URL, respondWithPage } from './responses';
+import { buildStation } from './stationsHandlers';
+
+const STATION_URL = `${API_URL}/managed-stations/:stationId`;
+const NO_SALES = { fillCount: 0, litres: '0.0', amount: '0.00' };
+
+/** A station with what its manager's routes return. `salesByDay` maps a day to its total. */
+export function buildManagedStation(overrides) {
+  const records = { salesByDay: {}, attendants: [], statements: [] };
+  return buildStation({ active: true, ...records, ...overrides });
+}
+
+export function buildStaffMember(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    name: 'Rumbi Zhou',
+    phone: '+263771000002',
+    hasOpenShift: false,
+    devices: [],
+    ...overrides,
+  };
+}
+
+export function buildStationStatement(overrides) {
+  return {
+    id: crypto.randomUUID(),
+    weekStart: '2026-12-28',
+    lastDay: '2027-01-03',
+    state: 'due',
+    litres: '8.0',
+    amount: '12.80',
+    commission: '0.40',
+    broughtForwardAmount: '0.00',
+    amountDue: '12.40',
+    dueOn: '2027-01-13',
+    paidAt: null,
+    paymentReference: '',
+    ...overrides,
+  };
+}
+
+export function createManagerHandlers(database) {
+  database.managedStations ??= [];
+  const findStation = ({ stationId }) =>
+    database.managedStations.find(({ id }) => id === stationId);
+
+  return [
+    http.get(`${API_URL}/managed-stations`, ({ request }) =>
+      respondWithPage(request, database.managedStations),
+    ),
+
+    http.get(`${STATION_URL}/sales`, ({ request, params }) => {
+      const day = new URL(request.url).searchParams.get('day');
+      const total = findStation(params).salesByDay[day] ?? NO_SALES;
+      return HttpResponse.json({ day, total, grades: [], attendants: [], shifts: [] });
+    }),
+
+    http.get(`${STATION_URL}/staff`, ({ params }) => {
+      const { attendants } = findStation(params);
+      return HttpResponse.json({ attendants, invites: [], asOf: getTimeAfter(0) });
+    }),
+
+    http.delete(`${STATION_URL}/attendants/:attendantId`, ({ params }) => {
+      const station = findStation(params);
+      station.attendants = station.attendants.filter(({ id }) => id !== params.attendantId);
+      return new HttpResponse(null, { status: 204 });
+    }),
+
+    http.get(`${STATION_URL}/statements`, ({ request, params }) =>
+      respondWithPage(request, findStation(params).statements),
+    ),
+  ];
+}

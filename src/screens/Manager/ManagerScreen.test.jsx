@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildManagedStation,
+  buildStaffMember,
+  buildStationStatement,
+} from '../../../dev/api/managerHandlers';
+import { respondWithError } from '../../../dev/api/responses';
+import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+
+const TODAYS_SALES = { '2027-01-10': { fillCount: 19, litres: '412.5', amount: '717.68' } };
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+function openManager(...stations) {
+  const managedStations = stations.map(buildManagedStation);
+  return renderApp({ data: { managedStations }, route: ['Manager'] });
+}
+
+test('a day that fails to load does not show the figures of the day before it', async () => {
+  const { user } = await openManager({ salesByDay: TODAYS_SALES });
+  await screen.findByText('$717.68');
+  apiServer.override('GET', '/managed-stations/:stationId/sales', () =>
+    respondWithError(404, 'not_found'),
+  );
+
+  await user.press(await findButton('Previous day'));
+
+  expect(await screen.findByText('Yesterday')).toBeVisible();
+  expect(screen.queryByText('$717.68')).toBeNull();
+});
+
+test('another station shows its own sales', async () => {
+  const { user } = await openManager({ salesByDay: TODAYS_SALES }, { name: 'Ascot Motors' });
+  await screen.findByText('$717.68');
+  await user.press(await findButton('Switch station'));
+
+  await user.press(await screen.findByRole('radio', { name: /Ascot Motors/ }));
+
+  expect(await screen.findByText('$0.00')).toBeVisible();
+});
+
+test('the next payout is the oldest statement that is due', async () => {
+  const statements = [
+    buildStationStatement({ amountDue: '30.00' }),
+    buildStationStatement({ amountDue: '20.00' }),
+    buildStationStatement({ amountDue: '10.00', state: 'paid' }),
+  ];
+
+  await openManager({ statements });
+
+  expect(await findButton(/Your next payout/)).toHaveTextContent(/\$20\.00/);
+});
+
+test('an attendant leaves the list, also if the removal’s response is lost', async () => {
+  const attendant = buildStaffMember();
+  const { user, database } = await openManager({ attendants: [attendant] });
+  const [station] = database.managedStations;
+  apiServer.dropNextResponse('DELETE', `/managed-stations/${station.id}/attendants/${attendant.id}`);
+  await user.press(await screen.findByRole('radio', { name: 'Staff' }));
+  await user.press(await findButton('Remove Rumbi Zhou'));
+
+  await user.press(await findButton('Remove attendant'));
+
+  expect(await screen.findByText('No attendants yet')).toBeVisible();
+});
