@@ -1,8 +1,9 @@
-import { createAccount, test } from '../support';
+import { API_URL, createAccount, test } from '../support';
 import {
   DESKTOP,
   capturePage,
   followColorScheme,
+  openFirstRow,
   openList,
   signInOperator,
 } from '../support/backOffice';
@@ -49,4 +50,20 @@ test('date filter', async ({ page }) => {
   await page.getByLabel('From').fill('04/02/2026');
   await page.getByRole('button', { name: 'Show these days' }).click();
   await capturePage(page, 'date-filter');
+});
+
+test('station managers and statement lines', async ({ page }) => {
+  await signInOperator(page, 'operator');
+  await openList(page, 'Stations');
+  await page.getByRole('link', { name: 'Avondale Service Station' }).click();
+  await capturePage(page, 'station-actions');
+  await page.getByRole('link', { name: 'Add manager' }).click();
+  await capturePage(page, 'add-manager');
+  await page.goBack();
+  await page.getByRole('link', { name: 'Remove manager' }).click();
+  await capturePage(page, 'remove-manager');
+  await page.goto(`${API_URL}/admin/settlements/stationstatement/?q=Avondale`);
+  await openFirstRow(page);
+  await page.getByRole('region', { name: 'Lines' }).getByText('See all').click();
+  await capturePage(page, 'statement-lines');
 });

@@ -78,6 +78,18 @@ test('drivers and batches', async ({ openApp }) => {
   await captureScreen(page, 'voucher', [A4_PAGE]);
 });
 
+test('two grades', async ({ openApp }) => {
+  const passes = ['diesel', 'unleaded'].map((grade) => ({ grade, litres: 200 }));
+  const account = await createFleetOwner({ passes });
+  const recipients = await createRecipients(account, PEOPLE.slice(0, 3));
+  await sendBatch(account, recipients, { litres: '60' });
+  await redeemDriverPass(account, recipients[1], '22.5');
+  await sendBatch(account, recipients.slice(1, 2), { grade: 'unleaded' });
+  const page = await openApp({ account });
+  await clickButton(page, /Fleet and family/);
+  await captureWhenVisible(page, 'Given', 'drivers-two-grades');
+});
+
 test('bulk send', async ({ openApp }) => {
   const account = await createFleetOwner({
     passes: [
@@ -94,6 +106,9 @@ test('bulk send', async ({ openApp }) => {
   await clickButton(page, 'Continue with 8');
   await clickRadio(page, '20 L');
   await captureScreen(page, 'send-equal');
+  await clickRadio(page, 'Gift in the app');
+  await captureScreen(page, 'send-gift-warning');
+  await clickRadio(page, 'Code by SMS');
   await clickButton(page, 'Set per person');
   await page.getByLabel('Litres for Farai Chikore').fill('0.5');
   await captureScreen(page, 'send-individual');

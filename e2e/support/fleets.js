@@ -18,9 +18,9 @@ export function createFleetOwner(attributes) {
   });
 }
 
-export function sendBatch(account, recipients, { kind = 'driver_pass', litres = '20' } = {}) {
+export function sendBatch(account, recipients, { kind = 'driver_pass', litres = '20', grade = 'diesel' } = {}) {
   const rows = recipients.map(({ id }) => ({ recipientId: id, litres }));
-  return callApi('POST', '/batches', { ...account, body: { kind, grade: 'diesel', rows } });
+  return callApi('POST', '/batches', { ...account, body: { kind, grade, rows } });
 }
 
 /** Waits for an SMS to `phone` that has a code and matches `pattern`, and returns that code. */
