@@ -1388,8 +1388,8 @@ paths:
   /managed-stations/{station_id}/staff:
     get:
       operationId: managed_stations_staff_retrieve
-      description: A route about `self.station`, which is a 404 for anyone but its
-        managers.
+      description: A restricted session gets no invites, whose codes would link an
+        attendant.
       parameters:
       - in: path
         name: station_id
@@ -5020,6 +5020,10 @@ components:
           - $ref: '#/components/schemas/LastSend'
           readOnly: true
           nullable: true
+        grades:
+          type: array
+          items:
+            $ref: '#/components/schemas/DriverGrade'
         assignedLitres:
           type: string
           format: decimal
@@ -5037,6 +5041,7 @@ components:
       - dailyLimitLitres
       - deliveryMethod
       - fillLimitLitres
+      - grades
       - id
       - isDriver
       - isRemoved
@@ -5067,6 +5072,37 @@ components:
       - driver
       - passes
       - usualLitresPer100Km
+    DriverGrade:
+      type: object
+      properties:
+        grade:
+          enum:
+          - diesel
+          - blend
+          - unleaded
+          type: string
+          description: |-
+            * `diesel` - Diesel
+            * `blend` - Blend
+            * `unleaded` - Unleaded
+          x-spec-enum-id: c86168170025b88a
+        assignedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        usedLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+        leftLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+      required:
+      - assignedLitres
+      - grade
+      - leftLitres
+      - usedLitres
     DriverPage:
       type: object
       required:

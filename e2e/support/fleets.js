@@ -18,7 +18,11 @@ export function createFleetOwner(attributes) {
   });
 }
 
-export function sendBatch(account, recipients, { kind = 'driver_pass', litres = '20', grade = 'diesel' } = {}) {
+export function sendBatch(
+  account,
+  recipients,
+  { kind = 'driver_pass', litres = '20', grade = 'diesel' } = {},
+) {
   const rows = recipients.map(({ id }) => ({ recipientId: id, litres }));
   return callApi('POST', '/batches', { ...account, body: { kind, grade, rows } });
 }

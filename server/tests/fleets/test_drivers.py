@@ -7,7 +7,13 @@ import pytest
 from django.utils import timezone
 
 from tests.factories import UserFactory, buy_pass
-from tests.fleets.helpers import RecipientFactory, build_batch_body, count_queries, revoke_pass, send_batch
+from tests.fleets.helpers import (
+    RecipientFactory,
+    build_batch_body,
+    count_queries,
+    revoke_pass,
+    send_batch,
+)
 from tests.helpers import create_client, issue_pass_code, post_redemption
 from zadza.activity.months import add_months, get_current_month, get_month_start
 from zadza.fleets.models import DriverFill

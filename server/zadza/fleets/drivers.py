@@ -36,7 +36,9 @@ def attach_totals(drivers: Sequence[Any]) -> None:
     """Set each driver's `grades`, a list of `GradeTotals`, and its three sums over all grades."""
     totals = _load_grade_totals(drivers)
     for driver in drivers:
-        driver.grades = [totals[driver.id, grade] for grade in Grade if (driver.id, grade) in totals]
+        driver.grades = [
+            totals[driver.id, grade] for grade in Grade if (driver.id, grade) in totals
+        ]
         driver.assigned_litres = sum(row.assigned_litres for row in driver.grades)
         driver.used_litres = sum(row.used_litres for row in driver.grades)
         driver.left_litres = sum(row.left_litres for row in driver.grades)
@@ -50,8 +52,10 @@ def _load_grade_totals(drivers: Sequence[Recipient]) -> dict[tuple[UUID, str], G
     )
     assignments = Assignment.objects.filter(recipient__in=drivers)
     assigned_rows = assignments.values_list("recipient", "fuel_pass__grade").annotate(
-        assigned_litres=Sum("litres"),
-        left_litres=Sum("fuel_pass__remaining_litres", filter=build_active_filter(), default=ZERO),
+        Sum("litres"),
+        active_litres=Sum(
+            "fuel_pass__remaining_litres", filter=build_active_filter(), default=ZERO
+        ),
     )
     totals = {
         (driver_id, grade): GradeTotals(grade, assigned_litres, left_litres)

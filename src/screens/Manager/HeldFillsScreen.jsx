@@ -12,7 +12,11 @@ import {
   Screen,
   Text,
 } from '../../components';
-import { formatAttendantName, formatFillTitle, formatVolume } from '../../features/Manager/managerText';
+import {
+  formatAttendantName,
+  formatFillTitle,
+  formatVolume,
+} from '../../features/Manager/managerText';
 import { useGetHeldFillsInfiniteQuery } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
 import { FillDetails } from './FillDetails';

@@ -56,7 +56,10 @@ test('an attendant leaves the list, also if the removal’s response is lost', a
   const attendant = buildStaffMember();
   const { user, database } = await openManager({ attendants: [attendant] });
   const [station] = database.managedStations;
-  apiServer.dropNextResponse('DELETE', `/managed-stations/${station.id}/attendants/${attendant.id}`);
+  apiServer.dropNextResponse(
+    'DELETE',
+    `/managed-stations/${station.id}/attendants/${attendant.id}`,
+  );
   await user.press(await screen.findByRole('radio', { name: 'Staff' }));
   await user.press(await findButton('Remove Rumbi Zhou'));
 
