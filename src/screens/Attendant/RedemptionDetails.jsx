@@ -11,7 +11,11 @@ import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { describeGrade, describeStatus, getProblemTone } from './redemptionText';
 
-const LATE_CHANGE_CODES = ['change_period_over', 'reversal_period_over'];
+const CHANGE_REFUSAL_KEYS = {
+  change_period_over: 'fill.changeTooLate',
+  reversal_period_over: 'fill.changeTooLate',
+  own_pass: 'fill.changeByOwner',
+};
 
 export function RedemptionDetails({ record, isOutlined }) {
   const { t } = useTranslation('attendant');
@@ -45,11 +49,7 @@ export function ProblemNotices({ record }) {
       {Boolean(changeRefusal) && (
         <Banner
           title={t('fill.changeRefused', { litres: formatLitres(record.decilitres) })}
-          message={t(
-            LATE_CHANGE_CODES.includes(changeRefusal)
-              ? 'fill.changeTooLate'
-              : 'fill.changeNotCovered',
-          )}
+          message={t(CHANGE_REFUSAL_KEYS[changeRefusal] ?? 'fill.changeNotCovered')}
         />
       )}
       {isConflict(record) && (
