@@ -1,17 +1,18 @@
 from datetime import timedelta
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 from django.utils import timezone
 
-from dev.fixtures import record_fill
+from dev.fixtures import grant_credit, record_fill
 from tests.factories import buy_pass
-from tests.helpers import get_error, run_concurrently, transactional
+from tests.helpers import get_error, reload_instance, run_concurrently, transactional
 from tests.sms import list_sms
 from zadza.accounts.models import Restriction, User
 from zadza.common.errors import ConflictError
 from zadza.credits.services import get_credit_balance
-from zadza.passes.debts import has_debt
+from zadza.passes.debts import create_debt, has_debt
 from zadza.passes.offline_tokens import TOKEN_LIFETIME
 from zadza.passes.sales import refund_pass
 from zadza.support.chargebacks import record_chargeback
@@ -40,8 +41,7 @@ def due_payout(payout, clock):
     return payout
 
 
-@pytest.fixture
-def _debt(user, attendant, payout):
+def incur_debt(user, attendant):
     """10 L, from the chargeback of fuel that was used."""
     used_pass = buy_pass(user, 10)
     record_fill(attendant, used_pass, 10)
@@ -90,8 +90,9 @@ def test_a_payout_waits_until_earlier_offline_tokens_have_expired(payout, clock)
         approve_payout(payout.id)
 
 
-@pytest.mark.usefixtures("_debt")
-def test_a_debtors_payout_cannot_be_approved(due_payout):
+def test_a_debtors_payout_cannot_be_approved(user, due_payout):
+    create_debt(owner_id=user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(1))
+
     with pytest.raises(ConflictError, match="owes litres"):
         approve_payout(due_payout.id)
 
@@ -107,11 +108,26 @@ def test_a_changed_accounts_payout_cannot_be_approved(user, due_payout, changes,
         approve_payout(due_payout.id)
 
 
-@pytest.mark.usefixtures("_debt")
-def test_a_declined_payout_repays_a_debt_first(user, payout):
-    decline_payout(payout.id)
+def test_a_new_debt_is_paid_from_a_waiting_payout(user, attendant, payout):
+    incur_debt(user, attendant)
 
     assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal("16.00"))
+
+
+def test_a_debt_that_other_credit_covers_leaves_the_payout_waiting(user, attendant, payout):
+    grant_credit(user, Decimal(16))
+
+    incur_debt(user, attendant)
+
+    assert reload_instance(payout).status == "waiting"
+
+
+def test_a_new_debt_leaves_an_approved_payout(user, attendant, due_payout):
+    approve_payout(due_payout.id)
+
+    incur_debt(user, attendant)
+
+    assert reload_instance(due_payout).status == "approved"
 
 
 def test_an_approved_payout_cannot_be_cancelled(client, due_payout):

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Exists, OuterRef, Q
+from django.dispatch import Signal
 
 from zadza.accounts.locks import lock_users
 from zadza.passes.debt_recovery import DebtRecovery, recover_debts
@@ -12,12 +13,16 @@ from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.transfers.closing import recall_transfer
 from zadza.transfers.selectors import list_outgoing_transfers
 
+# Sent with the `owner_id` of a debtor whose credit did not cover their debts.
+credit_exhausted = Signal()
+
 
 def collect_debts(owner_id: UUID) -> None:
     """Pay a locked owner's debts from everything that they have.
 
-    The order is passes of the grade, sends of the grade, credit, passes of other grades, and
-    sends of other grades. The newest send is cancelled first, and only while litres are owed.
+    The order is passes of the grade, sends of the grade, credit, a waiting payout, passes of
+    other grades, and sends of other grades. The newest send is cancelled first, and only while
+    litres are owed.
     """
     pending_transfers = list_outgoing_transfers(owner_id).order_by("-created_at")
     DebtRecovery(owner_id).take_same_grade()
@@ -25,6 +30,9 @@ def collect_debts(owner_id: UUID) -> None:
         if list_outstanding_debts(owner_id).filter(grade=transfer.fuel_pass.grade).exists():
             recall_transfer(transfer.id)
             DebtRecovery(owner_id).take_same_grade()
+    DebtRecovery(owner_id).take_credit()
+    if has_debt(owner_id):
+        credit_exhausted.send(Debt, owner_id=owner_id)
     recover_debts(owner_id)
     for transfer in pending_transfers.all():
         if has_debt(owner_id):
