@@ -32,7 +32,10 @@ class SupportOperations:
         request_payout(user_id=credit.user_id, amount=credit.balance, method="ecocash")
 
     def advance_payout(self):
-        payout = self.choose_row(Payout.objects.filter(status__in=OPEN_PAYOUT_STATUSES))
+        open_payouts = Payout.objects.filter(status__in=OPEN_PAYOUT_STATUSES)
+        if not open_payouts.exists():
+            self.request_payout()
+        payout = self.choose_row(open_payouts)
         match self.random.choice(["pay", "pay", "cancel", "decline"]):
             case "pay":
                 self.clock.move_to(max(payout.payable_from, timezone.now()))

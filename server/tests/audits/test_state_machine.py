@@ -1,7 +1,7 @@
 """Random sequences of every operation that moves litres or money keep the ledger balanced."""
 
 from contextlib import ExitStack, suppress
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import time_machine
@@ -49,6 +49,8 @@ from zadza.transfers.models import Transfer
 from zadza.transfers.sending import send_fuel
 
 PRICE = Decimal("1.5237")
+# Fixed, because the days and weeks that a sequence spans decide which operations succeed.
+START_TIME = datetime(2027, 1, 6, 8, tzinfo=UTC)
 OPERATIONS = [
     "place_order",
     "confirm_deposit",
@@ -88,11 +90,13 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         cache.clear()
         self.cleanup = ExitStack()
         self.cleanup.enter_context(transaction.atomic())
-        self.clock = self.cleanup.enter_context(time_machine.travel(timezone.now()))
+        self.clock = self.cleanup.enter_context(time_machine.travel(START_TIME))
         Price.objects.create(grade="diesel", price_per_litre=PRICE)
         self.users = [UserFactory(), UserFactory()]
         self.attendants = [create_attendant(), create_attendant()]
         self.offline_queue = []
+        self.next_operations = []
+        self.completed_operations = set()
         self.dollars_received = sum(
             buy_pass(user, litres, "diesel").remaining_cost
             for user in self.users
@@ -105,10 +109,15 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
 
     @rule(generator=st.randoms(use_true_random=True))
     def run_operations(self, generator):
+        """Run the next 5 of a random permutation, so that every operation has a turn."""
         self.random = generator
-        for name in generator.choices(self.operations, k=5):
+        for _ in range(5):
+            if not self.next_operations:
+                self.next_operations = generator.sample(self.operations, len(self.operations))
+            name = self.next_operations.pop()
             with suppress(DomainError, NoCandidateError):
                 getattr(self, name)()
+                self.completed_operations.add(name)
 
     @invariant()
     def check_ledger(self):
@@ -145,10 +154,13 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
             .exists()
         )
 
-    def choose_row(self, rows, order_by="created_at"):
-        if not (candidates := list(rows.order_by(order_by))):
+    def choose_candidate(self, candidates):
+        if not candidates:
             raise NoCandidateError
         return self.random.choice(candidates)
+
+    def choose_row(self, rows, order_by="created_at"):
+        return self.choose_candidate(list(rows.order_by(order_by)))
 
     def choose_pass(self):
         return self.choose_row(FuelPass.objects.filter_usable())
@@ -200,13 +212,14 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
 
     def split_pass(self):
         fuel_pass = self.choose_pass()
-        litres = self.choose_litres(fuel_pass)
+        litres = Decimal(self.random.randint(1, int(fuel_pass.remaining_litres * 10))) / 10
         portions = [litres, fuel_pass.remaining_litres - litres]
         split_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, portions=portions)
 
     def merge_passes(self):
         first = self.choose_pass()
-        second = self.choose_row(first.owner.passes.filter_usable())
+        passes = first.owner.passes.filter_usable().filter(grade=first.grade, driver_phone="")
+        second = self.choose_row(passes.exclude(id=first.id))
         merge_passes(owner_id=first.owner_id, pass_ids=[first.id, second.id])
 
     def send_fuel(self):
@@ -215,7 +228,10 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         send_fuel(sender_id=fuel_pass.owner_id, pass_id=fuel_pass.id, litres=litres)
 
     def close_transfer(self):
-        transfer = self.choose_row(Transfer.objects.filter(status="pending"))
+        pending_transfers = Transfer.objects.filter(status="pending")
+        if not pending_transfers.exists():
+            self.send_fuel()
+        transfer = self.choose_row(pending_transfers)
         [recipient] = [user for user in self.users if user.id != transfer.sender_id]
         close = self.random.choice([claim_transfer, claim_transfer, decline_transfer, None])
         if close:
@@ -245,7 +261,7 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
         collect_all_debts()
 
     def write_off_debt(self):
-        write_off_debt(self.choose_row(Debt.objects).id)
+        write_off_debt(self.choose_row(Debt.objects.filter(outstanding_litres__gt=0)).id)
 
     def advance_time(self):
         self.clock.shift(timedelta(days=self.random.choice([0.001, 0.01, 1, 8, 120])))
