@@ -1,6 +1,7 @@
 """An attendant gains nothing by the id or the colleague that an item names."""
 
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 
@@ -16,6 +17,7 @@ from tests.redemptions.helpers import (
 from zadza.common.errors import ConflictError
 from zadza.passes.debts import has_debt
 from zadza.redemptions.models import SyncRecord
+from zadza.redemptions.reversals import reverse_redemption
 from zadza.redemptions.sync_records import record_as_conflict
 from zadza.support.chargebacks import record_chargeback
 
@@ -51,6 +53,14 @@ def test_reversal_cannot_cancel_a_chargebacks_debt(user, attendant, fuel_pass):
     sync_redemptions(attendant, build_reversal(item))
 
     assert has_debt(user.id)
+
+
+def test_fill_that_support_reversed_cannot_be_synced_under_a_new_id(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 15)
+    sync_redemptions(attendant, item)
+    reverse_redemption(item["id"])
+
+    assert sync_outcomes(attendant, {**item, "id": str(uuid4())}) == ["code_used"]
 
 
 @pytest.mark.parametrize("build_change", [build_reversal, lambda item: build_correction(item, 1)])

@@ -41,7 +41,7 @@ def reverse_own_redemption(
         raise ConflictError(
             "reversal_period_over", "After 15 minutes, only Zadza support can reverse a fill."
         )
-    return reverse_redemption(redemption_id)
+    return reverse_redemption(redemption_id, frees_code=True)
 
 
 @transaction.atomic

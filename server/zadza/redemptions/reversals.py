@@ -13,14 +13,18 @@ from zadza.redemptions.undo import undo_charges
 
 
 @transaction.atomic
-def reverse_redemption(redemption_id: UUID) -> Redemption:
-    """Undo whatever the redemption charged, and free its code."""
+def reverse_redemption(redemption_id: UUID, *, frees_code: bool = False) -> Redemption:
+    """Undo whatever the redemption charged.
+
+    Unless `frees_code` is set, its code stays spent, so a disputed fill cannot be synced again.
+    """
     redemption = lock_standing_redemption(redemption_id)
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
     charged_owner = redemption.charged_owner
     undo_charges(redemption)
     redemption.status = RedemptionStatus.REVERSED
-    redemption.is_code_spent = False
+    if frees_code:
+        redemption.is_code_spent = False
     redemption.changed_at = timezone.now()
     redemption.save()
     if charged_owner:
