@@ -1,4 +1,5 @@
 import {
+  callApi,
   captureScreen,
   captureWhenVisible,
   createAccount,
@@ -19,6 +20,7 @@ import {
 import { API_URL } from '../support/environment';
 import {
   addPasskey,
+  chooseNewIdentity,
   clickButton,
   enterSmsCode,
   openProfile,
@@ -45,6 +47,46 @@ test('a new phone', async ({ openApp, openSignedInApp }) => {
   await captureWhenVisible(firstPage, 'They could sign in again', 'alert-advice');
   await clickButton(firstPage, 'Freeze account');
   await captureWhenVisible(firstPage, 'Stop everything now', 'freeze');
+  await clickButton(firstPage, 'Freeze my account');
+  await captureWhenVisible(firstPage, 'Freeze your account?', 'freeze-confirmation');
+});
+
+test('an approved phone', async ({ openApp, openSignedInApp }) => {
+  const { page: firstPage, user } = await openSignedInApp(ACCOUNT);
+  const page = await openApp();
+  await signInBySms(page, user.phone);
+  await clickButton(page, 'Why?');
+  await clickButton(firstPage, 'That was me');
+  await captureWhenVisible(page, 'This phone has no limit', 'restriction-lifted');
+});
+
+test('a sign-in that has ended', async ({ openApp, openSignedInApp }) => {
+  const { page: firstPage, user } = await openSignedInApp(ACCOUNT);
+  const page = await openApp();
+  await signInBySms(page, user.phone);
+  await openProfile(page, /Sign out/);
+  await clickButton(page, 'Yes, sign out');
+  await page.getByLabel('Mobile number').waitFor();
+  await firstPage.goto('/');
+  await captureWhenVisible(firstPage, /has signed out again/, 'alert-ended');
+});
+
+test('blocked sign-in methods', async ({ openApp, openSignedInApp }) => {
+  const { page: lostPage, user } = await openSignedInApp(ACCOUNT);
+  await addPasskey(lostPage);
+  await chooseNewIdentity(lostPage);
+  await openProfile(lostPage, /Sign-in methods/);
+  await clickButton(lostPage, 'Link Google');
+  await lostPage.getByText('Unlink').waitFor();
+  const page = await openApp();
+  await signInBySms(page, user.phone);
+  await openProfile(page, /I lost my phone/);
+  await clickButton(page, 'Secure my account');
+  await page.getByRole('button', { name: /Add a new passkey/ }).click();
+  await captureWhenVisible(page, /Blocked/, 'passkeys-blocked');
+  await page.goto('/');
+  await openProfile(page, /Sign-in methods/);
+  await captureWhenVisible(page, /Blocked/, 'sign-in-methods-blocked');
 });
 
 test('a lost phone', async ({ openApp, openSignedInApp }) => {
@@ -79,6 +121,26 @@ test('a failed SMS', async ({ openApp }) => {
   await page.getByLabel('Mobile number').fill(createPhoneNumber());
   await clickButton(page, 'Send code');
   await captureWhenVisible(page, /couldn't send/, 'code-not-sent');
+});
+
+test('a delayed SMS', async ({ openApp }) => {
+  const page = await openApp();
+  await editResponses(page, '**/auth/otp/request', (body) => ({ ...body, resendAfterSeconds: 1 }));
+  await editResponses(page, '**/auth/otp/deliveries/*', () => ({ status: 'sending' }));
+  await page.getByLabel('Mobile number').fill(createPhoneNumber());
+  await clickButton(page, 'Send code');
+  await captureWhenVisible(page, /Text messages are slow/, 'code-delayed');
+  await editResponses(page, '**/auth/otp/deliveries/*', () => ({ status: 'customers_only' }));
+  await captureWhenVisible(page, /already has one/, 'code-for-customers');
+  await page.getByText('Contact support').click();
+  await captureWhenVisible(page, 'Call us', 'support-contacts');
+});
+
+test('a payout that blocks deletion', async ({ openSignedInApp }) => {
+  const { page, token } = await openSignedInApp({ credit: '32.00' });
+  await callApi('POST', '/payouts', { token, body: { amount: '32.00', method: 'ecocash' } });
+  await openProfile(page, /Delete account/);
+  await captureWhenVisible(page, '$32.00 payout', 'deletion-payout');
 });
 
 test('deletion on the web', async ({ page, openApp }) => {

@@ -15,7 +15,7 @@ from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.purchases.providers.base import UNPAID_STATES
 from zadza.purchases.reconciliation.closing import expire_overdue_purchase
 from zadza.purchases.selectors import list_pending_purchases
-from zadza.support.payouts import require_no_open_payout
+from zadza.support.payouts import list_open_payouts
 
 
 class BlockerType(models.TextChoices):
@@ -24,16 +24,18 @@ class BlockerType(models.TextChoices):
     TRANSFER = "transfer"
     PURCHASE = "purchase"
     DEBT = "debt"
+    PAYOUT = "payout"
 
 
 @dataclass(frozen=True)
 class Blocker:
-    """`id` is that of the purchase or the pass, and None for a debt."""
+    """A debt has no `id`. A payout has an `amount`, and the others a `grade` and `litres`."""
 
     type: BlockerType
     id: UUID | None
-    grade: str
-    litres: Decimal
+    grade: str | None = None
+    litres: Decimal | None = None
+    amount: Decimal | None = None
 
 
 def list_blockers(user_id: UUID) -> list[Blocker]:
@@ -47,6 +49,10 @@ def list_blockers(user_id: UUID) -> list[Blocker]:
         *(
             Blocker(BlockerType.PURCHASE, purchase.id, purchase.grade, Decimal(purchase.litres))
             for purchase in list_pending_purchases(user_id)
+        ),
+        *(
+            Blocker(BlockerType.PAYOUT, payout.id, amount=payout.amount)
+            for payout in list_open_payouts(user_id)
         ),
         *(_build_pass_blocker(fuel_pass) for fuel_pass in open_passes),
     ]
@@ -71,7 +77,6 @@ def delete_account(user_id: UUID, *, confirmed_credit: Decimal) -> None:
             raise ConflictError(
                 "deletion_blocked", "You still have fuel, a payment or a debt on this account."
             )
-        require_no_open_payout(user_id)
         _require_confirmed_credit(user_id, confirmed_credit)
         forfeit_credit(user_id=user_id, reference_id=user_id)
         for erase_data in ERASE_FUNCTIONS:

@@ -71,9 +71,10 @@ class UpdateProfileSerializer(ApiSerializer):
 
 class BlockerSerializer(ApiSerializer):
     type = serializers.ChoiceField(BlockerType.choices)
-    id = serializers.UUIDField(allow_null=True, help_text="Of the purchase or the pass.")
-    grade = serializers.ChoiceField(Grade.choices)
-    litres = LitresField()
+    id = serializers.UUIDField(allow_null=True, help_text="Of the purchase, payout or pass.")
+    grade = serializers.ChoiceField(Grade.choices, allow_null=True)
+    litres = LitresField(allow_null=True)
+    amount = MoneyField(allow_null=True, help_text="A payout has it, and no grade or litres.")
 
 
 class WaitingFuelSerializer(ApiSerializer):

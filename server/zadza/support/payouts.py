@@ -9,6 +9,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user, lock_users
@@ -34,18 +35,18 @@ DECLINED_SMS = SmsText(
 )
 
 
-def require_no_open_payout(user_id: UUID) -> None:
-    if Payout.objects.filter(user_id=user_id, status__in=OPEN_PAYOUT_STATUSES).exists():
-        raise ConflictError(
-            "payout_in_progress", "You have a payout on its way. Wait for it first."
-        )
+def list_open_payouts(user_id: UUID) -> QuerySet[Payout]:
+    return Payout.objects.filter(user_id=user_id, status__in=OPEN_PAYOUT_STATUSES)
 
 
 @transaction.atomic
 def request_payout(*, user_id: UUID, amount: Decimal, method: str) -> Payout:
     user = lock_existing_user(user_id)
     require_no_debt(user_id)
-    require_no_open_payout(user_id)
+    if list_open_payouts(user_id).exists():
+        raise ConflictError(
+            "payout_in_progress", "You have a payout on its way. Wait for it first."
+        )
     if amount > lock_credit(user_id).balance:
         raise ConflictError("insufficient_credit", "You don’t have that much credit.")
     payout = Payout.objects.create(

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ListCard, ListRow } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatMoney, toCents } from '../../utils/money';
 import { LinkRow } from './LinkRow';
 
 /** The screen that resolves each type of blocker, except a debt, which a purchase repays. */
@@ -11,12 +12,13 @@ const BLOCKER_LINKS = {
   driver_pass: () => ({ icon: 'people-outline', route: 'Fleet' }),
   transfer: (id) => ({ icon: 'paper-plane-outline', route: 'Transfer', params: { passId: id } }),
   purchase: (id) => ({ icon: 'time-outline', route: 'Payment', params: { purchaseId: id } }),
+  payout: () => ({ icon: 'cash-outline', route: 'Payout' }),
 };
 
-function BlockerRow({ blocker: { type, id, grade, litres } }) {
+function BlockerRow({ blocker: { type, id, grade, litres, amount } }) {
   const { t } = useTranslation('profile');
   const openTab = useOpenTab();
-  const values = { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
+  const values = type === 'payout' ? { amount: formatMoney(toCents(amount)) } : { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
   const rowProps = {
     tone: 'warning',
     title: t(`deletion.blockers.${type}.title`, values),
