@@ -4559,6 +4559,7 @@ components:
           - transfer
           - purchase
           - debt
+          - payout
           type: string
           description: |-
             * `pass` - Pass
@@ -4566,28 +4567,39 @@ components:
             * `transfer` - Transfer
             * `purchase` - Purchase
             * `debt` - Debt
-          x-spec-enum-id: ff851fe1bcd89ecc
+            * `payout` - Payout
+          x-spec-enum-id: 648ee4f063e1cfbd
         id:
           type: string
           format: uuid
           nullable: true
-          description: Of the purchase or the pass.
+          description: Of the purchase, payout or pass.
         grade:
           enum:
           - diesel
           - blend
           - unleaded
+          - null
           type: string
           description: |-
             * `diesel` - Diesel
             * `blend` - Blend
             * `unleaded` - Unleaded
           x-spec-enum-id: c86168170025b88a
+          nullable: true
         litres:
           type: string
           format: decimal
           pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+          nullable: true
+          description: A payout has it, and no grade or litres.
       required:
+      - amount
       - grade
       - id
       - litres

@@ -72,7 +72,7 @@ test('a sign-in that has ended', async ({ openApp, openSignedInApp }) => {
 });
 
 test('blocked sign-in methods', async ({ openApp, openSignedInApp }) => {
-  const { page: lostPage, user } = await openSignedInApp(ACCOUNT);
+  const { page: lostPage, user } = await openSignedInApp({ ...ACCOUNT, credit: '32.00' });
   await addPasskey(lostPage);
   await chooseNewIdentity(lostPage);
   await openProfile(lostPage, /Sign-in methods/);
@@ -87,6 +87,9 @@ test('blocked sign-in methods', async ({ openApp, openSignedInApp }) => {
   await page.goto('/');
   await openProfile(page, /Sign-in methods/);
   await captureWhenVisible(page, /Blocked/, 'sign-in-methods-blocked');
+  await page.goto('/');
+  await openProfile(page, /Pay out credit/);
+  await captureWhenVisible(page, 'Pay it to', 'payout-restricted');
 });
 
 test('a lost phone', async ({ openApp, openSignedInApp }) => {

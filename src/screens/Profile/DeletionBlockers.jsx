@@ -18,7 +18,10 @@ const BLOCKER_LINKS = {
 function BlockerRow({ blocker: { type, id, grade, litres, amount } }) {
   const { t } = useTranslation('profile');
   const openTab = useOpenTab();
-  const values = type === 'payout' ? { amount: formatMoney(toCents(amount)) } : { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
+  const values =
+    type === 'payout'
+      ? { amount: formatMoney(toCents(amount)) }
+      : { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
   const rowProps = {
     tone: 'warning',
     title: t(`deletion.blockers.${type}.title`, values),

@@ -14,6 +14,7 @@ import {
   StaleDataBanner,
   Text,
 } from '../../components';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecentPayoutsQuery } from '../../services/Support/supportApi';
 import { formatDate, formatDateTime } from '../../utils/dates';
@@ -27,6 +28,7 @@ import {
 } from './PayoutDialogs';
 import { ProgressSteps } from './ProgressSteps';
 import { MethodMark } from '../Purchases/MethodMark';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 
 const METHODS = ['ecocash', 'innbucks', 'omari'];
 const MIN_PAYOUT_CENTS = 100;
@@ -122,6 +124,7 @@ export function PayoutScreen() {
   const { t } = useTranslation('support');
   const userQuery = useGetMeQuery();
   const payoutsQuery = useGetRecentPayoutsQuery();
+  const { restriction } = useSecurityStatus();
   const [method, setMethod] = useState(null);
   const [draft, setDraft] = useState(null);
   const [payoutToCancel, setPayoutToCancel] = useState(null);
@@ -134,11 +137,12 @@ export function PayoutScreen() {
 
   function renderFooter() {
     if (canRequest) {
+      const missingChoice = method ? undefined : t('payout.chooseWallet');
       return (
         <Button
           label={t('payout.request')}
           requiresConnection
-          disabledReason={method ? undefined : t('payout.chooseWallet')}
+          disabledReason={restriction ? t('security:restriction.disabledReason') : missingChoice}
           onPress={() => setDraft({ amount: user.creditBalance, method, walletPhone: user.phone })}
         />
       );
@@ -178,6 +182,7 @@ export function PayoutScreen() {
       footer={renderFooter()}
     >
       <StaleDataBanner query={payoutsQuery} />
+      {canRequest && <RestrictionBanner isForSettings />}
       <QueryState query={user ? payoutsQuery : userQuery}>{renderContent}</QueryState>
       {pastPayouts.length > 0 && <PastPayouts payouts={pastPayouts} />}
       {draft && <PayoutRequestDialog draft={draft} onClose={() => setDraft(null)} />}
