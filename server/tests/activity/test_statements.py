@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 from io import StringIO
 
 import pytest
+from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
 from tests.activity.factories import EntryFactory
@@ -10,6 +11,7 @@ from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
 from zadza.activity.models import Statement
 from zadza.activity.tasks import delete_old_statements
+from zadza.common.durable_tasks import retry_durable_tasks
 
 MARCH_START = datetime(2025, 2, 28, 22, tzinfo=UTC)
 
@@ -159,4 +161,23 @@ def test_old_statement_is_deleted_with_its_file(write_statement, clock):
     delete_old_statements()
 
     assert not Statement.objects.exists()
+    assert not default_storage.exists(file_name)
+
+
+def test_statement_whose_job_was_lost_is_still_written(client, django_capture_on_commit_callbacks):
+    statement_id = client.post("/statements", {"month": "2025-03"}).json()["id"]
+
+    with django_capture_on_commit_callbacks(execute=True):
+        retry_durable_tasks()
+
+    assert client.get(f"/statements/{statement_id}").json()["isReady"] is True
+
+
+def test_file_of_an_interrupted_job_is_deleted(client, clock):
+    statement_id = client.post("/statements", {"month": "2025-03"}).json()["id"]
+    file_name = default_storage.save(f"activity-statements/{statement_id}.csv", ContentFile(b""))
+    clock.shift(timedelta(hours=1, seconds=1))
+
+    delete_old_statements()
+
     assert not default_storage.exists(file_name)

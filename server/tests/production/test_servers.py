@@ -134,6 +134,17 @@ def test_a_request_for_a_locked_row_gets_a_503(server, fuel_pass):
     assert get_error(response) == (503, "unavailable")
 
 
+def test_a_refresh_of_a_locked_customer_is_answered_and_keeps_its_cursor(server, fuel_pass):
+    headers = {"Authorization": f"Bearer {start_session(fuel_pass.owner)}"}
+    cursor = server.client.get("/passes/changes", headers=headers).json()["cursor"]
+
+    with transaction.atomic():
+        User.objects.select_for_update().get(id=fuel_pass.owner_id)
+        response = server.client.get("/passes/changes", params={"cursor": cursor}, headers=headers)
+
+    assert response.json()["cursor"] == cursor
+
+
 def test_uvicorn_keeps_no_connection_after_requests(servers):
     server = servers["uvicorn"]
     for _ in range(8):

@@ -8,7 +8,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
-from zadza.accounts.models import Session
+from zadza.accounts.models import Session, User
 from zadza.common.choices import Grade
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
@@ -29,7 +29,7 @@ class PassChanges:
 def load_pass_changes(session: Session, since: datetime | None) -> PassChanges:
     """Return the passes that changed, and always the first of each grade with a new token."""
     owner_id = session.user_id
-    cursor = _read_cursor(owner_id)
+    cursor = _read_cursor(owner_id, since)
     changed_passes = _list_changed_passes(owner_id, since) if since else []
     is_complete = since is not None and len(changed_passes) <= MAX_CHANGE_COUNT
     if not is_complete:
@@ -47,8 +47,14 @@ def load_pass_changes(session: Session, since: datetime | None) -> PassChanges:
 
 
 @transaction.atomic
-def _read_cursor(owner_id: UUID) -> datetime:
-    """The owner's lock waits for a change in progress, so none can commit behind the cursor."""
+def _read_cursor(owner_id: UUID, since: datetime | None) -> datetime:
+    """The cursor advances only under the owner's lock, so no change can commit behind it.
+
+    While a change holds that lock, a refresh keeps `since` and does not occupy a thread waiting.
+    """
+    owners = User.objects.filter(id=owner_id)
+    if since and not owners.select_for_update(no_key=True, skip_locked=True):
+        return since
     lock_users(owner_id)
     return timezone.now()
 
