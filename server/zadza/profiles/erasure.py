@@ -11,7 +11,7 @@ from zadza.accounts.models import SessionEndReason, SmsCode, User
 from zadza.accounts.sessions import end_sessions
 from zadza.activity.tasks import delete_user_statements
 from zadza.common.models import IdempotencyRecord
-from zadza.common.task_queue import enqueue_after_commit
+from zadza.common.durable_tasks import enqueue_durable_task
 from zadza.fleets.erasure import erase_fleet_data
 from zadza.notifications.delivery import finish_messages, list_pending_messages
 from zadza.notifications.models import MessageStatus, Priority
@@ -54,7 +54,7 @@ def erase_stored_responses(user: User) -> None:
 
 def erase_statement_files(user: User) -> None:
     """The storage is a network service, so a job deletes the files once the lock is released."""
-    enqueue_after_commit(delete_user_statements, str(user.id))
+    enqueue_durable_task(delete_user_statements, str(user.id))
 
 
 def erase_profile(user: User) -> None:
