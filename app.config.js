@@ -1,4 +1,4 @@
-const { withPodfile } = require('expo/config-plugins');
+const { withGradleProperties, withPodfile } = require('expo/config-plugins');
 
 const { version } = require('./package.json');
 
@@ -47,6 +47,18 @@ function excludeFacebookPod(config) {
       "use_expo_modules!(exclude: ['react-native-fbsdk-next'])",
     );
     return podfileConfig;
+  });
+}
+
+/** The default of 6 MB would hold neither a large account's passes nor the fills queued after it. */
+function raiseAsyncStorageLimit(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((entry) => entry.key !== key),
+      { type: 'property', key, value: '500' },
+    ];
+    return gradleConfig;
   });
 }
 
@@ -102,6 +114,7 @@ module.exports = {
   },
   plugins: [
     ...socialSignInPlugins,
+    raiseAsyncStorageLimit,
     'expo-apple-authentication',
     // Xcode 27 requires the scene life cycle, which is opt-in on SDK 57.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],

@@ -31,6 +31,7 @@ const EXPECTED_SETTINGS = {
     /android:host="zadza.example" android:pathPrefix="\/claim\/"/,
     /READ_MEDIA_IMAGES" tools:node="remove"/,
   ],
+  'android/gradle.properties': [/^AsyncStorage_db_size_in_MB=500$/m],
   [IOS_PLIST_PATH]: [
     /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/,
     /UIApplicationSceneManifest/,

@@ -5,9 +5,6 @@ import { selectIsSignedIn, selectUserId, signedOut } from '../state/sessionSlice
 import { createVersionedStorage } from '../utils/versionedStorage';
 import { persistedQueries, persistedSlices } from './registry';
 
-// Android's AsyncStorage cannot read an entry above 2 MB, and holds 6 MB in total.
-const MAX_RECORD_LENGTH = 1_500_000;
-
 const storedSlices = persistedSlices.map(({ slice, version, migrations }) => ({
   slice,
   storage: createVersionedStorage(`state.${slice.name}`, version, migrations),
@@ -55,9 +52,7 @@ export function restorePersistedQueries(storeApi) {
 }
 
 function saveResult({ storage, toStoredValue }, { arg, data }, userId) {
-  const record = { userId, arg, value: toStoredValue(data) };
-  const isTooLarge = JSON.stringify(record).length > MAX_RECORD_LENGTH;
-  return isTooLarge ? storage.remove() : storage.save(record);
+  return storage.save({ userId, arg, value: toStoredValue(data) });
 }
 
 function saveChangedQueries(_action, { getOriginalState, getState }) {

@@ -10,8 +10,8 @@ from zadza.accounts.identities import unlink_identities
 from zadza.accounts.models import SessionEndReason, SmsCode, User
 from zadza.accounts.sessions import end_sessions
 from zadza.activity.tasks import delete_user_statements
-from zadza.common.models import IdempotencyRecord
 from zadza.common.durable_tasks import enqueue_durable_task
+from zadza.common.models import IdempotencyRecord
 from zadza.fleets.erasure import erase_fleet_data
 from zadza.notifications.delivery import finish_messages, list_pending_messages
 from zadza.notifications.models import MessageStatus, Priority

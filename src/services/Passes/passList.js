@@ -10,7 +10,6 @@ const MIN_TOKEN_LIFETIME_MS = 60 * 60 * 60 * 1000;
 // Any other pass gets a new token when it is opened.
 const RENEWED_PASS_COUNT = 20;
 const STORED_TOKEN_COUNT = 200;
-const MAX_STORED_LENGTH = 1_400_000;
 const NO_TOKEN = { offlineToken: null, offlineCapLitres: null, offlineValidUntil: null };
 
 const compareTimes = (first, second) => Date.parse(first) - Date.parse(second);
@@ -89,27 +88,12 @@ export async function fetchPassList(getCachedList, baseQuery) {
   return { data: { passes: await renewTokens(passes, changes, baseQuery), cursor } };
 }
 
-/**
- * What the phone stores of `list`: the tokens that are needed first, and as many passes as fit.
- * A list that lost a pass has no cursor, so the next start downloads it again.
- */
+/** What the phone stores of `list`: every pass, and the tokens that are needed first. */
 export function toStoredPassList({ passes, cursor }) {
-  const passesByNeed = [
-    ...listByNeed(passes),
-    ...passes.filter(({ status }) => status !== 'active'),
-  ];
-  const storedById = new Map();
-  let totalLength = 0;
-  for (const [index, pass] of passesByNeed.entries()) {
-    const storedPass = index < STORED_TOKEN_COUNT ? pass : { ...pass, ...NO_TOKEN };
-    totalLength += JSON.stringify(storedPass).length;
-    if (totalLength <= MAX_STORED_LENGTH) {
-      storedById.set(pass.id, storedPass);
-    }
-  }
+  const passesWithToken = new Set(listByNeed(passes).slice(0, STORED_TOKEN_COUNT));
   return {
-    passes: passes.flatMap(({ id }) => storedById.get(id) ?? []),
-    cursor: storedById.size === passes.length ? cursor : null,
+    passes: passes.map((pass) => (passesWithToken.has(pass) ? pass : { ...pass, ...NO_TOKEN })),
+    cursor,
   };
 }
 
