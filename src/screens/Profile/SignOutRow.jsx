@@ -15,6 +15,7 @@ export function SignOutRow() {
   const unsyncedCount = useUnsyncedRedemptionCount();
   const isAttendant = Boolean(useStation().stationId);
   const isOnline = useIsOnline();
+  const isOfflineAttendant = isAttendant && !isOnline;
   const hasUnansweredAction = useHasUnansweredAction();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -30,14 +31,12 @@ export function SignOutRow() {
         isVisible={isConfirming}
         icon="log-out-outline"
         title={t('signOut.title')}
-        message={t('signOut.message')}
+        message={t(isOfflineAttendant ? 'attendant:station.signOutOffline' : 'signOut.message')}
+        isDestructive={isOfflineAttendant}
         confirmLabel={t('signOut.confirm')}
         onConfirm={() => dispatch(signOut())}
         onCancel={() => setIsConfirming(false)}
       >
-        {isAttendant && !isOnline && (
-          <Banner tone="danger" message={t('attendant:station.signOutOffline')} />
-        )}
         {unsyncedCount > 0 && <Banner message={t('signOut.unsynced', { count: unsyncedCount })} />}
         {hasUnansweredAction && <Banner message={t('userActions.signOutWarning')} />}
       </ConfirmDialog>
