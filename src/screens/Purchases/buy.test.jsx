@@ -101,8 +101,8 @@ test('"Save this number" applies to one order', async () => {
 
 test('Pay asks first while an earlier payment can still go through', async () => {
   const { user } = await renderBuy();
-  const refuse = () => respondWithError(409, 'earlier_payment_unconfirmed');
-  apiServer.override('POST', '/purchases', refuse, { once: true });
+  const respondWithRefusal = () => respondWithError(409, 'earlier_payment_unconfirmed');
+  apiServer.override('POST', '/purchases', respondWithRefusal, { once: true });
 
   await user.press(await findButton('Pay $32.00'));
   await user.press(await findButton('Pay again'));

@@ -105,8 +105,8 @@ test(`"I've paid" says when the provider has not confirmed it`, async () => {
 test('Retry after a price change pays the new total once it is confirmed', async () => {
   const { user, purchase } = await renderPayment({ status: 'failed', failureCode: 'declined' });
   const details = { amount: '34.00', creditAmount: '0.00', pricePerLitre: '1.7000' };
-  const refuse = () => respondWithError(409, 'price_changed', { details });
-  apiServer.override('POST', RETRY_PATH, refuse, { once: true });
+  const respondWithRefusal = () => respondWithError(409, 'price_changed', { details });
+  apiServer.override('POST', RETRY_PATH, respondWithRefusal, { once: true });
 
   await user.press(await findButton('Retry'));
   await user.press(await findButton('Pay $34.00'));
@@ -152,8 +152,8 @@ test('a Retry whose response was lost opens the new payment', async () => {
 
 test('Retry asks first while the earlier payment is unconfirmed', async () => {
   const { user, purchase } = await renderPayment({ status: 'expired' });
-  const refuse = () => respondWithError(409, 'earlier_payment_unconfirmed');
-  apiServer.override('POST', RETRY_PATH, refuse, { once: true });
+  const respondWithRefusal = () => respondWithError(409, 'earlier_payment_unconfirmed');
+  apiServer.override('POST', RETRY_PATH, respondWithRefusal, { once: true });
 
   await user.press(await findButton('Retry'));
   await user.press(await findButton('Pay again'));
