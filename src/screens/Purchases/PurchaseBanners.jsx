@@ -19,12 +19,13 @@ function OutcomeBanner({ purchase }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { name, icon, tone } = getOutcome(purchase);
+  const { delivery } = purchase;
 
   return (
     <Banner
       icon={icon}
       tone={tone}
-      title={t(`banner.${name}`, { name: purchase.delivery?.name })}
+      title={t(`banner.${name}`, { name: delivery?.name, context: delivery?.status })}
       message={preventLineBreaks(describeFuel(purchase))}
       actionLabel={t('banner.view')}
       onAction={() => navigation.navigate('Payment', { purchaseId: purchase.id })}
