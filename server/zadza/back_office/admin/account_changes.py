@@ -101,7 +101,7 @@ class ScheduledChangeAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["user"]
     ordering = ["-created_at"]
-    actions_detail = ["cancel"]
+    actions_detail = ["cancel_change"]
 
     def list_facts(self, change: ScheduledChange) -> Facts:
         return {
@@ -119,7 +119,8 @@ class ScheduledChangeAdmin(ReadOnlyAdmin):
         permission="profiles.add_scheduledchange",
         explanation="The account stays as it is. Use this when the customer objects by phone.",
         is_available=lambda change: change.status == ChangeStatus.PENDING,
+        url_path="cancel",
     )
-    def cancel(self, request: Any, change: ScheduledChange, values: dict[str, Any]) -> str:
+    def cancel_change(self, request: Any, change: ScheduledChange, values: dict[str, Any]) -> str:
         stop_change(change, ChangeStatus.CANCELLED)
         return "The change is cancelled."

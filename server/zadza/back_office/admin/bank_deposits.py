@@ -110,7 +110,7 @@ class BankDepositAdmin(BaseAdmin):
     list_prefetch_related = ["user"]
     search_fields = ["bank_reference"]
     ordering = ["-created_at"]
-    actions_detail = ["reverse"]
+    actions_detail = ["reverse_deposit"]
 
     def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return False
@@ -149,7 +149,8 @@ class BankDepositAdmin(BaseAdmin):
         explanation="For a deposit that was confirmed by mistake. The amount leaves the "
         "customer’s credit, they get an SMS, and the transaction can be confirmed again.",
         is_available=lambda deposit: deposit.reversed_at is None,
+        url_path="reverse",
     )
-    def reverse(self, request: Any, deposit: BankDeposit, values: dict[str, Any]) -> str:
+    def reverse_deposit(self, request: Any, deposit: BankDeposit, values: dict[str, Any]) -> str:
         reverse_deposit(deposit)
         return "The deposit is reversed."

@@ -95,7 +95,7 @@ class CaseAdmin(ReadOnlyAdmin):
     list_prefetch_related = ["user", "owner"]
     logged_facts = ["Status", "Owner"]
     ordering = [F("answered_at").desc(nulls_first=True), "created_at"]
-    actions_detail = ["assign", "answer"]
+    actions_detail = ["assign_case", "answer_case"]
 
     def list_facts(self, case: Case) -> Facts:
         facts: Facts = {
@@ -124,8 +124,9 @@ class CaseAdmin(ReadOnlyAdmin):
         explanation="The customer sees that someone is looking into it.",
         form_class=AssignmentForm,
         is_available=lambda case: case.answered_at is None,
+        url_path="assign",
     )
-    def assign(self, request: Any, case: Case, values: dict[str, Any]) -> str:
+    def assign_case(self, request: Any, case: Case, values: dict[str, Any]) -> str:
         owner = values["owner"] or request.user
         assign_case(case.id, operator_id=owner.pk)
         return f"The case is assigned to {owner.username}."
@@ -138,8 +139,9 @@ class CaseAdmin(ReadOnlyAdmin):
         "litres or money: first put the record right on its own page.",
         form_class=AnswerForm,
         is_available=lambda case: case.answered_at is None,
+        url_path="answer",
     )
-    def answer(self, request: Any, case: Case, values: dict[str, Any]) -> str:
+    def answer_case(self, request: Any, case: Case, values: dict[str, Any]) -> str:
         answer_case(case.id, operator_id=request.user.pk, answer=values["answer"])
         return "The case is answered."
 

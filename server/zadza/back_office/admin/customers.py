@@ -54,7 +54,12 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
     list_prefetch_related = ["station"]
     ordering = ["-created_at"]
     logged_facts = ["Status", "Attendant at"]
-    actions_detail = ["change_number", "remove_from_station", "suspend", "reinstate"]
+    actions_detail = [
+        "change_number",
+        "remove_from_station",
+        "suspend_account",
+        "reinstate_account",
+    ]
 
     def get_log_name(self, customer: Customer) -> str:
         """The log outlives an account, so it holds no name or number."""
@@ -83,8 +88,9 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         explanation="The customer is signed out everywhere and can’t sign in. Every pass keeps its "
         "litres and gets a new code, so saved and shared codes stop working.",
         is_available=lambda customer: not (customer.is_deleted or customer.is_suspended),
+        url_path="suspend",
     )
-    def suspend(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
+    def suspend_account(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
         set_suspension(customer.id, is_suspended=True)
         replace_all_codes(customer.id)
         return "The account is suspended."
@@ -96,8 +102,9 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         explanation="Whoever gets the number’s next SMS code can then sign in and use the passes. "
         "After a freeze, first confirm who is asking, and that they hold the SIM.",
         is_available=lambda customer: customer.is_suspended,
+        url_path="reinstate",
     )
-    def reinstate(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
+    def reinstate_account(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
         set_suspension(customer.id, is_suspended=False)
         return "The account is active again."
 

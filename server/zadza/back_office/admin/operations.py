@@ -56,9 +56,11 @@ class Operation:
     form_class: type[OperationForm] = ReasonForm
     # Hides the button and refuses the form. The service still validates under its lock.
     is_available: Callable[[Any], bool] = lambda record: True
+    # The last segment of the form's URL. It defaults to the method's name.
+    url_path: str | None = None
 
     def __call__(self, handler: Handler) -> Any:
-        @action(description=self.title, icon=self.icon)
+        @action(description=self.title, icon=self.icon, url_path=self.url_path)
         @wraps(handler)
         def view(model_admin: Any, request: Any, object_id: str) -> HttpResponse:
             return self._handle_request(handler, model_admin, request, object_id)

@@ -47,7 +47,7 @@ class PassAdmin(ReadOnlyAdmin):
     list_prefetch_related = ["owner"]
     ordering = ["-created_at"]
     logged_facts = ["Status", "Litres left"]
-    actions_detail = ["refund"]
+    actions_detail = ["refund_pass"]
 
     def list_facts(self, fuel_pass: FuelPass) -> Facts:
         return {
@@ -77,7 +77,8 @@ class PassAdmin(ReadOnlyAdmin):
         explanation="The pass stops working, and the cost of its remaining litres goes to the "
         "owner’s credit. This can’t be undone.",
         is_available=lambda fuel_pass: fuel_pass.is_usable,
+        url_path="refund",
     )
-    def refund(self, request: Any, fuel_pass: FuelPass, values: dict[str, Any]) -> str:
+    def refund_pass(self, request: Any, fuel_pass: FuelPass, values: dict[str, Any]) -> str:
         refund_pass(owner_id=fuel_pass.owner_id, pass_id=fuel_pass.id, by_operator=True)
         return "The pass is refunded to its owner’s credit."

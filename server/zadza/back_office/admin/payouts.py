@@ -67,7 +67,7 @@ class PayoutAdmin(ReadOnlyAdmin):
     ]
     list_prefetch_related = ["user"]
     ordering = ["-created_at"]
-    actions_detail = ["approve", "mark_paid", "decline"]
+    actions_detail = ["approve_payout", "mark_paid", "decline_payout"]
 
     def list_facts(self, payout: Payout) -> Facts:
         facts: Facts = {
@@ -96,8 +96,9 @@ class PayoutAdmin(ReadOnlyAdmin):
         explanation="The customer can no longer cancel, and you see the number to pay. Check their "
         "purchases first: a card payment can still be charged back.",
         is_available=lambda payout: payout.status == PayoutStatus.WAITING,
+        url_path="approve",
     )
-    def approve(self, request: Any, payout: Payout, values: dict[str, Any]) -> str:
+    def approve_payout(self, request: Any, payout: Payout, values: dict[str, Any]) -> str:
         approve_payout(payout.id)
         return "The payout is approved. Send the money, then mark it as paid."
 
@@ -120,7 +121,8 @@ class PayoutAdmin(ReadOnlyAdmin):
         explanation="The amount goes back to the customer’s credit, and they get an SMS. Decline "
         "an approved payout only if no money was sent.",
         is_available=lambda payout: payout.status in OPEN_PAYOUT_STATUSES,
+        url_path="decline",
     )
-    def decline(self, request: Any, payout: Payout, values: dict[str, Any]) -> str:
+    def decline_payout(self, request: Any, payout: Payout, values: dict[str, Any]) -> str:
         decline_payout(payout.id)
         return "The payout is declined."

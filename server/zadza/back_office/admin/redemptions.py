@@ -93,7 +93,7 @@ class RedemptionAdmin(ExportableAdmin):
     list_prefetch_related = ["station", "owner"]
     ordering = ["-synced_at"]
     logged_facts = ["Status", "Fuel", "Payable to the station"]
-    actions_detail = ["resolve", "decide", "correct", "reverse"]
+    actions_detail = ["resolve_conflict", "decide_hold", "correct_redemption", "reverse_redemption"]
 
     def list_facts(self, redemption: Redemption) -> Facts:
         facts: Facts = {"Status": render_redemption_status(redemption)}
@@ -137,8 +137,9 @@ class RedemptionAdmin(ExportableAdmin):
         "any. If you pay the station, the fill goes on its next statement.",
         form_class=ResolutionForm,
         is_available=lambda redemption: redemption.is_open_conflict,
+        url_path="resolve",
     )
-    def resolve(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+    def resolve_conflict(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         resolve_conflict(
             redemption.id, Resolution(values["resolution"]), grade=values.get("grade", "")
         )
@@ -152,8 +153,9 @@ class RedemptionAdmin(ExportableAdmin):
         "up. Without a decision, they are paid as they are recovered. The station is told.",
         form_class=HoldDecisionForm,
         is_available=lambda redemption: redemption.held_litres > 0,
+        url_path="decide",
     )
-    def decide(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+    def decide_hold(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         redemption = decide_hold(redemption.id, HoldDecision(values["decision"]))
         return f"The station is paid for {format_volume(redemption.payable_litres)} of this fill."
 
@@ -165,8 +167,11 @@ class RedemptionAdmin(ExportableAdmin):
         "both are told. Litres that the pass can’t cover become the owner’s debt.",
         form_class=CorrectionForm,
         is_available=_is_standing,
+        url_path="correct",
     )
-    def correct(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+    def correct_redemption(
+        self, request: Any, redemption: Redemption, values: dict[str, Any]
+    ) -> str:
         redemption = correct_redemption(redemption.id, values["litres"])
         mail_outcome(redemption)
         return f"The fill is now {format_volume(redemption.litres)}."
@@ -178,8 +183,11 @@ class RedemptionAdmin(ExportableAdmin):
         explanation="The owner gets back any litres that they were charged, and the station isn’t "
         "paid. If a statement already lists the fill, the next one deducts it.",
         is_available=_is_standing,
+        url_path="reverse",
     )
-    def reverse(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
+    def reverse_redemption(
+        self, request: Any, redemption: Redemption, values: dict[str, Any]
+    ) -> str:
         mail_outcome(reverse_redemption(redemption.id))
         return "The fill is reversed."
 

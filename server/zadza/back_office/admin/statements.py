@@ -101,7 +101,7 @@ class StatementAdmin(ExportableAdmin):
     ordering = ["-week_start", "station__name"]
     search_fields = ["station__name", "payment_reference"]
     search_help_text = "Station or payment reference"
-    actions_detail = ["download", "mail_statement", "mark_paid"]
+    actions_detail = ["download_csv", "mail_statement", "mark_paid"]
 
     def list_facts(self, statement: StationStatement) -> Facts:
         facts: Facts = {
@@ -131,8 +131,8 @@ class StatementAdmin(ExportableAdmin):
     def list_tables(self, request: Any, statement: StationStatement) -> list[Table]:
         return [_build_grade_table(statement), build_line_table(statement)]
 
-    @action(description="Download CSV", icon="download")
-    def download(self, request: HttpRequest, object_id: str) -> HttpResponse:
+    @action(description="Download CSV", icon="download", url_path="download")
+    def download_csv(self, request: HttpRequest, object_id: str) -> HttpResponse:
         if not self.has_view_permission(request):
             raise PermissionDenied
         statement = self.get_object_or_404(request, object_id)

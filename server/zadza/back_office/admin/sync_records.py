@@ -44,7 +44,7 @@ class SyncRecordAdmin(ReadOnlyAdmin):
     list_filter = [build_state_filter(unreviewed=("Needs review", lambda: IS_AWAITING_REVIEW))]
     list_prefetch_related = ["station", "uploaded_by"]
     ordering = ["-received_at"]
-    actions_detail = ["record_conflict", "dismiss"]
+    actions_detail = ["record_conflict", "dismiss_record"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[SyncRecord]:
         return super().get_queryset(request).exclude(error="")
@@ -82,7 +82,8 @@ class SyncRecordAdmin(ReadOnlyAdmin):
         explanation="Use this if no fuel was dispensed, or another fill records it. Nobody is "
         "charged or paid.",
         is_available=lambda record: record.reviewed_at is None,
+        url_path="dismiss",
     )
-    def dismiss(self, request: Any, record: SyncRecord, values: dict[str, Any]) -> str:
+    def dismiss_record(self, request: Any, record: SyncRecord, values: dict[str, Any]) -> str:
         mark_reviewed(record.id)
         return "The record is dismissed."
