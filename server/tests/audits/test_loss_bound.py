@@ -15,9 +15,9 @@ from tests.audits.cheating_operations import CHEATING_OPERATIONS, CheatingOperat
 from tests.audits.test_state_machine import OPERATIONS, PRICE, WalletMachine
 from tests.factories import create_attendant
 from zadza.common.quantities import ZERO
+from zadza.common.times import get_week_start
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.redemptions.models import HoldDecision, Redemption
-from zadza.settlements.closing import get_week_start
 from zadza.stations.models import Price, Station
 
 ALLOWANCE_LITRES = 30

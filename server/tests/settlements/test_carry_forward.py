@@ -153,7 +153,7 @@ def test_the_mail_shows_the_deduction(negative_statement, close_week_with_fill, 
     )
 
 
-def test_the_mail_announces_that_a_negative_total_is_carried(negative_statement, mailoutbox):
+def test_the_mail_states_that_a_negative_total_is_carried(negative_statement, mailoutbox):
     deliver_due_statements()
 
     assert "You owe Zadza USD 16.00. We will deduct it from your next" in mailoutbox[-1].body

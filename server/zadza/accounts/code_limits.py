@@ -3,7 +3,7 @@
 No result here depends on whether the number has an account, so that no response reveals that.
 """
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from decimal import Decimal
 
 import phonenumbers
@@ -15,6 +15,7 @@ from zadza.accounts.models import CodeBudget, CodePurpose, Destination, SmsCode,
 from zadza.common.errors import DomainError, RateLimitError
 from zadza.common.phones import DEFAULT_REGION
 from zadza.common.rate_limits import require_window_capacity
+from zadza.common.times import get_day_start
 from zadza.notifications.mail import alert_operators
 from zadza.notifications.models import MessageStatus
 
@@ -103,7 +104,7 @@ def _check_budget(budget: CodeBudget, *, is_new_number: bool) -> bool:
     price = settings.CODE_BUDGETS[budget.destination]["price"]
     daily_cap = settings.CODE_BUDGETS[budget.destination]["daily_cap"]
     new_number_cap = daily_cap * NEW_NUMBER_SHARE
-    day_start = _get_day_start()
+    day_start = get_day_start(timezone.localdate())
     codes = _list_unfailed_codes().filter(destination=budget.destination, created_at__gte=day_start)
     spending = (codes.exclude(code_hash="").count() + 1) * price
     if spending > (new_number_cap if is_new_number else daily_cap):
@@ -120,7 +121,3 @@ def _check_budget(budget: CodeBudget, *, is_new_number: bool) -> bool:
             "numbers that have an account get a code.",
         )
     return spending <= new_number_cap
-
-
-def _get_day_start() -> datetime:
-    return timezone.localtime().replace(hour=0, minute=0, second=0, microsecond=0)

@@ -1,7 +1,7 @@
 """The dashboard's figures. Each is one aggregate query."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 from django.db.models import Q, Sum
@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO, round_money
+from zadza.common.times import get_day_start
 from zadza.passes.models import OPEN_STATUSES, FuelPass
 from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
 from zadza.stations.prices import list_current_prices
@@ -33,7 +34,7 @@ class Liability:
 def get_period_start() -> datetime:
     """Return the midnight at which the last `SALES_DAY_COUNT` days began."""
     first_day = timezone.localdate() - timedelta(days=SALES_DAY_COUNT - 1)
-    return timezone.make_aware(datetime.combine(first_day, time.min))
+    return get_day_start(first_day)
 
 
 def sum_daily_sales() -> DailySales:

@@ -1,11 +1,24 @@
 import re
-from datetime import time
+from datetime import date, datetime, time, timedelta
+
+from django.utils import timezone
 
 from zadza.common.typed_text import normalize_typed_text
 
 _TIME_PATTERN = re.compile(
     r"([0-9]{1,2})(?:[:.h]?([0-9]{2})(?::[0-9]{2})?)?\s*(?:([ap])\.?m\.?|hrs|h)?", re.IGNORECASE
 )
+
+
+def get_day_start(day: date) -> datetime:
+    """Return the midnight in Africa/Harare at which `day` begins."""
+    return timezone.make_aware(datetime.combine(day, time.min))
+
+
+def get_week_start(moment: datetime) -> date:
+    """Return the Monday of the Africa/Harare week that contains `moment`."""
+    day = timezone.localdate(moment)
+    return day - timedelta(days=day.weekday())
 
 
 def parse_time_of_day(text: str) -> time:

@@ -1,17 +1,17 @@
 """A station's sales: the fills that left its pumps, at the pump price, unless reversed."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from typing import Any
 
 from django.db.models import Count, F, QuerySet, Sum
 from django.db.models.functions import Round
-from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
+from zadza.common.times import get_day_start
 from zadza.redemptions.models import Redemption, RedemptionStatus
 from zadza.shifts.models import MAX_SHIFT_DURATION, Shift
 from zadza.stations.models import Station
@@ -53,7 +53,7 @@ class DaySales:
 
 def calculate_day_sales(station: Station, day: date) -> DaySales:
     """Return the sales of a Harare day. A shift that crosses midnight is totalled whole."""
-    start = timezone.make_aware(datetime.combine(day, time.min))
+    start = get_day_start(day)
     end = start + timedelta(days=1)
     redemptions = _list_sales(station, start, end)
     grade_totals = _sum_sales_by(redemptions, "grade")

@@ -11,7 +11,6 @@ from uuid import UUID
 from zadza.common.crockford import ALPHABET
 
 PREFIX_LENGTH = 5
-SECRET_LENGTH = 32
 # The code has no room for a limit, so the server tries each one that the app offers.
 FILL_LIMITS = [Decimal(litres) for litres in (5, 10, 15, 20, 25, 30, 40, 50, 60, 100, 200)]
 

@@ -5,7 +5,7 @@ station's weekly allowance, or by an operator's decision.
 """
 
 from collections.abc import Collection, Sequence
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -17,6 +17,7 @@ from django.utils import timezone
 
 from zadza.common.errors import ConflictError
 from zadza.common.quantities import ZERO
+from zadza.common.times import get_day_start, get_week_start
 from zadza.ledger.models import LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.debt_recovery import debt_reduced
@@ -101,8 +102,7 @@ def _sum_unrecovered_litres(redemption: Redemption) -> Decimal:
 def _calculate_unused_allowance(redemption: Redemption) -> Decimal:
     """The week is that of the sync, which a device cannot choose."""
     station = redemption.station
-    day = timezone.localdate(redemption.synced_at)
-    week_start = timezone.make_aware(datetime.combine(day - timedelta(day.weekday()), time.min))
+    week_start = get_day_start(get_week_start(redemption.synced_at))
     week_redemptions = station.redemptions.filter(
         allowance_litres__gt=0,
         synced_at__gte=week_start,

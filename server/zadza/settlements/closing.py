@@ -7,7 +7,7 @@ next statement.
 
 from collections.abc import Generator
 from contextlib import closing
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from itertools import islice
 from typing import Any, cast
 from uuid import UUID
@@ -17,6 +17,7 @@ from django.db.models import F, Max, Min, QuerySet
 from django.utils import timezone
 
 from zadza.common.quantities import round_money
+from zadza.common.times import get_day_start, get_week_start
 from zadza.redemptions.models import Redemption, RedemptionStatus
 from zadza.settlements.models import (
     AMOUNT_DUE,
@@ -38,11 +39,6 @@ def close_finished_weeks() -> None:
         _close_station_weeks(station_id, current_week)
 
 
-def get_week_start(moment: datetime) -> date:
-    day = timezone.localdate(moment)
-    return day - timedelta(days=day.weekday())
-
-
 @transaction.atomic
 def _close_station_weeks(station_id: UUID, current_week: date) -> None:
     # The lock excludes another run of this job, and does not block the insert of a fill.
@@ -56,7 +52,7 @@ def _close_station_weeks(station_id: UUID, current_week: date) -> None:
         return
     week_start = max(first_open_week, get_week_start(start_time))
     while week_start < current_week:
-        end_time = timezone.make_aware(datetime.combine(week_start + WEEK, time.min))
+        end_time = get_day_start(week_start + WEEK)
         _close_week(station, week_start, start_time, end_time)
         week_start, start_time = week_start + WEEK, end_time
 

@@ -7,7 +7,8 @@ from django.utils import timezone
 from dev.demo_data.station_trade import record_shift
 from dev.fixtures import generate_phone
 from zadza.accounts.models import User
-from zadza.settlements.closing import WEEK, close_finished_weeks, get_week_start
+from zadza.common.times import get_week_start
+from zadza.settlements.closing import WEEK, close_finished_weeks
 
 
 class Command(BaseCommand):

@@ -1,6 +1,6 @@
 """A list filter on `?first_day=` and `?last_day=`, which are days in Africa/Harare."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from django import forms
@@ -12,6 +12,7 @@ from django.utils import timezone
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from zadza.activity.months import add_months
+from zadza.common.times import get_day_start
 
 
 class DayField(forms.DateField):
@@ -59,9 +60,9 @@ class DateFilter(ListFilter):
             return queryset.none()
         first_day, last_day = self.form.get_days()
         if first_day:
-            queryset = queryset.filter(**{f"{self.field_name}__gte": _get_day_start(first_day)})
+            queryset = queryset.filter(**{f"{self.field_name}__gte": get_day_start(first_day)})
         if last_day:
-            end_time = _get_day_start(last_day + timedelta(days=1))
+            end_time = get_day_start(last_day + timedelta(days=1))
             queryset = queryset.filter(**{f"{self.field_name}__lt": end_time})
         return queryset
 
@@ -96,7 +97,3 @@ class DateFilter(ListFilter):
                 return f"From {first_text}"
             case texts:
                 return " to ".join(map(str, dict.fromkeys(texts)))
-
-
-def _get_day_start(day: date) -> datetime:
-    return timezone.make_aware(datetime.combine(day, time.min))

@@ -10,6 +10,7 @@ from django.utils import timezone
 from zadza.common.errors import ConflictError
 from zadza.common.quantities import ZERO
 from zadza.common.rate_limits import require_window_capacity
+from zadza.common.times import get_day_start
 from zadza.passes.debts import list_outstanding_debts
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.purchases.models import Purchase, PurchaseLimit, PurchaseStatus
@@ -42,7 +43,7 @@ def calculate_available_litres(user_id: UUID, grade: str) -> int:
     )
     grade_orders = orders.filter(grade=grade)
     pending_litres = _sum_litres(grade_orders.filter(status=PurchaseStatus.PENDING))
-    midnight = now.replace(hour=0, minute=0, second=0, microsecond=0)
+    midnight = get_day_start(now.date())
     remainders = [
         limit.max_held_litres - _sum_held_litres(user_id, grade, now) - pending_litres,
         limit.max_daily_litres - _sum_litres(orders.filter(created_at__gte=midnight)),
