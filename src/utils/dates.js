@@ -1,10 +1,10 @@
 // Every `time` parameter is an ISO 8601 string or epoch milliseconds. Days are those of Harare.
+import { DAY_MS, HOUR_MS } from '../constants/durations';
 import { i18n } from '../locales/i18n';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 // Harare has no daylight saving time. Intl is not used: on Hermes each call crosses into the
 // platform's formatter, which is slow in a list and on iOS can follow the 12-hour setting.
-const HARARE_OFFSET_MS = 2 * 60 * 60 * 1000;
+const HARARE_OFFSET_MS = 2 * HOUR_MS;
 
 /** A date whose UTC fields are Harare's date and time. */
 const toHarareDate = (time) => new Date(new Date(time).getTime() + HARARE_OFFSET_MS);

@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../constants/durations';
 import { toDecilitres, toLitresString } from '../../utils/litres';
 import { TOKEN_LIFETIME_MS } from '../PassCodes/tokenFormat';
 
 const CHANGE_PERIOD_MS = 15 * 60 * 1000;
-const CONFLICT_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const CONFLICT_RETENTION_MS = 7 * DAY_MS;
 
 /**
  * A redemption as the device stores it. Times are epoch milliseconds on the server's clock.

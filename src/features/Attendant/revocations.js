@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../constants/durations';
 import {
   fingerprintCode,
   fingerprintDeviceKey,
@@ -12,8 +13,6 @@ import { TOKEN_LIFETIME_MS } from '../PassCodes/tokenFormat';
  * @property {Record<number, string>} fingerprintsByHour Replaced codes and signed-out device keys.
  * @property {Record<string, number>} timesByOwnerHash When an owner was suspended or got a debt.
  */
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** @type {Revocations} */
 export const NO_REVOCATIONS = { fingerprintsByHour: {}, timesByOwnerHash: {} };

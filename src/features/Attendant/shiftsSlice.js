@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
+import { DAY_MS } from '../../constants/durations';
 import { selectUserId } from '../../state/sessionSlice';
 
 /**
@@ -14,7 +15,7 @@ import { selectUserId } from '../../state/sessionSlice';
  */
 
 // The server also ends a shift that nobody closes after this long.
-const MAX_SHIFT_DURATION_MS = 24 * 60 * 60 * 1000;
+const MAX_SHIFT_DURATION_MS = DAY_MS;
 
 export const getShiftEnd = ({ openedAt, closedAt }) => closedAt ?? openedAt + MAX_SHIFT_DURATION_MS;
 

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import { HOUR_MS } from '../../constants/durations';
 import { api } from '../../services/api';
 import { openEventSocket } from '../../services/LiveUpdates/eventSocket';
 import { selectAreUpdatesPaused } from '../../state/connectivitySlice';
@@ -13,7 +14,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 // A socket that closes sooner counts as a failure, so the delay keeps growing.
 const STABLE_CONNECTION_MS = 30_000;
 // The app sends nothing, so it cannot detect a socket that a proxy has dropped silently.
-const MAX_CONNECTION_MS = 12 * 60 * 60 * 1000;
+const MAX_CONNECTION_MS = 12 * HOUR_MS;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 const FOREGROUND_SOCKET_TIMEOUT_MS = 2_000;
 

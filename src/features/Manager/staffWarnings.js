@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '../../constants/durations';
 
 /** The attendants on shift whose phones have all been silent for an hour, with the whole hours. */
 export function listUnsyncedAttendants({ attendants, asOf }) {

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '../../constants/durations';
 import { selectClockOffsetMs } from '../../state/clockSlice';
 import { selectDeviceKey } from './deviceKeySlice';
 import { encodeLiveCode } from './liveCodeFormat';
 import { buildShortCode } from './shortCodeFormat';
 import { decodeToken } from './tokenFormat';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Which codes this phone can show for an active `pass` at `now`. A 'static' one is a version 1

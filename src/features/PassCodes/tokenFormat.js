@@ -1,9 +1,10 @@
 // Reads a pass's token. docs/formats.md describes the format.
 import { hex } from '@scure/base';
 
+import { HOUR_MS } from '../../constants/durations';
 import { decodeBase32, decodeInteger, decodeUuid } from './bytes';
 
-export const TOKEN_LIFETIME_MS = 72 * 60 * 60 * 1000;
+export const TOKEN_LIFETIME_MS = 72 * HOUR_MS;
 
 const TOKEN_PATTERN = /^ZD([A-Z2-7]{176}|[A-Z2-7]{228})$/;
 const PAYLOAD_LENGTHS_BY_VERSION = { 1: 46, 2: 78 };

@@ -1,4 +1,6 @@
-const PERIOD_MS = 183 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../constants/durations';
+
+const PERIOD_MS = 183 * DAY_MS;
 
 /**
  * One grade's prices over the last six months, or null if it has none.

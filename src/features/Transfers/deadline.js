@@ -1,4 +1,6 @@
-const TRANSFER_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../../constants/durations';
+
+const TRANSFER_LIFETIME_MS = 7 * DAY_MS;
 
 /** When a transfer made at `sentAt` would lapse: after 7 days, or sooner with its pass. */
 export function getClaimDeadline(passExpiresAt, sentAt) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ListCard, ListRow, SectionHeader, StaleDataBanner } from '../../components';
+import { DAY_MS } from '../../constants/durations';
 import {
   formatAmount,
   formatAttendantName,
@@ -20,8 +21,6 @@ import { flattenPages } from '../../services/pagination';
 import { formatRelativeDay, formatTime, formatWeekdayDate, toDayKey } from '../../utils/dates';
 import { DaySalesCard } from './DaySalesCard';
 import { TabPage } from './TabPage';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function NextPayout({ stationId, statements }) {
   const { t } = useTranslation('manager');

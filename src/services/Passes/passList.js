@@ -1,4 +1,5 @@
 // The phone's copy of the user's current passes: `{passes, cursor}`, with the newest pass first.
+import { HOUR_MS } from '../../constants/durations';
 import { fetchAllPages } from '../pagination';
 
 /** @import { Schemas } from '../endpointTypes' */
@@ -6,7 +7,7 @@ import { fetchAllPages } from '../pagination';
 
 const CURRENT_STATUSES = ['active', 'pending_transfer'];
 // A token lasts 72 hours, so this renews it after 12.
-const MIN_TOKEN_LIFETIME_MS = 60 * 60 * 60 * 1000;
+const MIN_TOKEN_LIFETIME_MS = 60 * HOUR_MS;
 // Any other pass gets a new token when it is opened.
 const RENEWED_PASS_COUNT = 20;
 const STORED_TOKEN_COUNT = 200;
