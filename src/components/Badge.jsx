@@ -5,6 +5,7 @@ import { useTheme } from '../features/Theme/ThemeScope';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** A status pill. `tone` is a key of the theme's `tones`, and `icon` is an Icon's name. */
 export function Badge({ label, tone = 'accent', icon, maxFontSizeMultiplier, className = '' }) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];

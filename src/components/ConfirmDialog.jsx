@@ -33,13 +33,13 @@ export function ConfirmDialog({
   const [confirm, isPending] = useAsyncAction(onConfirm);
   const isUnanswered = useHasUnansweredAction() && isPending;
   const isDismissible = !isPending || isUnanswered;
-  const cancel = () => isDismissible && onCancel();
+  const cancelIfDismissible = () => isDismissible && onCancel();
 
   return (
     <ModalFrame
       label={title}
       isVisible={isVisible}
-      onClose={() => !requiresAnswer && cancel()}
+      onClose={() => !requiresAnswer && cancelIfDismissible()}
       className="items-center justify-center px-5 pb-8"
     >
       <View className="w-full max-w-sm shrink rounded-sheet bg-surface">
@@ -66,7 +66,7 @@ export function ConfirmDialog({
             label={isUnanswered ? t('actions.close') : (cancelLabel ?? t('actions.cancel'))}
             variant="secondary"
             disabled={!isDismissible}
-            onPress={cancel}
+            onPress={cancelIfDismissible}
           />
         </ScrollView>
       </View>

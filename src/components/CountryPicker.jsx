@@ -50,6 +50,7 @@ function CountryList({ selectedCode, onSelect }) {
   );
 }
 
+/** A sheet of countries. `selectedCode` and the argument of `onSelect` are ISO 3166 codes. */
 export function CountryPicker({ isVisible, onClose, ...props }) {
   const { t } = useTranslation();
 

@@ -6,6 +6,7 @@ import { LOGO_DROP_PATH, LOGO_LETTER_PATH } from '../constants/logo';
 import { useTheme } from '../features/Theme/ThemeScope';
 import { Text } from './Text';
 
+/** The mark, `size` points wide. `hasName` adds the product's name. */
 export function Logo({ size = 40, hasName = false }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

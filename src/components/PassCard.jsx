@@ -12,6 +12,9 @@ import { Icon } from './Icon';
 import { Quantity } from './Quantity';
 import { Text } from './Text';
 
+/** The height of a Skeleton that stands for a PassCard. */
+export const PASS_CARD_HEIGHT = 128;
+
 function describeDate(pass, t) {
   if (pass.status === 'expired') {
     return t('passCard.expired', { date: formatDate(pass.expiresAt) });

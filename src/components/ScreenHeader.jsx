@@ -12,6 +12,7 @@ const BACK_BUTTONS = {
   close: { icon: 'close', labelKey: 'actions.close' },
 };
 
+/** Takes Screen's props of the same names. `overline` is a small line above `title`. */
 export function ScreenHeader({ title, overline, isGreen, back, onBack, action }) {
   const { t } = useTranslation();
   const goBack = useGoBack();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
+/** A heading, with a link at its right when `actionLabel` is set. */
 export function SectionHeader({ title, actionLabel, onAction }) {
   return (
     // The negative margin keeps the link's 48-point target from adding to the page's gaps.

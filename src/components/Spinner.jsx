@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useTheme } from '../features/Theme/ThemeScope';
 
+/** `color` is a palette token, and `size` is an ActivityIndicator's. */
 export function Spinner({ color = 'accent', size = 'small' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 const TICK_MS = 250;
 
-/** Returns `[secondsLeft, restart(seconds)]`. It counts to a deadline, so time in the background counts. */
+/** Returns `[secondsLeft, restartCountdown(seconds)]`. It counts to a deadline, so time in the background counts. */
 export function useCountdown(initialSeconds) {
   const [deadline, setDeadline] = useState(() => Date.now() + initialSeconds * 1000);
   const [secondsLeft, setSecondsLeft] = useState(initialSeconds);
@@ -12,15 +12,16 @@ export function useCountdown(initialSeconds) {
     if (!isRunning) {
       return undefined;
     }
-    const tick = () => setSecondsLeft(Math.max(0, Math.ceil((deadline - Date.now()) / 1000)));
-    const interval = setInterval(tick, TICK_MS);
+    const updateSecondsLeft = () =>
+      setSecondsLeft(Math.max(0, Math.ceil((deadline - Date.now()) / 1000)));
+    const interval = setInterval(updateSecondsLeft, TICK_MS);
     return () => clearInterval(interval);
   }, [deadline, isRunning]);
 
-  function restart(seconds) {
+  function restartCountdown(seconds) {
     setDeadline(Date.now() + seconds * 1000);
     setSecondsLeft(seconds);
   }
 
-  return [secondsLeft, restart];
+  return [secondsLeft, restartCountdown];
 }

@@ -22,7 +22,7 @@ const listBatches = () =>
 const listStatuses = (phone) => phone.getRecords().map(({ status }) => status);
 const overrideOnce = (path, resolver) => apiServer.override('POST', path, resolver, { once: true });
 
-async function reconnect(phone) {
+async function reconnectPhone(phone) {
   phone.setIsOnline(true);
   await phone.waitForSync();
 }
@@ -68,7 +68,7 @@ describe('durability', () => {
   test('the queue survives a 401 during a sync', async () => {
     const { phone } = await startPhoneWithQueue();
     overrideOnce('/redemptions/sync', () => respondWithError(401, 'not_authenticated'));
-    await reconnect(phone);
+    await reconnectPhone(phone);
     expect(selectIsSignedIn(phone.getState())).toBe(false);
 
     expect(listStatuses(await restartOnline())).toEqual(['accepted']);
@@ -138,7 +138,7 @@ describe('syncing', () => {
   test('sends the queue in order and in batches', async () => {
     const { phone, ids } = await startPhoneWithQueue(51);
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     const batchIds = listBatches().map((batch) => batch.map(({ id }) => id));
     expect(batchIds).toEqual([ids.slice(0, 50), ids.slice(50)]);
@@ -147,7 +147,7 @@ describe('syncing', () => {
   test('names the station that recorded each fill', async () => {
     const { phone } = await startPhoneWithQueue();
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(listBatches()).toMatchObject([[{ stationId: STATION_LINK.stationId }]]);
   });
@@ -166,7 +166,7 @@ describe('syncing', () => {
   test('a batch whose response is lost is sent again unchanged', async () => {
     const { phone } = await startPhoneWithQueue(2);
     overrideOnce('/redemptions/sync', () => HttpResponse.error());
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     await phone.dispatch(syncQueue());
 
@@ -177,7 +177,7 @@ describe('syncing', () => {
   test('foregrounding retries after a server error', async () => {
     const { phone } = await startPhoneWithQueue();
     overrideOnce('/redemptions/sync', () => respondWithError(500, 'server_error'));
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     phone.dispatch(appForegrounded());
     await phone.waitForSync();
@@ -190,7 +190,7 @@ describe('syncing', () => {
     await phone.submitRedemption(50);
     await phone.submitRedemption(50);
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(apiServer.database.customerPasses[0].remainingLitres).toBe('10.0');
   });
@@ -206,7 +206,7 @@ describe('changes', () => {
       await phone.dispatch(change(phone.getRecords()[0]));
     });
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(apiServer.database.shiftRedemptions).toMatchObject([expected]);
   });
@@ -215,7 +215,7 @@ describe('changes', () => {
     const { phone } = await startPhoneWithQueue(3);
     await phone.dispatch(reverseRedemption(phone.getRecords()[1]));
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(listBatches().map((batch) => batch.length)).toEqual([3]);
   });
@@ -240,7 +240,7 @@ describe('changes', () => {
     overrideOnce('/redemptions/sync', () => HttpResponse.json({ results: [result] }));
     await phone.dispatch(correctRedemption(phone.getRecords()[0], 90));
 
-    await reconnect(phone);
+    await reconnectPhone(phone);
 
     expect(phone.getRecords()).toMatchObject([{ decilitres: 50, changeRefusal: 'pass_in_use' }]);
   });

@@ -9,7 +9,7 @@ import { parseRecipientForm, toFormValues } from './recipientForm';
 
 /**
  * The state of a form that edits `recipient`, or adds one if it has no `id`.
- * `submit()` resolves to the saved recipient, or to undefined after an error.
+ * `submitRecipient()` resolves to the saved recipient, or to undefined after an error.
  */
 export function useRecipientForm(recipient = {}) {
   const { t, i18n } = useTranslation('fleets');
@@ -28,7 +28,7 @@ export function useRecipientForm(recipient = {}) {
     changeValues({ name: (name ?? '').slice(0, MAX_NAME_LENGTH), phone: toPhoneInput(phone) });
   }
 
-  async function submit() {
+  async function submitRecipient() {
     const form = parseRecipientForm(values);
     setErrorKeys(form.errorKeys ?? {});
     return form.body && (await saveRecipient({ id: recipient.id, ...form.body })).data;
@@ -49,7 +49,7 @@ export function useRecipientForm(recipient = {}) {
     values,
     changeValues,
     applyContact,
-    submit,
+    submitRecipient,
     getFieldError,
     error,
     hasFieldError: Object.keys(values).some(getFieldError),

@@ -29,14 +29,14 @@ export function useOwnerCodes(pass, limit) {
       return undefined;
     }
     let timeout;
-    function redraw() {
+    function redrawCodes() {
       clearTimeout(timeout);
       setDrawing({ passId: pass.id, limit, codes: dispatch(createOwnerCodes(pass, limit)) });
-      timeout = setTimeout(redraw, REDRAW_INTERVAL_MS);
+      timeout = setTimeout(redrawCodes, REDRAW_INTERVAL_MS);
     }
-    timeout = setTimeout(redraw, 0);
+    timeout = setTimeout(redrawCodes, 0);
     const subscription = AppState.addEventListener('change', (appState) =>
-      appState === 'active' ? redraw() : clearTimeout(timeout),
+      appState === 'active' ? redrawCodes() : clearTimeout(timeout),
     );
     return () => {
       clearTimeout(timeout);

@@ -11,7 +11,7 @@ export function useCodeForm({ invalidMessage, submitCode }) {
   const [text, setText] = useState('');
   const [errorText, setErrorText] = useState(null);
 
-  const [submit, isSubmitting] = useAsyncAction(async () => {
+  const [submitForm, isSubmitting] = useAsyncAction(async () => {
     setErrorText(null);
     const code = parseCrockfordCode(text);
     const { error } = code ? await submitCode(code) : { error: { message: invalidMessage } };
@@ -31,8 +31,8 @@ export function useCodeForm({ invalidMessage, submitCode }) {
       value: text,
       error: errorText,
       onChangeText: changeText,
-      onSubmitEditing: submit,
+      onSubmitEditing: submitForm,
     },
-    buttonProps: { isLoading: isSubmitting, onPress: submit },
+    buttonProps: { isLoading: isSubmitting, onPress: submitForm },
   };
 }

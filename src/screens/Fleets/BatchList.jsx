@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ListRow, NextPageState, QueryState, StaleDataBanner } from '../../components';
+import { ListRow, PagedCardList } from '../../components';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetBatchesInfiniteQuery } from '../../services/Fleets/fleetsApi';
-import { flattenPages } from '../../services/pagination';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { KIND_ICONS } from './BatchCard';
-import { CardList } from './CardList';
 
 export function BatchList({ header }) {
   const { t } = useTranslation('fleets');
@@ -17,16 +15,9 @@ export function BatchList({ header }) {
   const query = useGetBatchesInfiniteQuery();
 
   return (
-    <CardList
-      data={flattenPages(query.data)}
-      onRefresh={query.refetch}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
-      header={
-        <>
-          {header}
-          <StaleDataBanner query={query} />
-        </>
-      }
+    <PagedCardList
+      query={query}
+      header={header}
       renderRow={(batch) => (
         <ListRow
           icon={KIND_ICONS[batch.kind]}
@@ -37,18 +28,11 @@ export function BatchList({ header }) {
           onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
         />
       )}
-      empty={
-        <QueryState query={query}>
-          {() => (
-            <EmptyState
-              icon="layers-outline"
-              title={t('batches.emptyTitle')}
-              message={t('batches.emptyMessage')}
-            />
-          )}
-        </QueryState>
-      }
-      ListFooterComponent={<NextPageState query={query} />}
+      emptyState={{
+        icon: 'layers-outline',
+        title: t('batches.emptyTitle'),
+        message: t('batches.emptyMessage'),
+      }}
     />
   );
 }

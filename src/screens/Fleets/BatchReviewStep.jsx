@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DetailRows, ErrorBanner, Screen, Text } from '../../components';
+import { Button, CardList, DetailRows, ErrorBanner, Screen, Text } from '../../components';
 import { buildPlanBody, sumRowDecilitres } from '../../features/Fleets/batchDraft';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetBatchPreviewQuery } from '../../services/Fleets/fleetsApi';
@@ -9,7 +9,6 @@ import { formatDate } from '../../utils/dates';
 import { formatLitres, toDecilitres, toLitresString } from '../../utils/litres';
 import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
-import { CardList } from './CardList';
 import { describeContact, RecipientRow } from './RecipientRow';
 
 function AddNameButton() {

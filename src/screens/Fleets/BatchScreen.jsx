@@ -1,13 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, OfflineBanner, QueryState, Screen, StaleDataBanner, Text } from '../../components';
+import {
+  Button,
+  CardList,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  StaleDataBanner,
+  Text,
+} from '../../components';
 import { buildRepeatDraft } from '../../features/Fleets/batchDraft';
 import { useGetBatchQuery } from '../../services/Fleets/fleetsApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { BatchCard } from './BatchCard';
-import { CardList } from './CardList';
 import { RecipientRow } from './RecipientRow';
 
 const STATUS_COLORS = { active: 'accent', claimed: 'accent', pending: 'warning' };

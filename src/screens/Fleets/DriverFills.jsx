@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  CardList,
   ListRow,
   NextPageState,
   QueryState,
@@ -17,7 +18,6 @@ import { formatRelativeDateTime } from '../../utils/dates';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
 import { preventLineBreaks } from '../../utils/text';
-import { CardList } from './CardList';
 
 export function formatRate(litresPer100Km, t) {
   return t('fleets:fills.rate', { litres: formatLitres(toDecilitres(litresPer100Km)) });

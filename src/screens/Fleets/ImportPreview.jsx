@@ -5,6 +5,7 @@ import {
   Badge,
   Banner,
   Button,
+  CardList,
   DetailRows,
   ErrorBanner,
   ListRow,
@@ -12,7 +13,6 @@ import {
   SuccessHeader,
   Text,
 } from '../../components';
-import { CardList } from './CardList';
 import { describeContact, describeLimits, RecipientRow } from './RecipientRow';
 
 const countUpdates = (rows) => rows.filter(({ recipientId }) => recipientId).length;

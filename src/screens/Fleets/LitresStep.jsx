@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   Banner,
   Button,
+  CardList,
   ChipGroup,
   FieldError,
   LitresCard,
@@ -16,7 +17,6 @@ import { buildRows, findBlockerKey, sumRowDecilitres } from '../../features/Flee
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatLitres, parseOptionalLitres, toLitresInput } from '../../utils/litres';
 import { KIND_ICONS } from './BatchCard';
-import { CardList } from './CardList';
 
 const SUGGESTED_DECILITRES = [100, 200, 400, 600];
 

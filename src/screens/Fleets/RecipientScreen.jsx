@@ -24,7 +24,7 @@ export function RecipientScreen({ navigation, route }) {
   }, [isFinished, navigation]);
 
   async function submitForm() {
-    const savedRecipient = await form.submit();
+    const savedRecipient = await form.submitRecipient();
     if (savedRecipient) {
       showToast({ type: 'success', title: t('recipient.saved', { name: savedRecipient.name }) });
       setIsFinished(true);

@@ -50,7 +50,7 @@ export function RecipientSheet({ selectedId, onSelect, onClose }) {
   const [isAdding, setIsAdding] = useState(false);
 
   async function submitForm() {
-    const recipient = await form.submit();
+    const recipient = await form.submitRecipient();
     if (recipient) {
       onSelect(recipient);
     }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
-import { EmptyState, QueryState, StaleDataBanner } from '../../components';
+import { CardList, EmptyState, QueryState, StaleDataBanner } from '../../components';
 import { searchRecipients } from '../../features/Fleets/recipientSearch';
-import { CardList } from './CardList';
 import { NoMatches, RecipientSearch } from './RecipientSearch';
 
 /** The people in `query`, with search and every state. `emptyState` is an EmptyState's props. */

@@ -9,6 +9,7 @@ import {
   ListCard,
   ListRow,
   OfflineBanner,
+  PagedCardList,
   Screen,
   Text,
 } from '../../components';
@@ -20,7 +21,6 @@ import {
 import { useGetHeldFillsInfiniteQuery } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
 import { FillDetails } from './FillDetails';
-import { PagedCardList } from './PagedCardList';
 
 const OUTCOME_TONES = {
   waiting: 'warning',

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ChipGroup, EmptyState, OfflineBanner, QueryState, Screen } from '../../components';
+import {
+  Banner,
+  ChipGroup,
+  ChoiceSheet,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  Screen,
+} from '../../components';
 import { useGetManagedStationsQuery } from '../../services/Manager/managerApi';
-import { ChoiceSheet } from '../Profile/ChoiceSheet';
 import { ForecourtTab } from './ForecourtTab';
 import { PayoutsTab } from './PayoutsTab';
 import { SalesTab } from './SalesTab';

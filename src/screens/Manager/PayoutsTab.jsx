@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, SectionHeader } from '../../components';
+import { ListRow, PagedCardList, SectionHeader } from '../../components';
 import { formatAmount, formatPayoutState, formatWeek } from '../../features/Manager/managerText';
 import { useGetStationStatementsInfiniteQuery } from '../../services/Manager/managerApi';
 import { HeldFillsLink } from './HeldFillsScreen';
-import { PagedCardList } from './PagedCardList';
 
 const STATE_ICONS = {
   due: { icon: 'time-outline', tone: 'warning' },

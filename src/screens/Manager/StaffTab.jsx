@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  ConfirmDialog,
   EmptyState,
   ErrorBanner,
   IconButton,
   ListCard,
   ListRow,
   QueryState,
+  RemovalDialog,
   SectionHeader,
   StaleDataBanner,
 } from '../../components';
@@ -84,32 +84,18 @@ function InviteRow({ invite, stationName, onCancel }) {
 }
 
 /** Confirms `sendRequest()`, a mutation, with the texts under `staff.<kind>`. */
-function RemovalDialog({ kind, name, sendRequest, onClose }) {
+function StaffRemovalDialog({ kind, name, sendRequest, onClose }) {
   const { t } = useTranslation('manager');
-  const [error, setError] = useState(null);
-
-  async function confirmRemoval() {
-    const result = await sendRequest();
-    if (result.error) {
-      setError(result.error);
-    } else {
-      onClose();
-    }
-  }
 
   return (
-    <ConfirmDialog
-      isVisible
-      isDestructive
-      requiresConnection
+    <RemovalDialog
       icon="person-remove-outline"
       title={t(`staff.${kind}.title`, { name })}
       message={t(`staff.${kind}.message`)}
       confirmLabel={t(`staff.${kind}.confirm`)}
       cancelLabel={t('staff.keep')}
-      error={error}
-      onConfirm={confirmRemoval}
-      onCancel={onClose}
+      onRemove={sendRequest}
+      onClose={onClose}
     />
   );
 }
@@ -185,7 +171,7 @@ export function StaffTab({ station, header }) {
           </>
         )}
       </QueryState>
-      {removal && <RemovalDialog {...removal} onClose={() => setRemoval(null)} />}
+      {removal && <StaffRemovalDialog {...removal} onClose={() => setRemoval(null)} />}
     </TabPage>
   );
 }

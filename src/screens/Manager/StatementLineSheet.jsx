@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ErrorBanner, TextField } from '../../components';
 import { formatAmount, formatFillTitle } from '../../features/Manager/managerText';
+import { MAX_DESCRIPTION_LENGTH } from '../../features/Support/cases';
 import { useOpenLineCaseMutation } from '../../services/Manager/managerApi';
 import { FillDetails } from './FillDetails';
-
-const MAX_DESCRIPTION_LENGTH = 1000;
 
 /** The caller keeps `description`, so that closing the sheet loses no typed text. */
 export function StatementLineSheet({ stationId, line, description, onChangeDescription, onClose }) {

@@ -7,6 +7,7 @@ import {
   DetailRows,
   ListRow,
   OfflineBanner,
+  PagedCardList,
   QueryState,
   Screen,
   SectionHeader,
@@ -25,7 +26,6 @@ import {
 } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
 import { HeldFillsLink } from './HeldFillsScreen';
-import { PagedCardList } from './PagedCardList';
 import { StatementLineSheet } from './StatementLineSheet';
 
 const STATE_TONES = { due: 'warning', paid: 'accent', carried: 'neutral' };

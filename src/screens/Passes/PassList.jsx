@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PassCard, ScreenList } from '../../components';
 
-export const PASS_CARD_HEIGHT = 128;
-
 /** A virtualised list of pass cards, each of which opens its details. */
 export function PassList({ passes, ...props }) {
   const navigation = useNavigation();

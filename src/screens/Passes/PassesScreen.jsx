@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import {
   Card,
   OfflineBanner,
+  PASS_CARD_HEIGHT,
   QueryState,
   Screen,
   SectionHeader,
@@ -31,7 +32,7 @@ import { DebtNotice } from './DebtNotice';
 import { FuelCard } from './FuelCard';
 import { GradePrices } from './GradeBalances';
 import { NoPasses } from './NoPasses';
-import { PASS_CARD_HEIGHT, PassList } from './PassList';
+import { PassList } from './PassList';
 import { SavingsShortcut } from './SavingsShortcut';
 import { WalletActions } from './WalletActions';
 import { WalletHeader } from './WalletHeader';

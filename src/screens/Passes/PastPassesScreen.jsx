@@ -1,10 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, NextPageState, QueryState, Screen, Skeleton } from '../../components';
+import {
+  EmptyState,
+  NextPageState,
+  PASS_CARD_HEIGHT,
+  QueryState,
+  Screen,
+  Skeleton,
+} from '../../components';
 import { flattenPages } from '../../services/pagination';
 import { useGetPastPassesInfiniteQuery } from '../../services/Passes/passesApi';
-import { PASS_CARD_HEIGHT, PassList } from './PassList';
+import { PassList } from './PassList';
 
 export function PastPassesScreen() {
   const { t } = useTranslation('passes');

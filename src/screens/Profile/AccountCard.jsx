@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconButton, ListCard, Text } from '../../components';
+import { Icon, IconButton, LinkRow, ListCard, Text } from '../../components';
 import { getInitials } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
-import { LinkRow } from './LinkRow';
 import { NameSheet } from './NameSheet';
 
 export function AccountCard({ user: { displayName, phone, companyName } }) {

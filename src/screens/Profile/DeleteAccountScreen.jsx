@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListCard, ListRow, QueryState, Screen, Text } from '../../components';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  QueryState,
+  RemovalDialog,
+  Screen,
+  Text,
+} from '../../components';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import {
   useDeleteAccountMutation,
@@ -13,7 +21,6 @@ import { ConsequenceList } from '../Security/ConsequenceList';
 import { DeletionWarnings } from './DeletionWarnings';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
-import { RemovalDialog } from './RemovalDialog';
 
 const NO_CREDIT = '0.00';
 const CONSEQUENCE_ICONS = {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListCard, ListRow } from '../../components';
+import { Banner, LinkRow, ListCard, ListRow } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
-import { LinkRow } from './LinkRow';
 
 /** The screen that resolves each type of blocker, except a debt, which a purchase repays. */
 const BLOCKER_LINKS = {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListCard } from '../../components';
+import { LinkRow, ListCard } from '../../components';
 import { formatLitres, toDecilitres } from '../../utils/litres';
-import { LinkRow } from './LinkRow';
 
 /** What a deletion would lose without being blocked by it. */
 export function DeletionWarnings({ check: { incomingTransfers, unsettledPurchases } }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { ChoiceSheet } from '../../components';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import { languageChanged, selectLanguage } from '../../features/Preferences/preferencesSlice';
-import { ChoiceSheet } from './ChoiceSheet';
 
 const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, title]) => ({ value, title }));
 

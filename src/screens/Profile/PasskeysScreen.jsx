@@ -10,6 +10,7 @@ import {
   ListCard,
   ListRow,
   QueryState,
+  RemovalDialog,
   Screen,
   StaleDataBanner,
   Text,
@@ -26,7 +27,6 @@ import { formatDate } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
-import { RemovalDialog } from './RemovalDialog';
 import { TextEntrySheet } from './TextEntrySheet';
 
 function PasskeyRow({ passkey: { id, label, isBlocked, createdAt, lastUsedAt } }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ListCard, ListRow, SectionHeader } from '../../components';
+import { ChoiceSheet, ListCard, ListRow, SectionHeader } from '../../components';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import {
   appearanceChanged,
@@ -13,7 +13,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMeMutation } from '../../services/Auth/authApi';
 import { getErrorText } from '../../utils/errorText';
 import { showToast } from '../../utils/toast';
-import { ChoiceSheet } from './ChoiceSheet';
 import { LanguageSheet } from './LanguageSheet';
 
 const APPEARANCE_ICONS = {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ListCard, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
+import { LinkRow, ListCard, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { AccountCard } from './AccountCard';
-import { LinkRow } from './LinkRow';
 import { PreferenceSettings } from './PreferenceSettings';
 import { SecuritySettings } from './SecuritySettings';
 import { SignOutRow } from './SignOutRow';

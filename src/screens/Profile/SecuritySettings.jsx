@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ListCard, ListRow, SectionHeader } from '../../components';
+import { LinkRow, ListCard, ListRow, SectionHeader } from '../../components';
 import { lockSettingChanged, selectIsLockEnabled } from '../../features/Lock/lockSlice';
 import { useBiometrics } from '../../features/Lock/useBiometrics';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { FreezeRow, LostPhoneRow } from '../Security/SecurityLinks';
-import { LinkRow } from './LinkRow';
 
 function BiometricUnlockRow() {
   const { t } = useTranslation('profile');

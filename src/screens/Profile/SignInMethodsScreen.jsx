@@ -8,6 +8,7 @@ import {
   ListRow,
   OfflineBanner,
   QueryState,
+  RemovalDialog,
   Screen,
   Text,
   TextLink,
@@ -23,7 +24,6 @@ import { formatPhone } from '../../utils/phone';
 import { ProviderLogo } from './ProviderLogo';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
-import { RemovalDialog } from './RemovalDialog';
 
 function ProviderRow({ provider, isLinked, isLinking, onLink }) {
   const { restriction, blockedProviders } = useSecurityStatus();

@@ -8,6 +8,7 @@ import {
   DetailRows,
   ListCard,
   ListRow,
+  PASS_CARD_HEIGHT,
   PassCard,
   Screen,
   Skeleton,
@@ -20,7 +21,6 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { MergeOffer } from '../Passes/MergeOffer';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { RepaymentBanner } from './RepaymentBanner';
 
 function describePayment({ method, chargeAmount, creditAmount }, t) {

@@ -44,12 +44,12 @@ export class ErrorBoundary extends Component {
     this.props.onError(error);
   }
 
-  restart = () => this.setState({ hasError: false, hasRestarted: true });
+  restartApp = () => this.setState({ hasError: false, hasRestarted: true });
 
   render() {
     const { hasError, hasRestarted } = this.state;
     return hasError ? (
-      <RecoveryScreen isRepeated={hasRestarted} onRestart={this.restart} />
+      <RecoveryScreen isRepeated={hasRestarted} onRestart={this.restartApp} />
     ) : (
       this.props.children
     );

@@ -8,6 +8,7 @@ import {
   ListCard,
   OfflineBanner,
   QueryState,
+  RemovalDialog,
   Screen,
   StaleDataBanner,
   Text,
@@ -18,7 +19,6 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetSessionsQuery, useRevokeSessionMutation } from '../../services/Profile/securityApi';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
-import { RemovalDialog } from '../Profile/RemovalDialog';
 import { FreezeRow, LostPhoneRow } from './SecurityLinks';
 
 function RevokeLink({ session }) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { RemovalDialog } from '../Profile/RemovalDialog';
+import { RemovalDialog } from '../../components';
 
 /** After a freeze the session ends, and Welcome reports it. */
 export function FreezeDialog({ onFreeze, onClose }) {

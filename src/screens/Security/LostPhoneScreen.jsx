@@ -5,6 +5,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  LinkRow,
   ListCard,
   ListRow,
   QueryState,
@@ -18,7 +19,6 @@ import {
   useReportLostPhoneMutation,
 } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
-import { LinkRow } from '../Profile/LinkRow';
 import { ConsequenceList } from './ConsequenceList';
 import { FreezeRow } from './SecurityLinks';
 

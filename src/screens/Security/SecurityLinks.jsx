@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { LinkRow } from '../Profile/LinkRow';
+import { LinkRow } from '../../components';
 
 export function LostPhoneRow() {
   const { t } = useTranslation('security');

@@ -1,13 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryState, Screen, Skeleton } from '../../components';
+import {
+  Button,
+  EmptyState,
+  PASS_CARD_HEIGHT,
+  QueryState,
+  Screen,
+  Skeleton,
+} from '../../components';
 import { usePass } from '../../features/Passes/usePass';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { formatDate, formatZonedTime } from '../../utils/dates';
 import { DebtState } from '../Passes/DebtState';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 
 /** Says why an action is not possible, and leads back to Passes. */
 export function UnavailableState(props) {

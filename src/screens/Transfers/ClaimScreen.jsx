@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRows, QueryState, Screen, Skeleton } from '../../components';
+import { DetailRows, PASS_CARD_HEIGHT, QueryState, Screen, Skeleton } from '../../components';
 import { getClaimState } from '../../features/Transfers/claimState';
 import { getDebtValues, getOfferValues } from '../../features/Transfers/transferText';
 import { useOpenClaim } from '../../features/Transfers/useOpenClaim';
@@ -12,7 +12,6 @@ import {
   useGetTransferQuery,
 } from '../../services/Transfers/transfersApi';
 import { formatLitres, MIN_DECILITRES, toDecilitres } from '../../utils/litres';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { ClaimNotice } from './ClaimNotice';
 import { ClaimOffer } from './ClaimOffer';
 import { ResultScreen } from './ResultScreen';

@@ -16,7 +16,7 @@ export function DeliveryStep({ person, onContinue }) {
     const isUnsaved = isNameOptional && !name.trim();
     const recipient = isUnsaved
       ? { phone: person.phone, deliveryMethod, language }
-      : await form.submit();
+      : await form.submitRecipient();
     if (recipient) {
       onContinue(recipient);
     }

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PassCard, QueryState, Screen, Skeleton } from '../../components';
+import { PASS_CARD_HEIGHT, PassCard, QueryState, Screen, Skeleton } from '../../components';
 import { listMergeablePasses } from '../../features/Transfers/merging';
 import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useMergePassesMutation } from '../../services/Transfers/transfersApi';
 import { DebtState } from '../Passes/DebtState';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { UnavailableState } from './ActivePassGuard';
 import { MergeForm } from './MergeForm';
 import { ResultScreen } from './ResultScreen';

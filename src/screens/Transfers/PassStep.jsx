@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   Button,
   EmptyState,
+  PASS_CARD_HEIGHT,
   PassCard,
   QueryState,
   Screen,
@@ -12,7 +13,6 @@ import {
   Skeleton,
 } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 
 export function PassStep({ query, onSelect }) {
   const { t } = useTranslation('transfers');

@@ -5,6 +5,7 @@ import {
   Button,
   ConfirmDialog,
   OfflineBanner,
+  PASS_CARD_HEIGHT,
   QueryState,
   Screen,
   Skeleton,
@@ -18,7 +19,6 @@ import {
   useGetPassTransferQuery,
   useGetTransferQuery,
 } from '../../services/Transfers/transfersApi';
-import { PASS_CARD_HEIGHT } from '../Passes/PassList';
 import { TransferCard } from './TransferCard';
 import { TransferDetails } from './TransferDetails';
 

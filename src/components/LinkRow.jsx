@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow } from '../../components';
+import { ListRow } from './ListRow';
 
 /** A ListRow that opens `route` with `params`. */
 export function LinkRow({ route, params, ...props }) {

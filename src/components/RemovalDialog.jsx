@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { ConfirmDialog } from '../../components';
-import { showToast } from '../../utils/toast';
+import { showToast } from '../utils/toast';
+import { ConfirmDialog } from './ConfirmDialog';
 
 /** Confirms a removal on the server. It closes unless `onRemove()` resolves to `{error}`. */
 export function RemovalDialog({ successMessage, onRemove, onClose, ...props }) {

@@ -1,6 +1,9 @@
-import { EmptyState, NextPageState, QueryState, StaleDataBanner } from '../../components';
-import { flattenPages } from '../../services/pagination';
-import { CardList } from '../Fleets/CardList';
+import { flattenPages } from '../services/pagination';
+import { CardList } from './CardList';
+import { EmptyState } from './EmptyState';
+import { NextPageState } from './NextPageState';
+import { QueryState } from './QueryState';
+import { StaleDataBanner } from './StaleDataBanner';
 
 /** A CardList of an infinite `query`, with its states. `emptyState` is an EmptyState's props. */
 export function PagedCardList({ query, header, renderRow, emptyState }) {

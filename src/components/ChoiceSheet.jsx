@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
-import { BottomSheet, ListRow, Text } from '../../components';
+import { BottomSheet } from './BottomSheet';
+import { ListRow } from './ListRow';
+import { Text } from './Text';
 
 /** A sheet of radio rows. `options` are `{value, title, icon}`; choosing one closes the sheet. */
 export function ChoiceSheet({ title, message, options, value, isVisible, onChange, onClose }) {

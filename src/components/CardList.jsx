@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Divider, ScreenList } from '../../components';
-import { spacing } from '../../constants/theme';
+import { spacing } from '../constants/theme';
+import { Divider } from './Card';
+import { ScreenList } from './Screen';
 
 /** A virtualized list that looks like one ListCard. `header` and `empty` are elements. */
 export function CardList({ data, renderRow, header, empty, ...props }) {
