@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { BottomSheet, Button, DetailRows, ErrorBanner, Text } from '../../components';
+import { BottomSheet, Button, DetailRows, ErrorBanner, IconCircle, Text } from '../../components';
 import { formatSessionName, formatSignInMethod } from '../../features/Profile/sessionText';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
 import { showToast } from '../../utils/toast';
-import { Introduction } from './Introduction';
 
 function getMessageKey({ hasEnded, restrictedUntil }) {
   if (hasEnded) return 'alert.endedMessage';
@@ -34,11 +34,27 @@ function SignInDetails({ session }) {
   );
 }
 
+function Advice({ session }) {
+  const { t } = useTranslation('security');
+  const messageKey = session.signInMethod === 'phone' ? 'alert.smsAdvice' : 'alert.methodAdvice';
+
+  return (
+    <View className="flex-row gap-3">
+      <IconCircle name="warning-outline" tone="warning" />
+      <View className="flex-1 gap-1">
+        <Text variant="bodyBold">{t('alert.adviceTitle')}</Text>
+        <Text color="textSecondary">{t(messageKey, { method: formatSignInMethod(session) })}</Text>
+      </View>
+    </View>
+  );
+}
+
 /** Asks about another phone's sign-in. Mount it only while it is open. */
-export function SignInAlertSheet({ session, onClose }) {
+export function SignInAlertSheet({ session: initialSession, onClose }) {
   const { t } = useTranslation('security');
   const navigation = useNavigation();
-  const { restriction } = useSecurityStatus();
+  const { restriction, unreviewedSessions } = useSecurityStatus();
+  const session = unreviewedSessions.find(({ id }) => id === initialSession.id) ?? initialSession;
   const [approveSession] = useApproveSessionMutation();
   const [revokeSession, { isSuccess: isRevoked }] = useRevokeSessionMutation();
   const [error, setError] = useState(null);
@@ -90,18 +106,7 @@ export function SignInAlertSheet({ session, onClose }) {
       footer={isRevoked ? followUpButtons : answerButtons}
       onClose={onClose}
     >
-      {isRevoked ? (
-        <Introduction
-          icon="warning-outline"
-          tone="warning"
-          title={t('alert.adviceTitle')}
-          message={t(session.signInMethod === 'phone' ? 'alert.smsAdvice' : 'alert.methodAdvice', {
-            method: formatSignInMethod(session),
-          })}
-        />
-      ) : (
-        <SignInDetails session={session} />
-      )}
+      {isRevoked ? <Advice session={session} /> : <SignInDetails session={session} />}
     </BottomSheet>
   );
 }
