@@ -37,6 +37,7 @@ PENDING_TEXTS = {
     "deletion": LocalizedText("On {time}, Harare time, your account will be deleted."),
 }
 SCHEDULED_TITLE = LocalizedText("We have your request")
+SCHEDULED_HINT = LocalizedText("To keep it, open the link that we are sending you by SMS.")
 STOPPED_TITLE = LocalizedText("That change is stopped")
 STOPPED_MESSAGE = LocalizedText("Your account stays as it is.")
 TOO_LATE_TITLE = LocalizedText("That change can no longer be stopped here")

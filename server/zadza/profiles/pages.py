@@ -46,7 +46,8 @@ def handle_deletion_page(request: HttpRequest) -> HttpResponse:
     try:
         if context["asks_for_code"]:
             change = _request_deletion(_read_phone(request), request.POST["code"])
-            message = _describe_change(change, language)
+            hint = page_texts.SCHEDULED_HINT.render(language)
+            message = f"{_describe_change(change, language)} {hint}"
             context["notice"] = _build_notice(
                 "clock", page_texts.SCHEDULED_TITLE, message, language
             )

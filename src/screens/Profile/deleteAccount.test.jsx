@@ -21,7 +21,7 @@ async function confirmCreditAndDelete(user) {
 
 test('a blocking pass links to its own screen', async () => {
   const pass = buildPass();
-  const blocker = { type: 'pass', id: pass.id, grade: 'unleaded', litres: '20.0' };
+  const blocker = { type: 'pass', id: pass.id, grade: 'unleaded', litres: '20.0', amount: null };
   const { user } = await openDeletion({ passes: [pass], deletionBlockers: [blocker] });
   expect(await findButton('Delete my account')).toBeDisabled();
 
