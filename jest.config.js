@@ -15,6 +15,7 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry',
   'expo',
   'immer',
+  'libphonenumber-js',
   'nativewind',
   'react-native',
   'react-redux',
@@ -33,7 +34,8 @@ function createProject(preset, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      // The package's exports hide this entry from React Native's resolution conditions.
+      // The packages' exports hide these entries from Jest's resolution conditions.
+      '^libphonenumber-js/min/es6$': '<rootDir>/node_modules/libphonenumber-js/min/es6/index.js',
       '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
     },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

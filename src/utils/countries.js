@@ -1,4 +1,4 @@
-import { getCountryCallingCode } from 'libphonenumber-js/min';
+import { getCountryCallingCode } from 'libphonenumber-js/min/es6';
 
 // Hermes has no Intl.DisplayNames, so the names are data, in alphabetical order.
 import countryNames from '../constants/countryNames.json';
