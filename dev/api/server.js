@@ -17,6 +17,13 @@ async function describeRequest(request) {
   };
 }
 
+/** msw parses the URL and the cookies again for each handler that it tries, which is slow. */
+function listCandidateHandlers(handlers, { method, url }) {
+  return handlers.filter(
+    ({ info }) => info.method === method && url.startsWith(info.path.split('/:')[0]),
+  );
+}
+
 /**
  * The in-memory API: the domains' handlers over `database`, a plain object for one user.
  * `onResponse(request, response)` gets every response, and undefined for a route with no handler.
@@ -35,7 +42,7 @@ export function createApiServer({ onResponse }) {
     if (key && Number(request.headers.get('Action-Deadline')) < server.database.now) {
       return respondWithError(409, 'action_expired');
     }
-    const response = await getResponse(handlers, request);
+    const response = await getResponse(listCandidateHandlers(handlers, request), request);
     if (key && response?.ok) {
       responsesByKey.set(key, response.clone());
     }
