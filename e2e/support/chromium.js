@@ -2,7 +2,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 // The headless shell opens a page with half the CPU time, because it builds no browser window.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH, or the first of EXECUTABLE_NAMES that is on PATH. */
 export function findChromium() {

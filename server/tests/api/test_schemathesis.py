@@ -33,6 +33,12 @@ def _keep_test_connection_open(path_parameters):
     request_finished.connect(close_old_connections)
 
 
+@pytest.fixture(autouse=True)
+def _lift_rate_limit(settings):
+    """Each assignment nests another override, so one per example would slow every setting."""
+    settings.USER_REQUESTS_PER_MINUTE = 10**9
+
+
 @pytest.fixture
 def path_parameters(user, attendant):
     return create_path_parameters(user, attendant)
@@ -46,10 +52,7 @@ def session_token(user):
 
 @schema.parametrize()
 @hypothesis_settings(max_examples=EXAMPLE_COUNT)
-def test_response_matches_the_schema_and_is_no_server_error(
-    case, session_token, path_parameters, settings
-):
-    settings.USER_REQUESTS_PER_MINUTE = 10**9
+def test_response_matches_the_schema_and_is_no_server_error(case, session_token, path_parameters):
     if case.path_parameters and case.meta.generation.mode.is_positive:
         # A generated id would only ever find nothing.
         case.path_parameters = {name: str(path_parameters[name]) for name in case.path_parameters}
