@@ -5,6 +5,7 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from zadza.passes.sales import refund_pass
 from zadza.redemptions.reversals import reverse_redemption
+from zadza.support.chargebacks import record_chargeback
 
 JANUARY_START = datetime(2026, 12, 31, 22, tzinfo=UTC)
 ONE_SECOND = timedelta(seconds=1)
@@ -66,6 +67,14 @@ def test_reversal_in_a_later_month_corrects_the_month_of_the_redemption(client, 
     EntryFactory(user=user, type="reversal", ref_id=redemption.ref_id, at=JANUARY_START)
 
     assert list_totals(client, lastMonth="2027-01")[-2:] == [NO_TOTALS, NO_TOTALS]
+
+
+def test_charged_back_purchase_is_not_counted(client, user, fuel_pass):
+    buy_pass(user, 10)
+
+    record_chargeback(fuel_pass.purchase.id)
+
+    assert list_totals(client)[-1] == ("16.00", "10.0", "0.0")
 
 
 def test_refund_is_its_own_figure(client, user, fuel_pass):

@@ -5,11 +5,11 @@ from django.utils import timezone
 
 from dev.fixtures import record_fill
 from tests.fleets.helpers import RecipientFactory, send_batch
-from tests.helpers import build_sync_item, issue_voucher, sync_redemptions
+from tests.helpers import build_sync_item, issue_voucher, reload_instance, sync_redemptions
 from zadza.activity.months import get_current_month
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
-from zadza.stations.models import Price
+from zadza.stations.models import Price, Station
 
 
 def read_lines(client):
@@ -75,6 +75,15 @@ def test_fill_keeps_the_name_and_plate_of_its_time(client, recipient, driver_pas
         ("Farai Chikore", "AFG 4821"),
         ("F. Moyo", "AEZ 1093"),
     ]
+
+
+def test_fill_keeps_the_station_name_of_its_time(client, driver_pass, attendant):
+    Station.objects.update(name="Avondale")
+    record_fill(reload_instance(attendant), driver_pass, 8)
+
+    Station.objects.update(name="King George Road")
+
+    assert read_columns(client, "Station")[0] == ("Avondale",)
 
 
 def test_conflict_is_the_drivers_once_it_is_charged(client, driver_pass, attendant):

@@ -12,6 +12,8 @@ from zadza.common.errors import NotFoundError
 
 # A fill is a `DEBT` entry when its pass could not cover it.
 REDEMPTION_TYPES = (ActivityType.REDEEM, ActivityType.DEBT)
+# The entries that pay or forgive a debt. The reversal of its fill undoes them.
+SETTLEMENT_TYPES = (ActivityType.DEBT_RECOVERY, ActivityType.DEBT_WRITE_OFF)
 
 
 def list_entries(
@@ -33,10 +35,8 @@ def list_entries(
         entries = entries.filter(at__gte=get_month_start(month), at__lt=end)
     if ref_id:
         entries = entries.filter(ref_id=ref_id)
-    reversals = ActivityEntry.objects.filter(ref_id=OuterRef("ref_id"), type=ActivityType.REVERSAL)
     return entries.select_related("counterparty").annotate(
-        is_reversed=Q(type__in=REDEMPTION_TYPES) & Exists(reversals),
-        send_status=_build_send_status(),
+        is_reversed=_build_reversed_filter(), send_status=_build_send_status()
     )
 
 
@@ -45,6 +45,22 @@ def get_entry(user_id: UUID, entry_id: int) -> ActivityEntry:
     if entry is None:
         raise NotFoundError("activity_not_found", "We couldn’t find that receipt.")
     return entry
+
+
+def build_station_name(*, current_name_field: str) -> Coalesce:
+    """Return the name on a fill's receipt. The outer query's primary key is the redemption's id."""
+    receipts = ActivityEntry.objects.filter(ref_id=OuterRef("pk"), type__in=REDEMPTION_TYPES)
+    recorded_name = Subquery(receipts.values(name=KT("details__stationName"))[:1])
+    return Coalesce(recorded_name, current_name_field, output_field=TextField())
+
+
+def _build_reversed_filter() -> Q:
+    """Match a reversed fill, the settlements of its debt, and a purchase that was charged back."""
+    related_entries = ActivityEntry.objects.filter(ref_id=OuterRef("ref_id"))
+    has_reversal = Exists(related_entries.filter(type=ActivityType.REVERSAL))
+    has_chargeback = Exists(related_entries.filter(type=ActivityType.CHARGEBACK))
+    is_reversed_fill = Q(type__in=[*REDEMPTION_TYPES, *SETTLEMENT_TYPES]) & has_reversal
+    return is_reversed_fill | (Q(type=ActivityType.PURCHASE) & has_chargeback)
 
 
 def _build_send_status() -> Case:

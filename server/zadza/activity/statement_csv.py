@@ -5,7 +5,7 @@ from decimal import Decimal
 from itertools import chain
 
 from zadza.activity.models import ActivityEntry, ActivityType, Statement
-from zadza.activity.selectors import REDEMPTION_TYPES, list_entries
+from zadza.activity.selectors import REDEMPTION_TYPES, SETTLEMENT_TYPES, list_entries
 from zadza.activity.statement_footer import build_footer
 from zadza.activity.summaries import build_summary, get_counterparty_name
 from zadza.common.choices import Grade
@@ -54,6 +54,11 @@ _CREDIT_SIGNS: dict[str, int] = {
     ActivityType.PAYOUT: -1,
     ActivityType.DEBT_RECOVERY: -1,
 }
+_OPPOSITE_COLUMNS = {
+    "Litres in": "Litres out",
+    "Litres out": "Litres in",
+    "From Credit (USD)": "To Credit (USD)",
+}
 
 
 def build_statement_csv(statement: Statement) -> bytes:
@@ -65,7 +70,7 @@ def build_statement_csv(statement: Statement) -> bytes:
 
 
 def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
-    """Yield the entry's row, and a second one for a debt that was settled by other means."""
+    """Yield the entry's row, and more for a debt that was settled by other means."""
     details = entry.details
     is_exchange = details.get("source") in ("credit", "other_grade")
     credit_change = _calculate_credit_change(entry)
@@ -94,6 +99,17 @@ def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
             "Grade": Grade(details["owedGrade"]).label,
             "Litres in": _read_decimal(entry, "settledLitres"),
         }
+    if entry.type == ActivityType.REVERSAL:
+        yield from (shared_cells | row for row in _build_undone_rows(entry))
+
+
+def _build_undone_rows(reversal: ActivityEntry) -> Iterator[Row]:
+    """Yield the opposite of each row that settled the reversed fill's debt."""
+    settlements = list_entries(reversal.user_id, types=SETTLEMENT_TYPES, ref_id=reversal.ref_id)
+    for row in chain.from_iterable(map(_build_rows, settlements.order_by("id"))):
+        cells = {opposite: row.get(column) for column, opposite in _OPPOSITE_COLUMNS.items()}
+        if any(cells.values()):
+            yield cells | {"Description": f"Undone: {row['Description']}", "Grade": row["Grade"]}
 
 
 def _calculate_credit_change(entry: ActivityEntry) -> Decimal:

@@ -1,4 +1,4 @@
-"""Month totals and savings. Each entry counts in its own month, and a reversed fill in none."""
+"""Month totals and savings. Each entry counts in its own month, and a reversed one in none."""
 
 from dataclasses import dataclass
 from datetime import date
@@ -16,7 +16,7 @@ from zadza.common.quantities import ZERO
 
 MONTH_COUNT = 6
 
-_IS_PURCHASE = Q(type=ActivityType.PURCHASE)
+_IS_STANDING_PURCHASE = Q(type=ActivityType.PURCHASE, is_reversed=False)
 # A late payment bought no fuel, so it is neither spending nor a refund.
 _IS_REFUND = Q(type=ActivityType.REFUND) & ~Q(details__reason=RefundReason.LATE_PAYMENT)
 _IS_STANDING_REDEMPTION = Q(type__in=REDEMPTION_TYPES, is_reversed=False)
@@ -60,9 +60,9 @@ def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> lis
         .filter(at__gte=get_month_start(months[0]), at__lt=end)
         .values(month=TruncMonth("at", output_field=DateField()))
         .annotate(
-            spent=Sum("amount", filter=_IS_PURCHASE, default=ZERO),
+            spent=Sum("amount", filter=_IS_STANDING_PURCHASE, default=ZERO),
             refunded=Sum("amount", filter=_IS_REFUND, default=ZERO),
-            litres_bought=Sum("litres", filter=_IS_PURCHASE, default=ZERO),
+            litres_bought=Sum("litres", filter=_IS_STANDING_PURCHASE, default=ZERO),
             litres_used=Sum("litres", filter=_IS_STANDING_REDEMPTION, default=ZERO),
             **_build_savings_aggregates(),
         )

@@ -52,7 +52,7 @@ class DriverDetailSerializer(ApiSerializer):
 
 class DriverRedemptionSerializer(ApiSerializer):
     id = serializers.UUIDField(source="fill.redemption_id")
-    station_name = serializers.CharField(source="fill.redemption.station.name")
+    station_name = serializers.CharField(source="fill.station_name")
     grade = serializers.ChoiceField(Grade.choices, source="fill.redemption.grade")
     litres = LitresField(source="fill.redemption.litres")
     cost = MoneyField(source="fill.cost", help_text="What the owner paid for these litres.")

@@ -10,6 +10,7 @@ from uuid import UUID
 from django.db.models import Exists, F, OuterRef, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 
+from zadza.activity.selectors import build_station_name
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.fleets.consumption import RATE_STEP, Consumption, Reading, calculate_consumption
@@ -79,14 +80,15 @@ def list_active_assignments(driver: Recipient) -> QuerySet[Assignment]:
 
 
 def list_fills(owner_id: UUID) -> QuerySet[DriverFill]:
-    """Return the fills of the owner's drivers, with `redeemed_at` and `cost`.
+    """Return the fills of the owner's drivers, with `redeemed_at`, `station_name` and `cost`.
 
     `cost` is what the owner paid for the litres and credit that the fill took.
     """
     entries = LedgerEntry.objects.filter(reference_id=OuterRef("redemption_id"))
     costs = entries.values("reference_id").annotate(total=Sum(-F("cost") - F("credit")))
     fills = DriverFill.objects.filter_charged().filter(recipient__owner_id=owner_id)
-    return fills.select_related("redemption__station").annotate(
+    return fills.select_related("redemption").annotate(
+        station_name=build_station_name(current_name_field="redemption__station__name"),
         redeemed_at=F("redemption__redeemed_at"),
         cost=Coalesce(Subquery(costs.values("total")), ZERO),
     )

@@ -56,7 +56,7 @@ def _build_fill_row(fill: Any, consumption: Consumption) -> dict[str, object]:
         "Time (Harare)": redemption.redeemed_at,
         "Driver": fill.driver_name,
         "Plate": fill.plate,
-        "Station": redemption.station.name,
+        "Station": fill.station_name,
         "Grade": redemption.grade,
         "Litres": redemption.litres,
         "Litres left on pass": redemption.remaining_litres,

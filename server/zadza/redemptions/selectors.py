@@ -6,6 +6,7 @@ from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
+from zadza.activity.selectors import build_station_name
 from zadza.common.quantities import ZERO
 from zadza.passes.models import Debt, FuelPass
 from zadza.purchases.models import Purchase
@@ -30,7 +31,9 @@ def list_used_ids(ids: Collection[UUID]) -> set[UUID]:
 def list_with_owed_litres() -> QuerySet[Redemption]:
     debts = Debt.objects.filter(reference_id=OuterRef("id"))
     owed_litres = Coalesce(Subquery(debts.values("outstanding_litres")), ZERO)
-    return Redemption.objects.annotate(owed_litres=owed_litres).select_related("station")
+    return Redemption.objects.annotate(
+        owed_litres=owed_litres, station_name=build_station_name(current_name_field="station__name")
+    )
 
 
 def list_owner_redemptions(fuel_pass: FuelPass) -> QuerySet[Redemption]:

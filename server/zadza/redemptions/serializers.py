@@ -159,6 +159,7 @@ class RedemptionSerializer(BaseRedemptionSerializer, PayoutSerializer):
 
 
 class OwnerRedemptionSerializer(BaseRedemptionSerializer):
+    station_name = serializers.CharField()
     pass_label = serializers.CharField(allow_blank=True)
     cost = MoneyField(allow_null=True, help_text="What the litres cost. Null for a conflict.")
     pump_value = MoneyField()

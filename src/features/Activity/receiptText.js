@@ -17,11 +17,12 @@ const PERSON_ROW_NAMES = {
   redeem: 'filledBy',
   debt: 'filledBy',
 };
+const FILL_TYPES = ['redeem', 'debt'];
 const TOTAL_ROW_NAMES = ['total', 'credited', 'debited'];
 
 function getExplanation(entry, t) {
   const values = getTextValues(entry, t);
-  if (entry.isReversed) {
+  if (entry.isReversed && FILL_TYPES.includes(entry.type)) {
     return t('receipt.reversed', values);
   }
   const context = getVariant(entry);

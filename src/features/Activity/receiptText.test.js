@@ -27,6 +27,12 @@ test('a reversed fill saved nothing', () => {
   expect(describeEntryWith({ isReversed: true, details }).saving).toBeNull();
 });
 
+test('a purchase that was charged back is not described as a fill', () => {
+  const receipt = describeEntryWith({ type: 'purchase', isReversed: true });
+
+  expect(receipt.explanation).not.toMatch(/fill/);
+});
+
 test.each([
   ['litres_unavailable', /no longer had all those litres/],
   ['code_replaced', /a code that you had replaced/],

@@ -81,7 +81,7 @@ def reverse_deposit(deposit: BankDeposit) -> None:
         raise ConflictError(
             "insufficient_credit",
             f"The customer has only {format_money(balance)} of credit left. "
-            "Support can refund the passes that it bought.",
+            "Decline any open payout of it. Support can refund the passes that it bought.",
         )
     deposit.reversed_at = timezone.now()
     deposit.save(update_fields=["reversed_at"])
