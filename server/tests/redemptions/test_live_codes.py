@@ -68,6 +68,34 @@ def test_next_code_of_the_same_token_pays(attendant, phone, fuel_pass, clock):
     assert post_redemption(attendant, phone.show_code(token), 8).status_code == 201
 
 
+@pytest.mark.parametrize(("age_seconds", "expected_code"), [(10, None), (20, "pass_code_used")])
+def test_online_fill_uses_up_the_codes_that_had_left_the_screen(
+    attendant, fuel_pass, stopped_clock, age_seconds, expected_code
+):
+    scanned_code, other_code = issue_pass_code(fuel_pass), issue_pass_code(fuel_pass)
+    stopped_clock.shift(timedelta(seconds=age_seconds))
+    post_redemption(attendant, scanned_code, 8)
+
+    assert post_lookup(attendant, other_code).json().get("code") == expected_code
+
+
+def test_online_fill_keeps_a_code_that_a_lookup_accepted(attendant, fuel_pass, clock):
+    first_code, second_code = issue_pass_code(fuel_pass), issue_pass_code(fuel_pass)
+    post_lookup(attendant, second_code)
+    clock.shift(timedelta(minutes=1))
+    post_redemption(attendant, first_code, 8)
+
+    assert post_redemption(attendant, second_code, 8).status_code == 201
+
+
+def test_online_fill_keeps_an_earlier_offline_fill_valid(attendant, fuel_pass, clock):
+    item = build_offline_item(fuel_pass, 5)
+    clock.shift(timedelta(minutes=1))
+    post_redemption(attendant, issue_pass_code(fuel_pass), 8)
+
+    assert sync_outcomes(create_attendant(), item) == ["accepted"]
+
+
 @pytest.mark.parametrize(
     ("age_minutes", "expected_code"), [(9, None), (11, "pass_code_stale"), (-6, "pass_code_stale")]
 )

@@ -23,6 +23,8 @@ from zadza.passes.token_format import (
 )
 
 CODE_LIFETIME = timedelta(minutes=10)
+# The app redraws a code every 10 seconds. The rest allows for the error of its clock offset.
+MAX_DISPLAY_DURATION = timedelta(seconds=15)
 # How far a device's corrected clock may differ from the server's.
 CLOCK_TOLERANCE = timedelta(minutes=5)
 

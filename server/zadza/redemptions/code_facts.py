@@ -6,14 +6,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import prefetch_related_objects
+from django.db.models import Max, prefetch_related_objects
 
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import Restriction, User
 from zadza.common.errors import NotFoundError
 from zadza.passes.models import CodeRevocation, DeviceKey, FuelPass, Reservation, RevocationReason
 from zadza.redemptions.limits import FillLimits, load_fill_limits
-from zadza.redemptions.models import Redemption
+from zadza.redemptions.models import Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.pass_codes import PassCode
 
 
@@ -29,6 +29,8 @@ class CodeFacts:
     session_id: UUID | None
     signed_out_at: datetime | None
     is_spent: bool
+    # The time of the pass's newest accepted online fill before this transaction.
+    last_online_fill_at: datetime | None
     # The attendant's look-up that accepted this code.
     reservation: Reservation | None
     limits: FillLimits
@@ -70,6 +72,7 @@ class LockedCodes:
         keys = [code.key for code in codes]
         spending_redemptions = Redemption.objects.filter(code_key__in=keys, is_code_spent=True)
         self._spent_keys = set(spending_redemptions.values_list("code_key", flat=True))
+        self._last_online_fill_times = _load_last_online_fill_times(self.passes_by_id)
         reservations = Reservation.objects.filter(attendant_id__in=attendant_ids, code_key__in=keys)
         self._reservations = {(row.attendant_id, row.code_key): row for row in reservations}
 
@@ -102,6 +105,7 @@ class LockedCodes:
             session_id=session_id,
             signed_out_at=device_key.revoked_at if device_key else None,
             is_spent=code.key in self._spent_keys,
+            last_online_fill_at=self._last_online_fill_times.get(fuel_pass.id),
             reservation=self.find_reservation(code, attendant_id),
             limits=load_fill_limits(
                 fuel_pass,
@@ -127,3 +131,10 @@ def lock_code_facts(code: PassCode, attendant_id: UUID, *, at: datetime) -> Code
     if not locked_codes.is_known(code):
         raise NotFoundError("pass_code_unknown", "No pass has that code.")
     return locked_codes.load_facts(code, attendant_id, at=at)
+
+
+def _load_last_online_fill_times(pass_ids: Collection[UUID]) -> dict[UUID | None, datetime]:
+    fills = Redemption.objects.filter(
+        fuel_pass_id__in=pass_ids, mode=RedemptionMode.ONLINE, status=RedemptionStatus.ACCEPTED
+    )
+    return dict(fills.values_list("fuel_pass_id").annotate(Max("redeemed_at")))

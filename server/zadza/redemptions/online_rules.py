@@ -7,6 +7,7 @@ from uuid import UUID
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
 from zadza.common.quantities import format_litres
 from zadza.passes.guards import build_in_use_error, build_status_error
+from zadza.passes.live_code_format import MAX_DISPLAY_DURATION
 from zadza.passes.models import FuelPass, PassStatus, Reservation
 from zadza.redemptions.code_facts import CodeFacts
 from zadza.redemptions.pumps import Pump
@@ -71,16 +72,24 @@ def _find_status_refusal(
 
 
 def _find_reuse_refusal(facts: CodeFacts) -> DomainError | None:
-    if facts.is_spent or _is_minute_spent(facts):
+    if facts.is_spent or _is_superseded_by_fill(facts):
         return ConflictError("pass_code_used", "This code has paid for a fill. Ask for a new one.")
     return None
 
 
-def _is_minute_spent(facts: CodeFacts) -> bool:
-    """A fill uses up every short code until its minute, except one that a look-up has accepted."""
-    if facts.code.minute is None or facts.reservation:
+def _is_superseded_by_fill(facts: CodeFacts) -> bool:
+    """An online fill uses up the owner's earlier codes, except one that a look-up has accepted.
+
+    These are the short codes until its minute, and the QR codes that had left the screen.
+    """
+    code = facts.code
+    if facts.reservation:
         return False
-    return facts.code.minute <= facts.fuel_pass.last_code_minute
+    if code.minute is not None:
+        return code.minute <= facts.fuel_pass.last_code_minute
+    if code.shown_at is None or facts.last_online_fill_at is None:
+        return False
+    return code.shown_at + MAX_DISPLAY_DURATION < facts.last_online_fill_at
 
 
 def _find_code_refusal(facts: CodeFacts, filled_at: datetime, now: datetime) -> DomainError | None:
