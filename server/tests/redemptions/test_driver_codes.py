@@ -141,3 +141,13 @@ def test_synced_fill_keeps_the_odometer_name_and_plate(attendant, recipient, dri
     facts = recipient.fills.values_list("odometer_km", "driver_name", "plate").get()
 
     assert facts == (120_500, "Farai Chikore", "AFG 4821")
+
+
+def test_queued_fill_is_accepted_if_the_odometer_became_required_after_its_lookup(
+    attendant, recipient, driver_pass
+):
+    post_lookup(attendant, driver_pass.short_code)
+    item = build_sync_item(driver_pass.short_code, 5, mode="online")
+    set_terms(recipient, requires_odometer=True)
+
+    assert sync_outcomes(attendant, item) == ["accepted"]
