@@ -45,17 +45,17 @@ function findProofRefusal({ token: { claims }, proof }, { revocations, records, 
 }
 
 function findTokenRefusal({ claims }, { settings, revocations, now }) {
-  if (Math.max(now, claims.issuedAt) >= claims.expiresAt) {
-    return 'offline_code_expired';
-  }
   if (isCodeRevoked(revocations, claims)) {
     return 'offline_code_replaced';
   }
   if (claims.ownerHash === settings.attendantHash) {
     return 'own_pass';
   }
-  const isAllowed = claims.passCap > 0 && !isOwnerRevoked(revocations, claims);
-  return isAllowed ? undefined : 'offline_not_allowed';
+  // This precedes the expiry, because a voucher has a cap of 0 and outlives its expiry time.
+  if (claims.passCap === 0 || isOwnerRevoked(revocations, claims)) {
+    return 'offline_not_allowed';
+  }
+  return Math.max(now, claims.issuedAt) >= claims.expiresAt ? 'offline_code_expired' : undefined;
 }
 
 function checkLimits({ token: { claims }, proof }, { settings, records }) {

@@ -43,6 +43,13 @@ test.each([
   ['a screenshot', 'pass_code_stale', buildLiveCode(TOKEN, { shownAt: FIXED_TIME - 600_001 })],
   ['an old token', 'offline_code_expired', buildCode({ issuedAt: FIXED_TIME - 72 * HOUR_MS })],
   ['a cap of 0', 'offline_not_allowed', buildCode({ passCap: 0 })],
+  [
+    'an old voucher',
+    'offline_not_allowed',
+    signToken(
+      buildClaims({ deviceKey: undefined, passCap: 0, issuedAt: FIXED_TIME - 72 * HOUR_MS }),
+    ),
+  ],
   ["the attendant's pass", 'own_pass', buildCode({ ownerHash: ATTENDANT_HASH })],
 ])('%s is refused as %s', (_name, code, text) => {
   expect(checkCode(text).refusal).toEqual({ code });
