@@ -32,7 +32,7 @@ def get_payout(item):
     return redemption.payable_litres, redemption.held_litres
 
 
-def use_up_allowance(attendant):
+def exhaust_allowance(attendant):
     items = [queue_unbacked_fill(), queue_unbacked_fill()]
     sync_redemptions(attendant, *items)
     return items
@@ -41,7 +41,7 @@ def use_up_allowance(attendant):
 @pytest.fixture
 def held_fill(attendant):
     """50 L dispensed beyond the allowance, of which 20 L were recovered."""
-    use_up_allowance(attendant)
+    exhaust_allowance(attendant)
     item = queue_unbacked_fill(50, remaining_litres=20)
     sync_redemptions(attendant, item)
     return item
@@ -110,7 +110,7 @@ def test_reversal_ends_the_hold(held_fill):
 
 
 def test_recovery_frees_the_allowance(attendant):
-    first_item, _ = use_up_allowance(attendant)
+    first_item, _ = exhaust_allowance(attendant)
     buy_pass(load_redemption(first_item).owner, 25)
     item = queue_unbacked_fill()
 
@@ -120,7 +120,7 @@ def test_recovery_frees_the_allowance(attendant):
 
 
 def test_allowance_is_shared_by_a_stations_attendants(attendant, colleague):
-    use_up_allowance(attendant)
+    exhaust_allowance(attendant)
     item = queue_unbacked_fill()
 
     sync_redemptions(colleague, item)
@@ -141,7 +141,7 @@ def test_simultaneous_syncs_share_the_allowance(attendant, colleague):
 
 
 def test_allowance_renews_each_week(attendant, clock):
-    use_up_allowance(attendant)
+    exhaust_allowance(attendant)
     clock.shift(timedelta(weeks=1))
     item = queue_unbacked_fill()
 

@@ -58,7 +58,7 @@ class SetupForm(SetPasswordForm):
 
     def clean(self) -> dict[str, Any]:
         super().clean()
-        # Verifying uses the code up, so it waits until the password is acceptable.
+        # Verification consumes the code, so it runs only after the password is valid.
         if not self.errors and not self.device.verify_token(self.cleaned_data["otp_token"]):
             self.add_error("otp_token", "That code is wrong. Enter the one that the app shows now.")
         return self.cleaned_data

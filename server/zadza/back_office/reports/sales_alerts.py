@@ -1,4 +1,4 @@
-"""A rush of sales can mean a leaked price rise, a wrong price or stolen wallets."""
+"""A spike in sales can mean a leaked price rise, a wrong price or stolen wallets."""
 
 from itertools import dropwhile
 
