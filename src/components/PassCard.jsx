@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { closedPassColors, gradeColors } from '../constants/theme';
 import { isPassClosed } from '../features/Passes/passStatus';
 import { formatDate } from '../utils/dates';
-import { formatLitres, toDecilitres } from '../utils/litres';
+import { formatVolume, toDecilitres } from '../utils/litres';
 import { Badge } from './Badge';
 import { FuelGauge } from './FuelGauge';
 import { GradeSurface } from './GradeSurface';
@@ -27,8 +27,8 @@ function describeDate(pass, t) {
 function describePass(pass, statusLabel, t) {
   return {
     grade: t(`grades.${pass.grade}`),
-    remaining: formatLitres(toDecilitres(pass.remainingLitres)),
-    original: formatLitres(toDecilitres(pass.originalLitres)),
+    remaining: formatVolume(pass.remainingLitres),
+    original: formatVolume(pass.originalLitres),
     status: statusLabel ?? t(`passCard.status.${pass.status}`),
     date: describeDate(pass, t),
   };

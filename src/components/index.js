@@ -49,3 +49,4 @@ export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './Toast';
 export { UnansweredActionBanners, UserActionBanners } from './UserActionBanners';
+export { UserInitials } from './UserInitials';

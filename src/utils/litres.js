@@ -32,6 +32,11 @@ export function formatLitres(decilitres) {
   return `${formatLitresNumber(decilitres)}\u00a0L`;
 }
 
+/** '12.5' -> '12.5 L', for litres as the API sends them. */
+export function formatVolume(litres) {
+  return formatLitres(toDecilitres(litres));
+}
+
 export function sumRemainingDecilitres(passes) {
   return passes.reduce((total, pass) => total + toDecilitres(pass.remainingLitres), 0);
 }

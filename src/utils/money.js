@@ -22,6 +22,11 @@ export function formatMoney(cents) {
   return amountFormat.format(cents / 100);
 }
 
+/** '32.00' -> '$32.00' */
+export function formatAmount(amount) {
+  return formatMoney(toCents(amount));
+}
+
 /** At most five characters, for a chart: 363 -> '$3.63', 3250 -> '$33', 123400 -> '$1.2k' */
 export function formatCompactMoney(cents) {
   const dollars = Math.abs(cents) / 100;

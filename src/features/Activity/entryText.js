@@ -1,6 +1,6 @@
 // How an activity entry reads in a list. Every `t` is that of the `activity` namespace.
 import { formatTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { formatMoney, toCents } from '../../utils/money';
 
 export const MINUS = '\u2212';
@@ -34,7 +34,7 @@ const UNKNOWN_APPEARANCE = { icon: 'receipt-outline', tone: 'neutral' };
 
 const getAppearance = (entry) => APPEARANCES[entry.type] ?? UNKNOWN_APPEARANCE;
 
-export const toLitresText = (litres) => litres && formatLitres(toDecilitres(litres));
+export const toLitresText = (litres) => litres && formatVolume(litres);
 export const toMoneyText = (amount) => amount && formatMoney(Math.abs(toCents(amount)));
 
 /** The cents that `entry` added to the user's credit, which are negative if it took some. */

@@ -2,7 +2,7 @@ import { create as createQrCode } from 'qrcode';
 
 import { palettes } from '../../constants/theme';
 import { formatDate } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { html, renderPdfDocument } from '../../utils/pdfDocument';
 
 const QR_MARGIN = 4;
@@ -35,7 +35,7 @@ function renderQrCode(text) {
 /** The argument of `sharing.sharePdf` for a driver `pass`. It has no short code: each fill replaces that. */
 export function buildVoucherPdf({ pass, driver }, t) {
   const fuel = t('fuel', {
-    litres: formatLitres(toDecilitres(pass.remainingLitres)),
+    litres: formatVolume(pass.remainingLitres),
     grade: t(`grades.${pass.grade}`),
   });
   const body = html`<section>

@@ -1,13 +1,8 @@
 import { i18n } from '../../locales/i18n';
 import { formatDate, formatWeekdayDate } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatVolume } from '../../utils/litres';
 
 const getManagerText = (key, values) => i18n.t(key, { ns: 'manager', ...values });
-
-export const formatVolume = (litres) => formatLitres(toDecilitres(litres));
-
-export const formatAmount = (amount) => formatMoney(toCents(amount));
 
 /** An attendant need not have set a name. */
 export const formatAttendantName = (name) => name || getManagerText('unnamedAttendant');

@@ -1,9 +1,9 @@
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatLitres, formatVolume, toDecilitres } from '../../utils/litres';
 import { formatPhone } from '../../utils/phone';
 
 /** The `litres` and `grade` values of a sentence about fuel. */
 export function getFuelValues({ litres, grade }, t) {
-  return { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
+  return { litres: formatVolume(litres), grade: t(`grades.${grade}`) };
 }
 
 /** The values of a sentence about who sent `transfer`. */

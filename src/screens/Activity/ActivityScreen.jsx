@@ -19,8 +19,8 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useGetActivityInfiniteQuery } from '../../services/Activity/activityApi';
 import { flattenPages } from '../../services/pagination';
 import { isOnHarareTime, toDayKey } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatVolume } from '../../utils/litres';
+import { formatAmount, toCents } from '../../utils/money';
 import { ActivityDay } from './ActivityDay';
 import { ActivityFilters } from './ActivityFilters';
 import { MonthCard } from './MonthCard';
@@ -47,11 +47,11 @@ function groupByDay(entries, firstMonth) {
 }
 
 function listFigures({ spent, litresBought, litresUsed, refunded }, t) {
-  const refunds = { label: t('totals.refunded'), value: formatMoney(toCents(refunded)) };
+  const refunds = { label: t('totals.refunded'), value: formatAmount(refunded) };
   return [
-    { label: t('totals.spent'), value: formatMoney(toCents(spent)) },
-    { label: t('totals.bought'), value: formatLitres(toDecilitres(litresBought)) },
-    { label: t('totals.used'), value: formatLitres(toDecilitres(litresUsed)) },
+    { label: t('totals.spent'), value: formatAmount(spent) },
+    { label: t('totals.bought'), value: formatVolume(litresBought) },
+    { label: t('totals.used'), value: formatVolume(litresUsed) },
     ...(toCents(refunded) > 0 ? [refunds] : []),
   ];
 }

@@ -24,15 +24,15 @@ import { MonthCard } from './MonthCard';
 const CHART_HEIGHT = 180;
 const SHORT_CHART_HEIGHT = 110;
 
-const formatAmount = (amount) => formatMoney(Math.abs(toCents(amount)));
+const formatAbsoluteAmount = (amount) => formatMoney(Math.abs(toCents(amount)));
 
 function listFigures({ pumpValue, cost, saved }, t) {
   return [
-    { label: t('savings.pumpValue'), value: formatAmount(pumpValue) },
-    { label: t('savings.cost'), value: formatAmount(cost) },
+    { label: t('savings.pumpValue'), value: formatAbsoluteAmount(pumpValue) },
+    { label: t('savings.cost'), value: formatAbsoluteAmount(cost) },
     {
       label: t(toCents(saved) < 0 ? 'savings.extra' : 'savings.saved'),
-      value: formatAmount(saved),
+      value: formatAbsoluteAmount(saved),
     },
   ];
 }
@@ -49,7 +49,7 @@ function TotalCard({ savings: { fillCount, pumpValue, cost, saved } }) {
             {t(toCents(saved) < 0 ? 'savings.extraSoFar' : 'savings.savedSoFar')}
           </Text>
           <Text variant="quantity" color={tone === 'neutral' ? 'text' : tone}>
-            {formatAmount(saved)}
+            {formatAbsoluteAmount(saved)}
           </Text>
         </View>
         <IconCircle name={icon} tone={tone} size={56} />
@@ -57,8 +57,8 @@ function TotalCard({ savings: { fillCount, pumpValue, cost, saved } }) {
       <Text color="textSecondary">
         {t('savings.summary', {
           count: fillCount,
-          pumpValue: formatAmount(pumpValue),
-          cost: formatAmount(cost),
+          pumpValue: formatAbsoluteAmount(pumpValue),
+          cost: formatAbsoluteAmount(cost),
         })}
       </Text>
     </Card>

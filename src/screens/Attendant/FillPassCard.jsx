@@ -5,14 +5,13 @@ import { Badge, GradeSurface, Spinner, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsShortWindow } from '../../hooks/useIsShortScreen';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatLitres, formatVolume } from '../../utils/litres';
 
 // A taller card would push the typed litres behind the keypad.
 const MAX_FONT_SCALE = 1.2;
 
 function describeDriverLimits(t, { driverTerms }) {
-  const describeLimit = (key, litres) =>
-    litres && t(key, { litres: formatLitres(toDecilitres(litres)) });
+  const describeLimit = (key, litres) => litres && t(key, { litres: formatVolume(litres) });
   return [
     describeLimit('record.fillLimit', driverTerms?.fillLimitLitres),
     describeLimit('record.dailyLimit', driverTerms?.remainingDailyLitres),

@@ -5,7 +5,7 @@ import { ListRow, PagedCardList } from '../../components';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetBatchesInfiniteQuery } from '../../services/Fleets/fleetsApi';
 import { formatRelativeDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { KIND_ICONS } from './BatchCard';
 
 export function BatchList({ header }) {
@@ -23,7 +23,7 @@ export function BatchList({ header }) {
           icon={KIND_ICONS[batch.kind]}
           title={t(`kinds.${batch.kind}.count`, { count: batch.recipientCount })}
           subtitle={formatRelativeDateTime(batch.createdAt, now)}
-          value={formatLitres(toDecilitres(batch.litres))}
+          value={formatVolume(batch.litres)}
           valueCaption={t(`grades.${batch.grade}`)}
           onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
         />

@@ -13,7 +13,7 @@ import {
 import { buildRepeatDraft } from '../../features/Fleets/batchDraft';
 import { useGetBatchQuery } from '../../services/Fleets/fleetsApi';
 import { formatDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { BatchCard } from './BatchCard';
 import { RecipientRow } from './RecipientRow';
 
@@ -36,10 +36,10 @@ function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, cl
       recipient={recipient}
       subtitle={
         <Text variant="secondaryBold" color={STATUS_COLORS[status] ?? 'textSecondary'}>
-          {t(`statuses.${status}`, { litres: formatLitres(toDecilitres(leftLitres)) })}
+          {t(`statuses.${status}`, { litres: formatVolume(leftLitres) })}
         </Text>
       }
-      value={formatLitres(toDecilitres(litres))}
+      value={formatVolume(litres)}
       onPress={openOutcome}
     />
   );

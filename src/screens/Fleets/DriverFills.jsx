@@ -15,12 +15,12 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useGetDriverRedemptionsInfiniteQuery } from '../../services/Fleets/fleetsApi';
 import { flattenPages } from '../../services/pagination';
 import { formatRelativeDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatVolume } from '../../utils/litres';
+import { formatAmount } from '../../utils/money';
 import { preventLineBreaks } from '../../utils/text';
 
 export function formatRate(litresPer100Km, t) {
-  return t('fleets:fills.rate', { litres: formatLitres(toDecilitres(litresPer100Km)) });
+  return t('fleets:fills.rate', { litres: formatVolume(litresPer100Km) });
 }
 
 function describeDistance({ odometerKm, litresPer100Km }, t) {
@@ -51,8 +51,8 @@ function FillRow({ fill }) {
           )}
         </>
       }
-      value={formatLitres(toDecilitres(litres))}
-      valueCaption={formatMoney(toCents(cost))}
+      value={formatVolume(litres)}
+      valueCaption={formatAmount(cost)}
       onPress={() => navigation.navigate('Receipt', { refId: id, type: 'redeem,debt' })}
     />
   );

@@ -7,7 +7,7 @@ import { useDriverPassActions } from '../../features/Fleets/useDriverPassActions
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRevokeDriverPassMutation } from '../../services/Fleets/fleetsApi';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatLitres, formatVolume, toDecilitres } from '../../utils/litres';
 import { formatShortCode } from '../../utils/shortCode';
 import { showToast } from '../../utils/toast';
 
@@ -29,7 +29,7 @@ function RevocationDialog({ pass, driver, onClose }) {
   const { t } = useTranslation('fleets');
   const { haptics } = useDevice();
   const [revokeDriverPass, { error }] = useRevokeDriverPassMutation();
-  const values = { name: driver.name, litres: formatLitres(toDecilitres(pass.remainingLitres)) };
+  const values = { name: driver.name, litres: formatVolume(pass.remainingLitres) };
 
   async function confirmRevocation() {
     const { data } = await revokeDriverPass(pass.id);

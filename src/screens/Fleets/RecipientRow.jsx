@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { ListRow, Text } from '../../components';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { getInitials } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { preventLineBreaks } from '../../utils/text';
@@ -21,8 +21,7 @@ export function describeDelivery({ deliveryMethod, phone }, t) {
 
 /** Empty for a driver without limits. */
 export function describeLimits({ fillLimitLitres, dailyLimitLitres, requiresOdometer }, t) {
-  const describeLimit = (key, litres) =>
-    litres && t(key, { litres: formatLitres(toDecilitres(litres)) });
+  const describeLimit = (key, litres) => litres && t(key, { litres: formatVolume(litres) });
   const limits = [
     describeLimit('fleets:limits.fill', fillLimitLitres),
     describeLimit('fleets:limits.daily', dailyLimitLitres),

@@ -11,8 +11,8 @@ import {
   Text,
 } from '../../components';
 import { gradeColors } from '../../constants/theme';
-import { formatAmount, formatVolume } from '../../features/Manager/managerText';
-import { toDecilitres } from '../../utils/litres';
+import { formatVolume, toDecilitres } from '../../utils/litres';
+import { formatAmount } from '../../utils/money';
 
 const TOTALS_HEIGHT = 132;
 

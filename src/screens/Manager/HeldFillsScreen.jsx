@@ -13,13 +13,10 @@ import {
   Screen,
   Text,
 } from '../../components';
-import {
-  formatAttendantName,
-  formatFillTitle,
-  formatVolume,
-} from '../../features/Manager/managerText';
+import { formatAttendantName, formatFillTitle } from '../../features/Manager/managerText';
 import { useGetHeldFillsInfiniteQuery } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
+import { formatVolume } from '../../utils/litres';
 import { FillDetails } from './FillDetails';
 
 const OUTCOME_TONES = {

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, PagedCardList, SectionHeader } from '../../components';
-import { formatAmount, formatPayoutState, formatWeek } from '../../features/Manager/managerText';
+import { formatPayoutState, formatWeek } from '../../features/Manager/managerText';
 import { useGetStationStatementsInfiniteQuery } from '../../services/Manager/managerApi';
+import { formatAmount } from '../../utils/money';
 import { HeldFillsLink } from './HeldFillsScreen';
 
 const STATE_ICONS = {

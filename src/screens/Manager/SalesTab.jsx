@@ -4,12 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ListCard, ListRow, SectionHeader, StaleDataBanner } from '../../components';
 import { DAY_MS } from '../../constants/durations';
-import {
-  formatAmount,
-  formatAttendantName,
-  formatVolume,
-  formatWeek,
-} from '../../features/Manager/managerText';
+import { formatAttendantName, formatWeek } from '../../features/Manager/managerText';
 import { listUnsyncedAttendants } from '../../features/Manager/staffWarnings';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
@@ -19,6 +14,8 @@ import {
 } from '../../services/Manager/managerApi';
 import { flattenPages } from '../../services/pagination';
 import { formatRelativeDay, formatTime, formatWeekdayDate, toDayKey } from '../../utils/dates';
+import { formatVolume } from '../../utils/litres';
+import { formatAmount } from '../../utils/money';
 import { DaySalesCard } from './DaySalesCard';
 import { TabPage } from './TabPage';
 

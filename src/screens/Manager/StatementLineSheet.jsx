@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ErrorBanner, TextField } from '../../components';
-import { formatAmount, formatFillTitle } from '../../features/Manager/managerText';
+import { formatFillTitle } from '../../features/Manager/managerText';
 import { MAX_DESCRIPTION_LENGTH } from '../../features/Support/cases';
 import { useOpenLineCaseMutation } from '../../services/Manager/managerApi';
+import { formatAmount } from '../../utils/money';
 import { FillDetails } from './FillDetails';
 
 /** The caller keeps `description`, so that closing the sheet loses no typed text. */

@@ -13,18 +13,14 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import {
-  formatAmount,
-  formatFillTitle,
-  formatPayoutState,
-  formatVolume,
-  formatWeek,
-} from '../../features/Manager/managerText';
+import { formatFillTitle, formatPayoutState, formatWeek } from '../../features/Manager/managerText';
 import {
   useGetStatementLinesInfiniteQuery,
   useGetStationStatementQuery,
 } from '../../services/Manager/managerApi';
 import { formatDateTime } from '../../utils/dates';
+import { formatVolume } from '../../utils/litres';
+import { formatAmount } from '../../utils/money';
 import { HeldFillsLink } from './HeldFillsScreen';
 import { StatementLineSheet } from './StatementLineSheet';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, BottomSheet, Button, ListRow, Text } from '../../components';
 import { getFuelValues } from '../../features/Transfers/transferText';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 
 /** Explains the litres that offline fills took beyond the user's passes. `debts` comes from GET /me. */
 export function DebtNotice({ debts }) {
@@ -41,7 +41,7 @@ export function DebtNotice({ debts }) {
             icon="water-outline"
             tone="warning"
             title={t(`grades.${grade}`)}
-            value={formatLitres(toDecilitres(litres))}
+            value={formatVolume(litres)}
           />
         ))}
         <Text color="textSecondary">{t('debt.recovery')}</Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { HeroHeader, Icon, IconButton, Text } from '../../components';
+import { HeroHeader, IconButton, Text, UserInitials } from '../../components';
 import { spacing } from '../../constants/theme';
 import {
   balanceVisibilityToggled,
@@ -11,8 +11,8 @@ import {
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServerTime } from '../../hooks/useServerTime';
 import { getDayPeriod } from '../../utils/dates';
-import { formatMoney, toCents } from '../../utils/money';
-import { getFirstName, getInitials } from '../../utils/names';
+import { formatAmount } from '../../utils/money';
+import { getFirstName } from '../../utils/names';
 
 const HEADER_HEIGHT_BEHIND_CARD = 52;
 // On a narrower screen the greeting needs the avatar's room.
@@ -30,13 +30,7 @@ function Avatar({ displayName }) {
       onPress={() => openTab('Profile')}
       className="h-12 w-12 items-center justify-center rounded-full bg-primaryTint active:opacity-60"
     >
-      {displayName ? (
-        <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.2}>
-          {getInitials(displayName)}
-        </Text>
-      ) : (
-        <Icon name="person-outline" color="onPrimary" />
-      )}
+      <UserInitials displayName={displayName} />
     </Pressable>
   );
 }
@@ -66,7 +60,7 @@ function Greeting({ displayName, className }) {
 
 function CreditBalance({ user, isHidden, className }) {
   const { t } = useTranslation('passes');
-  const amount = user ? formatMoney(toCents(user.creditBalance)) : t('home.unknownValue');
+  const amount = user ? formatAmount(user.creditBalance) : t('home.unknownValue');
   const label = t('home.credit');
 
   return (

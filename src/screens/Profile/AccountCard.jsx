@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconButton, LinkRow, ListCard, Text } from '../../components';
-import { getInitials } from '../../utils/names';
+import { IconButton, LinkRow, ListCard, Text, UserInitials } from '../../components';
 import { formatPhone } from '../../utils/phone';
 import { NameSheet } from './NameSheet';
 
@@ -15,13 +14,7 @@ export function AccountCard({ user: { displayName, phone, companyName } }) {
     <ListCard>
       <View className="flex-row items-center gap-3 py-4">
         <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-primary">
-          {displayName ? (
-            <Text variant="section" color="onPrimary" maxFontSizeMultiplier={1.2}>
-              {getInitials(displayName)}
-            </Text>
-          ) : (
-            <Icon name="person-outline" color="onPrimary" />
-          )}
+          <UserInitials displayName={displayName} />
         </View>
         <View className="flex-1">
           <Text variant="section" maxFontSizeMultiplier={1.4}>

@@ -15,7 +15,7 @@ import {
   useDeleteAccountMutation,
   useGetDeletionCheckQuery,
 } from '../../services/Profile/profileApi';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 import { DeletionBlockers } from './DeletionBlockers';
 import { ConsequenceList } from '../Security/ConsequenceList';
 import { DeletionWarnings } from './DeletionWarnings';
@@ -42,7 +42,7 @@ function Consequences({ check, isCreditConfirmed, onToggleCredit }) {
           <ListRow
             icon="cash-outline"
             tone="warning"
-            title={t('deletion.credit', { amount: formatMoney(toCents(creditBalance)) })}
+            title={t('deletion.credit', { amount: formatAmount(creditBalance) })}
             subtitle={t('deletion.creditHint')}
             control="checkbox"
             isChecked={isCreditConfirmed}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, LinkRow, ListCard, ListRow } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { formatLitres, toDecilitres } from '../../utils/litres';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatVolume } from '../../utils/litres';
+import { formatAmount } from '../../utils/money';
 
 /** The screen that resolves each type of blocker, except a debt, which a purchase repays. */
 const BLOCKER_LINKS = {
@@ -19,8 +19,8 @@ function BlockerRow({ blocker: { type, id, grade, litres, amount } }) {
   const openTab = useOpenTab();
   const values =
     type === 'payout'
-      ? { amount: formatMoney(toCents(amount)) }
-      : { litres: formatLitres(toDecilitres(litres)), grade: t(`grades.${grade}`) };
+      ? { amount: formatAmount(amount) }
+      : { litres: formatVolume(litres), grade: t(`grades.${grade}`) };
   const rowProps = {
     tone: 'warning',
     title: t(`deletion.blockers.${type}.title`, values),

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { LinkRow, ListCard } from '../../components';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 
 /** What a deletion would lose without being blocked by it. */
 export function DeletionWarnings({ check: { incomingTransfers, unsettledPurchases } }) {
   const { t } = useTranslation('profile');
   const getTexts = (type, { grade, litres }) => ({
     title: t(`deletion.warnings.${type}.title`, {
-      litres: formatLitres(toDecilitres(litres)),
+      litres: formatVolume(litres),
       grade: t(`grades.${grade}`),
     }),
     subtitle: t(`deletion.warnings.${type}.hint`),

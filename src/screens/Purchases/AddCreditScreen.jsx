@@ -16,7 +16,7 @@ import {
 import { useDevice } from '../../device/DeviceContext';
 import { useGetBankTransferQuery } from '../../services/Purchases/purchasesApi';
 import { formatDate } from '../../utils/dates';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 
 const ACCOUNT_FIELDS = ['bankName', 'accountName', 'accountNumber', 'branch', 'swiftCode'];
 
@@ -56,7 +56,7 @@ function TransferDetails({ account, reference, recentDeposits }) {
                 icon="business-outline"
                 title={formatDate(createdAt)}
                 subtitle={bankReference}
-                value={`+${formatMoney(toCents(amount))}`}
+                value={`+${formatAmount(amount)}`}
                 valueColor="accent"
               />
             ))}

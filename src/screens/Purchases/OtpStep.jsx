@@ -8,7 +8,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { isOutcomeUnknown } from '../../services/apiError';
 import { useSubmitPaymentCodeMutation } from '../../services/Purchases/purchasesApi';
 import { getErrorText } from '../../utils/errorText';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 import { PendingPayment } from './PendingPayment';
 
 export function OtpStep({ purchase }) {
@@ -46,7 +46,7 @@ export function OtpStep({ purchase }) {
       })}
       footer={
         <Button
-          label={t('buy.payAmount', { amount: formatMoney(toCents(purchase.chargeAmount)) })}
+          label={t('buy.payAmount', { amount: formatAmount(purchase.chargeAmount) })}
           requiresConnection
           isLoading={isSubmitting}
           disabled={code.length < OTP_LENGTH}

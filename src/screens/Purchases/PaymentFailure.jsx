@@ -10,7 +10,7 @@ import { getOutcome } from '../../features/Purchases/outcome';
 import { getMethodName } from '../../features/Purchases/paymentMethods';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount, toCents } from '../../utils/money';
 import { PurchaseDetails } from './PurchaseDetails';
 import { RetryActions } from './RetryActions';
 
@@ -49,7 +49,7 @@ export function PaymentFailure({ purchase }) {
   const { name, icon, tone } = getOutcome(purchase);
   const isReceived = name === 'credited' || name === 'inReview';
   const title = t(`failure.${name}.title`, {
-    amount: formatMoney(toCents(purchase.creditedAmount)),
+    amount: formatAmount(purchase.creditedAmount),
   });
   const message = getMessage(purchase, name, t);
   useAnnouncement(`${title}. ${message}`);

@@ -19,12 +19,12 @@ import { usePass } from '../../features/Passes/usePass';
 import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatDateTime } from '../../utils/dates';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount, formatMoney, toCents } from '../../utils/money';
 import { MergeOffer } from '../Passes/MergeOffer';
 import { RepaymentBanner } from './RepaymentBanner';
 
 function describePayment({ method, chargeAmount, creditAmount }, t) {
-  const amount = formatMoney(toCents(method ? chargeAmount : creditAmount));
+  const amount = formatAmount(method ? chargeAmount : creditAmount);
   return t(`success.paid.${method ?? 'credit'}`, { amount });
 }
 

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { DetailRows } from '../../components';
 import { describeFuel } from '../../features/Purchases/order';
 import { getMethodName } from '../../features/Purchases/paymentMethods';
-import { formatMoney, formatPrice, toCents } from '../../utils/money';
+import { formatAmount, formatPrice, toCents } from '../../utils/money';
 
 export function PurchaseDetails({ purchase }) {
   const { t } = useTranslation('purchases');
-  const formatAmount = (amount) => formatMoney(toCents(amount));
   const usesCredit = toCents(purchase.creditAmount) > 0;
   const price = t('perLitre', { price: formatPrice(purchase.pricePerLitre) });
 

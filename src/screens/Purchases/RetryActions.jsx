@@ -6,7 +6,7 @@ import { Button, ConfirmDialog, DetailRows, ErrorBanner } from '../../components
 import { toBuyParams } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRetryPurchaseMutation } from '../../services/Purchases/purchasesApi';
-import { formatMoney, formatPrice, toCents } from '../../utils/money';
+import { formatAmount, formatMoney, formatPrice, toCents } from '../../utils/money';
 import { isUnconfirmedPayment, UnconfirmedPaymentDialog } from './UnconfirmedPaymentDialog';
 
 const CHANGED_TOTAL_CODES = ['price_changed', 'credit_changed'];
@@ -15,7 +15,6 @@ function NewTotalDialog({ purchase, error, onConfirm, onCancel }) {
   const { t } = useTranslation('purchases');
   const { amount, creditAmount, pricePerLitre } = error.details;
   const chargeCents = toCents(amount) - toCents(creditAmount);
-  const formatAmount = (value) => formatMoney(toCents(value));
 
   return (
     <ConfirmDialog

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { formatDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 
 /** Shown while this session is restricted. `isForSettings` words it for a screen that is disabled. */
 export function RestrictionBanner({ isForSettings = false }) {
@@ -18,7 +18,7 @@ export function RestrictionBanner({ isForSettings = false }) {
       icon="time-outline"
       title={t('restriction.bannerTitle')}
       message={t(isForSettings ? 'restriction.settingsBanner' : 'restriction.banner', {
-        litres: formatLitres(toDecilitres(restriction.remainingLitres)),
+        litres: formatVolume(restriction.remainingLitres),
         time: formatDateTime(restriction.endsAt),
       })}
       actionLabel={t('restriction.why')}

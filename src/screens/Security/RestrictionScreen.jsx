@@ -15,7 +15,7 @@ import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { formatDateTime } from '../../utils/dates';
-import { formatLitres, toDecilitres } from '../../utils/litres';
+import { formatVolume } from '../../utils/litres';
 import { Introduction } from './Introduction';
 import { LostPhoneRow } from './SecurityLinks';
 
@@ -26,7 +26,7 @@ function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } })
   const rows = [
     {
       label: t('restriction.remaining'),
-      value: formatLitres(toDecilitres(remainingLitres)),
+      value: formatVolume(remainingLitres),
       isTotal: true,
     },
     { label: t('restriction.until'), value: formatDateTime(endsAt) },

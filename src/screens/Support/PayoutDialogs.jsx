@@ -5,14 +5,14 @@ import {
   useCancelPayoutMutation,
   useRequestPayoutMutation,
 } from '../../services/Support/supportApi';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 import { formatPhone } from '../../utils/phone';
 import { preventLineBreaks } from '../../utils/text';
 
 /** The values that the texts about a payout interpolate. */
 export function getPayoutTextValues({ amount, method, walletPhone }, t) {
   return {
-    amount: formatMoney(toCents(amount)),
+    amount: formatAmount(amount),
     wallet: t(`activity:methods.${method}`),
     phone: preventLineBreaks(formatPhone(walletPhone)),
   };

@@ -18,7 +18,7 @@ import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecentPayoutsQuery } from '../../services/Support/supportApi';
 import { formatDate, formatDateTime } from '../../utils/dates';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount, toCents } from '../../utils/money';
 import { formatPhone } from '../../utils/phone';
 import { preventLineBreaks } from '../../utils/text';
 import {
@@ -36,7 +36,7 @@ const MIN_PAYOUT_CENTS = 100;
 function AmountHeading({ amount, caption }) {
   return (
     <View className="items-center py-2">
-      <Text variant="quantity">{formatMoney(toCents(amount))}</Text>
+      <Text variant="quantity">{formatAmount(amount)}</Text>
       <Text color="textSecondary" className="text-center">
         {caption}
       </Text>
@@ -112,7 +112,7 @@ function PastPayouts({ payouts }) {
             subtitle={[formatDate(payout.closedAt), payout.paymentReference]
               .filter(Boolean)
               .join(' · ')}
-            value={formatMoney(toCents(payout.amount))}
+            value={formatAmount(payout.amount)}
           />
         ))}
       </ListCard>

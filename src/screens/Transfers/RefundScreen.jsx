@@ -7,11 +7,11 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useRefundPassMutation } from '../../services/Transfers/transfersApi';
 import { formatDateTime } from '../../utils/dates';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount } from '../../utils/money';
 import { ActivePassGuard, UnavailableState } from './ActivePassGuard';
 import { ResultScreen } from './ResultScreen';
 
-const formatCost = (pass) => formatMoney(toCents(pass.remainingCost));
+const formatCost = (pass) => formatAmount(pass.remainingCost);
 
 function RefundForm({ pass, error, onConfirm }) {
   const { t } = useTranslation('transfers');
