@@ -129,7 +129,7 @@ test('a new fill', async ({ openSignedInApp }) => {
   await editResponses(page, `${API_URL}/activity?*`, ({ results }) => ({
     results: results.map((entry) => ({
       ...entry,
-      details: { ...entry.details, pumpValue: '25.67' },
+      details: { ...entry.details, pricePerLitre: '1.7700', pumpValue: '25.67' },
     })),
     next: null,
   }));

@@ -12,6 +12,7 @@ import { capturePage, DESKTOP, followColorScheme, signInOperator } from '../supp
 import { clickButton, payByWallet, startPayment, WALLETS } from '../support/payments';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
+const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
 
 const openBuy = (page) => page.getByRole('tab', { name: 'Buy' }).click();
 
@@ -206,7 +207,7 @@ test('with a debt', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   const debts = [{ grade: 'unleaded', litres: '7.5' }];
   await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, debts }));
-  await editResponses(page, `${API_URL}/passes?*`, (body) => ({
+  await editResponses(page, PASS_LIST_URL, (body) => ({
     ...body,
     results: body.results.map((pass) => ({ ...pass, remainingLitres: '12.5' })),
   }));

@@ -6,6 +6,9 @@ import { GRADES } from '../../constants/grades';
 import { shadows } from '../../constants/theme';
 import { useTheme } from '../../features/Theme/ThemeScope';
 
+// Larger text would cut off the placeholder.
+const MAX_SEARCH_FONT_SCALE = 1.6;
+
 export function StationSearch({ value, onChange }) {
   const { t } = useTranslation('stations');
   const { colors, scheme } = useTheme();
@@ -24,6 +27,7 @@ export function StationSearch({ value, onChange }) {
         enterKeyHint="search"
         autoCorrect={false}
         maxLength={80}
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         value={value}
         onChangeText={onChange}
         className="min-h-12 w-0 flex-1 font-jakarta-medium text-[16px]"

@@ -60,7 +60,9 @@ function StationBrowser({ title, isMapOffered, listHeader }) {
     <StationSearch value={search} onChange={(text) => updateFilters({ search: text })} />
   );
   const searchTop = insets.top + spacing.gap;
-  const mapHeight = isKeyboardVisible ? 0 : Math.max(0, height - MIN_WINDOW_HEIGHT) / 2;
+  const hasNoMatches = query.data !== undefined && stations.length === 0;
+  const isMapCollapsed = isKeyboardVisible || hasNoMatches;
+  const mapHeight = isMapCollapsed ? 0 : Math.max(0, height - MIN_WINDOW_HEIGHT) / 2;
 
   return (
     <Screen
