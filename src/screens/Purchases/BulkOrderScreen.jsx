@@ -24,7 +24,7 @@ export function BulkOrderScreen({ navigation, route }) {
             <ListRow
               key={purchase.id}
               title={describeFuel(purchase)}
-              subtitle={`${formatMoney(toCents(purchase.amount))} · ${purchase.reference}`}
+              subtitle={formatMoney(toCents(purchase.amount))}
               icon="water-outline"
               control="chevron"
               onPress={() =>

@@ -49,7 +49,7 @@ function StationSummary({ station, distanceKm, now }) {
 
 function StockTile({ grade, isInStock, price }) {
   const { t } = useTranslation('stations');
-  const tileClass = 'min-w-[30%] grow rounded-field px-2 py-3';
+  const tileClass = 'min-w-[30%] grow rounded-field px-3 py-3';
   const priceText = price && t('page.perLitre', { price: formatPrice(price.pricePerLitre) });
 
   if (!isInStock) {
