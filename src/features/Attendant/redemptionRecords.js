@@ -73,6 +73,15 @@ export const formatReference = ({ id }) => `ZD-${id.slice(0, 8).toUpperCase()}`;
 
 const readDecilitres = (litres) => (litres ? toDecilitres(litres) : undefined);
 
+/** A refusal applies until an operator changes the fill, and never to a reversed one. */
+function findChangeRefusal(record, result) {
+  if (result.status === 'reversed') {
+    return undefined;
+  }
+  const isUnchanged = readDecilitres(result.litres) === record.decilitres;
+  return result.changeRefusal || (isUnchanged ? record.changeRefusal : undefined);
+}
+
 /** Merges the server's `result` for a redemption into its record. */
 export function applyResult(record, result) {
   const updatedRecord = {
@@ -87,7 +96,7 @@ export function applyResult(record, result) {
     heldDecilitres: readDecilitres(result.heldLitres),
     conflictReason: result.conflictReason,
     resolution: result.resolution,
-    changeRefusal: result.changeRefusal || record.changeRefusal,
+    changeRefusal: findChangeRefusal(record, result),
     reversedAt: undefined,
     correctedAt: undefined,
   };

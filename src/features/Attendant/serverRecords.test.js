@@ -14,6 +14,16 @@ test("an operator's reversal replaces the device's status", () => {
   expect(mergeRedemption(RECORD, { status: 'reversed' }).status).toBe('reversed');
 });
 
+test.each([
+  ['kept while the fill is unchanged', {}, 'change_period_over'],
+  ["cleared by an operator's correction", { litres: '3.0' }, undefined],
+  ["cleared by an operator's reversal", { status: 'reversed' }, undefined],
+])('the refusal of a change is %s', (_name, overrides, expected) => {
+  const record = { ...RECORD, changeRefusal: 'change_period_over' };
+
+  expect(mergeRedemption(record, overrides).changeRefusal).toBe(expected);
+});
+
 test('a waiting correction is kept', () => {
   const record = { ...RECORD, status: 'queued', decilitres: 30 };
 
