@@ -11,6 +11,7 @@ from zadza.credits.services import change_credit, get_credit_balance
 from zadza.fleets.batches import BatchRow, send_batch
 from zadza.fleets.models import Assignment
 from zadza.ledger.models import EntryKind
+from zadza.passes.expiry import expire_pass, sum_expired_balance
 from zadza.passes.models import Debt
 from zadza.passes.sales import refund_pass
 from zadza.purchases.models import Purchase
@@ -36,6 +37,26 @@ def test_used_litres_become_the_buyers_debt(user, attendant, fuel_pass):
     charge_back(fuel_pass)
 
     assert Debt.objects.values_list("owner", "outstanding_litres").get() == (user.id, 8)
+
+
+def test_litres_that_expired_unused_are_not_owed(attendant, fuel_pass):
+    record_fill(attendant, fuel_pass, 8)
+    expire_pass(reload_instance(fuel_pass))
+
+    assert charge_back(fuel_pass) == (12, 8)
+
+
+def test_the_other_litres_of_an_expired_pass_stay_expired(user, fuel_pass):
+    buy_pass(user, 30)
+    merged_pass = merge_all_passes(user)
+    expire_pass(merged_pass)
+
+    charge_back(fuel_pass)
+
+    assert (reload_instance(merged_pass).status, sum_expired_balance(merged_pass)[0]) == (
+        "expired",
+        30,
+    )
 
 
 def test_only_the_purchases_part_of_a_merged_pass_is_voided(user, attendant, fuel_pass):

@@ -17,6 +17,7 @@ from zadza.common.quantities import ZERO
 from zadza.fleets.assignments import revoke_assignment
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import close_pass, debit_pass
+from zadza.passes.expiry import expire_pass, reopen_expired_pass, sum_expired_balance
 from zadza.passes.guards import require_unreserved
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.transfers.closing import cancel_transfer
@@ -28,7 +29,7 @@ MOVEMENT_KINDS = [EntryKind.SPLIT, EntryKind.MERGE, EntryKind.TRANSFER_RETURN]
 
 @dataclass(frozen=True)
 class Holding:
-    """The traced `litres` that an open pass holds."""
+    """The traced `litres` that an open pass holds, or that a pass held when it expired."""
 
     fuel_pass: FuelPass
     litres: Decimal
@@ -51,7 +52,7 @@ def trace_litres(origin: Origin) -> list[Holding]:
         key = min(pending_shares)
         share = pending_shares.pop(key)
         fuel_pass = FuelPass.objects.select_related("owner").get(id=key[1])
-        if held_litres := min(share, fuel_pass.remaining_litres):
+        if held_litres := min(share, _get_unused_litres(fuel_pass)):
             holdings.append(Holding(fuel_pass, held_litres))
             share -= held_litres
         for child_key, moved_litres in _list_movements(fuel_pass, origin.time):
@@ -84,11 +85,23 @@ def lock_holdings(origin: Origin, user_id: UUID) -> list[Holding]:
 def remove_holding(holding: Holding, *, kind: EntryKind, reference_id: UUID) -> Decimal:
     """Take the litres from their locked pass, and return their cost. An emptied pass is void."""
     fuel_pass = holding.fuel_pass
+    was_expired = fuel_pass.status == PassStatus.EXPIRED
+    if was_expired:
+        reopen_expired_pass(fuel_pass)
     if holding.litres < fuel_pass.remaining_litres:
         entry = debit_pass(fuel_pass, holding.litres, kind=kind, reference_id=reference_id)
+        if was_expired and fuel_pass.remaining_litres:
+            expire_pass(fuel_pass)
         return -entry.cost
     _, cost = close_pass(fuel_pass, PassStatus.VOID, kind=kind, reference_id=reference_id)
     return cost
+
+
+def _get_unused_litres(fuel_pass: FuelPass) -> Decimal:
+    if fuel_pass.status == PassStatus.EXPIRED:
+        expired_litres, _ = sum_expired_balance(fuel_pass)
+        return expired_litres
+    return fuel_pass.remaining_litres
 
 
 def _list_movements(
