@@ -75,7 +75,7 @@ def test_reversal_revives_no_code_of_a_removed_driver(client, recipient, driver_
     last_redemption = post_redemption(attendant, driver_pass.short_code, 20).json()
     client.delete(f"/recipients/{recipient.id}")
 
-    reverse_redemption(last_redemption["id"])
+    reverse_redemption(last_redemption["id"], frees_code=True)
 
     assert post_redemption(attendant, driver_pass.short_code, 5).status_code == 404
 

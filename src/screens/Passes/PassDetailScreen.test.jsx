@@ -94,6 +94,18 @@ test('shows the new code even when the refetch fails', async () => {
   expect(await screen.findByText('N3WC0 DE456')).toBeVisible();
 });
 
+test('shows the new code although the response is lost', async () => {
+  const pass = buildPass();
+  const { user } = await openPass(pass);
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Get a new code/));
+  apiServer.dropNextResponse('POST', `/passes/${pass.id}/replace-code`);
+
+  await user.press(await findButton('Replace code'));
+
+  expect(await screen.findByText('N3WC0 DE456')).toBeVisible();
+});
+
 test.each([
   ['before', HOUR_MS, 1],
   ['after', -HOUR_MS, 0],
