@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ListCard, ListRow, Screen, SuccessHeader } from '../../components';
 import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { formatMoney, toCents } from '../../utils/money';
+import { formatAmount, formatMoney, toCents } from '../../utils/money';
 
 /** The result of an order that became several purchases. Each row opens its receipt. */
 export function BulkOrderScreen({ navigation, route }) {
@@ -24,7 +24,7 @@ export function BulkOrderScreen({ navigation, route }) {
             <ListRow
               key={purchase.id}
               title={describeFuel(purchase)}
-              subtitle={formatMoney(toCents(purchase.amount))}
+              subtitle={formatAmount(purchase.amount)}
               icon="water-outline"
               control="chevron"
               onPress={() =>
