@@ -1,8 +1,15 @@
-import { API_URL, callApi, createPhoneNumber, expect, runManagementCommand, test } from './support';
+import {
+  API_URL,
+  callApi,
+  clickButton,
+  createPhoneNumber,
+  expect,
+  runManagementCommand,
+  test,
+} from './support';
 import { enterLitres, openScanner } from './support/attendant';
 import { openList, signInOperator } from './support/backOffice';
 import { redeemDriverPass, typeShortCode, waitForPassCode } from './support/fleets';
-import { clickButton } from './support/payments';
 
 const DEPOSIT_CENTS = 250_000;
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
-import { callApi, createPhoneNumber, expect, test, waitForSms } from './support';
+import { callApi, clickButton, createPhoneNumber, expect, test, waitForSms } from './support';
 import { createRecipients, redeemDriverPass, sendBatch, waitForPassCode } from './support/fleets';
-import { clickButton, payByWallet, WALLETS } from './support/payments';
+import { payByWallet, WALLETS } from './support/payments';
 import { startCountingTaps } from './support/taps';
 
 const PAYER = { displayName: 'Tariro Moyo' };

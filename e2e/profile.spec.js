@@ -1,5 +1,6 @@
 import {
   callApi,
+  clickButton,
   controlDevice,
   createAccount,
   createPhoneNumber,
@@ -10,7 +11,6 @@ import {
 import {
   addPasskey,
   chooseNewIdentity,
-  clickButton,
   failBiometricsAtLaunch,
   openProfile,
   signInBySms,

@@ -1,6 +1,5 @@
-import { emulatePhone, expect, FAKE_SERVICES_URL, PHONES, test } from './support';
+import { clickButton, emulatePhone, expect, FAKE_SERVICES_URL, PHONES, test } from './support';
 import {
-  clickButton,
   payByWallet,
   readOmariCode,
   selectMethod,

@@ -1,6 +1,6 @@
-import { callApi, createPhoneNumber, expect, test, waitForSms } from './support';
+import { callApi, clickButton, createPhoneNumber, expect, test, waitForSms } from './support';
 import { DESKTOP, runOperation, searchBackOffice, signInOperator } from './support/backOffice';
-import { addPasskey, clickButton, enterSmsCode, openProfile, signInBySms } from './support/profile';
+import { addPasskey, enterSmsCode, openProfile, signInBySms } from './support/profile';
 
 const PASSES = [{ grade: 'diesel', litres: 200 }];
 

@@ -1,4 +1,11 @@
-import { API_URL, callApi, createAccount, runManagementCommand, test } from '../support';
+import {
+  API_URL,
+  callApi,
+  clickButton,
+  createAccount,
+  runManagementCommand,
+  test,
+} from '../support';
 import {
   DESKTOP,
   capturePage,
@@ -10,7 +17,7 @@ import {
   searchBackOffice,
   signInOperator,
 } from '../support/backOffice';
-import { WALLETS, clickButton } from '../support/payments';
+import { WALLETS } from '../support/payments';
 
 test.use({ viewport: DESKTOP.viewport, deviceScaleFactor: 1 });
 

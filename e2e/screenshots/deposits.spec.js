@@ -1,4 +1,4 @@
-import { API_URL, callApi, captureWhenVisible, editResponses, test } from '../support';
+import { API_URL, callApi, captureWhenVisible, clickButton, editResponses, test } from '../support';
 import {
   DESKTOP,
   capturePage,
@@ -6,7 +6,6 @@ import {
   openList,
   signInOperator,
 } from '../support/backOffice';
-import { clickButton } from '../support/payments';
 
 async function openAddCredit(page) {
   await page.getByRole('tab', { name: 'Buy' }).click();

@@ -1,6 +1,5 @@
-import { captureScreen, captureWhenVisible, createAccount, test } from '../support';
+import { captureScreen, captureWhenVisible, clickButton, createAccount, test } from '../support';
 import { createRecipients, redeemDriverPass, sendBatch } from '../support/fleets';
-import { clickButton } from '../support/payments';
 
 const PAYER = { displayName: 'Tariro Moyo', passes: [{ grade: 'diesel', litres: 60 }] };
 const RELATIVES = [

@@ -1,6 +1,6 @@
 // The rare outcomes of a transfer and a purchase, and a code whose replacement is unanswered.
-import { API_URL, captureWhenVisible, editResponses, test } from '../support';
-import { clickButton, startPayment, WALLETS } from '../support/payments';
+import { API_URL, captureWhenVisible, clickButton, editResponses, test } from '../support';
+import { startPayment, WALLETS } from '../support/payments';
 import { createTransfer } from '../support/transfers';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);

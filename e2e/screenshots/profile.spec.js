@@ -2,6 +2,7 @@ import {
   callApi,
   captureScreen,
   captureWhenVisible,
+  clickButton,
   controlDevice,
   editResponses,
   expect,
@@ -12,7 +13,6 @@ import {
 import {
   addVirtualAuthenticator,
   chooseNewIdentity,
-  clickButton,
   failBiometricsAtLaunch,
   openProfile,
 } from '../support/profile';

@@ -3,13 +3,14 @@ import {
   callApi,
   captureScreen,
   captureWhenVisible,
+  clickButton,
   editResponses,
   expect,
   goOffline,
   test,
 } from '../support';
 import { capturePage, DESKTOP, followColorScheme, signInOperator } from '../support/backOffice';
-import { clickButton, payByWallet, startPayment, WALLETS } from '../support/payments';
+import { payByWallet, startPayment, WALLETS } from '../support/payments';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
 const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);

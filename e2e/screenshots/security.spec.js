@@ -2,6 +2,7 @@ import {
   callApi,
   captureScreen,
   captureWhenVisible,
+  clickButton,
   createAccount,
   createPhoneNumber,
   editResponses,
@@ -21,7 +22,6 @@ import { API_URL } from '../support/environment';
 import {
   addPasskey,
   chooseNewIdentity,
-  clickButton,
   enterSmsCode,
   openProfile,
   signInBySms,

@@ -2,13 +2,13 @@ import {
   API_URL,
   callApi,
   captureWhenVisible,
+  clickButton,
   createAccount,
   createPhoneNumber,
   expect,
   runManagementCommand,
   test,
 } from '../support';
-import { clickButton } from '../support/payments';
 import { closeTransfer, createTransfer } from '../support/transfers';
 
 const DECLINING_CARD = '4000000000000002';

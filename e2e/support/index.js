@@ -1,6 +1,7 @@
 export { expect } from '@playwright/test';
 
 export * from './accessibility';
+export * from './controls';
 export * from './device';
 export { API_URL, FAKE_SERVICES_URL, PREVIEW_URL } from './environment';
 export { test } from './fixtures';

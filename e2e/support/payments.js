@@ -1,10 +1,7 @@
+import { clickButton } from './controls';
 import { FAKE_SERVICES_URL } from './environment';
 
 export const WALLETS = { approves: '0770000001', declines: '0770000002', hangs: '0770000003' };
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Opens Buy's payment sheet and selects a method. `Pay this way` then applies the choice. */
 export async function selectMethod(page, methodName) {

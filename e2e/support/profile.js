@@ -1,12 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './controls';
 import { controlDevice } from './device';
 import { getDevToolsSession } from './devTools';
 import { waitForSmsCode } from './server';
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** Opens the Profile tab, then the row whose text matches `rowName`, if one is given. */
 export async function openProfile(page, rowName) {

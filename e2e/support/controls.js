@@ -1,0 +1,3 @@
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
