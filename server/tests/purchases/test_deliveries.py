@@ -38,6 +38,13 @@ def test_recipient_with_the_app_gets_a_transfer(buyer, recipient):
     assert Transfer.objects.get().to_phone == recipient.phone
 
 
+def test_delivery_names_the_method_that_was_used(buyer, recipient):
+    purchase = buyer.place_order(recipientId=recipient.id)
+    buyer.user.recipients.update(delivery_method="app")
+
+    assert pay_order(buyer, purchase)["delivery"]["method"] == "app"
+
+
 def test_nothing_is_sent_before_payment(buyer, recipient):
     purchase = buyer.place_order(recipientId=recipient.id)
 

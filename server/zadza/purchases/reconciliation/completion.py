@@ -8,6 +8,7 @@ from django.utils import timezone
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.errors import DomainError
 from zadza.fleets.deliveries import send_pass_to_recipient
+from zadza.fleets.selectors import get_recipient
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.models import FuelPass
 from zadza.passes.sales import sell_pass
@@ -57,4 +58,8 @@ def _deliver_pass(purchase: Purchase, fuel_pass: FuelPass, recipient_id: UUID) -
             fuel_pass=fuel_pass, recipient_id=recipient_id, session_id=purchase.sender_session_id
         )
         purchase.delivery_batch_id = batch.id
-        purchase.save(update_fields=["delivery_batch_id"])
+        # The buyer may have edited the recipient while the payment was pending.
+        recipient = get_recipient(purchase.user_id, recipient_id)
+        purchase.recipient_name = recipient.name
+        purchase.delivery_method = recipient.delivery_method
+        purchase.save(update_fields=["delivery_batch_id", "recipient_name", "delivery_method"])
