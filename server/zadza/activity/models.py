@@ -4,6 +4,7 @@ from django.utils import timezone
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
 from zadza.common.models import BaseModel
+from zadza.common.references import format_reference
 
 
 class ActivityType(models.TextChoices):
@@ -72,7 +73,7 @@ class ActivityEntry(models.Model):
     @property
     def reference(self) -> str:
         """What a customer quotes to support: a purchase's own, or the start of `ref_id`."""
-        return self.details.get("reference") or f"ZD-{self.ref_id.hex[:8].upper()}"
+        return self.details.get("reference") or format_reference(self.ref_id)
 
     @property
     def receipt_number(self) -> str:

@@ -4,6 +4,8 @@ from phonenumbers import PhoneNumberType
 from zadza.common.typed_text import normalize_typed_text
 
 DEFAULT_REGION = "ZW"
+# How many final digits identify a number to someone who must not learn it.
+PHONE_ENDING_LENGTH = 3
 
 _MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 

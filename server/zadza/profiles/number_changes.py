@@ -10,13 +10,12 @@ from zadza.accounts.one_time_codes import check_code, consume_code
 from zadza.accounts.passkeys import require_own_passkey
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.localization import SmsText
+from zadza.common.phones import PHONE_ENDING_LENGTH
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
 from zadza.profiles.models import ChangeStatus
 from zadza.transfers.closing import claim_transfer
 from zadza.transfers.selectors import list_incoming_transfers
-
-PHONE_ENDING_LENGTH = 3
 
 OLD_NUMBER_SMS = SmsText(
     "Zadza: your account moved to the number ending in {ending}. If you did not ask for "

@@ -21,11 +21,10 @@ from zadza.accounts.serializers import parse_one_time_code
 from zadza.common.choices import Language
 from zadza.common.errors import ConflictError, DomainError, RateLimitError
 from zadza.common.localization import LocalizedText
-from zadza.common.phones import parse_phone
+from zadza.common.phones import PHONE_ENDING_LENGTH, parse_phone
 from zadza.common.rate_limits import get_client_address
 from zadza.profiles import page_texts
 from zadza.profiles.models import ChangeStatus, ScheduledChange
-from zadza.profiles.number_changes import PHONE_ENDING_LENGTH
 from zadza.profiles.scheduled_changes import format_due_time, schedule_deletion, stop_change
 from zadza.transfers.claim_page_texts import LANGUAGE_NAMES
 

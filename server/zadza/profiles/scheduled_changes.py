@@ -13,6 +13,7 @@ from zadza.accounts.models import User
 from zadza.accounts.sign_in import require_active_account
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.localization import SmsText
+from zadza.common.phones import PHONE_ENDING_LENGTH
 from zadza.common.quantities import ZERO
 from zadza.credits.services import get_credit_balance
 from zadza.notifications.events import EventType, publish_event
@@ -20,7 +21,6 @@ from zadza.notifications.sms import queue_sms
 from zadza.profiles.deletion import delete_account, list_blockers
 from zadza.profiles.models import ChangeKind, ChangeStatus, ScheduledChange
 from zadza.profiles.number_changes import (
-    PHONE_ENDING_LENGTH,
     claim_waiting_fuel,
     move_account,
     require_unused_number,

@@ -6,9 +6,9 @@ from rest_framework import serializers
 from zadza.accounts.models import Provider, Restriction
 from zadza.accounts.restrictions import get_remaining_allowance
 from zadza.accounts.serializers import OneTimeCodeField, SignInAlertSerializer
+from zadza.common.phones import PHONE_ENDING_LENGTH
 from zadza.common.serializers import ApiModelSerializer, ApiSerializer, LitresField, PhoneField
 from zadza.profiles.models import ScheduledChange
-from zadza.profiles.number_changes import PHONE_ENDING_LENGTH
 
 MAX_TOKEN_LENGTH = 1024
 

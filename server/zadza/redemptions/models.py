@@ -9,6 +9,7 @@ from zadza.accounts.models import Session, User
 from zadza.common.choices import Grade
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO, round_money
+from zadza.common.references import format_reference
 from zadza.passes.models import MAX_LABEL_LENGTH, FuelPass
 from zadza.passes.token_format import hash_owner
 from zadza.stations.models import Station
@@ -169,7 +170,7 @@ class Redemption(models.Model):
 
     @property
     def reference(self) -> str:
-        return f"ZD-{self.id.hex[:8].upper()}"
+        return format_reference(self.id)
 
     @property
     def pump_value(self) -> Decimal | None:

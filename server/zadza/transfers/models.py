@@ -7,13 +7,13 @@ from zadza.accounts.models import User
 from zadza.common.choices import Language
 from zadza.common.crockford import generate_code
 from zadza.common.models import BaseModel
+from zadza.common.phones import PHONE_ENDING_LENGTH
 from zadza.common.quantities import ZERO
 from zadza.passes.models import FuelPass
 
 # 110 random bits, in letters and digits only: chat apps cut a link at a trailing `-` or `_`.
 CLAIM_TOKEN_LENGTH = 22
 MAX_NAME_LENGTH = 60
-PHONE_ENDING_LENGTH = 3
 
 
 def generate_claim_token() -> str:

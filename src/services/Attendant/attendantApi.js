@@ -1,10 +1,8 @@
 import { api } from '../api';
 import { fetchAllPages } from '../pagination';
+import { buildAction, buildPost } from '../requests';
 
 /** @import { Mutation, Query, Schemas } from '../endpointTypes' */
-
-const buildPost = (url, body) => ({ url, method: 'POST', body });
-const buildAction = (url, body) => ({ ...buildPost(url, body), isAction: true });
 
 export const attendantApi = api.injectEndpoints({
   endpoints: (build) => ({

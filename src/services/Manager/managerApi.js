@@ -7,7 +7,7 @@ import { cursorPagination } from '../pagination';
 
 const buildUrl = (stationId, path) => `/managed-stations/${stationId}/${path}`;
 
-function buildAction(method, stationId, path, body) {
+function buildStationAction(method, stationId, path, body) {
   return { url: buildUrl(stationId, path), method, body, isAction: true };
 }
 
@@ -23,12 +23,12 @@ export const managerApi = api
       }),
       /** @type {Mutation<StationArg & Schemas['StockChangeRequest'], Schemas['ManagedStation']>} */
       setStationStock: build.mutation({
-        query: ({ stationId, ...body }) => buildAction('PUT', stationId, 'stock', body),
+        query: ({ stationId, ...body }) => buildStationAction('PUT', stationId, 'stock', body),
         invalidatesTags: ['ManagedStation'],
       }),
       /** @type {Mutation<StationArg & Schemas['HoursRequest'], Schemas['ManagedStation']>} */
       setStationHours: build.mutation({
-        query: ({ stationId, ...body }) => buildAction('PUT', stationId, 'hours', body),
+        query: ({ stationId, ...body }) => buildStationAction('PUT', stationId, 'hours', body),
         invalidatesTags: ['ManagedStation'],
       }),
       /** @type {Query<StationArg & {day: string}, Schemas['DaySales']>} */
@@ -42,18 +42,19 @@ export const managerApi = api
       }),
       /** @type {Mutation<string, Schemas['Invite']>} */
       inviteAttendant: build.mutation({
-        query: (stationId) => buildAction('POST', stationId, 'invites'),
+        query: (stationId) => buildStationAction('POST', stationId, 'invites'),
         invalidatesTags: ['Staff'],
       }),
       /** @type {Mutation<StationArg & {inviteId: string}, void>} */
       cancelInvite: build.mutation({
-        query: ({ stationId, inviteId }) => buildAction('DELETE', stationId, `invites/${inviteId}`),
+        query: ({ stationId, inviteId }) =>
+          buildStationAction('DELETE', stationId, `invites/${inviteId}`),
         invalidatesTags: ['Staff'],
       }),
       /** @type {Mutation<StationArg & {attendantId: string}, void>} */
       removeAttendant: build.mutation({
         query: ({ stationId, attendantId }) =>
-          buildAction('DELETE', stationId, `attendants/${attendantId}`),
+          buildStationAction('DELETE', stationId, `attendants/${attendantId}`),
         invalidatesTags: ['Staff', 'Me'],
       }),
       /** @type {PagedQuery<string, Schemas['StationStatement']>} */
@@ -90,7 +91,7 @@ export const managerApi = api
       /** @type {Mutation<StationArg & {lineId: number, description: string}, Schemas['Case']>} */
       openLineCase: build.mutation({
         query: ({ stationId, lineId, ...body }) =>
-          buildAction('POST', stationId, `statement-lines/${lineId}/cases`, body),
+          buildStationAction('POST', stationId, `statement-lines/${lineId}/cases`, body),
         invalidatesTags: ['StatementLine', 'Support'],
       }),
     }),

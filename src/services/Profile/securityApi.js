@@ -1,9 +1,8 @@
 import { api } from '../api';
 import { fetchAllPages } from '../pagination';
+import { buildAction } from '../requests';
 
 /** @import { Mutation, Query, Schemas } from '../endpointTypes' */
-
-const buildAction = (url, body) => ({ url, method: 'POST', body, isAction: true });
 
 // Every live event invalidates 'Me', so the list of sessions shares that tag.
 export const securityApi = api.injectEndpoints({

@@ -1,9 +1,7 @@
 import { api } from '../api';
+import { buildAction, buildPost } from '../requests';
 
 /** @import { Mutation, Query, Schemas } from '../endpointTypes' */
-
-const buildPost = (url) => (body) => ({ url, method: 'POST', body });
-const buildAction = (url) => (body) => ({ url, method: 'POST', body, isAction: true });
 
 export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] }).injectEndpoints({
   endpoints: (build) => ({
@@ -13,14 +11,19 @@ export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] 
       transformResponse: ({ providers }) => providers,
     }),
     /** @type {Mutation<void, Schemas['Nonce']>} */
-    createNonce: build.mutation({ query: buildPost('/auth/social/nonce') }),
+    createNonce: build.mutation({ query: (body) => buildPost('/auth/social/nonce', body) }),
     /** @type {Mutation<Schemas['SocialSignInRequest'], Schemas['SocialSignInResult']>} */
-    verifySocialCredential: build.mutation({ query: buildAction('/auth/social/verify') }),
+    verifySocialCredential: build.mutation({
+      query: (body) => buildAction('/auth/social/verify', body),
+    }),
     /** @type {Mutation<Schemas['SocialCredentialRequest'], Schemas['User']>} */
-    linkIdentity: build.mutation({ query: buildAction('/me/identities'), invalidatesTags: ['Me'] }),
+    linkIdentity: build.mutation({
+      query: (body) => buildAction('/me/identities', body),
+      invalidatesTags: ['Me'],
+    }),
     /** @type {Mutation<Schemas['IdentityTicketRequest'], Schemas['User']>} */
     redeemIdentityTicket: build.mutation({
-      query: buildAction('/me/identity-tickets'),
+      query: (body) => buildAction('/me/identity-tickets', body),
       invalidatesTags: ['Me'],
     }),
     /** @type {Mutation<string, void>} */
@@ -34,11 +37,15 @@ export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] 
     }),
 
     /** @type {Mutation<void, Schemas['PasskeyOptions']>} */
-    createPasskeySignInOptions: build.mutation({ query: buildPost('/auth/passkeys/options') }),
+    createPasskeySignInOptions: build.mutation({
+      query: (body) => buildPost('/auth/passkeys/options', body),
+    }),
     /** @type {Mutation<Schemas['PasskeySignInRequest'], Schemas['SignIn']>} */
-    verifyPasskey: build.mutation({ query: buildAction('/auth/passkeys/verify') }),
+    verifyPasskey: build.mutation({ query: (body) => buildAction('/auth/passkeys/verify', body) }),
     /** @type {Mutation<void, Schemas['PasskeyOptions']>} */
-    createPasskeyOptions: build.mutation({ query: buildPost('/me/passkeys/options') }),
+    createPasskeyOptions: build.mutation({
+      query: (body) => buildPost('/me/passkeys/options', body),
+    }),
     /** @type {Query<void, Schemas['Passkey'][]>} */
     getPasskeys: build.query({
       query: () => ({ url: '/me/passkeys' }),
@@ -47,7 +54,7 @@ export const signInMethodsApi = api.enhanceEndpoints({ addTagTypes: ['Passkey'] 
     }),
     /** @type {Mutation<Schemas['NewPasskeyRequest'], Schemas['Passkey']>} */
     registerPasskey: build.mutation({
-      query: buildAction('/me/passkeys'),
+      query: (body) => buildAction('/me/passkeys', body),
       invalidatesTags: ['Me', 'Passkey'],
     }),
     /** @type {Mutation<{id: string, label: string}, Schemas['Passkey']>} */
