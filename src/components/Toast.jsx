@@ -1,4 +1,4 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -16,16 +16,16 @@ const TOAST_TYPES = {
   info: { icon: 'information', tone: 'neutral' },
 };
 
-function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
+function renderToast({ type, isVisible, text1: title, text2: message }) {
   const { icon, tone } = TOAST_TYPES[type];
 
   return (
-    // The library keeps a hidden toast mounted above the top edge.
-    <View aria-hidden={!isVisible} className="w-full px-3">
+    // The library keeps a hidden toast mounted above the top edge. A toast slides across Back on its
+    // way in and out, so it takes no touches.
+    <View aria-hidden={!isVisible} className="w-full px-3" style={{ pointerEvents: 'none' }}>
       <ThemeScope scheme="dark" className="w-full">
-        <Pressable
+        <View
           role="status"
-          onPress={() => hide()}
           className="flex-row items-center gap-3 rounded-card border border-border bg-surfaceMuted p-3"
           style={isVisible && shadows.raised}
         >
@@ -38,7 +38,7 @@ function renderToast({ type, isVisible, text1: title, text2: message, hide }) {
               </Text>
             )}
           </View>
-        </Pressable>
+        </View>
       </ThemeScope>
     </View>
   );
