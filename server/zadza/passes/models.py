@@ -157,6 +157,9 @@ class Reservation(BaseModel):
     attendant = models.ForeignKey(User, models.PROTECT, related_name="+")
     station = models.ForeignKey(Station, models.PROTECT, related_name="+", db_index=False)
     expires_at = models.DateTimeField()
+    # The driver's limits at the look-up, which apply to its fill even if it syncs later.
+    fill_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    daily_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
     # The rest are the fields of its `PassCode`.
     code_key = models.CharField(max_length=32)
     code_version = models.PositiveIntegerField()
