@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 import pytest
+from django.db import transaction
 
 from dev.fixtures import record_fill
 from tests.factories import UserFactory, buy_pass, create_attendant
@@ -19,7 +20,7 @@ from tests.passes.reservations import reserve_pass
 from tests.sms import list_sms
 from tests.transfers.helpers import create_transfer, fetch_transfer, post_action
 from zadza.activity.models import ActivityEntry
-from zadza.credits.services import get_credit_balance
+from zadza.credits.services import forfeit_credit, get_credit_balance
 from zadza.passes.debts import write_off_debt
 from zadza.passes.models import Debt, FuelPass
 from zadza.passes.sales import refund_pass
@@ -90,6 +91,23 @@ def test_other_grade_pays_at_todays_prices(user):
     prepare_double_spend(user, 20)()
 
     assert buy_pass(user, 30).remaining_litres == 11
+    assert_ledger_balances()
+
+
+@pytest.mark.parametrize(
+    ("pass_litres", "expected_credit"),
+    [
+        (30, "0.02"),  # 19.5 L of Blend is worth 30.42, and 20 L of Diesel 30.40.
+        (15, "0.14"),  # All 15 L is worth 23.40, and the 15.3 L that it settles 23.26.
+    ],
+)
+def test_other_grade_returns_the_value_above_the_debt(user, pass_litres, expected_credit):
+    prepare_double_spend(user, 20)()
+
+    buy_pass(user, pass_litres, "blend")
+
+    assert get_credit_balance(user.id) == Decimal(expected_credit)
+    assert user.activity.get(type="refund").amount == Decimal(expected_credit)
     assert_ledger_balances()
 
 
@@ -167,6 +185,28 @@ def test_reversal_returns_the_credit_and_the_other_grade(user):
     assert (get_credit_balance(user.id), sum_usable_litres(user)) == (16, 20)
     assert Debt.objects.get().outstanding_litres == 0
     assert_ledger_balances()
+
+
+def test_reversal_takes_back_the_overpayment(user):
+    debt = prepare_double_spend(user, 20)()
+    buy_pass(user, 15, "blend")
+
+    reverse_redemption(debt.reference_id)
+
+    assert (get_credit_balance(user.id), sum_usable_litres(user)) == (0, 15)
+    assert not user.activity.filter(type="refund").exists()
+
+
+def test_reversal_leaves_an_overpayment_that_was_spent(user):
+    debt = prepare_double_spend(user, 20)()
+    buy_pass(user, 30, "blend")
+    with transaction.atomic():
+        forfeit_credit(user_id=user.id, reference_id=user.id)
+
+    reverse_redemption(debt.reference_id)
+
+    assert (get_credit_balance(user.id), sum_usable_litres(user)) == (0, 30)
+    assert user.activity.get(type="refund").amount == Decimal("0.02")
 
 
 def test_write_off_is_recorded_and_texted(user):

@@ -42,6 +42,7 @@ class RefundReason(models.TextChoices):
     OPERATOR = "operator"
     FRACTION = "fraction"
     LATE_PAYMENT = "late_payment"
+    DEBT_OVERPAYMENT = "debt_overpayment"
 
 
 class ActivityEntry(models.Model):

@@ -56,6 +56,8 @@ def build_summary(entry: ActivityEntry) -> str:
 def _select_template(entry: ActivityEntry) -> str:
     if entry.details.get("reason") == RefundReason.LATE_PAYMENT:
         return "A payment of {amount} went to Credit"
+    if entry.details.get("reason") == RefundReason.DEBT_OVERPAYMENT:
+        return "{amount} left over from settling litres owed went to Credit"
     if entry.details.get("endReason") == "pass_expired":
         return "The transfer of {fuel} ended because its pass expired"
     if entry.details.get("source") == "credit":

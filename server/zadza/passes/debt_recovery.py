@@ -16,7 +16,7 @@ from zadza.credits.services import change_credit, lock_credit
 from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import debit_pass
-from zadza.passes.debts import change_debt, list_outstanding_debts
+from zadza.passes.debts import change_debt, list_outstanding_debts, refund_overpayment
 from zadza.passes.models import Debt, FuelPass
 from zadza.stations.prices import list_current_prices
 
@@ -93,7 +93,7 @@ class DebtRecovery:
             )
 
     def take_other_grades(self) -> None:
-        """Rounding to 0.1 L never settles more than the litres taken are worth."""
+        """Litres are taken in steps of 0.1, so their value above the debt goes to credit."""
         for debt in self.debts:
             for fuel_pass in self.passes:
                 debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
@@ -104,6 +104,8 @@ class DebtRecovery:
                 if settled_litres:
                     litres = _convert_litres(settled_litres, debt_price, pass_price, ROUND_UP)
                     self._take_litres(debt, fuel_pass, litres=litres, settled_litres=settled_litres)
+                    overpayment = round_money(litres * pass_price - settled_litres * debt_price)
+                    refund_overpayment(debt, overpayment)
 
     def _take_litres(
         self, debt: Debt, fuel_pass: FuelPass, *, litres: Decimal, settled_litres: Decimal

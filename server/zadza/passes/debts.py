@@ -5,15 +5,15 @@ from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet, Sum
+from django.db.models import Q, QuerySet, Sum
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
-from zadza.activity.models import ActivityEntry, ActivityType
+from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.common.errors import ConflictError
 from zadza.common.localization import SmsText
 from zadza.common.quantities import ZERO, format_litres
-from zadza.credits.services import change_credit, forfeit_credit
+from zadza.credits.services import change_credit, forfeit_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
@@ -87,6 +87,26 @@ def change_debt(
     )
 
 
+def refund_overpayment(debt: Debt, amount: Decimal) -> None:
+    """Give the owner `amount` of credit, by which a payment exceeded the litres that it settled."""
+    if not amount:
+        return
+    change_credit(
+        user_id=debt.owner_id,
+        amount=amount,
+        kind=EntryKind.DEBT_PAYMENT,
+        reference_id=debt.reference_id,
+    )
+    ActivityEntry.objects.create(
+        user_id=debt.owner_id,
+        type=ActivityType.REFUND,
+        ref_id=debt.reference_id,
+        grade=debt.grade,
+        amount=amount,
+        details={"reason": RefundReason.DEBT_OVERPAYMENT},
+    )
+
+
 def cancel_debt(debt: Debt) -> None:
     """Drop the debt of a reversed redemption, and return the credit and other grades it took.
 
@@ -126,7 +146,9 @@ def _return_payments(debt: Debt) -> None:
     # Each return ends with the entry that makes its litres owed again.
     if previous_return := payments.filter(owed_litres__gt=0).order_by("id").last():
         payments = payments.filter(id__gt=previous_return.id)
-    totals = payments.aggregate(litres=Sum("owed_litres"), credit=Sum("credit"))
+    totals = payments.aggregate(
+        litres=Sum("owed_litres"), credit=Sum("credit", filter=Q(credit__lt=0), default=ZERO)
+    )
     if not totals["litres"]:
         return
     for payment in list(payments.exclude(pass_id=None)):
@@ -134,9 +156,26 @@ def _return_payments(debt: Debt) -> None:
     change_credit(
         user_id=debt.owner_id, amount=-totals["credit"], kind=kind, reference_id=debt.reference_id
     )
+    _cancel_overpayment_refunds(debt)
     change_debt(debt, -totals["litres"], kind=kind)
     if debt.owner.is_deleted:
         forfeit_credit(user_id=debt.owner_id, reference_id=debt.reference_id)
+
+
+def _cancel_overpayment_refunds(debt: Debt) -> None:
+    """Undo `refund_overpayment`, unless the owner has already spent that credit."""
+    refunds = ActivityEntry.objects.filter(
+        ref_id=debt.reference_id, details__reason=RefundReason.DEBT_OVERPAYMENT
+    )
+    amount = refunds.aggregate(amount=Sum("amount", default=ZERO))["amount"]
+    if amount <= lock_credit(debt.owner_id).balance:
+        change_credit(
+            user_id=debt.owner_id,
+            amount=-amount,
+            kind=EntryKind.DEBT_PAYMENT,
+            reference_id=debt.reference_id,
+        )
+        refunds.delete()
 
 
 def _return_paid_litres(debt: Debt, payment: LedgerEntry) -> None:
