@@ -78,7 +78,7 @@ export function PassesScreen({ navigation }) {
           <View className="gap-3">
             <WalletHeader user={user}>{renderHeaderCard()}</WalletHeader>
             {hasPasses && <WalletActions />}
-            {passes && <OfflineBanner />}
+            {passes && <OfflineBanner hasUpdateTime />}
             <StaleDataBanner query={passesQuery} />
             <UserActionBanners />
             <AccountNotices />
