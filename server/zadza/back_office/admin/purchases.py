@@ -105,9 +105,9 @@ class PurchaseAdmin(ExportableAdmin):
         return facts
 
     def list_tables(self, request: Any, purchase: Purchase) -> list[Table]:
-        is_chargeable = can_charge_back(purchase)
+        has_holdings = purchase.fuel_pass_id and can_charge_back(purchase)
         return [
-            *([build_holding_table(get_purchase_origin(purchase))] if is_chargeable else []),
+            *([build_holding_table(get_purchase_origin(purchase))] if has_holdings else []),
             build_subject_case_table(purchase),
             build_ledger_table(reference_id=purchase.id),
         ]
@@ -155,7 +155,8 @@ class PurchaseAdmin(ExportableAdmin):
         icon="credit_card_off",
         permission="purchases.charge_back_purchase",
         explanation="Use this when the provider has taken the payment back. Its unused litres are "
-        "voided, whoever holds them, and the buyer owes the rest. This can’t be undone.",
+        "voided, whoever holds them, any part that became credit is taken from the buyer’s "
+        "credit, and the buyer owes the rest. This can’t be undone.",
         is_available=can_charge_back,
     )
     def charge_back(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
