@@ -7,15 +7,26 @@ import { IconButton } from './IconButton';
 import { ModalFrame } from './ModalFrame';
 import { Text } from './Text';
 
-/** With `hasList`, the sheet takes the full height and `children` bring their own FlatList. */
-export function BottomSheet({ title, isVisible, onClose, hasList = false, footer, children }) {
+/**
+ * With `hasList`, `children` bring their own FlatList. The sheet is as tall as its content, unless
+ * `isFullHeight` keeps it still for a list that a search shortens.
+ */
+export function BottomSheet({
+  title,
+  isVisible,
+  onClose,
+  hasList = false,
+  isFullHeight = false,
+  footer,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (
     <ModalFrame label={title} isVisible={isVisible} onClose={onClose} className="justify-end">
       <View
-        className={`rounded-t-sheet bg-surface ${hasList ? 'flex-1' : 'shrink'}`}
+        className={`rounded-t-sheet bg-surface ${isFullHeight ? 'flex-1' : 'shrink'}`}
         style={{ paddingBottom: insets.bottom + spacing.card }}
       >
         <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
@@ -25,7 +36,7 @@ export function BottomSheet({ title, isVisible, onClose, hasList = false, footer
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
         </View>
         {hasList ? (
-          <View className="flex-1 gap-3 px-5">{children}</View>
+          <View className="shrink grow gap-3 px-5">{children}</View>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5">
             {children}

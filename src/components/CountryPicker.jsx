@@ -55,7 +55,13 @@ export function CountryPicker({ isVisible, onClose, ...props }) {
   const { t } = useTranslation();
 
   return (
-    <BottomSheet title={t('phone.countryTitle')} isVisible={isVisible} onClose={onClose} hasList>
+    <BottomSheet
+      title={t('phone.countryTitle')}
+      isVisible={isVisible}
+      onClose={onClose}
+      hasList
+      isFullHeight
+    >
       <CountryList {...props} />
     </BottomSheet>
   );
