@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectClockOffsetMs } from '../state/clockSlice';
@@ -9,12 +9,18 @@ const isWithinOneSecond = (first, second) => Math.abs(first - second) < 1000;
 /** The server's time in epoch milliseconds, updated every `intervalMs`. */
 export function useServerTime(intervalMs = 30_000) {
   const offsetMs = useSelector(selectClockOffsetMs, isWithinOneSecond);
-  const [deviceTime, setDeviceTime] = useState(Date.now);
+  const readClock = useCallback(() => ({ offsetMs, time: Date.now() + offsetMs }), [offsetMs]);
+  const [reading, setReading] = useState(readClock);
+
+  // A new offset can follow a change of the phone's clock, so it needs a new reading.
+  if (reading.offsetMs !== offsetMs) {
+    setReading(readClock);
+  }
 
   useEffect(() => {
-    const interval = setInterval(() => setDeviceTime(Date.now()), intervalMs);
+    const interval = setInterval(() => setReading(readClock), intervalMs);
     return () => clearInterval(interval);
-  }, [intervalMs]);
+  }, [intervalMs, readClock]);
 
-  return deviceTime + offsetMs;
+  return reading.time;
 }
