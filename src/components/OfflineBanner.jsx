@@ -7,12 +7,15 @@ import { selectLastContactAt } from '../state/clockSlice';
 import { formatDateTime, formatZonedTime, toDayKey } from '../utils/dates';
 import { Banner } from './Banner';
 
-function OfflineNotice({ message }) {
+function OfflineNotice({ message, hasUpdateTime }) {
   const { t } = useTranslation();
   const lastContactAt = useSelector(selectLastContactAt);
   const now = useServerTime();
 
-  function describeLastContact() {
+  function describeDataAge() {
+    if (!hasUpdateTime || !lastContactAt) {
+      return t('offline.stale');
+    }
     const format = toDayKey(lastContactAt) === toDayKey(now) ? formatZonedTime : formatDateTime;
     return t('offline.lastUpdated', { time: format(lastContactAt) });
   }
@@ -21,12 +24,16 @@ function OfflineNotice({ message }) {
     <Banner
       icon="cloud-offline-outline"
       title={t('offline.bannerTitle')}
-      message={message ?? (lastContactAt && describeLastContact())}
+      message={message ?? describeDataAge()}
     />
   );
 }
 
-/** Renders only while offline. `message` replaces the time of the last update. */
-export function OfflineBanner({ message }) {
-  return useIsOnline() ? null : <OfflineNotice message={message} />;
+/**
+ * Renders only while offline. `message` replaces the warning that the data may be out of date.
+ * `hasUpdateTime` shows the time of the last response instead, which is true only of the wallet:
+ * other queries are not refetched while their screen is closed.
+ */
+export function OfflineBanner(props) {
+  return useIsOnline() ? null : <OfflineNotice {...props} />;
 }
