@@ -19,6 +19,15 @@ performance.now = Date.now;
 // React captures a stack for every element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 15;
 
+// A toast, or a request that a test leaves unanswered, has a timeout that would keep the worker alive.
+const timeouts = [];
+const startTimeout = setTimeout;
+global.setTimeout = (...args) => {
+  timeouts.push(startTimeout(...args));
+  return timeouts.at(-1);
+};
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
+
 beforeEach(() => AsyncStorage.clear());
 
 let consoleError;

@@ -11,6 +11,7 @@ import {
   updatesResumed,
 } from '../../state/connectivitySlice';
 import { appForegrounded, appStopped } from '../../state/lifecycleActions';
+import { selectIsInForeground } from '../LiveUpdates/liveUpdatesSlice';
 
 const INITIAL_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 60_000;
@@ -47,8 +48,11 @@ async function resumeUpdates(_action, { condition, dispatch, getState }) {
 
 export const connectivityListeners = [
   {
+    // A request can fail after the app has stopped, when nothing would end the probe.
     predicate: (action, state) =>
-      connectionLost.match(action) || (appForegrounded.match(action) && !selectIsOnline(state)),
+      isAnyOf(connectionLost, appForegrounded)(action) &&
+      selectIsInForeground(state) &&
+      !selectIsOnline(state),
     effect: probeUntilOnline,
   },
   { actionCreator: connectionRestored, effect: resumeUpdates },
