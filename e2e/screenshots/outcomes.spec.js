@@ -1,6 +1,7 @@
-// The rare outcomes of a transfer and a purchase, and a code whose replacement is unanswered.
-import { API_URL, captureWhenVisible, clickButton, editResponses, test } from '../support';
+// The rare outcomes of a transfer and a purchase, and of a user action whose response was lost.
+import { API_URL, callApi, captureWhenVisible, clickButton, editResponses, test } from '../support';
 import { startPayment, WALLETS } from '../support/payments';
+import { signInBySms } from '../support/profile';
 import { createTransfer } from '../support/transfers';
 
 const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
@@ -43,13 +44,28 @@ test('a purchase that could not be sent on', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, /^You paid/, 'payment-delivery-failed');
 });
 
-test('an unanswered Replace code', async ({ openSignedInApp }) => {
-  const { page } = await openSignedInApp({ passes: [{ grade: 'blend', litres: 20 }] });
+async function startUnansweredReplacement(page) {
   await page.route(`${API_URL}/passes/*/replace-code`, (route) => route.abort());
   await clickButton(page, /Blend pass/);
   await clickButton(page, 'Pass options');
   await clickButton(page, /Get a new code/);
   await clickButton(page, 'Replace code');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+}
+
+test('an unanswered Replace code', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ passes: [{ grade: 'blend', litres: 20 }] });
+  await startUnansweredReplacement(page);
   await captureWhenVisible(page, /Replacing your code/, 'code-unanswered');
+});
+
+test('an action whose session ended before its answer', async ({ openSignedInApp }) => {
+  const account = await openSignedInApp({ passes: [{ grade: 'blend', litres: 20 }] });
+  const { page, token, user } = account;
+  await startUnansweredReplacement(page);
+  await callApi('POST', '/auth/sign-out', { token });
+  await page.reload();
+  await captureWhenVisible(page, /Check Activity when you sign in/, 'action-interrupted');
+  await signInBySms(page, user.phone);
+  await captureWhenVisible(page, /We couldn't check/, 'action-unconfirmed');
 });

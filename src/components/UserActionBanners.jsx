@@ -4,9 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { NAMESPACES } from '../locales/i18n';
 import {
   lateAnswerDismissed,
+  selectHasUnconfirmedAction,
   selectLateAnswers,
-  selectPendingActions,
-} from '../state/userActionsSlice';
+} from '../state/lateAnswersSlice';
+import { selectPendingActions } from '../state/userActionsSlice';
 import { getErrorText } from '../utils/errorText';
 import { Banner } from './Banner';
 
@@ -49,5 +50,17 @@ export function UserActionBanners() {
         />
       ))}
     </>
+  );
+}
+
+/** For a signed-out user, whose session ended before the answer to a user action. */
+export function InterruptedActionBanner() {
+  const { t } = useTranslation();
+  const hasUnconfirmedAction = useSelector(selectHasUnconfirmedAction);
+
+  return (
+    hasUnconfirmedAction && (
+      <Banner icon="hourglass-outline" message={t('userActions.signOutWarning')} />
+    )
   );
 }

@@ -8,7 +8,6 @@ export { Chip } from './Chip';
 export { ChipGroup } from './ChipGroup';
 export { ChoiceSheet } from './ChoiceSheet';
 export { ConfirmDialog } from './ConfirmDialog';
-export { DashedRule } from './DashedRule';
 export { DetailRows } from './DetailRows';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';
@@ -30,6 +29,7 @@ export { OfflineBanner } from './OfflineBanner';
 export { OTP_LENGTH, OtpField } from './OtpField';
 export { PagedCardList } from './PagedCardList';
 export { PASS_CARD_HEIGHT, PassCard } from './PassCard';
+export { PeriodSwitcher } from './PeriodSwitcher';
 export { PhoneField } from './PhoneField';
 export { QrCode } from './QrCode';
 export { Quantity } from './Quantity';
@@ -43,10 +43,15 @@ export { Skeleton } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StaleDataBanner } from './StaleDataBanner';
 export { StandaloneScreen } from './StandaloneScreen';
+export { StockSwitches } from './StockSwitches';
 export { SuccessHeader, SuccessMark } from './SuccessHeader';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './Toast';
-export { UnansweredActionBanners, UserActionBanners } from './UserActionBanners';
+export {
+  InterruptedActionBanner,
+  UnansweredActionBanners,
+  UserActionBanners,
+} from './UserActionBanners';
 export { UserInitials } from './UserInitials';

@@ -5,6 +5,7 @@ import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { selectClockOffsetMs } from '../state/clockSlice';
 import { updatesResumed } from '../state/connectivitySlice';
 import { appStopped } from '../state/lifecycleActions';
+import { selectUserId } from '../state/sessionSlice';
 import {
   actionAnswered,
   actionStarted,
@@ -18,6 +19,7 @@ import { sendRequest } from './sendRequest';
 const START_WINDOW_MS = 60_000;
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const UNCONFIRMED_ERROR = { ...NETWORK_ERROR, code: 'action_unconfirmed' };
 
 export const actionStorage = createVersionedStorage('userActions', 1);
 
@@ -37,6 +39,10 @@ function findAnswer(result, { isRepeat, isPastDeadline }) {
   if (error?.code === 'server_error') {
     // A route that fails at every attempt must not block the app for ever.
     return isPastDeadline && isRepeat ? { error: { ...error, code: 'action_unconfirmed' } } : null;
+  }
+  if (error?.code === 'action_too_old' && !isRepeat) {
+    // The phone's clock was set back after the last response, and no earlier attempt exists.
+    return { error: { ...error, code: 'action_expired' } };
   }
   // The request limit precedes the look-up of the id.
   return isRepeat && error?.status === 429 ? null : result;
@@ -59,7 +65,7 @@ function waitForRetry(dispatch, delayMs) {
 
 async function resolveAction(action, storeApi, { isRestored }) {
   const { dispatch, getState } = storeApi;
-  const { id, endpointName, request, deadline } = action;
+  const { id, request, deadline } = action;
   const headers = { 'Idempotency-Key': id, 'Action-Deadline': String(deadline) };
 
   for (let repeatCount = 0; isPending(getState(), action); repeatCount += 1) {
@@ -73,7 +79,7 @@ async function resolveAction(action, storeApi, { isRestored }) {
     if (answer) {
       // The user can leave the screen once a response is lost, and must not miss a refusal.
       const isLate = isRestored || repeatCount > (answer.error ? 0 : 1);
-      dispatch(actionAnswered({ id, endpointName, isLate, ...answer }));
+      dispatch(actionAnswered({ ...action, ...answer, isLate }));
       await savePendingActions(getState());
       return answer;
     }
@@ -90,6 +96,7 @@ export async function sendUserAction(request, queryApi) {
   const { dispatch, endpoint, extra, getState } = queryApi;
   const action = {
     id: extra.device.system.createUuid(),
+    userId: selectUserId(getState()),
     endpointName: endpoint,
     request,
     deadline: getServerTime(getState()) + START_WINDOW_MS,
@@ -99,11 +106,28 @@ export async function sendUserAction(request, queryApi) {
   return resolveAction(action, queryApi, { isRestored: false });
 }
 
-/** Resolves the actions that were unanswered when the app last stopped. Returns their results. */
+/** The `actionAnswered` of an action whose session ended first, so that it cannot be repeated. */
+export const actionInterrupted = (action) =>
+  actionAnswered({ ...action, error: UNCONFIRMED_ERROR, isLate: true });
+
+async function resolveStoredAction(storedAction, storeApi) {
+  const userId = selectUserId(storeApi.getState());
+  // An earlier release stored no `userId`.
+  const action = { userId, ...storedAction, isUnanswered: true };
+  if (action.userId === userId) {
+    storeApi.dispatch(actionStarted(action));
+    return resolveAction(action, storeApi, { isRestored: true });
+  }
+  // The keystore can lose the session without a sign-out.
+  if (!userId) {
+    storeApi.dispatch(actionInterrupted(action));
+  }
+  return savePendingActions(storeApi.getState());
+}
+
+/** Resolves the actions that were unanswered when the app last stopped. Returns their count. */
 export async function resolveStoredActions(storeApi) {
   const actions = (await actionStorage.load().catch(() => null)) ?? [];
-  actions.forEach((action) => storeApi.dispatch(actionStarted({ ...action, isUnanswered: true })));
-  return Promise.all(
-    actions.map((action) => resolveAction(action, storeApi, { isRestored: true })),
-  );
+  await Promise.all(actions.map((action) => resolveStoredAction(action, storeApi)));
+  return actions.length;
 }

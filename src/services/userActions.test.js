@@ -1,16 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { HOUR_MS } from '../../dev/api/fixtures';
+import { buildUser, HOUR_MS } from '../../dev/api/fixtures';
 import { buildPurchase } from '../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../dev/api/responses';
 import { apiServer } from '../../dev/testing/apiServer';
 import { startTestStore } from '../../dev/testing/startTestStore';
 import { signOut } from '../features/Auth/signOut';
 import { selectTrackedPurchaseIds } from '../features/Purchases/purchasesSlice';
+import { selectLateAnswers } from '../state/lateAnswersSlice';
 import { appStopped } from '../state/lifecycleActions';
-import { selectEndReason } from '../state/sessionSlice';
-import { selectHasUnansweredAction, selectLateAnswers } from '../state/userActionsSlice';
+import { selectEndReason, signedIn, signedOut } from '../state/sessionSlice';
+import { selectHasUnansweredAction } from '../state/userActionsSlice';
 import { authApi } from './Auth/authApi';
 import { securityApi } from './Profile/securityApi';
 import { purchasesApi } from './Purchases/purchasesApi';
@@ -19,6 +20,8 @@ import { actionStorage } from './userActions';
 const ORDER = { grade: 'diesel', litres: 20 };
 
 const placeOrder = (store) => store.dispatch(purchasesApi.endpoints.createPurchase.initiate(ORDER));
+const listLateErrorCodes = (store) =>
+  selectLateAnswers(store.getState()).map(({ error }) => error.code);
 const respondOnce = (resolver) =>
   apiServer.override('POST', '/purchases', resolver, { once: true });
 
@@ -130,6 +133,28 @@ test('a refusal of the first repeat is kept for a user who has left the screen',
   expect(selectLateAnswers(store.getState())).toMatchObject([{ error: { code: 'price_changed' } }]);
 });
 
+test('a late refusal survives a restart', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(409, 'price_changed'));
+  respondOnce(() => HttpResponse.error());
+  await placeOrder(store);
+
+  const newStore = await restartOnline(store);
+
+  expect(listLateErrorCodes(newStore)).toEqual(['price_changed']);
+});
+
+test('a late refusal is removed when the user tries again', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(409, 'action_expired'));
+  respondOnce(() => HttpResponse.error());
+  await placeOrder(store);
+
+  await placeOrder(store);
+
+  expect(listLateErrorCodes(store)).toEqual([]);
+});
+
 test('a 500 that outlasts the deadline is reported as unconfirmed, not as a failure', async () => {
   const store = await startStoreWithServerTime();
   apiServer.override('POST', '/purchases', () => {
@@ -149,6 +174,13 @@ test('an action that never arrived is not applied an hour later', async () => {
   const newStore = await restartOnline(store);
 
   expect(selectLateAnswers(newStore.getState())[0].error.code).toBe('action_expired');
+});
+
+test('a first attempt whose deadline the server finds too old is reported as not applied', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(409, 'action_too_old'));
+
+  expect(await placeOrder(store)).toHaveProperty('error.code', 'action_expired');
 });
 
 test('an answered action is no longer stored', async () => {
@@ -183,4 +215,62 @@ test('signing out erases an unanswered action', async () => {
   await store.dispatch(signOut());
 
   expect(await actionStorage.load()).toBeUndefined();
+});
+
+describe('when the session ends before the answer', () => {
+  async function interruptOrder() {
+    const store = await startStoreWithServerTime();
+    respondOnce(() => respondWithError(401, 'session_expired'));
+    respondOnce(() => HttpResponse.error());
+    await placeOrder(store);
+    return store;
+  }
+
+  test('the action is reported as unconfirmed when its user signs in again', async () => {
+    const store = await interruptOrder();
+
+    store.dispatch(signedIn({ token: 'next-token', user: apiServer.database.user }));
+
+    expect(listLateErrorCodes(store)).toEqual(['action_unconfirmed']);
+  });
+
+  test('another user is told nothing about it', async () => {
+    const store = await interruptOrder();
+
+    store.dispatch(signedIn({ token: 'next-token', user: buildUser() }));
+
+    expect(listLateErrorCodes(store)).toEqual([]);
+  });
+
+  test('a freeze that ended the session is not reported as unconfirmed', async () => {
+    const store = await startStoreWithServerTime();
+    apiServer.isReachable = false;
+    store.dispatch(securityApi.endpoints.freezeAccount.initiate());
+    await waitFor(() => expect(selectHasUnansweredAction(store.getState())).toBe(true));
+
+    store.dispatch(signedOut({ endReason: 'account_frozen' }));
+
+    expect(listLateErrorCodes(store)).toEqual([]);
+  });
+
+  test("a stored action is not repeated under another user's session", async () => {
+    const store = await startStoreWithServerTime();
+    apiServer.isReachable = false;
+    await placeUnansweredOrder(store);
+    apiServer.database.user = buildUser();
+
+    await restartOnline(store);
+
+    expect(apiServer.database.purchases).toEqual([]);
+  });
+});
+
+test('an action that an earlier release stored without its user is resolved', async () => {
+  const request = { url: '/purchases', method: 'POST', body: ORDER };
+  const deadline = apiServer.database.now + HOUR_MS;
+  await actionStorage.save([{ id: 'id', endpointName: 'createPurchase', request, deadline }]);
+
+  await startTestStore();
+
+  await waitFor(() => expect(apiServer.database.purchases).toHaveLength(1));
 });

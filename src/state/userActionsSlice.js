@@ -7,6 +7,7 @@ import { signedIn, signedOut } from './sessionSlice';
  * A change that the user confirmed.
  * @typedef {object} UserAction
  * @property {string} id Its Idempotency-Key.
+ * @property {string | null} userId Who confirmed it, or null before sign-in.
  * @property {string} endpointName The mutation that sent it.
  * @property {object} request
  * @property {number} deadline The server time after which the server no longer starts it.
@@ -16,8 +17,6 @@ import { signedIn, signedOut } from './sessionSlice';
 const initialState = {
   /** @type {UserAction[]} */
   pending: [],
-  // The `{id, endpointName, error}` of each action whose screen may have closed before its answer.
-  lateAnswers: [],
 };
 
 export const userActionsSlice = createSlice({
@@ -30,15 +29,9 @@ export const userActionsSlice = createSlice({
     responseLost(state, { payload: id }) {
       state.pending.find((action) => action.id === id).isUnanswered = true;
     },
-    /** The payload is `{id, endpointName, data, error, isLate}`. It also follows a restart. */
-    actionAnswered(state, { payload: { id, endpointName, error, isLate } }) {
+    /** The payload is a UserAction with `{data, error, isLate}`. It also follows a restart. */
+    actionAnswered(state, { payload: { id } }) {
       state.pending = state.pending.filter((action) => action.id !== id);
-      if (isLate) {
-        state.lateAnswers.push({ id, endpointName, error });
-      }
-    },
-    lateAnswerDismissed(state, { payload: id }) {
-      state.lateAnswers = state.lateAnswers.filter((answer) => answer.id !== id);
     },
   },
   extraReducers: (builder) =>
@@ -46,14 +39,11 @@ export const userActionsSlice = createSlice({
   selectors: {
     selectPendingActions: (state) => state.pending,
     selectHasUnansweredAction: (state) => state.pending.some((action) => action.isUnanswered),
-    selectLateAnswers: (state) => state.lateAnswers,
   },
 });
 
-export const { actionStarted, responseLost, actionAnswered, lateAnswerDismissed } =
-  userActionsSlice.actions;
-export const { selectPendingActions, selectHasUnansweredAction, selectLateAnswers } =
-  userActionsSlice.selectors;
+export const { actionStarted, responseLost, actionAnswered } = userActionsSlice.actions;
+export const { selectPendingActions, selectHasUnansweredAction } = userActionsSlice.selectors;
 
 /** A matcher for the `actionAnswered` of a successful action of `endpoint`. */
 export const matchAppliedAction = (endpoint) => (action) =>

@@ -32,6 +32,7 @@ import { purchasesApi } from '../services/Purchases/purchasesApi';
 import { stationsApi } from '../services/Stations/stationsApi';
 import { clockSlice } from '../state/clockSlice';
 import { connectivitySlice } from '../state/connectivitySlice';
+import { lateAnswersSlice } from '../state/lateAnswersSlice';
 import { sessionSlice } from '../state/sessionSlice';
 import { userActionsSlice } from '../state/userActionsSlice';
 
@@ -54,6 +55,7 @@ export const persistedSlices = [
   { slice: revocationsSlice, version: 2, migrations: revocationsMigrations },
   { slice: shiftsSlice, version: 1 },
   { slice: clockSlice, version: 1 },
+  { slice: lateAnswersSlice, version: 1 },
   { slice: passesSlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
   { slice: purchasesSlice, version: 1 },
