@@ -14,6 +14,13 @@ import { Banner } from './Banner';
 const getTitle = (endpointName, t) =>
   t([`actionNames.${endpointName}`, 'userActions.defaultName'], { ns: NAMESPACES });
 
+function getTone(error) {
+  if (!error) {
+    return 'accent';
+  }
+  return ['action_too_old', 'action_unconfirmed'].includes(error.code) ? 'warning' : 'danger';
+}
+
 /** A banner for each user action whose response was lost, until its answer is known. */
 export function UnansweredActionBanners() {
   const { t } = useTranslation();
@@ -42,7 +49,7 @@ export function UserActionBanners() {
       {lateAnswers.map(({ id, endpointName, error }) => (
         <Banner
           key={id}
-          tone={error ? 'danger' : 'accent'}
+          tone={getTone(error)}
           title={getTitle(endpointName, t)}
           message={error ? getErrorText(error) : t('userActions.applied')}
           actionLabel={t('actions.close')}
