@@ -55,3 +55,4 @@ export {
   UserActionBanners,
 } from './UserActionBanners';
 export { UserInitials } from './UserInitials';
+export { Viewfinder } from './Viewfinder';
