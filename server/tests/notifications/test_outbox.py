@@ -1,9 +1,10 @@
 from contextlib import suppress
 from datetime import timedelta
-from smtplib import SMTPServerDisconnected
+from smtplib import SMTPDataError, SMTPRecipientsRefused, SMTPServerDisconnected
 from unittest.mock import Mock, patch
 
 import pytest
+from anymail.exceptions import AnymailAPIError, AnymailRecipientsRefused
 from anymail.message import AnymailMessage
 from django.db import transaction
 
@@ -25,7 +26,7 @@ from zadza.notifications.errors import (
     UnconfirmedDeliveryError,
 )
 from zadza.notifications.mail import alert_operators, queue_mail
-from zadza.notifications.models import Priority
+from zadza.notifications.models import OutboxMessage, Priority
 from zadza.notifications.outbox import withdraw_message
 from zadza.notifications.sms import queue_sms, queue_sms_batch
 
@@ -153,6 +154,27 @@ def test_failed_mail_is_retried_with_its_attachment(clock, mailoutbox):
     deliver_due_messages("mail")
 
     assert [tuple(file) for file in mailoutbox[0].attachments] == [("week.csv", "a,b", "text/csv")]
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_statuses"),
+    [
+        (SMTPRecipientsRefused({}), ["pending", "sent"]),
+        (SMTPDataError(552, "Too large"), ["pending", "sent"]),
+        (AnymailRecipientsRefused(), ["pending", "sent"]),
+        (AnymailAPIError(status_code=422), ["pending", "sent"]),
+        (AnymailAPIError(status_code=503), ["pending", "pending"]),
+    ],
+)
+def test_refusal_of_one_mail_does_not_delay_the_next(error, expected_statuses):
+    queue_mail(to="mistyped@stations.example", subject="Outcome", body="Hello")
+    queue_mail(to="owner@stations.example", subject="Week", body="Hello", priority=Priority.BULK)
+
+    with patch.object(AnymailMessage, "send", side_effect=[error, 1]):
+        deliver_due_messages("mail")
+
+    messages = OutboxMessage.objects.order_by("priority")
+    assert [message.status for message in messages] == expected_statuses
 
 
 def test_alert_is_mailed_to_each_configured_address(settings, mailoutbox):

@@ -13,6 +13,7 @@ from django.utils import timezone
 from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 from zadza.notifications.errors import (
     DeliveryError,
+    MessageRefusedError,
     PermanentDeliveryError,
     UnconfirmedDeliveryError,
 )
@@ -53,7 +54,8 @@ def deliver_due_messages(channel: str, *, message_id: UUID | None = None) -> Non
             except DeliveryError as error:
                 logger.warning("Message %s was not accepted: %s", message, error)
                 _schedule_retry(message, error)
-                return
+                if not isinstance(error, MessageRefusedError):
+                    return
             else:
                 _record_success(message)
 

@@ -6,6 +6,10 @@ class TemporaryDeliveryError(DeliveryError):
     """Nothing was sent, and another attempt may succeed."""
 
 
+class MessageRefusedError(TemporaryDeliveryError):
+    """The gateway works but refused this message, so other messages can still be sent."""
+
+
 class PermanentDeliveryError(DeliveryError):
     """Nothing was sent, and another attempt will fail."""
 

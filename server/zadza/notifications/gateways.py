@@ -1,15 +1,28 @@
 from datetime import timedelta
+from http import HTTPStatus
 from math import ceil
+from smtplib import SMTPDataError, SMTPRecipientsRefused
 from typing import Protocol
 
-from anymail.exceptions import AnymailError
+from anymail.exceptions import AnymailError, AnymailRecipientsRefused
 from anymail.message import AnymailMessage
 from django.conf import settings
 from django.utils import timezone
 from django.utils.module_loading import import_string
 
-from zadza.notifications.errors import PermanentDeliveryError, TemporaryDeliveryError
+from zadza.notifications.errors import (
+    MessageRefusedError,
+    PermanentDeliveryError,
+    TemporaryDeliveryError,
+)
 from zadza.notifications.models import Channel, OutboxMessage
+
+# With these, a mail provider's API refuses one message and not the account.
+MESSAGE_REFUSAL_STATUSES = [
+    HTTPStatus.BAD_REQUEST,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE,
+    HTTPStatus.UNPROCESSABLE_ENTITY,
+]
 
 
 class SmsSender(Protocol):
@@ -40,5 +53,12 @@ def _send_mail(message: OutboxMessage) -> None:
     except ValueError:
         raise PermanentDeliveryError("The address is malformed") from None
     except (AnymailError, OSError) as error:
-        # A refused recipient is retried too, because greylisting reports itself that way.
-        raise TemporaryDeliveryError(type(error).__name__) from None
+        # A refused message is retried too, because greylisting reports itself that way.
+        error_class = MessageRefusedError if _is_message_refusal(error) else TemporaryDeliveryError
+        raise error_class(type(error).__name__) from None
+
+
+def _is_message_refusal(error: Exception) -> bool:
+    if isinstance(error, SMTPRecipientsRefused | SMTPDataError | AnymailRecipientsRefused):
+        return True
+    return isinstance(error, AnymailError) and error.status_code in MESSAGE_REFUSAL_STATUSES
