@@ -69,6 +69,13 @@ def test_a_restricted_session_cannot_request_a_payout(user, client):
     assert get_error(post_payout(client)) == (403, "session_restricted")
 
 
+@pytest.mark.usefixtures("_credit")
+def test_a_foreign_number_has_no_wallet_to_pay(user, client):
+    User.objects.filter(id=user.id).update(phone="+447400123456")
+
+    assert get_error(post_payout(client)) == (409, "payout_number_foreign")
+
+
 @transactional
 @pytest.mark.usefixtures("_credit")
 def test_concurrent_requests_set_the_credit_aside_once(client):

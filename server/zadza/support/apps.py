@@ -1,3 +1,5 @@
+from importlib import import_module
+
 from django.apps import AppConfig
 
 
@@ -5,4 +7,5 @@ class SupportConfig(AppConfig):
     name = "zadza.support"
 
     def ready(self) -> None:
-        from zadza.support import debt_collection  # noqa: F401  (connects its signal receiver)
+        # Connects the module's signal receiver.
+        import_module("zadza.support.debt_collection")

@@ -24,6 +24,7 @@ from zadza.notifications.sms import queue_sms
 from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.debts import has_debt, require_no_debt
 from zadza.passes.offline_tokens import TOKEN_LIFETIME
+from zadza.purchases.fields import WALLET_COUNTRY_CODE
 from zadza.support.models import OPEN_PAYOUT_STATUSES, Payout, PayoutStatus
 
 MIN_PAYOUT_AMOUNT = Decimal(1)
@@ -42,6 +43,9 @@ def list_open_payouts(user_id: UUID) -> QuerySet[Payout]:
 @transaction.atomic
 def request_payout(*, user_id: UUID, amount: Decimal, method: str) -> Payout:
     user = lock_existing_user(user_id)
+    wallet_phone = user.phone or ""
+    if not wallet_phone.startswith(WALLET_COUNTRY_CODE):
+        raise ConflictError("payout_number_foreign", "A wallet needs a Zimbabwean mobile number.")
     require_no_debt(user_id)
     if list_open_payouts(user_id).exists():
         raise ConflictError(
@@ -53,7 +57,7 @@ def request_payout(*, user_id: UUID, amount: Decimal, method: str) -> Payout:
         user=user,
         amount=amount,
         method=method,
-        wallet_phone=user.phone or "",
+        wallet_phone=wallet_phone,
         payable_from=timezone.now() + TOKEN_LIFETIME,
     )
     change_credit(user_id=user_id, amount=-amount, kind=EntryKind.PAYOUT, reference_id=payout.id)

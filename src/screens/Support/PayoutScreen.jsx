@@ -15,20 +15,21 @@ import {
   Text,
 } from '../../components';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { parseWalletPhone } from '../../features/Purchases/paymentMethods';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecentPayoutsQuery } from '../../services/Support/supportApi';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { formatAmount, toCents } from '../../utils/money';
 import { formatPhone } from '../../utils/phone';
 import { preventLineBreaks } from '../../utils/text';
+import { MethodMark } from '../Purchases/MethodMark';
+import { RestrictionBanner } from '../Security/RestrictionBanner';
 import {
   getPayoutTextValues,
   PayoutCancellationDialog,
   PayoutRequestDialog,
 } from './PayoutDialogs';
 import { ProgressSteps } from './ProgressSteps';
-import { MethodMark } from '../Purchases/MethodMark';
-import { RestrictionBanner } from '../Security/RestrictionBanner';
 
 const METHODS = ['ecocash', 'innbucks', 'omari'];
 const MIN_PAYOUT_CENTS = 100;
@@ -132,8 +133,12 @@ export function PayoutScreen() {
   const user = userQuery.data;
   const openPayout = payoutsQuery.data?.find((payout) => !payout.closedAt);
   const pastPayouts = payoutsQuery.data?.filter((payout) => payout.closedAt) ?? [];
+  const hasWallet = Boolean(user && parseWalletPhone(user.phone).phone);
   const canRequest =
-    user && payoutsQuery.data && !openPayout && toCents(user.creditBalance) >= MIN_PAYOUT_CENTS;
+    hasWallet &&
+    payoutsQuery.data &&
+    !openPayout &&
+    toCents(user.creditBalance) >= MIN_PAYOUT_CENTS;
 
   function renderFooter() {
     if (canRequest) {
@@ -169,8 +174,8 @@ export function PayoutScreen() {
     return (
       <EmptyState
         icon="wallet-outline"
-        title={t('payout.emptyTitle')}
-        message={t('payout.emptyMessage')}
+        title={t(hasWallet ? 'payout.emptyTitle' : 'payout.foreignTitle')}
+        message={t(hasWallet ? 'payout.emptyMessage' : 'payout.foreignMessage')}
       />
     );
   }

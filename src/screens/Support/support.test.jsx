@@ -81,6 +81,13 @@ describe('a payout', () => {
     expect(screen.queryByText('This payout can no longer be cancelled.')).toBeNull();
   });
 
+  test('is not offered to a foreign number, which has no wallet', async () => {
+    const user = buildUser({ creditBalance: '32.00', phone: '+447400123456' });
+    await renderApp({ data: { user }, route: ['Payout'] });
+
+    expect(await screen.findByText('Payouts need a Zimbabwean number')).toBeVisible();
+  });
+
   test('needs at least a dollar of credit', async () => {
     await renderApp({ data: { user: buildUser({ creditBalance: '0.99' }) }, route: ['Payout'] });
 
