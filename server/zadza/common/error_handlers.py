@@ -5,12 +5,20 @@ from collections.abc import Iterator
 from typing import Any
 
 from django.db import InterfaceError, OperationalError
-from django.http import HttpRequest, JsonResponse
+from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 
-from zadza.common.errors import DomainError, RateLimitError, UnauthorizedError, UnavailableError
+from zadza.common.errors import (
+    DomainError,
+    NotFoundError,
+    RateLimitError,
+    UnauthorizedError,
+    UnavailableError,
+)
+
+NOT_FOUND_MESSAGE = "We couldn’t find that."
 
 logger = logging.getLogger(__name__)
 
@@ -19,6 +27,8 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     if isinstance(exception, OperationalError | InterfaceError):
         logger.error("Database request failed: %s", type(exception).__name__)
         exception = UnavailableError("unavailable", "Zadza is busy. Try again in a moment.")
+    if isinstance(exception, Http404):
+        exception = NotFoundError("not_found", NOT_FOUND_MESSAGE)
     if isinstance(exception, ValidationError):
         exception = _convert_validation_error(exception)
 
@@ -40,7 +50,7 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
 
 
 def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:
-    return JsonResponse(_build_body("not_found", "We couldn’t find that."), status=404)
+    return JsonResponse(_build_body("not_found", NOT_FOUND_MESSAGE), status=404)
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
