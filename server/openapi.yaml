@@ -1234,7 +1234,8 @@ paths:
   /managed-stations/{station_id}/hours:
     put:
       operationId: managed_stations_hours_update
-      description: Set the hours in Harare time. Two nulls mean 24 hours.
+      description: Set the hours in Harare time. Two nulls, or two equal times, mean
+        24 hours.
       parameters:
       - in: header
         name: Action-Deadline
@@ -4346,11 +4347,15 @@ components:
           format: uuid
         attendantName:
           type: string
+        attendantPhoneEnding:
+          type: string
+          nullable: true
         total:
           $ref: '#/components/schemas/SalesTotal'
       required:
       - attendantId
       - attendantName
+      - attendantPhoneEnding
       - total
     BankAccount:
       type: object
@@ -5415,6 +5420,9 @@ components:
           nullable: true
         attendantName:
           type: string
+        attendantPhoneEnding:
+          type: string
+          nullable: true
         redeemedAt:
           type: string
           format: date-time
@@ -5480,6 +5488,7 @@ components:
           readOnly: true
       required:
       - attendantName
+      - attendantPhoneEnding
       - conflictReason
       - grade
       - id
@@ -7822,6 +7831,9 @@ components:
       properties:
         fillCount:
           type: integer
+        unpricedFillCount:
+          type: integer
+          description: Fills whose code was unreadable.
         litres:
           type: string
           format: decimal
@@ -7830,11 +7842,12 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
-          description: At the pump price.
+          description: At the pump price, without the unpriced fills.
       required:
       - amount
       - fillCount
       - litres
+      - unpricedFillCount
     SavedMethod:
       type: object
       properties:
@@ -8146,6 +8159,9 @@ components:
           format: uuid
         attendantName:
           type: string
+        attendantPhoneEnding:
+          type: string
+          nullable: true
         openedAt:
           type: string
           format: date-time
@@ -8158,6 +8174,7 @@ components:
           $ref: '#/components/schemas/SalesTotal'
       required:
       - attendantName
+      - attendantPhoneEnding
       - endsAt
       - id
       - isOpen
@@ -8563,12 +8580,16 @@ components:
           nullable: true
         attendantName:
           type: string
+        attendantPhoneEnding:
+          type: string
+          nullable: true
         redeemedAt:
           type: string
           format: date-time
           readOnly: true
       required:
       - attendantName
+      - attendantPhoneEnding
       - grade
       - id
       - litres

@@ -5,11 +5,11 @@ import { API_URL, respondWithPage } from './responses';
 import { buildStation } from './stationsHandlers';
 
 const STATION_URL = `${API_URL}/managed-stations/:stationId`;
-const NO_SALES = { fillCount: 0, litres: '0.0', amount: '0.00' };
+const NO_SALES = { fillCount: 0, unpricedFillCount: 0, litres: '0.0', amount: '0.00' };
 
 /** A station with what its manager's routes return. `salesByDay` maps a day to its total. */
 export function buildManagedStation(overrides) {
-  const records = { salesByDay: {}, attendants: [], statements: [] };
+  const records = { salesByDay: {}, attendants: [], statements: [], lines: [] };
   return buildStation({ active: true, ...records, ...overrides });
 }
 
@@ -42,6 +42,21 @@ export function buildStationStatement(overrides) {
   };
 }
 
+export function buildStatementLine(overrides) {
+  const fill = {
+    id: crypto.randomUUID(),
+    reference: 'ZD-48213907',
+    grade: 'unleaded',
+    litres: '8.0',
+    pricePerLitre: '1.6000',
+    attendantName: 'Rumbi Zhou',
+    attendantPhoneEnding: '002',
+    redeemedAt: getTimeAfter(0),
+  };
+  const amounts = { litres: '8.0', amount: '12.80', commission: '0.40' };
+  return { id: 1, kind: 'fill', ...amounts, fill, caseId: null, ...overrides };
+}
+
 export function createManagerHandlers(database) {
   database.managedStations ??= [];
   const findStation = ({ stationId }) =>
@@ -54,7 +69,7 @@ export function createManagerHandlers(database) {
 
     http.get(`${STATION_URL}/sales`, ({ request, params }) => {
       const day = new URL(request.url).searchParams.get('day');
-      const total = findStation(params).salesByDay[day] ?? NO_SALES;
+      const total = { ...NO_SALES, ...findStation(params).salesByDay[day] };
       return HttpResponse.json({ day, total, grades: [], attendants: [], shifts: [] });
     }),
 
@@ -72,5 +87,22 @@ export function createManagerHandlers(database) {
     http.get(`${STATION_URL}/statements`, ({ request, params }) =>
       respondWithPage(request, findStation(params).statements),
     ),
+
+    http.get(`${STATION_URL}/statements/:statementId`, ({ params }) => {
+      const statement = findStation(params).statements.find(({ id }) => id === params.statementId);
+      return HttpResponse.json({ ...statement, heldFillCount: 0 });
+    }),
+
+    http.get(`${STATION_URL}/statements/:statementId/lines`, ({ request, params }) =>
+      respondWithPage(request, findStation(params).lines),
+    ),
+
+    http.put(`${STATION_URL}/stock`, async ({ request, params }) => {
+      const { grade, inStock } = await request.json();
+      const station = findStation(params);
+      const otherGrades = station.grades.filter((other) => other !== grade);
+      station.grades = inStock ? [...otherGrades, grade] : otherGrades;
+      return HttpResponse.json(station);
+    }),
   ];
 }

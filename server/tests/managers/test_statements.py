@@ -1,10 +1,14 @@
+from uuid import uuid4
+
 import pytest
 from django.utils import timezone
 
+from dev.fixtures import record_fill
 from tests.factories import StationFactory
 from tests.helpers import (
     build_sync_item,
     create_client,
+    get_error,
     issue_pass_code,
     sync_redemptions,
 )
@@ -30,6 +34,17 @@ def test_line_shows_its_value_and_commission(call_station, statement):
     [line] = call_station("get", f"statements/{statement.id}/lines").json()["results"]
 
     assert (line["litres"], line["amount"], line["commission"]) == ("8.0", "12.80", "0.40")
+
+
+def test_lines_are_in_the_order_of_dispensing(call_station, attendant, fuel_pass, statement):
+    earlier_fill = record_fill(attendant, fuel_pass, 3)
+    earlier_fill.redeemed_at -= 2 * WEEK
+    earlier_fill.save()
+    statement.lines.create(redemption=earlier_fill, kind="fill", litres=3, amount="4.80")
+
+    page = call_station("get", f"statements/{statement.id}/lines").json()
+
+    assert [line["litres"] for line in page["results"]] == ["3.0", "8.0"]
 
 
 def test_repeated_query_returns_its_case(call_station, statement):
@@ -107,3 +122,9 @@ def test_no_response_identifies_the_customer(call_station, user, fuel_pass, conf
     identifiers = [str(user.id), user.phone, user.display_name, str(fuel_pass.id)]
     assert conflict_id in text
     assert [identifier for identifier in identifiers if identifier in text] == []
+
+
+def test_unknown_statement_has_the_error_format_in_debug_mode(call_station, settings):
+    settings.DEBUG = True
+
+    assert get_error(call_station("get", f"statements/{uuid4()}")) == (404, "not_found")

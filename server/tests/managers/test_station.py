@@ -48,3 +48,10 @@ def test_opening_time_alone_is_refused(call_station):
     response = call_station("put", "hours", {"opensAt": "06:00", "closesAt": None})
 
     assert get_error(response) == (400, "invalid_input")
+
+
+def test_equal_times_are_stored_as_24_hours(call_station, station):
+    call_station("put", "hours", {"opensAt": "06:00", "closesAt": "06:00"})
+
+    station.refresh_from_db()
+    assert (station.opens_at, station.closes_at) == (None, None)

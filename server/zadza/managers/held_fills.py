@@ -3,7 +3,9 @@
 from django.db import models
 from django.db.models import Q, QuerySet
 
+from zadza.common.times import get_day_start
 from zadza.redemptions.models import Redemption, RedemptionStatus
+from zadza.settlements.closing import WEEK
 from zadza.settlements.models import StationStatement
 from zadza.stations.models import Station
 
@@ -24,8 +26,9 @@ def filter_statement_fills(
     redemptions: QuerySet[Redemption], statement: StationStatement
 ) -> QuerySet[Redemption]:
     """Keep the fills that reached the server in the statement's week, or that it pays for."""
+    start_time = get_day_start(statement.week_start)
     return redemptions.filter(
-        Q(synced_at__date__range=(statement.week_start, statement.last_day))
+        Q(synced_at__gte=start_time, synced_at__lt=start_time + WEEK)
         | Q(id__in=statement.lines.values("redemption_id"))
     )
 

@@ -1,27 +1,35 @@
 """A station's sales: the fills that left its pumps, at the pump price, unless reversed."""
 
-from dataclasses import dataclass
+from collections import defaultdict
+from dataclasses import astuple, dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
+from operator import add, attrgetter
 from typing import Any
+from uuid import UUID
 
-from django.db.models import Count, F, QuerySet, Sum
-from django.db.models.functions import Round
+from django.db.models import Count, F, FilteredRelation, Q, QuerySet, Sum
+from django.db.models.functions import Coalesce, Round
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO
 from zadza.common.times import get_day_start
-from zadza.redemptions.models import Redemption, RedemptionStatus
+from zadza.redemptions.models import RedemptionStatus
 from zadza.shifts.models import MAX_SHIFT_DURATION, Shift
 from zadza.stations.models import Station
 
 
 @dataclass(frozen=True)
 class SalesTotal:
-    fill_count: int
-    total_litres: Decimal
-    amount: Decimal
+    fill_count: int = 0
+    # Fills with an unreadable code have no grade or price, so `amount` leaves them out.
+    unpriced_fill_count: int = 0
+    total_litres: Decimal = ZERO
+    amount: Decimal = ZERO
+
+    def __add__(self, other: "SalesTotal") -> "SalesTotal":
+        return SalesTotal(*map(add, astuple(self), astuple(other)))
 
 
 @dataclass(frozen=True)
@@ -55,48 +63,60 @@ def calculate_day_sales(station: Station, day: date) -> DaySales:
     """Return the sales of a Harare day. A shift that crosses midnight is totalled whole."""
     start = get_day_start(day)
     end = start + timedelta(days=1)
-    redemptions = _list_sales(station, start, end)
-    grade_totals = _sum_sales_by(redemptions, "grade")
-    attendant_totals = _sum_sales_by(redemptions, "attendant_id")
+    total = SalesTotal()
+    grade_totals: dict[str, SalesTotal] = defaultdict(SalesTotal)
+    attendant_totals: dict[UUID, SalesTotal] = defaultdict(SalesTotal)
+    for grade, attendant_id, *values in _sum_by_grade_and_attendant(station, start, end):
+        subtotal = SalesTotal(*values)
+        total += subtotal
+        grade_totals[grade] += subtotal
+        attendant_totals[attendant_id] += subtotal
     attendants = User.objects.filter(id__in=attendant_totals).order_by("display_name", "id")
     return DaySales(
         day=day,
-        total=_sum_sales(redemptions),
+        total=total,
         grades=[GradeSales(grade, grade_totals[grade]) for grade in Grade if grade in grade_totals],
         attendants=[AttendantSales(user, attendant_totals[user.id]) for user in attendants],
-        shifts=[_sum_shift(station, shift) for shift in _list_shifts(station, start, end)],
+        shifts=_sum_shifts(station, start, end),
     )
 
 
-def _list_sales(station: Station, start: datetime, end: datetime) -> QuerySet[Redemption]:
+def _sum_by_grade_and_attendant(station: Station, start: datetime, end: datetime) -> QuerySet[Any]:
     redemptions = station.redemptions.filter(redeemed_at__gte=start, redeemed_at__lt=end)
-    return redemptions.exclude(status=RedemptionStatus.REVERSED)
+    sales = redemptions.exclude(status=RedemptionStatus.REVERSED)
+    return sales.values_list("grade", "attendant_id").annotate(**_build_aggregates())
 
 
-def _list_shifts(station: Station, start: datetime, end: datetime) -> list[Shift]:
-    shifts = station.shifts.filter(opened_at__gt=start - MAX_SHIFT_DURATION, opened_at__lt=end)
-    newest_first = shifts.select_related("attendant").order_by("-opened_at")
-    return [shift for shift in newest_first if shift.ends_at > start]
+def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftSales]:
+    """Return the shifts that overlap the period, newest first."""
+    end_time = Coalesce("closed_at", F("opened_at") + MAX_SHIFT_DURATION)
+    is_shift_sale = Q(
+        station__redemptions__attendant=F("attendant"),
+        station__redemptions__redeemed_at__gte=F("opened_at"),
+        station__redemptions__redeemed_at__lt=end_time,
+    ) & ~Q(station__redemptions__status=RedemptionStatus.REVERSED)
+    aggregates = _build_aggregates(prefix="sale__")
+    shifts = (
+        station.shifts.filter(opened_at__gt=start - MAX_SHIFT_DURATION, opened_at__lt=end)
+        .annotate(sale=FilteredRelation("station__redemptions", condition=is_shift_sale))
+        .annotate(**aggregates)
+        .select_related("attendant")
+        .order_by("-opened_at")
+    )
+    return [
+        ShiftSales(shift, SalesTotal(*attrgetter(*aggregates)(shift)))
+        for shift in shifts
+        if shift.ends_at > start
+    ]
 
 
-def _sum_shift(station: Station, shift: Shift) -> ShiftSales:
-    redemptions = _list_sales(station, shift.opened_at, shift.ends_at)
-    return ShiftSales(shift, _sum_sales(redemptions.filter(attendant_id=shift.attendant_id)))
-
-
-def _build_aggregates() -> dict[str, Any]:
+def _build_aggregates(prefix: str = "") -> dict[str, Any]:
+    """Return the fields of `SalesTotal`, in order, over the redemptions at the path `prefix`."""
+    fills, litres, price = (F(prefix + name) for name in ("id", "litres", "price_per_litre"))
     return {
-        "fill_count": Count("id"),
-        "total_litres": Sum("litres", default=ZERO),
+        "fill_count": Count(fills),
+        "unpriced_fill_count": Count(fills) - Count(price),
+        "total_litres": Sum(litres, default=ZERO),
         # Each fill is rounded, as on its statement line.
-        "amount": Sum(Round(F("litres") * F("price_per_litre"), 2), default=ZERO),
+        "amount": Sum(Round(litres * price, 2), default=ZERO),
     }
-
-
-def _sum_sales(redemptions: QuerySet[Redemption]) -> SalesTotal:
-    return SalesTotal(**redemptions.aggregate(**_build_aggregates()))
-
-
-def _sum_sales_by(redemptions: QuerySet[Redemption], field_name: str) -> dict[Any, SalesTotal]:
-    rows = redemptions.values_list(field_name).annotate(**_build_aggregates())
-    return {key: SalesTotal(*totals) for key, *totals in rows}

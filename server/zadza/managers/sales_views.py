@@ -10,6 +10,7 @@ from rest_framework.response import Response
 from zadza.common.choices import Grade
 from zadza.common.serializers import ApiSerializer, LitresField, MoneyField, TimestampField
 from zadza.managers.base_views import ManagerApiView
+from zadza.managers.fields import PhoneEndingField
 from zadza.managers.sales import calculate_day_sales
 
 DAY_VALIDATORS = [MinValueValidator(date(2000, 1, 1)), MaxValueValidator(date(2999, 12, 31))]
@@ -21,8 +22,9 @@ class SalesQuerySerializer(ApiSerializer):
 
 class SalesTotalSerializer(ApiSerializer):
     fill_count = serializers.IntegerField()
+    unpriced_fill_count = serializers.IntegerField(help_text="Fills whose code was unreadable.")
     litres = LitresField(source="total_litres")
-    amount = MoneyField(help_text="At the pump price.")
+    amount = MoneyField(help_text="At the pump price, without the unpriced fills.")
 
 
 class GradeSalesSerializer(ApiSerializer):
@@ -33,12 +35,14 @@ class GradeSalesSerializer(ApiSerializer):
 class AttendantSalesSerializer(ApiSerializer):
     attendant_id = serializers.UUIDField(source="attendant.id")
     attendant_name = serializers.CharField(source="attendant.display_name", allow_blank=True)
+    attendant_phone_ending = PhoneEndingField(source="attendant.phone")
     total = SalesTotalSerializer()
 
 
 class ShiftSalesSerializer(ApiSerializer):
     id = serializers.UUIDField(source="shift.id")
     attendant_name = serializers.CharField(source="shift.attendant.display_name", allow_blank=True)
+    attendant_phone_ending = PhoneEndingField(source="shift.attendant.phone")
     opened_at = TimestampField(source="shift.opened_at")
     ends_at = TimestampField(source="shift.ends_at")
     is_open = serializers.BooleanField(source="shift.is_open")

@@ -5,11 +5,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from zadza.common.choices import Grade
-from zadza.common.serializers import (
-    ApiModelSerializer,
-    ApiSerializer,
-    MoneyField,
-)
+from zadza.common.serializers import ApiModelSerializer, ApiSerializer, MoneyField
+from zadza.managers.fields import PhoneEndingField
 from zadza.managers.held_fills import (
     HeldFillOutcome,
     filter_statement_fills,
@@ -72,6 +69,7 @@ class StationFillSerializer(ApiModelSerializer):
     reference = serializers.CharField()
     grade = serializers.ChoiceField(Grade.choices, allow_blank=True)
     attendant_name = serializers.CharField(source="attendant.display_name", allow_blank=True)
+    attendant_phone_ending = PhoneEndingField(source="attendant.phone")
 
     class Meta:
         model = Redemption
@@ -82,6 +80,7 @@ class StationFillSerializer(ApiModelSerializer):
             "litres",
             "price_per_litre",
             "attendant_name",
+            "attendant_phone_ending",
             "redeemed_at",
         ]
 

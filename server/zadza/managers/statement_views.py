@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import get_object_or_404
 from rest_framework.request import Request
@@ -42,13 +42,14 @@ class StatementDetailView(ManagerApiView):
 
 class LineListView(ManagerApiView, ListApiView):
     serializer_class = StatementLineSerializer
-    ordering = "id"
+    ordering = "redeemed_at"
 
     def get_queryset(self) -> QuerySet[StatementLine]:
         statement = get_object_or_404(self.station.statements, id=self.kwargs["statement_id"])
         own_cases = Case.objects.filter(user=self.user, statement_line=OuterRef("pk"))
         return statement.lines.select_related("redemption__attendant").annotate(
-            case_id=Subquery(own_cases.order_by("-created_at").values("id")[:1])
+            redeemed_at=F("redemption__redeemed_at"),
+            case_id=Subquery(own_cases.order_by("-created_at").values("id")[:1]),
         )
 
 

@@ -31,6 +31,8 @@ class HoursSerializer(ApiSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["opens_at"] is None) != (attrs["closes_at"] is None):
             raise serializers.ValidationError("Give both opensAt and closesAt, or neither.")
+        if attrs["opens_at"] == attrs["closes_at"]:
+            return {"opens_at": None, "closes_at": None}
         return attrs
 
 
@@ -53,7 +55,7 @@ class HoursView(ManagerApiView):
     @extend_schema(request=HoursSerializer, responses=ManagedStationSerializer)
     @idempotent
     def put(self, request: Request, station_id: UUID) -> Response:
-        """Set the hours in Harare time. Two nulls mean 24 hours."""
+        """Set the hours in Harare time. Two nulls, or two equal times, mean 24 hours."""
         hours = self.validate_body(HoursSerializer)
         self.station.opens_at, self.station.closes_at = hours["opens_at"], hours["closes_at"]
         self.station.save(update_fields=["opens_at", "closes_at", "changed_at"])

@@ -6,6 +6,9 @@ export const CASE_APPEARANCES = {
   answered: { icon: 'chatbubble-ellipses-outline', tone: 'accent' },
 };
 
+/** A subject has at most one unanswered case. */
+export const canOpenCase = (latestCase) => !latestCase || latestCase.status === 'answered';
+
 const FILL_TYPES = ['redeem', 'debt', 'debt_recovery', 'reversal'];
 const PAYMENT_TYPES = ['purchase', 'refund', 'deposit', 'payout', 'chargeback'];
 

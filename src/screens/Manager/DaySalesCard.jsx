@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../components';
 import { gradeColors } from '../../constants/theme';
+import { formatSalesAmount } from '../../features/Manager/managerText';
 import { formatVolume, toDecilitres } from '../../utils/litres';
 import { formatAmount } from '../../utils/money';
 
@@ -25,7 +26,7 @@ function Totals({ sales: { total, grades } }) {
         <Quantity decilitres={toDecilitres(total.litres)} />
         <View className="ml-auto items-end">
           <Text testID="day-amount" variant="section">
-            {formatAmount(total.amount)}
+            {formatSalesAmount(total)}
           </Text>
           <Text variant="secondary" color="textSecondary">
             {t('fillCount', { count: total.fillCount })}
@@ -48,6 +49,11 @@ function Totals({ sales: { total, grades } }) {
             </GradeSurface>
           ))}
         </View>
+      )}
+      {total.unpricedFillCount > 0 && (
+        <Text variant="secondary" color="textSecondary">
+          {t('sales.unpriced', { count: total.unpricedFillCount })}
+        </Text>
       )}
     </>
   );

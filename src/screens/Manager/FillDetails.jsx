@@ -14,7 +14,7 @@ export function FillDetails({ fill, rows }) {
       isOutlined
       rows={[
         { label: t('fill.time'), value: formatDateTime(fill.redeemedAt) },
-        { label: t('fill.attendant'), value: formatAttendantName(fill.attendantName) },
+        { label: t('fill.attendant'), value: formatAttendantName(fill) },
         { label: t('fill.reference'), value: fill.reference },
         fill.pricePerLitre && { label: t('fill.price'), value: formatPrice(fill.pricePerLitre) },
         ...rows,

@@ -84,7 +84,7 @@ export function HeldFillsScreen({ route }) {
         renderRow={(fill) => (
           <ListRow
             title={formatFillTitle(fill.litres, fill.grade)}
-            subtitle={`${formatDateTime(fill.redeemedAt)}\n${formatAttendantName(fill.attendantName)}`}
+            subtitle={`${formatDateTime(fill.redeemedAt)}\n${formatAttendantName(fill)}`}
             trailing={
               <Badge
                 tone={OUTCOME_TONES[fill.outcome]}

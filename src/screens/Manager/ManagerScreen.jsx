@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Banner,
-  ChipGroup,
   ChoiceSheet,
   EmptyState,
   OfflineBanner,
@@ -12,12 +11,18 @@ import {
 } from '../../components';
 import { useGetManagedStationsQuery } from '../../services/Manager/managerApi';
 import { ForecourtTab } from './ForecourtTab';
+import { ManagerTabs } from './ManagerTabs';
 import { PayoutsTab } from './PayoutsTab';
 import { SalesTab } from './SalesTab';
 import { StaffTab } from './StaffTab';
 
-// Each tab is a list that starts with `header`.
-const TABS = { sales: SalesTab, staff: StaffTab, payouts: PayoutsTab, forecourt: ForecourtTab };
+// Each `Tab` is a list that starts with `header`.
+const TABS = [
+  { name: 'sales', icon: 'stats-chart-outline', Tab: SalesTab },
+  { name: 'staff', icon: 'people-outline', Tab: StaffTab },
+  { name: 'payouts', icon: 'cash-outline', Tab: PayoutsTab },
+  { name: 'forecourt', icon: 'storefront-outline', Tab: ForecourtTab },
+];
 
 function StationDashboard({ stations }) {
   const { t } = useTranslation('manager');
@@ -25,7 +30,7 @@ function StationDashboard({ stations }) {
   const [tabName, setTabName] = useState('sales');
   const [isChoosing, setIsChoosing] = useState(false);
   const station = stations.find(({ id }) => id === stationId) ?? stations[0];
-  const Tab = TABS[tabName];
+  const { Tab } = TABS.find(({ name }) => name === tabName);
   const switchAction = {
     icon: 'swap-horizontal',
     label: t('switchStation'),
@@ -39,13 +44,7 @@ function StationDashboard({ stations }) {
         station={station}
         header={
           <>
-            <ChipGroup
-              isSingleRow
-              label={t('tabs.label')}
-              options={Object.keys(TABS).map((value) => ({ value, label: t(`tabs.${value}`) }))}
-              value={tabName}
-              onChange={setTabName}
-            />
+            <ManagerTabs tabs={TABS} value={tabName} onChange={setTabName} />
             <OfflineBanner />
             {!station.active && <Banner tone="danger" message={t('inactive')} />}
           </>

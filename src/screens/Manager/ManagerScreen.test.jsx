@@ -3,9 +3,11 @@ import { screen } from '@testing-library/react-native';
 import {
   buildManagedStation,
   buildStaffMember,
+  buildStatementLine,
   buildStationStatement,
 } from '../../../dev/api/managerHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { buildCase } from '../../../dev/api/supportHandlers';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const TODAYS_SALES = { '2027-01-10': { fillCount: 19, litres: '412.5', amount: '717.68' } };
@@ -66,4 +68,29 @@ test('an attendant leaves the list, also if the removal’s response is lost', a
   await user.press(await findButton('Remove attendant'));
 
   expect(await screen.findByText('No attendants yet')).toBeVisible();
+});
+
+test('a saved change of stock is shown, also if the refetch fails', async () => {
+  const { user } = await openManager({ grades: ['diesel'] });
+  await user.press(await screen.findByRole('radio', { name: 'Station' }));
+  apiServer.override('GET', '/managed-stations', () => respondWithError(503, 'unavailable'));
+
+  await user.press(await screen.findByRole('switch', { name: /Diesel/, checked: true }));
+
+  expect(await screen.findByRole('switch', { name: /Diesel/, checked: false })).toBeVisible();
+});
+
+test('a fill with an unanswered query cannot be queried again', async () => {
+  const line = buildStatementLine();
+  const { user, database } = await openManager({
+    statements: [buildStationStatement()],
+    lines: [line],
+  });
+  database.cases.push(buildCase({ subjectId: line.fill.id }));
+  await user.press(await findButton(/Your next payout/));
+
+  await user.press(await findButton(/Unleaded/));
+
+  expect(await findButton('See your query')).toBeVisible();
+  expect(screen.queryByText('Query this line')).toBeNull();
 });

@@ -2,9 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ListCard, ListRow, SectionHeader, StaleDataBanner } from '../../components';
+import { Banner, ListCard, ListRow, SectionHeader, StaleDataBanner, Text } from '../../components';
 import { DAY_MS } from '../../constants/durations';
-import { formatAttendantName, formatWeek } from '../../features/Manager/managerText';
+import {
+  formatAttendantName,
+  formatMemberName,
+  formatSalesAmount,
+  formatWeek,
+} from '../../features/Manager/managerText';
 import { listUnsyncedAttendants } from '../../features/Manager/staffWarnings';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
@@ -44,22 +49,25 @@ function NextPayout({ stationId, statements }) {
   );
 }
 
-function SalesRow({ attendantName, total, ...props }) {
+/** `sales` is a shift's or an attendant's. */
+function SalesRow({ sales, ...props }) {
   const { t } = useTranslation('manager');
+  const { total } = sales;
 
   return (
     <ListRow
-      title={formatAttendantName(attendantName)}
+      title={formatAttendantName(sales)}
       subtitle={t('fillCount', { count: total.fillCount })}
       value={formatVolume(total.litres)}
-      valueCaption={formatAmount(total.amount)}
+      valueCaption={formatSalesAmount(total)}
       {...props}
     />
   );
 }
 
-function ShiftRow({ shift: { attendantName, openedAt, endsAt, isOpen, total }, day }) {
+function ShiftRow({ shift, day }) {
   const { t } = useTranslation('manager');
+  const { openedAt, endsAt, isOpen, total } = shift;
   const formatShiftTime = (time) =>
     toDayKey(time) === day ? formatTime(time) : `${formatWeekdayDate(time)} ${formatTime(time)}`;
   const period = t(isOpen ? 'sales.openShift' : 'sales.closedShift', {
@@ -71,15 +79,16 @@ function ShiftRow({ shift: { attendantName, openedAt, endsAt, isOpen, total }, d
     <SalesRow
       icon={isOpen ? 'time-outline' : 'checkmark-done-outline'}
       tone={isOpen ? 'accent' : 'neutral'}
-      attendantName={attendantName}
       subtitle={`${period} · ${t('fillCount', { count: total.fillCount })}`}
-      total={total}
+      sales={shift}
     />
   );
 }
 
-function Breakdown({ sales: { day, shifts, attendants } }) {
+function Breakdown({ sales: { day, shifts, attendants }, now }) {
   const { t } = useTranslation('manager');
+  const crossesMidnight = ({ openedAt, endsAt, isOpen }) =>
+    toDayKey(openedAt) !== toDayKey(isOpen ? now : endsAt);
 
   return (
     <>
@@ -91,19 +100,19 @@ function Breakdown({ sales: { day, shifts, attendants } }) {
               <ShiftRow key={shift.id} shift={shift} day={day} />
             ))}
           </ListCard>
+          {shifts.some(crossesMidnight) && (
+            <Text variant="secondary" color="textSecondary">
+              {t('sales.wholeShifts')}
+            </Text>
+          )}
         </>
       )}
       {attendants.length > 0 && (
         <>
           <SectionHeader title={t('sales.attendants')} />
           <ListCard>
-            {attendants.map(({ attendantId, attendantName, total }) => (
-              <SalesRow
-                key={attendantId}
-                icon="person-outline"
-                attendantName={attendantName}
-                total={total}
-              />
+            {attendants.map((sales) => (
+              <SalesRow key={sales.attendantId} icon="person-outline" sales={sales} />
             ))}
           </ListCard>
         </>
@@ -115,8 +124,9 @@ function Breakdown({ sales: { day, shifts, attendants } }) {
 export function SalesTab({ station: { id: stationId }, header }) {
   const { t } = useTranslation('manager');
   const now = useServerTime();
-  const [dayOffset, setDayOffset] = useState(0);
-  const time = now + dayOffset * DAY_MS;
+  // A time of the chosen day. Until one is chosen, the screen follows today across midnight.
+  const [chosenTime, setChosenTime] = useState(null);
+  const time = chosenTime ?? now;
   const salesQuery = useGetStationSalesQuery({ stationId, day: toDayKey(time) });
   const staffQuery = useGetStaffQuery(stationId);
   const statementsQuery = useGetStationStatementsInfiniteQuery(stationId);
@@ -132,19 +142,19 @@ export function SalesTab({ station: { id: stationId }, header }) {
       <StaleDataBanner query={{ ...salesQuery, data: sales }} />
       <DaySalesCard
         title={formatRelativeDay(time, now)}
-        isToday={dayOffset === 0}
+        isToday={toDayKey(time) >= toDayKey(now)}
         query={{ ...salesQuery, data: sales }}
-        onMove={(direction) => setDayOffset(dayOffset + direction)}
+        onMove={(direction) => setChosenTime(time + direction * DAY_MS)}
       />
       <NextPayout stationId={stationId} statements={flattenPages(statementsQuery.data)} />
-      {warnings.map(({ id, name, hourCount }) => (
+      {warnings.map(({ hourCount, ...attendant }) => (
         <Banner
-          key={id}
+          key={attendant.id}
           icon="cloud-offline-outline"
-          message={t('sales.unsynced', { name: formatAttendantName(name), count: hourCount })}
+          message={t('sales.unsynced', { name: formatMemberName(attendant), count: hourCount })}
         />
       ))}
-      {sales && <Breakdown sales={sales} />}
+      {sales && <Breakdown sales={sales} now={now} />}
     </TabPage>
   );
 }

@@ -14,6 +14,7 @@ import {
   StaleDataBanner,
 } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
+import { formatMemberName } from '../../features/Manager/managerText';
 import { useServerTime } from '../../hooks/useServerTime';
 import {
   useCancelInviteMutation,
@@ -22,11 +23,8 @@ import {
   useRemoveAttendantMutation,
 } from '../../services/Manager/managerApi';
 import { formatDateTime, formatRelativeDateTime } from '../../utils/dates';
-import { formatPhone } from '../../utils/phone';
 import { formatShortCode } from '../../utils/shortCode';
 import { TabPage } from './TabPage';
-
-const formatMemberName = ({ name, phone }) => name || formatPhone(phone);
 
 function AttendantRow({ attendant, onRemove }) {
   const { t } = useTranslation('manager');

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ErrorBanner, TextField } from '../../components';
-import { formatFillTitle } from '../../features/Manager/managerText';
-import { MAX_DESCRIPTION_LENGTH } from '../../features/Support/cases';
+import { formatDeduction, formatFillTitle } from '../../features/Manager/managerText';
+import { canOpenCase, MAX_DESCRIPTION_LENGTH } from '../../features/Support/cases';
 import { useOpenLineCaseMutation } from '../../services/Manager/managerApi';
+import { useGetLatestCaseQuery } from '../../services/Support/supportApi';
 import { formatAmount } from '../../utils/money';
 import { FillDetails } from './FillDetails';
 
@@ -15,10 +16,13 @@ export function StatementLineSheet({ stationId, line, description, onChangeDescr
   const navigation = useNavigation();
   const [isQuerying, setIsQuerying] = useState(description !== '');
   const [openLineCase, { error }] = useOpenLineCaseMutation();
+  // The server takes one unanswered case for a fill, whichever of its lines it is about.
+  const { currentData: latestCase } = useGetLatestCaseQuery(line.fill.id);
+  const caseId = latestCase?.id ?? line.caseId;
 
-  function showCase(caseId) {
+  function showCase(id) {
     onClose();
-    navigation.navigate('Case', { caseId });
+    navigation.navigate('Case', { caseId: id });
   }
 
   async function sendQuery() {
@@ -38,13 +42,15 @@ export function StatementLineSheet({ stationId, line, description, onChangeDescr
     />
   ) : (
     <>
-      {line.caseId && <Button label={t('query.open')} onPress={() => showCase(line.caseId)} />}
-      <Button
-        icon="flag-outline"
-        variant="secondary"
-        label={t('query.start')}
-        onPress={() => setIsQuerying(true)}
-      />
+      {caseId && <Button label={t('query.open')} onPress={() => showCase(caseId)} />}
+      {canOpenCase(latestCase) && (
+        <Button
+          icon="flag-outline"
+          variant="secondary"
+          label={t('query.start')}
+          onPress={() => setIsQuerying(true)}
+        />
+      )}
     </>
   );
 
@@ -70,8 +76,12 @@ export function StatementLineSheet({ stationId, line, description, onChangeDescr
         <FillDetails
           fill={line.fill}
           rows={[
+            line.kind !== 'fill' && {
+              label: t('statement.kind'),
+              value: t(`statement.kinds.${line.kind}`),
+            },
             { label: t('statement.pumpValue'), value: formatAmount(line.amount) },
-            { label: t('statement.commission'), value: formatAmount(line.commission) },
+            { label: t('statement.commission'), value: formatDeduction(line.commission) },
           ]}
         />
       )}

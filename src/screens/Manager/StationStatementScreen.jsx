@@ -13,7 +13,12 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
-import { formatFillTitle, formatPayoutState, formatWeek } from '../../features/Manager/managerText';
+import {
+  formatDeduction,
+  formatFillTitle,
+  formatPayoutState,
+  formatWeek,
+} from '../../features/Manager/managerText';
 import {
   useGetStatementLinesInfiniteQuery,
   useGetStationStatementQuery,
@@ -45,7 +50,7 @@ function StatementSummary({ stationId, statement }) {
         rows={[
           { label: t('statement.litres'), value: formatVolume(statement.litres) },
           { label: t('statement.pumpValue'), value: formatAmount(statement.amount) },
-          { label: t('statement.commission'), value: formatAmount(0 - statement.commission) },
+          { label: t('statement.commission'), value: formatDeduction(statement.commission) },
           Number(broughtForwardAmount) !== 0 && {
             label: t('statement.broughtForward'),
             value: formatAmount(broughtForwardAmount),

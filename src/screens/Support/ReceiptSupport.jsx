@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard, ListRow } from '../../components';
-import { CASE_APPEARANCES } from '../../features/Support/cases';
+import { canOpenCase, CASE_APPEARANCES } from '../../features/Support/cases';
 import { useGetLatestCaseQuery } from '../../services/Support/supportApi';
 
 /** A receipt's latest report, and a way to make one unless that is still unanswered. */
@@ -22,7 +22,7 @@ export function ReceiptSupport({ entry }) {
           onPress={() => navigation.navigate('Case', { caseId: latestCase.id })}
         />
       )}
-      {(!latestCase || latestCase.status === 'answered') && (
+      {canOpenCase(latestCase) && (
         <ListRow
           icon="flag-outline"
           tone="neutral"

@@ -11,6 +11,16 @@ function buildStationAction(method, stationId, path, body) {
   return { url: buildUrl(stationId, path), method, body, isAction: true };
 }
 
+/** Shows the server's answer at once, also if the refetch fails. */
+async function cacheStation(_arg, { dispatch, queryFulfilled }) {
+  const { data: station } = await queryFulfilled.catch(() => ({}));
+  if (station) {
+    const replaceStation = (stations) =>
+      stations.map((other) => (other.id === station.id ? station : other));
+    dispatch(api.util.updateQueryData('getManagedStations', undefined, replaceStation));
+  }
+}
+
 export const managerApi = api
   .enhanceEndpoints({ addTagTypes: ['ManagedStation', 'Staff', 'StatementLine'] })
   .injectEndpoints({
@@ -25,11 +35,13 @@ export const managerApi = api
       setStationStock: build.mutation({
         query: ({ stationId, ...body }) => buildStationAction('PUT', stationId, 'stock', body),
         invalidatesTags: ['ManagedStation'],
+        onQueryStarted: cacheStation,
       }),
       /** @type {Mutation<StationArg & Schemas['HoursRequest'], Schemas['ManagedStation']>} */
       setStationHours: build.mutation({
         query: ({ stationId, ...body }) => buildStationAction('PUT', stationId, 'hours', body),
         invalidatesTags: ['ManagedStation'],
+        onQueryStarted: cacheStation,
       }),
       /** @type {Query<StationArg & {day: string}, Schemas['DaySales']>} */
       getStationSales: build.query({
