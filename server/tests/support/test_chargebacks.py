@@ -1,7 +1,9 @@
 from contextlib import suppress
 from decimal import Decimal
 
-from dev.fixtures import record_fill
+import pytest
+
+from dev.fixtures import grant_credit, record_fill
 from tests.factories import buy_pass
 from tests.helpers import reload_instance, run_concurrently, sum_usable_litres, transactional
 from tests.sms import list_sms
@@ -11,13 +13,35 @@ from zadza.credits.services import change_credit, get_credit_balance
 from zadza.fleets.batches import BatchRow, send_batch
 from zadza.fleets.models import Assignment
 from zadza.ledger.models import EntryKind
+from zadza.passes.debts import has_debt
 from zadza.passes.expiry import expire_pass, sum_expired_balance
 from zadza.passes.models import Debt
 from zadza.passes.sales import refund_pass
 from zadza.purchases.models import Purchase
+from zadza.purchases.reconciliation.unmatched_payments import record_unmatched_payment
+from zadza.stations.models import Price
 from zadza.support.chargebacks import record_chargeback
 from zadza.support.models import Chargeback
+from zadza.support.payouts import request_payout
 from zadza.support.transfer_returns import return_stolen_transfer
+
+
+@pytest.fixture
+def credited_purchase(user):
+    """An expired order whose $32.00 arrived late."""
+    purchase = Purchase.objects.create(
+        user=user,
+        grade="unleaded",
+        litres=20,
+        price_per_litre=Decimal("1.60"),
+        amount=Decimal(32),
+        method="card",
+        status="expired",
+        received_amount=Decimal(32),
+        received_currency="USD",
+    )
+    record_unmatched_payment(purchase)
+    return purchase
 
 
 def charge_back(fuel_pass):
@@ -112,12 +136,68 @@ def test_litres_are_followed_through_the_return_of_a_stolen_transfer(fuel_pass):
     assert charge_back(fuel_pass) == (20, 0)
 
 
-def test_the_credit_from_a_refund_repays_the_chargeback(user, fuel_pass):
+@pytest.mark.parametrize("new_price", ["1.20", "2.00"])
+def test_a_refunded_pass_is_recovered_for_what_was_paid(user, fuel_pass, new_price):
     refund_pass(owner_id=user.id, pass_id=fuel_pass.id)
+    grant_credit(user, Decimal(10))
+    Price.objects.create(grade="unleaded", price_per_litre=Decimal(new_price))
 
     charge_back(fuel_pass)
 
-    assert (get_credit_balance(user.id), Debt.objects.get().outstanding_litres) == (0, 0)
+    assert (get_credit_balance(user.id), has_debt(user.id)) == (10, False)
+
+
+def test_the_refund_of_a_merged_pass_is_debited_only_for_the_purchases_part(user, fuel_pass):
+    Price.objects.create(grade="unleaded", price_per_litre=Decimal(2))
+    buy_pass(user, 30)
+    refund_pass(owner_id=user.id, pass_id=merge_all_passes(user).id, by_operator=True)
+
+    charge_back(fuel_pass)
+
+    assert get_credit_balance(user.id) == 60
+
+
+def test_a_returned_fraction_is_debited_and_not_owed(attendant, fuel_pass):
+    record_fill(attendant, fuel_pass, "19.5")
+
+    chargeback = record_chargeback(fuel_pass.purchase.id)
+
+    assert (chargeback.owed_litres, chargeback.debited_amount) == (Decimal("19.5"), Decimal("0.80"))
+
+
+def test_a_refund_that_waits_for_its_payout_is_debited_in_full(user, fuel_pass):
+    refund_pass(owner_id=user.id, pass_id=fuel_pass.id)
+    request_payout(user_id=user.id, amount=Decimal(32), method="ecocash")
+
+    assert record_chargeback(fuel_pass.purchase.id).debited_amount == 32
+
+
+def test_a_payment_that_went_to_credit_is_debited(user, credited_purchase):
+    record_chargeback(credited_purchase.id)
+
+    assert get_credit_balance(user.id) == 0
+
+
+def test_the_sms_names_the_credit_that_is_taken_back(user, credited_purchase):
+    record_chargeback(credited_purchase.id)
+
+    assert "taking $32.00 back from your Credit" in list_sms(user.phone)[-1]
+
+
+def test_credit_that_was_spent_is_owed_as_litres_of_the_same_value(user, credited_purchase):
+    grant_credit(user, Decimal(-20))
+    Price.objects.create(grade="unleaded", price_per_litre=Decimal(2))
+
+    chargeback = record_chargeback(credited_purchase.id)
+
+    assert (chargeback.debited_amount, chargeback.owed_litres) == (12, 10)
+
+
+def test_a_credited_payment_is_charged_back_once(credited_purchase):
+    record_chargeback(credited_purchase.id)
+
+    with pytest.raises(ConflictError):
+        record_chargeback(credited_purchase.id)
 
 
 def test_the_part_paid_from_credit_is_returned(user, fuel_pass):

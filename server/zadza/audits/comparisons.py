@@ -117,7 +117,7 @@ def _compare_support_records() -> Iterator[str]:
     yield from _compare_rows(
         "chargeback litres",
         Purchase.objects.filter(chargeback__isnull=False),
-        F("litres"),
+        F("chargeback__voided_litres") + F("chargeback__owed_litres"),
         _sum_entries(F("owed_litres") - F("litres"), "reference_id", IS_CHARGEBACK),
     )
     is_returned = Q(status__in=[PayoutStatus.CANCELLED, PayoutStatus.DECLINED])

@@ -5,6 +5,7 @@ from django.db.models import Q
 from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry
 from zadza.common.models import BaseModel
+from zadza.common.quantities import ZERO
 from zadza.purchases.models import WALLET_METHODS, Purchase
 from zadza.settlements.models import StatementLine
 from zadza.transfers.models import Transfer
@@ -111,11 +112,13 @@ class Payout(BaseModel):
 
 
 class Chargeback(BaseModel):
-    """A payment that its provider took back. The two quantities sum to the purchase's litres."""
+    """A payment that its provider took back, and what was recovered for it."""
 
     purchase = models.OneToOneField(Purchase, models.PROTECT, related_name="chargeback")
     voided_litres = models.DecimalField(max_digits=12, decimal_places=1)
+    # The litres that were used, plus those worth the money that the buyer's credit did not cover.
     owed_litres = models.DecimalField(max_digits=12, decimal_places=1)
+    debited_amount = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
 
     def __str__(self) -> str:
         return f"Chargeback of {self.purchase}"

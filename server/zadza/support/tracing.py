@@ -4,12 +4,13 @@ A pass that mixes traced litres with others is taken to have spent the others fi
 the traced litres go first to the portions that the same owner still holds.
 """
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import Exists, OuterRef, Q, Sum
 
 from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError
@@ -25,6 +26,7 @@ from zadza.transfers.models import EndReason, Transfer, TransferStatus
 
 # The kinds of entry that move litres from a pass to its children.
 MOVEMENT_KINDS = [EntryKind.SPLIT, EntryKind.MERGE, EntryKind.TRANSFER_RETURN]
+REFUND_KINDS = [EntryKind.REFUND, EntryKind.FRACTION_RETURN]
 
 
 @dataclass(frozen=True)
@@ -45,21 +47,21 @@ class Origin:
 
 
 def trace_litres(origin: Origin) -> list[Holding]:
-    holdings = []
-    # Keyed by the id of the pass's first ledger entry, which orders parents before children.
-    pending_shares = {(0, origin.pass_id): origin.litres}
-    while pending_shares:
-        key = min(pending_shares)
-        share = pending_shares.pop(key)
-        fuel_pass = FuelPass.objects.select_related("owner").get(id=key[1])
-        if held_litres := min(share, _get_unused_litres(fuel_pass)):
-            holdings.append(Holding(fuel_pass, held_litres))
-            share -= held_litres
-        for child_key, moved_litres in _list_movements(fuel_pass, origin.time):
-            if litres := min(share, moved_litres):
-                pending_shares[child_key] = pending_shares.get(child_key, ZERO) + litres
-                share -= litres
-    return holdings
+    return [
+        Holding(fuel_pass, held_litres)
+        for fuel_pass, held_litres, _ in _follow_litres(origin)
+        if held_litres
+    ]
+
+
+def sum_refunded_litres(origin: Origin) -> Decimal:
+    """Return the traced litres whose cost went to the credit of whoever held them."""
+    total = ZERO
+    for fuel_pass, _, departed_litres in _follow_litres(origin):
+        refunds = LedgerEntry.objects.filter(pass_id=fuel_pass.id, kind__in=REFUND_KINDS)
+        refunded_litres = -refunds.aggregate(total=Sum("litres", default=ZERO))["total"]
+        total += min(departed_litres, refunded_litres)
+    return total
 
 
 def lock_holdings(origin: Origin, user_id: UUID) -> list[Holding]:
@@ -95,6 +97,23 @@ def remove_holding(holding: Holding, *, kind: EntryKind, reference_id: UUID) -> 
         return -entry.cost
     _, cost = close_pass(fuel_pass, PassStatus.VOID, kind=kind, reference_id=reference_id)
     return cost
+
+
+def _follow_litres(origin: Origin) -> Iterator[tuple[FuelPass, Decimal, Decimal]]:
+    """Yield each pass, the traced litres that it holds, and those that were spent or refunded."""
+    # Keyed by the id of the pass's first ledger entry, which orders parents before children.
+    pending_shares = {(0, origin.pass_id): origin.litres}
+    while pending_shares:
+        key = min(pending_shares)
+        share = pending_shares.pop(key)
+        fuel_pass = FuelPass.objects.select_related("owner").get(id=key[1])
+        held_litres = min(share, _get_unused_litres(fuel_pass))
+        share -= held_litres
+        for child_key, moved_litres in _list_movements(fuel_pass, origin.time):
+            if litres := min(share, moved_litres):
+                pending_shares[child_key] = pending_shares.get(child_key, ZERO) + litres
+                share -= litres
+        yield fuel_pass, held_litres, share
 
 
 def _get_unused_litres(fuel_pass: FuelPass) -> Decimal:
