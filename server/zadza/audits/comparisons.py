@@ -29,10 +29,10 @@ from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import BankDeposit, Purchase, PurchaseStatus
 from zadza.redemptions.models import IS_DISPENSED, HoldDecision, Redemption
 from zadza.support.models import Payout, PayoutStatus
+from zadza.support.tracing import REFUND_KINDS
 
 MAX_DIFFERENCES_PER_COMPARISON = 20
 
-REFUND_KINDS = [EntryKind.REFUND, EntryKind.FRACTION_RETURN]
 RESERVATION_KINDS = [EntryKind.CREDIT_RESERVATION, EntryKind.CREDIT_RELEASE]
 # Credit or litres of another grade that settled a debt.
 IS_DEBT_PAYMENT = Q(kind=EntryKind.DEBT_PAYMENT)
@@ -43,7 +43,7 @@ def find_differences() -> list[str]:
     return [
         *_compare_balances(),
         *_compare_sources(),
-        *_compare_payouts(),
+        *_compare_payable_litres(),
         *_compare_support_records(),
         *_check_litre_totals(),
         *_check_cost_totals(),
@@ -130,7 +130,7 @@ def _compare_support_records() -> Iterator[str]:
     )
 
 
-def _compare_payouts() -> Iterator[str]:
+def _compare_payable_litres() -> Iterator[str]:
     """Beyond its allowance and Finance's approvals, a station is paid only for recovered litres."""
     unrecovered_litres = _sum_entries(F("owed_litres") + F("written_off_litres"), "reference_id")
     expected_litres = Case(
