@@ -1,5 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
+import { Ionicons } from '../constants/icons';
 import { useTheme } from '../features/Theme/ThemeScope';
 
 /** A decorative Ionicons glyph. `color` is a palette token. */

@@ -1,9 +1,9 @@
-// Subpath imports: the packages' root modules bundle every weight and every icon family.
+// Subpath imports: the package's root module bundles every weight.
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 
+import { Ionicons } from './icons';
 import { fontFamilies } from './theme';
 
 export const fontAssets = {

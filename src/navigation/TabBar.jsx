@@ -4,11 +4,11 @@ import { Pressable, View } from 'react-native';
 import { Icon, Text } from '../components';
 
 const TAB_ICONS = {
-  Passes: 'wallet',
-  Buy: 'add-circle',
-  Stations: 'location',
-  Activity: 'time',
-  Profile: 'person',
+  Passes: { selected: 'wallet', unselected: 'wallet-outline' },
+  Buy: { selected: 'add-circle', unselected: 'add-circle-outline' },
+  Stations: { selected: 'location', unselected: 'location-outline' },
+  Activity: { selected: 'time', unselected: 'time-outline' },
+  Profile: { selected: 'person', unselected: 'person-outline' },
 };
 
 function Tab({ name, isSelected, onPress }) {
@@ -23,7 +23,7 @@ function Tab({ name, isSelected, onPress }) {
       className="flex-1 items-center gap-1 py-2.5 active:opacity-70"
     >
       <Icon
-        name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
         size={24}
         color={color}
       />
