@@ -1,8 +1,9 @@
 import { Dimensions } from 'react-native';
 
 import { i18n } from '../src/locales/i18n';
+import { navigationRef } from '../src/navigation/navigationRef';
 
-/** Creates the controls with which a screenshot test varies the current screen. */
+/** Creates the controls with which a screenshot test or a benchmark varies the current screen. */
 export function createPreviewControls() {
   let fontScale = 1;
   // A browser's `fontScale` is always 1. This listener precedes those of the app's components.
@@ -11,6 +12,7 @@ export function createPreviewControls() {
   });
 
   return {
+    navigate: navigationRef.navigate,
     setFontScale(value) {
       fontScale = value;
       window.visualViewport.dispatchEvent(new Event('resize'));
