@@ -191,3 +191,51 @@ def test_query_count_is_constant(client, user, recipient, driver_pass, attendant
     post_redemption(attendant, issue_pass_code(driver_pass), 1)
 
     assert count_queries(client, path.format(id=recipient.id)) == expected_count
+
+
+def fill_up(driver, attendant, litres, odometer_km):
+    fuel_pass = FuelPass.objects.filter(driver_phone=driver.phone).filter_usable()
+    code = fuel_pass.earliest("created_at").short_code
+    body = {"id": str(uuid4()), "passCode": code, "litres": litres, "odometerKm": odometer_km}
+    assert create_client(attendant).post("/redemptions", body).status_code == 201
+
+
+def list_rates(client, driver):
+    fills = client.get(f"/drivers/{driver.id}/redemptions").json()["results"]
+    return [fill["litresPer100Km"] for fill in fills]
+
+
+@pytest.mark.usefixtures("driver_pass")
+def test_rate_starts_from_a_colleagues_fill_of_the_vehicle(user, client, recipient, attendant):
+    colleague = RecipientFactory(owner=user, plate="AFG4821")
+    send_batch(client, {colleague: 20})
+
+    fill_up(recipient, attendant, 10, 1000)
+    fill_up(colleague, attendant, 10, 1100)
+    fill_up(recipient, attendant, 10, 1200)
+
+    assert list_rates(client, recipient) == ["10.0", None]
+
+
+@pytest.mark.usefixtures("driver_pass")
+def test_rate_ignores_another_owners_fill_of_the_plate(client, recipient, attendant):
+    stranger = RecipientFactory(owner=UserFactory(), plate=recipient.plate)
+    buy_pass(stranger.owner, 20)
+    send_batch(create_client(stranger.owner), {stranger: 20})
+
+    fill_up(stranger, attendant, 10, 1000)
+    fill_up(recipient, attendant, 10, 1100)
+
+    assert list_rates(client, recipient) == [None]
+
+
+@pytest.mark.usefixtures("driver_pass")
+def test_tank_filled_from_two_passes_has_one_rate(client, recipient, attendant, clock):
+    clock.shift(timedelta(minutes=1))
+    send_batch(client, {recipient: 20})
+
+    for litres, odometer_km in [(15, 1000), (5, 1200), (15, 1200)]:
+        clock.shift(timedelta(minutes=1))
+        fill_up(recipient, attendant, litres, odometer_km)
+
+    assert list_rates(client, recipient) == ["10.0", None, None]

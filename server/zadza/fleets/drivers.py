@@ -7,8 +7,8 @@ from statistics import median
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, QuerySet, Subquery, Sum
-from django.db.models.functions import Coalesce
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Subquery, Sum, Value
+from django.db.models.functions import Coalesce, Replace
 
 from zadza.activity.selectors import build_station_name
 from zadza.common.choices import Grade
@@ -17,6 +17,7 @@ from zadza.fleets.consumption import RATE_STEP, Consumption, Reading, calculate_
 from zadza.fleets.models import Assignment, DriverFill, Recipient, build_active_filter
 from zadza.fleets.selectors import build_recipient_not_found_error
 from zadza.ledger.models import LedgerEntry
+from zadza.redemptions.models import RedemptionStatus
 
 
 @dataclass
@@ -95,12 +96,30 @@ def list_fills(owner_id: UUID) -> QuerySet[DriverFill]:
 
 
 def load_consumption(driver_id: UUID) -> dict[UUID, Consumption]:
-    """Return the figures of each of the driver's fills, by its redemption's id."""
-    fills = DriverFill.objects.filter_charged().filter(recipient=driver_id)
-    rows = fills.order_by("redemption__redeemed_at").values_list(
-        "redemption_id", "plate", "redemption__litres", "odometer_km"
+    """Return the figures of each of the driver's charged fills, by its redemption's id.
+
+    They depend on every fill of the vehicle, also a colleague's and one that nobody paid for.
+    """
+    fills = DriverFill.objects.exclude(redemption__status=RedemptionStatus.REVERSED).annotate(
+        vehicle=Replace("plate", Value(" "), Value("")),
+        has_emptied_pass=Q(redemption__remaining_litres=0),
     )
-    return calculate_consumption([Reading(*row) for row in rows])
+    own_fills = fills.filter(recipient=driver_id)
+    vehicle_fills = fills.filter(
+        Q(recipient=driver_id) | Q(vehicle__in=own_fills.exclude(plate="").values("vehicle")),
+        recipient__owner__recipients=driver_id,
+    )
+    rows = vehicle_fills.order_by("redemption__redeemed_at").values_list(
+        "redemption_id",
+        "vehicle",
+        "redemption__litres",
+        "odometer_km",
+        "redemption__redeemed_at",
+        "has_emptied_pass",
+    )
+    charged_ids = list(own_fills.filter_charged().values_list("pk", flat=True))
+    figures = calculate_consumption([Reading(*row) for row in rows])
+    return {fill_id: figures.get(fill_id, Consumption()) for fill_id in charged_ids}
 
 
 def calculate_usual_rate(figures: Collection[Consumption]) -> Decimal | None:
