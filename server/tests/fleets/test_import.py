@@ -52,6 +52,12 @@ def list_people(client, source):
         "0771234567, René Dube, AFG 4821\n0712345678, Nomsa O’Neil",
         "No.,Reg No,First name,Surname,Cell number\n1,AFG 4821,René,Dube,771234567\n"
         "2,,Nomsa,O’Neil,712345678",
+        "Name,Next of kin phone,Phone,Plate\nRené Dube,0779999999,0771234567,AFG 4821\n"
+        "Nomsa O’Neil,0778888888,0712345678,",
+        "Name,Phone,Registration date,Plate\nRené Dube,0771234567,2024-01-03,AFG 4821\n"
+        "Nomsa O’Neil,0712345678,2025-06-01,",
+        "Full name,Surname,Phone,Plate\nRené Dube,Dube,0771234567,AFG 4821\n"
+        "Nomsa O’Neil,O’Neil,0712345678,",
     ],
 )
 def test_rows_as_people_save_them_give_the_same_people(client, source):
@@ -72,6 +78,19 @@ def test_a_limits_heading_selects_its_period(client, heading, expected_field):
     [row] = post_preview(client, f"Name,Phone,{heading}\nFarai,0771234567,60").json()["rows"]
 
     assert row[expected_field] == "60.0"
+
+
+@pytest.mark.parametrize("heading", ["Daily limit ($)", "Max fills per day", "Monthly fill limit"])
+def test_limit_in_another_unit_or_period_is_refused(client, heading):
+    response = post_preview(client, f"Name,Phone,{heading}\nFarai,0771234567,60")
+
+    assert get_error(response) == (400, "import_limit_unknown")
+
+
+def test_distance_per_day_is_not_a_limit(client):
+    [row] = post_preview(client, "Name,Phone,Km per day\nFarai,0771234567,300").json()["rows"]
+
+    assert row["dailyLimitLitres"] is None
 
 
 @pytest.mark.parametrize(

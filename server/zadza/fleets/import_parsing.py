@@ -7,16 +7,18 @@ from zadza.common.errors import DomainError
 from zadza.common.spreadsheet_reading import DELIMITERS, SheetRow, split_cells
 
 _LIMIT = r"(?=.*(limit|\bmax|\bcap\b))"
+_OTHER_UNIT = r"\b(week|month|usd|zig|zwg|dollar|km|fills)"
 # A heading belongs to the first field whose pattern it contains.
 HEADING_PATTERNS = {
+    "unknown_limit": rf"^{_LIMIT}(.*{_OTHER_UNIT}|(?!.*(daily|day|fill)))",
+    "ignored": rf"\b(kin|emergency|alt|alternat\w+|spouse|date|expiry)\b|{_OTHER_UNIT}",
     "plate": r"plate|\breg\b|registration|vehicle n(o|umber)",
-    "phone": r"phone|mobile|cell|\btel\b|whatsapp|^contact( n.*)?$",
+    "phone": r"phone|mobile|\bcell|\btel\b|whatsapp|^contact( n.*)?$",
     "number": r"^(number|no)$",
     "surname": r"surname|(last|family) ?name",
     "name": r"^(drivers? ?(s )?|full ?|first ?|employee )?names?$|^drivers?$",
     "daily_limit_litres": rf"^{_LIMIT}.*(daily|day)|per day",
     "fill_limit_litres": rf"^{_LIMIT}.*fill|per fill",
-    "unknown_limit": rf"^{_LIMIT}",
     "language": r"language",
 }
 _PHONE_PATTERN = re.compile(r"(\d\D{0,2}){9,}|\dE\+\d")
@@ -57,7 +59,7 @@ def _match_headings(cells: list[str]) -> dict[str, int] | None:
     """Return each field's column index, if `cells` has headings for a name and a number."""
     fields: dict[str, int] = {}
     for index, cell in enumerate(cells):
-        heading = re.sub(r"[\W_]+", " ", cell).strip().lower()
+        heading = re.sub(r"[\W_]+", " ", cell.replace("$", " usd ")).strip().lower()
         matches = (
             name for name, pattern in HEADING_PATTERNS.items() if re.search(pattern, heading)
         )
@@ -76,8 +78,8 @@ def _require_known_limits(fields: dict[str, int], headings: list[str]) -> None:
         heading = headings[fields["unknown_limit"]]
         raise DomainError(
             "import_limit_unknown",
-            f"A limit is for one fill or one day. Rename “{heading}” to Fill limit or Daily limit, "
-            "or remove that column.",
+            f"A limit is litres for one fill or one day. Change “{heading}” to Fill limit "
+            "or Daily limit, or remove that column.",
         )
 
 
@@ -98,8 +100,9 @@ def _name_cells(table: list[SheetRow], fields: dict[str, int]) -> list[ParsedRow
     rows = []
     for line_number, cells in table:
         named_cells = {name: cells[index] for name, index in fields.items() if index < len(cells)}
-        if surname := named_cells.pop("surname", ""):
-            named_cells["name"] = f"{named_cells.get('name', '')} {surname}"
+        name, surname = named_cells.get("name", ""), named_cells.pop("surname", "")
+        if surname and f" {surname} ".lower() not in f" {name} ".lower():
+            named_cells["name"] = f"{name} {surname}"
         # A spreadsheet that took the number for a quantity writes 771234567.00.
         named_cells["phone"] = re.sub(r"(?<=\d{9})[.,]0+$", "", named_cells.get("phone", ""))
         rows.append(ParsedRow(line_number, named_cells))
