@@ -76,6 +76,13 @@ def test_link_is_in_nobodys_incoming_list(recipient, link_transfer):
     assert list_transfer_ids(recipient, "incoming") == []
 
 
+def test_own_transfer_is_not_incoming_after_a_number_change(user, fuel_pass):
+    user.phone = create_transfer(fuel_pass, to_phone="+263771234567").to_phone
+    user.save()
+
+    assert list_transfer_ids(user, "incoming") == []
+
+
 def test_overdue_transfer_leaves_the_incoming_list(recipient, sms_transfer, clock):
     clock.shift(timedelta(days=7))
 

@@ -38,7 +38,9 @@ def get_newest_transfer(sender_id: UUID, pass_id: UUID) -> Transfer:
 
 
 def list_incoming_transfers(user: User) -> QuerySet[Transfer]:
-    return _list_claimable_transfers().filter(channel=TransferChannel.SMS, to_phone=user.phone)
+    """A sender who has moved their account to the addressee's number still cannot claim."""
+    transfers = _list_claimable_transfers().exclude(sender=user)
+    return transfers.filter(channel=TransferChannel.SMS, to_phone=user.phone)
 
 
 def list_outgoing_transfers(sender_id: UUID) -> QuerySet[Transfer]:
