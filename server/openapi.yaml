@@ -3391,6 +3391,46 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+    patch:
+      operationId: recipients_partial_update
+      description: Change only the given fields.
+      parameters:
+      - in: header
+        name: Action-Deadline
+        schema:
+          type: integer
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: path
+        name: recipient_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - recipients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRecipientRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Recipient'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
     delete:
       operationId: recipients_destroy
       description: A route for a signed-in user. It sends `Renewed-Token` when the
@@ -4978,7 +5018,7 @@ components:
       - stationId
     Driver:
       type: object
-      description: An update keeps each optional field that it omits, except `plate`.
+      description: A PUT keeps each optional field that it omits, except `plate`.
       properties:
         id:
           type: string
@@ -6766,6 +6806,57 @@ components:
           type: string
           minLength: 1
           maxLength: 60
+    PatchedRecipientRequest:
+      type: object
+      description: A PUT keeps each optional field that it omits, except `plate`.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        phone:
+          type: string
+          minLength: 1
+        plate:
+          type: string
+          default: ''
+        deliveryMethod:
+          enum:
+          - app
+          - code
+          type: string
+          description: |-
+            * `app` - App
+            * `code` - Code
+          x-spec-enum-id: 73c52b4294aeb45a
+        language:
+          enum:
+          - en
+          - sn
+          - nd
+          - ''
+          type: string
+          x-spec-enum-id: 68da6c7b011b4e46
+          description: |-
+            Of their SMS. Blank: the owner’s.
+
+            * `en` - English
+            * `sn` - Shona
+            * `nd` - Ndebele
+        isDriver:
+          type: boolean
+        fillLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        dailyLimitLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          nullable: true
+        requiresOdometer:
+          type: boolean
     PatchedUpdateProfileRequest:
       type: object
       properties:
@@ -7343,7 +7434,7 @@ components:
           nullable: true
     Recipient:
       type: object
-      description: An update keeps each optional field that it omits, except `plate`.
+      description: A PUT keeps each optional field that it omits, except `plate`.
       properties:
         id:
           type: string
@@ -7479,7 +7570,7 @@ components:
           nullable: true
     RecipientRequest:
       type: object
-      description: An update keeps each optional field that it omits, except `plate`.
+      description: A PUT keeps each optional field that it omits, except `plate`.
       properties:
         name:
           type: string

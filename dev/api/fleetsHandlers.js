@@ -40,9 +40,10 @@ export function buildRecipient(overrides) {
 export function buildDriverDetail(overrides) {
   const litres = { assignedLitres: '20.0', usedLitres: '8.0', leftLitres: '12.0' };
   const grades = [{ grade: 'diesel', ...litres }];
+  const pass = buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' });
   return {
     driver: { ...buildRecipient({ lastSend: LAST_SEND, ...overrides }), ...litres, grades },
-    passes: [buildPass({ grade: 'diesel', originalLitres: '20.0', remainingLitres: '12.0' })],
+    passes: [{ ...pass, shortCodeMinute: null }],
     usualLitresPer100Km: null,
   };
 }
@@ -109,7 +110,7 @@ function createRecipientHandlers(database) {
       HttpResponse.json({ rows: database.importRows }, { status: 201 }),
     ),
 
-    http.put(`${API_URL}/recipients/:id`, async ({ request, params }) =>
+    http.patch(`${API_URL}/recipients/:id`, async ({ request, params }) =>
       HttpResponse.json(Object.assign(findRecipient(params.id), await request.json())),
     ),
 

@@ -110,3 +110,11 @@ def test_500_recipients_cost_no_more_queries_than_one(client, user):
     Recipient.objects.bulk_create(RecipientFactory.build_batch(499, owner=user))
 
     assert count_queries(client, "/recipients") == expected_count
+
+
+def test_partial_edit_keeps_the_other_fields(client, recipient):
+    saved = edit_recipient(client, recipient, dailyLimitLitres="30").json()
+
+    response = client.patch(f"/recipients/{recipient.id}", {"name": "Farai"})
+
+    assert response.json() == saved | {"name": "Farai"}

@@ -41,7 +41,7 @@ class LastSendSerializer(ApiSerializer):
 
 
 class RecipientSerializer(ApiModelSerializer):
-    """An update keeps each optional field that it omits, except `plate`."""
+    """A PUT keeps each optional field that it omits, except `plate`."""
 
     name = SingleLineField(max_length=MAX_NAME_LENGTH)
     phone = PhoneField()

@@ -41,16 +41,15 @@ def create_recipient(*, owner_id: UUID, phone: str, **fields: Any) -> Recipient:
 
 @transaction.atomic
 def update_recipient(
-    *, owner_id: UUID, recipient_id: UUID, phone: str, session_id: UUID | None = None, **fields: Any
+    *, owner_id: UUID, recipient_id: UUID, session_id: UUID | None = None, **values: Any
 ) -> Recipient:
     owner = lock_existing_user(owner_id)
     recipient = get_recipient(owner_id, recipient_id)
-    values = {"phone": phone, **fields}
     changed_fields = {name for name, value in values.items() if value != getattr(recipient, name)}
     if session_id and changed_fields & _PROTECTED_FIELDS:
         require_unrestricted_session(session_id)
-    if phone != recipient.phone:
-        _require_unused_number(owner, phone)
+    if "phone" in changed_fields:
+        _require_unused_number(owner, values["phone"])
         _require_no_active_pass(recipient)
         end_assignments(owner, recipient)
     for name, value in values.items():

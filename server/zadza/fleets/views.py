@@ -48,17 +48,30 @@ class RecipientDetailView(UserApiView):
     @extend_schema(request=RecipientSerializer, responses=RecipientSerializer)
     @idempotent
     def put(self, request: Request, recipient_id: UUID) -> Response:
-        data = self.validate_body(RecipientSerializer)
-        recipient = update_recipient(
-            owner_id=self.user.id, recipient_id=recipient_id, session_id=self.session.id, **data
-        )
-        return Response(RecipientSerializer(recipient).data)
+        return self._update_recipient(recipient_id, is_partial=False)
+
+    @extend_schema(request=RecipientSerializer, responses=RecipientSerializer)
+    @idempotent
+    def patch(self, request: Request, recipient_id: UUID) -> Response:
+        """Change only the given fields."""
+        return self._update_recipient(recipient_id, is_partial=True)
 
     @extend_schema(responses={204: None})
     @idempotent
     def delete(self, request: Request, recipient_id: UUID) -> Response:
         remove_recipient(owner_id=self.user.id, recipient_id=recipient_id)
         return Response(status=204)
+
+    def _update_recipient(self, recipient_id: UUID, *, is_partial: bool) -> Response:
+        serializer = RecipientSerializer(data=self.request.data, partial=is_partial)
+        serializer.is_valid(raise_exception=True)
+        recipient = update_recipient(
+            owner_id=self.user.id,
+            recipient_id=recipient_id,
+            session_id=self.session.id,
+            **serializer.validated_data,
+        )
+        return Response(RecipientSerializer(recipient).data)
 
 
 class BatchListView(UserApiView, ListApiView):

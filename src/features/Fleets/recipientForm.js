@@ -59,3 +59,12 @@ export function parseRecipientForm(values) {
   }
   return Object.keys(errorKeys).length > 0 ? { errorKeys } : { body };
 }
+
+/** The fields of `body` that the user edited, so that saving undoes no edit from another phone. */
+export function pickEditedFields(body, values, initialValues) {
+  const isEdited = (name) => values[name] !== initialValues[name];
+  return {
+    ...Object.fromEntries(Object.entries(body).filter(([name]) => isEdited(name))),
+    ...(isEdited('isDriver') && !values.isDriver && NO_DRIVER_FIELDS),
+  };
+}

@@ -1,5 +1,5 @@
 import { buildRecipient } from '../../../dev/api/fleetsHandlers';
-import { parseRecipientForm, toFormValues } from './recipientForm';
+import { parseRecipientForm, pickEditedFields, toFormValues } from './recipientForm';
 
 const parseWith = (changes) =>
   parseRecipientForm({ ...toFormValues(buildRecipient(), 'en'), ...changes });
@@ -21,4 +21,13 @@ test('someone who is no longer a driver keeps no hidden limit', () => {
   const { body } = parseWith({ isDriver: false, fillLimitLitres: '20', requiresOdometer: true });
 
   expect(body).toMatchObject({ plate: '', fillLimitLitres: null, requiresOdometer: false });
+});
+
+test('an edit that ends driving also clears the untouched limits', () => {
+  const initialValues = toFormValues(buildRecipient({ fillLimitLitres: '20.0' }), 'en');
+  const values = { ...initialValues, isDriver: false };
+
+  const fields = pickEditedFields(parseRecipientForm(values).body, values, initialValues);
+
+  expect(fields).toMatchObject({ isDriver: false, plate: '', fillLimitLitres: null });
 });

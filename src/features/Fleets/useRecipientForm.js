@@ -5,7 +5,7 @@ import { useSaveRecipientMutation } from '../../services/Fleets/fleetsApi';
 import { getErrorText } from '../../utils/errorText';
 import { MAX_NAME_LENGTH } from '../../utils/names';
 import { toPhoneInput } from '../../utils/phone';
-import { parseRecipientForm, toFormValues } from './recipientForm';
+import { parseRecipientForm, pickEditedFields, toFormValues } from './recipientForm';
 
 /**
  * The state of a form that edits `recipient`, or adds one if it has no `id`.
@@ -31,7 +31,11 @@ export function useRecipientForm(recipient = {}) {
   async function submitRecipient() {
     const form = parseRecipientForm(values);
     setErrorKeys(form.errorKeys ?? {});
-    return form.body && (await saveRecipient({ id: recipient.id, ...form.body })).data;
+    if (!form.body) {
+      return undefined;
+    }
+    const fields = recipient.id ? pickEditedFields(form.body, values, initialValues) : form.body;
+    return (await saveRecipient({ id: recipient.id, ...fields })).data;
   }
 
   function getFieldError(name) {

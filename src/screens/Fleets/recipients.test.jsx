@@ -60,6 +60,20 @@ test('a number that is already saved is explained beside its field', async () =>
   expect(await screen.findByText('That number is already saved as Farai.')).toBeVisible();
 });
 
+test('an edit keeps a limit that was set on another phone meanwhile', async () => {
+  const recipient = buildRecipient();
+  const { user, database } = await renderApp({
+    data: { recipients: [{ ...recipient, dailyLimitLitres: '30.0' }] },
+    route: ['Recipient', { recipient }],
+  });
+  await user.paste(await screen.findByLabelText('Name'), 'Farai');
+
+  await user.press(await findButton('Save'));
+
+  await screen.findByText('Farai is saved');
+  expect(database.recipients[0].dailyLimitLitres).toBe('30.0');
+});
+
 test('leaving an unsaved form asks first', async () => {
   const { user } = await openFormWithContact();
 

@@ -31,11 +31,11 @@ export const fleetsApi = api.enhanceEndpoints({ addTagTypes: ['Recipient'] }).in
       providesTags: ['Recipient'],
       keepUnusedDataFor: Infinity,
     }),
-    /** @type {Mutation<{id?: string} & Schemas['RecipientRequest'], Schemas['Recipient']>} */
+    /** @type {Mutation<{id?: string} & Schemas['PatchedRecipientRequest'], Schemas['Recipient']>} */
     saveRecipient: build.mutation({
       query: ({ id, ...body }) => ({
         url: id ? `/recipients/${id}` : '/recipients',
-        method: id ? 'PUT' : 'POST',
+        method: id ? 'PATCH' : 'POST',
         body,
         isAction: true,
       }),
