@@ -29,7 +29,8 @@ export function useDriverPassActions({ passId, driver }) {
 
   async function shareVoucher() {
     const { data: pass, error } = await downloadDriverPass(passId);
-    if (!pass?.offlineToken) {
+    // A pass that was taken back on another phone has the owner's codes, which are dated.
+    if (!pass?.offlineToken || pass.shortCodeMinute !== null) {
       showError(error ?? { code: 'voucher_unavailable' });
       return;
     }

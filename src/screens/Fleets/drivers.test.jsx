@@ -58,6 +58,16 @@ test('markup in a name stays text on a voucher', async () => {
   expect(html).toContain('&lt;img src=x&gt;');
 });
 
+test('a pass that was taken back on another phone gives no voucher', async () => {
+  const { user } = await openDriver();
+  apiServer.override('GET', '/passes/:passId', () => Response.json(buildPass()));
+  await user.press(await findButton(/Share voucher/));
+
+  await user.press(await findButton('Make the voucher'));
+
+  expect(await screen.findByText('This code is used up, expired or taken back.')).toBeOnTheScreen();
+});
+
 test('a code that cannot be sent again is reported', async () => {
   const { user } = await openDriver();
   apiServer.override('POST', '/driver-passes/:passId/resend-code', () =>
