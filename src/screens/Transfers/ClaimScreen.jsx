@@ -80,16 +80,18 @@ function Claim({ token }) {
   const transfer = claim.data ?? decline.data ?? query.currentData;
   const stateWithoutTransfer = query.error?.status === 404 ? 'notFound' : 'loading';
   const state = transfer ? getClaimState(transfer) : stateWithoutTransfer;
-  const canClaim = state === 'offer' && transfer.viewerRole === 'recipient';
+  // A recipient who owes fuel first sees how much of it would pay their debt.
+  const canAutoClaim =
+    state === 'offer' && transfer.viewerRole === 'recipient' && !getDebtValues(transfer).debt;
   useOpenClaim(token, OPEN_STATES.includes(state));
 
   // This screen stays in the stack during sign-in, after which the transfer is fetched again.
   useEffect(() => {
-    if (canClaim && hasAcceptedBeforeSignIn.current) {
+    if (canAutoClaim && hasAcceptedBeforeSignIn.current) {
       hasAcceptedBeforeSignIn.current = false;
       claimTransfer(token);
     }
-  }, [canClaim, claimTransfer, token]);
+  }, [canAutoClaim, claimTransfer, token]);
 
   function signIn({ hasAccepted }) {
     hasAcceptedBeforeSignIn.current = hasAccepted;

@@ -69,6 +69,18 @@ test('Accept while signed out claims after sign-in', async () => {
   expect(await screen.findByText('5 L is yours')).toBeVisible();
 });
 
+test('Accept while signed out asks again if the fuel would pay a debt', async () => {
+  const { database } = await openClaim({ isSignedIn: false });
+  await pressButton('Accept');
+  database.transfers[0].debtLitres = '5.0';
+
+  await signIn();
+
+  expect(await screen.findByText(/If you accept, 5 L of this/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeEnabled();
+  expect(database.transfers[0].status).toBe('pending');
+});
+
 test('Decline returns the fuel after a confirmation', async () => {
   await openClaim();
 
