@@ -31,21 +31,32 @@ function AddNameButton() {
 
 function BatchError({ error, name }) {
   const { t } = useTranslation('fleets');
+  const title = t(name ? 'review.rowRefused' : 'review.refused', { name });
 
   return (
-    <ErrorBanner error={error} title={t(name ? 'review.rowRefused' : 'review.refused', { name })} />
+    <ErrorBanner error={error} title={error.code === 'action_unconfirmed' ? undefined : title} />
   );
 }
 
-export function BatchReviewStep({ order, error: sendError, onConfirm, onRemoveRow }) {
+export function BatchReviewStep({
+  order,
+  balances,
+  error: sendError,
+  isSending,
+  onConfirm,
+  onRemoveRow,
+}) {
   const { t } = useTranslation('fleets');
   const { data: user } = useGetMeQuery();
-  const { kind, grade, rows, keptDecilitres } = order;
+  const { kind, grade, rows } = order;
   const totalDecilitres = sumRowDecilitres(rows);
   const litres = toLitresString(totalDecilitres);
   const preview = useGetBatchPreviewQuery(buildPlanBody(order));
   const fractionDecilitres = toDecilitres(preview.currentData?.fractionLitres ?? '0');
-  const error = sendError ?? preview.error;
+  const balance = balances.find((row) => row.grade === grade);
+  const keptDecilitres = (balance?.decilitres ?? 0) - totalDecilitres - fractionDecilitres;
+  // While `isSending`, a refetched preview or balance can already exclude the batch's litres.
+  const error = isSending ? undefined : (sendError ?? preview.error);
   const refusedRow = rows[error?.details?.rowIndex];
 
   function describeRow(recipient, index) {
@@ -93,10 +104,11 @@ export function BatchReviewStep({ order, error: sendError, onConfirm, onRemoveRo
             <DetailRows
               rows={[
                 { label: t('review.source'), value: t('review.earliestExpiry') },
-                {
-                  label: t('review.youKeep'),
-                  value: formatLitres(keptDecilitres - fractionDecilitres),
-                },
+                !isSending &&
+                  keptDecilitres >= 0 && {
+                    label: t('review.youKeep'),
+                    value: formatLitres(keptDecilitres),
+                  },
                 fractionDecilitres > 0 && {
                   label: t('review.fraction'),
                   value: formatLitres(fractionDecilitres),

@@ -43,17 +43,13 @@ export function BulkSendScreen({ route }) {
     }
   });
 
-  function removeRow({ recipient, decilitres }) {
+  function removeRow({ recipient }) {
     const isOther = ({ id }) => id !== recipient.id;
     const otherRecipients = recipients.filter(isOther);
     reset();
     updateDraft({ recipientIds: otherRecipients.map(({ id }) => id) });
     setRecipients(otherRecipients);
-    setOrder({
-      ...order,
-      rows: order.rows.filter((row) => isOther(row.recipient)),
-      keptDecilitres: order.keptDecilitres + decilitres,
-    });
+    setOrder({ ...order, rows: order.rows.filter((row) => isOther(row.recipient)) });
   }
 
   if (batch) {
@@ -63,7 +59,9 @@ export function BulkSendScreen({ route }) {
     return (
       <BatchReviewStep
         order={order}
+        balances={balances}
         error={error}
+        isSending={isLoading}
         onConfirm={() => sendBatch({ kind: order.kind, ...buildPlanBody(order) })}
         onRemoveRow={removeRow}
       />

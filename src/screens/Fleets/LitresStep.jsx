@@ -137,7 +137,7 @@ function StepFooter({ rows, isEqual, balance, onContinue }) {
   );
 }
 
-/** `onContinue` gets the order: `{kind, grade, rows, keptDecilitres}`. */
+/** `onContinue` gets the order: `{kind, grade, rows}`. */
 export function LitresStep({ draft, recipients, balances, onChange, onContinue }) {
   const { t } = useTranslation('fleets');
   const { kind, isEqual, equalText, litresTexts } = draft;
@@ -155,10 +155,7 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
     }),
   }));
 
-  function submitOrder() {
-    const keptDecilitres = balance.decilitres - sumRowDecilitres(rows);
-    onContinue({ kind, grade: balance.grade, rows, keptDecilitres });
-  }
+  const submitOrder = () => onContinue({ kind, grade: balance.grade, rows });
 
   return (
     <Screen

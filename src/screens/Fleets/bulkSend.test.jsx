@@ -105,6 +105,31 @@ test('shows the result of a batch whose response was lost', async () => {
   expect(await screen.findByText('Fuel sent')).toBeVisible();
 });
 
+test('a refused preview does not call an unanswered batch unsent', async () => {
+  const { user } = await openLitresStep();
+  apiServer.override('POST', '/batches/preview', () =>
+    respondWithError(409, 'batch_exceeds_balance'),
+  );
+  await user.press(await findButton('Review'));
+  await screen.findByText(/Nothing was sent/);
+  apiServer.dropNextResponse('POST', '/batches', { staysUnreachable: true });
+
+  await user.press(await findButton('Send 40 L'));
+
+  await screen.findByText(/may have gone through/);
+  expect(screen.queryByText(/Nothing was sent/)).toBeNull();
+});
+
+test('the litres kept follow a fill during the review', async () => {
+  const { database, device } = await openReviewStep();
+  await setIsOnline(device, false);
+  database.passes[0].remainingLitres = '47.0';
+
+  await setIsOnline(device, true);
+
+  expect(await screen.findByText('7 L')).toBeVisible();
+});
+
 test('cannot be confirmed offline', async () => {
   const { device } = await openReviewStep();
 

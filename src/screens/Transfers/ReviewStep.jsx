@@ -13,6 +13,7 @@ import {
   TextField,
 } from '../../components';
 import { DELIVERY_ICONS } from '../../features/Fleets/delivery';
+import { useUsablePasses } from '../../features/Passes/useUsablePasses';
 import { getClaimDeadline } from '../../features/Transfers/deadline';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useGetMeQuery, useUpdateMeMutation } from '../../services/Auth/authApi';
@@ -75,7 +76,9 @@ export function ReviewStep({ pass, litres, recipient, error, onChangeDelivery, o
   const [nameError, setNameError] = useState(null);
   const needsName = user?.displayName === '';
   const decilitres = toDecilitres(litres);
-  const keptLitres = formatLitres(toDecilitres(pass.remainingLitres) - decilitres);
+  // `pass` is a copy from the first step, and a fill can since have lowered its balance.
+  const currentPass = useUsablePasses().data?.find(({ id }) => id === pass.id);
+  const keptDecilitres = toDecilitres(currentPass?.remainingLitres ?? '0') - decilitres;
   const deadline = getClaimDeadline(pass.expiresAt, useServerTime());
   const isCode = recipient.deliveryMethod === 'code';
 
@@ -134,7 +137,7 @@ export function ReviewStep({ pass, litres, recipient, error, onChangeDelivery, o
         rows={[
           user?.displayName && { label: t('send.from'), value: user.displayName },
           !isCode && { label: t('labels.claimBy'), value: formatDateTime(deadline.time) },
-          { label: t('send.youKeep'), value: keptLitres },
+          keptDecilitres >= 0 && { label: t('send.youKeep'), value: formatLitres(keptDecilitres) },
         ]}
       />
       {!recipient.phone && <Banner message={t('send.linkWarning')} />}

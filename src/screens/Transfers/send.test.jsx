@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
 import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
-import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
 const pressButton = async (name) => userEvent.press(await findButton(name));
@@ -247,4 +247,15 @@ describe('a sent transfer', () => {
     await screen.findByText('Sent to you');
     expect(screen.queryByText(/Rudo declined/)).toBeNull();
   });
+});
+
+test('the litres kept follow a fill during the review', async () => {
+  const { database, device } = await openRecipientStep();
+  await pressButton(/Share via WhatsApp/);
+  await setIsOnline(device, false);
+  database.passes[0].remainingLitres = '12.0';
+
+  await setIsOnline(device, true);
+
+  expect(await screen.findByText('7 L')).toBeVisible();
 });
