@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Badge,
   Banner,
   Button,
   CardList,
@@ -43,8 +42,16 @@ function ValidRow({ row }) {
   return (
     <RecipientRow
       recipient={row}
-      subtitle={[describeContact(row), describeLimits(row, t)].filter(Boolean).join('\n')}
-      trailing={row.recipientId && <Badge tone="neutral" label={t('import.update')} />}
+      subtitle={
+        <>
+          {[describeContact(row), describeLimits(row, t)].filter(Boolean).join('\n')}
+          {row.recipientId && (
+            <Text variant="secondaryBold" color="accent">
+              {`\n${t('import.update')}`}
+            </Text>
+          )}
+        </>
+      }
     />
   );
 }

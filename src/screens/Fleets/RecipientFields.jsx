@@ -132,7 +132,6 @@ function LimitField({ form, name }) {
       placeholder={t('recipient.noLimit')}
       error={form.getFieldError(name)}
       value={form.values[name]}
-      className="grow basis-40"
       onChangeText={(text) => form.changeValues({ [name]: text })}
     />
   );
@@ -156,10 +155,8 @@ export function DriverFields({ form }) {
             autoCorrect={false}
             onChangeText={(plate) => form.changeValues({ plate })}
           />
-          <View className="flex-row flex-wrap gap-3">
-            <LimitField form={form} name="fillLimitLitres" />
-            <LimitField form={form} name="dailyLimitLitres" />
-          </View>
+          <LimitField form={form} name="fillLimitLitres" />
+          <LimitField form={form} name="dailyLimitLitres" />
           <Text variant="secondary" color="textSecondary">
             {t('recipient.limitsHint')}
           </Text>

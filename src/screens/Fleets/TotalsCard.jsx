@@ -14,7 +14,7 @@ function GradeTotals({ totals }) {
       {totals.grade && <Text variant="bodyBold">{t(`grades.${totals.grade}`)}</Text>}
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">
         {TOTAL_NAMES.map((name) => (
-          <View key={name} accessible className="min-w-[28%] grow">
+          <View key={name} accessible className="min-w-[29%]">
             <Text variant="secondary" color="textSecondary">
               {t(`totals.${name}`)}
             </Text>
