@@ -1,4 +1,12 @@
-import { callApi, controlDevice, createAccount, decodeQrCode, expect, test } from './support';
+import {
+  callApi,
+  clickButton,
+  controlDevice,
+  createAccount,
+  decodeQrCode,
+  expect,
+  test,
+} from './support';
 import { enterLitres, openScanner } from './support/attendant';
 import {
   createFleetOwner,
@@ -9,8 +17,6 @@ import {
   waitForPassCode,
 } from './support/fleets';
 import { startCountingTaps } from './support/taps';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 const listDrivers = (count) =>
   Array.from({ length: count }, (_, index) => ({

@@ -4,6 +4,7 @@ import {
   callApi,
   captureScreen,
   captureWhenVisible,
+  clickButton,
   controlDevice,
   goOffline,
   test,
@@ -21,7 +22,6 @@ const PEOPLE = [
   { name: 'Nokuthula-Tinotendaishe Mukwazhe-Sibanda', plate: 'ACJ 9046' },
 ].map((person) => ({ ...person, isDriver: Boolean(person.plate) }));
 
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 const clickRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function openFleetFromProfile(page) {
@@ -55,7 +55,7 @@ test('drivers and batches', async ({ openApp }) => {
   await captureWhenVisible(page, 'Waiting to be claimed', 'batch-gifts');
   await clickButton(page, /^Back$/);
   await clickButton(page, /4 codes/);
-  await captureWhenVisible(page, 'Used up', 'batch-drivers');
+  await captureWhenVisible(page, 'Nothing left', 'batch-drivers');
 
   await clickButton(page, /Farai Chikore/);
   await captureWhenVisible(page, 'Share voucher', 'driver');

@@ -2,6 +2,7 @@ import {
   API_URL,
   callApi,
   captureWhenVisible,
+  clickButton,
   controlDevice,
   createAccount,
   createPhoneNumber,
@@ -23,8 +24,6 @@ const OWNER = {
   ],
 };
 
-const clickButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' }).click();
 const getClaimPath = (transfer) => `/claim/${transfer.claimToken}`;
 
 test('split', async ({ openSignedInApp }) => {
@@ -150,6 +149,26 @@ test('claim states', async ({ openApp }) => {
   await captureWhenVisible(page, /doesn't work/, 'claim-not-found');
 });
 
+test('answered claims', async ({ openApp }) => {
+  const { sender, transfer } = await createTransfer();
+  const senderPage = await openApp({ account: sender, path: getClaimPath(transfer) });
+  await captureWhenVisible(senderPage, 'You sent this fuel', 'claim-own');
+
+  const account = await createAccount();
+  const page = await openApp({ account, path: getClaimPath(transfer) });
+  await clickButton(page, 'Decline');
+  await captureWhenVisible(page, 'Decline this fuel?', 'claim-decline');
+  await clickButton(page, 'Yes, decline');
+  await captureWhenVisible(page, /went back to the sender/, 'claim-declined');
+
+  const { transfer: claimedTransfer } = await createTransfer();
+  await closeTransfer(claimedTransfer, 'claim', account);
+  await page.goto(getClaimPath(claimedTransfer));
+  await captureWhenVisible(page, "You've claimed this fuel", 'claim-claimed-by-you');
+  await senderPage.goto(getClaimPath(claimedTransfer));
+  await captureWhenVisible(senderPage, 'Already claimed', 'claim-claimed');
+});
+
 test('link page', async ({ openApp }) => {
   const { transfer } = await createTransfer();
   const page = await openApp({ path: `${API_URL}${getClaimPath(transfer)}` });
@@ -160,6 +179,8 @@ test('link page', async ({ openApp }) => {
   await closeTransfer(transfer, 'claim', await createAccount());
   await page.reload();
   await captureWhenVisible(page, /has been claimed/, 'link-page-claimed');
+  await page.goto(`${API_URL}/claim/UNKNOWN`);
+  await captureWhenVisible(page, /link doesn’t work/, 'link-page-not-found');
 });
 
 test('loading and error', async ({ openApp }) => {
