@@ -10,7 +10,7 @@ from django.utils import timezone
 
 from zadza.common.quantities import ZERO
 from zadza.fleets.models import Assignment, DriverFill, Recipient
-from zadza.passes.models import FuelPass
+from zadza.passes.models import FuelPass, Reservation
 from zadza.redemptions.models import Redemption
 
 
@@ -38,19 +38,27 @@ def find_code_holder(fuel_pass: FuelPass) -> Recipient | None:
 
 
 def find_driver_terms(
-    fuel_pass: FuelPass, *, at: datetime, exclude_redemption_id: UUID | None = None
+    fuel_pass: FuelPass,
+    *,
+    at: datetime,
+    exclude_redemption_id: UUID | None = None,
+    reservation: Reservation | None = None,
 ) -> DriverTerms | None:
-    """The daily figure spans the driver's passes, so it is exact only under the owner's lock."""
+    """The daily figure spans the driver's passes, so it is exact only under the owner's lock.
+
+    With a `reservation`, the limits are those that the driver had at its look-up.
+    """
     driver = find_code_holder(fuel_pass)
     if driver is None:
         return None
+    limits = reservation or driver
     remaining_daily_litres = None
-    if driver.daily_limit_litres is not None:
+    if limits.daily_limit_litres is not None:
         used_litres = _sum_day_litres(driver, at, exclude_redemption_id)
-        remaining_daily_litres = max(driver.daily_limit_litres - used_litres, ZERO)
+        remaining_daily_litres = max(limits.daily_limit_litres - used_litres, ZERO)
     return DriverTerms(
-        fill_limit_litres=driver.fill_limit_litres,
-        daily_limit_litres=driver.daily_limit_litres,
+        fill_limit_litres=limits.fill_limit_litres,
+        daily_limit_litres=limits.daily_limit_litres,
         remaining_daily_litres=remaining_daily_litres,
         requires_odometer=driver.requires_odometer,
     )
