@@ -24,7 +24,6 @@ export function CardList({ data, renderRow, header, empty, ...props }) {
       data={data}
       renderItem={renderItem}
       gap={0}
-      windowSize={7}
       ListHeaderComponent={
         <View style={{ gap: spacing.gap, paddingBottom: spacing.gap }}>{header}</View>
       }

@@ -14,6 +14,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 const BodyInsetContext = createContext(0);
 const ROW_TRANSITION = LinearTransition.duration(200);
+// In screen heights. The default of 21 renders every row of a few hundred.
+const LIST_WINDOW_SIZE = 5;
 
 function useBodyProps(onRefresh, gap = spacing.gap) {
   const bottomInset = useContext(BodyInsetContext);
@@ -47,6 +49,7 @@ export function ScreenList({ onRefresh, gap, ...props }) {
   return (
     <Animated.FlatList
       itemLayoutAnimation={ROW_TRANSITION}
+      windowSize={LIST_WINDOW_SIZE}
       {...useBodyProps(onRefresh, gap)}
       {...props}
     />
