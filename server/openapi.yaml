@@ -8220,7 +8220,7 @@ components:
         renewedAt:
           type: string
           format: date-time
-          description: At most one day before the session's latest use.
+          description: The first request on the latest day of use.
       required:
       - createdAt
       - deviceName

@@ -1,6 +1,9 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
+from django.utils.dateparse import parse_datetime
 
 from tests.accounts import social
 from tests.accounts.authenticator import create_assertion
@@ -13,6 +16,8 @@ from tests.accounts.helpers import (
 )
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
+from zadza.accounts.sessions import set_suspension
+from zadza.common.times import get_day_start
 
 
 def list_sessions(client):
@@ -24,6 +29,17 @@ def test_list_has_the_users_sessions_and_marks_the_current_one(user, client):
     create_client(UserFactory())
 
     assert [session["isCurrent"] for session in list_sessions(client)] == [False, True]
+
+
+def test_last_use_has_the_date_of_a_request_just_after_midnight(user, clock):
+    midnight = get_day_start(timezone.localdate() + timedelta(days=1))
+    clock.move_to(midnight - timedelta(minutes=5))
+    client = create_client(user)
+    clock.shift(timedelta(minutes=10))
+
+    [session] = list_sessions(client)
+
+    assert parse_datetime(session["renewedAt"]) > midnight
 
 
 def test_revoked_session_is_refused_at_once(user, client):
@@ -132,3 +148,26 @@ class TestLostPhone:
         social.link(create_client(user), identity_provider, "google")
 
         assert social.sign_in(social.get_credential(identity_provider, "google")).status_code == 200
+
+
+class TestReinstatedAccount:
+    @pytest.fixture(autouse=True)
+    def freeze_and_reinstate(self, user, client, authenticator, identity_provider):
+        social.link(client, identity_provider, "google")
+        client.post("/me/freeze")
+        set_suspension(user.id, is_suspended=False)
+
+    def test_earlier_phone_is_not_told_that_it_is_frozen(self, client):
+        assert "details" not in client.get("/me").json()
+
+    def test_earlier_passkey_cannot_sign_in(self, authenticator):
+        body = {"credential": create_assertion(authenticator)}
+
+        response = create_client().post("/auth/passkeys/verify", body)
+
+        assert get_error(response) == (403, "passkey_blocked")
+
+    def test_earlier_identity_cannot_sign_in(self, identity_provider):
+        response = social.sign_in(social.get_credential(identity_provider, "google"))
+
+        assert get_error(response) == (403, "identity_blocked")

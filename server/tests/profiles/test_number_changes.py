@@ -1,9 +1,18 @@
+from functools import partial
+
 import pytest
 
 from tests.accounts.authenticator import Authenticator, create_assertion, register_passkey
 from tests.accounts.helpers import get_wrong_code, read_code, receive_code, verify_code
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, get_error, reload_instance, sum_usable_litres
+from tests.helpers import (
+    create_client,
+    get_error,
+    reload_instance,
+    run_concurrently,
+    sum_usable_litres,
+    transactional,
+)
 from tests.sms import list_sms
 
 NEW_PHONE = "+263712345678"
@@ -38,6 +47,13 @@ def test_old_number_is_told(user, client, body):
 
 def test_repeated_request_reports_its_success(client, body):
     assert [client.post("/me/number", body).status_code for _ in range(2)] == [200, 200]
+
+
+@transactional
+def test_concurrent_repeat_reports_its_success(user, body):
+    requests = [partial(create_client(user).post, "/me/number", body) for _ in range(2)]
+
+    assert [response.status_code for response in run_concurrently(*requests)] == [200, 200]
 
 
 def test_passkey_replaces_the_old_numbers_code(client, body):

@@ -16,6 +16,7 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import get_error, reload_instance
 from tests.sms import list_sms
 from zadza.profiles.models import ScheduledChange
+from zadza.profiles.number_changes import move_account
 from zadza.profiles.scheduled_changes import apply_due_changes, schedule_number_change
 
 NEW_PHONE = "+263712345678"
@@ -34,9 +35,13 @@ def read_objection_path(phone):
     return re.search(r"/stop/\w+", list_sms(phone)[-1])[0]
 
 
+def submit_deletion_code(phone, code):
+    return Client().post("/delete-account", {"phone": phone, "code": code})
+
+
 def request_web_deletion(phone, format_code=str):
     Client().post("/delete-account", {"phone": phone})
-    return Client().post("/delete-account", {"phone": phone, "code": format_code(read_code(phone))})
+    return submit_deletion_code(phone, format_code(read_code(phone)))
 
 
 class TestNumberChange:
@@ -90,6 +95,21 @@ class TestNumberChange:
 
         assert reload_instance(change).status == "cancelled"
 
+    def test_new_number_is_told_of_a_cancellation_by_a_freeze(self, client):
+        client.post("/me/freeze")
+
+        assert "was not moved" in list_sms(NEW_PHONE)[-1]
+
+    def test_own_move_to_another_number_is_reported_as_a_cancellation(self, user):
+        move_account(user.id, "+263712000111")
+
+        assert "was not moved" in list_sms(NEW_PHONE)[-1]
+
+    def test_own_move_to_the_same_number_completes_it(self, user, change):
+        move_account(user.id, NEW_PHONE)
+
+        assert reload_instance(change).status == "completed"
+
     def test_it_fails_if_the_number_gets_an_account(self, change, run_job_after):
         UserFactory(phone=NEW_PHONE)
         run_job_after(hours=48)
@@ -108,6 +128,20 @@ class TestDeletionPage:
     def test_wrong_code_schedules_nothing(self, user):
         assert "That code isn’t right" in request_web_deletion(user.phone, get_wrong_code).text
         assert not ScheduledChange.objects.exists()
+
+    def test_repeated_submission_reports_the_scheduled_deletion(self, user):
+        request_web_deletion(user.phone)
+
+        response = submit_deletion_code(user.phone, read_code(user.phone))
+
+        assert "your account will be deleted" in response.text
+
+    def test_wrong_code_does_not_reveal_a_scheduled_deletion(self, user):
+        request_web_deletion(user.phone)
+
+        response = submit_deletion_code(user.phone, get_wrong_code(read_code(user.phone)))
+
+        assert "your account will be deleted" not in response.text
 
     def test_credit_blocks_the_request(self, user):
         grant_credit(user, Decimal("4.80"))

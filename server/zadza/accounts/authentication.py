@@ -5,7 +5,7 @@ from rest_framework.authentication import BaseAuthentication
 from rest_framework.request import Request
 
 from zadza.accounts.models import Session, User
-from zadza.accounts.sessions import find_ended_session, find_session
+from zadza.accounts.sessions import find_end_reason, find_session
 from zadza.common.errors import UnauthorizedError
 
 
@@ -16,8 +16,8 @@ class SessionTokenAuthentication(BaseAuthentication):
             return None
         session = find_session(token)
         if session is None:
-            ended_session = find_ended_session(token)
-            details = {"reason": ended_session.reason} if ended_session else None
+            reason = find_end_reason(token)
+            details = {"reason": reason} if reason else None
             raise UnauthorizedError("session_expired", "Sign in again.", details=details)
         return session.user, session
 

@@ -8,7 +8,7 @@ from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import Restriction, Session, SessionEndReason, SignInAlert
 from zadza.accounts.restrictions import find_restriction
-from zadza.accounts.sessions import end_sessions
+from zadza.accounts.sessions import block_passkeys_and_identities, end_sessions
 from zadza.notifications.events import EventType, publish_event
 
 
@@ -51,6 +51,5 @@ def report_lost_phone(actor: Session, session_ids: list[UUID]) -> None:
     because `actor` may be restricted.
     """
     lock_users(actor.user_id)
-    actor.user.passkeys.update(is_blocked=True)
-    actor.user.identities.update(is_blocked=True)
+    block_passkeys_and_identities(actor.user_id)
     revoke_sessions(actor, [session_id for session_id in session_ids if session_id != actor.id])

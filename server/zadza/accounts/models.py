@@ -208,7 +208,7 @@ class LinkedIdentity(BaseModel):
     subject = models.CharField(max_length=255)
     # Apple only: Apple requires its revocation when the account is deleted.
     refresh_token = models.TextField(blank=True)
-    # Set when a phone that could use it is reported lost.
+    # Set when a phone is reported lost, or the account is reinstated.
     is_blocked = models.BooleanField(default=False)
     # Of the request that linked it. A repeat of that request has an already used nonce.
     idempotency_key = models.CharField(max_length=128, blank=True, default="")
@@ -231,7 +231,7 @@ class Passkey(BaseModel):
     public_key = models.BinaryField()
     sign_count = models.PositiveBigIntegerField()
     last_used_at = models.DateTimeField(null=True)
-    # Set when a phone that could use it is reported lost.
+    # Set when a phone is reported lost, or the account is reinstated.
     is_blocked = models.BooleanField(default=False)
 
     def __str__(self) -> str:

@@ -18,7 +18,7 @@ from zadza.notifications.sms import queue_sms
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=5)
 MAX_ATTEMPTS = 5
-# How long after a code was sent its device can repeat the sign-in whose response was lost.
+# How long after a code was sent a repeat of the request that used it gets the same result.
 REPLAY_PERIOD = timedelta(hours=1)
 
 CODE_TEXTS = {
@@ -115,16 +115,25 @@ def consume_code(sms_code: SmsCode, *, session: Session | None = None) -> None:
         raise _build_expired_error()
 
 
+def is_used_code(purpose: CodePurpose, phone: str, code: str) -> bool:
+    """Whether `code` allowed an action, and was sent within `REPLAY_PERIOD`."""
+    return _list_replayable_codes(purpose, phone, code).exists()
+
+
 def find_code_session(phone: str, code: str, installation_id: UUID | None) -> Session | None:
     """Return the session that this installation already started with `code`."""
     if installation_id is None:
         return None
-    used_codes = _list_codes(CodePurpose.SIGN_IN, phone).filter(
+    session_ids = _list_replayable_codes(CodePurpose.SIGN_IN, phone, code).values("session")
+    return Session.objects.filter(id__in=session_ids, installation_id=installation_id).first()
+
+
+def _list_replayable_codes(purpose: CodePurpose, phone: str, code: str) -> QuerySet[SmsCode]:
+    return _list_codes(purpose, phone).filter(
         code_hash=_hash_code(phone, code),
-        session__installation_id=installation_id,
+        is_used=True,
         created_at__gt=timezone.now() - REPLAY_PERIOD,
     )
-    return Session.objects.filter(id__in=used_codes.values("session")).first()
 
 
 def _list_codes(purpose: CodePurpose, phone: str) -> QuerySet[SmsCode]:

@@ -122,7 +122,7 @@ class SessionSerializer(ApiModelSerializer):
     )
     is_current = serializers.SerializerMethodField()
     restricted_until = serializers.SerializerMethodField()
-    renewed_at = TimestampField(help_text="At most one day before the session's latest use.")
+    renewed_at = TimestampField(help_text="The first request on the latest day of use.")
 
     class Meta:
         model = Session

@@ -8,11 +8,18 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
 from zadza.accounts.locks import lock_users
-from zadza.accounts.models import EndedSession, Session, SessionEndReason, User
+from zadza.accounts.models import (
+    EndedSession,
+    LinkedIdentity,
+    Passkey,
+    Session,
+    SessionEndReason,
+    User,
+)
 from zadza.notifications.events import EventType, publish_event
 
 SESSION_LIFETIME = timedelta(days=90)
-RENEWAL_INTERVAL = timedelta(days=1)
+SUSPENSION_REASONS = [SessionEndReason.ACCOUNT_FROZEN, SessionEndReason.ACCOUNT_SUSPENDED]
 
 
 class SessionToken(Token):
@@ -47,14 +54,22 @@ def find_ended_session(token: str) -> EndedSession | None:
         return None
 
 
+def find_end_reason(token: str) -> str | None:
+    """Return why the token's session ended, unless that was a suspension which is now over."""
+    session = find_ended_session(token)
+    if session is None or (session.reason in SUSPENSION_REASONS and not session.user.is_suspended):
+        return None
+    return session.reason
+
+
 def list_live_sessions(user: User) -> QuerySet[Session]:
     return user.sessions.filter(renewed_at__gt=timezone.now() - SESSION_LIFETIME)
 
 
 def renew_session(session: Session) -> str | None:
-    """Return a new token, at most once in each `RENEWAL_INTERVAL`."""
+    """Return a new token, at the session's first request of each Harare day."""
     now = timezone.now()
-    if now - session.renewed_at < RENEWAL_INTERVAL:
+    if timezone.localdate(session.renewed_at) >= timezone.localdate(now):
         return None
     Session.objects.filter(id=session.id).update(renewed_at=now)
     return issue_token(session)
@@ -74,12 +89,21 @@ def end_sessions(user_id: UUID, reason: SessionEndReason, **filters: object) -> 
         publish_event(user_id, EventType.SESSIONS)
 
 
+def block_passkeys_and_identities(user_id: UUID) -> None:
+    """Leave a code by SMS as the account's only sign-in method."""
+    Passkey.objects.filter(user_id=user_id).update(is_blocked=True)
+    LinkedIdentity.objects.filter(user_id=user_id).update(is_blocked=True)
+
+
 @transaction.atomic
 def set_suspension(user_id: UUID, *, is_suspended: bool) -> None:
     """An operator's decision, which replaces the customer's own freeze."""
     User.objects.filter(id=user_id).update(is_suspended=is_suspended, frozen_at=None)
     if is_suspended:
         end_sessions(user_id, SessionEndReason.ACCOUNT_SUSPENDED)
+    else:
+        # Whoever took the account over may have added one, or may control one.
+        block_passkeys_and_identities(user_id)
 
 
 def _read_session_id(token: str) -> str:

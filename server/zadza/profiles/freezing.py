@@ -13,7 +13,7 @@ from zadza.common.errors import ForbiddenError
 from zadza.common.localization import SmsText
 from zadza.notifications.sms import queue_sms
 from zadza.passes.codes import replace_all_codes
-from zadza.profiles.models import ChangeStatus
+from zadza.profiles.change_cancellations import cancel_pending_changes
 
 # How long a device that a restricted session signed out can still freeze the account.
 DISPUTE_PERIOD = timedelta(days=7)
@@ -31,7 +31,7 @@ def freeze_account(user_id: UUID) -> None:
     user.is_suspended = True
     user.frozen_at = timezone.now()
     user.save(update_fields=["is_suspended", "frozen_at"])
-    user.scheduled_changes.filter(status=ChangeStatus.PENDING).update(status=ChangeStatus.CANCELLED)
+    cancel_pending_changes(user)
     # After support reopens the account, an earlier token must not freeze it again.
     user.ended_sessions.update(reason=SessionEndReason.ACCOUNT_FROZEN)
     end_sessions(user.id, SessionEndReason.ACCOUNT_FROZEN)

@@ -13,6 +13,7 @@ from zadza.common.localization import SmsText
 from zadza.common.phones import PHONE_ENDING_LENGTH
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
+from zadza.profiles.change_cancellations import cancel_pending_changes
 from zadza.profiles.models import ChangeStatus
 from zadza.transfers.closing import claim_transfer
 from zadza.transfers.selectors import list_incoming_transfers
@@ -75,7 +76,9 @@ def move_account(user_id: UUID, new_phone: str) -> None:
         User.objects.filter(id=user_id).update(phone=new_phone)
     except IntegrityError:
         raise _build_number_in_use_error() from None
-    user.scheduled_changes.filter(status=ChangeStatus.PENDING).update(status=ChangeStatus.CANCELLED)
+    same_change = user.scheduled_changes.filter(status=ChangeStatus.PENDING, new_phone=new_phone)
+    same_change.update(status=ChangeStatus.COMPLETED)
+    cancel_pending_changes(user)
     ending = new_phone[-PHONE_ENDING_LENGTH:]
     queue_sms(phone=user.phone, text=OLD_NUMBER_SMS.render(user.language, ending=ending))
     queue_sms(phone=new_phone, text=NEW_NUMBER_SMS.render(user.language))

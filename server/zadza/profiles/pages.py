@@ -16,7 +16,7 @@ from django.views.decorators.csrf import csrf_exempt
 from django.views.decorators.http import require_http_methods
 
 from zadza.accounts.models import CodePurpose, User
-from zadza.accounts.one_time_codes import check_code, consume_code, send_code
+from zadza.accounts.one_time_codes import check_code, consume_code, is_used_code, send_code
 from zadza.accounts.serializers import parse_one_time_code
 from zadza.common.choices import Language
 from zadza.common.errors import ConflictError, DomainError, RateLimitError
@@ -24,7 +24,7 @@ from zadza.common.localization import LocalizedText
 from zadza.common.phones import PHONE_ENDING_LENGTH, parse_phone
 from zadza.common.rate_limits import get_client_address
 from zadza.profiles import page_texts
-from zadza.profiles.models import ChangeStatus, ScheduledChange
+from zadza.profiles.models import ChangeKind, ChangeStatus, ScheduledChange
 from zadza.profiles.scheduled_changes import format_due_time, schedule_deletion, stop_change
 from zadza.transfers.claim_page_texts import LANGUAGE_NAMES
 
@@ -44,7 +44,7 @@ def handle_deletion_page(request: HttpRequest) -> HttpResponse:
     }
     try:
         if context["asks_for_code"]:
-            change = _request_deletion(_read_phone(request), request.POST["code"])
+            change = _request_deletion(_read_phone(request), _read_code(request))
             hint = page_texts.SCHEDULED_HINT.render(language)
             message = f"{_describe_change(change, language)} {hint}"
             context["notice"] = _build_notice(
@@ -97,11 +97,28 @@ def _send_deletion_code(request: HttpRequest, language: str) -> None:
             raise
 
 
-def _request_deletion(phone: str, code_text: str) -> ScheduledChange:
+def _read_code(request: HttpRequest) -> str:
     try:
-        sms_code = check_code(CodePurpose.DELETION, phone, parse_one_time_code(code_text))
+        return parse_one_time_code(request.POST["code"])
     except ValueError as error:
         raise DomainError("otp_incorrect", str(error)) from None
+
+
+def _request_deletion(phone: str, code: str) -> ScheduledChange:
+    """A second tap or a reload repeats the form, and gets the change that the first scheduled."""
+    try:
+        return _schedule_deletion_with_code(phone, code)
+    except DomainError:
+        change = ScheduledChange.objects.filter(
+            old_phone=phone, kind=ChangeKind.DELETION, status=ChangeStatus.PENDING
+        ).first()
+        if change and is_used_code(CodePurpose.DELETION, phone, code):
+            return change
+        raise
+
+
+def _schedule_deletion_with_code(phone: str, code: str) -> ScheduledChange:
+    sms_code = check_code(CodePurpose.DELETION, phone, code)
     user = User.objects.filter(phone=phone).first()
     if user is None:
         raise DomainError("no_account", "That number has no Zadza account.")

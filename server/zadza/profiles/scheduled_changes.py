@@ -18,6 +18,7 @@ from zadza.common.quantities import ZERO
 from zadza.credits.services import get_credit_balance
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
+from zadza.profiles.change_cancellations import end_pending_change
 from zadza.profiles.deletion import delete_account, list_blockers
 from zadza.profiles.models import ChangeKind, ChangeStatus, ScheduledChange
 from zadza.profiles.number_changes import (
@@ -35,14 +36,6 @@ NOTICE_TEXTS = {
     ),
     ChangeKind.DELETION: SmsText(
         "Zadza: on {time} your account will be deleted. Not you? Call support or stop it: {url}"
-    ),
-}
-NOT_DONE_TEXTS = {
-    ChangeKind.NUMBER: SmsText(
-        "Zadza: the account was not moved to this number. Contact support if you still need that."
-    ),
-    ChangeKind.DELETION: SmsText(
-        "Zadza: your account was not deleted. Open Zadza or contact support if you still want that."
     ),
 }
 
@@ -76,13 +69,8 @@ def stop_change(change: ScheduledChange, status: ChangeStatus) -> None:
     change.refresh_from_db()
     if change.status == ChangeStatus.COMPLETED:
         raise ConflictError("change_completed", "That change was already made. Contact support.")
-    if change.status != ChangeStatus.PENDING:
-        return
-    change.status = status
-    change.save(update_fields=["status"])
-    text = NOT_DONE_TEXTS[ChangeKind(change.kind)].render(change.user.language)
-    queue_sms(phone=change.new_phone or change.old_phone, text=text)
-    publish_event(change.user_id, EventType.SESSIONS)
+    if change.status == ChangeStatus.PENDING:
+        end_pending_change(change, status)
 
 
 def apply_due_changes() -> None:

@@ -6,10 +6,11 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from zadza.accounts.base_views import UserApiView
-from zadza.accounts.models import CodePurpose
+from zadza.accounts.models import CodePurpose, User
 from zadza.accounts.one_time_codes import send_code
 from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
 from zadza.accounts.serializers import CodeSentSerializer, UserSerializer
+from zadza.common.errors import DomainError
 from zadza.common.idempotency import check_action_deadline, idempotent
 from zadza.common.rate_limits import get_client_address
 from zadza.common.views import PublicApiView
@@ -64,7 +65,12 @@ class NumberView(UserApiView):
         # A repeat finds the number changed. `@idempotent` would roll back the wrong attempts.
         if data["phone"] != self.user.phone:
             check_action_deadline(request)
-            change_own_number(self.user, **data)
+            try:
+                change_own_number(self.user, **data)
+            except DomainError:
+                # An earlier attempt of this request may have just used the codes.
+                if not User.objects.filter(id=self.user.id, phone=data["phone"]).exists():
+                    raise
             self.user.refresh_from_db()
         return Response(UserSerializer(self.user).data)
 
