@@ -1,9 +1,9 @@
-import { createPhoneNumber, expect, test, waitForSmsCode } from './support';
+import { clickButton, createPhoneNumber, expect, test, waitForSmsCode } from './support';
 
 async function requestCode(page) {
   const phone = createPhoneNumber();
   await page.getByLabel('Mobile number').fill(phone.replace('+263', '0'));
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   return waitForSmsCode(phone);
 }
 

@@ -92,7 +92,7 @@ test("the old number stops support's number change", async ({ page, openSignedIn
   await expect(appPage.getByText('Did you ask for this?')).toBeVisible();
 
   await page.goto((await waitForSms(user.phone, /stop it/)).match(/http\S+/)[0]);
-  await page.getByRole('button', { name: 'Stop it' }).click();
+  await clickButton(page, 'Stop it');
 
   await expect(appPage.getByText('Did you ask for this?')).toBeHidden();
 });

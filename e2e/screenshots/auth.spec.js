@@ -1,5 +1,6 @@
 import {
   captureScreen,
+  clickButton,
   createPhoneNumber,
   expect,
   goOffline,
@@ -21,7 +22,7 @@ test('sign-in', async ({ openApp }) => {
 
   await page.getByRole('button', { name: /Country code/ }).click();
   await captureScreen(page, 'country-picker');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await clickButton(page, 'Close');
 
   const phone = createPhoneNumber();
   await phoneField.fill(phone);
@@ -40,7 +41,7 @@ test('sign-in', async ({ openApp }) => {
   await captureScreen(page, 'code-incorrect');
 
   await codeField.fill(code);
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await clickButton(page, 'Not now');
   await expect(page.getByText('Add your name')).toBeVisible();
   await captureScreen(page, 'name-offer');
 });

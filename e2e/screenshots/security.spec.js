@@ -152,10 +152,10 @@ test('deletion on the web', async ({ page, openApp }) => {
   await page.goto(`${API_URL}/delete-account`);
   await captureScreen(page, 'web-deletion');
   await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await clickButton(page, 'Send code');
   await page.getByLabel(/6-digit code/).fill(await waitForSmsCode(phone));
   await captureScreen(page, 'web-deletion-code');
-  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await clickButton(page, 'Delete my account');
   await captureWhenVisible(page, 'We have your request', 'web-deletion-scheduled');
   await page.goto((await waitForSms(phone, /stop it/)).match(/http\S+/)[0]);
   await captureScreen(page, 'web-objection');
@@ -176,7 +176,7 @@ test("support's number change", async ({ page }) => {
   await runOperation(page, 'Change number', values);
   await capturePage(page, 'office-number-change');
   await page.getByLabel('Repeat the number').fill(newPhone);
-  await page.getByRole('button', { name: 'Change number' }).click();
+  await clickButton(page, 'Change number');
   await capturePage(page, 'office-customer');
   await openList(page, 'Account changes');
   await capturePage(page, 'office-account-changes');

@@ -4,8 +4,11 @@ const SESSION_KEY = 'session';
 
 /** Returns the session slice's state. An unreadable keystore entry counts as signed out. */
 export async function loadSession(secureStore) {
-  const storedSession = await secureStore.getItem(SESSION_KEY).catch(() => null);
-  return { ...sessionSlice.getInitialState(), ...JSON.parse(storedSession) };
+  const storedSession = await secureStore
+    .getItem(SESSION_KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+  return { ...sessionSlice.getInitialState(), ...storedSession };
 }
 
 /** Stores the session slice's state if it has a token of either kind, and otherwise erases it. */

@@ -14,15 +14,24 @@ import { SupportLink } from '../Profile/SupportContacts';
 
 /**
  * The field of a one-time code, with the state of its SMS and a resend link. `requestCode` comes
- * from codeRequests.js. `children` are more links. `ref.current.clear()` empties the field.
+ * from codeRequests.js, and `onResent` gets the next `sentCode`. `children` are more links.
+ * `ref.current.clear()` empties the field.
  */
-export function CodeEntry({ ref, sentCode, error, requestCode, onChange, onFilled, children }) {
+export function CodeEntry({
+  ref,
+  sentCode,
+  error,
+  requestCode,
+  onResent,
+  onChange,
+  onFilled,
+  children,
+}) {
   const { t } = useTranslation('auth');
   const fieldRef = useRef(null);
-  const [codeId, setCodeId] = useState(sentCode.codeId);
   const [resendError, setResendError] = useState(null);
   const [secondsLeft, restartCountdown] = useCountdown(sentCode.resendAfterSeconds);
-  const status = useDeliveryStatus(codeId);
+  const status = useDeliveryStatus(sentCode.codeId);
   useImperativeHandle(ref, () => ({ clear: () => fieldRef.current?.clear() }));
 
   const canResend = secondsLeft === 0 || status === 'failed';
@@ -36,7 +45,7 @@ export function CodeEntry({ ref, sentCode, error, requestCode, onChange, onFille
       setResendError(result.error);
       return;
     }
-    setCodeId(result.sentCode.codeId);
+    onResent(result.sentCode);
     restartCountdown(result.sentCode.resendAfterSeconds);
     fieldRef.current?.clear();
   }

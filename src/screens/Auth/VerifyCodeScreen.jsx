@@ -52,6 +52,7 @@ export function VerifyCodeScreen({ navigation, route }) {
         sentCode={route.params}
         error={error}
         requestCode={requestCode}
+        onResent={navigation.setParams}
         onChange={changeCode}
         onFilled={verifyCode}
       >

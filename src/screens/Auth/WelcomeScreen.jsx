@@ -7,9 +7,9 @@ import { IconButton, Logo, OfflineBanner, Screen, Text, TextLink } from '../../c
 import { selectPendingIdentity } from '../../features/Profile/pendingIdentitySlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { LanguageButton } from '../Profile/LanguageButton';
+import { LegalLinks } from '../Profile/LegalLinks';
 import { OtherSignInMethods, PendingIdentityBanner } from '../Profile/OtherSignInMethods';
 import { PhoneSignInForm } from './PhoneSignInForm';
-import { LegalLinks } from '../Profile/LegalLinks';
 import { SessionEndNotice, useHasSessionEndNotice } from './SessionEndNotice';
 import { WelcomeArtwork } from './WelcomeArtwork';
 

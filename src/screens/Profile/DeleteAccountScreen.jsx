@@ -11,16 +11,16 @@ import {
   Text,
 } from '../../components';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import {
   useDeleteAccountMutation,
   useGetDeletionCheckQuery,
 } from '../../services/Profile/profileApi';
 import { formatAmount } from '../../utils/money';
-import { DeletionBlockers } from './DeletionBlockers';
 import { ConsequenceList } from '../Security/ConsequenceList';
-import { DeletionWarnings } from './DeletionWarnings';
-import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
+import { DeletionBlockers } from './DeletionBlockers';
+import { DeletionWarnings } from './DeletionWarnings';
 
 const NO_CREDIT = '0.00';
 const CONSEQUENCE_ICONS = {

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner, Button, ErrorBanner } from '../../components';
+import { needsSupport } from '../../features/Auth/refusals';
 import {
   identityDiscarded,
   selectPendingIdentity,
@@ -11,7 +12,6 @@ import { signInWithPasskey, signInWithProvider } from '../../features/Profile/si
 import { useIsPasskeySupported } from '../../features/Profile/useIsPasskeySupported';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useSocialProviders } from '../../features/Profile/useSocialProviders';
-import { needsSupport } from '../../features/Auth/refusals';
 import { ProviderLogo } from './ProviderLogo';
 import { SupportLink } from './SupportContacts';
 

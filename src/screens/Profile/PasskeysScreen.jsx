@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { addPasskey } from '../../features/Profile/signInFlows';
 import { useIsPasskeySupported } from '../../features/Profile/useIsPasskeySupported';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import {
   useGetPasskeysQuery,
@@ -25,7 +26,6 @@ import {
 } from '../../services/Profile/signInMethodsApi';
 import { formatDate } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
-import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
 import { TextEntrySheet } from './TextEntrySheet';
 

@@ -15,15 +15,15 @@ import {
 } from '../../components';
 import { PROVIDER_BRANDS } from '../../constants/providerBrands';
 import { linkProvider } from '../../features/Profile/signInFlows';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useSocialProviders } from '../../features/Profile/useSocialProviders';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useUnlinkIdentityMutation } from '../../services/Profile/signInMethodsApi';
 import { formatPhone } from '../../utils/phone';
-import { ProviderLogo } from './ProviderLogo';
-import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { RestrictionBanner } from '../Security/RestrictionBanner';
+import { ProviderLogo } from './ProviderLogo';
 
 function ProviderRow({ provider, isLinked, isLinking, onLink }) {
   const { restriction, blockedProviders } = useSecurityStatus();

@@ -49,6 +49,18 @@ describe('Profile', () => {
     await waitFor(() => expect(database.user.smsReceipts).toBe(false));
   });
 
+  test('shows a saved setting although the profile cannot be fetched again', async () => {
+    const { user } = await renderApp({ route: ['Profile'] });
+    const receiptsSwitch = await screen.findByRole('switch', { name: /SMS receipts/ });
+    apiServer.override('GET', '/me', () => respondWithError(500, 'server_error'));
+    const fetchCount = apiServer.listRequests('GET', '/me').length;
+
+    await user.press(receiptsSwitch);
+
+    await waitFor(() => expect(apiServer.listRequests('GET', '/me')).toHaveLength(fetchCount + 1));
+    await waitFor(() => expect(receiptsSwitch).not.toBeChecked());
+  });
+
   test('saves a language chosen offline, also after a restart', async () => {
     const { user, device, database } = await renderApp({ route: ['Profile'] });
     await findButton('Edit name');

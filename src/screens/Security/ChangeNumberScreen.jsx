@@ -67,6 +67,7 @@ function NumberChangeFlow({ oldPhone, onDone }) {
         heading={t('number.newCode')}
         sentCode={newSentCode}
         error={error}
+        onResent={setNewSentCode}
         onSubmit={submitNewNumberCode}
         onEdit={reset}
         onBack={startAgain}
@@ -91,6 +92,7 @@ function NumberChangeFlow({ oldPhone, onDone }) {
       heading={t('number.oldCode')}
       sentCode={oldSentCode}
       error={error}
+      onResent={setOldSentCode}
       onSubmit={(oldNumberCode) => submitChange({ oldNumberCode })}
       onEdit={reset}
       onBack={() => setOldSentCode(null)}

@@ -14,6 +14,10 @@ import {
   SuccessHeader,
 } from '../../components';
 import { formatSessionName } from '../../features/Profile/sessionText';
+import { liftRestrictionWithPasskey } from '../../features/Profile/signInFlows';
+import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
+import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import {
   useGetSessionsQuery,
   useReportLostPhoneMutation,
@@ -22,7 +26,11 @@ import { formatDateTime } from '../../utils/dates';
 import { ConsequenceList } from './ConsequenceList';
 import { FreezeRow } from './SecurityLinks';
 
-const CONSEQUENCE_ICONS = { codes: 'qr-code-outline', methods: 'key-outline' };
+const CONSEQUENCE_ICONS = {
+  codes: 'qr-code-outline',
+  methods: 'key-outline',
+  shared: 'people-outline',
+};
 
 function ReportResult({ signedOutCount, onDone }) {
   const { t } = useTranslation('security');
@@ -53,6 +61,27 @@ function ReportResult({ signedOutCount, onDone }) {
         <FreezeRow />
       </ListCard>
     </Screen>
+  );
+}
+
+/** The report blocks every passkey, so a restricted phone should use one before it. */
+function PasskeyReminder() {
+  const { t } = useTranslation('security');
+  const { restriction } = useSecurityStatus();
+  const canUsePasskey = useCanUsePasskey();
+  const { runFlow, error } = useSignInFlow();
+
+  if (!restriction || !canUsePasskey) return null;
+  return (
+    <>
+      <Banner
+        icon="key-outline"
+        message={t('lostPhone.passkeyFirst')}
+        actionLabel={t('lostPhone.liftLimit')}
+        onAction={() => runFlow('passkey', liftRestrictionWithPasskey())}
+      />
+      <ErrorBanner error={error} />
+    </>
   );
 }
 
@@ -121,6 +150,7 @@ export function LostPhoneScreen({ navigation }) {
       <QueryState query={sessionsQuery}>
         {() => (
           <>
+            <PasskeyReminder />
             <PhoneChoice sessions={otherSessions} keptIds={keptIds} onChange={setKeptIds} />
             <SectionHeader title={t('lostPhone.effects')} />
             <ConsequenceList

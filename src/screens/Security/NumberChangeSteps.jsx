@@ -57,8 +57,8 @@ export function NewNumberStep({ oldPhone, onSent }) {
   );
 }
 
-/** `onSubmit(code)` may resolve to `{error}`, which empties the field. */
-export function CodeStep({ stepNumber, heading, sentCode, error, onSubmit, onEdit, onBack }) {
+/** `onSubmit(code)` may resolve to `{error}`, which empties the field. Other props are CodeEntry's. */
+export function CodeStep({ stepNumber, heading, onSubmit, onEdit, onBack, ...props }) {
   const { t } = useTranslation('security');
   const requestCode = useRequestNumberCode();
   const entryRef = useRef(null);
@@ -95,11 +95,10 @@ export function CodeStep({ stepNumber, heading, sentCode, error, onSubmit, onEdi
       </Text>
       <CodeEntry
         ref={entryRef}
-        sentCode={sentCode}
-        error={error}
         requestCode={requestCode}
         onChange={changeCode}
         onFilled={submitCode}
+        {...props}
       />
     </StepScreen>
   );

@@ -14,10 +14,42 @@ import { liftRestrictionWithPasskey } from '../../features/Profile/signInFlows';
 import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
+import { useGetSessionsQuery } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
 import { Introduction } from './Introduction';
 import { LostPhoneRow } from './SecurityLinks';
+
+function OtherPhoneOptions() {
+  const { t } = useTranslation('security');
+  const { data: sessions = [] } = useGetSessionsQuery();
+  const otherSessions = sessions.filter(({ isCurrent }) => !isCurrent);
+
+  return (
+    <>
+      {otherSessions.some(({ restrictedUntil }) => !restrictedUntil) && (
+        <>
+          <SectionHeader title={t('restriction.otherPhone')} />
+          <ListCard>
+            <ListRow
+              icon="phone-portrait-outline"
+              title={t('restriction.approve')}
+              subtitle={t('restriction.approveHint')}
+            />
+          </ListCard>
+        </>
+      )}
+      {otherSessions.length > 0 && (
+        <>
+          <SectionHeader title={t('restriction.noOtherPhone')} />
+          <ListCard>
+            <LostPhoneRow />
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}
 
 function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } }) {
   const { t } = useTranslation('security');
@@ -55,21 +87,7 @@ function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } })
         message={`${t(`restriction.reasons.${reason}`)} ${t('restriction.rule')}`}
       />
       <DetailRows rows={rows} />
-      {reason === 'other_session' && (
-        <>
-          <SectionHeader title={t('restriction.otherPhone')} />
-          <ListCard>
-            <ListRow
-              icon="phone-portrait-outline"
-              title={t('restriction.approve')}
-              subtitle={t('restriction.approveHint')}
-            />
-          </ListCard>
-          <ListCard>
-            <LostPhoneRow />
-          </ListCard>
-        </>
-      )}
+      <OtherPhoneOptions />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -54,10 +54,17 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
   const { t } = useTranslation('security');
   const navigation = useNavigation();
   const { restriction, unreviewedSessions } = useSecurityStatus();
-  const session = unreviewedSessions.find(({ id }) => id === initialSession.id) ?? initialSession;
-  const [approveSession] = useApproveSessionMutation();
-  const [revokeSession, { isSuccess: isRevoked }] = useRevokeSessionMutation();
+  const listedSession = unreviewedSessions.find(({ id }) => id === initialSession.id);
+  const session = listedSession ?? initialSession;
+  const [approveSession, { isLoading: isApproving }] = useApproveSessionMutation();
+  const [revokeSession, { isLoading: isRevoking, isSuccess: isRevoked }] =
+    useRevokeSessionMutation();
   const [error, setError] = useState(null);
+  const isAnsweredElsewhere = !listedSession && !(isApproving || isRevoking || isRevoked);
+
+  useEffect(() => {
+    if (isAnsweredElsewhere) onClose();
+  }, [isAnsweredElsewhere, onClose]);
 
   async function confirmSignIn() {
     const result = await approveSession(session.id);

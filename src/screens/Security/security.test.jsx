@@ -1,21 +1,22 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { OTP_CODE } from '../../../dev/api/authHandlers';
 import { buildSecurityStatus, buildUser, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { buildSession, buildSignInAlert } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
-import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
+import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 const RESTRICTION = { reason: 'passkey', endsAt: getTimeAfter(HOUR_MS), remainingLitres: '45.5' };
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-function renderWithSecurity(security, route) {
+function renderWithSecurity(security, route, data) {
   const user = buildUser({
     authProviders: ['phone', 'passkey'],
     security: buildSecurityStatus(security),
   });
-  return renderApp({ data: { user }, route });
+  return renderApp({ data: { user, ...data }, route });
 }
 
 describe('a restricted phone', () => {
@@ -32,6 +33,31 @@ describe('a restricted phone', () => {
     await user.press(await findButton('Use my passkey'));
 
     expect(await screen.findByText('This phone has no limit')).toBeVisible();
+  });
+
+  function renderWithOtherSession(attributes) {
+    const sessions = [buildSession({ isCurrent: true }), buildSession(attributes)];
+    const restriction = { ...RESTRICTION, reason: 'other_session' };
+    return renderWithSecurity({ restriction }, ['Restriction'], { sessions });
+  }
+
+  test('is told to ask an unrestricted phone for approval', async () => {
+    await renderWithOtherSession({ restrictedUntil: null });
+
+    expect(await screen.findByText('Approve on your other phone')).toBeVisible();
+  });
+
+  test('is not told to ask a phone that cannot approve it', async () => {
+    await renderWithOtherSession({ restrictedUntil: RESTRICTION.endsAt });
+
+    await findButton(/I lost my phone/);
+    expect(screen.queryByText('Approve on your other phone')).toBeNull();
+  });
+
+  test('is told to use its passkey before a lost phone report blocks that', async () => {
+    await renderWithSecurity({ restriction: RESTRICTION }, ['LostPhone']);
+
+    expect(await screen.findByText(/Use your passkey first/)).toBeVisible();
   });
 });
 
@@ -57,6 +83,17 @@ describe("another phone's sign-in", () => {
     await user.press(await findButton("That wasn't me"));
 
     expect(await screen.findByText('They could sign in again')).toBeOnTheScreen();
+  });
+
+  test('closes its sheet when a third phone answers', async () => {
+    const { device, database } = await renderWithSecurity({ unreviewedSessions: [session] });
+    await findButton('That was me');
+    await setIsOnline(device, false);
+    database.user.security.unreviewedSessions = [];
+
+    await setIsOnline(device, true);
+
+    await waitFor(() => expect(screen.queryByText('Was this you?')).toBeNull());
   });
 
   test('keeps a banner after its sheet is closed', async () => {
@@ -107,10 +144,14 @@ test('a lost phone report leaves out a phone that the user deselects', async () 
 });
 
 describe('a number change with a passkey', () => {
-  async function changeNumber(newNumberCode) {
+  async function requestNewNumberCode() {
     const { user } = await renderWithSecurity({}, ['ChangeNumber']);
     fireEvent.changeText(await screen.findByLabelText('New mobile number'), '0712345678');
     await user.press(await findButton('Send code'));
+    return user;
+  }
+
+  async function submitChange(user, newNumberCode) {
     fireEvent.changeText(await screen.findByLabelText('6-digit code'), newNumberCode);
     await user.press(await findButton('Use my passkey'));
   }
@@ -118,15 +159,31 @@ describe('a number change with a passkey', () => {
   test('succeeds although the response is lost', async () => {
     apiServer.dropNextResponse('POST', '/me/number');
 
-    await changeNumber(OTP_CODE);
+    await submitChange(await requestNewNumberCode(), OTP_CODE);
 
     expect(await screen.findByText('Your number is changed')).toBeVisible();
   });
 
   test("returns to the new number's code if that is wrong", async () => {
-    await changeNumber('000000');
+    await submitChange(await requestNewNumberCode(), '000000');
 
     await screen.findByText(/That code isn't right/);
     expect(screen.getByText('Confirm your new number')).toBeVisible();
+  });
+
+  test('returns to the resent code, not to the one whose SMS failed', async () => {
+    let failedCodeId;
+    apiServer.override('GET', '/auth/otp/deliveries/:id', ({ params: { id } }) => {
+      failedCodeId ??= id;
+      return HttpResponse.json({ status: id === failedCodeId ? 'failed' : 'sent' });
+    });
+    const user = await requestNewNumberCode();
+    await user.press(await findButton('Resend code'));
+    await screen.findByText(/We sent a 6-digit code/);
+
+    await submitChange(user, '000000');
+
+    await screen.findByText(/That code isn't right/);
+    expect(screen.queryByText(/We couldn't send/)).toBeNull();
   });
 });

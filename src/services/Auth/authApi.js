@@ -2,6 +2,13 @@ import { api } from '../api';
 
 /** @import { Mutation, Query, Schemas } from '../endpointTypes' */
 
+/** Otherwise the screens would show the earlier values until a refetch succeeds. */
+async function updateCachedProfile(changes, { dispatch, queryFulfilled }) {
+  if (await queryFulfilled.catch(() => null)) {
+    dispatch(api.util.updateQueryData('getMe', undefined, (user) => ({ ...user, ...changes })));
+  }
+}
+
 export const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** @type {Mutation<Schemas['SendCodeRequest'], Schemas['CodeSent']>} */
@@ -25,6 +32,7 @@ export const authApi = api.injectEndpoints({
     updateMe: build.mutation({
       query: (body) => ({ url: '/me', method: 'PATCH', body, isAction: true }),
       invalidatesTags: ['Me'],
+      onQueryStarted: updateCachedProfile,
     }),
     // Not an action: it runs in the background, and the preferences record that it is unsaved.
     /** @type {Mutation<Schemas['Profile']['language'], Schemas['Profile']>} */
