@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { IconButton, Logo, OfflineBanner, Screen, Text, TextLink } from '../../components';
+import {
+  IconButton,
+  InterruptedActionBanner,
+  Logo,
+  OfflineBanner,
+  Screen,
+  Text,
+  TextLink,
+} from '../../components';
 import { selectPendingIdentity } from '../../features/Profile/pendingIdentitySlice';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { LanguageButton } from '../Profile/LanguageButton';
@@ -48,6 +56,7 @@ export function WelcomeScreen({ navigation }) {
         </Text>
       )}
       <SessionEndNotice />
+      <InterruptedActionBanner />
       {!hasPendingIdentity && <Text color="textSecondary">{t('welcome.instructions')}</Text>}
       <OfflineBanner message={t('welcome.offline')} />
       <PendingIdentityBanner />
