@@ -116,7 +116,7 @@ def _calculate_credit_change(entry: ActivityEntry) -> Decimal:
     if entry.type == ActivityType.PURCHASE:
         return -(_read_decimal(entry, "creditAmount") or ZERO)
     if entry.type == ActivityType.CHARGEBACK:
-        return _read_decimal(entry, "returnedCredit") or ZERO
+        return (_read_decimal(entry, "returnedCredit") or ZERO) - (entry.amount or ZERO)
     return _CREDIT_SIGNS.get(entry.type, 0) * (entry.amount or ZERO)
 
 

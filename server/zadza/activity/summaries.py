@@ -58,6 +58,8 @@ def _select_template(entry: ActivityEntry) -> str:
         return "A payment of {amount} went to Credit"
     if entry.details.get("reason") == RefundReason.DEBT_OVERPAYMENT:
         return "{amount} left over from settling litres owed went to Credit"
+    if entry.details.get("reason") in ("credit", "credit_owed"):
+        return "A payment that had gone to Credit was charged back"
     if entry.details.get("endReason") == "pass_expired":
         return "The transfer of {fuel} ended because its pass expired"
     if entry.details.get("source") == "credit":

@@ -25,7 +25,7 @@ const APPEARANCES = {
   debt_write_off: { icon: 'checkmark-done-outline', sign: '+' },
   deposit: { icon: 'business-outline', creditSign: 1 },
   payout: { icon: 'cash-outline', creditSign: -1 },
-  chargeback: { icon: 'card-outline', sign: MINUS, tone: 'warning' },
+  chargeback: { icon: 'card-outline', sign: MINUS, creditSign: -1, tone: 'warning' },
   recall: { icon: 'shield-outline', sign: MINUS, tone: 'warning' },
 };
 
