@@ -37,9 +37,13 @@ def deposit_credit(user, amount):
     confirm_deposit(deposit)
 
 
-def sum_statement_column(user, column, grade=None):
+def read_statement_rows(user):
     content = build_statement_csv(Statement(user=user, month=get_current_month()))
-    rows = csv.DictReader(takewhile(bool, content.decode("utf-8-sig").splitlines()))
+    return list(csv.DictReader(takewhile(bool, content.decode("utf-8-sig").splitlines())))
+
+
+def sum_statement_column(user, column, grade=None):
+    rows = read_statement_rows(user)
     return sum(Decimal(row[column] or 0) for row in rows if grade in (None, row["Grade"]))
 
 
@@ -103,3 +107,42 @@ def test_chargeback_marks_its_purchase_but_not_the_payment_of_its_debt(
     record_chargeback(fuel_pass.purchase.id)
 
     assert list_reversed_types(client) == {"purchase"}
+
+
+def get_month_total(client, name):
+    return Decimal(client.get("/activity/totals").json()["results"][-1][name])
+
+
+def test_statement_and_spent_both_omit_a_charged_back_payment(client, user, fuel_pass):
+    buy_pass(user, 10)
+
+    record_chargeback(fuel_pass.purchase.id)
+
+    assert sum_statement_column(user, "Paid (USD)") == get_month_total(client, "spent") == 16
+
+
+def test_statement_says_that_a_purchase_was_reversed(user, fuel_pass):
+    record_chargeback(fuel_pass.purchase.id)
+
+    description = read_statement_rows(user)[0]["Description"]
+    assert description == "Bought 20 L Unleaded for $32.00 (later reversed)"
+
+
+@pytest.mark.parametrize(
+    ("column", "total_name"), [("Pump value (USD)", "pumpValue"), ("Cost (USD)", "cost")]
+)
+def test_statement_and_savings_both_omit_a_reversed_fill(
+    client, user, fuel_pass, attendant, column, total_name
+):
+    post_redemption(attendant, issue_pass_code(fuel_pass), 5)
+    response = post_redemption(attendant, issue_pass_code(fuel_pass), 8)
+
+    reverse_redemption(response.json()["id"])
+
+    assert sum_statement_column(user, column) == get_month_total(client, total_name) == 8
+
+
+def test_statement_and_savings_both_omit_a_fill_with_no_cost(client, user, debt):
+    pump_value = sum_statement_column(user, "Pump value (USD)")
+
+    assert pump_value == get_month_total(client, "pumpValue") == 32

@@ -115,6 +115,14 @@ def test_credit_moves_in_the_direction_of_its_entry(
     assert (row["To Credit (USD)"], row["From Credit (USD)"]) == expected_cells
 
 
+def test_chargeback_that_took_no_litres_names_none(client, user, write_statement):
+    EntryFactory(user=user, type="chargeback", litres=0, details={}, at=MARCH_START)
+
+    [row] = download_rows(client, write_statement())
+
+    assert row["Description"] == "A payment was charged back"
+
+
 def test_statement_omits_other_months_and_users(client, user, write_statement):
     EntryFactory(user=user, at=MARCH_START - timedelta(seconds=1))
     EntryFactory(user=user, at=MARCH_START + timedelta(days=31))

@@ -1,4 +1,7 @@
-"""A month's entries as CSV. For each grade, litres in less litres out is litres held less owed."""
+"""A month's entries as CSV. For each grade, litres in less litres out is litres held less owed.
+
+The columns Paid, Pump value and Cost add up to the month's figures in `totals.py`.
+"""
 
 from collections.abc import Iterator
 from decimal import Decimal
@@ -86,12 +89,10 @@ def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
         "Grade": entry.get_grade_display(),
         "Litres in": entry.litres if entry.type in _INCOMING_TYPES else None,
         "Litres out": entry.litres if entry.type in _OUTGOING_TYPES or is_exchange else None,
-        "Paid (USD)": entry.amount if entry.type == ActivityType.PURCHASE else None,
         "To Credit (USD)": credit_change if credit_change > 0 else None,
         "From Credit (USD)": -credit_change if credit_change < 0 else None,
-        "Pump value (USD)": _read_decimal(entry, "pumpValue"),
-        "Cost (USD)": _read_decimal(entry, "cost"),
         "Pass label": details.get("passLabel"),
+        **_build_total_cells(entry),
     }
     if is_exchange:
         yield shared_cells | {
@@ -101,6 +102,20 @@ def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
         }
     if entry.type == ActivityType.REVERSAL:
         yield from (shared_cells | row for row in _build_undone_rows(entry))
+
+
+def _build_total_cells(entry: ActivityEntry) -> Row:
+    """Return what the entry adds to the month's totals. A reversed one says why it adds nothing."""
+    if entry.is_reversed and entry.type not in SETTLEMENT_TYPES:
+        return {"Description": f"{build_summary(entry)} (later reversed)"}
+    if entry.type == ActivityType.PURCHASE:
+        return {"Paid (USD)": entry.amount}
+    if "cost" in entry.details:
+        return {
+            "Pump value (USD)": _read_decimal(entry, "pumpValue"),
+            "Cost (USD)": _read_decimal(entry, "cost"),
+        }
+    return {}
 
 
 def _build_undone_rows(reversal: ActivityEntry) -> Iterator[Row]:

@@ -21,7 +21,7 @@ _TEMPLATES: dict[str, str] = {
     ActivityType.DEBT_WRITE_OFF: "{fuel} owed was written off",
     ActivityType.DEPOSIT: "A bank transfer of {amount} was added to Credit",
     ActivityType.PAYOUT: "{amount} of Credit was requested as a payout",
-    ActivityType.CHARGEBACK: "{fuel} was cancelled because its payment was charged back",
+    ActivityType.CHARGEBACK: "{fuel} was taken back because its payment was charged back",
     ActivityType.RECALL: "{fuel} was returned to its owner, who had not sent it",
 }
 _PERSON_TEMPLATES: dict[str, str] = {
@@ -60,6 +60,8 @@ def _select_template(entry: ActivityEntry) -> str:
         return "{amount} left over from settling litres owed went to Credit"
     if entry.details.get("reason") in ("credit", "credit_owed"):
         return "A payment that had gone to Credit was charged back"
+    if entry.type == ActivityType.CHARGEBACK and not entry.litres:
+        return "A payment was charged back"
     if entry.details.get("endReason") == "pass_expired":
         return "The transfer of {fuel} ended because its pass expired"
     if entry.details.get("source") == "credit":
