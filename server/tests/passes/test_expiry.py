@@ -1,10 +1,12 @@
 from datetime import timedelta
+from decimal import Decimal
 
 from tests.factories import buy_pass
 from tests.helpers import assert_ledger_balances, reload_instance, run_concurrently, transactional
 from tests.sms import list_sms
 from zadza.activity.models import ActivityEntry
 from zadza.common import batches
+from zadza.passes.split_merge import split_pass
 from zadza.passes.tasks import expire_passes, send_expiry_reminders
 
 
@@ -70,3 +72,14 @@ def test_passes_that_expire_together_share_one_reminder(user, client, fuel_pass,
 
     [text] = list_sms(user.phone)
     assert text.startswith("Zadza: 20 L of your Unleaded expires on")
+
+
+@transactional
+def test_split_does_not_repeat_a_reminder(user, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(days=30))
+    send_expiry_reminders()
+    split_pass(owner_id=user.id, pass_id=fuel_pass.id, portions=[Decimal(5), Decimal(15)])
+
+    send_expiry_reminders()
+
+    assert len(list_sms(user.phone)) == 1

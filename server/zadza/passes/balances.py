@@ -27,6 +27,7 @@ def create_pass(
     parent_ids: Sequence[UUID] = (),
     refundable_until: datetime | None = None,
     label: str = "",
+    reminder_days: int | None = None,
 ) -> FuelPass:
     fuel_pass = FuelPass.objects.create(
         owner_id=owner_id,
@@ -38,6 +39,7 @@ def create_pass(
         parent_ids=list(parent_ids),
         refundable_until=refundable_until,
         label=label,
+        reminder_days=reminder_days,
     )
     _build_entry(fuel_pass, litres, cost, kind, reference_id).save()
     return fuel_pass

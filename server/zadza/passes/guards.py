@@ -15,7 +15,7 @@ _REFUSAL_MESSAGES: dict[str, str] = {
     PassStatus.MERGED: "This pass was merged into another one.",
     PassStatus.SPLIT: "This pass was split into smaller ones.",
     PassStatus.EXPIRED: "This pass has expired.",
-    PassStatus.VOID: "This pass was refunded.",
+    PassStatus.VOID: "This pass was refunded or cancelled.",
 }
 
 

@@ -46,7 +46,9 @@ def refund_pass(*, owner_id: UUID, pass_id: UUID, by_operator: bool = False) -> 
     require_no_debt(owner_id)
     if not by_operator and not fuel_pass.is_refundable:
         raise ConflictError(
-            "pass_not_refundable", "Only an unused pass can be refunded, within 24 hours of buying."
+            "pass_not_refundable",
+            "A pass can be refunded for 24 hours after buying, unless it was used, split, "
+            "merged or sent.",
         )
     reason = RefundReason.OPERATOR if by_operator else RefundReason.BUYER
     close_to_credit(fuel_pass, PassStatus.VOID, kind=EntryKind.REFUND, reason=reason)

@@ -55,6 +55,7 @@ def divide_pass(parent: FuelPass, portions: Sequence[Decimal]) -> list[FuelPass]
             expires_at=parent.expires_at,
             parent_ids=[parent.id],
             label=parent.label,
+            reminder_days=parent.reminder_days,
             kind=EntryKind.SPLIT,
             reference_id=parent.id,
         )
