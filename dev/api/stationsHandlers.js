@@ -28,13 +28,6 @@ export function createStationsHandlers(database) {
   const sortStations = (stations, query) => (query.has('lat') ? stations : listByName(stations));
 
   return [
-    http.get(`${API_URL}/stations`, ({ request }) => {
-      const { searchParams } = new URL(request.url);
-      const stations = sortStations(database.stations, searchParams);
-      const limit = searchParams.get('limit') ?? undefined;
-      return HttpResponse.json({ results: stations.slice(0, limit), next: null });
-    }),
-
     http.get(`${API_URL}/stations/changes`, ({ request }) => {
       const { searchParams } = new URL(request.url);
       const stations = searchParams.has('since') ? database.changedStations : database.stations;

@@ -1,15 +1,19 @@
 // A point is `{lat, lng}`. A region is a map's centre and span, as react-native-maps describes it.
 
-const KM_PER_DEGREE = 111.2;
+const EARTH_DIAMETER_KM = 12_742;
 const MIN_SPAN_DEGREES = 0.02;
 // Keeps the outermost markers clear of the search field and the list.
 const SPAN_MARGIN_FACTOR = 1.6;
 const ZIMBABWE = { latitude: -19, longitude: 29.9, latitudeDelta: 9, longitudeDelta: 9 };
 
-/** An approximate distance, for choosing markers and detecting movement. Users never see it. */
+const toRadians = (degrees) => (degrees * Math.PI) / 180;
+
+/** The great-circle distance, by the haversine formula that the server uses. */
 export function measureKm(first, second) {
-  const lngScale = Math.cos((first.lat * Math.PI) / 180);
-  return KM_PER_DEGREE * Math.hypot(first.lat - second.lat, (first.lng - second.lng) * lngScale);
+  const latTerm = Math.sin(toRadians(first.lat - second.lat) / 2) ** 2;
+  const lngTerm = Math.sin(toRadians(first.lng - second.lng) / 2) ** 2;
+  const lngScale = Math.cos(toRadians(first.lat)) * Math.cos(toRadians(second.lat));
+  return EARTH_DIAMETER_KM * Math.asin(Math.sqrt(Math.min(1, latTerm + lngScale * lngTerm)));
 }
 
 export function listNearest(points, origin, count) {

@@ -1,3 +1,4 @@
+import { measureKm } from '../../utils/geography';
 import { foldText } from '../../utils/searchText';
 import { getOpeningStatus } from './openingHours';
 
@@ -45,4 +46,18 @@ export function listByName(stations) {
   return stations
     .map((station) => ({ ...station, distanceKm: null }))
     .sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+/** The stations of `directory`, nearest to `position` first, or by name if that is null. */
+export function sortStations(directory, position) {
+  if (!position) {
+    return listByName(directory.stations);
+  }
+  if (directory.position && measureKm(position, directory.position) === 0) {
+    return directory.stations;
+  }
+  // The server's distances are from another position.
+  return directory.stations
+    .map((station) => ({ ...station, distanceKm: measureKm(position, station) }))
+    .sort((first, second) => first.distanceKm - second.distanceKm);
 }

@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useDevice } from '../../device/DeviceContext';
 import { api } from '../../services/api';
-import { isMeasuredNear, stationsApi } from '../../services/Stations/stationsApi';
+import { stationsApi } from '../../services/Stations/stationsApi';
 import { selectAreUpdatesPaused } from '../../state/connectivitySlice';
 import { selectIsInForeground } from '../LiveUpdates/liveUpdatesSlice';
 import { locateUser } from './locateUser';
-import { listByName } from './stationList';
+import { sortStations } from './stationList';
 
 const { getStationDirectory } = stationsApi.endpoints;
 
@@ -58,11 +58,10 @@ export function useStationDirectory() {
   );
 
   const directory = query.data;
-  const hasDistances =
-    directory && (!userLocation || isMeasuredNear(directory, userLocation.position));
+  const position = userLocation ? userLocation.position : directory?.position;
   const stations = useMemo(
-    () => directory && (hasDistances ? directory.stations : listByName(directory.stations)),
-    [directory, hasDistances],
+    () => directory && sortStations(directory, position),
+    [directory, position],
   );
 
   return {

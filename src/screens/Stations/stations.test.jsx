@@ -22,6 +22,12 @@ async function openStations(setUpDevice) {
   return app;
 }
 
+async function returnToAppAt(device, position) {
+  await setAppState('background');
+  device.location.position = position;
+  await setAppState('active');
+}
+
 test('a card shows the distance and opening state', async () => {
   await openStations();
 
@@ -124,14 +130,28 @@ test('with location services off, the list is sorted by name and says why', asyn
   expect(screen.getByText(/Check that Location is on/)).toBeOnTheScreen();
 });
 
-test('offline in another town, the stored distances are not shown', async () => {
+test.each([
+  ['a short move', { lat: -17.818, lng: 31.045 }, '2.1 km · King George Rd, Harare'],
+  ['a move to another town', { lat: -20.13, lng: 28.63 }, '362 km · King George Rd, Harare'],
+])('offline after %s, distances are from the new position', async (_, position, expectedText) => {
   const { device } = await openStations();
-  device.location.position = { lat: -20.13, lng: 28.63 };
+  device.location.position = position;
 
   await setIsOnline(device, false);
 
-  await waitForNames(BY_NAME);
-  expect(screen.queryByText(/ km /)).not.toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('back at the first position, its distances show again', async () => {
+  const { device, database } = await openStations();
+  const firstPosition = device.location.position;
+  database.stations = STATIONS.map((station) => ({ ...station, distanceKm: 2.1 }));
+  await returnToAppAt(device, { lat: -17.818, lng: 31.045 });
+  await screen.findAllByText(/^2.1 km/);
+
+  await returnToAppAt(device, firstPosition);
+
+  expect(await screen.findByText('0.8 km · King George Rd, Harare')).toBeOnTheScreen();
 });
 
 test('the list survives a return to the foreground while offline', async () => {

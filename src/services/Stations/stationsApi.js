@@ -7,19 +7,15 @@ import { api } from '../api';
  * @typedef {{lat: number, lng: number}} Position
  * @typedef {object} StationDirectory
  * @property {Schemas['Station'][]} stations Nearest first, if `position` is set.
- * @property {?Position} position Where the distances of the whole network were measured.
+ * @property {?Position} position Where the server measured the distances.
  * @property {string} [asOf] The server's time of the latest download.
  */
 
-const NEARBY_STATION_COUNT = 50;
-// Beyond this distance from where they were measured, the stored distances are misleading.
+// Beyond this distance from where they were measured, the server measures the distances again.
 const MAX_DRIFT_KM = 2;
 
-/** Whether the distances of `directory` still hold at `position`. */
-export function isMeasuredNear(directory, position) {
-  return Boolean(
-    position && directory.position && measureKm(position, directory.position) <= MAX_DRIFT_KM,
-  );
+function isMeasuredNear(directory, position) {
+  return Boolean(directory.position) && measureKm(position, directory.position) <= MAX_DRIFT_KM;
 }
 
 function mergeStations(stations, changedStations, removedIds) {
@@ -33,31 +29,14 @@ async function fetchNetwork(position, baseQuery) {
   return error ? { error } : { data: { stations: data.stations, position, asOf: data.asOf } };
 }
 
-/** Downloads the stations that changed and, if the user has moved, the nearest distances. */
-async function fetchChanges(directory, position, baseQuery) {
-  const hasMoved = position && measureKm(position, directory.position) > 0;
-  const [changes, nearby] = await Promise.all([
-    baseQuery({
-      url: '/stations/changes',
-      params: { ...directory.position, since: directory.asOf },
-    }),
-    hasMoved
-      ? baseQuery({ url: '/stations', params: { ...position, limit: NEARBY_STATION_COUNT } })
-      : { data: { results: [] } },
-  ]);
-  const error = changes.error ?? nearby.error;
+async function fetchChanges({ stations, position, asOf }, baseQuery) {
+  const params = { ...position, since: asOf };
+  const { data, error } = await baseQuery({ url: '/stations/changes', params });
   if (error) {
     return { error };
   }
-  const { stations, removedIds, asOf } = changes.data;
-  const changedStations = [...stations, ...nearby.data.results];
-  return {
-    data: {
-      stations: mergeStations(directory.stations, changedStations, removedIds),
-      position: directory.position,
-      asOf,
-    },
-  };
+  const mergedStations = mergeStations(stations, data.stations, data.removedIds);
+  return { data: { stations: mergedStations, position, asOf: data.asOf } };
 }
 
 export const stationsApi = api.injectEndpoints({
@@ -69,9 +48,7 @@ export const stationsApi = api.injectEndpoints({
       queryFn({ position }, { getState }, _extraOptions, baseQuery) {
         const directory = stationsApi.endpoints.getStationDirectory.select()(getState()).data;
         const isReusable = directory?.asOf && (!position || isMeasuredNear(directory, position));
-        return isReusable
-          ? fetchChanges(directory, position, baseQuery)
-          : fetchNetwork(position, baseQuery);
+        return isReusable ? fetchChanges(directory, baseQuery) : fetchNetwork(position, baseQuery);
       },
       keepUnusedDataFor: Infinity,
     }),
