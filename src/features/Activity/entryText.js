@@ -46,7 +46,8 @@ export function getCreditCents(entry) {
 export function getTextValues({ grade, litres, amount, counterpartyName, details }, t) {
   return {
     grade: grade && t(`grades.${grade}`),
-    litres: toLitresText(litres),
+    // A chargeback takes none of the buyer's own litres when other people hold them all.
+    litres: Number(litres) > 0 ? formatVolume(litres) : null,
     amount: toMoneyText(amount),
     name: counterpartyName,
     station: details.stationName,

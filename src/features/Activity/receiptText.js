@@ -47,6 +47,7 @@ function listReceiptRows(entry, t) {
   const { type, details } = entry;
   const { grade, litres, amount, owedGrade, settledLitres } = getTextValues(entry, t);
   const describeOwedFuel = (text) => text && t('receipt.fuel', { litres: text, grade: owedGrade });
+  const owedLitres = Number(details.owedLitres) > 0 && details.owedLitres;
   const values = {
     station: details.stationName,
     [PERSON_ROW_NAMES[type] ?? 'recipient']: entry.counterpartyName,
@@ -56,7 +57,7 @@ function listReceiptRows(entry, t) {
     portions: details.portions?.map(toLitresText).join(' + '),
     balance: toLitresText(details.remainingLitres),
     settled: describeOwedFuel(settledLitres),
-    owed: describeOwedFuel(toLitresText(details.outstandingLitres ?? details.owedLitres)),
+    owed: describeOwedFuel(toLitresText(details.outstandingLitres ?? owedLitres)),
     price:
       details.pricePerLitre && t('receipt.price', { price: formatPrice(details.pricePerLitre) }),
     method: details.method && t(`methods.${details.method}`),

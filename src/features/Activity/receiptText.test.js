@@ -27,6 +27,14 @@ test('a reversed fill saved nothing', () => {
   expect(describeEntryWith({ isReversed: true, details }).saving).toBeNull();
 });
 
+test('a chargeback that took nothing from the buyer states no litres', () => {
+  const details = { reason: 'unused', owedLitres: '0.0' };
+
+  const receipt = describeEntryWith({ type: 'chargeback', litres: '0.0', details });
+
+  expect(JSON.stringify(receipt)).not.toContain('0\u00a0L');
+});
+
 test('a purchase that was charged back is not described as a fill', () => {
   const receipt = describeEntryWith({ type: 'purchase', isReversed: true });
 

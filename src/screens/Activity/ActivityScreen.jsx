@@ -104,6 +104,11 @@ export function ActivityScreen() {
                 <MonthCard
                   query={totalsQuery}
                   month={month}
+                  caption={
+                    grade
+                      ? t('totals.oneGrade', { grade: t(`grades.${grade}`) })
+                      : t('totals.allGrades')
+                  }
                   monthsAgo={monthsAgo}
                   chart={{ label: t('totals.chart'), field: 'spent', height: CHART_HEIGHT }}
                   listFigures={(totals) => listFigures(totals, t)}

@@ -62,8 +62,9 @@ function Totals({ query, month, chart, listFigures, onMove }) {
 /**
  * `query` holds the six months of totals that include `month`. `onChange` gets a `monthsAgo`.
  * `chart` is `{label, field, height}`, and `listFigures(totals)` returns `{label, value}` pairs.
+ * `caption` says what the totals cover.
  */
-export function MonthCard({ month, monthsAgo, onChange, ...totalsProps }) {
+export function MonthCard({ month, caption, monthsAgo, onChange, ...totalsProps }) {
   const { t } = useTranslation('activity');
   const moveBy = (monthCount) => onChange(monthsAgo - monthCount);
 
@@ -76,9 +77,16 @@ export function MonthCard({ month, monthsAgo, onChange, ...totalsProps }) {
           label={t('totals.previousMonth')}
           onPress={() => moveBy(-1)}
         />
-        <Text role="heading" variant="bodyBold" className="flex-1 text-center">
-          {formatMonth(month)}
-        </Text>
+        <View className="flex-1">
+          <Text role="heading" variant="bodyBold" className="text-center">
+            {formatMonth(month)}
+          </Text>
+          {caption && (
+            <Text variant="caption" color="textSecondary" className="text-center">
+              {caption}
+            </Text>
+          )}
+        </View>
         <IconButton
           icon="chevron-forward"
           variant="plain"

@@ -29,7 +29,7 @@ function ReceiptHeading({ receipt }) {
   return (
     <View className="items-center gap-1 pb-2 pt-2">
       <IconCircle name={receipt.icon} tone={receipt.tone} size={64} />
-      <Text variant="quantity">{receipt.quantity}</Text>
+      {receipt.quantity && <Text variant="quantity">{receipt.quantity}</Text>}
       <Text role="heading" variant="section" className="text-center">
         {receipt.title}
       </Text>

@@ -49,6 +49,15 @@ test('refunds are their own figure', async () => {
   expect(await screen.findByLabelText('Refunded $1.06')).toBeOnTheScreen();
 });
 
+test('the totals name the grade that they cover', async () => {
+  const { user } = await openActivity();
+
+  await user.press(screen.getByRole('button', { name: 'All grades' }));
+  await user.press(screen.getByRole('radio', { name: 'Diesel' }));
+
+  expect(await screen.findByText('Diesel only')).toBeOnTheScreen();
+});
+
 test('the whole list shows offline after a restart with a filter on', async () => {
   const { user, device } = await openActivity();
   await user.press(screen.getByRole('button', { name: 'All grades' }));

@@ -11,7 +11,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { GradeBalances } from './GradeBalances';
 
 /** The litres of each grade above the main action: Fill up, or Buy if others hold all of them. */
-export function FuelCard({ balances, prices, passes }) {
+export function FuelCard({ passes, ...balanceProps }) {
   const { t } = useTranslation('passes');
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -22,7 +22,7 @@ export function FuelCard({ balances, prices, passes }) {
 
   return (
     <Card className="gap-3">
-      <GradeBalances balances={balances} prices={prices} isHidden={isHidden} />
+      <GradeBalances {...balanceProps} isHidden={isHidden} />
       {pass ? (
         <Button
           label={t('actions.fillUp')}

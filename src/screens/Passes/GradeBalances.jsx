@@ -43,12 +43,12 @@ function selectQuantityVariant(decilitres, { isRow, isOnlyGrade }) {
   return isOnlyGrade ? 'quantity' : 'display';
 }
 
-function Balance({ balance, price, isHidden, isRow, isOnlyGrade }) {
+function Balance({ balance, price, isPriceStale, isHidden, isRow, isOnlyGrade }) {
   const { t } = useTranslation('passes');
   const { grade, decilitres, sharedDecilitres } = balance;
   const variant = selectQuantityVariant(decilitres, { isRow, isOnlyGrade });
   const notes = [
-    price && t('home.priceToday', { price: formatPrice(price) }),
+    price && t(isPriceStale ? 'home.lastPrice' : 'home.priceToday', { price: formatPrice(price) }),
     sharedDecilitres > 0 &&
       !isHidden &&
       t('home.shared', { litres: formatLitres(sharedDecilitres) }),
@@ -82,7 +82,7 @@ function Balance({ balance, price, isHidden, isRow, isOnlyGrade }) {
 }
 
 /** Each of `balances` with today's price: side by side where they fit, otherwise as rows. */
-export function GradeBalances({ balances, prices, isHidden }) {
+export function GradeBalances({ balances, prices, isPriceStale, isHidden }) {
   const { width, fontScale } = useWindowDimensions();
   const hasColumns = balances.length > 1 && balances.length * MIN_COLUMN_WIDTH * fontScale <= width;
 
@@ -94,6 +94,7 @@ export function GradeBalances({ balances, prices, isHidden }) {
           <Balance
             balance={balance}
             price={prices?.find(({ grade }) => grade === balance.grade)?.pricePerLitre}
+            isPriceStale={isPriceStale}
             isHidden={isHidden}
             isRow={!hasColumns}
             isOnlyGrade={balances.length === 1}
@@ -105,12 +106,12 @@ export function GradeBalances({ balances, prices, isHidden }) {
 }
 
 /** Today's price of each grade, for a user who holds no fuel. */
-export function GradePrices({ prices }) {
+export function GradePrices({ prices, isStale }) {
   const { t } = useTranslation('passes');
 
   return (
     <View className="gap-2">
-      <Note>{t('home.pricesToday')}</Note>
+      <Note>{t(isStale ? 'home.lastPrices' : 'home.pricesToday')}</Note>
       <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
         {prices.map(({ grade, pricePerLitre }) => (
           <View key={grade} accessible>

@@ -16,12 +16,12 @@ import {
 } from '../../components';
 import { listHeldGrades } from '../../features/Passes/gradeBalances';
 import { isPassUsable, listOpenPasses } from '../../features/Passes/passStatus';
+import { usePrices } from '../../features/Stations/usePrices';
 import { useServerTime } from '../../hooks/useServerTime';
 import { api } from '../../services/api';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetFleetQuery } from '../../services/Fleets/fleetsApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
-import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
 import { AttendantShortcut } from '../Attendant/AttendantShortcut';
 import { FleetShortcut } from '../Fleets/FleetShortcut';
 import { AccountNotices } from '../Profile/AccountNotices';
@@ -45,7 +45,7 @@ export function PassesScreen({ navigation }) {
   const passesQuery = useGetCurrentPassesQuery();
   const user = userQuery.data;
   const passes = passesQuery.data && listOpenPasses(passesQuery.data, now);
-  const { data: prices } = useGetPricesQuery();
+  const { prices, isStale: isPriceStale } = usePrices();
   const { data: fleet } = useGetFleetQuery();
   const usablePasses = passes?.filter((pass) => isPassUsable(pass, now)) ?? [];
   const balances = passes ? listHeldGrades(usablePasses, fleet?.balances) : [];
@@ -53,12 +53,19 @@ export function PassesScreen({ navigation }) {
 
   function renderHeaderCard() {
     if (balances.length > 0) {
-      return <FuelCard balances={balances} prices={prices} passes={usablePasses} />;
+      return (
+        <FuelCard
+          balances={balances}
+          prices={prices}
+          isPriceStale={isPriceStale}
+          passes={usablePasses}
+        />
+      );
     }
     return (
       prices?.length > 0 && (
         <Card>
-          <GradePrices prices={prices} />
+          <GradePrices prices={prices} isStale={isPriceStale} />
         </Card>
       )
     );

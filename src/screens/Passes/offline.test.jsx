@@ -50,6 +50,15 @@ test('Passes disables Buy, Send and Merge and says why', async () => {
   }
 });
 
+test('a stored price is not called today’s', async () => {
+  const { device } = await loadPass();
+  await screen.findByText('Today $1.60 / L');
+
+  await restartOffline(device, 2 * DAY_MS);
+
+  expect(await screen.findByText('Last seen $1.60 / L')).toBeVisible();
+});
+
 test('Pass detail disables Send, Split and Merge', async () => {
   const { device, user } = await loadPass();
   await setIsOnline(device, false);

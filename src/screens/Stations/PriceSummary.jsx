@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { GradeSurface, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
-import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
+import { usePrices } from '../../features/Stations/usePrices';
 import { formatPrice } from '../../utils/money';
 
 /** Today's price of a litre of each grade. It renders once the prices are known. */
 export function PriceSummary() {
   const { t } = useTranslation('stations');
-  const { data: prices } = useGetPricesQuery();
+  const { prices, isStale } = usePrices();
 
   if (!prices?.length) {
     return null;
@@ -17,7 +17,7 @@ export function PriceSummary() {
   return (
     <View className="gap-2">
       <Text variant="secondaryBold" color="textSecondary">
-        {t('public.prices')}
+        {t(isStale ? 'public.lastPrices' : 'public.prices')}
       </Text>
       <View className="flex-row flex-wrap gap-2">
         {prices.map(({ grade, pricePerLitre }) => (

@@ -17,9 +17,9 @@ import {
 import { GRADES } from '../../constants/grades';
 import { gradeColors } from '../../constants/theme';
 import { formatKm } from '../../features/Stations/stationList';
+import { usePrices } from '../../features/Stations/usePrices';
 import { useStationLinks } from '../../features/Stations/useStationLinks';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useGetPricesQuery } from '../../services/Purchases/purchasesApi';
 import { stationsApi } from '../../services/Stations/stationsApi';
 import { formatRelativeDateTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
@@ -84,7 +84,7 @@ function StockTile({ grade, isInStock, price }) {
 function StationPage({ station, distanceKm }) {
   const { t } = useTranslation('stations');
   const now = useServerTime();
-  const { data: prices } = useGetPricesQuery();
+  const { prices } = usePrices();
   const { openDirections, callStation } = useStationLinks(station);
   const [opensAt, closesAt] = station.hours.split('-');
 
