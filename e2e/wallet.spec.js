@@ -1,7 +1,12 @@
-import { createAccount, DEMO_MOTORIST_PHONE, expect, redeemPass, test } from './support';
+import {
+  clickButton,
+  createAccount,
+  DEMO_MOTORIST_PHONE,
+  expect,
+  redeemPass,
+  test,
+} from './support';
 import { startCountingTaps } from './support/taps';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('with 3 L and 13 L, one tap on the code screen merges them', async ({ openApp }) => {
   const passes = [5, 13].map((litres) => ({ grade: 'diesel', litres }));

@@ -5,6 +5,7 @@ import {
   API_URL,
   captureScreen,
   captureWhenVisible,
+  clickButton,
   controlDevice,
   DEMO_MOTORIST_PHONE,
   editResponses,
@@ -49,7 +50,6 @@ const EARLIER_ENTRIES = [
   ...overrides,
 }));
 
-const clickButton = (page, name) => page.getByRole('button', { name }).first().click();
 const openTab = (page) => page.getByRole('tab', { name: 'Activity' }).click();
 
 /** On a phone, the sharing adapter embeds the typeface in a PDF. */
@@ -99,11 +99,11 @@ test('receipts', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp(OWNER);
   await addHistory(page);
   await openTab(page);
-  await clickButton(page, 'Owed for a fill');
+  await clickButton(page, /Owed for a fill/);
   await captureWhenVisible(page, 'Share receipt', 'receipt-debt');
 
-  await clickButton(page, /^Back$/);
-  await clickButton(page, 'Bought Unleaded');
+  await clickButton(page, 'Back');
+  await clickButton(page, /Bought Unleaded/);
   await captureWhenVisible(page, 'Share receipt', 'receipt-purchase');
 });
 
@@ -115,7 +115,7 @@ test('the demo motorist', async ({ openSignedInApp }) => {
   await page.goto('/');
   await openTab(page);
   await captureWhenVisible(page, 'Refunded', 'list-demo');
-  await clickButton(page, /Hilux/);
+  await page.getByRole('button', { name: /Hilux/ }).first().click();
   await captureWhenVisible(page, 'Share receipt', 'receipt-fill');
 
   await clickButton(page, 'Share receipt');

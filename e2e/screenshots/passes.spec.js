@@ -2,6 +2,7 @@ import {
   API_URL,
   callApi,
   captureScreen,
+  clickButton,
   createAccount,
   captureWhenVisible,
   DEMO_MOTORIST_PHONE,
@@ -22,9 +23,8 @@ const OWNER = {
     { grade: 'unleaded', litres: 20 },
   ],
 };
+const DEBTS = [{ grade: 'diesel', litres: '7.5' }];
 const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 function editPasses(page, changes) {
   return editResponses(page, PASS_LIST_URL, (body) => ({
@@ -103,6 +103,48 @@ test('a merge offer after a purchase, and its lost response', async ({ openSigne
   await captureWhenVisible(page, /It went through/, 'passes-late-answer');
 });
 
+test('limits of a split', async ({ openApp }) => {
+  const account = await createAccount(OWNER);
+  await redeemPass(account, 0, '18.5');
+  await redeemPass(account, 2, '16.5');
+  const page = await openApp({ account });
+  await clickButton(page, /Blend pass/);
+  await clickButton(page, 'Split');
+  await captureWhenVisible(page, 'See your passes', 'split-too-small');
+
+  await page.goto('/');
+  await clickButton(page, /Unleaded pass/);
+  await clickButton(page, 'Split');
+  await clickButton(page, 'Add a portion');
+  await page.getByLabel('Litres for pass 1').fill('0.5');
+  await page.getByLabel('Litres for pass 2').fill('two');
+  await captureScreen(page, 'split-field-errors');
+
+  await clickButton(page, 'Split evenly');
+  await page.getByLabel('Litres for pass 1').fill('3');
+  await captureScreen(page, 'split-over');
+});
+
+test('refusal of a merge', async ({ openSignedInApp }) => {
+  const passes = [5, 13].map((litres) => ({ grade: 'diesel', litres }));
+  const { page } = await openSignedInApp({ passes });
+  await page.route(`${API_URL}/passes/merge`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'pass_consumed' } }),
+  );
+  await clickButton(page, 'Merge');
+  await captureWhenVisible(page, '0 selected', 'merge-none-selected');
+
+  await page.getByRole('checkbox').first().click();
+  await clickButton(page, 'Select all');
+  await clickButton(page, 'Confirm');
+  await captureWhenVisible(page, 'no litres left', 'merge-refused');
+
+  await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, debts: DEBTS }));
+  await page.goto('/');
+  await clickButton(page, 'Merge');
+  await captureWhenVisible(page, /to settle it/, 'merge-debt');
+});
+
 test('only driver passes', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ displayName: 'Rudo Marufu' });
   const balances = [{ grade: 'diesel', litres: '72.5' }];
@@ -159,10 +201,7 @@ test('limited offline use', async ({ openSignedInApp }) => {
   await clickButton(page, 'Fill up');
   await captureWhenVisible(page, 'Offline use has run out', 'code-token-expired');
 
-  await editResponses(page, `${API_URL}/me`, (user) => ({
-    ...user,
-    debts: [{ grade: 'diesel', litres: '7.5' }],
-  }));
+  await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, debts: DEBTS }));
   await page.goto('/');
   await captureWhenVisible(page, /You owe/, 'passes-debt');
   await clickButton(page, 'Why?');
