@@ -129,7 +129,7 @@ test('refusal of a merge', async ({ openSignedInApp }) => {
   const passes = [5, 13].map((litres) => ({ grade: 'diesel', litres }));
   const { page } = await openSignedInApp({ passes });
   await page.route(`${API_URL}/passes/merge`, (route) =>
-    route.fulfill({ status: 409, json: { code: 'pass_consumed' } }),
+    route.fulfill({ status: 409, json: { code: 'merge_source_unusable' } }),
   );
   await clickButton(page, 'Merge');
   await captureWhenVisible(page, '0 selected', 'merge-none-selected');
@@ -137,7 +137,7 @@ test('refusal of a merge', async ({ openSignedInApp }) => {
   await page.getByRole('checkbox').first().click();
   await clickButton(page, 'Select all');
   await clickButton(page, 'Confirm');
-  await captureWhenVisible(page, 'no litres left', 'merge-refused');
+  await captureWhenVisible(page, 'none was merged', 'merge-refused');
 
   await editResponses(page, `${API_URL}/me`, (user) => ({ ...user, debts: DEBTS }));
   await page.goto('/');

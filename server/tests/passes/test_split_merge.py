@@ -97,6 +97,14 @@ def test_different_grades_cannot_be_merged(user, client, fuel_pass):
     assert get_error(response) == (400, "mixed_grades")
 
 
+def test_refusal_of_a_merge_does_not_call_every_pass_empty(user, client, attendant, fuel_pass):
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
+
+    response = post_merge(client, buy_pass(user), fuel_pass)
+
+    assert get_error(response) == (409, "merge_source_unusable")
+
+
 def test_pass_cannot_be_merged_with_itself(client, fuel_pass):
     assert get_error(post_merge(client, fuel_pass, fuel_pass)) == (400, "invalid_merge_count")
 

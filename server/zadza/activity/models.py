@@ -64,9 +64,6 @@ class ActivityEntry(models.Model):
     details = models.JSONField(default=dict)
     at = models.DateTimeField(default=timezone.now)
 
-    # Annotated by `list_entries`.
-    is_reversed: bool
-
     class Meta:
         indexes = [models.Index(fields=["user", "-at", "-id"], name="activity_by_user")]
         verbose_name_plural = "activity entries"

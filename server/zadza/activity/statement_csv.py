@@ -106,7 +106,8 @@ def _build_rows(entry: ActivityEntry) -> Iterator[Row]:
 
 def _build_total_cells(entry: ActivityEntry) -> Row:
     """Return what the entry adds to the month's totals. A reversed one says why it adds nothing."""
-    if entry.is_reversed and entry.type not in SETTLEMENT_TYPES:
+    is_reversed = entry.is_reversed  # type: ignore[attr-defined]
+    if is_reversed and entry.type not in SETTLEMENT_TYPES:
         return {"Description": f"{build_summary(entry)} (later reversed)"}
     if entry.type == ActivityType.PURCHASE:
         return {"Paid (USD)": entry.amount}

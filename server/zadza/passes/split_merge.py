@@ -71,6 +71,11 @@ def merge_passes(*, owner_id: UUID, pass_ids: Sequence[UUID]) -> FuelPass:
         )
     sources = lock_owned_passes(owner_id, pass_ids)
     require_no_debt(owner_id)
+    if not all(source.is_usable for source in sources):
+        raise ConflictError(
+            "merge_source_unusable",
+            "One of these passes can no longer be used, so none was merged.",
+        )
     for source in sources:
         require_movable(source)
     if len({source.grade for source in sources}) > 1:

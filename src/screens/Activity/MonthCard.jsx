@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, IconButton, Skeleton, Text, TextLink } from '../../components';
+import { Card, PeriodSwitcher, Skeleton, Text, TextLink } from '../../components';
 import { formatMonth } from '../../features/Activity/months';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { toCents } from '../../utils/money';
@@ -70,31 +70,18 @@ export function MonthCard({ month, caption, monthsAgo, onChange, ...totalsProps 
 
   return (
     <Card isPadded={false} className="px-4 pb-3 pt-1">
-      <View className="-mx-3 flex-row items-center">
-        <IconButton
-          icon="chevron-back"
-          variant="plain"
-          label={t('totals.previousMonth')}
-          onPress={() => moveBy(-1)}
-        />
-        <View className="flex-1">
-          <Text role="heading" variant="bodyBold" className="text-center">
-            {formatMonth(month)}
-          </Text>
-          {caption && (
-            <Text variant="caption" color="textSecondary" className="text-center">
-              {caption}
-            </Text>
-          )}
-        </View>
-        <IconButton
-          icon="chevron-forward"
-          variant="plain"
-          label={t('totals.nextMonth')}
-          disabled={monthsAgo === 0}
-          onPress={() => moveBy(1)}
-        />
-      </View>
+      <PeriodSwitcher
+        title={formatMonth(month)}
+        previousLabel={t('totals.previousMonth')}
+        nextLabel={t('totals.nextMonth')}
+        isLatest={monthsAgo === 0}
+        onMove={moveBy}
+      />
+      {caption && (
+        <Text variant="caption" color="textSecondary" className="-mt-2.5 mx-9 pb-2.5 text-center">
+          {caption}
+        </Text>
+      )}
       <Totals {...totalsProps} month={month} onMove={moveBy} />
     </Card>
   );

@@ -13,7 +13,6 @@ export function PassList({ passes, ...props }) {
       keyExtractor={(pass) => pass.id}
       renderItem={({ item }) => <PassCard pass={item} onPress={openPass} />}
       initialNumToRender={6}
-      windowSize={7}
       {...props}
     />
   );

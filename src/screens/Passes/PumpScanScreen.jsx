@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner, Button, ConfirmDialog, EmptyState, OfflineBanner, Screen } from '../../components';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  EmptyState,
+  OfflineBanner,
+  Screen,
+  Viewfinder,
+} from '../../components';
 import { isCameraOff, useCameraPermission } from '../../features/Attendant/useCameraPermission';
 import { selectIsLocked } from '../../features/Lock/lockSlice';
 import { createOwnerCodes } from '../../features/PassCodes/ownerCodes';
@@ -18,7 +26,6 @@ import {
 import { getErrorText } from '../../utils/errorText';
 import { formatLitres, toDecilitres } from '../../utils/litres';
 import { showToast } from '../../utils/toast';
-import { Viewfinder } from '../Attendant/Viewfinder';
 
 function OfferDialog({ pumpCode: { id, stationName }, pass, limit, onOffered, onCancel }) {
   const { t } = useTranslation('passCodes');
