@@ -63,7 +63,7 @@ def _match_headings(cells: list[str]) -> dict[str, int] | None:
         matches = (
             name for name, pattern in HEADING_PATTERNS.items() if re.search(pattern, heading)
         )
-        if name := next(matches, None):
+        if (name := next(matches, "ignored")) != "ignored":
             fields.setdefault(name, index)
     # "Number" is the phone's only if no other column is: it can also count the rows.
     if "number" in fields:
