@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, IconButton, TextField } from '../../components';
 
-const MIN_SEARCHABLE_COUNT = 8;
+export const MIN_SEARCHABLE_COUNT = 8;
 
 /** It renders only for a list that is too long to take in at a glance. */
 export function RecipientSearch({ recipientCount, value, onChange }) {

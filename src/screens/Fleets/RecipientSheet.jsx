@@ -9,7 +9,7 @@ import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { ContactPicker } from '../Transfers/ContactPicker';
 import { FormError, PersonFields } from './RecipientFields';
 import { describeDelivery, RecipientRow } from './RecipientRow';
-import { NoMatches, RecipientSearch } from './RecipientSearch';
+import { MIN_SEARCHABLE_COUNT, NoMatches, RecipientSearch } from './RecipientSearch';
 
 /** The saved people, with search. `header` is an element above them. */
 export function RecipientChoices({ header, selectedId, onSelect }) {
@@ -46,6 +46,7 @@ export function RecipientChoices({ header, selectedId, onSelect }) {
 /** Asks who an order is for. `onSelect` gets a saved recipient, or null for the buyer. */
 export function RecipientSheet({ selectedId, onSelect, onClose }) {
   const { t } = useTranslation('fleets');
+  const { data: recipients = [] } = useGetRecipientsQuery();
   const form = useRecipientForm();
   const [isAdding, setIsAdding] = useState(false);
 
@@ -75,7 +76,13 @@ export function RecipientSheet({ selectedId, onSelect, onClose }) {
     );
   }
   return (
-    <BottomSheet isVisible hasList title={t('sheet.title')} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      hasList
+      isFullHeight={recipients.length >= MIN_SEARCHABLE_COUNT}
+      title={t('sheet.title')}
+      onClose={onClose}
+    >
       <RecipientChoices
         selectedId={selectedId}
         onSelect={onSelect}

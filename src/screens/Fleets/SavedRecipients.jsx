@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, ListCard, SectionHeader } from '../../components';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { describeDelivery, RecipientRow } from './RecipientRow';
+import { MIN_SEARCHABLE_COUNT } from './RecipientSearch';
 import { RecipientChoices } from './RecipientSheet';
 
 const PREVIEW_COUNT = 3;
@@ -42,6 +43,7 @@ export function SavedRecipients({ onPick }) {
       </ListCard>
       <BottomSheet
         hasList
+        isFullHeight={recipients.length >= MIN_SEARCHABLE_COUNT}
         title={t('saved.title')}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
