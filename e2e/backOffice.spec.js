@@ -1,7 +1,15 @@
 import { createHmac } from 'node:crypto';
 import fs from 'node:fs/promises';
 
-import { API_URL, callApi, createAccount, decodeQrCode, expect, test as baseTest } from './support';
+import {
+  API_URL,
+  callApi,
+  clickButton,
+  createAccount,
+  decodeQrCode,
+  expect,
+  test as baseTest,
+} from './support';
 import {
   DESKTOP,
   getFact,
@@ -39,7 +47,7 @@ async function enrolFirstOperator(page, server) {
   await page.getByLabel('Password').first().fill('correct horse battery');
   await page.getByLabel('Password again').fill('correct horse battery');
   await page.getByLabel('Authenticator code').fill(calculateTotp(otpauthUrl));
-  await page.getByRole('button', { name: 'Finish and sign in' }).click();
+  await clickButton(page, 'Finish and sign in');
 }
 
 async function addPrice(page) {
@@ -47,7 +55,7 @@ async function addPrice(page) {
   await page.getByRole('link', { name: 'Add price' }).click();
   await page.getByLabel('Grade').selectOption('Diesel');
   await page.getByLabel('Price per litre').fill('1.52');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await expect(page.getByText('In effect')).toBeVisible();
 }
 
@@ -63,7 +71,7 @@ async function addStation(page) {
   };
   for (const [label, value] of Object.entries(values))
     await page.getByRole('textbox', { name: label }).fill(value);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 }
 
 async function createInviteCode(page) {

@@ -127,7 +127,10 @@ test('finance sets prices and pauses', async ({ page }) => {
   await clickButton(page, 'Save');
   await capturePage(page, 'paused-grades');
   await captureOperation(page, 'Resume', 'resume-grade');
+  const resumeUrl = page.url();
   await clickButton(page, 'Resume');
+  await page.goto(resumeUrl);
+  await capturePage(page, 'nothing-done');
 });
 
 test('support helps a customer', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { API_URL, createAccount, test } from '../support';
+import { API_URL, clickButton, createAccount, test } from '../support';
 import {
   DESKTOP,
   capturePage,
@@ -24,7 +24,7 @@ async function previewRows(page, rows) {
   await page
     .locator('input[type=file]')
     .setInputFiles({ name: 'stations.csv', mimeType: 'text/csv', buffer });
-  await page.getByRole('button', { name: 'Preview' }).click();
+  await clickButton(page, 'Preview');
 }
 
 test('station import', async ({ page }) => {
@@ -45,10 +45,10 @@ test('date filter', async ({ page }) => {
   await openList(page, 'Purchases');
   await page.getByText('Ordered: All').click();
   await page.getByLabel('From').fill('31/02/2027');
-  await page.getByRole('button', { name: 'Show these days' }).click();
+  await clickButton(page, 'Show these days');
   await capturePage(page, 'date-filter-error');
   await page.getByLabel('From').fill('04/02/2026');
-  await page.getByRole('button', { name: 'Show these days' }).click();
+  await clickButton(page, 'Show these days');
   await capturePage(page, 'date-filter');
 });
 

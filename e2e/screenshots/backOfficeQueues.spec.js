@@ -1,4 +1,4 @@
-import { callApi, createAccount, redeemPass, test } from '../support';
+import { callApi, clickButton, createAccount, redeemPass, test } from '../support';
 import {
   DESKTOP,
   capturePage,
@@ -83,10 +83,10 @@ async function createStationAttendant(page) {
   };
   for (const [label, value] of Object.entries(values))
     await page.getByRole('textbox', { name: label }).fill(value);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await capturePage(page, 'station-form-error');
   await page.getByRole('textbox', { name: 'Position' }).fill('17.8833 S, 30.7 E');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
   await searchBackOffice(page, name);
   await runOperation(page, 'Create invite code');
   const invites = page.getByRole('region', { name: 'Unused invite codes' });

@@ -7,6 +7,7 @@ FORMAT_MODULE_PATH = "zadza.back_office.formats"
 
 SESSION_COOKIE_AGE = 12 * 3600
 SESSION_COOKIE_PATH = CSRF_COOKIE_PATH = BACK_OFFICE_PATH
+CSRF_FAILURE_VIEW = "zadza.back_office.access.views.render_csrf_failure"
 MESSAGE_STORAGE = "django.contrib.messages.storage.session.SessionStorage"
 LOGIN_REDIRECT_URL = BACK_OFFICE_PATH
 LOGOUT_REDIRECT_URL = "admin:login"

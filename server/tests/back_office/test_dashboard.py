@@ -7,6 +7,7 @@ from django.utils import timezone
 from tests.factories import buy_pass
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.metrics import Liability, list_liabilities
+from zadza.back_office.presentation import build_record_url
 from zadza.back_office.tasks import check_sales
 from zadza.notifications.models import OutboxMessage
 from zadza.purchases.models import Purchase
@@ -104,3 +105,21 @@ def test_an_overdue_statement_needs_attention(finance, statement):
     StationStatement.objects.update(due_on=timezone.localdate() - timedelta(days=1))
 
     assert "$12.80 to pay, 1 overdue" in finance.get("/admin/").text
+
+
+@pytest.fixture
+def zero_statement(statement):
+    """Its due date has passed, and a deduction equals its fills."""
+    due_on = timezone.localdate() - timedelta(days=1)
+    StationStatement.objects.update(brought_forward_amount=-statement.amount, due_on=due_on)
+    return statement
+
+
+def test_a_statement_of_zero_is_not_counted_as_unpaid(finance, zero_statement):
+    assert get_indicators(finance)["Unpaid statements"] == 0
+
+
+def test_a_statement_of_zero_is_not_overdue(finance, zero_statement):
+    facts = finance.get(build_record_url(zero_statement)).context["facts"]
+
+    assert "Nothing to pay" in facts["Status"]

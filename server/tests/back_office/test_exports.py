@@ -111,7 +111,7 @@ def test_the_list_confirms_its_range_in_words(finance):
 @pytest.mark.parametrize(
     ("filters", "expected_error"),
     [
-        ({"first_day": "01/31/2026"}, "Enter the day first"),
+        ({"first_day": "01/31/2026"}, "with the day first"),
         ({"last_day": "31/12/9999"}, "Enter a year"),
         ({"first_day": "02/01/2026", "last_day": "01/01/2026"}, "before the first day"),
     ],

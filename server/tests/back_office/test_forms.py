@@ -3,10 +3,12 @@ from html import unescape
 
 import pytest
 from django.contrib.admin.models import LogEntry
+from django.core.exceptions import ValidationError
 
 from tests.back_office.helpers import get_form_errors, read_page
 from tests.back_office.test_network import STATION_VALUES, add_station, submit_price
 from tests.helpers import reload_instance, run_concurrently, transactional
+from zadza.back_office.admin.fields import DollarsField
 from zadza.back_office.admin.history import describe_action
 from zadza.back_office.presentation import build_record_url
 from zadza.stations.models import Price, Station
@@ -110,6 +112,17 @@ def test_a_deletion_is_logged_with_its_values(finance):
     assert describe_action(LogEntry.objects.latest("id")) == (
         "Delete price. Price per litre: $1.55. From: 4 Feb 2037, 00:00."
     )
+
+
+@pytest.mark.parametrize("text", ["$2,500.00", "2 500,00", "2 500"])
+def test_dollars_can_have_an_unambiguous_thousands_separator(text):
+    assert DollarsField().clean(text) == 2500
+
+
+@pytest.mark.parametrize("text", ["2,500", "2,50.00", "25 00", "2,500,00", "$"])
+def test_ambiguous_dollars_are_refused(text):
+    with pytest.raises(ValidationError):
+        DollarsField().clean(text)
 
 
 @pytest.mark.parametrize("query", ["town=%00", "q=a%00", "state=%00"])

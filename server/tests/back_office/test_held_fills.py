@@ -6,10 +6,12 @@ from tests.helpers import reload_instance, sync_redemptions
 from tests.redemptions.helpers import build_offline_item, load_redemption, send_pass
 from zadza.back_office.presentation import build_record_url
 from zadza.notifications.models import OutboxMessage
+from zadza.purchases.models import BankDeposit, Purchase
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.models import StatementLine
 from zadza.settlements.selectors import matches_ledger
 from zadza.stations.models import Station
+from zadza.support.chargebacks import record_chargeback
 
 
 @pytest.fixture
@@ -57,6 +59,32 @@ def test_the_page_shows_the_linked_accounts_transfers_and_attendant(finance, hel
         "Linked by a transfer",
     ]
     assert len(tables["Transfers between them"].rows) == 2
+
+
+def get_amount_paid_by_owner(client, redemption):
+    rows = get_tables(client, build_record_url(redemption))["Linked accounts"].rows
+    return next(row[3] for row in rows if row[1] == "Owner")
+
+
+def test_a_payment_that_was_charged_back_is_not_counted_as_paid(finance, conflict):
+    record_chargeback(conflict.fuel_pass.purchase.id)
+
+    assert get_amount_paid_by_owner(finance, conflict) == "$0.00"
+
+
+def test_credit_that_is_spent_again_is_not_counted_as_paid(finance, conflict):
+    buy_pass(conflict.owner)
+    Purchase.objects.exclude(fuel_pass=conflict.fuel_pass).update(credit_amount=30)
+
+    assert get_amount_paid_by_owner(finance, conflict) == "$34.00"
+
+
+def test_a_bank_deposit_is_counted_as_paid(finance, conflict):
+    BankDeposit.objects.create(
+        user=conflict.owner, amount=100, bank_reference="FT01", received_on="2027-01-04"
+    )
+
+    assert get_amount_paid_by_owner(finance, conflict) == "$132.00"
 
 
 @pytest.mark.parametrize(

@@ -154,6 +154,14 @@ def test_a_debt_can_be_written_off(finance, conflict):
     assert Debt.objects.get().outstanding_litres == 0
 
 
+def test_a_debt_that_was_written_off_is_not_logged_as_settled(finance, conflict):
+    resolve_conflict(conflict.id, Resolution.CHARGED)
+
+    run_operation(finance, Debt.objects.get(), "write_off")
+
+    assert "Status: Owed → Closed." in LogEntry.objects.get().get_change_message()
+
+
 def test_a_suspension_signs_the_customer_out(support, user, client):
     run_operation(support, user, "suspend")
 

@@ -133,3 +133,10 @@ def test_a_receipt_number_finds_its_record(support, user, fuel_pass):
     receipt_number = f"r-{user.activity.get().id:08d}"
 
     assert search(support, receipt_number).url == build_record_url(fuel_pass.purchase)
+
+
+@pytest.mark.parametrize(("customer_count", "has_notice"), [(25, False), (26, True)])
+def test_a_search_says_when_it_leaves_matches_out(support, customer_count, has_notice):
+    UserFactory.create_batch(customer_count, display_name="Tendai Moyo")
+
+    assert ("More records match" in search(support, "moyo").text) is has_notice

@@ -16,8 +16,9 @@ def submit_terms(finance):
     return lambda **values: finance.post(url, {**defaults, **values})
 
 
-def test_finance_sets_a_commission(submit_terms):
-    submit_terms(commission_per_litre="$0,03")
+@pytest.mark.parametrize("text", ["$0,03", ".03"])
+def test_finance_sets_a_commission(submit_terms, text):
+    submit_terms(commission_per_litre=text)
 
     assert StationTerms.objects.get().commission_per_litre == Decimal("0.03")
 

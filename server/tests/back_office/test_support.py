@@ -4,7 +4,7 @@ import pytest
 from django.contrib.admin.models import LogEntry
 from django.utils import timezone
 
-from tests.back_office.helpers import build_operation_url, read_page, run_operation
+from tests.back_office.helpers import read_page, run_operation
 from tests.factories import buy_pass
 from tests.helpers import reload_instance, sum_usable_litres
 from zadza.back_office.presentation import build_list_url, build_record_url
@@ -91,29 +91,6 @@ def test_finance_approves_and_pays_a_payout(finance, payout):
     run_operation(finance, payout, "mark_paid", reference="MP1")
 
     assert Payout.objects.values_list("status", "payment_reference").get() == ("paid", "MP1")
-
-
-def get_opened_facts(response):
-    return {"opened-facts": response.context["opened_facts"]}
-
-
-@pytest.fixture
-def outdated_decline(finance, payout):
-    """The response to a Decline form that was opened before the payout's approval."""
-    Payout.objects.update(payable_from=timezone.now())
-    form_page = finance.get(build_operation_url(payout, "decline"))
-    run_operation(finance, payout, "approve")
-    return run_operation(finance, payout, "decline", **get_opened_facts(form_page))
-
-
-def test_a_form_opened_before_an_approval_does_not_decline_the_payout(outdated_decline, payout):
-    assert reload_instance(payout).status == "approved"
-
-
-def test_an_outdated_form_is_applied_when_submitted_again(outdated_decline, finance, payout):
-    run_operation(finance, payout, "decline", **get_opened_facts(outdated_decline))
-
-    assert reload_instance(payout).status == "declined"
 
 
 def test_the_month_end_shows_payouts_that_are_not_yet_paid(finance, payout):

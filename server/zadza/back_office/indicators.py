@@ -23,7 +23,7 @@ from zadza.redemptions.models import (
     Redemption,
     SyncRecord,
 )
-from zadza.settlements.models import AMOUNT_DUE, IS_AWAITING_PAYMENT, StationStatement
+from zadza.settlements.models import AMOUNT_DUE, StationStatement
 from zadza.support.models import IS_UNANSWERED, Case, Payout
 
 
@@ -107,7 +107,7 @@ def _build_payment_indicator() -> Indicator:
 
 
 def _build_statement_indicator() -> Indicator:
-    statements = StationStatement.objects.filter(IS_AWAITING_PAYMENT).annotate(balance=AMOUNT_DUE)
+    statements = StationStatement.objects.filter(metrics.IS_UNPAID).annotate(balance=AMOUNT_DUE)
     totals = statements.aggregate(
         count=Count("*"),
         overdue_count=Count("id", filter=Q(balance__gt=0, due_on__lt=timezone.localdate())),

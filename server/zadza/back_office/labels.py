@@ -16,7 +16,7 @@ PASS_STATUS_LABELS: dict[str, str] = {
 ENTRY_KIND_LABELS: dict[str, str] = {
     EntryKind.SALE: "Purchase",
     EntryKind.REDEMPTION: "Fill",
-    EntryKind.REVERSAL: "Fill reversed",
+    EntryKind.REVERSAL: "Fill reversed or corrected",
     EntryKind.SPLIT: "Split",
     EntryKind.MERGE: "Merge",
     EntryKind.TRANSFER: "Transfer",

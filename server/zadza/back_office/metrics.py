@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 
-from django.db.models import Q, Sum
+from django.db.models import F, Q, Sum
 from django.db.models.functions import TruncDate
 from django.utils import timezone
 
@@ -13,10 +13,13 @@ from zadza.common.quantities import ZERO, round_money
 from zadza.common.times import get_day_start
 from zadza.passes.models import OPEN_STATUSES, FuelPass
 from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
+from zadza.settlements.models import IS_AWAITING_PAYMENT
 from zadza.stations.prices import list_current_prices
 from zadza.support.models import OPEN_PAYOUT_STATUSES
 
 SALES_DAY_COUNT = 30
+# A statement whose deductions equal its fills needs no payment.
+IS_UNPAID = IS_AWAITING_PAYMENT & ~Q(amount=F("commission") - F("brought_forward_amount"))
 
 DailySales = dict[date, dict[str, Decimal]]
 

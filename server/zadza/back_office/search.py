@@ -33,6 +33,8 @@ from zadza.support.models import Payout
 from zadza.transfers.models import Transfer
 
 MAX_QUERY_LENGTH = 100
+# One more than a page shows, which tells whether any were left out.
+MAX_MATCH_COUNT = TABLE_ROW_LIMIT + 1
 APOSTROPHE_PATTERN = "['`’\u2018\u02bc]"
 RECEIPT_REFERENCE_PATTERN = re.compile("ZD([0-9A-F]{8})")
 RECEIPT_NUMBER_PATTERN = re.compile("R([0-9]{8,15})")
@@ -47,10 +49,15 @@ def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
         return redirect(build_record_url(records[0]))
     rows = [
         [render_link(record), str(record._meta.verbose_name).capitalize(), _describe_match(record)]
-        for record in records
+        for record in records[:TABLE_ROW_LIMIT]
     ]
-    table = Table("Results", ["Record", "Type", "Details"], rows)
-    context = {**context, "title": "Search", "query": query, "table": table}
+    context = {
+        **context,
+        "title": "Search",
+        "query": query,
+        "table": Table("Results", ["Record", "Type", "Details"], rows),
+        "is_truncated": len(records) > len(rows),
+    }
     return render(request, "back_office/search.html", context)
 
 
@@ -122,7 +129,7 @@ def _find_by_phone(query: str) -> list[Model]:
     purchases = Purchase.objects.filter(wallet_phone=phone).exclude(user__phone=phone)
     return [
         *Customer.objects.filter(phone=phone),
-        *purchases.order_by("-created_at")[:TABLE_ROW_LIMIT],
+        *purchases.order_by("-created_at")[:MAX_MATCH_COUNT],
     ]
 
 
@@ -132,8 +139,8 @@ def _find_by_name(query: str) -> list[Model]:
     customers = Customer.objects.filter(build_text_filter(query, ["display_name"]))
     stations = Station.objects.filter(build_text_filter(query, ["name"]))
     return [
-        *customers.order_by("display_name")[:TABLE_ROW_LIMIT],
-        *stations.order_by("name")[:TABLE_ROW_LIMIT],
+        *stations.order_by("name")[:MAX_MATCH_COUNT],
+        *customers.order_by("display_name")[:MAX_MATCH_COUNT],
     ]
 
 
@@ -149,7 +156,7 @@ def _describe_match(record: Any) -> str:
 def _find_purchases(query: str) -> list[Model]:
     reference = REFERENCE_PREFIX + re.sub(r"\D", "", query)
     matches = Q(reference=reference) | Q(provider_ref__in=[query, query.upper(), query.lower()])
-    return list(Purchase.objects.filter(matches)[:TABLE_ROW_LIMIT])
+    return list(Purchase.objects.filter(matches)[:MAX_MATCH_COUNT])
 
 
 def _can_view(operator: Any, record: Model) -> bool:

@@ -16,6 +16,7 @@ from zadza.back_office.log import log_sign_in_change
 from zadza.back_office.reports.month_end_page import render_month_end
 from zadza.back_office.search import render_search
 from zadza.back_office.submissions import handle_submission_once
+from zadza.common.errors import DomainError
 from zadza.common.service_calls import ServiceBusyError
 
 
@@ -71,6 +72,9 @@ class BackOfficeSite(UnfoldAdminSite):
             except (OperationalError, ServiceBusyError):
                 text = "Another change or a slow service held this up. Go back and try again."
                 return self._render_refusal(request, 503, "Zadza is busy", text)
+            except DomainError as error:
+                title = "Nothing was done"
+                return self._render_refusal(request, error.status_code, title, error.message)
 
         return super().admin_view(handle_request, cacheable)
 

@@ -45,6 +45,12 @@ def render_lockout(request: HttpRequest, *args: Any) -> HttpResponse:
     return _render_notice(request, 429, "Too many attempts", text)
 
 
+def render_csrf_failure(request: HttpRequest, reason: str = "") -> HttpResponse:
+    """Each sign-in replaces the CSRF token, which invalidates the forms in other tabs."""
+    text = "Nothing was done. Open the page again, and check that your browser accepts cookies."
+    return _render_notice(request, 403, "This form has expired", text)
+
+
 def _render_notice(request: HttpRequest, status: int, title: str, text: str) -> HttpResponse:
     context = {**admin.site.each_context(request), "title": title, "text": text}
     return render(request, "back_office/notice.html", context, status=status)

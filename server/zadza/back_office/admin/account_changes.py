@@ -8,6 +8,7 @@ from unfold.widgets import UnfoldAdminTextInputWidget
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
+from zadza.back_office.log import describe_values
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
@@ -47,7 +48,7 @@ class NumberChangeForm(ReasonForm):
 
     def describe_values(self) -> str:
         """The log outlives an account, so it holds no number."""
-        return f"Reason: {self.cleaned_data['reason'].rstrip('.')}."
+        return describe_values({"Reason": self.cleaned_data["reason"]})
 
 
 class NumberChangeMixin:

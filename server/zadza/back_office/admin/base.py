@@ -17,8 +17,11 @@ from zadza.back_office.admin.pagination import CappedPaginator
 from zadza.back_office.log import describe_changes, describe_values, write_log_entry
 from zadza.back_office.presentation import EMPTY_VALUE, Table, build_list_url, format_record_name
 from zadza.back_office.search import build_text_filter
+from zadza.common.errors import NotFoundError
 
 Facts = dict[str, object]
+
+DELETED_RECORD_TEXT = "The record no longer exists. Another operator may have removed it."
 
 
 class BaseAdmin(ModelAdmin):
@@ -109,6 +112,11 @@ class BaseAdmin(ModelAdmin):
         if request.method == "POST":
             self.model.objects.select_for_update(no_key=True).get(pk=record.pk)
         return super().change_view(request, object_id, **kwargs)
+
+    def delete_view(self, request: HttpRequest, object_id: str, **kwargs: Any) -> HttpResponse:
+        if self.get_object(request, object_id) is None:
+            raise NotFoundError("record_deleted", DELETED_RECORD_TEXT)
+        return super().delete_view(request, object_id, **kwargs)
 
     def history_view(self, request: HttpRequest, object_id: str) -> HttpResponse:
         """A record's own page shows its history."""

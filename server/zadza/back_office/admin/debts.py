@@ -20,7 +20,7 @@ from zadza.passes.models import Debt
 
 
 def _render_debt_status(debt: Debt) -> str:
-    return render_status("Owed" if debt.outstanding_litres else "Settled")
+    return render_status("Owed" if debt.outstanding_litres else "Closed")
 
 
 @admin.register(Debt)
@@ -37,7 +37,7 @@ class DebtAdmin(ReadOnlyAdmin):
     list_filter = [
         build_state_filter(
             owed=("Owed", lambda: Q(outstanding_litres__gt=0)),
-            settled=("Settled", lambda: Q(outstanding_litres=0)),
+            closed=("Closed", lambda: Q(outstanding_litres=0)),
         )
     ]
     list_prefetch_related = ["owner"]

@@ -9,29 +9,26 @@ from unfold.widgets import UnfoldAdminSplitDateTimeWidget, UnfoldAdminTextInputW
 
 from zadza.common.quantities import parse_litres
 from zadza.common.times import parse_time_of_day
+from zadza.common.typed_text import normalize_typed_text
 from zadza.stations.phones import parse_station_phone
 from zadza.stations.positions import parse_position
 
-_DOLLARS_PATTERN = re.compile(r"(?:US\$|USD|\$)?\s*([0-9]{1,9})(?:([.,])([0-9]+))?", re.IGNORECASE)
+DATE_ERROR_MESSAGES = {"invalid": "Enter a real date with the day first, such as 31/01/2027."}
+
+_CURRENCY_PATTERN = re.compile(r"^(?:US\$|USD|\$) ?| ?(?:US\$|USD|\$)$", re.IGNORECASE)
+# A comma is certain to separate thousands only if a decimal point follows.
+_THOUSANDS_SEPARATOR_PATTERN = re.compile(r"(?<=\d)(?: (?=\d{3}\b)|,(?=\d{3}(?:,\d{3})*\.))")
+_NUMBER_PATTERN = re.compile(r"([0-9]{1,9}|(?=[.,]))(?:([.,])([0-9]+))?")
 
 
 class DollarsField(forms.DecimalField):
-    """Accepts `1.60`, `1,60` and `$1.60`."""
+    """Accepts `1.60`, `1,60`, `.60`, `1.60 USD` and `$2,500.00`."""
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(widget=UnfoldAdminTextInputWidget({"inputmode": "decimal"}), **kwargs)
 
     def to_python(self, value: Any) -> Any:
-        text = str(value if value is not None else "").strip()
-        if not text:
-            return None
-        match = _DOLLARS_PATTERN.fullmatch(text)
-        if match is None:
-            raise forms.ValidationError("Enter dollars as a number, such as 1.60.")
-        whole, separator, fraction = match.groups()
-        if separator == "," and len(fraction) == 3:
-            raise forms.ValidationError("Use a point for decimals, and no thousands separator.")
-        return Decimal(f"{whole}.{fraction or 0}")
+        return _parse_value(_parse_dollars, value)
 
 
 class LitresField(forms.DecimalField):
@@ -72,9 +69,8 @@ class DateAndTimeField(forms.SplitDateTimeField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(widget=UnfoldAdminSplitDateTimeWidget, **kwargs)
-        date_error = {"invalid": "Enter the day first, such as 31/01/2027."}
         self.fields = (
-            forms.DateField(required=False, error_messages=date_error),
+            forms.DateField(required=False, error_messages=DATE_ERROR_MESSAGES),
             TimeOfDayField(required=False),
         )
 
@@ -82,6 +78,17 @@ class DateAndTimeField(forms.SplitDateTimeField):
         moment = super().clean(value)
         is_end_of_day = moment and moment.time() == time.min and value[1].strip().startswith("24")
         return moment + timedelta(days=1) if is_end_of_day else moment
+
+
+def _parse_dollars(text: str) -> Decimal:
+    number = _CURRENCY_PATTERN.sub("", normalize_typed_text(text))
+    match = _NUMBER_PATTERN.fullmatch(_THOUSANDS_SEPARATOR_PATTERN.sub("", number))
+    if match is None:
+        raise ValueError("Enter dollars as a number, such as 1.60.")
+    whole, separator, fraction = match.groups()
+    if separator == "," and len(fraction) == 3:
+        raise ValueError("Use a point for decimals, and no thousands separator.")
+    return Decimal(f"{whole}.{fraction or 0}")
 
 
 def _parse_value(parse_text: Callable[[str], Any], value: Any) -> Any:

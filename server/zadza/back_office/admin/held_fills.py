@@ -1,10 +1,11 @@
 """What Finance needs to judge a fill whose litres were not recovered."""
 
 from datetime import timedelta
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Q, Sum
+from django.db.models import F, Q, Sum
 
 from zadza.accounts.models import User
 from zadza.back_office.admin.tables import build_redemption_table
@@ -20,7 +21,7 @@ from zadza.back_office.presentation import (
 )
 from zadza.common.quantities import ZERO
 from zadza.passes.models import Debt
-from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.models import BankDeposit, Purchase, PurchaseStatus
 from zadza.redemptions.models import Redemption
 from zadza.transfers.models import Transfer, TransferStatus
 
@@ -61,9 +62,24 @@ def _find_linked_account_ids(redemption: Redemption, transfers: Any) -> set[UUID
     return account_ids
 
 
+def _sum_payments(account_ids: set[UUID]) -> dict[UUID, Decimal]:
+    """Return the money that each account has brought in. Spending its credit brings in none."""
+    purchases = Purchase.objects.filter(user__in=account_ids, chargeback=None)
+    deposits = BankDeposit.objects.filter(user__in=account_ids, reversed_at=None)
+    payments: list[tuple[Any, Any]] = [
+        (purchases.filter(status=PurchaseStatus.PAID), F("amount") - F("credit_amount")),
+        (purchases, "credited_amount"),
+        (deposits, "amount"),
+    ]
+    totals = dict.fromkeys(account_ids, ZERO)
+    for records, amount in payments:
+        for user_id, total in records.values_list("user").annotate(total=Sum(amount, default=ZERO)):
+            totals[user_id] += total
+    return totals
+
+
 def _build_account_table(account_ids: set[UUID], redemption: Redemption) -> Table:
-    purchases = Purchase.objects.filter(user__in=account_ids, status=PurchaseStatus.PAID)
-    spent_amounts = dict(purchases.values_list("user").annotate(Sum("amount")))
+    paid_amounts = _sum_payments(account_ids)
     debts = Debt.objects.filter(owner__in=account_ids)
     owed_litres = dict(debts.values_list("owner").annotate(Sum("outstanding_litres")))
     roles = {redemption.owner_id: "Owner", redemption.attendant_id: "Attendant"}
@@ -72,7 +88,7 @@ def _build_account_table(account_ids: set[UUID], redemption: Redemption) -> Tabl
             render_link(account),
             roles.get(account.id, "Linked by a transfer"),
             format_phone(account.phone),
-            format_amount(spent_amounts.get(account.id, ZERO)),
+            format_amount(paid_amounts[account.id]),
             format_volume(owed_litres.get(account.id, ZERO)),
             format_time(account.created_at),
         ]

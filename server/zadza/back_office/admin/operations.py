@@ -1,7 +1,7 @@
 """An operation is a button on a record's page that opens a form, calls a service and is logged."""
 
-import json
-from collections.abc import Callable
+import hashlib
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from functools import wraps
 from typing import Any
@@ -22,8 +22,10 @@ from zadza.common.errors import ConflictError, DomainError
 
 # Takes the admin, the request, the record and the form's values, and returns a success message.
 Handler = Callable[[Any, Any, Any, dict[str, Any]], str]
-# The hidden input that holds the record's logged facts from when the form was shown.
+# The hidden input that holds a hash of the facts that were shown beside the form.
 OPENED_FACTS_INPUT = "opened-facts"
+# These facts change often and affect no operation, so they do not make an open form outdated.
+VOLATILE_FACTS = {"Age", "Credit", "Mailed", "Provider last asked", "Signed-in devices"}
 
 
 class OperationForm(forms.Form):
@@ -75,12 +77,18 @@ class Operation:
         permission = self.permission(record) if callable(self.permission) else self.permission
         return request.user.has_perm(permission)
 
+    def _describe_unavailability(self) -> str:
+        return f"Nothing was done: “{self.title}” no longer applies to this record."
+
     def _handle_request(
         self, handler: Handler, model_admin: Any, request: Any, object_id: str
     ) -> HttpResponse:
         record = model_admin.get_object_or_404(request, object_id)
         if not self._is_permitted(request, record):
             raise PermissionDenied
+        if request.method != "POST" and not self.is_available(record):
+            messages.warning(request, self._describe_unavailability())
+            return redirect(build_record_url(record))
         form = self.form_class(request.POST if request.method == "POST" else None, record=record)
         if form.is_valid():
             try:
@@ -90,15 +98,16 @@ class Operation:
             else:
                 messages.success(request, message)
                 return redirect(build_record_url(record))
+        facts = model_admin.list_facts(record)
         context = {
             **model_admin.admin_site.each_context(request),
             "opts": model_admin.opts,
             "subtitle": model_admin.get_record_title(record),
             "title": self.title,
             "explanation": self.explanation,
-            "facts": model_admin.list_facts(record),
+            "facts": facts,
             "form": form,
-            "opened_facts": json.dumps(model_admin.format_logged_facts(record)),
+            "opened_facts": _hash_facts(facts),
             "cancel_url": build_record_url(record),
         }
         return render(request, "back_office/operation.html", context)
@@ -109,19 +118,22 @@ class Operation:
     ) -> str:
         record = form.record
         if not self.is_available(record):
-            raise ConflictError(
-                "operation_unavailable",
-                f"Nothing was done: “{self.title}” no longer applies to this record.",
-            )
-        old_facts = model_admin.format_logged_facts(record)
-        if request.POST.get(OPENED_FACTS_INPUT) not in (None, json.dumps(old_facts)):
+            raise ConflictError("operation_unavailable", self._describe_unavailability())
+        facts_hash = _hash_facts(model_admin.list_facts(record))
+        if request.POST.get(OPENED_FACTS_INPUT, facts_hash) != facts_hash:
             raise ConflictError(
                 "record_changed",
                 "Nothing was done: this record changed while you had the form open. Check its "
                 "details, and submit again if that is still right.",
             )
+        old_facts = model_admin.format_logged_facts(record)
         message = handler(model_admin, request, record, form.cleaned_data)
         new_facts = model_admin.format_logged_facts(model_admin.get_object(request, record.pk))
         parts = [f"{self.title}.", form.describe_values(), describe_changes(old_facts, new_facts)]
         model_admin.log_change(request, record, " ".join(filter(None, parts)))
         return message
+
+
+def _hash_facts(facts: Mapping[str, object]) -> str:
+    texts = {label: str(value) for label, value in facts.items() if label not in VOLATILE_FACTS}
+    return hashlib.sha256(repr(texts).encode()).hexdigest()

@@ -12,6 +12,7 @@ from unfold.widgets import UnfoldBooleanWidget
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
 from zadza.back_office.admin.fields import DateAndTimeField, DollarsField
 from zadza.back_office.presentation import build_list_url, format_price, format_time, render_status
+from zadza.common.errors import ConflictError
 from zadza.stations.models import Price
 from zadza.stations.prices import find_price
 
@@ -63,6 +64,15 @@ def _is_scheduled(price: Price) -> bool:
     return price.effective_from > timezone.now()
 
 
+def _refuse_started_price(price: Price | None) -> None:
+    """A price can start while its form is open, which Django would report as a missing role."""
+    if price and not _is_scheduled(price):
+        raise ConflictError(
+            "price_started",
+            "This price has started. To change it, add another price.",
+        )
+
+
 def _render_price_status(price: Any) -> str:
     if _is_scheduled(price):
         return render_status("Scheduled")
@@ -73,7 +83,7 @@ def _render_price_status(price: Any) -> str:
 class PriceAdmin(BaseAdmin):
     add_label = "Add price"
     delete_label = "Delete price"
-    delete_explanation = "This scheduled price will never start. The current price stays."
+    delete_explanation = "This scheduled price will never start. The price before it stays."
     form = PriceForm
     fields = ["grade", "price_per_litre", "effective_from", "is_large_change"]
     list_display = [
@@ -104,6 +114,15 @@ class PriceAdmin(BaseAdmin):
             "Price per litre": format_price(price.price_per_litre),
             "From": format_time(price.effective_from),
         }
+
+    def change_view(self, request: HttpRequest, object_id: str, **kwargs: Any) -> HttpResponse:
+        if request.method == "POST":
+            _refuse_started_price(self.get_object(request, object_id))
+        return super().change_view(request, object_id, **kwargs)
+
+    def delete_view(self, request: HttpRequest, object_id: str, **kwargs: Any) -> HttpResponse:
+        _refuse_started_price(self.get_object(request, object_id))
+        return super().delete_view(request, object_id, **kwargs)
 
     def response_add(self, request: HttpRequest, price: Price) -> HttpResponse:
         """Confirm the start in words, which shows a date that was typed in the wrong order."""

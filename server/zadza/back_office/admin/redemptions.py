@@ -149,8 +149,8 @@ class RedemptionAdmin(ExportableAdmin):
         title="Decide on held litres",
         icon="gavel",
         permission=RESOLVE_REDEMPTION,
-        explanation="The owner still owes these litres, and the station’s weekly allowance is used "
-        "up. Without a decision, they are paid as they are recovered. The station is told.",
+        explanation="These litres were not recovered from the owner, and were over the station’s "
+        "weekly allowance. Without a decision, only recovered ones are paid. The station is told.",
         form_class=HoldDecisionForm,
         is_available=lambda redemption: redemption.held_litres > 0,
         url_path="decide",
@@ -163,8 +163,8 @@ class RedemptionAdmin(ExportableAdmin):
         title="Correct litres",
         icon="edit",
         permission=_get_change_permission,
-        explanation="The owner is charged and the station is paid for the new litres instead, and "
-        "both are told. Litres that the pass can’t cover become the owner’s debt.",
+        explanation="The new litres replace the old ones in any charge to the owner and payment to "
+        "the station. Litres that the pass can’t cover become a debt. An open conflict stays open.",
         form_class=CorrectionForm,
         is_available=_is_standing,
         url_path="correct",

@@ -16,6 +16,7 @@ from zadza.back_office.admin.exports import ExportableAdmin
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, OperationForm
 from zadza.back_office.admin.statement_lines import build_line_table
+from zadza.back_office.metrics import IS_UNPAID
 from zadza.back_office.models import StationTerms
 from zadza.back_office.presentation import (
     EMPTY_VALUE,
@@ -32,7 +33,7 @@ from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
 from zadza.settlements.delivery import request_redelivery
 from zadza.settlements.files import get_file_name, load_statement_csv
-from zadza.settlements.models import IS_AWAITING_PAYMENT, StationStatement
+from zadza.settlements.models import StationStatement
 from zadza.settlements.payments import mark_statement_paid
 from zadza.settlements.selectors import (
     list_carried_statements,
@@ -70,6 +71,8 @@ def _render_payment_status(statement: StationStatement) -> str:
         return render_status("Paid")
     if statement.amount_due < 0:
         return render_status("Station owes")
+    if statement.amount_due == 0:
+        return render_status("Nothing to pay")
     is_overdue = statement.due_on and statement.due_on < timezone.localdate()
     return render_status("Overdue" if is_overdue else "Unpaid")
 
@@ -91,7 +94,7 @@ class StatementAdmin(ExportableAdmin):
     ]
     list_filter = [
         build_state_filter(
-            unpaid=("Unpaid", lambda: IS_AWAITING_PAYMENT),
+            unpaid=("Unpaid", lambda: IS_UNPAID),
             carried=("Carried forward", lambda: ~Q(carried_to=None)),
             paid=("Paid", lambda: ~Q(paid_at=None)),
             unmailed=("Not mailed", lambda: Q(mailed_at=None)),
@@ -123,7 +126,7 @@ class StatementAdmin(ExportableAdmin):
             facts["Paid"] = f"{format_time(statement.paid_at)} by {statement.paid_by}"
             facts["Payment reference"] = statement.payment_reference
             facts["Paid to"] = statement.paid_to or EMPTY_VALUE
-        elif statement.is_awaiting_payment:
+        elif statement.is_awaiting_payment and statement.amount_due > 0:
             terms = StationTerms(id=statement.station_id)
             facts["Pay to"] = render_link(terms, statement.station.payout_details or "Add details")
         return facts

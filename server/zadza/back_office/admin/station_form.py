@@ -25,6 +25,7 @@ class StationForm(forms.ModelForm):
         choices=Grade.choices,
         initial=Grade.values,
         required=False,
+        error_messages={"invalid_choice": "“%(value)s” is not Diesel, Blend, Unleaded or None."},
         widget=UnfoldAdminCheckboxSelectMultipleWidget,
     )
     max_unsynced_litres = LitresField(

@@ -5,6 +5,7 @@ from unfold.widgets import UnfoldAdminSelectWidget, UnfoldAdminTextInputWidget
 
 from zadza.accounts.models import User
 from zadza.back_office.admin.operations import Operation, ReasonForm
+from zadza.back_office.log import describe_values
 from zadza.back_office.presentation import Table, format_phone, format_time, render_link
 from zadza.common.phones import parse_phone
 from zadza.stations.managers import add_manager, remove_manager
@@ -17,7 +18,7 @@ class ManagerForm(ReasonForm):
     def describe_values(self) -> str:
         """The log outlives an account's deletion, so it names the manager by id."""
         values = self.cleaned_data
-        return f"Account: {values['manager'].id}. Reason: {values['reason']}"
+        return describe_values({"Account": str(values["manager"].id), "Reason": values["reason"]})
 
 
 class AddManagerForm(ManagerForm):
@@ -37,6 +38,8 @@ class AddManagerForm(ManagerForm):
 
 
 class ManagerChoiceField(forms.ModelChoiceField):
+    default_error_messages = {"invalid_choice": "That person no longer manages this station."}
+
     def label_from_instance(self, user: Any) -> str:
         return f"{user.display_name} {format_phone(user.phone)}".strip()
 

@@ -28,7 +28,8 @@ class StationTermsForm(forms.ModelForm):
     )
     weekly_allowance_litres = LitresField(
         label="Weekly allowance (litres)",
-        help_text="Offline litres that are paid before Zadza has recovered them. More are held.",
+        help_text="Offline litres that are paid before Zadza has recovered them, up to the "
+        "station’s offline limit. More are held.",
     )
 
     def clean(self) -> dict[str, Any]:

@@ -5,7 +5,7 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import F, Q, QuerySet, Sum
+from django.db.models import Case, F, Q, QuerySet, Sum, When
 from django.db.models.functions import Coalesce, Round
 
 from zadza.common.quantities import ZERO
@@ -68,8 +68,14 @@ def calculate_margin(start_time: datetime) -> Margin:
 
 def _calculate_chargeback_gain(start_time: datetime) -> Decimal:
     chargebacks = Chargeback.objects.filter(created_at__gte=start_time)
-    charge_amount = F("purchase__amount") - F("purchase__credit_amount")
-    returned_amount = chargebacks.aggregate(total=_build_sum(charge_amount))["total"]
+    payment_amount = Case(
+        When(
+            purchase__status=PurchaseStatus.PAID,
+            then=F("purchase__amount") - F("purchase__credit_amount"),
+        ),
+        default="purchase__credited_amount",
+    )
+    returned_amount = chargebacks.aggregate(total=_build_sum(payment_amount))["total"]
     return _sum_recovered_value(chargebacks.values("purchase_id")) - returned_amount
 
 

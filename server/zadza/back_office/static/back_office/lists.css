@@ -129,7 +129,7 @@
 
 .records :is(th, td) {
   height: 44px;
-  padding-right: 16px;
+  padding: 8px 16px 8px 0;
 }
 
 .records th,

@@ -147,6 +147,10 @@ div:has(> #header-inner) {
     row-gap: 8px;
   }
 
+  #header-inner ul {
+    flex-wrap: wrap;
+  }
+
   .page-heading h1 {
     white-space: normal;
   }

@@ -35,7 +35,7 @@
       <dl class="totals">
         {% for label, amount in margin.items %}<div><dt>{{ label }}</dt><dd>{{ amount }}</dd></div>{% endfor %}
       </dl>
-      <p>The margin is the sum of the five figures after Sales. Fuel gains or loses when it is dispensed: stations are paid that day’s price.</p>
+      <p>The margin is the sum of the five figures after Sales. Fuel gains or loses when it is dispensed: stations are paid that day’s price. A later decision or recovery counts on the day that its fill or chargeback was recorded.</p>
     </section>
 
     <div class="columns">

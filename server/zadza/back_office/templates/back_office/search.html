@@ -2,6 +2,7 @@
 
 {% block content %}
   {% if table.rows %}
+    {% if is_truncated %}<p class="panel needs-attention">More records match than these {{ table.rows|length }}. Search for a full name, a mobile number or a reference.</p>{% endif %}
     {% include "back_office/parts/table.html" %}
   {% else %}
     <div class="panel empty-state">
