@@ -84,8 +84,11 @@ test('finance resolves a conflict', async ({ page }) => {
   await captureOperation(page, 'Resolve conflict', 'resolve-conflict');
   await page.getByText('Charge the owner').click();
   await page.getByLabel('Reason').fill('The pump record shows the fill');
+  const resolveUrl = page.url();
   await clickButton(page, 'Resolve conflict');
   await capturePage(page, 'conflict-resolved');
+  await page.goto(resolveUrl);
+  await capturePage(page, 'operation-unavailable');
   await captureListAndRecord(page, 'Debts', 'debts', 'debt');
   await captureOperation(page, 'Write off debt', 'write-off-debt');
 });

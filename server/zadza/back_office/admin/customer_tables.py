@@ -36,7 +36,9 @@ def list_customer_tables(customer: Customer) -> list[Table]:
         build_case_table(cases, build_list_url(Case, user=customer.id)),
         build_change_table(customer),
         _build_debt_table(customer),
-        build_pass_table("Passes", passes, "No passes yet.", pass_list_url).omit_column("Owner"),
+        build_pass_table(
+            "Passes", passes, "The customer holds no pass.", pass_list_url
+        ).omit_column("Owner"),
         *_list_fill_tables(customer),
         build_purchase_table(customer),
         *_list_transfer_tables(customer),
