@@ -133,7 +133,7 @@ def test_each_saved_row_is_logged_with_its_values(msasa):
     [
         (GWERU.replace("-19", "19"), "Position: That is north of the equator."),
         (GWERU.replace(",No", ",Maybe"), "Active: Enter Yes or No."),
-        (GWERU.replace(",,,,g@", ",,,Petrol,g@"), "petrol is not one of"),
+        (GWERU.replace(",,,,g@", ",,,Petrol,g@"), "“petrol” is not Diesel"),
         (GWERU.replace(",,,,g@", ",6am,,,g@"), "Give both the opening and closing time"),
         (GWERU.replace("g@stations.example", ""), "Contact email: This field is required."),
         (MSASA, "Row 2 has the same name and town."),
