@@ -100,7 +100,8 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         icon="check_circle",
         permission="back_office.suspend_customer",
         explanation="Whoever gets the number’s next SMS code can then sign in and use the passes. "
-        "After a freeze, first confirm who is asking, and that they hold the SIM.",
+        "After a freeze, first confirm who is asking, and that they hold the SIM. Passkeys and "
+        "linked accounts are blocked until the customer adds them again.",
         is_available=lambda customer: customer.is_suspended,
         url_path="reinstate",
     )

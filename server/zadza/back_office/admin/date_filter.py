@@ -12,12 +12,12 @@ from django.utils import timezone
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from zadza.activity.months import add_months
-from zadza.back_office.admin.fields import DATE_ERROR_MESSAGES
+from zadza.back_office.admin.fields import INVALID_DATE_MESSAGE
 from zadza.common.times import get_day_start
 
 
 class DayField(forms.DateField):
-    default_error_messages = DATE_ERROR_MESSAGES
+    default_error_messages = {"invalid": INVALID_DATE_MESSAGE}
     default_validators = [
         MinValueValidator(date(2000, 1, 1), "Enter a year from 2000 to 2999."),
         MaxValueValidator(date(2999, 12, 31), "Enter a year from 2000 to 2999."),

@@ -13,7 +13,7 @@ from zadza.common.typed_text import normalize_typed_text
 from zadza.stations.phones import parse_station_phone
 from zadza.stations.positions import parse_position
 
-DATE_ERROR_MESSAGES = {"invalid": "Enter a real date with the day first, such as 31/01/2027."}
+INVALID_DATE_MESSAGE = "Enter a real date with the day first, such as 31/01/2027."
 
 _CURRENCY_PATTERN = re.compile(r"^(?:US\$|USD|\$) ?| ?(?:US\$|USD|\$)$", re.IGNORECASE)
 # A comma is certain to separate thousands only if a decimal point follows.
@@ -70,7 +70,7 @@ class DateAndTimeField(forms.SplitDateTimeField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(widget=UnfoldAdminSplitDateTimeWidget, **kwargs)
         self.fields = (
-            forms.DateField(required=False, error_messages=DATE_ERROR_MESSAGES),
+            forms.DateField(required=False, error_messages={"invalid": INVALID_DATE_MESSAGE}),
             TimeOfDayField(required=False),
         )
 
