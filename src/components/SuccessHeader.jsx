@@ -36,11 +36,12 @@ export function SuccessMark({ isSmall }) {
 /** The first child of a Screen with no `title`. `children` is one card over its lower edge. */
 export function SuccessHeader({ title, message, children }) {
   const isShort = useIsShortScreen();
+  const shortPaddingClass = children ? 'pb-1' : 'pb-4';
   useAnnouncement(title);
 
   return (
     <HeroHeader overlap={children ? CARD_OVERLAP : 0}>
-      <View className={`items-center gap-2 ${isShort ? 'pb-1' : 'pb-6 pt-8'}`}>
+      <View className={`items-center gap-2 ${isShort ? shortPaddingClass : 'pb-6 pt-8'}`}>
         <SuccessMark isSmall={isShort} />
         <Text
           role="heading"
