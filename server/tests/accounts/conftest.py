@@ -1,7 +1,7 @@
 import pytest
 
 from dev.fake_services.identity_credentials import build_sign_in_providers
-from tests.accounts.authenticator import Authenticator, register_passkey
+from tests.accounts.authenticator import create_authenticator, register_passkey
 
 
 @pytest.fixture
@@ -13,6 +13,6 @@ def identity_provider(db, provider_server, settings):
 @pytest.fixture
 def authenticator(client):
     """An authenticator whose passkey belongs to `user`."""
-    authenticator = Authenticator()
+    authenticator = create_authenticator()
     assert register_passkey(client, authenticator).status_code == 201
     return authenticator

@@ -1,10 +1,10 @@
 import pytest
 
 from config.settings.sign_in import build_android_origin
+from dev.authenticator import USER_PRESENT
 from tests.accounts.authenticator import (
-    USER_PRESENT,
-    Authenticator,
     create_assertion,
+    create_authenticator,
     create_registration,
     register_passkey,
 )
@@ -39,14 +39,14 @@ def test_replayed_sign_in_challenge_is_refused(authenticator):
 
 
 def test_replayed_registration_challenge_is_refused(client):
-    registration = create_registration(client, Authenticator())
+    registration = create_registration(client, create_authenticator())
     client.post("/me/passkeys", registration)
 
     assert get_error(client.post("/me/passkeys", registration)) == EXPIRED
 
 
 def test_registration_challenge_of_another_user_is_refused(client):
-    registration = create_registration(create_client(UserFactory()), Authenticator())
+    registration = create_registration(create_client(UserFactory()), create_authenticator())
 
     assert get_error(client.post("/me/passkeys", registration)) == EXPIRED
 
@@ -58,7 +58,7 @@ def test_credential_id_cannot_move_to_another_account(authenticator):
 
 
 def test_signature_from_another_key_is_refused(authenticator):
-    authenticator.private_key = Authenticator().private_key
+    authenticator.private_key = create_authenticator().private_key
 
     assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
 
@@ -93,7 +93,7 @@ def test_malformed_assertion_is_refused(authenticator, field, value):
 
 @pytest.mark.parametrize("value", [None, "é", "AAAA", "oA"])
 def test_malformed_attestation_is_refused(client, value):
-    registration = create_registration(client, Authenticator())
+    registration = create_registration(client, create_authenticator())
     registration["credential"]["response"]["attestationObject"] = value
 
     assert get_error(client.post("/me/passkeys", registration)) == REJECTED
@@ -122,6 +122,6 @@ def test_passkey_of_another_user_is_not_found(client, authenticator, method):
 
 def test_eleventh_passkey_is_refused(client):
     for _ in range(10):
-        register_passkey(client, Authenticator())
+        register_passkey(client, create_authenticator())
 
     assert get_error(client.post("/me/passkeys/options")) == (409, "passkey_limit")

@@ -6,7 +6,7 @@ import pytest
 
 from dev.demo_data.accounts import MOTORIST_PHONE
 from dev.fixtures import grant_credit
-from tests.accounts.authenticator import Authenticator, create_assertion, register_passkey
+from tests.accounts.authenticator import create_assertion, create_authenticator, register_passkey
 from tests.accounts.helpers import (
     create_restricted_client,
     create_token_client,
@@ -134,7 +134,7 @@ def test_own_passkey_lifts_the_restriction(user, authenticator):
 
 
 def test_passkey_of_another_account_lifts_nothing(user):
-    authenticator = Authenticator()
+    authenticator = create_authenticator()
     register_passkey(create_client(UserFactory()), authenticator)
 
     response = approve_with_passkey(create_restricted_client(user), authenticator)

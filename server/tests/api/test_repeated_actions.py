@@ -6,8 +6,8 @@ from uuid import uuid4
 import pytest
 
 from tests.accounts.authenticator import (
-    Authenticator,
     create_assertion,
+    create_authenticator,
     create_registration,
     register_passkey,
 )
@@ -79,7 +79,7 @@ class Scenario:
         return {"amount": "5.00", "method": "ecocash"}
 
     def prepare_passkey_approval(self):
-        authenticator = Authenticator()
+        authenticator = create_authenticator()
         register_passkey(self.client, authenticator)
         return {"credential": create_assertion(authenticator)}
 
@@ -102,7 +102,9 @@ PREPARATIONS = {
     },
     "POST /me/lost-phone": lambda scenario: {"sessionIds": [scenario.ids["session_id"]]},
     "POST /me/passkey-approval": Scenario.prepare_passkey_approval,
-    "POST /me/passkeys": lambda scenario: create_registration(scenario.client, Authenticator()),
+    "POST /me/passkeys": lambda scenario: create_registration(
+        scenario.client, create_authenticator()
+    ),
     "POST /passes/merge": lambda scenario: {
         "passIds": [scenario.ids["pass_id"], buy_pass(scenario.owner).id]
     },

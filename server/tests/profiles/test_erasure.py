@@ -11,7 +11,7 @@ from django.db import models
 from django.db.models.functions import Cast
 
 from dev.fake_services.identity_credentials import build_sign_in_providers
-from tests.accounts.authenticator import Authenticator, register_passkey
+from tests.accounts.authenticator import create_authenticator, register_passkey
 from tests.accounts.social import SUBJECT, link
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import create_client, issue_pass_code, post_redemption, sum_usable_litres
@@ -68,7 +68,7 @@ def sign_in_history(user, client, provider_server, settings):
     client.patch("/me", dict.fromkeys(["companyName", "companyAddress", "taxNumber"], NAME))
     schedule_number_change(user.id, "+263712345678")
     start_session(user, device_name=f"{NAME}'s phone")
-    register_passkey(client, Authenticator(), label=f"{NAME}'s key")
+    register_passkey(client, create_authenticator(), label=f"{NAME}'s key")
     link(client, provider_server.services.identity, "apple")
 
 

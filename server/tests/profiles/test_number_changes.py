@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from tests.accounts.authenticator import Authenticator, create_assertion, register_passkey
+from tests.accounts.authenticator import create_assertion, create_authenticator, register_passkey
 from tests.accounts.helpers import get_wrong_code, read_code, receive_code, verify_code
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
@@ -57,7 +57,7 @@ def test_concurrent_repeat_reports_its_success(user, body):
 
 
 def test_passkey_replaces_the_old_numbers_code(client, body):
-    authenticator = Authenticator()
+    authenticator = create_authenticator()
     register_passkey(client, authenticator)
     del body["oldNumberCode"]
 
