@@ -37,7 +37,7 @@ test('a new phone', async ({ openApp, openSignedInApp }) => {
   await clickButton(page, 'Not now');
   await captureWhenVisible(page, 'This phone is new.', 'restriction-banner');
   await clickButton(page, 'Why?');
-  await captureWhenVisible(page, "We're protecting your fuel", 'restriction');
+  await captureWhenVisible(page, 'Approve on your other phone', 'restriction');
   await captureWhenVisible(firstPage, 'Was this you?', 'alert');
   await clickButton(firstPage, 'Close');
   await openProfile(firstPage, /Signed-in devices/);
@@ -81,6 +81,7 @@ test('blocked sign-in methods', async ({ openApp, openSignedInApp }) => {
   const page = await openApp();
   await signInBySms(page, user.phone);
   await openProfile(page, /I lost my phone/);
+  await captureWhenVisible(page, /Use your passkey first/, 'lost-phone-with-passkey');
   await clickButton(page, 'Secure my account');
   await page.getByRole('button', { name: /Add a new passkey/ }).click();
   await captureWhenVisible(page, /Blocked/, 'passkeys-blocked');
@@ -101,6 +102,9 @@ test('a lost phone', async ({ openApp, openSignedInApp }) => {
   await clickButton(page, 'Secure my account');
   await captureWhenVisible(page, 'What to do next', 'lost-phone-result');
   await captureWhenVisible(lostPage, 'A new phone signed this one out.', 'welcome-revoked');
+  await clickButton(lostPage, 'Freeze account');
+  await clickButton(lostPage, 'Yes, freeze it');
+  await captureWhenVisible(lostPage, 'Your account is frozen.', 'welcome-frozen');
 });
 
 test('a number change', async ({ openSignedInApp }) => {
