@@ -19,7 +19,7 @@ from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.reconciliation.completion import complete_purchase
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.online import redeem_online
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.stations.models import AttendantAssignment, Station
 from zadza.stations.prices import get_sale_price
 
@@ -55,7 +55,7 @@ def record_fill(
     odometer_km: int | None = None,
 ) -> Redemption:
     """Fill from a driver's voucher, or from a phone that is signed in only for this fill."""
-    pump = Pump(attendant, cast(Station, attendant.station))
+    station_attendant = StationAttendant(attendant, cast(Station, attendant.station))
     current_pass = FuelPass.objects.get(id=fuel_pass.id)
     session = Session.objects.create(user_id=current_pass.owner_id)
     try:
@@ -64,7 +64,11 @@ def record_fill(
         else:
             pass_code = issue_live_code(session, current_pass)
         return redeem_online(
-            pump, id=uuid4(), pass_code=pass_code, litres=Decimal(litres), odometer_km=odometer_km
+            station_attendant,
+            id=uuid4(),
+            pass_code=pass_code,
+            litres=Decimal(litres),
+            odometer_km=odometer_km,
         )
     finally:
         session.delete()

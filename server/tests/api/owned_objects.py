@@ -12,7 +12,7 @@ from zadza.fleets.batches import BatchRow, send_batch
 from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import SavedPaymentMethod
 from zadza.redemptions.pump_codes import create_pump_code
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.stations.attendants import create_invite
 from zadza.stations.managers import add_manager
 from zadza.transfers.sending import send_fuel
@@ -47,7 +47,7 @@ def create_path_parameters(owner, attendant):
         "pass_id": fuel_pass.id,
         "passkey_id": passkey.id,
         "provider": "google",
-        "pump_code_id": create_pump_code(Pump(attendant, attendant.station)).id,
+        "pump_code_id": create_pump_code(StationAttendant(attendant, attendant.station)).id,
         "purchase_id": fuel_pass.purchase.id,
         "redemption_id": post_redemption(attendant, issue_pass_code(fuel_pass), 1).json()["id"],
         "saved_method_id": SavedPaymentMethod.objects.create(user=owner, method="ecocash").id,

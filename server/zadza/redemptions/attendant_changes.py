@@ -14,8 +14,8 @@ from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.limits import load_fill_limits
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, RedemptionMode, RedemptionStatus
-from zadza.redemptions.pumps import Pump
 from zadza.redemptions.reversals import reverse_redemption
+from zadza.redemptions.station_attendants import StationAttendant
 
 CHANGE_PERIOD = timedelta(minutes=15)
 
@@ -30,10 +30,10 @@ class Upload:
 
 @transaction.atomic
 def reverse_own_redemption(
-    pump: Pump, redemption_id: UUID, *, at: datetime, upload: Upload | None = None
+    attendant: StationAttendant, redemption_id: UUID, *, at: datetime, upload: Upload | None = None
 ) -> Redemption:
     """Reversing it again changes nothing."""
-    redemption = _lock_own_redemption(pump, redemption_id)
+    redemption = _lock_own_redemption(attendant, redemption_id)
     if redemption.status == RedemptionStatus.REVERSED:
         return redemption
     _require_other_owner(redemption, upload)
@@ -46,7 +46,7 @@ def reverse_own_redemption(
 
 @transaction.atomic
 def correct_own_redemption(
-    pump: Pump,
+    attendant: StationAttendant,
     redemption_id: UUID,
     litres: Decimal,
     *,
@@ -54,7 +54,7 @@ def correct_own_redemption(
     upload: Upload | None = None,
 ) -> Redemption:
     """A repeated correction, or one that is older than the last, changes nothing."""
-    redemption = _lock_own_redemption(pump, redemption_id)
+    redemption = _lock_own_redemption(attendant, redemption_id)
     is_outdated = redemption.corrected_at is not None and at <= redemption.corrected_at
     if is_outdated or litres == redemption.litres:
         return redemption
@@ -78,8 +78,8 @@ def _require_other_owner(redemption: Redemption, upload: Upload | None) -> None:
         raise ForbiddenError("own_pass", "You can’t change a fill on your own pass.")
 
 
-def _lock_own_redemption(pump: Pump, redemption_id: UUID) -> Redemption:
-    own_redemptions = Redemption.objects.filter(attendant=pump.attendant, station=pump.station)
+def _lock_own_redemption(attendant: StationAttendant, redemption_id: UUID) -> Redemption:
+    own_redemptions = Redemption.objects.filter(attendant=attendant.user, station=attendant.station)
     if not own_redemptions.filter(id=redemption_id).exists():
         raise NotFoundError("redemption_not_found", "We couldn’t find that fill.")
     return lock_redemption(redemption_id)

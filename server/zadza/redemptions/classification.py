@@ -13,7 +13,7 @@ from zadza.passes.token_format import TokenClaims
 from zadza.redemptions.code_facts import CodeFacts
 from zadza.redemptions.models import ConflictReason, RedemptionMode
 from zadza.redemptions.online_rules import find_online_refusal, find_other_reservation
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.redemptions.sync_items import SyncItem
 
 REASONS_BY_REFUSAL_CODE = {
@@ -37,7 +37,7 @@ REASONS_BY_REVOCATION: dict[str, ConflictReason] = {
 
 @dataclass(frozen=True)
 class ItemFacts:
-    pump: Pump
+    attendant: StationAttendant
     uploader_id: UUID
     # None if the code is not genuine.
     code_facts: CodeFacts | None
@@ -65,11 +65,11 @@ def classify_item(item: SyncItem, facts: ItemFacts) -> ConflictReason | None:
     is_reserved = code_facts is not None and code_facts.is_reserved_at(item.redeemed_at)
     # The device's time is trusted only if a reservation or an offline token bounds it.
     trusted_time = item.redeemed_at if is_reserved or not is_online else facts.now
-    if reason := _find_pump_fault(facts.pump, trusted_time):
+    if reason := _find_attendant_fault(facts.attendant, trusted_time):
         return reason
     if code_facts is None:
         return ConflictReason.INVALID_TOKEN
-    if code_facts.owner.id in (facts.pump.attendant_id, facts.uploader_id):
+    if code_facts.owner.id in (facts.attendant.user_id, facts.uploader_id):
         return ConflictReason.OWN_PASS
     if facts.earliest_fill_time and item.redeemed_at < facts.earliest_fill_time:
         return ConflictReason.LATE_REPORT
@@ -91,10 +91,10 @@ def calculate_offline_cap(claims: TokenClaims, earlier_fills: Sequence[OfflineFi
     return min(owner_cap, pass_cap)
 
 
-def _find_pump_fault(pump: Pump, time: datetime) -> ConflictReason | None:
-    if pump.ended_at and pump.ended_at <= time:
+def _find_attendant_fault(attendant: StationAttendant, time: datetime) -> ConflictReason | None:
+    if attendant.ended_at and attendant.ended_at <= time:
         return ConflictReason.ATTENDANT_REMOVED
-    if pump.station.deactivated_at and pump.station.deactivated_at <= time:
+    if attendant.station.deactivated_at and attendant.station.deactivated_at <= time:
         return ConflictReason.STATION_INACTIVE
     return None
 
@@ -103,7 +103,7 @@ def _classify_online_item(
     item: SyncItem, code_facts: CodeFacts, facts: ItemFacts
 ) -> ConflictReason | None:
     refusal = find_online_refusal(
-        code_facts, facts.pump, litres=item.litres, filled_at=item.redeemed_at, now=facts.now
+        code_facts, facts.attendant, litres=item.litres, filled_at=item.redeemed_at, now=facts.now
     )
     if refusal is None:
         return None
@@ -138,7 +138,7 @@ def _find_offline_litres_fault(
         return ConflictReason.OVER_OFFLINE_CAP
     if code_facts.limits.find_refusal(item.litres):
         return ConflictReason.OVER_LIMIT
-    is_reserved = find_other_reservation(code_facts.fuel_pass, facts.pump.attendant_id, facts.now)
+    is_reserved = find_other_reservation(code_facts.fuel_pass, facts.attendant.user_id, facts.now)
     if is_reserved or item.litres > facts.pass_litres:
         return ConflictReason.LITRES_UNAVAILABLE
     return None

@@ -11,7 +11,7 @@ from zadza.passes.models import SigningKey
 from zadza.passes.revocation_list import load_revocation_page
 from zadza.passes.signing_keys import list_trusted_keys, load_private_key
 from zadza.passes.token_format import hash_owner
-from zadza.redemptions.views import PumpApiView
+from zadza.redemptions.views import AttendantDeviceApiView
 from zadza.stations.prices import list_current_prices
 
 
@@ -56,7 +56,7 @@ class RevocationPageSerializer(ApiSerializer):
     resume_cursor = serializers.CharField(help_text="The cursor from which to ask for changes.")
 
 
-class OfflineSettingsView(PumpApiView):
+class OfflineSettingsView(AttendantDeviceApiView):
     @extend_schema(responses=OfflineSettingsSerializer)
     def get(self, request: Request) -> Response:
         # On a new deployment this creates the first key, before any pass needs it.
@@ -70,7 +70,7 @@ class OfflineSettingsView(PumpApiView):
         return Response(OfflineSettingsSerializer(offline_settings).data)
 
 
-class RevocationListView(PumpApiView):
+class RevocationListView(AttendantDeviceApiView):
     @extend_schema(parameters=[RevocationQuerySerializer], responses=RevocationPageSerializer)
     def get(self, request: Request) -> Response:
         page = load_revocation_page(**self.validate_query(RevocationQuerySerializer))

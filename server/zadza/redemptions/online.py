@@ -19,9 +19,9 @@ from zadza.redemptions.limits import LimitSource
 from zadza.redemptions.models import Redemption, RedemptionMode
 from zadza.redemptions.online_rules import find_online_refusal
 from zadza.redemptions.pass_codes import hash_code_text
-from zadza.redemptions.pumps import Pump
 from zadza.redemptions.recording import RedemptionWriter, build_redemption
 from zadza.redemptions.selectors import list_used_ids
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.stations.prices import find_price
 
 
@@ -39,13 +39,15 @@ class Lookup:
         return self.driver_terms is not None and self.driver_terms.requires_odometer
 
 
-def look_up_pass(pump: Pump, *, pass_code: str, redemption_id: UUID | None = None) -> Lookup:
+def look_up_pass(
+    attendant: StationAttendant, *, pass_code: str, redemption_id: UUID | None = None
+) -> Lookup:
     """Verify a code, and reserve its pass for the attendant."""
-    code = read_pass_code(pass_code, pump.attendant_id)
+    code = read_pass_code(pass_code, attendant.user_id)
     with transaction.atomic():
-        facts = lock_code_facts(code, pump.attendant_id, at=timezone.now())
-        require_fillable(facts, pump)
-        reservation = _reserve_pass(facts, pump, redemption_id)
+        facts = lock_code_facts(code, attendant.user_id, at=timezone.now())
+        require_fillable(facts, attendant)
+        reservation = _reserve_pass(facts, attendant, redemption_id)
     balance_limit = (facts.fuel_pass.remaining_litres, LimitSource.BALANCE)
     available_litres, limited_by = min([balance_limit, *facts.limits.list_limits()])
     return Lookup(
@@ -58,33 +60,44 @@ def look_up_pass(pump: Pump, *, pass_code: str, redemption_id: UUID | None = Non
     )
 
 
-def require_fillable(facts: CodeFacts, pump: Pump) -> None:
+def require_fillable(facts: CodeFacts, attendant: StationAttendant) -> None:
     now = timezone.now()
-    if refusal := find_online_refusal(facts, pump, litres=MIN_LITRES, filled_at=None, now=now):
+    if refusal := find_online_refusal(facts, attendant, litres=MIN_LITRES, filled_at=None, now=now):
         raise refusal
 
 
 def redeem_online(
-    pump: Pump, *, id: UUID, pass_code: str, litres: Decimal, odometer_km: int | None = None
+    attendant: StationAttendant,
+    *,
+    id: UUID,
+    pass_code: str,
+    litres: Decimal,
+    odometer_km: int | None = None,
 ) -> Redemption:
     """Record a redemption, or return the one that already has this `id`."""
     if list_used_ids([id]):
-        return _get_repeated_redemption(pump, id, pass_code, litres)
-    code = read_pass_code(pass_code, pump.attendant_id)
+        return _get_repeated_redemption(attendant, id, pass_code, litres)
+    code = read_pass_code(pass_code, attendant.user_id)
     with transaction.atomic():
-        facts = lock_code_facts(code, pump.attendant_id, at=timezone.now())
+        facts = lock_code_facts(code, attendant.user_id, at=timezone.now())
         # A simultaneous repeat can have committed while this request waited for the locks.
         if list_used_ids([id]):
-            return _get_repeated_redemption(pump, id, pass_code, litres)
+            return _get_repeated_redemption(attendant, id, pass_code, litres)
         now = timezone.now()
-        if refusal := find_online_refusal(facts, pump, litres=litres, filled_at=now, now=now):
+        if refusal := find_online_refusal(facts, attendant, litres=litres, filled_at=now, now=now):
             raise refusal
         driver_terms = facts.limits.driver_terms
         if driver_terms and driver_terms.requires_odometer and odometer_km is None:
             raise ConflictError("odometer_required", "Enter the vehicle’s odometer reading.")
 
         redemption = build_redemption(
-            pump, facts, id=id, litres=litres, mode=RedemptionMode.ONLINE, redeemed_at=now, now=now
+            attendant,
+            facts,
+            id=id,
+            litres=litres,
+            mode=RedemptionMode.ONLINE,
+            redeemed_at=now,
+            now=now,
         )
         redemption.price_per_litre = find_price(redemption.grade, now)
         writer = RedemptionWriter()
@@ -93,15 +106,17 @@ def redeem_online(
     return redemption
 
 
-def _reserve_pass(facts: CodeFacts, pump: Pump, redemption_id: UUID | None) -> Reservation:
+def _reserve_pass(
+    facts: CodeFacts, attendant: StationAttendant, redemption_id: UUID | None
+) -> Reservation:
     if facts.reservation:
         delete_reservation(facts.reservation, facts.fuel_pass)
     code = facts.code
     reservation = Reservation.objects.create(
         redemption_id=redemption_id,
         fuel_pass=facts.fuel_pass,
-        attendant=pump.attendant,
-        station=pump.station,
+        attendant=attendant.user,
+        station=attendant.station,
         expires_at=timezone.now() + RESERVATION_LIFETIME,
         code_key=code.key,
         code_version=code.code_version,
@@ -124,13 +139,13 @@ def _is_reserved_for_newer_code(facts: CodeFacts) -> bool:
 
 
 def _get_repeated_redemption(
-    pump: Pump, redemption_id: UUID, pass_code: str, litres: Decimal
+    attendant: StationAttendant, redemption_id: UUID, pass_code: str, litres: Decimal
 ) -> Redemption:
     """A redemption from before codes were single-use has an empty `code_key`."""
     stored = Redemption.objects.select_related("station").filter(id=redemption_id).first()
     if (
         stored
-        and stored.attendant_id == pump.attendant_id
+        and stored.attendant_id == attendant.user_id
         and stored.code_key in ("", hash_code_text(normalize_pass_code(pass_code)))
         and (stored.litres == litres or stored.corrected_at is not None)
     ):

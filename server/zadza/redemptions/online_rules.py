@@ -10,11 +10,16 @@ from zadza.passes.guards import build_in_use_error, build_status_error
 from zadza.passes.live_code_format import MAX_DISPLAY_DURATION
 from zadza.passes.models import FuelPass, PassStatus, Reservation
 from zadza.redemptions.code_facts import CodeFacts
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 
 
 def find_online_refusal(
-    facts: CodeFacts, pump: Pump, *, litres: Decimal, filled_at: datetime | None, now: datetime
+    facts: CodeFacts,
+    attendant: StationAttendant,
+    *,
+    litres: Decimal,
+    filled_at: datetime | None,
+    now: datetime,
 ) -> DomainError | None:
     """A code that a look-up accepted stays valid for a fill within its reservation.
 
@@ -22,11 +27,11 @@ def find_online_refusal(
     """
     is_reserved = filled_at is not None and facts.is_reserved_at(filled_at)
     return (
-        _find_ownership_refusal(facts, pump)
+        _find_ownership_refusal(facts, attendant)
         or _find_status_refusal(facts.fuel_pass, now, is_reserved=is_reserved)
         or _find_reuse_refusal(facts)
         or (None if is_reserved else _find_code_refusal(facts, filled_at or now, now))
-        or _find_reservation_refusal(facts, pump, now)
+        or _find_reservation_refusal(facts, attendant, now)
         or find_balance_refusal(facts.fuel_pass, litres)
         or facts.limits.find_refusal(litres)
     )
@@ -52,11 +57,11 @@ def find_other_reservation(
     return None
 
 
-def _find_ownership_refusal(facts: CodeFacts, pump: Pump) -> DomainError | None:
+def _find_ownership_refusal(facts: CodeFacts, attendant: StationAttendant) -> DomainError | None:
     fuel_pass = facts.fuel_pass
     if fuel_pass.owner_id != facts.owner.id or fuel_pass.status == PassStatus.PENDING_TRANSFER:
         return ConflictError("pass_sent", "This pass was sent to someone else.")
-    if facts.owner.id == pump.attendant_id:
+    if facts.owner.id == attendant.user_id:
         return ForbiddenError("own_pass", "You can’t record a fill on your own pass.")
     return None
 
@@ -119,9 +124,11 @@ def _is_expired_version_1_token(facts: CodeFacts, time: datetime) -> bool:
     return claims.expires_at < time
 
 
-def _find_reservation_refusal(facts: CodeFacts, pump: Pump, now: datetime) -> DomainError | None:
+def _find_reservation_refusal(
+    facts: CodeFacts, attendant: StationAttendant, now: datetime
+) -> DomainError | None:
     """At the same station, a newer code takes the reservation over. A driver's has no age."""
-    reservation = find_other_reservation(facts.fuel_pass, pump.attendant_id, now)
+    reservation = find_other_reservation(facts.fuel_pass, attendant.user_id, now)
     if reservation is None:
         return None
     code = facts.code
@@ -130,6 +137,6 @@ def _find_reservation_refusal(facts: CodeFacts, pump: Pump, now: datetime) -> Do
         or reservation.shown_at is None
         or (code.key != reservation.code_key and code.shown_at >= reservation.shown_at)
     )
-    if reservation.station_id == pump.station.id and is_newer_code:
+    if reservation.station_id == attendant.station.id and is_newer_code:
         return None
     return build_in_use_error(reservation)

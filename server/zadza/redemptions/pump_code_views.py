@@ -16,7 +16,7 @@ from zadza.redemptions.pump_codes import (
     offer_pass,
 )
 from zadza.redemptions.serializers import PassCodeSerializer
-from zadza.redemptions.views import PumpApiView
+from zadza.redemptions.views import AttendantDeviceApiView
 
 
 class PumpCodeSerializer(ApiSerializer):
@@ -34,14 +34,14 @@ class OwnPumpCodeSerializer(ApiSerializer):
         return pump_code.pass_code or None
 
 
-class OwnPumpCodeListView(PumpApiView):
+class OwnPumpCodeListView(AttendantDeviceApiView):
     @extend_schema(request=None, responses={201: OwnPumpCodeSerializer})
     def post(self, request: Request) -> Response:
         """Create a code that a customer can scan to offer a pass."""
-        return Response(OwnPumpCodeSerializer(create_pump_code(self.pump)).data, status=201)
+        return Response(OwnPumpCodeSerializer(create_pump_code(self.attendant)).data, status=201)
 
 
-class OwnPumpCodeView(PumpApiView):
+class OwnPumpCodeView(AttendantDeviceApiView):
     @extend_schema(responses=OwnPumpCodeSerializer)
     def get(self, request: Request, pump_code_id: UUID) -> Response:
         return Response(OwnPumpCodeSerializer(get_own_pump_code(self.user.id, pump_code_id)).data)

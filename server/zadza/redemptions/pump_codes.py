@@ -14,15 +14,15 @@ from zadza.redemptions.code_facts import lock_code_facts
 from zadza.redemptions.models import PumpCode
 from zadza.redemptions.online import require_fillable
 from zadza.redemptions.pass_codes import read_qr_code
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 
 PUMP_CODE_LIFETIME = timedelta(minutes=10)
 
 
-def create_pump_code(pump: Pump) -> PumpCode:
+def create_pump_code(attendant: StationAttendant) -> PumpCode:
     return PumpCode.objects.create(
-        attendant=pump.attendant,
-        station=pump.station,
+        attendant=attendant.user,
+        station=attendant.station,
         expires_at=timezone.now() + PUMP_CODE_LIFETIME,
     )
 
@@ -48,7 +48,7 @@ def offer_pass(*, owner_id: UUID, pump_code_id: UUID, pass_code: str) -> PumpCod
         return pump_code
     if pump_code.pass_code:
         raise ConflictError("pump_code_used", "This code was used. Ask for a new one.")
-    require_fillable(facts, Pump(pump_code.attendant, pump_code.station))
+    require_fillable(facts, StationAttendant(pump_code.attendant, pump_code.station))
     pump_code.pass_code = pass_code
     pump_code.save(update_fields=["pass_code"])
     publish_event(pump_code.attendant_id, EventType.OFFER, pumpCodeId=pump_code.id)

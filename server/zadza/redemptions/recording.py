@@ -19,11 +19,11 @@ from zadza.redemptions.holds import collect_and_pay
 from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.notifications import notify_of_new_redemptions
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 
 
 def build_redemption(
-    pump: Pump,
+    attendant: StationAttendant,
     facts: CodeFacts | None,
     *,
     id: UUID,
@@ -35,8 +35,8 @@ def build_redemption(
     """`facts` is None if the code was unreadable."""
     redemption = Redemption(
         id=id,
-        station=pump.station,
-        attendant=pump.attendant,
+        station=attendant.station,
+        attendant=attendant.user,
         litres=litres,
         mode=mode,
         redeemed_at=redeemed_at,

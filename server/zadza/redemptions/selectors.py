@@ -11,7 +11,7 @@ from zadza.common.quantities import ZERO
 from zadza.passes.models import Debt, FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption, Resolution
-from zadza.redemptions.pumps import Pump
+from zadza.redemptions.station_attendants import StationAttendant
 
 CHANGE_LISTING_PERIOD = timedelta(hours=48)
 # As long as a device shows a conflict.
@@ -43,12 +43,12 @@ def list_owner_redemptions(fuel_pass: FuelPass) -> QuerySet[Redemption]:
     return redemptions.filter(owner_id=fuel_pass.owner_id)
 
 
-def list_attendant_redemptions(pump: Pump) -> QuerySet[Redemption]:
+def list_attendant_redemptions(attendant: StationAttendant) -> QuerySet[Redemption]:
     """Return what a device needs to learn of reversals, corrections and conflicts' outcomes."""
     now = timezone.now()
     return Redemption.objects.filter(
         Q(changed_at__gte=now - CHANGE_LISTING_PERIOD) | ~Q(conflict_reason=""),
-        attendant=pump.attendant,
-        station=pump.station,
+        attendant=attendant.user,
+        station=attendant.station,
         changed_at__gte=now - CONFLICT_LISTING_PERIOD,
     ).select_related("station")

@@ -17,8 +17,8 @@ from zadza.redemptions.contacts import (
     record_synced_time,
 )
 from zadza.redemptions.models import Redemption
-from zadza.redemptions.pumps import Pump, list_pumps
 from zadza.redemptions.selectors import list_used_ids
+from zadza.redemptions.station_attendants import StationAttendant, list_station_attendants
 from zadza.redemptions.sync_batch import QueuedFill, record_new_fills
 from zadza.redemptions.sync_items import (
     ReceivedItem,
@@ -38,19 +38,21 @@ def sync_redemptions(
 ) -> list[SyncResult]:
     """`is_in_queue_order` is false if older items can still be waiting on the device."""
     items = [received.item for received in received_items if received.item]
-    pumps = list_pumps(
+    attendants = list_station_attendants(
         {session.user_id, *(item.attendant_id for item in items if item.attendant_id)}
     )
-    uploader = next((pump for pump in pumps if pump.attendant_id == session.user_id), None)
+    uploader = next(
+        (attendant for attendant in attendants if attendant.user_id == session.user_id), None
+    )
     if uploader is None:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
     digests = store_payloads(uploader, [received.payload for received in received_items])
 
     # If an id is repeated, its last item is the device's newest state.
     fills_by_id = {
-        item.id: QueuedFill(item, pump)
+        item.id: QueuedFill(item, attendant)
         for item in items
-        if (pump := _find_pump(item, uploader, pumps))
+        if (attendant := _find_attendant(item, uploader, attendants))
     }
     redemptions, refusals = _apply_fills(session, list(fills_by_id.values()))
     if is_in_queue_order and redemptions:
@@ -71,15 +73,19 @@ def sync_redemptions(
     return results
 
 
-def _find_pump(item: SyncItem, uploader: Pump, pumps: Sequence[Pump]) -> Pump | None:
+def _find_attendant(
+    item: SyncItem, uploader: StationAttendant, attendants: Sequence[StationAttendant]
+) -> StationAttendant | None:
     """An attendant syncs for any station where they worked, and a colleague's for their own."""
-    attendant_id = item.attendant_id or uploader.attendant_id
+    attendant_id = item.attendant_id or uploader.user_id
     station_id = item.station_id or uploader.station.id
     is_current_station = uploader.ended_at is None and uploader.station.id == station_id
-    if attendant_id != uploader.attendant_id and not is_current_station:
+    if attendant_id != uploader.user_id and not is_current_station:
         return None
     matches = (
-        pump for pump in pumps if (pump.attendant_id, pump.station.id) == (attendant_id, station_id)
+        attendant
+        for attendant in attendants
+        if (attendant.user_id, attendant.station.id) == (attendant_id, station_id)
     )
     return next(matches, None)
 
@@ -102,7 +108,7 @@ def _apply_fills(
     # An earlier request that was still running can have recorded a fill without its change.
     refusals |= _apply_changes(new_fills, session.user_id, bounds)
 
-    attendant_ids = {fill.item.id: fill.pump.attendant_id for fill in fills}
+    attendant_ids = {fill.item.id: fill.attendant.user_id for fill in fills}
     redemptions = Redemption.objects.filter(id__in=attendant_ids)
     own_redemptions = (row for row in redemptions if row.attendant_id == attendant_ids[row.id])
     return {row.id: row for row in own_redemptions}, refusals
@@ -115,16 +121,16 @@ def _apply_changes(
     for fill in fills:
         if not (fill.item.reversed_at or fill.item.corrected_at):
             continue
-        earliest_time = calculate_earliest_change_time(bounds, fill.pump.attendant_id)
+        earliest_time = calculate_earliest_change_time(bounds, fill.attendant.user_id)
         try:
-            _apply_change(fill.item, fill.pump, Upload(uploader_id, earliest_time))
+            _apply_change(fill.item, fill.attendant, Upload(uploader_id, earliest_time))
         except DomainError as error:
             refusals[fill.item.id] = error.code
     return refusals
 
 
-def _apply_change(item: SyncItem, pump: Pump, upload: Upload) -> None:
+def _apply_change(item: SyncItem, attendant: StationAttendant, upload: Upload) -> None:
     if item.reversed_at:
-        reverse_own_redemption(pump, item.id, at=item.reversed_at, upload=upload)
+        reverse_own_redemption(attendant, item.id, at=item.reversed_at, upload=upload)
     elif item.corrected_at:
-        correct_own_redemption(pump, item.id, item.litres, at=item.corrected_at, upload=upload)
+        correct_own_redemption(attendant, item.id, item.litres, at=item.corrected_at, upload=upload)

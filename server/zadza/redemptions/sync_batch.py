@@ -25,9 +25,9 @@ from zadza.redemptions.code_facts import CodeFacts, LockedCodes
 from zadza.redemptions.code_reader import read_pass_code
 from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, RedemptionMode
 from zadza.redemptions.pass_codes import PassCode, read_qr_code
-from zadza.redemptions.pumps import Pump
 from zadza.redemptions.recording import RedemptionWriter, build_redemption
 from zadza.redemptions.selectors import list_used_ids
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.redemptions.sync_items import SyncItem
 from zadza.stations.prices import PriceHistory
 
@@ -35,7 +35,7 @@ from zadza.stations.prices import PriceHistory
 @dataclass(frozen=True)
 class QueuedFill:
     item: SyncItem
-    pump: Pump
+    attendant: StationAttendant
 
 
 def record_new_fills(
@@ -57,7 +57,7 @@ def _read_code(fill: QueuedFill) -> PassCode | None:
     try:
         if item.mode == RedemptionMode.OFFLINE:
             return read_qr_code(item.pass_code)
-        return read_pass_code(item.pass_code, fill.pump.attendant_id, queued_at=item.redeemed_at)
+        return read_pass_code(item.pass_code, fill.attendant.user_id, queued_at=item.redeemed_at)
     except DomainError:
         return None
 
@@ -70,7 +70,7 @@ class _SyncBatch:
         uploader_id: UUID,
         earliest_fill_time: datetime | None,
     ) -> None:
-        attendant_ids = {fill.pump.attendant_id for fill in fills}
+        attendant_ids = {fill.attendant.user_id for fill in fills}
         self.uploader_id = uploader_id
         self.earliest_fill_time = earliest_fill_time
         self.locked_codes = LockedCodes(codes, attendant_ids)
@@ -86,7 +86,7 @@ class _SyncBatch:
         if code and not self.locked_codes.is_known(code):
             code = None
         item = replace(fill.item, redeemed_at=self._bound_fill_time(fill, code))
-        facts = self._load_facts(item, fill.pump, code)
+        facts = self._load_facts(item, fill.attendant, code)
         code_facts = facts.code_facts
         redemption = self._build_redemption(item, facts)
         reason = classify_item(item, facts)
@@ -106,8 +106,10 @@ class _SyncBatch:
                 OfflineFill(redemption.fuel_pass_id, redemption.grade, item.litres, self.now)
             )
 
-    def _load_facts(self, item: SyncItem, pump: Pump, code: PassCode | None) -> ItemFacts:
-        attendant_id = pump.attendant_id
+    def _load_facts(
+        self, item: SyncItem, attendant: StationAttendant, code: PassCode | None
+    ) -> ItemFacts:
+        attendant_id = attendant.user_id
         code_facts = offline_cap = None
         if code:
             code_facts = self.locked_codes.load_facts(code, attendant_id, at=item.redeemed_at)
@@ -115,7 +117,7 @@ class _SyncBatch:
                 earlier_fills = self.offline_fills[attendant_id, code_facts.owner.id]
                 offline_cap = calculate_offline_cap(code.claims, earlier_fills)
         return ItemFacts(
-            pump=pump,
+            attendant=attendant,
             uploader_id=self.uploader_id,
             code_facts=code_facts,
             offline_cap=offline_cap,
@@ -126,7 +128,7 @@ class _SyncBatch:
 
     def _build_redemption(self, item: SyncItem, facts: ItemFacts) -> Redemption:
         redemption = build_redemption(
-            facts.pump,
+            facts.attendant,
             facts.code_facts,
             id=item.id,
             litres=item.litres,
@@ -145,13 +147,15 @@ class _SyncBatch:
         """No token bounds an online fill's time, which selects its price and a driver's day."""
         if fill.item.mode == RedemptionMode.OFFLINE:
             return fill.item.redeemed_at
-        earliest_time = self._get_earliest_online_time(code, fill.pump)
+        earliest_time = self._get_earliest_online_time(code, fill.attendant)
         return min(max(fill.item.redeemed_at, earliest_time), self.now)
 
-    def _get_earliest_online_time(self, code: PassCode | None, pump: Pump) -> datetime:
+    def _get_earliest_online_time(
+        self, code: PassCode | None, attendant: StationAttendant
+    ) -> datetime:
         if code is None:
             return self.now - TOKEN_LIFETIME
-        if reservation := self.locked_codes.find_reservation(code, pump.attendant_id):
+        if reservation := self.locked_codes.find_reservation(code, attendant.user_id):
             return reservation.created_at
         # An owner's static code was queued before the upgrade, and so has no reservation.
         is_driver_code = self.locked_codes.passes_by_id[code.pass_id].is_assigned

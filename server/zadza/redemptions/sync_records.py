@@ -22,24 +22,24 @@ from zadza.redemptions.models import (
     SyncRecord,
 )
 from zadza.redemptions.pass_codes import hash_code_text
-from zadza.redemptions.pumps import Pump
 from zadza.redemptions.selectors import list_used_ids
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.stations.models import Station
 
 RETENTION_PERIOD = timedelta(days=90)
 
 
-def store_payloads(uploader: Pump, payloads: Sequence[Any]) -> list[str]:
+def store_payloads(uploader: StationAttendant, payloads: Sequence[Any]) -> list[str]:
     """Store the payloads that are new, and return the digest of each."""
     records = []
     for payload in payloads:
         text = json.dumps(payload)
         records.append(
             SyncRecord(
-                uploaded_by=uploader.attendant,
+                uploaded_by=uploader.user,
                 station=uploader.station,
                 payload=text,
-                digest=hash_code_text(f"{uploader.attendant_id}:{text}"),
+                digest=hash_code_text(f"{uploader.user_id}:{text}"),
             )
         )
     SyncRecord.objects.bulk_create(records, ignore_conflicts=True)

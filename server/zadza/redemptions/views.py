@@ -15,7 +15,6 @@ from zadza.redemptions.attendant_changes import correct_own_redemption, reverse_
 from zadza.redemptions.contacts import record_contact
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.online import look_up_pass, redeem_online
-from zadza.redemptions.pumps import Pump
 from zadza.redemptions.selectors import list_attendant_redemptions
 from zadza.redemptions.serializers import (
     CorrectionSerializer,
@@ -26,29 +25,32 @@ from zadza.redemptions.serializers import (
     SyncResultsSerializer,
     SyncSerializer,
 )
+from zadza.redemptions.station_attendants import StationAttendant
 from zadza.redemptions.sync import sync_redemptions
 from zadza.stations.permissions import AttendantApiView
 
 
-class PumpApiView(AttendantApiView):
+class AttendantDeviceApiView(AttendantApiView):
     """An attendant's route that counts as a contact of their device."""
 
-    pump: Pump
+    attendant: StationAttendant
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        self.pump = Pump(self.user, self.station)
+        self.attendant = StationAttendant(self.user, self.station)
         record_contact(self.session.id)
 
 
-class LookupView(PumpApiView):
+class LookupView(AttendantDeviceApiView):
     @extend_schema(request=LookupSerializer, responses=LookupResultSerializer)
     def post(self, request: Request) -> Response:
         """Verify a code, and reserve its pass for 15 minutes."""
         data = self.validate_body(LookupSerializer)
         if queued_items := data.get("queued_redemptions"):
             sync_redemptions(self.session, queued_items, is_in_queue_order=False)
-        lookup = look_up_pass(self.pump, pass_code=data["pass_code"], redemption_id=data.get("id"))
+        lookup = look_up_pass(
+            self.attendant, pass_code=data["pass_code"], redemption_id=data.get("id")
+        )
         return Response(LookupResultSerializer(lookup).data)
 
 
@@ -60,10 +62,10 @@ class ReservationView(UserApiView):
         return Response(status=204)
 
 
-class RedeemView(PumpApiView):
+class RedeemView(AttendantDeviceApiView):
     @extend_schema(request=RedeemSerializer, responses={201: RedemptionSerializer})
     def post(self, request: Request) -> Response:
-        redemption = redeem_online(self.pump, **self.validate_body(RedeemSerializer))
+        redemption = redeem_online(self.attendant, **self.validate_body(RedeemSerializer))
         return Response(RedemptionSerializer(redemption).data, status=201)
 
 
@@ -75,24 +77,26 @@ class SyncView(UserApiView):
         return Response(SyncResultsSerializer({"results": results}).data)
 
 
-class ReverseView(PumpApiView):
+class ReverseView(AttendantDeviceApiView):
     @extend_schema(request=None, responses=RedemptionSerializer)
     @idempotent
     def post(self, request: Request, redemption_id: UUID) -> Response:
-        redemption = reverse_own_redemption(self.pump, redemption_id, at=timezone.now())
+        redemption = reverse_own_redemption(self.attendant, redemption_id, at=timezone.now())
         return Response(RedemptionSerializer(redemption).data)
 
 
-class CorrectView(PumpApiView):
+class CorrectView(AttendantDeviceApiView):
     @extend_schema(request=CorrectionSerializer, responses=RedemptionSerializer)
     @idempotent
     def post(self, request: Request, redemption_id: UUID) -> Response:
         litres = self.validate_body(CorrectionSerializer)["litres"]
-        redemption = correct_own_redemption(self.pump, redemption_id, litres, at=timezone.now())
+        redemption = correct_own_redemption(
+            self.attendant, redemption_id, litres, at=timezone.now()
+        )
         return Response(RedemptionSerializer(redemption).data)
 
 
-class AttendantRedemptionListView(PumpApiView, ListApiView):
+class AttendantRedemptionListView(AttendantDeviceApiView, ListApiView):
     """This attendant's fills that changed in the last 48 hours, and conflicts of 7 days."""
 
     serializer_class = RedemptionSerializer
@@ -100,4 +104,4 @@ class AttendantRedemptionListView(PumpApiView, ListApiView):
     page_size = 200
 
     def get_queryset(self) -> QuerySet[Redemption]:
-        return list_attendant_redemptions(self.pump)
+        return list_attendant_redemptions(self.attendant)
