@@ -56,6 +56,10 @@ def load_redemption(item):
     return Redemption.objects.get(id=item["id"])
 
 
+def set_terms(recipient, **terms):
+    type(recipient).objects.filter(id=recipient.id).update(**terms)
+
+
 def send_pass(fuel_pass):
     """Transfer the whole pass to a new user, and return that user."""
     recipient = UserFactory()

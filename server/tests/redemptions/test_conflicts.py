@@ -14,6 +14,7 @@ from tests.helpers import (
 )
 from tests.sms import list_sms
 from zadza.common.errors import ConflictError
+from zadza.notifications.delivery import deliver_due_messages
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import IS_PAYABLE, Redemption, Resolution
 
@@ -62,6 +63,12 @@ def test_shift_lists_the_resolution_of_a_recent_conflict(
     results = create_client(attendant).get("/attendant/redemptions").json()["results"]
 
     assert [result["resolution"] for result in results] == expected_resolutions
+
+
+def test_stations_mail_has_the_receipts_reference(conflict, mailoutbox):
+    deliver_due_messages("mail")
+
+    assert f"Reference: {conflict.reference}" in mailoutbox[0].body
 
 
 def test_conflict_is_resolved_only_once(conflict):

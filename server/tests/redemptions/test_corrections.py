@@ -141,6 +141,23 @@ def test_correction_cannot_take_litres_that_another_station_reserved(attendant, 
     assert get_error(post_correction(device, redemption, 9)) == (409, "pass_in_use")
 
 
+def test_offline_correction_names_the_reservation_that_made_it_a_debt(attendant, fuel_pass):
+    item = record_offline_fill(attendant, fuel_pass, 8)
+    post_lookup(create_attendant(), issue_pass_code(fuel_pass))
+
+    assert sync_outcomes(attendant, build_correction(item, 9)) == ["pass_in_use"]
+
+
+def test_attendant_cannot_correct_a_fill_that_an_operator_decided(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 25, mode="online")
+    sync_redemptions(attendant, item)
+    resolve_conflict(item["id"], Resolution.DECLINED)
+
+    [result] = sync_redemptions(attendant, build_correction(item, 5))
+
+    assert result["changeRefusal"] == "fill_decided"
+
+
 def test_attendant_cannot_correct_after_15_minutes(attendant, device, fuel_pass, clock):
     redemption = record_fill(attendant, fuel_pass, 8)
     clock.shift(timedelta(minutes=16))

@@ -14,7 +14,7 @@ from tests.helpers import (
     post_redemption,
     sync_redemptions,
 )
-from tests.redemptions.helpers import sync_outcomes
+from tests.redemptions.helpers import set_terms, sync_outcomes
 from tests.sms import list_sms
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.reversals import reverse_redemption
@@ -23,10 +23,6 @@ from zadza.stations.attendants import remove_attendant
 
 def read_next_code(recipient):
     return re.search(r"Next code (\w{5} \w{5}\.)", list_sms(recipient.phone)[-1])[1]
-
-
-def set_terms(recipient, **terms):
-    type(recipient).objects.filter(id=recipient.id).update(**terms)
 
 
 def test_code_pays_for_one_fill(attendant, driver_pass):

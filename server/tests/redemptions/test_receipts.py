@@ -94,6 +94,13 @@ def test_charge_after_a_review_records_the_real_reason(user, client, attendant, 
     assert user.activity.get(type="debt").details["reason"] == "code_replaced"
 
 
+def test_attendants_list_has_the_fills_of_every_listed_shift(attendant, device, fuel_pass, clock):
+    record_fill(attendant, fuel_pass, 8)
+    clock.shift(timedelta(hours=71))
+
+    assert len(device.get("/attendant/redemptions").json()["results"]) == 1
+
+
 def test_attendants_list_shows_an_operators_reversal(attendant, device, fuel_pass, clock):
     redemption = record_fill(attendant, fuel_pass, 8)
     clock.shift(timedelta(days=3))

@@ -16,6 +16,7 @@ from tests.helpers import (
     sync_redemptions,
 )
 from tests.redemptions.helpers import build_offline_item, sync_outcomes
+from tests.sms import list_sms
 from tests.transfers.helpers import post_transfer
 from zadza.passes.debts import has_debt
 from zadza.passes.expiry import expire_due_passes
@@ -168,6 +169,19 @@ def test_offline_fill_from_elsewhere_cannot_take_reserved_litres(device, fuel_pa
 
     assert device.post("/redemptions", fill).status_code == 201
     assert_ledger_balances()
+
+
+@pytest.mark.parametrize(("mode", "expected_resolution"), [("offline", "charged"), ("online", "")])
+def test_conflict_names_the_reservation(fuel_pass, fill, mode, expected_resolution):
+    [result] = sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 15, mode=mode))
+
+    assert (result["conflictReason"], result["resolution"]) == ("pass_in_use", expected_resolution)
+
+
+def test_deferred_debts_sms_names_the_reservation(user, fuel_pass, fill):
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 15))
+
+    assert "while your pass was in use at another pump" in list_sms(user.phone)[-1]
 
 
 @pytest.mark.parametrize("ending", ["fill", "cancel", "lapse"])

@@ -59,8 +59,10 @@ def correct_own_redemption(
     if is_outdated or litres == redemption.litres:
         return redemption
     _require_other_owner(redemption, upload)
-    if _is_late(redemption, at, upload) or redemption.is_decided:
+    if _is_late(redemption, at, upload):
         raise ConflictError("change_period_over", "Only Zadza support can change this fill now.")
+    if redemption.is_decided:
+        raise ConflictError("fill_decided", "Zadza has already decided on this fill.")
     if litres > redemption.litres:
         _require_within_limits(redemption, litres)
     is_offline = redemption.mode == RedemptionMode.OFFLINE

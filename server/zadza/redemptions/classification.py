@@ -23,6 +23,7 @@ REASONS_BY_REFUSAL_CODE = {
     "pass_code_signed_out": ConflictReason.DEVICE_SIGNED_OUT,
     "pass_code_replaced": ConflictReason.CODE_REPLACED,
     "owner_suspended": ConflictReason.OWNER_SUSPENDED,
+    "pass_in_use": ConflictReason.PASS_IN_USE,
     "over_owner_cap": ConflictReason.OVER_LIMIT,
     "driver_fill_limit": ConflictReason.OVER_LIMIT,
     "driver_daily_limit": ConflictReason.OVER_LIMIT,
@@ -73,6 +74,8 @@ def classify_item(item: SyncItem, facts: ItemFacts) -> ConflictReason | None:
         return ConflictReason.OWN_PASS
     if facts.earliest_fill_time and item.redeemed_at < facts.earliest_fill_time:
         return ConflictReason.LATE_REPORT
+    if is_online and is_reserved:
+        return _classify_authorized_item(item, code_facts, facts)
     if is_online:
         return _classify_online_item(item, code_facts, facts)
     return _find_offline_code_fault(item, code_facts, facts.now) or _find_offline_litres_fault(
@@ -96,6 +99,19 @@ def _find_attendant_fault(attendant: StationAttendant, time: datetime) -> Confli
         return ConflictReason.ATTENDANT_REMOVED
     if attendant.station.deactivated_at and attendant.station.deactivated_at <= time:
         return ConflictReason.STATION_INACTIVE
+    return None
+
+
+def _classify_authorized_item(
+    item: SyncItem, code_facts: CodeFacts, facts: ItemFacts
+) -> ConflictReason | None:
+    """Its fuel was dispensed on a look-up's answer, so a later reservation does not refuse it."""
+    if code_facts.is_spent:
+        return ConflictReason.CODE_USED
+    if item.litres > facts.pass_litres:
+        return ConflictReason.REFUSED_ONLINE
+    if code_facts.limits.find_refusal(item.litres):
+        return ConflictReason.OVER_LIMIT
     return None
 
 
@@ -138,7 +154,8 @@ def _find_offline_litres_fault(
         return ConflictReason.OVER_OFFLINE_CAP
     if code_facts.limits.find_refusal(item.litres):
         return ConflictReason.OVER_LIMIT
-    is_reserved = find_other_reservation(code_facts.fuel_pass, facts.attendant.user_id, facts.now)
-    if is_reserved or item.litres > facts.pass_litres:
+    if item.litres > facts.pass_litres:
         return ConflictReason.LITRES_UNAVAILABLE
+    if find_other_reservation(code_facts.fuel_pass, facts.attendant.user_id, facts.now):
+        return ConflictReason.PASS_IN_USE
     return None

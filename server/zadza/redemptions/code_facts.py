@@ -85,7 +85,10 @@ class LockedCodes:
     def find_reservation(self, code: PassCode, attendant_id: UUID) -> Reservation | None:
         return self._reservations.get((attendant_id, code.key))
 
-    def load_facts(self, code: PassCode, attendant_id: UUID, *, at: datetime) -> CodeFacts:
+    def load_facts(
+        self, code: PassCode, attendant_id: UUID, *, at: datetime, is_dispensed: bool = False
+    ) -> CodeFacts:
+        """A fill that `is_dispensed` within its reservation has the limits of its look-up."""
         fuel_pass = self.passes_by_id[code.pass_id]
         later_revocations = [
             revocation
@@ -97,6 +100,8 @@ class LockedCodes:
         public_key = code.claims and code.claims.device_key
         device_key = self._device_keys[public_key] if public_key else None
         session_id = device_key.session_id if device_key else code.session_id
+        reservation = self.find_reservation(code, attendant_id)
+        is_authorized = is_dispensed and reservation is not None and at <= reservation.expires_at
         return CodeFacts(
             code=code,
             fuel_pass=fuel_pass,
@@ -106,12 +111,13 @@ class LockedCodes:
             signed_out_at=device_key.revoked_at if device_key else None,
             is_spent=code.key in self._spent_keys,
             last_online_fill_at=self._last_online_fill_times.get(fuel_pass.id),
-            reservation=self.find_reservation(code, attendant_id),
+            reservation=reservation,
             limits=load_fill_limits(
                 fuel_pass,
                 owner_cap=code.limit_litres,
                 restriction=self._restrictions_by_session.get(session_id) if session_id else None,
                 at=at,
+                reservation=reservation if is_authorized else None,
             ),
         )
 

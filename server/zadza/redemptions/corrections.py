@@ -18,7 +18,13 @@ from zadza.redemptions.charges import charge_owner, charge_pass, write_off_litre
 from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_standing_redemption
-from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus, Resolution
+from zadza.redemptions.models import (
+    DEBT_REASONS,
+    ConflictReason,
+    Redemption,
+    RedemptionStatus,
+    Resolution,
+)
 from zadza.redemptions.notifications import notify_of_correction
 from zadza.redemptions.online_rules import find_balance_refusal, find_other_reservation
 from zadza.redemptions.undo import undo_charges
@@ -75,7 +81,7 @@ def _charge_again(
     can_create_debt: bool,
 ) -> None:
     """A conflict that an operator charged stays a debt. Any other tries its pass first."""
-    is_reviewed = redemption.conflict_reason not in ("", ConflictReason.LITRES_UNAVAILABLE)
+    is_reviewed = redemption.conflict_reason not in ("", *DEBT_REASONS)
     refusal = _find_debit_refusal(redemption, fuel_pass, previous_litres)
     if refusal is None and not is_reviewed:
         redemption.conflict_reason = redemption.resolution = ""
@@ -85,7 +91,11 @@ def _charge_again(
         return
     if refusal and (owner.is_deleted or not can_create_debt):
         raise refusal
-    redemption.conflict_reason = redemption.conflict_reason or ConflictReason.LITRES_UNAVAILABLE
+    if refusal and not is_reviewed:
+        is_in_use = refusal.code == "pass_in_use"
+        redemption.conflict_reason = (
+            ConflictReason.PASS_IN_USE if is_in_use else ConflictReason.LITRES_UNAVAILABLE
+        )
     redemption.remaining_litres = redemption.cost = None
     charge_owner(redemption, owner.id)
     redemption.save()
@@ -96,13 +106,19 @@ def _find_debit_refusal(
     redemption: Redemption, fuel_pass: FuelPass, previous_litres: Decimal
 ) -> DomainError | None:
     if fuel_pass.owner_id != redemption.owner_id or fuel_pass.status != PassStatus.ACTIVE:
-        return ConflictError("insufficient_litres", "This pass no longer has those litres.")
+        return ConflictError(
+            "insufficient_litres",
+            "This pass no longer has those litres.",
+            details={"remainingLitres": "0.0"},
+        )
+    if refusal := find_balance_refusal(fuel_pass, redemption.litres):
+        return refusal
     # A reservation covers the litres that were on the pass, which excludes those just returned.
     returned_litres = previous_litres if redemption.status == RedemptionStatus.ACCEPTED else 0
     reservation = find_other_reservation(fuel_pass, redemption.attendant_id, timezone.now())
     if reservation and redemption.litres > returned_litres:
         return build_in_use_error(reservation)
-    return find_balance_refusal(fuel_pass, redemption.litres)
+    return None
 
 
 def _has_debt_write_off(redemption: Redemption) -> bool:

@@ -36,7 +36,8 @@ fills_held = Signal()
 
 def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemption]) -> None:
     """Collect the owners' debts, and then set what is payable of their charged `redemptions`."""
-    debtor_ids = [owner_id for owner_id in sorted(owner_ids) if has_debt(owner_id)]
+    debts = Debt.objects.filter(owner_id__in=owner_ids, outstanding_litres__gt=0)
+    debtor_ids = sorted(set(debts.values_list("owner_id", flat=True)))
     for owner_id in debtor_ids:
         collect_debts(owner_id)
     for owner_id in {row.owner_id for row in redemptions if row.owner_id in debtor_ids}:

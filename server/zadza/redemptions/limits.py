@@ -12,7 +12,7 @@ from zadza.accounts.restrictions import adjust_allowance_usage, calculate_allowa
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
 from zadza.common.quantities import format_litres
 from zadza.fleets.driver_fills import DriverTerms, find_driver_terms
-from zadza.passes.models import FuelPass
+from zadza.passes.models import FuelPass, Reservation
 from zadza.redemptions.models import Redemption
 
 
@@ -73,6 +73,7 @@ def load_fill_limits(
     restriction: Restriction | None,
     at: datetime,
     exclude_redemption_id: UUID | None = None,
+    reservation: Reservation | None = None,
 ) -> FillLimits:
     """The caller holds the owner's lock, which makes the daily and session figures exact."""
     if restriction and restriction.ends_at <= at:
@@ -80,7 +81,7 @@ def load_fill_limits(
     return FillLimits(
         owner_cap=owner_cap,
         driver_terms=find_driver_terms(
-            fuel_pass, at=at, exclude_redemption_id=exclude_redemption_id
+            fuel_pass, at=at, exclude_redemption_id=exclude_redemption_id, reservation=reservation
         ),
         restriction=restriction,
         session_allowance=calculate_allowance(restriction, at=at) if restriction else None,

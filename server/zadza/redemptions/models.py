@@ -32,17 +32,22 @@ class ConflictReason(models.TextChoices):
     OUTSIDE_VALIDITY = "outside_validity", "The code was not valid offline at that time"
     ATTENDANT_REMOVED = "attendant_removed", "The attendant was not linked to the station"
     STATION_INACTIVE = "station_inactive", "Zadza had deactivated the station"
-    LATE_REPORT = "late_report", "The device had already reported later fills"
+    LATE_REPORT = "late_report", "The device had connected since the fill, but sent it later"
     CODE_USED = "code_used", "The code had already paid for a fill"
     CODE_STALE = "code_stale", "The code was more than 10 minutes old"
     DEVICE_SIGNED_OUT = "device_signed_out", "The phone that showed the code was signed out"
     CODE_REPLACED = "code_replaced", "The owner had replaced the code"
     OWNER_SUSPENDED = "owner_suspended", "Zadza had suspended the owner’s account"
-    OWN_PASS = "own_pass", "The pass belongs to the attendant"
+    OWN_PASS = "own_pass", "The pass belongs to the attendant who recorded or sent the fill"
     OVER_OFFLINE_CAP = "over_offline_cap", "The fill was over the offline limit"
-    OVER_LIMIT = "over_limit", "The fill was over the limit of the owner’s code or phone"
+    OVER_LIMIT = "over_limit", "The fill was over the limit of the owner’s code, phone or driver"
     REFUSED_ONLINE = "refused_online", "The pass could not cover a fill that was started online"
     LITRES_UNAVAILABLE = "litres_unavailable", "The pass no longer had the litres"
+    PASS_IN_USE = "pass_in_use", "The pass was in use at another pump when the fill arrived"
+
+
+# An offline fill with one of these becomes its owner's debt, with no review.
+DEBT_REASONS = (ConflictReason.LITRES_UNAVAILABLE, ConflictReason.PASS_IN_USE)
 
 
 class Resolution(models.TextChoices):
@@ -130,6 +135,11 @@ class Redemption(models.Model):
                 name="redemptions_within_allowance",
             ),
             models.Index(fields=["station", "redeemed_at"], name="redemptions_by_fill_time"),
+            models.Index(
+                fields=["station", "synced_at"],
+                condition=~Q(conflict_reason=""),
+                name="conflicts_by_station",
+            ),
         ]
         constraints = [
             models.CheckConstraint(

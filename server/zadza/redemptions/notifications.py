@@ -17,7 +17,7 @@ from zadza.notifications.mail import queue_mail
 from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms, queue_sms_batch
 from zadza.passes.models import Debt, FuelPass
-from zadza.redemptions.models import Redemption, RedemptionStatus
+from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus
 from zadza.stations.models import Station
 
 RECEIPT_SMS = SmsText("Zadza: {litres} {grade} filled at {station}. {balance} left on this pass.")
@@ -26,6 +26,10 @@ SAVING_SMS = SmsText("Pump {value}, cost {cost}: {difference} saved.")
 LOSS_SMS = SmsText("Pump {value}, cost {cost}: {difference} more.")
 NEXT_CODE_SMS = SmsText("Next code {code}.")
 SHORTFALL_SMS = SmsText("Zadza: your pass could not cover {litres} {grade} filled at {station}.")
+IN_USE_SMS = SmsText(
+    "Zadza: a fill of {litres} {grade} at {station} reached us "
+    "while your pass was in use at another pump."
+)
 CHARGE_SMS = SmsText(
     "Zadza: after a review, we charged you for {litres} {grade} filled at {station}."
 )
@@ -53,7 +57,9 @@ def notify_of_new_redemptions(redemptions: Sequence[Redemption]) -> None:
         ids = {"redemptionId": redemption.id, "passId": redemption.fuel_pass_id}
         if redemption.status == RedemptionStatus.REJECTED_CONFLICT:
             publish_event(owner.id, EventType.CONFLICT, **ids)
-            owner_messages.append((owner.phone, _render_debt(SHORTFALL_SMS, redemption, owner)))
+            is_in_use = redemption.conflict_reason == ConflictReason.PASS_IN_USE
+            template = IN_USE_SMS if is_in_use else SHORTFALL_SMS
+            owner_messages.append((owner.phone, _render_debt(template, redemption, owner)))
             continue
         publish_event(owner.id, EventType.REDEMPTION, **ids)
         holder = find_code_holder(redemption.fuel_pass) if redemption.fuel_pass else None

@@ -111,13 +111,15 @@ def _reserve_pass(
 ) -> Reservation:
     if facts.reservation:
         delete_reservation(facts.reservation, facts.fuel_pass)
-    code = facts.code
+    code, driver_terms = facts.code, facts.limits.driver_terms
     reservation = Reservation.objects.create(
         redemption_id=redemption_id,
         fuel_pass=facts.fuel_pass,
         attendant=attendant.user,
         station=attendant.station,
         expires_at=timezone.now() + RESERVATION_LIFETIME,
+        fill_limit_litres=driver_terms.fill_limit_litres if driver_terms else None,
+        daily_limit_litres=driver_terms.daily_limit_litres if driver_terms else None,
         code_key=code.key,
         code_version=code.code_version,
         shown_at=code.shown_at,

@@ -79,9 +79,14 @@ class RedemptionWriter:
         self._add_charged(redemption, facts, odometer_km)
 
     def charge_debt(
-        self, redemption: Redemption, facts: CodeFacts, *, odometer_km: int | None
+        self,
+        redemption: Redemption,
+        facts: CodeFacts,
+        reason: ConflictReason,
+        *,
+        odometer_km: int | None,
     ) -> None:
-        redemption.conflict_reason = ConflictReason.LITRES_UNAVAILABLE
+        redemption.conflict_reason = reason
         charge_owner(redemption, facts.owner.id)
         self._debtor_ids.add(facts.owner.id)
         self._add_charged(redemption, facts, odometer_km)

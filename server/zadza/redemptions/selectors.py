@@ -13,7 +13,8 @@ from zadza.purchases.models import Purchase
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.station_attendants import StationAttendant
 
-CHANGE_LISTING_PERIOD = timedelta(hours=48)
+# As long as a device lists a shift, whose totals need every fill.
+CHANGE_LISTING_PERIOD = timedelta(hours=72)
 # As long as a device shows a conflict.
 CONFLICT_LISTING_PERIOD = timedelta(days=7)
 

@@ -23,7 +23,13 @@ from zadza.redemptions.classification import (
 )
 from zadza.redemptions.code_facts import CodeFacts, LockedCodes
 from zadza.redemptions.code_reader import read_pass_code
-from zadza.redemptions.models import IS_DISPENSED, ConflictReason, Redemption, RedemptionMode
+from zadza.redemptions.models import (
+    DEBT_REASONS,
+    IS_DISPENSED,
+    ConflictReason,
+    Redemption,
+    RedemptionMode,
+)
 from zadza.redemptions.pass_codes import PassCode, read_qr_code
 from zadza.redemptions.recording import RedemptionWriter, build_redemption
 from zadza.redemptions.selectors import list_used_ids
@@ -95,8 +101,8 @@ class _SyncBatch:
             self.writer.add_reversed(redemption, code_facts)
         elif code_facts and reason is None:
             self.writer.accept(redemption, code_facts, odometer_km=item.odometer_km)
-        elif code_facts and _is_chargeable(reason, code_facts):
-            self.writer.charge_debt(redemption, code_facts, odometer_km=item.odometer_km)
+        elif code_facts and reason and _is_chargeable(item, reason, code_facts):
+            self.writer.charge_debt(redemption, code_facts, reason, odometer_km=item.odometer_km)
         elif reason:
             self.writer.reject(redemption, code_facts, reason, odometer_km=item.odometer_km)
 
@@ -112,7 +118,9 @@ class _SyncBatch:
         attendant_id = attendant.user_id
         code_facts = offline_cap = None
         if code:
-            code_facts = self.locked_codes.load_facts(code, attendant_id, at=item.redeemed_at)
+            code_facts = self.locked_codes.load_facts(
+                code, attendant_id, at=item.redeemed_at, is_dispensed=True
+            )
             if code.claims and item.mode == RedemptionMode.OFFLINE:
                 earlier_fills = self.offline_fills[attendant_id, code_facts.owner.id]
                 offline_cap = calculate_offline_cap(code.claims, earlier_fills)
@@ -180,9 +188,10 @@ def _load_offline_fills(
     return fills
 
 
-def _is_chargeable(reason: ConflictReason | None, facts: CodeFacts) -> bool:
+def _is_chargeable(item: SyncItem, reason: ConflictReason, facts: CodeFacts) -> bool:
     """A deleted account can never repay a debt, so its conflict stays open for an operator."""
-    return reason == ConflictReason.LITRES_UNAVAILABLE and not facts.owner.is_deleted
+    is_offline = item.mode == RedemptionMode.OFFLINE
+    return is_offline and reason in DEBT_REASONS and not facts.owner.is_deleted
 
 
 def _load_pass_litres(facts: CodeFacts) -> Decimal:

@@ -97,7 +97,7 @@ class CorrectView(AttendantDeviceApiView):
 
 
 class AttendantRedemptionListView(AttendantDeviceApiView, ListApiView):
-    """This attendant's fills that changed in the last 48 hours, and conflicts of 7 days."""
+    """This attendant's fills that changed in the last 72 hours, and conflicts of 7 days."""
 
     serializer_class = RedemptionSerializer
     ordering = "-synced_at"
