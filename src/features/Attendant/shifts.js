@@ -1,7 +1,9 @@
 import { attendantApi } from '../../services/Attendant/attendantApi';
 import { selectUserId } from '../../state/sessionSlice';
 import { readDeviceTime } from './deviceTime';
+import { selectOwnRecords } from './redemptionLogSlice';
 import {
+  getShiftEnd,
   isShiftOpen,
   selectOwnShifts,
   shiftClosed,
@@ -43,6 +45,23 @@ const toShift = ({ id, stationId, openedAt, closedAt }) => ({
   closedAt: closedAt && Date.parse(closedAt),
 });
 
+const containsTime = (shift, time) => shift.openedAt <= time && time < getShiftEnd(shift);
+
+/** If another phone had closed `localShift`, its later fills here get a shift of their own. */
+const continueShift =
+  (localShift, serverShifts) =>
+  (dispatch, getState, { device }) => {
+    const now = dispatch(readDeviceTime());
+    const orphanedTimes = selectOwnRecords(getState())
+      .map(({ redeemedAt }) => redeemedAt)
+      .filter((time) => time <= now && containsTime(localShift, time))
+      .filter((time) => !serverShifts.some((shift) => containsTime(shift, time)));
+    if (orphanedTimes.length > 0 && serverShifts.some(({ id }) => id === localShift.id)) {
+      const id = device.system.createUuid();
+      dispatch(shiftOpened({ ...localShift, id, openedAt: Math.min(...orphanedTimes) }));
+    }
+  };
+
 /** A thunk that reports this device's shifts and stores the attendant's recent ones. */
 export const syncShifts = () => async (dispatch, getState) => {
   const attendantId = selectUserId(getState());
@@ -54,6 +73,8 @@ export const syncShifts = () => async (dispatch, getState) => {
   );
   // A change during the request has started a later sync, whose response includes it.
   if (data && selectOwnShifts(getState()) === shifts) {
-    dispatch(shiftsSynced({ attendantId, shifts: data.shifts.map(toShift) }));
+    const serverShifts = data.shifts.map(toShift);
+    dispatch(shiftsSynced({ attendantId, shifts: serverShifts }));
+    shifts.forEach((shift) => dispatch(continueShift(shift, serverShifts)));
   }
 };

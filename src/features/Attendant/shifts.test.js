@@ -44,6 +44,22 @@ test('a shift that another phone opened continues here', async () => {
   expect(listShifts(phone)).toMatchObject([{ id }]);
 });
 
+test('a fill after another phone closed the shift gets a new one', async () => {
+  const shift = { id: crypto.randomUUID(), stationId, openedAt: getTimeAfter(-2 * HOUR_MS) };
+  const phone = await startLinkedPhone({ shifts: [{ ...shift, closedAt: null }] });
+  await phone.dispatch(syncShifts());
+  apiServer.database.shifts = [{ ...shift, closedAt: getTimeAfter(-HOUR_MS) }];
+  const { redeemedAt } = await phone.submitRedemption(50);
+  apiServer.database.now += 1_000;
+
+  await phone.dispatch(syncShifts());
+
+  expect(listShifts(phone)).toMatchObject([
+    { openedAt: redeemedAt, closedAt: null },
+    { id: shift.id },
+  ]);
+});
+
 test('a shift that nobody closed gives way to a new one after 24 hours', async () => {
   const phone = await startLinkedPhone({ isOnline: false });
   phone.dispatch(openShift({ stationId, openedAt: FIXED_TIME }));

@@ -27,7 +27,7 @@ export const shiftsSlice = createSlice({
   initialState: { /** @type {Shift[]} */ shifts: [] },
   reducers: {
     shiftOpened(state, { payload }) {
-      state.shifts.push({ ...payload, closedAt: null, isSynced: false });
+      state.shifts.push({ closedAt: null, ...payload, isSynced: false });
     },
     shiftClosed(state, { payload: { id, closedAt } }) {
       const shift = state.shifts.find((candidate) => candidate.id === id);
