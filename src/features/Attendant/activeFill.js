@@ -7,7 +7,9 @@ import {
   fillStarted,
   mayHaveDispensed,
   selectActiveFill,
+  selectTypedLookupIds,
   serverCheckApplied,
+  typedLookupStarted,
 } from './activeFillSlice';
 import { selectOfflineSettings, selectStationId, timeObserved } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
@@ -103,14 +105,14 @@ export const startTypedFill = (shortCode, isCancelled) => async (dispatch) => {
     return { error: storageError };
   }
   const fill = dispatch(createFill(shortCode));
+  dispatch(typedLookupStarted(fill.id));
   const { pass, refusal, error } = await dispatch(lookUpPass({ id: fill.id, passCode: shortCode }));
-  if (!pass) {
-    return { error: refusal ?? error };
+  if (pass && !isCancelled()) {
+    dispatch(fillStarted({ ...fill, status: 'online', pass }));
+  } else {
+    dispatch(cancelReservation(fill.id));
   }
-  dispatch(
-    isCancelled() ? cancelReservation(fill.id) : fillStarted({ ...fill, status: 'online', pass }),
-  );
-  return {};
+  return { error: refusal ?? error };
 };
 
 /** A thunk that returns to the scanner, and frees the pass unless the fill was recorded. */
@@ -124,6 +126,7 @@ export const closeFill = () => (dispatch, getState) => {
 
 /** A thunk for the launch. It keeps only a fill whose litres may be dispensed but not recorded. */
 export const closeFinishedFill = () => (dispatch, getState) => {
+  selectTypedLookupIds(getState()).forEach((id) => dispatch(cancelReservation(id)));
   const fill = selectActiveFill(getState());
   if (fill && (!mayHaveDispensed(fill) || selectRecord(getState(), fill.id))) {
     dispatch(closeFill());

@@ -9,7 +9,7 @@ import { apiServer } from '../../../dev/testing/apiServer';
 import { buildUnusedCode, CLAIMS, PASS_CODE, SHORT_CODE } from '../../../dev/testing/attendant';
 import { holdNextLookup, startLinkedPhone, startPhone } from '../../../dev/testing/attendantStore';
 import { fingerprintCode } from '../PassCodes/revocationFormat';
-import { closeFill, startTypedFill } from './activeFill';
+import { closeFill, closeFinishedFill, startTypedFill } from './activeFill';
 import { isFillStopped } from './activeFillSlice';
 import { timeObserved } from './attendantSlice';
 import { refreshOfflineData } from './offlineData';
@@ -19,6 +19,7 @@ const REVOCATION_PAGE = {
   hours: [{ startsAt: getTimeAfter(0), fingerprints: fingerprintCode(CLAIMS) }],
 };
 
+const getLookupId = () => apiServer.listRequests('POST', '/redemptions/lookup')[0].body.id;
 const listCancellations = (id) => apiServer.listRequests('DELETE', `/reservations/${id}`);
 const waitForStatus = (phone, status) => waitFor(() => expect(phone.getFill().status).toBe(status));
 
@@ -27,7 +28,10 @@ function shiftDeviceClock(offsetMs) {
   jest.spyOn(Date, 'now').mockImplementation(() => readClock() + offsetMs);
 }
 
-afterEach(() => Date.now.mockRestore?.());
+afterEach(() => {
+  Date.now.mockRestore?.();
+  jest.useRealTimers();
+});
 
 describe('offline data', () => {
   test('the last page of the revocation list applies after a restart', async () => {
@@ -122,6 +126,17 @@ describe('no answer in 2 seconds', () => {
     return { phone, releaseLookup, fill: await phone.scanCode(text) };
   }
 
+  test('the wait ends after exactly that long', async () => {
+    const phone = await startLinkedPhone();
+    holdNextLookup();
+    jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+    phone.scanCode();
+
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    expect(phone.getFill().status).toBe('offline');
+  });
+
   test('the offline limit applies, and a later answer raises it', async () => {
     const { phone, releaseLookup, fill } = await scanOnSlowLink({
       pass: { remainingLitres: '500.0' },
@@ -185,8 +200,52 @@ describe('the reservation', () => {
 
     await phone.dispatch(startTypedFill(SHORT_CODE, () => true));
 
-    const { id } = apiServer.listRequests('POST', '/redemptions/lookup')[0].body;
-    await waitFor(() => expect(listCancellations(id)).toHaveLength(1));
+    await waitFor(() => expect(listCancellations(getLookupId())).toHaveLength(1));
+  });
+
+  test('is cancelled on reconnection after a typed look-up whose response was lost', async () => {
+    const phone = await startLinkedPhone();
+    apiServer.dropNextResponse('POST', '/redemptions/lookup');
+    await phone.dispatch(startTypedFill(SHORT_CODE, () => false));
+
+    await phone.fetchUser();
+
+    await waitFor(() => expect(listCancellations(getLookupId())).not.toEqual([]));
+  });
+
+  test('is cancelled after a restart during a typed look-up', async () => {
+    const phone = await startLinkedPhone();
+    const releaseLookup = holdNextLookup();
+    phone.dispatch(startTypedFill(SHORT_CODE, () => false));
+    await waitFor(getLookupId);
+
+    (await startPhone()).dispatch(closeFinishedFill());
+
+    await waitFor(() => expect(listCancellations(getLookupId())).not.toEqual([]));
+    releaseLookup();
+  });
+
+  test('is cancelled on reconnection after the form closed offline', async () => {
+    const phone = await startLinkedPhone();
+    const { id } = await phone.scanCode();
+    phone.setIsOnline(false);
+    phone.dispatch(closeFill());
+
+    phone.setIsOnline(true);
+    await phone.fetchUser();
+
+    await waitFor(() => expect(listCancellations(id)).not.toEqual([]));
+  });
+
+  test('of a typed code survives a restart while the pump runs', async () => {
+    const phone = await startLinkedPhone();
+    await phone.dispatch(startTypedFill(SHORT_CODE, () => false));
+
+    const restartedPhone = await startPhone();
+    restartedPhone.dispatch(closeFinishedFill());
+    await restartedPhone.fetchUser();
+
+    expect(listCancellations(getLookupId())).toEqual([]);
   });
 });
 

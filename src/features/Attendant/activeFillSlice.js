@@ -63,13 +63,32 @@ function findInterruption(fill, { pass, refusal }) {
   return refusal;
 }
 
-/** Persisted, so that a restart while the pump runs returns to the same fill. */
+const removeId = (ids, id) => ids.filter((otherId) => otherId !== id);
+
+/** Persisted, so that a restart returns to the same fill, and leaves no pass reserved in vain. */
 export const activeFillSlice = createSlice({
   name: 'activeFill',
-  initialState: { /** @type {ActiveFill | null} */ fill: null },
+  initialState: {
+    /** @type {ActiveFill | null} */ fill: null,
+    // The fill ids of the typed look-ups that await their answer.
+    typedLookupIds: [],
+    // The fill ids whose reservations the server has yet to cancel.
+    abandonedIds: [],
+  },
   reducers: {
+    typedLookupStarted(state, { payload: id }) {
+      state.typedLookupIds.push(id);
+    },
     fillStarted(state, { payload: fill }) {
       state.fill = fill;
+      state.typedLookupIds = removeId(state.typedLookupIds, fill.id);
+    },
+    reservationAbandoned(state, { payload: id }) {
+      state.typedLookupIds = removeId(state.typedLookupIds, id);
+      state.abandonedIds = [...removeId(state.abandonedIds, id), id];
+    },
+    reservationCancelled(state, { payload: id }) {
+      state.abandonedIds = removeId(state.abandonedIds, id);
     },
     /** The payload is `{id, scannedAt}` with `pass` or `refusal`. */
     deviceCheckApplied({ fill }, { payload }) {
@@ -95,10 +114,22 @@ export const activeFillSlice = createSlice({
       state.fill = null;
     },
   },
+  selectors: {
+    selectTypedLookupIds: (state) => state.typedLookupIds,
+    selectAbandonedIds: (state) => state.abandonedIds,
+  },
 });
 
-export const { fillStarted, deviceCheckApplied, serverCheckApplied, fillClosed } =
-  activeFillSlice.actions;
+export const {
+  typedLookupStarted,
+  fillStarted,
+  reservationAbandoned,
+  reservationCancelled,
+  deviceCheckApplied,
+  serverCheckApplied,
+  fillClosed,
+} = activeFillSlice.actions;
+export const { selectTypedLookupIds, selectAbandonedIds } = activeFillSlice.selectors;
 
 /** @returns {ActiveFill | null} The signed-in attendant's fill. */
 export function selectActiveFill(state) {

@@ -14,6 +14,7 @@ import { showToast } from '../../utils/toast';
 import { closeFinishedFill } from './activeFill';
 import { accessRefused, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
+import { resendCancellations } from './lookUpPass';
 import { refreshOfflineData } from './offlineData';
 import { loadRecords, updateRecords } from './redemptionLog';
 import {
@@ -55,6 +56,7 @@ function refreshStationData({ payload: user }, { dispatch, getState }) {
   if (user.stationId) {
     dispatch(refreshOfflineData());
     dispatch(syncShifts());
+    dispatch(resendCancellations());
   } else if (selectOfflineSettings(getState())) {
     dispatch(accessRefused('not_attendant'));
   }

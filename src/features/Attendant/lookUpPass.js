@@ -2,6 +2,7 @@ import { isOutcomeUnknown } from '../../services/apiError';
 import { attendantApi } from '../../services/Attendant/attendantApi';
 import { selectIsOnline } from '../../state/connectivitySlice';
 import { MIN_DECILITRES, toDecilitres } from '../../utils/litres';
+import { reservationAbandoned, reservationCancelled, selectAbandonedIds } from './activeFillSlice';
 import { accessRefused, isAccessRefusal } from './attendantSlice';
 import { selectRecords, selectSendableQueue } from './redemptionLogSlice';
 import { isQueued, sumDispensedDecilitres, toSyncItem } from './redemptionRecords';
@@ -67,9 +68,22 @@ export const lookUpPass =
     return isUnjudged ? { error } : { refusal: error };
   };
 
-/** A thunk that frees the pass of a fill that will not be recorded. Otherwise it takes 15 minutes. */
-export const cancelReservation = (id) => (dispatch, getState) => {
-  if (selectIsOnline(getState())) {
-    dispatch(attendantApi.endpoints.cancelReservation.initiate(id, { track: false }));
+const sendCancellation = (id) => async (dispatch) => {
+  const { error } = await dispatch(
+    attendantApi.endpoints.cancelReservation.initiate(id, { track: false }),
+  );
+  if (!error) {
+    dispatch(reservationCancelled(id));
   }
 };
+
+/** A thunk that frees the pass of a fill that will not be recorded, now or once connected. */
+export const cancelReservation = (id) => (dispatch, getState) => {
+  dispatch(reservationAbandoned(id));
+  if (selectIsOnline(getState())) {
+    dispatch(sendCancellation(id));
+  }
+};
+
+export const resendCancellations = () => (dispatch, getState) =>
+  selectAbandonedIds(getState()).forEach((id) => dispatch(sendCancellation(id)));
