@@ -10,8 +10,11 @@ const STORAGE_KEY = 'deviceKey';
 
 /** Returns the slice's state at launch. An unreadable key is replaced by a new one. */
 export async function loadDeviceKey(secureStore) {
-  const storedKey = await secureStore.getItem(STORAGE_KEY).catch(() => null);
-  return { key: JSON.parse(storedKey) };
+  const key = await secureStore
+    .getItem(STORAGE_KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+  return { key };
 }
 
 export function saveDeviceKey(secureStore, key) {

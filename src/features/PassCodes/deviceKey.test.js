@@ -30,6 +30,13 @@ describe('the device key', () => {
     expect(listRegisteredKeys()).not.toContain(DEVICE_KEY.publicKey);
   });
 
+  test('is missing if its stored value is corrupt', async () => {
+    const { device } = await startTestStore();
+    await device.secureStore.setItem('deviceKey', '{"publicKey');
+
+    expect((await loadDeviceKey(device.secureStore)).key).toBeNull();
+  });
+
   test('is erased at sign-out', async () => {
     const { store, device } = await startTestStore();
 
