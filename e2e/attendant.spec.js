@@ -1,6 +1,7 @@
 import {
   API_URL,
   callApi,
+  clickButton,
   decodeQrCode,
   expect,
   goOffline,
@@ -15,8 +16,6 @@ import {
   showPassCode,
   submitRedemption,
 } from './support/attendant';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 async function listRedemptions({ token, pass }) {
   return (await callApi('GET', `/passes/${pass.id}/redemptions`, { token })).results;

@@ -2,6 +2,7 @@ import {
   API_URL,
   callApi,
   captureWhenVisible,
+  clickButton,
   createAccount,
   decodeQrCode,
   editResponses,
@@ -17,8 +18,6 @@ import {
   showPassCode,
   submitRedemption,
 } from '../support/attendant';
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('linking', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ path: '/attendant' });
@@ -186,8 +185,9 @@ test('a phone with no key yet, and a deactivated station', async ({ openSignedIn
   await captureWhenVisible(page, "Don't accept passes", 'station-inactive');
   await clickButton(page, 'Station menu');
   await clickButton(page, 'Switch to my passes');
-  await clickButton(page, 'Fill up');
+  await page.unroute(`${API_URL}/attendant/offline-settings`);
   await goOffline(page);
+  await clickButton(page, 'Fill up');
   await captureWhenVisible(page, /Connect once/, 'owner-setup');
 });
 

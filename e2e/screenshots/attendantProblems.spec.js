@@ -1,6 +1,7 @@
 import {
   API_URL,
   captureWhenVisible,
+  clickButton,
   editResponses,
   goOffline,
   scanQrCode,
@@ -10,8 +11,6 @@ import { createCustomer, openScanner, showPassCode, submitRedemption } from '../
 
 const PAST_TIME = '2020-01-01T00:00:00Z';
 const SERVER_WAIT_MS = 2_000;
-
-const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
 /** Overrides `fields` in every fill that the server reports. */
 function editRedemptions(page, fields) {
