@@ -4,7 +4,7 @@ import { attendantApi } from '../../services/Attendant/attendantApi';
 import { toLitresString } from '../../utils/litres';
 import { readDeviceTime } from './deviceTime';
 import { updateRecord } from './redemptionLog';
-import { applyResult, isChangeable, sumDispensedDecilitres } from './redemptionRecords';
+import { applyResult, isChangeable, isReversed, sumDispensedDecilitres } from './redemptionRecords';
 import { redemptionQueued } from './syncQueue';
 
 const { endpoints } = attendantApi;
@@ -12,7 +12,7 @@ const { endpoints } = attendantApi;
 const queueChange = (record, buildChange) => async (dispatch) => {
   const now = dispatch(readDeviceTime());
   if (!isChangeable(record, now)) {
-    return { error: { code: 'change_period_over' } };
+    return { error: { code: isReversed(record) ? 'already_reversed' : 'change_period_over' } };
   }
   const { error } = await dispatch(
     updateRecord(record.id, (stored) => ({

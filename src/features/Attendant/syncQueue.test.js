@@ -252,6 +252,16 @@ describe('changes', () => {
     expect(calculateCorrectionLimit(record, [record, laterRecord])).toBe(80);
   });
 
+  test('of a reversed fill is refused as reversed', async () => {
+    const phone = await startLinkedPhone();
+
+    const { error } = await phone.dispatch(
+      correctRedemption(buildRecord({ status: 'reversed' }), 30),
+    );
+
+    expect(error.code).toBe('already_reversed');
+  });
+
   test('is refused after 15 minutes', async () => {
     const { phone } = await startPhoneWithQueue();
     phone.dispatch(timeObserved(FIXED_TIME + 15 * MINUTE_MS + 1));

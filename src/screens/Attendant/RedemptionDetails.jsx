@@ -15,6 +15,15 @@ const CHANGE_REFUSAL_KEYS = {
   change_period_over: 'fill.changeTooLate',
   reversal_period_over: 'fill.changeTooLate',
   own_pass: 'fill.changeByOwner',
+  fill_decided: 'errors.fill_decided',
+  debt_written_off: 'errors.fill_decided',
+  insufficient_litres: 'fill.changeNotCovered',
+  pass_in_use: 'fill.changeInUse',
+  over_offline_cap: 'fill.changeOverLimit',
+  over_owner_cap: 'fill.changeOverLimit',
+  driver_fill_limit: 'fill.changeOverLimit',
+  driver_daily_limit: 'fill.changeOverLimit',
+  restricted_allowance_exceeded: 'fill.changeOverLimit',
 };
 
 export function RedemptionDetails({ record, isOutlined }) {
@@ -49,7 +58,7 @@ export function ProblemNotices({ record }) {
       {Boolean(changeRefusal) && (
         <Banner
           title={t('fill.changeRefused', { litres: formatLitres(record.decilitres) })}
-          message={t(CHANGE_REFUSAL_KEYS[changeRefusal] ?? 'fill.changeNotCovered')}
+          message={t(CHANGE_REFUSAL_KEYS[changeRefusal] ?? 'fill.askSupport')}
         />
       )}
       {isConflict(record) && (

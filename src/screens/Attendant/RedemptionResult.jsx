@@ -1,40 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  BottomSheet,
-  Button,
-  IconCircle,
-  Screen,
-  SuccessHeader,
-  Text,
-  TextLink,
-} from '../../components';
+import { BottomSheet, IconCircle, Screen, SuccessHeader, Text, TextLink } from '../../components';
 import { useDeviceTime } from '../../features/Attendant/deviceTime';
-import { hasProblem, isChangeable, isQueued } from '../../features/Attendant/redemptionRecords';
+import { hasProblem, isChangeable } from '../../features/Attendant/redemptionRecords';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { NextButton } from './NextButton';
 import { ProblemNotices, RedemptionDetails } from './RedemptionDetails';
 import { describeProblem, describeReversal, getProblemTone } from './redemptionText';
 import { ReversalPrompt } from './ReversalPrompt';
-
-// "Next customer" appears under the finger that pressed Confirm, which may tap twice.
-const SECOND_TAP_PERIOD_MS = 700;
-
-function NextButton({ onPress }) {
-  const { t } = useTranslation('attendant');
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsEnabled(true), SECOND_TAP_PERIOD_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-
-  return <Button label={t('result.next')} icon="scan" disabled={!isEnabled} onPress={onPress} />;
-}
 
 function ProblemHeader({ record }) {
   const { t } = useTranslation('attendant');
@@ -89,6 +67,11 @@ export function RedemptionResult({ record, onDone }) {
     queued: t(isOnline ? 'result.sendingMessage' : 'result.savedMessage'),
     accepted: t('result.recordedMessage'),
   };
+  const titles = {
+    queued: t('result.saved'),
+    accepted: t('result.recorded'),
+    reversed: t('reversal.done'),
+  };
 
   return (
     <Screen
@@ -103,10 +86,7 @@ export function RedemptionResult({ record, onDone }) {
           <RedemptionDetails record={record} />
         </>
       ) : (
-        <SuccessHeader
-          title={t(isQueued(record) ? 'result.saved' : 'result.recorded')}
-          message={messages[record.status]}
-        >
+        <SuccessHeader title={titles[record.status]} message={messages[record.status]}>
           <RedemptionDetails record={record} />
         </SuccessHeader>
       )}

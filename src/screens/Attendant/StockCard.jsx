@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  ErrorBanner,
-  ListCard,
-  ListRow,
-  OfflineBanner,
-  QueryState,
-  Skeleton,
-  Text,
-} from '../../components';
-import { GRADES } from '../../constants/grades';
+import { ErrorBanner, OfflineBanner, QueryState, Skeleton, Text } from '../../components';
 import { useStation } from '../../features/Attendant/useStation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetStockQuery, useUpdateStockMutation } from '../../services/Attendant/attendantApi';
+import { StockSwitches } from './StockSwitches';
 
 export function StockCard() {
   const { t } = useTranslation('attendant');
@@ -20,22 +12,6 @@ export function StockCard() {
   const { stationId } = useStation();
   const query = useGetStockQuery(stationId);
   const [updateStock, { error }] = useUpdateStockMutation();
-
-  function renderRow(grade, inStock) {
-    return (
-      <ListRow
-        key={grade}
-        icon={inStock ? 'water' : 'water-outline'}
-        tone={inStock ? 'accent' : 'neutral'}
-        title={t(`grades.${grade}`)}
-        subtitle={t(inStock ? 'station.inStock' : 'station.outOfStock')}
-        control="switch"
-        isChecked={inStock}
-        disabled={!isOnline}
-        onPress={() => updateStock({ stationId, grade, inStock: !inStock })}
-      />
-    );
-  }
 
   return (
     <>
@@ -49,7 +25,11 @@ export function StockCard() {
       {(isOnline || query.data) && (
         <QueryState query={query} skeleton={<Skeleton height={200} />}>
           {({ grades }) => (
-            <ListCard>{GRADES.map((grade) => renderRow(grade, grades.includes(grade)))}</ListCard>
+            <StockSwitches
+              grades={grades}
+              disabled={!isOnline}
+              onChange={(change) => updateStock({ stationId, ...change })}
+            />
           )}
         </QueryState>
       )}
