@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Banner, Button, Icon, IconButton, Screen, Text } from '../../components';
+import { Banner, Button, Icon, IconButton, Screen, Text, Viewfinder } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { startScannedFill } from '../../features/Attendant/activeFill';
 import {
@@ -26,7 +26,6 @@ import { AccessNotice } from './AccessNotice';
 import { CameraDenied } from './CameraDenied';
 import { QueueBanner } from './QueueBanner';
 import { describePeriod } from './shiftText';
-import { Viewfinder } from './Viewfinder';
 
 function OfflineStatus({ canScan }) {
   const { t } = useTranslation('attendant');

@@ -1,17 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, OfflineBanner, QueryState, Skeleton, Text } from '../../components';
+import {
+  ErrorBanner,
+  OfflineBanner,
+  QueryState,
+  Skeleton,
+  StockSwitches,
+  Text,
+} from '../../components';
 import { useStation } from '../../features/Attendant/useStation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useGetStockQuery, useUpdateStockMutation } from '../../services/Attendant/attendantApi';
-import { StockSwitches } from './StockSwitches';
 
 export function StockCard() {
   const { t } = useTranslation('attendant');
   const isOnline = useIsOnline();
   const { stationId } = useStation();
   const query = useGetStockQuery(stationId);
-  const [updateStock, { error }] = useUpdateStockMutation();
+  const [updateStock, { error, isLoading }] = useUpdateStockMutation();
 
   return (
     <>
@@ -27,7 +33,7 @@ export function StockCard() {
           {({ grades }) => (
             <StockSwitches
               grades={grades}
-              disabled={!isOnline}
+              disabled={!isOnline || isLoading}
               onChange={(change) => updateStock({ stationId, ...change })}
             />
           )}
