@@ -266,7 +266,7 @@ paths:
   /attendant/redemptions:
     get:
       operationId: attendant_redemptions_list
-      description: This attendant's fills that changed in the last 48 hours, and conflicts
+      description: This attendant's fills that changed in the last 72 hours, and conflicts
         of 7 days.
       parameters:
       - name: cursor
@@ -5485,6 +5485,7 @@ components:
           - over_limit
           - refused_online
           - litres_unavailable
+          - pass_in_use
           type: string
           description: |-
             * `invalid_item` - The device sent an unreadable record
@@ -5492,18 +5493,19 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `station_inactive` - Zadza had deactivated the station
-            * `late_report` - The device had already reported later fills
+            * `late_report` - The device had connected since the fill, but sent it later
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
-            * `own_pass` - The pass belongs to the attendant
+            * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
-            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: 532f6b9e6a12356a
+            * `pass_in_use` - The pass was in use at another pump when the fill arrived
+          x-spec-enum-id: 2142fd94192a35f8
           readOnly: true
         payableLitres:
           type: string
@@ -6367,6 +6369,7 @@ components:
           - over_limit
           - refused_online
           - litres_unavailable
+          - pass_in_use
           - ''
           type: string
           description: |-
@@ -6375,18 +6378,19 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `station_inactive` - Zadza had deactivated the station
-            * `late_report` - The device had already reported later fills
+            * `late_report` - The device had connected since the fill, but sent it later
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
-            * `own_pass` - The pass belongs to the attendant
+            * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
-            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: 532f6b9e6a12356a
+            * `pass_in_use` - The pass was in use at another pump when the fill arrived
+          x-spec-enum-id: 2142fd94192a35f8
         resolution:
           enum:
           - charged
@@ -7682,6 +7686,7 @@ components:
           - over_limit
           - refused_online
           - litres_unavailable
+          - pass_in_use
           - ''
           type: string
           description: |-
@@ -7690,18 +7695,19 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `station_inactive` - Zadza had deactivated the station
-            * `late_report` - The device had already reported later fills
+            * `late_report` - The device had connected since the fill, but sent it later
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
-            * `own_pass` - The pass belongs to the attendant
+            * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
-            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: 532f6b9e6a12356a
+            * `pass_in_use` - The pass was in use at another pump when the fill arrived
+          x-spec-enum-id: 2142fd94192a35f8
         resolution:
           enum:
           - charged
@@ -9026,6 +9032,7 @@ components:
           - over_limit
           - refused_online
           - litres_unavailable
+          - pass_in_use
           - ''
           type: string
           description: |-
@@ -9034,18 +9041,19 @@ components:
             * `outside_validity` - The code was not valid offline at that time
             * `attendant_removed` - The attendant was not linked to the station
             * `station_inactive` - Zadza had deactivated the station
-            * `late_report` - The device had already reported later fills
+            * `late_report` - The device had connected since the fill, but sent it later
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
             * `code_replaced` - The owner had replaced the code
             * `owner_suspended` - Zadza had suspended the owner’s account
-            * `own_pass` - The pass belongs to the attendant
+            * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
-            * `over_limit` - The fill was over the limit of the owner’s code or phone
+            * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
-          x-spec-enum-id: 532f6b9e6a12356a
+            * `pass_in_use` - The pass was in use at another pump when the fill arrived
+          x-spec-enum-id: 2142fd94192a35f8
         resolution:
           enum:
           - charged
