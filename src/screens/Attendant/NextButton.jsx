@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components';
 
-// "Next customer" appears under the finger that pressed Confirm, which may tap twice.
+// "Next customer" appears under the finger that confirmed or corrected a fill, which may tap twice.
 const SECOND_TAP_PERIOD_MS = 700;
 
-export function NextButton({ onPress }) {
+/** It is disabled for a moment each time that its screen `isFocused`. */
+export function NextButton({ isFocused, onPress }) {
   const { t } = useTranslation('attendant');
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setIsEnabled(true), SECOND_TAP_PERIOD_MS);
+    const timeout = setTimeout(() => setIsEnabled(isFocused), isFocused ? SECOND_TAP_PERIOD_MS : 0);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [isFocused]);
 
   return <Button label={t('result.next')} icon="scan" disabled={!isEnabled} onPress={onPress} />;
 }

@@ -7,15 +7,30 @@ import { NextButton } from './NextButton';
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
 
-test('a second tap 250 ms after Confirm does not skip the result', async () => {
-  const { store } = await startTestStore();
-  render(
-    <Provider store={store}>
-      <NextButton />
-    </Provider>,
-  );
+const advanceTime = (delayMs) => act(() => jest.advanceTimersByTimeAsync(delayMs));
 
-  await act(() => jest.advanceTimersByTimeAsync(250));
+async function renderButton() {
+  const { store } = await startTestStore();
+  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  render(<NextButton isFocused />, { wrapper });
+}
+
+test('a second tap 250 ms after Confirm does not skip the result', async () => {
+  await renderButton();
+
+  await advanceTime(250);
+
+  expect(screen.getByRole('button', { name: 'Next customer' })).toBeDisabled();
+});
+
+test('a second tap 250 ms after a correction does not skip the result', async () => {
+  await renderButton();
+  await advanceTime(1_000);
+  screen.rerender(<NextButton isFocused={false} />);
+  await advanceTime(1_000);
+
+  screen.rerender(<NextButton isFocused />);
+  await advanceTime(250);
 
   expect(screen.getByRole('button', { name: 'Next customer' })).toBeDisabled();
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -63,6 +63,7 @@ export function RedemptionResult({ record, onDone }) {
   const { t } = useTranslation('attendant');
   const now = useDeviceTime();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const messages = {
     queued: t(isOnline ? 'result.sendingMessage' : 'result.savedMessage'),
     accepted: t('result.recordedMessage'),
@@ -77,7 +78,7 @@ export function RedemptionResult({ record, onDone }) {
     <Screen
       frame={hasProblem(record) ? 'plain' : 'green'}
       back="none"
-      footer={<NextButton onPress={onDone} />}
+      footer={<NextButton isFocused={isFocused} onPress={onDone} />}
     >
       {hasProblem(record) ? (
         <>
