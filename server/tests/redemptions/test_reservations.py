@@ -184,6 +184,14 @@ def test_deferred_debts_sms_names_the_reservation(user, fuel_pass, fill):
     assert "while your pass was in use at another pump" in list_sms(user.phone)[-1]
 
 
+def test_receipt_has_the_balance_after_the_deferred_debt(user, device, fuel_pass, fill):
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 12))
+
+    device.post("/redemptions", {**fill, "litres": "5"})
+
+    assert " 3 L left on this pass." in list_sms(user.phone)[-1]
+
+
 @pytest.mark.parametrize("ending", ["fill", "cancel", "lapse"])
 def test_deferred_debt_is_recovered_when_the_reservation_ends(
     user, device, fuel_pass, fill, clock, ending

@@ -34,8 +34,11 @@ from zadza.transfers.debt_collection import collect_debts
 fills_held = Signal()
 
 
-def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemption]) -> None:
-    """Collect the owners' debts, and then set what is payable of their charged `redemptions`."""
+def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemption]) -> list[UUID]:
+    """Collect the owners' debts, and then set what is payable of their charged `redemptions`.
+
+    Return the ids of the owners who had a debt.
+    """
     debts = Debt.objects.filter(owner_id__in=owner_ids, outstanding_litres__gt=0)
     debtor_ids = sorted(set(debts.values_list("owner_id", flat=True)))
     for owner_id in debtor_ids:
@@ -51,6 +54,7 @@ def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemptio
         update_payout(redemption, extra_allowance=_calculate_unused_allowance(redemption))
     if held_redemptions := [row for row in redemptions if row.held_litres]:
         fills_held.send(Redemption, redemptions=held_redemptions)
+    return debtor_ids
 
 
 def update_payout(redemption: Redemption, *, extra_allowance: Decimal = ZERO) -> None:

@@ -1,8 +1,9 @@
 """Tells owners, code holders, attendants and stations about redemptions."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from decimal import Decimal
+from uuid import UUID
 
 from django.template.loader import render_to_string
 
@@ -44,7 +45,10 @@ REVERSAL_SMS = SmsText(
 BALANCE_SMS = SmsText("{balance} left on this pass.")
 
 
-def notify_of_new_redemptions(redemptions: Sequence[Redemption]) -> None:
+def notify_of_new_redemptions(
+    redemptions: Sequence[Redemption], debtor_ids: Collection[UUID]
+) -> None:
+    """The passes of `debtor_ids` can have paid a debt since their redemptions."""
     owner_messages = []
     conflicts_by_station = defaultdict(list)
     for redemption in redemptions:
@@ -62,12 +66,20 @@ def notify_of_new_redemptions(redemptions: Sequence[Redemption]) -> None:
             owner_messages.append((owner.phone, _render_debt(template, redemption, owner)))
             continue
         publish_event(owner.id, EventType.REDEMPTION, **ids)
-        holder = find_code_holder(redemption.fuel_pass) if redemption.fuel_pass else None
+        fuel_pass, balance = redemption.fuel_pass, redemption.remaining_litres or ZERO
+        if fuel_pass and owner.id in debtor_ids:
+            fuel_pass.refresh_from_db()
+            balance = fuel_pass.remaining_litres
+        holder = find_code_holder(fuel_pass) if fuel_pass else None
         if owner.sms_receipts:
-            owner_messages.append((owner.phone, _render_receipt(redemption, owner, holder)))
-        if holder and redemption.fuel_pass:
-            text = _render_text(RECEIPT_SMS, redemption, holder.sms_language)
-            _send_holder_sms(holder, text, redemption.fuel_pass)
+            owner_messages.append(
+                (owner.phone, _render_receipt(redemption, owner, holder, balance))
+            )
+        if holder and fuel_pass:
+            text = _render_text(
+                RECEIPT_SMS, redemption, holder.sms_language, balance=format_litres(balance)
+            )
+            _send_holder_sms(holder, text, fuel_pass)
     queue_sms_batch(owner_messages)
     for station, conflicts in conflicts_by_station.items():
         _mail_conflicts(station, conflicts)
@@ -139,16 +151,17 @@ def _render_text(template: SmsText, redemption: Redemption, language: str, **val
         litres=format_litres(redemption.litres),
         grade=redemption.get_grade_display(),
         station=redemption.station.name,
-        balance=format_litres(redemption.remaining_litres or ZERO),
         **values,
     )
 
 
-def _render_receipt(redemption: Redemption, owner: User, holder: Recipient | None) -> str:
-    if holder:
-        text = _render_text(HOLDER_USE_SMS, redemption, owner.language, name=holder.name)
-    else:
-        text = _render_text(RECEIPT_SMS, redemption, owner.language)
+def _render_receipt(
+    redemption: Redemption, owner: User, holder: Recipient | None, balance: Decimal
+) -> str:
+    template, values = (HOLDER_USE_SMS, {"name": holder.name}) if holder else (RECEIPT_SMS, {})
+    text = _render_text(
+        template, redemption, owner.language, balance=format_litres(balance), **values
+    )
     pump_value, cost = redemption.pump_value or ZERO, redemption.cost or ZERO
     comparison = (SAVING_SMS if pump_value >= cost else LOSS_SMS).render(
         owner.language,

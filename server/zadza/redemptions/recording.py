@@ -111,8 +111,9 @@ class RedemptionWriter:
     def finish(self) -> None:
         self._insert_rows()
         # Collection reloads passes, so it waits until the batch has finished with its own copies.
-        collect_and_pay(self._debtor_ids, [row for row in self._redemptions if row.resolution])
-        notify_of_new_redemptions(self._redemptions)
+        charged_redemptions = [row for row in self._redemptions if row.resolution]
+        debtor_ids = collect_and_pay(self._debtor_ids, charged_redemptions)
+        notify_of_new_redemptions(self._redemptions, debtor_ids)
 
     def _add_charged(
         self, redemption: Redemption, facts: CodeFacts, odometer_km: int | None

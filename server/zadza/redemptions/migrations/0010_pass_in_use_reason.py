@@ -4,22 +4,50 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('accounts', '0010_sign_in_results'),
-        ('passes', '0009_reserved_driver_limits'),
-        ('redemptions', '0009_daily_contacts'),
-        ('stations', '0005_managers'),
+        ("accounts", "0010_sign_in_results"),
+        ("passes", "0009_reserved_driver_limits"),
+        ("redemptions", "0009_daily_contacts"),
+        ("stations", "0005_managers"),
     ]
 
     operations = [
         migrations.AlterField(
-            model_name='redemption',
-            name='conflict_reason',
-            field=models.CharField(blank=True, choices=[('invalid_item', 'The device sent an unreadable record'), ('invalid_token', 'The code was not a valid Zadza code'), ('outside_validity', 'The code was not valid offline at that time'), ('attendant_removed', 'The attendant was not linked to the station'), ('station_inactive', 'Zadza had deactivated the station'), ('late_report', 'The device had connected since the fill, but sent it later'), ('code_used', 'The code had already paid for a fill'), ('code_stale', 'The code was more than 10 minutes old'), ('device_signed_out', 'The phone that showed the code was signed out'), ('code_replaced', 'The owner had replaced the code'), ('owner_suspended', 'Zadza had suspended the owner’s account'), ('own_pass', 'The pass belongs to the attendant who recorded or sent the fill'), ('over_offline_cap', 'The fill was over the offline limit'), ('over_limit', 'The fill was over the limit of the owner’s code, phone or driver'), ('refused_online', 'The pass could not cover a fill that was started online'), ('litres_unavailable', 'The pass no longer had the litres'), ('pass_in_use', 'The pass was in use at another pump when the fill arrived')], max_length=20),
+            model_name="redemption",
+            name="conflict_reason",
+            field=models.CharField(
+                blank=True,
+                choices=[
+                    ("invalid_item", "The device sent an unreadable record"),
+                    ("invalid_token", "The code was not a valid Zadza code"),
+                    ("outside_validity", "The code was not valid offline at that time"),
+                    ("attendant_removed", "The attendant was not linked to the station"),
+                    ("station_inactive", "Zadza had deactivated the station"),
+                    ("late_report", "The device had connected since the fill, but sent it later"),
+                    ("code_used", "The code had already paid for a fill"),
+                    ("code_stale", "The code was more than 10 minutes old"),
+                    ("device_signed_out", "The phone that showed the code was signed out"),
+                    ("code_replaced", "The owner had replaced the code"),
+                    ("owner_suspended", "Zadza had suspended the owner’s account"),
+                    ("own_pass", "The pass belongs to the attendant who recorded or sent the fill"),
+                    ("over_offline_cap", "The fill was over the offline limit"),
+                    (
+                        "over_limit",
+                        "The fill was over the limit of the owner’s code, phone or driver",
+                    ),
+                    ("refused_online", "The pass could not cover a fill that was started online"),
+                    ("litres_unavailable", "The pass no longer had the litres"),
+                    ("pass_in_use", "The pass was in use at another pump when the fill arrived"),
+                ],
+                max_length=20,
+            ),
         ),
         migrations.AddIndex(
-            model_name='redemption',
-            index=models.Index(condition=models.Q(('conflict_reason', ''), _negated=True), fields=['station', 'synced_at'], name='conflicts_by_station'),
+            model_name="redemption",
+            index=models.Index(
+                condition=models.Q(("conflict_reason", ""), _negated=True),
+                fields=["station", "synced_at"],
+                name="conflicts_by_station",
+            ),
         ),
     ]
