@@ -84,7 +84,7 @@ def _charge_again(
     is_reviewed = redemption.conflict_reason not in ("", *DEBT_REASONS)
     refusal = _find_debit_refusal(redemption, fuel_pass, previous_litres)
     if refusal is None and not is_reviewed:
-        redemption.conflict_reason = redemption.resolution = ""
+        redemption.conflict_reason = redemption.resolution = redemption.hold_decision = ""
         charge_pass(redemption, fuel_pass).save()
         redemption.save()
         recover_debts(owner.id)
