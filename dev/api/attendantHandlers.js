@@ -7,7 +7,7 @@ import { createPassCodeHandlers } from './passCodeHandlers';
 import { createRedemptionHandlers, PRICE_PER_LITRE } from './redemptionHandlers';
 import { API_URL, respondWithError, respondWithPage } from './responses';
 
-export const INVITE_CODE = '1NV1TEC0DE';
+const INVITE_CODE = '1NV1TEC0DE';
 export const STATION_LINK = {
   role: 'attendant',
   stationId: '9c0e7a52-3b1d-4f68-8e24-6a5b4c3d2e1f',

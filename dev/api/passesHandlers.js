@@ -4,7 +4,7 @@ import { GRADES } from '../../src/constants/grades';
 import { buildPassCode } from './fixtures';
 import { API_URL, respondWithNotFound, respondWithPage } from './responses';
 
-export const REPLACEMENT_SHORT_CODE = 'N3WC0DE456';
+const REPLACEMENT_SHORT_CODE = 'N3WC0DE456';
 
 const MAX_CHANGE_COUNT = 100;
 
