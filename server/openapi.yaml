@@ -7388,6 +7388,15 @@ components:
           description: A payment that bought no pass and went to credit.
         needsReview:
           type: boolean
+        isRejected:
+          type: boolean
+          description: A review returned the payment to its payer.
+        repaidLitres:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,11}(?:\.\d{0,1})?$
+          readOnly: true
+          description: What debts took from the pass.
         createdAt:
           type: string
           format: date-time
@@ -7411,6 +7420,7 @@ components:
       - failureReason
       - grade
       - id
+      - isRejected
       - litres
       - method
       - needsReview
@@ -7421,6 +7431,7 @@ components:
       - providerReason
       - providerRef
       - reference
+      - repaidLitres
       - status
       - walletPhone
     PurchasePage:

@@ -105,6 +105,8 @@ export function buildPurchase({ method = 'ecocash', status = 'pending', ...overr
     delivery: null,
     creditedAmount: '0.00',
     needsReview: false,
+    isRejected: false,
+    repaidLitres: '0.0',
     createdAt: getTimeAfter(0),
     expiresAt: getTimeAfter(PAYMENT_WINDOW_MS),
     paidAt: null,

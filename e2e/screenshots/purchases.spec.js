@@ -165,6 +165,7 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
     ['expired', 'Payment expired', expired],
     ['credited', /added to your credit/, { ...expired, creditedAmount: '32.00' }],
     ['review', /checking your payment/, { ...expired, needsReview: true }],
+    ['rejected', /couldn't accept/, { ...expired, isRejected: true }],
     ['sending', 'Sending your request', { nextAction: { type: 'sending' } }],
     ['wait', 'Waiting for EcoCash', { nextAction: { type: 'wait' } }],
   ]) {
@@ -197,6 +198,7 @@ test('for someone else', async ({ openSignedInApp }) => {
   await page.goto('/');
   await openBuy(page);
   await clickButton(page, /^Change who/);
+  await captureWhenVisible(page, 'Gogo', 'buy-recipients');
   await page.getByRole('dialog').getByText('Gogo').click();
   await captureWhenVisible(page, 'Gets a code by SMS', 'buy-for-someone');
 
@@ -212,6 +214,7 @@ test('with a debt', async ({ openSignedInApp }) => {
     ...body,
     results: body.results.map((pass) => ({ ...pass, remainingLitres: '12.5' })),
   }));
+  await editResponses(page, PURCHASE_URL, (body) => ({ ...body, repaidLitres: '7.5' }));
   await page.goto('/');
   await openBuy(page);
   await captureWhenVisible(page, /This order repays it/, 'buy-debt');

@@ -202,3 +202,15 @@ def test_released_credit_pays_a_debt(buyer):
     buyer.run_jobs_after(seconds=30)
 
     assert not has_debt(buyer.user.id)
+
+
+def test_repaid_litres_exclude_the_fraction_that_became_credit(buyer):
+    create_debt(
+        owner_id=buyer.user.id, reference_id=uuid4(), grade="unleaded", litres=Decimal("7.5")
+    )
+    purchase = buyer.place_order(litres=8)
+    buyer.approve_charge(purchase)
+
+    buyer.run_jobs_after(seconds=3)
+
+    assert buyer.fetch_purchase(purchase)["repaidLitres"] == "7.5"

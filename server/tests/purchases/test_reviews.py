@@ -12,7 +12,7 @@ from tests.helpers import reload_instance
 from tests.purchases.drivers import QUERY_PATHS
 from tests.sms import list_sms
 from zadza.back_office.access.roles import FINANCE
-from zadza.common.errors import ConflictError
+from zadza.common.errors import ConflictError, DomainError
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
 
 
@@ -88,3 +88,29 @@ def test_rejected_card_credentials_are_not_a_decline(buyer):
     buyer.run_jobs_after(seconds=30)
 
     assert buyer.get_holdings() == (1, "0.00")
+
+
+def test_buyer_is_told_of_a_rejection(buyer, flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(0))
+
+    assert "could not accept your payment" in list_sms(buyer.user.phone)[-1]
+
+
+def test_rejected_payment_can_be_retried(buyer, flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(0))
+
+    assert buyer.retry_purchase(flagged_purchase).status_code == 201
+
+
+@pytest.mark.parametrize(("credit_amount", "is_rejected"), [(0, True), (27, False)])
+def test_only_a_review_without_credit_is_a_rejection(
+    buyer, flagged_purchase, credit_amount, is_rejected
+):
+    resolve_review(flagged_purchase, credit_amount=Decimal(credit_amount))
+
+    assert buyer.fetch_purchase(flagged_purchase)["isRejected"] is is_rejected
+
+
+def test_review_cannot_credit_more_than_the_payment(flagged_purchase):
+    with pytest.raises(DomainError, match=r"more than \$27.00"):
+        resolve_review(flagged_purchase, credit_amount=Decimal(2700))

@@ -1,10 +1,13 @@
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet, Sum
 from django.utils import timezone
 
 from zadza.common.errors import NotFoundError
+from zadza.common.quantities import ZERO
+from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.purchases.models import (
     DECISION_TIMEOUT,
     PAYMENT_WINDOW,
@@ -57,6 +60,18 @@ def list_pending_purchases(user_id: UUID) -> QuerySet[Purchase]:
         user_id=user_id,
         status=PurchaseStatus.PENDING,
     )
+
+
+def sum_repaid_litres(purchase: Purchase) -> Decimal:
+    """Return the litres of the purchase's pass that went to the buyer's debts."""
+    if purchase.fuel_pass_id is None:
+        return ZERO
+    entries = LedgerEntry.objects.filter(
+        pass_id=purchase.fuel_pass_id,
+        user_id=purchase.user_id,
+        kind__in=[EntryKind.DEBT_RECOVERY, EntryKind.DEBT_PAYMENT],
+    )
+    return entries.aggregate(total=Sum(-F("litres"), default=ZERO))["total"]
 
 
 def list_saved_methods(user_id: UUID) -> QuerySet[SavedPaymentMethod]:

@@ -1,4 +1,5 @@
 import { i18n } from '../../locales/i18n';
+import { toDayKey } from '../../utils/dates';
 import { formatLitres } from '../../utils/litres';
 import { toAmountString, toCents } from '../../utils/money';
 import {
@@ -19,6 +20,12 @@ export function describeFuel({ grade, litres }) {
     litres: formatLitres(litres * 10),
     grade: i18n.t(`grades.${grade}`),
   });
+}
+
+/** The last day of a pass that is bought at `time`, as '2028-01-10'. */
+export function calculateExpiryDay(time) {
+  const [year, month, day] = toDayKey(time).split('-');
+  return `${Number(year) + 1}-${month}-${day}`.replace('-02-29', '-02-28');
 }
 
 /**

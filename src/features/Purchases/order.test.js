@@ -5,7 +5,13 @@ import {
   buildPrices,
   buildSavedMethod,
 } from '../../../dev/api/purchasesHandlers';
-import { createDraft, findOrderBlocker, resolveOrder, toPurchaseRequest } from './order';
+import {
+  calculateExpiryDay,
+  createDraft,
+  findOrderBlocker,
+  resolveOrder,
+  toPurchaseRequest,
+} from './order';
 
 function buildOrder(params, data) {
   return resolveOrder(createDraft(params), {
@@ -132,4 +138,11 @@ test('a user with a foreign number must enter a wallet number', () => {
 
 test('an order for a recipient who was removed is not bought for the buyer', () => {
   expect(findOrderBlocker(buildOrder({ recipientId: 'id' }, { recipients: [] }))).toBe('recipient');
+});
+
+test.each([
+  ['2027-02-28T22:30:00Z', '2028-03-01'],
+  ['2028-02-29T10:00:00Z', '2029-02-28'],
+])('a pass that is bought at %s lasts until %s', (time, expectedDay) => {
+  expect(calculateExpiryDay(time)).toBe(expectedDay);
 });

@@ -8,12 +8,17 @@ const APPEARANCES = {
   expired: { icon: 'hourglass-outline', tone: 'warning' },
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
   credited: { icon: 'wallet-outline', tone: 'accent' },
+  rejected: { icon: 'close-circle-outline', tone: 'danger' },
   inReview: { icon: 'search-outline', tone: 'warning' },
 };
 
-function getOutcomeName({ status, failureCode, creditedAmount, needsReview, delivery }) {
+function getOutcomeName(purchase) {
+  const { status, failureCode, creditedAmount, needsReview, isRejected, delivery } = purchase;
   if (needsReview) {
     return 'inReview';
+  }
+  if (isRejected) {
+    return 'rejected';
   }
   if (delivery?.status === 'sent') {
     return 'sent';

@@ -19,6 +19,7 @@ export function buildPriceTrend(history, grade, now) {
   const toX = (time) => Math.min(Math.max((time - startTime) / (now - startTime || 1), 0), 1);
 
   return {
+    grade,
     prices,
     startTime,
     changeCents: Math.round((values.at(-1) - values[0]) * 10_000) / 100,

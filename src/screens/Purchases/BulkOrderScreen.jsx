@@ -4,6 +4,7 @@ import { Button, ListCard, ListRow, Screen, SuccessHeader } from '../../componen
 import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatAmount, formatMoney, toCents } from '../../utils/money';
+import { RepaymentBanner } from './RepaymentBanner';
 
 /** The result of an order that became several purchases. Each row opens its receipt. */
 export function BulkOrderScreen({ navigation, route }) {
@@ -34,6 +35,7 @@ export function BulkOrderScreen({ navigation, route }) {
           ))}
         </ListCard>
       </SuccessHeader>
+      <RepaymentBanner purchases={purchases} />
     </Screen>
   );
 }

@@ -6,9 +6,11 @@ import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from 
 import { createDraft, resolveOrder } from '../../features/Purchases/order';
 import { orderPlaced } from '../../features/Purchases/purchasesSlice';
 import { useOrderData } from '../../features/Purchases/useOrderData';
+import { usePriceTrend } from '../../features/Purchases/usePriceTrend';
 import { BuyFooter } from './BuyFooter';
 import { OrderForm } from './OrderForm';
 import { PaymentSheet } from './PaymentSheet';
+import { PriceHistorySheet } from './PriceHistorySheet';
 import { PurchaseBanners } from './PurchaseBanners';
 
 const NO_RECIPIENT_DRAFT = { recipientId: undefined, grade: undefined, amount: undefined };
@@ -65,15 +67,18 @@ export function BuyScreen({ navigation, route }) {
   const query = useOrderData();
   const [draft, changeDraft] = useDraft(route.params);
   const [isChoosingMethod, setIsChoosingMethod] = useState(false);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const { data } = query;
   const order = data?.prices.some(({ onSale }) => onSale) ? resolveOrder(draft, data) : null;
+  const priceTrend = usePriceTrend(order?.grade);
 
-  // An abandoned order for someone else must not become the next order that Pay repeats.
+  // After a change of tab, Buy starts again from the preferred method, which may have changed, and
+  // an abandoned order for someone else must not become the next order that Pay repeats.
   useEffect(() =>
     navigation.addListener('blur', () => {
       const { index, routes } = navigation.getState();
-      if (draft.recipientId && routes[index].key !== route.key) {
-        changeDraft(NO_RECIPIENT_DRAFT);
+      if (routes[index].key !== route.key) {
+        changeDraft({ payment: undefined, ...(draft.recipientId && NO_RECIPIENT_DRAFT) });
       }
     }),
   );
@@ -101,10 +106,14 @@ export function BuyScreen({ navigation, route }) {
 
   const onAddCredit = data?.defaults?.takesBankTransfers ? openAddCredit : undefined;
   const onChangeMethod = () => setIsChoosingMethod(true);
+  const onOpenHistory = () => setIsHistoryOpen(true);
 
   return (
     <Screen
       title={t('buy.title')}
+      action={
+        priceTrend && { icon: 'pricetag-outline', label: t('history.open'), onPress: onOpenHistory }
+      }
       onRefresh={query.refetch}
       footer={
         order && (
@@ -124,16 +133,21 @@ export function BuyScreen({ navigation, route }) {
             <OrderForm
               order={order}
               prices={prices}
+              priceTrend={priceTrend}
               user={user}
               onChange={changeDraft}
               onChangeMethod={onChangeMethod}
               onAddCredit={onAddCredit}
+              onOpenHistory={onOpenHistory}
             />
           ) : (
             <SalesPaused onRefresh={query.refetch} />
           )
         }
       </QueryState>
+      {isHistoryOpen && priceTrend && (
+        <PriceHistorySheet trend={priceTrend} onClose={() => setIsHistoryOpen(false)} />
+      )}
       {isChoosingMethod && order?.option && (
         <PaymentSheet
           order={order}

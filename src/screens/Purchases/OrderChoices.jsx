@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconCircle, ListCard, ListRow, Text } from '../../components';
+import { calculateExpiryDay } from '../../features/Purchases/order';
 import { isWallet } from '../../features/Purchases/paymentMethods';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate } from '../../utils/dates';
@@ -29,11 +30,6 @@ function ChoiceRow({ actionLabel, ...props }) {
   );
 }
 
-function addYear(time) {
-  const date = new Date(time);
-  return date.setUTCFullYear(date.getUTCFullYear() + 1);
-}
-
 function describeRecipient({ recipientId, recipient }, now, t) {
   if (recipient) {
     return {
@@ -45,7 +41,7 @@ function describeRecipient({ recipientId, recipient }, now, t) {
     ? { title: t('buy.blockers.recipient') }
     : {
         title: t('delivery.forMe'),
-        subtitle: t('delivery.newPass', { date: formatDate(addYear(now)) }),
+        subtitle: t('delivery.newPass', { date: formatDate(calculateExpiryDay(now)) }),
       };
 }
 

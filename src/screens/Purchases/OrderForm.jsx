@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { toCents } from '../../utils/money';
@@ -9,18 +9,23 @@ import { AmountCard } from './AmountCard';
 import { GradePicker } from './GradePicker';
 import { OrderChoices } from './OrderChoices';
 import { BuyerNotices, LimitBanner, PaymentBanner } from './OrderNotices';
-import { PriceHistoryCard } from './PriceHistoryCard';
+import { FittedPriceHistoryCard, PriceHistoryCard } from './PriceHistoryCard';
 
-// The header, the full price history, the legal links, the footer and the tab bar.
-const SURROUNDING_HEIGHT = 460;
-
-export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAddCredit }) {
-  const { height } = useWindowDimensions();
+export function OrderForm({
+  order,
+  prices,
+  priceTrend,
+  user,
+  onChange,
+  onChangeMethod,
+  onAddCredit,
+  onOpenHistory,
+}) {
   const isShortScreen = useIsShortScreen();
-  const [orderHeight, setOrderHeight] = useState(0);
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
   // Notices follow the order so that it stays in view. A short screen scrolls anyway.
   const notices = <BuyerNotices order={order} debts={user.debts} onChange={onChange} />;
+  const HistoryCard = isShortScreen ? PriceHistoryCard : FittedPriceHistoryCard;
 
   function chooseRecipient(recipient) {
     onChange({ recipientId: recipient?.id });
@@ -29,10 +34,7 @@ export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAdd
 
   return (
     <>
-      <View
-        className="gap-2"
-        onLayout={({ nativeEvent }) => setOrderHeight(nativeEvent.layout.height)}
-      >
+      <View className="gap-2">
         {isShortScreen && notices}
         <GradePicker
           prices={prices}
@@ -51,13 +53,8 @@ export function OrderForm({ order, prices, user, onChange, onChangeMethod, onAdd
         <PaymentBanner order={order} onAddCredit={onAddCredit} />
         {!isShortScreen && notices}
       </View>
-      <PriceHistoryCard
-        grade={order.grade}
-        isCompact={!isShortScreen && orderHeight + SURROUNDING_HEIGHT > height}
-      />
-      <View className="-my-3">
-        <LegalLinks />
-      </View>
+      {priceTrend && <HistoryCard trend={priceTrend} onPress={onOpenHistory} />}
+      <LegalLinks className="-mb-5 -mt-3" />
       {isChoosingRecipient && (
         <RecipientSheet
           selectedId={order.recipientId}

@@ -88,7 +88,7 @@ export function PaymentFailure({ purchase }) {
           </Text>
         )}
       </View>
-      {!isReceived && (
+      {!isReceived && name !== 'rejected' && (
         <Banner
           tone="neutral"
           message={t(

@@ -109,7 +109,7 @@ function PassSuccess({ purchase }) {
       {purchase.delivery && (
         <Banner message={t('delivery.failed', { name: purchase.delivery.name })} />
       )}
-      {pass && !mergedPassId && <RepaymentBanner pass={pass} />}
+      <RepaymentBanner purchases={[purchase]} />
       <MergeOffer passId={passId} onMerged={({ id }) => setMergedPassId(id)} />
       <ReceiptRows purchase={purchase} />
     </Screen>

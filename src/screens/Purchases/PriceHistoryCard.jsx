@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { Badge, BottomSheet, Card, DetailRows, Text } from '../../components';
+import { Badge, Card, Text } from '../../components';
 import { gradeColors } from '../../constants/theme';
-import { buildPriceTrend } from '../../features/Purchases/priceTrend';
 import { useTheme } from '../../features/Theme/ThemeScope';
-import { useServerTime } from '../../hooks/useServerTime';
-import { useGetPriceHistoryQuery } from '../../services/Purchases/purchasesApi';
-import { formatDate, formatDateTime, toDayKey } from '../../utils/dates';
+import { toDayKey } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
 
 const CHART_HEIGHT = 36;
@@ -59,57 +56,52 @@ function describeChange({ changeCents, startTime }, t) {
     : { label: t('history.down', values), tone: 'accent' };
 }
 
-/** The newest first. Two prices of one day are told apart by their time. */
-function listPriceRows(prices) {
-  const days = prices.map(({ effectiveFrom }) => toDayKey(effectiveFrom));
-  const formatStart = new Set(days).size < days.length ? formatDateTime : formatDate;
-  return prices
-    .map((price) => ({
-      label: formatStart(price.effectiveFrom),
-      value: formatPrice(price.pricePerLitre),
-    }))
-    .reverse();
-}
-
-/** The grade's price over six months, once it has loaded. `isCompact` fits it in one row. */
-export function PriceHistoryCard({ grade, isCompact }) {
+/** A grade's price over six months. `isCompact` fits it in one row. */
+export function PriceHistoryCard({ trend, isCompact = false, onPress }) {
   const { t } = useTranslation('purchases');
-  const { data: history = [] } = useGetPriceHistoryQuery();
-  const trend = buildPriceTrend(history, grade, useServerTime());
-  const [isOpen, setIsOpen] = useState(false);
-
-  if (!trend) {
-    return null;
-  }
-  const title = t('history.title', { grade: t(`grades.${grade}`) });
+  const { grade, points, prices } = trend;
   const { label, tone } = describeChange(trend, t);
 
   return (
-    <>
-      <Pressable role="button" onPress={() => setIsOpen(true)} className="active:opacity-70">
-        {isCompact ? (
-          <Card isPadded={false} className="min-h-12 flex-row items-center gap-2.5 px-4 py-1.5">
-            <Text variant="secondaryBold">{t('details.price')}</Text>
-            <StepChart points={trend.points} grade={grade} height={COMPACT_CHART_HEIGHT} />
-            <Badge label={label} tone={tone} className="shrink" />
-          </Card>
-        ) : (
-          <Card isPadded={false} className="gap-1.5 px-4 py-3">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-              <Text variant="bodyBold">{title}</Text>
-              <Badge label={label} tone={tone} />
-            </View>
-            <View className="flex-row items-center gap-2">
-              <StepChart points={trend.points} grade={grade} height={CHART_HEIGHT} />
-              <Text variant="captionBold">{formatPrice(trend.prices.at(-1).pricePerLitre)}</Text>
-            </View>
-          </Card>
-        )}
-      </Pressable>
-      <BottomSheet title={title} isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        <Text color="textSecondary">{t('history.message')}</Text>
-        <DetailRows isOutlined rows={listPriceRows(trend.prices)} />
-      </BottomSheet>
-    </>
+    <Pressable role="button" onPress={onPress} className="active:opacity-70">
+      {isCompact ? (
+        <Card isPadded={false} className="min-h-12 flex-row items-center gap-2.5 px-4 py-1.5">
+          <Text variant="secondaryBold">{t('details.price')}</Text>
+          <StepChart points={points} grade={grade} height={COMPACT_CHART_HEIGHT} />
+          <Badge label={label} tone={tone} className="shrink" />
+        </Card>
+      ) : (
+        <Card isPadded={false} className="gap-1.5 px-4 py-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Text variant="bodyBold">{t('history.title', { grade: t(`grades.${grade}`) })}</Text>
+            <Badge label={label} tone={tone} />
+          </View>
+          <View className="flex-row items-center gap-2">
+            <StepChart points={points} grade={grade} height={CHART_HEIGHT} />
+            <Text variant="captionBold">{formatPrice(prices.at(-1).pricePerLitre)}</Text>
+          </View>
+        </Card>
+      )}
+    </Pressable>
+  );
+}
+
+/** The largest card that fits in the height that its siblings leave free, or none. */
+export function FittedPriceHistoryCard(props) {
+  const [heights, setHeights] = useState({ free: 0, full: 0, compact: 0 });
+  const size = ['full', 'compact'].find((name) => heights[name] <= heights.free);
+  const buildLayoutHandler =
+    (name) =>
+    ({ nativeEvent: { layout } }) =>
+      setHeights((current) => ({ ...current, [name]: layout.height }));
+
+  return (
+    <View className="-mt-1 grow" onLayout={buildLayoutHandler('free')}>
+      {size && (
+        <View key={size} className="absolute inset-x-0 top-0" onLayout={buildLayoutHandler(size)}>
+          <PriceHistoryCard {...props} isCompact={size === 'compact'} />
+        </View>
+      )}
+    </View>
   );
 }

@@ -252,3 +252,26 @@ test('an abandoned order for someone else does not outlast a change of tab', asy
 
   expect(await findButton("Change who it's for: For me")).toBeVisible();
 });
+
+test('a method that was chosen for one order gives way to the default after a change of tab', async () => {
+  const wallet = buildSavedMethod({
+    method: 'omari',
+    walletPhone: '+263781234567',
+    isDefault: true,
+  });
+  await renderApp({ data: { savedMethods: [wallet] }, route: ['Buy', { method: 'card' }] });
+  await findButton('Change how to pay: Bank card');
+
+  await navigateTo('Profile');
+  await navigateTo('Buy');
+
+  expect(await findButton("Change how to pay: O'Mari 078 123 4567")).toBeVisible();
+});
+
+test('the header opens the price history', async () => {
+  const { user } = await renderBuy();
+
+  await user.press(await findButton('Price history'));
+
+  expect(await screen.findByText(/keeps its litres/)).toBeVisible();
+});

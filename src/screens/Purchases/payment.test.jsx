@@ -23,9 +23,9 @@ test('a new pass explains the litres that repaid a debt', async () => {
   const { database, purchase } = await renderPayment();
 
   completePurchase(database, purchase);
-  database.passes[0].remainingLitres = '12.5';
+  purchase.repaidLitres = '7.5';
 
-  expect(await screen.findByText('7.5 L of this pass repaid the fuel you owed.')).toBeVisible();
+  expect(await screen.findByText('7.5 L of this order repaid the fuel you owed.')).toBeVisible();
 });
 
 test('a payment under review leads to Help', async () => {
@@ -34,6 +34,13 @@ test('a payment under review leads to Help', async () => {
   await user.press(await findButton('Contact us'));
 
   expect(await findButton(/Call us/)).toBeVisible();
+});
+
+test('a rejected payment promises no credit', async () => {
+  await renderPayment({ status: 'expired', isRejected: true });
+
+  expect(await screen.findByText("We couldn't accept your payment")).toBeVisible();
+  expect(screen.queryByText(/add it to your credit/)).toBeNull();
 });
 
 test('polling turns an approved prompt into the new pass', async () => {

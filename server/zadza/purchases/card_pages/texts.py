@@ -59,7 +59,9 @@ PAID_NOTICE = Notice(
 CREDITED_NOTICE = Notice(
     "check",
     LocalizedText("Added to your credit"),
-    LocalizedText("Your payment arrived late or didn’t match the order, so it didn’t buy a pass."),
+    LocalizedText(
+        "Your payment was late, didn’t match the order or needed a check, so it didn’t buy a pass."
+    ),
 )
 REVIEW_NOTICE = Notice(
     "clock",

@@ -160,6 +160,12 @@ class Purchase(BaseModel):
         return self.provider_state == PaymentState.PAID
 
     @property
+    def is_rejected(self) -> bool:
+        """True if a review ended with neither a pass nor credit, so Zadza kept no money."""
+        is_kept = self.status == PurchaseStatus.PAID or self.credited_amount or self.needs_review
+        return self.is_payment_received and not is_kept
+
+    @property
     def is_chargeable(self) -> bool:
         """True if the payment reached a step at which the provider can take the money."""
         match self.method:

@@ -67,7 +67,7 @@ def retry_purchase(
 def _require_unpaid(purchase: Purchase) -> None:
     if purchase.status not in {PurchaseStatus.FAILED, PurchaseStatus.EXPIRED}:
         raise ConflictError("purchase_not_retryable", "This payment hasn’t failed.")
-    if purchase.is_payment_received:
+    if purchase.is_payment_received and not purchase.is_rejected:
         raise ConflictError(
             "earlier_payment_received", "Your earlier payment arrived, so don’t pay again."
         )

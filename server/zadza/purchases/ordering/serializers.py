@@ -8,6 +8,7 @@ from zadza.common.pagination import build_page_serializer
 from zadza.common.quantities import parse_litres
 from zadza.common.serializers import (
     ApiSerializer,
+    LitresField,
     MoneyField,
     PriceField,
     TimestampField,
@@ -21,6 +22,7 @@ from zadza.purchases.ordering.next_actions import ActionType, get_next_action
 from zadza.purchases.ordering.orders import MAX_BULK_ORDER_LITRES, MAX_ORDER_LITRES
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
+from zadza.purchases.selectors import sum_repaid_litres
 
 
 class WholeLitresField(serializers.IntegerField):
@@ -123,6 +125,8 @@ class PurchaseSerializer(ApiSerializer):
     delivery = serializers.SerializerMethodField()
     credited_amount = MoneyField(help_text="A payment that bought no pass and went to credit.")
     needs_review = serializers.BooleanField()
+    is_rejected = serializers.BooleanField(help_text="A review returned the payment to its payer.")
+    repaid_litres = serializers.SerializerMethodField(help_text="What debts took from the pass.")
     created_at = TimestampField()
     expires_at = TimestampField()
     paid_at = TimestampField(allow_null=True)
@@ -130,6 +134,10 @@ class PurchaseSerializer(ApiSerializer):
     def get_failure_reason(self, purchase: Purchase) -> str | None:
         failure_reason = find_failure_reason(purchase)
         return failure_reason.english if failure_reason else None
+
+    @extend_schema_field(LitresField())
+    def get_repaid_litres(self, purchase: Purchase) -> str:
+        return f"{sum_repaid_litres(purchase):.1f}"
 
     @extend_schema_field(DeliverySerializer(allow_null=True))
     def get_delivery(self, purchase: Purchase) -> Any:

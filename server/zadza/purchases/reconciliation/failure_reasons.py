@@ -25,6 +25,8 @@ FAILURE_REASONS: dict[str, LocalizedText] = {
 
 
 def find_failure_reason(purchase: Purchase) -> LocalizedText | None:
+    if purchase.is_rejected:
+        return FAILURE_REASONS[FailureCode.NOT_APPROVED]
     if purchase.status == PurchaseStatus.EXPIRED:
         return FAILURE_REASONS[FailureCode.TIMED_OUT]
     return FAILURE_REASONS.get(purchase.failure_code)

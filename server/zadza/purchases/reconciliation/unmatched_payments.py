@@ -21,10 +21,14 @@ from zadza.purchases.reconciliation.completion import complete_purchase
 
 CREDITED_SMS = SmsText(
     "Zadza: your payment for order {reference} did not buy a pass, so we added {amount} "
-    "to your Credit. Spend it in Buy."
+    "to your Credit."
 )
 APPROVED_SMS = SmsText(
-    "Zadza: we have checked your payment for order {reference}. Your fuel is in the app."
+    "Zadza: we have checked your payment for order {reference}. The order is complete."
+)
+REJECTED_SMS = SmsText(
+    "Zadza: we could not accept your payment for order {reference}. Any money that was taken "
+    "goes back to the account that paid."
 )
 
 
@@ -55,8 +59,7 @@ def approve_review(purchase: Purchase) -> Purchase:
     purchase.received_currency = purchase.currency
     purchase.fee_amount = round_money(purchase.charge_amount * purchase.fee_rate)
     complete_purchase(purchase)
-    text = APPROVED_SMS.render(purchase.user.language, reference=purchase.reference)
-    queue_sms(phone=purchase.user.phone, text=text)
+    _notify_buyer(purchase, APPROVED_SMS)
     return purchase
 
 
@@ -64,16 +67,29 @@ def approve_review(purchase: Purchase) -> Purchase:
 def resolve_review(purchase: Purchase, *, credit_amount: Decimal) -> Purchase:
     """Close a review. `credit_amount` is in dollars, and is 0 if the money was returned."""
     purchase = _lock_review(purchase)
-    if credit_amount < 0:
-        raise DomainError("invalid_input", "The credit can’t be negative.")
-    if credit_amount and purchase.user.is_deleted:
-        raise ConflictError("account_deleted", "A deleted account can’t receive credit.")
+    _require_creditable(purchase, credit_amount)
     if purchase.is_pending:
         fail_purchase(purchase, FailureCode.NOT_APPROVED)
     if credit_amount:
         _credit_buyer(purchase, credit_amount)
+    else:
+        _notify_buyer(purchase, REJECTED_SMS)
     purchase.save()
     return purchase
+
+
+def _require_creditable(purchase: Purchase, credit_amount: Decimal) -> None:
+    if credit_amount < 0:
+        raise DomainError("invalid_input", "The credit can’t be negative.")
+    if credit_amount and purchase.user.is_deleted:
+        raise ConflictError("account_deleted", "A deleted account can’t receive credit.")
+    is_dollars = purchase.received_currency == purchase.currency
+    max_amount = (is_dollars and purchase.received_amount) or purchase.charge_amount
+    if credit_amount > max_amount:
+        raise DomainError(
+            "invalid_input",
+            f"The credit can’t be more than {format_money(max_amount)}.",
+        )
 
 
 def _lock_review(purchase: Purchase) -> Purchase:
@@ -100,8 +116,13 @@ def _credit_buyer(purchase: Purchase, amount: Decimal) -> None:
         details={"reason": RefundReason.LATE_PAYMENT},
     )
     recover_debts(buyer.id)
-    text = CREDITED_SMS.render(
-        buyer.language, reference=purchase.reference, amount=format_money(amount)
+    _notify_buyer(purchase, CREDITED_SMS)
+
+
+def _notify_buyer(purchase: Purchase, sms_text: SmsText) -> None:
+    buyer = purchase.user
+    text = sms_text.render(
+        buyer.language, reference=purchase.reference, amount=format_money(purchase.credited_amount)
     )
     queue_sms(phone=buyer.phone, text=text)
     publish_event(buyer.id, EventType.PURCHASE, purchaseId=purchase.id)
