@@ -3,6 +3,7 @@ import re
 
 import pytest
 
+from dev.fake_services.wallets import Outcome
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
 
@@ -57,6 +58,14 @@ def test_late_payment_is_shown_as_credit(buyer, purchase):
     buyer.advance_time(minutes=70)
 
     assert "Added to your credit" in buyer.open_page(return_url).text
+
+
+def test_unanswered_payment_of_a_cancelled_order_is_not_shown_as_failed(buyer, purchase):
+    return_url = buyer.submit_card(purchase)
+    buyer.get_charge(purchase).settle(Outcome.PENDING)
+    buyer.post(f"/purchases/{purchase.id}/cancel")
+
+    assert "Waiting for the bank" in buyer.open_page(return_url).text
 
 
 def test_invalid_link_leads_back_to_the_app(buyer):

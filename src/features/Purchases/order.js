@@ -112,6 +112,13 @@ export function resolveOrder(draft, data) {
   };
 }
 
+/** The choices of `order` as changes to the draft, after which no refetch changes what it buys. */
+export function toFixedDraft({ grade, amount, useCredit, option, walletPhone, saveMethod }) {
+  const { method, savedCardId } = option ?? {};
+  const payment = method && { method, savedCardId, walletPhone, saveMethod };
+  return { grade, amount, useCredit, payment };
+}
+
 function findPaymentBlocker({ isBulk, option, walletPhone }) {
   if (isBulk) {
     return 'credit';

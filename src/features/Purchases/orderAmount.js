@@ -13,6 +13,7 @@ export const MAX_PURCHASE_LITRES = 1000;
 const MAX_ORDER_LITRES = 50_000;
 
 const GROUPED_DOLLARS = /^[1-9]\d{0,2}([, ]\d{3})+(\.\d{0,2})?$/;
+const THOUSANDS_SPACE = /^(\d{1,2}) (\d{3})\b/;
 const PLAIN_DOLLARS = /^\d{1,7}([.,]\d{0,2})?$/;
 
 const buildError = (name, values) => ({ error: { key: `purchases:buy.errors.${name}`, values } });
@@ -46,7 +47,9 @@ function parseDollarAmount(text, pricePerLitre) {
 }
 
 function parseLitreAmount(text) {
-  const { decilitres, errorKey } = parseLitres(text);
+  const { decilitres, errorKey } = parseLitres(
+    normalizeTypedText(text).replace(THOUSANDS_SPACE, '$1$2'),
+  );
   if (errorKey === 'litres.errors.required') {
     return { error: { key: errorKey } };
   }

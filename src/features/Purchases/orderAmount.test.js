@@ -6,6 +6,7 @@ const parseDollars = (text, price = '1.7100') => parseOrderAmount({ unit: 'dolla
 test.each([
   ['5', 5],
   ['3000', 3000],
+  ['3 000', 3000],
   [' 20 L', 20],
   ['20,0', 20],
 ])('%j is %d litres', (text, litres) => {

@@ -49,7 +49,7 @@ function SelectedMethod({ order, onChange }) {
   );
 }
 
-export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
+export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const { haptics } = useDevice();
@@ -71,7 +71,6 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
   const needsConfirmation = order.isCoveredByCredit && !order.repeatsCreditPurchase;
 
   async function submitOrder(options) {
-    onSubmit();
     const createOrder = order.isBulk ? createBulkOrder : createPurchase;
     const result = await createOrder({ ...toPurchaseRequest(order), ...options });
     setIsConfirming(false);
@@ -88,6 +87,11 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
     }
   }
 
+  function startOrder() {
+    onPay();
+    return needsConfirmation ? setIsConfirming(true) : submitOrder();
+  }
+
   return (
     <>
       <ErrorBanner error={blocker || isUnconfirmedPayment(error) ? null : error} />
@@ -96,7 +100,7 @@ export function BuyFooter({ order, onChangeMethod, onSubmit, onPlaced }) {
         label={getPayLabel(order, t)}
         requiresConnection
         disabledReason={blocker && t(`buy.blockers.${blocker}`)}
-        onPress={needsConfirmation ? () => setIsConfirming(true) : () => submitOrder()}
+        onPress={startOrder}
       />
       <ConfirmDialog
         isVisible={isConfirming}

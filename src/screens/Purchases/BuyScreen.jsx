@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
-import { createDraft, resolveOrder } from '../../features/Purchases/order';
+import { createDraft, resolveOrder, toFixedDraft } from '../../features/Purchases/order';
 import { orderPlaced } from '../../features/Purchases/purchasesSlice';
 import { useOrderData } from '../../features/Purchases/useOrderData';
 import { usePriceTrend } from '../../features/Purchases/usePriceTrend';
@@ -120,8 +120,7 @@ export function BuyScreen({ navigation, route }) {
           <BuyFooter
             order={order}
             onChangeMethod={onChangeMethod}
-            // Once an order is sent, a refetch after its refusal must not change what it buys.
-            onSubmit={() => changeDraft({ grade: order.grade, amount: order.amount })}
+            onPay={() => changeDraft(toFixedDraft(order))}
             onPlaced={finishOrder}
           />
         )

@@ -215,6 +215,22 @@ test('credit is spent only after a confirmation', async () => {
   expect(await screen.findByText('You paid $32.00 from your credit')).toBeVisible();
 });
 
+test("another phone's purchase does not change the order that awaits confirmation", async () => {
+  const { user, database, device } = await renderBuy({
+    user: buildUser({ creditBalance: '40.00' }),
+  });
+  await user.press(await screen.findByRole('switch', { name: /Use my credit/ }));
+  await user.press(await findButton('Pay with credit'));
+  const lastPurchase = { grade: 'diesel', litres: 10 };
+  database.buyerDefaults = buildBuyerDefaults({ lastPurchase, availableLitres: 500 });
+
+  await setIsOnline(device, false);
+  await setIsOnline(device, true);
+
+  await screen.findByText(/up to 500 L more/, { includeHiddenElements: true });
+  expect(screen.getByText('Buy 20 L Unleaded?')).toBeVisible();
+});
+
 test('Pay opens the card form without another tap', async () => {
   const card = buildSavedMethod({ method: 'card', isDefault: true });
   const { user, device, database } = await renderBuy({ savedMethods: [card] });
@@ -271,7 +287,7 @@ test('a method that was chosen for one order gives way to the default after a ch
 test('the header opens the price history', async () => {
   const { user } = await renderBuy();
 
-  await user.press(await findButton('Price history'));
+  await user.press(await findButton('Past prices'));
 
   expect(await screen.findByText(/keeps its litres/)).toBeVisible();
 });

@@ -83,7 +83,7 @@ class PurchaseAdmin(ExportableAdmin):
             "Amount": format_amount(purchase.amount),
             "Method": format_payment_method(purchase),
             "Wallet": format_phone(purchase.wallet_phone),
-            "Paid from credit": format_amount(purchase.credit_amount),
+            "Credit part": format_amount(purchase.credit_amount),
             "Provider’s reference": purchase.provider_ref or EMPTY_VALUE,
             "Provider last asked": format_time(purchase.queried_at),
             "Pass": render_link(purchase.fuel_pass),

@@ -47,6 +47,6 @@ def finish_checkout(purchase: Purchase) -> Purchase:
         if unreturned.update(submitted_at=timezone.now()):
             result = call_provider(purchase, get_card_provider().read_checkout)
             purchase = apply_result(purchase, result)
-    if purchase.is_pending:
+    if purchase.can_still_be_paid:
         request_query(purchase)
     return purchase

@@ -92,6 +92,9 @@ def get_result_notice(purchase: Purchase | None) -> Notice:
         return CREDITED_NOTICE
     if purchase.needs_review:
         return REVIEW_NOTICE
+    # The form of a cancelled or expired order can still be submitted, and the bank may take it.
+    if purchase.submitted_at and purchase.can_still_be_paid:
+        return PENDING_NOTICE
     if failure_reason := find_failure_reason(purchase):
         return Notice("alert", FAILED_TITLE, failure_reason)
     return PENDING_NOTICE
