@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 import pytest
+from django.contrib.admin.models import LogEntry
 
 from dev.fake_services.card import FLAGGED_CARD
 from dev.fake_services.http import build_json
@@ -114,3 +115,11 @@ def test_only_a_review_without_credit_is_a_rejection(
 def test_review_cannot_credit_more_than_the_payment(flagged_purchase):
     with pytest.raises(DomainError, match=r"more than \$27.00"):
         resolve_review(flagged_purchase, credit_amount=Decimal(2700))
+
+
+def test_chargeback_of_a_credited_payment_shows_the_credit_taken(flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(27))
+
+    run_operation(create_operator_client(FINANCE), flagged_purchase, "charge_back")
+
+    assert "Taken from credit: empty → $27.00" in LogEntry.objects.get().change_message

@@ -36,6 +36,7 @@ from zadza.purchases.reconciliation.checks import query_payment_status
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
 from zadza.support.chargebacks import can_charge_back, get_purchase_origin, record_chargeback
+from zadza.support.models import Chargeback
 
 
 class ReviewForm(ReasonForm):
@@ -46,6 +47,15 @@ class ReviewForm(ReasonForm):
         help_text="Enter 0 if the money went back to the buyer through the provider.",
     )
     field_order = ["credit_amount", "reason"]
+
+
+def _list_chargeback_facts(chargeback: Chargeback) -> Facts:
+    rows = [
+        ("Litres voided", chargeback.voided_litres, format_volume),
+        ("Litres made a debt", chargeback.owed_litres, format_volume),
+        ("Taken from credit", chargeback.debited_amount, format_amount),
+    ]
+    return {label: format_value(value) for label, value, format_value in rows if value}
 
 
 @admin.register(Purchase)
@@ -71,7 +81,7 @@ class PurchaseAdmin(ExportableAdmin):
         "method",
     ]
     list_prefetch_related = ["user", "chargeback"]
-    logged_facts = ["Status", "Litres voided", "Litres made a debt"]
+    logged_facts = ["Status", "Litres voided", "Litres made a debt", "Taken from credit"]
     ordering = ["-created_at"]
     actions_detail = ["check_payment", "issue_pass", "close_review", "charge_back"]
 
@@ -100,8 +110,7 @@ class PurchaseAdmin(ExportableAdmin):
         if purchase.credited_amount:
             facts["Added to credit"] = format_amount(purchase.credited_amount)
         if hasattr(purchase, "chargeback"):
-            facts["Litres voided"] = format_volume(purchase.chargeback.voided_litres)
-            facts["Litres made a debt"] = format_volume(purchase.chargeback.owed_litres)
+            facts |= _list_chargeback_facts(purchase.chargeback)
         return facts
 
     def list_tables(self, request: Any, purchase: Purchase) -> list[Table]:
@@ -160,8 +169,5 @@ class PurchaseAdmin(ExportableAdmin):
         is_available=can_charge_back,
     )
     def charge_back(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
-        chargeback = record_chargeback(purchase.id)
-        return (
-            f"{format_volume(chargeback.voided_litres)} are voided, and "
-            f"{format_volume(chargeback.owed_litres)} became the buyer’s debt."
-        )
+        record_chargeback(purchase.id)
+        return "The chargeback is recorded."
