@@ -57,6 +57,8 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
   const [createPurchase] = useCreatePurchaseMutation();
   const [createBulkOrder] = useCreateBulkOrderMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  // The order as it was when Pay was pressed. The server refuses it if its amounts have changed.
+  const [shownOrder, setShownOrder] = useState(order);
   const [refusal, setRefusal] = useState(null);
   const blocker = findOrderBlocker(order);
   const orderKey = JSON.stringify([
@@ -70,9 +72,9 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
   // A provider asks for its own approval, but credit is spent at once.
   const needsConfirmation = order.isCoveredByCredit && !order.repeatsCreditPurchase;
 
-  async function submitOrder(options) {
-    const createOrder = order.isBulk ? createBulkOrder : createPurchase;
-    const result = await createOrder({ ...toPurchaseRequest(order), ...options });
+  async function submitOrder(submittedOrder, options) {
+    const createOrder = submittedOrder.isBulk ? createBulkOrder : createPurchase;
+    const result = await createOrder({ ...toPurchaseRequest(submittedOrder), ...options });
     setIsConfirming(false);
     setRefusal(result.error && { error: result.error, orderKey });
     if (result.error) {
@@ -80,7 +82,7 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
       return;
     }
     onPlaced();
-    if (order.isBulk) {
+    if (submittedOrder.isBulk) {
       navigation.navigate('BulkOrder', { purchases: result.data.purchases });
     } else {
       navigation.navigate('Payment', { purchaseId: result.data.id, isNewOrder: true });
@@ -89,7 +91,8 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
 
   function startOrder() {
     onPay();
-    return needsConfirmation ? setIsConfirming(true) : submitOrder();
+    setShownOrder(order);
+    return needsConfirmation ? setIsConfirming(true) : submitOrder(order);
   }
 
   return (
@@ -105,19 +108,19 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
       <ConfirmDialog
         isVisible={isConfirming}
         icon="wallet-outline"
-        title={t('buy.confirmCredit.title', { fuel: describeFuel(order) })}
-        message={t(order.recipient ? 'delivery.confirmCredit' : 'buy.confirmCredit.message', {
-          amount: formatMoney(order.totalCents),
-          name: order.recipient?.name,
+        title={t('buy.confirmCredit.title', { fuel: describeFuel(shownOrder) })}
+        message={t(shownOrder.recipient ? 'delivery.confirmCredit' : 'buy.confirmCredit.message', {
+          amount: formatMoney(shownOrder.totalCents),
+          name: shownOrder.recipient?.name,
         })}
         confirmLabel={t('buy.confirmCredit.confirm')}
         requiresConnection
-        onConfirm={() => submitOrder()}
+        onConfirm={() => submitOrder(shownOrder)}
         onCancel={() => setIsConfirming(false)}
       />
       <UnconfirmedPaymentDialog
         error={blocker ? null : error}
-        onConfirm={() => submitOrder({ acceptUnconfirmed: true })}
+        onConfirm={() => submitOrder(shownOrder, { acceptUnconfirmed: true })}
         onCancel={() => setRefusal(null)}
       />
     </>
