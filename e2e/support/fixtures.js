@@ -23,6 +23,12 @@ function preserveMediaQueryEvents() {
     Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
 }
 
+/** A polled route's handler can still be running, and would fail once its response is disposed. */
+async function closeContext(context) {
+  await Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
+  await context.close();
+}
+
 export const test = baseTest.extend({
   /**
    * `openApp({account, path, setUpDevice})` starts the app on a new phone and returns its page.
@@ -49,7 +55,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeContext));
     expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 
