@@ -73,7 +73,7 @@ def invite_attendant(station_id: UUID) -> Invite:
 def cancel_invite(station: Station, invite_id: UUID) -> None:
     invites = station.invites.select_for_update().filter(id=invite_id)
     if any(invite.used_at for invite in invites):
-        raise ConflictError("invite_used", "That invite code has already been used.")
+        raise ConflictError("invite_not_cancellable", "Someone has already joined with that code.")
     invites.update(expires_at=timezone.now())
 
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   Card,
   GradeSurface,
-  IconButton,
+  PeriodSwitcher,
   Quantity,
   QueryState,
   Skeleton,
@@ -65,24 +65,14 @@ export function DaySalesCard({ title, isToday, query, onMove }) {
 
   return (
     <Card isPadded={false} className="gap-2 px-4 pb-4 pt-1">
-      <View className="-mx-3 -mb-1 flex-row items-center">
-        <IconButton
-          icon="chevron-back"
-          variant="plain"
-          label={t('sales.previousDay')}
-          onPress={() => onMove(-1)}
-        />
-        <Text role="heading" variant="bodyBold" className="flex-1 text-center">
-          {title}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          variant="plain"
-          label={t('sales.nextDay')}
-          disabled={isToday}
-          onPress={() => onMove(1)}
-        />
-      </View>
+      <PeriodSwitcher
+        title={title}
+        previousLabel={t('sales.previousDay')}
+        nextLabel={t('sales.nextDay')}
+        isLatest={isToday}
+        className="-mb-1"
+        onMove={onMove}
+      />
       <QueryState query={query} skeleton={<Skeleton height={TOTALS_HEIGHT} />}>
         {(sales) => <Totals sales={sales} />}
       </QueryState>

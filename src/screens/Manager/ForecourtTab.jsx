@@ -1,8 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner, ListCard, ListRow, SectionHeader, Text } from '../../components';
-import { GRADES } from '../../constants/grades';
+import {
+  ErrorBanner,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  StockSwitches,
+  Text,
+} from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSetStationStockMutation } from '../../services/Manager/managerApi';
 import { HoursSheet } from './HoursSheet';
@@ -15,30 +21,17 @@ export function ForecourtTab({ station, header }) {
   const [isEditingHours, setIsEditingHours] = useState(false);
   const [opensAt, closesAt] = station.hours.split('-');
 
-  function renderStockRow(grade) {
-    const inStock = station.grades.includes(grade);
-    return (
-      <ListRow
-        key={grade}
-        icon={inStock ? 'water' : 'water-outline'}
-        tone={inStock ? 'accent' : 'neutral'}
-        title={t(`grades.${grade}`)}
-        subtitle={t(inStock ? 'stations:stock.in' : 'stations:stock.out')}
-        control="switch"
-        isChecked={inStock}
-        disabled={!isOnline || isLoading}
-        onPress={() => setStock({ stationId: station.id, grade, inStock: !inStock })}
-      />
-    );
-  }
-
   return (
     <TabPage header={header}>
       <Text variant="secondary" color="textSecondary">
         {t('forecourt.note')}
       </Text>
       <ErrorBanner error={error} />
-      <ListCard>{GRADES.map(renderStockRow)}</ListCard>
+      <StockSwitches
+        grades={station.grades}
+        disabled={!isOnline || isLoading}
+        onChange={(change) => setStock({ stationId: station.id, ...change })}
+      />
       <SectionHeader title={t('forecourt.hours')} />
       <ListCard>
         <ListRow

@@ -164,6 +164,7 @@ export function StaffTab({ station, header }) {
               icon="person-add-outline"
               label={t('staff.invite')}
               requiresConnection
+              disabledReason={!station.active && t('inactive')}
               onPress={() => inviteAttendant(stationId)}
             />
           </>
