@@ -1,4 +1,12 @@
-import { API_URL, callApi, createAccount, expect, runManagementCommand, test } from './support';
+import {
+  API_URL,
+  callApi,
+  clickButton,
+  createAccount,
+  expect,
+  runManagementCommand,
+  test,
+} from './support';
 import {
   DESKTOP,
   getFact,
@@ -25,7 +33,7 @@ async function nameManager(backOffice, stationName, phone) {
 /** Invites an attendant from the manager's phone, and returns their number. */
 async function hireAttendant(page) {
   await page.getByRole('radio', { name: 'Staff' }).click();
-  await page.getByRole('button', { name: 'Invite an attendant' }).click();
+  await clickButton(page, 'Invite an attendant');
   const inviteCode = await page.getByText(/^\w{5} \w{5}$/).innerText();
   const { token, user } = await createAccount({ displayName: 'Rumbi Zhou' });
   await callApi('POST', '/attendant/link', { token, body: { inviteCode } });
@@ -38,7 +46,7 @@ async function sumDailyCents(page) {
   let totalCents = 0;
   for (let dayCount = 0; dayCount < 13; dayCount += 1) {
     const response = page.waitForResponse(/\/sales\?/);
-    await page.getByRole('button', { name: 'Previous day' }).click();
+    await clickButton(page, 'Previous day');
     await response;
     totalCents += parseCents(await page.getByTestId('day-amount').innerText());
   }
@@ -90,9 +98,9 @@ test('querying a statement line opens one case, even if the response is lost', a
     .first()
     .click();
 
-  await page.getByRole('button', { name: 'Query this line' }).click();
+  await clickButton(page, 'Query this line');
   await page.getByRole('textbox').fill('The pump shows 2 L more.');
-  await page.getByRole('button', { name: 'Send to Zadza' }).click();
+  await clickButton(page, 'Send to Zadza');
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('The pump shows 2 L more.')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, redeemPass, test, waitForSms } from './support';
+import { clickButton, expect, redeemPass, test, waitForSms } from './support';
 import { DESKTOP, getFact, runOperation, signInOperator } from './support/backOffice';
 
 test.use({ viewport: DESKTOP.viewport });
@@ -8,10 +8,10 @@ const ANSWER = 'The pump recorded 8 L, so we put 10 L back on your pass.';
 async function reportWrongLitres(app) {
   await app.getByRole('tab', { name: 'Activity' }).click();
   await app.getByRole('button', { name: /Service Station/ }).click();
-  await app.getByRole('button', { name: 'Report a problem' }).click();
+  await clickButton(app, 'Report a problem');
   await app.getByRole('radio', { name: 'The litres are wrong' }).click();
   await app.getByLabel('Tell us what happened').fill('The pump showed 8 L, not 18 L.');
-  await app.getByRole('button', { name: 'Send report' }).click();
+  await clickButton(app, 'Send report');
 }
 
 test('a disputed fill goes from the report to its correction and answer', async ({

@@ -1,15 +1,32 @@
-import { API_URL, captureWhenVisible, editResponses, goOffline, test } from '../support';
+import {
+  API_URL,
+  captureWhenVisible,
+  clickButton,
+  editResponses,
+  goOffline,
+  test,
+} from '../support';
 
 const DEMO_MANAGER = { phone: '+263771000004', path: '/manager' };
 const STATION_URL = `${API_URL}/managed-stations/*`;
 
 const openTab = (page, name) => page.getByRole('radio', { name }).click();
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const clickFirstButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 function addSilentPhone({ attendants, ...staff }) {
   const devices = [{ name: 'itel A70', syncedAt: new Date(Date.now() - 3.2 * 3_600_000) }];
   const [first, ...others] = attendants;
   return { ...staff, attendants: [{ ...first, hasOpenShift: true, devices }, ...others] };
+}
+
+function addUnpricedFill({ total, ...sales }) {
+  return { ...sales, total: { ...total, unpricedFillCount: 1 } };
+}
+
+function makeStatementsNegative({ results: [latest, ...others], next }) {
+  const carried = { ...latest, state: 'carried', amountDue: '-19.56' };
+  const settled = { ...others.at(-1), amountDue: '-8.20' };
+  return { results: [carried, settled], next };
 }
 
 function buildHeldFill(outcome, conflictReason, payableLitres) {
@@ -30,20 +47,20 @@ function buildHeldFill(outcome, conflictReason, payableLitres) {
 test('sales, staff and station', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp({ ...DEMO_MANAGER, path: '/' });
   await editResponses(page, `${STATION_URL}/staff`, addSilentPhone);
-  await pressButton(page, /Manage your station/);
-  await pressButton(page, 'Previous day');
+  await clickFirstButton(page, /Manage your station/);
+  await clickButton(page, 'Previous day');
   await captureWhenVisible(page, 'Shifts', 'sales');
 
   await openTab(page, 'Staff');
-  await pressButton(page, 'Invite an attendant');
+  await clickButton(page, 'Invite an attendant');
   await captureWhenVisible(page, 'Unused invite codes', 'staff');
-  await pressButton(page, /^Remove /);
+  await clickFirstButton(page, /^Remove /);
   await captureWhenVisible(page, 'Remove attendant', 'remove-attendant');
-  await pressButton(page, 'Keep');
+  await clickButton(page, 'Keep');
 
   await openTab(page, 'Station');
   await captureWhenVisible(page, 'Opening hours', 'station');
-  await pressButton(page, /Every day/);
+  await clickFirstButton(page, /Every day/);
   await page.getByRole('switch', { name: 'Open 24 hours' }).click();
   await captureWhenVisible(page, 'Save hours', 'hours');
   await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).last().click();
@@ -66,19 +83,30 @@ test('payouts', async ({ openSignedInApp }) => {
   await openTab(page, 'Payouts');
   await captureWhenVisible(page, /Paid/, 'payouts');
 
-  await pressButton(page, /Held fills/);
+  await clickFirstButton(page, /Held fills/);
   await captureWhenVisible(page, 'Under review', 'held-fills');
-  await pressButton(page, /Under review/);
+  await clickFirstButton(page, /Under review/);
   await captureWhenVisible(page, 'Approved for payment', 'held-fill');
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 
-  await pressButton(page, /^\$/);
+  await clickFirstButton(page, /^\$/);
   await captureWhenVisible(page, 'Pump value', 'statement');
-  await pressButton(page, /L (Diesel|Blend|Unleaded)/);
+  await clickFirstButton(page, /L (Diesel|Blend|Unleaded)/);
   await captureWhenVisible(page, 'Query this line', 'line');
-  await pressButton(page, 'Query this line');
+  await clickButton(page, 'Query this line');
   await captureWhenVisible(page, 'Send to Zadza', 'query');
+});
+
+test('an unpriced fill, and negative statements', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ ...DEMO_MANAGER, path: '/' });
+  await editResponses(page, `${STATION_URL}/sales*`, addUnpricedFill);
+  await editResponses(page, `${STATION_URL}/statements`, makeStatementsNegative);
+  await clickFirstButton(page, /Manage your station/);
+  await clickButton(page, 'Previous day');
+  await captureWhenVisible(page, /unreadable code/, 'sales-unpriced');
+  await openTab(page, 'Payouts');
+  await captureWhenVisible(page, /Settled/, 'payouts-negative');
 });
 
 test('not a manager', async ({ openSignedInApp }) => {

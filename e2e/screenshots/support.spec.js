@@ -2,6 +2,7 @@ import {
   API_URL,
   callApi,
   captureWhenVisible,
+  clickButton,
   editResponses,
   goOffline,
   redeemPass,
@@ -11,7 +12,7 @@ import {
 const OWNER = { passes: [{ grade: 'diesel', litres: 20 }] };
 const ANSWER = 'The pump recorded 8 L, so we put 10 L back on your pass. We are sorry.';
 
-const clickButton = (page, name) =>
+const clickRow = (page, name) =>
   page.getByRole('button', { name }).filter({ visible: true }).first().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -19,7 +20,7 @@ test('a report', async ({ openSignedInApp }) => {
   const { page, ...owner } = await openSignedInApp(OWNER);
   await redeemPass(owner, 0, '18');
   await openTab(page, 'Activity');
-  await clickButton(page, /Service Station/);
+  await clickRow(page, /Service Station/);
   await page.getByText('Report a problem').scrollIntoViewIfNeeded();
   await captureWhenVisible(page, 'Report a problem', 'receipt');
   await clickButton(page, 'Report a problem');
@@ -37,19 +38,19 @@ test('a report', async ({ openSignedInApp }) => {
   }));
   await page.goto('/');
   await openTab(page, 'Profile');
-  await clickButton(page, 'Your reports');
+  await clickRow(page, 'Your reports');
   await captureWhenVisible(page, 'The litres are wrong', 'cases');
-  await clickButton(page, 'The litres are wrong');
+  await clickRow(page, 'The litres are wrong');
   await captureWhenVisible(page, ANSWER, 'case-answered');
 });
 
 test('no reports and no credit', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
   await openTab(page, 'Profile');
-  await clickButton(page, 'Your reports');
+  await clickRow(page, 'Your reports');
   await captureWhenVisible(page, 'No reports', 'cases-empty');
-  await clickButton(page, /^Back$/);
-  await clickButton(page, 'Pay out credit');
+  await clickButton(page, 'Back');
+  await clickRow(page, 'Pay out credit');
   await captureWhenVisible(page, 'No credit to pay out', 'payout-empty');
 });
 
@@ -57,7 +58,7 @@ test('a payout', async ({ openSignedInApp }) => {
   const { page, token, passIds } = await openSignedInApp(OWNER);
   await callApi('POST', `/passes/${passIds[0]}/refund`, { token });
   await openTab(page, 'Profile');
-  await clickButton(page, 'Pay out credit');
+  await clickRow(page, 'Pay out credit');
   await page.getByRole('radio', { name: 'EcoCash' }).click();
   await captureWhenVisible(page, 'Pay it to', 'payout-form');
   await clickButton(page, 'Request payout');
@@ -69,4 +70,11 @@ test('a payout', async ({ openSignedInApp }) => {
   await page.getByText('Earlier payouts').scrollIntoViewIfNeeded();
   await goOffline(page);
   await captureWhenVisible(page, 'Earlier payouts', 'payout-offline');
+});
+
+test('a payout to a foreign number', async ({ openSignedInApp }) => {
+  const { page } = await openSignedInApp({ phone: '+447400123456', credit: '12.00' });
+  await openTab(page, 'Profile');
+  await clickRow(page, 'Pay out credit');
+  await captureWhenVisible(page, 'Payouts need a Zimbabwean number', 'payout-foreign');
 });

@@ -10,6 +10,7 @@ from zadza.managers.sales import calculate_day_sales
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.shifts.models import Shift
+from zadza.stations.attendants import remove_attendant
 
 EVENING = datetime.fromisoformat("2027-03-01T22:00+02:00")
 BEFORE_MIDNIGHT = datetime.fromisoformat("2027-03-01T23:57+02:00")
@@ -123,6 +124,15 @@ def test_shift_has_only_its_attendants_standing_fills_of_its_period(
     record_fill(attendant, fuel_pass, 3)
 
     assert [shift["total"]["litres"] for shift in get_sales()["shifts"]] == ["5.0"]
+
+
+@pytest.mark.parametrize("is_removed", [False, True])
+def test_shift_is_open_until_its_attendant_is_removed(get_sales, station, attendant, is_removed):
+    Shift.objects.create(id=uuid4(), attendant=attendant, station=station, opened_at=EVENING)
+    if is_removed:
+        remove_attendant(attendant.id)
+
+    assert [shift["isOpen"] for shift in get_sales()["shifts"]] == [not is_removed]
 
 
 def test_query_count_does_not_depend_on_the_shift_count(

@@ -8,8 +8,9 @@ from operator import add, attrgetter
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Count, F, FilteredRelation, Q, QuerySet, Sum
+from django.db.models import Count, F, FilteredRelation, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce, Round
+from django.utils import timezone
 
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
@@ -47,7 +48,12 @@ class AttendantSales:
 @dataclass(frozen=True)
 class ShiftSales:
     shift: Shift
+    ends_at: datetime
     total: SalesTotal
+
+    @property
+    def is_open(self) -> bool:
+        return self.shift.closed_at is None and timezone.now() < self.ends_at
 
 
 @dataclass(frozen=True)
@@ -96,18 +102,27 @@ def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftS
         station__redemptions__redeemed_at__lt=end_time,
     ) & ~Q(station__redemptions__status=RedemptionStatus.REVERSED)
     aggregates = _build_aggregates(prefix="sale__")
+    assignments = station.assignments.filter(user=OuterRef("attendant")).order_by("-created_at")
     shifts = (
         station.shifts.filter(opened_at__gt=start - MAX_SHIFT_DURATION, opened_at__lt=end)
         .annotate(sale=FilteredRelation("station__redemptions", condition=is_shift_sale))
-        .annotate(**aggregates)
+        .annotate(**aggregates, removed_at=Subquery(assignments.values("ended_at")[:1]))
         .select_related("attendant")
         .order_by("-opened_at")
     )
-    return [
-        ShiftSales(shift, SalesTotal(*attrgetter(*aggregates)(shift)))
+    get_values = attrgetter(*aggregates)
+    rows = (
+        ShiftSales(shift, _get_end_time(shift, shift.removed_at), SalesTotal(*get_values(shift)))
         for shift in shifts
-        if shift.ends_at > start
-    ]
+    )
+    return [row for row in rows if row.ends_at > start]
+
+
+def _get_end_time(shift: Shift, removed_at: datetime | None) -> datetime:
+    """A removed attendant cannot close their shift, so it ends at `removed_at`."""
+    if removed_at is None:
+        return shift.ends_at
+    return min(shift.ends_at, max(removed_at, shift.opened_at))
 
 
 def _build_aggregates(prefix: str = "") -> dict[str, Any]:

@@ -44,8 +44,8 @@ class ShiftSalesSerializer(ApiSerializer):
     attendant_name = serializers.CharField(source="shift.attendant.display_name", allow_blank=True)
     attendant_phone_ending = PhoneEndingField(source="shift.attendant.phone")
     opened_at = TimestampField(source="shift.opened_at")
-    ends_at = TimestampField(source="shift.ends_at")
-    is_open = serializers.BooleanField(source="shift.is_open")
+    ends_at = TimestampField()
+    is_open = serializers.BooleanField()
     total = SalesTotalSerializer()
 
 
