@@ -95,8 +95,11 @@ def _sum_by_grade_and_attendant(station: Station, start: datetime, end: datetime
 
 def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftSales]:
     """Return the shifts that overlap the period, newest first."""
+    earliest_opening = start - MAX_SHIFT_DURATION
     end_time = Coalesce("closed_at", F("opened_at") + MAX_SHIFT_DURATION)
     is_shift_sale = Q(
+        # The constant range gives PostgreSQL a row estimate, which the shift's times do not.
+        station__redemptions__redeemed_at__range=(earliest_opening, end + MAX_SHIFT_DURATION),
         station__redemptions__attendant=F("attendant"),
         station__redemptions__redeemed_at__gte=F("opened_at"),
         station__redemptions__redeemed_at__lt=end_time,
@@ -104,7 +107,7 @@ def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftS
     aggregates = _build_aggregates(prefix="sale__")
     assignments = station.assignments.filter(user=OuterRef("attendant")).order_by("-created_at")
     shifts = (
-        station.shifts.filter(opened_at__gt=start - MAX_SHIFT_DURATION, opened_at__lt=end)
+        station.shifts.filter(opened_at__gt=earliest_opening, opened_at__lt=end)
         .annotate(sale=FilteredRelation("station__redemptions", condition=is_shift_sale))
         .annotate(**aggregates, removed_at=Subquery(assignments.values("ended_at")[:1]))
         .select_related("attendant")
