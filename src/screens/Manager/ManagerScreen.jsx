@@ -18,7 +18,7 @@ import { StaffTab } from './StaffTab';
 
 // Each `Tab` is a list that starts with `header`.
 const TABS = [
-  { name: 'sales', icon: 'stats-chart-outline', Tab: SalesTab },
+  { name: 'sales', icon: 'trending-up', Tab: SalesTab },
   { name: 'staff', icon: 'people-outline', Tab: StaffTab },
   { name: 'payouts', icon: 'cash-outline', Tab: PayoutsTab },
   { name: 'forecourt', icon: 'storefront-outline', Tab: ForecourtTab },
