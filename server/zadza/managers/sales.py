@@ -109,7 +109,8 @@ def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftS
     shifts = (
         station.shifts.filter(opened_at__gt=earliest_opening, opened_at__lt=end)
         .annotate(sale=FilteredRelation("station__redemptions", condition=is_shift_sale))
-        .annotate(**aggregates, removed_at=Subquery(assignments.values("ended_at")[:1]))
+        .annotate(**aggregates)
+        .annotate(removed_at=Subquery(assignments.values("ended_at")[:1]))
         .select_related("attendant")
         .order_by("-opened_at")
     )
