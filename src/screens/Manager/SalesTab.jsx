@@ -21,6 +21,7 @@ import { flattenPages } from '../../services/pagination';
 import { formatRelativeDay, formatTime, formatWeekdayDate, toDayKey } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
 import { formatAmount } from '../../utils/money';
+import { preventLineBreaks } from '../../utils/text';
 import { DaySalesCard } from './DaySalesCard';
 import { TabPage } from './TabPage';
 
@@ -79,7 +80,7 @@ function ShiftRow({ shift, day }) {
     <SalesRow
       icon={isOpen ? 'time-outline' : 'checkmark-done-outline'}
       tone={isOpen ? 'accent' : 'neutral'}
-      subtitle={`${period} · ${t('fillCount', { count: total.fillCount })}`}
+      subtitle={`${period} · ${preventLineBreaks(t('fillCount', { count: total.fillCount }))}`}
       sales={shift}
     />
   );
