@@ -13,9 +13,9 @@ export function isPassUsable(pass, now) {
   return pass.status === 'active' && Date.parse(pass.expiresAt) > now;
 }
 
-/** Returns `pass` with the status that the server would report at `now`. */
+/** Returns `pass` as it is once the server's expiry job has run at `now`. */
 export function applyExpiry(pass, now) {
-  const hasExpired = pass.status === 'active' && !isPassUsable(pass, now);
+  const hasExpired = ['active', 'expired'].includes(pass.status) && !isPassUsable(pass, now);
   return hasExpired ? { ...pass, status: 'expired', remainingLitres: '0.0' } : pass;
 }
 

@@ -176,3 +176,11 @@ test('Past passes lists only closed passes', async () => {
   expect(await findButton(/Blend pass.*Merged/)).toBeVisible();
   expect(screen.queryByRole('button', { name: /Unleaded pass/ })).toBeNull();
 });
+
+test('an expired pass shows no litres before the server has emptied it', async () => {
+  const passes = [buildPass({ status: 'expired' })];
+
+  await renderApp({ data: { passes }, route: ['PastPasses'] });
+
+  expect(await findButton(/Unleaded pass, 0.L of 20.L, Expired/)).toBeVisible();
+});

@@ -9,6 +9,8 @@ import {
   Screen,
   Skeleton,
 } from '../../components';
+import { applyExpiry } from '../../features/Passes/passStatus';
+import { useServerTime } from '../../hooks/useServerTime';
 import { flattenPages } from '../../services/pagination';
 import { useGetPastPassesInfiniteQuery } from '../../services/Passes/passesApi';
 import { PassList } from './PassList';
@@ -16,11 +18,12 @@ import { PassList } from './PassList';
 export function PastPassesScreen() {
   const { t } = useTranslation('passes');
   const query = useGetPastPassesInfiniteQuery();
+  const now = useServerTime();
 
   return (
     <Screen title={t('past.title')} isScrollable={false}>
       <PassList
-        passes={flattenPages(query.data)}
+        passes={flattenPages(query.data).map((pass) => applyExpiry(pass, now))}
         onRefresh={query.refetch}
         onEndReached={() => query.hasNextPage && !query.isError && query.fetchNextPage()}
         ListFooterComponent={<NextPageState query={query} />}
