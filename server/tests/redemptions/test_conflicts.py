@@ -3,11 +3,13 @@ from decimal import Decimal
 
 import pytest
 
+from tests.factories import buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
     create_client,
     issue_pass_code,
+    post_redemption,
     reload_instance,
     sync_redemptions,
     transactional,
@@ -69,6 +71,17 @@ def test_stations_mail_has_the_receipts_reference(conflict, mailoutbox):
     deliver_due_messages("mail")
 
     assert f"Reference: {conflict.reference}" in mailoutbox[0].body
+
+
+def test_debt_that_two_passes_pay_at_once_mails_no_outcome(attendant, fuel_pass, mailoutbox):
+    item = build_sync_item(issue_pass_code(fuel_pass), 20)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    buy_pass(fuel_pass.owner)
+    sync_redemptions(attendant, item)
+
+    deliver_due_messages("mail")
+
+    assert [mail.subject for mail in mailoutbox if "outcome" in mail.subject] == []
 
 
 def test_conflict_is_resolved_only_once(conflict):

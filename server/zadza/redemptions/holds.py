@@ -89,7 +89,11 @@ def decide_hold(redemption_id: UUID, decision: HoldDecision) -> Redemption:
 
 @receiver(debt_reduced)
 def pay_recovered_litres(debt: Debt, **kwargs: Any) -> None:
-    if redemption := Redemption.objects.filter(id=debt.reference_id).first():
+    """A new debt has no payout yet: `collect_and_pay` sets it after its first recoveries."""
+    redemption = Redemption.objects.filter(id=debt.reference_id).first()
+    if redemption and (
+        redemption.payable_litres or redemption.held_litres or redemption.is_decided
+    ):
         previous_litres = redemption.payable_litres
         was_withheld = redemption.held_litres or redemption.hold_decision == HoldDecision.DECLINED
         update_payout(redemption)
