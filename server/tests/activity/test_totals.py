@@ -85,6 +85,13 @@ def test_refund_is_its_own_figure(client, user, fuel_pass):
     assert (totals["spent"], totals["refunded"]) == ("32.00", "32.00")
 
 
+def test_charged_back_part_of_a_refund_is_not_counted(client, user):
+    details = {"reason": "operator", "chargedBackAmount": "32.00"}
+    EntryFactory(user=user, type="refund", litres=30, amount=48, details=details)
+
+    assert get_current_totals(client)["refunded"] == "16.00"
+
+
 def test_fraction_of_an_earlier_pass_leaves_the_purchases_whole(client, user):
     buy_pass(user, 10)
     details = {"reason": "fraction"}

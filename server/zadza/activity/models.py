@@ -24,7 +24,7 @@ class ActivityType(models.TextChoices):
     TAKE_BACK = "take_back"  # driver pass; passId, recipientId
     SPLIT = "split"  # parent pass; portions
     MERGE = "merge"  # new pass; portions
-    REFUND = "refund"  # pass or purchase; reason (see `RefundReason`)
+    REFUND = "refund"  # pass or purchase; reason (see `RefundReason`), chargedBackAmount
     REVERSAL = "reversal"  # redemption; stationName
     EXPIRY = "expiry"  # pass
     DEBT = "debt"  # redemption; stationName, reason

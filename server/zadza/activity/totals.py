@@ -61,7 +61,8 @@ def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> lis
         .values(month=TruncMonth("at", output_field=DateField()))
         .annotate(
             spent=Sum("amount", filter=_IS_STANDING_PURCHASE, default=ZERO),
-            refunded=Sum("amount", filter=_IS_REFUND, default=ZERO),
+            refunded=Sum("amount", filter=_IS_REFUND, default=ZERO)
+            - _sum_detail("chargedBackAmount", _IS_REFUND),
             litres_bought=Sum("litres", filter=_IS_STANDING_PURCHASE, default=ZERO),
             litres_used=Sum("litres", filter=_IS_STANDING_REDEMPTION, default=ZERO),
             **_build_savings_aggregates(),
@@ -74,11 +75,11 @@ def calculate_totals(user_id: UUID, *, last_month: date, grade: str = "") -> lis
 def _build_savings_aggregates() -> dict[str, Aggregate]:
     return {
         "fill_count": Count("id", filter=_HAS_KNOWN_COST),
-        "pump_value": _sum_detail("pumpValue"),
-        "cost": _sum_detail("cost"),
+        "pump_value": _sum_detail("pumpValue", _HAS_KNOWN_COST),
+        "cost": _sum_detail("cost", _HAS_KNOWN_COST),
     }
 
 
-def _sum_detail(key: str) -> Sum:
+def _sum_detail(key: str, condition: Q) -> Sum:
     amount = Cast(KT(f"details__{key}"), DecimalField(max_digits=12, decimal_places=2))
-    return Sum(amount, filter=_HAS_KNOWN_COST, default=ZERO)
+    return Sum(amount, filter=condition, default=ZERO)
