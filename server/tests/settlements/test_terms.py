@@ -10,7 +10,7 @@ from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import Redemption
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.settlements.delivery import queue_statement_mails
-from zadza.settlements.models import StatementLine, StationStatement
+from zadza.settlements.models import FormerCommission, StatementLine, StationStatement
 from zadza.settlements.payments import mark_statement_paid
 from zadza.settlements.selectors import matches_ledger
 from zadza.stations.models import Station
@@ -49,6 +49,19 @@ def test_a_reversal_returns_the_commission_at_the_fills_rate(statement, close_we
     close_week()
 
     assert StationStatement.objects.latest("week_start").amount_due == Decimal("-19.56")
+
+
+def test_each_fill_has_the_commission_of_its_time(record_redemption, close_week, attendant):
+    for rate in ["0.01", "0.02"]:
+        record_redemption("10")
+        FormerCommission.objects.create(station=attendant.station, commission_per_litre=rate)
+    Station.objects.update(commission_per_litre=Decimal("0.05"))
+    record_redemption("10")
+
+    close_week()
+
+    lines = StatementLine.objects.order_by("redemption__redeemed_at")
+    assert [str(line.commission) for line in lines] == ["0.10", "0.20", "0.50"]
 
 
 def test_a_payment_keeps_the_payout_details_of_its_time(statement):

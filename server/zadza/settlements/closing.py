@@ -26,7 +26,7 @@ from zadza.settlements.models import (
     StatementLine,
     StationStatement,
 )
-from zadza.settlements.selectors import LISTED_COMMISSION_RATE, sum_fill_lines
+from zadza.settlements.selectors import COMMISSION_RATE, LISTED_COMMISSION_RATE, sum_fill_lines
 from zadza.stations.models import Station
 
 WEEK = timedelta(weeks=1)
@@ -98,6 +98,7 @@ def _add_lines(statement: StationStatement, redemptions: QuerySet[Redemption]) -
         listed_amount=sum_fill_lines("amount"),
         listed_commission=sum_fill_lines("commission"),
         listed_commission_rate=LISTED_COMMISSION_RATE,
+        commission_rate=COMMISSION_RATE,
     )
     rows = cast(Generator, redemptions.iterator(BATCH_SIZE))
     lines = (_build_line(statement, redemption) for redemption in rows)
@@ -115,14 +116,13 @@ def _add_lines(statement: StationStatement, redemptions: QuerySet[Redemption]) -
 
 def _build_line(statement: StationStatement, redemption: Any) -> StatementLine:
     """Subtract the earlier lines from the rounded totals, so that a fill's lines add up exactly."""
-    rate = redemption.listed_commission_rate
-    if rate is None:
-        kind, rate = LineKind.FILL, statement.station.commission_per_litre
+    if redemption.listed_commission_rate is None:
+        kind = LineKind.FILL
     elif redemption.status == RedemptionStatus.REVERSED:
         kind = LineKind.REVERSAL
     else:
         kind = LineKind.ADJUSTMENT
-    litres = redemption.payable_litres
+    litres, rate = redemption.payable_litres, redemption.commission_rate
     return StatementLine(
         statement_id=statement.id,
         redemption_id=redemption.id,

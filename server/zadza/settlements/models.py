@@ -4,6 +4,7 @@ from decimal import Decimal
 from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
+from django.utils import timezone
 
 from zadza.common.models import BaseModel
 from zadza.common.quantities import ZERO
@@ -86,7 +87,7 @@ class StatementLine(models.Model):
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     # The litres at the price of the fill's time.
     amount = models.DecimalField(max_digits=14, decimal_places=2)
-    # The station's rate when the fill was first listed.
+    # The station's rate at the fill's time.
     commission_per_litre = models.DecimalField(max_digits=8, decimal_places=4, default=ZERO)
     commission = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
 
@@ -105,3 +106,14 @@ class StatementLine(models.Model):
     @property
     def net_amount(self) -> Decimal:
         return self.amount - self.commission
+
+
+class FormerCommission(models.Model):
+    """A rate that a station had until `ended_at`. Its current rate is on the station."""
+
+    station = models.ForeignKey(Station, models.PROTECT, related_name="+")
+    commission_per_litre = models.DecimalField(max_digits=8, decimal_places=4)
+    ended_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"${self.commission_per_litre} a litre until {self.ended_at}"

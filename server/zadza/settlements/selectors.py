@@ -7,11 +7,21 @@ from zadza.common.quantities import ZERO
 from zadza.ledger.dispensing import DISPENSED_LITRES, DISPENSING_KINDS
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.redemptions.models import Redemption
-from zadza.settlements.models import LineKind, StatementLine, StationStatement
+from zadza.settlements.models import FormerCommission, LineKind, StatementLine, StationStatement
 
 _FILL_LINES = StatementLine.objects.filter(redemption=OuterRef("pk"))
+_COMMISSIONS_ENDED_AFTER_FILL = FormerCommission.objects.filter(
+    station=OuterRef("station"), ended_at__gt=OuterRef("redeemed_at")
+).order_by("ended_at")
+
 # For a query of redemptions. It is null until a statement lists the redemption.
 LISTED_COMMISSION_RATE = Subquery(_FILL_LINES.values("commission_per_litre")[:1])
+# An unlisted redemption has the rate that its station had at `redeemed_at`.
+COMMISSION_RATE = Coalesce(
+    LISTED_COMMISSION_RATE,
+    Subquery(_COMMISSIONS_ENDED_AFTER_FILL.values("commission_per_litre")[:1]),
+    "station__commission_per_litre",
+)
 
 
 def sum_fill_lines(field_name: str) -> Coalesce:
