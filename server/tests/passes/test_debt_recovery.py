@@ -209,6 +209,28 @@ def test_reversal_leaves_an_overpayment_that_was_spent(user):
     assert user.activity.get(type="refund").amount == Decimal("0.02")
 
 
+def test_reversal_deducts_a_spent_overpayment_from_the_cost_of_the_litres(user):
+    debt = prepare_double_spend(user, 20)()
+    fuel_pass = buy_pass(user, 30, "blend")
+    with transaction.atomic():
+        forfeit_credit(user_id=user.id, reference_id=user.id)
+
+    reverse_redemption(debt.reference_id)
+
+    assert reload_instance(fuel_pass).remaining_cost == Decimal("46.80") - Decimal("0.02")
+    assert_ledger_balances()
+
+
+def test_reversal_returns_the_other_grade_to_its_own_pass(user):
+    debt = prepare_double_spend(user, 20)()
+    fuel_pass = buy_pass(user, 20, "blend")
+
+    reverse_redemption(debt.reference_id)
+
+    assert reload_instance(fuel_pass).remaining_litres == 20
+    assert_ledger_balances()
+
+
 def test_write_off_is_recorded_and_texted(user):
     write_off_debt(prepare_double_spend(user, 15)().id)
 

@@ -1,14 +1,16 @@
 """Litres that an owner owes. Callers hold the owner's lock, unless noted."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q, QuerySet, Sum
+from django.dispatch import Signal
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
+from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.common.errors import ConflictError
 from zadza.common.localization import SmsText
@@ -17,8 +19,8 @@ from zadza.credits.services import change_credit, forfeit_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
-from zadza.passes.balances import consume_if_spent, create_pass
-from zadza.passes.models import Debt, FuelPass
+from zadza.passes.balances import consume_if_spent, create_pass, restore_fraction, restore_litres
+from zadza.passes.models import Debt, FuelPass, PassStatus
 
 # Litres that come back after their pass has expired stay usable for this long.
 EXPIRED_PASS_GRACE_PERIOD = timedelta(days=30)
@@ -26,6 +28,9 @@ EXPIRED_PASS_GRACE_PERIOD = timedelta(days=30)
 WRITE_OFF_SMS = SmsText(
     "Zadza: we wrote off the {litres} of {grade} that you owed. You do not have to pay it."
 )
+
+# Sent with an assigned `fuel_pass` and the `litres` that a cancelled debt returned to it.
+driver_pass_restored = Signal()
 
 
 def list_outstanding_debts(owner_id: UUID) -> QuerySet[Debt]:
@@ -140,6 +145,47 @@ def write_off_debt(debt_id: UUID) -> Debt:
     return debt
 
 
+def return_debit(
+    debit: LedgerEntry, owner: User, *, kind: EntryKind, cost_deduction: Decimal = ZERO
+) -> FuelPass:
+    """Put the litres back on their pass if the owner can still use it, or else on a new one."""
+    [fuel_pass] = FuelPass.objects.filter(id__in=[debit.pass_id]).lock_rows()
+    is_restorable = (
+        not owner.is_deleted
+        and fuel_pass.owner_id == owner.id
+        and fuel_pass.status in (PassStatus.ACTIVE, PassStatus.CONSUMED)
+        and fuel_pass.expires_at > timezone.now()
+    )
+    litres, cost = -debit.litres, -debit.cost - cost_deduction
+    if is_restorable:
+        if fuel_pass.status == PassStatus.CONSUMED:
+            restore_fraction(fuel_pass)
+        restore_litres(fuel_pass, litres, cost, kind=kind, reference_id=debit.reference_id)
+    else:
+        fuel_pass = create_pass(
+            owner_id=owner.id,
+            grade=debit.grade,
+            litres=litres,
+            cost=cost,
+            expires_at=_calculate_expiry(fuel_pass, owner),
+            parent_ids=[fuel_pass.id],
+            kind=kind,
+            reference_id=debit.reference_id,
+        )
+    if fuel_pass.is_usable:
+        consume_if_spent(fuel_pass)
+    if debit.kind != EntryKind.REDEMPTION and fuel_pass.is_assigned and fuel_pass.is_usable:
+        driver_pass_restored.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
+    return fuel_pass
+
+
+def _calculate_expiry(source: FuelPass, owner: User) -> datetime:
+    now = timezone.now()
+    if owner.is_deleted:
+        return now
+    return source.expires_at if source.expires_at > now else now + EXPIRED_PASS_GRACE_PERIOD
+
+
 def _return_payments(debt: Debt) -> None:
     kind = EntryKind.DEBT_PAYMENT
     payments = LedgerEntry.objects.filter(reference_id=debt.reference_id, kind=kind)
@@ -151,46 +197,36 @@ def _return_payments(debt: Debt) -> None:
     )
     if not totals["litres"]:
         return
-    for payment in list(payments.exclude(pass_id=None)):
-        _return_paid_litres(debt, payment)
+    debits = list(payments.exclude(pass_id=None).order_by("id"))
+    overpayments = list(payments.filter(credit__gt=0).order_by("id"))
     change_credit(
         user_id=debt.owner_id, amount=-totals["credit"], kind=kind, reference_id=debt.reference_id
     )
-    _cancel_overpayment_refunds(debt)
+    # Credit that is already spent lowers the cost of the litres, so no refund returns it twice.
+    spent_amount = _cancel_overpayment_refunds(debt, overpayments)
+    for debit in debits:
+        deduction = min(spent_amount, -debit.cost)
+        return_debit(debit, debt.owner, kind=kind, cost_deduction=deduction)
+        spent_amount -= deduction
     change_debt(debt, -totals["litres"], kind=kind)
     if debt.owner.is_deleted:
         forfeit_credit(user_id=debt.owner_id, reference_id=debt.reference_id)
 
 
-def _cancel_overpayment_refunds(debt: Debt) -> None:
-    """Undo `refund_overpayment`, unless the owner has already spent that credit."""
-    refunds = ActivityEntry.objects.filter(
-        ref_id=debt.reference_id, details__reason=RefundReason.DEBT_OVERPAYMENT
-    )
-    amount = refunds.aggregate(amount=Sum("amount", default=ZERO))["amount"]
-    if amount <= lock_credit(debt.owner_id).balance:
-        change_credit(
-            user_id=debt.owner_id,
-            amount=-amount,
-            kind=EntryKind.DEBT_PAYMENT,
-            reference_id=debt.reference_id,
-        )
-        refunds.delete()
-
-
-def _return_paid_litres(debt: Debt, payment: LedgerEntry) -> None:
-    now = timezone.now()
-    source = FuelPass.objects.get(id=str(payment.pass_id))
-    expires_at = source.expires_at if source.expires_at > now else now + EXPIRED_PASS_GRACE_PERIOD
-    new_pass = create_pass(
-        owner_id=debt.owner_id,
-        grade=payment.grade,
-        litres=-payment.litres,
-        cost=-payment.cost,
-        expires_at=now if debt.owner.is_deleted else expires_at,
-        parent_ids=[source.id],
+def _cancel_overpayment_refunds(debt: Debt, overpayments: list[LedgerEntry]) -> Decimal:
+    """Undo `refund_overpayment`, or return the amount if the owner has already spent it."""
+    amount = sum((entry.credit for entry in overpayments), ZERO)
+    if not amount or amount > lock_credit(debt.owner_id).balance:
+        return amount
+    change_credit(
+        user_id=debt.owner_id,
+        amount=-amount,
         kind=EntryKind.DEBT_PAYMENT,
         reference_id=debt.reference_id,
     )
-    if new_pass.is_usable:
-        consume_if_spent(new_pass)
+    ActivityEntry.objects.filter(
+        ref_id=debt.reference_id,
+        details__reason=RefundReason.DEBT_OVERPAYMENT,
+        at__gte=overpayments[0].created_at,
+    ).delete()
+    return ZERO
