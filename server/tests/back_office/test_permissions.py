@@ -1,8 +1,11 @@
 import pytest
 from django.contrib import admin
+from django.contrib.admin.models import LogEntry
 
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from zadza.audits.services import run_audit
+from zadza.back_office.log import log_sign_in_change
+from zadza.back_office.models import Operator
 from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.profiles.scheduled_changes import schedule_number_change
 from zadza.purchases.models import BankDeposit, PaymentFee, PaymentMethodPause
@@ -68,6 +71,42 @@ def test_a_page_hides_another_roles_operations(support, conflict):
     page = read_page(support, build_record_url(conflict))
 
     assert build_operation_url(conflict, "resolve") not in page
+
+
+def test_the_log_names_an_operator_without_a_link_for_finance(finance, support):
+    log_sign_in_change(support.operator, "Change password.")
+
+    page = read_page(finance, build_list_url(LogEntry))
+
+    assert "Change password." in page
+    assert build_record_url(Operator(pk=support.operator.pk)) not in page
+
+
+def test_the_log_links_to_an_operator_for_an_administrator(administrator, support):
+    log_sign_in_change(support.operator, "Change password.")
+
+    page = read_page(administrator, build_list_url(LogEntry))
+
+    assert build_record_url(Operator(pk=support.operator.pk)) in page
+
+
+def test_a_fact_does_not_link_to_a_record_that_the_role_cannot_open(support, case, statement):
+    case.statement_line = statement.lines.get()
+    case.save()
+
+    page = read_page(support, build_record_url(case))
+
+    assert "<dt>Statement</dt>" in page
+    assert build_record_url(statement) not in page
+
+
+def test_a_table_does_not_link_to_a_record_that_the_role_cannot_open(finance, user):
+    change = schedule_number_change(user.id, "+263712345678")
+
+    page = read_page(finance, build_record_url(user))
+
+    assert str(change) in page
+    assert build_record_url(change) not in page
 
 
 def test_finance_cannot_read_invite_codes(finance, attendant):

@@ -75,9 +75,25 @@ class Table:
         return replace(self, headers=headers, rows=rows)
 
 
+class RecordLink(SafeString):
+    """The anchor of `record`. `remove_forbidden_link` reduces it to `text`."""
+
+    record: Model
+    text: object
+
+
+def _get_options(model: type[Model]) -> Any:
+    return (Customer if model is User else model)._meta
+
+
 def _get_url_prefix(model: type[Model]) -> str:
-    options = (Customer if model is User else model)._meta
+    options = _get_options(model)
     return f"admin:{options.app_label}_{options.model_name}"
+
+
+def can_view_record(operator: Any, record: Model) -> bool:
+    options = _get_options(type(record))
+    return operator.has_perm(f"{options.app_label}.view_{options.model_name}")
 
 
 def build_list_url(model: type[Model], **filters: Any) -> str:
@@ -95,7 +111,17 @@ def render_anchor(url: str, text: object) -> SafeString:
 def render_link(record: Model | None, text: object = None) -> str:
     if record is None:
         return EMPTY_VALUE
-    return render_anchor(build_record_url(record), text or format_record_name(record))
+    text = text or format_record_name(record)
+    link = RecordLink(render_anchor(build_record_url(record), text))
+    link.record, link.text = record, text
+    return link
+
+
+def remove_forbidden_link(value: object, operator: Any) -> object:
+    """Return only the text of a link to a record that `operator` cannot open."""
+    if isinstance(value, RecordLink) and not can_view_record(operator, value.record):
+        return value.text
+    return value
 
 
 def render_status(label: object) -> SafeString:

@@ -17,6 +17,7 @@ from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
     Table,
     build_record_url,
+    can_view_record,
     format_phone,
     format_time,
     render_link,
@@ -44,7 +45,7 @@ def render_search(request: Any, context: dict[str, Any]) -> HttpResponse:
     """The query is posted, which keeps codes and numbers out of a proxy's access log."""
     text = request.POST.get("query", "")[:MAX_QUERY_LENGTH]
     query = "".join(char for char in text if char.isprintable() or char.isspace()).strip()
-    records = [record for record in find_records(query) if _can_view(request.user, record)]
+    records = [record for record in find_records(query) if can_view_record(request.user, record)]
     if len(records) == 1:
         return redirect(build_record_url(records[0]))
     rows = [
@@ -157,7 +158,3 @@ def _find_purchases(query: str) -> list[Model]:
     reference = REFERENCE_PREFIX + re.sub(r"\D", "", query)
     matches = Q(reference=reference) | Q(provider_ref__in=[query, query.upper(), query.lower()])
     return list(Purchase.objects.filter(matches)[:MAX_MATCH_COUNT])
-
-
-def _can_view(operator: Any, record: Model) -> bool:
-    return operator.has_perm(f"{record._meta.app_label}.view_{record._meta.model_name}")

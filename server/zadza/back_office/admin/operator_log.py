@@ -7,7 +7,7 @@ from django.core.exceptions import ObjectDoesNotExist
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.history import describe_action
 from zadza.back_office.models import Customer
-from zadza.back_office.presentation import format_time, render_link
+from zadza.back_office.presentation import format_time, remove_forbidden_link, render_link
 
 
 class OperatorFilter(admin.RelatedFieldListFilter):
@@ -28,15 +28,19 @@ def _render_record(entry: LogEntry) -> str:
 @admin.register(LogEntry)
 class OperatorLogAdmin(ReadOnlyAdmin):
     empty_title = "No operator has changed anything yet"
-    list_display = [
-        build_column("Time", lambda entry: format_time(entry.action_time)),
-        build_column("Operator", lambda entry: entry.user.username),
-        build_column("Record", _render_record),
-        build_column("Action", describe_action),
-    ]
     list_filter = [("user", OperatorFilter)]
     list_prefetch_related = ["user", "content_type"]
     ordering = ["-id"]
+
+    def get_list_display(self, request: Any) -> list[Any]:
+        return [
+            build_column("Time", lambda entry: format_time(entry.action_time)),
+            build_column("Operator", lambda entry: entry.user.username),
+            build_column(
+                "Record", lambda entry: remove_forbidden_link(_render_record(entry), request.user)
+            ),
+            build_column("Action", describe_action),
+        ]
 
     def get_record_title(self, entry: LogEntry) -> str:
         return format_time(entry.action_time)

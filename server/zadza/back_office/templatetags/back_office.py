@@ -6,8 +6,10 @@ from django.contrib.admin.views.main import PAGE_VAR
 from django.template.loader import render_to_string
 
 from zadza.back_office.admin.date_filter import DateFilter
+from zadza.back_office.presentation import remove_forbidden_link
 
 register = template.Library()
+register.filter(remove_forbidden_link)
 
 
 @register.simple_tag

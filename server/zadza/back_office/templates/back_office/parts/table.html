@@ -1,3 +1,4 @@
+{% load back_office %}
 <section class="panel" aria-label="{{ table.title }}">
   <div class="section-heading">
     <h2 class="section-title">{{ table.title }}</h2>
@@ -13,7 +14,7 @@
           {% for row in table.labelled_rows %}
             <tr>
               {% for header, cell in row %}
-                <td data-label="{{ header }}"{% if cell == "–" %} class="empty-value"{% endif %}>{{ cell }}</td>
+                <td data-label="{{ header }}"{% if cell == "–" %} class="empty-value"{% endif %}>{{ cell|remove_forbidden_link:request.user }}</td>
               {% endfor %}
             </tr>
           {% endfor %}
