@@ -1,4 +1,4 @@
-from datetime import time
+from datetime import datetime, time, timedelta
 from io import BytesIO
 
 import pytest
@@ -21,6 +21,14 @@ def upload_file(client, content, name="stations.csv"):
 
 def preview_rows(client, *rows):
     return upload_file(client, "\n".join(rows).encode())
+
+
+def preview_workbook(client, cells):
+    workbook, file = Workbook(), BytesIO()
+    for row in [HEADINGS.split(","), cells]:
+        workbook.active.append(row)
+    workbook.save(file)
+    return upload_file(client, file.getvalue(), "stations.xlsx")
 
 
 def confirm_preview(client, preview):
@@ -100,14 +108,23 @@ def test_csv_as_spreadsheets_save_it_gives_the_same_station(support, content):
 def test_a_workbook_with_typed_cells_gives_the_same_station(support):
     cells = MSASA.split(",")
     cells[3:8] = [242486000, -17.84, 31.11, time(6), time(22)]
-    workbook, file = Workbook(), BytesIO()
-    for row in [HEADINGS.split(","), cells]:
-        workbook.active.append(row)
-    workbook.save(file)
 
-    confirm_preview(support, upload_file(support, file.getvalue(), "stations.xlsx"))
+    confirm_preview(support, preview_workbook(support, cells))
 
     assert_msasa_is_stored()
+
+
+# Excel stores a typed 24:00 as a duration, which the format `h:mm` makes its first date.
+@pytest.mark.parametrize(
+    "closing_cell", [timedelta(hours=24), datetime.fromisoformat("1900-01-01")]
+)
+def test_a_workbook_cell_of_24_00_is_midnight(support, closing_cell):
+    cells = MSASA.split(",")
+    cells[7] = closing_cell
+
+    confirm_preview(support, preview_workbook(support, cells))
+
+    assert Station.objects.get().closes_at == time(0)
 
 
 def test_a_row_changes_only_its_filled_cells_of_an_existing_station(support, msasa):

@@ -4,7 +4,7 @@ import csv
 import re
 import unicodedata
 from collections.abc import Iterable
-from datetime import time
+from datetime import datetime, time, timedelta
 from io import BytesIO, StringIO
 from itertools import islice
 from typing import NamedTuple
@@ -22,6 +22,8 @@ MAX_UNPACKED_BYTES = 20 * 1024 * 1024
 MAX_WORKBOOK_COLUMNS = 100
 # Most of a formatted sheet's rows are empty.
 MAX_WORKBOOK_ROWS = 10_000
+# A cell of 24:00 is read as a duration or as Excel's first date, depending on its format.
+END_OF_DAY_VALUES = [timedelta(days=1), datetime.fromisoformat("1900-01-01")]
 
 
 class SheetRow(NamedTuple):
@@ -63,6 +65,8 @@ def read_workbook(content: bytes) -> list[SheetRow]:
 
 
 def _format_value(value: object) -> str:
+    if value in END_OF_DAY_VALUES:
+        return "24:00"
     if isinstance(value, time):
         return f"{value:%H:%M}"
     return "" if value is None else str(value)
