@@ -17,6 +17,7 @@ from zadza.back_office.presentation import (
 from zadza.settlements.models import StatementLine, StationStatement
 
 COLUMNS: dict[str, Callable[[StatementLine], object]] = {
+    "Dispensed": lambda line: format_time(line.redemption.redeemed_at),
     "Fill": lambda line: render_link(line.redemption, line.redemption.reference),
     "Type": lambda line: line.get_kind_display(),
     "Grade": lambda line: line.redemption.get_grade_display(),
@@ -24,7 +25,6 @@ COLUMNS: dict[str, Callable[[StatementLine], object]] = {
     "Price": lambda line: format_price(line.redemption.price_per_litre),
     "Pump value": lambda line: format_amount(line.amount),
     "Commission": lambda line: format_amount(line.commission),
-    "Dispensed": lambda line: format_time(line.redemption.redeemed_at),
 }
 
 
@@ -32,7 +32,6 @@ COLUMNS: dict[str, Callable[[StatementLine], object]] = {
 class StatementLineAdmin(ReadOnlyAdmin):
     list_title = "Statement lines"
     list_display = [build_column(title, get_value) for title, get_value in COLUMNS.items()]
-    list_display_links = None
     list_filter = [build_record_filter("statement", "statement", StationStatement)]
     list_prefetch_related = ["redemption"]
     ordering = ["-id"]

@@ -90,15 +90,18 @@
 }
 
 #result_list :is(.record-link, .field-action, .field-customer, .field-name, .field-roles),
+#result_list :is(.field-pay_to, .field-problem),
 .records .record-link,
 .records [data-label="Action"],
-.records [data-label="Comparison"] {
+.records [data-label="Comparison"],
+.records [data-label="Movement"] {
   white-space: normal;
 }
 
 /* The label of a stacked row's value. */
 #result_list :is(th, td)::before {
   text-transform: none;
+  white-space: nowrap;
 }
 
 #result_list tbody a {
@@ -114,6 +117,14 @@
   #changelist > [data-simplebar] {
     border-radius: 20px;
     background: var(--surface);
+  }
+}
+
+/* Unfold fixes the height of a stacked row's cell, which clips a long value. */
+@media (width < 1024px) {
+  #result_list tbody :is(th, td) {
+    height: auto;
+    min-height: 45px;
   }
 }
 
