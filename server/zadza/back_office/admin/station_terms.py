@@ -12,6 +12,7 @@ from zadza.back_office.log import describe_changes
 from zadza.back_office.models import StationTerms
 from zadza.back_office.presentation import format_price, format_volume
 from zadza.notifications.mail import queue_mail
+from zadza.settlements.models import FormerCommission
 
 # A larger rate is cents typed as dollars.
 MAX_COMMISSION_PER_LITRE = Decimal("0.50")
@@ -24,7 +25,7 @@ class StationTermsForm(forms.ModelForm):
         max_value=MAX_COMMISSION_PER_LITRE,
         decimal_places=4,
         error_messages={"max_value": "Enter dollars, up to 0.50. Three cents is 0.03."},
-        help_text="Zadza keeps this. It applies to every fill that no statement lists yet.",
+        help_text="Zadza keeps this. It applies to fills dispensed from now on.",
     )
     weekly_allowance_litres = LitresField(
         label="Weekly allowance (litres)",
@@ -66,6 +67,9 @@ class StationTermsAdmin(BaseAdmin):
 
     def save_model(self, request: Any, terms: StationTerms, form: Any, change: bool) -> None:
         super().save_model(request, terms, form, change)
+        former_rate = form.stored_values["commission_per_litre"]
+        if terms.commission_per_litre != former_rate:
+            FormerCommission.objects.create(station=terms, commission_per_litre=former_rate)
         changes = describe_changes(
             format_labelled_values(form, form.stored_values),
             format_labelled_values(form, form.cleaned_data),

@@ -6,13 +6,13 @@ from decimal import Decimal
 from typing import Any
 
 from django.db.models import Case, F, Q, QuerySet, Sum, When
-from django.db.models.functions import Coalesce, Round
+from django.db.models.functions import Round
 
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.redemptions.models import Redemption, RedemptionStatus
-from zadza.settlements.selectors import LISTED_COMMISSION_RATE
+from zadza.settlements.selectors import COMMISSION_RATE
 from zadza.support.models import Chargeback
 
 # The kinds of entry that take the value of a conflict or chargeback from a customer, or return it.
@@ -49,9 +49,8 @@ def calculate_margin(start_time: datetime) -> Margin:
     payments = Purchase.objects.filter(received_at__gte=start_time)
     redemptions = Redemption.objects.filter(synced_at__gte=start_time)
     pump_value = Round(F("payable_litres") * F("price_per_litre"), 2)
-    commission_rate = Coalesce(LISTED_COMMISSION_RATE, "station__commission_per_litre")
     totals = redemptions.aggregate(
-        commission=_build_sum(Round(F("payable_litres") * commission_rate, 2)),
+        commission=_build_sum(Round(F("payable_litres") * COMMISSION_RATE, 2)),
         price_gain=_build_sum(F("cost") - pump_value, Q(status=RedemptionStatus.ACCEPTED)),
         conflict_value=_build_sum(pump_value, Q(status=RedemptionStatus.REJECTED_CONFLICT)),
     )
