@@ -157,6 +157,17 @@ def test_the_refund_of_a_merged_pass_is_debited_only_for_the_purchases_part(user
     assert get_credit_balance(user.id) == 60
 
 
+@pytest.mark.parametrize(("chargeback_count", "expected_amount"), [(1, "32.00"), (2, "48.00")])
+def test_a_refund_records_its_charged_back_part(user, fuel_pass, chargeback_count, expected_amount):
+    passes = [fuel_pass, buy_pass(user, 10)]
+    refund_pass(owner_id=user.id, pass_id=merge_all_passes(user).id, by_operator=True)
+
+    for bought_pass in passes[:chargeback_count]:
+        charge_back(bought_pass)
+
+    assert user.activity.get(type="refund").details["chargedBackAmount"] == expected_amount
+
+
 def test_a_returned_fraction_is_debited_and_not_owed(attendant, fuel_pass):
     record_fill(attendant, fuel_pass, "19.5")
 

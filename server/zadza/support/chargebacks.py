@@ -22,7 +22,7 @@ from zadza.purchases.models import Purchase, PurchaseStatus
 from zadza.stations.prices import list_current_prices
 from zadza.support.debt_collection import decline_waiting_payout
 from zadza.support.models import Chargeback
-from zadza.support.tracing import Origin, lock_holdings, remove_holding, sum_refunded_litres
+from zadza.support.tracing import Origin, lock_holdings, remove_holding, trace_refunded_litres
 from zadza.transfers.debt_collection import collect_debts
 
 BUYER_SMS = SmsText(
@@ -87,16 +87,16 @@ def _reverse_sale(purchase: Purchase) -> Chargeback:
     holdings = lock_holdings(origin, purchase.user_id)
     _require_chargeable(purchase)
     # Read before the removals, which can return a fraction of another purchase's litres.
-    refunded_litres = sum_refunded_litres(origin)
-    refunded_amount = calculate_cost_share(
-        purchase.amount, litres=refunded_litres, total_litres=origin.litres
-    )
+    refunded_litres_by_pass = trace_refunded_litres(origin)
+    refunded_litres = sum(refunded_litres_by_pass.values(), ZERO)
+    for pass_id, litres in refunded_litres_by_pass.items():
+        _mark_refund_charged_back(purchase.user_id, pass_id, _calculate_cost(purchase, litres))
     litres_by_holder: dict[User, Decimal] = defaultdict(Decimal)
     for holding in holdings:
         remove_holding(holding, kind=EntryKind.CHARGEBACK, reference_id=purchase.id)
         litres_by_holder[holding.fuel_pass.owner] += holding.litres
     voided_litres = sum(litres_by_holder.values(), ZERO)
-    credit_change = purchase.credit_amount - refunded_amount
+    credit_change = purchase.credit_amount - _calculate_cost(purchase, refunded_litres)
     chargeback = _charge_buyer(
         purchase,
         credit_change=credit_change,
@@ -112,6 +112,20 @@ def _reverse_sale(purchase: Purchase) -> Chargeback:
         _record_activity(holder, purchase, litres=litres, details={"reason": "received"})
         _queue_reversal_sms(holder, purchase, HOLDER_SMS, litres)
     return chargeback
+
+
+def _calculate_cost(purchase: Purchase, litres: Decimal) -> Decimal:
+    total_litres = Decimal(purchase.litres)
+    return calculate_cost_share(purchase.amount, litres=litres, total_litres=total_litres)
+
+
+def _mark_refund_charged_back(buyer_id: UUID, pass_id: UUID, amount: Decimal) -> None:
+    """Take `amount` out of the buyer's total of refunds. Another holder keeps their refund."""
+    entries = ActivityEntry.objects.filter(user=buyer_id, type=ActivityType.REFUND, ref_id=pass_id)
+    if entry := entries.last():
+        total = Decimal(entry.details.get("chargedBackAmount", ZERO)) + amount
+        entry.details["chargedBackAmount"] = f"{min(total, entry.amount or ZERO):.2f}"
+        entry.save(update_fields=["details"])
 
 
 def _charge_buyer(

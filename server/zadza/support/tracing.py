@@ -54,14 +54,15 @@ def trace_litres(origin: Origin) -> list[Holding]:
     ]
 
 
-def sum_refunded_litres(origin: Origin) -> Decimal:
-    """Return the traced litres whose cost went to the credit of whoever held them."""
-    total = ZERO
+def trace_refunded_litres(origin: Origin) -> dict[UUID, Decimal]:
+    """Return, by pass id, the traced litres whose cost went to the credit of whoever held them."""
+    litres_by_pass = {}
     for fuel_pass, _, departed_litres in _follow_litres(origin):
         refunds = LedgerEntry.objects.filter(pass_id=fuel_pass.id, kind__in=REFUND_KINDS)
         refunded_litres = -refunds.aggregate(total=Sum("litres", default=ZERO))["total"]
-        total += min(departed_litres, refunded_litres)
-    return total
+        if litres := min(departed_litres, refunded_litres):
+            litres_by_pass[fuel_pass.id] = litres
+    return litres_by_pass
 
 
 def lock_holdings(origin: Origin, user_id: UUID) -> list[Holding]:
