@@ -33,6 +33,10 @@ CREDIT_SMS = SmsText(
     "Zadza: your payment for order {reference} was reversed, so we are taking {amount} back "
     "from your Credit. See Activity in the app."
 )
+CREDIT_OWED_SMS = SmsText(
+    "Zadza: your payment for order {reference} was reversed. Your Credit did not cover it, so "
+    "you owe {litres} of {grade}. See Activity in the app."
+)
 HOLDER_SMS = SmsText(
     "Zadza: we took back {litres} of {grade} that you were sent, because the payment for "
     "it was reversed."
@@ -166,8 +170,12 @@ def _convert_to_litres(amount: Decimal, grade: str) -> Decimal:
 
 def _notify_credit_reversal(chargeback: Chargeback) -> None:
     purchase = chargeback.purchase
-    _record_buyer_activity(chargeback, reason="credit_owed" if chargeback.owed_litres else "credit")
-    _queue_reversal_sms(purchase.user, purchase, CREDIT_SMS)
+    if chargeback.owed_litres:
+        _record_buyer_activity(chargeback, reason="credit_owed")
+        _queue_reversal_sms(purchase.user, purchase, CREDIT_OWED_SMS, chargeback.owed_litres)
+    else:
+        _record_buyer_activity(chargeback, reason="credit")
+        _queue_reversal_sms(purchase.user, purchase, CREDIT_SMS)
 
 
 def _notify_fuel_reversal(
