@@ -11,7 +11,7 @@ from tests.accounts.helpers import (
     request_code,
     verify_code,
 )
-from tests.helpers import get_error, run_concurrently, transactional
+from tests.helpers import create_client, get_error, run_concurrently, transactional
 from zadza.accounts.models import SmsCode
 
 PHONE = "+263771234567"
@@ -106,6 +106,26 @@ def test_code_expires_after_5_minutes(clock):
     clock.shift(timedelta(minutes=5))
 
     assert get_error(verify_code(PHONE, code)) == EXPIRED
+
+
+def verify_code_with_key(code):
+    body = {"phone": PHONE, "code": code}
+    return create_client().post("/auth/otp/verify", body, headers={"Idempotency-Key": "key"})
+
+
+def test_repeated_request_with_a_wrong_code_counts_once():
+    wrong_code = get_wrong_code(receive_code(PHONE))
+    verify_code_with_key(wrong_code)
+
+    assert verify_code_with_key(wrong_code).json()["details"] == {"attemptsLeft": 4}
+
+
+def test_another_wrong_code_counts_under_the_same_idempotency_key():
+    code = receive_code(PHONE)
+    first_code, second_code = sorted({"111111", "222222", "333333"} - {code})[:2]
+    verify_code_with_key(first_code)
+
+    assert verify_code_with_key(second_code).json()["details"] == {"attemptsLeft": 3}
 
 
 def test_correct_code_is_refused_after_5_wrong_ones():

@@ -88,6 +88,16 @@ def test_wrong_attempts_count_with_an_idempotency_key(client, body):
     assert get_error(client.post("/me/number", body)) == (400, "otp_attempts_exceeded")
 
 
+@pytest.mark.parametrize("field_name", ["newNumberCode", "oldNumberCode"])
+def test_repeated_request_with_a_wrong_code_counts_once(client, body, field_name):
+    wrong_body = {**body, field_name: get_wrong_code(body[field_name])}
+    client.post("/me/number", wrong_body, headers={"Idempotency-Key": "key"})
+
+    response = client.post("/me/number", wrong_body, headers={"Idempotency-Key": "key"})
+
+    assert response.json()["details"] == {"attemptsLeft": 4}
+
+
 def test_number_change_code_does_not_sign_in(user, body):
     assert get_error(verify_code(user.phone, body["oldNumberCode"])) == (400, "otp_expired")
 

@@ -166,6 +166,8 @@ class SmsCode(BaseModel):
     # Null once the outbox has deleted the message.
     message = models.ForeignKey(OutboxMessage, models.SET_NULL, null=True, related_name="+")
     wrong_attempt_count = models.PositiveSmallIntegerField(default=0)
+    # Of the latest wrong code and its request's `Idempotency-Key`.
+    wrong_attempt_hash = models.CharField(max_length=64, db_default="")
     is_used = models.BooleanField(default=False)
     # The session that the code started.
     session = models.ForeignKey(Session, models.SET_NULL, null=True, related_name="+")

@@ -85,9 +85,10 @@ def get_delivery_status(sms_code: SmsCode) -> DeliveryStatus:
     return DeliveryStatus.FAILED
 
 
-def check_code(purpose: CodePurpose, phone: str, code: str) -> SmsCode:
+def check_code(purpose: CodePurpose, phone: str, code: str, idempotency_key: str = "") -> SmsCode:
     """Return the row of a correct code, for `consume_code`, or raise.
 
+    A wrong `code` that is repeated under the same `idempotency_key` counts as one attempt.
     Call it outside a transaction: a rollback would erase the count of wrong attempts.
     """
     code_hash = _hash_code(phone, code)
@@ -102,8 +103,11 @@ def check_code(purpose: CodePurpose, phone: str, code: str) -> SmsCode:
             return sms_code
         if codes.filter(code_hash=code_hash).exists():
             raise DomainError("otp_replaced", "We sent a newer code. Use the one in the last SMS.")
-        sms_code.wrong_attempt_count += 1
-        sms_code.save(update_fields=["wrong_attempt_count"])
+        attempt_hash = _hash_code(phone, f"{code}:{idempotency_key}")
+        if not idempotency_key or attempt_hash != sms_code.wrong_attempt_hash:
+            sms_code.wrong_attempt_count += 1
+            sms_code.wrong_attempt_hash = attempt_hash
+            sms_code.save(update_fields=["wrong_attempt_count", "wrong_attempt_hash"])
     details = {"attemptsLeft": MAX_ATTEMPTS - sms_code.wrong_attempt_count}
     raise DomainError("otp_incorrect", "That code isn’t right.", details=details)
 

@@ -40,11 +40,13 @@ class Device:
     installation_id: UUID | None
 
 
-def sign_in_with_code(*, phone: str, code: str, language: str, device: Device) -> Session:
+def sign_in_with_code(
+    *, phone: str, code: str, language: str, device: Device, idempotency_key: str
+) -> Session:
     """`language` is for a new account. Call it outside a transaction, as `check_code` requires."""
     if session := find_code_session(phone, code, device.installation_id):
         return session
-    sms_code = check_code(CodePurpose.SIGN_IN, phone, code)
+    sms_code = check_code(CodePurpose.SIGN_IN, phone, code, idempotency_key)
     with transaction.atomic():
         user, _ = User.objects.select_for_update(no_key=True).get_or_create(
             phone=phone, defaults={"language": language}

@@ -18,6 +18,7 @@ from zadza.accounts.serializers import (
 )
 from zadza.accounts.sessions import end_sessions
 from zadza.accounts.sign_in import sign_in_with_code
+from zadza.common.idempotency import get_idempotency_key
 from zadza.common.rate_limits import get_client_address
 from zadza.common.views import PublicApiView
 
@@ -44,7 +45,8 @@ class VerifyCodeView(PublicApiView):
     @extend_schema(request=VerifyCodeSerializer, responses=SignInSerializer)
     def post(self, request: Request) -> Response:
         """Repeating the request with the same `installationId` returns the same session."""
-        session = sign_in_with_code(**self.validate_body(VerifyCodeSerializer))
+        data = self.validate_body(VerifyCodeSerializer)
+        session = sign_in_with_code(idempotency_key=get_idempotency_key(request), **data)
         return Response(SignInSerializer(build_sign_in_result(session)).data)
 
 

@@ -1,4 +1,5 @@
 from contextlib import suppress
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -32,18 +33,18 @@ def change_own_number(
     *,
     phone: str,
     new_number_code: str,
+    idempotency_key: str,
     old_number_code: str = "",
     credential: dict[str, Any] | None = None,
 ) -> None:
     """Needs `old_number_code` or a passkey's `credential`. Call it outside a transaction."""
-    codes = [_check_field_code("newNumberCode", CodePurpose.NEW_NUMBER, phone, new_number_code)]
+    check_field = partial(_check_field_code, idempotency_key=idempotency_key)
+    codes = [check_field("newNumberCode", CodePurpose.NEW_NUMBER, phone, new_number_code)]
     if credential:
         require_own_passkey(user, credential)
     else:
         codes.append(
-            _check_field_code(
-                "oldNumberCode", CodePurpose.OLD_NUMBER, str(user.phone), old_number_code
-            )
+            check_field("oldNumberCode", CodePurpose.OLD_NUMBER, str(user.phone), old_number_code)
         )
     require_unused_number(phone)
     claim_waiting_fuel(user)
@@ -85,10 +86,12 @@ def move_account(user_id: UUID, new_phone: str) -> None:
     publish_event(user_id, EventType.SESSIONS)
 
 
-def _check_field_code(field_name: str, purpose: CodePurpose, phone: str, code: str) -> SmsCode:
+def _check_field_code(
+    field_name: str, purpose: CodePurpose, phone: str, code: str, idempotency_key: str
+) -> SmsCode:
     """As `check_code`, with `field_name` in the refusal's `fields`."""
     try:
-        return check_code(purpose, phone, code)
+        return check_code(purpose, phone, code, idempotency_key)
     except DomainError as error:
         error.fields = {field_name: error.message}
         raise

@@ -11,7 +11,7 @@ from zadza.accounts.one_time_codes import send_code
 from zadza.accounts.permissions import UNRESTRICTED_PERMISSIONS
 from zadza.accounts.serializers import CodeSentSerializer, UserSerializer
 from zadza.common.errors import DomainError
-from zadza.common.idempotency import check_action_deadline, idempotent
+from zadza.common.idempotency import check_action_deadline, get_idempotency_key, idempotent
 from zadza.common.rate_limits import get_client_address
 from zadza.common.views import PublicApiView
 from zadza.profiles.freezing import freeze_account, freeze_with_revoked_token
@@ -66,7 +66,7 @@ class NumberView(UserApiView):
         if data["phone"] != self.user.phone:
             check_action_deadline(request)
             try:
-                change_own_number(self.user, **data)
+                change_own_number(self.user, idempotency_key=get_idempotency_key(request), **data)
             except DomainError:
                 # An earlier attempt of this request may have just used the codes.
                 if not User.objects.filter(id=self.user.id, phone=data["phone"]).exists():
