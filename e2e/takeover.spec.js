@@ -39,7 +39,7 @@ test.describe('a second phone signs in by SMS', () => {
     await clickButton(owner.page, 'Freeze account');
     await clickButton(owner.page, 'Yes, freeze it');
 
-    await expect(newPage.getByText('Your account is frozen.')).toBeVisible();
+    await expect(newPage.getByText('Your account was frozen.')).toBeVisible();
   });
 
   test('approval on the first phone lifts its limit at once', async () => {

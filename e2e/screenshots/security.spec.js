@@ -104,7 +104,7 @@ test('a lost phone', async ({ openApp, openSignedInApp }) => {
   await captureWhenVisible(lostPage, 'A new phone signed this one out.', 'welcome-revoked');
   await clickButton(lostPage, 'Freeze account');
   await clickButton(lostPage, 'Yes, freeze it');
-  await captureWhenVisible(lostPage, 'Your account is frozen.', 'welcome-frozen');
+  await captureWhenVisible(lostPage, 'Your account was frozen.', 'welcome-frozen');
 });
 
 test('a number change', async ({ openSignedInApp }) => {

@@ -126,7 +126,7 @@ test('a phone that a new one signed out can freeze the account after a restart',
   await user.press(await findButton('Freeze account'));
   await user.press(await findButton('Yes, freeze it'));
 
-  await screen.findByText(/Your account is frozen/);
+  await screen.findByText(/Your account was frozen/);
   expect(apiServer.listRequests('POST', '/auth/freeze')[0].body).toEqual({ token: database.token });
 });
 
