@@ -9,10 +9,13 @@ const NO_ALERTS = {
   blockedProviders: [],
 };
 
+/** `endsAt` may be null. No event announces that it has passed. */
+export const isRestrictionActive = (endsAt, now) => Date.parse(endsAt) > now;
+
 /** The cached profile's `security`. Its `restriction` is null once that has ended. */
 export function useSecurityStatus() {
   const now = useServerTime();
   const security = authApi.endpoints.getMe.useQueryState().data?.security ?? NO_ALERTS;
-  const isRestricted = security.restriction && Date.parse(security.restriction.endsAt) > now;
+  const isRestricted = isRestrictionActive(security.restriction?.endsAt, now);
   return { ...security, restriction: isRestricted ? security.restriction : null };
 }

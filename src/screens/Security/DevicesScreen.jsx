@@ -15,7 +15,9 @@ import {
   TextLink,
 } from '../../components';
 import { formatSessionName, formatSignInMethod } from '../../features/Profile/sessionText';
+import { isRestrictionActive } from '../../features/Profile/useSecurityStatus';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetSessionsQuery, useRevokeSessionMutation } from '../../services/Profile/securityApi';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { preventLineBreaks } from '../../utils/text';
@@ -56,6 +58,7 @@ function RevokeLink({ session }) {
 function DeviceRow({ session }) {
   const { t } = useTranslation('security');
   const { isCurrent, restrictedUntil, createdAt, renewedAt } = session;
+  const isRestricted = isRestrictionActive(restrictedUntil, useServerTime());
   const lastUse = t('profile:lastUsed', { date: preventLineBreaks(formatDate(renewedAt)) });
   const details = [formatSignInMethod(session), !isCurrent && lastUse].filter(Boolean);
 
@@ -68,7 +71,7 @@ function DeviceRow({ session }) {
             {formatSessionName(session)}
           </Text>
           {isCurrent && <Badge label={t('devices.current')} />}
-          {restrictedUntil && <Badge tone="warning" label={t('devices.restricted')} />}
+          {isRestricted && <Badge tone="warning" label={t('devices.restricted')} />}
         </View>
         <Text variant="secondary" color="textSecondary">
           {t('devices.signedInAt', { time: formatDateTime(createdAt) })}

@@ -12,8 +12,9 @@ import {
 } from '../../components';
 import { liftRestrictionWithPasskey } from '../../features/Profile/signInFlows';
 import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
-import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { isRestrictionActive, useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetSessionsQuery } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
@@ -22,12 +23,13 @@ import { LostPhoneRow } from './SecurityLinks';
 
 function OtherPhoneOptions() {
   const { t } = useTranslation('security');
+  const now = useServerTime();
   const { data: sessions = [] } = useGetSessionsQuery();
   const otherSessions = sessions.filter(({ isCurrent }) => !isCurrent);
 
   return (
     <>
-      {otherSessions.some(({ restrictedUntil }) => !restrictedUntil) && (
+      {otherSessions.some(({ restrictedUntil }) => !isRestrictionActive(restrictedUntil, now)) && (
         <>
           <SectionHeader title={t('restriction.otherPhone')} />
           <ListCard>

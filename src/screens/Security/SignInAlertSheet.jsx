@@ -5,7 +5,8 @@ import { View } from 'react-native';
 
 import { BottomSheet, Button, DetailRows, ErrorBanner, IconCircle, Text } from '../../components';
 import { formatSessionName, formatSignInMethod } from '../../features/Profile/sessionText';
-import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { isRestrictionActive, useSecurityStatus } from '../../features/Profile/useSecurityStatus';
+import { useServerTime } from '../../hooks/useServerTime';
 import {
   useApproveSessionMutation,
   useRevokeSessionMutation,
@@ -13,13 +14,14 @@ import {
 import { formatDateTime } from '../../utils/dates';
 import { showToast } from '../../utils/toast';
 
-function getMessageKey({ hasEnded, restrictedUntil }) {
+function getMessageKey({ hasEnded, restrictedUntil }, now) {
   if (hasEnded) return 'alert.endedMessage';
-  return restrictedUntil ? 'alert.restrictedMessage' : 'alert.message';
+  return isRestrictionActive(restrictedUntil, now) ? 'alert.restrictedMessage' : 'alert.message';
 }
 
 function SignInDetails({ session }) {
   const { t } = useTranslation('security');
+  const now = useServerTime();
   const rows = [
     { label: t('alert.phone'), value: formatSessionName(session) },
     { label: t('alert.time'), value: formatDateTime(session.createdAt) },
@@ -28,7 +30,7 @@ function SignInDetails({ session }) {
 
   return (
     <>
-      <Text color="textSecondary">{t(getMessageKey(session))}</Text>
+      <Text color="textSecondary">{t(getMessageKey(session, now))}</Text>
       <DetailRows isOutlined rows={rows} />
     </>
   );

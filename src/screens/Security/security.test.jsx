@@ -105,6 +105,24 @@ describe("another phone's sign-in", () => {
   });
 });
 
+describe("after another phone's restriction has ended", () => {
+  const restrictedUntil = getTimeAfter(-HOUR_MS);
+
+  test('its alert says that it can use all the fuel', async () => {
+    await renderWithSecurity({ unreviewedSessions: [buildSignInAlert({ restrictedUntil })] });
+
+    expect(await screen.findByText(/can use all your fuel/)).toBeVisible();
+  });
+
+  test('the device list does not mark it as limited', async () => {
+    const sessions = [buildSession({ isCurrent: true }), buildSession({ restrictedUntil })];
+    await renderWithSecurity({}, ['Devices'], { sessions });
+
+    await screen.findByText('This phone');
+    expect(screen.queryByText('Limited')).toBeNull();
+  });
+});
+
 test('a scheduled number change can be stopped', async () => {
   const dueAt = getTimeAfter(48 * HOUR_MS);
   const change = { id: crypto.randomUUID(), kind: 'number', newPhoneEnding: '678', dueAt };
