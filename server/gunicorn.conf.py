@@ -1,5 +1,6 @@
 """Gunicorn reads this file when it starts in this directory."""
 
+import gc
 import os
 
 wsgi_app = "config.wsgi:application"
@@ -16,3 +17,8 @@ keepalive = 75
 control_socket_disable = True
 # Bad settings then stop the master at once, and its log also gets the JSON format.
 preload_app = True
+
+
+def when_ready(server: object) -> None:
+    """Exempt the preloaded objects from garbage collection, which a large sync triggers."""
+    gc.freeze()
