@@ -12,11 +12,17 @@ const PAST_STATUSES = 'consumed,merged,split,expired,void';
  * An `onQueryStarted` that applies `describeChange(arg, response)`, which returns
  * `{removedIds, addedPasses}`, to the cached passes. The replaced codes are already invalid, so the
  * cache must not depend on the refetch succeeding.
+ *
+ * A replayed response can be older than a list that was refreshed meanwhile, and no later refresh
+ * would repeat the changes that it overwrote. Such a list is left to the mutation's refetch.
  */
-export function updateCachedPasses(describeChange) {
-  return async (arg, { dispatch, queryFulfilled }) => {
+export function updateCachedPasses(describeChange, { canBeReplayed = true } = {}) {
+  return async (arg, { dispatch, getState, queryFulfilled }) => {
+    const getCursor = () => selectPassList(getState()).data?.cursor;
+    const initialCursor = getCursor();
     const result = await queryFulfilled.catch(() => null);
-    if (result) {
+    const mayBeOutdated = canBeReplayed && getCursor() !== initialCursor;
+    if (result && !mayBeOutdated) {
       const { removedIds, addedPasses: changedPasses } = describeChange(arg, result.data);
       dispatch(
         api.util.updateQueryData('getCurrentPasses', undefined, (list) => {
@@ -27,7 +33,8 @@ export function updateCachedPasses(describeChange) {
   };
 }
 
-const cachePass = updateCachedPasses((_arg, pass) => ({ addedPasses: [pass] }));
+const describePass = (_arg, pass) => ({ addedPasses: [pass] });
+const cachePass = updateCachedPasses(describePass);
 
 function definePassHistory(path) {
   return {
@@ -65,7 +72,7 @@ export const passesApi = api.injectEndpoints({
     /** @type {Mutation<string, Schemas['Pass']>} */
     renewPassToken: build.mutation({
       query: (passId) => ({ url: `/passes/${passId}` }),
-      onQueryStarted: cachePass,
+      onQueryStarted: updateCachedPasses(describePass, { canBeReplayed: false }),
     }),
     /** @type {PagedQuery<string, Schemas['OwnerRedemption']>} */
     getPassRedemptions: build.infiniteQuery(definePassHistory('redemptions')),
