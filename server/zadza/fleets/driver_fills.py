@@ -51,21 +51,23 @@ def find_driver_terms(
     driver = find_code_holder(fuel_pass)
     if driver is None:
         return None
-    limits = reservation or driver
-    remaining_daily_litres = None
-    if limits.daily_limit_litres is not None:
-        used_litres = _sum_day_litres(driver, at, exclude_redemption_id)
-        remaining_daily_litres = max(limits.daily_limit_litres - used_litres, ZERO)
-    return DriverTerms(
-        fill_limit_litres=limits.fill_limit_litres,
-        daily_limit_litres=limits.daily_limit_litres,
-        remaining_daily_litres=remaining_daily_litres,
-        requires_odometer=driver.requires_odometer,
-    )
+    return _build_terms(driver, reservation or driver, at, exclude_redemption_id)
+
+
+def find_correction_terms(redemption: Redemption) -> DriverTerms | None:
+    """Return the limits that `redemption` was recorded under, without its own litres."""
+    fill = DriverFill.objects.filter(redemption=redemption).select_related("recipient").first()
+    if fill is None:
+        return None
+    return _build_terms(fill.recipient, fill, redemption.redeemed_at, redemption.id)
 
 
 def record_driver_fill(
-    redemption: Redemption, *, odometer_km: int | None = None, used_driver_code: bool = False
+    redemption: Redemption,
+    *,
+    terms: DriverTerms | None = None,
+    odometer_km: int | None = None,
+    used_driver_code: bool = False,
 ) -> None:
     """Attribute a saved redemption to the pass's driver, if it has or had one.
 
@@ -83,7 +85,27 @@ def record_driver_fill(
             driver_name=assignment.recipient.name,
             plate=assignment.plate,
             odometer_km=odometer_km,
+            fill_limit_litres=terms.fill_limit_litres if terms else None,
+            daily_limit_litres=terms.daily_limit_litres if terms else None,
         )
+
+
+def _build_terms(
+    driver: Recipient,
+    limits: Recipient | Reservation | DriverFill,
+    at: datetime,
+    exclude_redemption_id: UUID | None,
+) -> DriverTerms:
+    remaining_daily_litres = None
+    if limits.daily_limit_litres is not None:
+        used_litres = _sum_day_litres(driver, at, exclude_redemption_id)
+        remaining_daily_litres = max(limits.daily_limit_litres - used_litres, ZERO)
+    return DriverTerms(
+        fill_limit_litres=limits.fill_limit_litres,
+        daily_limit_litres=limits.daily_limit_litres,
+        remaining_daily_litres=remaining_daily_litres,
+        requires_odometer=driver.requires_odometer,
+    )
 
 
 def _sum_day_litres(driver: Recipient, at: datetime, exclude_redemption_id: UUID | None) -> Decimal:

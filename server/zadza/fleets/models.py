@@ -158,7 +158,7 @@ class DriverFillQuerySet(models.QuerySet["DriverFill"]):
 
 
 class DriverFill(models.Model):
-    """A redemption made with a driver's code, with the name and plate of that time."""
+    """A redemption made with a driver's code, with the name, plate and limits of that time."""
 
     redemption = models.OneToOneField(
         Redemption, models.PROTECT, primary_key=True, related_name="driver_fill"
@@ -167,6 +167,8 @@ class DriverFill(models.Model):
     driver_name = models.CharField(max_length=MAX_NAME_LENGTH)
     plate = models.CharField(max_length=MAX_PLATE_LENGTH, blank=True)
     odometer_km = models.PositiveIntegerField(null=True)
+    fill_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
+    daily_limit_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
 
     objects = DriverFillQuerySet.as_manager()
 
