@@ -7526,6 +7526,9 @@ components:
       properties:
         recipient:
           $ref: '#/components/schemas/Recipient'
+        name:
+          type: string
+          description: The recipient’s name when the batch was sent.
         litres:
           type: string
           format: decimal
@@ -7567,6 +7570,7 @@ components:
       - claimToken
       - leftLitres
       - litres
+      - name
       - passId
       - recipient
       - status

@@ -63,6 +63,7 @@ export function buildBatchDetail({ kind = 'driver_pass', grade = 'diesel', rows 
     },
     outcomes: rows.map(({ recipient, litres, status = openStatus }) => ({
       recipient,
+      name: recipient.name,
       litres,
       leftLitres: status === 'active' ? litres : '0.0',
       status,

@@ -214,3 +214,14 @@ def test_batch_detail_has_a_constant_query_count(client, user, kind):
     query_counts = {count_queries(client, f"/batches/{batch['id']}") for batch in batches}
 
     assert len(query_counts) == 1
+
+
+@each_kind
+@pytest.mark.usefixtures("fuel_pass")
+def test_batch_keeps_the_name_of_its_time(client, recipient, kind):
+    batch = send_batch(client, {recipient: 5}, kind).json()
+
+    client.patch(f"/recipients/{recipient.id}", {"name": "Nomsa Dube"})
+
+    [outcome] = client.get(f"/batches/{batch['id']}").json()["outcomes"]
+    assert (outcome["name"], outcome["recipient"]["name"]) == ("Farai Chikore", "Nomsa Dube")

@@ -14,7 +14,14 @@ from tests.fleets.helpers import (
     revoke_pass,
     send_batch,
 )
-from tests.helpers import create_client, issue_pass_code, post_redemption
+from tests.helpers import (
+    build_sync_item,
+    create_client,
+    issue_pass_code,
+    issue_voucher,
+    post_redemption,
+    sync_redemptions,
+)
 from zadza.activity.months import add_months, get_current_month, get_month_start
 from zadza.fleets.models import DriverFill
 from zadza.passes.debt_recovery import recover_debts
@@ -239,3 +246,16 @@ def test_tank_filled_from_two_passes_has_one_rate(client, recipient, attendant, 
         fill_up(recipient, attendant, litres, odometer_km)
 
     assert list_rates(client, recipient) == ["10.0", None, None]
+
+
+def test_uncharged_fill_without_a_reading_gives_no_rate_to_the_next(
+    client, recipient, driver_pass, attendant, clock
+):
+    fill_up(recipient, attendant, 5, 1000)
+    clock.shift(timedelta(minutes=1))
+    sync_redemptions(attendant, build_sync_item(issue_voucher(driver_pass), 5))
+    clock.shift(timedelta(minutes=1))
+
+    fill_up(recipient, attendant, 5, 1100)
+
+    assert list_rates(client, recipient) == [None, None]

@@ -24,6 +24,7 @@ def assign_pass(fuel_pass: FuelPass, recipient: Recipient, batch: Batch) -> None
     Assignment.objects.create(
         batch=batch,
         recipient=recipient,
+        recipient_name=recipient.name,
         fuel_pass=fuel_pass,
         litres=fuel_pass.remaining_litres,
         plate=recipient.plate,

@@ -119,6 +119,7 @@ class Assignment(BaseModel):
     recipient = models.ForeignKey(Recipient, models.PROTECT, related_name="assignments")
     fuel_pass = models.OneToOneField(FuelPass, models.PROTECT, related_name="assignment")
     litres = models.DecimalField(max_digits=12, decimal_places=1)
+    recipient_name = models.CharField(max_length=MAX_NAME_LENGTH, db_default="")
     # A fill that is reported after a take-back needs the plate that the pass has lost.
     plate = models.CharField(max_length=MAX_PLATE_LENGTH, blank=True)
     ended_at = models.DateTimeField(null=True)

@@ -24,6 +24,7 @@ _OPEN_STATUSES = (AssignmentStatus.ACTIVE, TransferStatus.PENDING)
 @dataclass(frozen=True)
 class _PassOutcome:
     pass_id: UUID
+    name: str
     litres: Decimal
     left_litres: Decimal
     status: str
@@ -35,6 +36,7 @@ class RecipientOutcome:
     """What became of one recipient's litres. `status` and `pass_id` prefer a pass still open."""
 
     recipient: Recipient
+    name: str
     litres: Decimal
     left_litres: Decimal
     status: str
@@ -91,13 +93,16 @@ def list_outcomes(batch: Batch) -> list[RecipientOutcome]:
     passes_by_recipient = defaultdict(list)
     for row in batch.assignments.select_related("recipient", "fuel_pass").order_by("created_at"):
         passes_by_recipient[row.recipient].append(
-            _PassOutcome(row.fuel_pass_id, row.litres, row.left_litres, row.status)
+            _PassOutcome(
+                row.fuel_pass_id, row.recipient_name, row.litres, row.left_litres, row.status
+            )
         )
     for gift in batch.gifts.select_related("recipient", "transfer").order_by("created_at"):
         transfer = gift.transfer
         passes_by_recipient[gift.recipient].append(
             _PassOutcome(
                 transfer.fuel_pass_id,
+                transfer.to_name,
                 transfer.litres,
                 ZERO,
                 transfer.current_status,
@@ -112,6 +117,8 @@ def _combine_passes(recipient: Recipient, passes: list[_PassOutcome]) -> Recipie
     main_pass = max(passes, key=lambda row: (row.status in _OPEN_STATUSES, row.litres))
     return RecipientOutcome(
         recipient=recipient,
+        # A transfer loses its name when the recipient's account is deleted.
+        name=main_pass.name or recipient.name,
         litres=sum((row.litres for row in passes), ZERO),
         left_litres=sum((row.left_litres for row in passes), ZERO),
         status=main_pass.status,

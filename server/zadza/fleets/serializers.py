@@ -85,6 +85,7 @@ class BatchPreviewSerializer(ApiSerializer):
 
 class RecipientOutcomeSerializer(ApiSerializer):
     recipient = RecipientSerializer()
+    name = serializers.CharField(help_text="The recipient’s name when the batch was sent.")
     litres = LitresField()
     left_litres = LitresField(help_text="0 for a gift.")
     status = serializers.ChoiceField(OUTCOME_STATUSES)

@@ -19,7 +19,8 @@ import { RecipientRow } from './RecipientRow';
 
 const STATUS_COLORS = { active: 'accent', claimed: 'accent', pending: 'warning' };
 
-function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, claimToken } }) {
+function OutcomeRow({ kind, outcome }) {
+  const { recipient, name, litres, leftLitres, status, claimToken } = outcome;
   const { t } = useTranslation('fleets');
   const navigation = useNavigation();
 
@@ -33,7 +34,7 @@ function OutcomeRow({ kind, outcome: { recipient, litres, leftLitres, status, cl
 
   return (
     <RecipientRow
-      recipient={recipient}
+      recipient={{ ...recipient, name }}
       subtitle={
         <Text variant="secondaryBold" color={STATUS_COLORS[status] ?? 'textSecondary'}>
           {t(`statuses.${status}`, { litres: formatVolume(leftLitres) })}

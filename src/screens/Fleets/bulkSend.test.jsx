@@ -120,6 +120,25 @@ test('a refused preview does not call an unanswered batch unsent', async () => {
   expect(screen.queryByText(/Nothing was sent/)).toBeNull();
 });
 
+test('a batch whose result is unknown is not called unsent', async () => {
+  const { user } = await openReviewStep();
+  apiServer.override('POST', '/batches', () => respondWithError(409, 'action_unconfirmed'));
+
+  await user.press(await findButton('Send 40 L'));
+
+  await screen.findByText(/whether that went through/);
+  expect(screen.queryByText(/Nothing was sent/)).toBeNull();
+});
+
+test('a batch shows the name that a person had when it was sent', async () => {
+  const detail = buildBatchDetail({ rows: [{ recipient: nomsa, litres: '15.0' }] });
+  detail.outcomes[0].name = 'Nomsa Moyo';
+
+  await openBulkSend({ batchDetails: [detail] }, ['Batch', { batchId: detail.batch.id }]);
+
+  expect(await screen.findByText('Nomsa Moyo')).toBeVisible();
+});
+
 test('the litres kept follow a fill during the review', async () => {
   const { database, device } = await openReviewStep();
   await setIsOnline(device, false);
