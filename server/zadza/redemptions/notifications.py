@@ -127,7 +127,7 @@ def _notify_of_change(
         queue_sms(phone=owner.phone, text=text)
 
     holder = Recipient.objects.filter(fills__redemption=redemption).first()
-    if holder and was_accepted:
+    if holder and (was_accepted or redemption.status == RedemptionStatus.ACCEPTED):
         fuel_pass = FuelPass.objects.get(redemptions=redemption)
         text = _render_text(template, redemption, holder.sms_language, **values)
         if fuel_pass.is_assigned:
