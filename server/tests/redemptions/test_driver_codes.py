@@ -2,6 +2,7 @@ import re
 from datetime import timedelta
 from decimal import Decimal
 
+import pytest
 from django.utils import timezone
 
 from dev.fixtures import record_fill
@@ -119,6 +120,22 @@ def test_correction_cannot_exceed_the_fill_limit(attendant, device, recipient, d
     response = device.post(f"/redemptions/{redemption.id}/correct", {"litres": "8"})
 
     assert get_error(response) == (409, "driver_fill_limit")
+
+
+@pytest.mark.parametrize("limit_name", ["fill_limit_litres", "daily_limit_litres"])
+@pytest.mark.parametrize(
+    ("later_limit", "litres", "expected_status"), [(5, 10, 200), (None, 11, 409)]
+)
+def test_correction_has_the_limit_of_its_fill(
+    attendant, device, recipient, driver_pass, limit_name, later_limit, litres, expected_status
+):
+    set_terms(recipient, **{limit_name: 10})
+    redemption = record_fill(attendant, driver_pass, 5)
+    set_terms(recipient, **{limit_name: later_limit})
+
+    response = device.post(f"/redemptions/{redemption.id}/correct", {"litres": str(litres)})
+
+    assert response.status_code == expected_status
 
 
 def test_required_odometer_cannot_be_left_out(attendant, recipient, driver_pass):

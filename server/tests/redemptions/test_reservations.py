@@ -192,6 +192,24 @@ def test_receipt_has_the_balance_after_the_deferred_debt(user, device, fuel_pass
     assert " 3 L left on this pass." in list_sms(user.phone)[-1]
 
 
+def test_result_has_the_balance_after_the_deferred_debt(user, device, fuel_pass, fill):
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 12))
+
+    result = device.post("/redemptions", {**fill, "litres": "5"}).json()
+
+    assert result["remainingLitres"] == "3.0"
+    assert user.activity.get(type="redeem").details["remainingLitres"] == "3.0"
+
+
+def test_correction_has_the_balance_after_the_debt_that_it_paid(device, fuel_pass, fill):
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 12))
+    device.post("/redemptions", {**fill, "litres": "15"})
+
+    result = device.post(f"/redemptions/{fill['id']}/correct", {"litres": "5"}).json()
+
+    assert result["remainingLitres"] == "3.0"
+
+
 @pytest.mark.parametrize("ending", ["fill", "cancel", "lapse"])
 def test_deferred_debt_is_recovered_when_the_reservation_ends(
     user, device, fuel_pass, fill, clock, ending

@@ -38,6 +38,12 @@ def rewrite_fill_entry(redemption: Redemption, *, previous_litres: Decimal) -> N
     entry.save()
 
 
+def update_entry_balance(redemption: Redemption) -> None:
+    entry = ActivityEntry.objects.get(ref_id=redemption.id, type=ActivityType.REDEEM)
+    entry.details["remainingLitres"] = f"{redemption.remaining_litres:.1f}"
+    entry.save(update_fields=["details"])
+
+
 def build_reversal_entry(redemption: Redemption) -> ActivityEntry:
     entry = _build_entry(redemption, ActivityType.REVERSAL, {})
     entry.at = redemption.changed_at

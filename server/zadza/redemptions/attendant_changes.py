@@ -10,6 +10,7 @@ from django.db import transaction
 from zadza.accounts.models import Restriction
 from zadza.common.errors import ConflictError, ForbiddenError, NotFoundError
 from zadza.common.quantities import format_litres
+from zadza.fleets.driver_fills import find_correction_terms
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.limits import load_fill_limits
 from zadza.redemptions.locks import lock_redemption
@@ -65,8 +66,10 @@ def correct_own_redemption(
         raise ConflictError("fill_decided", "Zadza has already decided on this fill.")
     if litres > redemption.litres:
         _require_within_limits(redemption, litres)
-    is_offline = redemption.mode == RedemptionMode.OFFLINE
-    return correct_redemption(redemption_id, litres, corrected_at=at, can_create_debt=is_offline)
+    can_create_debt = redemption.mode == RedemptionMode.OFFLINE or litres < redemption.litres
+    return correct_redemption(
+        redemption_id, litres, corrected_at=at, can_create_debt=can_create_debt
+    )
 
 
 def _is_late(redemption: Redemption, at: datetime, upload: Upload | None) -> bool:
@@ -91,15 +94,12 @@ def _require_within_limits(redemption: Redemption, litres: Decimal) -> None:
     cap = redemption.offline_cap_litres
     if cap is not None and litres > cap:
         raise ConflictError("over_offline_cap", f"The offline limit was {format_litres(cap)}.")
-    if redemption.fuel_pass is None:
-        return
     session_id = redemption.session_id
     limits = load_fill_limits(
-        redemption.fuel_pass,
         owner_cap=redemption.limit_litres,
+        driver_terms=find_correction_terms(redemption),
         restriction=Restriction.objects.filter(session=session_id).first() if session_id else None,
         at=redemption.redeemed_at,
-        exclude_redemption_id=redemption.id,
     )
     if limits.session_allowance is not None:
         limits = replace(limits, session_allowance=limits.session_allowance + redemption.litres)

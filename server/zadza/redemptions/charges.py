@@ -21,6 +21,13 @@ def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
     return entry
 
 
+def refresh_remaining_litres(redemption: Redemption, fuel_pass: FuelPass) -> None:
+    """Save the balance that `fuel_pass` has after the debt recovery that `redemption` caused."""
+    fuel_pass.refresh_from_db()
+    redemption.remaining_litres = fuel_pass.remaining_litres
+    redemption.save(update_fields=["remaining_litres"])
+
+
 def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
     """Make the litres a debt, which the caller collects."""
     redemption.status = RedemptionStatus.REJECTED_CONFLICT

@@ -105,13 +105,15 @@ def _find_attendant_fault(attendant: StationAttendant, time: datetime) -> Confli
 def _classify_authorized_item(
     item: SyncItem, code_facts: CodeFacts, facts: ItemFacts
 ) -> ConflictReason | None:
-    """Its fuel was dispensed on a look-up's answer, so a later reservation does not refuse it."""
+    """Its fuel was dispensed on a look-up's answer, so a later reservation only defers it."""
     if code_facts.is_spent:
         return ConflictReason.CODE_USED
     if item.litres > facts.pass_litres:
         return ConflictReason.REFUSED_ONLINE
     if code_facts.limits.find_refusal(item.litres):
         return ConflictReason.OVER_LIMIT
+    if find_other_reservation(code_facts.fuel_pass, facts.attendant.user_id, facts.now):
+        return ConflictReason.PASS_IN_USE
     return None
 
 

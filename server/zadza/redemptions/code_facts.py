@@ -11,6 +11,7 @@ from django.db.models import Max, prefetch_related_objects
 from zadza.accounts.locks import lock_users
 from zadza.accounts.models import Restriction, User
 from zadza.common.errors import NotFoundError
+from zadza.fleets.driver_fills import find_driver_terms
 from zadza.passes.models import CodeRevocation, DeviceKey, FuelPass, Reservation, RevocationReason
 from zadza.redemptions.limits import FillLimits, load_fill_limits
 from zadza.redemptions.models import Redemption, RedemptionMode, RedemptionStatus
@@ -113,11 +114,12 @@ class LockedCodes:
             last_online_fill_at=self._last_online_fill_times.get(fuel_pass.id),
             reservation=reservation,
             limits=load_fill_limits(
-                fuel_pass,
                 owner_cap=code.limit_litres,
+                driver_terms=find_driver_terms(
+                    fuel_pass, at=at, reservation=reservation if is_authorized else None
+                ),
                 restriction=self._restrictions_by_session.get(session_id) if session_id else None,
                 at=at,
-                reservation=reservation if is_authorized else None,
             ),
         )
 

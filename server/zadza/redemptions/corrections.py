@@ -14,7 +14,12 @@ from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.guards import build_in_use_error
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.redemptions.activity import rewrite_fill_entry
-from zadza.redemptions.charges import charge_owner, charge_pass, write_off_litres
+from zadza.redemptions.charges import (
+    charge_owner,
+    charge_pass,
+    refresh_remaining_litres,
+    write_off_litres,
+)
 from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_standing_redemption
@@ -87,7 +92,8 @@ def _charge_again(
         redemption.conflict_reason = redemption.resolution = redemption.hold_decision = ""
         charge_pass(redemption, fuel_pass).save()
         redemption.save()
-        recover_debts(owner.id)
+        if fuel_pass.id in recover_debts(owner.id):
+            refresh_remaining_litres(redemption, fuel_pass)
         return
     if refusal and (owner.is_deleted or not can_create_debt):
         raise refusal

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
-from uuid import UUID
 
 from django.db import models
 
@@ -11,8 +10,7 @@ from zadza.accounts.models import Restriction
 from zadza.accounts.restrictions import adjust_allowance_usage, calculate_allowance
 from zadza.common.errors import ConflictError, DomainError, ForbiddenError
 from zadza.common.quantities import format_litres
-from zadza.fleets.driver_fills import DriverTerms, find_driver_terms
-from zadza.passes.models import FuelPass, Reservation
+from zadza.fleets.driver_fills import DriverTerms
 from zadza.redemptions.models import Redemption
 
 
@@ -67,22 +65,18 @@ class FillLimits:
 
 
 def load_fill_limits(
-    fuel_pass: FuelPass,
     *,
     owner_cap: Decimal | None,
+    driver_terms: DriverTerms | None,
     restriction: Restriction | None,
     at: datetime,
-    exclude_redemption_id: UUID | None = None,
-    reservation: Reservation | None = None,
 ) -> FillLimits:
-    """The caller holds the owner's lock, which makes the daily and session figures exact."""
+    """The caller holds the owner's lock, which makes the session's figure exact."""
     if restriction and restriction.ends_at <= at:
         restriction = None
     return FillLimits(
         owner_cap=owner_cap,
-        driver_terms=find_driver_terms(
-            fuel_pass, at=at, exclude_redemption_id=exclude_redemption_id, reservation=reservation
-        ),
+        driver_terms=driver_terms,
         restriction=restriction,
         session_allowance=calculate_allowance(restriction, at=at) if restriction else None,
     )

@@ -46,7 +46,7 @@ class ConflictReason(models.TextChoices):
     PASS_IN_USE = "pass_in_use", "The pass was in use at another pump when the fill arrived"
 
 
-# An offline fill with one of these becomes its owner's debt, with no review.
+# With one of these, a fill that a token or a look-up authorized is a debt, with no review.
 DEBT_REASONS = (ConflictReason.LITRES_UNAVAILABLE, ConflictReason.PASS_IN_USE)
 
 
@@ -85,7 +85,7 @@ class Redemption(models.Model):
     station = models.ForeignKey(Station, models.PROTECT, related_name="redemptions", db_index=False)
     attendant = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
-    # The pass's balance after an accepted redemption.
+    # The pass's balance after an accepted redemption, and after any debt that it then paid.
     remaining_litres = models.DecimalField(max_digits=12, decimal_places=1, null=True)
     # What the owner had paid for the litres of an accepted redemption.
     cost = models.DecimalField(max_digits=12, decimal_places=2, null=True)

@@ -1,9 +1,8 @@
 """Tells owners, code holders, attendants and stations about redemptions."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from decimal import Decimal
-from uuid import UUID
 
 from django.template.loader import render_to_string
 
@@ -18,7 +17,7 @@ from zadza.notifications.mail import queue_mail
 from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms, queue_sms_batch
 from zadza.passes.models import Debt, FuelPass
-from zadza.redemptions.models import ConflictReason, Redemption, RedemptionStatus
+from zadza.redemptions.models import ConflictReason, Redemption, RedemptionMode, RedemptionStatus
 from zadza.stations.models import Station
 
 RECEIPT_SMS = SmsText("Zadza: {litres} {grade} filled at {station}. {balance} left on this pass.")
@@ -45,10 +44,7 @@ REVERSAL_SMS = SmsText(
 BALANCE_SMS = SmsText("{balance} left on this pass.")
 
 
-def notify_of_new_redemptions(
-    redemptions: Sequence[Redemption], debtor_ids: Collection[UUID]
-) -> None:
-    """The passes of `debtor_ids` can have paid a debt since their redemptions."""
+def notify_of_new_redemptions(redemptions: Sequence[Redemption]) -> None:
     owner_messages = []
     conflicts_by_station = defaultdict(list)
     for redemption in redemptions:
@@ -59,18 +55,19 @@ def notify_of_new_redemptions(
         if owner is None:
             continue
         ids = {"redemptionId": redemption.id, "passId": redemption.fuel_pass_id}
+        fuel_pass = redemption.fuel_pass
+        holder = find_code_holder(fuel_pass) if fuel_pass else None
         if redemption.status == RedemptionStatus.REJECTED_CONFLICT:
             publish_event(owner.id, EventType.CONFLICT, **ids)
             is_in_use = redemption.conflict_reason == ConflictReason.PASS_IN_USE
             template = IN_USE_SMS if is_in_use else SHORTFALL_SMS
             owner_messages.append((owner.phone, _render_debt(template, redemption, owner)))
+            if holder and fuel_pass and is_in_use:
+                text = _render_text(IN_USE_SMS, redemption, holder.sms_language)
+                _send_holder_sms(holder, text, fuel_pass)
             continue
         publish_event(owner.id, EventType.REDEMPTION, **ids)
-        fuel_pass, balance = redemption.fuel_pass, redemption.remaining_litres or ZERO
-        if fuel_pass and owner.id in debtor_ids:
-            fuel_pass.refresh_from_db()
-            balance = fuel_pass.remaining_litres
-        holder = find_code_holder(fuel_pass) if fuel_pass else None
+        balance = redemption.remaining_litres or ZERO
         if owner.sms_receipts:
             owner_messages.append(
                 (owner.phone, _render_receipt(redemption, owner, holder, balance))
@@ -127,7 +124,8 @@ def _notify_of_change(
         queue_sms(phone=owner.phone, text=text)
 
     holder = Recipient.objects.filter(fills__redemption=redemption).first()
-    if holder and (was_accepted or redemption.status == RedemptionStatus.ACCEPTED):
+    is_online = redemption.mode == RedemptionMode.ONLINE
+    if holder and (is_online or was_accepted or redemption.status == RedemptionStatus.ACCEPTED):
         fuel_pass = FuelPass.objects.get(redemptions=redemption)
         text = _render_text(template, redemption, holder.sms_language, **values)
         if fuel_pass.is_assigned:

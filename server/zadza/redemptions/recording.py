@@ -12,8 +12,8 @@ from zadza.passes.expiry import expire_pass, reopen_expired_pass
 from zadza.passes.models import PassStatus
 from zadza.passes.reservations import delete_reservation, set_reservation
 from zadza.passes.short_code_format import get_minute
-from zadza.redemptions.activity import build_fill_entry
-from zadza.redemptions.charges import charge_owner, charge_pass
+from zadza.redemptions.activity import build_fill_entry, update_entry_balance
+from zadza.redemptions.charges import charge_owner, charge_pass, refresh_remaining_litres
 from zadza.redemptions.code_facts import CodeFacts
 from zadza.redemptions.holds import collect_and_pay
 from zadza.redemptions.limits import adjust_session_usage
@@ -89,6 +89,8 @@ class RedemptionWriter:
         redemption.conflict_reason = reason
         charge_owner(redemption, facts.owner.id)
         self._debtor_ids.add(facts.owner.id)
+        if redemption.mode == RedemptionMode.ONLINE:
+            advance_short_code(facts.fuel_pass, spent_minute=_get_spent_minute(redemption, facts))
         self._add_charged(redemption, facts, odometer_km)
 
     def reject(
@@ -113,7 +115,20 @@ class RedemptionWriter:
         # Collection reloads passes, so it waits until the batch has finished with its own copies.
         charged_redemptions = [row for row in self._redemptions if row.resolution]
         debtor_ids = collect_and_pay(self._debtor_ids, charged_redemptions)
-        notify_of_new_redemptions(self._redemptions, debtor_ids)
+        self._refresh_balances(debtor_ids)
+        notify_of_new_redemptions(self._redemptions)
+
+    def _refresh_balances(self, debtor_ids: list[UUID]) -> None:
+        """A debtor's pass can have paid a debt after its last redemption."""
+        last_redemptions = {
+            row.fuel_pass: row
+            for row in self._redemptions
+            if row.owner_id in debtor_ids and row.status == RedemptionStatus.ACCEPTED
+        }
+        for fuel_pass, redemption in last_redemptions.items():
+            if fuel_pass:
+                refresh_remaining_litres(redemption, fuel_pass)
+                update_entry_balance(redemption)
 
     def _add_charged(
         self, redemption: Redemption, facts: CodeFacts, odometer_km: int | None
@@ -139,7 +154,12 @@ class RedemptionWriter:
         if facts.is_driver_code:
             # The driver's next fill in this batch reads this one for the daily limit.
             self._insert_rows()
-            record_driver_fill(redemption, odometer_km=odometer_km, used_driver_code=True)
+            record_driver_fill(
+                redemption,
+                terms=facts.limits.driver_terms,
+                odometer_km=odometer_km,
+                used_driver_code=True,
+            )
 
     def _insert_rows(self) -> None:
         Redemption.objects.bulk_create(self._unsaved_redemptions)

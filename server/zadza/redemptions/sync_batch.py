@@ -190,8 +190,8 @@ def _load_offline_fills(
 
 def _is_chargeable(item: SyncItem, reason: ConflictReason, facts: CodeFacts) -> bool:
     """A deleted account can never repay a debt, so its conflict stays open for an operator."""
-    is_offline = item.mode == RedemptionMode.OFFLINE
-    return is_offline and reason in DEBT_REASONS and not facts.owner.is_deleted
+    is_authorized = item.mode == RedemptionMode.OFFLINE or facts.is_reserved_at(item.redeemed_at)
+    return is_authorized and reason in DEBT_REASONS and not facts.owner.is_deleted
 
 
 def _load_pass_litres(facts: CodeFacts) -> Decimal:
