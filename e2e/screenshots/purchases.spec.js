@@ -259,6 +259,7 @@ test('card and saved methods', async ({ openSignedInApp }) => {
   await clickButton(page, 'Add a wallet');
   await captureWhenVisible(page, 'Save wallet', 'methods-add');
   await clickButton(page, 'Save wallet');
+  await page.getByText('Wallet saved').waitFor();
 
   const body = { method: 'omari', walletPhone: WALLETS.approves };
   await callApi('POST', '/payment-methods', { token, body });
