@@ -1,8 +1,9 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServerTime } from '../../hooks/useServerTime';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { useGetCurrentPassesQuery } from '../../services/Passes/passesApi';
@@ -13,17 +14,23 @@ import {
   useGetPricesQuery,
   useGetSavedMethodsQuery,
 } from '../../services/Purchases/purchasesApi';
+import { toDayKey } from '../../utils/dates';
 import { selectLastOrder } from './purchasesSlice';
 
 const PAUSED_METHOD_POLLING_INTERVAL_MS = 15_000;
 
-// The tab stays mounted, so mounting alone would leave an old price on screen.
-function useRefetchOnFocus({ refetch }) {
-  useFocusEffect(
-    useCallback(() => {
+/**
+ * Refetches `query` when Buy gains focus, because the tab stays mounted, and when a new Harare day
+ * resets the daily limit.
+ */
+function useRefetchWhileFocused({ refetch }, dayKey) {
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused) {
       refetch();
-    }, [refetch]),
-  );
+    }
+  }, [dayKey, isFocused, refetch]);
 }
 
 /** The offered methods, polled while one is paused so that Buy shows when it resumes. */
@@ -51,9 +58,10 @@ export function useOrderData() {
   const recipients = useGetRecipientsQuery().data;
   const lastOrder = useSelector(selectLastOrder);
   const isOnline = useIsOnline();
-  useRefetchOnFocus(queries.prices);
-  useRefetchOnFocus(queries.offeredMethods);
-  useRefetchOnFocus(queries.defaults);
+  const dayKey = toDayKey(useServerTime());
+  useRefetchWhileFocused(queries.prices, dayKey);
+  useRefetchWhileFocused(queries.offeredMethods, dayKey);
+  useRefetchWhileFocused(queries.defaults, dayKey);
 
   // The defaults are not stored, and offline the form is shown without them.
   const incompleteQuery = Object.values(queries).find(
