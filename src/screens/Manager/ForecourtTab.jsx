@@ -6,23 +6,30 @@ import {
   ListCard,
   ListRow,
   SectionHeader,
+  StaleDataBanner,
   StockSwitches,
   Text,
 } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSetStationStockMutation } from '../../services/Manager/managerApi';
+import {
+  useGetManagedStationsQuery,
+  useSetStationStockMutation,
+} from '../../services/Manager/managerApi';
 import { HoursSheet } from './HoursSheet';
 import { TabPage } from './TabPage';
 
 export function ForecourtTab({ station, header }) {
   const { t } = useTranslation(['manager', 'stations']);
   const isOnline = useIsOnline();
+  // Subscribing refetches `station`, whose stock an attendant can change.
+  const query = useGetManagedStationsQuery();
   const [setStock, { error, isLoading }] = useSetStationStockMutation();
   const [isEditingHours, setIsEditingHours] = useState(false);
   const [opensAt, closesAt] = station.hours.split('-');
 
   return (
-    <TabPage header={header}>
+    <TabPage header={header} onRefresh={query.refetch}>
+      <StaleDataBanner query={query} />
       <Text variant="secondary" color="textSecondary">
         {t('forecourt.note')}
       </Text>

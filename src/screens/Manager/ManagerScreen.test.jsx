@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import {
   buildManagedStation,
@@ -93,4 +94,34 @@ test('a fill with an unanswered query cannot be queried again', async () => {
 
   expect(await findButton('See your query')).toBeVisible();
   expect(screen.queryByText('Query this line')).toBeNull();
+});
+
+test('the Station tab shows a change of stock from another phone', async () => {
+  const { user, database } = await openManager({ grades: ['diesel'] });
+  const stationTab = await screen.findByRole('radio', { name: 'Station' });
+  database.managedStations[0].grades = [];
+
+  await user.press(stationTab);
+
+  expect(await screen.findByRole('switch', { name: /Diesel/, checked: false })).toBeVisible();
+});
+
+test('refreshing a statement shows its payment', async () => {
+  const statement = buildStationStatement();
+  const { user } = await openManager({ statements: [statement], lines: [buildStatementLine()] });
+  await user.press(await findButton(/Your next payout/));
+  await findButton(/Unleaded/);
+  Object.assign(statement, { state: 'paid', paidAt: '2027-01-10T08:00:00Z' });
+
+  await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await screen.findByText('Paid 10 Jan 2027')).toBeVisible();
+});
+
+test('an attendant with no signed-in phone is not said to have never synced', async () => {
+  const { user } = await openManager({ attendants: [buildStaffMember({ devices: [] })] });
+
+  await user.press(await screen.findByRole('radio', { name: 'Staff' }));
+
+  expect(await screen.findByText('No signed-in phone has synced')).toBeVisible();
 });

@@ -97,12 +97,14 @@ export function StationStatementScreen({ route }) {
   const [openLine, setOpenLine] = useState(null);
   const [drafts, setDrafts] = useState({});
 
+  const refetchQueries = () => Promise.all([statementQuery.refetch(), linesQuery.refetch()]);
+
   return (
     <Screen title={t('statement.title')} isScrollable={!statementQuery.data}>
       <QueryState query={statementQuery}>
         {(statement) => (
           <PagedCardList
-            query={linesQuery}
+            query={{ ...linesQuery, refetch: refetchQueries }}
             header={
               <>
                 <OfflineBanner />
