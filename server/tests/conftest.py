@@ -8,8 +8,10 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.demo_data.stations import create_prices
 from tests import sms
+from tests.back_office.helpers import create_operator_client
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import create_client
+from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.common.redis_client import get_circuit_breaker
 
 pytest_plugins = ["tests.database_flush", "tests.provider_server"]
@@ -52,6 +54,22 @@ def client(user):
 @pytest.fixture
 def attendant(prices):
     return create_attendant()
+
+
+@pytest.fixture
+def support(db):
+    """Like `finance` and `administrator`, a back-office client signed in with that role."""
+    return create_operator_client(SUPPORT)
+
+
+@pytest.fixture
+def finance(db):
+    return create_operator_client(FINANCE)
+
+
+@pytest.fixture
+def administrator(db):
+    return create_operator_client(ADMINISTRATOR)
 
 
 @pytest.fixture

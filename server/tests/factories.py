@@ -3,7 +3,7 @@ import factory
 from dev.fixtures import assign_station, grant_pass
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
-from zadza.stations.models import Station
+from zadza.stations.models import Price, Station
 
 
 class UserFactory(factory.django.DjangoModelFactory):
@@ -33,3 +33,7 @@ def create_attendant(station=None):
 
 def buy_pass(owner, litres=20, grade=Grade.UNLEADED):
     return grant_pass(owner, grade=grade, litres=litres)
+
+
+def set_unleaded_price(price):
+    Price.objects.create(grade=Grade.UNLEADED, price_per_litre=price)

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from threading import Barrier
 from uuid import uuid4
 
@@ -26,6 +27,15 @@ def create_client(user=None):
 def get_error(response):
     """Return `(status, code)` of a refusal."""
     return response.status_code, response.json().get("code")
+
+
+def build_deadline(**offset):
+    """Return the Action-Deadline header's value for now plus `timedelta(**offset)`."""
+    return str(int((timezone.now() + timedelta(**offset)).timestamp() * 1000))
+
+
+def convert_to_full_width(text):
+    return "".join(chr(ord(char) + 0xFEE0) if char != " " else "\u3000" for char in text)
 
 
 def reload_instance(instance):

@@ -39,8 +39,8 @@ CARS = [
 
 def create_accounts() -> None:
     motorist = User.objects.create(phone=MOTORIST_PHONE, display_name="Tariro Moyo")
-    attendant = _create_attendant(ATTENDANT_PHONE, "Blessing Ncube", get_demo_station())
-    second_attendant = _create_attendant(
+    attendant = create_attendant(ATTENDANT_PHONE, "Blessing Ncube", get_demo_station())
+    second_attendant = create_attendant(
         SECOND_ATTENDANT_PHONE, "Kuda Sibanda", Station.objects.get(name="Borrowdale Forecourt")
     )
     attendants = cycle([attendant, attendant, second_attendant])
@@ -56,7 +56,7 @@ def create_accounts() -> None:
     refund_pass(owner_id=motorist.id, pass_id=grant_pass(motorist, grade="blend", litres=5).id)
 
 
-def _create_attendant(phone: str, name: str, station: Station) -> User:
+def create_attendant(phone: str, name: str, station: Station) -> User:
     return assign_station(User.objects.create(phone=phone, display_name=name), station)
 
 

@@ -8,9 +8,9 @@ from uuid import uuid4
 import time_machine
 from django.utils import timezone
 
-from dev.demo_data.accounts import ATTENDANT_PHONE
+from dev.demo_data.accounts import ATTENDANT_PHONE, create_attendant
 from dev.demo_data.stations import get_demo_station
-from dev.fixtures import assign_station, grant_pass, record_fill
+from dev.fixtures import grant_pass, record_fill
 from zadza.accounts.models import User
 from zadza.common.choices import Grade
 from zadza.shifts.models import Shift
@@ -30,8 +30,8 @@ def create_station_trade() -> None:
         add_manager(station_id=managed_station.id, user_id=manager.id)
     attendants_by_hour = {
         6: User.objects.get(phone=ATTENDANT_PHONE),
-        14: _create_attendant(station, "+263771000022", "Rumbi Zhou"),
-        22: _create_attendant(station, "+263771000023", "Tapiwa Mhlanga"),
+        14: create_attendant("+263771000022", "Rumbi Zhou", station),
+        22: create_attendant("+263771000023", "Tapiwa Mhlanga", station),
     }
     customer = User.objects.create(phone="+263771000031", display_name="Anesu Phiri")
     for days_ago in range(TRADING_DAY_COUNT, -1, -1):
@@ -62,7 +62,3 @@ def record_shift(attendant: User, customer: User, day: date, hour: int) -> None:
         ):
             fuel_pass = grant_pass(customer, grade=random.choice(Grade.values), litres=60)
             record_fill(attendant, fuel_pass, litres)
-
-
-def _create_attendant(station: Station, phone: str, name: str) -> User:
-    return assign_station(User.objects.create(phone=phone, display_name=name), station)

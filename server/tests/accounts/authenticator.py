@@ -20,3 +20,8 @@ def register_passkey(client, authenticator, label="Pixel 8"):
 def create_assertion(authenticator):
     options = create_client().post("/auth/passkeys/options").json()["options"]
     return authenticator.get_assertion(options)
+
+
+def sign_in_with_passkey(authenticator):
+    body = {"credential": create_assertion(authenticator)}
+    return create_client().post("/auth/passkeys/verify", body)

@@ -6,7 +6,7 @@ from django.utils import timezone
 from django.utils.dateparse import parse_datetime
 
 from tests.accounts import social
-from tests.accounts.authenticator import create_assertion
+from tests.accounts.authenticator import sign_in_with_passkey
 from tests.accounts.helpers import (
     create_restricted_client,
     get_end_reason,
@@ -127,11 +127,7 @@ class TestLostPhone:
         assert get_end_reason(client) == "revoked_by_new_phone"
 
     def test_passkey_cannot_sign_in(self, new_client, authenticator):
-        body = {"credential": create_assertion(authenticator)}
-
-        response = create_client().post("/auth/passkeys/verify", body)
-
-        assert get_error(response) == (403, "passkey_blocked")
+        assert get_error(sign_in_with_passkey(authenticator)) == (403, "passkey_blocked")
 
     def test_identity_cannot_sign_in(self, new_client, identity_provider):
         response = social.sign_in(social.get_credential(identity_provider, "google"))
@@ -161,11 +157,7 @@ class TestReinstatedAccount:
         assert "details" not in client.get("/me").json()
 
     def test_earlier_passkey_cannot_sign_in(self, authenticator):
-        body = {"credential": create_assertion(authenticator)}
-
-        response = create_client().post("/auth/passkeys/verify", body)
-
-        assert get_error(response) == (403, "passkey_blocked")
+        assert get_error(sign_in_with_passkey(authenticator)) == (403, "passkey_blocked")
 
     def test_earlier_identity_cannot_sign_in(self, identity_provider):
         response = social.sign_in(social.get_credential(identity_provider, "google"))

@@ -7,6 +7,7 @@ from tests.accounts.authenticator import (
     create_authenticator,
     create_registration,
     register_passkey,
+    sign_in_with_passkey,
 )
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
@@ -16,7 +17,7 @@ REJECTED = (400, "passkey_rejected")
 EXPIRED = (400, "challenge_expired")
 
 
-def sign_in(credential):
+def post_assertion(credential):
     return create_client().post("/auth/passkeys/verify", {"credential": credential})
 
 
@@ -25,7 +26,7 @@ def list_passkeys(client):
 
 
 def test_passkey_signs_in_to_its_account(user, authenticator):
-    body = sign_in(create_assertion(authenticator)).json()
+    body = sign_in_with_passkey(authenticator).json()
 
     assert find_session(body["token"]).user == user
     assert body["user"]["authProviders"] == ["phone", "passkey"]
@@ -33,9 +34,9 @@ def test_passkey_signs_in_to_its_account(user, authenticator):
 
 def test_replayed_sign_in_challenge_is_refused(authenticator):
     assertion = create_assertion(authenticator)
-    assert sign_in(assertion).status_code == 200
+    assert post_assertion(assertion).status_code == 200
 
-    assert get_error(sign_in(assertion)) == EXPIRED
+    assert get_error(post_assertion(assertion)) == EXPIRED
 
 
 def test_replayed_registration_challenge_is_refused(client):
@@ -60,26 +61,26 @@ def test_credential_id_cannot_move_to_another_account(authenticator):
 def test_signature_from_another_key_is_refused(authenticator):
     authenticator.private_key = create_authenticator().private_key
 
-    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in_with_passkey(authenticator)) == REJECTED
 
 
 def test_assertion_without_user_verification_is_refused(authenticator):
     authenticator.flags = USER_PRESENT
 
-    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in_with_passkey(authenticator)) == REJECTED
 
 
 def test_unlisted_origin_is_refused(authenticator):
     authenticator.origin = "https://zadza.example"
 
-    assert get_error(sign_in(create_assertion(authenticator))) == REJECTED
+    assert get_error(sign_in_with_passkey(authenticator)) == REJECTED
 
 
 def test_android_origin_of_a_listed_certificate_is_accepted(authenticator, settings):
     settings.PASSKEY_ORIGINS = [build_android_origin(":".join(["FF"] * 32))]
     authenticator.origin = f"android:apk-key-hash:{'_' * 42}8"
 
-    assert sign_in(create_assertion(authenticator)).status_code == 200
+    assert sign_in_with_passkey(authenticator).status_code == 200
 
 
 @pytest.mark.parametrize("field", ["clientDataJSON", "authenticatorData", "signature"])
@@ -88,7 +89,7 @@ def test_malformed_assertion_is_refused(authenticator, field, value):
     assertion = create_assertion(authenticator)
     assertion["response"][field] = value
 
-    assert get_error(sign_in(assertion)) == REJECTED
+    assert get_error(post_assertion(assertion)) == REJECTED
 
 
 @pytest.mark.parametrize("value", [None, "é", "AAAA", "oA"])
@@ -102,7 +103,7 @@ def test_malformed_attestation_is_refused(client, value):
 def test_removed_passkey_no_longer_signs_in(client, authenticator):
     client.delete(f"/me/passkeys/{list_passkeys(client)[0]['id']}")
 
-    assert get_error(sign_in(create_assertion(authenticator))) == (400, "passkey_unknown")
+    assert get_error(sign_in_with_passkey(authenticator)) == (400, "passkey_unknown")
 
 
 def test_passkey_can_be_relabelled(client, authenticator):

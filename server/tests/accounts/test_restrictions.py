@@ -6,7 +6,12 @@ import pytest
 
 from dev.demo_data.accounts import MOTORIST_PHONE
 from dev.fixtures import grant_credit
-from tests.accounts.authenticator import create_assertion, create_authenticator, register_passkey
+from tests.accounts.authenticator import (
+    create_assertion,
+    create_authenticator,
+    register_passkey,
+    sign_in_with_passkey,
+)
 from tests.accounts.helpers import (
     create_restricted_client,
     create_token_client,
@@ -90,9 +95,7 @@ def test_ending_every_session_does_not_escape_the_restriction(user, client):
 
 
 def test_passkey_sign_in_is_not_restricted(authenticator):
-    body = {"credential": create_assertion(authenticator)}
-
-    token = create_client().post("/auth/passkeys/verify", body).json()["token"]
+    token = sign_in_with_passkey(authenticator).json()["token"]
 
     assert get_reason(create_token_client(token)) is None
 

@@ -3,16 +3,11 @@
 from decimal import Decimal
 
 from dev.fixtures import record_fill
-from tests.factories import buy_pass
+from tests.factories import buy_pass, set_unleaded_price
 from tests.helpers import create_client, reload_instance
 from tests.redemptions.helpers import send_pass
 from zadza.passes.split_merge import merge_passes, split_pass
 from zadza.redemptions.corrections import correct_redemption
-from zadza.stations.models import Price
-
-
-def set_price(price):
-    Price.objects.create(grade="unleaded", price_per_litre=price)
 
 
 def get_figures(user):
@@ -23,7 +18,7 @@ def get_figures(user):
 def test_split_passes_save_what_the_whole_pass_would(user, attendant, fuel_pass):
     portions = [Decimal("6.7"), Decimal("6.7"), Decimal("6.6")]
     children = split_pass(owner_id=user.id, pass_id=fuel_pass.id, portions=portions)
-    set_price("1.70")
+    set_unleaded_price("1.70")
 
     for child in children:
         record_fill(attendant, child, child.remaining_litres)
@@ -32,7 +27,7 @@ def test_split_passes_save_what_the_whole_pass_would(user, attendant, fuel_pass)
 
 
 def test_merged_pass_costs_the_average_price(user, attendant, fuel_pass):
-    set_price("1.80")
+    set_unleaded_price("1.80")
     merged_pass = merge_passes(owner_id=user.id, pass_ids=[fuel_pass.id, buy_pass(user).id])
 
     record_fill(attendant, merged_pass, 10)
@@ -42,7 +37,7 @@ def test_merged_pass_costs_the_average_price(user, attendant, fuel_pass):
 
 def test_gift_keeps_its_cost_for_the_recipient(attendant, fuel_pass):
     recipient = send_pass(fuel_pass)
-    set_price("1.50")
+    set_unleaded_price("1.50")
 
     record_fill(attendant, reload_instance(fuel_pass), 10)
 
@@ -58,9 +53,9 @@ def test_gift_adds_nothing_to_the_senders_savings(user, attendant, fuel_pass):
 
 
 def test_corrected_fill_keeps_the_price_of_its_time(user, attendant, fuel_pass):
-    set_price("1.70")
+    set_unleaded_price("1.70")
     redemption = record_fill(attendant, fuel_pass, 15)
-    set_price("1.90")
+    set_unleaded_price("1.90")
 
     correct_redemption(redemption.id, Decimal(5))
 

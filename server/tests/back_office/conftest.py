@@ -5,32 +5,15 @@ import time_machine
 from django.db.models import Q
 from django.utils import timezone
 
-from tests.back_office.helpers import create_operator_client
 from tests.factories import buy_pass
 from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from tests.support.helpers import transfer_to_new_user
-from zadza.back_office.access.roles import ADMINISTRATOR, FINANCE, SUPPORT
 from zadza.passes.sales import refund_pass
 from zadza.redemptions.models import Redemption, SyncRecord
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.models import StationStatement
 from zadza.support.cases import open_receipt_case
 from zadza.support.payouts import request_payout
-
-
-@pytest.fixture
-def support(db):
-    return create_operator_client(SUPPORT)
-
-
-@pytest.fixture
-def finance(db):
-    return create_operator_client(FINANCE)
-
-
-@pytest.fixture
-def administrator(db):
-    return create_operator_client(ADMINISTRATOR)
 
 
 @pytest.fixture

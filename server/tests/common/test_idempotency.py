@@ -1,10 +1,7 @@
-from datetime import timedelta
-
 import pytest
-from django.utils import timezone
 
 from tests.factories import UserFactory, buy_pass
-from tests.helpers import create_client, get_error, run_concurrently, transactional
+from tests.helpers import build_deadline, create_client, get_error, run_concurrently, transactional
 from zadza.passes.models import FuelPass
 
 
@@ -13,10 +10,6 @@ def post_split(client, fuel_pass, portions=(10, 10), *, deadline=None):
     if deadline is not None:
         headers["Action-Deadline"] = deadline
     return client.post(f"/passes/{fuel_pass.id}/split", {"portions": portions}, headers=headers)
-
-
-def build_deadline(**offset):
-    return str(int((timezone.now() + timedelta(**offset)).timestamp() * 1000))
 
 
 def test_repeat_returns_the_first_response(client, fuel_pass):

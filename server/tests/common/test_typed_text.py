@@ -2,14 +2,11 @@ from decimal import Decimal
 
 import pytest
 
+from tests.helpers import convert_to_full_width
 from zadza.common.crockford import normalize_code
 from zadza.common.phones import parse_phone
 from zadza.common.quantities import parse_litres
 from zadza.common.typed_text import normalize_digit_code
-
-
-def convert_to_full_width(text):
-    return "".join(chr(ord(char) + 0xFEE0) if char != " " else "\u3000" for char in text)
 
 
 @pytest.mark.parametrize(

@@ -11,7 +11,7 @@ from django.db import transaction
 from tests import sms
 from tests.helpers import reload_instance, run_concurrently, transactional
 from tests.sms import RecordingSmsSender, list_sms
-from zadza.common.redis_client import get_circuit_breaker
+from zadza.common.redis_client import CircuitBreaker
 from zadza.notifications import outbox
 from zadza.notifications.delivery import (
     CLAIM_DURATIONS,
@@ -197,7 +197,7 @@ def test_transaction_queues_one_job(enqueue_task, django_capture_on_commit_callb
 def test_only_a_sign_in_code_is_sent_by_its_request_without_redis(
     monkeypatch, django_capture_on_commit_callbacks
 ):
-    monkeypatch.setattr(type(get_circuit_breaker()), "is_open", True)
+    monkeypatch.setattr(CircuitBreaker, "is_open", True)
 
     with django_capture_on_commit_callbacks(execute=True):
         queue_sms(phone=PHONE, text="Paid")

@@ -2,18 +2,12 @@ from decimal import Decimal
 
 import pytest
 
-from tests.back_office.helpers import create_operator_client, get_form_errors, run_operation
+from tests.back_office.helpers import get_form_errors, run_operation
 from tests.sms import list_sms
 from zadza.activity.models import ActivityEntry
-from zadza.back_office.access.roles import FINANCE, SUPPORT
 from zadza.purchases.models import BankDeposit
 
 ADD_URL = "/admin/purchases/bankdeposit/add/"
-
-
-@pytest.fixture
-def finance(db):
-    return create_operator_client(FINANCE)
 
 
 def fetch_details(buyer):
@@ -90,5 +84,5 @@ def test_spent_deposit_cannot_be_reversed(finance, buyer):
     assert "only $4,768.00" in get_form_errors(response)["__all__"]
 
 
-def test_support_cannot_confirm_a_deposit(buyer):
-    assert post_deposit(create_operator_client(SUPPORT), buyer).status_code == 403
+def test_support_cannot_confirm_a_deposit(support, buyer):
+    assert post_deposit(support, buyer).status_code == 403

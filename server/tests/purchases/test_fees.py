@@ -3,17 +3,15 @@ from decimal import Decimal
 import pytest
 
 from dev.fixtures import grant_credit
-from tests.back_office.helpers import create_operator_client
 from tests.helpers import reload_instance
-from zadza.back_office.access.roles import FINANCE
 from zadza.purchases.models import PaymentFee
 
 
 @pytest.fixture
-def purchase(buyer):
+def purchase(buyer, finance):
     """The provider collects 20.00 of it, at a fee of 2.5%."""
     form = {"method": "ecocash", "percent": "2,5 %"}
-    create_operator_client(FINANCE).post("/admin/purchases/paymentfee/add/", form)
+    finance.post("/admin/purchases/paymentfee/add/", form)
     grant_credit(buyer.user, Decimal(12))
     return buyer.place_order(useCredit=True)
 

@@ -7,11 +7,10 @@ import pytest
 from django.utils import timezone
 
 from dev.fixtures import grant_credit
-from tests.back_office.helpers import create_operator_client, get_form_errors
+from tests.back_office.helpers import get_form_errors
 from tests.factories import buy_pass
 from tests.helpers import create_client, get_error, run_concurrently, transactional
 from tests.purchases.drivers import build_order
-from zadza.back_office.access.roles import FINANCE, SUPPORT
 from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.passes.debts import create_debt
 from zadza.passes.models import FuelPass
@@ -117,10 +116,6 @@ def test_concurrent_orders_cannot_exceed_a_limit(buyer):
 
 
 class TestBackOffice:
-    @pytest.fixture
-    def finance(self, db):
-        return create_operator_client(FINANCE)
-
     def test_finance_raises_one_customers_limits(self, finance, user):
         finance.post(ADD_URL, build_limits("5000", phone=user.phone))
 
@@ -138,5 +133,5 @@ class TestBackOffice:
 
         assert get_form_errors(response)["max_held_litres"] == "Everyone already has 2,000 L."
 
-    def test_support_cannot_raise_a_limit(self, user):
-        assert create_operator_client(SUPPORT).get(ADD_URL).status_code == 403
+    def test_support_cannot_raise_a_limit(self, support):
+        assert support.get(ADD_URL).status_code == 403

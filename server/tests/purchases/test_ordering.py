@@ -1,19 +1,13 @@
 from decimal import Decimal
 
 import pytest
-from django.utils import timezone
 
 from dev.fixtures import grant_credit
-from tests.factories import UserFactory
+from tests.factories import UserFactory, set_unleaded_price
 from tests.helpers import create_client, get_error, run_concurrently, transactional
 from tests.purchases.drivers import METHODS, build_order
 from zadza.activity.models import ActivityEntry
 from zadza.purchases.models import PaymentMethodPause, Purchase
-from zadza.stations.models import Price
-
-
-def set_unleaded_price(price):
-    Price.objects.create(grade="unleaded", price_per_litre=price, effective_from=timezone.now())
 
 
 def test_order_is_pending_without_a_pass(buyer):

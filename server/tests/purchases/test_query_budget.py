@@ -85,7 +85,7 @@ def test_declined_card_is_not_queried_once_its_checkout_has_lapsed(buyer):
 
 
 def test_buyers_beyond_the_budget_all_get_their_pass(buyer, settings, time_machine):
-    """A tenth of 50 buyers a minute for 15 minutes on 40 queries a minute, with no callbacks."""
+    """5 orders a minute for 15 minutes, on a budget of 4 queries a minute and no callbacks."""
     set_budget(settings, 4, "innbucks")
     for _ in range(15):
         other_buyer = Buyer(UserFactory(), buyer.provider_server, time_machine)

@@ -1,13 +1,12 @@
 from decimal import Decimal
 
 import pytest
-from django.utils import timezone
 
 from dev.fake_services.http import Response
 from dev.fixtures import grant_credit
-from tests.helpers import get_error
+from tests.factories import set_unleaded_price
+from tests.helpers import build_deadline, get_error
 from tests.purchases.drivers import build_order
-from zadza.stations.models import Price
 
 
 @pytest.fixture
@@ -41,10 +40,9 @@ def test_repeated_retry_returns_the_same_purchase(buyer, declined_purchase):
 
 
 def test_retry_that_arrives_after_its_action_deadline_starts_nothing(buyer, declined_purchase):
-    deadline = str(int(timezone.now().timestamp() - 1) * 1000)
 
     path = f"/purchases/{declined_purchase.id}/retry"
-    response = buyer.post(path, headers={"Action-Deadline": deadline})
+    response = buyer.post(path, headers={"Action-Deadline": build_deadline(seconds=-1)})
 
     assert get_error(response) == (409, "action_expired")
 
@@ -73,13 +71,13 @@ def test_unanswered_query_does_not_overwrite_a_decline(buyer, declined_purchase)
 
 
 def test_retry_never_charges_a_new_price(buyer, declined_purchase):
-    Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=timezone.now())
+    set_unleaded_price("1.70")
 
     assert get_error(buyer.retry_purchase(declined_purchase)) == (409, "price_changed")
 
 
 def test_retry_charges_a_new_total_that_the_buyer_confirmed(buyer, declined_purchase):
-    Price.objects.create(grade="unleaded", price_per_litre="1.70", effective_from=timezone.now())
+    set_unleaded_price("1.70")
 
     assert (
         buyer.retry_purchase(declined_purchase, expectedAmount="34.00").json()["amount"] == "34.00"

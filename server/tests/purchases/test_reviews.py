@@ -8,11 +8,10 @@ from django.contrib.admin.models import LogEntry
 from dev.fake_services.card import FLAGGED_CARD
 from dev.fake_services.http import build_json
 from dev.fixtures import grant_credit
-from tests.back_office.helpers import create_operator_client, run_operation
+from tests.back_office.helpers import run_operation
 from tests.helpers import reload_instance
 from tests.purchases.drivers import QUERY_PATHS
 from tests.sms import list_sms
-from zadza.back_office.access.roles import FINANCE
 from zadza.common.errors import ConflictError, DomainError
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
 
@@ -37,8 +36,8 @@ def test_buyer_cannot_cancel_a_payment_in_review(buyer, flagged_purchase):
     assert buyer.post(f"/purchases/{flagged_purchase.id}/cancel").json()["status"] == "pending"
 
 
-def test_finance_issues_the_pass_and_the_buyer_is_told(buyer, flagged_purchase):
-    run_operation(create_operator_client(FINANCE), flagged_purchase, "issue_pass")
+def test_finance_issues_the_pass_and_the_buyer_is_told(finance, buyer, flagged_purchase):
+    run_operation(finance, flagged_purchase, "issue_pass")
 
     assert buyer.get_holdings() == (1, "0.00")
     assert flagged_purchase.reference in list_sms(buyer.user.phone)[0]
@@ -117,9 +116,9 @@ def test_review_cannot_credit_more_than_the_payment(flagged_purchase):
         resolve_review(flagged_purchase, credit_amount=Decimal(2700))
 
 
-def test_chargeback_of_a_credited_payment_shows_the_credit_taken(flagged_purchase):
+def test_chargeback_of_a_credited_payment_shows_the_credit_taken(finance, flagged_purchase):
     resolve_review(flagged_purchase, credit_amount=Decimal(27))
 
-    run_operation(create_operator_client(FINANCE), flagged_purchase, "charge_back")
+    run_operation(finance, flagged_purchase, "charge_back")
 
     assert "Taken from credit: empty → $27.00" in LogEntry.objects.get().change_message

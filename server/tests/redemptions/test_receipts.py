@@ -3,18 +3,13 @@ from datetime import timedelta
 import pytest
 
 from dev.fixtures import record_fill
-from tests.factories import buy_pass, create_attendant
+from tests.factories import buy_pass, create_attendant, set_unleaded_price
 from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from tests.redemptions.helpers import build_offline_item
 from tests.sms import list_sms
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
 from zadza.redemptions.reversals import reverse_redemption
-from zadza.stations.models import Price
-
-
-def set_price(price):
-    Price.objects.create(grade="unleaded", price_per_litre=price)
 
 
 @pytest.mark.parametrize(
@@ -27,7 +22,7 @@ def set_price(price):
 def test_receipt_compares_the_pump_value_with_the_cost(
     user, attendant, fuel_pass, price, expected_comparison
 ):
-    set_price(price)
+    set_unleaded_price(price)
 
     record_fill(attendant, fuel_pass, 8)
 
@@ -68,10 +63,10 @@ def test_shortfall_sms_says_what_is_owed(user, attendant, fuel_pass, other_litre
 
 def test_fill_keeps_the_label_cost_and_pump_value_of_its_time(client, attendant, fuel_pass):
     client.patch(f"/passes/{fuel_pass.id}", {"label": "Hilux"})
-    set_price("1.70")
+    set_unleaded_price("1.70")
     record_fill(attendant, fuel_pass, 8)
     client.patch(f"/passes/{fuel_pass.id}", {"label": "Corolla"})
-    set_price("1.90")
+    set_unleaded_price("1.90")
 
     [row] = client.get(f"/passes/{fuel_pass.id}/redemptions").json()["results"]
 

@@ -15,6 +15,7 @@ from tests.helpers import (
     sum_usable_litres,
     sync_redemptions,
 )
+from tests.redemptions.helpers import build_reversal
 from zadza.common.errors import ConflictError
 from zadza.credits.services import get_credit_balance
 from zadza.passes.debts import has_debt
@@ -34,10 +35,8 @@ def test_reversal_returns_litres_and_cost_to_the_same_pass(attendant, fuel_pass)
     response = post_reversal(attendant, record_redemption(attendant, fuel_pass, 8))
 
     assert response.json()["status"] == "reversed"
-    assert (
-        reload_instance(fuel_pass).remaining_litres,
-        reload_instance(fuel_pass).remaining_cost,
-    ) == (20, 32)
+    fuel_pass.refresh_from_db()
+    assert (fuel_pass.remaining_litres, fuel_pass.remaining_cost) == (20, 32)
     assert_ledger_balances()
 
 
@@ -114,7 +113,7 @@ def test_queued_reversal_undoes_a_redemption_that_was_already_recorded(attendant
     item = build_sync_item(issue_pass_code(fuel_pass), 8)
     sync_redemptions(attendant, item)
 
-    [result] = sync_redemptions(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+    [result] = sync_redemptions(attendant, build_reversal(item))
 
     assert (result["status"], reload_instance(fuel_pass).remaining_litres) == ("reversed", 20)
 
@@ -135,7 +134,7 @@ def test_queued_reversal_frees_its_litres_for_the_next_item(attendant, fuel_pass
     pass_code = issue_pass_code(fuel_pass)
     mistyped_item = build_sync_item(pass_code, 18)
     sync_redemptions(attendant, mistyped_item)
-    reversed_item = {**mistyped_item, "reversedAt": timezone.now().isoformat()}
+    reversed_item = build_reversal(mistyped_item)
 
     results = sync_redemptions(attendant, reversed_item, build_sync_item(pass_code, 8))
 
@@ -148,7 +147,7 @@ def test_queued_reversal_after_15_minutes_changes_nothing(attendant, fuel_pass, 
     sync_redemptions(attendant, item)
     clock.shift(timedelta(minutes=16))
 
-    [result] = sync_redemptions(attendant, {**item, "reversedAt": timezone.now().isoformat()})
+    [result] = sync_redemptions(attendant, build_reversal(item))
 
     assert result["status"] == "accepted"
 

@@ -1,9 +1,7 @@
 """An attendant's app repeats a request whose response was lost."""
 
-import time
-
 from tests.factories import StationFactory
-from tests.helpers import create_client, get_error, reload_instance
+from tests.helpers import build_deadline, create_client, get_error, reload_instance
 from zadza.stations.attendants import LINK_ATTEMPT_LIMIT, create_invite, link_attendant
 
 HEADERS = {"Idempotency-Key": "repeated-action"}
@@ -28,7 +26,7 @@ def test_repeated_link_is_answered_past_the_attempt_limit(client):
 
 def test_link_is_not_started_after_its_deadline(client):
     body = {"inviteCode": create_invite(StationFactory()).code}
-    headers = {"Action-Deadline": str(int(time.time() - 1) * 1000)}
+    headers = {"Action-Deadline": build_deadline(seconds=-1)}
 
     response = client.post("/attendant/link", body, headers=headers)
 

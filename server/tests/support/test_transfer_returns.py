@@ -12,12 +12,6 @@ from zadza.support.transfer_returns import return_stolen_transfer
 
 
 @pytest.fixture
-def transfer(fuel_pass):
-    """All 20 L of `fuel_pass`, claimed by a thief."""
-    return transfer_to_new_user(fuel_pass, 20)
-
-
-@pytest.fixture
 def stolen_pass(transfer):
     return reload_instance(transfer.fuel_pass)
 
