@@ -125,15 +125,18 @@ describe('no answer in 2 seconds', () => {
     return { phone, releaseLookup, fill: await phone.scanCode(text) };
   }
 
-  test('the wait ends after exactly that long', async () => {
+  test.each([
+    [1_999, 'checking'],
+    [2_000, 'offline'],
+  ])('after %i ms the status is %s', async (delayMs, expectedStatus) => {
     const phone = await startLinkedPhone();
     holdNextLookup();
     jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
     phone.scanCode();
 
-    await jest.advanceTimersByTimeAsync(2_000);
+    await jest.advanceTimersByTimeAsync(delayMs);
 
-    expect(phone.getFill().status).toBe('offline');
+    expect(phone.getFill().status).toBe(expectedStatus);
   });
 
   test('the offline limit applies, and a later answer raises it', async () => {

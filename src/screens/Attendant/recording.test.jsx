@@ -27,9 +27,12 @@ test('the form opens before the server answers, and cannot be confirmed yet', as
   const releaseLookup = holdNextLookup();
 
   await scanFrames(device, PASS_CODE);
+  await screen.findByText('Checking the pass…');
+  fireEvent.press(screen.getByRole('button', { name: '8' }));
 
-  expect(await screen.findByText('Checking the pass…')).toBeVisible();
+  expect(screen.getByText('Checking the pass…')).toBeVisible();
   expect(screen.queryByText('Valid pass')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Confirm 8 L' })).toBeDisabled();
   await act(async () => releaseLookup());
   await screen.findByText('20 L available');
 });
