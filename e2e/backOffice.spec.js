@@ -11,6 +11,7 @@ import {
   test as baseTest,
 } from './support';
 import {
+  addStation,
   DESKTOP,
   getFact,
   openFirstRow,
@@ -59,19 +60,14 @@ async function addPrice(page) {
   await expect(page.getByText('In effect')).toBeVisible();
 }
 
-async function addStation(page) {
-  await openList(page, 'Stations');
-  await page.getByRole('link', { name: 'Add station' }).click();
-  const values = {
+async function addGweruStation(page) {
+  await addStation(page, {
     Name: 'Gweru Fuels',
     Town: 'Gweru',
     Address: 'Main St',
     Position: '-19.4543, 29.8149',
     'Contact email': 'gweru@stations.example',
-  };
-  for (const [label, value] of Object.entries(values))
-    await page.getByRole('textbox', { name: label }).fill(value);
-  await clickButton(page, 'Save');
+  });
 }
 
 async function createInviteCode(page) {
@@ -110,7 +106,7 @@ test('an empty database leads to a paid statement that matches the ledger', asyn
   test.slow();
   await enrolFirstOperator(page, emptyServer);
   await addPrice(page);
-  await addStation(page);
+  await addGweruStation(page);
   const inviteCode = await createInviteCode(page);
 
   const callAsAttendant = await signInCustomer(emptyServer.url, '+263772000001');

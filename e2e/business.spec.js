@@ -8,7 +8,7 @@ import {
   test,
 } from './support';
 import { enterLitres, openScanner } from './support/attendant';
-import { openList, signInOperator } from './support/backOffice';
+import { DESKTOP, fillDepositForm, signInOperator } from './support/backOffice';
 import { redeemDriverPass, typeShortCode, waitForPassCode } from './support/fleets';
 
 const DEPOSIT_CENTS = 250_000;
@@ -21,14 +21,13 @@ const formatHarareDate = (time, locale) =>
 
 async function confirmDeposit(page, account) {
   const { reference } = await callApi('GET', '/bank-transfer', account);
-  await page.setViewportSize({ width: 1360, height: 900 });
+  await page.setViewportSize(DESKTOP.viewport);
   await signInOperator(page, 'finance');
-  await openList(page, 'Bank deposits');
-  await page.getByRole('link', { name: 'Confirm a deposit' }).first().click();
-  await page.getByLabel('Customer’s reference').fill(reference);
-  await page.getByLabel('Amount received').fill(String(DEPOSIT_CENTS / 100));
-  await page.getByLabel('Bank’s transaction number').fill(`FT${Date.now()}`);
-  await page.getByLabel('Received on').fill(formatHarareDate(Date.now(), 'en-GB'));
+  await fillDepositForm(page, {
+    reference,
+    amount: String(DEPOSIT_CENTS / 100),
+    receivedOn: formatHarareDate(Date.now(), 'en-GB'),
+  });
   await page.getByLabel('Amount received').press('Enter');
 }
 

@@ -3,6 +3,7 @@ import {
   callApi,
   clickButton,
   createAccount,
+  DEMO_MANAGER_PHONE,
   expect,
   runManagementCommand,
   test,
@@ -17,8 +18,6 @@ import {
 } from './support/backOffice';
 
 test.use({ viewport: DESKTOP.viewport });
-
-const DEMO_MANAGER_PHONE = '+263771000004';
 
 const parseCents = (text) => Math.round(Number(text.replace(/[^\d.]/g, '')) * 100);
 

@@ -1,6 +1,6 @@
 import { http, HttpResponse } from 'msw';
 
-import { API_URL, respondWithError } from './responses';
+import { API_URL, respondWithError, respondWithNoContent } from './responses';
 
 export const OTP_CODE = '482913';
 
@@ -43,7 +43,7 @@ export function createAuthHandlers(database) {
         : respondWithWrongCode({});
     }),
 
-    http.post(`${API_URL}/auth/sign-out`, () => new HttpResponse(null, { status: 204 })),
+    http.post(`${API_URL}/auth/sign-out`, respondWithNoContent),
 
     http.get(`${API_URL}/me`, () => HttpResponse.json(database.user)),
 

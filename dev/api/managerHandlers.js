@@ -1,7 +1,7 @@
 import { http, HttpResponse } from 'msw';
 
 import { getTimeAfter } from './fixtures';
-import { API_URL, respondWithPage } from './responses';
+import { API_URL, respondWithNoContent, respondWithPage } from './responses';
 import { buildStation } from './stationsHandlers';
 
 const STATION_URL = `${API_URL}/managed-stations/:stationId`;
@@ -81,7 +81,7 @@ export function createManagerHandlers(database) {
     http.delete(`${STATION_URL}/attendants/:attendantId`, ({ params }) => {
       const station = findStation(params);
       station.attendants = station.attendants.filter(({ id }) => id !== params.attendantId);
-      return new HttpResponse(null, { status: 204 });
+      return respondWithNoContent();
     }),
 
     http.get(`${STATION_URL}/statements`, ({ request, params }) =>

@@ -7,7 +7,7 @@ import {
   respondWithWrongCode,
 } from './authHandlers';
 import { getTimeAfter } from './fixtures';
-import { API_URL, respondWithPage } from './responses';
+import { API_URL, respondWithNoContent, respondWithPage } from './responses';
 
 export const NONCE = 'nonce';
 export const IDENTITY_TICKET = 'identity-ticket';
@@ -50,7 +50,6 @@ export function buildSignInAlert(overrides) {
   };
 }
 
-const respondWithNoContent = () => new HttpResponse(null, { status: 204 });
 const respondWithOptions = () => HttpResponse.json({ options: { challenge: 'challenge' } });
 
 function createSocialHandlers(database) {

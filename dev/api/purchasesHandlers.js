@@ -1,7 +1,13 @@
 import { http, HttpResponse } from 'msw';
 
 import { buildPass, getTimeAfter } from './fixtures';
-import { API_URL, respondWithError, respondWithNotFound, respondWithPage } from './responses';
+import {
+  API_URL,
+  respondWithError,
+  respondWithNoContent,
+  respondWithNotFound,
+  respondWithPage,
+} from './responses';
 
 export const PAYMENT_CODE = '482913';
 
@@ -212,7 +218,7 @@ function createSavedMethodHandlers(database) {
     }),
     http.delete(`${API_URL}/payment-methods/:id`, ({ params }) => {
       database.savedMethods = database.savedMethods.filter(({ id }) => id !== params.id);
-      return new HttpResponse(null, { status: 204 });
+      return respondWithNoContent();
     }),
   ];
 }

@@ -3,7 +3,7 @@ import { http, HttpResponse } from 'msw';
 import { decodeScannedCode } from '../../src/features/Attendant/offlineCheck';
 import { buildRedemption, getTimeAfter } from './fixtures';
 import { OWNER_HASH } from './offlineTokens';
-import { API_URL, respondWithError, respondWithPage } from './responses';
+import { API_URL, respondWithError, respondWithNoContent, respondWithPage } from './responses';
 
 export const PRICE_PER_LITRE = '1.6000';
 
@@ -13,8 +13,11 @@ const CONFLICTS = {
   offline: { conflictReason: 'litres_unavailable', resolution: 'charged' },
 };
 
-const addLitres = (pass, litres) =>
-  (pass.remainingLitres = (Number(pass.remainingLitres) + Number(litres)).toFixed(1));
+/** Returns the pass's new balance. */
+function addLitres(pass, litres) {
+  pass.remainingLitres = (Number(pass.remainingLitres) + Number(litres)).toFixed(1);
+  return pass.remainingLitres;
+}
 
 /** A pass in `database.customerPasses` can override any field of its look-up in `lookup`. */
 export function createRedemptionHandlers(database) {
@@ -105,7 +108,7 @@ export function createRedemptionHandlers(database) {
       });
     }),
 
-    http.delete(`${API_URL}/reservations/:id`, () => new HttpResponse(null, { status: 204 })),
+    http.delete(`${API_URL}/reservations/:id`, respondWithNoContent),
 
     http.post(`${API_URL}/redemptions/sync`, async ({ request }) => {
       const { redemptions } = await request.json();

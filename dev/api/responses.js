@@ -13,6 +13,10 @@ export function respondWithError(
   return HttpResponse.json({ code, message, fields, details }, { status });
 }
 
+export function respondWithNoContent() {
+  return new HttpResponse(null, { status: 204 });
+}
+
 export function respondWithNotFound() {
   return respondWithError(404, 'not_found', { message: "We couldn't find that." });
 }

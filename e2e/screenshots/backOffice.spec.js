@@ -6,6 +6,7 @@ import {
   runManagementCommand,
   test,
 } from '../support';
+import { showPassCode } from '../support/attendant';
 import {
   DESKTOP,
   capturePage,
@@ -44,8 +45,7 @@ async function createConflict() {
     passes: [{ grade: 'diesel', litres: 20 }],
   });
   const { token } = await createAccount({ displayName: 'Nomsa Sibanda', attendant: true });
-  const body = { passId: owner.passIds[0] };
-  const { passCode } = await callApi('POST', '/dev/pass-codes', { token: owner.token, body });
+  const passCode = await showPassCode({ token: owner.token, pass: { id: owner.passIds[0] } });
   const redeemedAt = new Date().toISOString();
   const fill = { id: crypto.randomUUID(), passCode, litres: '25', redeemedAt };
   await callApi('POST', '/redemptions/sync', { token, body: { redemptions: [fill] } });

@@ -1,7 +1,9 @@
 import { callApi, clickButton, createAccount, redeemPass, test } from '../support';
+import { showPassCode } from '../support/attendant';
 import {
-  DESKTOP,
+  addStation,
   capturePage,
+  DESKTOP,
   followColorScheme,
   openFirstRow,
   openList,
@@ -72,18 +74,13 @@ test('finance reads a payout, the terms and the month end', async ({ page }) => 
 /** Returns an attendant of a new station, so that no other test loses its allowance. */
 async function createStationAttendant(page) {
   const name = `Norton Fuels ${Date.now() % 10000}`;
-  await openList(page, 'Stations');
-  await page.getByRole('link', { name: 'Add station' }).click();
-  const values = {
+  await addStation(page, {
     Name: name,
     Town: 'Norton',
     Address: 'Bulawayo Rd',
     Position: '17.8833, 30.7',
     'Contact email': 'norton@stations.example',
-  };
-  for (const [label, value] of Object.entries(values))
-    await page.getByRole('textbox', { name: label }).fill(value);
-  await clickButton(page, 'Save');
+  });
   await capturePage(page, 'station-form-error');
   await page.getByRole('textbox', { name: 'Position' }).fill('17.8833 S, 30.7 E');
   await clickButton(page, 'Save');
@@ -103,8 +100,7 @@ test('finance reviews held and invalid fills', async ({ page }) => {
   const [passId] = holder.passIds;
   const redemptions = [];
   for (const name of ['T Zhou', 'Tendai Z', 'Farai Zhou']) {
-    const options = { token: holder.token, body: { passId } };
-    const { passCode } = await callApi('POST', '/dev/pass-codes', options);
+    const passCode = await showPassCode({ token: holder.token, pass: { id: passId } });
     const redeemedAt = new Date().toISOString();
     redemptions.push({ id: crypto.randomUUID(), passCode, litres: '60', redeemedAt });
     holder = (await sendPass(holder, passId, name)).recipient;

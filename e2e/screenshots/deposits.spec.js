@@ -2,8 +2,8 @@ import { API_URL, callApi, captureWhenVisible, clickButton, editResponses, test 
 import {
   DESKTOP,
   capturePage,
+  fillDepositForm,
   followColorScheme,
-  openList,
   signInOperator,
 } from '../support/backOffice';
 
@@ -19,12 +19,7 @@ test('a confirmed deposit', async ({ page: backOffice, openSignedInApp }) => {
   await backOffice.setViewportSize(DESKTOP.viewport);
   await followColorScheme(backOffice);
   await signInOperator(backOffice, 'finance');
-  await openList(backOffice, 'Bank deposits');
-  await backOffice.getByRole('link', { name: 'Confirm a deposit' }).first().click();
-  await backOffice.getByLabel('Customer’s reference').fill(reference);
-  await backOffice.getByLabel('Amount received').fill('2500');
-  await backOffice.getByLabel('Bank’s transaction number').fill(`FT${Date.now()}`);
-  await backOffice.getByLabel('Received on').fill('05/01/2026');
+  await fillDepositForm(backOffice, { reference, amount: '2500', receivedOn: '05/01/2026' });
   await capturePage(backOffice, 'deposit-form');
   await backOffice.getByLabel('Amount received').press('Enter');
   await backOffice.getByText('was added to the credit').waitFor();

@@ -2,12 +2,13 @@ import {
   API_URL,
   captureWhenVisible,
   clickButton,
+  DEMO_MANAGER_PHONE,
   editResponses,
   goOffline,
   test,
 } from '../support';
 
-const DEMO_MANAGER = { phone: '+263771000004', path: '/manager' };
+const DEMO_MANAGER = { phone: DEMO_MANAGER_PHONE, path: '/manager' };
 const STATION_URL = `${API_URL}/managed-stations/*`;
 
 const openTab = (page, name) => page.getByRole('radio', { name }).click();

@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './controls';
 import { scanQrCode } from './device';
 import { callApi, createAccount } from './server';
 
 /** Returns a new QR text for the customer's pass, as their phone would show it now. */
-export async function showPassCode({ token, pass }, options) {
-  const body = { passId: pass.id, ...options };
+export async function showPassCode({ token, pass }) {
+  const body = { passId: pass.id };
   return (await callApi('POST', '/dev/pass-codes', { token, body })).passCode;
 }
 
@@ -24,8 +25,7 @@ export async function openScanner(openSignedInApp, options) {
 
 export async function enterLitres(page, litres) {
   for (const key of litres) {
-    const name = key === '.' ? 'Decimal point' : key;
-    await page.getByRole('button', { name, exact: true }).click();
+    await clickButton(page, key === '.' ? 'Decimal point' : key);
   }
 }
 

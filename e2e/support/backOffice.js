@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { clickButton } from './controls';
 import { API_URL } from './environment';
 import { PHONES } from './phones';
 import { captureScreen } from './screenshots';
@@ -50,12 +51,34 @@ export async function searchBackOffice(page, query) {
   await field.press('Enter');
 }
 
+async function fillTextboxes(page, values) {
+  for (const [label, value] of Object.entries(values))
+    await page.getByRole('textbox', { name: label }).fill(value);
+}
+
 /** Runs the operation `title` of the open record. `values` maps field labels to text. */
 export async function runOperation(page, title, values = {}) {
   await page.getByRole('link', { name: title }).click();
-  for (const [label, value] of Object.entries(values))
-    await page.getByRole('textbox', { name: label }).fill(value);
+  await fillTextboxes(page, values);
   await page.getByRole('button', { name: title }).click();
+}
+
+/** Submits the Add station form. `values` maps field labels to text. */
+export async function addStation(page, values) {
+  await openList(page, 'Stations');
+  await page.getByRole('link', { name: 'Add station' }).click();
+  await fillTextboxes(page, values);
+  await clickButton(page, 'Save');
+}
+
+/** Opens the form that confirms a bank deposit, and fills it in without submitting. */
+export async function fillDepositForm(page, { reference, amount, receivedOn }) {
+  await openList(page, 'Bank deposits');
+  await page.getByRole('link', { name: 'Confirm a deposit' }).first().click();
+  await page.getByLabel('Customer’s reference').fill(reference);
+  await page.getByLabel('Amount received').fill(amount);
+  await page.getByLabel('Bank’s transaction number').fill(`FT${Date.now()}`);
+  await page.getByLabel('Received on').fill(receivedOn);
 }
 
 /** Returns the value that a record's page shows beside `label`. */

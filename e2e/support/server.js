@@ -9,6 +9,9 @@ import { API_URL, environment } from './environment';
 /** The demo account with half a year of fills. */
 export const DEMO_MOTORIST_PHONE = '+263771000001';
 
+/** The demo account that manages two stations. */
+export const DEMO_MANAGER_PHONE = '+263771000004';
+
 /** Calls the real API and returns the JSON body. Throws unless the status is 2xx. */
 export async function callApi(method, path, { token, body, baseUrl = API_URL } = {}) {
   const response = await fetch(`${baseUrl}${path}`, {
