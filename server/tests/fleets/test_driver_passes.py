@@ -20,14 +20,17 @@ from tests.helpers import (
     sync_redemptions,
     transactional,
 )
+from tests.passes.test_debt_recovery import prepare_double_spend
 from tests.sms import list_sms
 from zadza.accounts.models import Language, User
+from zadza.common.crockford import format_code
 from zadza.fleets.driver_sms import CODE_SMS, MAX_CODES_PER_NUMBER
 from zadza.fleets.models import CodeMessage, Recipient
 from zadza.passes.codes import replace_all_codes
 from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.debts import create_debt
 from zadza.passes.models import FuelPass
+from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.reversals import reverse_redemption
 
 
@@ -221,3 +224,37 @@ def test_holder_is_told_what_the_owners_debt_took(user, recipient, driver_pass):
         "Zadza: 8 L Unleaded was taken off your code from Tariro Moyo, for a charge on their "
         "account. 12 L left."
     )
+
+
+@pytest.mark.parametrize(("debt_grade", "debt_litres"), [("unleaded", "38"), ("blend", "38.9")])
+def test_holder_is_told_what_a_reversal_put_back(
+    user, recipient, driver_pass, debt_grade, debt_litres
+):
+    debt = prepare_double_spend(user, Decimal(debt_litres), debt_grade)()
+
+    reverse_redemption(debt.reference_id)
+
+    assert (
+        "Zadza: 8 L Unleaded was put back on your code from Tariro Moyo. 20 L left. "
+        f"Code {format_code(driver_pass.short_code)}."
+    ) in list_sms(recipient.phone)
+
+
+def test_former_holder_is_not_told_what_a_reversal_put_back(user, client, recipient, driver_pass):
+    debt = prepare_double_spend(user, 38, "unleaded")()
+    revoke_pass(client, driver_pass)
+
+    reverse_redemption(debt.reference_id)
+
+    assert not any("put back" in text for text in list_sms(recipient.phone))
+
+
+def test_holder_is_told_the_balance_once_their_corrected_fill_is_no_debt(
+    attendant, recipient, driver_pass
+):
+    fill_id = post_redemption(attendant, driver_pass.short_code, 5).json()["id"]
+    correct_redemption(fill_id, Decimal(25))
+
+    correct_redemption(fill_id, Decimal(15))
+
+    assert any("from 25 L to 15 L. 5 L left" in text for text in list_sms(recipient.phone))

@@ -16,6 +16,7 @@ from zadza.fleets.models import CodeMessage, Recipient
 from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms
 from zadza.passes.debt_recovery import driver_pass_debited
+from zadza.passes.debts import driver_pass_restored
 from zadza.passes.models import FuelPass
 from zadza.transfers.notifications import format_sms_name
 
@@ -31,6 +32,9 @@ REVOCATION_SMS = SmsText("Zadza: {name} took back {litres} {grade}. Code {code} 
 DEBIT_SMS = SmsText(
     "Zadza: {taken} {grade} was taken off your code from {name}, for a charge on their account. "
     "{litres} left."
+)
+RESTORATION_SMS = SmsText(
+    "Zadza: {restored} {grade} was put back on your code from {name}. {litres} left. Code {code}."
 )
 
 
@@ -79,6 +83,16 @@ def send_debit_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
         DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres)
     )
     queue_sms(phone=fuel_pass.driver_phone, text=text)
+
+
+@receiver(driver_pass_restored)
+def send_restoration_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
+    """It repeats the code, which a holder who was told "0 L left" may have deleted."""
+    recipient = Recipient.objects.get(assignments__fuel_pass=fuel_pass)
+    text = _render_sms(
+        RESTORATION_SMS, fuel_pass.owner, fuel_pass, recipient, restored=format_litres(litres)
+    )
+    queue_sms(phone=fuel_pass.driver_phone, text=text, priority=Priority.DRIVER_CODE)
 
 
 def _render_sms(
