@@ -13,11 +13,12 @@ import { ResultScreen } from './ResultScreen';
 
 const formatCost = (pass) => formatAmount(pass.remainingCost);
 
-function RefundForm({ pass, error, onConfirm }) {
+function RefundForm({ pass, error, isSubmitted, onConfirm }) {
   const { t } = useTranslation('transfers');
+  const now = useServerTime();
   const amount = formatCost(pass);
 
-  if (!isPassRefundable(pass, useServerTime())) {
+  if (!isSubmitted && !isPassRefundable(pass, now)) {
     return (
       <Screen title={t('refund.title')}>
         <UnavailableState
@@ -87,7 +88,14 @@ export function RefundScreen({ route }) {
       passId={route.params.passId}
       submittedPass={isLoading && originalArgs}
     >
-      {(pass) => <RefundForm pass={pass} error={error} onConfirm={() => refundPass(pass)} />}
+      {(pass) => (
+        <RefundForm
+          pass={pass}
+          error={error}
+          isSubmitted={isLoading}
+          onConfirm={() => refundPass(pass)}
+        />
+      )}
     </ActivePassGuard>
   );
 }

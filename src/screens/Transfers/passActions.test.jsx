@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
@@ -11,6 +11,25 @@ const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 function openAction(routeName, pass, otherPasses = []) {
   const data = { passes: [pass, ...otherPasses] };
   return renderApp({ data, route: [routeName, { passId: pass.id }] });
+}
+
+/** Holds the response to `POST path`, and returns a function that sends it as a 201 with `body`. */
+function holdResponse(path) {
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  apiServer.override('POST', path, () => response);
+  return (body) => resolveResponse(HttpResponse.json(body, { status: 201 }));
+}
+
+/** Reconnects, and waits until the app has cached one refresh and started the next. */
+async function refreshPasses(device) {
+  const countRefreshes = () => apiServer.listRequests('GET', '/passes/changes').length;
+  const initialCount = countRefreshes();
+  for (const expectedCount of [initialCount + 1, initialCount + 2]) {
+    await setIsOnline(device, false);
+    await setIsOnline(device, true);
+    await waitFor(() => expect(countRefreshes()).toBeGreaterThanOrEqual(expectedCount));
+  }
 }
 
 test.each(['Split', 'Merge'])('%s shows the debt that blocks it', async (routeName) => {
@@ -74,6 +93,21 @@ describe('Split', () => {
 
     expect(await findButton(/6.3 L of 6.3 L/)).toBeVisible();
     expect(screen.queryByRole('button', { name: /12.5 L of/ })).toBeNull();
+  });
+
+  test('a late response does not restore a portion that has since been sent', async () => {
+    const { database, device, user } = await splitEvenly();
+    const passes = ['6.3', '6.2'].map((remainingLitres) => buildPass({ remainingLitres }));
+    const sendResponse = holdResponse('/passes/:passId/split');
+    await user.press(await findButton('Confirm'));
+    database.passes = [passes[0]];
+    await refreshPasses(device);
+
+    sendResponse({ passes });
+    await user.press(await findButton('Done'));
+
+    expect(await findButton(/6.3 L of/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /6.2 L of/ })).toBeNull();
   });
 
   test('keeps the portions and shows the reason when the server refuses', async () => {
@@ -158,6 +192,18 @@ describe('Refund', () => {
     await user.press(await findButton('Refund $32.00'));
 
     expect(await screen.findByText('$32.00 added to your credit')).toBeVisible();
+  });
+
+  test('does not call an unanswered refund impossible when its period ends', async () => {
+    const pass = buildPass({ refundableUntil: getTimeAfter(HOUR_MS) });
+    const { database, device, user } = await openAction('Refund', pass);
+    holdResponse('/passes/:passId/refund');
+    await user.press(await findButton('Refund $32.00'));
+
+    database.now += 2 * HOUR_MS;
+    await refreshPasses(device);
+
+    expect(screen.queryByText("This pass can't be refunded")).toBeNull();
   });
 
   test('explains a pass that is past its refund period', async () => {
