@@ -38,11 +38,7 @@ def find_code_holder(fuel_pass: FuelPass) -> Recipient | None:
 
 
 def find_driver_terms(
-    fuel_pass: FuelPass,
-    *,
-    at: datetime,
-    exclude_redemption_id: UUID | None = None,
-    reservation: Reservation | None = None,
+    fuel_pass: FuelPass, *, at: datetime, reservation: Reservation | None = None
 ) -> DriverTerms | None:
     """The daily figure spans the driver's passes, so it is exact only under the owner's lock.
 
@@ -51,7 +47,7 @@ def find_driver_terms(
     driver = find_code_holder(fuel_pass)
     if driver is None:
         return None
-    return _build_terms(driver, reservation or driver, at, exclude_redemption_id)
+    return _build_terms(driver, reservation or driver, at)
 
 
 def find_correction_terms(redemption: Redemption) -> DriverTerms | None:
@@ -94,7 +90,7 @@ def _build_terms(
     driver: Recipient,
     limits: Recipient | Reservation | DriverFill,
     at: datetime,
-    exclude_redemption_id: UUID | None,
+    exclude_redemption_id: UUID | None = None,
 ) -> DriverTerms:
     remaining_daily_litres = None
     if limits.daily_limit_litres is not None:
