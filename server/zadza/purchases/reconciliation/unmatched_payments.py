@@ -113,7 +113,7 @@ def _credit_buyer(purchase: Purchase, amount: Decimal) -> None:
         ref_id=purchase.id,
         grade=purchase.grade,
         amount=amount,
-        details={"reason": RefundReason.LATE_PAYMENT},
+        details={"reason": RefundReason.LATE_PAYMENT, "reference": purchase.reference},
     )
     recover_debts(buyer.id)
     _notify_buyer(purchase, CREDITED_SMS)
