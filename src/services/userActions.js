@@ -4,6 +4,7 @@ import { addListener, isAnyOf } from '@reduxjs/toolkit';
 
 import { selectClockOffsetMs } from '../state/clockSlice';
 import { updatesResumed } from '../state/connectivitySlice';
+import { lateAnswerDismissed } from '../state/lateAnswersSlice';
 import { appStopped } from '../state/lifecycleActions';
 import { selectUserId } from '../state/sessionSlice';
 import {
@@ -70,10 +71,14 @@ async function resolveAction(action, storeApi, { isRestored }) {
 
   for (let repeatCount = 0; isPending(getState(), action); repeatCount += 1) {
     const result = await sendRequest({ ...request, headers }, storeApi);
+    const isRepeat = isRestored || repeatCount > 0;
+    if (result.error?.status === 401 && !isRepeat) {
+      // The sign-out reported the action as unconfirmed, but its only attempt was refused.
+      dispatch(lateAnswerDismissed(id));
+    }
     if (!isPending(getState(), action)) {
       return result;
     }
-    const isRepeat = isRestored || repeatCount > 0;
     const isPastDeadline = getServerTime(getState()) > deadline;
     const answer = findAnswer(result, { isRepeat, isPastDeadline });
     if (answer) {

@@ -207,6 +207,15 @@ test('a 401 ends an action with its session', async () => {
   expect(await actionStorage.load()).toBeUndefined();
 });
 
+test('a 401 to the first attempt is not reported as unconfirmed', async () => {
+  const store = await startStoreWithServerTime();
+  respondOnce(() => respondWithError(401, 'session_expired'));
+
+  await placeOrder(store);
+
+  expect(listLateErrorCodes(store)).toEqual([]);
+});
+
 test('signing out erases an unanswered action', async () => {
   const store = await startStoreWithServerTime();
   apiServer.isReachable = false;
