@@ -1,5 +1,6 @@
 import { sumRemainingDecilitres } from '../../utils/litres';
 import { getEarliestExpiry, MAX_MERGE_COUNT, MIN_MERGE_COUNT } from '../Transfers/merging';
+import { isPassRefundable } from './passStatus';
 
 const isReserved = ({ reservation }, now) => Date.parse(reservation?.expiresAt) > now;
 
@@ -30,5 +31,6 @@ export function planMerge(usablePasses, passId, now) {
     decilitres: sumRemainingDecilitres(passes),
     shortenedDecilitres: sumRemainingDecilitres(laterPasses),
     expiresAt,
+    hasRefundablePass: passes.some((other) => isPassRefundable(other, now)),
   };
 }

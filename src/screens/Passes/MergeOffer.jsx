@@ -48,13 +48,14 @@ export function MergeOffer({ passId, onMerged }) {
   }
 
   const expiryKey = plan.shortenedDecilitres > 0 ? 'mergeOffer.shorterExpiry' : 'mergeOffer.expiry';
+  const terms = [t(expiryKey, values), plan.hasRefundablePass && t('mergeOffer.endsRefund')];
 
   return (
     <Banner
       tone={error ? 'danger' : 'accent'}
       icon="git-merge-outline"
       title={t('mergeOffer.title', values)}
-      message={error ? getErrorText(error) : t(expiryKey, values)}
+      message={error ? getErrorText(error) : terms.filter(Boolean).join(' ')}
       actionLabel={t('actions.merge')}
       onAction={confirmMerge}
     />

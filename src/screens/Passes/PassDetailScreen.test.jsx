@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import { buildPass, buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
+import {
+  buildPass,
+  buildRedemption,
+  buildSecurityStatus,
+  buildUser,
+  getTimeAfter,
+  HOUR_MS,
+} from '../../../dev/api/fixtures';
 import { apiServer, navigateTo, renderApp, setAppState } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -23,6 +30,27 @@ test('a pass with an offline cap of zero works at connected stations only', asyn
   await openPass(buildPass({ offlineCapLitres: '0.0' }));
 
   expect(await screen.findByText('Connected stations only')).toBeVisible();
+});
+
+const RESTRICTION = { reason: 'passkey', endsAt: getTimeAfter(HOUR_MS), remainingLitres: '60.0' };
+
+test.each([
+  ['a debt', { debts: [{ grade: 'diesel', litres: '5.0' }] }, /the fuel you owe/],
+  [
+    'a restriction',
+    { security: buildSecurityStatus({ restriction: RESTRICTION }) },
+    /phone is new/,
+  ],
+  ['a cause that has ended', {}, /Go online to renew/],
+])('an offline cap of zero is explained by %s', async (_title, userOverrides, expectedText) => {
+  const pass = buildPass({ offlineCapLitres: '0.0' });
+
+  await renderApp({
+    data: { passes: [pass], user: buildUser(userOverrides) },
+    route: ['PassDetail', { passId: pass.id }],
+  });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
 test('lists the movements that explain the balance', async () => {

@@ -87,3 +87,23 @@ test("scanning an attendant's code offers the pass after a confirmation", async 
   await screen.findByText('Pass offered to Avondale Service Station');
   expect(decodeLiveCode(database.offeredPassCode).token.claims.passId).toBe(CLAIMS.passId);
 });
+
+describe('the merge offer', () => {
+  async function openOffer(refundableUntil) {
+    await renderApp({ data: { passes: [buildPass(), buildPass({ refundableUntil })] } });
+    await pressButton('Fill up');
+    await screen.findByText(/on 2 passes/);
+  }
+
+  test('warns that it ends the refund of a refundable pass', async () => {
+    await openOffer(getTimeAfter(HOUR_MS));
+
+    expect(screen.getByText(/can't be refunded/)).toBeVisible();
+  });
+
+  test('does not mention a refund whose time has passed', async () => {
+    await openOffer(getTimeAfter(-HOUR_MS));
+
+    expect(screen.queryByText(/can't be refunded/)).toBeNull();
+  });
+});
