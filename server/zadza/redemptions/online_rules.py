@@ -100,9 +100,7 @@ def _is_superseded_by_fill(facts: CodeFacts) -> bool:
 def _find_code_refusal(facts: CodeFacts, filled_at: datetime, now: datetime) -> DomainError | None:
     code = facts.code
     if code.code_version != facts.fuel_pass.code_version:
-        return ConflictError(
-            "pass_code_replaced", "This code was replaced. Ask the customer to refresh their pass."
-        )
+        return ConflictError("pass_code_replaced", "This code was replaced or taken back.")
     if facts.owner.is_suspended:
         return ConflictError("owner_suspended", "The customer’s account is on hold.")
     if facts.signed_out_at:
