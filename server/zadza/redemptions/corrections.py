@@ -104,7 +104,10 @@ def _charge_again(
         )
     redemption.remaining_litres = redemption.cost = None
     charge_owner(redemption, owner.id)
+    # Saved without its decision, it is a new debt to `pay_recovered_litres`, which mails nothing.
+    hold_decision, redemption.hold_decision = redemption.hold_decision, ""
     redemption.save()
+    redemption.hold_decision = hold_decision
     collect_and_pay([owner.id], [redemption])
 
 

@@ -2,7 +2,7 @@
 
 import json
 from collections.abc import Mapping, Sequence
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
@@ -70,6 +70,18 @@ def mark_reviewed(record_id: int) -> None:
 
 
 @transaction.atomic
+def dismiss_record(record_id: int) -> None:
+    """Close the review of an invalid item that is not paid for, and mail its station."""
+    mark_reviewed(record_id)
+    record = SyncRecord.objects.get(id=record_id)
+    queue_mail(
+        to=record.station.contact_email,
+        subject=f"Zadza: the outcome of an unreadable fill at {record.station.name}",
+        body=render_to_string("redemptions/dismissed_item_mail.txt", {"record": record}),
+    )
+
+
+@transaction.atomic
 def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
     """Make an open conflict of an invalid item whose fuel was dispensed.
 
@@ -85,7 +97,7 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
         mode=RedemptionMode.OFFLINE,
         status=RedemptionStatus.REJECTED_CONFLICT,
         conflict_reason=ConflictReason.INVALID_ITEM,
-        redeemed_at=record.received_at,
+        redeemed_at=_read_fill_time(record) or record.received_at,
         synced_at=timezone.now(),
         changed_at=timezone.now(),
     )
@@ -100,6 +112,16 @@ def _read_item_id(record: SyncRecord) -> UUID | None:
         return UUID(str(json.loads(record.payload)["id"]))
     except (KeyError, TypeError, ValueError):
         return None
+
+
+def _read_fill_time(record: SyncRecord) -> datetime | None:
+    """Return the item's time, if it is within `RETENTION_PERIOD` before `received_at`."""
+    try:
+        time = datetime.fromisoformat(json.loads(record.payload)["redeemedAt"])
+        age = record.received_at - time
+    except (KeyError, TypeError, ValueError):
+        return None
+    return time if timedelta() <= age <= RETENTION_PERIOD else None
 
 
 def delete_old_records() -> None:
