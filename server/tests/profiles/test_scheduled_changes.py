@@ -136,6 +136,23 @@ class TestDeletionPage:
 
         assert "your account will be deleted" in response.text
 
+    def test_new_request_sends_the_pending_deletions_link_again(self, user, clock):
+        request_web_deletion(user.phone)
+        first_notice = list_sms(user.phone)[-1]
+        clock.shift(timedelta(hours=1))
+
+        request_web_deletion(user.phone)
+
+        assert list_sms(user.phone)[-1] == first_notice
+
+    def test_stopping_one_of_two_changes_points_to_the_other_link(self, user):
+        request_web_deletion(user.phone)
+        schedule_number_change(user.id, NEW_PHONE)
+
+        response = Client().post(read_objection_path(user.phone))
+
+        assert "If we texted you about another change, use the link in that SMS" in response.text
+
     def test_wrong_code_does_not_reveal_a_scheduled_deletion(self, user):
         request_web_deletion(user.phone)
 

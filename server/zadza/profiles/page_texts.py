@@ -39,7 +39,9 @@ PENDING_TEXTS = {
 SCHEDULED_TITLE = LocalizedText("We have your request")
 SCHEDULED_HINT = LocalizedText("To keep it, open the link that we are sending you by SMS.")
 STOPPED_TITLE = LocalizedText("That change is stopped")
-STOPPED_MESSAGE = LocalizedText("Your account stays as it is.")
+STOPPED_MESSAGE = LocalizedText(
+    "We will not make it. If we texted you about another change, use the link in that SMS."
+)
 TOO_LATE_TITLE = LocalizedText("That change can no longer be stopped here")
 TOO_LATE_MESSAGE = LocalizedText("If you did not ask for it, contact support now.")
 LIMIT_TEXT = LocalizedText("We can’t send another code yet. Try again in {minutes} min.")

@@ -58,8 +58,10 @@ def schedule_deletion(user_id: UUID) -> ScheduledChange:
     require_active_account(user)
     if list_blockers(user_id) or get_credit_balance(user_id):
         raise ConflictError("deletion_blocked", "This account still has fuel, credit or a debt.")
-    pending_change = _find_pending_change(user, ChangeKind.DELETION)
-    return pending_change or _schedule_change(user, ChangeKind.DELETION)
+    if pending_change := _find_pending_change(user, ChangeKind.DELETION):
+        _send_notice(user, pending_change)
+        return pending_change
+    return _schedule_change(user, ChangeKind.DELETION)
 
 
 @transaction.atomic
@@ -111,15 +113,19 @@ def _schedule_change(user: User, kind: ChangeKind, new_phone: str = "") -> Sched
         new_phone=new_phone,
         due_at=timezone.now() + OBJECTION_PERIOD,
     )
-    text = NOTICE_TEXTS[kind].render(
+    _send_notice(user, change)
+    publish_event(user.id, EventType.SESSIONS)
+    return change
+
+
+def _send_notice(user: User, change: ScheduledChange) -> None:
+    text = NOTICE_TEXTS[ChangeKind(change.kind)].render(
         user.language,
         time=format_due_time(change),
-        ending=new_phone[-PHONE_ENDING_LENGTH:],
+        ending=change.new_phone[-PHONE_ENDING_LENGTH:],
         url=settings.PUBLIC_URL + reverse("objection-page", args=[change.objection_token]),
     )
     queue_sms(phone=user.phone, text=text)
-    publish_event(user.id, EventType.SESSIONS)
-    return change
 
 
 def format_due_time(change: ScheduledChange) -> str:
