@@ -134,6 +134,19 @@ test('shows the new code although the response is lost', async () => {
   expect(await screen.findByText('N3WC0 DE456')).toBeVisible();
 });
 
+test('an unanswered replacement no longer offers to keep the code', async () => {
+  const pass = buildPass();
+  const { user } = await openPass(pass);
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Get a new code/));
+  apiServer.override('POST', `/passes/${pass.id}/replace-code`, () => HttpResponse.error());
+
+  await user.press(await findButton('Replace code'));
+
+  await screen.findAllByText(/may have gone through/);
+  expect(screen.queryByText('Keep this code')).toBeNull();
+});
+
 test.each([
   ['before', HOUR_MS, 1],
   ['after', -HOUR_MS, 0],

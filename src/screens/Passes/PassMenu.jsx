@@ -62,7 +62,7 @@ function MenuOptions({ pass, onOpenStep, onClose }) {
 function ReplaceCodeConfirmation({ passId, onClose }) {
   const { t } = useTranslation('passes');
   const { haptics } = useDevice();
-  const [replacePassCode, { error }] = useReplacePassCodeMutation();
+  const [replacePassCode, { error, isLoading }] = useReplacePassCodeMutation();
 
   async function replaceCode() {
     const { data } = await replacePassCode(passId);
@@ -78,7 +78,11 @@ function ReplaceCodeConfirmation({ passId, onClose }) {
       <Text color="textSecondary">{t('replaceCode.message')}</Text>
       <ErrorBanner error={error} />
       <Button label={t('replaceCode.confirm')} requiresConnection onPress={replaceCode} />
-      <Button label={t('replaceCode.cancel')} variant="secondary" onPress={onClose} />
+      <Button
+        label={t(isLoading ? 'actions.close' : 'replaceCode.cancel')}
+        variant="secondary"
+        onPress={onClose}
+      />
     </>
   );
 }
