@@ -3,6 +3,7 @@ import json
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
 from tests.helpers import assert_ledger_balances, build_sync_item, reload_instance, sync_redemptions
 from zadza.back_office.presentation import build_record_url
+from zadza.notifications.models import OutboxMessage
 from zadza.redemptions.models import IS_AWAITING_REVIEW, Redemption, SyncRecord
 
 
@@ -23,6 +24,13 @@ def test_finance_dismisses_an_invalid_fill(finance, invalid_record):
     run_operation(finance, invalid_record, "dismiss")
 
     assert reload_instance(invalid_record).reviewed_at is not None
+
+
+def test_a_dismissal_mails_the_station(finance, invalid_record):
+    run_operation(finance, invalid_record, "dismiss")
+
+    mail = OutboxMessage.objects.get(subject__contains="the outcome")
+    assert mail.recipient == invalid_record.station.contact_email
 
 
 def test_an_invalid_fill_can_be_paid_through_a_conflict(finance, invalid_record):

@@ -12,7 +12,7 @@ from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.redemption_forms import DispensedLitresForm
 from zadza.back_office.presentation import format_time, render_link, render_message, render_status
 from zadza.redemptions.models import IS_AWAITING_REVIEW, SyncRecord
-from zadza.redemptions.sync_records import mark_reviewed, record_as_conflict
+from zadza.redemptions.sync_records import dismiss_record, record_as_conflict
 
 
 def _format_fields(text: str) -> str:
@@ -80,10 +80,10 @@ class SyncRecordAdmin(ReadOnlyAdmin):
         icon="task_alt",
         permission="redemptions.resolve_redemption",
         explanation="Use this if no fuel was dispensed, or another fill records it. Nobody is "
-        "charged or paid.",
+        "charged or paid, and the station is told.",
         is_available=lambda record: record.reviewed_at is None,
         url_path="dismiss",
     )
     def dismiss_record(self, request: Any, record: SyncRecord, values: dict[str, Any]) -> str:
-        mark_reviewed(record.id)
+        dismiss_record(record.id)
         return "The record is dismissed."
