@@ -118,7 +118,7 @@ class ScheduledChangeAdmin(ReadOnlyAdmin):
         title="Cancel change",
         icon="cancel",
         permission="profiles.add_scheduledchange",
-        explanation="The account stays as it is. Use this when the customer objects by phone.",
+        explanation="This change won’t be made. Use this when the customer objects by phone.",
         is_available=lambda change: change.status == ChangeStatus.PENDING,
         url_path="cancel",
     )
