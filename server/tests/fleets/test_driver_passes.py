@@ -240,6 +240,14 @@ def test_holder_is_told_what_a_reversal_put_back(
     ) in list_sms(recipient.phone)
 
 
+def test_delayed_sms_end_with_the_current_balance(user, recipient, driver_pass):
+    debt = prepare_double_spend(user, 38, "unleaded")()
+
+    reverse_redemption(debt.reference_id)
+
+    assert "20 L left" in list_sms(recipient.phone)[-1]
+
+
 def test_former_holder_is_not_told_what_a_reversal_put_back(user, client, recipient, driver_pass):
     debt = prepare_double_spend(user, 38, "unleaded")()
     revoke_pass(client, driver_pass)

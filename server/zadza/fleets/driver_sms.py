@@ -64,41 +64,35 @@ class CodeSender:
             message=f"One number can get {MAX_CODES_PER_NUMBER} codes a day. Try again tomorrow.",
         )
         self.recent_messages.append(CodeMessage.objects.create(owner=self.owner, phone=phone))
-        text = _render_sms(CODE_SMS, self.owner, fuel_pass, recipient)
-        queue_sms(phone=phone, text=text, priority=Priority.DRIVER_CODE)
+        _queue_driver_sms(CODE_SMS, self.owner, fuel_pass, recipient)
 
 
 def send_revocation_notice(owner: User, fuel_pass: FuelPass, recipient: Recipient) -> None:
     """It needs no limit of its own: each notice follows one code that was counted."""
-    queue_sms(
-        phone=fuel_pass.driver_phone, text=_render_sms(REVOCATION_SMS, owner, fuel_pass, recipient)
-    )
+    _queue_driver_sms(REVOCATION_SMS, owner, fuel_pass, recipient)
 
 
 @receiver(driver_pass_debited)
 def send_debit_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
     """A holder has no app, and would otherwise learn of the lower balance at the pump."""
     recipient = Recipient.objects.get(assignments__fuel_pass=fuel_pass)
-    text = _render_sms(
-        DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres)
-    )
-    queue_sms(phone=fuel_pass.driver_phone, text=text)
+    _queue_driver_sms(DEBIT_SMS, fuel_pass.owner, fuel_pass, recipient, taken=format_litres(litres))
 
 
 @receiver(driver_pass_restored)
 def send_restoration_notice(fuel_pass: FuelPass, litres: Decimal, **_: Any) -> None:
     """It repeats the code, which a holder who was told "0 L left" may have deleted."""
     recipient = Recipient.objects.get(assignments__fuel_pass=fuel_pass)
-    text = _render_sms(
+    _queue_driver_sms(
         RESTORATION_SMS, fuel_pass.owner, fuel_pass, recipient, restored=format_litres(litres)
     )
-    queue_sms(phone=fuel_pass.driver_phone, text=text, priority=Priority.DRIVER_CODE)
 
 
-def _render_sms(
+def _queue_driver_sms(
     template: SmsText, owner: User, fuel_pass: FuelPass, recipient: Recipient, **values: str
-) -> str:
-    return template.render(
+) -> None:
+    """All have one priority, so that a backlog is not reordered to end with an old balance."""
+    text = template.render(
         recipient.sms_language,
         name=format_sms_name(owner),
         litres=format_litres(fuel_pass.remaining_litres),
@@ -107,3 +101,4 @@ def _render_sms(
         date=f"{timezone.localtime(fuel_pass.expires_at):%d/%m/%Y}",
         **values,
     )
+    queue_sms(phone=fuel_pass.driver_phone, text=text, priority=Priority.DRIVER_CODE)
