@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import create_client, get_error
+from tests.helpers import create_client, get_error, sum_usable_litres
 from tests.transfers.helpers import create_transfer, fetch_transfer, list_transfer_ids, post_action
 
 
@@ -55,6 +55,17 @@ def test_overdue_transfer_reads_as_expired(link_transfer, clock):
     clock.shift(timedelta(days=7))
 
     assert fetch_transfer(None, link_transfer)["status"] == "expired"
+
+
+@pytest.mark.parametrize(
+    "path", ["/transfers/{0.claim_token}", "/passes/{0.fuel_pass_id}/transfer"]
+)
+def test_sender_who_reads_an_overdue_transfer_has_the_fuel_back(user, link_transfer, clock, path):
+    clock.shift(timedelta(days=7))
+
+    status = create_client(user).get(path.format(link_transfer)).json()["status"]
+
+    assert (status, sum_usable_litres(user)) == ("expired", 20)
 
 
 def test_token_is_read_as_people_paste_it(client, link_transfer):

@@ -80,6 +80,14 @@ def expire_due_transfers() -> None:
             _expire_transfer(transfer_id, sender_id)
 
 
+def expire_if_overdue(transfer: Transfer) -> Transfer:
+    """Expire ahead of the job, because a sender who reads `transfer` is told the fuel is back."""
+    if transfer.status == transfer.current_status:
+        return transfer
+    _expire_transfer(transfer.id, transfer.sender_id)
+    return get_transfer(transfer.claim_token)
+
+
 @transaction.atomic
 def _expire_transfer(transfer_id: UUID, sender_id: UUID) -> None:
     lock_users(sender_id)

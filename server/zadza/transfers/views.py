@@ -13,7 +13,12 @@ from zadza.accounts.models import User
 from zadza.accounts.restrictions import require_unrestricted_session
 from zadza.common.idempotency import idempotent
 from zadza.common.views import BaseApiView, ListApiView
-from zadza.transfers.closing import cancel_transfer, claim_transfer, decline_transfer
+from zadza.transfers.closing import (
+    cancel_transfer,
+    claim_transfer,
+    decline_transfer,
+    expire_if_overdue,
+)
 from zadza.transfers.models import Transfer
 from zadza.transfers.presentation import present_transfers
 from zadza.transfers.selectors import (
@@ -84,7 +89,7 @@ class PassTransferView(UserApiView):
 
     @extend_schema(responses=TransferSerializer)
     def get(self, request: Request, pass_id: UUID) -> Response:
-        transfer = get_newest_transfer(self.user.id, pass_id)
+        transfer = expire_if_overdue(get_newest_transfer(self.user.id, pass_id))
         if not exclude_withheld_links(Transfer.objects.filter(id=transfer.id), self.session.id):
             require_unrestricted_session(self.session.id)
         return Response(serialize_transfer(transfer, self.user))
@@ -98,7 +103,10 @@ class TransferDetailView(BaseApiView):
     @extend_schema(responses=TransferSerializer)
     def get(self, request: Request, token: str) -> Response:
         viewer = request.user if isinstance(request.user, User) else None
-        body = serialize_transfer(get_transfer(token), viewer)
+        transfer = get_transfer(token)
+        if viewer == transfer.sender:
+            transfer = expire_if_overdue(transfer)
+        body = serialize_transfer(transfer, viewer)
         return Response(body, headers={"Cache-Control": "no-store"})
 
 
