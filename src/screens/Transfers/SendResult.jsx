@@ -54,6 +54,7 @@ export function SavedPersonResult({ batch, pass, recipient }) {
   const isCode = batch.kind === 'driver_pass';
   const { data: detail } = useGetBatchQuery(batch.id, { skip: isCode });
   const token = detail?.outcomes[0].claimToken;
+  const { data: transfer } = useGetTransferQuery(token, { skip: !token });
   const { name } = recipient;
 
   function openProgress() {
@@ -64,6 +65,9 @@ export function SavedPersonResult({ batch, pass, recipient }) {
     }
   }
 
+  if (transfer && transfer.status !== 'pending') {
+    return <SendResult sentTransfer={transfer} />;
+  }
   return (
     <ResultScreen
       title={t('send.sentTitle', getFuelValues(batch, t))}

@@ -174,6 +174,19 @@ describe('the confirmation', () => {
     expect(listSendRequests()).toEqual([]);
   });
 
+  test("gives way to a saved person's claim", async () => {
+    const claim = { status: 'claimed', toName: 'Rudo Moyo', closedAt: getTimeAfter(0) };
+    await openRecipientStep({ transfers: [buildTransfer({ viewerRole: 'sender', ...claim })] });
+    await pressButton(/Choose from contacts/);
+    await userEvent.press(await screen.findByRole('radio', { name: /They use the app/ }));
+    await pressButton('Continue');
+
+    await pressButton('Send 5 L');
+
+    expect(await screen.findByText(/Rudo Moyo claimed your 5 L/)).toBeVisible();
+    expect(screen.queryByText(/We'll tell you when/)).toBeNull();
+  });
+
   test('shows the result of a send whose response was lost', async () => {
     await openRecipientStep();
     await chooseAppUser('077 123 4567');
