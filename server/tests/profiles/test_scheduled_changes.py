@@ -15,6 +15,7 @@ from tests.accounts.helpers import (
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import get_error, reload_instance
 from tests.sms import list_sms
+from zadza.accounts.sessions import set_suspension
 from zadza.profiles.models import ScheduledChange
 from zadza.profiles.number_changes import move_account
 from zadza.profiles.scheduled_changes import apply_due_changes, schedule_number_change
@@ -115,6 +116,23 @@ class TestNumberChange:
         run_job_after(hours=48)
 
         assert reload_instance(change).status == "failed"
+
+    def test_old_number_is_told_of_a_failure(self, user, run_job_after):
+        UserFactory(phone=NEW_PHONE)
+        run_job_after(hours=48)
+
+        assert "will not move to the number ending in 678" in list_sms(user.phone)[-1]
+
+    def test_new_number_is_told_to_sign_in(self, run_job_after):
+        run_job_after(hours=48)
+
+        assert "Use it to sign in" in list_sms(NEW_PHONE)[-1]
+
+    def test_new_number_of_a_suspended_account_is_referred_to_support(self, user, run_job_after):
+        set_suspension(user.id, is_suspended=True)
+        run_job_after(hours=48)
+
+        assert "cannot sign in until support opens it" in list_sms(NEW_PHONE)[-1]
 
 
 class TestDeletionPage:

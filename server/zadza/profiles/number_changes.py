@@ -26,6 +26,10 @@ OLD_NUMBER_SMS = SmsText(
 NEW_NUMBER_SMS = SmsText(
     "Zadza: your account and its fuel are now on this number. Use it to sign in."
 )
+SUSPENDED_NEW_NUMBER_SMS = SmsText(
+    "Zadza: your account and its fuel are now on this number. You cannot sign in until support "
+    "opens it again."
+)
 
 
 def change_own_number(
@@ -82,7 +86,8 @@ def move_account(user_id: UUID, new_phone: str) -> None:
     cancel_pending_changes(user)
     ending = new_phone[-PHONE_ENDING_LENGTH:]
     queue_sms(phone=user.phone, text=OLD_NUMBER_SMS.render(user.language, ending=ending))
-    queue_sms(phone=new_phone, text=NEW_NUMBER_SMS.render(user.language))
+    new_number_sms = SUSPENDED_NEW_NUMBER_SMS if user.is_suspended else NEW_NUMBER_SMS
+    queue_sms(phone=new_phone, text=new_number_sms.render(user.language))
     publish_event(user_id, EventType.SESSIONS)
 
 
