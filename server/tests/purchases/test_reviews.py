@@ -111,6 +111,14 @@ def test_only_a_review_without_credit_is_a_rejection(
     assert buyer.fetch_purchase(flagged_purchase)["isRejected"] is is_rejected
 
 
+def test_receipt_of_a_credited_payment_has_the_orders_reference(flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(27))
+
+    entry = flagged_purchase.user.activity.get(ref_id=flagged_purchase.id)
+
+    assert entry.reference == flagged_purchase.reference
+
+
 def test_review_cannot_credit_more_than_the_payment(flagged_purchase):
     with pytest.raises(DomainError, match=r"more than \$27.00"):
         resolve_review(flagged_purchase, credit_amount=Decimal(2700))
