@@ -14,6 +14,7 @@ import {
   Skeleton,
   SuccessHeader,
   TextLink,
+  UnansweredActionBanners,
 } from '../../components';
 import { usePass } from '../../features/Passes/usePass';
 import { describeFuel } from '../../features/Purchases/order';
@@ -110,6 +111,7 @@ function PassSuccess({ purchase }) {
         <Banner message={t('delivery.failed', { name: purchase.delivery.name })} />
       )}
       <RepaymentBanner purchases={[purchase]} />
+      <UnansweredActionBanners />
       <MergeOffer passId={passId} onMerged={({ id }) => setMergedPassId(id)} />
       <ReceiptRows purchase={purchase} />
     </Screen>
