@@ -13,7 +13,7 @@ import { showToast } from '../../utils/toast';
 export function SavedMethodSheet({ savedMethod, onClose }) {
   const { t } = useTranslation('purchases');
   const [setDefaultMethod] = useSetDefaultMethodMutation();
-  const [removeSavedMethod] = useRemoveSavedMethodMutation();
+  const [removeSavedMethod, { isLoading }] = useRemoveSavedMethodMutation();
   const [isRemoving, setIsRemoving] = useState(false);
   const [error, setError] = useState(null);
 
@@ -34,7 +34,11 @@ export function SavedMethodSheet({ savedMethod, onClose }) {
         requiresConnection
         onPress={() => runMutation(removeSavedMethod, 'saved.removed')}
       />
-      <Button label={t('saved.keep')} variant="secondary" onPress={onClose} />
+      <Button
+        label={t(isLoading ? 'actions.close' : 'saved.keep')}
+        variant="secondary"
+        onPress={onClose}
+      />
     </>
   );
   const menuButtons = (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildSavedMethod } from '../../../dev/api/purchasesHandlers';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
@@ -42,6 +43,19 @@ test('a method becomes the default although the response was lost', async () => 
   await user.press(await findButton('Make default'));
 
   expect(await findButton('Default')).toHaveTextContent(/Visa ending 1111/);
+});
+
+test('an unanswered removal no longer offers to keep the method', async () => {
+  const card = buildCard();
+  const { user } = await renderMethods([card]);
+  apiServer.override('DELETE', `/payment-methods/${card.id}`, () => HttpResponse.error());
+
+  await user.press(await findButton(/Visa ending 1111/));
+  await user.press(await findButton('Remove'));
+  await user.press(await findButton('Yes, remove it'));
+
+  await screen.findAllByText(/may have gone through/);
+  expect(screen.queryByText('Keep it')).toBeNull();
 });
 
 test('a method is reported removed although the response was lost', async () => {
