@@ -77,6 +77,7 @@ class FakeCardGateway:
         card_number = form["cardNumber"].replace(" ", "")
         checkout = self.checkouts[checkout_id]
         checkout.last_digits = card_number[-4:]
+        checkout.is_readable = True
         outcome = Outcome.DECLINED if card_number == DECLINING_CARD else Outcome.APPROVED
         self.charges[checkout_id].settle(outcome)
         if outcome == Outcome.APPROVED and checkout.fields.get("createRegistration") == "true":

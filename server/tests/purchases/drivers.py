@@ -78,9 +78,14 @@ class Buyer:
     def submit_otp(self, purchase, code=None):
         return self.post(f"/purchases/{purchase.id}/otp", {"code": code or self.read_otp()})
 
+    def read_card_form(self, purchase):
+        return self.client.get(self.fetch_purchase(purchase)["nextAction"]["url"]).text
+
     def submit_card(self, purchase, card_number=APPROVING_CARD):
+        return self.submit_card_form(self.read_card_form(purchase), card_number)
+
+    def submit_card_form(self, page, card_number):
         """Post the gateway's form, and return the address that it redirects the browser to."""
-        page = self.client.get(self.fetch_purchase(purchase)["nextAction"]["url"]).content.decode()
         checkout_id = re.search(r'checkoutId=([^"]+)', page).group(1)
         return_url = re.search(r'action="([^"]+)', page).group(1)
         response = get_client().post(

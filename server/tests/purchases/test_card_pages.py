@@ -3,6 +3,7 @@ import re
 
 import pytest
 
+from dev.fake_services.card import APPROVING_CARD, DECLINING_CARD
 from dev.fake_services.wallets import Outcome
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
@@ -18,23 +19,19 @@ def set_language(buyer, language):
     buyer.user.save()
 
 
-def read_form(buyer, purchase):
-    return buyer.open_page(buyer.fetch_purchase(purchase)["nextAction"]["url"]).text
-
-
 @pytest.mark.parametrize(
     ("language", "verb"), [("en", "Pay"), ("sn", "Bhadhara"), ("nd", "Bhadala")]
 )
 def test_form_names_the_amount_in_the_buyers_language(buyer, purchase, language, verb):
     set_language(buyer, language)
 
-    assert f"<h1>{verb} ${purchase.amount}</h1>" in read_form(buyer, purchase)
+    assert f"<h1>{verb} ${purchase.amount}</h1>" in buyer.read_card_form(purchase)
 
 
 def test_widget_gets_labels_in_the_buyers_language(buyer, purchase):
     set_language(buyer, "nd")
 
-    [options] = re.findall(r'id="widget-options".*?>(.*?)<', read_form(buyer, purchase))
+    [options] = re.findall(r'id="widget-options".*?>(.*?)<', buyer.read_card_form(purchase))
 
     assert json.loads(options)["labels"]["cardNumber"] == "Inombolo yekhadi"
 
@@ -66,6 +63,22 @@ def test_unanswered_payment_of_a_cancelled_order_is_not_shown_as_failed(buyer, p
     buyer.post(f"/purchases/{purchase.id}/cancel")
 
     assert "Waiting for the bank" in buyer.open_page(return_url).text
+
+
+def test_payment_after_a_decline_on_the_same_form_is_shown_as_credit(buyer, purchase):
+    form = buyer.read_card_form(purchase)
+    buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+
+    page = buyer.open_page(buyer.submit_card_form(form, APPROVING_CARD))
+
+    assert "Added to your credit" in page.text
+
+
+def test_reloaded_page_still_explains_the_decline(buyer, purchase):
+    return_url = buyer.submit_card(purchase, DECLINING_CARD)
+    buyer.open_page(return_url)
+
+    assert "There isn’t enough money" in buyer.open_page(return_url).text
 
 
 def test_invalid_link_leads_back_to_the_app(buyer):

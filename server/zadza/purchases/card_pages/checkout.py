@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from zadza.common.service_calls import ServiceBusyError, limit_concurrent_calls
 from zadza.purchases.models import PaymentMethod, Purchase
+from zadza.purchases.providers.base import PaymentState
 from zadza.purchases.providers.registry import get_card_provider, list_configured_methods
 from zadza.purchases.reconciliation.checks import request_query
 from zadza.purchases.reconciliation.closing import expire_overdue_purchase
@@ -41,10 +42,15 @@ def find_card_purchase(token: str) -> Purchase | None:
 
 
 def finish_checkout(purchase: Purchase) -> Purchase:
-    """Read the result on the browser's first return: the gateway gives a success only once."""
+    """Read the result when the browser returns.
+
+    The gateway gives a success only once, so a later return reads only after a decline, when the
+    same form can have been submitted again.
+    """
+    is_declined = purchase.provider_state == PaymentState.FAILED
     with suppress(ServiceBusyError), limit_concurrent_calls(purchase.method):
         unreturned = Purchase.objects.filter(id=purchase.id, submitted_at=None)
-        if unreturned.update(submitted_at=timezone.now()):
+        if unreturned.update(submitted_at=timezone.now()) or is_declined:
             result = call_provider(purchase, get_card_provider().read_checkout)
             purchase = apply_result(purchase, result)
     if purchase.can_still_be_paid:
