@@ -102,7 +102,7 @@ def check_code(purpose: CodePurpose, phone: str, code: str, idempotency_key: str
         if constant_time_compare(sms_code.code_hash, code_hash):
             return sms_code
         if codes.filter(code_hash=code_hash).exists():
-            raise DomainError("otp_replaced", "We sent a newer code. Use the one in the last SMS.")
+            raise DomainError("otp_replaced", "A new request replaced that code.")
         attempt_hash = _hash_code(phone, f"{code}:{idempotency_key}")
         if not idempotency_key or attempt_hash != sms_code.wrong_attempt_hash:
             sms_code.wrong_attempt_count += 1

@@ -51,7 +51,7 @@ ERROR_TEXTS = {
     "invalid_phone": LocalizedText("Enter a valid mobile number, such as 077 123 4567."),
     "country_not_supported": LocalizedText("We can’t send codes to that country."),
     "otp_incorrect": LocalizedText("That code isn’t right."),
-    "otp_replaced": LocalizedText("We sent a newer code. Use the one in the last SMS."),
+    "otp_replaced": LocalizedText("A new request replaced that code. Only the newest code works."),
     "otp_expired": LocalizedText("That code has expired. Ask for a new one."),
     "otp_attempts_exceeded": LocalizedText("Too many wrong codes. Ask for a new one."),
     "no_account": LocalizedText("That number has no Zadza account."),

@@ -110,7 +110,7 @@ describe('VerifyCode', () => {
   });
 
   test.each([
-    [400, 'otp_replaced', /sent a newer code/],
+    [400, 'otp_replaced', /A new request replaced that code/],
     [400, 'otp_attempts_exceeded', /Too many wrong tries/],
     [403, 'account_suspended', /is suspended/],
   ])('explains %i %s', async (status, code, expectedText) => {
