@@ -8,11 +8,18 @@ from django.utils import timezone
 
 from tests.factories import buy_pass
 from tests.helpers import build_sync_item, reload_instance, sync_redemptions
-from tests.redemptions.helpers import build_offline_item, load_redemption, send_pass
+from tests.redemptions.helpers import (
+    build_correction,
+    build_offline_item,
+    build_reversal,
+    load_redemption,
+    send_pass,
+)
 from zadza.notifications.models import OutboxMessage
+from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.holds import decide_hold
-from zadza.redemptions.models import HoldDecision, SyncRecord
+from zadza.redemptions.models import HoldDecision, Resolution, SyncRecord
 from zadza.redemptions.sync_records import dismiss_record, record_as_conflict
 from zadza.stations.models import Station
 
@@ -33,6 +40,13 @@ def declined_fill(attendant, fuel_pass):
     send_pass(fuel_pass)
     sync_redemptions(attendant, item)
     return decide_hold(load_redemption(item).id, HoldDecision.DECLINED)
+
+
+@pytest.fixture
+def conflict_item(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 25, mode="online")
+    sync_redemptions(attendant, item)
+    return item
 
 
 def test_an_invalid_item_keeps_its_readable_time(attendant):
@@ -70,3 +84,43 @@ def test_a_corrected_debt_keeps_its_decision(declined_fill):
     correct_redemption(declined_fill.id, Decimal(18))
 
     assert reload_instance(declined_fill).hold_decision == HoldDecision.DECLINED
+
+
+def test_the_station_is_told_that_its_attendant_reversed_an_approved_fill(attendant, conflict_item):
+    resolve_conflict(conflict_item["id"], Resolution.WRITTEN_OFF)
+
+    sync_redemptions(attendant, build_reversal(conflict_item))
+
+    assert "This fill is reversed" in list_outcome_mails().latest("created_at").text
+
+
+def test_a_repeated_reversal_is_mailed_once(attendant, conflict_item):
+    sync_redemptions(attendant, build_reversal(conflict_item))
+    sync_redemptions(attendant, build_reversal(conflict_item))
+
+    assert list_outcome_mails().count() == 1
+
+
+def test_the_station_is_told_that_its_attendant_corrected_a_debt(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 20)
+    send_pass(fuel_pass)
+    sync_redemptions(attendant, item)
+
+    sync_redemptions(attendant, build_correction(item, 12))
+
+    assert "You are paid for all 12.0 L." in list_outcome_mails().get().text
+
+
+def test_a_corrected_open_conflict_is_mailed_as_under_review(attendant, conflict_item):
+    sync_redemptions(attendant, build_correction(conflict_item, 22))
+
+    assert "will review it before it is paid" in list_outcome_mails().get().text
+
+
+def test_an_attendants_change_to_an_accepted_fill_mails_nothing(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 8)
+    sync_redemptions(attendant, item)
+
+    sync_redemptions(attendant, build_correction(item, 5))
+
+    assert not list_outcome_mails().exists()

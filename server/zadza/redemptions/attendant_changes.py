@@ -17,6 +17,7 @@ from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import Redemption, RedemptionMode, RedemptionStatus
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.redemptions.station_attendants import StationAttendant
+from zadza.redemptions.station_outcomes import mail_outcome
 
 CHANGE_PERIOD = timedelta(minutes=15)
 
@@ -42,7 +43,9 @@ def reverse_own_redemption(
         raise ConflictError(
             "reversal_period_over", "After 15 minutes, only Zadza support can reverse a fill."
         )
-    return reverse_redemption(redemption_id, frees_code=True)
+    reversed_redemption = reverse_redemption(redemption_id, frees_code=True)
+    _mail_conflict_change(redemption, reversed_redemption)
+    return reversed_redemption
 
 
 @transaction.atomic
@@ -67,9 +70,17 @@ def correct_own_redemption(
     if litres > redemption.litres:
         _require_within_limits(redemption, litres)
     can_create_debt = redemption.mode == RedemptionMode.OFFLINE or litres < redemption.litres
-    return correct_redemption(
+    corrected_redemption = correct_redemption(
         redemption_id, litres, corrected_at=at, can_create_debt=can_create_debt
     )
+    _mail_conflict_change(redemption, corrected_redemption)
+    return corrected_redemption
+
+
+def _mail_conflict_change(previous: Redemption, changed: Redemption) -> None:
+    """A station is mailed each conflict, so it is also mailed a change that makes or alters one."""
+    if RedemptionStatus.REJECTED_CONFLICT in (previous.status, changed.status):
+        mail_outcome(changed)
 
 
 def _is_late(redemption: Redemption, at: datetime, upload: Upload | None) -> bool:
