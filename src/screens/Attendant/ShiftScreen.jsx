@@ -21,6 +21,7 @@ import {
   selectUnseenProblemCount,
   selectUnsendableCount,
 } from '../../features/Attendant/redemptionLogSlice';
+import { syncShifts } from '../../features/Attendant/shifts';
 import { syncQueue } from '../../features/Attendant/syncQueue';
 import { useShift } from '../../features/Attendant/useShift';
 import { useStation } from '../../features/Attendant/useStation';
@@ -103,6 +104,13 @@ export function ShiftScreen() {
       dispatch(markProblemsSeen());
     }
   }, [dispatch, hasUnseenProblems]);
+
+  // Another phone can have opened or closed a shift, so each download of the fills syncs them too.
+  useEffect(() => {
+    if (query.isFetching) {
+      dispatch(syncShifts());
+    }
+  }, [dispatch, query.isFetching]);
 
   return (
     <Screen

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildRedemption, getTimeAfter } from '../../../dev/api/fixtures';
+import { buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { buildStationData } from '../../../dev/testing/attendant';
 import { openScanner, pressButton, queueRedemption } from '../../../dev/testing/attendantScreens';
 import { apiServer, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
@@ -42,6 +42,21 @@ test('a shift is closed and shared offline, by grade in litres and dollars', asy
       '1 fill is waiting to sync.',
     ].join('\n'),
   );
+});
+
+test('a shift that another phone closed is not shown as open', async () => {
+  const data = buildStationData();
+  const { stationId } = data.user;
+  const shift = { id: crypto.randomUUID(), stationId, openedAt: getTimeAfter(-2 * HOUR_MS) };
+  const { database } = await openScanner({
+    data: { ...data, shifts: [{ ...shift, closedAt: null }] },
+  });
+  await screen.findByText(/Shift since/);
+  database.shifts = [{ ...shift, closedAt: getTimeAfter(-HOUR_MS) }];
+
+  await openShiftScreen();
+
+  expect(await screen.findByRole('button', { name: 'Open a shift' })).toBeVisible();
 });
 
 test('a conflict is announced and explained', async () => {
@@ -95,6 +110,20 @@ test('a fill from another phone is reversed although the response is lost', asyn
   await pressButton('Reverse fill');
 
   expect(await screen.findByText('Reversed')).toBeVisible();
+});
+
+test('an unanswered reversal offers Close, because it cannot be cancelled', async () => {
+  const { database } = await openWithServerRedemption();
+  await pressButton(/1 fill/);
+  await pressButton(/Synced/);
+  await pressButton('Reverse this fill');
+  const path = `/redemptions/${database.shiftRedemptions[0].id}/reverse`;
+  apiServer.dropNextResponse('POST', path, { staysUnreachable: true });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Reverse fill' }));
+
+  await screen.findAllByText(/this may have gone through/);
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
 test('a fill older than 15 minutes cannot be changed', async () => {
