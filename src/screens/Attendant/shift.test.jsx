@@ -126,6 +126,24 @@ test('an unanswered reversal offers Close, because it cannot be cancelled', asyn
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
+test('the reversal of an uncharged fill promises no litres once its status changes', async () => {
+  const { device, database } = await openWithServerRedemption({
+    status: 'rejected_conflict',
+    conflictReason: 'refused_online',
+    resolution: '',
+  });
+  await pressButton('Review');
+  await pressButton(/Under review/);
+  await pressButton('Reverse this fill');
+  await setIsOnline(device, false);
+  database.shiftRedemptions[0].status = 'reversed';
+
+  await setIsOnline(device, true);
+
+  await screen.findByText('Reversed', { includeHiddenElements: true });
+  expect(screen.getByText(/This withdraws the fill/)).toBeVisible();
+});
+
 test('a fill older than 15 minutes cannot be changed', async () => {
   await openWithServerRedemption({ ageMinutes: 16 });
   await pressButton(/1 fill/);
