@@ -23,12 +23,9 @@ export function MergeOffer({ passId, onMerged }) {
   const now = useServerTime();
   const { data: usablePasses = [] } = useUsablePasses();
   const hasDebt = useGetMeQuery().data?.debts.length > 0;
-  const [mergePasses, { error, isLoading }] = useMergePassesMutation();
+  const [mergePasses, { error }] = useMergePassesMutation();
   const plan = planMerge(usablePasses, passId, now);
 
-  if (isLoading && isUnanswered) {
-    return <Banner icon="hourglass-outline" message={t('userActions.unanswered')} />;
-  }
   if (!plan || hasDebt || !isOnline || isUnanswered) {
     return null;
   }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 import QRCode from 'react-native-qrcode-svg';
 
 import { buildPass, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
@@ -105,5 +106,14 @@ describe('the merge offer', () => {
     await openOffer(getTimeAfter(-HOUR_MS));
 
     expect(screen.queryByText(/can't be refunded/)).toBeNull();
+  });
+
+  test('says once that an unanswered merge may have gone through', async () => {
+    await openOffer(null);
+    apiServer.override('POST', '/passes/merge', () => HttpResponse.error());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Merge' }));
+
+    expect(await screen.findAllByText(/may have gone through/)).toHaveLength(1);
   });
 });
