@@ -31,7 +31,8 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const [confirm, isPending] = useAsyncAction(onConfirm);
-  const isUnanswered = useHasUnansweredAction() && isPending;
+  // A dialog that was closed and reopened is not pending, although its action can be.
+  const isUnanswered = useHasUnansweredAction() && (isPending || requiresConnection);
   const isDismissible = !isPending || isUnanswered;
   const cancelIfDismissible = () => isDismissible && onCancel();
 

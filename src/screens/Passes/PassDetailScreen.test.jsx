@@ -9,6 +9,7 @@ import {
   getTimeAfter,
   HOUR_MS,
 } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
 import { apiServer, navigateTo, renderApp, setAppState } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -144,6 +145,25 @@ test('an unanswered replacement no longer offers to keep the code', async () => 
   await user.press(await findButton('Replace code'));
 
   await screen.findAllByText(/may have gone through/);
+  expect(screen.queryByText('Keep this code')).toBeNull();
+});
+
+test('the reopened sheet of an unanswered replacement does not offer to keep the code', async () => {
+  const pass = buildPass();
+  const { user } = await openPass(pass);
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Get a new code/));
+  apiServer.override('POST', `/passes/${pass.id}/replace-code`, () =>
+    respondWithError(503, 'unavailable'),
+  );
+  await user.press(await findButton('Replace code'));
+  await screen.findAllByText(/may have gone through/);
+
+  await user.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await user.press(await findButton('Pass options'));
+  await user.press(await findButton(/Get a new code/));
+
+  await findButton('Replace code');
   expect(screen.queryByText('Keep this code')).toBeNull();
 });
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, ErrorBanner, ListRow, OfflineBanner, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { isPassRefundable } from '../../features/Passes/passStatus';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
 import { useReplacePassCodeMutation } from '../../services/Passes/passesApi';
@@ -62,6 +63,7 @@ function MenuOptions({ pass, onOpenStep, onClose }) {
 function ReplaceCodeConfirmation({ passId, onClose }) {
   const { t } = useTranslation('passes');
   const { haptics } = useDevice();
+  const isUnanswered = useHasUnansweredAction();
   const [replacePassCode, { error, isLoading }] = useReplacePassCodeMutation();
 
   async function replaceCode() {
@@ -79,7 +81,7 @@ function ReplaceCodeConfirmation({ passId, onClose }) {
       <ErrorBanner error={error} />
       <Button label={t('replaceCode.confirm')} requiresConnection onPress={replaceCode} />
       <Button
-        label={t(isLoading ? 'actions.close' : 'replaceCode.cancel')}
+        label={t(isLoading || isUnanswered ? 'actions.close' : 'replaceCode.cancel')}
         variant="secondary"
         onPress={onClose}
       />
