@@ -4,7 +4,9 @@ import re
 import pytest
 
 from dev.fake_services.card import APPROVING_CARD, DECLINING_CARD
+from dev.fake_services.http import Response
 from dev.fake_services.wallets import Outcome
+from tests.helpers import get_error
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
 
@@ -12,6 +14,18 @@ from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
 @pytest.fixture
 def purchase(buyer):
     return buyer.place_order("card")
+
+
+@pytest.fixture
+def second_return_url(buyer, purchase):
+    """The return address of a form that was declined, and then paid with another card."""
+    form = buyer.read_card_form(purchase)
+    buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+    return buyer.submit_card_form(form, APPROVING_CARD)
+
+
+def break_gateway(buyer):
+    buyer.provider_server.replace_response("/card/", Response("", 502))
 
 
 def set_language(buyer, language):
@@ -65,13 +79,30 @@ def test_unanswered_payment_of_a_cancelled_order_is_not_shown_as_failed(buyer, p
     assert "Waiting for the bank" in buyer.open_page(return_url).text
 
 
-def test_payment_after_a_decline_on_the_same_form_is_shown_as_credit(buyer, purchase):
+def test_unread_payment_of_a_cancelled_order_is_not_shown_as_failed(buyer, purchase, settings):
     form = buyer.read_card_form(purchase)
-    buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+    buyer.post(f"/purchases/{purchase.id}/cancel")
+    return_url = buyer.submit_card_form(form, APPROVING_CARD)
+    settings.MAX_WEB_CALLS = 0
 
-    page = buyer.open_page(buyer.submit_card_form(form, APPROVING_CARD))
+    assert "Waiting for the bank" in buyer.open_page(return_url).text
 
-    assert "Added to your credit" in page.text
+
+def test_payment_after_a_decline_on_the_same_form_is_shown_as_credit(buyer, second_return_url):
+    assert "Added to your credit" in buyer.open_page(second_return_url).text
+
+
+def test_unanswered_payment_after_a_decline_is_not_shown_as_failed(buyer, second_return_url):
+    break_gateway(buyer)
+
+    assert "Waiting for the bank" in buyer.open_page(second_return_url).text
+
+
+def test_unanswered_payment_after_a_decline_warns_a_retry(buyer, purchase, second_return_url):
+    break_gateway(buyer)
+    buyer.open_page(second_return_url)
+
+    assert get_error(buyer.retry_purchase(purchase)) == (409, "earlier_payment_unconfirmed")
 
 
 def test_reloaded_page_still_explains_the_decline(buyer, purchase):

@@ -83,7 +83,8 @@ INVALID_LINK_NOTICE = Notice(
 FAILED_TITLE = LocalizedText("Payment didn’t go through")
 
 
-def get_result_notice(purchase: Purchase | None) -> Notice:
+def get_result_notice(purchase: Purchase | None, *, is_return: bool) -> Notice:
+    """`is_return` is True on the page that the gateway redirects a submitted form to."""
     if purchase is None:
         return INVALID_LINK_NOTICE
     if purchase.status == PurchaseStatus.PAID:
@@ -93,7 +94,7 @@ def get_result_notice(purchase: Purchase | None) -> Notice:
     if purchase.needs_review:
         return REVIEW_NOTICE
     # The form of a cancelled or expired order can still be submitted, and the bank may take it.
-    if purchase.submitted_at and purchase.can_still_be_paid:
+    if (is_return or purchase.submitted_at) and purchase.can_still_be_paid:
         return PENDING_NOTICE
     if failure_reason := find_failure_reason(purchase):
         return Notice("alert", FAILED_TITLE, failure_reason)

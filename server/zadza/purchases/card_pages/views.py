@@ -31,7 +31,7 @@ from zadza.purchases.providers.registry import get_card_provider
 def show_card_form(request: HttpRequest, token: str) -> HttpResponse:
     purchase = find_card_purchase(token)
     if purchase is None or not _is_form_open(purchase):
-        return _render_result(request, purchase)
+        return _render_result(request, purchase, is_return=False)
     provider = get_card_provider()
     language = purchase.user.language
     context = {
@@ -57,7 +57,7 @@ def show_card_form(request: HttpRequest, token: str) -> HttpResponse:
 def receive_card_return(request: HttpRequest, token: str) -> HttpResponse:
     """The `resourcePath` parameter is untrusted, so the stored checkout id is read instead."""
     purchase = find_card_purchase(token)
-    return _render_result(request, finish_checkout(purchase) if purchase else None)
+    return _render_result(request, finish_checkout(purchase) if purchase else None, is_return=True)
 
 
 def _is_form_open(purchase: Purchase) -> bool:
@@ -65,9 +65,11 @@ def _is_form_open(purchase: Purchase) -> bool:
     return next_action is not None and next_action.type == ActionType.OPEN_CARD_FORM
 
 
-def _render_result(request: HttpRequest, purchase: Purchase | None) -> HttpResponse:
+def _render_result(
+    request: HttpRequest, purchase: Purchase | None, *, is_return: bool
+) -> HttpResponse:
     language = purchase.user.language if purchase else Language.ENGLISH
-    notice = get_result_notice(purchase)
+    notice = get_result_notice(purchase, is_return=is_return)
     context = {
         "purchase": purchase,
         "language": language,

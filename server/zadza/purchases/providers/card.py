@@ -82,6 +82,13 @@ class CardProvider(PaymentProvider):
         """Read the result after the browser returns. An earlier read invalidates the checkout."""
         return self._parse_attempt(self._fetch_checkout(payment), payment)
 
+    def reread_checkout(self, payment: Payment, last_state: PaymentState) -> PaymentResult:
+        """Read a later attempt on the same form. Without one, `last_state` still holds."""
+        checkout = self._fetch_checkout(payment)
+        if read_text(checkout, "result", "code") == NO_SESSION:
+            return PaymentResult(last_state)
+        return self._parse_attempt(checkout, payment)
+
     def query_payment(self, payment: Payment) -> PaymentResult:
         """Query the report. Once the window is closed, first read the checkout while it lasts.
 
