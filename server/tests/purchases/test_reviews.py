@@ -13,6 +13,8 @@ from tests.helpers import reload_instance
 from tests.purchases.drivers import QUERY_PATHS
 from tests.sms import list_sms
 from zadza.common.errors import ConflictError, DomainError
+from zadza.purchases.providers.base import PaymentResult, PaymentState
+from zadza.purchases.reconciliation.results import apply_result
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
 
 
@@ -76,6 +78,20 @@ def test_unreadable_payment_goes_to_review_with_an_error_log(buyer, caplog):
 
     assert reload_instance(purchase).needs_review
     assert [record.levelname for record in caplog.records] == ["ERROR"]
+
+
+@pytest.mark.parametrize(
+    ("amount", "currency", "failure_code"),
+    [(None, "ZWG", "currency_mismatch"), (Decimal(1), "", "amount_mismatch")],
+)
+def test_partly_unreadable_payment_fails_if_its_readable_part_differs(
+    buyer, amount, currency, failure_code
+):
+    purchase = buyer.place_order()
+
+    purchase = apply_result(purchase, PaymentResult(PaymentState.PAID, amount, currency))
+
+    assert (purchase.failure_code, purchase.needs_review) == (failure_code, True)
 
 
 def test_rejected_card_credentials_are_not_a_decline(buyer):

@@ -85,12 +85,12 @@ def _record_payment(purchase: Purchase, result: PaymentResult) -> None:
     if purchase.save_method and not result.is_flagged:
         save_purchase_method(purchase, result.card)
 
+    if purchase.is_pending and (failure_code := _find_mismatch(purchase)):
+        fail_purchase(purchase, failure_code)
     if result.amount is None or not result.currency:
         logger.error("Payment %s is paid, but its amount or currency is unreadable", purchase)
         hold_for_review(purchase)
         return
-    if purchase.is_pending and (failure_code := _find_mismatch(purchase)):
-        fail_purchase(purchase, failure_code)
     if result.is_flagged:
         hold_for_review(purchase)
     elif purchase.is_pending:
@@ -100,9 +100,10 @@ def _record_payment(purchase: Purchase, result: PaymentResult) -> None:
 
 
 def _find_mismatch(purchase: Purchase) -> FailureCode | None:
-    if purchase.received_currency != purchase.currency:
+    """An unreadable currency or amount is no mismatch: an operator verifies it."""
+    if purchase.received_currency not in ("", purchase.currency):
         return FailureCode.CURRENCY_MISMATCH
-    if purchase.received_amount != purchase.charge_amount:
+    if purchase.received_amount not in (None, purchase.charge_amount):
         return FailureCode.AMOUNT_MISMATCH
     return None
 
