@@ -4,7 +4,9 @@ from uuid import uuid4
 
 import pytest
 
+from dev.fake_services.card import FLAGGED_CARD
 from tests.accounts.helpers import create_restricted_client, get_security_status
+from tests.back_office.helpers import read_page, run_operation
 from tests.helpers import get_error
 from tests.purchases.drivers import build_order
 from tests.sms import list_sms
@@ -43,6 +45,15 @@ def test_delivery_names_the_method_that_was_used(buyer, recipient):
     buyer.user.recipients.update(delivery_method="app")
 
     assert pay_order(buyer, purchase)["delivery"]["method"] == "app"
+
+
+def test_finance_is_told_that_a_reviewed_order_went_to_its_recipient(finance, buyer, recipient):
+    purchase = buyer.place_order("card", recipientId=recipient.id)
+    buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
+
+    response = run_operation(finance, purchase, "issue_pass")
+
+    assert "The fuel was sent to Gogo" in read_page(finance, response.url)
 
 
 def test_nothing_is_sent_before_payment(buyer, recipient):

@@ -143,7 +143,9 @@ class PurchaseAdmin(ExportableAdmin):
         is_available=lambda purchase: purchase.needs_review and purchase.is_pending,
     )
     def issue_pass(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
-        approve_review(purchase)
+        purchase = approve_review(purchase)
+        if purchase.delivery_batch_id:
+            return f"The fuel was sent to {purchase.recipient_name}, at the order’s price."
         return "The buyer has the pass, at the order’s price."
 
     @Operation(
