@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, Button, ErrorBanner, Text } from '../../components';
 import { getSavedMethodName } from '../../features/Purchases/paymentMethods';
+import { useHasUnansweredAction } from '../../hooks/useHasUnansweredAction';
 import {
   useRemoveSavedMethodMutation,
   useSetDefaultMethodMutation,
@@ -12,6 +13,7 @@ import { showToast } from '../../utils/toast';
 
 export function SavedMethodSheet({ savedMethod, onClose }) {
   const { t } = useTranslation('purchases');
+  const isUnanswered = useHasUnansweredAction();
   const [setDefaultMethod] = useSetDefaultMethodMutation();
   const [removeSavedMethod, { isLoading }] = useRemoveSavedMethodMutation();
   const [isRemoving, setIsRemoving] = useState(false);
@@ -35,7 +37,7 @@ export function SavedMethodSheet({ savedMethod, onClose }) {
         onPress={() => runMutation(removeSavedMethod, 'saved.removed')}
       />
       <Button
-        label={t(isLoading ? 'actions.close' : 'saved.keep')}
+        label={t(isLoading || isUnanswered ? 'actions.close' : 'saved.keep')}
         variant="secondary"
         onPress={onClose}
       />

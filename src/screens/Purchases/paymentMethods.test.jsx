@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildSavedMethod } from '../../../dev/api/purchasesHandlers';
+import { respondWithError } from '../../../dev/api/responses';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -55,6 +56,25 @@ test('an unanswered removal no longer offers to keep the method', async () => {
   await user.press(await findButton('Yes, remove it'));
 
   await screen.findAllByText(/may have gone through/);
+  expect(screen.queryByText('Keep it')).toBeNull();
+});
+
+test('the reopened sheet of an unanswered removal does not offer to keep the method', async () => {
+  const card = buildCard();
+  const { user } = await renderMethods([card]);
+  await user.press(await findButton(/Visa ending 1111/));
+  await user.press(await findButton('Remove'));
+  apiServer.override('DELETE', `/payment-methods/${card.id}`, () =>
+    respondWithError(503, 'unavailable'),
+  );
+  await user.press(await findButton('Yes, remove it'));
+  await screen.findAllByText(/may have gone through/);
+
+  await user.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await user.press(await findButton(/Visa ending 1111/));
+  await user.press(await findButton('Remove'));
+
+  await findButton('Yes, remove it');
   expect(screen.queryByText('Keep it')).toBeNull();
 });
 
