@@ -8740,12 +8740,14 @@ components:
           - due
           - paid
           - carried
+          - nothing_due
           type: string
           description: |-
             * `due` - Due
             * `paid` - Paid
             * `carried` - Carried
-          x-spec-enum-id: 8564711e8c4112c7
+            * `nothing_due` - Nothing Due
+          x-spec-enum-id: 4704f67bd58551f5
           readOnly: true
         litres:
           type: string
@@ -8816,12 +8818,14 @@ components:
           - due
           - paid
           - carried
+          - nothing_due
           type: string
           description: |-
             * `due` - Due
             * `paid` - Paid
             * `carried` - Carried
-          x-spec-enum-id: 8564711e8c4112c7
+            * `nothing_due` - Nothing Due
+          x-spec-enum-id: 4704f67bd58551f5
           readOnly: true
         litres:
           type: string

@@ -30,6 +30,15 @@ def test_statement_shows_what_is_due_and_when(call_station, statement):
     assert (row["state"], row["amountDue"], row["dueOn"]) == ("due", "12.40", str(statement.due_on))
 
 
+def test_statement_that_totals_zero_is_not_due(call_station, statement):
+    statement.brought_forward_amount = -statement.amount_due
+    statement.save()
+
+    [row] = call_station("get", "statements").json()["results"]
+
+    assert row["state"] == "nothing_due"
+
+
 def test_line_shows_its_value_and_commission(call_station, statement):
     [line] = call_station("get", f"statements/{statement.id}/lines").json()["results"]
 

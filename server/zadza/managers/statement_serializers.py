@@ -23,6 +23,8 @@ class PayoutState(models.TextChoices):
     PAID = "paid"
     # The total is negative, so a later statement deducts it.
     CARRIED = "carried"
+    # The total is zero, so Finance makes no payment.
+    NOTHING_DUE = "nothing_due"
 
 
 class StationStatementSerializer(ApiModelSerializer):
@@ -51,6 +53,8 @@ class StationStatementSerializer(ApiModelSerializer):
     def get_state(self, statement: StationStatement) -> str:
         if statement.paid_at:
             return PayoutState.PAID
+        if statement.amount_due == 0:
+            return PayoutState.NOTHING_DUE
         return PayoutState.CARRIED if statement.amount_due < 0 else PayoutState.DUE
 
 

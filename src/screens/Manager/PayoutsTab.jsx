@@ -11,6 +11,7 @@ const STATE_ICONS = {
   due: { icon: 'time-outline', tone: 'warning' },
   paid: { icon: 'checkmark', tone: 'accent' },
   carried: { icon: 'arrow-forward', tone: 'neutral' },
+  nothing_due: { icon: 'checkmark', tone: 'neutral' },
 };
 
 export function PayoutsTab({ station: { id: stationId }, header }) {

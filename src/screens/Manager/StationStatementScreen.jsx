@@ -29,7 +29,7 @@ import { formatAmount } from '../../utils/money';
 import { HeldFillsLink } from './HeldFillsScreen';
 import { StatementLineSheet } from './StatementLineSheet';
 
-const STATE_TONES = { due: 'warning', paid: 'accent', carried: 'neutral' };
+const STATE_TONES = { due: 'warning', paid: 'accent', carried: 'neutral', nothing_due: 'neutral' };
 
 function StatementSummary({ stationId, statement }) {
   const { t } = useTranslation('manager');
