@@ -9,7 +9,7 @@ const NO_SALES = { fillCount: 0, unpricedFillCount: 0, litres: '0.0', amount: '0
 
 /** A station with what its manager's routes return. `salesByDay` maps a day to its total. */
 export function buildManagedStation(overrides) {
-  const records = { salesByDay: {}, attendants: [], statements: [], lines: [] };
+  const records = { salesByDay: {}, attendants: [], statements: [], lines: [], heldFills: [] };
   return buildStation({ active: true, ...records, ...overrides });
 }
 
@@ -57,6 +57,11 @@ export function buildStatementLine(overrides) {
   return { id: 1, kind: 'fill', ...amounts, fill, caseId: null, ...overrides };
 }
 
+export function buildHeldFill(overrides) {
+  const decision = { conflictReason: 'code_used', payableLitres: '0.0', outcome: 'waiting' };
+  return { ...buildStatementLine().fill, ...decision, ...overrides };
+}
+
 export function createManagerHandlers(database) {
   database.managedStations ??= [];
   const findStation = ({ stationId }) =>
@@ -95,6 +100,10 @@ export function createManagerHandlers(database) {
 
     http.get(`${STATION_URL}/statements/:statementId/lines`, ({ request, params }) =>
       respondWithPage(request, findStation(params).lines),
+    ),
+
+    http.get(`${STATION_URL}/held-fills`, ({ request, params }) =>
+      respondWithPage(request, findStation(params).heldFills),
     ),
 
     http.put(`${STATION_URL}/stock`, async ({ request, params }) => {

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { formatAttendantName, formatFillTitle } from '../../features/Manager/managerText';
 import { useGetHeldFillsInfiniteQuery } from '../../services/Manager/managerApi';
+import { flattenPages } from '../../services/pagination';
 import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
 import { FillDetails } from './FillDetails';
@@ -67,7 +68,8 @@ function HeldFillSheet({ fill, onClose }) {
 export function HeldFillsScreen({ route }) {
   const { t } = useTranslation('manager');
   const query = useGetHeldFillsInfiniteQuery(route.params);
-  const [openFill, setOpenFill] = useState(null);
+  const [openFillId, setOpenFillId] = useState(null);
+  const openFill = flattenPages(query.data).find(({ id }) => id === openFillId);
 
   return (
     <Screen title={t('held.title')} isScrollable={false}>
@@ -92,7 +94,7 @@ export function HeldFillsScreen({ route }) {
               />
             }
             control="chevron"
-            onPress={() => setOpenFill(fill)}
+            onPress={() => setOpenFillId(fill.id)}
           />
         )}
         emptyState={{
@@ -101,7 +103,7 @@ export function HeldFillsScreen({ route }) {
           message: t('held.empty.message'),
         }}
       />
-      {openFill && <HeldFillSheet fill={openFill} onClose={() => setOpenFill(null)} />}
+      {openFill && <HeldFillSheet fill={openFill} onClose={() => setOpenFillId(null)} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import {
+  buildHeldFill,
   buildManagedStation,
   buildStaffMember,
   buildStatementLine,
@@ -116,6 +117,19 @@ test('refreshing a statement shows its payment', async () => {
   await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
   expect(await screen.findByText('Paid 10 Jan 2027')).toBeVisible();
+});
+
+test('the sheet of a held fill shows the outcome of the latest refetch', async () => {
+  const fill = buildHeldFill({ outcome: 'waiting' });
+  const { user } = await openManager({ heldFills: [fill] });
+  await user.press(await screen.findByRole('radio', { name: 'Payouts' }));
+  await user.press(await findButton(/Held fills/));
+  await user.press(await findButton(/Unleaded/));
+  fill.outcome = 'declined';
+
+  await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await screen.findByText(/Not paid\./)).toBeVisible();
 });
 
 test('an attendant with no signed-in phone is not said to have never synced', async () => {
