@@ -14,6 +14,8 @@ from tests.helpers import (
     transactional,
 )
 from tests.sms import list_sms
+from zadza.accounts.sessions import set_suspension
+from zadza.transfers.closing import expire_due_transfers
 
 NEW_PHONE = "+263712345678"
 
@@ -117,3 +119,15 @@ def test_fuel_waiting_for_the_old_number_is_claimed(user, client, body):
     client.post("/me/number", body)
 
     assert sum_usable_litres(user) == 20
+
+
+def test_waiting_fuel_of_a_suspended_sender_returns_to_them(user, client, body):
+    sender = UserFactory()
+    transfer = {"passId": buy_pass(sender, litres=20).id, "litres": "20", "toPhone": user.phone}
+    create_client(sender).post("/transfers", transfer)
+    set_suspension(sender.id, is_suspended=True)
+
+    client.post("/me/number", body)
+    expire_due_transfers()
+
+    assert sum_usable_litres(sender) == 20

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import IntegrityError, transaction
+from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import CodePurpose, SmsCode, User
@@ -81,6 +82,8 @@ def move_account(user_id: UUID, new_phone: str) -> None:
         User.objects.filter(id=user_id).update(phone=new_phone)
     except IntegrityError:
         raise _build_number_in_use_error() from None
+    # What `claim_waiting_fuel` could not claim must not wait for the old number's next holder.
+    list_incoming_transfers(user).update(expires_at=timezone.now())
     same_change = user.scheduled_changes.filter(status=ChangeStatus.PENDING, new_phone=new_phone)
     same_change.update(status=ChangeStatus.COMPLETED)
     cancel_pending_changes(user)
