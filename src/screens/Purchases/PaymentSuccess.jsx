@@ -19,7 +19,9 @@ import {
 import { usePass } from '../../features/Passes/usePass';
 import { describeFuel } from '../../features/Purchases/order';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useGetBatchQuery } from '../../services/Fleets/fleetsApi';
 import { formatDateTime } from '../../utils/dates';
+import { formatVolume } from '../../utils/litres';
 import { formatAmount, formatMoney, toCents } from '../../utils/money';
 import { MergeOffer } from '../Passes/MergeOffer';
 import { RepaymentBanner } from './RepaymentBanner';
@@ -52,11 +54,20 @@ function ReceiptRows({ purchase }) {
   );
 }
 
+/** The next step, or the outcome if the screen is open after the fuel was used or taken back. */
+function describeDelivery(method, { status, litres, leftLitres }, t) {
+  const isUntouched = status === 'pending' || (status === 'active' && leftLitres === litres);
+  return isUntouched
+    ? t(`delivery.nextSteps.${method}`)
+    : t(`fleets:statuses.${status}`, { litres: formatVolume(leftLitres) });
+}
+
 function DeliverySuccess({ purchase }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { name, method, batchId } = purchase.delivery;
+  const outcome = useGetBatchQuery(batchId).data?.outcomes[0];
 
   return (
     <Screen footer={<Button label={t('actions.done')} onPress={() => openTab('Passes')} />}>
@@ -65,7 +76,7 @@ function DeliverySuccess({ purchase }) {
           <ListRow
             icon={method === 'code' ? 'chatbubble-outline' : 'paper-plane-outline'}
             title={describeFuel(purchase)}
-            subtitle={t(`delivery.nextSteps.${method}`)}
+            subtitle={outcome && describeDelivery(method, outcome, t)}
             control="chevron"
             onPress={() => navigation.navigate('Batch', { batchId })}
           />

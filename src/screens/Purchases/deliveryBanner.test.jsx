@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildBatchDetail, buildRecipient } from '../../../dev/api/fleetsHandlers';
 import { buildPurchase, completePurchase } from '../../../dev/api/purchasesHandlers';
-import { renderApp, restartApp } from '../../../dev/testing/renderApp';
+import { navigateTo, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
 test('the banner of a paid order says that it could not be sent on', async () => {
   const purchase = buildPurchase();
@@ -14,4 +15,22 @@ test('the banner of a paid order says that it could not be sent on', async () =>
   await restartApp(device);
 
   expect(await screen.findByText(/Not sent to Gogo/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['active', /texting them a code/],
+  ['revoked', /Taken back/],
+])('the screen of a sent order describes its %s driver pass', async (status, expectedText) => {
+  const recipient = buildRecipient({ name: 'Gogo' });
+  const detail = buildBatchDetail({ rows: [{ recipient, litres: '20.0', status }] });
+  const batchId = detail.batch.id;
+  const purchase = buildPurchase();
+  const { database } = await renderApp({ data: { purchases: [purchase], batchDetails: [detail] } });
+  completePurchase(database, purchase);
+  const delivery = { recipientId: recipient.id, name: 'Gogo', method: 'code', batchId };
+  database.purchases[0].delivery = { ...delivery, status: 'sent' };
+
+  await navigateTo('Payment', { purchaseId: purchase.id });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
