@@ -73,6 +73,20 @@ def test_codes_go_ahead_of_earlier_bulk_messages():
     assert list_sms(PHONE) == ["SIGN_IN", "DRIVER_CODE", "NOTICE", "BULK"]
 
 
+@pytest.mark.parametrize("priority", [Priority.DRIVER_CODE, Priority.NOTICE])
+def test_sms_waits_for_an_earlier_one_that_is_being_sent(clock, priority):
+    for text in ["20 L left", "5 L left"]:
+        queue_sms(phone=PHONE, text=text, priority=priority)
+        clock.shift(timedelta(seconds=1))
+    with suppress(SystemExit):
+        deliver_with_error(SystemExit)
+    deliver_due_messages("sms")
+
+    clock.shift(CLAIM_DURATIONS["sms"])
+
+    assert list_sms(PHONE) == ["20 L left", "5 L left"]
+
+
 def test_temporary_failure_is_retried_after_a_delay(clock):
     queue_sms(phone=PHONE, text="Paid")
     deliver_with_error(TemporaryDeliveryError)

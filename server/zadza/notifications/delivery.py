@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from django.dispatch import Signal
 from django.utils import timezone
 
@@ -18,7 +18,7 @@ from zadza.notifications.errors import (
     UnconfirmedDeliveryError,
 )
 from zadza.notifications.gateways import send_message
-from zadza.notifications.models import Channel, MessageStatus, OutboxMessage
+from zadza.notifications.models import Channel, MessageStatus, OutboxMessage, Priority
 
 # Longer than the gateway's timeouts. After it, the message of a killed worker is due again.
 CLAIM_DURATIONS: dict[str, timedelta] = {
@@ -88,7 +88,8 @@ def _claim_message(messages: QuerySet[OutboxMessage]) -> OutboxMessage | None:
     now = timezone.now()
     due_messages = messages.filter(next_attempt_at__lte=now, expires_at__gt=now)
     message = (
-        due_messages.select_for_update(no_key=True, skip_locked=True)
+        _exclude_out_of_order(due_messages)
+        .select_for_update(no_key=True, skip_locked=True)
         .order_by("priority", "next_attempt_at")
         .first()
     )
@@ -97,6 +98,22 @@ def _claim_message(messages: QuerySet[OutboxMessage]) -> OutboxMessage | None:
         message.next_attempt_at = now + CLAIM_DURATIONS[message.channel]
         message.save(update_fields=["attempt_count", "next_attempt_at"])
     return message
+
+
+def _exclude_out_of_order(messages: QuerySet[OutboxMessage]) -> QuerySet[OutboxMessage]:
+    """A recipient's last message must have the current balance, but threads send in parallel.
+
+    An earlier message stops blocking once it is repeated, and a sign-in code never waits.
+    """
+    earlier_messages = list_pending_messages().filter(
+        recipient=OuterRef("recipient"),
+        priority=OuterRef("priority"),
+        priority__gt=Priority.SIGN_IN,
+        created_at__lt=OuterRef("created_at"),
+        attempt_count__lte=1,
+        has_unconfirmed_attempt=False,
+    )
+    return messages.exclude(Exists(earlier_messages))
 
 
 @transaction.atomic

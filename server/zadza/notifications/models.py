@@ -56,7 +56,12 @@ class OutboxMessage(BaseModel):
                 fields=["channel", "priority", "next_attempt_at"],
                 condition=Q(status="pending"),
                 name="pending_message_order",
-            )
+            ),
+            models.Index(
+                fields=["recipient"],
+                condition=Q(status="pending"),
+                name="pending_messages_by_recipient",
+            ),
         ]
 
     def __str__(self) -> str:
