@@ -11,11 +11,13 @@ import {
   SectionHeader,
   Text,
 } from '../../components';
+import { isPassRefundable } from '../../features/Passes/passStatus';
 import {
   getEarliestExpiry,
   MAX_MERGE_COUNT,
   MIN_MERGE_COUNT,
 } from '../../features/Transfers/merging';
+import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, sumRemainingDecilitres } from '../../utils/litres';
 
@@ -32,6 +34,7 @@ function Figure({ label, value, className }) {
 
 function MergeSummary({ passes }) {
   const { t } = useTranslation('transfers');
+  const now = useServerTime();
   const fuel = t('fuel', {
     litres: formatLitres(sumRemainingDecilitres(passes)),
     grade: t(`grades.${passes[0].grade}`),
@@ -47,6 +50,11 @@ function MergeSummary({ passes }) {
       {expiryDates.size > 1 && (
         <Text variant="secondary" color="warning">
           {t('merge.expiryNote')}
+        </Text>
+      )}
+      {passes.some((pass) => isPassRefundable(pass, now)) && (
+        <Text variant="secondary" color="warning">
+          {t('passes:mergeOffer.endsRefund')}
         </Text>
       )}
     </View>

@@ -150,6 +150,21 @@ describe('Merge', () => {
     expect(screen.getByText('19 Jan 2027')).toBeVisible();
   });
 
+  test.each([
+    ['warns of the lost refund for a refundable pass', HOUR_MS, 1],
+    ['does not mention a refund after the refund period', -HOUR_MS, 0],
+  ])('%s', async (_title, offsetMs, expectedCount) => {
+    const otherPass = buildPass({
+      remainingLitres: '7.0',
+      refundableUntil: getTimeAfter(offsetMs),
+    });
+    const { user } = await openAction('Merge', buildPass(), [otherPass]);
+
+    await user.press(await findCheckbox(/7 L of 7 L/));
+
+    expect(screen.queryAllByText(/can't be refunded/)).toHaveLength(expectedCount);
+  });
+
   test('disables the other grades once a pass is selected', async () => {
     const passes = [
       buildDieselPass(),
