@@ -5650,7 +5650,6 @@ components:
           description: Rows pasted from a spreadsheet.
         fileBase64:
           type: string
-          minLength: 1
           description: A CSV file, instead of `text`.
     Invite:
       type: object

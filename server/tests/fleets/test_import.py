@@ -152,6 +152,7 @@ def test_saved_number_is_updated_and_keeps_what_the_row_leaves_empty(client, use
     ("source", "expected_code"),
     [
         (b"PK\x03\x04\x14\x00\x06\x00\x08\x00\x00\x00!\x00\x81\x8d\x90", "import_unreadable"),
+        (b"", "import_columns_unknown"),
         ("Farai\nNomsa", "import_columns_unknown"),
         ("Name,Phone,Limit\nFarai,0771234567,60", "import_limit_unknown"),
         ("1,Farai,Sales,0771234567", "import_columns_unknown"),

@@ -17,7 +17,9 @@ class ImportSourceSerializer(ApiSerializer):
     text = serializers.CharField(
         required=False, trim_whitespace=False, help_text="Rows pasted from a spreadsheet."
     )
-    file_base64 = serializers.CharField(required=False, help_text="A CSV file, instead of `text`.")
+    file_base64 = serializers.CharField(
+        required=False, allow_blank=True, help_text="A CSV file, instead of `text`."
+    )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if len(attrs) != 1:
