@@ -11,6 +11,7 @@ from tests.helpers import get_error
 from tests.purchases.drivers import build_order
 from tests.sms import list_sms
 from zadza.passes.models import FuelPass
+from zadza.support.chargebacks import record_chargeback
 from zadza.transfers.models import Transfer
 
 
@@ -54,6 +55,15 @@ def test_finance_is_told_that_a_reviewed_order_went_to_its_recipient(finance, bu
     response = run_operation(finance, purchase, "issue_pass")
 
     assert "The fuel was sent to Gogo" in read_page(finance, response.url)
+
+
+def test_chargeback_sms_does_not_say_that_the_buyer_took_the_fuel(buyer, recipient):
+    purchase = buyer.place_order(recipientId=recipient.id)
+    pay_order(buyer, purchase)
+
+    record_chargeback(purchase.id)
+
+    assert "was taken back" in list_sms(recipient.phone)[-1]
 
 
 def test_nothing_is_sent_before_payment(buyer, recipient):

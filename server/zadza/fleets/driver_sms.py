@@ -28,7 +28,10 @@ CODE_SMS = SmsText(
     "Zadza: {litres} {grade} from {name}. Code {code}. Works only at connected Zadza "
     "stations, until {date}. Keep it private."
 )
-REVOCATION_SMS = SmsText("Zadza: {name} took back {litres} {grade}. Code {code} no longer works.")
+# It names no actor: a chargeback or the return of a transfer also revokes a driver pass.
+REVOCATION_SMS = SmsText(
+    "Zadza: {litres} {grade} from {name} was taken back. Code {code} no longer works."
+)
 DEBIT_SMS = SmsText(
     "Zadza: {taken} {grade} was taken off your code from {name}, for a charge on their account. "
     "{litres} left."
