@@ -204,12 +204,20 @@ def test_credit_that_was_spent_is_owed_as_litres_of_the_same_value(user, credite
     assert (chargeback.debited_amount, chargeback.owed_litres) == (12, 10)
 
 
-def test_the_sms_names_the_litres_owed_for_credit_that_was_spent(user, credited_purchase):
+def test_the_sms_names_the_litres_charged_for_credit_that_was_spent(user, credited_purchase):
     grant_credit(user, Decimal(-32))
 
     record_chargeback(credited_purchase.id)
 
-    assert "did not cover it, so you owe 20 L of Unleaded" in list_sms(user.phone)[-1]
+    assert "did not cover it, so we charged you 20 L of Unleaded" in list_sms(user.phone)[-1]
+
+
+def test_the_sms_omits_a_shortfall_that_is_too_small_to_be_owed(user, credited_purchase):
+    grant_credit(user, Decimal("-0.10"))
+
+    record_chargeback(credited_purchase.id)
+
+    assert "taking $31.90 back from your Credit" in list_sms(user.phone)[-1]
 
 
 def test_a_credited_payment_is_charged_back_once(credited_purchase):

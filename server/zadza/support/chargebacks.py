@@ -35,7 +35,7 @@ CREDIT_SMS = SmsText(
 )
 CREDIT_OWED_SMS = SmsText(
     "Zadza: your payment for order {reference} was reversed. Your Credit did not cover it, so "
-    "you owe {litres} of {grade}. See Activity in the app."
+    "we charged you {litres} of {grade}. See Activity in the app."
 )
 HOLDER_SMS = SmsText(
     "Zadza: we took back {litres} of {grade} that you were sent, because the payment for "
@@ -175,7 +175,7 @@ def _notify_credit_reversal(chargeback: Chargeback) -> None:
         _queue_reversal_sms(purchase.user, purchase, CREDIT_OWED_SMS, chargeback.owed_litres)
     else:
         _record_buyer_activity(chargeback, reason="credit")
-        _queue_reversal_sms(purchase.user, purchase, CREDIT_SMS)
+        _queue_reversal_sms(purchase.user, purchase, CREDIT_SMS, amount=chargeback.debited_amount)
 
 
 def _notify_fuel_reversal(
@@ -234,12 +234,16 @@ def _record_activity(
 
 
 def _queue_reversal_sms(
-    user: User, purchase: Purchase, sms_text: SmsText, litres: Decimal = ZERO
+    user: User,
+    purchase: Purchase,
+    sms_text: SmsText,
+    litres: Decimal = ZERO,
+    amount: Decimal = ZERO,
 ) -> None:
     text = sms_text.render(
         user.language,
         reference=purchase.reference,
-        amount=format_money(_get_reversed_amount(purchase)),
+        amount=format_money(amount),
         litres=format_litres(litres),
         grade=purchase.get_grade_display(),
     )
