@@ -36,6 +36,7 @@ from zadza.purchases.ordering.orders import Order, create_purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
 from zadza.purchases.reconciliation.closing import expire_due_purchases
 from zadza.purchases.reconciliation.results import apply_result
+from zadza.redemptions.models import Redemption
 from zadza.stations.models import Price
 from zadza.support.models import OPEN_PAYOUT_STATUSES, Payout
 from zadza.transfers.closing import (
@@ -146,7 +147,10 @@ class WalletMachine(FillOperations, SupportOperations, RuleBasedStateMachine):
 
     @invariant()
     def check_no_debtor_holds_usable_fuel(self):
-        debtor_ids = Debt.objects.filter(outstanding_litres__gt=0).values("owner_id")
+        """A debt is deferred while the pass of its fill is reserved."""
+        debts = Debt.objects.filter(outstanding_litres__gt=0)
+        deferred_ids = Redemption.objects.exclude(fuel_pass__reservation=None).values("id")
+        debtor_ids = debts.exclude(reference_id__in=deferred_ids).values("owner_id")
         assert (
             not FuelPass.objects.filter_usable()
             .filter_unreserved()
