@@ -90,6 +90,7 @@ export function applyResult(record, result) {
     syncedAt: Date.parse(result.syncedAt),
     // An item that the server stored for review has no figures.
     decilitres: readDecilitres(result.litres) ?? record.decilitres,
+    grade: result.grade || record.grade,
     pricePerLitre: result.pricePerLitre ?? record.pricePerLitre,
     remainingDecilitres: readDecilitres(result.remainingLitres),
     payableDecilitres: readDecilitres(result.payableLitres),

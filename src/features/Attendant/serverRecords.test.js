@@ -24,6 +24,12 @@ test.each([
   expect(mergeRedemption(record, overrides).changeRefusal).toBe(expected);
 });
 
+test("the grade that an operator chose replaces the device's", () => {
+  const record = { ...RECORD, grade: 'unleaded' };
+
+  expect(mergeRedemption(record, { grade: 'diesel' }).grade).toBe('diesel');
+});
+
 test('a waiting correction is kept', () => {
   const record = { ...RECORD, status: 'queued', decilitres: 30 };
 
