@@ -13,10 +13,15 @@ from django.dispatch import Signal
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.quantities import ZERO, round_money
 from zadza.credits.services import change_credit, lock_credit
-from zadza.ledger.models import EntryKind
+from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import debit_pass
-from zadza.passes.debts import change_debt, list_outstanding_debts, refund_overpayment
+from zadza.passes.debts import (
+    change_debt,
+    list_collectable_debts,
+    list_outstanding_debts,
+    refund_overpayment,
+)
 from zadza.passes.models import Debt, FuelPass
 from zadza.stations.prices import list_current_prices
 
@@ -59,21 +64,29 @@ def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
 
 
 class DebtRecovery:
-    """One owner's debts, oldest first, and their passes, earliest expiry first."""
+    """One owner's debts, oldest first, and their passes, earliest expiry first.
+
+    The pass of a debt's fill pays first. While that pass is reserved the debt is deferred, and
+    only fuel that the owner has bought or claimed since can pay it.
+    """
 
     def __init__(self, owner_id: UUID) -> None:
         self.owner_id = owner_id
         self.debts = list(list_outstanding_debts(owner_id).order_by("created_at"))
+        self.collectable_debts = set(list_collectable_debts(owner_id)) if self.debts else set()
         self.passes = _lock_passes(owner_id) if self.debts else []
         self.prices = _load_prices() if self.debts else {}
         self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
 
     def take_same_grade(self) -> None:
-        for debt in self.debts:
-            for fuel_pass in self.passes:
-                litres = min(debt.outstanding_litres, fuel_pass.remaining_litres)
-                if litres and fuel_pass.grade == debt.grade:
-                    self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
+        pairs = [(debt, fuel_pass) for debt in self.debts for fuel_pass in self._list_passes(debt)]
+        own_pairs = [
+            (debt, fuel_pass) for debt, fuel_pass in pairs if debt.fuel_pass_id == fuel_pass.id
+        ]
+        for debt, fuel_pass in own_pairs + pairs:
+            litres = min(debt.outstanding_litres, fuel_pass.remaining_litres)
+            if litres and fuel_pass.grade == debt.grade:
+                self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
 
     def take_credit(self) -> None:
         for debt in self.debts:
@@ -82,7 +95,7 @@ class DebtRecovery:
             litres = min(
                 debt.outstanding_litres, affordable_litres.quantize(LITRE_STEP, ROUND_DOWN)
             )
-            if not litres:
+            if not litres or debt not in self.collectable_debts:
                 continue
             amount = round_money(litres * price)
             kind = EntryKind.DEBT_PAYMENT
@@ -95,7 +108,7 @@ class DebtRecovery:
     def take_other_grades(self) -> None:
         """Litres are taken in steps of 0.1, so their value above the debt goes to credit."""
         for debt in self.debts:
-            for fuel_pass in self.passes:
+            for fuel_pass in self._list_passes(debt):
                 debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
                 settled_litres = min(
                     debt.outstanding_litres,
@@ -106,6 +119,17 @@ class DebtRecovery:
                     self._take_litres(debt, fuel_pass, litres=litres, settled_litres=settled_litres)
                     overpayment = round_money(litres * pass_price - settled_litres * debt_price)
                     refund_overpayment(debt, overpayment)
+
+    def _list_passes(self, debt: Debt) -> list[FuelPass]:
+        if debt in self.collectable_debts:
+            return self.passes
+        acquisitions = LedgerEntry.objects.filter(
+            pass_id__in=[fuel_pass.id for fuel_pass in self.passes],
+            kind__in=[EntryKind.SALE, EntryKind.TRANSFER],
+            created_at__gte=debt.created_at,
+        )
+        acquired_pass_ids = set(acquisitions.values_list("pass_id", flat=True))
+        return [fuel_pass for fuel_pass in self.passes if fuel_pass.id in acquired_pass_ids]
 
     def _take_litres(
         self, debt: Debt, fuel_pass: FuelPass, *, litres: Decimal, settled_litres: Decimal

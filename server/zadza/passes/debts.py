@@ -37,6 +37,16 @@ def list_outstanding_debts(owner_id: UUID) -> QuerySet[Debt]:
     return Debt.objects.filter(owner_id=owner_id, outstanding_litres__gt=0)
 
 
+def list_collectable_debts(owner_id: UUID) -> QuerySet[Debt]:
+    """A debt is deferred, and so left out, while the pass of its fill is reserved."""
+    deferred_debts = Debt.objects.filter(
+        owner_id=owner_id,
+        fuel_pass__owner_id=owner_id,
+        fuel_pass__reservation__expires_at__gt=timezone.now(),
+    )
+    return list_outstanding_debts(owner_id).exclude(id__in=deferred_debts)
+
+
 def sum_debts_by_grade(owner_id: UUID) -> list[dict[str, object]]:
     totals = list_outstanding_debts(owner_id).values_list("grade").order_by("grade")
     return [
@@ -60,6 +70,7 @@ def create_debt(
     reference_id: UUID,
     grade: str,
     litres: Decimal,
+    pass_id: UUID | None = None,
     kind: EntryKind = EntryKind.REDEMPTION,
 ) -> Debt:
     """Record a debt, or reopen the cancelled one of a corrected fill. Then call `collect_debts`."""
@@ -67,6 +78,7 @@ def create_debt(
         reference_id=reference_id,
         defaults={
             "owner_id": owner_id,
+            "fuel_pass_id": pass_id,
             "grade": grade,
             "litres": litres,
             "outstanding_litres": ZERO,

@@ -239,6 +239,10 @@ class Debt(BaseModel):
     owner = models.ForeignKey(User, models.PROTECT, related_name="debts")
     # The redemption or purchase that caused it.
     reference_id = models.UUIDField(unique=True)
+    # The pass whose code the redemption used, which pays first.
+    fuel_pass = models.ForeignKey(
+        FuelPass, models.PROTECT, null=True, related_name="+", db_index=False
+    )
     grade = models.CharField(max_length=8, choices=Grade)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     outstanding_litres = models.DecimalField(max_digits=12, decimal_places=1)

@@ -37,6 +37,7 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
         reference_id=redemption.id,
         grade=redemption.grade,
         litres=redemption.litres,
+        pass_id=redemption.fuel_pass_id,
     )
 
 

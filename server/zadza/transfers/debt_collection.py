@@ -8,7 +8,7 @@ from django.dispatch import Signal
 
 from zadza.accounts.locks import lock_users
 from zadza.passes.debt_recovery import DebtRecovery, recover_debts
-from zadza.passes.debts import has_debt, list_outstanding_debts
+from zadza.passes.debts import list_collectable_debts
 from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.transfers.closing import recall_transfer
 from zadza.transfers.selectors import list_outgoing_transfers
@@ -22,20 +22,20 @@ def collect_debts(owner_id: UUID) -> None:
 
     The order is passes of the grade, sends of the grade, credit, a waiting payout, passes of
     other grades, and sends of other grades. The newest send is cancelled first, and only while
-    litres are owed.
+    litres of a debt that is not deferred are owed.
     """
     pending_transfers = list_outgoing_transfers(owner_id).order_by("-created_at")
     DebtRecovery(owner_id).take_same_grade()
     for transfer in pending_transfers.all():
-        if list_outstanding_debts(owner_id).filter(grade=transfer.fuel_pass.grade).exists():
+        if list_collectable_debts(owner_id).filter(grade=transfer.fuel_pass.grade).exists():
             recall_transfer(transfer.id)
             DebtRecovery(owner_id).take_same_grade()
     DebtRecovery(owner_id).take_credit()
-    if has_debt(owner_id):
+    if list_collectable_debts(owner_id).exists():
         credit_exhausted.send(Debt, owner_id=owner_id)
     recover_debts(owner_id)
     for transfer in pending_transfers.all():
-        if has_debt(owner_id):
+        if list_collectable_debts(owner_id).exists():
             recall_transfer(transfer.id)
             recover_debts(owner_id)
 

@@ -1,0 +1,120 @@
+"""A fill's debt comes from the fill's own pass first, and waits while that pass is reserved."""
+
+from decimal import Decimal
+from uuid import uuid4
+
+import pytest
+
+from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.helpers import (
+    assert_ledger_balances,
+    build_sync_item,
+    issue_pass_code,
+    issue_voucher,
+    post_lookup,
+    post_redemption,
+    reload_instance,
+    sync_redemptions,
+)
+from tests.redemptions.helpers import build_offline_item, set_terms
+from tests.transfers.helpers import create_transfer, post_action
+from zadza.credits.services import change_credit, lock_credit
+from zadza.ledger.models import EntryKind
+from zadza.passes.models import Debt
+from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.models import Resolution
+from zadza.transfers.debt_collection import collect_all_debts
+
+
+@pytest.fixture
+def sync_deferred_fill(attendant, fuel_pass):
+    """Reserves `fuel_pass`, and returns a function that syncs another station's 10 L fill."""
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+    return lambda: sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 10))
+
+
+def test_drivers_pass_pays_both_overlapping_fills(user, attendant, colleague, driver_pass):
+    buy_pass(user, 30)
+    post_lookup(attendant, driver_pass.short_code)
+    voucher = issue_voucher(driver_pass)
+    post_lookup(colleague, voucher)
+    sync_redemptions(attendant, build_sync_item(driver_pass.short_code, 8, mode="online"))
+
+    post_redemption(colleague, voucher, 2)
+
+    assert reload_instance(driver_pass).remaining_litres == 10
+    assert_ledger_balances()
+
+
+def test_cancelled_reservation_releases_the_own_pass_first(user, attendant, device, fuel_pass):
+    newer_pass, redemption_id = buy_pass(user), str(uuid4())
+    post_lookup(attendant, issue_pass_code(newer_pass), id=redemption_id)
+    sync_redemptions(create_attendant(), build_offline_item(newer_pass, 10))
+
+    device.delete(f"/reservations/{redemption_id}")
+
+    assert reload_instance(newer_pass).remaining_litres == 10
+
+
+def test_other_passes_pay_what_the_own_pass_lacks(user, attendant, fuel_pass):
+    other_pass, pass_code = buy_pass(user), issue_pass_code(fuel_pass)
+    post_lookup(attendant, pass_code)
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 10))
+
+    post_redemption(attendant, pass_code, 14)
+
+    assert reload_instance(other_pass).remaining_litres == 16
+
+
+def test_reviewed_fill_comes_from_the_drivers_pass(user, attendant, recipient, driver_pass):
+    buy_pass(user, 30)
+    set_terms(recipient, fill_limit_litres=5)
+    item = build_sync_item(driver_pass.short_code, 8, mode="online")
+    sync_redemptions(attendant, item)
+
+    resolve_conflict(item["id"], Resolution.CHARGED)
+
+    assert reload_instance(driver_pass).remaining_litres == 12
+
+
+@pytest.mark.parametrize("grade", ["unleaded", "diesel"])
+def test_deferred_debt_leaves_other_passes(user, sync_deferred_fill, grade):
+    other_pass = buy_pass(user, 20, grade)
+
+    sync_deferred_fill()
+    collect_all_debts()
+
+    assert reload_instance(other_pass).remaining_litres == 20
+
+
+@pytest.mark.parametrize("grade", ["unleaded", "diesel"])
+def test_deferred_debt_leaves_pending_sends(user, sync_deferred_fill, grade):
+    transfer = create_transfer(buy_pass(user, 20, grade))
+
+    sync_deferred_fill()
+
+    assert reload_instance(transfer).status == "pending"
+
+
+def test_deferred_debt_leaves_credit(user, sync_deferred_fill):
+    change_credit(user_id=user.id, amount=Decimal(50), kind=EntryKind.REFUND, reference_id=uuid4())
+
+    sync_deferred_fill()
+
+    assert lock_credit(user.id).balance == 50
+
+
+def test_purchase_pays_a_deferred_debt(user, sync_deferred_fill):
+    buy_pass(user)
+    sync_deferred_fill()
+
+    assert buy_pass(user, 15).remaining_litres == 5
+
+
+def test_claim_pays_a_deferred_debt(user, sync_deferred_fill):
+    transfer = create_transfer(buy_pass(UserFactory()))
+    sync_deferred_fill()
+
+    post_action(user, transfer, "claim")
+
+    assert Debt.objects.get().outstanding_litres == 0
