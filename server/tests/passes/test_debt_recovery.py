@@ -111,6 +111,14 @@ def test_other_grade_returns_the_value_above_the_debt(user, pass_litres, expecte
     assert_ledger_balances()
 
 
+def test_overpayment_entry_has_the_grade_that_paid(user):
+    prepare_double_spend(user, 20, "diesel")()
+
+    buy_pass(user, 15, "blend")
+
+    assert user.activity.get(type="refund").grade == "blend"
+
+
 def test_only_the_sends_that_are_needed_are_cancelled(user):
     sync_fill = prepare_double_spend(user, 10)
     transfers = [create_transfer(buy_pass(user, 15, "diesel")) for _ in range(2)]

@@ -118,7 +118,7 @@ class DebtRecovery:
                     litres = _convert_litres(settled_litres, debt_price, pass_price, ROUND_UP)
                     self._take_litres(debt, fuel_pass, litres=litres, settled_litres=settled_litres)
                     overpayment = round_money(litres * pass_price - settled_litres * debt_price)
-                    refund_overpayment(debt, overpayment)
+                    refund_overpayment(debt, overpayment, grade=fuel_pass.grade)
 
     def _list_passes(self, debt: Debt) -> list[FuelPass]:
         if debt in self.collectable_debts:

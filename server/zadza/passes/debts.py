@@ -104,8 +104,8 @@ def change_debt(
     )
 
 
-def refund_overpayment(debt: Debt, amount: Decimal) -> None:
-    """Give the owner `amount` of credit, by which a payment exceeded the litres that it settled."""
+def refund_overpayment(debt: Debt, amount: Decimal, *, grade: str) -> None:
+    """Give the owner `amount` of credit, by which a payment in `grade` exceeded what it settled."""
     if not amount:
         return
     change_credit(
@@ -118,7 +118,7 @@ def refund_overpayment(debt: Debt, amount: Decimal) -> None:
         user_id=debt.owner_id,
         type=ActivityType.REFUND,
         ref_id=debt.reference_id,
-        grade=debt.grade,
+        grade=grade,
         amount=amount,
         details={"reason": RefundReason.DEBT_OVERPAYMENT},
     )
