@@ -133,7 +133,7 @@ test('the reversal of an uncharged fill promises no litres once its status chang
     resolution: '',
   });
   await pressButton('Review');
-  await pressButton(/Under review/);
+  await pressButton(/Sent for review/);
   await pressButton('Reverse this fill');
   await setIsOnline(device, false);
   database.shiftRedemptions[0].status = 'reversed';
