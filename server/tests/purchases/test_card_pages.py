@@ -3,7 +3,7 @@ import re
 
 import pytest
 
-from dev.fake_services.card import APPROVING_CARD, DECLINING_CARD
+from dev.fake_services.card import APPROVING_CARD, DECLINING_CARD, RESULTS
 from dev.fake_services.http import Response
 from dev.fake_services.wallets import Outcome
 from tests.helpers import get_error
@@ -110,6 +110,27 @@ def test_reloaded_page_still_explains_the_decline(buyer, purchase):
     buyer.open_page(return_url)
 
     assert "There isn’t enough money" in buyer.open_page(return_url).text
+
+
+def test_second_decline_is_explained_with_its_own_reason(buyer, purchase, monkeypatch):
+    form = buyer.read_card_form(purchase)
+    buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+    monkeypatch.setitem(
+        RESULTS, Outcome.DECLINED, {"code": "800.100.162", "description": "limit exceeded"}
+    )
+
+    page = buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+
+    assert "The amount is outside the account’s limit." in page.text
+
+
+def test_decline_of_a_cancelled_order_leaves_it_cancelled(buyer, purchase):
+    form = buyer.read_card_form(purchase)
+    buyer.post(f"/purchases/{purchase.id}/cancel")
+
+    page = buyer.open_page(buyer.submit_card_form(form, DECLINING_CARD))
+
+    assert "The payment was cancelled." in page.text
 
 
 def test_invalid_link_leads_back_to_the_app(buyer):

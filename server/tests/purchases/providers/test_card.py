@@ -66,6 +66,20 @@ def test_query_classifies_each_debit_attempt(
     assert provider.query_payment(payment).state == expected_state
 
 
+def test_query_gives_the_reason_of_the_latest_decline(provider, provider_server, payment):
+    attempts = [
+        build_attempt("800.100.151")
+        | {"timestamp": timestamp, "resultDetails": {"ExtendedDescription": reason}}
+        for timestamp, reason in [
+            ("2027-01-11 08:00:00+0000", "Insufficient funds"),
+            ("2027-01-11 08:01:00+0000", "Limit exceeded"),
+        ]
+    ]
+    provider_server.replace_response("/v1/query", build_json({"payments": attempts}))
+
+    assert provider.query_payment(payment).failure_code == "limit_exceeded"
+
+
 def test_query_reads_a_version_3_report(provider, provider_server, payment):
     provider_server.replace_response(
         "/query", build_json({"records": [build_attempt("000.000.000")]})

@@ -157,6 +157,8 @@ class CardProvider(PaymentProvider):
         attempts = body.get("payments", body.get("records"))
         if not isinstance(attempts, list):
             raise ProviderError("Response has no payments list")
+        # Newest first, so that the latest of several declines gives the reason.
+        attempts.sort(key=lambda attempt: read_text(attempt, "timestamp"), reverse=True)
         results = [
             self._parse_attempt(attempt, payment)
             for attempt in attempts

@@ -8,7 +8,7 @@ from django.utils import timezone
 from zadza.common.quantities import ZERO, round_money
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.mail import alert_operators
-from zadza.purchases.models import Purchase
+from zadza.purchases.models import PaymentMethod, Purchase
 from zadza.purchases.providers.base import FailureCode, PaymentResult, PaymentState
 from zadza.purchases.reconciliation.closing import (
     expire_purchase,
@@ -45,12 +45,24 @@ def apply_result(
         fail_purchase(purchase, result.failure_code)
     elif purchase.is_pending and is_after_deadline and result.state != PaymentState.UNKNOWN:
         expire_purchase(purchase)
+    else:
+        _record_later_decline(purchase, result)
     if not purchase.is_pending and is_finally_unpaid(purchase, result.state):
         purchase.next_check_at = None
     if result.state == PaymentState.UNKNOWN and purchase.next_check_at is None:
         _alert_if_unsettled(purchase)
     purchase.save()
     return purchase
+
+
+def _record_later_decline(purchase: Purchase, result: PaymentResult) -> None:
+    """A declined card form can be submitted again. The purchase keeps the latest reason."""
+    is_declined_card = purchase.method == PaymentMethod.CARD and purchase.provider_reason
+    reason = _clean_reason(result.provider_reason)
+    if is_declined_card and result.failure_code and reason != purchase.provider_reason:
+        purchase.failure_code = result.failure_code
+        purchase.provider_reason = reason
+        publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)
 
 
 def _alert_if_unsettled(purchase: Purchase) -> None:
