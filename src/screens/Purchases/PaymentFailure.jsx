@@ -96,7 +96,7 @@ export function PaymentFailure({ purchase }) {
           )}
         />
       )}
-      <PurchaseDetails purchase={purchase} />
+      <PurchaseDetails purchase={purchase} isReceived={isReceived} />
     </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { describeFuel } from '../../features/Purchases/order';
 import { getMethodName } from '../../features/Purchases/paymentMethods';
 import { formatAmount, formatPrice, toCents } from '../../utils/money';
 
-export function PurchaseDetails({ purchase }) {
+/** With `isReceived`, the planned split is left out: the payment that arrived can differ from it. */
+export function PurchaseDetails({ purchase, isReceived = false }) {
   const { t } = useTranslation('purchases');
-  const usesCredit = toCents(purchase.creditAmount) > 0;
+  const showsSplit = !isReceived && toCents(purchase.creditAmount) > 0;
   const price = t('perLitre', { price: formatPrice(purchase.pricePerLitre) });
 
   return (
@@ -17,8 +18,8 @@ export function PurchaseDetails({ purchase }) {
         purchase.delivery && { label: t('details.recipient'), value: purchase.delivery.name },
         { label: t('details.price'), value: price },
         { label: t('details.total'), value: formatAmount(purchase.amount) },
-        usesCredit && { label: t('details.credit'), value: formatAmount(purchase.creditAmount) },
-        usesCredit && {
+        showsSplit && { label: t('details.credit'), value: formatAmount(purchase.creditAmount) },
+        showsSplit && {
           label: t('details.charge', { method: getMethodName(purchase.method) }),
           value: formatAmount(purchase.chargeAmount),
         },

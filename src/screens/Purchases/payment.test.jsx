@@ -183,6 +183,21 @@ test('Retry shows the credit when the earlier payment arrived', async () => {
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
 });
 
+test.each([
+  ['went to credit', { creditedAmount: '30.00' }],
+  ['is in review', { needsReview: true }],
+])('a payment that %s omits the planned split of its order', async (_, outcome) => {
+  await renderPayment({
+    status: 'failed',
+    creditAmount: '5.00',
+    chargeAmount: '27.00',
+    ...outcome,
+  });
+
+  expect(await screen.findByText('Total')).toBeVisible();
+  expect(screen.queryByText(/^From (your credit|EcoCash)$/)).toBeNull();
+});
+
 test('Pay another way opens Buy with the same order', async () => {
   const { user } = await renderPayment({ status: 'expired', grade: 'diesel', litres: 35 });
 
