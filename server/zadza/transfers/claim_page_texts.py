@@ -70,6 +70,6 @@ NOTICES_BY_STATUS: dict[str, Notice] = {
     TransferStatus.EXPIRED: Notice(
         "clock",
         LocalizedText("This link has expired"),
-        LocalizedText("The fuel wasn’t claimed in time. Ask the sender for a new link."),
+        LocalizedText("The fuel wasn’t claimed. Ask the sender for a new link."),
     ),
 }

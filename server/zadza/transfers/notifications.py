@@ -22,7 +22,7 @@ SMS_BY_STATUS = {
         "Zadza: {name} declined your {litres} of {grade}. It is back in your passes."
     ),
     TransferStatus.EXPIRED: SmsText(
-        "Zadza: nobody claimed your {litres} of {grade} in time. It is back in your passes."
+        "Zadza: nobody claimed your {litres} of {grade}. It is back in your passes."
     ),
 }
 SMS_BY_END_REASON: dict[str, SmsText] = {
