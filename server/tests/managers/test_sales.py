@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -10,7 +10,7 @@ from zadza.managers.sales import calculate_day_sales
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.shifts.models import Shift
-from zadza.stations.attendants import remove_attendant
+from zadza.stations.attendants import create_invite, link_attendant, remove_attendant
 
 EVENING = datetime.fromisoformat("2027-03-01T22:00+02:00")
 BEFORE_MIDNIGHT = datetime.fromisoformat("2027-03-01T23:57+02:00")
@@ -133,6 +133,18 @@ def test_shift_is_open_until_its_attendant_is_removed(get_sales, station, attend
         remove_attendant(attendant.id)
 
     assert [shift["isOpen"] for shift in get_sales()["shifts"]] == [not is_removed]
+
+
+def test_shift_keeps_its_end_when_its_removed_attendant_rejoins(station, attendant, clock):
+    Shift.objects.create(id=uuid4(), attendant=attendant, station=station, opened_at=EVENING)
+    remove_attendant(attendant.id)
+    [shift_before] = calculate_day_sales(station, EVENING.date()).shifts
+    clock.move_to(EVENING + timedelta(days=2))
+
+    link_attendant(user_id=attendant.id, invite_code=create_invite(station).code)
+
+    [shift_after] = calculate_day_sales(station, EVENING.date()).shifts
+    assert shift_after.ends_at == shift_before.ends_at
 
 
 def test_query_count_does_not_depend_on_the_shift_count(

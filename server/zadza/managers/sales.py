@@ -105,11 +105,14 @@ def _sum_shifts(station: Station, start: datetime, end: datetime) -> list[ShiftS
         station__redemptions__redeemed_at__lt=end_time,
     ) & ~Q(station__redemptions__status=RedemptionStatus.REVERSED)
     aggregates = _build_aggregates(prefix="sale__")
-    assignments = station.assignments.filter(user=OuterRef("attendant")).order_by("-created_at")
+    assignments = station.assignments.filter(
+        user=OuterRef("attendant"), created_at__lt=OuterRef("end_time")
+    ).order_by("-created_at")
     shifts = (
         station.shifts.filter(opened_at__gt=earliest_opening, opened_at__lt=end)
         .annotate(sale=FilteredRelation("station__redemptions", condition=is_shift_sale))
         .annotate(**aggregates)
+        .alias(end_time=end_time)
         .annotate(removed_at=Subquery(assignments.values("ended_at")[:1]))
         .select_related("attendant")
         .order_by("-opened_at")
