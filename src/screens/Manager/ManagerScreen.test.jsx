@@ -1,4 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 import { RefreshControl } from 'react-native';
 
 import {
@@ -19,6 +20,12 @@ const findButton = (name) => screen.findByRole('button', { name });
 function openManager(...stations) {
   const managedStations = stations.map(buildManagedStation);
   return renderApp({ data: { managedStations }, route: ['Manager'] });
+}
+
+async function typeQuery(user, lineName, text) {
+  await user.press(await findButton(lineName));
+  await user.press(await findButton('Query this line'));
+  await user.paste(await screen.findByLabelText("What's wrong with this line?"), text);
 }
 
 test('a day that fails to load does not show the figures of the day before it', async () => {
@@ -95,6 +102,31 @@ test('a fill with an unanswered query cannot be queried again', async () => {
 
   expect(await findButton('See your query')).toBeVisible();
   expect(screen.queryByText('Query this line')).toBeNull();
+});
+
+test('a late answer to one query keeps the text typed for another line', async () => {
+  const lines = [buildStatementLine(), buildStatementLine({ id: 2, litres: '5.0' })];
+  const { user, database } = await openManager({ statements: [buildStationStatement()], lines });
+  const supportCase = buildCase();
+  database.cases.push(supportCase);
+  let sendResponse;
+  apiServer.override(
+    'POST',
+    '/managed-stations/:stationId/statement-lines/1/cases',
+    () => new Promise((resolve) => (sendResponse = resolve)),
+  );
+  await user.press(await findButton(/Your next payout/));
+  await typeQuery(user, /8 L/, 'Too few litres');
+  await user.press(await findButton('Send to Zadza'));
+  await user.press(await findButton('Close'));
+  await typeQuery(user, /5 L/, 'Wrong price');
+
+  sendResponse(HttpResponse.json(supportCase, { status: 201 }));
+  await screen.findByText('Received');
+  await user.press(await findButton('Back'));
+  await user.press(await findButton(/5 L/));
+
+  expect(await screen.findByDisplayValue('Wrong price')).toBeVisible();
 });
 
 test('the Station tab shows a change of stock from another phone', async () => {

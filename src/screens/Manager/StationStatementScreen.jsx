@@ -121,7 +121,9 @@ export function StationStatementScreen({ route }) {
           stationId={stationId}
           line={openLine}
           description={drafts[openLine.id] ?? ''}
-          onChangeDescription={(text) => setDrafts({ ...drafts, [openLine.id]: text })}
+          onChangeDescription={(text) =>
+            setDrafts((latestDrafts) => ({ ...latestDrafts, [openLine.id]: text }))
+          }
           onClose={() => setOpenLine(null)}
         />
       )}
