@@ -48,6 +48,7 @@ export function PaymentFailure({ purchase }) {
   const { haptics } = useDevice();
   const { name, icon, tone } = getOutcome(purchase);
   const isReceived = name === 'credited' || name === 'inReview';
+  const hasPayment = isReceived || name === 'rejected';
   const title = t(`failure.${name}.title`, {
     amount: formatAmount(purchase.creditedAmount),
   });
@@ -88,7 +89,7 @@ export function PaymentFailure({ purchase }) {
           </Text>
         )}
       </View>
-      {!isReceived && name !== 'rejected' && (
+      {!hasPayment && (
         <Banner
           tone="neutral"
           message={t(
@@ -96,7 +97,7 @@ export function PaymentFailure({ purchase }) {
           )}
         />
       )}
-      <PurchaseDetails purchase={purchase} isReceived={isReceived} />
+      <PurchaseDetails purchase={purchase} hasPayment={hasPayment} />
     </Screen>
   );
 }

@@ -5,10 +5,10 @@ import { describeFuel } from '../../features/Purchases/order';
 import { getMethodName } from '../../features/Purchases/paymentMethods';
 import { formatAmount, formatPrice, toCents } from '../../utils/money';
 
-/** With `isReceived`, the planned split is left out: the payment that arrived can differ from it. */
-export function PurchaseDetails({ purchase, isReceived = false }) {
+/** With `hasPayment`, the planned split is left out: the payment that arrived can differ from it. */
+export function PurchaseDetails({ purchase, hasPayment = false }) {
   const { t } = useTranslation('purchases');
-  const showsSplit = !isReceived && toCents(purchase.creditAmount) > 0;
+  const showsSplit = !hasPayment && toCents(purchase.creditAmount) > 0;
   const price = t('perLitre', { price: formatPrice(purchase.pricePerLitre) });
 
   return (

@@ -186,6 +186,7 @@ test('Retry shows the credit when the earlier payment arrived', async () => {
 test.each([
   ['went to credit', { creditedAmount: '30.00' }],
   ['is in review', { needsReview: true }],
+  ['was rejected', { isRejected: true }],
 ])('a payment that %s omits the planned split of its order', async (_, outcome) => {
   await renderPayment({
     status: 'failed',

@@ -49,6 +49,19 @@ class ReviewForm(ReasonForm):
     field_order = ["credit_amount", "reason"]
 
 
+def _list_failure_facts(purchase: Purchase) -> Facts:
+    """A decline that a payment followed is not that payment's failure."""
+    facts: Facts = {}
+    is_paid_after_decline = purchase.is_payment_received and purchase.provider_reason
+    failure_reason = find_failure_reason(purchase)
+    if failure_reason and (purchase.is_rejected or not is_paid_after_decline):
+        facts["Failure"] = failure_reason.english
+    if purchase.provider_reason:
+        label = "Earlier decline" if is_paid_after_decline else "Provider’s reason"
+        facts[label] = purchase.provider_reason
+    return facts
+
+
 def _list_chargeback_facts(chargeback: Chargeback) -> Facts:
     rows = [
         ("Litres voided", chargeback.voided_litres, format_volume),
@@ -99,10 +112,7 @@ class PurchaseAdmin(ExportableAdmin):
             "Pass": render_link(purchase.fuel_pass),
             "Ordered": format_time(purchase.created_at),
         }
-        if failure_reason := find_failure_reason(purchase):
-            facts["Failure"] = failure_reason.english
-        if purchase.provider_reason:
-            facts["Provider’s reason"] = purchase.provider_reason
+        facts |= _list_failure_facts(purchase)
         if purchase.fee_amount:
             facts["Provider’s fee"] = format_amount(purchase.fee_amount)
         if purchase.received_amount is not None:
