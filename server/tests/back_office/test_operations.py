@@ -1,9 +1,11 @@
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 from django.contrib.admin.models import LogEntry
 
 from tests.back_office.helpers import build_operation_url, get_form_errors, read_page, run_operation
+from tests.fleets.helpers import RecipientFactory, send_batch
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -16,7 +18,8 @@ from tests.helpers import (
 from tests.purchases.drivers import Buyer, run_commit_hooks
 from zadza.credits.services import get_credit_balance
 from zadza.passes.codes import request_new_code
-from zadza.passes.models import Debt
+from zadza.passes.debts import create_debt
+from zadza.passes.models import Debt, FuelPass
 from zadza.purchases.models import Purchase
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Redemption, Resolution
@@ -33,6 +36,25 @@ def test_a_refund_credits_the_cost_of_the_unused_litres(support, fuel_pass, rede
     run_operation(support, fuel_pass, "refund")
 
     assert get_credit_balance(fuel_pass.owner_id) == Decimal("19.20")
+
+
+def test_a_refund_refusal_attributes_the_debt_to_the_owner(support, user, fuel_pass):
+    create_debt(owner_id=user.id, reference_id=uuid4(), grade="diesel", litres=Decimal(5))
+
+    response = run_operation(support, fuel_pass, "refund")
+
+    assert get_form_errors(response)["__all__"].startswith("The owner owes litres.")
+
+
+def test_a_refund_refusal_says_that_the_owner_recalls_a_driver_pass(
+    support, client, user, fuel_pass
+):
+    driver = RecipientFactory(owner=user, is_driver=True)
+    send_batch(client, {driver: 20})
+
+    response = run_operation(support, FuelPass.objects.get(driver_phone=driver.phone), "refund")
+
+    assert "The owner must take it back" in get_form_errors(response)["__all__"]
 
 
 def test_an_operation_needs_a_reason(support, fuel_pass):

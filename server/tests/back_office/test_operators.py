@@ -90,6 +90,20 @@ def test_an_administrator_adds_an_operator_and_gets_their_link(administrator):
     assert list_roles(Operator.objects.get(username="farai")) == ["Finance"]
 
 
+def test_the_link_of_a_new_operator_works_without_an_active_value(administrator):
+    values = {"username": "farai", "roles": ["Finance"]}
+    page = administrator.post("/admin/back_office/operator/add/", values, follow=True).text
+
+    assert Client().get(find_setup_path(page)).status_code == 200
+
+
+def test_the_link_of_an_inactive_operator_names_that_cause():
+    path = run_create_operator("rudo")
+    Operator.objects.update(is_active=False)
+
+    assert "your access was turned off" in Client().get(path).text
+
+
 def test_a_reset_signs_the_operator_out(administrator, support):
     run_operation(administrator, Operator.objects.get(username="support"), "reset_sign_in")
 

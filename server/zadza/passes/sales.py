@@ -11,7 +11,7 @@ from zadza.ledger.models import EntryKind
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import close_to_credit, create_pass
 from zadza.passes.debt_recovery import recover_debts
-from zadza.passes.debts import require_no_debt
+from zadza.passes.debts import has_debt, require_no_debt
 from zadza.passes.guards import lock_owned_pass, require_movable
 from zadza.passes.models import FuelPass, PassStatus
 
@@ -42,6 +42,8 @@ def sell_pass(
 def refund_pass(*, owner_id: UUID, pass_id: UUID, by_operator: bool = False) -> FuelPass:
     """Void a pass and credit its cost. An operator can also refund a used or older pass."""
     fuel_pass = lock_owned_pass(owner_id, pass_id)
+    if by_operator and (obstacle := _find_refund_obstacle(fuel_pass)):
+        raise ConflictError("pass_not_refundable", obstacle)
     require_movable(fuel_pass)
     require_no_debt(owner_id)
     if not by_operator and not fuel_pass.is_refundable:
@@ -54,6 +56,15 @@ def refund_pass(*, owner_id: UUID, pass_id: UUID, by_operator: bool = False) -> 
     close_to_credit(fuel_pass, PassStatus.VOID, kind=EntryKind.REFUND, reason=reason)
     publish_event(owner_id, EventType.PASSES)
     return fuel_pass
+
+
+def _find_refund_obstacle(fuel_pass: FuelPass) -> str | None:
+    """Return what the owner must do before a refund, in an operator's words."""
+    if fuel_pass.is_assigned:
+        return "A driver has this pass. The owner must take it back in the app first."
+    if has_debt(fuel_pass.owner_id):
+        return "The owner owes litres. They must pay them first, unless Finance writes them off."
+    return None
 
 
 def _calculate_expiry(sale_date: date) -> datetime:

@@ -21,7 +21,10 @@ def set_up_operator(request: HttpRequest, operator_id: int, token: str) -> HttpR
     """The page of a setup link, where an operator chooses a password and enrols a phone."""
     device = find_setup_device(operator_id, token)
     if device is None:
-        text = "It was used, replaced, or is more than a day old. Ask an administrator for another."
+        text = (
+            "It was used, replaced or is more than a day old, or your access was turned off. "
+            "Ask an administrator for another."
+        )
         return _render_notice(request, 404, "This link no longer works", text)
     form = SetupForm(device, data=request.POST or None)
     if form.is_valid():

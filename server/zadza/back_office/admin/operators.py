@@ -56,7 +56,6 @@ def _start_setup_with_message(operator: Operator) -> str:
 class OperatorAdmin(BaseAdmin):
     add_label = "Add operator"
     form = OperatorForm
-    fields = ["username", "first_name", "last_name", "roles", "is_active"]
     list_display = [
         build_column("Username", lambda operator: operator.username),
         build_column("Name", lambda operator: operator.get_full_name() or EMPTY_VALUE),
@@ -67,6 +66,11 @@ class OperatorAdmin(BaseAdmin):
     list_prefetch_related = ["groups"]
     ordering = ["username"]
     actions_detail = ["reset_sign_in"]
+
+    def get_fields(self, request: Any, obj: Operator | None = None) -> list[str]:
+        """A new operator is always active, because an inactive one's setup link is refused."""
+        fields = ["username", "first_name", "last_name", "roles"]
+        return [*fields, "is_active"] if obj else fields
 
     def get_form(self, request: Any, obj: Operator | None = None, **kwargs: Any) -> Any:
         """An administrator cannot lock themselves out, so one always remains."""
