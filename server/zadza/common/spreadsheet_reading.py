@@ -7,7 +7,7 @@ from collections.abc import Iterable
 from datetime import datetime, time, timedelta
 from io import BytesIO, StringIO
 from itertools import islice
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
@@ -47,20 +47,24 @@ def split_cells(text: str, delimiter: str) -> list[SheetRow]:
         raise _build_unreadable_error() from None
 
 
-def read_workbook(content: bytes) -> list[SheetRow]:
-    """Return each row of an .xlsx file's first sheet that has any text, with trimmed cells."""
+def read_workbook(content: bytes) -> list[list[SheetRow]]:
+    """For each sheet of an .xlsx file, return the rows that have any text, with trimmed cells."""
     try:
         if sum(file.file_size for file in ZipFile(BytesIO(content)).filelist) > MAX_UNPACKED_BYTES:
-            raise DomainError("import_unreadable", "That workbook is too large. Save it as CSV.")
-        sheet = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets[0]
-        # The stored dimensions can be wrong, and would then hide rows.
-        sheet.reset_dimensions()
-        rows = sheet.iter_rows(max_col=MAX_WORKBOOK_COLUMNS, values_only=True)
-        texts = [[_format_value(value) for value in row] for row in islice(rows, MAX_WORKBOOK_ROWS)]
-        if any(map(any, islice(rows, MAX_WORKBOOK_ROWS))):
-            raise DomainError("import_unreadable", "That workbook is too large. Save it as CSV.")
+            raise _build_too_large_error()
+        workbook = load_workbook(BytesIO(content), read_only=True, data_only=True)
+        return [_read_sheet(sheet) for sheet in workbook.worksheets]
     except (BadZipFile, LookupError, OSError, SyntaxError, ValueError):
         raise _build_unreadable_error() from None
+
+
+def _read_sheet(sheet: Any) -> list[SheetRow]:
+    # The stored dimensions can be wrong, and would then hide rows.
+    sheet.reset_dimensions()
+    rows = sheet.iter_rows(max_col=MAX_WORKBOOK_COLUMNS, values_only=True)
+    texts = [[_format_value(value) for value in row] for row in islice(rows, MAX_WORKBOOK_ROWS)]
+    if any(map(any, islice(rows, MAX_WORKBOOK_ROWS))):
+        raise _build_too_large_error()
     return _list_rows_with_text(enumerate(texts, start=1))
 
 
@@ -85,3 +89,7 @@ def _trim_cell(cell: str) -> str:
 
 def _build_unreadable_error() -> DomainError:
     return DomainError("import_unreadable", "We can’t read that file. Save it as CSV first.")
+
+
+def _build_too_large_error() -> DomainError:
+    return DomainError("import_unreadable", "That workbook is too large. Save it as CSV.")

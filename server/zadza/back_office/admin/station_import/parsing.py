@@ -1,6 +1,7 @@
 """Finds the headings of a spreadsheet of stations, and names each row's cells."""
 
 import re
+from itertools import dropwhile
 from typing import NamedTuple
 
 from zadza.common.errors import DomainError
@@ -48,15 +49,23 @@ class StationSheet(NamedTuple):
 def parse_sheet(file_name: str, content: bytes) -> StationSheet:
     """Read an .xlsx or CSV file. Any title above its headings is skipped."""
     if file_name.lower().endswith(".xlsx"):
-        tables = [read_workbook(content)]
+        tables = read_workbook(content)
     else:
         text = decode_file(content)
         tables = [split_cells(text, delimiter) for delimiter in DELIMITERS]
-    for table in tables:
-        for index, row in enumerate(table):
-            if {"name", "town"} <= set(map(_match_heading, row.cells)):
-                return _name_cells(row.cells, table[index + 1 :])
-    raise _build_error("We found no row of headings with Name and Town. Start from the template.")
+    station_tables = [rows for table in tables if (rows := list(dropwhile(_is_title, table)))]
+    if not station_tables:
+        raise _build_error(
+            "We found no row of headings with Name and Town. Start from the template."
+        )
+    if len(station_tables) > 1:
+        raise _build_error("Several sheets list stations. Put them all on one sheet.")
+    heading_row, *rows = station_tables[0]
+    return _name_cells(heading_row.cells, rows)
+
+
+def _is_title(row: SheetRow) -> bool:
+    return not {"name", "town"} <= set(map(_match_heading, row.cells))
 
 
 def _match_heading(heading: str) -> str | None:
