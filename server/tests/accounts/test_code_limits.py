@@ -60,6 +60,14 @@ def test_resend_within_30_seconds_names_the_current_code():
     assert (body["code"], body["details"]["codeId"]) == ("otp_resend_too_soon", code_id)
 
 
+def test_a_code_with_no_attempts_left_is_replaced_within_30_seconds():
+    wrong_code = get_wrong_code(receive_code(PHONE))
+    for _ in range(5):
+        verify_code(PHONE, wrong_code)
+
+    assert verify_code(PHONE, receive_code(PHONE)).status_code == 200
+
+
 @pytest.mark.parametrize(
     ("interval", "max_count", "expected_wait"),
     [

@@ -19,6 +19,7 @@ from zadza.common.times import get_day_start
 from zadza.notifications.mail import alert_operators
 from zadza.notifications.models import MessageStatus
 
+MAX_ATTEMPTS = 5
 RESEND_INTERVAL = timedelta(seconds=30)
 # The longer window is first, so that a refusal states the whole wait.
 PHONE_LIMITS = {timedelta(days=1): 15, timedelta(hours=1): 5}
@@ -76,13 +77,15 @@ def _require_phone_capacity(phone: str, purpose: str) -> None:
     codes = SmsCode.objects.filter(phone=phone).exclude(is_unsent & Q(wrong_attempt_count=0))
     for window, max_count in PHONE_LIMITS.items():
         _require_capacity(codes, max_count=max_count, window=window, error_code="otp_request_limit")
-    unused_codes = _list_unfailed_codes().filter(phone=phone, purpose=purpose, is_used=False)
+    usable_codes = _list_unfailed_codes().filter(
+        phone=phone, purpose=purpose, is_used=False, wrong_attempt_count__lt=MAX_ATTEMPTS
+    )
     try:
         _require_capacity(
-            unused_codes, max_count=1, window=RESEND_INTERVAL, error_code="otp_resend_too_soon"
+            usable_codes, max_count=1, window=RESEND_INTERVAL, error_code="otp_resend_too_soon"
         )
     except RateLimitError as error:
-        error.details = {**error.details, "codeId": unused_codes.latest("created_at").id}
+        error.details = {**error.details, "codeId": usable_codes.latest("created_at").id}
         raise
 
 

@@ -7,7 +7,7 @@ from django.db.models import QuerySet, TextChoices
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, salted_hmac
 
-from zadza.accounts.code_limits import check_code_limits, get_destination
+from zadza.accounts.code_limits import MAX_ATTEMPTS, check_code_limits, get_destination
 from zadza.accounts.models import CodePurpose, Session, SmsCode, User
 from zadza.common.errors import DomainError
 from zadza.common.localization import SmsText
@@ -17,7 +17,6 @@ from zadza.notifications.sms import queue_sms
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=5)
-MAX_ATTEMPTS = 5
 # How long after a code was sent a repeat of the request that used it gets the same result.
 REPLAY_PERIOD = timedelta(hours=1)
 
