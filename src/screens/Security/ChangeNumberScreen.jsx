@@ -46,6 +46,11 @@ function NumberChangeFlow({ oldPhone, onDone }) {
     setNewNumberCode(code);
   }
 
+  const storeSentCode = (setSentCode) => (sentCode) => {
+    if (error) reset();
+    setSentCode(sentCode);
+  };
+
   function startAgain() {
     reset();
     setNewSentCode(null);
@@ -67,19 +72,20 @@ function NumberChangeFlow({ oldPhone, onDone }) {
         heading={t('number.newCode')}
         sentCode={newSentCode}
         error={error}
-        onResent={setNewSentCode}
+        onResent={storeSentCode(setNewSentCode)}
         onSubmit={submitNewNumberCode}
         onEdit={reset}
         onBack={startAgain}
       />
     );
   }
-  if (!oldSentCode) {
+  // Another phone, or support, can move the account to a third number after the code was sent.
+  if (!oldSentCode || ![oldSentCode.phone, newSentCode.phone].includes(oldPhone)) {
     return (
       <OwnerProofStep
         oldPhone={oldPhone}
         error={error}
-        onSent={setOldSentCode}
+        onSent={storeSentCode(setOldSentCode)}
         onPasskey={(credential) => submitChange({ credential })}
         onBack={startAgain}
       />
@@ -92,7 +98,7 @@ function NumberChangeFlow({ oldPhone, onDone }) {
       heading={t('number.oldCode')}
       sentCode={oldSentCode}
       error={error}
-      onResent={setOldSentCode}
+      onResent={storeSentCode(setOldSentCode)}
       onSubmit={(oldNumberCode) => submitChange({ oldNumberCode })}
       onEdit={reset}
       onBack={() => setOldSentCode(null)}

@@ -62,6 +62,8 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
   const [revokeSession, { isLoading: isRevoking, isSuccess: isRevoked }] =
     useRevokeSessionMutation();
   const [error, setError] = useState(null);
+  // The phone of a session that had ended may have signed in again, so that title names no phone.
+  const [revokedTitleKey, setRevokedTitleKey] = useState(null);
   const isAnsweredElsewhere = !listedSession && !(isApproving || isRevoking || isRevoked);
 
   useEffect(() => {
@@ -73,8 +75,13 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
     setError(result.error);
     if (!result.error) {
       onClose();
-      showToast({ title: t('alert.approved') });
+      showToast({ title: t(session.hasEnded ? 'alert.endedApproved' : 'alert.approved') });
     }
+  }
+
+  async function denySignIn() {
+    setRevokedTitleKey(session.hasEnded ? 'alert.endedDeniedTitle' : 'alert.revokedTitle');
+    setError((await revokeSession(session.id)).error);
   }
 
   function openFreeze() {
@@ -89,7 +96,7 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
         label={t(session.hasEnded ? 'alert.deny' : 'alert.revoke')}
         variant="danger"
         requiresConnection
-        onPress={async () => setError((await revokeSession(session.id)).error)}
+        onPress={denySignIn}
       />
       {!restriction && (
         <Button
@@ -111,7 +118,7 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
   return (
     <BottomSheet
       isVisible
-      title={t(isRevoked ? 'alert.revokedTitle' : 'alert.title')}
+      title={t(isRevoked ? revokedTitleKey : 'alert.title')}
       footer={isRevoked ? followUpButtons : answerButtons}
       onClose={onClose}
     >

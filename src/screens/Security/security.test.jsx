@@ -85,6 +85,18 @@ describe("another phone's sign-in", () => {
     expect(await screen.findByText('They could sign in again')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['That was me', 'That sign-in is confirmed'],
+    ["That wasn't me", 'That sign-in has ended'],
+  ])('"%s" for an ended session reports only on that sign-in', async (label, expectedText) => {
+    const endedSession = buildSignInAlert({ hasEnded: true });
+    const { user } = await renderWithSecurity({ unreviewedSessions: [endedSession] }, ['Profile']);
+
+    await user.press(await findButton(label));
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('closes its sheet when a third phone answers', async () => {
     const { device, database } = await renderWithSecurity({ unreviewedSessions: [session] });
     await findButton('That was me');
@@ -203,5 +215,40 @@ describe('a number change with a passkey', () => {
 
     await screen.findByText(/That code isn't right/);
     expect(screen.queryByText(/We couldn't send/)).toBeNull();
+  });
+});
+
+describe("a number change with the old number's code", () => {
+  async function requestOldNumberCode() {
+    const app = await renderWithSecurity({}, ['ChangeNumber']);
+    fireEvent.changeText(await screen.findByLabelText('New mobile number'), '0712345678');
+    await app.user.press(await findButton('Send code'));
+    fireEvent.changeText(await screen.findByLabelText('6-digit code'), OTP_CODE);
+    await app.user.press(await findButton('Text my old number'));
+    await screen.findByText('Confirm your old number');
+    return app;
+  }
+
+  test("clears the previous code's error after a resend", async () => {
+    apiServer.override('POST', '/me/number/codes', () =>
+      HttpResponse.json({ codeId: crypto.randomUUID(), resendAfterSeconds: 0 }),
+    );
+    const { user } = await requestOldNumberCode();
+    fireEvent.changeText(screen.getByLabelText('6-digit code'), '000000');
+    await screen.findByText(/That code isn't right/);
+
+    await user.press(await findButton('Resend code'));
+
+    await waitFor(() => expect(screen.queryByText(/That code isn't right/)).toBeNull());
+  });
+
+  test('asks for the current number after another phone has changed it', async () => {
+    const { device, database } = await requestOldNumberCode();
+    await setIsOnline(device, false);
+    database.user.phone = '+263781112222';
+
+    await setIsOnline(device, true);
+
+    expect(await screen.findByText(/your old number, 078\s111\s2222/)).toBeVisible();
   });
 });
