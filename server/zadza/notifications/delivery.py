@@ -110,6 +110,7 @@ def _exclude_out_of_order(messages: QuerySet[OutboxMessage]) -> QuerySet[OutboxM
         priority=OuterRef("priority"),
         priority__gt=Priority.SIGN_IN,
         created_at__lt=OuterRef("created_at"),
+        expires_at__gt=timezone.now(),
         attempt_count__lte=1,
         has_unconfirmed_attempt=False,
     )
