@@ -1,5 +1,6 @@
 """A fill's debt comes from the fill's own pass first, and waits while that pass is reserved."""
 
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
@@ -14,14 +15,19 @@ from tests.helpers import (
     post_lookup,
     post_redemption,
     reload_instance,
+    sum_usable_litres,
     sync_redemptions,
 )
 from tests.redemptions.helpers import build_offline_item, set_terms
 from tests.transfers.helpers import create_transfer, post_action
 from zadza.credits.services import change_credit, lock_credit
 from zadza.ledger.models import EntryKind
+from zadza.passes.debts import has_debt
+from zadza.passes.expiry import expire_due_passes, sum_expired_balance
 from zadza.passes.models import Debt
+from zadza.passes.reservations import RESERVATION_LIFETIME, release_lapsed_reservations
 from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import Resolution
 from zadza.transfers.debt_collection import collect_all_debts
 
@@ -118,3 +124,102 @@ def test_claim_pays_a_deferred_debt(user, sync_deferred_fill):
     post_action(user, transfer, "claim")
 
     assert Debt.objects.get().outstanding_litres == 0
+
+
+def test_renewed_reservation_keeps_the_debt_deferred(
+    attendant, fuel_pass, clock, sync_deferred_fill
+):
+    sync_deferred_fill()
+    clock.shift(timedelta(minutes=10))
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+    clock.shift(timedelta(minutes=10))
+
+    release_lapsed_reservations()
+
+    assert reload_instance(fuel_pass).remaining_litres == 20
+
+
+def test_released_debt_takes_a_pending_send_before_another_grade(user, attendant, fuel_pass, clock):
+    item = build_offline_item(fuel_pass, 15)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    diesel_pass = buy_pass(user, 20, "diesel")
+    create_transfer(buy_pass(user))
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+    sync_redemptions(create_attendant(), item)
+    clock.shift(RESERVATION_LIFETIME)
+
+    release_lapsed_reservations()
+
+    assert (has_debt(user.id), reload_instance(diesel_pass).remaining_litres) == (False, 20)
+
+
+def test_pass_that_expires_while_reserved_pays_its_debt(user, attendant, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(minutes=5))
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+    sync_redemptions(create_attendant(), build_offline_item(fuel_pass, 10))
+    clock.shift(RESERVATION_LIFETIME)
+
+    release_lapsed_reservations()
+    expire_due_passes()
+
+    assert (has_debt(user.id), sum_expired_balance(fuel_pass)[0]) == (False, 10)
+    assert_ledger_balances()
+
+
+def test_expired_pass_pays_what_it_had_of_a_late_fill(attendant, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(minutes=5))
+    item = build_offline_item(fuel_pass, 15)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    clock.shift(timedelta(hours=1))
+    expire_due_passes()
+
+    sync_redemptions(create_attendant(), item)
+
+    assert Debt.objects.get().outstanding_litres == 5
+    assert_ledger_balances()
+
+
+@pytest.mark.parametrize(("fill_minute", "expected_litres"), [(-1, 0), (1, 8)])
+def test_expired_pass_pays_only_for_a_reviewed_fill_from_before_its_expiry(
+    attendant, fuel_pass, clock, fill_minute, expected_litres
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
+    stale_code = issue_pass_code(fuel_pass)
+    clock.move_to(fuel_pass.expires_at + timedelta(minutes=fill_minute))
+    item = build_sync_item(stale_code, 8, mode="online")
+    sync_redemptions(attendant, item)
+    clock.shift(timedelta(hours=1))
+    expire_due_passes()
+
+    resolve_conflict(item["id"], Resolution.CHARGED)
+
+    assert Debt.objects.get().outstanding_litres == expected_litres
+    assert_ledger_balances()
+
+
+def test_expired_pass_pays_no_other_passes_debt(user, attendant, fuel_pass, clock):
+    clock.move_to(fuel_pass.expires_at - timedelta(minutes=1))
+    newer_pass = buy_pass(user)
+    item = build_offline_item(newer_pass, 10)
+    post_redemption(attendant, issue_pass_code(newer_pass), 20)
+    clock.shift(timedelta(minutes=2))
+
+    sync_redemptions(create_attendant(), item)
+
+    assert Debt.objects.get().outstanding_litres == 10
+
+
+@pytest.mark.parametrize(("litres", "owed_litres", "expired_litres"), [(10, 0, 10), (25, 5, 0)])
+def test_expired_pass_pays_for_an_increased_fill(
+    user, attendant, fuel_pass, clock, litres, owed_litres, expired_litres
+):
+    redemption_id = post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()["id"]
+    clock.move_to(fuel_pass.expires_at)
+    expire_due_passes()
+
+    correct_redemption(redemption_id, Decimal(litres))
+    expire_due_passes()
+
+    assert sum(debt.outstanding_litres for debt in Debt.objects.all()) == owed_litres
+    assert (sum_expired_balance(fuel_pass)[0], sum_usable_litres(user)) == (expired_litres, 0)
+    assert_ledger_balances()

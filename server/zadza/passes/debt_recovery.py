@@ -9,6 +9,7 @@ from uuid import UUID
 
 from django.db import models
 from django.dispatch import Signal
+from django.utils import timezone
 
 from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.quantities import ZERO, round_money
@@ -22,7 +23,7 @@ from zadza.passes.debts import (
     list_outstanding_debts,
     refund_overpayment,
 )
-from zadza.passes.models import Debt, FuelPass
+from zadza.passes.models import Debt, FuelPass, PassStatus
 from zadza.stations.prices import list_current_prices
 
 LITRE_STEP = Decimal("0.1")
@@ -66,8 +67,9 @@ def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
 class DebtRecovery:
     """One owner's debts, oldest first, and their passes, earliest expiry first.
 
-    The pass of a debt's fill pays first. While that pass is reserved the debt is deferred, and
-    only fuel that the owner has bought or claimed since can pay it.
+    The pass of a debt's fill pays first, even after its `expires_at` while it is still active.
+    While that pass is reserved the debt is deferred, and only fuel that the owner has bought or
+    claimed since can pay it.
     """
 
     def __init__(self, owner_id: UUID) -> None:
@@ -121,15 +123,16 @@ class DebtRecovery:
                     refund_overpayment(debt, overpayment, grade=fuel_pass.grade)
 
     def _list_passes(self, debt: Debt) -> list[FuelPass]:
+        passes = [row for row in self.passes if row.is_usable or row.id == debt.fuel_pass_id]
         if debt in self.collectable_debts:
-            return self.passes
+            return passes
         acquisitions = LedgerEntry.objects.filter(
-            pass_id__in=[fuel_pass.id for fuel_pass in self.passes],
+            pass_id__in=[fuel_pass.id for fuel_pass in passes],
             kind__in=[EntryKind.SALE, EntryKind.TRANSFER],
             created_at__gte=debt.created_at,
         )
         acquired_pass_ids = set(acquisitions.values_list("pass_id", flat=True))
-        return [fuel_pass for fuel_pass in self.passes if fuel_pass.id in acquired_pass_ids]
+        return [fuel_pass for fuel_pass in passes if fuel_pass.id in acquired_pass_ids]
 
     def _take_litres(
         self, debt: Debt, fuel_pass: FuelPass, *, litres: Decimal, settled_litres: Decimal
@@ -144,12 +147,12 @@ class DebtRecovery:
         )
         debit_pass(fuel_pass, litres, kind=kind, reference_id=debt.reference_id)
         self.litres_by_pass_id[fuel_pass.id] += litres
-        if fuel_pass.is_assigned:
+        if fuel_pass.is_assigned and fuel_pass.expires_at > timezone.now():
             driver_pass_debited.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
 
 
 def _lock_passes(owner_id: UUID) -> list[FuelPass]:
-    passes = FuelPass.objects.filter(owner_id=owner_id).filter_usable().lock_rows()
+    passes = FuelPass.objects.filter(owner_id=owner_id, status=PassStatus.ACTIVE).lock_rows()
     passes = [fuel_pass for fuel_pass in passes if not fuel_pass.current_reservation]
     # The portions of one split share an expiry: the owner's own go before a driver's.
     return sorted(passes, key=lambda row: (row.expires_at, row.is_assigned, row.created_at))

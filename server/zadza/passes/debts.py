@@ -20,6 +20,7 @@ from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.notifications.sms import queue_sms
 from zadza.passes.balances import consume_if_spent, create_pass, restore_fraction, restore_litres
+from zadza.passes.expiry import reopen_expired_pass
 from zadza.passes.models import Debt, FuelPass, PassStatus
 
 # Litres that come back after their pass has expired stay usable for this long.
@@ -158,15 +159,25 @@ def write_off_debt(debt_id: UUID) -> Debt:
 
 
 def return_debit(
-    debit: LedgerEntry, owner: User, *, kind: EntryKind, cost_deduction: Decimal = ZERO
+    debit: LedgerEntry,
+    owner: User,
+    *,
+    kind: EntryKind,
+    cost_deduction: Decimal = ZERO,
+    ignores_expiry: bool = False,
 ) -> FuelPass:
-    """Put the litres back on their pass if the owner can still use it, or else on a new one."""
+    """Put the litres back on their pass if the owner can still use it, or else on a new one.
+
+    With `ignores_expiry`, an expired pass is reopened, for a caller that debits it again.
+    """
     [fuel_pass] = FuelPass.objects.filter(id__in=[debit.pass_id]).lock_rows()
+    is_owned = not owner.is_deleted and fuel_pass.owner_id == owner.id
+    if is_owned and ignores_expiry and fuel_pass.status == PassStatus.EXPIRED:
+        reopen_expired_pass(fuel_pass)
     is_restorable = (
-        not owner.is_deleted
-        and fuel_pass.owner_id == owner.id
+        is_owned
         and fuel_pass.status in (PassStatus.ACTIVE, PassStatus.CONSUMED)
-        and fuel_pass.expires_at > timezone.now()
+        and (ignores_expiry or fuel_pass.expires_at > timezone.now())
     )
     litres, cost = -debit.litres, -debit.cost - cost_deduction
     if is_restorable:

@@ -4,16 +4,19 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.dispatch import Signal
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
 from zadza.notifications.events import EventType, publish_event
-from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.models import FuelPass, Reservation
 
 RESERVATION_LIFETIME = timedelta(minutes=15)
 # How long a fill can wait on a device after its look-up, and still sync as accepted.
 RETENTION_PERIOD = timedelta(days=30)
+
+# Sent with the locked `owner_id` of a pass whose reservation was cancelled or has lapsed.
+reservation_released = Signal()
 
 
 def set_reservation(fuel_pass: FuelPass, reservation: Reservation | None) -> None:
@@ -38,7 +41,7 @@ def cancel_reservation(*, attendant_id: UUID, redemption_id: UUID) -> None:
         with transaction.atomic():
             fuel_pass = _lock_pass(reservation.fuel_pass)
             delete_reservation(reservation, fuel_pass)
-            recover_debts(fuel_pass.owner_id)
+            reservation_released.send(FuelPass, owner_id=fuel_pass.owner_id)
 
 
 def release_lapsed_reservations() -> None:
@@ -48,7 +51,7 @@ def release_lapsed_reservations() -> None:
             fuel_pass = _lock_pass(lapsed_pass)
             if fuel_pass.reservation_id == lapsed_pass.reservation_id:
                 set_reservation(fuel_pass, None)
-                recover_debts(fuel_pass.owner_id)
+                reservation_released.send(FuelPass, owner_id=fuel_pass.owner_id)
 
 
 def delete_old_reservations() -> None:

@@ -5,7 +5,8 @@ from uuid import UUID
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import debit_pass_with_unsaved_entry
 from zadza.passes.debts import create_debt
-from zadza.passes.models import FuelPass
+from zadza.passes.expiry import reopen_expired_pass
+from zadza.passes.models import FuelPass, PassStatus
 from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
 
 
@@ -39,6 +40,19 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
         litres=redemption.litres,
         pass_id=redemption.fuel_pass_id,
     )
+
+
+def reopen_pass_for_debt(redemption: Redemption, fuel_pass: FuelPass) -> None:
+    """Let the locked `fuel_pass` pay the debt of its `redemption` from before it expired.
+
+    The expiry job expires the litres that the debt leaves.
+    """
+    if (
+        fuel_pass.status == PassStatus.EXPIRED
+        and fuel_pass.owner_id == redemption.owner_id
+        and redemption.redeemed_at <= fuel_pass.expires_at
+    ):
+        reopen_expired_pass(fuel_pass)
 
 
 def write_off_litres(redemption: Redemption) -> None:

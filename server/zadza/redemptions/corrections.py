@@ -22,7 +22,7 @@ from zadza.redemptions.charges import (
 )
 from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.limits import adjust_session_usage
-from zadza.redemptions.locks import lock_standing_redemption
+from zadza.redemptions.locks import lock_own_pass, lock_standing_redemption
 from zadza.redemptions.models import (
     DEBT_REASONS,
     ConflictReason,
@@ -54,14 +54,14 @@ def correct_redemption(
         return redemption
 
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
-    returned_passes = undo_charges(redemption)
+    returned_passes = undo_charges(redemption, is_increase=litres > previous_litres)
     redemption.litres = litres
     redemption.changed_at = timezone.now()
     redemption.corrected_at = corrected_at or redemption.changed_at
     if owner := redemption.charged_owner:
         recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
         recovery_entries.filter(ref_id=redemption.id).delete()
-        fuel_pass = returned_passes[0] if was_accepted else _lock_own_pass(redemption)
+        fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
         _charge_again(redemption, owner, fuel_pass, previous_litres, can_create_debt)
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
@@ -72,10 +72,6 @@ def correct_redemption(
         redemption.save()
     notify_of_correction(redemption, previous_litres, was_accepted=was_accepted)
     return redemption
-
-
-def _lock_own_pass(redemption: Redemption) -> FuelPass:
-    return FuelPass.objects.filter(id__in=[redemption.fuel_pass_id]).lock_rows()[0]
 
 
 def _charge_again(

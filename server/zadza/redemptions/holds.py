@@ -23,6 +23,7 @@ from zadza.notifications.events import EventType, publish_event
 from zadza.passes.debt_recovery import debt_reduced
 from zadza.passes.debts import has_debt
 from zadza.passes.models import Debt
+from zadza.passes.reservations import reservation_released
 from zadza.passes.revocation_list import add_revoked_owner
 from zadza.redemptions.locks import lock_redemption
 from zadza.redemptions.models import HoldDecision, Redemption
@@ -100,6 +101,12 @@ def pay_recovered_litres(debt: Debt, **kwargs: Any) -> None:
         if was_withheld and previous_litres < redemption.payable_litres == redemption.litres:
             mail_outcome(redemption)
         publish_event(redemption.attendant_id, EventType.CONFLICT, redemptionId=redemption.id)
+
+
+@receiver(reservation_released)
+def collect_deferred_debts(owner_id: UUID, **kwargs: Any) -> None:
+    if has_debt(owner_id):
+        collect_debts(owner_id)
 
 
 def _sum_unrecovered_litres(redemption: Redemption) -> Decimal:

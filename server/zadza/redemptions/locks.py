@@ -2,6 +2,7 @@ from uuid import UUID
 
 from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError
+from zadza.passes.models import FuelPass
 from zadza.redemptions.models import Redemption, RedemptionStatus
 
 
@@ -17,3 +18,7 @@ def lock_standing_redemption(redemption_id: UUID) -> Redemption:
     if redemption.status == RedemptionStatus.REVERSED:
         raise ConflictError("already_reversed", "This fill is already reversed.")
     return redemption
+
+
+def lock_own_pass(redemption: Redemption) -> FuelPass:
+    return FuelPass.objects.filter(id__in=[redemption.fuel_pass_id]).lock_rows()[0]

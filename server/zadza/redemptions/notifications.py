@@ -129,7 +129,7 @@ def _notify_of_change(
         fuel_pass = FuelPass.objects.get(redemptions=redemption)
         text = _render_text(template, redemption, holder.sms_language, **values)
         if fuel_pass.is_assigned:
-            balance = format_litres(fuel_pass.remaining_litres)
+            balance = format_litres(fuel_pass.remaining_litres if fuel_pass.is_usable else ZERO)
             text += " " + BALANCE_SMS.render(holder.sms_language, balance=balance)
         _send_holder_sms(holder, text, fuel_pass)
 

@@ -10,17 +10,28 @@ from zadza.redemptions.holds import clear_payout
 from zadza.redemptions.models import Redemption
 
 
-def undo_charges(redemption: Redemption) -> list[FuelPass]:
-    """Return the locked passes that got litres back. The caller saves the redemption."""
+def undo_charges(redemption: Redemption, *, is_increase: bool = False) -> list[FuelPass]:
+    """Return the locked passes that got litres back. The caller saves the redemption.
+
+    With `is_increase`, the redemption's own pass gets its litres back even if it has expired.
+    """
     debits = _list_standing_debits(redemption)
     if debt := Debt.objects.filter(reference_id=redemption.id).first():
         cancel_debt(debt)
     _cancel_write_off(redemption)
     clear_payout(redemption)
     owner = redemption.owner
-    return (
-        [return_debit(debit, owner, kind=EntryKind.REVERSAL) for debit in debits] if owner else []
-    )
+    if owner is None:
+        return []
+    return [
+        return_debit(
+            debit,
+            owner,
+            kind=EntryKind.REVERSAL,
+            ignores_expiry=is_increase and debit.pass_id == redemption.fuel_pass_id,
+        )
+        for debit in debits
+    ]
 
 
 def _list_standing_debits(redemption: Redemption) -> list[LedgerEntry]:
