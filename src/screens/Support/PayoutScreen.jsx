@@ -171,6 +171,10 @@ export function PayoutScreen() {
     if (canRequest) {
       return <PayoutForm user={user} method={method} onChangeMethod={setMethod} />;
     }
+    if (hasWallet && (userQuery.isFetching || userQuery.isError)) {
+      // The cached balance can predate the return of a cancelled or declined payout.
+      return <QueryState query={{ ...userQuery, data: undefined }} />;
+    }
     return (
       <EmptyState
         icon="wallet-outline"
@@ -186,7 +190,7 @@ export function PayoutScreen() {
       onRefresh={() => Promise.all([userQuery.refetch(), payoutsQuery.refetch()])}
       footer={renderFooter()}
     >
-      <StaleDataBanner query={payoutsQuery} />
+      <StaleDataBanner query={canRequest && userQuery.isError ? userQuery : payoutsQuery} />
       {canRequest && <RestrictionBanner isForSettings />}
       <QueryState query={user ? payoutsQuery : userQuery}>{renderContent}</QueryState>
       {pastPayouts.length > 0 && <PastPayouts payouts={pastPayouts} />}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildActivityEntry } from '../../../dev/api/activityHandlers';
 import { buildUser, getTimeAfter } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
 import { buildCase, buildPayout } from '../../../dev/api/supportHandlers';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
@@ -55,6 +56,14 @@ describe('a report', () => {
   });
 });
 
+async function cancelPayoutWithoutCreditRefetch(creditBalance) {
+  const data = { user: buildUser({ creditBalance }), payouts: [buildPayout()] };
+  const { user } = await renderApp({ data, route: ['Payout'] });
+  await user.press(await findButton('Cancel payout'));
+  apiServer.override('GET', '/me', () => respondWithError(429, 'rate_limited'));
+  await user.press(await findButton('Return it to credit'));
+}
+
 describe('a payout', () => {
   test('whose response was lost is requested once, and shown', async () => {
     const data = { user: buildUser({ creditBalance: '32.00' }) };
@@ -79,6 +88,19 @@ describe('a payout', () => {
 
     expect(await screen.findByText('Cancelled')).toBeVisible();
     expect(screen.queryByText('This payout can no longer be cancelled.')).toBeNull();
+  });
+
+  test('that is cancelled reports no empty credit if the refetch of the credit fails', async () => {
+    await cancelPayoutWithoutCreditRefetch('0.00');
+
+    expect(await screen.findByText("That didn't load")).toBeVisible();
+    expect(screen.queryByText('No credit to pay out')).toBeNull();
+  });
+
+  test('that is cancelled marks the credit as stale if its refetch fails', async () => {
+    await cancelPayoutWithoutCreditRefetch('5.00');
+
+    expect(await screen.findByText(/may be out of date/)).toBeVisible();
   });
 
   test('is not offered to a foreign number, which has no wallet', async () => {
