@@ -1,8 +1,12 @@
+from unittest.mock import patch
+
+import pytest
 from django.contrib.admin.models import LogEntry
 
 from tests.back_office.helpers import get_form_errors, run_operation
 from tests.factories import UserFactory
 from tests.helpers import reload_instance
+from zadza.back_office.admin.account_changes import ScheduledChangeAdmin
 from zadza.back_office.models import Customer
 from zadza.profiles.models import ScheduledChange
 from zadza.profiles.scheduled_changes import schedule_number_change
@@ -52,3 +56,16 @@ def test_support_cancels_a_change(support, user):
     run_operation(support, change, "cancel")
 
     assert reload_instance(change).status == "cancelled"
+
+
+@pytest.mark.parametrize("status", ["completed", "objected"])
+def test_cancelling_a_change_that_ends_during_the_request_is_refused(status, support, user):
+    change = schedule_number_change(user.id, NEW_PHONE)
+    ScheduledChange.objects.update(status=status)
+
+    with patch.object(ScheduledChangeAdmin, "get_object", return_value=change):
+        response = run_operation(support, change, "cancel")
+
+    assert get_form_errors(response) == {
+        "__all__": "Nothing was done: this change is no longer pending."
+    }

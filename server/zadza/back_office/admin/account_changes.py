@@ -5,6 +5,7 @@ from django.contrib import admin
 from django.db.models import Q
 from unfold.widgets import UnfoldAdminTextInputWidget
 
+from zadza.accounts.locks import lock_users
 from zadza.back_office.admin.base import Facts, ReadOnlyAdmin, build_column
 from zadza.back_office.admin.filters import build_state_filter
 from zadza.back_office.admin.operations import Operation, ReasonForm
@@ -18,6 +19,7 @@ from zadza.back_office.presentation import (
     render_link,
     render_status,
 )
+from zadza.common.errors import ConflictError
 from zadza.common.phones import parse_phone
 from zadza.profiles.models import ChangeStatus, ScheduledChange
 from zadza.profiles.scheduled_changes import schedule_number_change, stop_change
@@ -123,5 +125,11 @@ class ScheduledChangeAdmin(ReadOnlyAdmin):
         url_path="cancel",
     )
     def cancel_change(self, request: Any, change: ScheduledChange, values: dict[str, Any]) -> str:
+        lock_users(change.user_id)
+        change.refresh_from_db()
+        if change.status != ChangeStatus.PENDING:
+            raise ConflictError(
+                "change_ended", "Nothing was done: this change is no longer pending."
+            )
         stop_change(change, ChangeStatus.CANCELLED)
         return "The change is cancelled."
