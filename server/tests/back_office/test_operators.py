@@ -6,6 +6,7 @@ import pytest
 from django.contrib.admin.models import LogEntry
 from django.core.management import CommandError, call_command
 from django.test import Client
+from django.utils import timezone
 from django_otp.oath import totp
 from django_otp.plugins.otp_totp.models import TOTPDevice
 
@@ -46,6 +47,16 @@ def test_setup_needs_a_code_from_the_authenticator():
     response = complete_setup(run_create_operator("rudo"), code="x")
 
     assert list(get_form_errors(response)) == ["otp_token"]
+
+
+def test_setup_does_not_call_a_correct_code_wrong_while_it_is_throttled(time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    path = run_create_operator("rudo")
+    complete_setup(path, code="x")
+
+    errors = get_form_errors(complete_setup(path))
+
+    assert errors == {"otp_token": "An earlier code was wrong. Try again in 1 second."}
 
 
 def test_setup_refuses_a_short_password():

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 from django.test import Client
+from django.utils import timezone
 
 from dev.demo_data.operators import DEMO_PASSWORD, create_operator, issue_operator_code
 from tests.back_office.helpers import OPERATOR_BACKEND, run_operation
@@ -63,6 +64,14 @@ def test_five_failures_of_either_factor_lock_the_operator_out(values):
     response = sign_in()
 
     assert (response.status_code, is_signed_in(response.client)) == (429, False)
+
+
+def test_the_refusal_of_a_throttled_code_names_that_cause(time_machine):
+    time_machine.move_to(timezone.now(), tick=False)
+    code = issue_operator_code("rudo")
+    sign_in(otp_token="x")
+
+    assert "too soon after a wrong code" in sign_in(otp_token=code).text
 
 
 def test_a_lockout_ends_after_15_minutes(clock):

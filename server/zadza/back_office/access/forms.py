@@ -1,9 +1,12 @@
+from math import ceil
 from typing import Any
 
 from django import forms
 from django.contrib.auth import authenticate
 from django.contrib.auth.forms import SetPasswordForm
 from django.db import transaction
+from django.template.defaultfilters import pluralize
+from django.utils import timezone
 from django_otp.plugins.otp_totp.models import TOTPDevice
 from unfold.forms import AuthenticationForm
 from unfold.widgets import UnfoldAdminPasswordWidget, UnfoldAdminTextInputWidget
@@ -36,7 +39,8 @@ class LoginForm(AuthenticationForm):
             self.user_cache = authenticate(self.request, **self.cleaned_data)
             if self.user_cache is None:
                 raise forms.ValidationError(
-                    "The username, password or code is wrong. A code works only once."
+                    "The username, password or code is wrong, or you tried again too soon after a "
+                    "wrong code. A code works only once."
                 )
             self.confirm_login_allowed(self.user_cache)
         return self.cleaned_data
@@ -59,9 +63,19 @@ class SetupForm(SetPasswordForm):
     def clean(self) -> dict[str, Any]:
         super().clean()
         # Verification consumes the code, so it runs only after the password is valid.
-        if not self.errors and not self.device.verify_token(self.cleaned_data["otp_token"]):
-            self.add_error("otp_token", "That code is wrong. Enter the one that the app shows now.")
+        if not self.errors:
+            self._verify_code(self.cleaned_data["otp_token"])
         return self.cleaned_data
+
+    def _verify_code(self, code: str) -> None:
+        """django-otp refuses every code during a delay that doubles with each failure."""
+        is_allowed, throttling = self.device.verify_is_allowed()
+        if not is_allowed:
+            seconds = ceil((throttling["locked_until"] - timezone.now()).total_seconds())
+            delay = f"{seconds} second{pluralize(seconds)}"
+            self.add_error("otp_token", f"An earlier code was wrong. Try again in {delay}.")
+        elif not self.device.verify_token(code):
+            self.add_error("otp_token", "That code is wrong. Enter the one that the app shows now.")
 
     @transaction.atomic
     def save(self, commit: bool = True) -> Any:
