@@ -28,7 +28,7 @@ function NumberChangeResult({ phone, onDone }) {
 /** The new number, its code, then the old number's code or a passkey. One request has them all. */
 function NumberChangeFlow({ oldPhone, onDone }) {
   const { t } = useTranslation('security');
-  const [changeNumber, { data: changedUser, error, reset }] = useChangeNumberMutation();
+  const [changeNumber, { isSuccess, error, reset }] = useChangeNumberMutation();
   const [newSentCode, setNewSentCode] = useState(null);
   const [newNumberCode, setNewNumberCode] = useState(null);
   const [oldSentCode, setOldSentCode] = useState(null);
@@ -58,11 +58,12 @@ function NumberChangeFlow({ oldPhone, onDone }) {
     setOldSentCode(null);
   }
 
-  if (changedUser) {
-    return <NumberChangeResult phone={changedUser.phone} onDone={onDone} />;
-  }
   if (!newSentCode) {
     return <NewNumberStep oldPhone={oldPhone} onSent={setNewSentCode} />;
+  }
+  // The account can be on the new number with no response: it was lost, or support made the change.
+  if (isSuccess || oldPhone === newSentCode.phone) {
+    return <NumberChangeResult phone={newSentCode.phone} onDone={onDone} />;
   }
   if (!newNumberCode) {
     return (
@@ -80,7 +81,7 @@ function NumberChangeFlow({ oldPhone, onDone }) {
     );
   }
   // Another phone, or support, can move the account to a third number after the code was sent.
-  if (!oldSentCode || ![oldSentCode.phone, newSentCode.phone].includes(oldPhone)) {
+  if (oldSentCode?.phone !== oldPhone) {
     return (
       <OwnerProofStep
         oldPhone={oldPhone}

@@ -251,4 +251,14 @@ describe("a number change with the old number's code", () => {
 
     expect(await screen.findByText(/your old number, 078\s111\s2222/)).toBeVisible();
   });
+
+  test('shows the result once the account is on the new number', async () => {
+    const { device, database } = await requestOldNumberCode();
+    await setIsOnline(device, false);
+    database.user.phone = '+263712345678';
+
+    await setIsOnline(device, true);
+
+    expect(await screen.findByText('Your number is changed')).toBeVisible();
+  });
 });
