@@ -10,14 +10,14 @@ import { useSubmitPaymentCodeMutation } from '../../services/Purchases/purchases
 import { getErrorText } from '../../utils/errorText';
 import { formatAmount } from '../../utils/money';
 import { PendingPayment } from './PendingPayment';
+import { WaitStep } from './WaitingSteps';
 
-export function OtpStep({ purchase }) {
+function OtpForm({ purchase, error, onErrorChange }) {
   const { t } = useTranslation('purchases');
   const { haptics } = useDevice();
   const [submitPaymentCode] = useSubmitPaymentCodeMutation();
   const fieldRef = useRef(null);
   const [code, setCode] = useState('');
-  const [error, setError] = useState(null);
   const { otpReference } = purchase.nextAction;
 
   // SMS autofill can fill the field, so only the button debits the wallet.
@@ -28,13 +28,13 @@ export function OtpStep({ purchase }) {
       if (!isOutcomeUnknown(result.error)) {
         fieldRef.current?.clear();
       }
-      setError(result.error);
+      onErrorChange(result.error);
     }
   });
 
   function changeCode(text) {
     setCode(text);
-    setError(null);
+    onErrorChange(null);
   }
 
   return (
@@ -66,5 +66,16 @@ export function OtpStep({ purchase }) {
         </Text>
       )}
     </PendingPayment>
+  );
+}
+
+/** Polling replaces the form while O'Mari checks a code, so `error` must outlive the form. */
+export function OtpStep({ purchase }) {
+  const [error, setError] = useState(null);
+
+  return purchase.nextAction.type === 'wait' ? (
+    <WaitStep purchase={purchase} />
+  ) : (
+    <OtpForm purchase={purchase} error={error} onErrorChange={setError} />
   );
 }

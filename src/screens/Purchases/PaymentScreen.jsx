@@ -49,6 +49,8 @@ export function PaymentScreen({ route }) {
   if (hasOutcome || purchase.needsReview) {
     return <PaymentFailure purchase={purchase} />;
   }
-  const Step = STEPS[purchase.nextAction.type] ?? WaitStep;
+  const { method, nextAction } = purchase;
+  const isOtpWait = method === 'omari' && nextAction.type === 'wait';
+  const Step = isOtpWait ? OtpStep : (STEPS[nextAction.type] ?? WaitStep);
   return <Step purchase={purchase} isNewOrder={isNewOrder} onRefresh={query.refetch} />;
 }

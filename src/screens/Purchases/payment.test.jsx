@@ -74,6 +74,25 @@ test("an incorrect O'Mari code can be corrected", async () => {
   expect(await screen.findByText('Your pass is ready')).toBeVisible();
 });
 
+test("an incorrect O'Mari code is reported after polling showed the wait", async () => {
+  const { user, purchase } = await renderPayment({ method: 'omari' });
+  const { nextAction } = purchase;
+  let sendResponse;
+  const response = new Promise((resolve) => {
+    sendResponse = resolve;
+  });
+  apiServer.override('POST', '/purchases/:purchaseId/otp', () => response);
+  await user.paste(await screen.findByLabelText("O'Mari code"), '000000');
+  await user.press(await findButton('Pay $32.00'));
+  purchase.nextAction = { ...nextAction, type: 'wait' };
+  await screen.findByText("Waiting for O'Mari");
+
+  purchase.nextAction = nextAction;
+  sendResponse(respondWithError(400, 'payment_code_incorrect', { details: { attemptsLeft: 2 } }));
+
+  expect(await screen.findByText("That code isn't right. Tries left: 2.")).toBeVisible();
+});
+
 test('the card form opens in the in-app browser, and its result follows', async () => {
   const { user, device, database, purchase } = await renderPayment({ method: 'card' });
   await user.press(await findButton('Open card form'));
