@@ -1,4 +1,5 @@
 from zadza.purchases.models import SavedPaymentMethod
+from zadza.purchases.saved_methods.erasure import remove_saved_method
 
 
 def fetch_defaults(buyer):
@@ -55,3 +56,26 @@ def test_card_that_is_entered_again_is_saved_once_here_and_at_the_gateway(buyer)
 
     card = SavedPaymentMethod.objects.get()
     assert list(buyer.services.card.registered_cards) == [card.card_token]
+
+
+def pay_with_saved_wallet(buyer):
+    buyer.approve_charge(buyer.place_order(saveMethod=True))
+    buyer.run_jobs_after(seconds=3)
+    return SavedPaymentMethod.objects.get(method="ecocash")
+
+
+def test_removed_wallet_is_not_preferred(buyer):
+    wallet = pay_with_saved_wallet(buyer)
+
+    remove_saved_method(user_id=wallet.user_id, saved_method_id=wallet.id)
+
+    assert fetch_defaults(buyer)["preferredMethod"] is None
+
+
+def test_default_is_preferred_once_the_last_paying_wallet_is_removed(buyer):
+    add_wallet(buyer)
+    wallet = pay_with_saved_wallet(buyer)
+
+    remove_saved_method(user_id=wallet.user_id, saved_method_id=wallet.id)
+
+    assert fetch_defaults(buyer)["preferredMethod"]["method"] == "omari"

@@ -61,6 +61,8 @@ class Purchase(BaseModel):
     # Empty when credit covers the whole amount.
     method = models.CharField(max_length=8, choices=PaymentMethod, blank=True)
     wallet_phone = models.CharField(max_length=16, blank=True)
+    # The buyer has since removed `wallet_phone` from their saved methods.
+    is_wallet_removed = models.BooleanField(db_default=False)
     saved_card = models.ForeignKey(SavedPaymentMethod, models.SET_NULL, null=True, related_name="+")
     save_method = models.BooleanField(default=False)
     # The method's fee at order time, as a fraction of what the provider collects.

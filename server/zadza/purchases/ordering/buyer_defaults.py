@@ -44,7 +44,9 @@ def get_buyer_defaults(user_id: UUID) -> BuyerDefaults:
 
 
 def _find_preferred_method(user_id: UUID, last_payment: Purchase | None) -> PreferredMethod | None:
-    """Return the method of `last_payment`, unless the user has chosen a default since."""
+    """Return the method of `last_payment`, unless it was removed or a default chosen since."""
+    if last_payment and last_payment.is_wallet_removed:
+        last_payment = None
     defaults = list_saved_methods(user_id).filter(is_default=True)
     if last_payment:
         defaults = defaults.filter(made_default_at__gt=last_payment.paid_at)

@@ -18,6 +18,10 @@ def remove_saved_method(*, user_id: UUID, saved_method_id: UUID) -> None:
     lock_users(user_id)
     saved_method = get_saved_method(user_id, saved_method_id)
     _delete_saved_method(saved_method)
+    if saved_method.wallet_phone:
+        Purchase.objects.filter(
+            user_id=user_id, method=saved_method.method, wallet_phone=saved_method.wallet_phone
+        ).update(is_wallet_removed=True)
     if saved_method.is_default and (oldest := list_saved_methods(user_id).first()):
         oldest.is_default = True
         oldest.save(update_fields=["is_default"])
