@@ -28,7 +28,7 @@ from zadza.passes.models import Debt
 from zadza.passes.reservations import RESERVATION_LIFETIME, release_lapsed_reservations
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.corrections import correct_redemption
-from zadza.redemptions.models import Resolution
+from zadza.redemptions.models import RedemptionStatus, Resolution
 from zadza.transfers.debt_collection import collect_all_debts
 
 
@@ -222,4 +222,32 @@ def test_expired_pass_pays_for_an_increased_fill(
 
     assert sum(debt.outstanding_litres for debt in Debt.objects.all()) == owed_litres
     assert (sum_expired_balance(fuel_pass)[0], sum_usable_litres(user)) == (expired_litres, 0)
+    assert_ledger_balances()
+
+
+def test_expired_pass_pays_for_an_increase_that_follows_a_decrease(
+    user, attendant, fuel_pass, clock
+):
+    redemption_id = post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()["id"]
+    clock.move_to(fuel_pass.expires_at)
+    expire_due_passes()
+    correct_redemption(redemption_id, Decimal(5))
+
+    redemption = correct_redemption(redemption_id, Decimal(15))
+
+    assert (redemption.status, has_debt(user.id)) == (RedemptionStatus.ACCEPTED, False)
+    assert_ledger_balances()
+
+
+def test_debt_is_accepted_once_decreased_to_what_its_expired_pass_had(
+    user, attendant, fuel_pass, clock
+):
+    item = build_offline_item(fuel_pass, 15)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    sync_redemptions(create_attendant(), item)
+    clock.move_to(fuel_pass.expires_at)
+
+    redemption = correct_redemption(item["id"], Decimal(8))
+
+    assert (redemption.status, sum_usable_litres(user)) == (RedemptionStatus.ACCEPTED, 2)
     assert_ledger_balances()

@@ -14,7 +14,7 @@ from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry, ActivityType, RefundReason
 from zadza.common.errors import ConflictError
 from zadza.common.localization import SmsText
-from zadza.common.quantities import ZERO, format_litres
+from zadza.common.quantities import ZERO, calculate_cost_share, format_litres
 from zadza.credits.services import change_credit, forfeit_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
@@ -164,42 +164,56 @@ def return_debit(
     *,
     kind: EntryKind,
     cost_deduction: Decimal = ZERO,
-    ignores_expiry: bool = False,
+    recharged_litres: Decimal = ZERO,
 ) -> FuelPass:
     """Put the litres back on their pass if the owner can still use it, or else on a new one.
 
-    With `ignores_expiry`, an expired pass is reopened, for a caller that debits it again.
+    An expired pass is reopened for up to `recharged_litres`, which the caller debits again.
+    Return the debit's pass if it got any litres, or else the new one.
     """
-    [fuel_pass] = FuelPass.objects.filter(id__in=[debit.pass_id]).lock_rows()
-    is_owned = not owner.is_deleted and fuel_pass.owner_id == owner.id
-    if is_owned and ignores_expiry and fuel_pass.status == PassStatus.EXPIRED:
-        reopen_expired_pass(fuel_pass)
-    is_restorable = (
-        is_owned
-        and fuel_pass.status in (PassStatus.ACTIVE, PassStatus.CONSUMED)
-        and (ignores_expiry or fuel_pass.expires_at > timezone.now())
-    )
+    [source] = FuelPass.objects.filter(id__in=[debit.pass_id]).lock_rows()
     litres, cost = -debit.litres, -debit.cost - cost_deduction
-    if is_restorable:
-        if fuel_pass.status == PassStatus.CONSUMED:
-            restore_fraction(fuel_pass)
-        restore_litres(fuel_pass, litres, cost, kind=kind, reference_id=debit.reference_id)
-    else:
-        fuel_pass = create_pass(
+    restored_litres = _calculate_restorable_litres(source, owner, litres, recharged_litres)
+    restored_cost = calculate_cost_share(cost, litres=restored_litres, total_litres=litres)
+    passes = []
+    if restored_litres:
+        if source.status == PassStatus.EXPIRED:
+            reopen_expired_pass(source)
+        elif source.status == PassStatus.CONSUMED:
+            restore_fraction(source)
+        restore_litres(
+            source, restored_litres, restored_cost, kind=kind, reference_id=debit.reference_id
+        )
+        passes.append(source)
+    if restored_litres < litres:
+        new_pass = create_pass(
             owner_id=owner.id,
             grade=debit.grade,
-            litres=litres,
-            cost=cost,
-            expires_at=_calculate_expiry(fuel_pass, owner),
-            parent_ids=[fuel_pass.id],
+            litres=litres - restored_litres,
+            cost=cost - restored_cost,
+            expires_at=_calculate_expiry(source, owner),
+            parent_ids=[source.id],
             kind=kind,
             reference_id=debit.reference_id,
         )
-    if fuel_pass.is_usable:
-        consume_if_spent(fuel_pass)
-    if debit.kind != EntryKind.REDEMPTION and fuel_pass.is_assigned and fuel_pass.is_usable:
-        driver_pass_restored.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
-    return fuel_pass
+        passes.append(new_pass)
+    for fuel_pass in passes:
+        if fuel_pass.is_usable:
+            consume_if_spent(fuel_pass)
+        if debit.kind != EntryKind.REDEMPTION and fuel_pass.is_assigned and fuel_pass.is_usable:
+            driver_pass_restored.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
+    return passes[0]
+
+
+def _calculate_restorable_litres(
+    fuel_pass: FuelPass, owner: User, litres: Decimal, recharged_litres: Decimal
+) -> Decimal:
+    restorable_statuses = (PassStatus.ACTIVE, PassStatus.CONSUMED, PassStatus.EXPIRED)
+    is_owned = not owner.is_deleted and fuel_pass.owner_id == owner.id
+    if not is_owned or fuel_pass.status not in restorable_statuses:
+        return ZERO
+    is_expired = fuel_pass.status == PassStatus.EXPIRED or fuel_pass.expires_at <= timezone.now()
+    return min(litres, recharged_litres) if is_expired else litres
 
 
 def _calculate_expiry(source: FuelPass, owner: User) -> datetime:

@@ -54,7 +54,7 @@ def correct_redemption(
         return redemption
 
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
-    returned_passes = undo_charges(redemption, is_increase=litres > previous_litres)
+    returned_passes = undo_charges(redemption, recharged_litres=litres)
     redemption.litres = litres
     redemption.changed_at = timezone.now()
     redemption.corrected_at = corrected_at or redemption.changed_at

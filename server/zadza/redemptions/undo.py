@@ -1,5 +1,7 @@
 """Takes back what a redemption charged. Callers hold the locks of its owner and of itself."""
 
+from decimal import Decimal
+
 from django.db.models import Max, Sum
 
 from zadza.common.quantities import ZERO
@@ -10,10 +12,10 @@ from zadza.redemptions.holds import clear_payout
 from zadza.redemptions.models import Redemption
 
 
-def undo_charges(redemption: Redemption, *, is_increase: bool = False) -> list[FuelPass]:
+def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) -> list[FuelPass]:
     """Return the locked passes that got litres back. The caller saves the redemption.
 
-    With `is_increase`, the redemption's own pass gets its litres back even if it has expired.
+    The redemption's own pass gets up to `recharged_litres` back even if it has expired.
     """
     debits = _list_standing_debits(redemption)
     if debt := Debt.objects.filter(reference_id=redemption.id).first():
@@ -23,15 +25,15 @@ def undo_charges(redemption: Redemption, *, is_increase: bool = False) -> list[F
     owner = redemption.owner
     if owner is None:
         return []
-    return [
-        return_debit(
-            debit,
-            owner,
-            kind=EntryKind.REVERSAL,
-            ignores_expiry=is_increase and debit.pass_id == redemption.fuel_pass_id,
+    returned_passes = []
+    for debit in debits:
+        is_own_pass = debit.pass_id == redemption.fuel_pass_id
+        litres = min(-debit.litres, recharged_litres) if is_own_pass else ZERO
+        recharged_litres -= litres
+        returned_passes.append(
+            return_debit(debit, owner, kind=EntryKind.REVERSAL, recharged_litres=litres)
         )
-        for debit in debits
-    ]
+    return returned_passes
 
 
 def _list_standing_debits(redemption: Redemption) -> list[LedgerEntry]:
