@@ -5,6 +5,7 @@ from tests.helpers import build_sync_item, sync_redemptions
 from zadza.back_office.presentation import build_record_url
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import SalesPause
+from zadza.support.models import Payout
 
 
 def test_a_record_shows_what_operators_did_to_it(support, fuel_pass):
@@ -47,3 +48,9 @@ def test_the_log_names_a_deletion_as_its_button_does(finance):
     run_operation(finance, SalesPause.objects.create(grade="diesel"), "delete", post="yes")
 
     assert "Resume." in read_page(finance, "/admin/admin/logentry/")
+
+
+def test_the_title_of_a_payout_groups_thousands(finance, payout):
+    Payout.objects.update(amount=1000)
+
+    assert "Payout of $1,000.00" in read_page(finance, build_record_url(payout))
