@@ -7,6 +7,7 @@ import {
   IconCircle,
   ListCard,
   ListRow,
+  OfflineBanner,
   QueryState,
   Screen,
   Skeleton,
@@ -79,6 +80,7 @@ export function CaseScreen({ route }) {
 
   return (
     <Screen title={t('case.title')} onRefresh={query.refetch}>
+      {query.data && <OfflineBanner />}
       <StaleDataBanner query={query} />
       <QueryState query={query} skeleton={<Skeleton count={3} height={120} />}>
         {(supportCase) => <CaseDetails supportCase={supportCase} />}

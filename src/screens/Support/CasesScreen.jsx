@@ -7,12 +7,14 @@ import {
   ListCard,
   ListRow,
   NextPageState,
+  OfflineBanner,
   QueryState,
   Screen,
   ScreenList,
   StaleDataBanner,
 } from '../../components';
 import { CASE_APPEARANCES } from '../../features/Support/cases';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { flattenPages } from '../../services/pagination';
 import { useGetCasesInfiniteQuery } from '../../services/Support/supportApi';
@@ -33,6 +35,14 @@ function NoCases() {
 export function CasesScreen({ navigation }) {
   const { t } = useTranslation('support');
   const query = useGetCasesInfiniteQuery();
+  const isOnline = useIsOnline();
+
+  function renderBanner() {
+    if (query.data && !isOnline) {
+      return <OfflineBanner />;
+    }
+    return query.isError ? <StaleDataBanner query={query} /> : null;
+  }
 
   const renderCase = ({ item: { id, status, topic, createdAt } }) => (
     <ListCard>
@@ -53,7 +63,7 @@ export function CasesScreen({ navigation }) {
         renderItem={renderCase}
         onRefresh={query.refetch}
         onEndReached={() => query.hasNextPage && !query.isError && query.fetchNextPage()}
-        ListHeaderComponent={query.isError ? <StaleDataBanner query={query} /> : null}
+        ListHeaderComponent={renderBanner()}
         ListFooterComponent={<NextPageState query={query} />}
         ListEmptyComponent={
           <View className="grow gap-3">

@@ -8,6 +8,7 @@ import {
   EmptyState,
   ListCard,
   ListRow,
+  OfflineBanner,
   QueryState,
   Screen,
   SectionHeader,
@@ -190,6 +191,7 @@ export function PayoutScreen() {
       onRefresh={() => Promise.all([userQuery.refetch(), payoutsQuery.refetch()])}
       footer={renderFooter()}
     >
+      {payoutsQuery.data && <OfflineBanner />}
       <StaleDataBanner query={canRequest && userQuery.isError ? userQuery : payoutsQuery} />
       {canRequest && <RestrictionBanner isForSettings />}
       <QueryState query={user ? payoutsQuery : userQuery}>{renderContent}</QueryState>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildActivityEntry } from '../../../dev/api/activityHandlers';
 import { buildUser, getTimeAfter } from '../../../dev/api/fixtures';
@@ -114,5 +114,23 @@ describe('a payout', () => {
     await renderApp({ data: { user: buildUser({ creditBalance: '0.99' }) }, route: ['Payout'] });
 
     expect(await screen.findByText('No credit to pay out')).toBeVisible();
+  });
+});
+
+describe('offline', () => {
+  const supportCase = buildCase();
+
+  test.each([
+    ['the credit to pay out', ['Payout'], 'Your credit'],
+    ['the list of reports', ['Cases'], 'The litres are wrong'],
+    ['a report', ['Case', { caseId: supportCase.id }], 'Received'],
+  ])('%s is marked as stale', async (_name, route, loadedText) => {
+    const data = { user: buildUser({ creditBalance: '5.00' }), cases: [supportCase] };
+    const { device } = await renderApp({ data, route });
+    await screen.findByText(loadedText);
+
+    await act(() => device.network.setIsConnected(false));
+
+    expect(await screen.findByText(/This may be out of date/)).toBeVisible();
   });
 });
