@@ -171,3 +171,32 @@ test('an attendant with no signed-in phone is not said to have never synced', as
 
   expect(await screen.findByText('No signed-in phone has synced')).toBeVisible();
 });
+
+describe('a failed refetch marks as stale', () => {
+  const STATEMENTS_PATH = '/managed-stations/:stationId/statements';
+
+  async function refreshWithError(path) {
+    apiServer.override('GET', path, () => respondWithError(429, 'rate_limited'));
+    await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  }
+
+  test('the next payout', async () => {
+    await openManager({ statements: [buildStationStatement()] });
+    await findButton(/Your next payout/);
+
+    await refreshWithError(STATEMENTS_PATH);
+
+    expect(await screen.findByText(/may be out of date/)).toBeVisible();
+  });
+
+  test('the summary of a statement', async () => {
+    const station = { statements: [buildStationStatement()], lines: [buildStatementLine()] };
+    const { user } = await openManager(station);
+    await user.press(await findButton(/Your next payout/));
+    await findButton(/Unleaded/);
+
+    await refreshWithError(`${STATEMENTS_PATH}/:statementId`);
+
+    expect(await screen.findByText(/may be out of date/)).toBeVisible();
+  });
+});

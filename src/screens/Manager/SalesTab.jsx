@@ -134,17 +134,19 @@ export function SalesTab({ station: { id: stationId }, header }) {
   // `data` would keep showing the previous day under the new day's title.
   const sales = salesQuery.currentData;
   const warnings = staffQuery.data ? listUnsyncedAttendants(staffQuery.data) : [];
+  const dayQuery = { ...salesQuery, data: sales };
+  const queries = [dayQuery, staffQuery, statementsQuery];
+  const staleQuery = queries.find(({ data, isError }) => data && isError);
 
-  const refetchQueries = () =>
-    Promise.all([salesQuery, staffQuery, statementsQuery].map((query) => query.refetch()));
+  const refetchQueries = () => Promise.all(queries.map((query) => query.refetch()));
 
   return (
     <TabPage header={header} onRefresh={refetchQueries}>
-      <StaleDataBanner query={{ ...salesQuery, data: sales }} />
+      {staleQuery && <StaleDataBanner query={{ ...staleQuery, refetch: refetchQueries }} />}
       <DaySalesCard
         title={formatRelativeDay(time, now)}
         isToday={toDayKey(time) >= toDayKey(now)}
-        query={{ ...salesQuery, data: sales }}
+        query={dayQuery}
         onMove={(direction) => setChosenTime(time + direction * DAY_MS)}
       />
       <NextPayout stationId={stationId} statements={flattenPages(statementsQuery.data)} />

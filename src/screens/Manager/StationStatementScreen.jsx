@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
   SectionHeader,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import {
@@ -108,6 +109,7 @@ export function StationStatementScreen({ route }) {
             header={
               <>
                 <OfflineBanner />
+                {!linesQuery.isError && <StaleDataBanner query={statementQuery} />}
                 <StatementSummary stationId={stationId} statement={statement} />
               </>
             }
