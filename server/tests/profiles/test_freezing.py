@@ -86,6 +86,12 @@ def test_revoked_token_cannot_freeze_a_reopened_account(user, revoked_token):
     assert get_error(freeze_with_token(revoked_token)) == UNAVAILABLE
 
 
+def test_freezing_an_account_that_an_operator_suspended_is_refused(user, revoked_token):
+    set_suspension(user.id, is_suspended=True)
+
+    assert get_error(freeze_with_token(revoked_token)) == (403, "account_suspended")
+
+
 def test_phone_signed_out_by_a_trusted_one_cannot_freeze(user):
     client = sign_in_by_sms(user)
     create_client(user).delete(f"/me/sessions/{get_session_id(client)}")

@@ -9,6 +9,7 @@ from django.utils import timezone
 from zadza.accounts.locks import lock_existing_user
 from zadza.accounts.models import SessionEndReason
 from zadza.accounts.sessions import end_sessions, find_ended_session
+from zadza.accounts.sign_in import require_active_account
 from zadza.common.errors import ForbiddenError
 from zadza.common.localization import SmsText
 from zadza.notifications.sms import queue_sms
@@ -26,8 +27,10 @@ FROZEN_SMS = SmsText(
 @transaction.atomic
 def freeze_account(user_id: UUID) -> None:
     user = lock_existing_user(user_id)
-    if user.is_suspended:
+    if user.frozen_at:
         return
+    # A freeze must not replace an operator's suspension.
+    require_active_account(user)
     user.is_suspended = True
     user.frozen_at = timezone.now()
     user.save(update_fields=["is_suspended", "frozen_at"])
@@ -42,7 +45,7 @@ def freeze_account(user_id: UUID) -> None:
 def freeze_with_revoked_token(token: str) -> None:
     """Freeze for an owner whose phone was signed out by whoever took over their number."""
     session = find_ended_session(token)
-    if session and session.user.is_suspended:
+    if session and session.user.frozen_at:
         return
     if (
         session is None
