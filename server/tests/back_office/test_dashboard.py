@@ -7,7 +7,7 @@ from django.utils import timezone
 from tests.factories import buy_pass
 from zadza.audits.models import LedgerAudit
 from zadza.back_office.metrics import Liability, list_liabilities
-from zadza.back_office.presentation import build_record_url
+from zadza.back_office.presentation import EMPTY_VALUE, build_record_url
 from zadza.back_office.tasks import check_sales
 from zadza.notifications.models import OutboxMessage
 from zadza.purchases.models import Purchase
@@ -117,6 +117,12 @@ def zero_statement(statement):
 
 def test_a_statement_of_zero_is_not_counted_as_unpaid(finance, zero_statement):
     assert get_indicators(finance)["Unpaid statements"] == 0
+
+
+def test_a_statement_of_zero_has_no_due_date(finance, zero_statement):
+    facts = finance.get(build_record_url(zero_statement)).context["facts"]
+
+    assert facts["Due"] == EMPTY_VALUE
 
 
 def test_a_statement_of_zero_is_not_overdue(finance, zero_statement):

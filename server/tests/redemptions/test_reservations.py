@@ -33,14 +33,14 @@ def fill(attendant, fuel_pass):
     return {**body, "litres": "20"}
 
 
-def refund_pass(client, fuel_pass):
+def post_refund(client, fuel_pass):
     return client.post(f"/passes/{fuel_pass.id}/refund")
 
 
 @pytest.mark.parametrize(
     "move_litres",
     [
-        refund_pass,
+        post_refund,
         lambda client, row: post_transfer(client, row, "20"),
         lambda client, row: client.post(f"/passes/{row.id}/split", {"portions": ["10", "10"]}),
         lambda client, row: client.post(
@@ -123,7 +123,7 @@ def test_cancelling_a_delayed_lookup_keeps_the_newer_reservation(
 def test_cancelling_ends_the_reservation(client, device, fuel_pass, fill):
     device.delete(f"/reservations/{fill['id']}")
 
-    assert refund_pass(client, fuel_pass).status_code == 200
+    assert post_refund(client, fuel_pass).status_code == 200
 
 
 def test_another_attendant_cannot_cancel_it(colleague, fuel_pass, fill):
@@ -136,7 +136,7 @@ def test_another_attendant_cannot_cancel_it(colleague, fuel_pass, fill):
 def test_reservation_lasts_15_minutes(client, fuel_pass, fill, clock, age_minutes, expected_status):
     clock.shift(timedelta(minutes=age_minutes))
 
-    assert refund_pass(client, fuel_pass).status_code == expected_status
+    assert post_refund(client, fuel_pass).status_code == expected_status
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(14, 201), (16, 409)])

@@ -2,7 +2,7 @@ from django.db import models
 from django.db.models import Q
 
 from zadza.accounts.models import User
-from zadza.common.quantities import ZERO
+from zadza.common.quantities import ZERO, format_money
 
 
 class Credit(models.Model):
@@ -16,4 +16,4 @@ class Credit(models.Model):
         ]
 
     def __str__(self) -> str:
-        return f"${self.balance}"
+        return format_money(self.balance)

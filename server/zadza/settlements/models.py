@@ -7,7 +7,7 @@ from django.db.models import F, Q
 from django.utils import timezone
 
 from zadza.common.models import BaseModel
-from zadza.common.quantities import ZERO
+from zadza.common.quantities import ZERO, format_money
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import Station
 
@@ -67,6 +67,11 @@ class StationStatement(BaseModel):
         return self.amount - self.commission + self.brought_forward_amount
 
     @property
+    def payout_due_on(self) -> date | None:
+        """`due_on`, or None if Zadza has nothing to transfer."""
+        return self.due_on if self.amount_due > 0 else None
+
+    @property
     def is_awaiting_payment(self) -> bool:
         return self.paid_at is None and self.carried_to_id is None
 
@@ -101,7 +106,7 @@ class StatementLine(models.Model):
         ]
 
     def __str__(self) -> str:
-        return f"{self.litres} L for ${self.amount}"
+        return f"{self.litres} L for {format_money(self.amount)}"
 
     @property
     def net_amount(self) -> Decimal:

@@ -5,7 +5,7 @@ from django.db.models import Q
 from zadza.accounts.models import User
 from zadza.activity.models import ActivityEntry
 from zadza.common.models import BaseModel
-from zadza.common.quantities import ZERO
+from zadza.common.quantities import ZERO, format_money
 from zadza.purchases.models import WALLET_METHODS, Purchase
 from zadza.settlements.models import StatementLine
 from zadza.transfers.models import Transfer
@@ -108,7 +108,7 @@ class Payout(BaseModel):
         ]
 
     def __str__(self) -> str:
-        return f"Payout of ${self.amount}"
+        return f"Payout of {format_money(self.amount)}"
 
 
 class Chargeback(BaseModel):

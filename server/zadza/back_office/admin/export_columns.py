@@ -93,7 +93,7 @@ STATEMENT_EXPORT = Export(
         "Commission (USD)": attrgetter("commission"),
         "Brought forward (USD)": attrgetter("brought_forward_amount"),
         "Amount (USD)": attrgetter("amount_due"),
-        "Due": attrgetter("due_on"),
+        "Due": attrgetter("payout_due_on"),
         "Paid": attrgetter("paid_at"),
         "Payment reference": attrgetter("payment_reference"),
         "Paid to": attrgetter("paid_to"),

@@ -69,9 +69,6 @@ class PayoutAdmin(ReadOnlyAdmin):
     ordering = ["-created_at"]
     actions_detail = ["approve_payout", "mark_paid", "decline_payout"]
 
-    def get_record_title(self, payout: Payout) -> str:
-        return f"Payout of {format_amount(payout.amount)}"
-
     def list_facts(self, payout: Payout) -> Facts:
         facts: Facts = {
             "Status": _render_payout_status(payout),

@@ -57,11 +57,11 @@ def _format_week(statement: StationStatement) -> str:
 
 
 def _format_due_date(statement: StationStatement) -> str:
-    return f"{statement.due_on:%-d %b %Y}" if statement.due_on else EMPTY_VALUE
+    return f"{statement.payout_due_on:%-d %b %Y}" if statement.payout_due_on else EMPTY_VALUE
 
 
 def _format_mailing(statement: StationStatement) -> str:
-    return format_time(statement.mailed_at) if statement.mailed_at else "Not yet"
+    return format_time(statement.mailed_at) if statement.mailed_at else "Waiting to be sent"
 
 
 def _render_payment_status(statement: StationStatement) -> str:
@@ -97,7 +97,7 @@ class StatementAdmin(ExportableAdmin):
             unpaid=("Unpaid", lambda: IS_UNPAID),
             carried=("Carried forward", lambda: ~Q(carried_to=None)),
             paid=("Paid", lambda: ~Q(paid_at=None)),
-            unmailed=("Not mailed", lambda: Q(mailed_at=None)),
+            unmailed=("Waiting to be mailed", lambda: Q(mailed_at=None)),
         )
     ]
     list_prefetch_related = ["station"]
