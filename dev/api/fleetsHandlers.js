@@ -1,7 +1,7 @@
 import { http, HttpResponse } from 'msw';
 
 import { buildPass, DAY_MS, getTimeAfter } from './fixtures';
-import { API_URL, respondWithPage } from './responses';
+import { API_URL, respondWithNoContent, respondWithPage } from './responses';
 import { CLAIM_TOKEN } from './transfersHandlers';
 
 export const DRIVER_STATEMENT_CSV = 'Driver,Litres\r\nFarai Chikore,8.0\r\n';
@@ -16,7 +16,6 @@ const DRIVER_FILL_FIELDS = {
 };
 
 const sumLitres = (rows, key) => rows.reduce((sum, row) => sum + Number(row[key]), 0).toFixed(1);
-const respondWithNoContent = () => new HttpResponse(null, { status: 204 });
 
 export function buildRecipient(overrides) {
   return {

@@ -3,11 +3,11 @@ import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { buildPass } from '../../dev/api/fixtures';
 import { createFakeDevice } from '../../dev/device';
+import { findButton } from '../../dev/testing/queries';
 import { renderApp } from '../../dev/testing/renderApp';
 import { saveLock } from '../features/Lock/lockStorage';
 import { navigationRef } from '../navigation/navigationRef';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const pressBackButton = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 const getRouteName = () => navigationRef.getCurrentRoute().name;
 

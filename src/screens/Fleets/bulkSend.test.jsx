@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { buildPass, buildUser } from '../../../dev/api/fixtures';
 import { buildBatchDetail, buildRecipient } from '../../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 const farai = buildRecipient();
 const nomsa = buildRecipient({ name: 'Nomsa Dube', phone: '+263772222222', plate: '' });
 
-const findButton = (name) => screen.findByRole('button', { name });
 const listSentBatches = () => apiServer.listRequests('POST', '/batches');
 
 function openBulkSend(data, route = ['BulkSend']) {

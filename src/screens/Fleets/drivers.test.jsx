@@ -3,9 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPass } from '../../../dev/api/fixtures';
 import { buildDriverDetail, DRIVER_STATEMENT_CSV } from '../../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function openDriver(detail = buildDriverDetail()) {
   return renderApp({

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildImportRow } from '../../../dev/api/fleetsHandlers';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function chooseFile({ importRows = [buildImportRow()], text }) {
   const app = await renderApp({ data: { importRows }, route: ['ImportDrivers'] });

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPass } from '../../../dev/api/fixtures';
 import { buildRecipient } from '../../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import {
   apiServer,
   navigateTo,
@@ -10,8 +11,6 @@ import {
   restartApp,
   setIsOnline,
 } from '../../../dev/testing/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function openFormWithContact() {
   const app = await renderApp({ route: ['Fleet'] });

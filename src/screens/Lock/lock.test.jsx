@@ -5,11 +5,11 @@ import { OTP_CODE } from '../../../dev/api/authHandlers';
 import { buildPass } from '../../../dev/api/fixtures';
 import { createFakeDevice } from '../../../dev/device';
 import { buildStationData } from '../../../dev/testing/attendant';
+import { findButton } from '../../../dev/testing/queries';
 import { renderApp, restartApp, setAppState, setIsOnline } from '../../../dev/testing/renderApp';
 import { LOCK_TIMEOUT_MS, SYSTEM_UI_TIMEOUT_MS } from '../../features/Lock/lockListeners';
 import { saveLock } from '../../features/Lock/lockStorage';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const queryLockScreen = () => screen.queryByText('Zadza is locked');
 
 afterEach(() => jest.spyOn(Date, 'now').mockRestore());

@@ -11,11 +11,10 @@ import {
 } from '../../../dev/api/managerHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { buildCase } from '../../../dev/api/supportHandlers';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const TODAYS_SALES = { '2027-01-10': { fillCount: 19, litres: '412.5', amount: '717.68' } };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function openManager(...stations) {
   const managedStations = stations.map(buildManagedStation);

@@ -10,9 +10,8 @@ import {
   HOUR_MS,
 } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, navigateTo, renderApp, setAppState } from '../../../dev/testing/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function openPass(pass, routeName = 'PassDetail') {
   return renderApp({ data: { passes: [pass] }, route: [routeName, { passId: pass.id }] });

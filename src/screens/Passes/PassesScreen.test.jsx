@@ -3,10 +3,10 @@ import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, setAppState } from '../../../dev/testing/renderApp';
 
 const respondWithServerError = () => respondWithError(500, 'server_error');
-const findButton = (name) => screen.findByRole('button', { name });
 
 test("shows the credit, and each grade's litres with today's price", async () => {
   const passes = [
@@ -27,7 +27,7 @@ test("the empty state shows today's prices", async () => {
   await renderApp();
 
   expect(await screen.findByText('$1.52')).toBeVisible();
-  expect(await screen.findByText('No passes yet')).toBeVisible();
+  expect(await screen.findByText('No active passes')).toBeVisible();
 });
 
 test("litres on drivers' passes count as the owner's", async () => {
@@ -44,7 +44,7 @@ test("litres on drivers' passes count as the owner's", async () => {
   await renderApp();
 
   expect(await screen.findByLabelText(/^Diesel: 40\sL.*40\sL with others/)).toBeVisible();
-  expect(screen.queryByText('No passes yet')).toBeNull();
+  expect(screen.queryByText('No active passes')).toBeNull();
 });
 
 test('a loss from buying ahead opens its chart like a saving', async () => {
@@ -142,7 +142,7 @@ test('Retry loads the passes after a server error', async () => {
 
   await user.press(retryButton);
 
-  expect(await screen.findByText('No passes yet')).toBeVisible();
+  expect(await screen.findByText('No active passes')).toBeVisible();
 });
 
 test('a failed refresh keeps the passes and says that they may be stale', async () => {

@@ -2,6 +2,7 @@ import { screen, waitForElementToBeRemoved } from '@testing-library/react-native
 
 import { buildPass, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { CLAIMS, TOKEN } from '../../../dev/testing/attendant';
+import { findButton } from '../../../dev/testing/queries';
 import {
   apiServer,
   renderApp,
@@ -11,7 +12,6 @@ import {
 } from '../../../dev/testing/renderApp';
 
 const readRealTime = Date.now;
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function loadPass(pass = buildPass()) {
   const app = await renderApp({ data: { passes: [pass] } });
@@ -85,7 +85,7 @@ test('a cached pass is not offered after its expiry', async () => {
 
   await restartOffline(device, 2 * DAY_MS);
 
-  expect(screen.getByText('No passes yet')).toBeVisible();
+  expect(screen.getByText('No active passes')).toBeVisible();
 });
 
 test('reconnecting refreshes the token', async () => {
@@ -117,7 +117,7 @@ test('with nothing cached, Passes does not claim that there are no passes', asyn
   await renderApp({ data: { passes: [buildPass()] } });
 
   expect(await screen.findByText(/Check your data or Wi-Fi/)).toBeVisible();
-  expect(screen.queryByText('No passes yet')).toBeNull();
+  expect(screen.queryByText('No active passes')).toBeNull();
 });
 
 test('a cold start shows cached passes when the socket opens and no request is answered', async () => {

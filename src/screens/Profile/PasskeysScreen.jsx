@@ -9,6 +9,7 @@ import {
   IconButton,
   ListCard,
   ListRow,
+  OfflineBanner,
   QueryState,
   RemovalDialog,
   Screen,
@@ -135,6 +136,7 @@ export function PasskeysScreen() {
     >
       <RestrictionBanner isForSettings />
       <ErrorBanner error={error} />
+      <OfflineBanner />
       <StaleDataBanner query={passkeysQuery} />
       <QueryState query={passkeysQuery}>
         {(passkeys) => <PasskeyList passkeys={passkeys} />}

@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -10,7 +11,6 @@ import { navigationRef } from '../../navigation/navigationRef';
 jest.mock('../../features/Attendant/useUnsyncedRedemptionCount');
 beforeEach(() => useUnsyncedRedemptionCount.mockReturnValue(0));
 
-const findButton = (name) => screen.findByRole('button', { name });
 const openDeletion = (data) => renderApp({ data, route: ['DeleteAccount'] });
 
 async function confirmCreditAndDelete(user) {

@@ -5,17 +5,17 @@ import { buildUser } from '../../../dev/api/fixtures';
 import { IDENTITY_TICKET, NONCE } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { createFakeDevice } from '../../../dev/device';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 import { i18n } from '../../locales/i18n';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const listBodies = (method, path) => apiServer.listRequests(method, path).map(({ body }) => body);
 
 async function signInWithCode(user) {
   fireEvent.changeText(screen.getByLabelText('Mobile number'), '0771000001');
   await user.press(await findButton('Send code'));
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), OTP_CODE);
-  await screen.findByText('No passes yet');
+  await screen.findByText('No active passes');
 }
 
 async function startFirstGoogleSignIn() {
@@ -42,7 +42,7 @@ test("a linked identity signs in with a token for the server's nonce", async () 
 
   await user.press(await findButton('Continue with Apple'));
 
-  await screen.findByText('No passes yet');
+  await screen.findByText('No active passes');
   expect(listBodies('POST', '/auth/social/verify')).toEqual([
     {
       provider: 'apple',
@@ -60,7 +60,7 @@ test('a linked identity signs in with one tap although the response was lost', a
 
   await user.press(await findButton('Continue with Apple'));
 
-  expect(await screen.findByText('No passes yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No active passes')).toBeOnTheScreen();
 });
 
 test.each([
@@ -74,7 +74,7 @@ test.each([
 
   await signIn(user);
 
-  await screen.findByText('No passes yet');
+  await screen.findByText('No active passes');
   expect(notifyError).not.toHaveBeenCalled();
 });
 

@@ -4,9 +4,8 @@ import { buildUser } from '../../../dev/api/fixtures';
 import { buildPasskey } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { createFakeDevice } from '../../../dev/device';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('Profile', () => {
   async function saveName(name) {

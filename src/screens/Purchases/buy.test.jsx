@@ -8,6 +8,7 @@ import {
   buildSavedMethod,
 } from '../../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import {
   apiServer,
   navigateTo,
@@ -16,7 +17,6 @@ import {
   setIsOnline,
 } from '../../../dev/testing/renderApp';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findRadio = (name) => screen.findByRole('radio', { name });
 const listOrders = () => apiServer.listRequests('POST', '/purchases');
 const renderBuy = (data) => renderApp({ data, route: ['Buy'] });

@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../../dev/api/fixtures';
 import { buildBuyerDefaults } from '../../../dev/api/purchasesHandlers';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const listOrders = () => apiServer.listRequests('POST', '/purchases');
 
 async function openConfirmation() {

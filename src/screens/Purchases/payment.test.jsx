@@ -7,11 +7,10 @@ import {
   PAYMENT_CODE,
 } from '../../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
 
 const RETRY_PATH = '/purchases/:purchaseId/retry';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderPayment(attributes) {
   const purchase = buildPurchase(attributes);
@@ -153,7 +152,7 @@ test('the "ready" banner ends when its pass is refunded', async () => {
   database.passes[0].status = 'void';
   await restartApp(device);
 
-  await screen.findByText('No passes yet');
+  await screen.findByText('No active passes');
   expect(screen.queryByText(/Your pass is ready/)).toBeNull();
 });
 
@@ -247,6 +246,6 @@ test('Passes reports a payment that failed while the app was closed, until it is
   await screen.findByText('The payment was declined.');
   await user.press(await findButton('Back'));
 
-  await screen.findByText('No passes yet');
+  await screen.findByText('No active passes');
   expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
 });

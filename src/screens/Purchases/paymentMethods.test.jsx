@@ -3,9 +3,9 @@ import { HttpResponse } from 'msw';
 
 import { buildSavedMethod } from '../../../dev/api/purchasesHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const renderMethods = (savedMethods) =>
   renderApp({ data: { savedMethods }, route: ['PaymentMethods'] });
 const buildCard = () =>

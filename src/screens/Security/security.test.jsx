@@ -5,11 +5,10 @@ import { OTP_CODE } from '../../../dev/api/authHandlers';
 import { buildSecurityStatus, buildUser, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { buildSession, buildSignInAlert } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 const RESTRICTION = { reason: 'passkey', endsAt: getTimeAfter(HOUR_MS), remainingLitres: '45.5' };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function renderWithSecurity(security, route, data) {
   const user = buildUser({

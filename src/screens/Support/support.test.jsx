@@ -4,12 +4,11 @@ import { buildActivityEntry } from '../../../dev/api/activityHandlers';
 import { buildUser, getTimeAfter } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
 import { buildCase, buildPayout } from '../../../dev/api/supportHandlers';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp } from '../../../dev/testing/renderApp';
 
 const ENTRY = buildActivityEntry({ id: '7' });
 const RECEIPT_ROUTE = ['Receipt', { activityId: ENTRY.id }];
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function fillInReport() {
   const app = await renderApp({ data: { activity: [ENTRY] }, route: RECEIPT_ROUTE });

@@ -3,9 +3,9 @@ import { HttpResponse } from 'msw';
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { respondWithError } from '../../../dev/api/responses';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, setIsOnline } from '../../../dev/testing/renderApp';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findCheckbox = (name) => screen.findByRole('checkbox', { name });
 
 function openAction(routeName, pass, otherPasses = []) {

@@ -2,9 +2,9 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
 import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
+import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
-const findButton = (name) => screen.findByRole('button', { name });
 const pressButton = async (name) => userEvent.press(await findButton(name));
 const listSendRequests = () => apiServer.listRequests('POST', '/transfers');
 

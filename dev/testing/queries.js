@@ -1,0 +1,3 @@
+import { screen } from '@testing-library/react-native';
+
+export const findButton = (name) => screen.findByRole('button', { name });
