@@ -20,5 +20,6 @@ preload_app = True
 
 
 def when_ready(server: object) -> None:
-    """Exempt the preloaded objects from garbage collection, which a large sync triggers."""
+    """A large sync would trigger many garbage collections, each scanning the preloaded objects."""
     gc.freeze()
+    gc.set_threshold(20_000)
