@@ -1,3 +1,4 @@
+import { DAY_MS } from '../src/constants/durations';
 import {
   API_URL,
   callApi,
@@ -12,7 +13,6 @@ import { DESKTOP, fillDepositForm, signInOperator } from './support/backOffice';
 import { redeemDriverPass, typeShortCode, waitForPassCode } from './support/fleets';
 
 const DEPOSIT_CENTS = 250_000;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const toCents = (amount) => Math.round(Number(amount) * 100);
 const sumValues = (values) => values.reduce((total, value) => total + value, 0);

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { DAY_MS } from '../../src/constants/durations';
 import {
   A4_PAGE,
   API_URL,
@@ -22,7 +23,6 @@ const OWNER = {
   ],
 };
 const EARLIER_SPENDING = ['68.00', '104.00', '86.40', '142.00', '168.80'];
-const DAY_MS = 24 * 60 * 60 * 1000;
 const STATION = { stationName: 'Msasa Truck Stop' };
 const EARLIER_ENTRIES = [
   { type: 'send', litres: '5.0', counterpartyName: 'Farai', sendStatus: 'claimed' },

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/constants/durations';
 import {
   API_URL,
   callApi,
@@ -24,7 +25,6 @@ function editRows(page, path, editRow) {
   }));
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PAST_PRICES = { 170: '1.4500', 130: '1.4800', 90: '1.4700', 40: '1.6000' };
 
 function editDefaults(page, availableLitres, changes) {
