@@ -48,10 +48,10 @@ CELERY_BEAT_SCHEDULE = {
         "schedule": crontab(hour=2, minute=0),
     },
     "check-sales": {"task": "zadza.back_office.tasks.check_sales", "schedule": 600},
-    # It runs daily, so a Monday that fails delays the statements by a day and not a week.
+    # Monday's first run closes the week. The later runs finish one that failed or was killed.
     "close-weeks": {
         "task": "zadza.settlements.tasks.close_weeks",
-        "schedule": crontab(hour=1, minute=0),
+        "schedule": crontab(hour="1-23", minute=0),
     },
     "deliver-mail": {
         "task": "zadza.notifications.tasks.deliver_messages",

@@ -37,3 +37,9 @@ def test_payments_and_messages_have_their_own_queues(task_name, expected_queue):
 
 def test_ledger_audit_runs_daily(settings):
     assert settings.CELERY_BEAT_SCHEDULE["audit-ledger"]["schedule"] == crontab(hour=2, minute=0)
+
+
+def test_week_closing_is_repeated_every_hour_from_1_am(settings):
+    schedule = settings.CELERY_BEAT_SCHEDULE["close-weeks"]["schedule"]
+
+    assert sorted(schedule.hour) == list(range(1, 24))

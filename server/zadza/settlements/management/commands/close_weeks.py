@@ -9,7 +9,7 @@ from zadza.settlements.tasks import close_weeks
 
 
 class Command(BaseCommand):
-    help = "Closes every finished week into statements and mails them, as the daily job does."
+    help = "Closes every finished week into statements and mails them, as the hourly job does."
 
     def handle(self, *args: Any, **options: Any) -> None:
         previous_count = StationStatement.objects.count()
