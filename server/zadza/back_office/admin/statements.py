@@ -97,7 +97,7 @@ class StatementAdmin(ExportableAdmin):
             unpaid=("Unpaid", lambda: IS_UNPAID),
             carried=("Carried forward", lambda: ~Q(carried_to=None)),
             paid=("Paid", lambda: ~Q(paid_at=None)),
-            unmailed=("Waiting to be mailed", lambda: Q(mailed_at=None)),
+            unmailed=("Waiting to be sent", lambda: Q(mailed_at=None)),
         )
     ]
     list_prefetch_related = ["station"]
@@ -156,7 +156,7 @@ class StatementAdmin(ExportableAdmin):
     ) -> str:
         request_redelivery(statement)
         enqueue_after_commit(deliver_statements)
-        return f"The statement is on its way to {statement.station.contact_email}."
+        return f"The statement will be mailed to {statement.station.contact_email}."
 
     @Operation(
         title="Mark as paid",

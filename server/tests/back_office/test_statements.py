@@ -1,0 +1,41 @@
+from tests.back_office.helpers import read_page, run_operation
+from tests.helpers import reload_instance
+from tests.settlements.mail import deliver_due_statements
+from zadza.back_office.presentation import build_list_url, format_time
+from zadza.settlements.delivery import queue_statement_mails
+from zadza.settlements.models import StationStatement
+
+
+def read_statement_rows(client, **filters):
+    """Omit the page's filters, whose labels repeat the texts of its rows."""
+    page = read_page(client, build_list_url(StationStatement, **filters))
+    return page.partition('id="result_list"')[2].partition("</table>")[0]
+
+
+def test_a_statement_whose_mail_is_only_queued_is_listed_as_waiting(finance, statement):
+    queue_statement_mails()
+
+    assert "Waiting to be sent" in read_statement_rows(finance)
+
+
+def test_a_mailed_statement_is_listed_with_its_mailing_time(finance, statement):
+    deliver_due_statements()
+
+    assert format_time(reload_instance(statement).mailed_at) in read_statement_rows(finance)
+
+
+def test_the_unmailed_filter_lists_a_waiting_statement(finance, statement):
+    assert statement.station.name in read_statement_rows(finance, state="unmailed")
+
+
+def test_the_unmailed_filter_omits_a_mailed_statement(finance, statement):
+    deliver_due_statements()
+
+    assert statement.station.name not in read_statement_rows(finance, state="unmailed")
+
+
+def test_a_requested_mail_is_not_reported_as_sent(finance, statement):
+    response = run_operation(finance, statement, "mail_statement")
+
+    page = read_page(finance, response.url)
+    assert "The statement will be mailed to avondale@stations.example." in page
