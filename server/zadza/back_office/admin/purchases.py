@@ -32,6 +32,7 @@ from zadza.back_office.presentation import (
     render_link,
 )
 from zadza.purchases.models import Purchase, PurchaseStatus
+from zadza.purchases.providers.registry import list_configured_methods
 from zadza.purchases.reconciliation.checks import query_payment_status
 from zadza.purchases.reconciliation.failure_reasons import find_failure_reason
 from zadza.purchases.reconciliation.unmatched_payments import approve_review, resolve_review
@@ -47,6 +48,11 @@ class ReviewForm(ReasonForm):
         help_text="Enter 0 if the money went back to the buyer through the provider.",
     )
     field_order = ["credit_amount", "reason"]
+
+
+def _can_query_provider(purchase: Purchase) -> bool:
+    is_unsettled = purchase.is_chargeable and not purchase.is_payment_received
+    return is_unsettled and purchase.method in list_configured_methods()
 
 
 def _list_failure_facts(purchase: Purchase) -> Facts:
@@ -135,9 +141,10 @@ class PurchaseAdmin(ExportableAdmin):
         title="Check with provider",
         icon="sync",
         permission="purchases.view_purchase",
-        explanation="Zadza asks the provider about this payment now. Nobody is charged twice.",
+        explanation="Zadza asks the provider about this payment as soon as the provider allows. "
+        "Nobody is charged twice.",
         form_class=OperationForm,
-        is_available=lambda purchase: purchase.is_chargeable and not purchase.is_payment_received,
+        is_available=_can_query_provider,
     )
     def check_payment(self, request: Any, purchase: Purchase, values: dict[str, Any]) -> str:
         # No network call may happen inside the operation's transaction.
@@ -156,14 +163,15 @@ class PurchaseAdmin(ExportableAdmin):
         purchase = approve_review(purchase)
         if purchase.delivery_batch_id:
             return f"The fuel was sent to {purchase.recipient_name}, at the order’s price."
-        return "The buyer has the pass, at the order’s price."
+        return "The pass was issued to the buyer, at the order’s price."
 
     @Operation(
         title="Close review",
         icon="task_alt",
         permission="purchases.review_purchase",
         explanation="The provider collected money that bought no pass and that couldn’t be "
-        "credited automatically. Credit its value in dollars, or return it through the provider.",
+        "credited automatically. Credit its value in dollars, or return it through the provider. "
+        "An order that is still pending fails.",
         form_class=ReviewForm,
         is_available=lambda purchase: purchase.needs_review,
     )
