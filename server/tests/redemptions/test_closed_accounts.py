@@ -30,6 +30,7 @@ from zadza.passes.expiry import expire_due_passes
 from zadza.passes.models import Debt
 from zadza.profiles.deletion import delete_account
 from zadza.redemptions.conflicts import resolve_conflict
+from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import IS_OPEN_CONFLICT, Redemption, Resolution
 from zadza.redemptions.reversals import reverse_redemption
 
@@ -57,6 +58,14 @@ def test_deleted_owners_conflict_goes_to_an_operator(deleted_owner_conflict):
 def test_operator_cannot_charge_a_deleted_owner(deleted_owner_conflict):
     with pytest.raises(ConflictError, match="deleted"):
         resolve_conflict(deleted_owner_conflict.id, Resolution.CHARGED)
+
+
+def test_correction_refusal_names_the_deleted_account(client, attendant, fuel_pass):
+    redemption_id = post_redemption(attendant, issue_pass_code(fuel_pass), 20).json()["id"]
+    client.delete("/me")
+
+    with pytest.raises(ConflictError, match="account is deleted"):
+        correct_redemption(redemption_id, Decimal(25))
 
 
 def test_reversal_gives_a_deleted_owner_no_usable_pass(user, client, attendant, fuel_pass):

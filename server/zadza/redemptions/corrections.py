@@ -91,8 +91,14 @@ def _charge_again(
         if fuel_pass.id in recover_debts(owner.id):
             refresh_remaining_litres(redemption, fuel_pass)
         return
-    if refusal and (owner.is_deleted or not can_create_debt):
+    if refusal and not can_create_debt:
         raise refusal
+    if refusal and owner.is_deleted:
+        raise ConflictError(
+            "insufficient_litres",
+            "The owner’s account is deleted, so it can’t be charged for these litres.",
+            details={"remainingLitres": "0.0"},
+        )
     if refusal and not is_reviewed:
         is_in_use = refusal.code == "pass_in_use"
         redemption.conflict_reason = (
