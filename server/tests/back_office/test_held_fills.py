@@ -1,6 +1,6 @@
 import pytest
 
-from tests.back_office.helpers import get_form_errors, run_operation
+from tests.back_office.helpers import get_form_errors, read_page, run_operation
 from tests.factories import buy_pass
 from tests.helpers import reload_instance, sync_redemptions
 from tests.redemptions.helpers import build_offline_item, load_redemption, send_pass
@@ -39,6 +39,18 @@ def test_finance_is_alerted_to_held_litres(held_fill):
     alert = OutboxMessage.objects.get(recipient="finance@zadza.example")
 
     assert alert.subject == "Zadza alert: 15.0 L held at Avondale Service Station"
+
+
+def test_the_alert_does_not_call_a_corrected_online_fill_offline(settings, support, redemption):
+    settings.ALERT_EMAILS = ["finance@zadza.example"]
+    Station.objects.update(weekly_allowance_litres=5)
+
+    run_operation(support, redemption, "correct", litres="40")
+
+    alert = OutboxMessage.objects.get(recipient="finance@zadza.example")
+    assert alert.text.startswith(
+        "15.0 L that Avondale Service Station dispensed are not yet recovered from their owners"
+    )
 
 
 def test_the_dashboard_groups_unrecovered_litres_by_station_and_attendant(finance, held_fill):
@@ -97,6 +109,19 @@ def test_the_station_is_told_the_decision_on_held_litres(
     run_operation(finance, held_fill, "decide", decision=decision)
 
     assert expected_text in read_latest_station_mail()
+
+
+def test_a_decision_reports_the_litres_as_payable_and_not_as_paid(finance, held_fill):
+    response = run_operation(finance, held_fill, "decide", decision="paid")
+
+    assert "20.0 L of this fill are payable to the station." in read_page(finance, response.url)
+
+
+def test_an_outcome_refers_to_the_statement_of_its_own_week(finance, held_fill):
+    """Until last week is closed, the station's next statement is last week's."""
+    run_operation(finance, held_fill, "decide", decision="paid")
+
+    assert "Your statement for this week shows any change" in read_latest_station_mail()
 
 
 def test_the_station_is_told_when_held_litres_are_recovered(held_fill):

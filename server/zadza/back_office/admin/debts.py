@@ -60,7 +60,8 @@ class DebtAdmin(ReadOnlyAdmin):
         title="Write off debt",
         icon="money_off",
         permission="passes.write_off_debt",
-        explanation="Zadza bears the litres that are still owed. Litres that are held stay held.",
+        explanation="The owner no longer has to pay these litres. The station’s payment doesn’t "
+        "change: litres that are held or declined stay unpaid.",
         is_available=lambda debt: debt.outstanding_litres > 0,
     )
     def write_off(self, request: Any, debt: Debt, values: dict[str, Any]) -> str:

@@ -45,7 +45,7 @@ class ResolutionForm(ReasonForm):
 class HoldDecisionForm(ReasonForm):
     decision = forms.ChoiceField(
         choices=[
-            (HoldDecision.PAID, "Pay the station now"),
+            (HoldDecision.PAID, "Pay the station in full"),
             (HoldDecision.DECLINED, "Pay only what is recovered from the owner"),
         ],
         widget=UnfoldAdminRadioSelectWidget,

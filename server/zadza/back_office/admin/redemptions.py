@@ -134,7 +134,7 @@ class RedemptionAdmin(ExportableAdmin):
         icon="gavel",
         permission=RESOLVE_REDEMPTION,
         explanation="Charging takes the litres from what the owner has, now or when they next get "
-        "any. If you pay the station, the fill goes on its next statement.",
+        "any. If you pay the station, the fill goes on its statement for this week.",
         form_class=ResolutionForm,
         is_available=lambda redemption: redemption.is_open_conflict,
         url_path="resolve",
@@ -157,14 +157,16 @@ class RedemptionAdmin(ExportableAdmin):
     )
     def decide_hold(self, request: Any, redemption: Redemption, values: dict[str, Any]) -> str:
         redemption = decide_hold(redemption.id, HoldDecision(values["decision"]))
-        return f"The station is paid for {format_volume(redemption.payable_litres)} of this fill."
+        litres = format_volume(redemption.payable_litres)
+        return f"{litres} of this fill are payable to the station."
 
     @Operation(
         title="Correct litres",
         icon="edit",
         permission=_get_change_permission,
         explanation="The new litres replace the old ones in any charge to the owner and payment to "
-        "the station. Litres that the pass can’t cover become a debt. An open conflict stays open.",
+        "the station. Litres that the pass can’t cover become a debt, and can be held until they "
+        "are recovered. An open conflict stays open.",
         form_class=CorrectionForm,
         is_available=_is_standing,
         url_path="correct",
@@ -180,8 +182,8 @@ class RedemptionAdmin(ExportableAdmin):
         title="Reverse fill",
         icon="undo",
         permission=_get_change_permission,
-        explanation="The owner gets back any litres that they were charged, and the station isn’t "
-        "paid. If a statement already lists the fill, the next one deducts it.",
+        explanation="The owner gets back what they were charged, unless their account is deleted. "
+        "The station isn’t paid: if an earlier statement lists the fill, this week’s deducts it.",
         is_available=_is_standing,
         url_path="reverse",
     )

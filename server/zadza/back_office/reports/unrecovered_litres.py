@@ -60,7 +60,7 @@ def alert_on_held_fills(redemptions: Sequence[Redemption], **kwargs: Any) -> Non
     list_url = settings.PUBLIC_URL + build_list_url(Redemption, state="held", station=station.id)
     alert_operators(
         subject=f"{litres} held at {station}",
-        body=f"{station} dispensed {litres} offline beyond its weekly allowance, and the owners "
-        f"could not cover them. They are not paid until they are recovered or you decide.\n\n"
+        body=f"{litres} that {station} dispensed are not yet recovered from their owners, and are "
+        "over its weekly allowance. They are not paid until they are recovered or you decide.\n\n"
         f"{list_url}",
     )
