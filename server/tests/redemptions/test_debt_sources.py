@@ -251,3 +251,33 @@ def test_debt_is_accepted_once_decreased_to_what_its_expired_pass_had(
 
     assert (redemption.status, sum_usable_litres(user)) == (RedemptionStatus.ACCEPTED, 2)
     assert_ledger_balances()
+
+
+def test_expired_pass_pays_for_a_corrected_debt_that_a_purchase_had_paid(
+    user, fuel_pass, clock, sync_deferred_fill
+):
+    [result] = sync_deferred_fill()
+    buy_pass(user, 10)
+    clock.move_to(fuel_pass.expires_at)
+    release_lapsed_reservations()
+    expire_due_passes()
+
+    correct_redemption(result["id"], Decimal(15))
+
+    assert not has_debt(user.id)
+    assert_ledger_balances()
+
+
+def test_reserved_pass_pays_for_a_decreased_debt_that_it_had_paid(
+    user, attendant, fuel_pass, clock, sync_deferred_fill
+):
+    [result] = sync_deferred_fill()
+    clock.shift(RESERVATION_LIFETIME)
+    release_lapsed_reservations()
+    buy_pass(user)
+    post_lookup(attendant, issue_pass_code(fuel_pass))
+
+    correct_redemption(result["id"], Decimal(8))
+
+    assert reload_instance(fuel_pass).remaining_litres == 12
+    assert_ledger_balances()

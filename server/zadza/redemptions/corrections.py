@@ -18,6 +18,7 @@ from zadza.redemptions.charges import (
     charge_owner,
     charge_pass,
     refresh_remaining_litres,
+    reopen_pass_for_debt,
     write_off_litres,
 )
 from zadza.redemptions.holds import collect_and_pay, update_payout
@@ -32,7 +33,7 @@ from zadza.redemptions.models import (
 )
 from zadza.redemptions.notifications import notify_of_correction
 from zadza.redemptions.online_rules import find_balance_refusal, find_other_reservation
-from zadza.redemptions.undo import undo_charges
+from zadza.redemptions.undo import sum_own_pass_debits, undo_charges
 
 
 @transaction.atomic
@@ -54,6 +55,7 @@ def correct_redemption(
         return redemption
 
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
+    returned_litres = previous_litres if was_accepted else sum_own_pass_debits(redemption)
     returned_passes = undo_charges(redemption, recharged_litres=litres)
     redemption.litres = litres
     redemption.changed_at = timezone.now()
@@ -62,7 +64,8 @@ def correct_redemption(
         recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
         recovery_entries.filter(ref_id=redemption.id).delete()
         fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
-        _charge_again(redemption, owner, fuel_pass, previous_litres, can_create_debt)
+        reopen_pass_for_debt(redemption, fuel_pass)
+        _charge_again(redemption, owner, fuel_pass, returned_litres, can_create_debt)
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
     elif redemption.resolution == Resolution.WRITTEN_OFF:
@@ -78,12 +81,12 @@ def _charge_again(
     redemption: Redemption,
     owner: User,
     fuel_pass: FuelPass,
-    previous_litres: Decimal,
+    returned_litres: Decimal,
     can_create_debt: bool,
 ) -> None:
     """A conflict that an operator charged stays a debt. Any other tries its pass first."""
     is_reviewed = redemption.conflict_reason not in ("", *DEBT_REASONS)
-    refusal = _find_debit_refusal(redemption, fuel_pass, previous_litres)
+    refusal = _find_debit_refusal(redemption, fuel_pass, returned_litres)
     if refusal is None and not is_reviewed:
         redemption.conflict_reason = redemption.resolution = redemption.hold_decision = ""
         charge_pass(redemption, fuel_pass).save()
@@ -114,7 +117,7 @@ def _charge_again(
 
 
 def _find_debit_refusal(
-    redemption: Redemption, fuel_pass: FuelPass, previous_litres: Decimal
+    redemption: Redemption, fuel_pass: FuelPass, returned_litres: Decimal
 ) -> DomainError | None:
     if fuel_pass.owner_id != redemption.owner_id or fuel_pass.status != PassStatus.ACTIVE:
         return ConflictError(
@@ -125,7 +128,6 @@ def _find_debit_refusal(
     if refusal := find_balance_refusal(fuel_pass, redemption.litres):
         return refusal
     # A reservation covers the litres that were on the pass, which excludes those just returned.
-    returned_litres = previous_litres if redemption.status == RedemptionStatus.ACCEPTED else 0
     reservation = find_other_reservation(fuel_pass, redemption.attendant_id, timezone.now())
     if reservation and redemption.litres > returned_litres:
         return build_in_use_error(reservation)

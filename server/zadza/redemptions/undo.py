@@ -36,6 +36,12 @@ def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) ->
     return returned_passes
 
 
+def sum_own_pass_debits(redemption: Redemption) -> Decimal:
+    """Return the litres that the redemption's own pass has paid for it."""
+    debits = _list_standing_debits(redemption)
+    return sum((-row.litres for row in debits if row.pass_id == redemption.fuel_pass_id), ZERO)
+
+
 def _list_standing_debits(redemption: Redemption) -> list[LedgerEntry]:
     """The entries before the last reversal were already undone by a correction."""
     entries = LedgerEntry.objects.filter(reference_id=redemption.id)
