@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -30,11 +31,22 @@ export function ConfirmDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const [confirm, isPending] = useAsyncAction(onConfirm);
+  // A mutation keeps its `error`, which must not show again when the dialog reopens.
+  const [dismissedError, setDismissedError] = useState(null);
+  const [confirm, isPending] = useAsyncAction(() => {
+    setDismissedError(null);
+    return onConfirm();
+  });
   // A dialog that was closed and reopened is not pending, although its action can be.
   const isUnanswered = useHasUnansweredAction() && (isPending || requiresConnection);
   const isDismissible = !isPending || isUnanswered;
-  const cancelIfDismissible = () => isDismissible && onCancel();
+
+  function cancelIfDismissible() {
+    if (isDismissible) {
+      setDismissedError(error);
+      onCancel();
+    }
+  }
 
   return (
     <ModalFrame
@@ -55,7 +67,7 @@ export function ConfirmDialog({
             </Text>
           </View>
           {children}
-          <ErrorBanner error={error} />
+          {error !== dismissedError && <ErrorBanner error={error} />}
           <Button
             label={confirmLabel ?? t('actions.confirm')}
             variant={isDestructive ? 'danger' : 'primary'}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildPass, buildUser, DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
+import { respondWithError } from '../../../dev/api/responses';
 import { buildTransfer, CLAIM_TOKEN } from '../../../dev/api/transfersHandlers';
 import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
@@ -221,6 +222,22 @@ describe('a sent transfer', () => {
     await pressButton('Yes, cancel it');
 
     expect(await screen.findByText(/Your 5 L of Diesel came back to you/)).toBeVisible();
+  });
+
+  test('does not show an earlier refusal when its dialog reopens', async () => {
+    await openTransfer();
+    apiServer.override('POST', `/transfers/${CLAIM_TOKEN}/cancel`, () =>
+      respondWithError(409, 'action_expired'),
+    );
+    await pressButton('Cancel transfer');
+    await pressButton('Yes, cancel it');
+    await screen.findByText(/nothing was changed/);
+    await pressButton('Keep waiting');
+
+    await pressButton('Cancel transfer');
+
+    await screen.findByText('Cancel this transfer?');
+    expect(screen.queryByText(/nothing was changed/)).toBeNull();
   });
 
   test('opens from its own notice after its pass is sent again', async () => {
