@@ -21,7 +21,10 @@ export function useRecipientForm(recipient = {}) {
   function changeValues(changes) {
     setValues({ ...values, ...changes });
     setErrorKeys({});
-    reset();
+    // reset() would also end `isSaving`.
+    if (!isLoading) {
+      reset();
+    }
   }
 
   function applyContact({ name, phone }) {

@@ -11,6 +11,8 @@ import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
 import { describeContact, RecipientRow } from './RecipientRow';
 
+const UNKNOWN_OUTCOME_CODES = ['action_too_old', 'action_unconfirmed'];
+
 function AddNameButton() {
   const { t } = useTranslation('fleets');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -34,7 +36,10 @@ function BatchError({ error, name }) {
   const title = t(name ? 'review.rowRefused' : 'review.refused', { name });
 
   return (
-    <ErrorBanner error={error} title={error.code === 'action_unconfirmed' ? undefined : title} />
+    <ErrorBanner
+      error={error}
+      title={UNKNOWN_OUTCOME_CODES.includes(error.code) ? undefined : title}
+    />
   );
 }
 

@@ -130,6 +130,17 @@ test('a batch whose result is unknown is not called unsent', async () => {
   expect(screen.queryByText(/Nothing was sent/)).toBeNull();
 });
 
+test('a batch that is too old to check is not called unsent', async () => {
+  const { user } = await openReviewStep();
+  apiServer.override('POST', '/batches', () => respondWithError(409, 'action_too_old'));
+  apiServer.override('POST', '/batches', () => Response.error(), { once: true });
+
+  await user.press(await findButton('Send 40 L'));
+
+  await screen.findByText(/too long ago to check/);
+  expect(screen.queryByText(/Nothing was sent/)).toBeNull();
+});
+
 test('a batch shows the name that a person had when it was sent', async () => {
   const detail = buildBatchDetail({ rows: [{ recipient: nomsa, litres: '15.0' }] });
   detail.outcomes[0].name = 'Nomsa Moyo';

@@ -81,6 +81,18 @@ test('leaving an unsaved form asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
 
+test('a person who is edited during an unanswered save is not called unsaved', async () => {
+  const { user } = await openFormWithContact();
+  apiServer.dropNextResponse('POST', '/recipients', { staysUnreachable: true });
+  await user.press(await findButton('Save'));
+  await screen.findByText(/may have gone through/);
+  await user.type(screen.getByLabelText('Name'), 'o');
+
+  await user.press(await findButton('Back'));
+
+  expect(screen.queryByText(/hasn't been saved/)).toBeNull();
+});
+
 test('a removed recipient leaves the list, even if the response is lost', async () => {
   const recipient = buildRecipient();
   const { user } = await renderApp({ data: { recipients: [recipient] }, route: ['Fleet'] });

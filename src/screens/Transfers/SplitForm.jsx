@@ -69,7 +69,7 @@ function SumBanner({ status, remainder, totalDecilitres }) {
 }
 
 /** `onConfirm` gets the portions as the API takes them. */
-export function SplitForm({ pass, error, onConfirm }) {
+export function SplitForm({ pass, error, isSaving, onConfirm }) {
   const { t } = useTranslation('transfers');
   const [texts, setTexts] = useState(() => Array(MIN_PORTION_COUNT).fill(''));
   const totalDecilitres = toDecilitres(pass.remainingLitres);
@@ -133,7 +133,7 @@ export function SplitForm({ pass, error, onConfirm }) {
           {t('split.maxPortions', { portionCount: maxPortionCount })}
         </Text>
       )}
-      <DiscardGuard hasInput={texts.some(Boolean)} />
+      <DiscardGuard hasInput={texts.some(Boolean)} isSaving={isSaving} />
     </Screen>
   );
 }

@@ -39,6 +39,7 @@ export function SplitScreen({ navigation, route }) {
           <SplitForm
             pass={pass}
             error={error}
+            isSaving={isLoading}
             onConfirm={(portions) => splitPass({ pass, portions })}
           />
         ) : (

@@ -65,6 +65,19 @@ describe('Split', () => {
     expect(await screen.findByText('Discard your changes?')).toBeVisible();
   });
 
+  test('does not call an unanswered split unsaved', async () => {
+    const pass = buildPass();
+    const { user } = await openAction('Split', pass);
+    await user.press(await findButton('Split evenly'));
+    apiServer.dropNextResponse('POST', `/passes/${pass.id}/split`, { staysUnreachable: true });
+    await user.press(await findButton('Confirm'));
+    await screen.findByText(/may have gone through/);
+
+    await user.press(await findButton('Back'));
+
+    expect(screen.queryByText(/hasn't been saved/)).toBeNull();
+  });
+
   test('sends even portions', async () => {
     const { user } = await splitEvenly();
 
