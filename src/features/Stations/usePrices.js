@@ -7,7 +7,8 @@ import { toDayKey } from '../../utils/dates';
 
 /** Each grade's price, refetched on a new Harare day. If `isStale`, it may not be today's. */
 export function usePrices() {
-  const { data: prices, isError, refetch } = useGetPricesQuery();
+  const query = useGetPricesQuery();
+  const { data: prices, isError, refetch } = query;
   const isOnline = useIsOnline();
   const dayKey = toDayKey(useServerTime());
 
@@ -15,5 +16,5 @@ export function usePrices() {
     refetch();
   }, [dayKey, refetch]);
 
-  return { prices, isStale: !isOnline || isError };
+  return { prices, isStale: !isOnline || isError, query };
 }

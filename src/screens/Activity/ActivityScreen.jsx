@@ -98,7 +98,7 @@ export function ActivityScreen() {
         ListHeaderComponent={
           <View className="gap-3">
             {listQuery.data && <OfflineBanner />}
-            <StaleDataBanner query={listQuery} />
+            <StaleDataBanner query={listQuery} otherQueries={[totalsQuery]} />
             {!hasNoHistory && (
               <>
                 <MonthCard

@@ -8,10 +8,12 @@ import {
   Button,
   DetailRows,
   IconCircle,
+  OfflineBanner,
   PassCard,
   QueryState,
   Screen,
   Skeleton,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { describeReceipt } from '../../features/Activity/receiptText';
@@ -88,6 +90,7 @@ export function ReceiptScreen({ route }) {
   const query = useGetActivityEntryQuery(entryKey);
   const listedEntry = useSelector((state) => selectListedEntry(state, entryKey));
   const entry = query.currentData ?? listedEntry;
+  const entryQuery = { ...query, data: entry };
   const isNewFill = Boolean(isNewRedemption && entry && !entry.isReversed);
 
   return (
@@ -104,7 +107,13 @@ export function ReceiptScreen({ route }) {
         )
       }
     >
-      <QueryState query={{ ...query, data: entry }} skeleton={<Skeleton count={2} height={180} />}>
+      {entry && !isNewFill && (
+        <>
+          <OfflineBanner />
+          <StaleDataBanner query={entryQuery} />
+        </>
+      )}
+      <QueryState query={entryQuery} skeleton={<Skeleton count={2} height={180} />}>
         {() => <ReceiptBody entry={entry} isNewFill={isNewFill} />}
       </QueryState>
     </Screen>

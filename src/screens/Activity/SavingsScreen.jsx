@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
   Skeleton,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { describeSaving } from '../../features/Activity/savingText';
@@ -88,13 +89,14 @@ export function SavingsScreen() {
       title={t('savings.title')}
       onRefresh={() => Promise.all([userQuery.refetch(), totalsQuery.refetch()])}
     >
+      {userQuery.data && <OfflineBanner />}
+      <StaleDataBanner query={userQuery} otherQueries={[totalsQuery]} />
       <QueryState query={userQuery} skeleton={<Skeleton count={2} height={180} />}>
         {({ savings }) =>
           !savings?.fillCount ? (
             <NoSavings />
           ) : (
             <>
-              <OfflineBanner />
               <TotalCard savings={savings} />
               <MonthCard
                 query={totalsQuery}

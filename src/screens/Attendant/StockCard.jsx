@@ -5,6 +5,7 @@ import {
   OfflineBanner,
   QueryState,
   Skeleton,
+  StaleDataBanner,
   StockSwitches,
   Text,
 } from '../../components';
@@ -27,6 +28,7 @@ export function StockCard() {
         </Text>
       )}
       <OfflineBanner message={t('station.stockOffline')} />
+      <StaleDataBanner query={query} />
       <ErrorBanner error={error} />
       {(isOnline || query.data) && (
         <QueryState query={query} skeleton={<Skeleton height={200} />}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryState, Screen } from '../../components';
+import { Button, EmptyState, QueryState, Screen, StaleDataBanner } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { DebtState } from '../Passes/DebtState';
 
@@ -11,6 +11,7 @@ export function CannotSendScreen({ passesQuery, debt }) {
 
   return (
     <Screen title={t('sendFuel')}>
+      <StaleDataBanner query={passesQuery} />
       <QueryState query={passesQuery}>
         {() =>
           debt ? (

@@ -6,9 +6,11 @@ import {
   CardList,
   ListRow,
   NextPageState,
+  OfflineBanner,
   QueryState,
   SectionHeader,
   Skeleton,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -58,18 +60,20 @@ function FillRow({ fill }) {
   );
 }
 
-/** One person's fills, below `header`. */
-export function DriverFills({ recipientId, header, onRefresh }) {
+/** One person's fills, below `header`, which shows the data of `driverQuery`. */
+export function DriverFills({ recipientId, driverQuery, header }) {
   const { t } = useTranslation('fleets');
   const query = useGetDriverRedemptionsInfiniteQuery(recipientId);
 
   return (
     <CardList
       data={flattenPages(query.data)}
-      onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
+      onRefresh={() => Promise.all([driverQuery.refetch(), query.refetch()])}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       header={
         <>
+          <OfflineBanner />
+          <StaleDataBanner query={query} otherQueries={[driverQuery]} />
           {header}
           <SectionHeader title={t('driver.fills')} />
         </>

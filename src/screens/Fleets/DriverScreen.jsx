@@ -1,16 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Banner,
-  Button,
-  ListCard,
-  ListRow,
-  OfflineBanner,
-  QueryState,
-  Screen,
-  StaleDataBanner,
-} from '../../components';
+import { Banner, Button, ListCard, ListRow, QueryState, Screen } from '../../components';
 import { EMPTY_DRAFT } from '../../features/Fleets/batchDraft';
 import { buildSendAgainParams } from '../../features/Fleets/delivery';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -100,12 +91,10 @@ export function DriverScreen({ navigation, route }) {
     >
       <DriverFills
         recipientId={driver.id}
-        onRefresh={query.refetch}
+        driverQuery={query}
         header={
           <>
-            <OfflineBanner />
             <RestrictionBanner />
-            <StaleDataBanner query={query} />
             {driver.isRemoved && <Banner tone="neutral" message={t('driver.removed')} />}
             <TotalsCard drivers={[driver]} />
             {passes.map((pass) => (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Screen, SectionHeader } from '../../components';
+import { Button, OfflineBanner, Screen, SectionHeader } from '../../components';
 import { MAX_RECIPIENT_COUNT } from '../../features/Fleets/batchDraft';
 import { showToast } from '../../utils/toast';
 import { RecipientRow } from './RecipientRow';
@@ -63,6 +63,7 @@ export function SelectionStep({ query, selectedIds, onChange, onContinue }) {
     >
       <SearchableList
         query={query}
+        header={query.data && <OfflineBanner />}
         renderToolbar={renderToolbar}
         renderRow={(recipient) => (
           <RecipientRow

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { QueryState, QuickAction, Screen, Skeleton, Text } from '../../components';
+import {
+  OfflineBanner,
+  QueryState,
+  QuickAction,
+  Screen,
+  Skeleton,
+  StaleDataBanner,
+  Text,
+} from '../../components';
 import { useReceiptOnRedemption } from '../../features/Activity/useReceiptOnRedemption';
 import { FILL_LIMITS } from '../../features/PassCodes/shortCodeFormat';
 import { useCodeKind } from '../../features/PassCodes/useOwnerCodes';
@@ -139,10 +147,14 @@ export function PassCodeScreen({ navigation, route }) {
               onMerged={selectPass}
             />
           ) : (
-            <InactivePass pass={pass} />
+            <>
+              <OfflineBanner />
+              <InactivePass pass={pass} />
+            </>
           )
         }
       </QueryState>
+      <StaleDataBanner query={passQuery} />
       <PassSwitcher
         passes={usablePasses}
         passId={passId}

@@ -3,7 +3,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { OfflineBanner, QueryState, QuickAction, Screen, Skeleton } from '../../components';
+import {
+  OfflineBanner,
+  QueryState,
+  QuickAction,
+  Screen,
+  Skeleton,
+  StaleDataBanner,
+} from '../../components';
 import { usePass } from '../../features/Passes/usePass';
 import { useGetPassMovementsInfiniteQuery } from '../../services/Passes/passesApi';
 import { TransferScreen } from '../Transfers/TransferScreen';
@@ -82,6 +89,7 @@ export function PassDetailScreen({ route }) {
       <QueryState query={passQuery} skeleton={<Skeleton height={TICKET_HEIGHT} />}>
         {() => (
           <>
+            <StaleDataBanner query={passQuery} otherQueries={[movementsQuery]} />
             {isActive ? <ActivePass pass={pass} /> : <InactivePass pass={pass} />}
             <OfflineBanner message={isActive ? t('detail.offline') : undefined} />
             <PassMovements query={movementsQuery} />

@@ -46,9 +46,9 @@ export function PassesScreen({ navigation }) {
   const user = userQuery.data;
   const passes = passesQuery.data && listOpenPasses(passesQuery.data, now);
   const { prices, isStale: isPriceStale } = usePrices();
-  const { data: fleet } = useGetFleetQuery();
+  const fleetQuery = useGetFleetQuery();
   const usablePasses = passes?.filter((pass) => isPassUsable(pass, now)) ?? [];
-  const balances = passes ? listHeldGrades(usablePasses, fleet?.balances) : [];
+  const balances = passes ? listHeldGrades(usablePasses, fleetQuery.data?.balances) : [];
   const hasPasses = passes?.length > 0;
 
   function renderHeaderCard() {
@@ -86,7 +86,7 @@ export function PassesScreen({ navigation }) {
             <WalletHeader user={user}>{renderHeaderCard()}</WalletHeader>
             {hasPasses && <WalletActions />}
             {passes && <OfflineBanner hasUpdateTime />}
-            <StaleDataBanner query={passesQuery} />
+            <StaleDataBanner query={passesQuery} otherQueries={[userQuery, fleetQuery]} />
             <UserActionBanners />
             <AccountNotices />
             <AttendantShortcut />

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import {
   EmptyState,
   NextPageState,
+  OfflineBanner,
   PASS_CARD_HEIGHT,
   QueryState,
   Screen,
   Skeleton,
+  StaleDataBanner,
 } from '../../components';
 import { applyExpiry } from '../../features/Passes/passStatus';
 import { useServerTime } from '../../hooks/useServerTime';
@@ -26,6 +28,12 @@ export function PastPassesScreen() {
         passes={flattenPages(query.data).map((pass) => applyExpiry(pass, now))}
         onRefresh={query.refetch}
         onEndReached={() => query.hasNextPage && !query.isError && query.fetchNextPage()}
+        ListHeaderComponent={
+          <View className="gap-3">
+            {query.data && <OfflineBanner />}
+            <StaleDataBanner query={query} />
+          </View>
+        }
         ListFooterComponent={<NextPageState query={query} />}
         ListEmptyComponent={
           <View className="grow gap-3">

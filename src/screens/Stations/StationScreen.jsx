@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   OfflineBanner,
   Screen,
   SectionHeader,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { GRADES } from '../../constants/grades';
@@ -25,6 +27,8 @@ import { formatRelativeDateTime } from '../../utils/dates';
 import { formatPrice } from '../../utils/money';
 import { formatPhone } from '../../utils/phone';
 import { OpeningBadge } from './StationBadges';
+
+const { getStationDirectory } = stationsApi.endpoints;
 
 function StationSummary({ station, distanceKm, now }) {
   const { t } = useTranslation('stations');
@@ -81,10 +85,10 @@ function StockTile({ grade, isInStock, price }) {
   );
 }
 
-function StationPage({ station, distanceKm }) {
+function StationPage({ station, distanceKm, directoryQuery }) {
   const { t } = useTranslation('stations');
   const now = useServerTime();
-  const { prices } = usePrices();
+  const { prices, query: pricesQuery } = usePrices();
   const { openDirections, callStation } = useStationLinks(station);
   const [opensAt, closesAt] = station.hours.split('-');
 
@@ -94,6 +98,7 @@ function StationPage({ station, distanceKm }) {
       footer={<Button icon="navigate" label={t('directions.action')} onPress={openDirections} />}
     >
       <OfflineBanner message={t('offlineNotice')} />
+      <StaleDataBanner query={directoryQuery} otherQueries={[pricesQuery]} />
       <StationSummary station={station} distanceKm={distanceKm} now={now} />
       <SectionHeader title={t('page.fuel')} />
       <View className="flex-row flex-wrap gap-2">
@@ -134,11 +139,16 @@ function StationPage({ station, distanceKm }) {
 export function StationScreen({ route }) {
   const { t } = useTranslation('stations');
   const { stationId, distanceKm } = route.params;
-  const { data: directory } = stationsApi.endpoints.getStationDirectory.useQueryState();
-  const station = directory?.stations.find(({ id }) => id === stationId);
+  const dispatch = useDispatch();
+  const query = getStationDirectory.useQueryState();
+  const station = query.data?.stations.find(({ id }) => id === stationId);
+  const refetch = () =>
+    dispatch(
+      getStationDirectory.initiate(query.originalArgs, { forceRefetch: true, subscribe: false }),
+    );
 
   return station ? (
-    <StationPage station={station} distanceKm={distanceKm} />
+    <StationPage station={station} distanceKm={distanceKm} directoryQuery={{ ...query, refetch }} />
   ) : (
     <Screen title={t('page.title')}>
       <EmptyState icon="location-outline" title={t('gone.title')} message={t('gone.message')} />

@@ -9,7 +9,9 @@ import {
   DetailRows,
   ErrorBanner,
   IconCircle,
+  OfflineBanner,
   Screen,
+  StaleDataBanner,
   Text,
   TextLink,
 } from '../../components';
@@ -18,8 +20,19 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatDateTime } from '../../utils/dates';
 import { TransferCard } from './TransferCard';
 
-/** `claim` is the claim mutation's result. Signed out, both answers call `onSignIn` instead. */
-export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline, onSignIn }) {
+/**
+ * `query` fetched `transfer`, and `claim` is the claim mutation's result.
+ * Signed out, both answers call `onSignIn` instead.
+ */
+export function ClaimOffer({
+  transfer,
+  query,
+  claim,
+  declineError,
+  onAccept,
+  onDecline,
+  onSignIn,
+}) {
   const { t } = useTranslation('transfers');
   const [isDeclining, setIsDeclining] = useState(false);
   const isOnline = useIsOnline();
@@ -51,6 +64,8 @@ export function ClaimOffer({ transfer, claim, declineError, onAccept, onDecline,
         </>
       }
     >
+      <OfflineBanner />
+      <StaleDataBanner query={query} />
       <View className="flex-row items-center gap-3 py-1">
         <IconCircle name="gift-outline" size={56} />
         <View className="flex-1">

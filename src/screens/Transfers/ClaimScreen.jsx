@@ -105,6 +105,7 @@ function Claim({ token }) {
     return (
       <ClaimOffer
         transfer={transfer}
+        query={query}
         claim={claim}
         declineError={decline.error}
         onAccept={() => claimTransfer(token)}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   Button,
   EmptyState,
+  OfflineBanner,
   PASS_CARD_HEIGHT,
   PassCard,
   QueryState,
@@ -11,6 +12,7 @@ import {
   ScreenList,
   SectionHeader,
   Skeleton,
+  StaleDataBanner,
 } from '../../components';
 import { useOpenTab } from '../../hooks/useOpenTab';
 
@@ -25,7 +27,11 @@ export function PassStep({ query, onSelect }) {
         keyExtractor={(pass) => pass.id}
         renderItem={({ item }) => <PassCard pass={item} onPress={onSelect} />}
         ListHeaderComponent={
-          query.data?.length > 0 ? <SectionHeader title={t('send.choosePass')} /> : null
+          <View className="gap-3">
+            {query.data && <OfflineBanner />}
+            <StaleDataBanner query={query} />
+            {query.data?.length > 0 && <SectionHeader title={t('send.choosePass')} />}
+          </View>
         }
         ListEmptyComponent={
           <View className="grow gap-3">
