@@ -1,11 +1,20 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
+from django.contrib.admin.models import LogEntry
+
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
+from tests.factories import UserFactory
 from tests.helpers import build_sync_item, sync_redemptions
+from tests.transfers.helpers import create_transfer
+from zadza.accounts.models import Session
 from zadza.back_office.presentation import build_record_url
+from zadza.purchases.models import PurchaseLimit
+from zadza.purchases.ordering.limits import LIMIT_FIELDS
 from zadza.redemptions.models import Redemption
 from zadza.stations.models import SalesPause
 from zadza.support.models import Payout
+from zadza.transfers.erasure import erase_transfer_data
 
 
 def test_a_record_shows_what_operators_did_to_it(support, fuel_pass):
@@ -54,3 +63,47 @@ def test_the_title_of_a_payout_groups_thousands(finance, payout):
     Payout.objects.update(amount=1000)
 
     assert "Payout of $1,000.00" in read_page(finance, build_record_url(payout))
+
+
+def test_a_devices_last_use_is_a_harare_day_without_a_time(support, user):
+    Session.objects.create(user=user)
+    user.sessions.update(renewed_at=datetime(2027, 1, 4, 22, 30, tzinfo=UTC))
+
+    tables = support.get(build_record_url(user)).context["tables"]
+
+    device_table = next(table for table in tables if table.title == "Devices")
+    assert dict(device_table.labelled_rows[0])["Last used"] == "5 Jan 2027"
+
+
+def test_a_transfer_to_an_erased_number_is_not_shown_as_a_link(support, fuel_pass):
+    recipient = UserFactory()
+    transfer = create_transfer(fuel_pass, to_phone=recipient.phone)
+    erase_transfer_data(recipient)
+
+    facts = support.get(build_record_url(transfer)).context["facts"]
+
+    assert facts["To"] == "An erased number"
+
+
+def test_the_log_names_the_customer_whose_limits_were_raised_by_id_only(finance, user):
+    limits = dict.fromkeys(LIMIT_FIELDS, 9000)
+
+    finance.post("/admin/purchases/purchaselimit/add/", {"phone": user.phone, **limits})
+
+    assert LogEntry.objects.get().object_repr == f"Buying limits for customer {user.id}"
+
+
+def test_the_log_names_the_customer_whose_raised_limits_ended(finance, user):
+    limit = PurchaseLimit.objects.create(user=user)
+
+    finance.post(build_record_url(limit, "delete"), {"post": "yes"})
+
+    assert LogEntry.objects.get().object_repr == f"Buying limits for customer {user.id}"
+
+
+def test_a_number_change_is_announced_as_due_and_not_as_certain(support, user):
+    phones = {"new_phone": "0779999999", "repeated_phone": "0779999999"}
+
+    run_operation(support, user, "change_number", **phones)
+
+    assert "The number is due to change on" in read_page(support, build_record_url(user))

@@ -4,9 +4,10 @@ import pytest
 from django.contrib.admin.models import LogEntry
 from django.utils import timezone
 
-from tests.back_office.helpers import read_page, run_operation
+from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from tests.factories import buy_pass
 from tests.helpers import reload_instance, sum_usable_litres
+from zadza.accounts.models import User
 from zadza.back_office.presentation import build_list_url, build_record_url
 from zadza.support.cases import open_receipt_case, open_statement_case
 from zadza.support.models import Case, Payout
@@ -47,6 +48,15 @@ def test_an_answer_reaches_the_customer(support, client, case):
     run_operation(support, case, "answer", answer="We corrected it.")
 
     assert client.get(f"/cases/{case.id}").json()["answer"] == "We corrected it."
+
+
+@pytest.mark.parametrize("operation", ["assign", "answer"])
+def test_a_deleted_account_is_not_said_to_be_told(support, case, operation):
+    User.objects.filter(id=case.user_id).update(phone=None)
+
+    page = read_page(support, build_operation_url(case, operation))
+
+    assert "Unless their account is deleted" in page
 
 
 def test_the_log_leaves_out_the_answers_text(support, case):

@@ -68,7 +68,7 @@ class NumberChangeMixin:
     )
     def change_number(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:
         change = schedule_number_change(customer.id, values["new_phone"])
-        return f"The number changes on {format_time(change.due_at)}, unless someone objects."
+        return f"The number is due to change on {format_time(change.due_at)}."
 
 
 def _render_change_status(change: ScheduledChange) -> str:

@@ -3,7 +3,7 @@ from html import unescape
 from typing import Any
 
 from django.contrib import admin
-from django.contrib.admin.models import DELETION, LogEntry
+from django.contrib.admin.models import ADDITION, DELETION, LogEntry
 from django.db import transaction
 from django.db.models import Field, QuerySet
 from django.http import Http404, HttpRequest, HttpResponse
@@ -158,6 +158,15 @@ class BaseAdmin(ModelAdmin):
             return describe_values(new_values)
         old_values = format_labelled_values(form, form.stored_values)
         return describe_changes(old_values, new_values) or "Saved with no change."
+
+    def log_addition(self, request: Any, obj: Any, message: str) -> LogEntry:
+        return write_log_entry(
+            operator_id=request.user.pk,
+            record=obj,
+            record_name=self.get_log_name(obj),
+            message=message,
+            action_flag=ADDITION,
+        )
 
     def log_change(self, request: Any, obj: Any, message: str) -> LogEntry:
         return write_log_entry(

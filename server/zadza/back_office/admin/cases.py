@@ -121,7 +121,8 @@ class CaseAdmin(ReadOnlyAdmin):
         title="Assign case",
         icon="assignment_ind",
         permission=WORK_CASES,
-        explanation="The customer sees that someone is looking into it.",
+        explanation="Unless their account is deleted, the customer sees that someone is looking "
+        "into it.",
         form_class=AssignmentForm,
         is_available=lambda case: case.answered_at is None,
         url_path="assign",
@@ -135,8 +136,9 @@ class CaseAdmin(ReadOnlyAdmin):
         title="Send answer",
         icon="reply",
         permission=WORK_CASES,
-        explanation="The customer gets it in the app and by SMS, and the case closes. It moves no "
-        "litres or money: first put the record right on its own page.",
+        explanation="The case closes. Unless their account is deleted, the customer gets the "
+        "answer in the app and by SMS. It moves no litres or money: first put the record right on "
+        "its own page.",
         form_class=AnswerForm,
         is_available=lambda case: case.answered_at is None,
         url_path="answer",

@@ -2,6 +2,8 @@
 
 from dataclasses import replace
 
+from django.utils import timezone
+
 from zadza.back_office.admin.account_changes import build_change_table
 from zadza.back_office.admin.cases import build_case_table
 from zadza.back_office.admin.tables import (
@@ -99,7 +101,8 @@ def _build_device_table(customer: Customer) -> Table:
             session.device_name or "Unnamed phone",
             session.get_sign_in_method_display(),
             format_time(session.created_at),
-            format_time(session.renewed_at),
+            # `renewed_at` is the first request of the latest day of use, so its time is omitted.
+            f"{timezone.localdate(session.renewed_at):%-d %b %Y}",
         ]
         for session in customer.sessions.order_by("-created_at")[:TABLE_ROW_LIMIT]
     ]

@@ -85,7 +85,10 @@ class PurchaseLimitAdmin(BaseAdmin):
     add_label = "Raise a customer’s limits"
     delete_label = "End raised limits"
     delete_explanation = "This customer returns to everyone’s limits. They keep their fuel."
-    introduction = "The most that one customer can buy. Buy never says which limit applies."
+    introduction = (
+        "The most that one customer can buy. A customer in this list gets the higher of their own "
+        "limit and everyone’s. Buy never says which limit applies."
+    )
     list_display = [
         build_column("Applies to", lambda limit: str(limit.user or "Everyone")),
         *map(_build_limit_column, LIMIT_FIELDS),
@@ -111,7 +114,8 @@ class PurchaseLimitAdmin(BaseAdmin):
         return {name: getattr(default_limit, name) for name in LIMIT_FIELDS}
 
     def get_log_name(self, limit: PurchaseLimit) -> str:
-        return f"Buying limits for {'a customer' if limit.user_id else 'everyone'}"
+        subject = f"customer {limit.user_id}" if limit.user_id else "everyone"
+        return f"Buying limits for {subject}"
 
     def list_facts(self, limit: PurchaseLimit) -> Facts:
         values = {

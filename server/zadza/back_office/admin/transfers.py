@@ -23,7 +23,7 @@ from zadza.support.transfer_returns import (
     get_transfer_origin,
     return_stolen_transfer,
 )
-from zadza.transfers.models import Transfer
+from zadza.transfers.models import Transfer, TransferChannel
 
 
 def _format_fuel(transfer: Transfer) -> str:
@@ -33,7 +33,9 @@ def _format_fuel(transfer: Transfer) -> str:
 def _render_recipient(transfer: Transfer) -> str:
     if transfer.recipient:
         return render_link(transfer.recipient)
-    return format_phone(transfer.to_phone) if transfer.to_phone else "Whoever has the link"
+    if transfer.channel == TransferChannel.LINK:
+        return "Whoever has the link"
+    return format_phone(transfer.to_phone) if transfer.to_phone else "An erased number"
 
 
 def _render_transfer_status(transfer: Transfer) -> str:
