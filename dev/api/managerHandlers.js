@@ -1,7 +1,7 @@
 import { http, HttpResponse } from 'msw';
 
 import { getTimeAfter } from './fixtures';
-import { API_URL, respondWithNoContent, respondWithPage } from './responses';
+import { API_URL, respondWithError, respondWithNoContent, respondWithPage } from './responses';
 import { buildStation } from './stationsHandlers';
 
 const STATION_URL = `${API_URL}/managed-stations/:stationId`;
@@ -79,8 +79,10 @@ export function createManagerHandlers(database) {
     }),
 
     http.get(`${STATION_URL}/staff`, ({ params }) => {
-      const { attendants } = findStation(params);
-      return HttpResponse.json({ attendants, invites: [], asOf: getTimeAfter(0) });
+      const { attendants } = findStation(params) ?? {};
+      return attendants
+        ? HttpResponse.json({ attendants, invites: [], asOf: getTimeAfter(0) })
+        : respondWithError(404, 'not_found');
     }),
 
     http.delete(`${STATION_URL}/attendants/:attendantId`, ({ params }) => {

@@ -7,11 +7,13 @@ export const api = createApi({
   baseQuery,
   tagTypes: [
     'Activity',
+    'ManagedStation',
     'Me',
     'Pass',
     'Price',
     'Purchase',
     'Redemption',
+    'Staff',
     'Station',
     'Support',
     'Transfer',

@@ -38,6 +38,13 @@ def test_unused_invites_are_limited(call_station, station):
     assert get_error(call_station("post", "invites")) == (409, "too_many_invites")
 
 
+def test_inactive_station_refuses_an_invite_with_the_managers_code(call_station, station):
+    station.active = False
+    station.save()
+
+    assert get_error(call_station("post", "invites")) == (409, "managed_station_inactive")
+
+
 def test_cancelled_invite_links_nobody(call_station, station):
     invite = create_invite(station)
 

@@ -63,7 +63,9 @@ def load_staff(station: Station) -> Staff:
 def invite_attendant(station_id: UUID) -> Invite:
     station = Station.objects.select_for_update(no_key=True).get(id=station_id)
     if not station.active:
-        raise ConflictError("station_inactive", "This station isn’t accepting Zadza passes.")
+        raise ConflictError(
+            "managed_station_inactive", "This station isn’t accepting Zadza passes."
+        )
     if list_open_invites(station.id).count() >= MAX_OPEN_INVITE_COUNT:
         raise ConflictError("too_many_invites", "Cancel an unused invite code first.")
     return create_invite(station)

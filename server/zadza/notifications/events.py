@@ -16,6 +16,7 @@ from zadza.common.redis_client import REDIS_ERRORS, get_circuit_breaker
 
 class EventType(StrEnum):
     CONFLICT = "conflict"
+    MANAGER = "manager"
     OFFER = "offer"
     PASSES = "passes"
     PURCHASE = "purchase"

@@ -30,9 +30,11 @@ export function ForecourtTab({ station, header }) {
   return (
     <TabPage header={header} onRefresh={query.refetch}>
       <StaleDataBanner query={query} />
-      <Text variant="secondary" color="textSecondary">
-        {t('forecourt.note')}
-      </Text>
+      {station.active && (
+        <Text variant="secondary" color="textSecondary">
+          {t('forecourt.note')}
+        </Text>
+      )}
       <ErrorBanner error={error} />
       <StockSwitches
         grades={station.grades}

@@ -19,6 +19,7 @@ import { flattenPages } from '../../services/pagination';
 import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
 import { FillDetails } from './FillDetails';
+import { ManagedStationGuard } from './ManagedStationGuard';
 
 const OUTCOME_TONES = {
   waiting: 'warning',
@@ -65,7 +66,7 @@ function HeldFillSheet({ fill, onClose }) {
   );
 }
 
-export function HeldFillsScreen({ route }) {
+function HeldFillList({ route }) {
   const { t } = useTranslation('manager');
   const query = useGetHeldFillsInfiniteQuery(route.params);
   const [openFillId, setOpenFillId] = useState(null);
@@ -105,5 +106,13 @@ export function HeldFillsScreen({ route }) {
       />
       {openFill && <HeldFillSheet fill={openFill} onClose={() => setOpenFillId(null)} />}
     </Screen>
+  );
+}
+
+export function HeldFillsScreen({ route }) {
+  return (
+    <ManagedStationGuard stationId={route.params.stationId}>
+      <HeldFillList route={route} />
+    </ManagedStationGuard>
   );
 }

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { RefreshControl } from 'react-native';
 
@@ -169,6 +169,65 @@ test('an attendant with no signed-in phone is not said to have never synced', as
   await user.press(await screen.findByRole('radio', { name: 'Staff' }));
 
   expect(await screen.findByText('No signed-in phone has synced')).toBeVisible();
+});
+
+test('an inactive station is not said to be shown to customers', async () => {
+  const { user } = await openManager({ active: false });
+
+  await user.press(await screen.findByRole('radio', { name: 'Station' }));
+
+  await screen.findByText('Opening hours');
+  expect(screen.queryByText(/Customers see your stock/)).toBeNull();
+});
+
+describe('after a manager event', () => {
+  const receiveEvent = (device) =>
+    act(async () => device.webSocket.sockets.at(-1).receive({ type: 'manager' }));
+
+  async function removeManager({ database, device }) {
+    database.managedStations = [];
+    await receiveEvent(device);
+  }
+
+  test('a removed manager no longer sees the sales', async () => {
+    const app = await openManager({ salesByDay: TODAYS_SALES });
+    await screen.findByText('$717.68');
+
+    await removeManager(app);
+
+    expect(await screen.findByText("You don't manage a station")).toBeVisible();
+  });
+
+  test('a removed manager no longer sees an open statement', async () => {
+    const app = await openManager({ statements: [buildStationStatement()] });
+    await app.user.press(await findButton(/Your next payout/));
+    await screen.findByText('Pump value');
+
+    await removeManager(app);
+
+    expect(await screen.findByText('You no longer manage this station')).toBeVisible();
+  });
+
+  test('a removed manager no longer sees the held fills', async () => {
+    const app = await openManager({ heldFills: [buildHeldFill()] });
+    await app.user.press(await screen.findByRole('radio', { name: 'Payouts' }));
+    await app.user.press(await findButton(/Held fills/));
+    await findButton(/Unleaded/);
+
+    await removeManager(app);
+
+    expect(await screen.findByText('You no longer manage this station')).toBeVisible();
+  });
+
+  test('a reactivated station is no longer said to refuse passes', async () => {
+    const { database, device } = await openManager({ active: false });
+    await screen.findByText(/isn't accepting Zadza passes/);
+    database.managedStations[0].active = true;
+
+    await receiveEvent(device);
+
+    await waitFor(() => expect(screen.queryByText(/isn't accepting Zadza passes/)).toBeNull());
+  });
 });
 
 describe('a failed refetch marks as stale', () => {

@@ -28,6 +28,7 @@ import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
 import { formatAmount } from '../../utils/money';
 import { HeldFillsLink } from './HeldFillsScreen';
+import { ManagedStationGuard } from './ManagedStationGuard';
 import { StatementLineSheet } from './StatementLineSheet';
 
 const STATE_TONES = { due: 'warning', paid: 'accent', carried: 'neutral', nothing_due: 'neutral' };
@@ -90,7 +91,7 @@ function LineRow({ line, onPress }) {
   );
 }
 
-export function StationStatementScreen({ route }) {
+function StationStatement({ route }) {
   const { t } = useTranslation('manager');
   const { stationId } = route.params;
   const statementQuery = useGetStationStatementQuery(route.params);
@@ -130,5 +131,13 @@ export function StationStatementScreen({ route }) {
         />
       )}
     </Screen>
+  );
+}
+
+export function StationStatementScreen({ route }) {
+  return (
+    <ManagedStationGuard stationId={route.params.stationId}>
+      <StationStatement route={route} />
+    </ManagedStationGuard>
   );
 }

@@ -5,7 +5,6 @@ from django.contrib import admin
 from django.db.models import Count, Q, QuerySet
 from django.http import HttpRequest
 from django.urls import URLPattern, path
-from django.utils import timezone
 from django.utils.html import format_html
 
 from zadza.back_office.admin.base import BaseAdmin, Facts, build_column
@@ -34,6 +33,7 @@ from zadza.common.choices import Grade
 from zadza.common.crockford import format_code
 from zadza.redemptions.models import Redemption
 from zadza.stations.attendants import create_invite, list_open_invites
+from zadza.stations.managers import cancel_open_invites, notify_managers
 from zadza.stations.models import Station
 from zadza.stations.positions import Position
 
@@ -97,6 +97,10 @@ class StationAdmin(StationManagerOperations, BaseAdmin):
     def get_queryset(self, request: HttpRequest) -> QuerySet[Station]:
         return super().get_queryset(request).annotate(attendant_count=Count("attendants"))
 
+    def save_model(self, request: Any, station: Station, form: Any, change: bool) -> None:
+        super().save_model(request, station, form, change)
+        notify_managers(station.id)
+
     def list_facts(self, station: Station) -> Facts:
         return {
             "Status": _render_station_status(station),
@@ -140,7 +144,7 @@ class StationAdmin(StationManagerOperations, BaseAdmin):
         is_available=lambda station: list_open_invites(station.id).exists(),
     )
     def cancel_invites(self, request: Any, station: Station, values: dict[str, Any]) -> str:
-        list_open_invites(station.id).update(expires_at=timezone.now())
+        cancel_open_invites(station.id)
         return "The unused invite codes are cancelled."
 
 

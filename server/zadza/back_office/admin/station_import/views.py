@@ -19,6 +19,7 @@ from zadza.back_office.admin.station_import.planning import PlannedRow, plan_imp
 from zadza.back_office.presentation import Table, build_list_url, render_status
 from zadza.common.errors import DomainError
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE, build_csv
+from zadza.stations.managers import notify_managers
 from zadza.stations.models import Station
 
 MAX_FILE_BYTES = 1024 * 1024
@@ -87,7 +88,9 @@ def _save_previewed_rows(model_admin: Any, request: Any) -> HttpResponse:
     for row in plan:
         if row.description:
             write_log = model_admin.log_addition if row.is_new else model_admin.log_change
-            write_log(request, row.form.save(), f"Imported. {row.description}")
+            station = row.form.save()
+            write_log(request, station, f"Imported. {row.description}")
+            notify_managers(station.id)
     counts = _count_results(plan)
     messages.success(request, f"Stations added: {counts['New']}. Changed: {counts['Changed']}.")
     return redirect(build_list_url(Station))
