@@ -5,10 +5,11 @@ from django.contrib.admin.models import LogEntry
 
 from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from tests.factories import UserFactory
-from tests.helpers import build_sync_item, sync_redemptions
+from tests.helpers import build_sync_item, issue_pass_code, sync_redemptions
 from tests.transfers.helpers import create_transfer
 from zadza.accounts.models import Session
 from zadza.back_office.presentation import build_record_url
+from zadza.profiles.freezing import freeze_account
 from zadza.purchases.models import PurchaseLimit
 from zadza.purchases.ordering.limits import LIMIT_FIELDS
 from zadza.redemptions.models import Redemption
@@ -107,3 +108,13 @@ def test_a_number_change_is_announced_as_due_and_not_as_certain(support, user):
     run_operation(support, user, "change_number", **phones)
 
     assert "The number is due to change on" in read_page(support, build_record_url(user))
+
+
+def test_a_customers_freeze_is_not_shown_as_zadzas_suspension(finance, attendant, fuel_pass):
+    pass_code = issue_pass_code(fuel_pass)
+    freeze_account(fuel_pass.owner_id)
+    sync_redemptions(attendant, build_sync_item(pass_code, "5", mode="online"))
+
+    facts = finance.get(build_record_url(Redemption.objects.get())).context["facts"]
+
+    assert facts["Last code change"].startswith("The owner’s account was suspended or frozen")

@@ -48,7 +48,7 @@ REVOCATION_LABELS: dict[str, str] = {
     RevocationReason.CLOSED: "The pass was closed",
     RevocationReason.DRIVER_CHANGE: "Its driver changed",
     RevocationReason.OWNER_REQUEST: "The owner asked for a new code",
-    RevocationReason.SUSPENSION: "Zadza suspended the owner",
+    RevocationReason.SUSPENSION: "The owner’s account was suspended or frozen",
     RevocationReason.TRANSFER: "The owner sent the pass",
 }
 
