@@ -7,6 +7,7 @@ from tests.factories import buy_pass, create_attendant, set_unleaded_price
 from tests.helpers import build_sync_item, issue_pass_code, post_redemption, sync_redemptions
 from tests.redemptions.helpers import build_offline_item
 from tests.sms import list_sms
+from zadza.passes.expiry import expire_due_passes
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Resolution
 from zadza.redemptions.reversals import reverse_redemption
@@ -30,6 +31,19 @@ def test_receipt_compares_the_pump_value_with_the_cost(
         "Zadza: 8 L Unleaded filled at Avondale Service Station. 12 L left on this pass. "
         + expected_comparison
     ]
+
+
+def test_receipt_shows_no_litres_left_on_a_pass_that_expired_before_the_sync(
+    user, attendant, fuel_pass, clock
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(hours=1))
+    item = build_offline_item(fuel_pass, 8)
+    clock.shift(timedelta(hours=2))
+    expire_due_passes()
+
+    sync_redemptions(attendant, item)
+
+    assert any(". 0 L left on this pass." in text for text in list_sms(user.phone))
 
 
 def test_owner_without_receipts_gets_no_sms_for_a_fill_or_its_reversal(

@@ -1,7 +1,9 @@
 """The three ways to pay for a redemption's litres. Callers hold the locks and save it."""
 
+from decimal import Decimal
 from uuid import UUID
 
+from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import debit_pass_with_unsaved_entry
 from zadza.passes.debts import create_debt
@@ -16,7 +18,7 @@ def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
         fuel_pass, redemption.litres, kind=EntryKind.REDEMPTION, reference_id=redemption.id
     )
     redemption.status = RedemptionStatus.ACCEPTED
-    redemption.remaining_litres = fuel_pass.remaining_litres
+    redemption.remaining_litres = _get_usable_litres(fuel_pass)
     redemption.cost = -entry.cost
     redemption.payable_litres = redemption.litres
     return entry
@@ -25,7 +27,7 @@ def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
 def refresh_remaining_litres(redemption: Redemption, fuel_pass: FuelPass) -> None:
     """Save the balance that `fuel_pass` has after the debt recovery that `redemption` caused."""
     fuel_pass.refresh_from_db()
-    redemption.remaining_litres = fuel_pass.remaining_litres
+    redemption.remaining_litres = _get_usable_litres(fuel_pass)
     redemption.save(update_fields=["remaining_litres"])
 
 
@@ -63,3 +65,8 @@ def write_off_litres(redemption: Redemption) -> None:
         grade=redemption.grade,
         written_off_litres=redemption.litres,
     )
+
+
+def _get_usable_litres(fuel_pass: FuelPass) -> Decimal:
+    """A fill can sync after `expires_at`, and the litres that it leaves then expire."""
+    return fuel_pass.remaining_litres if fuel_pass.is_usable else ZERO
