@@ -123,7 +123,7 @@ test('a QR text that paid for a fill is refused at the next scan', async ({ open
 
   await scanQrCode(page, passCode);
 
-  await expect(page.getByText(/already paid for a fill/)).toBeVisible();
+  await expect(page.getByText(/has used up this code/)).toBeVisible();
 });
 
 test("the owner's limit also binds the typed code, and the owner sees the station", async ({

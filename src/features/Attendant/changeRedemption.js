@@ -3,7 +3,7 @@
 import { attendantApi } from '../../services/Attendant/attendantApi';
 import { toLitresString } from '../../utils/litres';
 import { readDeviceTime } from './deviceTime';
-import { updateRecord } from './redemptionLog';
+import { storeResults, updateRecord } from './redemptionLog';
 import { applyResult, isChangeable, isReversed, sumDispensedDecilitres } from './redemptionRecords';
 import { redemptionQueued } from './syncQueue';
 
@@ -30,7 +30,8 @@ const queueChange = (record, buildChange) => async (dispatch) => {
 
 const sendChange = (endpoint, body) => async (dispatch) => {
   const { data, error } = await dispatch(endpoint.initiate(body, { track: false }));
-  return error ? { error } : dispatch(updateRecord(body.id, (stored) => applyResult(stored, data)));
+  const applyChange = (record) => (record.id === body.id ? applyResult(record, data) : record);
+  return error ? { error } : dispatch(storeResults((records) => records.map(applyChange)));
 };
 
 /** A thunk that replaces the litres of `record`, and resolves to `{error}`. */

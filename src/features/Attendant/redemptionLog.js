@@ -40,6 +40,12 @@ export const updateRecords = (update) => (dispatch, getState) =>
     return { records };
   });
 
+/** `updateRecords` for a response. Its error says that the server has the request's data. */
+export const storeResults = (update) => async (dispatch) => {
+  const { error } = await dispatch(updateRecords(update));
+  return { error: error && { code: 'result_storage_failed' } };
+};
+
 export const updateRecord = (id, update) =>
   updateRecords((records) => records.map((record) => (record.id === id ? update(record) : record)));
 

@@ -34,6 +34,7 @@ const CONFLICT_RETENTION_MS = 7 * DAY_MS;
  * @property {number} [remainingDecilitres] The pass's balance after the fill.
  * @property {number} [payableDecilitres]
  * @property {number} [heldDecilitres] What waits for Finance's decision.
+ * @property {boolean} [isUnreadable] The server stored the item for review, and not as a fill.
  * @property {string} [conflictReason]
  * @property {string} [resolution]
  * @property {string} [changeRefusal] The error code that refused a reversal or correction.
@@ -89,6 +90,7 @@ export function applyResult(record, result) {
     status: result.status,
     syncedAt: Date.parse(result.syncedAt),
     // An item that the server stored for review has no figures.
+    isUnreadable: result.litres === null,
     decilitres: readDecilitres(result.litres) ?? record.decilitres,
     grade: result.grade || record.grade,
     pricePerLitre: result.pricePerLitre ?? record.pricePerLitre,

@@ -21,8 +21,9 @@ const sumRecords = (records) => ({
 
 /**
  * Summarizes one attendant's `records` at a station from `startsAt` until before `endsAt`. The
- * totals include queued and conflicting fills, because their fuel left the pump. The lists are
- * newest first, and `problems` and `queued` also hold the fills of other periods.
+ * totals include queued and conflicting fills, because their fuel left the pump. Like the manager's
+ * sales, they omit an unreadable item until an operator records it. The lists are newest first,
+ * and `problems` and `queued` also hold the fills of other periods.
  */
 export function summarizePeriod(records, { stationId, startsAt, endsAt }) {
   const sortedRecords = [...records].sort((first, second) => second.redeemedAt - first.redeemedAt);
@@ -30,7 +31,9 @@ export function summarizePeriod(records, { stationId, startsAt, endsAt }) {
     (record) =>
       record.stationId === stationId && record.redeemedAt >= startsAt && record.redeemedAt < endsAt,
   );
-  const dispensedRecords = periodRecords.filter((record) => !isReversed(record));
+  const dispensedRecords = periodRecords.filter(
+    (record) => !isReversed(record) && !record.isUnreadable,
+  );
 
   return {
     problems: sortedRecords.filter(hasProblem),

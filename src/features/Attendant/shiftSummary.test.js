@@ -1,6 +1,7 @@
 import { STATION_LINK } from '../../../dev/api/attendantHandlers';
 import { FIXED_TIME, HOUR_MS } from '../../../dev/api/fixtures';
 import { buildRecord } from '../../../dev/testing/attendant';
+import { applyResult } from './redemptionRecords';
 import { summarizePeriod } from './shiftSummary';
 
 const PERIOD = {
@@ -38,6 +39,12 @@ test.each([
   ['is dated at the start of the next shift', { redeemedAt: PERIOD.endsAt }],
 ])('the totals leave out a fill that %s', (_name, overrides) => {
   expect(summarizePeriod([buildRecord(overrides)], PERIOD).total.count).toBe(0);
+});
+
+test('the totals leave out an item that the server could not read', () => {
+  const result = { status: 'rejected_conflict', conflictReason: 'invalid_item', litres: null };
+
+  expect(summarizePeriod([applyResult(buildRecord(), result)], PERIOD).total.count).toBe(0);
 });
 
 test("an earlier shift's waiting fill is still listed", () => {

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { attendantApi } from '../../services/Attendant/attendantApi';
-import { updateRecords } from './redemptionLog';
+import { storeResults } from './redemptionLog';
 import {
   selectIsSyncing,
   selectSendableQueue,
@@ -36,7 +36,7 @@ const syncBatch = (batch) => async (dispatch) => {
   if (error) {
     return { error };
   }
-  return dispatch(updateRecords((records) => applyResults(records, batch, data.results)));
+  return dispatch(storeResults((records) => applyResults(records, batch, data.results)));
 };
 
 /** A thunk that sends the queue in order, unless a sync is already running. */

@@ -27,11 +27,13 @@ export function CorrectionScreen({ navigation, route }) {
   const confirmLabel = t('correction.confirm', { litres: formatLitres(entry.decilitres) });
 
   async function saveCorrection() {
+    setError(null);
     const result = await dispatch(correctRedemption(record, entry.decilitres));
     if (result.error) {
       haptics.notifyError();
       setError(result.error);
-    } else {
+    } else if (navigation.isFocused()) {
+      // After a late answer, going back would close whichever screen is open by then.
       haptics.notifySuccess();
       navigation.goBack();
     }
@@ -52,6 +54,7 @@ export function CorrectionScreen({ navigation, route }) {
           <Button
             label={entry.problem === 'empty' ? t('record.confirmEmpty') : confirmLabel}
             disabled={Boolean(entry.problem)}
+            requiresConnection={!record.passCode}
             onPress={saveCorrection}
           />
         </>

@@ -66,6 +66,7 @@ export function ProblemNotices({ record }) {
           tone={getProblemTone(record)}
           title={t(`fill.conflictReasons.${conflictReason}`)}
           message={t(`fill.resolutions.${getConflictOutcome(record)}`, {
+            context: record.isUnreadable ? 'unreadable' : record.resolution,
             heldLitres: formatLitres(heldDecilitres),
             paidLitres: formatLitres(payableDecilitres),
           })}

@@ -19,6 +19,7 @@ export function ReversalPrompt({ record, onReversed, onCancel }) {
   const isUncharged = Boolean(record.conflictReason) && record.resolution !== 'charged';
 
   const [confirmReversal, isPending] = useAsyncAction(async () => {
+    setError(null);
     const result = await dispatch(reverseRedemption(record));
     setError(result.error);
     if (!result.error) {

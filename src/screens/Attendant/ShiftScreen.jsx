@@ -56,7 +56,8 @@ function EmptyShift({ query }) {
   return isOnline ? <QueryState query={query}>{() => emptyState}</QueryState> : emptyState;
 }
 
-function ShiftNotices({ query }) {
+/** The rows come from the stored log, so they can be stale while `query` has no data. */
+function ShiftNotices({ query, rows }) {
   const { t } = useTranslation('attendant');
   const isOnline = useIsOnline();
   const unsendableCount = useSelector(selectUnsendableCount);
@@ -64,7 +65,7 @@ function ShiftNotices({ query }) {
   return (
     <>
       {isOnline ? <QueueBanner /> : <OfflineBanner message={t('shift.offline')} />}
-      <StaleDataBanner query={query} />
+      <StaleDataBanner query={rows.length > 0 ? { ...query, data: rows } : query} />
       {unsendableCount > 0 && (
         <Banner tone="neutral" message={t('queue.others', { count: unsendableCount })} />
       )}
@@ -140,7 +141,7 @@ export function ShiftScreen() {
                 onChange={setPeriodId}
               />
             )}
-            <ShiftNotices query={query} />
+            <ShiftNotices query={query} rows={rows} />
             {summary.total.count > 0 && (
               <>
                 <ShiftTotals summary={summary} />

@@ -1,8 +1,16 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
 
 import { buildRedemption, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
-import { buildStationData } from '../../../dev/testing/attendant';
-import { openScanner, pressButton, queueRedemption } from '../../../dev/testing/attendantScreens';
+import { respondWithError } from '../../../dev/api/responses';
+import { buildStationData, PASS_CODE } from '../../../dev/testing/attendant';
+import {
+  openScanner,
+  pressButton,
+  queueRedemption,
+  scanFrames,
+} from '../../../dev/testing/attendantScreens';
 import { apiServer, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
 
 /** Opens the scanner of an attendant who has one 8 L fill from another phone. */
@@ -86,6 +94,44 @@ test('a held fill is not shown as paid', async () => {
   expect(await screen.findByText(/Payment for 5 L waits/)).toBeVisible();
 });
 
+test('a declined hold can still be paid when the customer repays it', async () => {
+  await openWithServerRedemption({
+    status: 'rejected_conflict',
+    conflictReason: 'litres_unavailable',
+    resolution: 'charged',
+    payableLitres: '0.0',
+  });
+
+  await pressButton('Review');
+  await pressButton(/Not paid/);
+
+  expect(await screen.findByText(/unless the customer repays it/)).toBeVisible();
+});
+
+test('a sync result that cannot be stored does not deny the fill', async () => {
+  const { device } = await queueRedemption();
+  apiServer.override('POST', '/redemptions/sync', () => {
+    AsyncStorage.getItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    return HttpResponse.json({ results: [buildRedemption({ changeRefusal: '' })] });
+  });
+  apiServer.override('GET', '/attendant/redemptions', () => new Promise(() => {}));
+
+  await setIsOnline(device, true);
+
+  expect(await screen.findByText(/This reached Zadza/)).toBeVisible();
+});
+
+test('stored fills are marked as stale if their first download fails', async () => {
+  const { device } = await openWithServerRedemption();
+  await screen.findByText('1 fill · 8 L');
+  apiServer.override('GET', '/attendant/redemptions', () => respondWithError(500, 'server_error'));
+  await restartApp(device);
+
+  await openShiftScreen();
+
+  expect(await screen.findByText(/may be out of date/)).toBeVisible();
+});
+
 test("an operator's reversal stays out of the total after an offline restart", async () => {
   const { device, database } = await openWithServerRedemption();
   await screen.findByText('1 fill · 8 L');
@@ -124,6 +170,73 @@ test('an unanswered reversal offers Close, because it cannot be cancelled', asyn
 
   await screen.findAllByText(/this may have gone through/);
   expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test("a retried reversal drops the first attempt's error", async () => {
+  const { database } = await openWithServerRedemption();
+  await pressButton(/1 fill/);
+  await pressButton(/Synced/);
+  await pressButton('Reverse this fill');
+  const path = `/redemptions/${database.shiftRedemptions[0].id}/reverse`;
+  apiServer.override('POST', path, () => respondWithError(409, 'action_expired'));
+  await pressButton('Reverse fill');
+  await screen.findByText(/nothing was changed/);
+  apiServer.override('POST', path, () => new Promise(() => {}));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Reverse fill' }));
+
+  expect(screen.queryByText(/nothing was changed/)).toBeNull();
+});
+
+describe('the correction of a fill from another phone', () => {
+  async function enterCorrection() {
+    const app = await openWithServerRedemption();
+    await pressButton(/1 fill/);
+    await pressButton(/Synced/);
+    await pressButton('Correct the litres');
+    await pressButton('7');
+    return { ...app, path: `/redemptions/${app.database.shiftRedemptions[0].id}/correct` };
+  }
+
+  const confirmCorrection = () =>
+    userEvent.press(screen.getByRole('button', { name: 'Change to 7 L' }));
+
+  test('says that it may have gone through while it is unanswered', async () => {
+    const { path } = await enterCorrection();
+    apiServer.dropNextResponse('POST', path, { staysUnreachable: true });
+
+    await confirmCorrection();
+
+    expect(await screen.findByText(/this may have gone through/)).toBeVisible();
+  });
+
+  test("drops the first attempt's error when it is retried", async () => {
+    const { path } = await enterCorrection();
+    apiServer.override('POST', path, () => respondWithError(409, 'action_expired'));
+    await confirmCorrection();
+    await screen.findByText(/nothing was changed/);
+    apiServer.override('POST', path, () => new Promise(() => {}));
+
+    await confirmCorrection();
+
+    expect(screen.queryByText(/nothing was changed/)).toBeNull();
+  });
+
+  test("leaves the next customer's form open when its answer comes late", async () => {
+    const { device, database, path } = await enterCorrection();
+    let respond;
+    apiServer.override('POST', path, () => new Promise((resolve) => (respond = resolve)));
+    await confirmCorrection();
+    await pressButton('Back');
+    await pressButton('Back');
+    await scanFrames(device, PASS_CODE);
+    await screen.findByText('Valid pass');
+
+    await act(async () => respond(HttpResponse.json(database.shiftRedemptions[0])));
+
+    await pressButton('8');
+    expect(screen.getByRole('button', { name: 'Confirm 8 L' })).toBeEnabled();
+  });
 });
 
 test('the reversal of an uncharged fill promises no litres once its status changes', async () => {

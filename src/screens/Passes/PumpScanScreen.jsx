@@ -34,6 +34,7 @@ function OfferDialog({ pumpCode: { id, stationName }, pass, limit, onOffered, on
   const [error, setError] = useState(null);
 
   async function confirmOffer() {
+    setError(null);
     const codes = dispatch(createOwnerCodes(pass, limit));
     const result = codes
       ? await offerPass({ id, passCode: codes.qrText })
@@ -120,7 +121,7 @@ export function PumpScanScreen({ navigation, route }) {
           pumpCode={scan.data}
           pass={pass}
           limit={limit}
-          onOffered={navigation.goBack}
+          onOffered={() => navigation.isFocused() && navigation.goBack()}
           onCancel={navigation.goBack}
         />
       )}

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import QRCode from 'react-native-qrcode-svg';
 
 import { buildPass, getTimeAfter, HOUR_MS } from '../../../dev/api/fixtures';
 import { DEVICE_KEY } from '../../../dev/api/offlineTokens';
 import { PUMP_CODE_ID } from '../../../dev/api/passCodeHandlers';
+import { respondWithError } from '../../../dev/api/responses';
 import { CLAIMS, TOKEN } from '../../../dev/testing/attendant';
 import { pressButton, scanFrames } from '../../../dev/testing/attendantScreens';
 import {
@@ -87,6 +88,46 @@ test("scanning an attendant's code offers the pass after a confirmation", async 
 
   await screen.findByText('Pass offered to Avondale Service Station');
   expect(decodeLiveCode(database.offeredPassCode).token.claims.passId).toBe(CLAIMS.passId);
+});
+
+describe('an offer to an attendant', () => {
+  const OFFER_PATH = `/pump-codes/${PUMP_CODE_ID}/offer`;
+
+  async function openOfferDialog() {
+    const app = await openCode();
+    await pressButton('Scan a code');
+    await scanFrames(app.device, encodePumpCode(PUMP_CODE_ID));
+    await screen.findByText('Fill up at Avondale Service Station?');
+    return app;
+  }
+
+  const confirmOffer = () => userEvent.press(screen.getByRole('button', { name: 'Use this pass' }));
+
+  test("drops the first attempt's error when it is retried", async () => {
+    await openOfferDialog();
+    apiServer.override('POST', OFFER_PATH, () => respondWithError(409, 'action_expired'));
+    await confirmOffer();
+    await screen.findByText(/nothing was changed/);
+    apiServer.override('POST', OFFER_PATH, () => new Promise(() => {}));
+
+    await confirmOffer();
+
+    expect(screen.queryByText(/nothing was changed/)).toBeNull();
+  });
+
+  test('leaves Fill up open when its answer comes late', async () => {
+    const { device } = await openOfferDialog();
+    apiServer.dropNextResponse('POST', OFFER_PATH, { staysUnreachable: true });
+    await confirmOffer();
+    await screen.findAllByText(/may have gone through/);
+    await pressButton('Close');
+    await setIsOnline(device, false);
+
+    await setIsOnline(device, true);
+
+    await screen.findByText('Pass offered to Avondale Service Station');
+    expect(screen.getByLabelText('Pass QR code')).toBeVisible();
+  });
 });
 
 describe('the merge offer', () => {
