@@ -5,6 +5,7 @@ from decimal import Decimal
 from uuid import uuid4
 
 import pytest
+from django.utils import timezone
 
 from tests.factories import UserFactory, buy_pass, create_attendant
 from tests.helpers import (
@@ -250,6 +251,24 @@ def test_debt_is_accepted_once_decreased_to_what_its_expired_pass_had(
     redemption = correct_redemption(item["id"], Decimal(8))
 
     assert (redemption.status, sum_usable_litres(user)) == (RedemptionStatus.ACCEPTED, 2)
+    assert_ledger_balances()
+
+
+def test_expired_pass_pays_what_it_had_of_a_fill_scanned_before_its_expiry(
+    attendant, fuel_pass, clock
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(minutes=2))
+    confirmed_at = fuel_pass.expires_at + timedelta(minutes=1)
+    item = build_offline_item(
+        fuel_pass, 15, scannedAt=timezone.now().isoformat(), redeemedAt=confirmed_at.isoformat()
+    )
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    clock.shift(timedelta(hours=1))
+    expire_due_passes()
+
+    sync_redemptions(create_attendant(), item)
+
+    assert Debt.objects.get().outstanding_litres == 5
     assert_ledger_balances()
 
 

@@ -9,7 +9,7 @@ from zadza.passes.balances import debit_pass_with_unsaved_entry
 from zadza.passes.debts import create_debt
 from zadza.passes.expiry import reopen_expired_pass
 from zadza.passes.models import FuelPass, PassStatus
-from zadza.redemptions.models import Redemption, RedemptionStatus, Resolution
+from zadza.redemptions.models import DEBT_REASONS, Redemption, RedemptionStatus, Resolution
 
 
 def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
@@ -45,14 +45,16 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
 
 
 def reopen_pass_for_debt(redemption: Redemption, fuel_pass: FuelPass) -> None:
-    """Let the locked `fuel_pass` pay the debt of its `redemption` from before it expired.
+    """Let the locked `fuel_pass` pay the debt of a `redemption` that began before it expired.
 
     The expiry job expires the litres that the debt leaves.
     """
+    # A code is valid only before its pass expires, but `redeemed_at` can be minutes after the scan.
+    had_valid_code = redemption.conflict_reason in DEBT_REASONS
     if (
         fuel_pass.status == PassStatus.EXPIRED
         and fuel_pass.owner_id == redemption.owner_id
-        and redemption.redeemed_at <= fuel_pass.expires_at
+        and (had_valid_code or redemption.redeemed_at <= fuel_pass.expires_at)
     ):
         reopen_expired_pass(fuel_pass)
 
