@@ -1,10 +1,16 @@
 // The rare outcomes of a transfer and a purchase, and of a user action whose response was lost.
-import { API_URL, callApi, captureWhenVisible, clickButton, editResponses, test } from '../support';
+import {
+  API_URL,
+  callApi,
+  captureWhenVisible,
+  clickButton,
+  editResponses,
+  PURCHASE_URL,
+  test,
+} from '../support';
 import { startPayment, WALLETS } from '../support/payments';
 import { signInBySms } from '../support/profile';
 import { createTransfer } from '../support/transfers';
-
-const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
 
 test('a transfer that ended without its sender', async ({ openApp }) => {
   const { sender, transfer } = await createTransfer();

@@ -8,6 +8,7 @@ import {
   DEMO_MOTORIST_PHONE,
   editResponses,
   expect,
+  PASS_LIST_URL,
   redeemPass,
   goOffline,
   test,
@@ -24,7 +25,6 @@ const OWNER = {
   ],
 };
 const DEBTS = [{ grade: 'diesel', litres: '7.5' }];
-const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
 
 function editPasses(page, changes) {
   return editResponses(page, PASS_LIST_URL, (body) => ({

@@ -8,13 +8,12 @@ import {
   editResponses,
   expect,
   goOffline,
+  PASS_LIST_URL,
+  PURCHASE_URL,
   test,
 } from '../support';
 import { capturePage, DESKTOP, followColorScheme, signInOperator } from '../support/backOffice';
 import { payByWallet, startPayment, WALLETS } from '../support/payments';
-
-const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
-const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
 
 const openBuy = (page) => page.getByRole('tab', { name: 'Buy' }).click();
 

@@ -2,6 +2,9 @@ import { controlDevice } from './device';
 import { getDevToolsSession } from './devTools';
 import { API_URL } from './environment';
 
+export const PASS_LIST_URL = new RegExp(`^${API_URL}/passes(/changes)?(\\?|$)`);
+export const PURCHASE_URL = new RegExp(`^${API_URL}/purchases/[0-9a-f-]{36}$`);
+
 // `BrowserContext.setOffline` would also block the preview's own files, and so a cold start.
 const API_OFFLINE_CONDITIONS = {
   urlPattern: `*://${new URL(API_URL).host}/*`,
