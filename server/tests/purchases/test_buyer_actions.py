@@ -37,9 +37,21 @@ class TestOmari:
         assert buyer.submit_otp(purchase).json()["status"] == "paid"
 
     def test_third_incorrect_code_fails_the_purchase(self, buyer, purchase):
-        responses = [buyer.submit_otp(purchase, "1") for _ in range(3)]
+        responses = [buyer.submit_otp(purchase, code) for code in ("1", "2", "3")]
 
         assert responses[-1].json()["failureCode"] == "incorrect_otp"
+
+    def test_repeated_incorrect_code_uses_one_attempt(self, buyer, purchase):
+        responses = [buyer.submit_otp(purchase, "1") for _ in range(2)]
+
+        assert responses[-1].json()["details"] == {"attemptsLeft": 2}
+        assert buyer.count_requests("/omari/request") == 1
+
+    def test_repeated_incorrect_code_after_expiry_returns_the_purchase(self, buyer, purchase):
+        buyer.submit_otp(purchase, "1")
+        buyer.advance_time(minutes=10)
+
+        assert buyer.submit_otp(purchase, "1").json()["status"] == "expired"
 
     def test_unanswered_debit_is_not_sent_again(self, buyer, purchase):
         buyer.provider_server.replace_response("/omari/request", Response("", 504))

@@ -81,6 +81,8 @@ class Purchase(BaseModel):
     # When the buyer submitted the O'Mari code or returned from the card form.
     submitted_at = models.DateTimeField(null=True)
     otp_attempt_count = models.PositiveSmallIntegerField(default=0)
+    # Identifies a repeat of the last code that O'Mari refused, as after a lost response.
+    incorrect_otp_hash = models.CharField(max_length=64, blank=True, db_default="")
     provider_ref = models.CharField(max_length=64, blank=True)
     provider_session = models.JSONField(default=dict)
     # The latest `PaymentState`.
