@@ -95,6 +95,15 @@ def test_refusal_gives_the_litres_and_nothing_about_the_price(buyer):
     assert "price" not in response.text
 
 
+def test_remainder_below_the_minimum_order_is_not_offered(buyer):
+    PurchaseLimit.objects.create(max_daily_litres=23)
+    buyer.place_order(litres=20)
+
+    response = buyer.post("/purchases", build_order(litres=5))
+
+    assert response.json()["details"] == {"availableLitres": 0}
+
+
 def test_debt_can_be_paid_at_the_limit(buyer):
     PurchaseLimit.objects.create(max_daily_litres=0)
     create_debt(owner_id=buyer.user.id, reference_id=uuid4(), grade="diesel", litres=Decimal("7.5"))

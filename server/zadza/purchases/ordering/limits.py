@@ -53,7 +53,8 @@ def calculate_available_litres(user_id: UUID, grade: str) -> int:
         remainders.append(limit.max_pre_rise_litres - _sum_litres(pre_rise_orders))
     # A debt can always be paid, by one order at a time.
     debt_order_litres = 0 if pending_litres else _calculate_debt_order_litres(user_id, grade)
-    return max(min(remainders), debt_order_litres)
+    available_litres = max(min(remainders), debt_order_litres)
+    return available_litres if available_litres >= MIN_ORDER_LITRES else 0
 
 
 def require_within_limits(user_id: UUID, *, grade: str, litres: int) -> None:
