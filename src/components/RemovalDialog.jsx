@@ -8,6 +8,7 @@ export function RemovalDialog({ successMessage, onRemove, onClose, ...props }) {
   const [error, setError] = useState(null);
 
   async function confirmRemoval() {
+    setError(null);
     const result = await onRemove();
     setError(result.error);
     if (result.error) return;

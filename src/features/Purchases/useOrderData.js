@@ -11,6 +11,7 @@ import {
   purchasesApi,
   useGetBuyerDefaultsQuery,
   useGetOfferedMethodsQuery,
+  useGetPriceHistoryQuery,
   useGetPricesQuery,
   useGetSavedMethodsQuery,
 } from '../../services/Purchases/purchasesApi';
@@ -54,12 +55,14 @@ export function useOrderData() {
     user: useGetMeQuery(),
     defaults: useGetBuyerDefaultsQuery(),
   };
+  const historyQuery = useGetPriceHistoryQuery();
   const latestGrade = useGetCurrentPassesQuery().data?.[0]?.grade;
   const recipients = useGetRecipientsQuery().data;
   const lastOrder = useSelector(selectLastOrder);
   const isOnline = useIsOnline();
   const dayKey = toDayKey(useServerTime());
   useRefetchWhileFocused(queries.prices, dayKey);
+  useRefetchWhileFocused(historyQuery, dayKey);
   useRefetchWhileFocused(queries.offeredMethods, dayKey);
   useRefetchWhileFocused(queries.defaults, dayKey);
 
@@ -67,10 +70,18 @@ export function useOrderData() {
   const incompleteQuery = Object.values(queries).find(
     (query) => query.data === undefined && (isOnline || query !== queries.defaults),
   );
-  const refetch = () => Promise.all(Object.values(queries).map((query) => query.refetch()));
+  const allQueries = [...Object.values(queries), historyQuery];
+  const failedQuery = allQueries.find(({ isError }) => isError);
+  const refetch = () => Promise.all(allQueries.map((query) => query.refetch()));
   const values = Object.entries(queries).map(([name, { data }]) => [name, data]);
+  const optionalValues = {
+    latestGrade,
+    lastOrder,
+    recipients,
+    priceHistory: historyQuery.data ?? [],
+  };
 
   return incompleteQuery
     ? { ...incompleteQuery, refetch }
-    : { data: { ...Object.fromEntries(values), latestGrade, lastOrder, recipients }, refetch };
+    : { ...failedQuery, data: { ...Object.fromEntries(values), ...optionalValues }, refetch };
 }

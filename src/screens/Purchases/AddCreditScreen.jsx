@@ -11,6 +11,7 @@ import {
   QueryState,
   Screen,
   SectionHeader,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
@@ -87,6 +88,7 @@ export function AddCreditScreen({ navigation }) {
         account && <Button label={t('deposit.share')} icon="share-outline" onPress={shareDetails} />
       }
     >
+      <StaleDataBanner query={query} />
       <QueryState query={query}>
         {(details) =>
           account ? (

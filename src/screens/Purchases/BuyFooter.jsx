@@ -72,6 +72,11 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
   // A provider asks for its own approval, but credit is spent at once.
   const needsConfirmation = order.isCoveredByCredit && !order.repeatsCreditPurchase;
 
+  // The blocker explains the refusal, which is no longer true once the blocker ends.
+  if (blocker && refusal) {
+    setRefusal(null);
+  }
+
   async function submitOrder(submittedOrder, options) {
     const createOrder = submittedOrder.isBulk ? createBulkOrder : createPurchase;
     const result = await createOrder({ ...toPurchaseRequest(submittedOrder), ...options });
@@ -91,13 +96,14 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
 
   function startOrder() {
     onPay();
+    setRefusal(null);
     setShownOrder(order);
     return needsConfirmation ? setIsConfirming(true) : submitOrder(order);
   }
 
   return (
     <>
-      <ErrorBanner error={blocker || isUnconfirmedPayment(error) ? null : error} />
+      <ErrorBanner error={isUnconfirmedPayment(error) ? null : error} />
       {isShortScreen && isMethodUsed && <SelectedMethod order={order} onChange={onChangeMethod} />}
       <Button
         label={getPayLabel(order, t)}
@@ -119,7 +125,7 @@ export function BuyFooter({ order, onChangeMethod, onPay, onPlaced }) {
         onCancel={() => setIsConfirming(false)}
       />
       <UnconfirmedPaymentDialog
-        error={blocker ? null : error}
+        error={error}
         onConfirm={() => submitOrder(shownOrder, { acceptUnconfirmed: true })}
         onCancel={() => setRefusal(null)}
       />

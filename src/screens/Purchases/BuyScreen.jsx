@@ -2,11 +2,20 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
-import { Button, EmptyState, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
+import {
+  Button,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Skeleton,
+  StaleDataBanner,
+} from '../../components';
 import { createDraft, resolveOrder, toFixedDraft } from '../../features/Purchases/order';
+import { buildPriceTrend } from '../../features/Purchases/priceTrend';
 import { orderPlaced } from '../../features/Purchases/purchasesSlice';
 import { useOrderData } from '../../features/Purchases/useOrderData';
-import { usePriceTrend } from '../../features/Purchases/usePriceTrend';
+import { useServerTime } from '../../hooks/useServerTime';
 import { BuyFooter } from './BuyFooter';
 import { OrderForm } from './OrderForm';
 import { PaymentSheet } from './PaymentSheet';
@@ -68,9 +77,10 @@ export function BuyScreen({ navigation, route }) {
   const [draft, changeDraft] = useDraft(route.params);
   const [isChoosingMethod, setIsChoosingMethod] = useState(false);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const now = useServerTime();
   const { data } = query;
   const order = data?.prices.some(({ onSale }) => onSale) ? resolveOrder(draft, data) : null;
-  const priceTrend = usePriceTrend(order?.grade);
+  const priceTrend = order && buildPriceTrend(data.priceHistory, order.grade, now);
 
   // After a change of tab, Buy starts again from the preferred method, which may have changed, and
   // an abandoned order for someone else must not become the next order that Pay repeats.
@@ -126,6 +136,7 @@ export function BuyScreen({ navigation, route }) {
         )
       }
     >
+      <StaleDataBanner query={query} />
       <QueryState query={query} skeleton={<BuySkeleton />}>
         {({ prices, user }) =>
           order ? (

@@ -22,6 +22,7 @@ function OtpForm({ purchase, error, onErrorChange }) {
 
   // SMS autofill can fill the field, so only the button debits the wallet.
   const [submitCode, isSubmitting] = useAsyncAction(async () => {
+    onErrorChange(null);
     const result = await submitPaymentCode({ purchaseId: purchase.id, code });
     if (result.error) {
       haptics.notifyError();

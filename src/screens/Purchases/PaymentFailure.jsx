@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, IconCircle, Screen, Text } from '../../components';
+import { Banner, Button, IconCircle, OfflineBanner, Screen, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { toBuyParams } from '../../features/Purchases/order';
 import { getOutcome } from '../../features/Purchases/outcome';
@@ -72,6 +72,7 @@ export function PaymentFailure({ purchase }) {
         )
       }
     >
+      {name === 'inReview' && <OfflineBanner />}
       <View className="items-center gap-2 py-2">
         <IconCircle name={icon} tone={tone} size={88} />
         <Text role="heading" variant="title" className="pt-1 text-center">

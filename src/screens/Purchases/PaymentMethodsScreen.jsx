@@ -12,6 +12,7 @@ import {
   OfflineBanner,
   QueryState,
   Screen,
+  StaleDataBanner,
 } from '../../components';
 import { getSavedMethodName, isWallet } from '../../features/Purchases/paymentMethods';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -91,6 +92,7 @@ export function PaymentMethodsScreen() {
         {(savedMethods) => (
           <>
             <OfflineBanner />
+            <StaleDataBanner query={query} />
             <SavedMethodList savedMethods={savedMethods} />
             {defaults?.takesBankTransfers && (
               <ListCard>

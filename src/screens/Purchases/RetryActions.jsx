@@ -67,16 +67,17 @@ export function RetryActions({ purchase }) {
     }
   }
 
+  function startRetry() {
+    setRefusal({});
+    return submitRetry({ acceptUnconfirmed: false });
+  }
+
   const confirmRetry = (changes) => submitRetry({ ...confirmations, ...changes });
 
   return (
     <>
       <ErrorBanner error={hasTotalChanged || isUnconfirmedPayment(error) ? null : error} />
-      <Button
-        label={t('actions.retry')}
-        requiresConnection
-        onPress={() => submitRetry({ acceptUnconfirmed: false })}
-      />
+      <Button label={t('actions.retry')} requiresConnection onPress={startRetry} />
       <Button
         label={t('failure.changeOrder')}
         variant="secondary"

@@ -20,6 +20,7 @@ export function SavedMethodSheet({ savedMethod, onClose }) {
   const [error, setError] = useState(null);
 
   async function runMutation(mutate, successKey) {
+    setError(null);
     const result = await mutate(savedMethod.id);
     setError(result.error);
     if (!result.error) {
