@@ -119,7 +119,11 @@ function PassSuccess({ purchase }) {
         {pass ? <PassCard pass={pass} /> : <Skeleton height={PASS_CARD_HEIGHT} />}
       </SuccessHeader>
       {purchase.delivery && (
-        <Banner message={t('delivery.failed', { name: purchase.delivery.name })} />
+        <Banner
+          message={t(isActive ? 'delivery.failed' : 'delivery.failedInactive', {
+            name: purchase.delivery.name,
+          })}
+        />
       )}
       <RepaymentBanner purchases={[purchase]} />
       <UnansweredActionBanners />

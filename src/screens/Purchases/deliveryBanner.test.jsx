@@ -17,6 +17,19 @@ test('the banner of a paid order says that it could not be sent on', async () =>
   expect(await screen.findByText(/Not sent to Gogo/)).toBeOnTheScreen();
 });
 
+test('an order that could not be sent on does not offer to send a pass that is gone', async () => {
+  const purchase = buildPurchase();
+  const { database } = await renderApp({ data: { purchases: [purchase] } });
+  completePurchase(database, purchase);
+  Object.assign(database.passes[0], { status: 'consumed', remainingLitres: '0.0' });
+  const recipient = { recipientId: crypto.randomUUID(), name: 'Gogo', method: 'code' };
+  database.purchases[0].delivery = { ...recipient, status: 'failed', batchId: null };
+
+  await navigateTo('Payment', { purchaseId: purchase.id });
+
+  expect(await screen.findByText("We couldn't send it to Gogo.")).toBeOnTheScreen();
+});
+
 test.each([
   ['active', /texting them a code/],
   ['revoked', /Taken back/],
