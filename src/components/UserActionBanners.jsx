@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { NAMESPACES } from '../locales/i18n';
+import { isActionUnconfirmed } from '../services/apiError';
 import {
   lateAnswerDismissed,
   selectHasUnconfirmedAction,
@@ -18,7 +19,7 @@ function getTone(error) {
   if (!error) {
     return 'accent';
   }
-  return ['action_too_old', 'action_unconfirmed'].includes(error.code) ? 'warning' : 'danger';
+  return isActionUnconfirmed(error) ? 'warning' : 'danger';
 }
 
 /** A banner for each user action whose response was lost, until its answer is known. */

@@ -44,6 +44,11 @@ export function isOutcomeUnknown(error) {
   return isNetworkError(error) || error?.status >= 500;
 }
 
+/** True for the final error of a user action that the server may have applied. */
+export function isActionUnconfirmed(error) {
+  return ['action_too_old', 'action_unconfirmed'].includes(error?.code);
+}
+
 /** True when the session began or ended during the request: the reset of the API aborts it. */
 export function isAbortError(error) {
   return error?.name === 'AbortError';

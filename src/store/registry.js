@@ -40,7 +40,6 @@ import { userActionsSlice } from '../state/userActionsSlice';
 export const slices = [
   deviceKeySlice,
   lockSlice,
-  pendingIdentitySlice,
   redemptionLogSlice,
   connectivitySlice,
   sessionSlice,
@@ -57,6 +56,7 @@ export const persistedSlices = [
   { slice: clockSlice, version: 1 },
   { slice: lateAnswersSlice, version: 1 },
   { slice: passesSlice, version: 1 },
+  { slice: pendingIdentitySlice, version: 1 },
   { slice: preferencesSlice, version: 1 },
   { slice: purchasesSlice, version: 1 },
   { slice: transfersSlice, version: 1 },

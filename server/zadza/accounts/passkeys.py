@@ -88,7 +88,7 @@ def authenticate_passkey(credential: dict[str, Any]) -> User:
         passkeys = Passkey.objects.filter(credential_id=assertion.raw_id)
         passkey = passkeys.select_related("user").first()
         if passkey is None:
-            raise DomainError("passkey_unknown", "That passkey was removed. Sign in with a code.")
+            raise DomainError("passkey_unknown", "No account has that passkey. Use a code.")
         result = webauthn.verify_authentication_response(
             credential=assertion,
             credential_public_key=bytes(passkey.public_key),

@@ -2,16 +2,18 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { signedIn } from '../../state/sessionSlice';
 
-/** A social identity that no account has yet: `{provider, identityTicket}` until sign-in, or null. */
+const initialState = { identity: null };
+
+/** A social identity that no account has yet: `{provider, identityTicket, expiresAt}` until sign-in. */
 export const pendingIdentitySlice = createSlice({
   name: 'pendingIdentity',
-  initialState: null,
+  initialState,
   reducers: {
-    identityVerified: (_state, { payload }) => payload,
-    identityDiscarded: () => null,
+    identityVerified: (_state, { payload }) => ({ identity: payload }),
+    identityDiscarded: () => initialState,
   },
-  extraReducers: (builder) => builder.addCase(signedIn, () => null),
-  selectors: { selectPendingIdentity: (state) => state },
+  extraReducers: (builder) => builder.addCase(signedIn, () => initialState),
+  selectors: { selectPendingIdentity: (state) => state.identity },
 });
 
 export const { identityVerified, identityDiscarded } = pendingIdentitySlice.actions;

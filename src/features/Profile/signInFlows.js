@@ -1,11 +1,10 @@
 // Thunks that combine the server's challenge with a system prompt. Run them with `useSignInFlow`.
-// `sessionListeners` starts the session of a sign-in.
+// `sessionListeners` starts the session of a sign-in, and `profileListeners` stores a new identity.
 import { i18n } from '../../locales/i18n';
 import { securityApi } from '../../services/Profile/securityApi';
 import { signInMethodsApi } from '../../services/Profile/signInMethodsApi';
 import { showToast } from '../../utils/toast';
 import { describeDevice } from '../Auth/describeDevice';
-import { identityVerified } from './pendingIdentitySlice';
 
 /** Resolves to the response's body, or rejects with its ApiError. */
 const callEndpoint = (endpoint, body) => (dispatch) =>
@@ -27,10 +26,7 @@ export const signInWithProvider =
     const credential = await dispatch(requestSocialCredential(provider));
     if (!credential) return;
     const body = { ...credential, ...(await describeDevice(device)) };
-    const { identityTicket } = await dispatch(callEndpoint(endpoints.verifySocialCredential, body));
-    if (identityTicket) {
-      dispatch(identityVerified({ provider, identityTicket }));
-    }
+    await dispatch(callEndpoint(endpoints.verifySocialCredential, body));
   };
 
 export const linkProvider = (provider) => async (dispatch) => {

@@ -5,8 +5,10 @@ import {
   Button,
   DiscardGuard,
   ErrorBanner,
+  OfflineBanner,
   QueryState,
   Screen,
+  StaleDataBanner,
   Text,
   TextField,
 } from '../../components';
@@ -50,6 +52,8 @@ export function CompanyScreen({ navigation }) {
       <QueryState query={userQuery}>
         {(user) => (
           <>
+            <OfflineBanner />
+            <StaleDataBanner query={userQuery} />
             <Text color="textSecondary">{t('company.introduction')}</Text>
             {Object.entries(FIELDS).map(([name, inputProps]) => (
               <TextField

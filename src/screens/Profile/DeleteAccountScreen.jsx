@@ -5,9 +5,11 @@ import {
   Button,
   ListCard,
   ListRow,
+  OfflineBanner,
   QueryState,
   RemovalDialog,
   Screen,
+  StaleDataBanner,
   Text,
 } from '../../components';
 import { useUnsyncedRedemptionCount } from '../../features/Attendant/useUnsyncedRedemptionCount';
@@ -115,6 +117,8 @@ export function DeleteAccountScreen() {
       }
     >
       <RestrictionBanner isForSettings />
+      {check && <OfflineBanner />}
+      <StaleDataBanner query={checkQuery} />
       <QueryState query={checkQuery}>
         {({ blockers, creditBalance }) =>
           isBlocked ? (

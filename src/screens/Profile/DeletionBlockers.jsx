@@ -5,6 +5,9 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatVolume } from '../../utils/litres';
 import { formatAmount } from '../../utils/money';
 
+// A fleet can have hundreds of passes, which the server lists last.
+const MAX_ROW_COUNT = 20;
+
 /** The screen that resolves each type of blocker, except a debt, which a purchase repays. */
 const BLOCKER_LINKS = {
   pass: (id) => ({ icon: 'wallet-outline', route: 'PassDetail', params: { passId: id } }),
@@ -36,6 +39,7 @@ function BlockerRow({ blocker: { type, id, grade, litres, amount } }) {
 
 export function DeletionBlockers({ blockers, unsyncedCount }) {
   const { t } = useTranslation('profile');
+  const hiddenCount = blockers.length - MAX_ROW_COUNT;
 
   return (
     <>
@@ -50,9 +54,10 @@ export function DeletionBlockers({ blockers, unsyncedCount }) {
             subtitle={t('deletion.unsyncedHint')}
           />
         )}
-        {blockers.map((blocker, index) => (
+        {blockers.slice(0, MAX_ROW_COUNT).map((blocker, index) => (
           <BlockerRow key={blocker.id ?? index} blocker={blocker} />
         ))}
+        {hiddenCount > 0 && <ListRow title={t('deletion.moreBlockers', { number: hiddenCount })} />}
       </ListCard>
     </>
   );

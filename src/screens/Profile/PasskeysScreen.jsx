@@ -136,7 +136,7 @@ export function PasskeysScreen() {
     >
       <RestrictionBanner isForSettings />
       <ErrorBanner error={error} />
-      <OfflineBanner />
+      {passkeysQuery.data && <OfflineBanner />}
       <StaleDataBanner query={passkeysQuery} />
       <QueryState query={passkeysQuery}>
         {(passkeys) => <PasskeyList passkeys={passkeys} />}

@@ -9,10 +9,9 @@ import {
   selectAppearance,
   selectLanguage,
 } from '../../features/Preferences/preferencesSlice';
+import { showActionError } from '../../features/Profile/actionErrorToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUpdateMeMutation } from '../../services/Auth/authApi';
-import { getErrorText } from '../../utils/errorText';
-import { showToast } from '../../utils/toast';
 import { LanguageSheet } from './LanguageSheet';
 
 const APPEARANCE_ICONS = {
@@ -81,7 +80,7 @@ function SmsReceiptsRow({ isEnabled }) {
   async function toggleReceipts() {
     const { error } = await updateMe({ smsReceipts: !isChecked });
     if (error) {
-      showToast({ type: 'error', title: t('notSaved'), message: getErrorText(error) });
+      showActionError(error, t('notSaved'));
     }
   }
 

@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { LinkRow, ListCard, OfflineBanner, QueryState, Screen, Skeleton } from '../../components';
+import {
+  LinkRow,
+  ListCard,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  Skeleton,
+  StaleDataBanner,
+} from '../../components';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { AccountCard } from './AccountCard';
 import { PreferenceSettings } from './PreferenceSettings';
@@ -15,6 +23,7 @@ export function ProfileScreen() {
   return (
     <Screen title={t('tabs.Profile')} onRefresh={userQuery.refetch}>
       {user && <OfflineBanner message={t('home.offline')} />}
+      <StaleDataBanner query={userQuery} />
       <QueryState query={userQuery} skeleton={<Skeleton height={96} />}>
         {() => <AccountCard user={user} />}
       </QueryState>

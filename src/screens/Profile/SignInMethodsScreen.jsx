@@ -10,6 +10,7 @@ import {
   QueryState,
   RemovalDialog,
   Screen,
+  StaleDataBanner,
   Text,
   TextLink,
 } from '../../components';
@@ -86,7 +87,7 @@ function MethodList({ user: { phone, authProviders } }) {
     <>
       <Text color="textSecondary">{t('methods.introduction')}</Text>
       <RestrictionBanner isForSettings />
-      <OfflineBanner message={t('changesNeedConnection')} />
+      <OfflineBanner />
       <ErrorBanner error={error} />
       <ListCard>
         <ListRow
@@ -115,6 +116,7 @@ export function SignInMethodsScreen() {
 
   return (
     <Screen title={t('methods.title')}>
+      <StaleDataBanner query={userQuery} />
       <QueryState query={userQuery}>{(user) => <MethodList user={user} />}</QueryState>
     </Screen>
   );

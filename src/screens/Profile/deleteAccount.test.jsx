@@ -33,6 +33,41 @@ test('a blocking pass links to its own screen', async () => {
   });
 });
 
+test('a long list of blockers ends with the count of the rest', async () => {
+  const buildBlocker = () => ({
+    type: 'pass',
+    id: crypto.randomUUID(),
+    grade: 'diesel',
+    litres: '5.0',
+    amount: null,
+  });
+
+  await openDeletion({ deletionBlockers: Array.from({ length: 200 }, buildBlocker) });
+
+  expect(await screen.findByText('And 180 more')).toBeVisible();
+  expect(screen.getAllByText(/Diesel pass/)).toHaveLength(20);
+});
+
+test('a payout, which cannot be cancelled once approved, offers no cancellation', async () => {
+  const blocker = {
+    type: 'payout',
+    id: crypto.randomUUID(),
+    grade: null,
+    litres: null,
+    amount: '5.00',
+  };
+
+  await openDeletion({ deletionBlockers: [blocker] });
+
+  expect(await screen.findByText("Wait until it's paid")).toBeVisible();
+});
+
+test('credit below the smallest payout is promised no payout', async () => {
+  await openDeletion({ user: buildUser({ creditBalance: '0.40' }) });
+
+  expect(await screen.findByText(/check in Profile whether we can pay it out/)).toBeVisible();
+});
+
 test('unsynced fills block deletion', async () => {
   useUnsyncedRedemptionCount.mockReturnValue(2);
 

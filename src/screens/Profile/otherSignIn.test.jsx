@@ -1,13 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { OTP_CODE } from '../../../dev/api/authHandlers';
-import { buildUser } from '../../../dev/api/fixtures';
+import { buildUser, HOUR_MS } from '../../../dev/api/fixtures';
 import { IDENTITY_TICKET, NONCE } from '../../../dev/api/profileHandlers';
 import { respondWithError } from '../../../dev/api/responses';
 import { createFakeDevice } from '../../../dev/device';
 import { findButton } from '../../../dev/testing/queries';
-import { apiServer, renderApp } from '../../../dev/testing/renderApp';
+import { apiServer, renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { i18n } from '../../locales/i18n';
+
+const readRealTime = Date.now;
+
+afterEach(() => {
+  Date.now = readRealTime;
+});
 
 const listBodies = (method, path) => apiServer.listRequests(method, path).map(({ body }) => body);
 
@@ -18,8 +24,8 @@ async function signInWithCode(user) {
   await screen.findByText('No active passes');
 }
 
-async function startFirstGoogleSignIn() {
-  const { user } = await renderApp({ isSignedIn: false });
+async function startFirstGoogleSignIn(device) {
+  const { user } = await renderApp({ isSignedIn: false, device });
   await user.press(await findButton('Continue with Google'));
   await screen.findByText(/Confirm your mobile number to finish signing in with Google/);
   return user;
@@ -85,6 +91,26 @@ test('a new identity is linked once the number is verified', async () => {
   expect(listBodies('POST', '/me/identity-tickets')).toEqual([{ identityTicket: IDENTITY_TICKET }]);
 });
 
+test('a new identity is linked although the app restarts before the code', async () => {
+  const device = createFakeDevice();
+  const user = await startFirstGoogleSignIn(device);
+  await restartApp(device);
+
+  await signInWithCode(user);
+
+  expect(await screen.findByText('Google is linked')).toBeOnTheScreen();
+});
+
+test('a restart discards a new identity whose ticket has expired', async () => {
+  const device = createFakeDevice();
+  await startFirstGoogleSignIn(device);
+  Date.now = () => readRealTime() + HOUR_MS;
+
+  await restartApp(device);
+
+  expect(await findButton('Continue with Google')).toBeVisible();
+});
+
 test('a cancelled identity is not linked to the next account that signs in', async () => {
   const user = await startFirstGoogleSignIn();
 
@@ -113,6 +139,17 @@ test('a failed system prompt is shown and reported', async () => {
 
   expect(await screen.findByText(/Your phone couldn't finish that/)).toBeVisible();
   expect(device.crashReporter.errors).toEqual([error]);
+});
+
+test('a passkey that the server does not know is not called removed', async () => {
+  apiServer.override('POST', '/auth/passkeys/verify', () =>
+    respondWithError(400, 'passkey_unknown'),
+  );
+  const { user } = await renderApp({ isSignedIn: false });
+
+  await user.press(await findButton('Sign in with a passkey'));
+
+  expect(await screen.findByText(/isn't on any Zadza account/)).toBeVisible();
 });
 
 test('a user who picks no passkey learns how to get one', async () => {

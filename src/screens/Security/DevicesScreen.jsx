@@ -98,7 +98,7 @@ export function DevicesScreen() {
         {(sessions) => (
           <>
             <Text color="textSecondary">{t('devices.introduction')}</Text>
-            <OfflineBanner message={t('profile:changesNeedConnection')} />
+            <OfflineBanner />
             <ListCard>
               {[...sessions]
                 .sort((first, second) => second.isCurrent - first.isCurrent)

@@ -8,9 +8,11 @@ import {
   LinkRow,
   ListCard,
   ListRow,
+  OfflineBanner,
   QueryState,
   Screen,
   SectionHeader,
+  StaleDataBanner,
   SuccessHeader,
 } from '../../components';
 import { formatSessionName } from '../../features/Profile/sessionText';
@@ -150,6 +152,8 @@ export function LostPhoneScreen({ navigation }) {
       <QueryState query={sessionsQuery}>
         {() => (
           <>
+            <OfflineBanner />
+            <StaleDataBanner query={sessionsQuery} />
             <PasskeyReminder />
             <PhoneChoice sessions={otherSessions} keptIds={keptIds} onChange={setKeptIds} />
             <SectionHeader title={t('lostPhone.effects')} />

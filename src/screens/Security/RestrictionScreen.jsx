@@ -7,14 +7,17 @@ import {
   ErrorBanner,
   ListCard,
   ListRow,
+  OfflineBanner,
   Screen,
   SectionHeader,
+  StaleDataBanner,
 } from '../../components';
 import { liftRestrictionWithPasskey } from '../../features/Profile/signInFlows';
 import { useCanUsePasskey } from '../../features/Profile/useCanUsePasskey';
 import { isRestrictionActive, useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useSignInFlow } from '../../features/Profile/useSignInFlow';
 import { useServerTime } from '../../hooks/useServerTime';
+import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetSessionsQuery } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatVolume } from '../../utils/litres';
@@ -55,6 +58,7 @@ function OtherPhoneOptions() {
 
 function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } }) {
   const { t } = useTranslation('security');
+  const userQuery = useGetMeQuery();
   const canUsePasskey = useCanUsePasskey();
   const { runFlow, error } = useSignInFlow();
   const rows = [
@@ -83,6 +87,8 @@ function ActiveRestriction({ restriction: { reason, remainingLitres, endsAt } })
         )
       }
     >
+      <OfflineBanner />
+      <StaleDataBanner query={userQuery} />
       <Introduction
         icon="shield-checkmark-outline"
         title={t('restriction.heading')}

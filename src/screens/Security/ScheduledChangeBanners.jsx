@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components';
+import { showActionError } from '../../features/Profile/actionErrorToast';
 import { useSecurityStatus } from '../../features/Profile/useSecurityStatus';
 import { useObjectToChangeMutation } from '../../services/Profile/securityApi';
 import { formatDateTime } from '../../utils/dates';
-import { getErrorText } from '../../utils/errorText';
 import { showToast } from '../../utils/toast';
 
 /** A number change or deletion that was asked for outside the app, with the way to stop it. */
@@ -15,11 +15,11 @@ export function ScheduledChangeBanners() {
 
   async function stopChange(changeId) {
     const { error } = await objectToChange(changeId);
-    showToast(
-      error
-        ? { type: 'error', title: t('scheduled.notStopped'), message: getErrorText(error) }
-        : { title: t('scheduled.stopped') },
-    );
+    if (error) {
+      showActionError(error, t('scheduled.notStopped'));
+    } else {
+      showToast({ title: t('scheduled.stopped') });
+    }
   }
 
   return scheduledChanges.map(({ id, kind, newPhoneEnding, dueAt }) => (
