@@ -4804,14 +4804,16 @@ components:
           - sending
           - sent
           - failed
+          - unconfirmed
           - customers_only
           type: string
           description: |-
             * `sending` - Sending
             * `sent` - Sent
             * `failed` - Failed
+            * `unconfirmed` - The gateway did not answer, and the SMS is not repeated
             * `customers_only` - Sent only if the number has an account
-          x-spec-enum-id: b4e15d2929179de5
+          x-spec-enum-id: 1814a450b03764c8
       required:
       - status
     CodeSent:

@@ -14,7 +14,11 @@ from tests.accounts.helpers import (
 from tests.factories import UserFactory
 from tests.helpers import create_client, get_error
 from tests.sms import RecordingSmsSender, list_sms
-from zadza.notifications.errors import DeliveryError, PermanentDeliveryError
+from zadza.notifications.errors import (
+    DeliveryError,
+    PermanentDeliveryError,
+    UnconfirmedDeliveryError,
+)
 from zadza.notifications.models import OutboxMessage
 
 PHONE = "+263771234567"
@@ -128,6 +132,17 @@ def test_refused_delivery_is_reported(break_gateway):
     list_sms(PHONE)
 
     assert get_delivery_status(response) == "failed"
+
+
+@pytest.mark.parametrize("elapsed_minutes", [0, 5])
+def test_delivery_with_no_gateway_response_is_unconfirmed(break_gateway, clock, elapsed_minutes):
+    break_gateway(UnconfirmedDeliveryError)
+    response = request_code(PHONE)
+    list_sms(PHONE)
+
+    clock.shift(timedelta(minutes=elapsed_minutes))
+
+    assert get_delivery_status(response) == "unconfirmed"
 
 
 def test_default_address_limit_admits_500_people():

@@ -41,6 +41,7 @@ class DeliveryStatus(TextChoices):
     SENDING = "sending"
     SENT = "sent"
     FAILED = "failed"
+    UNCONFIRMED = "unconfirmed", "The gateway did not answer, and the SMS is not repeated"
     CUSTOMERS_ONLY = "customers_only", "Sent only if the number has an account"
 
 
@@ -79,6 +80,8 @@ def get_delivery_status(sms_code: SmsCode) -> DeliveryStatus:
     status = sms_code.message.status if sms_code.message else None
     if status == MessageStatus.SENT:
         return DeliveryStatus.SENT
+    if sms_code.message and sms_code.message.has_unconfirmed_attempt:
+        return DeliveryStatus.UNCONFIRMED
     if status == MessageStatus.PENDING and not _has_expired(sms_code):
         return DeliveryStatus.SENDING
     return DeliveryStatus.FAILED

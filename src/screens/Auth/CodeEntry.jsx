@@ -31,11 +31,11 @@ export function CodeEntry({
   const fieldRef = useRef(null);
   const [resendError, setResendError] = useState(null);
   const [secondsLeft, restartCountdown] = useCountdown(sentCode.resendAfterSeconds);
-  const status = useDeliveryStatus(sentCode.codeId);
+  const { status, isQueued } = useDeliveryStatus(sentCode.codeId);
   useImperativeHandle(ref, () => ({ clear: () => fieldRef.current?.clear() }));
 
   const canResend = secondsLeft === 0 || status === 'failed';
-  const isDelayed = secondsLeft === 0 && status === 'sending';
+  const isDelayed = secondsLeft === 0 && isQueued;
   const shownError = resendError ?? error;
   const phone = preventLineBreaks(formatPhone(sentCode.phone));
 

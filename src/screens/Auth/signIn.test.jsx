@@ -140,6 +140,39 @@ describe('VerifyCode', () => {
     expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
   });
 
+  test('says that an SMS which the gateway did not confirm may not arrive', async () => {
+    apiServer.database.codeDeliveryStatus = 'unconfirmed';
+
+    await submitPhone('0771000001');
+
+    expect(await screen.findByText(/can't tell whether our text message/)).toBeVisible();
+  });
+
+  describe('after the countdown', () => {
+    beforeEach(() =>
+      apiServer.override('POST', '/auth/otp/request', () =>
+        HttpResponse.json({ codeId: crypto.randomUUID(), resendAfterSeconds: 1 }),
+      ),
+    );
+
+    test('says that text messages are slow if the SMS is still queued', async () => {
+      apiServer.database.codeDeliveryStatus = 'sending';
+
+      await submitPhone('0771000001');
+
+      expect(await screen.findByText(/Text messages are slow/)).toBeVisible();
+    });
+
+    test('does not say that text messages are slow if the status request fails', async () => {
+      apiServer.override('GET', '/auth/otp/deliveries/:id', () => HttpResponse.error());
+
+      await submitPhone('0771000001');
+
+      await screen.findByRole('button', { name: 'Resend code' });
+      expect(screen.queryByText(/Text messages are slow/)).toBeNull();
+    });
+  });
+
   test("adopts the account's language", async () => {
     apiServer.database.user.language = 'sn';
 
