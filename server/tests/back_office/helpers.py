@@ -26,6 +26,16 @@ def run_operation(client, record, name, **values):
     return client.post(build_operation_url(record, name), {"reason": "Case 114", **values})
 
 
+def get_opened_facts(response):
+    return {"opened-facts": response.context["opened_facts"]}
+
+
+def open_operation(client, record, name):
+    """Return a function that submits the operation's form as it is now."""
+    opened_facts = get_opened_facts(client.get(build_operation_url(record, name)))
+    return lambda **values: run_operation(client, record, name, **opened_facts, **values)
+
+
 def get_form_errors(response):
     context = response.context
     form = context["adminform"].form if "adminform" in context else context["form"]

@@ -1,10 +1,29 @@
 import json
 
+import pytest
+
+from dev.fixtures import assign_station
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
+from tests.factories import StationFactory
 from tests.helpers import assert_ledger_balances, build_sync_item, reload_instance, sync_redemptions
 from zadza.back_office.presentation import build_record_url
 from zadza.notifications.models import OutboxMessage
 from zadza.redemptions.models import IS_AWAITING_REVIEW, Redemption, SyncRecord
+from zadza.stations.attendants import remove_attendant
+
+
+@pytest.fixture
+def station(attendant):
+    return attendant.station
+
+
+@pytest.fixture
+def former_station_record(attendant, station):
+    """An invalid item of `station`, synced after its attendant moved to another station."""
+    remove_attendant(attendant.id)
+    assign_station(attendant, StationFactory(name="Belgravia Fuels"))
+    sync_redemptions(attendant, build_sync_item("CODE", "many", stationId=str(station.id)))
+    return SyncRecord.objects.get()
 
 
 def test_an_invalid_fill_is_shown_without_its_code(finance, invalid_record):
@@ -50,3 +69,23 @@ def test_an_item_whose_fill_exists_is_not_recorded_again(finance, attendant, red
     response = run_operation(finance, record, "record_conflict", litres="8")
 
     assert "already records this" in get_form_errors(response)["__all__"]
+
+
+def test_an_item_of_a_former_station_is_its_conflict(finance, station, former_station_record):
+    run_operation(finance, former_station_record, "record_conflict", litres="12")
+
+    assert Redemption.objects.get().station == station
+
+
+def test_an_item_of_a_former_station_is_mailed_to_it(station, former_station_record):
+    mail = OutboxMessage.objects.get(subject__contains="unreadable fills")
+
+    assert mail.subject == f"Zadza: unreadable fills at {station.name}"
+
+
+def test_an_item_cannot_name_a_station_where_its_uploader_never_worked(attendant, station):
+    item = build_sync_item("CODE", "many", stationId=str(StationFactory().id))
+
+    sync_redemptions(attendant, item)
+
+    assert SyncRecord.objects.get().station == station

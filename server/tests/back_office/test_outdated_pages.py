@@ -7,22 +7,18 @@ import time_machine
 from django.test import Client
 from django.utils import timezone
 
-from tests.back_office.helpers import build_operation_url, get_form_errors, run_operation
+from tests.back_office.helpers import (
+    build_operation_url,
+    get_form_errors,
+    get_opened_facts,
+    open_operation,
+    run_operation,
+)
 from tests.helpers import reload_instance
 from tests.redemptions.helpers import send_pass
 from zadza.back_office.presentation import build_record_url
 from zadza.stations.models import SalesPause, Station
 from zadza.support.models import Payout
-
-
-def get_opened_facts(response):
-    return {"opened-facts": response.context["opened_facts"]}
-
-
-def open_operation(client, record, name):
-    """Return a function that submits the operation's form as it is now."""
-    opened_facts = get_opened_facts(client.get(build_operation_url(record, name)))
-    return lambda **values: run_operation(client, record, name, **opened_facts, **values)
 
 
 @pytest.fixture

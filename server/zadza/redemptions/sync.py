@@ -41,12 +41,11 @@ def sync_redemptions(
     attendants = list_station_attendants(
         {session.user_id, *(item.attendant_id for item in items if item.attendant_id)}
     )
-    uploader = next(
-        (attendant for attendant in attendants if attendant.user_id == session.user_id), None
-    )
-    if uploader is None:
+    assignments = [attendant for attendant in attendants if attendant.user_id == session.user_id]
+    if not assignments:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
-    digests = store_payloads(uploader, [received.payload for received in received_items])
+    uploader = assignments[0]
+    digests = store_payloads(assignments, [received.payload for received in received_items])
 
     # If an id is repeated, its last item is the device's newest state.
     fills_by_id = {
@@ -69,7 +68,7 @@ def sync_redemptions(
         else:
             results.append(build_invalid_result(received.payload))
             errors_by_digest[digest] = received.error or NOT_OWN_ITEM_ERROR
-    flag_for_review(uploader.station, errors_by_digest)
+    flag_for_review(errors_by_digest)
     return results
 
 

@@ -1,6 +1,7 @@
 """Keeps every item that a device sends, so that none is lost whatever its fault."""
 
 import json
+from collections import Counter
 from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from decimal import Decimal
@@ -11,6 +12,7 @@ from django.db import transaction
 from django.template.loader import render_to_string
 from django.utils import timezone
 
+from zadza.accounts.locks import lock_users
 from zadza.common.errors import ConflictError
 from zadza.notifications.mail import queue_mail
 from zadza.redemptions.models import (
@@ -29,15 +31,19 @@ from zadza.stations.models import Station
 RETENTION_PERIOD = timedelta(days=90)
 
 
-def store_payloads(uploader: StationAttendant, payloads: Sequence[Any]) -> list[str]:
-    """Store the payloads that are new, and return the digest of each."""
+def store_payloads(assignments: Sequence[StationAttendant], payloads: Sequence[Any]) -> list[str]:
+    """Store the payloads that are new, and return the digest of each.
+
+    `assignments` are the uploader's, newest first.
+    """
+    uploader = assignments[0]
     records = []
     for payload in payloads:
         text = json.dumps(payload)
         records.append(
             SyncRecord(
                 uploaded_by=uploader.user,
-                station=uploader.station,
+                station=_find_station(payload, assignments),
                 payload=text,
                 digest=hash_code_text(f"{uploader.user_id}:{text}"),
             )
@@ -46,14 +52,23 @@ def store_payloads(uploader: StationAttendant, payloads: Sequence[Any]) -> list[
     return [record.digest for record in records]
 
 
+def _find_station(payload: Any, assignments: Sequence[StationAttendant]) -> Station:
+    """Return the station that `payload` names if it is among `assignments`, or else the newest."""
+    station_id = payload.get("stationId") if isinstance(payload, dict) else None
+    stations = [assignment.station for assignment in assignments]
+    return next((station for station in stations if str(station.id) == station_id), stations[0])
+
+
 @transaction.atomic
-def flag_for_review(station: Station, errors_by_digest: Mapping[str, str]) -> None:
-    """Mail the station about the records that were not flagged before."""
-    new_count = sum(
-        SyncRecord.objects.filter(digest=digest, error="").update(error=error)
+def flag_for_review(errors_by_digest: Mapping[str, str]) -> None:
+    """Mail each station about its records that were not flagged before."""
+    new_digests = [
+        digest
         for digest, error in sorted(errors_by_digest.items())
-    )
-    if new_count:
+        if SyncRecord.objects.filter(digest=digest, error="").update(error=error)
+    ]
+    new_records = SyncRecord.objects.filter(digest__in=new_digests).select_related("station")
+    for station, new_count in Counter(record.station for record in new_records).items():
         queue_mail(
             to=station.contact_email,
             subject=f"Zadza: unreadable fills at {station.name}",
@@ -87,8 +102,10 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
 
     It takes the item's id, so that the device cannot record the same fill again.
     """
-    mark_reviewed(record_id)
     record = SyncRecord.objects.get(id=record_id)
+    # The lock excludes a sync, or another record, that has the same item id.
+    lock_users(record.uploaded_by_id)
+    mark_reviewed(record_id)
     redemption = Redemption(
         id=_read_item_id(record) or uuid4(),
         station_id=record.station_id,
@@ -103,7 +120,7 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
     )
     if list_used_ids([redemption.id]):
         raise ConflictError("record_not_open", f"Fill {redemption.reference} already records this.")
-    redemption.save()
+    redemption.save(force_insert=True)
     return redemption
 
 

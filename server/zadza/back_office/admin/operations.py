@@ -19,6 +19,7 @@ from zadza.back_office.admin.form_values import format_labelled_values
 from zadza.back_office.log import describe_changes, describe_values
 from zadza.back_office.presentation import build_record_url
 from zadza.common.errors import ConflictError, DomainError
+from zadza.common.locks import lock_key
 
 # Takes the admin, the request, the record and the form's values, and returns a success message.
 Handler = Callable[[Any, Any, Any, dict[str, Any]], str]
@@ -80,9 +81,14 @@ class Operation:
     def _describe_unavailability(self) -> str:
         return f"Nothing was done: “{self.title}” no longer applies to this record."
 
+    @transaction.atomic
     def _handle_request(
         self, handler: Handler, model_admin: Any, request: Any, object_id: str
     ) -> HttpResponse:
+        if request.method == "POST":
+            # A simultaneous operation must commit before the record is read and its facts compared.
+            # A row lock would precede the user's lock, which the services take first.
+            lock_key(f"operation:{model_admin.opts.db_table}:{object_id}")
         record = model_admin.get_object_or_404(request, object_id)
         if not self._is_permitted(request, record):
             raise PermissionDenied

@@ -12,6 +12,7 @@ from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.crockford import normalize_code
 from zadza.common.errors import ConflictError
 from zadza.common.localization import SmsText
+from zadza.common.locks import lock_key
 from zadza.common.quantities import format_money
 from zadza.credits.services import change_credit, lock_credit
 from zadza.ledger.models import EntryKind
@@ -46,8 +47,9 @@ def list_confirmed_deposits() -> QuerySet[BankDeposit]:
 
 
 def require_new_deposit(*, user_id: UUID, bank_reference: str) -> User:
-    """Lock the user, and refuse a normalized `bank_reference` that is already confirmed."""
+    """Lock the user and the normalized `bank_reference`, and refuse one that is confirmed."""
     user = lock_existing_user(user_id)
+    lock_key(f"deposit:{bank_reference}")
     if deposit := list_confirmed_deposits().filter(bank_reference=bank_reference).first():
         raise ConflictError(
             "deposit_confirmed",
