@@ -1,7 +1,8 @@
 import pytest
 
+from dev.fixtures import assign_station
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
-from tests.factories import buy_pass
+from tests.factories import StationFactory, UserFactory, buy_pass
 from tests.helpers import reload_instance, sync_redemptions
 from tests.redemptions.helpers import build_offline_item, load_redemption, send_pass
 from zadza.back_office.presentation import build_record_url
@@ -10,6 +11,7 @@ from zadza.purchases.models import BankDeposit, Purchase
 from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.models import StatementLine
 from zadza.settlements.selectors import matches_ledger
+from zadza.stations.attendants import remove_attendant
 from zadza.stations.models import Station
 from zadza.support.chargebacks import record_chargeback
 
@@ -39,6 +41,26 @@ def test_finance_is_alerted_to_held_litres(held_fill):
     alert = OutboxMessage.objects.get(recipient="finance@zadza.example")
 
     assert alert.subject == "Zadza alert: 15.0 L held at Avondale Service Station"
+
+
+def test_each_station_of_one_sync_has_its_own_alert(settings, attendant, fuel_pass):
+    settings.ALERT_EMAILS = ["finance@zadza.example"]
+    other_pass, new_station = buy_pass(UserFactory()), StationFactory(name="Belgravia Fuels")
+    Station.objects.update(weekly_allowance_litres=5)
+    first_item = build_offline_item(fuel_pass, 20, stationId=str(attendant.station_id))
+    remove_attendant(attendant.id)
+    assign_station(attendant, new_station)
+    second_item = build_offline_item(other_pass, 12, stationId=str(new_station.id))
+    send_pass(fuel_pass)
+    send_pass(other_pass)
+
+    sync_redemptions(attendant, first_item, second_item)
+
+    alerts = OutboxMessage.objects.filter(recipient="finance@zadza.example")
+    assert {alert.subject for alert in alerts} == {
+        "Zadza alert: 15.0 L held at Avondale Service Station",
+        "Zadza alert: 7.0 L held at Belgravia Fuels",
+    }
 
 
 def test_the_alert_does_not_call_a_corrected_online_fill_offline(settings, support, redemption):

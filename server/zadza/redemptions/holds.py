@@ -31,7 +31,7 @@ from zadza.redemptions.station_outcomes import mail_outcome
 from zadza.stations.models import Station
 from zadza.transfers.debt_collection import collect_debts
 
-# Sent with the `redemptions` that now wait for Finance, inside the recording transaction.
+# Sent with one station's `redemptions` that now wait for Finance, inside the recording transaction.
 fills_held = Signal()
 
 
@@ -50,11 +50,13 @@ def collect_and_pay(owner_ids: Collection[UUID], redemptions: Sequence[Redemptio
 
     # The lock makes simultaneous syncs at one station share its allowance.
     stations = Station.objects.filter(id__in=[row.station_id for row in redemptions])
-    list(stations.order_by("id").select_for_update(no_key=True))
+    locked_stations = list(stations.order_by("id").select_for_update(no_key=True))
     for redemption in redemptions:
         update_payout(redemption, extra_allowance=_calculate_unused_allowance(redemption))
-    if held_redemptions := [row for row in redemptions if row.held_litres]:
-        fills_held.send(Redemption, redemptions=held_redemptions)
+    for station in locked_stations:
+        station_redemptions = [row for row in redemptions if row.station_id == station.id]
+        if held_redemptions := [row for row in station_redemptions if row.held_litres]:
+            fills_held.send(Redemption, redemptions=held_redemptions)
     return debtor_ids
 
 
