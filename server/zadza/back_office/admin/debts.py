@@ -26,7 +26,7 @@ def _render_debt_status(debt: Debt) -> str:
 @admin.register(Debt)
 class DebtAdmin(ReadOnlyAdmin):
     empty_title = "No debts"
-    introduction = "A debt is a fill that no pass covered, or fuel used before a chargeback."
+    introduction = "A debt is a conflict charged to its owner, or what a chargeback left unpaid."
     list_display = [
         build_column("Debt", str),
         build_column("Owner", lambda debt: render_link(debt.owner)),
