@@ -8,7 +8,7 @@ from dev.fixtures import record_fill
 from dev.pass_codes import SimulatedPhone
 from tests.factories import buy_pass, create_attendant
 from tests.helpers import issue_pass_code, post_lookup
-from tests.redemptions.helpers import send_pass
+from tests.redemptions.helpers import build_offline_item, send_pass, sync_outcomes
 from tests.transfers.helpers import create_transfer
 from zadza.passes import change_feed
 from zadza.passes.codes import request_new_code
@@ -45,6 +45,7 @@ def test_only_the_first_pass_of_a_grade_is_sent_unchanged(client, fuel_pass, cur
     "change_pass",
     [
         lambda row: record_fill(create_attendant(), row, 20),
+        lambda row: sync_outcomes(create_attendant(), build_offline_item(row, "5")),
         lambda row: post_lookup(create_attendant(), issue_pass_code(row)),
         lambda row: request_new_code(owner_id=row.owner_id, pass_id=row.id),
         create_transfer,

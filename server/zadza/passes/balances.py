@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db.models import Sum
@@ -13,6 +14,13 @@ from zadza.credits.services import change_credit, forfeit_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.passes.revocation_list import add_revoked_code
+
+BALANCE_FIELDS = ["remaining_litres", "remaining_cost", "refundable_until"]
+
+
+class Debit(NamedTuple):
+    fuel_pass: FuelPass
+    entry: LedgerEntry
 
 
 def create_pass(
@@ -49,21 +57,27 @@ def debit_pass(
     fuel_pass: FuelPass, litres: Decimal, *, kind: EntryKind, reference_id: UUID
 ) -> LedgerEntry:
     """Take `litres` and their cost, and consume the pass if less than 1 litre remains."""
-    entry = debit_pass_with_unsaved_entry(fuel_pass, litres, kind=kind, reference_id=reference_id)
-    entry.save()
-    return entry
+    debit = prepare_debit(fuel_pass, litres, kind=kind, reference_id=reference_id)
+    save_debits([debit])
+    return debit.entry
 
 
-def debit_pass_with_unsaved_entry(
+def prepare_debit(
     fuel_pass: FuelPass, litres: Decimal, *, kind: EntryKind, reference_id: UUID
-) -> LedgerEntry:
-    """Do `debit_pass` for a batch, which inserts the returned entries in one statement."""
+) -> Debit:
+    """Do `debit_pass` on the instance. Call `save_debits` before a query reads the balance."""
     cost = calculate_cost_share(
         fuel_pass.remaining_cost, litres=litres, total_litres=fuel_pass.remaining_litres
     )
     _change_balance(fuel_pass, -litres, -cost)
     consume_if_spent(fuel_pass)
-    return _build_entry(fuel_pass, -litres, -cost, kind, reference_id)
+    return Debit(fuel_pass, _build_entry(fuel_pass, -litres, -cost, kind, reference_id))
+
+
+def save_debits(debits: Sequence[Debit]) -> None:
+    """Write the balances and the ledger entries, in one statement each."""
+    FuelPass.save_all({debit.fuel_pass for debit in debits}, update_fields=BALANCE_FIELDS)
+    LedgerEntry.objects.bulk_create(debit.entry for debit in debits)
 
 
 def restore_litres(
@@ -71,8 +85,8 @@ def restore_litres(
 ) -> None:
     """Put litres and their cost back on a pass, and make it active."""
     fuel_pass.status = PassStatus.ACTIVE
-    fuel_pass.save(update_fields=["status"])
     _change_balance(fuel_pass, litres, cost)
+    fuel_pass.save(update_fields=["status", *BALANCE_FIELDS])
     _build_entry(fuel_pass, litres, cost, kind, reference_id).save()
 
 
@@ -85,7 +99,7 @@ def close_pass(
         _change_balance(fuel_pass, -litres, -cost)
         _build_entry(fuel_pass, -litres, -cost, kind, reference_id).save()
     fuel_pass.status = status
-    fuel_pass.save(update_fields=["status"])
+    fuel_pass.save(update_fields=["status", *BALANCE_FIELDS])
     # A reversal or a late sync can reopen a pass in these states, with the same code.
     if status not in (PassStatus.CONSUMED, PassStatus.EXPIRED):
         add_revoked_code(fuel_pass)
@@ -155,7 +169,6 @@ def _change_balance(fuel_pass: FuelPass, litres: Decimal, cost: Decimal) -> None
     fuel_pass.remaining_litres += litres
     fuel_pass.remaining_cost += cost
     fuel_pass.refundable_until = None
-    fuel_pass.save(update_fields=["remaining_litres", "remaining_cost", "refundable_until"])
 
 
 def _build_entry(

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from typing import Any
 
@@ -5,6 +6,7 @@ from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
+from fast_update.query import FastUpdateQuerySet
 
 from zadza.accounts.models import Session, User
 from zadza.common.choices import Grade
@@ -116,6 +118,13 @@ class FuelPass(BaseModel):
         if kwargs.get("update_fields"):
             kwargs["update_fields"] = [*kwargs["update_fields"], "changed_at"]
         super().save(**kwargs)
+
+    @classmethod
+    def save_all(cls, passes: Collection["FuelPass"], *, update_fields: list[str]) -> None:
+        """Do `save` for each of `passes` in one statement."""
+        for fuel_pass in passes:
+            fuel_pass.changed_at = timezone.now()
+        FastUpdateQuerySet(cls).fast_update(passes, [*update_fields, "changed_at"])
 
     @property
     def current_status(self) -> str:

@@ -5,23 +5,23 @@ from uuid import UUID
 
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.passes.balances import debit_pass_with_unsaved_entry
+from zadza.passes.balances import Debit, prepare_debit
 from zadza.passes.debts import create_debt
 from zadza.passes.expiry import reopen_expired_pass
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.redemptions.models import DEBT_REASONS, Redemption, RedemptionStatus, Resolution
 
 
-def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> LedgerEntry:
-    """Debit a pass that has the litres, and return the ledger entry for the caller to save."""
-    entry = debit_pass_with_unsaved_entry(
+def charge_pass(redemption: Redemption, fuel_pass: FuelPass) -> Debit:
+    """Debit a pass that has the litres, and return the debit for the caller to save."""
+    debit = prepare_debit(
         fuel_pass, redemption.litres, kind=EntryKind.REDEMPTION, reference_id=redemption.id
     )
     redemption.status = RedemptionStatus.ACCEPTED
     redemption.remaining_litres = _get_usable_litres(fuel_pass)
-    redemption.cost = -entry.cost
+    redemption.cost = -debit.entry.cost
     redemption.payable_litres = redemption.litres
-    return entry
+    return debit
 
 
 def refresh_remaining_litres(redemption: Redemption, fuel_pass: FuelPass) -> None:

@@ -10,6 +10,7 @@ from zadza.activity.models import ActivityEntry, ActivityType
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import MIN_LITRES
 from zadza.ledger.models import EntryKind, LedgerEntry
+from zadza.passes.balances import save_debits
 from zadza.passes.debt_recovery import recover_debts
 from zadza.passes.guards import build_in_use_error
 from zadza.passes.models import FuelPass, PassStatus
@@ -89,7 +90,7 @@ def _charge_again(
     refusal = _find_debit_refusal(redemption, fuel_pass, returned_litres)
     if refusal is None and not is_reviewed:
         redemption.conflict_reason = redemption.resolution = redemption.hold_decision = ""
-        charge_pass(redemption, fuel_pass).save()
+        save_debits([charge_pass(redemption, fuel_pass)])
         redemption.save()
         if fuel_pass.id in recover_debts(owner.id):
             refresh_remaining_litres(redemption, fuel_pass)

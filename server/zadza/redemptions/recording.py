@@ -6,7 +6,7 @@ from uuid import UUID
 
 from zadza.activity.models import ActivityEntry
 from zadza.fleets.driver_fills import find_code_holder, record_driver_fill
-from zadza.ledger.models import LedgerEntry
+from zadza.passes.balances import Debit, save_debits
 from zadza.passes.codes import advance_short_code
 from zadza.passes.expiry import expire_pass, reopen_expired_pass
 from zadza.passes.models import PassStatus
@@ -66,7 +66,7 @@ class RedemptionWriter:
     def __init__(self) -> None:
         self._redemptions: list[Redemption] = []
         self._unsaved_redemptions: list[Redemption] = []
-        self._ledger_entries: list[LedgerEntry] = []
+        self._debits: list[Debit] = []
         self._activity_entries: list[ActivityEntry] = []
         # Owners who have a new debt, or a released pass from which an earlier one can be paid.
         self._debtor_ids: set[UUID] = set()
@@ -77,7 +77,7 @@ class RedemptionWriter:
         was_expired = fuel_pass.status == PassStatus.EXPIRED
         if was_expired:
             reopen_expired_pass(fuel_pass)
-        self._ledger_entries.append(charge_pass(redemption, fuel_pass))
+        self._debits.append(charge_pass(redemption, fuel_pass))
         if was_expired and fuel_pass.status == PassStatus.ACTIVE:
             expire_pass(fuel_pass)
         advance_short_code(fuel_pass, spent_minute=_get_spent_minute(redemption, facts))
@@ -169,9 +169,9 @@ class RedemptionWriter:
 
     def _insert_rows(self) -> None:
         Redemption.objects.bulk_create(self._unsaved_redemptions)
-        LedgerEntry.objects.bulk_create(self._ledger_entries)
+        save_debits(self._debits)
         ActivityEntry.objects.bulk_create(self._activity_entries)
-        self._unsaved_redemptions, self._ledger_entries, self._activity_entries = [], [], []
+        self._unsaved_redemptions, self._debits, self._activity_entries = [], [], []
 
 
 def _get_spent_minute(redemption: Redemption, facts: CodeFacts) -> int | None:
