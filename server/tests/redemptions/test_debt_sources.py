@@ -30,6 +30,7 @@ from zadza.passes.reservations import RESERVATION_LIFETIME, release_lapsed_reser
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import RedemptionStatus, Resolution
+from zadza.transfers.closing import expire_due_transfers
 from zadza.transfers.debt_collection import collect_all_debts
 
 
@@ -299,4 +300,20 @@ def test_reserved_pass_pays_for_a_decreased_debt_that_it_had_paid(
     correct_redemption(result["id"], Decimal(8))
 
     assert reload_instance(fuel_pass).remaining_litres == 12
+    assert_ledger_balances()
+
+
+def test_expired_pass_pays_for_an_increase_after_a_decrease_during_its_send(
+    user, attendant, fuel_pass, clock
+):
+    redemption_id = post_redemption(attendant, issue_pass_code(fuel_pass), 8).json()["id"]
+    create_transfer(reload_instance(fuel_pass))
+    correct_redemption(redemption_id, Decimal(5))
+    clock.move_to(fuel_pass.expires_at)
+    expire_due_transfers()
+    expire_due_passes()
+
+    correct_redemption(redemption_id, Decimal(8))
+
+    assert not has_debt(user.id)
     assert_ledger_balances()

@@ -64,8 +64,9 @@ def correct_redemption(
     if owner := redemption.charged_owner:
         recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
         recovery_entries.filter(ref_id=redemption.id).delete()
-        fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
-        reopen_pass_for_debt(redemption, fuel_pass)
+        own_pass = lock_own_pass(redemption)
+        reopen_pass_for_debt(redemption, own_pass)
+        fuel_pass = returned_passes[0] if was_accepted else own_pass
         _charge_again(redemption, owner, fuel_pass, returned_litres, can_create_debt)
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
