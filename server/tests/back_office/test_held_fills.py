@@ -186,3 +186,11 @@ def test_an_unchanged_or_implausible_correction_is_refused(support, redemption, 
     response = run_operation(support, redemption, "correct", litres=litres)
 
     assert list(get_form_errors(response)) == ["litres"]
+
+
+def test_the_mail_of_a_reversal_promises_no_payment_of_declined_litres(finance, held_fill):
+    run_operation(finance, held_fill, "decide", decision="declined")
+
+    run_operation(finance, held_fill, "reverse")
+
+    assert "This fill is reversed, and is not paid. Your statement" in read_latest_station_mail()
