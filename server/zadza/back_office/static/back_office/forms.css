@@ -21,6 +21,7 @@
   height: 40px;
   outline: none;
   color: var(--text);
+  text-overflow: ellipsis;
 }
 
 :is(.sidebar-search, #main) input::placeholder {
@@ -97,6 +98,23 @@
 
 #main input:is([type="radio"], [type="checkbox"]):not(:checked) {
   border-color: var(--text-secondary);
+}
+
+#main :is(input, select, textarea):not([type="radio"], [type="checkbox"], .errors *) {
+  border-color: var(--field-border);
+}
+
+#main input[type="checkbox"]:checked {
+  background-color: var(--color-green-700);
+}
+
+/* Unfold fixes the height of a label beside its field, so labels that wrap would overlap. */
+@media (width >= 1024px) {
+  #main .field-line > div:has(> label):first-child {
+    height: auto;
+    min-height: 38px;
+    padding-right: 12px;
+  }
 }
 
 /* A fieldset is by default as wide as its longest line, and Unfold truncates an option's label. */

@@ -26,6 +26,10 @@
   box-shadow: none;
 }
 
+#changelist-search input {
+  background: none;
+}
+
 .filter {
   max-width: 100%;
 }
@@ -117,6 +121,12 @@
   #changelist > [data-simplebar] {
     border-radius: 20px;
     background: var(--surface);
+  }
+
+  /* Wide enough for a phone number on one line. */
+  #result_list .record-link {
+    display: inline-block;
+    min-width: 9em;
   }
 }
 

@@ -6,6 +6,7 @@
   --surface: #ffffff;
   --line: #e1e6e4;
   --border: #d3dad7;
+  --field-border: #808c94;
   --text: #141b22;
   --text-secondary: #56626c;
   --accent: #11692f;
@@ -20,6 +21,10 @@
   --color-red-500: var(--danger);
   --color-red-600: var(--danger);
   --color-red-700: var(--danger);
+  --color-orange-100: var(--warning-surface);
+  --color-orange-400: var(--warning);
+  --color-orange-500: var(--warning);
+  --color-orange-700: var(--warning);
   --color-green-100: var(--accent-surface);
   --color-green-400: var(--accent);
   --color-green-700: #11692f;
@@ -32,6 +37,7 @@
   --surface: #1d252e;
   --line: #2a3541;
   --border: #364352;
+  --field-border: #66747f;
   --text: #ffffff;
   --text-secondary: #aeb9c2;
   --accent: #7fe08a;
@@ -117,8 +123,10 @@
 
 .section-heading {
   display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
   justify-content: space-between;
-  gap: 12px;
+  gap: 4px 12px;
 }
 
 .section-title {
@@ -135,7 +143,7 @@
 }
 
 .totals {
-  column-gap: clamp(20px, 4vw, 48px);
+  column-gap: clamp(20px, 2.5vw, 48px);
 }
 
 .totals dd {
