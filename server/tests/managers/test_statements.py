@@ -45,11 +45,18 @@ def test_line_shows_its_value_and_commission(call_station, statement):
     assert (line["litres"], line["amount"], line["commission"]) == ("8.0", "12.80", "0.40")
 
 
+def test_line_has_the_time_of_its_fill(statement):
+    line = statement.lines.get()
+
+    assert line.redeemed_at == line.redemption.redeemed_at
+
+
 def test_lines_are_in_the_order_of_dispensing(call_station, attendant, fuel_pass, statement):
     earlier_fill = record_fill(attendant, fuel_pass, 3)
-    earlier_fill.redeemed_at -= 2 * WEEK
-    earlier_fill.save()
-    statement.lines.create(redemption=earlier_fill, kind="fill", litres=3, amount="4.80")
+    fill_time = earlier_fill.redeemed_at - 2 * WEEK
+    statement.lines.create(
+        redemption=earlier_fill, redeemed_at=fill_time, kind="fill", litres=3, amount="4.80"
+    )
 
     page = call_station("get", f"statements/{statement.id}/lines").json()
 

@@ -17,7 +17,7 @@ from zadza.accounts.models import User
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import Debt, FuelPass
 from zadza.redemptions.reversals import reverse_redemption
-from zadza.settlements.models import StationStatement
+from zadza.settlements.models import StatementLine, StationStatement
 
 FLEET_OWNER_NUMBER = "+263771000003"
 DEBTOR_NUMBER = "+263771000021"
@@ -173,3 +173,9 @@ def test_released_debt_can_be_reversed():
 
     assert create_new_client(DEBTOR_NUMBER).get("/me").json()["debts"] == []
     assert_ledger_balances()
+
+
+def test_statement_lines_have_the_times_of_their_fills():
+    times = StatementLine.objects.values_list("redeemed_at", "redemption__redeemed_at")
+
+    assert {line_time == fill_time for line_time, fill_time in times} == {True}

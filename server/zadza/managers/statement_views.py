@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, QuerySet, Subquery
 from drf_spectacular.utils import extend_schema
 from rest_framework.generics import get_object_or_404
 from rest_framework.request import Request
@@ -48,8 +48,7 @@ class LineListView(ManagerApiView, ListApiView):
         statement = get_object_or_404(self.station.statements, id=self.kwargs["statement_id"])
         own_cases = Case.objects.filter(user=self.user, statement_line=OuterRef("pk"))
         return statement.lines.select_related("redemption__attendant").annotate(
-            redeemed_at=F("redemption__redeemed_at"),
-            case_id=Subquery(own_cases.order_by("-created_at").values("id")[:1]),
+            case_id=Subquery(own_cases.order_by("-created_at").values("id")[:1])
         )
 
 

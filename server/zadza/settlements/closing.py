@@ -93,7 +93,7 @@ def _bring_forward_negative_totals(statement: StationStatement) -> None:
 def _add_lines(statement: StationStatement, redemptions: QuerySet[Redemption]) -> int:
     """Insert a line for each redemption, add it to the statement's totals, and return the count."""
     redemptions = redemptions.only(
-        "station", "status", "payable_litres", "price_per_litre"
+        "station", "status", "payable_litres", "price_per_litre", "redeemed_at"
     ).annotate(
         listed_amount=sum_fill_lines("amount"),
         listed_commission=sum_fill_lines("commission"),
@@ -126,6 +126,7 @@ def _build_line(statement: StationStatement, redemption: Any) -> StatementLine:
     return StatementLine(
         statement_id=statement.id,
         redemption_id=redemption.id,
+        redeemed_at=redemption.redeemed_at,
         kind=kind,
         litres=litres - redemption.listed_litres,
         amount=round_money(litres * redemption.price_per_litre) - redemption.listed_amount,

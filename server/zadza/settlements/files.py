@@ -38,7 +38,7 @@ def load_statement_csv(statement: StationStatement) -> bytes:
 
 def _list_rows(statement: StationStatement) -> Iterator[list[object]]:
     lines = statement.lines.select_related("redemption")
-    for line in lines.order_by("redemption__redeemed_at", "id").iterator():
+    for line in lines.order_by("redeemed_at", "id").iterator():
         redemption = line.redemption
         yield [
             str(redemption.id),

@@ -86,8 +86,12 @@ class LineKind(models.TextChoices):
 class StatementLine(models.Model):
     """The signed change in a fill's payable litres since its previous line."""
 
-    statement = models.ForeignKey(StationStatement, models.PROTECT, related_name="lines")
+    statement = models.ForeignKey(
+        StationStatement, models.PROTECT, related_name="lines", db_index=False
+    )
     redemption = models.ForeignKey(Redemption, models.PROTECT, related_name="statement_lines")
+    # A copy of the fill's, so that a page of lines is read in order from an index.
+    redeemed_at = models.DateTimeField()
     kind = models.CharField(max_length=10, choices=LineKind)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     # The litres at the price of the fill's time.
@@ -97,6 +101,7 @@ class StatementLine(models.Model):
     commission = models.DecimalField(max_digits=14, decimal_places=2, default=ZERO)
 
     class Meta:
+        indexes = [models.Index(fields=["statement", "redeemed_at"], name="lines_by_fill_time")]
         constraints = [
             models.UniqueConstraint(
                 fields=["redemption", "kind"],
