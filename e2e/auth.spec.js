@@ -13,7 +13,7 @@ test('acceptance 1: a valid number and its code open an empty Passes', async ({ 
 
   await page.getByLabel('6-digit code').fill(code);
 
-  await expect(page.getByText('No active passes')).toBeVisible();
+  await expect(page.getByText('No passes yet')).toBeVisible();
 });
 
 test('a wrong code shows the tries left', async ({ openApp }) => {

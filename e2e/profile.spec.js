@@ -35,7 +35,7 @@ test('a first Google sign-in verifies a number, and the next needs none', async 
 
   await clickButton(page, 'Continue with Google');
 
-  await expect(page.getByText('No active passes')).toBeVisible();
+  await expect(page.getByText('No passes yet')).toBeVisible();
 });
 
 for (const provider of ['Apple', 'Facebook']) {

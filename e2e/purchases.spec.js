@@ -40,7 +40,7 @@ test('acceptance 3: a decline shows its reason and Retry, and creates no pass', 
   await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
   await clickButton(page, 'Back');
   await page.getByRole('tab', { name: 'Passes' }).click();
-  await expect(page.getByText('No active passes')).toBeVisible();
+  await expect(page.getByText('No passes yet')).toBeVisible();
 });
 
 test('an InnBucks code can be paid after the app was closed', async ({ openSignedInApp }) => {

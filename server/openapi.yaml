@@ -6654,9 +6654,13 @@ components:
         isComplete:
           type: boolean
           description: If false, download the whole list again.
+        isNewWallet:
+          type: boolean
+          description: True if the user has never owned a pass.
       required:
       - cursor
       - isComplete
+      - isNewWallet
       - removedIds
       - results
     PassCodeRequest:

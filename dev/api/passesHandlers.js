@@ -37,6 +37,7 @@ function createChangesResolver(database) {
       removedIds: isComplete ? [...previous.keys()].filter((id) => !current.has(id)) : [],
       cursor,
       isComplete,
+      isNewWallet: database.passes.length === 0,
     });
   };
 }

@@ -206,7 +206,7 @@ test('a denied camera and the station menu', async ({ openSignedInApp }) => {
   await captureWhenVisible(page, /need a new invite code/, 'leave');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Switch to my passes');
-  await captureWhenVisible(page, 'No active passes', 'shortcut');
+  await captureWhenVisible(page, 'No passes yet', 'shortcut');
 });
 
 test('loading', async ({ openSignedInApp }) => {

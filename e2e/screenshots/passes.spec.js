@@ -161,7 +161,7 @@ test('only driver passes', async ({ openSignedInApp }) => {
 
 test('no passes', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
-  await captureWhenVisible(page, 'No active passes', 'passes-empty');
+  await captureWhenVisible(page, 'No passes yet', 'passes-empty');
   await clickButton(page, 'Past passes');
   await captureWhenVisible(page, 'No past passes', 'past-empty');
 
@@ -210,7 +210,7 @@ test('limited offline use', async ({ openSignedInApp }) => {
 
 test('loading and failure', async ({ openSignedInApp }) => {
   const { page } = await openSignedInApp();
-  await expect(page.getByText('No active passes')).toBeVisible();
+  await expect(page.getByText('No passes yet')).toBeVisible();
   await page.evaluate(() => localStorage.removeItem('cache.getCurrentPasses'));
 
   await page.route(PASS_LIST_URL, () => {});

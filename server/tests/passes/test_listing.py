@@ -1,11 +1,13 @@
 from datetime import UTC, datetime, timedelta
+from decimal import Decimal
 
 from django.utils import timezone
 
+from dev.fixtures import grant_credit
 from dev.pass_codes import SimulatedPhone
 from tests.factories import UserFactory, buy_pass
 from tests.helpers import create_client, get_error, issue_pass_code, post_redemption
-from tests.redemptions.helpers import read_claims
+from tests.redemptions.helpers import read_claims, send_pass
 from zadza.passes import views
 
 
@@ -17,6 +19,18 @@ def test_pass_lasts_until_the_harare_day_ends_twelve_months_later(user, clock):
     clock.move_to(datetime(2028, 2, 29, 10, tzinfo=UTC), tick=False)
 
     assert buy_pass(user).expires_at == datetime(2029, 2, 28, 21, 59, 59, tzinfo=UTC)
+
+
+def test_wallet_with_only_credit_is_new(user, client):
+    grant_credit(user, Decimal("5.00"))
+
+    assert client.get("/passes/changes").json()["isNewWallet"] is True
+
+
+def test_wallet_is_not_new_after_its_only_pass_was_given_away(client, fuel_pass):
+    send_pass(fuel_pass)
+
+    assert client.get("/passes/changes").json()["isNewWallet"] is False
 
 
 def test_status_filter_separates_current_and_past_passes(user, client, attendant, fuel_pass):

@@ -24,6 +24,7 @@ class PassChanges:
     removed_ids: list[UUID]
     cursor: datetime
     is_complete: bool
+    is_new_wallet: bool
 
 
 def load_pass_changes(session: Session, since: datetime | None) -> PassChanges:
@@ -43,7 +44,8 @@ def load_pass_changes(session: Session, since: datetime | None) -> PassChanges:
         else:
             removed_ids.append(fuel_pass.id)
     results = issue_codes(session, list(listed_passes.values()))
-    return PassChanges(results, removed_ids, cursor, is_complete)
+    is_new_wallet = not results and not _has_ever_owned_pass(owner_id)
+    return PassChanges(results, removed_ids, cursor, is_complete, is_new_wallet)
 
 
 @transaction.atomic
@@ -65,6 +67,11 @@ def _list_changed_passes(owner_id: UUID, since: datetime) -> list[FuelPass]:
     entries = LedgerEntry.objects.filter(user_id=owner_id, created_at__gte=since)
     moved_passes = FuelPass.objects.filter(id__in=entries.values("pass_id"))
     return list(own_passes.union(moved_passes)[: MAX_CHANGE_COUNT + 1])
+
+
+def _has_ever_owned_pass(owner_id: UUID) -> bool:
+    """The ledger also has the passes that now belong to someone else."""
+    return LedgerEntry.objects.filter(user_id=owner_id, pass_id__isnull=False).exists()
 
 
 def _list_first_passes(owner_id: UUID) -> list[FuelPass]:

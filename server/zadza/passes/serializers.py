@@ -73,6 +73,7 @@ class PassChangesSerializer(ApiSerializer):
     removed_ids = serializers.ListField(child=serializers.UUIDField())
     cursor = TimestampField()
     is_complete = serializers.BooleanField(help_text="If false, download the whole list again.")
+    is_new_wallet = serializers.BooleanField(help_text="True if the user has never owned a pass.")
 
 
 class LabelSerializer(ApiSerializer):

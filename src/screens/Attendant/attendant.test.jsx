@@ -126,7 +126,7 @@ describe('scanning', () => {
 
     await restartApp(device);
 
-    expect(await screen.findByText('No active passes')).toBeVisible();
+    expect(await screen.findByText('No passes yet')).toBeVisible();
   });
 });
 
@@ -183,7 +183,7 @@ describe('station menu', () => {
     await pressButton('Leave this station');
     await pressButton('Leave station');
 
-    expect(await screen.findByText('No active passes')).toBeVisible();
+    expect(await screen.findByText('No passes yet')).toBeVisible();
     expect(database.user.stationId).toBeNull();
   });
 

@@ -89,17 +89,17 @@ describe('VerifyCode', () => {
     async (text) => {
       await submitCode(text);
 
-      expect(await screen.findByText('No active passes')).toBeVisible();
+      expect(await screen.findByText('No passes yet')).toBeVisible();
     },
   );
 
   test('keeps the session after a restart', async () => {
     const { device } = await submitCode(OTP_CODE);
-    await screen.findByText('No active passes');
+    await screen.findByText('No passes yet');
 
     await restartApp(device);
 
-    expect(await screen.findByText('No active passes')).toBeVisible();
+    expect(await screen.findByText('No passes yet')).toBeVisible();
   });
 
   test('clears a wrong code and shows the tries left', async () => {
@@ -126,7 +126,7 @@ describe('VerifyCode', () => {
 
     await submitCode(OTP_CODE);
 
-    await screen.findByText('No active passes');
+    await screen.findByText('No passes yet');
     const [first, second] = apiServer.listRequests('POST', '/auth/otp/verify');
     expect(second.body.installationId).toBe(first.body.installationId);
   });

@@ -6,7 +6,7 @@ import { Button, EmptyState, Logo, TextLink } from '../../components';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useOpenTab } from '../../hooks/useOpenTab';
 
-export function NoPasses() {
+export function NoPasses({ isNewWallet }) {
   const { t } = useTranslation('passes');
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -14,7 +14,7 @@ export function NoPasses() {
 
   return (
     <EmptyState
-      title={t('home.emptyTitle')}
+      title={isNewWallet ? t('home.emptyTitle') : t('home.noActiveTitle')}
       message={t('home.emptyMessage')}
       illustration={
         isShort ? (

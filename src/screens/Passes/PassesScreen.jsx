@@ -115,7 +115,7 @@ export function PassesScreen({ navigation }) {
                 balances.length > 0 ? (
                   <Text color="textSecondary">{t('home.allShared')}</Text>
                 ) : (
-                  <NoPasses />
+                  <NoPasses isNewWallet={passesQuery.isNewWallet} />
                 )
               }
             </QueryState>

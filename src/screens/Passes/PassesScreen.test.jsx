@@ -27,7 +27,7 @@ test("the empty state shows today's prices", async () => {
   await renderApp();
 
   expect(await screen.findByText('$1.52')).toBeVisible();
-  expect(await screen.findByText('No active passes')).toBeVisible();
+  expect(await screen.findByText('No passes yet')).toBeVisible();
 });
 
 test("litres on drivers' passes count as the owner's", async () => {
@@ -44,7 +44,7 @@ test("litres on drivers' passes count as the owner's", async () => {
   await renderApp();
 
   expect(await screen.findByLabelText(/^Diesel: 40\sL.*40\sL with others/)).toBeVisible();
-  expect(screen.queryByText('No active passes')).toBeNull();
+  expect(screen.queryByText(/No passes yet|No active passes/)).toBeNull();
 });
 
 test('a loss from buying ahead opens its chart like a saving', async () => {
@@ -142,7 +142,7 @@ test('Retry loads the passes after a server error', async () => {
 
   await user.press(retryButton);
 
-  expect(await screen.findByText('No active passes')).toBeVisible();
+  expect(await screen.findByText('No passes yet')).toBeVisible();
 });
 
 test('a failed refresh keeps the passes and says that they may be stale', async () => {

@@ -88,6 +88,18 @@ test('a cached pass is not offered after its expiry', async () => {
   expect(screen.getByText('No active passes')).toBeVisible();
 });
 
+test.each([
+  ['No passes yet', []],
+  ['No active passes', [buildPass({ status: 'consumed' })]],
+])('an empty wallet still says "%s" after an offline restart', async (title, passes) => {
+  const { device } = await renderApp({ data: { passes } });
+  await screen.findByText(title);
+
+  await restartOffline(device);
+
+  expect(screen.getByText(title)).toBeVisible();
+});
+
 test('reconnecting refreshes the token', async () => {
   const { device, database, user } = await loadPass();
   await user.press(await findButton('Fill up'));
@@ -117,7 +129,7 @@ test('with nothing cached, Passes does not claim that there are no passes', asyn
   await renderApp({ data: { passes: [buildPass()] } });
 
   expect(await screen.findByText(/Check your data or Wi-Fi/)).toBeVisible();
-  expect(screen.queryByText('No active passes')).toBeNull();
+  expect(screen.queryByText(/No passes yet|No active passes/)).toBeNull();
 });
 
 test('a cold start shows cached passes when the socket opens and no request is answered', async () => {

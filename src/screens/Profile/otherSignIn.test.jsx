@@ -21,7 +21,7 @@ async function signInWithCode(user) {
   fireEvent.changeText(screen.getByLabelText('Mobile number'), '0771000001');
   await user.press(await findButton('Send code'));
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), OTP_CODE);
-  await screen.findByText('No active passes');
+  await screen.findByText('No passes yet');
 }
 
 async function startFirstGoogleSignIn(device) {
@@ -48,7 +48,7 @@ test("a linked identity signs in with a token for the server's nonce", async () 
 
   await user.press(await findButton('Continue with Apple'));
 
-  await screen.findByText('No active passes');
+  await screen.findByText('No passes yet');
   expect(listBodies('POST', '/auth/social/verify')).toEqual([
     {
       provider: 'apple',
@@ -66,7 +66,7 @@ test('a linked identity signs in with one tap although the response was lost', a
 
   await user.press(await findButton('Continue with Apple'));
 
-  expect(await screen.findByText('No active passes')).toBeOnTheScreen();
+  expect(await screen.findByText('No passes yet')).toBeOnTheScreen();
 });
 
 test.each([
@@ -80,7 +80,7 @@ test.each([
 
   await signIn(user);
 
-  await screen.findByText('No active passes');
+  await screen.findByText('No passes yet');
   expect(notifyError).not.toHaveBeenCalled();
 });
 

@@ -246,6 +246,6 @@ test('Passes reports a payment that failed while the app was closed, until it is
   await screen.findByText('The payment was declined.');
   await user.press(await findButton('Back'));
 
-  await screen.findByText('No active passes');
+  await screen.findByText('No passes yet');
   expect(screen.queryByRole('button', { name: 'View' })).toBeNull();
 });

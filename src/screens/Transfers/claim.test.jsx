@@ -106,7 +106,7 @@ test('a claim that the user closed is not reopened', async () => {
 
   await restartApp(device);
 
-  expect(await screen.findByText('No active passes')).toBeVisible();
+  expect(await screen.findByText('No passes yet')).toBeVisible();
 });
 
 test('a claim that someone else made first is explained', async () => {

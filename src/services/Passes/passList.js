@@ -1,9 +1,9 @@
-// The phone's copy of the user's current passes: `{passes, cursor}`, with the newest pass first.
+// The phone's copy of the user's current passes, with the newest pass first.
 import { HOUR_MS } from '../../constants/durations';
 import { fetchAllPages } from '../pagination';
 
 /** @import { Schemas } from '../endpointTypes' */
-/** @typedef {{passes: Schemas['Pass'][], cursor: string | null}} PassList */
+/** @typedef {{passes: Schemas['Pass'][], cursor: string | null, isNewWallet?: boolean}} PassList */
 
 const CURRENT_STATUSES = ['active', 'pending_transfer'];
 // A token lasts 72 hours, so this renews it after 12.
@@ -78,23 +78,24 @@ export async function fetchPassList(getCachedList, baseQuery) {
   if (error) {
     return { error };
   }
-  const { cursor, isComplete, results: changedPasses, removedIds } = changes;
+  const { cursor, isComplete, isNewWallet, results: changedPasses, removedIds } = changes;
   const cachedPasses = getCachedList()?.passes;
   if (!isComplete || !cachedPasses) {
     const status = CURRENT_STATUSES.join(',');
     const result = await fetchAllPages(baseQuery, { url: '/passes', params: { status } });
-    return result.error ? result : { data: { passes: result.data, cursor } };
+    return result.error ? result : { data: { passes: result.data, cursor, isNewWallet } };
   }
   const passes = applyPassChanges(cachedPasses, { changedPasses, removedIds });
-  return { data: { passes: await renewTokens(passes, changes, baseQuery), cursor } };
+  return { data: { passes: await renewTokens(passes, changes, baseQuery), cursor, isNewWallet } };
 }
 
 /** What the phone stores of `list`: every pass, and the tokens that are needed first. */
-export function toStoredPassList({ passes, cursor }) {
+export function toStoredPassList({ passes, cursor, isNewWallet }) {
   const passesWithToken = new Set(listByNeed(passes).slice(0, STORED_TOKEN_COUNT));
   return {
     passes: passes.map((pass) => (passesWithToken.has(pass) ? pass : { ...pass, ...NO_TOKEN })),
     cursor,
+    isNewWallet,
   };
 }
 

@@ -27,6 +27,7 @@ export function updateCachedPasses(describeChange, { canBeReplayed = true } = {}
       dispatch(
         api.util.updateQueryData('getCurrentPasses', undefined, (list) => {
           list.passes = applyPassChanges(original(list).passes, { changedPasses, removedIds });
+          list.isNewWallet = false;
         }),
       );
     }
@@ -117,7 +118,7 @@ export const reloadPasses = () => (dispatch) => {
 /** The query result whose `data` is the array of the user's active and sent passes. */
 export function useGetCurrentPassesQuery() {
   const query = passesApi.useGetCurrentPassesQuery();
-  return { ...query, data: query.data?.passes };
+  return { ...query, data: query.data?.passes, isNewWallet: query.data?.isNewWallet };
 }
 
 export const {
