@@ -4,7 +4,7 @@ import pytest
 
 from dev.fixtures import assign_station
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
-from tests.factories import StationFactory
+from tests.factories import StationFactory, UserFactory
 from tests.helpers import assert_ledger_balances, build_sync_item, reload_instance, sync_redemptions
 from zadza.back_office.presentation import build_record_url
 from zadza.notifications.models import OutboxMessage
@@ -23,6 +23,18 @@ def former_station_record(attendant, station):
     remove_attendant(attendant.id)
     assign_station(attendant, StationFactory(name="Belgravia Fuels"))
     sync_redemptions(attendant, build_sync_item("CODE", "many", stationId=str(station.id)))
+    return SyncRecord.objects.get()
+
+
+@pytest.fixture
+def colleague(station):
+    return assign_station(UserFactory(), station)
+
+
+@pytest.fixture
+def colleague_record(attendant, colleague):
+    """An invalid item of `colleague`, synced by `attendant` from a shared phone."""
+    sync_redemptions(attendant, build_sync_item("CODE", "many", attendantId=str(colleague.id)))
     return SyncRecord.objects.get()
 
 
@@ -89,3 +101,27 @@ def test_an_item_cannot_name_a_station_where_its_uploader_never_worked(attendant
     sync_redemptions(attendant, item)
 
     assert SyncRecord.objects.get().station == station
+
+
+def test_an_item_of_a_colleague_is_their_conflict(finance, colleague, colleague_record):
+    run_operation(finance, colleague_record, "record_conflict", litres="12")
+
+    assert Redemption.objects.get().attendant == colleague
+
+
+def test_the_page_of_a_colleagues_item_names_them_as_attendant(
+    finance, colleague, colleague_record
+):
+    facts = finance.get(build_record_url(colleague_record)).context["facts"]
+
+    assert facts["Attendant"].record == colleague
+
+
+def test_an_item_cannot_name_an_attendant_of_another_station(finance, attendant):
+    other_attendant = assign_station(UserFactory(), StationFactory())
+    item = build_sync_item("CODE", "many", attendantId=str(other_attendant.id))
+    sync_redemptions(attendant, item)
+
+    run_operation(finance, SyncRecord.objects.get(), "record_conflict", litres="12")
+
+    assert Redemption.objects.get().attendant == attendant

@@ -13,6 +13,7 @@ from django.template.loader import render_to_string
 from django.utils import timezone
 
 from zadza.accounts.locks import lock_users
+from zadza.accounts.models import User
 from zadza.common.errors import ConflictError
 from zadza.notifications.mail import queue_mail
 from zadza.redemptions.models import (
@@ -26,7 +27,7 @@ from zadza.redemptions.models import (
 from zadza.redemptions.pass_codes import hash_code_text
 from zadza.redemptions.selectors import list_used_ids
 from zadza.redemptions.station_attendants import StationAttendant
-from zadza.stations.models import Station
+from zadza.stations.models import AttendantAssignment, Station
 
 RETENTION_PERIOD = timedelta(days=90)
 
@@ -103,13 +104,14 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
     It takes the item's id, so that the device cannot record the same fill again.
     """
     record = SyncRecord.objects.get(id=record_id)
+    attendant = find_record_attendant(record)
     # The lock excludes a sync, or another record, that has the same item id.
-    lock_users(record.uploaded_by_id)
+    lock_users(attendant.id)
     mark_reviewed(record_id)
     redemption = Redemption(
-        id=_read_item_id(record) or uuid4(),
+        id=_read_uuid(record, "id") or uuid4(),
         station_id=record.station_id,
-        attendant_id=record.uploaded_by_id,
+        attendant=attendant,
         litres=litres,
         mode=RedemptionMode.OFFLINE,
         status=RedemptionStatus.REJECTED_CONFLICT,
@@ -124,9 +126,17 @@ def record_as_conflict(record_id: int, litres: Decimal) -> Redemption:
     return redemption
 
 
-def _read_item_id(record: SyncRecord) -> UUID | None:
+def find_record_attendant(record: SyncRecord) -> User:
+    """Return the attendant whom the item names if they worked at its station, or the uploader."""
+    assignment = AttendantAssignment.objects.filter(
+        station=record.station_id, user=_read_uuid(record, "attendantId")
+    ).first()
+    return assignment.user if assignment else record.uploaded_by
+
+
+def _read_uuid(record: SyncRecord, field_name: str) -> UUID | None:
     try:
-        return UUID(str(json.loads(record.payload)["id"]))
+        return UUID(str(json.loads(record.payload)[field_name]))
     except (KeyError, TypeError, ValueError):
         return None
 

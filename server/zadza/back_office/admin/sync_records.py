@@ -12,7 +12,7 @@ from zadza.back_office.admin.operations import Operation
 from zadza.back_office.admin.redemption_forms import DispensedLitresForm
 from zadza.back_office.presentation import format_time, render_link, render_message, render_status
 from zadza.redemptions.models import IS_AWAITING_REVIEW, SyncRecord
-from zadza.redemptions.sync_records import dismiss_record, record_as_conflict
+from zadza.redemptions.sync_records import dismiss_record, find_record_attendant, record_as_conflict
 
 
 def _format_fields(text: str) -> str:
@@ -37,7 +37,7 @@ class SyncRecordAdmin(ReadOnlyAdmin):
     list_display = [
         build_column("Received", lambda record: format_time(record.received_at)),
         build_column("Station", lambda record: render_link(record.station)),
-        build_column("Attendant", lambda record: render_link(record.uploaded_by)),
+        build_column("Synced by", lambda record: render_link(record.uploaded_by)),
         build_column("Problem", lambda record: _format_fields(record.error)),
         build_column("Status", _render_review_status),
     ]
@@ -56,7 +56,8 @@ class SyncRecordAdmin(ReadOnlyAdmin):
         return {
             "Status": _render_review_status(record),
             "Station": render_link(record.station),
-            "Attendant": render_link(record.uploaded_by),
+            "Attendant": render_link(find_record_attendant(record)),
+            "Synced by": render_link(record.uploaded_by),
             "Received": format_time(record.received_at),
             "Problem": render_message(_format_fields(record.error)),
             "Sent, without the pass’s code": render_message(_format_fields(record.masked_payload)),
