@@ -8,6 +8,7 @@ from typing import Any
 
 from django.db.models import (
     Case,
+    Count,
     DecimalField,
     F,
     OuterRef,
@@ -17,6 +18,7 @@ from django.db.models import (
     Sum,
     Value,
     When,
+    Window,
 )
 from django.db.models.functions import Coalesce
 
@@ -192,9 +194,12 @@ def _check_cost_totals() -> Iterator[str]:
 
 def _compare_rows(name: str, rows: QuerySet[Any], actual: Any, expected: Any) -> Iterator[str]:
     differing_rows = rows.annotate(actual=actual, expected=expected).exclude(actual=F("expected"))
-    values = differing_rows.values_list("pk", "actual", "expected")
-    for primary_key, actual_value, expected_value in values[:MAX_DIFFERENCES_PER_COMPARISON]:
-        yield f"{name} of {primary_key}: is {actual_value}, expected {expected_value}"
+    values = differing_rows.values("pk", "actual", "expected", total_count=Window(Count("*")))
+    listed_rows = list(values[:MAX_DIFFERENCES_PER_COMPARISON])
+    if listed_rows and (total_count := listed_rows[0]["total_count"]) > len(listed_rows):
+        yield f"{name}: {total_count} rows differ, of which {len(listed_rows)} are listed"
+    for row in listed_rows:
+        yield f"{name} of {row['pk']}: is {row['actual']}, expected {row['expected']}"
 
 
 def _sum_entries(

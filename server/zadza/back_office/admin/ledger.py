@@ -76,7 +76,6 @@ class LedgerAuditAdmin(ReadOnlyAdmin):
     list_display = [
         build_column("Time", lambda audit: format_time(audit.created_at)),
         build_column("Result", _render_audit_status),
-        build_column("Differences", lambda audit: len(audit.differences)),
     ]
     ordering = ["-created_at"]
 
