@@ -1,7 +1,13 @@
+import time_machine
+from django.utils import timezone
+
+from dev.fixtures import record_fill
 from tests.back_office.helpers import read_page, run_operation
 from tests.helpers import reload_instance
 from tests.settlements.mail import deliver_due_statements
-from zadza.back_office.presentation import build_list_url, format_time
+from zadza.back_office.presentation import build_list_url, build_record_url, format_time
+from zadza.redemptions.reversals import reverse_redemption
+from zadza.settlements.closing import WEEK, close_finished_weeks
 from zadza.settlements.delivery import queue_statement_mails
 from zadza.settlements.models import StationStatement
 
@@ -39,3 +45,26 @@ def test_a_requested_mail_is_not_reported_as_sent(finance, statement):
 
     page = read_page(finance, response.url)
     assert "The statement will be mailed to avondale@stations.example." in page
+
+
+def test_the_paid_filter_omits_a_statement_that_a_paid_one_deducts(
+    finance, attendant, fuel_pass, redemption, statement
+):
+    with time_machine.travel(timezone.now() + WEEK) as clock:
+        reverse_redemption(redemption.id)
+        clock.shift(WEEK)
+        record_fill(attendant, fuel_pass, 10)
+        clock.shift(WEEK)
+        close_finished_weeks()
+    latest_statement = StationStatement.objects.latest("week_start")
+
+    run_operation(finance, latest_statement, "mark_paid", reference="RTGS-1")
+
+    response = finance.get(build_list_url(StationStatement, state="paid"))
+    assert list(response.context["cl"].result_list) == [latest_statement]
+
+
+def test_a_paid_statement_dates_its_payout_details(finance, statement):
+    run_operation(finance, statement, "mark_paid", reference="RTGS-1")
+
+    assert "Payout details when marked paid" in read_page(finance, build_record_url(statement))

@@ -96,7 +96,7 @@ STATEMENT_EXPORT = Export(
         "Due": attrgetter("payout_due_on"),
         "Paid": attrgetter("paid_at"),
         "Payment reference": attrgetter("payment_reference"),
-        "Paid to": attrgetter("paid_to"),
+        "Payout details when marked paid": attrgetter("paid_to"),
         "Statement id": attrgetter("id"),
         "Carried to statement id": attrgetter("carried_to_id"),
     },

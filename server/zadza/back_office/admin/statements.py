@@ -96,7 +96,7 @@ class StatementAdmin(ExportableAdmin):
         build_state_filter(
             unpaid=("Unpaid", lambda: IS_UNPAID),
             carried=("Carried forward", lambda: ~Q(carried_to=None)),
-            paid=("Paid", lambda: ~Q(paid_at=None)),
+            paid=("Paid", lambda: Q(paid_at__isnull=False, carried_to=None)),
             unmailed=("Waiting to be sent", lambda: Q(mailed_at=None)),
         )
     ]
@@ -125,7 +125,7 @@ class StatementAdmin(ExportableAdmin):
         if statement.paid_at:
             facts["Paid"] = f"{format_time(statement.paid_at)} by {statement.paid_by}"
             facts["Payment reference"] = statement.payment_reference
-            facts["Paid to"] = statement.paid_to or EMPTY_VALUE
+            facts["Payout details when marked paid"] = statement.paid_to or EMPTY_VALUE
         elif statement.is_awaiting_payment and statement.amount_due > 0:
             terms = StationTerms(id=statement.station_id)
             facts["Pay to"] = render_link(terms, statement.station.payout_details or "Add details")
