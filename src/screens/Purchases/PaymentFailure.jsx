@@ -13,6 +13,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { formatAmount, toCents } from '../../utils/money';
 import { PurchaseDetails } from './PurchaseDetails';
 import { RetryActions } from './RetryActions';
+import { StalePurchaseBanner } from './StalePurchaseBanner';
 
 function getMessage(purchase, outcomeName, t) {
   if (outcomeName === 'failed') {
@@ -73,6 +74,7 @@ export function PaymentFailure({ purchase }) {
       }
     >
       {name === 'inReview' && <OfflineBanner />}
+      <StalePurchaseBanner purchaseId={purchase.id} />
       <View className="items-center gap-2 py-2">
         <IconCircle name={icon} tone={tone} size={88} />
         <Text role="heading" variant="title" className="pt-1 text-center">

@@ -8,6 +8,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useCancelPurchaseMutation } from '../../services/Purchases/purchasesApi';
 import { formatCountdown } from '../../utils/dates';
 import { PurchaseDetails } from './PurchaseDetails';
+import { StalePurchaseBanner } from './StalePurchaseBanner';
 
 function Countdown({ purchase }) {
   const { t } = useTranslation('purchases');
@@ -64,6 +65,7 @@ export function PendingPayment({ purchase, illustration, title, message, footer,
   return (
     <Screen title={t('payment.title')} footer={footer}>
       <OfflineBanner message={t('payment.offline')} />
+      <StalePurchaseBanner purchaseId={purchase.id} />
       <View className="items-center gap-2 pb-2">
         {illustration}
         <Text role="heading" variant="title" className="text-center">

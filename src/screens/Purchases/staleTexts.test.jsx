@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { DAY_MS, getTimeAfter } from '../../../dev/api/fixtures';
@@ -124,4 +124,33 @@ test('a payment under review warns offline that it may be out of date', async ()
   await setIsOnline(device, false);
 
   expect(await screen.findByText(/This may be out of date/)).toBeVisible();
+});
+
+describe('when the refresh of a payment fails', () => {
+  async function failRefresh(attributes) {
+    const { device } = await renderPayment(attributes);
+    await screen.findByText('Total');
+    apiServer.override('GET', '/purchases/:purchaseId', respondWithServerError);
+    await setIsOnline(device, false);
+    await setIsOnline(device, true);
+  }
+
+  test.each([
+    ['pending', {}],
+    ['under review', { needsReview: true }],
+  ])('one that is %s warns that it is stale', async (_state, attributes) => {
+    await failRefresh(attributes);
+
+    expect(await screen.findByText(STALE_TEXT)).toBeVisible();
+  });
+
+  test('the warning stays while the next request is in flight', async () => {
+    await failRefresh({ needsReview: true });
+    await screen.findByText(STALE_TEXT);
+    apiServer.override('GET', '/purchases/:purchaseId', () => new Promise(() => {}));
+
+    await userEvent.press(await findButton('Retry'));
+
+    expect(screen.getByText(STALE_TEXT)).toBeVisible();
+  });
 });
