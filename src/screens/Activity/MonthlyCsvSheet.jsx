@@ -26,6 +26,7 @@ export function MonthlyCsvSheet({
   const [error, setError] = useState(null);
 
   async function shareStatement() {
+    setError(null);
     const result = await downloadCsv(month);
     setError(result.error);
     if (result.error) {

@@ -27,6 +27,7 @@ export function FillForm({ fill }) {
   const entry = { text, ...readLitresEntry(text, fill.pass.availableDecilitres ?? Infinity) };
 
   async function saveFill(odometerKm) {
+    setError(null);
     const result = await dispatch(
       recordRedemption(fill, { decilitres: entry.decilitres, odometerKm }),
     );

@@ -40,6 +40,7 @@ export function CodeEntry({
   const phone = preventLineBreaks(formatPhone(sentCode.phone));
 
   async function resendCode() {
+    setResendError(null);
     const result = await requestCode(sentCode.phone);
     if (result.error) {
       setResendError(result.error);

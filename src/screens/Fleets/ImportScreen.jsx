@@ -148,6 +148,11 @@ export function ImportScreen() {
     }
   }
 
+  function previewText() {
+    clearPreview();
+    return previewImport({ text });
+  }
+
   if (result.data) {
     return <ImportResult rows={result.data.rows} />;
   }
@@ -170,7 +175,7 @@ export function ImportScreen() {
         setText(newText);
       }}
       onPickFile={previewFile}
-      onSubmitText={() => previewImport({ text })}
+      onSubmitText={previewText}
     />
   );
 }

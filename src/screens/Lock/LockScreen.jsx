@@ -24,6 +24,7 @@ export function LockScreen() {
   const [hasFailed, setHasFailed] = useState(false);
 
   const [unlockApp, isPrompting] = useAsyncAction(async () => {
+    setHasFailed(false);
     const result = await biometrics.authenticate(t('lock.unlockPrompt'));
     setHasFailed(result === 'failed');
     if (result === 'success') {

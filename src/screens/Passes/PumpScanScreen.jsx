@@ -79,6 +79,7 @@ export function PumpScanScreen({ navigation, route }) {
   const [scan, setScan] = useState(null);
 
   const [readCode, isReading] = useAsyncAction(async (text) => {
+    setScan(null);
     const id = decodePumpCode(text);
     const { data, error } = id ? await fetchPumpCode(id) : { error: { code: 'pump_code_invalid' } };
     setScan(error ? { text, error } : { text, data });

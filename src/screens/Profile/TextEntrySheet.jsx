@@ -17,6 +17,7 @@ export function TextEntrySheet({ title, initialText, requiredMessage, onSave, on
       setErrorText(requiredMessage);
       return;
     }
+    setErrorText(null);
     const { error } = await onSave(text.trim());
     if (error) {
       setErrorText(getErrorText(error));

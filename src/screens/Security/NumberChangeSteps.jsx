@@ -108,7 +108,7 @@ export function OwnerProofStep({ oldPhone, error, onSent, onPasskey, onBack }) {
   const { t } = useTranslation('security');
   const canUsePasskey = useCanUsePasskey();
   const requestCode = useRequestNumberCode();
-  const { runFlow, error: flowError } = useSignInFlow();
+  const { runFlow, pendingName, error: flowError } = useSignInFlow();
   const phone = preventLineBreaks(formatPhone(oldPhone));
 
   async function sendCode() {
@@ -150,7 +150,7 @@ export function OwnerProofStep({ oldPhone, error, onSent, onPasskey, onBack }) {
         title={t('number.proofTitle')}
         message={t(canUsePasskey ? 'number.proofWithPasskey' : 'number.proofWithCode', { phone })}
       />
-      <ErrorBanner error={flowError ?? error} />
+      {!pendingName && <ErrorBanner error={flowError ?? error} />}
       <SupportLink label={t('number.lostSim')} className="self-center" />
     </StepScreen>
   );

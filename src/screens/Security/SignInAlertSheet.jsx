@@ -71,6 +71,7 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
   }, [isAnsweredElsewhere, onClose]);
 
   async function confirmSignIn() {
+    setError(null);
     const result = await approveSession(session.id);
     setError(result.error);
     if (!result.error) {
@@ -80,6 +81,7 @@ export function SignInAlertSheet({ session: initialSession, onClose }) {
   }
 
   async function denySignIn() {
+    setError(null);
     setRevokedTitleKey(session.hasEnded ? 'alert.endedDeniedTitle' : 'alert.revokedTitle');
     setError((await revokeSession(session.id)).error);
   }

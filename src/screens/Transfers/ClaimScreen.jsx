@@ -98,6 +98,11 @@ function Claim({ token }) {
     navigation.navigate('Welcome');
   }
 
+  function declineOffer() {
+    claim.reset();
+    return declineTransfer(token);
+  }
+
   if (claim.data) {
     return <ClaimResult transfer={claim.data} />;
   }
@@ -109,7 +114,7 @@ function Claim({ token }) {
         claim={claim}
         declineError={decline.error}
         onAccept={() => claimTransfer(token)}
-        onDecline={() => declineTransfer(token)}
+        onDecline={declineOffer}
         onSignIn={signIn}
       />
     );

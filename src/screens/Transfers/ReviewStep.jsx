@@ -87,6 +87,7 @@ export function ReviewStep({ pass, litres, recipient, error, onChangeDelivery, o
       setNameError(t('send.nameRequired'));
       return false;
     }
+    setNameError(null);
     const result = await updateMe({ displayName: name.trim() });
     setNameError(result.error ? getErrorText(result.error) : null);
     return !result.error;
