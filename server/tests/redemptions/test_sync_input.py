@@ -9,6 +9,7 @@ from django.utils import timezone
 from tests.factories import buy_pass, create_attendant
 from tests.helpers import (
     build_sync_item,
+    create_client,
     get_error,
     sync_redemptions,
 )
@@ -108,11 +109,14 @@ def test_attendant_of_another_station_is_no_colleague(attendant, fuel_pass):
     assert sync_outcomes(create_attendant(), item) == ["invalid_item"]
 
 
-def test_removed_attendant_is_no_colleague(attendant, colleague, fuel_pass):
+def test_removed_attendant_cannot_sync_a_colleagues_fill(attendant, colleague, fuel_pass):
     remove_attendant(colleague.id)
     item = build_offline_item(fuel_pass, 5, attendantId=str(attendant.id))
 
-    assert sync_outcomes(colleague, item) == ["invalid_item"]
+    response = create_client(colleague).post("/redemptions/sync", {"redemptions": [item]})
+
+    assert get_error(response) == (403, "not_attendant")
+    assert not SyncRecord.objects.exists()
 
 
 def test_own_pass_cannot_be_filled_in_a_colleagues_name(attendant, colleague):

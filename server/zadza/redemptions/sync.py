@@ -45,6 +45,9 @@ def sync_redemptions(
     if not assignments:
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
     uploader = assignments[0]
+    # A final result would take a colleague's fill off the device's queue, so the batch is refused.
+    if any(_is_former_colleagues_item(item, assignments) for item in items):
+        raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
     digests = store_payloads(assignments, [received.payload for received in received_items])
 
     # If an id is repeated, its last item is the device's newest state.
@@ -70,6 +73,16 @@ def sync_redemptions(
             errors_by_digest[digest] = received.error or NOT_OWN_ITEM_ERROR
     flag_for_review(errors_by_digest)
     return results
+
+
+def _is_former_colleagues_item(item: SyncItem, assignments: Sequence[StationAttendant]) -> bool:
+    """True for another attendant's `item` at a station that the uploader has left."""
+    uploader = assignments[0]
+    if item.attendant_id in (None, uploader.user_id):
+        return False
+    station_id = item.station_id or uploader.station.id
+    matches = [assignment for assignment in assignments if assignment.station.id == station_id]
+    return bool(matches) and all(assignment.ended_at for assignment in matches)
 
 
 def _find_attendant(
