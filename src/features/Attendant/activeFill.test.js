@@ -6,13 +6,20 @@ import { DAY_MS, FIXED_TIME, getTimeAfter, HOUR_MS } from '../../../dev/api/fixt
 import { buildClaims, buildLiveCode, PUBLIC_KEY, signToken } from '../../../dev/api/offlineTokens';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer } from '../../../dev/testing/apiServer';
-import { buildUnusedCode, CLAIMS, PASS_CODE, SHORT_CODE } from '../../../dev/testing/attendant';
+import {
+  buildRecord,
+  buildUnusedCode,
+  CLAIMS,
+  PASS_CODE,
+  SHORT_CODE,
+} from '../../../dev/testing/attendant';
 import { holdNextLookup, startLinkedPhone, startPhone } from '../../../dev/testing/attendantStore';
 import { fingerprintCode } from '../PassCodes/revocationFormat';
 import { closeFill, startTypedFill } from './activeFill';
 import { isFillStopped } from './activeFillSlice';
 import { timeObserved } from './attendantSlice';
 import { refreshOfflineData } from './offlineData';
+import { updateRecords } from './redemptionLog';
 
 const OTHER_KEY_PAIR = nacl.sign.keyPair.fromSeed(new Uint8Array(32).fill(8));
 const REVOCATION_PAGE = {
@@ -262,3 +269,20 @@ describe('device time', () => {
     expect((await phone.confirmFill(50)).redeemedAt).toBe(scannedAt + 15 * 60_000);
   });
 });
+
+test.each([
+  [50, { availableDecilitres: 100, limitedBy: 'owner_cap' }],
+  [120, { availableDecilitres: 80, limitedBy: 'balance' }],
+])(
+  "an unsent fill of %i dL lowers the balance, not the owner's cap",
+  async (decilitres, expected) => {
+    const lookup = { availableLitres: '10.0', limitedBy: 'owner_cap' };
+    const phone = await startLinkedPhone({ pass: { lookup } });
+    const record = buildRecord({ attendantId: 'other', stationId: 'other', decilitres });
+    await phone.dispatch(updateRecords(() => [record]));
+
+    const { pass } = await phone.scanCode();
+
+    expect(pass).toMatchObject(expected);
+  },
+);

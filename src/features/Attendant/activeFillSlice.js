@@ -11,6 +11,7 @@ import { formatLitres } from '../../utils/litres';
  * @property {string} grade
  * @property {number} [availableDecilitres] The most that this fill may take, once it is checked.
  * @property {'balance' | 'offline' | 'owner_cap' | 'driver_limit' | 'restricted_session'} [limitedBy]
+ * @property {number} [offlineDecilitres] The device's limit for the pass, before the owner's cap.
  * @property {number} [balanceDecilitres] This and the rest come only from the server.
  * @property {number} [reservedUntil] Epoch milliseconds.
  * @property {string} [pricePerLitre]

@@ -49,11 +49,12 @@ export const reverseRedemption = (record) =>
     ? queueChange(record, (now) => ({ reversedAt: now }))
     : sendChange(endpoints.reverseRedemption, { id: record.id });
 
-/** The most that `record` can become: its limit at the scan, less the pass's later fills. */
+/** The most that `record` can become: its limit at the scan, and what later fills leave of the pass. */
 export function calculateCorrectionLimit(record, records) {
   const laterRecords = records.filter(
     ({ passId, redeemedAt }) => passId === record.passId && redeemedAt > record.redeemedAt,
   );
-  const limit = (record.maxDecilitres ?? Infinity) - sumDispensedDecilitres(laterRecords);
+  const { maxDecilitres = Infinity, passDecilitres = maxDecilitres } = record;
+  const limit = Math.min(maxDecilitres, passDecilitres - sumDispensedDecilitres(laterRecords));
   return Math.max(limit, record.decilitres);
 }

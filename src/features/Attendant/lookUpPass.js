@@ -23,7 +23,11 @@ function readLookup(lookup, unreportedRecords) {
   const queuedDecilitres = sumDispensedDecilitres(
     unreportedRecords.filter((record) => record.passId === passId),
   );
-  const availableDecilitres = toDecilitres(lookup.availableLitres) - queuedDecilitres;
+  const balanceDecilitres = toDecilitres(lookup.remainingLitres) - queuedDecilitres;
+  // The owner's cap is for this fill alone.
+  const limitDecilitres =
+    toDecilitres(lookup.availableLitres) - (limitedBy === 'owner_cap' ? 0 : queuedDecilitres);
+  const availableDecilitres = Math.min(limitDecilitres, balanceDecilitres);
   if (availableDecilitres < MIN_DECILITRES) {
     return { refusal: { code: 'pass_used_by_queue' } };
   }
@@ -32,8 +36,8 @@ function readLookup(lookup, unreportedRecords) {
     ownerHash,
     grade,
     availableDecilitres,
-    limitedBy,
-    balanceDecilitres: toDecilitres(lookup.remainingLitres) - queuedDecilitres,
+    limitedBy: balanceDecilitres < limitDecilitres ? 'balance' : limitedBy,
+    balanceDecilitres,
     reservedUntil: Date.parse(lookup.reservedUntil),
     pricePerLitre,
     driverPlate,

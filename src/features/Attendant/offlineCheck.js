@@ -65,9 +65,10 @@ function checkLimits({ token: { claims }, proof }, { settings, records }) {
     const code = limit.limitedBy === 'device' ? 'offline_queue_full' : 'offline_limit_reached';
     return { refusal: { code } };
   }
-  return proof?.limit && proof.limit < limit.decilitres
-    ? { pass: { availableDecilitres: proof.limit, limitedBy: 'owner_cap' } }
-    : { pass: { availableDecilitres: limit.decilitres, limitedBy: 'offline' } };
+  const offlineDecilitres = limit.decilitres;
+  return proof?.limit && proof.limit < offlineDecilitres
+    ? { pass: { offlineDecilitres, availableDecilitres: proof.limit, limitedBy: 'owner_cap' } }
+    : { pass: { offlineDecilitres, availableDecilitres: offlineDecilitres, limitedBy: 'offline' } };
 }
 
 /**

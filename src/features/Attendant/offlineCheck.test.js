@@ -91,7 +91,11 @@ test('a reversed fill frees its code and its litres', () => {
 test("the owner's limit applies below the offline cap", () => {
   const { pass } = checkCode(buildLiveCode(TOKEN, { limit: 100 }));
 
-  expect(pass).toEqual({ availableDecilitres: 100, limitedBy: 'owner_cap' });
+  expect(pass).toEqual({
+    offlineDecilitres: 200,
+    availableDecilitres: 100,
+    limitedBy: 'owner_cap',
+  });
 });
 
 test('a version 1 token is accepted until it expires', () => {

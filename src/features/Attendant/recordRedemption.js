@@ -34,6 +34,7 @@ export const recordRedemption =
       grade: pass.grade,
       pricePerLitre: pass.pricePerLitre ?? pricesByGrade?.[pass.grade],
       maxDecilitres: pass.availableDecilitres,
+      passDecilitres: pass.balanceDecilitres ?? pass.offlineDecilitres,
       decilitres,
       odometerKm,
       mode: fill.status === 'online' ? 'online' : 'offline',

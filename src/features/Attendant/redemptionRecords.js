@@ -25,6 +25,7 @@ const CONFLICT_RETENTION_MS = 7 * DAY_MS;
  * @property {number} [scannedAt]
  * @property {number} [shownAt] With `passId`, it identifies the QR code that the fill used up.
  * @property {number} [maxDecilitres] The limit at the scan, which also bounds a correction.
+ * @property {number} [passDecilitres] The balance or offline limit at the scan, for all later fills too.
  * @property {number} [odometerKm]
  * @property {number} [reversedAt] Set from a reversal until the server has answered it.
  * @property {number} [correctedAt] Set from a correction until the server has answered it.

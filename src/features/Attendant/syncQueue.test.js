@@ -3,9 +3,10 @@ import { HttpResponse } from 'msw';
 
 import { STATION_LINK } from '../../../dev/api/attendantHandlers';
 import { buildRedemption, buildUser, FIXED_TIME } from '../../../dev/api/fixtures';
+import { buildLiveCode } from '../../../dev/api/offlineTokens';
 import { respondWithError } from '../../../dev/api/responses';
 import { apiServer } from '../../../dev/testing/apiServer';
-import { buildRecord } from '../../../dev/testing/attendant';
+import { buildRecord, TOKEN } from '../../../dev/testing/attendant';
 import { startLinkedPhone, startPhone } from '../../../dev/testing/attendantStore';
 import { appForegrounded } from '../../state/lifecycleActions';
 import { selectIsSignedIn, signedOut } from '../../state/sessionSlice';
@@ -250,6 +251,18 @@ describe('changes', () => {
     const laterRecord = buildRecord({ decilitres: 120, redeemedAt: FIXED_TIME + 1 });
 
     expect(calculateCorrectionLimit(record, [record, laterRecord])).toBe(80);
+  });
+
+  test.each([
+    ['online', true],
+    ['offline', false],
+  ])("%s, a later fill does not lower the owner's cap on one fill", async (_name, isOnline) => {
+    const lookup = { availableLitres: '10.0', limitedBy: 'owner_cap' };
+    const phone = await startLinkedPhone({ isOnline, pass: { lookup } });
+    const record = await phone.submitRedemption(20, buildLiveCode(TOKEN, { limit: 100 }));
+    const laterRecord = buildRecord({ decilitres: 90, redeemedAt: record.redeemedAt + 1 });
+
+    expect(calculateCorrectionLimit(record, [record, laterRecord])).toBe(100);
   });
 
   test('of a reversed fill is refused as reversed', async () => {
