@@ -97,6 +97,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
           {t('code.instructions')}
         </Text>
       )}
+      <OfflineBanner message={t('passCodes:offlineBalance')} />
       <View className="mt-auto flex-row">
         {codeKind === 'live' && (
           <LiveCodeActions pass={pass} limit={limit} onLimitChange={setLimit} />

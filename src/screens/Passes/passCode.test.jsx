@@ -40,6 +40,14 @@ test('one tap after an offline launch shows a code that this phone signed', asyn
   expect(hasValidSignature(readProof(), DEVICE_KEY.publicKey)).toBe(true);
 });
 
+test('offline, the code warns that its balance may be out of date', async () => {
+  const { device } = await openCode();
+
+  await setIsOnline(device, false);
+
+  expect(screen.getByText(/Litres may be out of date/)).toBeVisible();
+});
+
 test('the code is redrawn on return to the app', async () => {
   await openCode();
   const { signature } = readProof();
