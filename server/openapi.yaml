@@ -5499,15 +5499,15 @@ components:
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
-            * `code_replaced` - The owner had replaced the code
-            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `code_replaced` - The code had been replaced
+            * `owner_suspended` - The owner’s account had been frozen or suspended
             * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
             * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
             * `pass_in_use` - The pass was in use at another pump when the fill arrived
-          x-spec-enum-id: 2142fd94192a35f8
+          x-spec-enum-id: 2989afd348ac5b6e
           readOnly: true
         payableLitres:
           type: string
@@ -6383,15 +6383,15 @@ components:
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
-            * `code_replaced` - The owner had replaced the code
-            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `code_replaced` - The code had been replaced
+            * `owner_suspended` - The owner’s account had been frozen or suspended
             * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
             * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
             * `pass_in_use` - The pass was in use at another pump when the fill arrived
-          x-spec-enum-id: 2142fd94192a35f8
+          x-spec-enum-id: 2989afd348ac5b6e
         resolution:
           enum:
           - charged
@@ -7719,15 +7719,15 @@ components:
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
-            * `code_replaced` - The owner had replaced the code
-            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `code_replaced` - The code had been replaced
+            * `owner_suspended` - The owner’s account had been frozen or suspended
             * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
             * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
             * `pass_in_use` - The pass was in use at another pump when the fill arrived
-          x-spec-enum-id: 2142fd94192a35f8
+          x-spec-enum-id: 2989afd348ac5b6e
         resolution:
           enum:
           - charged
@@ -9069,15 +9069,15 @@ components:
             * `code_used` - The code had already paid for a fill
             * `code_stale` - The code was more than 10 minutes old
             * `device_signed_out` - The phone that showed the code was signed out
-            * `code_replaced` - The owner had replaced the code
-            * `owner_suspended` - Zadza had suspended the owner’s account
+            * `code_replaced` - The code had been replaced
+            * `owner_suspended` - The owner’s account had been frozen or suspended
             * `own_pass` - The pass belongs to the attendant who recorded or sent the fill
             * `over_offline_cap` - The fill was over the offline limit
             * `over_limit` - The fill was over the limit of the owner’s code, phone or driver
             * `refused_online` - The pass could not cover a fill that was started online
             * `litres_unavailable` - The pass no longer had the litres
             * `pass_in_use` - The pass was in use at another pump when the fill arrived
-          x-spec-enum-id: 2142fd94192a35f8
+          x-spec-enum-id: 2989afd348ac5b6e
         resolution:
           enum:
           - charged

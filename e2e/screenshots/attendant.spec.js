@@ -50,7 +50,7 @@ test('an online fill', async ({ openSignedInApp }) => {
 
   await scanQrCode(page, await showPassCode(customer));
   await enterLitres(page, '12.87');
-  await captureWhenVisible(page, 'Recorded as 12.9 L', 'record');
+  await captureWhenVisible(page, 'Rounds to 12.9 L', 'record');
   await clickButton(page, 'Close');
   await captureWhenVisible(page, 'Leave without recording?', 'record-discard');
   await clickButton(page, 'Keep editing');

@@ -43,7 +43,7 @@ test('a purchase that was charged back is not described as a fill', () => {
 
 test.each([
   ['litres_unavailable', /no longer had all those litres/],
-  ['code_replaced', /a code that you had replaced/],
+  ['code_replaced', /a code that had been replaced/],
   ['own_pass', /checked this fill and charged it/],
 ])('a debt for %s gives that reason', (reason, expectedText) => {
   expect(describeEntryWith({ type: 'debt', details: { reason } }).explanation).toMatch(

@@ -61,7 +61,7 @@ test("the pump's 12.87 is shown and confirmed as 12.9", async () => {
 
   await pressKeys('12.87');
 
-  expect(screen.getByText('Recorded as 12.9 L')).toBeVisible();
+  expect(screen.getByText('Rounds to 12.9 L')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Confirm 12.9 L' })).toBeEnabled();
 });
 
