@@ -35,6 +35,13 @@ test('a chargeback that took nothing from the buyer states no litres', () => {
   expect(JSON.stringify(receipt)).not.toContain('0\u00a0L');
 });
 
+// Support can refund a pass to someone whom the buyer sent it to.
+test.each(['credit', 'credit_owed'])('a %s chargeback does not say who was refunded', (reason) => {
+  const receipt = describeEntryWith({ type: 'chargeback', details: { reason } });
+
+  expect(receipt.explanation).toMatch(/^The payment had become credit/);
+});
+
 test('a purchase that was charged back is not described as a fill', () => {
   const receipt = describeEntryWith({ type: 'purchase', isReversed: true });
 
