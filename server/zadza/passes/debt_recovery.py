@@ -4,10 +4,12 @@ The functions load passes anew: refresh any instance that you already hold.
 """
 
 from collections import defaultdict
+from collections.abc import Sequence
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
 from uuid import UUID
 
 from django.db import models
+from django.db.models import Q
 from django.dispatch import Signal
 from django.utils import timezone
 
@@ -23,6 +25,7 @@ from zadza.passes.debts import (
     list_outstanding_debts,
     refund_overpayment,
 )
+from zadza.passes.expiry import expire_pass, reopen_expired_pass
 from zadza.passes.models import Debt, FuelPass, PassStatus
 from zadza.stations.prices import list_current_prices
 
@@ -67,16 +70,16 @@ def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
 class DebtRecovery:
     """One owner's debts, oldest first, and their passes, earliest expiry first.
 
-    The pass of a debt's fill pays first, even after its `expires_at` while it is still active.
-    While that pass is reserved the debt is deferred, and only fuel that the owner has bought or
-    claimed since can pay it.
+    The pass of a debt's fill pays first, and a pass of its grade that expired after the fill still
+    pays. While the fill's pass is reserved the debt is deferred, and only fuel that the owner has
+    bought or claimed since can pay it.
     """
 
     def __init__(self, owner_id: UUID) -> None:
         self.owner_id = owner_id
         self.debts = list(list_outstanding_debts(owner_id).order_by("created_at"))
         self.collectable_debts = set(list_collectable_debts(owner_id)) if self.debts else set()
-        self.passes = _lock_passes(owner_id) if self.debts else []
+        self.passes = _lock_passes(owner_id, self.debts) if self.debts else []
         self.prices = _load_prices() if self.debts else {}
         self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
 
@@ -86,9 +89,15 @@ class DebtRecovery:
             (debt, fuel_pass) for debt, fuel_pass in pairs if debt.fuel_pass_id == fuel_pass.id
         ]
         for debt, fuel_pass in own_pairs + pairs:
-            litres = min(debt.outstanding_litres, fuel_pass.remaining_litres)
-            if litres and fuel_pass.grade == debt.grade:
+            if not debt.outstanding_litres or fuel_pass.grade != debt.grade:
+                continue
+            was_expired = fuel_pass.status == PassStatus.EXPIRED
+            if was_expired:
+                reopen_expired_pass(fuel_pass)
+            if litres := min(debt.outstanding_litres, fuel_pass.remaining_litres):
                 self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
+            if was_expired and fuel_pass.status == PassStatus.ACTIVE:
+                expire_pass(fuel_pass)
 
     def take_credit(self) -> None:
         for debt in self.debts:
@@ -123,7 +132,7 @@ class DebtRecovery:
                     refund_overpayment(debt, overpayment, grade=fuel_pass.grade)
 
     def _list_passes(self, debt: Debt) -> list[FuelPass]:
-        passes = [row for row in self.passes if row.is_usable or row.id == debt.fuel_pass_id]
+        passes = [row for row in self.passes if row.is_usable or _has_expired_since_fill(row, debt)]
         if debt in self.collectable_debts:
             return passes
         acquisitions = LedgerEntry.objects.filter(
@@ -151,8 +160,18 @@ class DebtRecovery:
             driver_pass_debited.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
 
 
-def _lock_passes(owner_id: UUID) -> list[FuelPass]:
-    passes = FuelPass.objects.filter(owner_id=owner_id, status=PassStatus.ACTIVE).lock_rows()
+def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
+    """Whether the pass has the debt's grade, and expired after the debt's fill."""
+    if debt.filled_at is None or fuel_pass.grade != debt.grade:
+        return False
+    return debt.filled_at <= fuel_pass.expires_at <= timezone.now()
+
+
+def _lock_passes(owner_id: UUID, debts: Sequence[Debt]) -> list[FuelPass]:
+    can_pay = Q(status=PassStatus.ACTIVE)
+    if fill_times := [debt.filled_at for debt in debts if debt.filled_at]:
+        can_pay |= Q(status=PassStatus.EXPIRED, expires_at__gte=min(fill_times))
+    passes = FuelPass.objects.filter(can_pay, owner_id=owner_id).lock_rows()
     passes = [fuel_pass for fuel_pass in passes if not fuel_pass.current_reservation]
     # The portions of one split share an expiry: the owner's own go before a driver's.
     return sorted(passes, key=lambda row: (row.expires_at, row.is_assigned, row.created_at))

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from decimal import Decimal
+from functools import partial
 from uuid import UUID
 
 from django.db import transaction
@@ -72,6 +73,7 @@ def create_debt(
     grade: str,
     litres: Decimal,
     pass_id: UUID | None = None,
+    filled_at: datetime | None = None,
     kind: EntryKind = EntryKind.REDEMPTION,
 ) -> Debt:
     """Record a debt, or reopen the cancelled one of a corrected fill. Then call `collect_debts`."""
@@ -80,6 +82,7 @@ def create_debt(
         defaults={
             "owner_id": owner_id,
             "fuel_pass_id": pass_id,
+            "filled_at": filled_at,
             "grade": grade,
             "litres": litres,
             "outstanding_litres": ZERO,
@@ -166,17 +169,28 @@ def return_debit(
     cost_deduction: Decimal = ZERO,
     recharged_litres: Decimal = ZERO,
 ) -> FuelPass:
-    """Put the litres back on their pass if the owner can still use it, or else on a new one.
+    """Put the litres back on their pass if it is still the owner's, or else on a new one.
 
-    An expired pass is reopened for up to `recharged_litres`, which the caller debits again.
-    Return the debit's pass if it got any litres, or else the new one.
+    If the pass has expired, they go on a new pass with a grace period, except for the
+    `recharged_litres` that the caller debits again and any that were taken after the expiry.
+    Return the pass that has the `recharged_litres`.
     """
     [source] = FuelPass.objects.filter(id__in=[debit.pass_id]).lock_rows()
     litres, cost = -debit.litres, -debit.cost - cost_deduction
-    restored_litres = _calculate_restorable_litres(source, owner, litres, recharged_litres)
+    restored_litres = litres
+    if source.expires_at <= timezone.now() and not owner.is_deleted:
+        restored_litres = min(litres, recharged_litres + _sum_debits_after_expiry(debit, source))
     restored_cost = calculate_cost_share(cost, litres=restored_litres, total_litres=litres)
+    create_replacement = partial(
+        create_pass,
+        owner_id=owner.id,
+        grade=debit.grade,
+        parent_ids=[source.id],
+        kind=kind,
+        reference_id=debit.reference_id,
+    )
     passes = []
-    if restored_litres:
+    if restored_litres and _is_restorable(source, owner):
         if source.status == PassStatus.EXPIRED:
             reopen_expired_pass(source)
         elif source.status == PassStatus.CONSUMED:
@@ -185,18 +199,18 @@ def return_debit(
             source, restored_litres, restored_cost, kind=kind, reference_id=debit.reference_id
         )
         passes.append(source)
+    elif restored_litres:
+        expires_at = timezone.now() if owner.is_deleted else source.expires_at
+        passes.append(
+            create_replacement(litres=restored_litres, cost=restored_cost, expires_at=expires_at)
+        )
     if restored_litres < litres:
-        new_pass = create_pass(
-            owner_id=owner.id,
-            grade=debit.grade,
+        grace_pass = create_replacement(
             litres=litres - restored_litres,
             cost=cost - restored_cost,
-            expires_at=_calculate_expiry(source, owner),
-            parent_ids=[source.id],
-            kind=kind,
-            reference_id=debit.reference_id,
+            expires_at=timezone.now() + EXPIRED_PASS_GRACE_PERIOD,
         )
-        passes.append(new_pass)
+        passes.append(grace_pass)
     for fuel_pass in passes:
         if fuel_pass.is_usable:
             consume_if_spent(fuel_pass)
@@ -205,22 +219,18 @@ def return_debit(
     return passes[0]
 
 
-def _calculate_restorable_litres(
-    fuel_pass: FuelPass, owner: User, litres: Decimal, recharged_litres: Decimal
-) -> Decimal:
+def _is_restorable(fuel_pass: FuelPass, owner: User) -> bool:
     restorable_statuses = (PassStatus.ACTIVE, PassStatus.CONSUMED, PassStatus.EXPIRED)
     is_owned = not owner.is_deleted and fuel_pass.owner_id == owner.id
-    if not is_owned or fuel_pass.status not in restorable_statuses:
-        return ZERO
-    is_expired = fuel_pass.status == PassStatus.EXPIRED or fuel_pass.expires_at <= timezone.now()
-    return min(litres, recharged_litres) if is_expired else litres
+    return is_owned and fuel_pass.status in restorable_statuses
 
 
-def _calculate_expiry(source: FuelPass, owner: User) -> datetime:
-    now = timezone.now()
-    if owner.is_deleted:
-        return now
-    return source.expires_at if source.expires_at > now else now + EXPIRED_PASS_GRACE_PERIOD
+def _sum_debits_after_expiry(debit: LedgerEntry, source: FuelPass) -> Decimal:
+    """Return the net litres that the redemption of `debit` took after `source.expires_at`."""
+    entries = LedgerEntry.objects.filter(
+        reference_id=debit.reference_id, pass_id=source.id, created_at__gte=source.expires_at
+    )
+    return max(-entries.aggregate(litres=Sum("litres", default=ZERO))["litres"], ZERO)
 
 
 def _return_payments(debt: Debt) -> None:

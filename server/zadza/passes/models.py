@@ -252,6 +252,8 @@ class Debt(BaseModel):
     fuel_pass = models.ForeignKey(
         FuelPass, models.PROTECT, null=True, related_name="+", db_index=False
     )
+    # The time of the redemption. Passes that have expired since then still pay the debt.
+    filled_at = models.DateTimeField(null=True)
     grade = models.CharField(max_length=8, choices=Grade)
     litres = models.DecimalField(max_digits=12, decimal_places=1)
     outstanding_litres = models.DecimalField(max_digits=12, decimal_places=1)

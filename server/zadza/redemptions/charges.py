@@ -1,5 +1,6 @@
 """The three ways to pay for a redemption's litres. Callers hold the locks and save it."""
 
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
@@ -7,8 +8,7 @@ from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import Debit, prepare_debit
 from zadza.passes.debts import create_debt
-from zadza.passes.expiry import reopen_expired_pass
-from zadza.passes.models import FuelPass, PassStatus
+from zadza.passes.models import FuelPass
 from zadza.redemptions.models import DEBT_REASONS, Redemption, RedemptionStatus, Resolution
 
 
@@ -31,7 +31,7 @@ def refresh_remaining_litres(redemption: Redemption, fuel_pass: FuelPass) -> Non
     redemption.save(update_fields=["remaining_litres"])
 
 
-def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
+def charge_owner(redemption: Redemption, owner_id: UUID, own_pass: FuelPass) -> None:
     """Make the litres a debt, which the caller collects."""
     redemption.status = RedemptionStatus.REJECTED_CONFLICT
     redemption.resolution = Resolution.CHARGED
@@ -40,23 +40,9 @@ def charge_owner(redemption: Redemption, owner_id: UUID) -> None:
         reference_id=redemption.id,
         grade=redemption.grade,
         litres=redemption.litres,
-        pass_id=redemption.fuel_pass_id,
+        pass_id=own_pass.id,
+        filled_at=_calculate_fill_time(redemption, own_pass),
     )
-
-
-def reopen_pass_for_debt(redemption: Redemption, fuel_pass: FuelPass) -> None:
-    """Let the locked `fuel_pass` pay the debt of a `redemption` that began before it expired.
-
-    The expiry job expires the litres that the debt leaves.
-    """
-    # A code is valid only before its pass expires, but `redeemed_at` can be minutes after the scan.
-    had_valid_code = redemption.conflict_reason in DEBT_REASONS
-    if (
-        fuel_pass.status == PassStatus.EXPIRED
-        and fuel_pass.owner_id == redemption.owner_id
-        and (had_valid_code or redemption.redeemed_at <= fuel_pass.expires_at)
-    ):
-        reopen_expired_pass(fuel_pass)
 
 
 def write_off_litres(redemption: Redemption) -> None:
@@ -67,6 +53,14 @@ def write_off_litres(redemption: Redemption) -> None:
         grade=redemption.grade,
         written_off_litres=redemption.litres,
     )
+
+
+def _calculate_fill_time(redemption: Redemption, own_pass: FuelPass) -> datetime:
+    """Bound `redeemed_at`, which a reviewed conflict can have from a wrong clock."""
+    fill_time = min(max(redemption.redeemed_at, own_pass.created_at), redemption.synced_at)
+    # A code is valid only before its pass expires, but `redeemed_at` can be minutes after the scan.
+    had_valid_code = redemption.conflict_reason in DEBT_REASONS
+    return min(fill_time, own_pass.expires_at) if had_valid_code else fill_time
 
 
 def _get_usable_litres(fuel_pass: FuelPass) -> Decimal:

@@ -7,7 +7,7 @@ from zadza.common.errors import ConflictError
 from zadza.fleets.models import DriverFill
 from zadza.notifications.events import EventType, publish_event
 from zadza.redemptions.activity import build_fill_entry
-from zadza.redemptions.charges import charge_owner, reopen_pass_for_debt, write_off_litres
+from zadza.redemptions.charges import charge_owner, write_off_litres
 from zadza.redemptions.holds import collect_and_pay, update_payout
 from zadza.redemptions.limits import adjust_session_usage
 from zadza.redemptions.locks import lock_own_pass, lock_redemption
@@ -51,8 +51,7 @@ def _charge_after_review(redemption: Redemption) -> None:
         raise ConflictError("owner_unknown", "The code was unreadable, so no owner can be charged.")
     if owner.is_deleted:
         raise ConflictError("account_deleted", "A deleted account can’t be charged.")
-    reopen_pass_for_debt(redemption, lock_own_pass(redemption))
-    charge_owner(redemption, owner.id)
+    charge_owner(redemption, owner.id, lock_own_pass(redemption))
     adjust_session_usage(redemption, redemption.litres)
     redemption.save()
     driver_fill = DriverFill.objects.filter(redemption=redemption).first()

@@ -19,7 +19,6 @@ from zadza.redemptions.charges import (
     charge_owner,
     charge_pass,
     refresh_remaining_litres,
-    reopen_pass_for_debt,
     write_off_litres,
 )
 from zadza.redemptions.holds import collect_and_pay, update_payout
@@ -64,9 +63,7 @@ def correct_redemption(
     if owner := redemption.charged_owner:
         recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
         recovery_entries.filter(ref_id=redemption.id).delete()
-        own_pass = lock_own_pass(redemption)
-        reopen_pass_for_debt(redemption, own_pass)
-        fuel_pass = returned_passes[0] if was_accepted else own_pass
+        fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
         _charge_again(redemption, owner, fuel_pass, returned_litres, can_create_debt)
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
@@ -110,7 +107,7 @@ def _charge_again(
             ConflictReason.PASS_IN_USE if is_in_use else ConflictReason.LITRES_UNAVAILABLE
         )
     redemption.remaining_litres = redemption.cost = None
-    charge_owner(redemption, owner.id)
+    charge_owner(redemption, owner.id, lock_own_pass(redemption))
     # Saved without its decision, it is a new debt to `pay_recovered_litres`, which mails nothing.
     hold_decision, redemption.hold_decision = redemption.hold_decision, ""
     redemption.save()

@@ -13,12 +13,7 @@ from zadza.passes.models import PassStatus
 from zadza.passes.reservations import delete_reservation, set_reservation
 from zadza.passes.short_code_format import get_minute
 from zadza.redemptions.activity import build_fill_entry, update_entry_balance
-from zadza.redemptions.charges import (
-    charge_owner,
-    charge_pass,
-    refresh_remaining_litres,
-    reopen_pass_for_debt,
-)
+from zadza.redemptions.charges import charge_owner, charge_pass, refresh_remaining_litres
 from zadza.redemptions.code_facts import CodeFacts
 from zadza.redemptions.holds import collect_and_pay
 from zadza.redemptions.limits import adjust_session_usage
@@ -92,8 +87,7 @@ class RedemptionWriter:
         odometer_km: int | None,
     ) -> None:
         redemption.conflict_reason = reason
-        reopen_pass_for_debt(redemption, facts.fuel_pass)
-        charge_owner(redemption, facts.owner.id)
+        charge_owner(redemption, facts.owner.id, facts.fuel_pass)
         self._debtor_ids.add(facts.owner.id)
         if redemption.mode == RedemptionMode.ONLINE:
             advance_short_code(facts.fuel_pass, spent_minute=_get_spent_minute(redemption, facts))

@@ -15,7 +15,7 @@ from zadza.redemptions.models import Redemption
 def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) -> list[FuelPass]:
     """Return the locked passes that got litres back. The caller saves the redemption.
 
-    The redemption's own pass gets up to `recharged_litres` back even if it has expired.
+    The first `recharged_litres` keep their expiry even if it has passed.
     """
     debits = _list_standing_debits(redemption)
     if debt := Debt.objects.filter(reference_id=redemption.id).first():
@@ -27,8 +27,7 @@ def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) ->
         return []
     returned_passes = []
     for debit in debits:
-        is_own_pass = debit.pass_id == redemption.fuel_pass_id
-        litres = min(-debit.litres, recharged_litres) if is_own_pass else ZERO
+        litres = min(-debit.litres, recharged_litres)
         recharged_litres -= litres
         returned_passes.append(
             return_debit(debit, owner, kind=EntryKind.REVERSAL, recharged_litres=litres)
