@@ -4,8 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from dev.fixtures import record_fill
-from tests.factories import UserFactory, buy_pass, create_attendant
+from dev.fixtures import grant_credit, record_fill
+from tests.factories import UserFactory, buy_pass, create_attendant, set_unleaded_price
 from tests.helpers import (
     assert_ledger_balances,
     get_error,
@@ -267,3 +267,20 @@ def test_correction_cannot_revive_a_written_off_debt(attendant, fuel_pass):
 
     with pytest.raises(ConflictError, match="written off"):
         correct_redemption(redemption.id, Decimal(24))
+
+
+@pytest.mark.parametrize("new_price", ["1.2000", "2.0000"])
+def test_corrected_debt_takes_credit_at_the_price_that_it_first_paid(
+    user, attendant, fuel_pass, clock, new_price
+):
+    item = build_offline_item(fuel_pass, 15)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 10)
+    grant_credit(user, Decimal("8.00"))
+    sync_redemptions(create_attendant(), item)
+    clock.shift(timedelta(days=1))
+    set_unleaded_price(Decimal(new_price))
+
+    correct_redemption(item["id"], Decimal("14.5"))
+
+    assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal("0.80"))
+    assert_ledger_balances()

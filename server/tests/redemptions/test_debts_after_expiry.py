@@ -88,6 +88,15 @@ def test_litres_taken_from_expired_portions_return_expired(user, redemption_id):
     assert_ledger_balances()
 
 
+@pytest.mark.usefixtures("expired_portions")
+def test_reversal_after_an_increase_renews_the_original_litres(user, redemption_id):
+    correct_redemption(redemption_id, Decimal(8))
+
+    reverse_redemption(redemption_id)
+
+    assert (sum_expired_litres(user), sum_usable_litres(user)) == (15, 5)
+
+
 def test_reversal_renews_only_the_litres_taken_before_the_expiry(
     user, fuel_pass, redemption_id, clock
 ):

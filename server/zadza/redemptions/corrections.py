@@ -11,7 +11,7 @@ from zadza.common.errors import ConflictError, DomainError
 from zadza.common.quantities import MIN_LITRES
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.balances import save_debits
-from zadza.passes.debt_recovery import recover_debts
+from zadza.passes.debt_recovery import recover_corrected_debt, recover_debts
 from zadza.passes.guards import build_in_use_error
 from zadza.passes.models import FuelPass, PassStatus
 from zadza.redemptions.activity import rewrite_fill_entry
@@ -111,6 +111,7 @@ def _charge_again(
     # Saved without its decision, it is a new debt to `pay_recovered_litres`, which mails nothing.
     hold_decision, redemption.hold_decision = redemption.hold_decision, ""
     redemption.save()
+    recover_corrected_debt(owner.id, redemption.id)
     redemption.hold_decision = hold_decision
     collect_and_pay([owner.id], [redemption])
 
