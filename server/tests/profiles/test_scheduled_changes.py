@@ -16,6 +16,7 @@ from tests.factories import UserFactory, buy_pass
 from tests.helpers import get_error, reload_instance
 from tests.sms import list_sms
 from zadza.accounts.sessions import set_suspension
+from zadza.profiles.deletion import delete_account
 from zadza.profiles.models import ScheduledChange
 from zadza.profiles.number_changes import move_account
 from zadza.profiles.scheduled_changes import apply_due_changes, schedule_number_change
@@ -56,6 +57,11 @@ class TestNumberChange:
         run_job_after(minutes=1)
 
         assert (earlier_phone, reload_instance(user).phone) == (user.phone, NEW_PHONE)
+
+    def test_deleting_the_account_tells_the_new_number(self, user):
+        delete_account(user.id, confirmed_credit=Decimal(0))
+
+        assert "was not moved to this number" in "".join(list_sms(NEW_PHONE))
 
     def test_sessions_see_only_the_new_numbers_ending(self, client):
         [change] = get_security_status(client)["scheduledChanges"]

@@ -15,11 +15,20 @@ from zadza.common.models import IdempotencyRecord
 from zadza.fleets.erasure import erase_fleet_data
 from zadza.notifications.delivery import finish_messages, list_pending_messages
 from zadza.notifications.models import MessageStatus, Priority
+from zadza.profiles.change_cancellations import end_pending_change
+from zadza.profiles.models import ChangeKind, ChangeStatus
 from zadza.purchases.saved_methods.erasure import erase_payment_details
 from zadza.redemptions.erasure import erase_fill_data
 from zadza.stations.attendants import remove_attendant
 from zadza.support.erasure import erase_support_data
 from zadza.transfers.erasure import erase_transfer_data
+
+
+def cancel_number_change(user: User) -> None:
+    """The holder of the new number is waiting for the outcome."""
+    pending_changes = user.scheduled_changes.filter(status=ChangeStatus.PENDING)
+    for change in pending_changes.filter(kind=ChangeKind.NUMBER):
+        end_pending_change(change, ChangeStatus.CANCELLED)
 
 
 def erase_sign_in_data(user: User) -> None:
@@ -81,6 +90,7 @@ ERASE_FUNCTIONS: list[Callable[[User], None]] = [
     erase_support_data,
     erase_stored_responses,
     erase_statement_files,
+    cancel_number_change,
     erase_sign_in_data,
     erase_unsent_messages,
     erase_profile,
