@@ -11,6 +11,7 @@ from tests.accounts.helpers import (
     verify_code,
 )
 from tests.helpers import (
+    build_deadline,
     create_client,
     get_error,
     issue_pass_code,
@@ -70,6 +71,14 @@ def test_phone_signed_out_by_a_new_one_can_still_freeze(user, revoked_token):
     responses = [freeze_with_token(revoked_token) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [204, 204]
+    assert reload_instance(user).frozen_at is not None
+
+
+def test_revoked_token_freezes_after_the_action_deadline(user, revoked_token):
+    headers = {"Action-Deadline": build_deadline(minutes=-5)}
+
+    create_client().post("/auth/freeze", {"token": revoked_token}, headers=headers)
+
     assert reload_instance(user).frozen_at is not None
 
 
