@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, CardList, DetailRows, ErrorBanner, Screen, Text } from '../../components';
 import { buildPlanBody, sumRowDecilitres } from '../../features/Fleets/batchDraft';
+import { isActionUnconfirmed } from '../../services/apiError';
 import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetBatchPreviewQuery } from '../../services/Fleets/fleetsApi';
 import { formatDate } from '../../utils/dates';
@@ -10,8 +11,6 @@ import { formatLitres, toDecilitres, toLitresString } from '../../utils/litres';
 import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
 import { describeContact, RecipientRow } from './RecipientRow';
-
-const UNKNOWN_OUTCOME_CODES = ['action_too_old', 'action_unconfirmed'];
 
 function AddNameButton() {
   const { t } = useTranslation('fleets');
@@ -35,12 +34,7 @@ function BatchError({ error, name }) {
   const { t } = useTranslation('fleets');
   const title = t(name ? 'review.rowRefused' : 'review.refused', { name });
 
-  return (
-    <ErrorBanner
-      error={error}
-      title={UNKNOWN_OUTCOME_CODES.includes(error.code) ? undefined : title}
-    />
-  );
+  return <ErrorBanner error={error} title={isActionUnconfirmed(error) ? undefined : title} />;
 }
 
 export function BatchReviewStep({
