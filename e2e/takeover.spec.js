@@ -45,7 +45,7 @@ test.describe('a second phone signs in by SMS', () => {
   test('approval on the first phone lifts its limit at once', async () => {
     await clickButton(owner.page, 'That was me');
 
-    await expect(newPage.getByText('This phone is new.')).toBeHidden();
+    await expect(newPage.getByText('This sign-in is new.')).toBeHidden();
   });
 });
 

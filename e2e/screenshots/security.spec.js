@@ -35,7 +35,7 @@ test('a new phone', async ({ openApp, openSignedInApp }) => {
   const page = await openApp();
   await signInBySms(page, user.phone);
   await clickButton(page, 'Not now');
-  await captureWhenVisible(page, 'This phone is new.', 'restriction-banner');
+  await captureWhenVisible(page, 'This sign-in is new.', 'restriction-banner');
   await clickButton(page, 'Why?');
   await captureWhenVisible(page, 'Approve on your other phone', 'restriction');
   await captureWhenVisible(firstPage, 'Was this you?', 'alert');
@@ -68,7 +68,7 @@ test('a sign-in that has ended', async ({ openApp, openSignedInApp }) => {
   await clickButton(page, 'Yes, sign out');
   await page.getByLabel('Mobile number').waitFor();
   await firstPage.goto('/');
-  await captureWhenVisible(firstPage, /has signed out again/, 'alert-ended');
+  await captureWhenVisible(firstPage, /that sign-in has ended/, 'alert-ended');
 });
 
 test('blocked sign-in methods', async ({ openApp, openSignedInApp }) => {
@@ -101,7 +101,7 @@ test('a lost phone', async ({ openApp, openSignedInApp }) => {
   await captureWhenVisible(page, 'Phones to sign out', 'lost-phone');
   await clickButton(page, 'Secure my account');
   await captureWhenVisible(page, 'What to do next', 'lost-phone-result');
-  await captureWhenVisible(lostPage, 'A new phone signed this one out.', 'welcome-revoked');
+  await captureWhenVisible(lostPage, 'A new sign-in signed this phone out.', 'welcome-revoked');
   await clickButton(lostPage, 'Freeze account');
   await clickButton(lostPage, 'Yes, freeze it');
   await captureWhenVisible(lostPage, 'Your account was frozen.', 'welcome-frozen');

@@ -110,7 +110,7 @@ def test_demo_login_is_exempt_in_development(db):
 def test_restricted_sign_in_is_reported_by_sms(user, client):
     sign_in_by_sms(user)
 
-    assert "a new phone signed in" in list_sms(user.phone)[-1]
+    assert "a phone signed in" in list_sms(user.phone)[-1]
 
 
 def test_restriction_ends_after_24_hours(user, client, clock):

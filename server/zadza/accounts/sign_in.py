@@ -28,8 +28,8 @@ from zadza.notifications.sms import queue_sms
 
 DORMANCY_PERIOD = timedelta(days=90)
 
-NEW_PHONE_SMS = SmsText(
-    "Zadza: a new phone signed in to your account. If it was not you, open Zadza and sign"
+SIGN_IN_SMS = SmsText(
+    "Zadza: a phone signed in to your account. If it was not you, open Zadza and sign"
     " it out, or contact support."
 )
 
@@ -122,4 +122,4 @@ def _restrict_session(session: Session, reason: RestrictionReason) -> None:
     Restriction.objects.create(
         user=user, session=session, reason=reason, ends_at=timezone.now() + RESTRICTION_DURATION
     )
-    queue_sms(phone=user.phone, text=NEW_PHONE_SMS.render(user.language))
+    queue_sms(phone=user.phone, text=SIGN_IN_SMS.render(user.language))

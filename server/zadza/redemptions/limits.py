@@ -47,7 +47,7 @@ class FillLimits:
         if self.restriction and source == LimitSource.RESTRICTED_SESSION:
             return ForbiddenError(
                 "restricted_allowance_exceeded",
-                f"The customer’s new phone can use only {format_litres(max_litres)} more today.",
+                f"The customer’s new sign-in can use only {format_litres(max_litres)} more.",
                 details={
                     "remainingLitres": f"{max_litres:.1f}",
                     "restrictedUntil": self.restriction.ends_at,

@@ -7,6 +7,7 @@ import { buildSession, buildSignInAlert } from '../../../dev/api/profileHandlers
 import { respondWithError } from '../../../dev/api/responses';
 import { findButton } from '../../../dev/testing/queries';
 import { apiServer, renderApp, restartApp, setIsOnline } from '../../../dev/testing/renderApp';
+import { getErrorText } from '../../utils/errorText';
 
 const RESTRICTION = { reason: 'passkey', endsAt: getTimeAfter(HOUR_MS), remainingLitres: '45.5' };
 
@@ -23,6 +24,16 @@ describe('a restricted phone', () => {
     await renderWithSecurity({ restriction: RESTRICTION });
 
     expect(await screen.findByText(/use or send 45.5\sL until 10 Jan 2027, 10:41/)).toBeVisible();
+  });
+
+  test('is told that its sign-in is new, because the phone may not be', async () => {
+    await renderWithSecurity({ restriction: RESTRICTION });
+
+    expect(await screen.findByText(/This sign-in is new/)).toBeVisible();
+  });
+
+  test('is not promised a way to lift the limit, which a dormant account lacks', () => {
+    expect(getErrorText({ code: 'session_restricted' })).toMatch(/shows when the limit ends/);
   });
 
   test('loses its limit with a passkey, although the response is lost', async () => {
@@ -73,6 +84,20 @@ describe("another phone's sign-in", () => {
     await user.press(await findButton(label));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is not attributed to a new phone', async () => {
+    await renderWithSecurity({ unreviewedSessions: [session] }, ['Profile']);
+
+    expect(await screen.findByText(/^A phone signed in to your account/)).toBeOnTheScreen();
+  });
+
+  test('is not assumed to be a theft after "Sign it out"', async () => {
+    const { user } = await renderWithSecurity({ unreviewedSessions: [session] }, ['Profile']);
+
+    await user.press(await findButton('Sign it out'));
+
+    expect(await screen.findByText(/^If that wasn't you, someone got/)).toBeOnTheScreen();
   });
 
   test('can be denied after that phone has signed out', async () => {
