@@ -39,7 +39,7 @@ test.each([
   [
     'a restriction',
     { security: buildSecurityStatus({ restriction: RESTRICTION }) },
-    /phone is new/,
+    /sign-in is new/,
   ],
   ['a cause that has ended', {}, /Go online to renew/],
 ])('an offline cap of zero is explained by %s', async (_title, userOverrides, expectedText) => {
