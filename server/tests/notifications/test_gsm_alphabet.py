@@ -14,6 +14,7 @@ from zadza.notifications.sms import queue_sms
         ("René, Rene\u0301", "René, René"),
         ("Jérôme", "Jérome"),
         ("12\u202fL", "12 L"),
+        ("2½ L", "2 1/2 L"),
         ("Gogo👵🏾❤\ufe0f", "Gogo"),
         ("李", "Li"),
     ],

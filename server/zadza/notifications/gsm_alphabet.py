@@ -1,5 +1,6 @@
 """An SMS holds 160 characters of the GSM 03.38 alphabet, but only 70 if any one is outside it."""
 
+import re
 import unicodedata
 
 from anyascii import anyascii
@@ -12,11 +13,14 @@ GSM_CHARACTERS = frozenset(
 )
 # Emoji, their skin tones and control characters have no transliteration worth its length.
 _OMITTED_CATEGORIES = {"So", "Sk", "Cc"}
+# Without a space before its fraction, `2½` would become `21/2`.
+_MIXED_NUMBER_PATTERN = re.compile(r"(\d)([¼-¾⅐-⅞])")
 
 
 def convert_to_gsm(text: str) -> str:
     """Transliterate each character that the alphabet lacks: `’` becomes `'`, and `ô` `o`."""
-    return "".join(map(_convert_character, unicodedata.normalize("NFC", text)))
+    spaced_text = _MIXED_NUMBER_PATTERN.sub(r"\1 \2", unicodedata.normalize("NFC", text))
+    return "".join(map(_convert_character, spaced_text))
 
 
 def _convert_character(character: str) -> str:
