@@ -86,7 +86,7 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         icon="block",
         permission="back_office.suspend_customer",
         explanation="The customer is signed out everywhere and can’t sign in. Every pass keeps its "
-        "litres and gets a new code, so saved and shared codes stop working.",
+        "litres and gets a new code, so pumps refuse saved and shared codes once they connect.",
         is_available=lambda customer: not (customer.is_deleted or customer.is_suspended),
         url_path="suspend",
     )
@@ -113,8 +113,8 @@ class CustomerAdmin(NumberChangeMixin, ReadOnlyAdmin):
         title="Remove from station",
         icon="person_remove",
         permission="stations.manage_attendants",
-        explanation="The attendant can record no more fills. Fills that are already waiting on "
-        "their phone can still sync.",
+        explanation="The attendant’s phone stops taking fills once it connects. Earlier fills "
+        "still sync, and any that it records offline from now on become conflicts.",
         is_available=lambda customer: customer.station_id is not None,
     )
     def remove_from_station(self, request: Any, customer: Customer, values: dict[str, Any]) -> str:

@@ -74,8 +74,8 @@ class PassAdmin(ReadOnlyAdmin):
         title="Refund pass",
         icon="undo",
         permission="passes.refund_fuelpass",
-        explanation="The pass stops working, and the cost of its remaining litres goes to the "
-        "owner’s credit. This can’t be undone.",
+        explanation="The pass closes, and the cost of its remaining litres goes to the owner’s "
+        "credit. This can’t be undone. An offline pump may still accept a code from before.",
         is_available=lambda fuel_pass: fuel_pass.is_usable,
         url_path="refund",
     )
