@@ -7,7 +7,7 @@ from django.core.files.uploadedfile import SimpleUploadedFile
 from tests.back_office.helpers import get_form_errors, run_operation
 from tests.factories import StationFactory, UserFactory
 from zadza.back_office.presentation import build_record_url
-from zadza.stations import managers
+from zadza.stations import manager_events
 from zadza.stations.attendants import create_invite
 from zadza.stations.managers import add_manager, list_managed_stations
 
@@ -25,7 +25,7 @@ def assignment(db):
 def publish_event(assignment, monkeypatch):
     """Records the events that follow the creation of `assignment`."""
     mock = Mock()
-    monkeypatch.setattr(managers, "publish_event", mock)
+    monkeypatch.setattr(manager_events, "publish_event", mock)
     return mock
 
 
@@ -77,6 +77,7 @@ def test_removed_manager_gets_a_live_event(support, assignment, publish_event):
 
 def test_manager_gets_a_live_event_for_cancelled_invites(support, assignment, publish_event):
     create_invite(assignment.station)
+    publish_event.reset_mock()
 
     run_operation(support, assignment.station, "cancel_invites")
 

@@ -11,6 +11,7 @@ from zadza.common.errors import ConflictError
 from zadza.redemptions.models import DeviceContact
 from zadza.shifts.models import MAX_SHIFT_DURATION
 from zadza.stations.attendants import create_invite, list_open_invites, remove_attendant
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.models import Invite, Station
 
 MAX_OPEN_INVITE_COUNT = 20
@@ -77,6 +78,7 @@ def cancel_invite(station: Station, invite_id: UUID) -> None:
     if any(invite.used_at for invite in invites):
         raise ConflictError("invite_not_cancellable", "Someone has already joined with that code.")
     invites.update(expires_at=timezone.now())
+    notify_managers(station.id)
 
 
 @transaction.atomic

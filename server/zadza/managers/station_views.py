@@ -13,6 +13,7 @@ from zadza.common.serializers import ApiSerializer
 from zadza.managers.base_views import ManagerApiView
 from zadza.stations.attendant_views import StockChangeSerializer
 from zadza.stations.directory_views import StationSerializer
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.managers import list_managed_stations
 from zadza.stations.stock import update_stock
 
@@ -59,4 +60,5 @@ class HoursView(ManagerApiView):
         hours = self.validate_body(HoursSerializer)
         self.station.opens_at, self.station.closes_at = hours["opens_at"], hours["closes_at"]
         self.station.save(update_fields=["opens_at", "closes_at", "changed_at"])
+        notify_managers(station_id)
         return Response(ManagedStationSerializer(self.station).data)

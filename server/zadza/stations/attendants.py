@@ -10,6 +10,7 @@ from zadza.accounts.models import User
 from zadza.common.crockford import generate_code, normalize_code
 from zadza.common.errors import ConflictError, DomainError
 from zadza.common.rate_limits import DurableRateLimit
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.models import AttendantAssignment, Invite, Station
 
 INVITE_CODE_LENGTH = 10
@@ -18,11 +19,13 @@ LINK_ATTEMPT_LIMIT = DurableRateLimit("link_attempts", max_count=10, window_seco
 
 
 def create_invite(station: Station) -> Invite:
-    return Invite.objects.create(
+    invite = Invite.objects.create(
         station=station,
         code=generate_code(INVITE_CODE_LENGTH),
         expires_at=timezone.now() + INVITE_LIFETIME,
     )
+    notify_managers(station.id)
+    return invite
 
 
 def list_open_invites(station_id: UUID) -> QuerySet[Invite]:
@@ -45,6 +48,7 @@ def link_attendant(*, user_id: UUID, invite_code: str) -> User:
         user.station = invite.station
         user.save(update_fields=["station"])
         AttendantAssignment.objects.create(user=user, station=invite.station)
+        notify_managers(invite.station_id)
     return user
 
 
@@ -53,6 +57,8 @@ def remove_attendant(user_id: UUID) -> None:
     """End the user's assignment. Redemptions recorded before now can still sync."""
     User.objects.filter(id=user_id).update(station=None)
     current_assignment = AttendantAssignment.objects.filter(user_id=user_id, ended_at=None)
+    for assignment in current_assignment:
+        notify_managers(assignment.station_id)
     current_assignment.update(ended_at=timezone.now())
 
 

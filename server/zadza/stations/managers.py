@@ -6,8 +6,8 @@ from django.utils import timezone
 
 from zadza.accounts.locks import lock_existing_user
 from zadza.common.errors import ConflictError
-from zadza.notifications.events import EventType, publish_event
 from zadza.stations.attendants import list_open_invites
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.models import ManagerAssignment, Station
 
 
@@ -21,7 +21,7 @@ def add_manager(*, station_id: UUID, user_id: UUID) -> None:
     _, is_new = ManagerAssignment.objects.get_or_create(station_id=station_id, user_id=user_id)
     if not is_new:
         raise ConflictError("already_manager", "That person already manages this station.")
-    publish_event(user_id, EventType.MANAGER)
+    notify_managers(station_id)
 
 
 @transaction.atomic
@@ -37,9 +37,3 @@ def remove_manager(*, station_id: UUID, user_id: UUID) -> None:
 def cancel_open_invites(station_id: UUID) -> None:
     list_open_invites(station_id).update(expires_at=timezone.now())
     notify_managers(station_id)
-
-
-def notify_managers(station_id: UUID) -> None:
-    """After commit, make each manager's app refetch its stations and their staff."""
-    for assignment in ManagerAssignment.objects.filter(station_id=station_id):
-        publish_event(assignment.user_id, EventType.MANAGER)

@@ -4,6 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from zadza.common.choices import Grade
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.models import Station
 
 
@@ -15,4 +16,5 @@ def update_stock(*, station_id: UUID, grade: str, in_stock: bool) -> Station:
     station.grades = [value for value in Grade.values if value in grades]
     station.grades_updated_at = timezone.now()
     station.save(update_fields=["grades", "grades_updated_at", "changed_at"])
+    notify_managers(station_id)
     return station

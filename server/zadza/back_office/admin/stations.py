@@ -33,7 +33,8 @@ from zadza.common.choices import Grade
 from zadza.common.crockford import format_code
 from zadza.redemptions.models import Redemption
 from zadza.stations.attendants import create_invite, list_open_invites
-from zadza.stations.managers import cancel_open_invites, notify_managers
+from zadza.stations.manager_events import notify_managers
+from zadza.stations.managers import cancel_open_invites
 from zadza.stations.models import Station
 from zadza.stations.positions import Position
 

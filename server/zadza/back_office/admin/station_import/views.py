@@ -19,7 +19,7 @@ from zadza.back_office.admin.station_import.planning import PlannedRow, plan_imp
 from zadza.back_office.presentation import Table, build_list_url, render_status
 from zadza.common.errors import DomainError
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE, build_csv
-from zadza.stations.managers import notify_managers
+from zadza.stations.manager_events import notify_managers
 from zadza.stations.models import Station
 
 MAX_FILE_BYTES = 1024 * 1024
