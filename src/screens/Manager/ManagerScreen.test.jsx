@@ -78,6 +78,15 @@ test('an attendant leaves the list, also if the removal’s response is lost', a
   expect(await screen.findByText('No attendants yet')).toBeVisible();
 });
 
+test('a removal is not promised to stop a phone that is offline', async () => {
+  const { user } = await openManager({ attendants: [buildStaffMember()] });
+  await user.press(await screen.findByRole('radio', { name: 'Staff' }));
+
+  await user.press(await findButton('Remove Rumbi Zhou'));
+
+  expect(await screen.findByText(/stops taking fills once it connects/)).toBeVisible();
+});
+
 test('a saved change of stock is shown, also if the refetch fails', async () => {
   const { user } = await openManager({ grades: ['diesel'] });
   await user.press(await screen.findByRole('radio', { name: 'Station' }));
