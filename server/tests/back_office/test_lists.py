@@ -1,3 +1,5 @@
+from datetime import date
+from decimal import Decimal
 from uuid import uuid4
 
 import pytest
@@ -13,7 +15,8 @@ from zadza.back_office.models import Customer
 from zadza.back_office.presentation import build_list_url
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.passes.models import FuelPass, PassStatus
-from zadza.purchases.models import Purchase
+from zadza.purchases.deposits.services import confirm_deposit
+from zadza.purchases.models import BankDeposit, Purchase
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.models import Redemption, Resolution
 
@@ -97,3 +100,14 @@ def test_the_ledger_shows_litres_that_were_written_off(support, conflict):
     resolve_conflict(conflict.id, Resolution.WRITTEN_OFF)
 
     assert "25.0 L" in read_page(support, build_list_url(LedgerEntry))
+
+
+def test_the_ledger_filter_names_a_bank_deposit(finance, user):
+    deposit = BankDeposit(
+        user=user, amount=Decimal(100), bank_reference="FT2601", received_on=date(2026, 1, 1)
+    )
+    confirm_deposit(deposit)
+
+    page = read_page(finance, build_list_url(LedgerEntry, reference_id=deposit.id))
+
+    assert "Deposit FT2601" in page

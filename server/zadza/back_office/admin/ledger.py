@@ -20,7 +20,7 @@ from zadza.back_office.presentation import (
 from zadza.back_office.search import find_record_by_id
 from zadza.ledger.models import LedgerEntry
 from zadza.passes.models import FuelPass
-from zadza.purchases.models import Purchase
+from zadza.purchases.models import BankDeposit, Purchase
 from zadza.redemptions.models import Redemption
 from zadza.support.models import Payout
 from zadza.transfers.models import Transfer
@@ -49,7 +49,9 @@ class LedgerEntryAdmin(ExportableAdmin):
     list_filter = [
         build_record_filter("customer", "user", Customer),
         build_record_filter("pass", "pass_id", FuelPass),
-        build_record_filter("caused by", "reference_id", Purchase, Redemption, Transfer, Payout),
+        build_record_filter(
+            "caused by", "reference_id", Purchase, Redemption, Transfer, Payout, BankDeposit
+        ),
         build_choice_filter("entry", "kind", ENTRY_KIND_LABELS),
         "grade",
     ]
