@@ -38,11 +38,22 @@ function selectResult(state, { endpoint, isStoredArg }) {
     .findLast(({ data }) => data !== undefined);
 }
 
+/** Returns the cache entry that it added, or null. */
 async function restoreQuery({ dispatch, getState }, query) {
   const record = await loadValue(query.storage);
-  if (record?.userId === selectUserId(getState()) && !selectResult(getState(), query)) {
-    const entry = { endpointName: query.endpoint.name, arg: record.arg, value: record.value };
-    dispatch(api.util.upsertQueryEntries([entry]));
+  if (record?.userId !== selectUserId(getState()) || selectResult(getState(), query)) {
+    return null;
+  }
+  const entry = { endpointName: query.endpoint.name, arg: record.arg, value: record.value };
+  dispatch(api.util.upsertQueryEntries([entry]));
+  return entry;
+}
+
+/** Restoring clears the query's error. The refetch replaces the result, or marks it as stale. */
+async function restoreAfterServerError(storeApi, query) {
+  const entry = await restoreQuery(storeApi, query);
+  if (entry) {
+    storeApi.dispatch(query.endpoint.initiate(entry.arg, { forceRefetch: true, subscribe: false }));
   }
 }
 
@@ -75,11 +86,15 @@ export const persistenceListeners = [
       selectIsSignedIn(state) && state[api.reducerPath] !== previousState[api.reducerPath],
     effect: saveChangedQueries,
   },
-  // Invalidating a tag drops each result that no screen is showing.
+  // Invalidating a tag drops each result that no screen is showing, so a failure restores it.
   {
     actionCreator: connectionLost,
     effect: (_action, storeApi) => restorePersistedQueries(storeApi),
   },
+  ...storedQueries.map((query) => ({
+    predicate: (action) => query.endpoint.matchRejected(action) && action.payload?.status >= 500,
+    effect: (_action, storeApi) => restoreAfterServerError(storeApi, query),
+  })),
   {
     actionCreator: signedOut,
     effect: () => Promise.all(storedQueries.map(({ storage }) => storage.remove())),

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { buildPass, buildUser } from '../../dev/api/fixtures';
+import { respondWithError } from '../../dev/api/responses';
 import { apiServer } from '../../dev/testing/apiServer';
 import { startTestStore } from '../../dev/testing/startTestStore';
 import { loadSession } from '../features/Auth/sessionStorage';
@@ -25,6 +26,15 @@ async function readPassesAfterRestart() {
   return getCurrentPasses.select()(store.getState()).data?.passes;
 }
 
+async function failRefetchOfDroppedPasses() {
+  await cachePasses(1);
+  const { store } = await startTestStore();
+  store.dispatch(api.util.invalidateTags(['Pass']));
+  apiServer.override('GET', '/passes/changes', () => respondWithError(500, 'server_error'));
+  await store.dispatch(getCurrentPasses.initiate());
+  return store;
+}
+
 describe('persisted queries', () => {
   test('restore every page of passes', async () => {
     await cachePasses(150);
@@ -41,6 +51,25 @@ describe('persisted queries', () => {
 
     await waitFor(() =>
       expect(getCurrentPasses.select()(store.getState()).data?.passes).toHaveLength(1),
+    );
+  });
+
+  test('return to the cache after a server error', async () => {
+    const store = await failRefetchOfDroppedPasses();
+
+    await waitFor(() =>
+      expect(getCurrentPasses.select()(store.getState()).data?.passes).toHaveLength(1),
+    );
+  });
+
+  test('keep the server error that marks the restored result as stale', async () => {
+    const store = await failRefetchOfDroppedPasses();
+
+    await waitFor(() =>
+      expect(getCurrentPasses.select()(store.getState())).toMatchObject({
+        data: expect.anything(),
+        isError: true,
+      }),
     );
   });
 
