@@ -5620,6 +5620,7 @@ components:
           - phone_own
           - plate_invalid
           - limit_invalid
+          - limit_split
           - language_invalid
           - null
           type: string
@@ -5631,8 +5632,9 @@ components:
             * `phone_own` - Phone Own
             * `plate_invalid` - Plate Invalid
             * `limit_invalid` - Limit Invalid
+            * `limit_split` - The row has more cells than headings, as after an unquoted 12,5
             * `language_invalid` - Language Invalid
-          x-spec-enum-id: 5184ae82267d549d
+          x-spec-enum-id: 4c5bd4a700a8c5ab
           nullable: true
       required:
       - dailyLimitLitres

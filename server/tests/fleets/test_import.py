@@ -71,6 +71,8 @@ def test_rows_as_people_save_them_give_the_same_people(client, source):
         ("Max fill", "fillLimitLitres"),
         ("Daily fill limit", "dailyLimitLitres"),
         ("Daily cap", "dailyLimitLitres"),
+        ("Daily allowance", "dailyLimitLitres"),
+        ("Daily quota", "dailyLimitLitres"),
         ("Litres per day", "dailyLimitLitres"),
     ],
 )
@@ -111,6 +113,24 @@ def test_preview_names_each_rows_error(client, line, expected_error):
         (3, None),
         (4, expected_error),
     ]
+
+
+@pytest.mark.parametrize("limits", ["12,5,60", "12,5,", "40,62,5", "40,1,000"])
+def test_limit_split_at_its_comma_is_an_error(client, limits):
+    text = f"Name,Phone,Fill limit,Daily limit\nFarai,0771234567,{limits}"
+
+    [row] = post_preview(client, text).json()["rows"]
+
+    assert row["error"] == "limit_split"
+
+
+@pytest.mark.parametrize("limit", ['"12,5"', "12.5,", "12.5,night shift"])
+def test_limit_in_one_cell_is_read(client, limit):
+    text = f"Name,Phone,Fill limit\nFarai,0771234567,{limit}"
+
+    [row] = post_preview(client, text).json()["rows"]
+
+    assert (row["fillLimitLitres"], row["error"]) == ("12.5", None)
 
 
 def test_owners_number_is_an_error(client, user):

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from zadza.common.errors import DomainError
 from zadza.common.spreadsheet_reading import DELIMITERS, SheetRow, split_cells
 
-_LIMIT = r"(?=.*(limit|\bmax|\bcap\b))"
+_LIMIT = r"(?=.*(limit|\bmax|\bcap\b|allowance|quota))"
 _OTHER_UNIT = r"\b(week|month|usd|zig|zwg|dollar|km|fills)"
 # A heading belongs to the first field whose pattern it contains.
 HEADING_PATTERNS = {
@@ -22,12 +22,14 @@ HEADING_PATTERNS = {
     "language": r"language",
 }
 _PHONE_PATTERN = re.compile(r"(\d\D{0,2}){9,}|\dE\+\d")
+_DECIMALS_PATTERN = re.compile(r"\d{1,3} ?[lL]?")
 
 
 @dataclass(frozen=True)
 class ParsedRow:
     line_number: int
     cells: dict[str, str]
+    has_split_limit: bool
 
 
 def parse_rows(text: str) -> list[ParsedRow]:
@@ -42,8 +44,8 @@ def parse_rows(text: str) -> list[ParsedRow]:
         if fields := _match_headings(cells):
             _require_known_limits(fields, cells)
             rows = [row for row in table[index + 1 :] if row[1] != cells]
-            return _name_cells(rows, fields)
-    return _name_cells(table, _guess_fields(table))
+            return _name_cells(rows, fields, heading_count=len(cells))
+    return _name_cells(table, _guess_fields(table), heading_count=0)
 
 
 def _count_recognized_rows(table: list[SheetRow]) -> int:
@@ -96,7 +98,18 @@ def _guess_fields(table: list[SheetRow]) -> dict[str, int]:
     )
 
 
-def _name_cells(table: list[SheetRow], fields: dict[str, int]) -> list[ParsedRow]:
+def _has_split_limit(cells: list[str], fields: dict[str, int], heading_count: int) -> bool:
+    """An unquoted `12,5` in comma-separated text becomes two cells, so its row has one too many."""
+    limit_indexes = [index for name, index in fields.items() if name.endswith("_limit_litres")]
+    return len(cells) > heading_count and any(
+        cells[index].isdecimal() and _DECIMALS_PATTERN.fullmatch(cells[index + 1])
+        for index in limit_indexes
+    )
+
+
+def _name_cells(
+    table: list[SheetRow], fields: dict[str, int], *, heading_count: int
+) -> list[ParsedRow]:
     rows = []
     for line_number, cells in table:
         named_cells = {name: cells[index] for name, index in fields.items() if index < len(cells)}
@@ -105,5 +118,6 @@ def _name_cells(table: list[SheetRow], fields: dict[str, int]) -> list[ParsedRow
             named_cells["name"] = f"{name} {surname}"
         # A spreadsheet that took the number for a quantity writes 771234567.00.
         named_cells["phone"] = re.sub(r"(?<=\d{9})[.,]0+$", "", named_cells.get("phone", ""))
-        rows.append(ParsedRow(line_number, named_cells))
+        has_split_limit = _has_split_limit(cells, fields, heading_count)
+        rows.append(ParsedRow(line_number, named_cells, has_split_limit))
     return rows

@@ -38,6 +38,7 @@ class RowError(models.TextChoices):
     PHONE_OWN = "phone_own"
     PLATE_INVALID = "plate_invalid"
     LIMIT_INVALID = "limit_invalid"
+    LIMIT_SPLIT = "limit_split", "The row has more cells than headings, as after an unquoted 12,5"
     LANGUAGE_INVALID = "language_invalid"
 
 
@@ -115,6 +116,8 @@ def _validate_row(row: ParsedRow) -> ImportRow:
         cells["language"] = _LANGUAGES_BY_NAME.get(language, language)
     if re.fullmatch(r"[\d.,]+e\+?\d+", row.cells["phone"], re.IGNORECASE):
         return ImportRow(row.line_number, row.cells, RowError.PHONE_ROUNDED)
+    if row.has_split_limit:
+        return ImportRow(row.line_number, row.cells, RowError.LIMIT_SPLIT)
     serializer = RecipientSerializer(
         data={convert_to_camel_case(name): text for name, text in cells.items()}
     )
