@@ -27,7 +27,7 @@ function LitresInput({ label, value, isInvalid, ...props }) {
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
-        className={`min-h-14 shrink border-b-2 p-0 text-center font-jakarta-extrabold text-[44px] ${isInvalid ? 'border-danger' : 'border-border focus:border-accent'}`}
+        className={`min-h-14 shrink border-b-2 p-0 text-center font-jakarta-extrabold text-[44px] ${isInvalid ? 'border-danger' : 'border-fieldBorder focus:border-accent'}`}
         // A TextInput does not size itself to its text.
         style={{
           color: colors.text,

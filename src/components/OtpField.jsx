@@ -45,7 +45,7 @@ export function OtpField({ ref, label, error, onChange, onFilled }) {
             flex: 1,
             borderWidth: 1.5,
             borderRadius: BOX_RADIUS,
-            borderColor: error ? colors.danger : colors.border,
+            borderColor: error ? colors.danger : colors.fieldBorder,
             backgroundColor: colors.surface,
           },
           pinCodeTextStyle: {

@@ -18,7 +18,7 @@ function InputBox({
 }) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderClass = isFocused ? 'border-accent' : 'border-border';
+  const validBorderClass = isFocused ? 'border-accent' : 'border-fieldBorder';
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { closedPassColors, gradeColors, palettes, tones } from './theme';
 
 const MIN_CONTRAST = 4.5;
+const MIN_NON_TEXT_CONTRAST = 3;
 
 function calculateLuminance(hexColor) {
   const [red, green, blue] = hexColor.match(/\w\w/g).map((channel) => {
@@ -32,6 +33,14 @@ test.each(Object.entries(palettes))('%s text meets WCAG AA contrast', (_scheme, 
   );
 
   expect(failingPairs).toEqual([]);
+});
+
+test.each(Object.entries(palettes))('%s field borders meet WCAG AA contrast', (_scheme, colors) => {
+  const contrasts = [colors.background, colors.surface].map((background) =>
+    calculateContrast(colors.fieldBorder, background),
+  );
+
+  expect(Math.min(...contrasts)).toBeGreaterThan(MIN_NON_TEXT_CONTRAST);
 });
 
 test.each(Object.entries({ ...gradeColors, closedPassColors }))(

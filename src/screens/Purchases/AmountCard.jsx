@@ -44,7 +44,7 @@ function AmountInput({ amount: { unit, text }, isInvalid, onChangeText }) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={onChangeText}
-        className={`min-h-14 min-w-12 shrink border-b-2 p-0 font-jakarta-extrabold ${isInvalid ? 'border-danger' : 'border-divider focus:border-accent'}`}
+        className={`min-h-14 min-w-12 shrink border-b-2 p-0 font-jakarta-extrabold ${isInvalid ? 'border-danger' : 'border-fieldBorder focus:border-accent'}`}
         // A TextInput does not size itself to its text.
         style={{
           color: colors.text,
