@@ -1,13 +1,30 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, EmptyState, Screen } from '../../components';
+import { Button, EmptyState, Icon, Screen, Text } from '../../components';
 import { useDevice } from '../../device/DeviceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../utils/errorText';
 
 // These refusals are about the connection, and say nothing against the pass.
 const CONNECTION_CODES = ['offline_key_unknown', 'offline_not_allowed', 'offline_queue_full'];
+
+function RefusalCard({ message }) {
+  const { t } = useTranslation('attendant');
+
+  return (
+    <View className="grow items-center justify-center gap-3 rounded-sheet bg-danger p-5">
+      <Icon name="hand-left" size={72} color="background" />
+      <Text role="heading" variant="display" color="background" className="text-center">
+        {t('refusal.title')}
+      </Text>
+      <Text variant="section" color="background" className="text-center">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 export function Refusal({ error, onDone }) {
   const { t } = useTranslation('attendant');
@@ -23,14 +40,20 @@ export function Refusal({ error, onDone }) {
   return (
     <Screen
       frame="plain"
-      footer={<Button label={t('refusal.scanAgain')} icon="scan" onPress={onDone} />}
+      footer={
+        <Button label={t('refusal.scanAgain')} icon="scan" variant="muted" onPress={onDone} />
+      }
     >
-      <EmptyState
-        icon={needsConnection ? 'cloud-offline-outline' : 'hand-left-outline'}
-        tone={needsConnection ? 'warning' : 'danger'}
-        title={t(needsConnection ? 'refusal.connectionTitle' : 'refusal.title')}
-        message={message}
-      />
+      {needsConnection ? (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="warning"
+          title={t('refusal.connectionTitle')}
+          message={message}
+        />
+      ) : (
+        <RefusalCard message={message} />
+      )}
     </Screen>
   );
 }
