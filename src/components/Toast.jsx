@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { shadows } from '../constants/theme';
-import { ThemeScope } from '../features/Theme/ThemeScope';
+import { ThemeScope, useTheme } from '../features/Theme/ThemeScope';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
@@ -16,14 +16,15 @@ const TOAST_TYPES = {
   info: { icon: 'information', tone: 'neutral' },
 };
 
-function renderToast({ type, isVisible, text1: title, text2: message }) {
+function ToastCard({ type, isVisible, text1: title, text2: message }) {
+  const inverseScheme = useTheme().scheme === 'dark' ? 'light' : 'dark';
   const { icon, tone } = TOAST_TYPES[type];
 
   return (
     // The library keeps a hidden toast mounted above the top edge. A toast slides across Back on its
     // way in and out, so it takes no touches.
     <View aria-hidden={!isVisible} className="w-full px-3" style={{ pointerEvents: 'none' }}>
-      <ThemeScope scheme="dark" className="w-full">
+      <ThemeScope scheme={inverseScheme} className="w-full">
         <View
           role="status"
           className="flex-row items-center gap-3 rounded-card border border-border bg-surfaceMuted p-3"
@@ -44,6 +45,7 @@ function renderToast({ type, isVisible, text1: title, text2: message }) {
   );
 }
 
+const renderToast = (props) => <ToastCard {...props} />;
 const toastConfig = { success: renderToast, error: renderToast, info: renderToast };
 
 export function ToastHost() {
