@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,6 +9,8 @@ import { formatLitres } from '../../utils/litres';
 
 const LARGE_DIGITS = { fontSize: 76, lineHeight: 88 };
 const MAX_LARGE_DIGIT_COUNT = 5;
+// From this window height, LARGE_DIGITS fit at every text size.
+const TALL_WINDOW_HEIGHT = 800;
 // Larger text would push an error behind the keypad.
 export const MAX_DISPLAY_FONT_SCALE = 1.2;
 
@@ -28,7 +30,8 @@ export function DisplayHint({ children }) {
 export function KeypadDisplay({ label, text, unit, errorText, children }) {
   const isShortWindow = useIsShortWindow();
   const isShortScreen = useIsShortScreen();
-  const isLarge = !isShortScreen && text.length <= MAX_LARGE_DIGIT_COUNT;
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isLarge = (isTallWindow || !isShortScreen) && text.length <= MAX_LARGE_DIGIT_COUNT;
   useAnnouncement(errorText || (text && `${text} ${unit}`));
 
   return (

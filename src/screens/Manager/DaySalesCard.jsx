@@ -36,7 +36,11 @@ function Totals({ sales: { total, grades } }) {
       {grades.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {grades.map(({ grade, total: { litres, amount } }) => (
-            <GradeSurface key={grade} grade={grade} className="min-w-[30%] grow rounded-field p-3">
+            <GradeSurface
+              key={grade}
+              grade={grade}
+              className="min-w-[30%] grow rounded-field p-2.5"
+            >
               <Text variant="secondary" style={{ color: gradeColors[grade].accent }}>
                 {t(`grades.${grade}`)}
               </Text>

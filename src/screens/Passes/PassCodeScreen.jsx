@@ -77,6 +77,7 @@ function ActiveCode({ pass, switchAction, onMerged }) {
   const isShortScreen = useIsShortScreen();
   const [limit, setLimit] = useState(null);
   const codeKind = useCodeKind(pass);
+  const mergeOffer = <MergeOffer passId={pass.id} onMerged={onMerged} />;
   useMaximumBrightness();
 
   useEffect(() => {
@@ -85,13 +86,15 @@ function ActiveCode({ pass, switchAction, onMerged }) {
 
   return (
     <>
-      <MergeOffer passId={pass.id} onMerged={onMerged} />
+      {!isShortScreen && mergeOffer}
       <PassTicket
         pass={pass}
         limit={limit}
         maxQrSize={Math.min(Math.round(height * QR_HEIGHT_RATIO), MAX_QR_SIZE)}
         isCompact={isShortScreen}
       />
+      {/* Above the ticket, the offer would push the codes off a short screen. */}
+      {isShortScreen && mergeOffer}
       {codeKind !== null && (
         <Text color="textSecondary" className="px-4 text-center">
           {t('code.instructions')}

@@ -7,6 +7,8 @@ import { useSetPassLabelMutation } from '../../services/Passes/passesApi';
 import { getErrorText } from '../../utils/errorText';
 
 const MAX_LABEL_LENGTH = 30;
+// Larger text would cut off the placeholder.
+const MAX_FONT_SCALE = 1.5;
 
 export function PassLabelForm({ pass, onSaved }) {
   const { t } = useTranslation('passes');
@@ -30,6 +32,7 @@ export function PassLabelForm({ pass, onSaved }) {
         error={error && getErrorText(error)}
         value={label}
         maxLength={MAX_LABEL_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="done"
         onChangeText={setLabel}
         onSubmitEditing={saveLabel}

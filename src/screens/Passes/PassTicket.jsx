@@ -50,7 +50,7 @@ function TicketHeader({ pass, limit, isCompact }) {
             tone="warning"
             icon="speedometer-outline"
             label={t('passCodes:limit.upTo', { litres: formatLitres(limit) })}
-            className="self-center"
+            className="my-1.5 self-center"
           />
         )}
       </View>

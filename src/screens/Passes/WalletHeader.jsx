@@ -68,7 +68,7 @@ function CreditBalance({ user, isHidden, className }) {
       accessible
       role="group"
       aria-label={t('home.balanceLabel', { label, value: isHidden ? t('home.hidden') : amount })}
-      className={`min-h-12 justify-center rounded-sheet bg-primaryTint px-3.5 ${className}`}
+      className={`min-h-12 justify-center rounded-sheet bg-primaryTint px-3.5 py-1.5 ${className}`}
     >
       <Text variant="caption" color="onPrimary">
         {label}

@@ -21,13 +21,22 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, sumRemainingDecilitres } from '../../utils/litres';
 
+// The summary does not scroll, and larger text would cover the passes.
+const MAX_SUMMARY_FONT_SCALE = 1.3;
+
 function Figure({ label, value, className }) {
   return (
     <View className={className}>
-      <Text variant="secondary" color="textSecondary">
+      <Text
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}
+      >
         {label}
       </Text>
-      <Text variant="heading">{value}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
+        {value}
+      </Text>
     </View>
   );
 }
@@ -48,12 +57,12 @@ function MergeSummary({ passes }) {
         <Figure label={t('merge.expires')} value={formatDate(getEarliestExpiry(passes))} />
       </View>
       {expiryDates.size > 1 && (
-        <Text variant="secondary" color="warning">
+        <Text variant="secondary" color="warning" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {t('merge.expiryNote')}
         </Text>
       )}
       {passes.some((pass) => isPassRefundable(pass, now)) && (
-        <Text variant="secondary" color="warning">
+        <Text variant="secondary" color="warning" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
           {t('passes:mergeOffer.endsRefund')}
         </Text>
       )}
