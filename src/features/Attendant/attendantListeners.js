@@ -12,7 +12,13 @@ import {
 } from '../../state/lifecycleActions';
 import { showToast } from '../../utils/toast';
 import { closeFinishedFill } from './activeFill';
-import { accessRefused, selectIsModeOpen, selectOfflineSettings } from './attendantSlice';
+import {
+  accessRefused,
+  isAccessRefusal,
+  selectIsModeOpen,
+  selectOfflineSettings,
+  selectStationId,
+} from './attendantSlice';
 import { readDeviceTime } from './deviceTime';
 import { resendCancellations } from './lookUpPass';
 import { refreshOfflineData } from './offlineData';
@@ -31,8 +37,9 @@ import { redemptionQueued, syncQueue } from './syncQueue';
 const SYNC_RETRY_DELAY_MS = 30_000;
 
 const { getRecentRedemptions } = attendantApi.endpoints;
+const { getMe } = authApi.endpoints;
 // The user is fetched at launch, sign-in, foreground and reconnection, and after linking.
-const isUserFetched = authApi.endpoints.getMe.matchFulfilled;
+const isUserFetched = getMe.matchFulfilled;
 
 function syncIfOnline(_action, { dispatch, getState }) {
   if (selectIsOnline(getState())) {
@@ -79,6 +86,15 @@ export const attendantListeners = [
     effect: syncIfOnline,
   },
   { predicate: (action) => syncFinished.match(action) && action.payload.error, effect: retrySync },
+  {
+    // The cached station is stale. Until it is refetched, each batch has the colleagues' fills too.
+    predicate: (action, state) =>
+      syncFinished.match(action) &&
+      isAccessRefusal(action.payload.error) &&
+      Boolean(selectStationId(state)),
+    effect: (_action, { dispatch }) =>
+      dispatch(getMe.initiate(undefined, { forceRefetch: true, subscribe: false })),
+  },
   {
     // Attendant mode shows problems in its own banner.
     predicate: (_action, state, previousState) =>
