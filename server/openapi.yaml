@@ -7398,6 +7398,9 @@ components:
         isRejected:
           type: boolean
           description: A review returned the payment to its payer.
+        isChargedBack:
+          type: boolean
+          description: The provider took the payment back.
         repaidLitres:
           type: string
           format: decimal
@@ -7427,6 +7430,7 @@ components:
       - failureReason
       - grade
       - id
+      - isChargedBack
       - isRejected
       - litres
       - method

@@ -112,6 +112,7 @@ export function buildPurchase({ method = 'ecocash', status = 'pending', ...overr
     creditedAmount: '0.00',
     needsReview: false,
     isRejected: false,
+    isChargedBack: false,
     repaidLitres: '0.0',
     createdAt: getTimeAfter(0),
     expiresAt: getTimeAfter(PAYMENT_WINDOW_MS),

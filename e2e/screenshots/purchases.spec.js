@@ -165,6 +165,7 @@ test('pending and its outcomes', async ({ openSignedInApp }) => {
     ['credited', /added to your credit/, { ...expired, creditedAmount: '32.00' }],
     ['review', /checking your payment/, { ...expired, needsReview: true }],
     ['rejected', /couldn't accept/, { ...expired, isRejected: true }],
+    ['charged-back', 'Payment charged back', { ...expired, isChargedBack: true }],
     ['sending', 'Sending your request', { nextAction: { type: 'sending' } }],
     ['wait', 'Waiting for EcoCash', { nextAction: { type: 'wait' } }],
   ]) {

@@ -2,6 +2,7 @@ from dev.fake_services.card import DECLINING_CARD, FLAGGED_CARD
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
 from tests.purchases.drivers import Buyer
 from zadza.back_office.presentation import build_record_url
+from zadza.purchases.reconciliation.unmatched_payments import resolve_review
 
 
 def test_a_collected_payment_is_not_described_by_an_earlier_decline(
@@ -28,3 +29,27 @@ def test_a_provider_that_is_no_longer_configured_cannot_be_checked(
     response = run_operation(finance, purchase, "check_payment")
 
     assert get_form_errors(response)["__all__"].startswith("Nothing was done")
+
+
+def test_a_credited_review_is_not_described_as_rejected(finance, user, provider_server, clock):
+    buyer = Buyer(user, provider_server, clock)
+    purchase = buyer.place_order("card")
+    buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
+    resolve_review(purchase, credit_amount=purchase.amount)
+
+    page = read_page(finance, build_record_url(purchase))
+
+    assert "couldn’t accept it" not in page
+
+
+def test_a_payment_that_was_reported_late_is_not_described_as_approved_late(
+    finance, user, provider_server, clock
+):
+    buyer = Buyer(user, provider_server, clock)
+    purchase = buyer.place_order()
+    buyer.approve_charge(purchase)
+    buyer.run_jobs_after(minutes=71)
+
+    page = read_page(finance, build_record_url(purchase))
+
+    assert "No payment was confirmed within 10 minutes." in page

@@ -9,6 +9,7 @@ from dev.fake_services.wallets import Outcome
 from tests.helpers import get_error
 from zadza.purchases.providers.base import FailureCode
 from zadza.purchases.reconciliation.failure_reasons import FAILURE_REASONS
+from zadza.support.chargebacks import record_chargeback
 
 
 @pytest.fixture
@@ -69,6 +70,17 @@ def test_late_payment_is_shown_as_credit(buyer, purchase):
     buyer.advance_time(minutes=70)
 
     assert "Added to your credit" in buyer.open_page(return_url).text
+
+
+@pytest.mark.parametrize("delay_minutes", [0, 70], ids=["paid", "credited"])
+def test_charged_back_payment_is_shown_as_charged_back(buyer, purchase, delay_minutes):
+    return_url = buyer.submit_card(purchase)
+    buyer.advance_time(minutes=delay_minutes)
+    buyer.open_page(return_url)
+
+    record_chargeback(purchase.id)
+
+    assert "Payment charged back" in buyer.open_page(return_url).text
 
 
 def test_unanswered_payment_of_a_cancelled_order_is_not_shown_as_failed(buyer, purchase):

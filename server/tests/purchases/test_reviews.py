@@ -146,3 +146,17 @@ def test_chargeback_of_a_credited_payment_shows_the_credit_taken(finance, flagge
     run_operation(finance, flagged_purchase, "charge_back")
 
     assert "Taken from credit: empty → $27.00" in LogEntry.objects.get().change_message
+
+
+def test_buyer_sees_that_a_credited_payment_was_charged_back(buyer, finance, flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(27))
+
+    run_operation(finance, flagged_purchase, "charge_back")
+
+    assert buyer.fetch_purchase(flagged_purchase)["isChargedBack"] is True
+
+
+def test_credited_review_has_no_rejection_reason(buyer, flagged_purchase):
+    resolve_review(flagged_purchase, credit_amount=Decimal(27))
+
+    assert buyer.fetch_purchase(flagged_purchase)["failureReason"] is None

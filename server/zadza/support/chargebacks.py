@@ -65,6 +65,7 @@ def record_chargeback(purchase_id: UUID) -> Chargeback:
     collect_debts(purchase.user_id)
     if purchase.user.is_deleted:
         forfeit_credit(user_id=purchase.user_id, reference_id=purchase.id)
+    publish_event(purchase.user_id, EventType.PURCHASE, purchaseId=purchase.id)
     return chargeback
 
 

@@ -42,6 +42,13 @@ test.each(['credit', 'credit_owed'])('a %s chargeback does not say who was refun
   expect(receipt.explanation).toMatch(/^The payment had become credit/);
 });
 
+// A chargeback can take the credit back, and does not change this entry.
+test('the receipt of a credited payment does not say that it can be spent', () => {
+  const receipt = describeEntryWith({ type: 'refund', details: { reason: 'late_payment' } });
+
+  expect(receipt.explanation).toMatch(/so it went to your credit\.$/);
+});
+
 test('a purchase that was charged back is not described as a fill', () => {
   const receipt = describeEntryWith({ type: 'purchase', isReversed: true });
 

@@ -9,11 +9,15 @@ const APPEARANCES = {
   cancelled: { icon: 'close-circle-outline', tone: 'neutral' },
   credited: { icon: 'wallet-outline', tone: 'accent' },
   rejected: { icon: 'close-circle-outline', tone: 'danger' },
+  chargedBack: { icon: 'card-outline', tone: 'warning' },
   inReview: { icon: 'search-outline', tone: 'warning' },
 };
 
 function getOutcomeName(purchase) {
   const { status, failureCode, creditedAmount, needsReview, isRejected, delivery } = purchase;
+  if (purchase.isChargedBack) {
+    return 'chargedBack';
+  }
   if (needsReview) {
     return 'inReview';
   }

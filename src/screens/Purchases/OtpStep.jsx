@@ -45,6 +45,7 @@ function OtpForm({ purchase, error, onErrorChange }) {
       message={t(otpReference ? 'otp.message' : 'otp.unacknowledgedMessage', {
         phone: formatWalletPhone(purchase),
       })}
+      showsLeaveHint={false}
       footer={
         <Button
           label={t('buy.payAmount', { amount: formatAmount(purchase.chargeAmount) })}

@@ -22,7 +22,7 @@ function getMessage(purchase, outcomeName, t) {
   return t(`failure.${outcomeName}.message`);
 }
 
-/** The actions after money arrived without buying a pass, when paying again would be wrong. */
+/** The actions after money arrived but left no pass, when the order cannot be retried. */
 function ReceivedActions({ purchase, isCredited }) {
   const { t } = useTranslation('purchases');
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export function PaymentFailure({ purchase }) {
   const { t } = useTranslation('purchases');
   const { haptics } = useDevice();
   const { name, icon, tone } = getOutcome(purchase);
-  const isReceived = name === 'credited' || name === 'inReview';
+  const isReceived = ['credited', 'inReview', 'chargedBack'].includes(name);
   const hasPayment = isReceived || name === 'rejected';
   const title = t(`failure.${name}.title`, {
     amount: formatAmount(purchase.creditedAmount),

@@ -43,7 +43,7 @@ export function PaymentScreen({ route }) {
       </Screen>
     );
   }
-  if (purchase.status === 'paid') {
+  if (purchase.status === 'paid' && !purchase.isChargedBack) {
     return <PaymentSuccess purchase={purchase} />;
   }
   if (hasOutcome || purchase.needsReview) {

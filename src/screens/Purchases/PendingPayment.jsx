@@ -58,7 +58,15 @@ function CancelLink({ purchaseId }) {
 }
 
 /** The frame of every pending step. `children` are the step's own content, above the order. */
-export function PendingPayment({ purchase, illustration, title, message, footer, children }) {
+export function PendingPayment({
+  purchase,
+  illustration,
+  title,
+  message,
+  footer,
+  showsLeaveHint = true,
+  children,
+}) {
   const { t } = useTranslation('purchases');
   useAnnouncement(title);
 
@@ -80,7 +88,7 @@ export function PendingPayment({ purchase, illustration, title, message, footer,
       <PurchaseDetails purchase={purchase} />
       <View className="grow justify-end">
         <CancelLink purchaseId={purchase.id} />
-        {purchase.nextAction.type !== 'enter_otp' && (
+        {showsLeaveHint && (
           <Text variant="secondary" color="textSecondary" className="text-center">
             {t(purchase.delivery ? 'delivery.canLeave' : 'payment.canLeave')}
           </Text>

@@ -38,6 +38,7 @@ export function WaitStep({ purchase }) {
       purchase={purchase}
       title={t(`wait.title.${purchase.method}`)}
       message={t(isPastDeadline ? 'wait.deadlineMessage' : 'wait.message')}
+      showsLeaveHint={!isPastDeadline}
     />
   );
 }

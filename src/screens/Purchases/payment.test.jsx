@@ -42,6 +42,23 @@ test('a rejected payment promises no credit', async () => {
   expect(screen.queryByText(/add it to your credit/)).toBeNull();
 });
 
+test.each([
+  ['bought a pass', { status: 'paid' }],
+  ['went to credit', { status: 'expired', creditedAmount: '32.00' }],
+])('a charged-back payment that %s is shown as charged back', async (_, outcome) => {
+  await renderPayment({ ...outcome, isChargedBack: true });
+
+  expect(await screen.findByText('Payment charged back')).toBeVisible();
+});
+
+test('a payment past its deadline promises fuel or credit, not fuel alone', async () => {
+  const nextAction = { ...buildPurchase().nextAction, type: 'wait' };
+  await renderPayment({ expiresAt: '2020-01-01T00:00:00Z', nextAction });
+
+  expect(await screen.findByText(/If the answer takes over an hour/)).toBeVisible();
+  expect(screen.queryByText(/as soon as you've paid/)).toBeNull();
+});
+
 test('polling turns an approved prompt into the new pass', async () => {
   const { database, purchase } = await renderPayment();
   await screen.findByText(/EcoCash prompt to 077 000 0001/);

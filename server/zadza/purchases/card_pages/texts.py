@@ -63,6 +63,11 @@ CREDITED_NOTICE = Notice(
         "Your payment was late, didn’t match the order or needed a check, so it didn’t buy a pass."
     ),
 )
+CHARGED_BACK_NOTICE = Notice(
+    "alert",
+    LocalizedText("Payment charged back"),
+    LocalizedText("This payment was taken back. See Activity in the app."),
+)
 REVIEW_NOTICE = Notice(
     "clock",
     LocalizedText("We’re checking your payment"),
@@ -87,10 +92,10 @@ def get_result_notice(purchase: Purchase | None, *, is_return: bool) -> Notice:
     """`is_return` is True on the page that the gateway redirects a submitted form to."""
     if purchase is None:
         return INVALID_LINK_NOTICE
-    if purchase.status == PurchaseStatus.PAID:
-        return PAID_NOTICE
-    if purchase.credited_amount:
-        return CREDITED_NOTICE
+    if purchase.is_charged_back:
+        return CHARGED_BACK_NOTICE
+    if purchase.status == PurchaseStatus.PAID or purchase.credited_amount:
+        return CREDITED_NOTICE if purchase.credited_amount else PAID_NOTICE
     if purchase.needs_review:
         return REVIEW_NOTICE
     # The form of a cancelled or expired order can still be submitted, and the bank may take it.

@@ -170,6 +170,10 @@ class Purchase(BaseModel):
         return self.is_payment_received and not is_kept
 
     @property
+    def is_charged_back(self) -> bool:
+        return not self.is_pending and hasattr(self, "chargeback")
+
+    @property
     def is_chargeable(self) -> bool:
         """True if the payment reached a step at which the provider can take the money."""
         match self.method:

@@ -126,6 +126,7 @@ class PurchaseSerializer(ApiSerializer):
     credited_amount = MoneyField(help_text="A payment that bought no pass and went to credit.")
     needs_review = serializers.BooleanField()
     is_rejected = serializers.BooleanField(help_text="A review returned the payment to its payer.")
+    is_charged_back = serializers.BooleanField(help_text="The provider took the payment back.")
     repaid_litres = serializers.SerializerMethodField(help_text="What debts took from the pass.")
     created_at = TimestampField()
     expires_at = TimestampField()

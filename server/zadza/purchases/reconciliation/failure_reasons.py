@@ -22,11 +22,16 @@ FAILURE_REASONS: dict[str, LocalizedText] = {
     FailureCode.CURRENCY_MISMATCH: LocalizedText("The payment wasn’t in US dollars."),
     FailureCode.NOT_APPROVED: LocalizedText("We checked this payment and couldn’t accept it."),
 }
+# A purchase also expires if its provider is silent, although the buyer may have approved in time.
+EXPIRY_REASON = LocalizedText("No payment was confirmed within 10 minutes.")
 
 
 def find_failure_reason(purchase: Purchase) -> LocalizedText | None:
     if purchase.is_rejected:
         return FAILURE_REASONS[FailureCode.NOT_APPROVED]
     if purchase.status == PurchaseStatus.EXPIRED:
-        return FAILURE_REASONS[FailureCode.TIMED_OUT]
+        return EXPIRY_REASON
+    # A review that ends in credit closes the purchase with this code, but accepts the payment.
+    if purchase.failure_code == FailureCode.NOT_APPROVED and purchase.credited_amount:
+        return None
     return FAILURE_REASONS.get(purchase.failure_code)
