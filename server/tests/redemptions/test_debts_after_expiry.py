@@ -15,7 +15,7 @@ from tests.helpers import (
     sum_usable_litres,
     sync_redemptions,
 )
-from tests.redemptions.helpers import build_offline_item
+from tests.redemptions.helpers import build_offline_item, send_pass
 from zadza.activity.models import ActivityType
 from zadza.passes.debts import has_debt
 from zadza.passes.expiry import expire_due_passes
@@ -176,3 +176,39 @@ def test_backdated_fill_takes_no_pass_that_expired_before_its_own_existed(
     resolve_conflict(item["id"], Resolution.CHARGED)
 
     assert Debt.objects.get().outstanding_litres == 10
+
+
+@pytest.mark.parametrize("corrected_litres", [[8], [9, 8]])
+def test_increase_on_a_sent_pass_takes_only_the_difference_from_an_expired_pass(
+    user, attendant, fuel_pass, clock, corrected_litres
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(days=1))
+    newer_pass = buy_pass(user)
+    redemption_id = post_redemption(attendant, issue_pass_code(newer_pass), 5).json()["id"]
+    send_pass(newer_pass)
+    clock.move_to(fuel_pass.expires_at)
+    expire_due_passes()
+
+    for litres in corrected_litres:
+        correct_redemption(redemption_id, Decimal(litres))
+
+    assert (sum_expired_litres(user), sum_usable_litres(user)) == (17, 0)
+    assert_ledger_balances()
+
+
+def test_litres_of_an_expired_pass_are_renewed_when_the_own_pass_pays_instead(
+    user, attendant, fuel_pass, clock
+):
+    clock.move_to(fuel_pass.expires_at - timedelta(days=1))
+    newer_pass = buy_pass(user)
+    item = build_offline_item(newer_pass, 10)
+    online_fill = post_redemption(attendant, issue_pass_code(newer_pass), 20).json()
+    sync_redemptions(create_attendant(), item)
+    reverse_redemption(online_fill["id"])
+    clock.move_to(fuel_pass.expires_at)
+    expire_due_passes()
+
+    correct_redemption(item["id"], Decimal(8))
+
+    assert (sum_expired_litres(user), sum_usable_litres(user)) == (10, 22)
+    assert_ledger_balances()

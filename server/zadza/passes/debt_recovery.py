@@ -5,7 +5,6 @@ The functions load passes anew: refresh any instance that you already hold.
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
 from uuid import UUID
 
@@ -50,23 +49,32 @@ def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
     Return the litres taken from each pass, by its id.
     """
     recovery = DebtRecovery(owner_id)
-    recovery.take_all()
+    recovery.take_same_grade()
+    recovery.take_credit()
+    recovery.take_other_grades()
     return recovery.litres_by_pass_id
 
 
-def recover_corrected_debt(owner_id: UUID, reference_id: UUID) -> None:
-    """Pay a corrected fill's debt at the prices of its first payment by value, if it had one."""
-    payments = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
-    first_payment = payments.order_by("id").first()
-    if first_payment is None:
-        return
+def recover_corrected_debt(
+    owner_id: UUID, reference_id: UUID, returned_passes: list[FuelPass]
+) -> None:
+    """Pay a corrected fill's debt from `returned_passes` before any other pass but its own.
+
+    Credit and other grades pay at the prices of its first payment by value, if it had one.
+    """
     recovery = DebtRecovery(owner_id)
     recovery.debts = [debt for debt in recovery.debts if debt.reference_id == reference_id]
-    recovery.prices = {
-        grade: find_price(grade, first_payment.created_at) or price
-        for grade, price in recovery.prices.items()
-    }
-    recovery.take_all()
+    ranks = {fuel_pass.id: index for index, fuel_pass in enumerate(returned_passes)}
+    recovery.passes.sort(key=lambda row: ranks.get(row.id, len(returned_passes)))
+    recovery.take_same_grade()
+    payments = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
+    if first_payment := payments.order_by("id").first():
+        recovery.prices = {
+            grade: find_price(grade, first_payment.created_at) or price
+            for grade, price in recovery.prices.items()
+        }
+        recovery.take_credit()
+        recovery.take_other_grades()
 
 
 def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
@@ -95,11 +103,6 @@ class DebtRecovery:
         self.passes = _lock_passes(owner_id, self.debts) if self.debts else []
         self.prices = _load_prices() if self.debts else {}
         self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
-
-    def take_all(self) -> None:
-        self.take_same_grade()
-        self.take_credit()
-        self.take_other_grades()
 
     def take_same_grade(self) -> None:
         pairs = [(debt, fuel_pass) for debt in self.debts for fuel_pass in self._list_passes(debt)]
@@ -191,14 +194,8 @@ def _lock_passes(owner_id: UUID, debts: Sequence[Debt]) -> list[FuelPass]:
         can_pay |= Q(status=PassStatus.EXPIRED, expires_at__gte=min(fill_times))
     passes = FuelPass.objects.filter(can_pay, owner_id=owner_id).lock_rows()
     passes = [fuel_pass for fuel_pass in passes if not fuel_pass.current_reservation]
-    return sorted(passes, key=_rank_pass)
-
-
-def _rank_pass(fuel_pass: FuelPass) -> tuple[bool, datetime, bool, datetime]:
-    # Only a correction creates a pass that is already expired, for litres that it charges again.
-    is_recharged = fuel_pass.expires_at <= fuel_pass.created_at
     # The portions of one split share an expiry: the owner's own go before a driver's.
-    return not is_recharged, fuel_pass.expires_at, fuel_pass.is_assigned, fuel_pass.created_at
+    return sorted(passes, key=lambda row: (row.expires_at, row.is_assigned, row.created_at))
 
 
 def _load_prices() -> dict[str, Decimal]:

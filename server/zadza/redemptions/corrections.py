@@ -64,7 +64,9 @@ def correct_redemption(
         recovery_entries = ActivityEntry.objects.filter(type=ActivityType.DEBT_RECOVERY)
         recovery_entries.filter(ref_id=redemption.id).delete()
         fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
-        _charge_again(redemption, owner, fuel_pass, returned_litres, can_create_debt)
+        _charge_again(
+            redemption, owner, fuel_pass, returned_passes, returned_litres, can_create_debt
+        )
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
     elif redemption.resolution == Resolution.WRITTEN_OFF:
@@ -80,6 +82,7 @@ def _charge_again(
     redemption: Redemption,
     owner: User,
     fuel_pass: FuelPass,
+    returned_passes: list[FuelPass],
     returned_litres: Decimal,
     can_create_debt: bool,
 ) -> None:
@@ -111,7 +114,7 @@ def _charge_again(
     # Saved without its decision, it is a new debt to `pay_recovered_litres`, which mails nothing.
     hold_decision, redemption.hold_decision = redemption.hold_decision, ""
     redemption.save()
-    recover_corrected_debt(owner.id, redemption.id)
+    recover_corrected_debt(owner.id, redemption.id, returned_passes)
     redemption.hold_decision = hold_decision
     collect_and_pay([owner.id], [redemption])
 

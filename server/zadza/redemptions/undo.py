@@ -15,7 +15,8 @@ from zadza.redemptions.models import Redemption
 def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) -> list[FuelPass]:
     """Return the locked passes that got litres back. The caller saves the redemption.
 
-    The first `recharged_litres` keep their expiry even if it has passed.
+    The first `recharged_litres` keep their expiry even if it has passed, except for those that
+    the usable balance of the redemption's own pass will pay instead.
     """
     debits = _list_standing_debits(redemption)
     if debt := Debt.objects.filter(reference_id=redemption.id).first():
@@ -25,8 +26,11 @@ def undo_charges(redemption: Redemption, *, recharged_litres: Decimal = ZERO) ->
     owner = redemption.owner
     if owner is None:
         return []
+    own_passes = FuelPass.objects.filter(owner=owner, id__in=[redemption.fuel_pass_id])
+    usable_litres = sum((row.remaining_litres for row in own_passes.filter_usable()), ZERO)
+    recharged_litres = max(recharged_litres - usable_litres, ZERO)
     returned_passes = []
-    for debit in debits:
+    for debit in sorted(debits, key=lambda row: row.pass_id != redemption.fuel_pass_id):
         litres = min(-debit.litres, recharged_litres)
         recharged_litres -= litres
         returned_passes.append(
