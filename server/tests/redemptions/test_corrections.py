@@ -28,6 +28,8 @@ from zadza.common.errors import ConflictError
 from zadza.credits.services import change_credit, get_credit_balance
 from zadza.passes.debts import has_debt, write_off_debt
 from zadza.passes.models import Debt
+from zadza.purchases.models import Purchase
+from zadza.purchases.selectors import sum_repaid_litres
 from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import Redemption, Resolution
@@ -284,3 +286,14 @@ def test_corrected_debt_takes_credit_at_the_price_that_it_first_paid(
 
     assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal("0.80"))
     assert_ledger_balances()
+
+
+def test_purchase_counts_the_litres_that_repaid_a_corrected_debt_once(user, attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 10)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
+    sync_redemptions(create_attendant(), item)
+    purchase = Purchase.objects.get(fuel_pass=buy_pass(user))
+
+    correct_redemption(item["id"], Decimal(8))
+
+    assert sum_repaid_litres(purchase) == 8

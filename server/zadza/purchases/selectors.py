@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet, Sum
+from django.db.models import Exists, F, OuterRef, Q, QuerySet, Sum
 from django.utils import timezone
 
 from zadza.common.errors import NotFoundError
@@ -66,7 +66,12 @@ def sum_repaid_litres(purchase: Purchase) -> Decimal:
     """Return the litres of the purchase's pass that went to the buyer's debts."""
     if purchase.fuel_pass_id is None:
         return ZERO
+    # A correction or reversal returns all that the fill's debt had taken before it.
+    later_reversals = LedgerEntry.objects.filter(
+        reference_id=OuterRef("reference_id"), kind=EntryKind.REVERSAL, id__gt=OuterRef("id")
+    )
     entries = LedgerEntry.objects.filter(
+        ~Exists(later_reversals),
         pass_id=purchase.fuel_pass_id,
         user_id=purchase.user_id,
         kind__in=[EntryKind.DEBT_RECOVERY, EntryKind.DEBT_PAYMENT],
