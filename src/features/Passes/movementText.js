@@ -36,13 +36,13 @@ function describeFillOutcome({ litres, owedLitres, status }, takenDecilitres, t)
 export function describeMovement({ type, litres, redemption }, t) {
   const decilitres = toDecilitres(litres);
   const isFill = type === 'redemption';
+  const isCorrection = type === 'reversal' && redemption?.status !== 'reversed';
+  const titleKey = `movements.types.${isCorrection ? 'correction' : type}`;
   const context = decilitres > 0 ? 'in' : 'out';
 
   return {
     icon: ICONS[type] ?? 'receipt-outline',
-    title: isFill
-      ? redemption.stationName
-      : t([`movements.types.${type}`, 'movements.types.other'], { context }),
+    title: isFill ? redemption.stationName : t([titleKey, 'movements.types.other'], { context }),
     note: isFill ? describeFillOutcome(redemption, -decilitres, t) : redemption?.stationName,
     value: `${SIGNS[Math.sign(decilitres)]}${formatLitres(Math.abs(decilitres))}`,
     isGain: decilitres > 0,

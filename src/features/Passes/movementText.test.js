@@ -32,3 +32,12 @@ test.each([
 ])('a %s of %s L reads "%s"', (type, litres, expectedTitle) => {
   expect(describeMovement({ type, litres, redemption: null }, t).title).toBe(expectedTitle);
 });
+
+test.each([
+  ['reversed', 'Fill reversed'],
+  ['accepted', 'Fill corrected'],
+])('litres returned by a fill that is now %s read "%s"', (status, expectedTitle) => {
+  const movement = { type: 'reversal', litres: '2.0', redemption: { status } };
+
+  expect(describeMovement(movement, t).title).toBe(expectedTitle);
+});
