@@ -26,6 +26,14 @@ input {
   font-size: 1.0625rem;
 }
 
+input::placeholder {
+  color: var(--text-secondary);
+}
+
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 button {
   font-family: inherit;
   cursor: pointer;
