@@ -13,6 +13,7 @@ import {
 import {
   capturePage,
   DESKTOP,
+  followColorScheme,
   openList,
   runOperation,
   searchBackOffice,
@@ -170,6 +171,7 @@ test("support's number change", async ({ page }) => {
   const { user } = await createAccount(ACCOUNT);
   const newPhone = createPhoneNumber();
   await page.setViewportSize(DESKTOP.viewport);
+  await followColorScheme(page);
   await signInOperator(page, 'support');
   await searchBackOffice(page, user.phone);
   const values = {
