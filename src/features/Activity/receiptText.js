@@ -55,7 +55,7 @@ function listReceiptRows(entry, t) {
     correctedFrom: toLitresText(details.correctedFrom),
     passLabel: details.passLabel,
     portions: details.portions?.map(toLitresText).join(' + '),
-    balance: toLitresText(details.remainingLitres),
+    balance: !entry.isReversed && toLitresText(details.remainingLitres),
     settled: describeOwedFuel(settledLitres),
     owed: describeOwedFuel(toLitresText(details.outstandingLitres ?? owedLitres)),
     price:

@@ -21,6 +21,12 @@ test.each([
   });
 });
 
+test('a reversed fill does not state the litres that it had left on the pass', () => {
+  const { rows } = describeEntryWith({ isReversed: true, details: { remainingLitres: '30.0' } });
+
+  expect(rows.map(({ name }) => name)).not.toContain('balance');
+});
+
 test('a reversed fill saved nothing', () => {
   const details = { pumpValue: '25.67', cost: '22.04' };
 
