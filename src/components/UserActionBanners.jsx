@@ -38,37 +38,50 @@ export function UnansweredActionBanners() {
     ));
 }
 
-/** A banner for each user action whose response was lost: first the wait, then the answer. */
-export function UserActionBanners() {
+function LateAnswerBanners({ answers }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+
+  return answers.map(({ id, endpointName, error }) => (
+    <Banner
+      key={id}
+      tone={getTone(error)}
+      title={getTitle(endpointName, t)}
+      message={error ? getErrorText(error) : t('userActions.applied')}
+      actionLabel={t('actions.close')}
+      onAction={() => dispatch(lateAnswerDismissed(id))}
+    />
+  ));
+}
+
+/** A banner for each user action whose response was lost: first the wait, then the answer. */
+export function UserActionBanners() {
   const lateAnswers = useSelector(selectLateAnswers);
 
   return (
     <>
       <UnansweredActionBanners />
-      {lateAnswers.map(({ id, endpointName, error }) => (
-        <Banner
-          key={id}
-          tone={getTone(error)}
-          title={getTitle(endpointName, t)}
-          message={error ? getErrorText(error) : t('userActions.applied')}
-          actionLabel={t('actions.close')}
-          onAction={() => dispatch(lateAnswerDismissed(id))}
-        />
-      ))}
+      <LateAnswerBanners answers={lateAnswers} />
     </>
   );
 }
 
-/** For a signed-out user, whose session ended before the answer to a user action. */
-export function InterruptedActionBanner() {
+/**
+ * For a signed-out user. An action of the previous session gets only a general warning. An action
+ * without a session, such as a freeze, shows its wait and its refusal.
+ */
+export function SignedOutActionBanners() {
   const { t } = useTranslation();
   const hasUnconfirmedAction = useSelector(selectHasUnconfirmedAction);
+  const refusals = useSelector(selectLateAnswers).filter(({ userId, error }) => !userId && error);
 
   return (
-    hasUnconfirmedAction && (
-      <Banner icon="hourglass-outline" message={t('userActions.signOutWarning')} />
-    )
+    <>
+      {hasUnconfirmedAction && (
+        <Banner icon="hourglass-outline" message={t('userActions.signOutWarning')} />
+      )}
+      <UnansweredActionBanners />
+      <LateAnswerBanners answers={refusals} />
+    </>
   );
 }

@@ -50,7 +50,7 @@ export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { ToastHost } from './Toast';
 export {
-  InterruptedActionBanner,
+  SignedOutActionBanners,
   UnansweredActionBanners,
   UserActionBanners,
 } from './UserActionBanners';

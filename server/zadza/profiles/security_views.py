@@ -38,8 +38,7 @@ class RevokedTokenFreezeView(PublicApiView):
     @extend_schema(request=RevokedTokenSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
         """Freeze with a token whose 401 has the reason `revoked_by_new_phone`."""
-        # No `Action-Deadline` check: a late freeze still protects the fuel, and a signed-out app
-        # that has restarted would not show the refusal.
+        # No `Action-Deadline` check: a late freeze still protects the fuel.
         freeze_with_revoked_token(**self.validate_body(RevokedTokenSerializer))
         return Response(status=204)
 

@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 
 import {
   IconButton,
-  InterruptedActionBanner,
   Logo,
   OfflineBanner,
   Screen,
+  SignedOutActionBanners,
   Text,
   TextLink,
 } from '../../components';
@@ -56,7 +56,7 @@ export function WelcomeScreen({ navigation }) {
         </Text>
       )}
       <SessionEndNotice />
-      <InterruptedActionBanner />
+      <SignedOutActionBanners />
       {!hasPendingIdentity && <Text color="textSecondary">{t('welcome.instructions')}</Text>}
       <OfflineBanner message={t('welcome.offline')} />
       <PendingIdentityBanner />
