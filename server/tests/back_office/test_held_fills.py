@@ -1,3 +1,6 @@
+import re
+from html import unescape
+
 import pytest
 
 from dev.fixtures import assign_station
@@ -81,6 +84,28 @@ def test_the_dashboard_groups_unrecovered_litres_by_station_and_attendant(financ
     assert build_record_url(held_fill.station) in row[0]
     assert build_record_url(held_fill.attendant) in row[1]
     assert row[3:] == ["20.0 L", "15.0 L"]
+
+
+def list_linked_unrecovered_fills(client, station):
+    rows = client.get("/admin/").context["unrecovered_table"].rows
+    anchor = next(row[2] for row in rows if row[0].record == station)
+    url = unescape(re.search('href="(.*?)"', anchor)[1])
+    return list(client.get(url).context["cl"].result_list)
+
+
+def test_the_unrecovered_count_links_to_no_fill_without_a_debt(finance, conflict, held_fill):
+    assert list_linked_unrecovered_fills(finance, held_fill.station) == [held_fill]
+
+
+def test_the_unrecovered_count_links_to_no_fill_of_another_station(finance, attendant, held_fill):
+    other_pass = buy_pass(UserFactory())
+    remove_attendant(attendant.id)
+    assign_station(attendant, StationFactory(name="Belgravia Fuels"))
+    item = build_offline_item(other_pass, 12)
+    send_pass(other_pass)
+    sync_redemptions(attendant, item)
+
+    assert list_linked_unrecovered_fills(finance, held_fill.station) == [held_fill]
 
 
 def test_the_page_shows_the_linked_accounts_transfers_and_attendant(finance, held_fill):

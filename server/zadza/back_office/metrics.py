@@ -11,7 +11,7 @@ from django.utils import timezone
 from zadza.common.choices import Grade
 from zadza.common.quantities import ZERO, round_money
 from zadza.common.times import get_day_start
-from zadza.passes.models import OPEN_STATUSES, FuelPass
+from zadza.passes.models import OPEN_STATUSES, Debt, FuelPass
 from zadza.purchases.models import PAYMENT_WINDOW, Purchase, PurchaseStatus
 from zadza.settlements.models import IS_AWAITING_PAYMENT
 from zadza.stations.prices import list_current_prices
@@ -73,6 +73,11 @@ def build_stuck_purchase_filter() -> Q:
     """Match a purchase that needs an operator, or that the expiry job should have closed."""
     is_overdue = Q(status=PurchaseStatus.PENDING, created_at__lt=timezone.now() - PAYMENT_WINDOW)
     return is_overdue | Q(needs_review=True)
+
+
+def build_unrecovered_fill_filter() -> Q:
+    """Match a fill whose debt is outstanding."""
+    return Q(id__in=Debt.objects.filter(outstanding_litres__gt=0).values("reference_id"))
 
 
 def build_due_payout_filter() -> Q:

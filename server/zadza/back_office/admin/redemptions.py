@@ -16,6 +16,7 @@ from zadza.back_office.admin.redemption_forms import (
     ResolutionForm,
 )
 from zadza.back_office.admin.tables import build_ledger_table, render_redemption_status
+from zadza.back_office.metrics import build_unrecovered_fill_filter
 from zadza.back_office.models import Customer
 from zadza.back_office.presentation import (
     Table,
@@ -83,6 +84,7 @@ class RedemptionAdmin(ExportableAdmin):
         build_state_filter(
             open_conflict=("Open conflict", lambda: IS_OPEN_CONFLICT),
             held=("Held", lambda: IS_HELD),
+            unrecovered=("Owner still owes", build_unrecovered_fill_filter),
             conflict=("Any conflict", lambda: ~Q(conflict_reason="")),
             payable=("Payable to the station", lambda: IS_PAYABLE),
             reversed=("Reversed", lambda: Q(status=RedemptionStatus.REVERSED)),

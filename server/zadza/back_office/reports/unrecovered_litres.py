@@ -8,6 +8,7 @@ from django.db.models import Count, OuterRef, Subquery, Sum
 from django.dispatch import receiver
 
 from zadza.accounts.models import User
+from zadza.back_office.metrics import build_unrecovered_fill_filter
 from zadza.back_office.presentation import (
     TABLE_ROW_LIMIT,
     Table,
@@ -26,10 +27,10 @@ from zadza.stations.models import Station
 
 def build_unrecovered_table() -> Table:
     """Group the fills that still have a debt by station and attendant, most litres first."""
-    debts = Debt.objects.filter(outstanding_litres__gt=0)
-    owed_litres = Subquery(debts.filter(reference_id=OuterRef("pk")).values("outstanding_litres"))
+    debts = Debt.objects.filter(reference_id=OuterRef("pk"))
+    owed_litres = Subquery(debts.values("outstanding_litres"))
     groups = list(
-        Redemption.objects.filter(id__in=debts.values("reference_id"))
+        Redemption.objects.filter(build_unrecovered_fill_filter())
         .values("station", "attendant")
         .annotate(fill_count=Count("*"), owed=Sum(owed_litres), held=Sum("held_litres"))
         .order_by("-owed")[:TABLE_ROW_LIMIT]
@@ -41,7 +42,12 @@ def build_unrecovered_table() -> Table:
             render_link(stations[group["station"]]),
             render_link(attendants[group["attendant"]]),
             render_anchor(
-                build_list_url(Redemption, attendant=group["attendant"], state="conflict"),
+                build_list_url(
+                    Redemption,
+                    station=group["station"],
+                    attendant=group["attendant"],
+                    state="unrecovered",
+                ),
                 group["fill_count"],
             ),
             format_volume(group["owed"]),
