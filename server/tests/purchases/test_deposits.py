@@ -5,6 +5,7 @@ import pytest
 from tests.back_office.helpers import get_form_errors, run_operation
 from tests.sms import list_sms
 from zadza.activity.models import ActivityEntry
+from zadza.back_office.presentation import build_list_url
 from zadza.purchases.models import BankDeposit
 
 ADD_URL = "/admin/purchases/bankdeposit/add/"
@@ -56,6 +57,14 @@ def test_deposit_is_confirmed_once_however_its_number_is_typed(finance, buyer):
 
     assert "already confirmed" in get_form_errors(response)["__all__"]
     assert buyer.get_holdings() == (0, "4800.00")
+
+
+def test_deposit_is_found_by_its_number_as_the_bank_prints_it(finance, buyer):
+    post_deposit(finance, buyer)
+
+    response = finance.get(build_list_url(BankDeposit, q="FT 2601-77"))
+
+    assert list(response.context["cl"].result_list) == [BankDeposit.objects.get()]
 
 
 @pytest.mark.parametrize(

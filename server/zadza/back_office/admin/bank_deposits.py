@@ -4,6 +4,7 @@ from typing import Any
 
 from django import forms
 from django.contrib import admin, messages
+from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.utils import timezone
@@ -117,6 +118,13 @@ class BankDepositAdmin(BaseAdmin):
 
     def get_fields(self, request: HttpRequest, obj: Any = None) -> list[str]:
         return ["amount"] if obj else DepositForm.Meta.fields
+
+    def get_search_results(
+        self, request: HttpRequest, queryset: QuerySet[Any], search_term: str
+    ) -> tuple[QuerySet[Any], bool]:
+        """`bank_reference` is stored without the punctuation that a bank statement prints."""
+        bank_reference = normalize_bank_reference(search_term)
+        return super().get_search_results(request, queryset, bank_reference or search_term)
 
     def list_facts(self, deposit: BankDeposit) -> Facts:
         return {
