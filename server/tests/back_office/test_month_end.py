@@ -69,7 +69,13 @@ def test_the_file_adds_the_credit_that_only_a_pending_order_holds(april_pass, us
 
     response = create_operator_client(FINANCE).get("/admin/month-end/?month=2037-04&csv")
 
-    assert response.text.splitlines()[-1] == '"Credit in pending orders, in addition",0,3.00'
+    assert response.text.splitlines()[-1] == '"Credit in pending orders, in addition",0.00,3.00'
+
+
+def test_the_file_writes_an_empty_balance_with_its_decimal_places(april_pass):
+    response = create_operator_client(FINANCE).get("/admin/month-end/?month=2037-03&csv")
+
+    assert response.text.splitlines()[1] == "Opening,0.00,0.00,0.0,0.0,0.0,0.0,0.0,0.0"
 
 
 def test_the_page_shows_the_closing_liability(april_pass):

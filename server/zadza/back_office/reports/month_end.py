@@ -14,10 +14,12 @@ from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.support.models import Payout
 
 OPENING = "opening"
+# The CSV file writes each value with its own decimal places.
+ZERO_AMOUNT, ZERO_LITRES = Decimal("0.00"), Decimal("0.0")
 
 
 def _build_grade_totals() -> dict[str, Decimal]:
-    return dict.fromkeys(Grade.values, ZERO)
+    return dict.fromkeys(Grade.values, ZERO_LITRES)
 
 
 @dataclass
@@ -26,8 +28,8 @@ class Totals:
 
     litres: dict[str, Decimal] = field(default_factory=_build_grade_totals)
     owed_litres: dict[str, Decimal] = field(default_factory=_build_grade_totals)
-    cost: Decimal = ZERO
-    credit: Decimal = ZERO
+    cost: Decimal = ZERO_AMOUNT
+    credit: Decimal = ZERO_AMOUNT
 
     def add_entries(
         self, grade: str, litres: Decimal, owed_litres: Decimal, cost: Decimal, credit: Decimal

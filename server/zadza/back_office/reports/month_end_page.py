@@ -23,6 +23,7 @@ from zadza.back_office.presentation import (
     render_link,
 )
 from zadza.back_office.reports.month_end import (
+    ZERO_AMOUNT,
     MonthEndReport,
     Totals,
     build_month_end_report,
@@ -30,7 +31,6 @@ from zadza.back_office.reports.month_end import (
     sum_reserved_credit,
 )
 from zadza.common.choices import Grade
-from zadza.common.quantities import ZERO
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE, build_csv
 
 FIRST_MONTH = date(2000, 1, 1)
@@ -140,7 +140,7 @@ def _build_csv_response(report: MonthEndReport) -> HttpResponse:
     rows = _list_rows(
         report, lambda row: [row.cost, row.credit, *row.litres.values(), *row.owed_litres.values()]
     )
-    rows += [(label, [ZERO, amount]) for label, amount in _list_additions(report)]
+    rows += [(label, [ZERO_AMOUNT, amount]) for label, amount in _list_additions(report)]
     disposition = content_disposition_header(True, f"zadza-month-end-{report.month:%Y-%m}.csv")
     return HttpResponse(
         build_csv(header, ([label, *values] for label, values in rows)),
