@@ -1,8 +1,11 @@
+from unittest.mock import Mock
+
 import time_machine
+from django.core.files.storage import default_storage
 from django.utils import timezone
 
 from dev.fixtures import record_fill
-from tests.back_office.helpers import read_page, run_operation
+from tests.back_office.helpers import build_operation_url, read_page, run_operation
 from tests.helpers import reload_instance
 from tests.settlements.mail import deliver_due_statements
 from zadza.back_office.presentation import build_list_url, build_record_url, format_time
@@ -68,3 +71,11 @@ def test_a_paid_statement_dates_its_payout_details(finance, statement):
     run_operation(finance, statement, "mark_paid", reference="RTGS-1")
 
     assert "Payout details when marked paid" in read_page(finance, build_record_url(statement))
+
+
+def test_a_download_explains_a_storage_failure(finance, statement, monkeypatch):
+    monkeypatch.setattr(default_storage, "save", Mock(side_effect=OSError))
+
+    response = finance.get(build_operation_url(statement, "download"))
+
+    assert "The statement’s file isn’t available" in response.text

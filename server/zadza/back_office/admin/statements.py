@@ -1,3 +1,4 @@
+import logging
 from typing import Any
 
 from django import forms
@@ -28,6 +29,7 @@ from zadza.back_office.presentation import (
     render_status,
 )
 from zadza.common.choices import Grade
+from zadza.common.errors import UnavailableError
 from zadza.common.service_calls import limit_concurrent_calls
 from zadza.common.spreadsheets import CSV_CONTENT_TYPE
 from zadza.common.task_queue import enqueue_after_commit
@@ -41,6 +43,8 @@ from zadza.settlements.selectors import (
     sum_lines_by_grade,
 )
 from zadza.settlements.tasks import deliver_statements
+
+logger = logging.getLogger(__name__)
 
 
 class PaymentForm(OperationForm):
@@ -142,7 +146,7 @@ class StatementAdmin(ExportableAdmin):
         disposition = content_disposition_header(True, get_file_name(statement))
         headers = {"Content-Type": CSV_CONTENT_TYPE, "Content-Disposition": disposition}
         with limit_concurrent_calls("storage"):
-            return HttpResponse(load_statement_csv(statement), headers=headers)
+            return HttpResponse(_load_file(statement), headers=headers)
 
     @Operation(
         title="Mail statement",
@@ -173,6 +177,17 @@ class StatementAdmin(ExportableAdmin):
             statement.id, reference=values["reference"], operator_id=request.user.pk
         )
         return "The statement is marked as paid."
+
+
+def _load_file(statement: StationStatement) -> bytes:
+    try:
+        return load_statement_csv(statement)
+    except Exception as error:
+        # Storage backends share no error type.
+        logger.exception("The file of statement %s was not loaded", statement.id)
+        raise UnavailableError(
+            "statement_file_unavailable", "The statement’s file isn’t available. Try again later."
+        ) from error
 
 
 def _build_grade_table(statement: StationStatement) -> Table:
