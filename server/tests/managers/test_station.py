@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories import StationFactory
 from tests.helpers import create_client, get_error
+from zadza.stations.attendants import create_invite, list_open_invites
 
 
 def get_public_station():
@@ -26,6 +27,14 @@ def test_deleted_account_manages_no_station(manager, station):
     create_client(manager).delete("/me")
 
     assert not station.manager_assignments.exists()
+
+
+def test_managers_deletion_cancels_the_unused_invites(manager, station):
+    create_invite(station)
+
+    create_client(manager).delete("/me")
+
+    assert not list_open_invites(station.id).exists()
 
 
 def test_stock_change_reaches_customers(call_station):

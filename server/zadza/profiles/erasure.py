@@ -20,6 +20,7 @@ from zadza.profiles.models import ChangeKind, ChangeStatus
 from zadza.purchases.saved_methods.erasure import erase_payment_details
 from zadza.redemptions.erasure import erase_fill_data
 from zadza.stations.attendants import remove_attendant
+from zadza.stations.managers import remove_manager
 from zadza.support.erasure import erase_support_data
 from zadza.transfers.erasure import erase_transfer_data
 
@@ -49,7 +50,8 @@ def erase_unsent_messages(user: User) -> None:
 
 
 def erase_manager_assignments(user: User) -> None:
-    user.manager_assignments.all().delete()
+    for assignment in user.manager_assignments.order_by("station_id"):
+        remove_manager(station_id=assignment.station_id, user_id=user.id)
 
 
 def erase_stored_responses(user: User) -> None:
