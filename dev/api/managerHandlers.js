@@ -9,8 +9,9 @@ const NO_SALES = { fillCount: 0, unpricedFillCount: 0, litres: '0.0', amount: '0
 
 /** A station with what its manager's routes return. `salesByDay` maps a day to its total. */
 export function buildManagedStation(overrides) {
-  const records = { salesByDay: {}, attendants: [], statements: [], lines: [], heldFills: [] };
-  return buildStation({ active: true, ...records, ...overrides });
+  const staff = { attendants: [], invites: [] };
+  const records = { salesByDay: {}, statements: [], lines: [], heldFills: [] };
+  return buildStation({ active: true, ...staff, ...records, ...overrides });
 }
 
 export function buildStaffMember(overrides) {
@@ -79,9 +80,9 @@ export function createManagerHandlers(database) {
     }),
 
     http.get(`${STATION_URL}/staff`, ({ params }) => {
-      const { attendants } = findStation(params) ?? {};
+      const { attendants, invites } = findStation(params) ?? {};
       return attendants
-        ? HttpResponse.json({ attendants, invites: [], asOf: getTimeAfter(0) })
+        ? HttpResponse.json({ attendants, invites, asOf: getTimeAfter(0) })
         : respondWithError(404, 'not_found');
     }),
 

@@ -9,6 +9,7 @@ import {
   StaleDataBanner,
   StockSwitches,
   Text,
+  UnansweredActionBanners,
 } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
@@ -35,6 +36,7 @@ export function ForecourtTab({ station, header }) {
           {t('forecourt.note')}
         </Text>
       )}
+      <UnansweredActionBanners />
       <ErrorBanner error={error} />
       <StockSwitches
         grades={station.grades}

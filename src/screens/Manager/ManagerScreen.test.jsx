@@ -189,6 +189,27 @@ test('an inactive station is not said to be shown to customers', async () => {
   expect(screen.queryByText(/Customers see your stock/)).toBeNull();
 });
 
+test('an inactive station’s invite cannot be shared', async () => {
+  const invite = { id: crypto.randomUUID(), code: 'ABCDE12345', expiresAt: '2027-01-17T08:00:00Z' };
+  const { user } = await openManager({ active: false, invites: [invite] });
+
+  await user.press(await screen.findByRole('radio', { name: 'Staff' }));
+
+  await findButton('Cancel ABCDE 12345');
+  expect(screen.queryByRole('button', { name: 'Share ABCDE 12345' })).toBeNull();
+});
+
+test('an unanswered stock change is said to have possibly gone through', async () => {
+  const { user, database } = await openManager({});
+  const stockPath = `/managed-stations/${database.managedStations[0].id}/stock`;
+  apiServer.dropNextResponse('PUT', stockPath, { staysUnreachable: true });
+  await user.press(await screen.findByRole('radio', { name: 'Station' }));
+
+  await user.press(await screen.findByRole('switch', { name: /Diesel/ }));
+
+  expect(await screen.findByText(/may have gone through/)).toBeVisible();
+});
+
 describe('after a manager event', () => {
   const receiveEvent = (device) =>
     act(async () => device.webSocket.sockets.at(-1).receive({ type: 'manager' }));

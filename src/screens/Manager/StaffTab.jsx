@@ -53,13 +53,14 @@ function AttendantRow({ attendant, onRemove }) {
   );
 }
 
-function InviteRow({ invite, stationName, onCancel }) {
+/** An inactive station's codes are refused, so they cannot be shared. */
+function InviteRow({ invite, station, onCancel }) {
   const { t } = useTranslation('manager');
   const { sharing } = useDevice();
   const values = {
     code: formatShortCode(invite.code),
     time: formatDateTime(invite.expiresAt),
-    stationName,
+    stationName: station.name,
   };
 
   return (
@@ -68,12 +69,14 @@ function InviteRow({ invite, stationName, onCancel }) {
       subtitle={t('staff.validUntil', values)}
       trailing={
         <>
-          <IconButton
-            icon="share-outline"
-            variant="accent"
-            label={t('staff.share', values)}
-            onPress={() => sharing.shareText(t('staff.inviteMessage', values))}
-          />
+          {station.active && (
+            <IconButton
+              icon="share-outline"
+              variant="accent"
+              label={t('staff.share', values)}
+              onPress={() => sharing.shareText(t('staff.inviteMessage', values))}
+            />
+          )}
           <IconButton icon="close" label={t('staff.cancel.label', values)} onPress={onCancel} />
         </>
       }
@@ -145,7 +148,7 @@ export function StaffTab({ station, header }) {
                     <InviteRow
                       key={invite.id}
                       invite={invite}
-                      stationName={station.name}
+                      station={station}
                       onCancel={() => askToCancel(invite)}
                     />
                   ))}
