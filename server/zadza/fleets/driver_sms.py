@@ -15,8 +15,8 @@ from zadza.common.rate_limits import require_window_capacity
 from zadza.fleets.models import CodeMessage, Recipient
 from zadza.notifications.models import Priority
 from zadza.notifications.sms import queue_sms
+from zadza.passes.debit_returns import driver_pass_restored
 from zadza.passes.debt_recovery import driver_pass_debited
-from zadza.passes.debts import driver_pass_restored
 from zadza.passes.models import FuelPass
 from zadza.transfers.notifications import format_sms_name
 

@@ -6,7 +6,7 @@ from django.db.models import Max, Sum
 
 from zadza.common.quantities import ZERO
 from zadza.ledger.models import EntryKind, LedgerEntry
-from zadza.passes.debts import cancel_debt, return_debit
+from zadza.passes.debit_returns import cancel_debt, return_debit
 from zadza.passes.models import Debt, FuelPass
 from zadza.redemptions.holds import clear_payout
 from zadza.redemptions.models import Redemption
