@@ -42,12 +42,10 @@ def sync_redemptions(
         {session.user_id, *(item.attendant_id for item in items if item.attendant_id)}
     )
     assignments = [attendant for attendant in attendants if attendant.user_id == session.user_id]
-    if not assignments:
+    # A final result would take a colleague's fill off the device's queue, so the batch is refused.
+    if not assignments or any(_is_former_colleagues_item(item, assignments) for item in items):
         raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
     uploader = assignments[0]
-    # A final result would take a colleague's fill off the device's queue, so the batch is refused.
-    if any(_is_former_colleagues_item(item, assignments) for item in items):
-        raise ForbiddenError("not_attendant", "This account isn’t linked to a station.")
     digests = store_payloads(assignments, [received.payload for received in received_items])
 
     # If an id is repeated, its last item is the device's newest state.
