@@ -20,7 +20,7 @@ from tests.helpers import (
     sync_redemptions,
     transactional,
 )
-from tests.passes.test_debt_recovery import prepare_double_spend
+from tests.passes.debts import prepare_double_spend
 from tests.sms import list_sms
 from zadza.accounts.models import Language, User
 from zadza.common.crockford import format_code

@@ -5,8 +5,7 @@ from decimal import Decimal
 import pytest
 from django.db import transaction
 
-from dev.fixtures import record_fill
-from tests.factories import UserFactory, buy_pass, create_attendant
+from tests.factories import UserFactory, buy_pass
 from tests.helpers import (
     assert_ledger_balances,
     build_sync_item,
@@ -16,6 +15,7 @@ from tests.helpers import (
     sum_usable_litres,
     sync_redemptions,
 )
+from tests.passes.debts import prepare_double_spend
 from tests.passes.reservations import reserve_pass
 from tests.sms import list_sms
 from tests.transfers.helpers import create_transfer, fetch_transfer, post_action
@@ -26,19 +26,6 @@ from zadza.passes.models import Debt, FuelPass
 from zadza.passes.sales import refund_pass
 from zadza.redemptions.reversals import reverse_redemption
 from zadza.transfers.debt_collection import collect_all_debts
-
-
-def prepare_double_spend(owner, litres, grade="diesel"):
-    """Return a function that syncs an offline fill of litres which the owner has since spent."""
-    fuel_pass = buy_pass(owner, litres, grade)
-    item = build_sync_item(issue_pass_code(fuel_pass), litres)
-    record_fill(create_attendant(), fuel_pass, litres)
-
-    def sync_fill():
-        sync_redemptions(create_attendant(), item)
-        return Debt.objects.get(reference_id=item["id"])
-
-    return sync_fill
 
 
 def add_credit(owner, unleaded_litres):

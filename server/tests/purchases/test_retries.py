@@ -40,8 +40,8 @@ def test_repeated_retry_returns_the_same_purchase(buyer, declined_purchase):
 
 
 def test_retry_that_arrives_after_its_action_deadline_starts_nothing(buyer, declined_purchase):
-
     path = f"/purchases/{declined_purchase.id}/retry"
+
     response = buyer.post(path, headers={"Action-Deadline": build_deadline(seconds=-1)})
 
     assert get_error(response) == (409, "action_expired")
