@@ -135,14 +135,13 @@ export function SalesTab({ station: { id: stationId }, header }) {
   const sales = salesQuery.currentData;
   const warnings = staffQuery.data ? listUnsyncedAttendants(staffQuery.data) : [];
   const dayQuery = { ...salesQuery, data: sales };
-  const queries = [dayQuery, staffQuery, statementsQuery];
-  const staleQuery = queries.find(({ data, isError }) => data && isError);
 
-  const refetchQueries = () => Promise.all(queries.map((query) => query.refetch()));
+  const refetchQueries = () =>
+    Promise.all([salesQuery, staffQuery, statementsQuery].map((query) => query.refetch()));
 
   return (
     <TabPage header={header} onRefresh={refetchQueries}>
-      {staleQuery && <StaleDataBanner query={{ ...staleQuery, refetch: refetchQueries }} />}
+      <StaleDataBanner query={dayQuery} otherQueries={[staffQuery, statementsQuery]} />
       <DaySalesCard
         title={formatRelativeDay(time, now)}
         isToday={toDayKey(time) >= toDayKey(now)}

@@ -192,7 +192,7 @@ export function PayoutScreen() {
       footer={renderFooter()}
     >
       {payoutsQuery.data && <OfflineBanner />}
-      <StaleDataBanner query={canRequest && userQuery.isError ? userQuery : payoutsQuery} />
+      <StaleDataBanner query={payoutsQuery} otherQueries={canRequest ? [userQuery] : []} />
       {canRequest && <RestrictionBanner isForSettings />}
       <QueryState query={user ? payoutsQuery : userQuery}>{renderContent}</QueryState>
       {pastPayouts.length > 0 && <PastPayouts payouts={pastPayouts} />}
