@@ -1,8 +1,20 @@
 from dev.fake_services.card import DECLINING_CARD, FLAGGED_CARD
 from tests.back_office.helpers import get_form_errors, read_page, run_operation
 from tests.purchases.drivers import Buyer
-from zadza.back_office.presentation import build_record_url
+from zadza.back_office.presentation import build_list_url, build_record_url
+from zadza.purchases.models import Purchase
 from zadza.purchases.reconciliation.unmatched_payments import resolve_review
+from zadza.support.chargebacks import record_chargeback
+
+
+def list_matching_filters(client, purchase):
+    """Return the label of each status filter whose list contains `purchase`."""
+    state_filter = client.get(build_list_url(Purchase)).context["cl"].filter_specs[0]
+    return [
+        label
+        for state, label in state_filter.lookup_choices
+        if purchase in client.get(build_list_url(Purchase, state=state)).context["cl"].result_list
+    ]
 
 
 def test_a_collected_payment_is_not_described_by_an_earlier_decline(
@@ -53,3 +65,30 @@ def test_a_payment_that_was_reported_late_is_not_described_as_approved_late(
     page = read_page(finance, build_record_url(purchase))
 
     assert "No payment was confirmed within 10 minutes." in page
+
+
+def test_a_paid_purchase_is_listed_only_as_paid(finance, purchase):
+    assert list_matching_filters(finance, purchase) == ["Paid"]
+
+
+def test_a_charged_back_purchase_is_listed_only_as_charged_back(finance, purchase):
+    record_chargeback(purchase.id)
+
+    assert list_matching_filters(finance, purchase) == ["Charged back"]
+
+
+def test_a_purchase_in_review_is_listed_only_as_stuck(finance, user, provider_server, clock):
+    buyer = Buyer(user, provider_server, clock)
+    purchase = buyer.place_order("card")
+    buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
+
+    assert list_matching_filters(finance, purchase) == ["Stuck"]
+
+
+def test_a_credited_purchase_is_listed_only_as_credited(finance, user, provider_server, clock):
+    buyer = Buyer(user, provider_server, clock)
+    purchase = buyer.place_order("card")
+    buyer.open_page(buyer.submit_card(purchase, FLAGGED_CARD))
+    resolve_review(purchase, credit_amount=purchase.amount)
+
+    assert list_matching_filters(finance, purchase) == ["Credited"]

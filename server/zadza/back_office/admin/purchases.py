@@ -39,6 +39,10 @@ from zadza.purchases.reconciliation.unmatched_payments import approve_review, re
 from zadza.support.chargebacks import can_charge_back, get_purchase_origin, record_chargeback
 from zadza.support.models import Chargeback
 
+IS_CHARGED_BACK = Q(chargeback__isnull=False)
+# `status` lets the query use the index `unsuccessful_purchases`.
+IS_CREDITED = Q(credited_amount__gt=0, status__in=[PurchaseStatus.FAILED, PurchaseStatus.EXPIRED])
+
 
 class ReviewForm(ReasonForm):
     credit_amount = DollarsField(
@@ -48,6 +52,11 @@ class ReviewForm(ReasonForm):
         help_text="Enter 0 if the money went back to the buyer through the provider.",
     )
     field_order = ["credit_amount", "reason"]
+
+
+def _build_status_filter(status: PurchaseStatus) -> Q:
+    """Match the purchases that `render_purchase_status` labels with their stored `status`."""
+    return Q(status=status, needs_review=False, credited_amount=0) & ~IS_CHARGED_BACK
 
 
 def _can_query_provider(purchase: Purchase) -> bool:
@@ -95,7 +104,12 @@ class PurchaseAdmin(ExportableAdmin):
         build_record_filter("buyer", "user", Customer),
         build_state_filter(
             stuck=("Stuck", build_stuck_purchase_filter),
-            **{status: (status.label, partial(Q, status=status)) for status in PurchaseStatus},
+            **{
+                status: (status.label, partial(_build_status_filter, status))
+                for status in PurchaseStatus
+            },
+            credited=("Credited", lambda: IS_CREDITED & ~IS_CHARGED_BACK),
+            charged_back=("Charged back", lambda: IS_CHARGED_BACK),
         ),
         "method",
     ]
