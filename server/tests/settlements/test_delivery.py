@@ -3,12 +3,14 @@ from unittest.mock import patch
 
 import pytest
 from anymail.message import AnymailMessage
+from django.core.files.storage import default_storage
 
 from tests.factories import create_attendant
 from tests.helpers import reload_instance, run_concurrently, transactional
 from tests.settlements.mail import deliver_due_statements
 from zadza.notifications.delivery import MAX_RETRY_DELAY
 from zadza.settlements.closing import WEEK, close_finished_weeks
+from zadza.settlements.files import load_statement_csv
 from zadza.settlements.models import StationStatement
 
 
@@ -68,6 +70,13 @@ def test_a_statement_counts_as_mailed_only_once_the_gateway_accepts_it(statement
         deliver_due_statements()
 
     assert reload_instance(statement).mailed_at is None
+
+
+def test_a_file_that_is_missing_from_storage_is_rebuilt(statement):
+    expected_content = load_statement_csv(statement)
+    default_storage.delete(statement.file.name)
+
+    assert load_statement_csv(reload_instance(statement)) == expected_content
 
 
 def test_one_storage_failure_does_not_stop_other_stations(record_redemption, time_machine):

@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from contextlib import suppress
 
 from django.core.files.base import ContentFile
 from django.utils.text import slugify
@@ -26,9 +27,9 @@ def get_file_name(statement: StationStatement) -> str:
 
 
 def load_statement_csv(statement: StationStatement) -> bytes:
-    """Return the statement's stored file, and store it first if it has none."""
+    """Return the statement's stored file, and store it first if storage does not have it."""
     if statement.file:
-        with statement.file.open("rb") as file:
+        with suppress(FileNotFoundError), statement.file.open("rb") as file:
             return file.read()
     content = build_csv(HEADER, _list_rows(statement))
     statement.file.save(f"{statement.id}.csv", ContentFile(content), save=False)
