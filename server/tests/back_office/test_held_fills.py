@@ -86,6 +86,12 @@ def test_the_dashboard_groups_unrecovered_litres_by_station_and_attendant(financ
     assert row[3:] == ["20.0 L", "15.0 L"]
 
 
+def test_the_unrecovered_table_links_to_every_fill_with_a_debt(finance, conflict, held_fill):
+    list_url = finance.get("/admin/").context["unrecovered_table"].list_url
+
+    assert list(finance.get(list_url).context["cl"].result_list) == [held_fill]
+
+
 def list_linked_unrecovered_fills(client, station):
     rows = client.get("/admin/").context["unrecovered_table"].rows
     anchor = next(row[2] for row in rows if row[0].record == station)

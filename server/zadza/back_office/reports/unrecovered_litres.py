@@ -56,7 +56,8 @@ def build_unrecovered_table() -> Table:
         for group in groups
     ]
     headers = ["Station", "Attendant", "Fills", "Unrecovered", "Of which held"]
-    return Table("Unrecovered litres", headers, rows, "No owner owes litres for a fill.")
+    list_url = build_list_url(Redemption, state="unrecovered")
+    return Table("Unrecovered litres", headers, rows, "No owner owes litres for a fill.", list_url)
 
 
 @receiver(fills_held)
