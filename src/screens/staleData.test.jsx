@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
 import { buildActivityEntry } from '../../dev/api/activityHandlers';
-import { buildPass } from '../../dev/api/fixtures';
+import { buildPass, getTimeAfter, HOUR_MS } from '../../dev/api/fixtures';
 import { buildDriverDetail } from '../../dev/api/fleetsHandlers';
 import { respondWithError } from '../../dev/api/responses';
 import { buildStation } from '../../dev/api/stationsHandlers';
@@ -11,7 +11,7 @@ import { findButton } from '../../dev/testing/queries';
 import { apiServer, renderApp, setAppState, setIsOnline } from '../../dev/testing/renderApp';
 
 const STALE_WARNING = /We couldn't refresh this/;
-const pass = buildPass();
+const pass = buildPass({ refundableUntil: getTimeAfter(HOUR_MS) });
 const entry = buildActivityEntry();
 const driverDetail = buildDriverDetail();
 const station = buildStation();
@@ -26,6 +26,9 @@ const SCREENS = {
   Receipt: [{ activityId: entry.id }, 'Share receipt'],
   Savings: [undefined, 'Buy fuel'],
   Send: [undefined, /Which pass/],
+  Split: [{ passId: pass.id }, 'Portions'],
+  Merge: [undefined, /Choose two or more/],
+  Refund: [{ passId: pass.id }, 'Refund until'],
   Claim: [{ token: CLAIM_TOKEN }, /sent you fuel/],
   BulkSend: [undefined, '0 selected'],
   Driver: [{ recipientId: driverDetail.driver.id }, /No fills yet/],
@@ -34,7 +37,7 @@ const SCREENS = {
 async function openScreen(routeName) {
   const [params, loadedText] = SCREENS[routeName];
   const data = {
-    passes: [pass, buildPass({ grade: 'diesel' }), buildPass({ status: 'consumed' })],
+    passes: [pass, buildPass(), buildPass({ grade: 'diesel' }), buildPass({ status: 'consumed' })],
     activity: [entry],
     transfers: [buildTransfer()],
     recipients: [driverDetail.driver],
@@ -59,6 +62,9 @@ test.each([
   ['Receipt', '/activity/:entryId'],
   ['Savings', '/me'],
   ['Send', '/passes/changes'],
+  ['Split', '/passes/changes'],
+  ['Merge', '/passes/changes'],
+  ['Refund', '/passes/changes'],
   ['Claim', `/transfers/${CLAIM_TOKEN}`],
   ['Driver', '/drivers/:id/redemptions'],
 ])('%s warns when the refetch of %s fails', async (routeName, path) => {
@@ -68,6 +74,57 @@ test.each([
   await setAppState('active');
 
   expect(await screen.findByText(STALE_WARNING)).toBeVisible();
+});
+
+describe('a later step warns when the refetch fails', () => {
+  async function openAmountStep() {
+    const app = await openScreen('Send');
+    await app.user.press(await findButton(/Diesel pass/));
+    await app.user.press(await screen.findByRole('radio', { name: '5 L' }));
+    return app;
+  }
+
+  async function openRecipientStep() {
+    const app = await openAmountStep();
+    await app.user.press(await findButton('Continue'));
+    await findButton(new RegExp(driverDetail.driver.name));
+    return app;
+  }
+
+  async function openReviewStep() {
+    const { user } = await openRecipientStep();
+    await user.press(await findButton(/Share via WhatsApp/));
+    await screen.findByText('You keep');
+  }
+
+  async function openLitresStep() {
+    const app = await openScreen('BulkSend');
+    await app.user.press(await findButton('Select all'));
+    await app.user.press(await findButton('Continue with 1'));
+    await app.user.press(await screen.findByRole('radio', { name: '10 L' }));
+    return app;
+  }
+
+  async function openBatchReviewStep() {
+    const { user } = await openLitresStep();
+    await user.press(await findButton('Review'));
+    await screen.findByText('You keep');
+  }
+
+  test.each([
+    ["Send's amount", '/passes/changes', openAmountStep],
+    ["Send's saved people", '/recipients', openRecipientStep],
+    ["Send's review", '/passes/changes', openReviewStep],
+    ["a batch's litres", '/passes/changes', openLitresStep],
+    ["a batch's review", '/passes/changes', openBatchReviewStep],
+  ])('%s, for %s', async (_stepName, path, openStep) => {
+    await openStep();
+    failRequests(path);
+
+    await setAppState('active');
+
+    expect(await screen.findByText(STALE_WARNING)).toBeVisible();
+  });
 });
 
 test.each(['PastPasses', 'Receipt', 'Savings', 'Send', 'Claim', 'BulkSend'])(

@@ -8,6 +8,7 @@ import { useGetMeQuery } from '../../services/Auth/authApi';
 import { useGetBatchPreviewQuery } from '../../services/Fleets/fleetsApi';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, toDecilitres, toLitresString } from '../../utils/litres';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 import { NameSheet } from '../Profile/NameSheet';
 import { BatchCard } from './BatchCard';
 import { describeContact, RecipientRow } from './RecipientRow';
@@ -99,6 +100,7 @@ export function BatchReviewStep({
         keyExtractor={({ recipient }) => recipient.id}
         header={
           <>
+            <StalePassesBanner />
             <BatchCard batch={{ kind, grade, litres, recipientCount: rows.length }} />
             <DetailRows
               rows={[

@@ -16,6 +16,7 @@ import {
 import { buildRows, findBlockerKey, sumRowDecilitres } from '../../features/Fleets/batchDraft';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatLitres, parseOptionalLitres, toLitresInput } from '../../utils/litres';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 import { KIND_ICONS } from './BatchCard';
 
 const SUGGESTED_DECILITRES = [100, 200, 400, 600];
@@ -172,6 +173,7 @@ export function LitresStep({ draft, recipients, balances, onChange, onContinue }
         removeClippedSubviews={false}
         header={
           <>
+            <StalePassesBanner />
             <KindPicker
               kind={kind}
               recipients={recipients}

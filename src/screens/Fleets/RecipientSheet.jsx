@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { BottomSheet, Button, Divider, ListRow, QueryState } from '../../components';
+import {
+  BottomSheet,
+  Button,
+  Divider,
+  ListRow,
+  QueryState,
+  StaleDataBanner,
+} from '../../components';
 import { searchRecipients } from '../../features/Fleets/recipientSearch';
 import { useRecipientForm } from '../../features/Fleets/useRecipientForm';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
@@ -20,6 +27,7 @@ export function RecipientChoices({ header, selectedId, onSelect }) {
 
   return (
     <>
+      <StaleDataBanner query={query} />
       <RecipientSearch recipientCount={recipients.length} value={search} onChange={setSearch} />
       <FlatList
         data={searchRecipients(recipients, search)}

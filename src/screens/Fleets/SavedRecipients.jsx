@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BottomSheet, ListCard, SectionHeader } from '../../components';
+import { BottomSheet, ListCard, SectionHeader, StaleDataBanner } from '../../components';
 import { useGetRecipientsQuery } from '../../services/Fleets/fleetsApi';
 import { describeDelivery, RecipientRow } from './RecipientRow';
 import { MIN_SEARCHABLE_COUNT } from './RecipientSearch';
@@ -14,7 +14,8 @@ const getLastSendTime = ({ lastSend }) => (lastSend ? Date.parse(lastSend.at) : 
 /** Offers the saved recipients in Send, the latest first. It renders only if there are some. */
 export function SavedRecipients({ onPick }) {
   const { t } = useTranslation('fleets');
-  const { data: recipients = [] } = useGetRecipientsQuery();
+  const query = useGetRecipientsQuery();
+  const recipients = query.data ?? [];
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const recentRecipients = [...recipients]
     .sort((first, second) => getLastSendTime(second) - getLastSendTime(first))
@@ -30,6 +31,7 @@ export function SavedRecipients({ onPick }) {
         actionLabel={recipients.length > PREVIEW_COUNT ? t('saved.showAll') : undefined}
         onAction={() => setIsSheetVisible(true)}
       />
+      <StaleDataBanner query={query} />
       <ListCard>
         {recentRecipients.map((recipient) => (
           <RecipientRow

@@ -9,6 +9,7 @@ import {
   toLitresInput,
   toLitresString,
 } from '../../utils/litres';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 
 const SUGGESTED_DECILITRES = [50, 100, 200];
 
@@ -53,6 +54,7 @@ export function AmountStep({ pass, text, onChangeText, onContinue }) {
         />
       }
     >
+      <StalePassesBanner />
       <PassCard pass={pass} />
       <LitresCard
         label={t('send.litres')}

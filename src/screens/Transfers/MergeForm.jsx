@@ -20,6 +20,7 @@ import {
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDate } from '../../utils/dates';
 import { formatLitres, sumRemainingDecilitres } from '../../utils/litres';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 
 // The summary does not scroll, and larger text would cover the passes.
 const MAX_SUMMARY_FONT_SCALE = 1.3;
@@ -113,6 +114,7 @@ export function MergeForm({ passes, firstPassId, error, onConfirm }) {
         keyExtractor={(pass) => pass.id}
         ListHeaderComponent={
           <View className="gap-2">
+            <StalePassesBanner />
             <Text color="textSecondary">{t('merge.instructions')}</Text>
             <SectionHeader
               title={t('merge.selectedCount', { passCount: selectedPasses.length })}

@@ -8,6 +8,7 @@ import { useServerTime } from '../../hooks/useServerTime';
 import { useRefundPassMutation } from '../../services/Transfers/transfersApi';
 import { formatDateTime } from '../../utils/dates';
 import { formatAmount } from '../../utils/money';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 import { ActivePassGuard, UnavailableState } from './ActivePassGuard';
 import { ResultScreen } from './ResultScreen';
 
@@ -39,6 +40,7 @@ function RefundForm({ pass, error, isSubmitted, onConfirm }) {
         </>
       }
     >
+      <StalePassesBanner />
       <PassCard pass={pass} />
       <DetailRows
         rows={[

@@ -23,6 +23,7 @@ import { formatLitres, toDecilitres } from '../../utils/litres';
 import { MAX_NAME_LENGTH } from '../../utils/names';
 import { formatPhone } from '../../utils/phone';
 import { describeDelivery, RecipientRow } from '../Fleets/RecipientRow';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 import { TransferCard } from './TransferCard';
 
 function RecipientCard({ recipient, onChangeDelivery }) {
@@ -114,6 +115,7 @@ export function ReviewStep({ pass, litres, recipient, error, onChangeDelivery, o
         </>
       }
     >
+      <StalePassesBanner />
       {needsName && (
         <TextField
           label={t('send.name')}

@@ -22,6 +22,7 @@ import {
 } from '../../features/Transfers/portions';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { formatLitres, toDecilitres, toLitresInput, toLitresString } from '../../utils/litres';
+import { StalePassesBanner } from '../Passes/StalePassesBanner';
 
 const STATUS_TONES = { empty: 'neutral', exact: 'accent' };
 
@@ -105,6 +106,7 @@ export function SplitForm({ pass, error, isSaving, onConfirm }) {
         </>
       }
     >
+      <StalePassesBanner />
       <PassCard pass={pass} />
       <SectionHeader
         title={t('split.portions')}
