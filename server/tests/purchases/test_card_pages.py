@@ -72,6 +72,13 @@ def test_late_payment_is_shown_as_credit(buyer, purchase):
     assert "Added to your credit" in buyer.open_page(return_url).text
 
 
+def test_timely_payment_with_a_late_confirmation_is_not_called_late(buyer, purchase):
+    return_url = buyer.submit_card(purchase)
+    buyer.advance_time(minutes=70)
+
+    assert "Your payment was confirmed after the order ended" in buyer.open_page(return_url).text
+
+
 @pytest.mark.parametrize("delay_minutes", [0, 70], ids=["paid", "credited"])
 def test_charged_back_payment_is_shown_as_charged_back(buyer, purchase, delay_minutes):
     return_url = buyer.submit_card(purchase)

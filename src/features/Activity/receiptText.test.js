@@ -55,6 +55,12 @@ test('the receipt of a credited payment does not say that it can be spent', () =
   expect(receipt.explanation).toMatch(/so it went to your credit\.$/);
 });
 
+test('the receipt of a credited payment does not say that the buyer paid late', () => {
+  const receipt = describeEntryWith({ type: 'refund', details: { reason: 'late_payment' } });
+
+  expect(receipt.explanation).toMatch(/^Your payment was confirmed after the order ended/);
+});
+
 test('a purchase that was charged back is not described as a fill', () => {
   const receipt = describeEntryWith({ type: 'purchase', isReversed: true });
 

@@ -42,6 +42,13 @@ test('a rejected payment promises no credit', async () => {
   expect(screen.queryByText(/add it to your credit/)).toBeNull();
 });
 
+// The buyer may have paid in time, and only the provider's answer was late.
+test('a credited payment is described as confirmed late, not as paid late', async () => {
+  await renderPayment({ status: 'expired', creditedAmount: '32.00' });
+
+  expect(await screen.findByText(/was confirmed after the order ended/)).toBeVisible();
+});
+
 test.each([
   ['bought a pass', { status: 'paid' }],
   ['went to credit', { status: 'expired', creditedAmount: '32.00' }],

@@ -60,7 +60,8 @@ CREDITED_NOTICE = Notice(
     "check",
     LocalizedText("Added to your credit"),
     LocalizedText(
-        "Your payment was late, didn’t match the order or needed a check, so it didn’t buy a pass."
+        "Your payment was confirmed after the order ended, didn’t match it or needed a check, "
+        "so it didn’t buy a pass."
     ),
 )
 CHARGED_BACK_NOTICE = Notice(
