@@ -25,7 +25,7 @@ const queueChange = (record, buildChange) => async (dispatch) => {
     })),
   );
   dispatch(redemptionQueued());
-  return { error };
+  return { error: error && { code: 'change_storage_failed' } };
 };
 
 const sendChange = (endpoint, body) => async (dispatch) => {

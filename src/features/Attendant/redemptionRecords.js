@@ -49,7 +49,7 @@ export const hasProblem = (record) => isConflict(record) || Boolean(record.chang
 
 /** True while the attendant can still correct or reverse the fill. */
 export function isChangeable(record, now) {
-  return !isReversed(record) && now - record.redeemedAt <= CHANGE_PERIOD_MS;
+  return !isReversed(record) && !record.isUnreadable && now - record.redeemedAt <= CHANGE_PERIOD_MS;
 }
 
 export function sumDispensedDecilitres(records) {
@@ -75,10 +75,17 @@ export const formatReference = ({ id }) => `ZD-${id.slice(0, 8).toUpperCase()}`;
 
 const readDecilitres = (litres) => (litres ? toDecilitres(litres) : undefined);
 
+/** An item that the server stored for review has no figures. */
+const isUnreadableResult = (result) => result.litres === null;
+
 /** A refusal applies until an operator changes the fill, and never to a reversed one. */
 function findChangeRefusal(record, result) {
   if (result.status === 'reversed') {
     return undefined;
+  }
+  // The server has no fill to reverse, and an operator can still record the item.
+  if (isUnreadableResult(result) && record.reversedAt) {
+    return result.conflictReason;
   }
   const isUnchanged = readDecilitres(result.litres) === record.decilitres;
   return result.changeRefusal || (isUnchanged ? record.changeRefusal : undefined);
@@ -90,8 +97,7 @@ export function applyResult(record, result) {
     ...record,
     status: result.status,
     syncedAt: Date.parse(result.syncedAt),
-    // An item that the server stored for review has no figures.
-    isUnreadable: result.litres === null,
+    isUnreadable: isUnreadableResult(result),
     decilitres: readDecilitres(result.litres) ?? record.decilitres,
     grade: result.grade || record.grade,
     pricePerLitre: result.pricePerLitre ?? record.pricePerLitre,

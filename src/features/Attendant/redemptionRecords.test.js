@@ -1,6 +1,6 @@
 import { DAY_MS, FIXED_TIME, HOUR_MS } from '../../../dev/api/fixtures';
 import { buildRecord } from '../../../dev/testing/attendant';
-import { pruneRecords } from './redemptionRecords';
+import { applyResult, isChangeable, pruneRecords } from './redemptionRecords';
 
 test.each([
   ['queued', 400 * DAY_MS, 1],
@@ -18,4 +18,20 @@ test('a synced record loses its pass code when it can no longer be reversed', ()
   const record = buildRecord({ status: 'accepted', syncedAt: FIXED_TIME });
 
   expect(pruneRecords([record], FIXED_TIME + HOUR_MS)[0].passCode).toBeUndefined();
+});
+
+describe('an unreadable item', () => {
+  const result = { status: 'rejected_conflict', conflictReason: 'invalid_item', litres: null };
+
+  test('cannot be changed by the attendant', () => {
+    const record = applyResult(buildRecord(), result);
+
+    expect(isChangeable(record, record.redeemedAt)).toBe(false);
+  });
+
+  test('reports its queued reversal as refused', () => {
+    const record = applyResult(buildRecord({ reversedAt: FIXED_TIME }), result);
+
+    expect(record.changeRefusal).toBe('invalid_item');
+  });
 });

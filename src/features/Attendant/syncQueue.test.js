@@ -91,6 +91,15 @@ describe('durability', () => {
     expect([error.code, phone.getRecords()]).toEqual(['device_storage_failed', []]);
   });
 
+  test('a reversal that cannot be stored reports the change as unsaved', async () => {
+    const { phone } = await startPhoneWithQueue();
+    await AsyncStorage.setItem('redemptionLog.v1', '{"version":1,"val');
+
+    const { error } = await phone.dispatch(reverseRedemption(phone.getRecords()[0]));
+
+    expect(error.code).toBe('change_storage_failed');
+  });
+
   test('an unreadable log refuses the look-up instead of ignoring the queue', async () => {
     await startLinkedPhone({ isOnline: false });
     await AsyncStorage.setItem('redemptionLog.v1', '{"version":1,"val');

@@ -11,7 +11,8 @@ import { ReversalPrompt } from './ReversalPrompt';
 
 function ChangeButtons({ record, onCorrect, onReverse }) {
   const { t } = useTranslation('attendant');
-  const isTooLate = !isChangeable(record, useDeviceTime());
+  const isDisabled = !isChangeable(record, useDeviceTime());
+  const disabledReason = t(record.isUnreadable ? 'fill.askSupport' : 'errors.change_period_over');
 
   return (
     <>
@@ -19,14 +20,14 @@ function ChangeButtons({ record, onCorrect, onReverse }) {
         label={t('correction.action')}
         icon="create-outline"
         variant="secondary"
-        disabled={isTooLate}
+        disabled={isDisabled}
         onPress={onCorrect}
       />
       <Button
         label={t('reversal.action')}
         icon="arrow-undo-outline"
         variant="secondary"
-        disabledReason={isTooLate ? t('errors.change_period_over') : null}
+        disabledReason={isDisabled ? disabledReason : null}
         onPress={onReverse}
       />
     </>
