@@ -24,6 +24,7 @@ from tests.redemptions.helpers import (
     sync_outcomes,
 )
 from tests.sms import list_sms
+from zadza.common.choices import Grade
 from zadza.common.errors import ConflictError
 from zadza.credits.services import change_credit, get_credit_balance
 from zadza.passes.debts import has_debt, write_off_debt
@@ -34,6 +35,7 @@ from zadza.redemptions.conflicts import resolve_conflict
 from zadza.redemptions.corrections import correct_redemption
 from zadza.redemptions.models import Redemption, Resolution
 from zadza.redemptions.reversals import reverse_redemption
+from zadza.transfers.debt_collection import collect_all_debts
 
 
 def record_offline_fill(attendant, fuel_pass, litres):
@@ -286,6 +288,62 @@ def test_corrected_debt_takes_credit_at_the_price_that_it_first_paid(
 
     assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal("0.80"))
     assert_ledger_balances()
+
+
+def sync_debt_of_ten_litres(attendant, fuel_pass):
+    item = build_offline_item(fuel_pass, 10)
+    post_redemption(attendant, issue_pass_code(fuel_pass), 20)
+    sync_redemptions(create_attendant(), item)
+    return item["id"]
+
+
+def pay_five_litres_by_credit(user, price):
+    set_unleaded_price(price)
+    grant_credit(user, 5 * price)
+    collect_all_debts()
+
+
+@pytest.mark.parametrize("corrected_litres", [["9.5"], ["9.8", "9.5"], ["4", "9.5"]])
+@pytest.mark.parametrize(("new_price", "expected_credit"), [("1.20", "0.60"), ("2.00", "1.00")])
+def test_corrected_debt_keeps_the_price_of_each_instalment(
+    user, attendant, fuel_pass, clock, new_price, expected_credit, corrected_litres
+):
+    grant_credit(user, Decimal("8.00"))
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    clock.shift(timedelta(days=1))
+    pay_five_litres_by_credit(user, Decimal(new_price))
+
+    for litres in corrected_litres:
+        correct_redemption(redemption_id, Decimal(litres))
+
+    assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal(expected_credit))
+    assert_ledger_balances()
+
+
+def test_corrected_debt_keeps_the_source_of_each_instalment(user, attendant, fuel_pass, clock):
+    buy_pass(user, 6, Grade.DIESEL)
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    clock.shift(timedelta(days=1))
+    pay_five_litres_by_credit(user, Decimal("1.20"))
+    previous_credit = get_credit_balance(user.id)
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert get_credit_balance(user.id) - previous_credit == Decimal("0.60")
+    assert_ledger_balances()
+
+
+def test_litres_that_a_correction_adds_take_credit_at_the_current_price(
+    user, attendant, fuel_pass, clock
+):
+    grant_credit(user, Decimal("20.00"))
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    clock.shift(timedelta(days=1))
+    set_unleaded_price(Decimal("1.20"))
+
+    correct_redemption(redemption_id, Decimal(11))
+
+    assert get_credit_balance(user.id) == Decimal("2.80")
 
 
 def test_purchase_counts_the_litres_that_repaid_a_corrected_debt_once(user, attendant, fuel_pass):

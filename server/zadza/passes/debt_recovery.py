@@ -5,7 +5,10 @@ The functions load passes anew: refresh any instance that you already hold.
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
+from itertools import pairwise
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import models
@@ -43,6 +46,14 @@ class RecoverySource(models.TextChoices):
     OTHER_GRADE = "other_grade"
 
 
+class Instalment(NamedTuple):
+    """The `litres` of a debt that credit or another grade paid at the prices of `paid_at`."""
+
+    source: RecoverySource
+    litres: Decimal
+    paid_at: datetime
+
+
 def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
     """Pay debts from passes of their grade, then credit, then other grades at today's prices.
 
@@ -60,21 +71,25 @@ def recover_corrected_debt(
 ) -> None:
     """Pay a corrected fill's debt from `returned_passes` before any other pass but its own.
 
-    Credit and other grades pay at the prices of its first payment by value, if it had one.
+    Credit and other grades then repeat their instalments, each at its own prices. The caller
+    collects the rest.
     """
     recovery = DebtRecovery(owner_id)
-    recovery.debts = [debt for debt in recovery.debts if debt.reference_id == reference_id]
+    debt = next(row for row in recovery.debts if row.reference_id == reference_id)
+    recovery.debts = [debt]
     ranks = {fuel_pass.id: index for index, fuel_pass in enumerate(returned_passes)}
     recovery.passes.sort(key=lambda row: ranks.get(row.id, len(returned_passes)))
     recovery.take_same_grade()
-    payments = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
-    if first_payment := payments.order_by("id").first():
+    for instalment in _list_instalments(reference_id):
         recovery.prices = {
-            grade: find_price(grade, first_payment.created_at) or price
+            grade: find_price(grade, instalment.paid_at) or price
             for grade, price in recovery.prices.items()
         }
-        recovery.take_credit()
-        recovery.take_other_grades()
+        unpaid_litres = max(debt.outstanding_litres - instalment.litres, ZERO)
+        if instalment.source == RecoverySource.CREDIT:
+            recovery.take_credit(unpaid_litres=unpaid_litres)
+        else:
+            recovery.take_other_grades(unpaid_litres=unpaid_litres)
 
 
 def estimate_recovery(owner_id: UUID, grade: str, litres: Decimal) -> Decimal:
@@ -120,12 +135,14 @@ class DebtRecovery:
             if was_expired and fuel_pass.status == PassStatus.ACTIVE:
                 expire_pass(fuel_pass)
 
-    def take_credit(self) -> None:
+    def take_credit(self, *, unpaid_litres: Decimal = ZERO) -> None:
+        """Leave at least `unpaid_litres` of each debt outstanding."""
         for debt in self.debts:
             price = self.prices[debt.grade]
             affordable_litres = lock_credit(self.owner_id).balance / price
             litres = min(
-                debt.outstanding_litres, affordable_litres.quantize(LITRE_STEP, ROUND_DOWN)
+                debt.outstanding_litres - unpaid_litres,
+                affordable_litres.quantize(LITRE_STEP, ROUND_DOWN),
             )
             if not litres or debt not in self.collectable_debts:
                 continue
@@ -137,13 +154,16 @@ class DebtRecovery:
                 user_id=self.owner_id, amount=-amount, kind=kind, reference_id=debt.reference_id
             )
 
-    def take_other_grades(self) -> None:
-        """Litres are taken in steps of 0.1, so their value above the debt goes to credit."""
+    def take_other_grades(self, *, unpaid_litres: Decimal = ZERO) -> None:
+        """Leave at least `unpaid_litres` of each debt outstanding.
+
+        Litres are taken in steps of 0.1, so their value above the debt goes to credit.
+        """
         for debt in self.debts:
             for fuel_pass in self._list_passes(debt):
                 debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
                 settled_litres = min(
-                    debt.outstanding_litres,
+                    debt.outstanding_litres - unpaid_litres,
                     _convert_litres(fuel_pass.remaining_litres, pass_price, debt_price, ROUND_DOWN),
                 )
                 if settled_litres:
@@ -179,6 +199,24 @@ class DebtRecovery:
         self.litres_by_pass_id[fuel_pass.id] += litres
         if fuel_pass.is_assigned and fuel_pass.expires_at > timezone.now():
             driver_pass_debited.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
+
+
+def _list_instalments(reference_id: UUID) -> list[Instalment]:
+    """Return a debt's payments by value, oldest first, without those that a correction repeated."""
+    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
+    instalments: list[Instalment] = []
+    paid_litres: dict[RecoverySource, Decimal] = defaultdict(Decimal)
+    # The entry that settles litres is followed by the debit that paid for them.
+    for entry, debit in pairwise(entries.order_by("id")):
+        if entry.owed_litres > 0:  # A correction returned all the payments.
+            paid_litres.clear()
+        elif entry.owed_litres < 0:
+            source = RecoverySource.OTHER_GRADE if debit.pass_id else RecoverySource.CREDIT
+            paid_litres[source] -= entry.owed_litres
+            listed_litres = sum((row.litres for row in instalments if row.source == source), ZERO)
+            if (new_litres := paid_litres[source] - listed_litres) > 0:
+                instalments.append(Instalment(source, new_litres, entry.created_at))
+    return instalments
 
 
 def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
