@@ -8,6 +8,7 @@ import {
   StaleDataBanner,
   StockSwitches,
   Text,
+  UnansweredActionBanners,
 } from '../../components';
 import { useStation } from '../../features/Attendant/useStation';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -29,6 +30,7 @@ export function StockCard() {
       )}
       <OfflineBanner message={t('station.stockOffline')} />
       <StaleDataBanner query={query} />
+      <UnansweredActionBanners />
       <ErrorBanner error={error} />
       {(isOnline || query.data) && (
         <QueryState query={query} skeleton={<Skeleton height={200} />}>

@@ -175,6 +175,16 @@ describe('station menu', () => {
     expect(await screen.findByText('Out of stock')).toBeVisible();
   });
 
+  test('an unanswered stock change is said to have possibly gone through', async () => {
+    await openScanner();
+    apiServer.dropNextResponse('PUT', '/attendant/stock', { staysUnreachable: true });
+    await pressButton('Station menu');
+
+    fireEvent.press(await screen.findByRole('switch', { name: /Blend/ }));
+
+    expect(await screen.findByText(/Changing the stock:.*may have gone through/)).toBeVisible();
+  });
+
   test('leaving returns to the passes although the response is lost', async () => {
     const { database } = await openScanner();
     apiServer.dropNextResponse('POST', '/attendant/leave');
