@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ChoiceSheet, ListCard, ListRow, SectionHeader } from '../../components';
+import {
+  ChoiceSheet,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  UnansweredActionBanners,
+} from '../../components';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import {
   appearanceChanged,
@@ -109,6 +115,7 @@ export function PreferenceSettings({ user }) {
         <LanguageRow />
         {user && <SmsReceiptsRow isEnabled={user.smsReceipts} />}
       </ListCard>
+      <UnansweredActionBanners />
     </>
   );
 }

@@ -48,6 +48,16 @@ describe('Profile', () => {
     await waitFor(() => expect(database.user.smsReceipts).toBe(false));
   });
 
+  test('an unanswered setting is said to have possibly gone through', async () => {
+    const { user } = await renderApp({ route: ['Profile'] });
+    const receiptsSwitch = await screen.findByRole('switch', { name: /SMS receipts/ });
+    apiServer.dropNextResponse('PATCH', '/me', { staysUnreachable: true });
+
+    await user.press(receiptsSwitch);
+
+    expect(await screen.findByText(/Saving your profile:.*may have gone through/)).toBeVisible();
+  });
+
   test('shows a saved setting although the profile cannot be fetched again', async () => {
     const { user } = await renderApp({ route: ['Profile'] });
     const receiptsSwitch = await screen.findByRole('switch', { name: /SMS receipts/ });
