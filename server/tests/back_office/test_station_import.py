@@ -148,6 +148,13 @@ def test_a_workbook_cell_of_24_00_is_midnight(support, closing_cell):
     assert Station.objects.get().closes_at == time(0)
 
 
+def test_a_time_cell_that_lost_its_format_is_refused(support):
+    cells = MSASA.split(",")
+    cells[6] = 0.25
+
+    assert "Enter a time such as" in list_results(preview_workbook(support, cells))[0]
+
+
 def test_a_row_changes_only_its_filled_cells_of_an_existing_station(support, msasa):
     preview = preview_rows(support, "Name,Town,Brand,Phone", "MARY'S MSASA,harare,Puma,")
 

@@ -8,6 +8,8 @@ from zadza.common.typed_text import normalize_typed_text
 _TIME_PATTERN = re.compile(
     r"([0-9]{1,2})(?:[:.h]?([0-9]{2})(?::[0-9]{2})?)?\s*(?:([ap])\.?m\.?|hrs|h)?", re.IGNORECASE
 )
+# A spreadsheet stores 06:00 as 0.25, which is what a cell without a time format gives.
+_DAY_FRACTION_PATTERN = re.compile(r"0\.[0-9]+")
 
 
 def get_day_start(day: date) -> datetime:
@@ -27,8 +29,9 @@ def parse_time_of_day(text: str) -> time:
     Raise ValueError with a message for the user.
     """
     message = "Enter a time such as 06:00, 6am or 24:00."
-    match = _TIME_PATTERN.fullmatch(normalize_typed_text(text))
-    if match is None:
+    normalized_text = normalize_typed_text(text)
+    match = _TIME_PATTERN.fullmatch(normalized_text)
+    if match is None or _DAY_FRACTION_PATTERN.fullmatch(normalized_text):
         raise ValueError(message)
     hour, minute, meridiem = int(match[1]), int(match[2] or 0), (match[3] or "").lower()
     if minute > 59 or (hour, minute) > (24, 0) or (meridiem and not 1 <= hour <= 12):
