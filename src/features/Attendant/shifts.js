@@ -14,18 +14,18 @@ import {
 // The most that the server takes in one request.
 const MAX_SENT_COUNT = 100;
 
-/** A thunk that opens a shift at the station, unless the attendant has one open there. */
+/** A thunk that opens a shift at the station, unless one is open there at `openedAt`. */
 export const openShift =
   ({ stationId, openedAt }) =>
   (dispatch, getState, { device }) => {
-    const now = dispatch(readDeviceTime());
+    const time = openedAt ?? dispatch(readDeviceTime());
     const [latestShift] = selectOwnShifts(getState());
-    if (latestShift?.stationId === stationId && isShiftOpen(latestShift, now)) {
+    if (latestShift?.stationId === stationId && isShiftOpen(latestShift, time)) {
       return;
     }
     const id = device.system.createUuid();
     const attendantId = selectUserId(getState());
-    dispatch(shiftOpened({ id, attendantId, stationId, openedAt: openedAt ?? now }));
+    dispatch(shiftOpened({ id, attendantId, stationId, openedAt: time }));
   };
 
 export const closeShift = (id) => (dispatch) =>

@@ -69,3 +69,13 @@ test('a shift that nobody closed gives way to a new one after 24 hours', async (
 
   expect(listShifts(phone)).toHaveLength(2);
 });
+
+test('a fill dated within a shift joins it, even if it is confirmed after the 24 hours', async () => {
+  const phone = await startLinkedPhone({ isOnline: false });
+  phone.dispatch(openShift({ stationId, openedAt: FIXED_TIME }));
+  phone.dispatch(timeObserved(FIXED_TIME + DAY_MS));
+
+  phone.dispatch(openShift({ stationId, openedAt: FIXED_TIME + DAY_MS - HOUR_MS }));
+
+  expect(listShifts(phone)).toMatchObject([{ openedAt: FIXED_TIME }]);
+});
