@@ -320,6 +320,24 @@ def test_corrected_debt_keeps_the_price_of_each_instalment(
     assert_ledger_balances()
 
 
+@pytest.mark.parametrize(("new_price", "expected_credit"), [("1.20", "0.60"), ("2.00", "1.00")])
+def test_corrected_debt_keeps_the_price_of_an_instalment_that_replaced_spent_credit(
+    user, attendant, fuel_pass, clock, new_price, expected_credit
+):
+    grant_credit(user, Decimal("16.00"))
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    correct_redemption(redemption_id, Decimal(5))
+    change_credit(user_id=user.id, amount=Decimal("-8.00"), kind="payout", reference_id=uuid4())
+    correct_redemption(redemption_id, Decimal(10))
+    clock.shift(timedelta(days=1))
+    pay_five_litres_by_credit(user, Decimal(new_price))
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert (has_debt(user.id), get_credit_balance(user.id)) == (False, Decimal(expected_credit))
+    assert_ledger_balances()
+
+
 def test_corrected_debt_keeps_the_source_of_each_instalment(user, attendant, fuel_pass, clock):
     buy_pass(user, 6, Grade.DIESEL)
     redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
@@ -331,6 +349,57 @@ def test_corrected_debt_keeps_the_source_of_each_instalment(user, attendant, fue
 
     assert get_credit_balance(user.id) - previous_credit == Decimal("0.60")
     assert_ledger_balances()
+
+
+def test_corrected_debt_leaves_a_pass_bought_after_credit_paid_it(user, attendant, fuel_pass):
+    grant_credit(user, Decimal("16.00"))
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    buy_pass(user, 20)
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert (sum_usable_litres(user), get_credit_balance(user.id)) == (20, Decimal("0.80"))
+    assert_ledger_balances()
+
+
+@pytest.mark.parametrize("corrected_litres", [["9.5"], ["3", "9.5"]])
+def test_corrected_debt_takes_no_more_from_a_pass_that_paid_part_of_it(
+    user, attendant, fuel_pass, corrected_litres
+):
+    grant_credit(user, Decimal("8.00"))
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    buy_pass(user, 20)
+
+    for litres in corrected_litres:
+        correct_redemption(redemption_id, Decimal(litres))
+
+    assert (sum_usable_litres(user), get_credit_balance(user.id)) == (15, Decimal("0.80"))
+    assert_ledger_balances()
+
+
+def test_corrected_debt_takes_another_grade_from_the_pass_that_paid_it(user, attendant, fuel_pass):
+    buy_pass(user, 20, Grade.DIESEL)
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    new_pass = buy_pass(user, 20, Grade.DIESEL)
+    new_pass.expires_at -= timedelta(days=10)
+    new_pass.save(update_fields=["expires_at"])
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert reload_instance(new_pass).remaining_litres == 20
+
+
+def test_restoring_the_first_figure_restores_the_payment_in_another_grade(
+    user, attendant, fuel_pass
+):
+    diesel_pass = buy_pass(user, 20, Grade.DIESEL)
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    expected = (get_balance(diesel_pass), get_credit_balance(user.id))
+
+    for litres in (2, 10):
+        correct_redemption(redemption_id, Decimal(litres))
+
+    assert (get_balance(diesel_pass), get_credit_balance(user.id)) == expected
 
 
 def test_litres_that_a_correction_adds_take_credit_at_the_current_price(

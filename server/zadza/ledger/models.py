@@ -60,6 +60,8 @@ class LedgerEntry(models.Model):
     owed_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
     written_off_litres = models.DecimalField(max_digits=12, decimal_places=1, default=ZERO)
     credit = models.DecimalField(max_digits=12, decimal_places=2, default=ZERO)
+    # The time of the prices at which credit or another grade settled `owed_litres`.
+    priced_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(default=timezone.now)
 
     objects = LedgerQuerySet.as_manager()

@@ -7,7 +7,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
-from itertools import pairwise
+from itertools import accumulate, groupby, pairwise
 from typing import NamedTuple
 from uuid import UUID
 
@@ -47,11 +47,11 @@ class RecoverySource(models.TextChoices):
 
 
 class Instalment(NamedTuple):
-    """The `litres` of a debt that credit or another grade paid at the prices of `paid_at`."""
+    """The `litres` of a debt that credit or another grade paid at the prices of `priced_at`."""
 
     source: RecoverySource
     litres: Decimal
-    paid_at: datetime
+    priced_at: datetime
 
 
 def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
@@ -71,20 +71,21 @@ def recover_corrected_debt(
 ) -> None:
     """Pay a corrected fill's debt from `returned_passes` before any other pass but its own.
 
-    Credit and other grades then repeat their instalments, each at its own prices. The caller
-    collects the rest.
+    Credit and other grades then repeat their instalments, each at its own prices, so usable
+    passes leave them the litres that passes never paid. The caller collects the rest.
     """
     recovery = DebtRecovery(owner_id)
     debt = next(row for row in recovery.debts if row.reference_id == reference_id)
     recovery.debts = [debt]
-    ranks = {fuel_pass.id: index for index, fuel_pass in enumerate(returned_passes)}
-    recovery.passes.sort(key=lambda row: ranks.get(row.id, len(returned_passes)))
-    recovery.take_same_grade()
-    for instalment in _list_instalments(reference_id):
-        recovery.prices = {
-            grade: find_price(grade, instalment.paid_at) or price
-            for grade, price in recovery.prices.items()
-        }
+    pass_ids = [row.id for row in returned_passes] + _list_other_grade_pass_ids(reference_id)
+    ranks = {pass_id: pass_ids.index(pass_id) for pass_id in pass_ids}
+    recovery.passes.sort(key=lambda row: ranks.get(row.id, len(pass_ids)))
+    instalments = _list_instalments(reference_id)
+    instalment_litres = sum((row.litres for row in instalments), ZERO)
+    excess_litres = max(debt.litres - _calculate_peak_pass_litres(reference_id), ZERO)
+    recovery.take_same_grade(unpaid_litres=min(instalment_litres, excess_litres))
+    for instalment in instalments:
+        recovery.set_price_time(instalment.priced_at)
         unpaid_litres = max(debt.outstanding_litres - instalment.litres, ZERO)
         if instalment.source == RecoverySource.CREDIT:
             recovery.take_credit(unpaid_litres=unpaid_litres)
@@ -116,10 +117,18 @@ class DebtRecovery:
         self.debts = list(list_outstanding_debts(owner_id).order_by("created_at"))
         self.collectable_debts = set(list_collectable_debts(owner_id)) if self.debts else set()
         self.passes = _lock_passes(owner_id, self.debts) if self.debts else []
+        self.priced_at = timezone.now()
         self.prices = _load_prices() if self.debts else {}
         self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
 
-    def take_same_grade(self) -> None:
+    def set_price_time(self, priced_at: datetime) -> None:
+        self.priced_at = priced_at
+        self.prices = {
+            grade: find_price(grade, priced_at) or price for grade, price in self.prices.items()
+        }
+
+    def take_same_grade(self, *, unpaid_litres: Decimal = ZERO) -> None:
+        """Leave `unpaid_litres` of each debt, unless its own pass or an expired one pays them."""
         pairs = [(debt, fuel_pass) for debt in self.debts for fuel_pass in self._list_passes(debt)]
         own_pairs = [
             (debt, fuel_pass) for debt, fuel_pass in pairs if debt.fuel_pass_id == fuel_pass.id
@@ -130,7 +139,10 @@ class DebtRecovery:
             was_expired = fuel_pass.status == PassStatus.EXPIRED
             if was_expired:
                 reopen_expired_pass(fuel_pass)
-            if litres := min(debt.outstanding_litres, fuel_pass.remaining_litres):
+            due_litres = debt.outstanding_litres
+            if fuel_pass.is_usable and fuel_pass.id != debt.fuel_pass_id:
+                due_litres = max(due_litres - unpaid_litres, ZERO)
+            if litres := min(due_litres, fuel_pass.remaining_litres):
                 self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
             if was_expired and fuel_pass.status == PassStatus.ACTIVE:
                 expire_pass(fuel_pass)
@@ -148,7 +160,7 @@ class DebtRecovery:
                 continue
             amount = round_money(litres * price)
             kind = EntryKind.DEBT_PAYMENT
-            _settle_litres(debt, litres, kind)
+            _settle_litres(debt, litres, kind, priced_at=self.priced_at)
             _record_activity(debt, litres, RecoverySource.CREDIT, grade=debt.grade, amount=amount)
             change_credit(
                 user_id=self.owner_id, amount=-amount, kind=kind, reference_id=debt.reference_id
@@ -190,7 +202,9 @@ class DebtRecovery:
         is_same_grade = fuel_pass.grade == debt.grade
         kind = EntryKind.DEBT_RECOVERY if is_same_grade else EntryKind.DEBT_PAYMENT
         source = RecoverySource.PASS if is_same_grade else RecoverySource.OTHER_GRADE
-        _settle_litres(debt, settled_litres, kind)
+        _settle_litres(
+            debt, settled_litres, kind, priced_at=None if is_same_grade else self.priced_at
+        )
         # Recorded before the debit, which can add the entry of a returned fraction.
         _record_activity(
             debt, settled_litres, source, grade=fuel_pass.grade, litres=litres, pass_id=fuel_pass.id
@@ -202,21 +216,48 @@ class DebtRecovery:
 
 
 def _list_instalments(reference_id: UUID) -> list[Instalment]:
-    """Return a debt's payments by value, oldest first, without those that a correction repeated."""
+    """Return a debt's latest payments by value, then any earlier ones for litres beyond those."""
     entries = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
     instalments: list[Instalment] = []
-    paid_litres: dict[RecoverySource, Decimal] = defaultdict(Decimal)
+    returned_instalments: list[Instalment] = []
     # The entry that settles litres is followed by the debit that paid for them.
     for entry, debit in pairwise(entries.order_by("id")):
         if entry.owed_litres > 0:  # A correction returned all the payments.
-            paid_litres.clear()
+            instalments, returned_instalments = [], instalments + returned_instalments
         elif entry.owed_litres < 0:
             source = RecoverySource.OTHER_GRADE if debit.pass_id else RecoverySource.CREDIT
-            paid_litres[source] -= entry.owed_litres
-            listed_litres = sum((row.litres for row in instalments if row.source == source), ZERO)
-            if (new_litres := paid_litres[source] - listed_litres) > 0:
-                instalments.append(Instalment(source, new_litres, entry.created_at))
-    return instalments
+            litres = -entry.owed_litres
+            instalments.append(Instalment(source, litres, entry.priced_at or entry.created_at))
+            returned_instalments = _skip_litres(returned_instalments, litres)
+    # Each instalment is rounded up, so the parts of one that a correction divided are joined.
+    groups = groupby(instalments + returned_instalments, lambda row: (row.source, row.priced_at))
+    return [
+        Instalment(source, sum((row.litres for row in rows), ZERO), priced_at)
+        for (source, priced_at), rows in groups
+    ]
+
+
+def _skip_litres(instalments: list[Instalment], litres: Decimal) -> list[Instalment]:
+    """Return `instalments` without their first `litres`."""
+    remaining_instalments = []
+    for instalment in instalments:
+        if instalment.litres > litres:
+            remaining_instalments.append(instalment._replace(litres=instalment.litres - litres))
+        litres = max(litres - instalment.litres, ZERO)
+    return remaining_instalments
+
+
+def _list_other_grade_pass_ids(reference_id: UUID) -> list[UUID]:
+    """Return the passes of other grades that have paid for a debt, in the order of payment."""
+    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
+    return [entry.pass_id for entry in entries.order_by("id") if entry.pass_id and entry.litres < 0]
+
+
+def _calculate_peak_pass_litres(reference_id: UUID) -> Decimal:
+    """Return the most litres that passes of a fill's grade have paid for it at one time."""
+    kinds = [EntryKind.REDEMPTION, EntryKind.DEBT_RECOVERY, EntryKind.REVERSAL]
+    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind__in=kinds)
+    return max(accumulate((-entry.litres for entry in entries.order_by("id")), initial=ZERO))
 
 
 def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
@@ -246,8 +287,10 @@ def _convert_litres(
     return (litres * from_price / to_price).quantize(LITRE_STEP, rounding)
 
 
-def _settle_litres(debt: Debt, litres: Decimal, kind: EntryKind) -> None:
-    change_debt(debt, -litres, kind=kind)
+def _settle_litres(
+    debt: Debt, litres: Decimal, kind: EntryKind, *, priced_at: datetime | None
+) -> None:
+    change_debt(debt, -litres, kind=kind, priced_at=priced_at)
     debt_reduced.send(Debt, debt=debt, litres=litres)
     publish_event(debt.owner_id, EventType.PASSES)
 

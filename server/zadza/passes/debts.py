@@ -82,7 +82,12 @@ def create_debt(
 
 
 def change_debt(
-    debt: Debt, litres: Decimal, *, kind: EntryKind, written_off_litres: Decimal = ZERO
+    debt: Debt,
+    litres: Decimal,
+    *,
+    kind: EntryKind,
+    written_off_litres: Decimal = ZERO,
+    priced_at: datetime | None = None,
 ) -> None:
     """Add the signed `litres` to what is outstanding."""
     debt.outstanding_litres += litres
@@ -94,6 +99,7 @@ def change_debt(
         grade=debt.grade,
         owed_litres=litres,
         written_off_litres=written_off_litres,
+        priced_at=priced_at,
     )
 
 
