@@ -377,6 +377,23 @@ def test_corrected_debt_takes_no_more_from_a_pass_that_paid_part_of_it(
     assert_ledger_balances()
 
 
+def test_corrected_debt_leaves_a_pass_bought_after_credit_replaced_spent_litres(
+    user, attendant, fuel_pass
+):
+    paying_pass = buy_pass(user, 10)
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    correct_redemption(redemption_id, Decimal(2))
+    record_fill(attendant, reload_instance(paying_pass), 8)
+    grant_credit(user, Decimal("12.80"))
+    correct_redemption(redemption_id, Decimal(10))
+    buy_pass(user, 20)
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert (sum_usable_litres(user), get_credit_balance(user.id)) == (20, Decimal("0.80"))
+    assert_ledger_balances()
+
+
 def test_corrected_debt_takes_another_grade_from_the_pass_that_paid_it(user, attendant, fuel_pass):
     buy_pass(user, 20, Grade.DIESEL)
     redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)

@@ -7,7 +7,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
-from itertools import accumulate, groupby, pairwise
+from itertools import groupby, pairwise
 from typing import NamedTuple
 from uuid import UUID
 
@@ -72,7 +72,7 @@ def recover_corrected_debt(
     """Pay a corrected fill's debt from `returned_passes` before any other pass but its own.
 
     Credit and other grades then repeat their instalments, each at its own prices, so usable
-    passes leave them the litres that passes never paid. The caller collects the rest.
+    passes leave them the litres that passes did not pay. The caller collects the rest.
     """
     recovery = DebtRecovery(owner_id)
     debt = next(row for row in recovery.debts if row.reference_id == reference_id)
@@ -254,10 +254,17 @@ def _list_other_grade_pass_ids(reference_id: UUID) -> list[UUID]:
 
 
 def _calculate_peak_pass_litres(reference_id: UUID) -> Decimal:
-    """Return the most litres that passes of a fill's grade have paid for it at one time."""
+    """Return the most litres that passes of a fill's grade have paid since its last instalment."""
     kinds = [EntryKind.REDEMPTION, EntryKind.DEBT_RECOVERY, EntryKind.REVERSAL]
-    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind__in=kinds)
-    return max(accumulate((-entry.litres for entry in entries.order_by("id")), initial=ZERO))
+    paid_litres = peak_litres = ZERO
+    for entry in LedgerEntry.objects.filter(reference_id=reference_id).order_by("id"):
+        if entry.kind in kinds:
+            paid_litres -= entry.litres
+            peak_litres = max(peak_litres, paid_litres)
+        elif entry.kind == EntryKind.DEBT_PAYMENT and entry.owed_litres < 0:
+            # An instalment replaces the litres that passes paid before and no longer have.
+            peak_litres = paid_litres
+    return peak_litres
 
 
 def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
