@@ -406,6 +406,18 @@ def test_corrected_debt_takes_another_grade_from_the_pass_that_paid_it(user, att
     assert reload_instance(new_pass).remaining_litres == 20
 
 
+def test_corrected_debt_repeats_another_grade_instalment_in_that_grade(user, attendant, fuel_pass):
+    buy_pass(user, 5, Grade.DIESEL)
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    unleaded_pass = buy_pass(user, 20)
+    expected = get_balance(unleaded_pass)
+
+    correct_redemption(redemption_id, Decimal("9.5"))
+
+    assert get_balance(unleaded_pass) == expected
+    assert_ledger_balances()
+
+
 def test_restoring_the_first_figure_restores_the_payment_in_another_grade(
     user, attendant, fuel_pass
 ):

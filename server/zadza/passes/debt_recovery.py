@@ -173,6 +173,8 @@ class DebtRecovery:
         """
         for debt in self.debts:
             for fuel_pass in self._list_passes(debt):
+                if fuel_pass.grade == debt.grade:
+                    continue
                 debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
                 settled_litres = min(
                     debt.outstanding_litres - unpaid_litres,
