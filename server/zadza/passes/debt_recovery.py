@@ -7,11 +7,8 @@ from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
-from itertools import groupby, pairwise
-from typing import NamedTuple
 from uuid import UUID
 
-from django.db import models
 from django.db.models import Q
 from django.dispatch import Signal
 from django.utils import timezone
@@ -22,6 +19,12 @@ from zadza.credits.services import change_credit, lock_credit
 from zadza.ledger.models import EntryKind, LedgerEntry
 from zadza.notifications.events import EventType, publish_event
 from zadza.passes.balances import debit_pass
+from zadza.passes.debt_history import (
+    RecoverySource,
+    calculate_peak_pass_litres,
+    list_instalments,
+    list_other_grade_pass_ids,
+)
 from zadza.passes.debts import (
     change_debt,
     list_collectable_debts,
@@ -38,20 +41,6 @@ LITRE_STEP = Decimal("0.1")
 debt_reduced = Signal()
 # Sent with an assigned `fuel_pass` and the `litres` that a debt took from it.
 driver_pass_debited = Signal()
-
-
-class RecoverySource(models.TextChoices):
-    PASS = "pass"
-    CREDIT = "credit"
-    OTHER_GRADE = "other_grade"
-
-
-class Instalment(NamedTuple):
-    """The `litres` of a debt that credit or another grade paid at the prices of `priced_at`."""
-
-    source: RecoverySource
-    litres: Decimal
-    priced_at: datetime
 
 
 def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
@@ -77,12 +66,12 @@ def recover_corrected_debt(
     recovery = DebtRecovery(owner_id)
     debt = next(row for row in recovery.debts if row.reference_id == reference_id)
     recovery.debts = [debt]
-    pass_ids = [row.id for row in returned_passes] + _list_other_grade_pass_ids(reference_id)
+    pass_ids = [row.id for row in returned_passes] + list_other_grade_pass_ids(reference_id)
     ranks = {pass_id: pass_ids.index(pass_id) for pass_id in pass_ids}
     recovery.passes.sort(key=lambda row: ranks.get(row.id, len(pass_ids)))
-    instalments = _list_instalments(reference_id)
+    instalments = list_instalments(reference_id)
     instalment_litres = sum((row.litres for row in instalments), ZERO)
-    excess_litres = max(debt.litres - _calculate_peak_pass_litres(reference_id), ZERO)
+    excess_litres = max(debt.litres - calculate_peak_pass_litres(reference_id), ZERO)
     recovery.take_same_grade(unpaid_litres=min(instalment_litres, excess_litres))
     for instalment in instalments:
         recovery.set_price_time(instalment.priced_at)
@@ -215,58 +204,6 @@ class DebtRecovery:
         self.litres_by_pass_id[fuel_pass.id] += litres
         if fuel_pass.is_assigned and fuel_pass.expires_at > timezone.now():
             driver_pass_debited.send(FuelPass, fuel_pass=fuel_pass, litres=litres)
-
-
-def _list_instalments(reference_id: UUID) -> list[Instalment]:
-    """Return a debt's latest payments by value, then any earlier ones for litres beyond those."""
-    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
-    instalments: list[Instalment] = []
-    returned_instalments: list[Instalment] = []
-    # The entry that settles litres is followed by the debit that paid for them.
-    for entry, debit in pairwise(entries.order_by("id")):
-        if entry.owed_litres > 0:  # A correction returned all the payments.
-            instalments, returned_instalments = [], instalments + returned_instalments
-        elif entry.owed_litres < 0:
-            source = RecoverySource.OTHER_GRADE if debit.pass_id else RecoverySource.CREDIT
-            litres = -entry.owed_litres
-            instalments.append(Instalment(source, litres, entry.priced_at or entry.created_at))
-            returned_instalments = _skip_litres(returned_instalments, litres)
-    # Each instalment is rounded up, so the parts of one that a correction divided are joined.
-    groups = groupby(instalments + returned_instalments, lambda row: (row.source, row.priced_at))
-    return [
-        Instalment(source, sum((row.litres for row in rows), ZERO), priced_at)
-        for (source, priced_at), rows in groups
-    ]
-
-
-def _skip_litres(instalments: list[Instalment], litres: Decimal) -> list[Instalment]:
-    """Return `instalments` without their first `litres`."""
-    remaining_instalments = []
-    for instalment in instalments:
-        if instalment.litres > litres:
-            remaining_instalments.append(instalment._replace(litres=instalment.litres - litres))
-        litres = max(litres - instalment.litres, ZERO)
-    return remaining_instalments
-
-
-def _list_other_grade_pass_ids(reference_id: UUID) -> list[UUID]:
-    """Return the passes of other grades that have paid for a debt, in the order of payment."""
-    entries = LedgerEntry.objects.filter(reference_id=reference_id, kind=EntryKind.DEBT_PAYMENT)
-    return [entry.pass_id for entry in entries.order_by("id") if entry.pass_id and entry.litres < 0]
-
-
-def _calculate_peak_pass_litres(reference_id: UUID) -> Decimal:
-    """Return the most litres that passes of a fill's grade have paid since its last instalment."""
-    kinds = [EntryKind.REDEMPTION, EntryKind.DEBT_RECOVERY, EntryKind.REVERSAL]
-    paid_litres = peak_litres = ZERO
-    for entry in LedgerEntry.objects.filter(reference_id=reference_id).order_by("id"):
-        if entry.kind in kinds:
-            paid_litres -= entry.litres
-            peak_litres = max(peak_litres, paid_litres)
-        elif entry.kind == EntryKind.DEBT_PAYMENT and entry.owed_litres < 0:
-            # An instalment replaces the litres that passes paid before and no longer have.
-            peak_litres = paid_litres
-    return peak_litres
 
 
 def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
