@@ -453,3 +453,40 @@ def test_purchase_counts_the_litres_that_repaid_a_corrected_debt_once(user, atte
     correct_redemption(item["id"], Decimal(8))
 
     assert sum_repaid_litres(purchase) == 8
+
+
+def reserve_pass_that_paid_a_debt(attendant, fuel_pass, grade):
+    """Return the id of a 10 L fill, and the reserved 30 L pass of `grade` that paid its debt."""
+    redemption_id = sync_debt_of_ten_litres(attendant, fuel_pass)
+    paying_pass = buy_pass(fuel_pass.owner, 30, grade)
+    collect_all_debts()
+    post_lookup(attendant, issue_pass_code(paying_pass))
+    return redemption_id, paying_pass
+
+
+@pytest.mark.parametrize(
+    ("grade", "expected_litres"), [(Grade.UNLEADED, "22"), (Grade.DIESEL, "21.5")]
+)
+def test_reserved_pass_repeats_its_payment_of_a_decreased_debt(
+    attendant, fuel_pass, grade, expected_litres
+):
+    redemption_id, paying_pass = reserve_pass_that_paid_a_debt(attendant, fuel_pass, grade)
+
+    correct_redemption(redemption_id, Decimal(8))
+
+    assert reload_instance(paying_pass).remaining_litres == Decimal(expected_litres)
+    assert_ledger_balances()
+
+
+@pytest.mark.parametrize(
+    ("grade", "expected_litres"), [(Grade.UNLEADED, "20"), (Grade.DIESEL, "19.4")]
+)
+def test_increased_debt_leaves_the_reserved_litres_of_a_pass_that_paid_it(
+    attendant, fuel_pass, grade, expected_litres
+):
+    redemption_id, paying_pass = reserve_pass_that_paid_a_debt(attendant, fuel_pass, grade)
+
+    correct_redemption(redemption_id, Decimal(15))
+
+    assert reload_instance(paying_pass).remaining_litres == Decimal(expected_litres)
+    assert_ledger_balances()

@@ -4,7 +4,7 @@ The functions load passes anew: refresh any instance that you already hold.
 """
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
 from uuid import UUID
@@ -56,14 +56,18 @@ def recover_debts(owner_id: UUID) -> dict[UUID, Decimal]:
 
 
 def recover_corrected_debt(
-    owner_id: UUID, reference_id: UUID, returned_passes: list[FuelPass]
+    owner_id: UUID,
+    reference_id: UUID,
+    returned_passes: list[FuelPass],
+    reserved_litres: dict[UUID, Decimal],
 ) -> None:
     """Pay a corrected fill's debt from `returned_passes` before any other pass but its own.
 
     Credit and other grades then repeat their instalments, each at its own prices, so usable
     passes leave them the litres that passes did not pay. The caller collects the rest.
+    `reserved_litres` has each reserved pass's balance from before the correction, by its id.
     """
-    recovery = DebtRecovery(owner_id)
+    recovery = DebtRecovery(owner_id, reserved_litres)
     debt = next(row for row in recovery.debts if row.reference_id == reference_id)
     recovery.debts = [debt]
     pass_ids = [row.id for row in returned_passes] + list_other_grade_pass_ids(reference_id)
@@ -98,14 +102,16 @@ class DebtRecovery:
 
     The pass of a debt's fill pays first, and a pass of its grade that expired after the fill still
     pays. While the fill's pass is reserved the debt is deferred, and only fuel that the owner has
-    bought or claimed since can pay it.
+    bought or claimed since can pay it. A reserved pass pays only if its id is in
+    `reserved_litres`, and only from its balance above those litres.
     """
 
-    def __init__(self, owner_id: UUID) -> None:
+    def __init__(self, owner_id: UUID, reserved_litres: dict[UUID, Decimal] | None = None) -> None:
         self.owner_id = owner_id
+        self.reserved_litres = reserved_litres or {}
         self.debts = list(list_outstanding_debts(owner_id).order_by("created_at"))
         self.collectable_debts = set(list_collectable_debts(owner_id)) if self.debts else set()
-        self.passes = _lock_passes(owner_id, self.debts) if self.debts else []
+        self.passes = _lock_passes(owner_id, self.debts, self.reserved_litres) if self.debts else []
         self.priced_at = timezone.now()
         self.prices = _load_prices() if self.debts else {}
         self.litres_by_pass_id: dict[UUID, Decimal] = defaultdict(Decimal)
@@ -131,7 +137,7 @@ class DebtRecovery:
             due_litres = debt.outstanding_litres
             if fuel_pass.is_usable and fuel_pass.id != debt.fuel_pass_id:
                 due_litres = max(due_litres - unpaid_litres, ZERO)
-            if litres := min(due_litres, fuel_pass.remaining_litres):
+            if litres := min(due_litres, self._get_available_litres(fuel_pass)):
                 self._take_litres(debt, fuel_pass, litres=litres, settled_litres=litres)
             if was_expired and fuel_pass.status == PassStatus.ACTIVE:
                 expire_pass(fuel_pass)
@@ -165,15 +171,19 @@ class DebtRecovery:
                 if fuel_pass.grade == debt.grade:
                     continue
                 debt_price, pass_price = self.prices[debt.grade], self.prices[fuel_pass.grade]
+                available_litres = self._get_available_litres(fuel_pass)
                 settled_litres = min(
                     debt.outstanding_litres - unpaid_litres,
-                    _convert_litres(fuel_pass.remaining_litres, pass_price, debt_price, ROUND_DOWN),
+                    _convert_litres(available_litres, pass_price, debt_price, ROUND_DOWN),
                 )
                 if settled_litres:
                     litres = _convert_litres(settled_litres, debt_price, pass_price, ROUND_UP)
                     self._take_litres(debt, fuel_pass, litres=litres, settled_litres=settled_litres)
                     overpayment = round_money(litres * pass_price - settled_litres * debt_price)
                     refund_overpayment(debt, overpayment, grade=fuel_pass.grade)
+
+    def _get_available_litres(self, fuel_pass: FuelPass) -> Decimal:
+        return max(fuel_pass.remaining_litres - self.reserved_litres.get(fuel_pass.id, ZERO), ZERO)
 
     def _list_passes(self, debt: Debt) -> list[FuelPass]:
         passes = [row for row in self.passes if row.is_usable or _has_expired_since_fill(row, debt)]
@@ -213,12 +223,14 @@ def _has_expired_since_fill(fuel_pass: FuelPass, debt: Debt) -> bool:
     return debt.filled_at <= fuel_pass.expires_at <= timezone.now()
 
 
-def _lock_passes(owner_id: UUID, debts: Sequence[Debt]) -> list[FuelPass]:
+def _lock_passes(
+    owner_id: UUID, debts: Sequence[Debt], allowed_pass_ids: Collection[UUID]
+) -> list[FuelPass]:
     can_pay = Q(status=PassStatus.ACTIVE)
     if fill_times := [debt.filled_at for debt in debts if debt.filled_at]:
         can_pay |= Q(status=PassStatus.EXPIRED, expires_at__gte=min(fill_times))
     passes = FuelPass.objects.filter(can_pay, owner_id=owner_id).lock_rows()
-    passes = [fuel_pass for fuel_pass in passes if not fuel_pass.current_reservation]
+    passes = [row for row in passes if not row.current_reservation or row.id in allowed_pass_ids]
     # The portions of one split share an expiry: the owner's own go before a driver's.
     return sorted(passes, key=lambda row: (row.expires_at, row.is_assigned, row.created_at))
 

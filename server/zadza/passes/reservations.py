@@ -1,6 +1,7 @@
 """Holds a pass from an attendant's look-up until the fill is recorded, cancelled or too old."""
 
 from datetime import timedelta
+from decimal import Decimal
 from uuid import UUID
 
 from django.db import transaction
@@ -17,6 +18,12 @@ RETENTION_PERIOD = timedelta(days=30)
 
 # Sent with the locked `owner_id` of a pass whose reservation was cancelled or has lapsed.
 reservation_released = Signal()
+
+
+def load_reserved_litres(owner_id: UUID) -> dict[UUID, Decimal]:
+    """Return the balance of each of the owner's reserved passes, by its id."""
+    passes = FuelPass.objects.filter(owner_id=owner_id, reservation__expires_at__gt=timezone.now())
+    return dict(passes.values_list("id", "remaining_litres"))
 
 
 def set_reservation(fuel_pass: FuelPass, reservation: Reservation | None) -> None:

@@ -14,6 +14,7 @@ from zadza.passes.balances import save_debits
 from zadza.passes.debt_recovery import recover_corrected_debt, recover_debts
 from zadza.passes.guards import build_in_use_error
 from zadza.passes.models import FuelPass, PassStatus
+from zadza.passes.reservations import load_reserved_litres
 from zadza.redemptions.activity import rewrite_fill_entry
 from zadza.redemptions.charges import (
     charge_owner,
@@ -56,6 +57,7 @@ def correct_redemption(
 
     was_accepted = redemption.status == RedemptionStatus.ACCEPTED
     returned_litres = previous_litres if was_accepted else sum_own_pass_debits(redemption)
+    reserved_litres = load_reserved_litres(redemption.owner_id) if redemption.owner_id else {}
     returned_passes = undo_charges(redemption, recharged_litres=litres)
     redemption.litres = litres
     redemption.changed_at = timezone.now()
@@ -65,7 +67,13 @@ def correct_redemption(
         recovery_entries.filter(ref_id=redemption.id).delete()
         fuel_pass = returned_passes[0] if was_accepted else lock_own_pass(redemption)
         _charge_again(
-            redemption, owner, fuel_pass, returned_passes, returned_litres, can_create_debt
+            redemption,
+            owner,
+            fuel_pass,
+            returned_passes=returned_passes,
+            returned_litres=returned_litres,
+            reserved_litres=reserved_litres,
+            can_create_debt=can_create_debt,
         )
         adjust_session_usage(redemption, litres - previous_litres)
         rewrite_fill_entry(redemption, previous_litres=previous_litres)
@@ -82,8 +90,10 @@ def _charge_again(
     redemption: Redemption,
     owner: User,
     fuel_pass: FuelPass,
+    *,
     returned_passes: list[FuelPass],
     returned_litres: Decimal,
+    reserved_litres: dict[UUID, Decimal],
     can_create_debt: bool,
 ) -> None:
     """A conflict that an operator charged stays a debt. Any other tries its pass first."""
@@ -114,7 +124,7 @@ def _charge_again(
     # Saved without its decision, it is a new debt to `pay_recovered_litres`, which mails nothing.
     hold_decision, redemption.hold_decision = redemption.hold_decision, ""
     redemption.save()
-    recover_corrected_debt(owner.id, redemption.id, returned_passes)
+    recover_corrected_debt(owner.id, redemption.id, returned_passes, reserved_litres)
     redemption.hold_decision = hold_decision
     collect_and_pay([owner.id], [redemption])
 
