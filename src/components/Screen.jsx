@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,12 +45,18 @@ function ScrollBody({ ref, onRefresh, children }) {
  * A FlatList with the page's margins and gaps, for a Screen with `isScrollable={false}`.
  * Rows slide to their new position when the data changes, unless motion is reduced.
  */
-export function ScreenList({ onRefresh, gap, ...props }) {
+export function ScreenList({ onRefresh, gap = spacing.gap, ...props }) {
+  // FlatList renders every row if its window ends in a flex gap. A separator is part of its row.
+  const Separator = useCallback(() => <View style={{ height: gap }} />, [gap]);
+
   return (
     <Animated.FlatList
       itemLayoutAnimation={ROW_TRANSITION}
       windowSize={LIST_WINDOW_SIZE}
-      {...useBodyProps(onRefresh, gap)}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponentStyle={{ marginBottom: gap }}
+      ListFooterComponentStyle={{ marginTop: gap }}
+      {...useBodyProps(onRefresh, 0)}
       {...props}
     />
   );
